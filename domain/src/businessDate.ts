@@ -1,0 +1,66 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Inclusive `yyyy-MM-dd` dates. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
+export const DAYS_PER_WEEK = 7;
+
+/** Returns the `yyyy-MM-dd` date of `instant` in `timezone`. */
+export function toBusinessDate(instant: string | Date, timezone: string): string {
+  const offsetMinutes = tzOffset(timezone, new Date(instant));
+  return addMinutes(instant, offsetMinutes).toISOString().slice(0, 'yyyy-MM-dd'.length);
+}
+
+/** Returns the UTC instant at which clocks in `timezone` show `time` (`HH:mm`) on `date`. */
+export function toInstant(date: string, time: string, timezone: string): string {
+  const wallClock = new Date(`${date}T${time}Z`);
+  const zonedDate = new TZDate(
+    wallClock.getUTCFullYear(),
+    wallClock.getUTCMonth(),
+    wallClock.getUTCDate(),
+    wallClock.getUTCHours(),
+    wallClock.getUTCMinutes(),
+    wallClock.getUTCSeconds(),
+    timezone,
+  );
+  return new Date(zonedDate.getTime()).toISOString();
+}
+
+/** Returns the half-open interval `[start, end)` that `range` covers in `timezone`. */
+export function toInstantRange(range: DateRange, timezone: string): { start: string; end: string } {
+  return {
+    start: toInstant(range.from, '00:00', timezone),
+    end: toInstant(addCalendarDays(range.to, 1), '00:00', timezone),
+  };
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return lightFormat(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
+}
+
+export function countDays(range: DateRange): number {
+  return differenceInCalendarDays(parseISO(range.to), parseISO(range.from)) + 1;
+}
+
+export function listDates(range: DateRange): string[] {
+  return Array.from({ length: countDays(range) }, (_, index) => addCalendarDays(range.from, index));
+}
+
+export function isDateInRange(date: string, range: DateRange): boolean {
+  return range.from <= date && date <= range.to;
+}
+
+/** Returns the week that contains `date`. `weekStartsOn` is 0 for Sunday to 6 for Saturday. */
+export function getWeekRange(date: string, weekStartsOn: number): DateRange {
+  const dayIndex = (parseISO(date).getDay() - weekStartsOn + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const from = addCalendarDays(date, -dayIndex);
+  return { from, to: addCalendarDays(from, DAYS_PER_WEEK - 1) };
+}

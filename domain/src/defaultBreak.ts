@@ -1,0 +1,57 @@
+import { sumBy } from 'es-toolkit/math';
+
+import type { ClockEvent } from './schemas/clockEvent';
+import { calculateElapsedMinutes, hasBreakEvent, listWorkPeriods } from './workPeriod';
+
+export interface DefaultBreakPolicy {
+  defaultBreakMinutes: number | null;
+  defaultBreakThresholdMinutes: number;
+}
+
+export type DefaultBreakExemption = 'break_taken' | 'not_set' | 'below_threshold' | 'too_short';
+
+/** Returns why `policy` deducts nothing from one date's `clockEvents`, or null when it applies. */
+export function findDefaultBreakExemption(
+  clockEvents: ClockEvent[],
+  policy: DefaultBreakPolicy,
+): DefaultBreakExemption | null {
+  const workPeriods = listWorkPeriods(clockEvents);
+  const elapsedMinutes = sumBy(workPeriods, calculateElapsedMinutes);
+
+  if (workPeriods.some(hasBreakEvent)) return 'break_taken';
+  if (!policy.defaultBreakMinutes) return 'not_set';
+  if (elapsedMinutes < policy.defaultBreakThresholdMinutes) return 'below_threshold';
+  if (elapsedMinutes <= policy.defaultBreakMinutes) return 'too_short';
+  return null;
+}
+
+/**
+ * Builds the `auto_break` that is due after a new `shift_off` among one date's `clockEvents`.
+ * Returns null when the date is exempt or already has one.
+ */
+export function buildAutoBreakEvent(
+  clockEvents: ClockEvent[],
+  policy: DefaultBreakPolicy,
+  id: string,
+): ClockEvent | null {
+  const shiftOffEvent = listWorkPeriods(clockEvents)
+    .flatMap((workPeriod) => workPeriod.events)
+    .filter((event) => event.kind === 'shift_off')
+    .at(-1);
+  const hasAutoBreak = clockEvents.some((event) => event.kind === 'auto_break');
+  if (!shiftOffEvent || hasAutoBreak || findDefaultBreakExemption(clockEvents, policy)) return null;
+
+  return {
+    ...shiftOffEvent,
+    id,
+    kind: 'auto_break',
+    sequenceNumber: shiftOffEvent.sequenceNumber + 1,
+    durationMinutes: policy.defaultBreakMinutes,
+    lat: null,
+    lng: null,
+    accuracyM: null,
+    capturedOffline: false,
+    isLocationMocked: false,
+    hasClockSkew: false,
+  };
+}

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { dateSchema, idSchema, instantSchema, textSchema } from './common';
+
+export const MAX_BATCH_EVENT_COUNT = 500;
+
+/** The kinds that a button press records. Only the server records `auto_break`. */
+export const PRESS_KINDS = ['shift_on', 'break_on', 'break_off', 'shift_off'] as const;
+export type PressKind = (typeof PRESS_KINDS)[number];
+
+export const CLOCK_EVENT_KINDS = [...PRESS_KINDS, 'auto_break'] as const;
+
+export const REJECTION_REASONS = [
+  'future_timestamp',
+  'invalid_order',
+  'employment_ended',
+  'id_conflict',
+] as const;
+export type RejectionReason = (typeof REJECTION_REASONS)[number];
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  accuracyM: z.number().min(0).max(20_000_000).nullable(),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+export const clockEventInputSchema = z
+  .object({
+    id: idSchema,
+    kind: z.enum(PRESS_KINDS),
+    at: instantSchema,
+    sequenceNumber: z.int().min(0).max(1e15),
+    shiftOnEventId: idSchema,
+    shiftId: idSchema.nullable().default(null),
+    lat: positionSchema.shape.lat.nullable().default(null),
+    lng: positionSchema.shape.lng.nullable().default(null),
+    accuracyM: positionSchema.shape.accuracyM.default(null),
+    capturedOffline: z.boolean().default(false),
+    isLocationMocked: z.boolean().default(false),
+  })
+  .refine((event) => (event.lat === null) === (event.lng === null), {
+    path: ['lng'],
+    error: 'lat and lng must both be set or both be null',
+  });
+export type ClockEventInput = z.infer<typeof clockEventInputSchema>;
+
+export const clockEventBatchSchema = z.object({
+  deviceId: textSchema.min(1).max(100),
+  deviceSentAt: instantSchema,
+  events: z.array(clockEventInputSchema).max(MAX_BATCH_EVENT_COUNT),
+});
+export type ClockEventBatch = z.infer<typeof clockEventBatchSchema>;
+
+const syncResultSchema = z.object({
+  id: idSchema,
+  syncState: z.enum(['synced', 'rejected']),
+  rejectionReason: z.enum(REJECTION_REASONS).nullable(),
+});
+export type SyncResult = z.infer<typeof syncResultSchema>;
+
+export const syncResponseSchema = z.object({ results: z.array(syncResultSchema) });
+export type SyncResponse = z.infer<typeof syncResponseSchema>;
+
+export const clockEventSchema = z.object({
+  ...clockEventInputSchema.shape,
+  kind: z.enum(CLOCK_EVENT_KINDS),
+  employeeId: idSchema,
+  /** The business date of the work period's `shift_on`. */
+  date: dateSchema,
+  /** Set only for `auto_break`. */
+  durationMinutes: z.int().nullable(),
+  /** Whether the phone's clock disagreed with the server's when the event was sent. */
+  hasClockSkew: z.boolean(),
+  syncState: z.enum(['local', 'synced', 'rejected']),
+  rejectionReason: syncResultSchema.shape.rejectionReason,
+});
+export type ClockEvent = z.infer<typeof clockEventSchema>;

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { countDays } from '../businessDate';
+
+export const MAX_DATE_RANGE_DAYS = 400;
+export const MAX_PUBLISH_ROW_COUNT = 20_000;
+
+// 1969 admits a phone whose clock was reset to the epoch in a zone west of UTC.
+const MIN_YEAR = 1969;
+const MAX_YEAR = 2999;
+
+function hasSupportedYear(isoText: string): boolean {
+  const year = Number.parseInt(isoText, 10);
+  return MIN_YEAR <= year && year <= MAX_YEAR;
+}
+
+const unsupportedYearError = { error: `year must be ${MIN_YEAR} to ${MAX_YEAR}`, abort: true };
+
+/** Lower-cased, because PostgreSQL returns UUIDs in lower case and ids are compared as strings. */
+export const idSchema = z.uuid().toLowerCase();
+
+/** Normalized to UTC with milliseconds, so that instants compare and sort as strings. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((instant) => new Date(instant).toISOString())
+  .refine(hasSupportedYear, unsupportedYearError);
+
+export const dateSchema = z.iso
+  .date({ abort: true })
+  .refine(hasSupportedYear, unsupportedYearError);
+
+/** Trimmed text that PostgreSQL can store. Callers add their own length limits. */
+export const textSchema = z
+  .string()
+  .trim()
+  .refine((text) => !/[\0\uD800-\uDFFF]/u.test(text), 'must not contain NUL or a lone surrogate');
+
+export const externalIdSchema = textSchema.min(1).max(200);
+
+export const pageQuerySchema = z.object({ cursor: z.string().max(2000).optional() });
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export const dateRangeSchema = z
+  .object({ from: dateSchema, to: dateSchema })
+  .superRefine((range, context) => {
+    const dayCount = countDays(range);
+    if (dayCount < 1 || dayCount > MAX_DATE_RANGE_DAYS) {
+      context.addIssue({
+        code: 'custom',
+        path: ['to'],
+        message: `from (${range.from}) and to (${range.to}) must span 1 to ${MAX_DATE_RANGE_DAYS} days`,
+      });
+    }
+  });
+
+export const dateRangeQuerySchema = dateRangeSchema.safeExtend(pageQuerySchema.shape);
+export type DateRangeQuery = z.infer<typeof dateRangeQuerySchema>;
+
+/** Without `employeeId`, a list holds the caller's own rows. */
+export const employeeRangeQuerySchema = dateRangeQuerySchema.safeExtend({
+  employeeId: idSchema.optional(),
+});
+export type EmployeeRangeQuery = z.infer<typeof employeeRangeQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { businessSchema, MAX_BREAK_MINUTES } from './business';
+import {
+  dateSchema,
+  externalIdSchema,
+  idSchema,
+  instantSchema,
+  MAX_PUBLISH_ROW_COUNT,
+  textSchema,
+} from './common';
+
+export const EMPLOYEE_ROLES = ['employee', 'manager'] as const;
+export type EmployeeRole = (typeof EMPLOYEE_ROLES)[number];
+
+export const employeeSchema = z.object({
+  id: idSchema,
+  businessId: idSchema,
+  externalId: z.string(),
+  role: z.enum(EMPLOYEE_ROLES),
+  firstName: z.string(),
+  lastName: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  address: z.string().nullable(),
+  emergencyName: z.string().nullable(),
+  emergencyPhone: z.string().nullable(),
+  bankLast4: z.string().nullable(),
+  defaultBreakMinutes: z.int().nullable(),
+  employmentEndDate: dateSchema.nullable(),
+  activatedAt: instantSchema.nullable(),
+});
+export type Employee = z.infer<typeof employeeSchema>;
+
+/** The response of `GET /me`. `authSubject` is the `sub` claim of the employee's tokens. */
+export const profileSchema = employeeSchema.extend({
+  authSubject: z.string(),
+  business: businessSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const publishedEmployeeSchema = z.object({
+  externalId: externalIdSchema,
+  firstName: textSchema.min(1).max(100),
+  lastName: textSchema.max(100),
+  role: z.enum(EMPLOYEE_ROLES).optional(),
+  email: textSchema.max(254).regex(z.regexes.email, 'must be an e-mail address').nullish(),
+  phone: textSchema.max(50).nullish(),
+  address: textSchema.max(300).nullish(),
+  emergencyName: textSchema.max(200).nullish(),
+  emergencyPhone: textSchema.max(50).nullish(),
+  bankLast4: z
+    .string()
+    .regex(/^\d{4}$/, 'must be 4 digits')
+    .nullish(),
+  defaultBreakMinutes: z.int().min(0).max(MAX_BREAK_MINUTES).nullish(),
+  employmentEndDate: dateSchema.nullish(),
+});
+export type PublishedEmployee = z.infer<typeof publishedEmployeeSchema>;
+
+export const employeesPublishSchema = z.object({
+  employees: z.array(publishedEmployeeSchema).max(MAX_PUBLISH_ROW_COUNT),
+});
+export type EmployeesPublish = z.infer<typeof employeesPublishSchema>;

@@ -1,0 +1,87 @@
+import { groupBy } from 'es-toolkit/array';
+
+import { canFollow, type SequencedEvent, sortClockEvents } from './clockState';
+import { calculateMinutesBetween } from './duration';
+import type { ClockEvent } from './schemas/clockEvent';
+import type { WorkPeriod } from './schemas/timesheet';
+
+/** A work period with the events that it is made of, in order. */
+export interface ClockedWorkPeriod extends WorkPeriod {
+  date: string;
+  events: ClockEvent[];
+}
+
+/** Returns `shiftOnEvent` and those of `sortedEvents` that validly continue its work period. */
+export function collectWorkPeriodEvents<Event extends SequencedEvent>(
+  shiftOnEvent: Event,
+  sortedEvents: Event[],
+): Event[] {
+  const events = [shiftOnEvent];
+  for (const event of sortedEvents.slice(sortedEvents.indexOf(shiftOnEvent) + 1)) {
+    if (event.kind !== 'shift_on' && canFollow(events.at(-1), event)) events.push(event);
+  }
+  return events;
+}
+
+function sumEndedBreakMinutes(events: ClockEvent[]): number {
+  let breakMinutes = 0;
+  for (const [index, event] of events.entries()) {
+    const nextEvent = events[index + 1];
+    if (event.kind === 'break_on' && nextEvent) {
+      breakMinutes += calculateMinutesBetween(event.at, nextEvent.at);
+    }
+  }
+  return breakMinutes;
+}
+
+/**
+ * Groups `clockEvents` into work periods, earliest first. Rejected events are left out, as are
+ * unsynced events that break their work period's state order, which the server will reject.
+ */
+export function listWorkPeriods(clockEvents: ClockEvent[]): ClockedWorkPeriod[] {
+  const sortedEvents = sortClockEvents(
+    clockEvents.filter((event) => event.syncState !== 'rejected'),
+  );
+  const eventsByShiftOnId = groupBy(sortedEvents, (event) => event.shiftOnEventId);
+
+  return sortedEvents
+    .filter((event) => event.kind === 'shift_on')
+    .map((shiftOnEvent) => {
+      const events = collectWorkPeriodEvents(
+        shiftOnEvent,
+        eventsByShiftOnId[shiftOnEvent.id] ?? [],
+      );
+      return {
+        shiftOnEventId: shiftOnEvent.id,
+        shiftId: shiftOnEvent.shiftId,
+        date: shiftOnEvent.date,
+        start: shiftOnEvent.at,
+        end: events.find((event) => event.kind === 'shift_off')?.at ?? null,
+        breakMinutes: sumEndedBreakMinutes(events),
+        events,
+      };
+    });
+}
+
+/** Returns the latest work period if it is still open. */
+export function findOpenWorkPeriod(clockEvents: ClockEvent[]): ClockedWorkPeriod | undefined {
+  const latestWorkPeriod = listWorkPeriods(clockEvents).at(-1);
+  return latestWorkPeriod?.end === null ? latestWorkPeriod : undefined;
+}
+
+/** Returns the minutes worked by `now` in an open work period. They stand still during a break. */
+export function calculateRunningMinutes(openWorkPeriod: ClockedWorkPeriod, now: Date): number {
+  const lastEvent = openWorkPeriod.events.at(-1);
+  const workedUntil = lastEvent?.kind === 'break_on' ? lastEvent.at : now.toISOString();
+  const elapsedMinutes = calculateMinutesBetween(openWorkPeriod.start, workedUntil);
+  return Math.max(0, elapsedMinutes - openWorkPeriod.breakMinutes);
+}
+
+/** Returns the minutes from start to end, breaks included: 0 while the work period is open. */
+export function calculateElapsedMinutes({ start, end }: Pick<WorkPeriod, 'start' | 'end'>): number {
+  return end === null ? 0 : calculateMinutesBetween(start, end);
+}
+
+export function hasBreakEvent(workPeriod: ClockedWorkPeriod): boolean {
+  return workPeriod.events.some((event) => event.kind === 'break_on');
+}
