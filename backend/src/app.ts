@@ -1,0 +1,55 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyCors from '@fastify/cors';
+import fastifyHelmet from '@fastify/helmet';
+import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import { registerRoutes } from './controllers/routes';
+import type { DatabasePool } from './data/database';
+import { registerAuthorization } from './http/authorization';
+import { handleError } from './http/errorHandler';
+import { DEFAULT_BODY_LIMIT_BYTES } from './http/limits';
+import { registerOpenApi } from './http/openApi';
+import { compileValidator } from './http/validation';
+import { ApiError } from './services/errors';
+
+export interface AppOptions {
+  database: DatabasePool;
+  jwtSecret: string;
+  getCurrentTime: () => Date;
+  logger: FastifyServerOptions['logger'];
+}
+
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const { database, jwtSecret, getCurrentTime, logger } = options;
+  const app = fastify({
+    logger,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    frameworkErrors: handleError,
+  });
+
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError(404, 'not_found', `No ${request.method} route has this path`);
+  });
+
+  await app.register(fastifyHelmet);
+  // Any origin may call: credentials travel in the bearer header, never in a cookie.
+  await app.register(fastifyCors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  // Phones keep an HTTP disk cache, which would outlive a sign-out.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  await registerAuthorization(app, {
+    jwtSecret,
+    createRequestContext: () => ({ database, now: getCurrentTime() }),
+  });
+  await registerOpenApi(app);
+  registerRoutes(app.withTypeProvider<ZodTypeProvider>());
+  return app;
+}

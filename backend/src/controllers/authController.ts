@@ -1,0 +1,80 @@
+import {
+  activationCodeRequestSchema,
+  activationCodeSchema,
+  activationSchema,
+  passwordChangeSchema,
+  signInSchema,
+  type TokenClaims,
+  type TokenResponse,
+  tokenResponseSchema,
+} from '@shiftlark/domain/schemas/auth';
+import { z } from 'zod';
+
+import type { Api } from '../http/api';
+import { access } from '../http/authorization';
+import {
+  activateAccount,
+  issueActivationCodeByExternalId,
+} from '../services/accounts/activationService';
+import { changePassword, signIn } from '../services/accounts/passwordService';
+import { buildTokenClaims, endSession } from '../services/accounts/sessionService';
+
+export function registerAuthRoutes(api: Api): void {
+  const signToken = (claims: TokenClaims): TokenResponse => ({ token: api.jwt.sign(claims) });
+
+  api.post('/auth/activate', {
+    config: access.anyone,
+    schema: {
+      summary: 'Redeem an activation code and set a password',
+      body: activationSchema,
+      response: { 200: tokenResponseSchema },
+    },
+    handler: async (request) => signToken(await activateAccount(request.context, request.body)),
+  });
+
+  api.post('/auth/sign-in', {
+    config: access.anyone,
+    schema: { summary: 'Sign in', body: signInSchema, response: { 200: tokenResponseSchema } },
+    handler: async (request) => signToken(await signIn(request.context, request.body)),
+  });
+
+  api.post('/auth/renew', {
+    config: access.employees,
+    schema: {
+      summary: 'Get a token that lasts another 30 days',
+      response: { 200: tokenResponseSchema },
+    },
+    handler: (request) => signToken(buildTokenClaims(request.employeeContext)),
+  });
+
+  api.post('/auth/change-password', {
+    config: access.employees,
+    schema: {
+      summary: 'Change the password, revoke all tokens and get a new one',
+      body: passwordChangeSchema,
+      response: { 200: tokenResponseSchema },
+    },
+    handler: async (request) =>
+      signToken(await changePassword(request.employeeContext, request.body)),
+  });
+
+  api.post('/auth/sign-out', {
+    config: access.employees,
+    schema: { summary: "Revoke this session's tokens", response: { 204: z.undefined() } },
+    handler: async (request, reply) => {
+      await endSession(request.employeeContext);
+      return reply.code(204).send();
+    },
+  });
+
+  api.post('/connector/activation-codes', {
+    config: access.connector,
+    schema: {
+      summary: 'Issue a single-use activation code',
+      body: activationCodeRequestSchema,
+      response: { 200: activationCodeSchema },
+    },
+    handler: (request) =>
+      issueActivationCodeByExternalId(request.businessContext, request.body.employeeExternalId),
+  });
+}

@@ -1,0 +1,56 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+/** Runs queries: either the pool, or the one connection of a transaction. */
+export type Database = Omit<NodePgDatabase, 'transaction'>;
+export type DatabasePool = Database & { $client: pg.Pool };
+
+export function createDatabasePool(connectionString: string): DatabasePool {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  // A lost connection fails its own query and leaves the pool. Its 'error' event needs a listener
+  // only so that it does not end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
+function memoizeWeakly<Key extends object, Value>(
+  create: (key: Key) => Value,
+): (key: Key) => Value {
+  const values = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = values.get(key) ?? create(key);
+    values.set(key, value);
+    return value;
+  };
+}
+
+const getConnection = memoizeWeakly((client: pg.PoolClient) =>
+  drizzle(client, { casing: 'snake_case' }),
+);
+
+/** Builds a hot-path query once per connection, instead of once per request. */
+export function definePreparedQuery<Query>(
+  prepare: (database: Database) => Query,
+): (database: Database) => Query {
+  return memoizeWeakly(prepare);
+}
+
+/**
+ * Commits when `work` resolves and rolls back when it rejects. Unlike Drizzle's transaction object,
+ * the one that `work` receives lives as long as its connection, so prepared queries are reused.
+ */
+export async function runInTransaction<Result>(
+  pool: DatabasePool,
+  work: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.$client.connect();
+  try {
+    const connection = getConnection(client);
+    return await connection.transaction(() => work(connection));
+  } finally {
+    client.release();
+  }
+}

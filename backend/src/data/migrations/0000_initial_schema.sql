@@ -1,0 +1,136 @@
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"business_id" uuid NOT NULL,
+	"actor_employee_id" uuid,
+	"subject_employee_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"record_id" uuid,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"code" text NOT NULL,
+	"timezone" text NOT NULL,
+	"tax_number" text,
+	"currency" text DEFAULT 'AUD' NOT NULL,
+	"country_code" text DEFAULT 'AU' NOT NULL,
+	"week_starts_on" integer DEFAULT 1 NOT NULL,
+	"default_break_threshold_minutes" integer DEFAULT 0 NOT NULL,
+	"connector_key_hash" text NOT NULL,
+	"connector_last_seen" timestamp with time zone,
+	CONSTRAINT "businesses_code_unique" UNIQUE("code"),
+	CONSTRAINT "businesses_connector_key_hash_unique" UNIQUE("connector_key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "clock_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"date" date NOT NULL,
+	"sequence_number" bigint NOT NULL,
+	"shift_on_event_id" uuid NOT NULL,
+	"shift_id" uuid,
+	"lat" double precision,
+	"lng" double precision,
+	"accuracy_m" double precision,
+	"captured_offline" boolean NOT NULL,
+	"is_location_mocked" boolean NOT NULL,
+	"has_clock_skew" boolean NOT NULL,
+	"duration_minutes" integer,
+	"sync_state" text NOT NULL,
+	"rejection_reason" text,
+	"device_id" text,
+	"received_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "credential_failures" (
+	"account_key" text NOT NULL,
+	"failed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "credentials" (
+	"employee_id" uuid PRIMARY KEY NOT NULL,
+	"password_hash" text,
+	"activation_code_hash" text,
+	"activation_code_expires_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "employees" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"role" text NOT NULL,
+	"first_name" text NOT NULL,
+	"last_name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"address" text,
+	"emergency_name" text,
+	"emergency_phone" text,
+	"bank_last4" text,
+	"default_break_minutes" integer,
+	"employment_end_date" date,
+	"activated_at" timestamp with time zone,
+	"last_published" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"external_id" text,
+	"employee_id" uuid,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone NOT NULL,
+	"role" text NOT NULL,
+	"location" text NOT NULL,
+	"notes" text NOT NULL,
+	"changed_at" timestamp with time zone,
+	"status" text NOT NULL,
+	"last_published" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "timesheets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"worked_minutes" integer NOT NULL,
+	"break_minutes" integer NOT NULL,
+	"is_default_break" boolean NOT NULL,
+	"status" text NOT NULL,
+	"work_periods" jsonb NOT NULL,
+	CONSTRAINT "timesheets_worked_minutes_check" CHECK ("timesheets"."worked_minutes" >= 0)
+);
+--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_employee_id_employees_id_fk" FOREIGN KEY ("actor_employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_employee_id_employees_id_fk" FOREIGN KEY ("subject_employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "employees" ADD CONSTRAINT "employees_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timesheets" ADD CONSTRAINT "timesheets_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_business_id_created_at_index" ON "audit_entries" USING btree ("business_id","created_at");--> statement-breakpoint
+CREATE INDEX "clock_events_employee_id_date_index" ON "clock_events" USING btree ("employee_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "clock_events_auto_break_unique" ON "clock_events" USING btree ("employee_id","date") WHERE "clock_events"."kind" = 'auto_break';--> statement-breakpoint
+CREATE INDEX "credential_failures_account_key_index" ON "credential_failures" USING btree ("account_key");--> statement-breakpoint
+CREATE INDEX "credential_failures_failed_at_index" ON "credential_failures" USING btree ("failed_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "employees_external_id_unique" ON "employees" USING btree ("business_id","external_id");--> statement-breakpoint
+CREATE INDEX "employees_username_index" ON "employees" USING btree ("business_id",lower("external_id"));--> statement-breakpoint
+CREATE INDEX "employees_email_index" ON "employees" USING btree ("business_id",lower("email"));--> statement-breakpoint
+CREATE INDEX "sessions_employee_id_index" ON "sessions" USING btree ("employee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "shifts_external_id_unique" ON "shifts" USING btree ("business_id","external_id");--> statement-breakpoint
+CREATE INDEX "shifts_employee_id_start_index" ON "shifts" USING btree ("employee_id","start");--> statement-breakpoint
+CREATE INDEX "shifts_business_id_start_index" ON "shifts" USING btree ("business_id","start");--> statement-breakpoint
+CREATE UNIQUE INDEX "timesheets_date_unique" ON "timesheets" USING btree ("employee_id","date");

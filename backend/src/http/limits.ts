@@ -1,0 +1,5 @@
+const BYTES_PER_MEBIBYTE = 1024 * 1024;
+
+export const DEFAULT_BODY_LIMIT_BYTES = BYTES_PER_MEBIBYTE;
+/** For the connector's `PUT` routes. */
+export const PUBLISH_BODY_LIMIT_BYTES = 32 * BYTES_PER_MEBIBYTE;

@@ -1,0 +1,19 @@
+import type { Business } from '@shiftlark/domain/schemas/business';
+import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant } from './columns';
+
+export const businesses = pgTable('businesses', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  // Stored in upper case, so that uniqueness ignores case as sign-in does.
+  code: text().notNull().unique(),
+  timezone: text().notNull(),
+  taxNumber: text(),
+  currency: text().notNull().default('AUD'),
+  countryCode: text().$type<Business['countryCode']>().notNull().default('AU'),
+  weekStartsOn: integer().notNull().default(1),
+  defaultBreakThresholdMinutes: integer().notNull().default(0),
+  connectorKeyHash: text().notNull().unique('businesses_connector_key_hash_unique'),
+  connectorLastSeen: instant(),
+});

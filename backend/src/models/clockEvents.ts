@@ -1,0 +1,61 @@
+import {
+  CLOCK_EVENT_KINDS,
+  type ClockEvent,
+  REJECTION_REASONS,
+} from '@shiftlark/domain/schemas/clockEvent';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { instant } from './columns';
+import { employees } from './employees';
+import { shifts } from './shifts';
+
+export const clockEvents = pgTable(
+  'clock_events',
+  {
+    // The phone makes the id, so a retry cannot store an event twice.
+    id: uuid().primaryKey(),
+    employeeId: uuid()
+      .notNull()
+      .references(() => employees.id),
+    kind: text({ enum: CLOCK_EVENT_KINDS }).notNull(),
+    at: instant().notNull(),
+    date: date().notNull(),
+    sequenceNumber: bigint({ mode: 'number' }).notNull(),
+    // No foreign key: a rejected event may name a shift_on that never arrived.
+    shiftOnEventId: uuid().notNull(),
+    shiftId: uuid().references(() => shifts.id),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    accuracyM: doublePrecision(),
+    capturedOffline: boolean().notNull(),
+    isLocationMocked: boolean().notNull(),
+    hasClockSkew: boolean().notNull(),
+    durationMinutes: integer(),
+    syncState: text().$type<ClockEvent['syncState']>().notNull(),
+    rejectionReason: text({ enum: REJECTION_REASONS }),
+    /** Null for an event that the server recorded. */
+    deviceId: text(),
+    receivedAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.employeeId, table.date),
+    // A second auto_break would deduct the default break twice.
+    uniqueIndex('clock_events_auto_break_unique')
+      .on(table.employeeId, table.date)
+      .where(sql`${table.kind} = 'auto_break'`),
+  ],
+);
+
+export type ClockEventRow = typeof clockEvents.$inferSelect;

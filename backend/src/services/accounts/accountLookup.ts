@@ -1,0 +1,57 @@
+import type { AccountName } from '@shiftlark/domain/schemas/auth';
+import { and, eq, or, sql } from 'drizzle-orm';
+
+import type { Database } from '../../data/database';
+import { businesses } from '../../models/businesses';
+import { credentials } from '../../models/credentials';
+import { type EmployeeRow, employees } from '../../models/employees';
+import type { RequestContext } from '../context';
+import { InvalidCredentialsError } from '../errors';
+import { verifyWithThrottle } from './credentialThrottle';
+import { hashSecret } from './secrets';
+
+type CredentialRow = typeof credentials.$inferSelect;
+
+/** Returns several accounts when relatives share an e-mail address. */
+function listAccounts(
+  database: Database,
+  { businessCode, username }: AccountName,
+): Promise<{ employee: EmployeeRow; credential: CredentialRow }[]> {
+  return database
+    .select({ employee: employees, credential: credentials })
+    .from(employees)
+    .innerJoin(businesses, eq(businesses.id, employees.businessId))
+    .innerJoin(credentials, eq(credentials.employeeId, employees.id))
+    .where(
+      and(
+        eq(businesses.code, businessCode),
+        or(
+          sql`lower(${employees.externalId}) = lower(${username})`,
+          sql`lower(${employees.email}) = lower(${username})`,
+        ),
+      ),
+    )
+    .orderBy(employees.id);
+}
+
+/** Returns the employee with `accountName` whose credential passes `isMatch`. Failures are throttled. */
+export async function identifyEmployee(
+  context: RequestContext,
+  accountName: AccountName,
+  isMatch: (credential: CredentialRow) => boolean | Promise<boolean>,
+): Promise<EmployeeRow> {
+  const accounts = await listAccounts(context.database, accountName);
+  // An unknown name is throttled too, so that a 429 does not reveal that an account exists.
+  const accountKey =
+    accounts[0]?.employee.id ??
+    hashSecret(`${accountName.businessCode}/${accountName.username.toLowerCase()}`);
+
+  const employee = await verifyWithThrottle(context, accountKey, async () => {
+    for (const account of accounts) {
+      if (await isMatch(account.credential)) return account.employee;
+    }
+    return undefined;
+  });
+  if (!employee) throw new InvalidCredentialsError();
+  return employee;
+}

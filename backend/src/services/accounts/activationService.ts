@@ -1,0 +1,91 @@
+import type { ActivationCode, ActivationInput, TokenClaims } from '@shiftlark/domain/schemas/auth';
+import { addHours } from 'date-fns/addHours';
+import { and, eq } from 'drizzle-orm';
+
+import { runInTransaction } from '../../data/database';
+import { credentials } from '../../models/credentials';
+import { employees } from '../../models/employees';
+import { writeAuditEntry } from '../auditLog';
+import type { BusinessContext, RequestContext } from '../context';
+import { InvalidCredentialsError, NotFoundError } from '../errors';
+import { identifyEmployee } from './accountLookup';
+import { hashPassword } from './passwordService';
+import { generateActivationCode, hashActivationCode } from './secrets';
+import { createSession, revokeSessions } from './sessionService';
+
+const ACTIVATION_CODE_LIFETIME_HOURS = 7 * 24;
+
+/** Replaces any earlier code. The current password keeps working until the new code is used. */
+export async function issueActivationCode(
+  context: BusinessContext,
+  employeeId: string,
+): Promise<ActivationCode> {
+  const activationCode = generateActivationCode();
+  const expiresAt = addHours(context.now, ACTIVATION_CODE_LIFETIME_HOURS).toISOString();
+  const codeColumns = {
+    activationCodeHash: hashActivationCode(activationCode),
+    activationCodeExpiresAt: expiresAt,
+  };
+
+  await runInTransaction(context.database, async (transaction) => {
+    await transaction
+      .insert(credentials)
+      .values({ employeeId, ...codeColumns })
+      .onConflictDoUpdate({ target: credentials.employeeId, set: codeColumns });
+    await writeAuditEntry(transaction, context, {
+      action: 'activation_code.issued',
+      subjectEmployeeId: employeeId,
+    });
+  });
+  return { activationCode, expiresAt };
+}
+
+export async function issueActivationCodeByExternalId(
+  context: BusinessContext,
+  externalId: string,
+): Promise<ActivationCode> {
+  const [employee] = await context.database
+    .select({ id: employees.id })
+    .from(employees)
+    .where(
+      and(eq(employees.businessId, context.business.id), eq(employees.externalId, externalId)),
+    );
+  if (!employee) throw new NotFoundError('Employee', externalId);
+  return issueActivationCode(context, employee.id);
+}
+
+/** Redeems an activation code, for a first password or a reset. Revokes the employee's sessions. */
+export async function activateAccount(
+  context: RequestContext,
+  input: ActivationInput,
+): Promise<TokenClaims> {
+  const now = context.now.toISOString();
+  const codeHash = hashActivationCode(input.activationCode);
+  const employee = await identifyEmployee(
+    context,
+    input,
+    ({ activationCodeHash, activationCodeExpiresAt }) =>
+      activationCodeHash === codeHash &&
+      activationCodeExpiresAt !== null &&
+      now < activationCodeExpiresAt,
+  );
+  const passwordHash = await hashPassword(input.password);
+
+  return runInTransaction(context.database, async (transaction) => {
+    // Matching the hash again lets only one of two concurrent requests redeem the code.
+    const { rowCount } = await transaction
+      .update(credentials)
+      .set({ passwordHash, activationCodeHash: null, activationCodeExpiresAt: null })
+      .where(
+        and(eq(credentials.employeeId, employee.id), eq(credentials.activationCodeHash, codeHash)),
+      );
+    if (rowCount === 0) throw new InvalidCredentialsError();
+
+    await transaction
+      .update(employees)
+      .set({ activatedAt: employee.activatedAt ?? now })
+      .where(eq(employees.id, employee.id));
+    await revokeSessions(transaction, [employee.id]);
+    return createSession(transaction, employee, context.now);
+  });
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { isEmployedOn } from '@shiftlark/domain/employment';
+import type { TokenClaims } from '@shiftlark/domain/schemas/auth';
+import type { Employee } from '@shiftlark/domain/schemas/employee';
+import { getUnixTime } from 'date-fns/getUnixTime';
+import { eq, sql } from 'drizzle-orm';
+
+import { isAnyOf } from '../../data/bulkQueries';
+import { type Database, definePreparedQuery } from '../../data/database';
+import { businesses } from '../../models/businesses';
+import { employees } from '../../models/employees';
+import { sessions } from '../../models/sessions';
+import type { EmployeeContext, RequestContext } from '../context';
+
+const TOKEN_LIFETIME_SECONDS = 30 * 24 * 60 * 60;
+
+const selectSession = definePreparedQuery((database) =>
+  database
+    .select({ employee: employees, business: businesses })
+    .from(sessions)
+    .innerJoin(employees, eq(employees.id, sessions.employeeId))
+    .innerJoin(businesses, eq(businesses.id, employees.businessId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('select_session'),
+);
+
+export function buildTokenClaims({
+  employee,
+  sessionId,
+  now,
+}: Pick<EmployeeContext, 'employee' | 'sessionId' | 'now'>): TokenClaims {
+  return {
+    sub: employee.id,
+    sid: sessionId,
+    role: employee.role,
+    businessId: employee.businessId,
+    iat: getUnixTime(now),
+    exp: getUnixTime(now) + TOKEN_LIFETIME_SECONDS,
+  };
+}
+
+export async function createSession(
+  database: Database,
+  employee: Employee,
+  now: Date,
+): Promise<TokenClaims> {
+  const sessionId = randomUUID();
+  await database
+    .insert(sessions)
+    .values({ id: sessionId, employeeId: employee.id, createdAt: now.toISOString() });
+  return buildTokenClaims({ employee, sessionId, now });
+}
+
+/** Returns the caller's context, or undefined when `claims` have expired or were revoked. */
+export async function authenticateEmployee(
+  context: RequestContext,
+  claims: TokenClaims,
+): Promise<EmployeeContext | undefined> {
+  if (claims.exp <= getUnixTime(context.now)) return undefined;
+  const [session] = await selectSession(context.database).execute({ sessionId: claims.sid });
+  if (!session) return undefined;
+
+  const { employee, business } = session;
+  const isEmployed = isEmployedOn(employee, toBusinessDate(context.now, business.timezone));
+  const role = isEmployed ? employee.role : 'employee';
+  return { ...context, business, employee: { ...employee, role }, sessionId: claims.sid };
+}
+
+export async function endSession({ database, sessionId }: EmployeeContext): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function revokeSessions(transaction: Database, employeeIds: string[]): Promise<void> {
+  await transaction.delete(sessions).where(isAnyOf(sessions.employeeId, employeeIds));
+}

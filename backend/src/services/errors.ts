@@ -1,0 +1,68 @@
+import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
+import { toDotPath } from 'zod/v4/core';
+
+const MAX_SUMMARIZED_DETAIL_COUNT = 10;
+
+/** A refusal that is sent to the client as `{code, message, details}`. */
+export class ApiError extends Error {
+  constructor(
+    readonly statusCode: number,
+    readonly code: string,
+    message: string,
+    readonly details?: ErrorDetail[],
+  ) {
+    super(message);
+  }
+}
+
+function formatDetail({ path, message, value }: ErrorDetail): string {
+  const valueSuffix = value === undefined ? '' : ` (received ${JSON.stringify(value)})`;
+  return `${toDotPath(path) || 'body'}: ${message}${valueSuffix}`;
+}
+
+export class InvalidInputError extends ApiError {
+  constructor(details: ErrorDetail[]) {
+    const summary = details.slice(0, MAX_SUMMARIZED_DETAIL_COUNT).map(formatDetail).join('; ');
+    super(400, 'invalid_input', summary, details);
+  }
+}
+
+/** A 401 signs the user out, so only a bad token, sign-in or activation code may cause one. */
+export class InvalidTokenError extends ApiError {
+  constructor() {
+    super(401, 'invalid_token', 'The bearer token is missing, expired or revoked');
+  }
+}
+
+/** The same for every cause, so that it does not reveal which accounts exist. */
+export class InvalidCredentialsError extends ApiError {
+  constructor() {
+    super(401, 'invalid_credentials', 'Not linked to an employer yet');
+  }
+}
+
+export class ForbiddenError extends ApiError {
+  constructor(message: string) {
+    super(403, 'forbidden', message);
+  }
+}
+
+/** Also answers for a row that exists but that the caller may not see. */
+export class NotFoundError extends ApiError {
+  constructor(recordName: string, id: string) {
+    super(404, 'not_found', `${recordName} ${id} was not found`);
+  }
+}
+
+/** Each refusal has its own `code`, which the app maps to the employee's words. */
+export class ConflictError extends ApiError {
+  constructor(code: string, message: string) {
+    super(409, code, message);
+  }
+}
+
+export class ThrottledError extends ApiError {
+  constructor(message: string) {
+    super(429, 'throttled', message);
+  }
+}

@@ -1,0 +1,65 @@
+import { describe, expect } from 'vitest';
+
+import { TEST_JWT_SECRET } from '../../dev/harness/testApi';
+import { buildApp } from '../src/app';
+import { it, TEST_NOW } from './support/fixtures';
+
+describe('the API', () => {
+  it('answers GET /health without a token', async ({ api }) => {
+    expect(await api.anonymous.get('/health')).toMatchObject({ status: 200 });
+  });
+
+  it('serves its OpenAPI document', async ({ api }) => {
+    const response = await api.anonymous.get('/openapi.json');
+
+    expect(Object.keys(response.body.paths['/clock-events'])).toEqual(['post', 'get']);
+  });
+
+  it('forbids caching of responses', async ({ employee }) => {
+    const response = await employee.get('/me');
+
+    expect(response.headers.get('cache-control')).toBe('no-store');
+  });
+
+  it('answers 404 for an unknown path', async ({ api }) => {
+    expect(await api.anonymous.get('/unknown')).toMatchObject({
+      status: 404,
+      body: { code: 'not_found' },
+    });
+  });
+
+  it('answers 400 for malformed JSON', async ({ api }) => {
+    const response = await fetch(`${api.url}/auth/sign-in`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: '{"businessCode":',
+    });
+
+    expect(response.status).toBe(400);
+  });
+
+  it('answers 403 to a manager on a connector route', async ({ manager }) => {
+    expect(await manager.get('/connector/employees')).toMatchObject({ status: 403 });
+  });
+
+  it('answers 403 to a connector key on an app route', async ({ connector }) => {
+    expect(await connector.get('/me')).toMatchObject({ status: 403 });
+  });
+
+  it('admits nobody to a route that declares no roles', async ({ api, manager }) => {
+    const app = await buildApp({
+      database: api.database,
+      jwtSecret: TEST_JWT_SECRET,
+      getCurrentTime: () => new Date(TEST_NOW),
+      logger: false,
+    });
+    app.get('/undeclared', () => ({}));
+
+    const response = await app.inject({
+      url: '/undeclared',
+      headers: { authorization: `Bearer ${manager.token}` },
+    });
+
+    expect(response.statusCode).toBe(403);
+  });
+});

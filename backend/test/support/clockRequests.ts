@@ -1,0 +1,24 @@
+import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
+
+import { requireSuccess } from '../../../dev/harness/apiClient';
+import { TEST_NOW } from './fixtures';
+
+export function postClockEvents(employee, events, deviceSentAt = TEST_NOW) {
+  return employee.post('/clock-events', { deviceId: 'test-phone', deviceSentAt, events });
+}
+
+/** Returns the sync results. */
+export async function syncClockEvents(employee, events, deviceSentAt = TEST_NOW) {
+  const { results } = await requireSuccess(postClockEvents(employee, events, deviceSentAt));
+  return results;
+}
+
+export async function listClockEvents(employee, from = TEST_DATE, to = from) {
+  const { items } = await requireSuccess(employee.get(`/clock-events?from=${from}&to=${to}`));
+  return items;
+}
+
+export async function listTimesheets(employee, from = TEST_DATE, to = from) {
+  const { items } = await requireSuccess(employee.get(`/timesheets?from=${from}&to=${to}`));
+  return items;
+}

@@ -1,0 +1,112 @@
+import { randomBytes } from 'node:crypto';
+
+import { createDatabasePool } from '@shiftlark/backend/data/database';
+import { migrateDatabase } from '@shiftlark/backend/data/migrate';
+import dotenv from 'dotenv';
+import pg from 'pg';
+
+import { SetupError } from './setupError';
+
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/shiftlark_dev';
+const CONNECTION_TIMEOUT_MS = 5000;
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
+
+export interface ScratchDatabase {
+  url: string;
+  drop: () => Promise<void>;
+}
+
+/** Returns `DATABASE_URL` from the environment or the repository's `.env`, or a localhost default. */
+export function getDatabaseUrl(): string {
+  dotenv.config({ path: new URL('../../.env', import.meta.url), quiet: true });
+  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+}
+
+function buildEnvironmentLine(host = 'localhost:5432'): string {
+  return `  DATABASE_URL=postgres://USER:PASSWORD@${host}/shiftlark_dev`;
+}
+
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  if (!URL.canParse(databaseUrl)) {
+    throw new SetupError(
+      `DATABASE_URL is not a URL. Put a line like this in .env:\n${buildEnvironmentLine()}`,
+    );
+  }
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+function describeConnectionFailure(error: unknown, client: pg.Client): string {
+  const host = `${client.host}:${client.port}`;
+  // pg reports a missing password itself, as a SASL error.
+  const isLoginRefused = error instanceof pg.DatabaseError || String(error).includes('SASL');
+  return isLoginRefused
+    ? `PostgreSQL at ${host} refused the login of user "${client.user}".\n` +
+        `Put a user and password that it accepts in .env:\n${buildEnvironmentLine(host)}`
+    : `PostgreSQL is unreachable at ${host}.\n` +
+        `Start it, or put its address in .env:\n${buildEnvironmentLine('HOST:PORT')}`;
+}
+
+async function runOnServer(
+  databaseUrl: string,
+  work: (client: pg.Client) => Promise<unknown>,
+): Promise<void> {
+  const client = new pg.Client({
+    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  try {
+    await client.connect().catch((error: unknown) => {
+      throw new SetupError(describeConnectionFailure(error, client));
+    });
+    await work(client);
+  } finally {
+    await client.end();
+  }
+}
+
+export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  return runOnServer(databaseUrl, async (client) => {
+    const name = getDatabaseName(databaseUrl);
+    const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
+    if (rowCount) return;
+
+    try {
+      await client.query(
+        `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
+      );
+    } catch (error) {
+      if (!(error instanceof pg.DatabaseError) || error.code !== INSUFFICIENT_PRIVILEGE_CODE)
+        throw error;
+      throw new SetupError(
+        `PostgreSQL forbids user "${client.user}" to create a database.\n` +
+          `Run this in psql as a superuser:\n  ALTER ROLE "${client.user}" CREATEDB;`,
+      );
+    }
+  });
+}
+
+/** Creates a database with no tables on the server of `DATABASE_URL`. */
+export async function createEmptyDatabase(): Promise<ScratchDatabase> {
+  const name = `shiftlark_scratch_${randomBytes(6).toString('hex')}`;
+  const url = replaceDatabaseName(getDatabaseUrl(), name);
+  await createDatabaseIfMissing(url);
+  return {
+    url,
+    drop: () => runOnServer(url, (client) => client.query(`drop database ${name} with (force)`)),
+  };
+}
+
+/** Creates a migrated database on the server of `DATABASE_URL`. */
+export async function createScratchDatabase(): Promise<ScratchDatabase> {
+  const scratchDatabase = await createEmptyDatabase();
+  const pool = createDatabasePool(scratchDatabase.url);
+  await migrateDatabase(pool);
+  await pool.$client.end();
+  return scratchDatabase;
+}

@@ -1,0 +1,25 @@
+import { execFile } from 'node:child_process';
+
+import { REPOSITORY_DIRECTORY } from './paths';
+
+export interface ScriptResult {
+  exitCode: number | null;
+  stdout: string;
+  stderr: string;
+}
+
+/** Runs a TypeScript entry point to its end. `scriptPath` is relative to the repository. */
+export function runScript(
+  scriptPath: string,
+  scriptArguments: string[],
+  environment: NodeJS.ProcessEnv,
+): Promise<ScriptResult> {
+  return new Promise((resolve) => {
+    const childProcess = execFile(
+      process.execPath,
+      ['--import', 'tsx', scriptPath, ...scriptArguments],
+      { cwd: REPOSITORY_DIRECTORY, env: { ...process.env, ...environment } },
+      (_error, stdout, stderr) => resolve({ exitCode: childProcess.exitCode, stdout, stderr }),
+    );
+  });
+}
