@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit/array';
+
 import type { ClockEvent, PressKind } from './schemas/clockEvent';
 
 export type ClockState = 'off' | 'on_shift' | 'on_break';
@@ -23,6 +25,14 @@ export function compareClockEvents(left: SequencedEvent, right: SequencedEvent):
 
 export function sortClockEvents<Event extends SequencedEvent>(events: Event[]): Event[] {
   return [...events].sort(compareClockEvents);
+}
+
+/** Merges by id, in order. The server's copy of an event wins, because its sync result is final. */
+export function mergeClockEvents(
+  serverEvents: ClockEvent[],
+  localEvents: ClockEvent[],
+): ClockEvent[] {
+  return sortClockEvents(uniqBy([...serverEvents, ...localEvents], (event) => event.id));
 }
 
 /** Returns the state of a valid sequence that ends with `lastEvent`. */

@@ -1,11 +1,20 @@
 import { sumBy } from 'es-toolkit/math';
 
+import type { Business } from './schemas/business';
 import type { ClockEvent } from './schemas/clockEvent';
+import type { Employee } from './schemas/employee';
 import { calculateElapsedMinutes, hasBreakEvent, listWorkPeriods } from './workPeriod';
 
 export interface DefaultBreakPolicy {
   defaultBreakMinutes: number | null;
   defaultBreakThresholdMinutes: number;
+}
+
+export function getDefaultBreakPolicy(employee: Employee, business: Business): DefaultBreakPolicy {
+  return {
+    defaultBreakMinutes: employee.defaultBreakMinutes,
+    defaultBreakThresholdMinutes: business.defaultBreakThresholdMinutes,
+  };
 }
 
 export type DefaultBreakExemption = 'break_taken' | 'not_set' | 'below_threshold' | 'too_short';

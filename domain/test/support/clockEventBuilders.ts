@@ -3,9 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { addCalendarDays, toInstant } from '../../src/businessDate';
 import type { ClockEvent } from '../../src/schemas/clockEvent';
 
+export const TEST_EMPLOYEE_ID = '00000000-0000-4000-8000-000000000001';
 export const TEST_TIMEZONE = 'Australia/Sydney';
 /** A Monday. */
 export const TEST_DATE = '2027-03-08';
+/** Wednesday 10 March 2027, 18:00 in Sydney: the API's time at the start of each backend test. */
+export const TEST_NOW = '2027-03-10T07:00:00.000Z';
 
 let lastSequenceNumber = 0;
 
@@ -19,7 +22,7 @@ export function buildClockEvent(overrides: Partial<ClockEvent> = {}): ClockEvent
   lastSequenceNumber += 1;
   return {
     id,
-    employeeId: '00000000-0000-4000-8000-000000000001',
+    employeeId: TEST_EMPLOYEE_ID,
     kind: 'shift_on',
     at: toTestInstant('09:00'),
     date: TEST_DATE,

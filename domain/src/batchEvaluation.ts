@@ -1,0 +1,42 @@
+import { keyBy } from 'es-toolkit/array';
+
+import { toBusinessDate } from './businessDate';
+import { findRejections, hasClockSkew } from './eventRejection';
+import type { Business } from './schemas/business';
+import type { ClockEvent, ClockEventBatch } from './schemas/clockEvent';
+import type { Employee } from './schemas/employee';
+
+interface BatchContext {
+  employee: Employee;
+  business: Business;
+  now: Date;
+  acceptedEvents: ClockEvent[];
+}
+
+/** Gives each event of a `batch` of new events its business date, flags and sync result. */
+export function evaluateBatch(
+  batch: ClockEventBatch,
+  { employee, business, now, acceptedEvents }: BatchContext,
+): ClockEvent[] {
+  const eventsById = keyBy([...acceptedEvents, ...batch.events], (event) => event.id);
+  const rejections = findRejections({
+    acceptedEvents,
+    newEvents: batch.events,
+    now,
+    timezone: business.timezone,
+    employmentEndDate: employee.employmentEndDate,
+  });
+
+  return batch.events.map((event) => {
+    const shiftOnEvent = eventsById[event.shiftOnEventId] ?? event;
+    return {
+      ...event,
+      employeeId: employee.id,
+      date: toBusinessDate(shiftOnEvent.at, business.timezone),
+      durationMinutes: null,
+      hasClockSkew: hasClockSkew(batch.deviceSentAt, now),
+      syncState: rejections.has(event.id) ? 'rejected' : 'synced',
+      rejectionReason: rejections.get(event.id) ?? null,
+    };
+  });
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+
+import type { IconName } from '../../constants/icons';
+import {
+  type AppTheme,
+  MIN_TOUCH_TARGET,
+  radius,
+  spacing,
+  type Tone,
+  useAppTheme,
+} from '../../constants/theme';
+import { Icon } from '../layouts/Icon';
+
+type ButtonMode = 'contained' | 'tonal' | 'outlined' | 'text';
+
+export interface ActionButtonProps {
+  label: string;
+  onPress: () => unknown;
+  mode?: ButtonMode;
+  tone?: Tone;
+  icon?: IconName;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+  /** For a `label` that is ambiguous without the row around it. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function getButtonColors(
+  { colors, tones }: AppTheme,
+  { mode, tone, isDisabled }: { mode: ButtonMode; tone: Tone; isDisabled: boolean },
+): { color: string; backgroundColor?: string } {
+  const { main, onMain, container } = tones[tone];
+  if (isDisabled) {
+    return {
+      color: colors.onSurfaceDisabled,
+      backgroundColor: mode === 'text' ? undefined : colors.surfaceDisabled,
+    };
+  }
+  if (mode === 'contained') return { color: onMain, backgroundColor: main };
+  return { color: main, backgroundColor: mode === 'tonal' ? container : undefined };
+}
+
+/** Unlike Paper's Button, which truncates its label, this one wraps it at large text sizes. */
+export function ActionButton(props: ActionButtonProps): ReactNode {
+  const {
+    label,
+    icon,
+    mode = 'contained',
+    tone = 'primary',
+    isDisabled = false,
+    isLoading = false,
+  } = props;
+  const theme = useAppTheme();
+  const { color, backgroundColor } = getButtonColors(theme, { mode, tone, isDisabled });
+
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={props.accessibilityLabel ?? label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => void props.onPress()}
+      style={[
+        styles.button,
+        { backgroundColor },
+        mode === 'outlined' && { borderWidth: 1, borderColor: theme.colors.outline },
+        props.style,
+      ]}
+    >
+      <View style={styles.content}>
+        {isLoading && <ActivityIndicator aria-hidden color={color} />}
+        {icon && !isLoading && <Icon name={icon} color={color} />}
+        <Text
+          variant={mode === 'text' ? 'labelLarge' : 'titleSmall'}
+          style={[styles.label, { color }]}
+        >
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    justifyContent: 'center',
+    minWidth: 80,
+    minHeight: MIN_TOUCH_TARGET,
+    padding: spacing.sm,
+    borderRadius: radius.card,
+  },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  label: { flexShrink: 1, marginHorizontal: spacing.xs, textAlign: 'center' },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+
+import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
+import { Caption } from '../layouts/Caption';
+
+/** When less than this is left for the text, at normal font size, `trailing` moves below it. */
+const MIN_TEXT_WIDTH = 130;
+
+export interface ListRowProps {
+  /** A string is set in bold. */
+  title: ReactNode;
+  /** A string is set as a caption. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const content = (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          {typeof title === 'string' ? <Text variant="titleSmall">{title}</Text> : title}
+          {typeof subtitle === 'string' ? <Caption>{subtitle}</Caption> : subtitle}
+        </View>
+        {trailing}
+      </View>
+    </View>
+  );
+  return onPress ? (
+    <TouchableRipple role="button" onPress={onPress}>
+      {content}
+    </TouchableRipple>
+  ) : (
+    content
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,66 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { type QueryState, QueryStatus } from '../layouts/QueryStatus';
+import { Skeleton } from '../layouts/Skeleton';
+import { useScreenContentStyle } from '../layouts/useScreenContentStyle';
+
+type Paging = Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage' | 'fetchNextPage'>;
+
+interface ListScreenProps<Item> {
+  /** An infinite query loads its next page as the list nears its end. */
+  query: QueryState & Partial<Paging>;
+  /** Undefined until the first download. */
+  items: Item[] | undefined;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  header?: ReactNode;
+  emptyState: ReactElement;
+}
+
+/** A virtualized list with the five states of a screen. It refreshes on pull. */
+export function ListScreen<Item>({
+  query,
+  items,
+  getKey,
+  renderItem,
+  header,
+  emptyState,
+}: ListScreenProps<Item>): ReactNode {
+  const contentStyle = useScreenContentStyle();
+  const refreshProps = usePullToRefresh();
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.error)
+      void query.fetchNextPage?.();
+  }
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }) => renderItem(item)}
+      ListHeaderComponent={
+        <>
+          {header}
+          <QueryStatus query={query} />
+        </>
+      }
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={items ? emptyState : null}
+      ListFooterComponent={query.hasNextPage && !query.error ? <Skeleton cardCount={1} /> : null}
+      onEndReached={loadNextPage}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+});

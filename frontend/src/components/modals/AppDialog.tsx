@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal, Text } from 'react-native-paper';
+
+import type { IconName } from '../../constants/icons';
+import { radius, spacing, useAppTheme } from '../../constants/theme';
+import { IconCircle } from '../layouts/IconCircle';
+
+interface AppDialogProps {
+  icon?: IconName;
+  title: string;
+  children: ReactNode;
+  actions: ReactNode;
+  /** Called for a press outside the dialog and for Android's back button. */
+  onDismiss: () => void;
+}
+
+/** A dialog that scrolls at large text sizes and stays above the keyboard. Mount it to show it. */
+export function AppDialog({
+  icon,
+  title,
+  children,
+  actions,
+  onDismiss,
+}: AppDialogProps): ReactNode {
+  const backgroundColor = useAppTheme().colors.surface;
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Modal
+            visible
+            onDismiss={onDismiss}
+            contentContainerStyle={[styles.dialog, { backgroundColor }]}
+          >
+            <ScrollView
+              role="dialog"
+              aria-label={title}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {icon && <IconCircle icon={icon} size={48} />}
+              <Text role="heading" variant="titleLarge">
+                {title}
+              </Text>
+              {children}
+              <View style={styles.actions}>{actions}</View>
+            </ScrollView>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: { maxHeight: '90%', marginHorizontal: spacing.lg, borderRadius: radius.sheet },
+  content: { gap: spacing.md, padding: spacing.xl },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+});

@@ -1,0 +1,22 @@
+import { ApiRefusalError, ConnectionError } from '../services/api/apiErrors';
+
+const COMMON_MESSAGES: Record<string, string> = {
+  throttled: 'Too many tries. Wait a few minutes, then try again.',
+  not_found: 'This is no longer available.',
+  forbidden: 'You no longer have access to this.',
+};
+
+/** Returns the API's code for a refusal, or 'unknown' for any other error. */
+export function getErrorCode(error: Error): string {
+  return error instanceof ApiRefusalError ? error.code : 'unknown';
+}
+
+/** Says what happened and what to do. `messagesByCode` words the refusals of one route. */
+export function describeError(error: Error, messagesByCode: Record<string, string> = {}): string {
+  if (error instanceof ConnectionError)
+    return 'Can’t reach Shiftlark. Check your connection and try again.';
+  const code = getErrorCode(error);
+  return (
+    messagesByCode[code] ?? COMMON_MESSAGES[code] ?? 'Something went wrong. Try again in a moment.'
+  );
+}

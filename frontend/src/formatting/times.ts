@@ -1,0 +1,56 @@
+import { TZDate } from '@date-fns/tz';
+import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { format } from 'date-fns/format';
+
+import { formatDate } from './dates';
+
+export interface TimeFormatters {
+  /** "9:00 am", or "09:00" on a phone that is set to 24 hours. */
+  formatTime: (instant: string) => string;
+  /** "9:00 am – 5:00 pm", with the end's weekday when it is on a later date. */
+  formatTimeRange: (start: string, end: string) => string;
+  /** "Today, 4:12 pm", "Yesterday, 4:12 pm" or "Mon 8 Mar, 4:12 pm". */
+  formatDateTime: (instant: string) => string;
+  /** "Today", "Tomorrow", "Yesterday" or "Mon 8 Mar". */
+  formatRelativeDate: (date: string) => string;
+}
+
+interface TimeFormatOptions {
+  timezone: string;
+  today: string;
+  uses24HourClock: boolean;
+}
+
+export function createTimeFormatters({
+  timezone,
+  today,
+  uses24HourClock,
+}: TimeFormatOptions): TimeFormatters {
+  const relativeDateNames = {
+    [addCalendarDays(today, -1)]: 'Yesterday',
+    [today]: 'Today',
+    [addCalendarDays(today, 1)]: 'Tomorrow',
+  };
+
+  function formatTime(instant: string): string {
+    return format(new TZDate(instant, timezone), uses24HourClock ? 'HH:mm' : 'h:mm aaa');
+  }
+
+  function formatTimeRange(start: string, end: string): string {
+    const endDate = toBusinessDate(end, timezone);
+    const range = `${formatTime(start)} – ${formatTime(end)}`;
+    return endDate === toBusinessDate(start, timezone)
+      ? range
+      : `${range} ${formatDate(endDate, 'weekday')}`;
+  }
+
+  function formatRelativeDate(date: string): string {
+    return relativeDateNames[date] ?? formatDate(date, 'short');
+  }
+
+  function formatDateTime(instant: string): string {
+    return `${formatRelativeDate(toBusinessDate(instant, timezone))}, ${formatTime(instant)}`;
+  }
+
+  return { formatTime, formatTimeRange, formatDateTime, formatRelativeDate };
+}

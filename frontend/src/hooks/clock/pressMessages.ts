@@ -1,0 +1,33 @@
+import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
+import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
+
+import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
+import { formatDuration } from '../../formatting/durations';
+import { describeBreak } from '../../formatting/timesheets';
+import type { PressWarning } from '../../services/clock/recordPress';
+
+export const LOCATION_EXPLANATION = {
+  icon: 'map-marker-radius-outline',
+  title: 'Your time is saved',
+  message:
+    'Next, your phone asks to share your location. Shiftlark records it only when you press a clock button, so that you and your manager can see where that was. It never follows you in between.',
+  confirmLabel: 'Continue',
+} as const;
+
+export const PRESS_NOT_SAVED_MESSAGE =
+  'That press was not saved. Free up some space on this phone and press again.';
+
+export const PRESS_WARNING_MESSAGES: Record<PressWarning, string> = {
+  denied: 'No location: access is off.',
+  unavailable: 'No location could be found.',
+  approximate: 'Precise location is off.',
+  out_of_order: 'Check this phone’s clock: it is behind your last press.',
+};
+
+/** `dayTotals` are those of the event's date. Only a clock off reports them. */
+export function describePress(event: ClockEvent, dayTotals: TimesheetTotals | undefined): string {
+  const confirmation = `${CLOCK_EVENT_APPEARANCES[event.kind].label}.`;
+  if (event.kind !== 'shift_off' || !dayTotals) return confirmation;
+  const breakText = dayTotals.breakMinutes > 0 ? `, ${describeBreak(dayTotals)}` : '';
+  return `${confirmation} ${formatDuration(dayTotals.workedMinutes)} worked${breakText}.`;
+}

@@ -1,0 +1,63 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import type { PressKind } from '@shiftlark/domain/schemas/clockEvent';
+import { findShiftForPress } from '@shiftlark/domain/shiftMatching';
+
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useConfirmation } from '../../contexts/ConfirmationContext';
+import { useSession } from '../../contexts/SessionContext';
+import { useToast } from '../../contexts/ToastContext';
+import { type RecordedPress, recordPress } from '../../services/clock/recordPress';
+import { useUpcomingShifts } from '../roster/useUpcomingShifts';
+import { useProfile } from '../session/useProfile';
+import {
+  describePress,
+  LOCATION_EXPLANATION,
+  PRESS_NOT_SAVED_MESSAGE,
+  PRESS_WARNING_MESSAGES,
+} from './pressMessages';
+
+/** Returns the handler of the clock buttons. It reports the outcome in a toast and never rejects. */
+export function useClockPress(): (kind: PressKind) => Promise<void> {
+  const session = useSession();
+  const profile = useProfile();
+  const { timezone } = useBusinessTime();
+  const { data: shifts = [] } = useUpcomingShifts();
+  const showToast = useToast();
+  const requestConfirmation = useConfirmation();
+  const { device, getCurrentTime, isOnline } = session.services;
+
+  function showConfirmationToast({ event, dayTotals, warning }: RecordedPress): void {
+    const message = describePress(event, dayTotals);
+    if (warning) {
+      const action = { label: 'Settings', onPress: device.openSettings };
+      showToast({
+        tone: 'warning',
+        message: `${message} ${PRESS_WARNING_MESSAGES[warning]}`,
+        action,
+      });
+    } else {
+      showToast({ tone: 'success', message });
+    }
+  }
+
+  return async (kind) => {
+    const at = getCurrentTime().toISOString();
+    const press = {
+      kind,
+      at,
+      date: toBusinessDate(at, timezone),
+      shiftId: findShiftForPress(shifts, at)?.id ?? null,
+      capturedOffline: !isOnline.get(),
+    };
+    try {
+      const recordedPress = await recordPress(session, press, {
+        policy: getDefaultBreakPolicy(profile, profile.business),
+        explainPermission: () => requestConfirmation(LOCATION_EXPLANATION),
+      });
+      if (recordedPress) showConfirmationToast(recordedPress);
+    } catch {
+      showToast({ tone: 'error', message: PRESS_NOT_SAVED_MESSAGE });
+    }
+  };
+}

@@ -1,0 +1,26 @@
+import { type DateRange, isDateInRange } from '@shiftlark/domain/businessDate';
+import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import { buildTimesheetDays, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useRecentClockEvents } from '../clock/useRecentClockEvents';
+import { useProfile } from '../session/useProfile';
+import { type ServerTimesheets, useServerTimesheets } from './useServerTimesheets';
+
+interface TimesheetWeek {
+  query: UseQueryResult<ServerTimesheets>;
+  /** Includes the days clocked on this phone, even when `query` has no data. */
+  days: TimesheetDay[];
+}
+
+export function useTimesheetWeek(week: DateRange): TimesheetWeek {
+  const profile = useProfile();
+  const query = useServerTimesheets(week);
+  const days = buildTimesheetDays({
+    serverTimesheets: query.data?.timesheets ?? [],
+    serverEvents: query.data?.clockEvents ?? [],
+    localEvents: useRecentClockEvents().filter((event) => isDateInRange(event.date, week)),
+    policy: getDefaultBreakPolicy(profile, profile.business),
+  });
+  return { query, days };
+}

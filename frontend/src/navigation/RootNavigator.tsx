@@ -1,0 +1,53 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import type { ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { BusinessTimeProvider } from '../contexts/BusinessTimeContext';
+import { ConfirmationProvider } from '../contexts/ConfirmationContext';
+import { SessionContext } from '../contexts/SessionContext';
+import { ToastProvider } from '../contexts/ToastContext';
+import { StorageErrorScreen } from '../screens/signIn/StorageErrorScreen';
+import type { Session } from '../services/session/Session';
+import type { SessionState } from '../services/session/SessionManager';
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+
+/** Toasts and dialogs are inside the session, so that none outlasts a sign-out. */
+function SignedInApp({ session }: { session: Session }): ReactNode {
+  return (
+    <SessionContext value={session}>
+      <PersistQueryClientProvider
+        client={session.queryClient}
+        persistOptions={session.persistOptions}
+      >
+        <BusinessTimeProvider>
+          <ToastProvider>
+            <Portal.Host>
+              <ConfirmationProvider>
+                <SignedInNavigator />
+              </ConfirmationProvider>
+            </Portal.Host>
+          </ToastProvider>
+        </BusinessTimeProvider>
+      </PersistQueryClientProvider>
+    </SessionContext>
+  );
+}
+
+export function RootNavigator({ sessionState }: { sessionState: SessionState }): ReactNode {
+  switch (sessionState.status) {
+    case 'restoring':
+      return null;
+    case 'storage_unreadable':
+      return <StorageErrorScreen />;
+    case 'signed_out':
+      return (
+        <SignedOutNavigator
+          businessCode={sessionState.businessCode}
+          wasRevoked={sessionState.wasRevoked}
+        />
+      );
+    case 'signed_in':
+      return <SignedInApp key={sessionState.session.employeeId} session={sessionState.session} />;
+  }
+}

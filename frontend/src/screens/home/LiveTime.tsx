@@ -1,0 +1,64 @@
+import { calculateMinutesBetween } from '@shiftlark/domain/duration';
+import { calculateRunningMinutes, type ClockedWorkPeriod } from '@shiftlark/domain/workPeriod';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { Caption } from '../../components/layouts/Caption';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatDate } from '../../formatting/dates';
+import { formatDuration } from '../../formatting/durations';
+import { useUpcomingShifts } from '../../hooks/roster/useUpcomingShifts';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+
+const NARROW_SCREEN_WIDTH = 360;
+
+function Figure({ value, caption }: { value: string; caption: string }): ReactNode {
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  return (
+    <>
+      <Text variant={isNarrow ? 'displaySmall' : 'displayMedium'} maxFontSizeMultiplier={1}>
+        {value}
+      </Text>
+      <Caption isCentered>{caption}</Caption>
+    </>
+  );
+}
+
+/** The time of day while off, the time worked while on shift, and the break's length during one. */
+export function LiveTime({
+  openWorkPeriod,
+}: {
+  openWorkPeriod: ClockedWorkPeriod | undefined;
+}): ReactNode {
+  const now = useCurrentTime();
+  const { today, formatTime } = useBusinessTime();
+  const { data: shifts } = useUpcomingShifts();
+  if (!openWorkPeriod)
+    return <Figure value={formatTime(now.toISOString())} caption={formatDate(today, 'long')} />;
+
+  const workedDuration = formatDuration(calculateRunningMinutes(openWorkPeriod, now));
+  const lastEvent = openWorkPeriod.events.at(-1);
+  if (lastEvent?.kind === 'break_on') {
+    const breakMinutes = Math.max(0, calculateMinutesBetween(lastEvent.at, now.toISOString()));
+    return (
+      <Figure
+        value={formatDuration(breakMinutes)}
+        caption={`since ${formatTime(lastEvent.at)} · ${workedDuration} worked`}
+      />
+    );
+  }
+
+  const shift = shifts?.find(
+    ({ id, status }) => id === openWorkPeriod.shiftId && status === 'rostered',
+  );
+  const startDate =
+    openWorkPeriod.date === today ? '' : ` ${formatDate(openWorkPeriod.date, 'weekday')}`;
+  const rosteredEnd = shift ? ` · rostered to ${formatTime(shift.end)}` : '';
+  return (
+    <Figure
+      value={workedDuration}
+      caption={`since ${formatTime(openWorkPeriod.start)}${startDate}${rosteredEnd}`}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { toInstant } from '@shiftlark/domain/businessDate';
+import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { Caption } from '../../components/layouts/Caption';
+import { Icon } from '../../components/layouts/Icon';
+import { IconCircle } from '../../components/layouts/IconCircle';
+import { SectionTitle } from '../../components/layouts/SectionTitle';
+import { StatusChip } from '../../components/layouts/StatusChip';
+import { ListRow } from '../../components/lists/ListRow';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
+import { useAppTheme } from '../../constants/theme';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useRecentClockEvents } from '../../hooks/clock/useRecentClockEvents';
+
+function SyncStateLabel({ syncState }: Pick<ClockEvent, 'syncState'>): ReactNode {
+  const { colors } = useAppTheme();
+  if (syncState === 'rejected') return <StatusChip tone="error" label="Not counted" />;
+
+  const isSynced = syncState === 'synced';
+  return (
+    <View style={styles.syncState}>
+      <Icon name={isSynced ? 'check' : 'cellphone'} size={14} color={colors.onSurfaceVariant} />
+      <Caption>{isSynced ? 'Sent' : 'Saved on phone'}</Caption>
+    </View>
+  );
+}
+
+export function TodayEvents(): ReactNode {
+  const { today, timezone, formatTime } = useBusinessTime();
+  const startOfToday = toInstant(today, '00:00', timezone);
+  const events = useRecentClockEvents().filter(
+    (event) => event.at >= startOfToday && event.kind !== 'auto_break',
+  );
+  if (events.length === 0) return null;
+
+  return (
+    <>
+      <SectionTitle>Today</SectionTitle>
+      <RowGroup>
+        {events.map((event) => {
+          const { label, icon, tone } = CLOCK_EVENT_APPEARANCES[event.kind];
+          return (
+            <ListRow
+              key={event.id}
+              leading={<IconCircle icon={icon} tone={tone} size={26} isSolid />}
+              title={
+                <Text variant="bodyMedium">
+                  <Text variant="titleSmall">{formatTime(event.at)}</Text> {label}
+                </Text>
+              }
+              trailing={<SyncStateLabel syncState={event.syncState} />}
+            />
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  syncState: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,53 @@
+import { sumRosteredMinutes } from '@shiftlark/domain/rosteredMinutes';
+import { calculateLiveMinutes } from '@shiftlark/domain/timesheetDays';
+import { sumBy } from 'es-toolkit/math';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar, Text } from 'react-native-paper';
+
+import { Caption } from '../../components/layouts/Caption';
+import { Card } from '../../components/layouts/Card';
+import { SplitRow } from '../../components/layouts/SplitRow';
+import { radius, spacing } from '../../constants/theme';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatDuration } from '../../formatting/durations';
+import { useUpcomingShifts } from '../../hooks/roster/useUpcomingShifts';
+import { useTimesheetWeek } from '../../hooks/timesheets/useTimesheetWeek';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+
+export function WeekHoursCard(): ReactNode {
+  const now = useCurrentTime();
+  const { currentWeek, timezone } = useBusinessTime();
+  const { query, days } = useTimesheetWeek(currentWeek);
+  const { data: shifts = [] } = useUpcomingShifts();
+  if (!query.data && days.length === 0) return null;
+
+  const workedMinutes = sumBy(days, (day) => calculateLiveMinutes(day, now));
+  const rosteredMinutes = sumRosteredMinutes(shifts, currentWeek, timezone);
+  const comparison =
+    rosteredMinutes > 0 ? `of ${formatDuration(rosteredMinutes)} rostered` : 'worked';
+
+  return (
+    <Card style={styles.card}>
+      <SplitRow>
+        <Text role="heading" variant="titleSmall">
+          This week
+        </Text>
+        <Caption>{`${formatDuration(workedMinutes)} ${comparison}`}</Caption>
+      </SplitRow>
+      {rosteredMinutes > 0 && (
+        <View aria-hidden>
+          <ProgressBar
+            animatedValue={Math.min(1, workedMinutes / rosteredMinutes)}
+            style={styles.progress}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: spacing.xs },
+  progress: { height: 8, borderRadius: radius.chip },
+});

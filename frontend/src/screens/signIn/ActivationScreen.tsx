@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { activationSchema, MIN_PASSWORD_LENGTH } from '@shiftlark/domain/schemas/auth';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { ActionButton } from '../../components/forms/ActionButton';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { TextField } from '../../components/forms/TextField';
+import { Caption } from '../../components/layouts/Caption';
+import { useSessionManager } from '../../hooks/session/useSessionManager';
+import type { SignedOutScreenProps } from '../../navigation/routes';
+import { BUSINESS_CODE_FIELD, USERNAME_FIELD } from './accountFields';
+import { CredentialsError } from './CredentialsError';
+import { SignInLayout } from './SignInLayout';
+
+export function ActivationScreen({
+  navigation,
+  route,
+}: SignedOutScreenProps<'Activation'>): ReactNode {
+  const sessionManager = useSessionManager();
+  const [submitError, setSubmitError] = useState<Error>();
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(activationSchema),
+    defaultValues: { ...route.params, activationCode: '', password: '' },
+  });
+  const submitForm = handleSubmit((input) =>
+    sessionManager.activateAccount(input).catch(setSubmitError),
+  );
+
+  return (
+    <SignInLayout title="Set your password">
+      <Caption isCentered>
+        Ask your manager or payroll for an activation code. It works once, within 7 days.
+      </Caption>
+      <TextField
+        {...BUSINESS_CODE_FIELD}
+        control={control}
+        onSubmitEditing={() => setFocus('username')}
+      />
+      <TextField
+        {...USERNAME_FIELD}
+        control={control}
+        onSubmitEditing={() => setFocus('activationCode')}
+      />
+      <TextField
+        control={control}
+        name="activationCode"
+        label="Activation code"
+        icon="key-outline"
+        autoCapitalize="characters"
+        autoComplete="one-time-code"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label="New password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <CredentialsError
+        error={submitError}
+        hint="Check the business code, your e-mail or employee number, and the activation code. If it was used or has expired, ask for a new one."
+      />
+      <ActionButton
+        label="Save and sign in"
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+      <ActionButton mode="text" label="Back to sign in" onPress={() => navigation.goBack()} />
+    </SignInLayout>
+  );
+}

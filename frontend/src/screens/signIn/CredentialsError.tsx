@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { FormError } from '../../components/forms/FormError';
+import { describeError, getErrorCode } from '../../formatting/errors';
+
+const THROTTLED_MESSAGE = 'Too many wrong tries. Wait 15 minutes, then try again.';
+
+/** `hint` says which fields to check: the server does not reveal which one was wrong. */
+export function CredentialsError({
+  error,
+  hint,
+}: {
+  error: Error | undefined;
+  hint: string;
+}): ReactNode {
+  if (!error) return null;
+  if (getErrorCode(error) === 'invalid_credentials') {
+    return <FormError title="Not linked to an employer yet" message={hint} />;
+  }
+  return <FormError message={describeError(error, { throttled: THROTTLED_MESSAGE })} />;
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '../../components/forms/ActionButton';
+import { Caption } from '../../components/layouts/Caption';
+import { useSessionManager } from '../../hooks/session/useSessionManager';
+import { SignInLayout } from './SignInLayout';
+
+/** A failed read of secure storage is not a sign-out: the token is still there. */
+export function StorageErrorScreen(): ReactNode {
+  const sessionManager = useSessionManager();
+  return (
+    <SignInLayout title="Couldn’t open your account">
+      <Caption isCentered>
+        This phone did not let Shiftlark read your sign-in. Your clock times are safe.
+      </Caption>
+      <ActionButton label="Try again" onPress={() => sessionManager.restoreSession()} />
+    </SignInLayout>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Position } from '@shiftlark/domain/schemas/clockEvent';
+import type { AxiosAdapter } from 'axios';
+
+import type { ReadonlyObservableValue } from './ObservableValue';
+
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. Use it through `LocalDatabase`, which serializes access. */
+export interface SqlConnection {
+  execute: (script: string) => Promise<void>;
+  query: <Row>(statement: string, parameters?: SqlValue[]) => Promise<Row[]>;
+}
+
+export type LocationPermission = 'undetermined' | 'denied' | 'approximate' | 'precise';
+
+export interface LocationFix extends Position {
+  isLocationMocked: boolean;
+  /** Unix milliseconds. */
+  timestamp: number;
+}
+
+export interface LocationProvider {
+  getPermission: () => Promise<LocationPermission>;
+  /** Asks for foreground access. The system shows no prompt once it has been refused for good. */
+  requestPermission: () => Promise<LocationPermission>;
+  /** Returns the function that stops watching. */
+  watchPosition: (onFix: (fix: LocationFix) => void, onError: () => void) => () => void;
+  getLastKnownPosition: (maxAgeMs: number) => Promise<LocationFix | null>;
+}
+
+export interface Device {
+  appVersion: string;
+  getTimezone: () => string;
+  uses24HourClock: () => boolean;
+  playHaptic: () => void;
+  openSettings: () => void;
+}
+
+/** Everything device-bound. The entry point builds it; policy sits above these interfaces. */
+export interface Services {
+  apiUrl: string;
+  httpAdapter: AxiosAdapter;
+  openDatabase: () => Promise<SqlConnection>;
+  secureStorage: KeyValueStorage;
+  storage: KeyValueStorage;
+  location: LocationProvider;
+  device: Device;
+  isOnline: ReadonlyObservableValue<boolean>;
+  isForeground: ReadonlyObservableValue<boolean>;
+  createId: () => string;
+  getCurrentTime: () => Date;
+}

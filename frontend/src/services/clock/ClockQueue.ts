@@ -1,0 +1,141 @@
+import { getStateAfter, listKindsForPress, mergeClockEvents } from '@shiftlark/domain/clockState';
+import type { ClockEvent, PressKind, SyncResult } from '@shiftlark/domain/schemas/clockEvent';
+import { findOpenWorkPeriod } from '@shiftlark/domain/workPeriod';
+import { takeWhile } from 'es-toolkit/array';
+
+import type { LocalDatabase } from '../LocalDatabase';
+import type { LocationFix, SqlConnection } from '../Services';
+
+/** Synced events stay in view for this many days, to bridge the time until they are fetched. */
+const RECENT_DAY_COUNT = 35;
+
+const EVENT_COLUMNS = `
+  id, employee_id as employeeId, kind, at, date, sequence_number as sequenceNumber,
+  shift_on_event_id as shiftOnEventId, shift_id as shiftId, lat, lng, accuracy_m as accuracyM,
+  captured_offline as capturedOffline, is_location_mocked as isLocationMocked,
+  sync_state as syncState, rejection_reason as rejectionReason`;
+
+type BooleanColumn = 'capturedOffline' | 'isLocationMocked';
+type EventRow = Omit<ClockEvent, BooleanColumn | 'durationMinutes' | 'hasClockSkew'> &
+  Record<BooleanColumn, 0 | 1>;
+
+export interface Press extends Pick<ClockEvent, 'at' | 'date' | 'shiftId' | 'capturedOffline'> {
+  kind: PressKind;
+}
+
+function toClockEvent(row: EventRow): ClockEvent {
+  return {
+    ...row,
+    capturedOffline: row.capturedOffline === 1,
+    isLocationMocked: row.isLocationMocked === 1,
+    durationMinutes: null,
+    hasClockSkew: false,
+  };
+}
+
+/** One employee's clock events on this phone. An event stays queued until it has a sync result. */
+export class ClockQueue {
+  // In memory on purpose: after an app kill nothing is awaited, and the event syncs with no position.
+  private readonly idsAwaitingPosition = new Set<string>();
+
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly employeeId: string,
+    private readonly createId: () => string,
+  ) {}
+
+  /**
+   * Saves the events of `press` and returns them, or none when the press is invalid. The state check
+   * shares their transaction, so a double tap saves once. Call `attachPosition` next.
+   */
+  savePress(press: Press, serverEvents: ClockEvent[]): Promise<ClockEvent[]> {
+    return this.database.runInTransaction(async (connection) => {
+      const localEvents = await this.listLatestWorkPeriodEvents(connection);
+      const openWorkPeriod = findOpenWorkPeriod(mergeClockEvents(serverEvents, localEvents));
+      const kinds = listKindsForPress(getStateAfter(openWorkPeriod?.events.at(-1)), press.kind);
+
+      const savedRows: EventRow[] = [];
+      for (const kind of kinds) {
+        const id = this.createId();
+        const { date, shiftOnEventId } = openWorkPeriod ?? { date: press.date, shiftOnEventId: id };
+        this.idsAwaitingPosition.add(id);
+        const rows = await connection.query<EventRow>(
+          `insert into clock_events
+             (id, employee_id, kind, at, date, shift_on_event_id, shift_id, captured_offline)
+           values (?, ?, ?, ?, ?, ?, ?, ?) returning ${EVENT_COLUMNS}`,
+          [
+            id,
+            this.employeeId,
+            kind,
+            press.at,
+            date,
+            shiftOnEventId,
+            press.shiftId,
+            Number(press.capturedOffline),
+          ],
+        );
+        savedRows.push(...rows);
+      }
+      return savedRows.map(toClockEvent);
+    });
+  }
+
+  /** Stores `fix`, if there is one, and releases `events` for sync even when that write fails. */
+  async attachPosition(events: ClockEvent[], fix: LocationFix | null): Promise<void> {
+    const ids = events.map((event) => event.id);
+    try {
+      if (!fix) return;
+      await this.database.query(
+        `update clock_events set lat = ?, lng = ?, accuracy_m = ?, is_location_mocked = ?
+         where id in (select value from json_each(?))`,
+        [fix.lat, fix.lng, fix.accuracyM, Number(fix.isLocationMocked), JSON.stringify(ids)],
+      );
+    } finally {
+      for (const id of ids) this.idsAwaitingPosition.delete(id);
+    }
+  }
+
+  /** Lists every queued or rejected event, and the recent synced ones. */
+  async listEvents(): Promise<ClockEvent[]> {
+    const rows = await this.database.query<EventRow>(
+      `select ${EVENT_COLUMNS} from clock_events
+       where employee_id = ?1 and (sync_state != 'synced' or date > (
+         select date(max(date), '-${RECENT_DAY_COUNT} days') from clock_events
+         where employee_id = ?1 and sync_state = 'synced'))
+       order by sequence_number`,
+      [this.employeeId],
+    );
+    return rows.map(toClockEvent);
+  }
+
+  /** Lists the queued events that were pressed before the first one still awaiting its position. */
+  async listSendableEvents(): Promise<ClockEvent[]> {
+    const rows = await this.database.query<EventRow>(
+      `select ${EVENT_COLUMNS} from clock_events
+       where employee_id = ? and sync_state = 'local' order by sequence_number`,
+      [this.employeeId],
+    );
+    return takeWhile(rows, (row) => !this.idsAwaitingPosition.has(row.id)).map(toClockEvent);
+  }
+
+  async saveSyncResults(results: SyncResult[]): Promise<void> {
+    await this.database.query(
+      `update clock_events
+       set sync_state = result.value ->> 'syncState',
+           rejection_reason = result.value ->> 'rejectionReason'
+       from json_each(?) as result where clock_events.id = result.value ->> 'id'`,
+      [JSON.stringify(results)],
+    );
+  }
+
+  private async listLatestWorkPeriodEvents(connection: SqlConnection): Promise<ClockEvent[]> {
+    const rows = await connection.query<EventRow>(
+      `select ${EVENT_COLUMNS} from clock_events
+       where employee_id = ?1 and at >= (
+         select coalesce(max(at), '') from clock_events
+         where employee_id = ?1 and kind = 'shift_on' and sync_state != 'rejected')`,
+      [this.employeeId],
+    );
+    return rows.map(toClockEvent);
+  }
+}

@@ -1,0 +1,86 @@
+import type { DefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
+import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
+import { buildTimesheetDays } from '@shiftlark/domain/timesheetDays';
+
+import type { Session } from '../session/Session';
+import { capturePosition, type LocationWarning } from './capturePosition';
+import { clockQueryKeys } from './clockQueryKeys';
+import type { Press } from './ClockQueue';
+
+export type PressWarning = LocationWarning | 'out_of_order';
+
+export interface RecordedPress {
+  /** The last event that the press saved. */
+  event: ClockEvent;
+  /** The totals of the event's date, the press included. */
+  dayTotals: TimesheetTotals | undefined;
+  warning: PressWarning | null;
+}
+
+interface PressOptions {
+  policy: DefaultBreakPolicy;
+  explainPermission: () => Promise<unknown>;
+}
+
+function getCachedEvents({ queryClient }: Session, queryKey: readonly string[]): ClockEvent[] {
+  return queryClient.getQueryData<ClockEvent[]>(queryKey) ?? [];
+}
+
+async function reloadLocalEvents(session: Session): Promise<ClockEvent[]> {
+  await session.queryClient.invalidateQueries({ queryKey: clockQueryKeys.localEvents });
+  return getCachedEvents(session, clockQueryKeys.localEvents);
+}
+
+/** Attaches the position to `savedEvents`, which releases them for sync. Never rejects. */
+async function locatePress(
+  session: Session,
+  savedEvents: ClockEvent[],
+  options: { pressedAt: Date; explainPermission: () => Promise<unknown> },
+): Promise<LocationWarning | null> {
+  const { fix, warning } = await capturePosition({
+    ...options,
+    location: session.services.location,
+  });
+  try {
+    await session.clockQueue.attachPosition(savedEvents, fix);
+    await reloadLocalEvents(session);
+    return warning;
+  } catch {
+    return 'unavailable';
+  }
+}
+
+/**
+ * Saves `press` and shows it before any prompt, fix or request; then attaches its position and starts
+ * a sync. Resolves with null for an invalid press. Rejects only when the press was not saved.
+ */
+export async function recordPress(
+  session: Session,
+  press: Press,
+  { policy, explainPermission }: PressOptions,
+): Promise<RecordedPress | null> {
+  const serverEvents = getCachedEvents(session, clockQueryKeys.latestEvents);
+  const savedEvents = await session.clockQueue.savePress(press, serverEvents);
+  const event = savedEvents.at(-1);
+  if (!event) return null;
+  session.services.device.playHaptic();
+  const localEvents = await reloadLocalEvents(session);
+
+  const locationWarning = await locatePress(session, savedEvents, {
+    pressedAt: new Date(press.at),
+    explainPermission,
+  });
+  void session.syncEngine.requestSync();
+
+  const [dayTotals] = buildTimesheetDays({
+    serverTimesheets: [],
+    serverEvents,
+    localEvents: localEvents.filter((other) => other.date === event.date),
+    policy,
+  });
+  const isOutOfOrder = [...serverEvents, ...localEvents].some(
+    (other) => other.syncState !== 'rejected' && other.at > event.at,
+  );
+  return { event, dayTotals, warning: isOutOfOrder ? 'out_of_order' : locationWarning };
+}

@@ -1,0 +1,14 @@
+import Constants from 'expo-constants';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { getCalendars } from 'expo-localization';
+import { Linking } from 'react-native';
+
+import type { Device } from '../Services';
+
+export const nativeDevice: Device = {
+  appVersion: Constants.expoConfig?.version ?? '',
+  getTimezone: () => getCalendars()[0].timeZone ?? 'UTC',
+  uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
+  playHaptic: () => void impactAsync(ImpactFeedbackStyle.Medium),
+  openSettings: () => void Linking.openSettings(),
+};

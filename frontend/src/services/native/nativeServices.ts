@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../Services';
+import { observeForeground } from './appState';
+import { nativeDevice } from './device';
+import { nativeLocation } from './location';
+import { observeConnection } from './network';
+import { nativeSecureStorage } from './secureStorage';
+import { openSqliteConnection } from './sqlite';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    httpAdapter: axios.getAdapter('xhr'),
+    openDatabase: openSqliteConnection,
+    secureStorage: nativeSecureStorage,
+    storage: AsyncStorage,
+    location: nativeLocation,
+    device: nativeDevice,
+    isOnline: observeConnection(),
+    isForeground: observeForeground(),
+    createId: randomUUID,
+    getCurrentTime: () => new Date(),
+  };
+}

@@ -1,0 +1,13 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { ObservableValue, type ReadonlyObservableValue } from '../ObservableValue';
+
+export function observeConnection(): ReadonlyObservableValue<boolean> {
+  // Stops iOS from polling a Google address. It discards listeners, so it must come first.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  const isOnline = new ObservableValue(true);
+  // isConnected is null while unknown.
+  NetInfo.addEventListener((state) => isOnline.set(state.isConnected !== false));
+  return isOnline;
+}

@@ -1,0 +1,75 @@
+import { type TokenClaims, tokenResponseSchema } from '@shiftlark/domain/schemas/auth';
+import { type Profile, profileSchema } from '@shiftlark/domain/schemas/employee';
+import { jwtDecode } from 'jwt-decode';
+
+import { ApiClient } from '../api/ApiClient';
+import { ClockQueue } from '../clock/ClockQueue';
+import { sendClockEvents } from '../clock/sendClockEvents';
+import type { LocalDatabase } from '../LocalDatabase';
+import { createPersistOptions, createQueryClient, type PersistOptions } from '../queryCache';
+import type { Services } from '../Services';
+import { SyncEngine } from '../SyncEngine';
+import type { SessionStorage, StoredSession } from './SessionStorage';
+
+const TOKEN_RENEWAL_AGE_MS = 24 * 60 * 60 * 1000;
+
+interface SessionOptions extends StoredSession {
+  services: Services;
+  storage: SessionStorage;
+  database: LocalDatabase;
+  onUnauthorized: () => void;
+}
+
+/**
+ * Everything that belongs to one sign-in. Each has its own token, cache and view of the queue, so
+ * work that outlasts a sign-out cannot reach the next employee on a shared phone.
+ */
+export class Session {
+  readonly services: Services;
+  readonly storage: SessionStorage;
+  readonly database: LocalDatabase;
+  readonly employeeId: string;
+  readonly initialProfile: Profile;
+  readonly api: ApiClient;
+  readonly clockQueue: ClockQueue;
+  readonly persistOptions: PersistOptions;
+  readonly queryClient = createQueryClient();
+  readonly syncEngine = new SyncEngine(() => sendClockEvents(this));
+  private token: string;
+  private isOpen = true;
+
+  constructor({ services, storage, database, token, profile, onUnauthorized }: SessionOptions) {
+    this.services = services;
+    this.storage = storage;
+    this.database = database;
+    this.employeeId = profile.id;
+    this.initialProfile = profile;
+    this.token = token;
+    this.api = new ApiClient(services, { getToken: () => this.token, onUnauthorized });
+    this.clockQueue = new ClockQueue(database, profile.id, services.createId);
+    this.persistOptions = createPersistOptions(services.storage, profile.id, () => this.isOpen);
+  }
+
+  /** Also renews the token once it is a day old, so that a token in use never expires. */
+  async fetchProfile(): Promise<Profile> {
+    const issuedAtMs = jwtDecode<TokenClaims>(this.token).iat * 1000;
+    if (this.services.getCurrentTime().getTime() - issuedAtMs > TOKEN_RENEWAL_AGE_MS) {
+      const { token } = await this.api.post('/auth/renew', tokenResponseSchema);
+      await this.replaceToken(token);
+    }
+
+    const profile = await this.api.get('/me', profileSchema);
+    if (this.isOpen) await this.storage.saveProfile(profile);
+    return profile;
+  }
+
+  async replaceToken(token: string): Promise<void> {
+    this.token = token;
+    if (this.isOpen) await this.storage.saveToken(token);
+  }
+
+  close(): void {
+    this.isOpen = false;
+    this.syncEngine.stop();
+  }
+}

@@ -1,0 +1,125 @@
+import {
+  type ActivationInput,
+  type SignInInput,
+  tokenResponseSchema,
+} from '@shiftlark/domain/schemas/auth';
+import { profileSchema } from '@shiftlark/domain/schemas/employee';
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+
+import { ApiClient } from '../api/ApiClient';
+import { LocalDatabase } from '../LocalDatabase';
+import { ObservableValue } from '../ObservableValue';
+import type { Services } from '../Services';
+import { Session } from './Session';
+import { SessionStorage, type StoredSession } from './SessionStorage';
+
+export interface SignedOutState {
+  status: 'signed_out';
+  /** The code of the last sign-in, or an empty string. */
+  businessCode: string;
+  /** Whether the server ended the session. */
+  wasRevoked: boolean;
+}
+
+export type SessionState =
+  | { status: 'restoring' }
+  | { status: 'storage_unreadable' }
+  | SignedOutState
+  | { status: 'signed_in'; session: Session };
+
+/** Starts and ends sessions. Ending one clears the token and the cache, and keeps the queue. */
+export class SessionManager {
+  readonly state = new ObservableValue<SessionState>({ status: 'restoring' });
+  private readonly mutex = new Mutex();
+  private readonly storage: SessionStorage;
+  private readonly database: LocalDatabase;
+
+  constructor(private readonly services: Services) {
+    this.storage = new SessionStorage(services);
+    this.database = new LocalDatabase(services.openDatabase);
+  }
+
+  getSession(): Session | undefined {
+    const state = this.state.get();
+    return state.status === 'signed_in' ? state.session : undefined;
+  }
+
+  /** Awaits no request and ignores the token's expiry, so that clocking always works offline. */
+  restoreSession(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.getSession()) return;
+      try {
+        const storedSession = await this.storage.loadSession();
+        const businessCode = await this.storage.loadBusinessCode();
+        if (storedSession) this.openSession(storedSession);
+        else this.state.set({ status: 'signed_out', businessCode, wasRevoked: false });
+      } catch {
+        this.state.set({ status: 'storage_unreadable' });
+      }
+    });
+  }
+
+  signIn(input: SignInInput): Promise<void> {
+    return this.startSession('/auth/sign-in', input);
+  }
+
+  activateAccount(input: ActivationInput): Promise<void> {
+    return this.startSession('/auth/activate', input);
+  }
+
+  /** Works offline too: the token is then deleted from the phone without being revoked. */
+  async signOut(): Promise<void> {
+    const session = this.getSession();
+    if (!session) return;
+    await this.endSession(session, { wasRevoked: false });
+    session.api.post('/auth/sign-out', z.undefined()).catch(() => undefined);
+  }
+
+  private async startSession(url: string, credentials: object): Promise<void> {
+    const { token } = await new ApiClient(this.services).post(
+      url,
+      tokenResponseSchema,
+      credentials,
+    );
+    const profile = await new ApiClient(this.services, { getToken: () => token }).get(
+      '/me',
+      profileSchema,
+    );
+    await this.mutex.runExclusive(async () => {
+      await this.storage.saveSession({ token, profile });
+      this.openSession({ token, profile });
+    });
+  }
+
+  private openSession(storedSession: StoredSession): void {
+    const session = new Session({
+      ...storedSession,
+      services: this.services,
+      storage: this.storage,
+      database: this.database,
+      onUnauthorized: () => void this.endSession(session, { wasRevoked: true }),
+    });
+    this.state.set({ status: 'signed_in', session });
+  }
+
+  private endSession(session: Session, { wasRevoked }: { wasRevoked: boolean }): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      // A late 401 for an earlier session must not end the current one.
+      if (session !== this.getSession()) return;
+      session.close();
+      const businessCode = session.initialProfile.business.code;
+      this.state.set({ status: 'signed_out', businessCode, wasRevoked });
+      await this.storage.clearSession();
+    });
+  }
+}
+
+const sessionManagers = new WeakMap<Services, SessionManager>();
+
+/** Returns the one manager of `services`, which the screens share with background work. */
+export function getSessionManager(services: Services): SessionManager {
+  const sessionManager = sessionManagers.get(services) ?? new SessionManager(services);
+  sessionManagers.set(services, sessionManager);
+  return sessionManager;
+}

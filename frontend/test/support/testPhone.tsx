@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import { render, screen } from '@testing-library/react-native';
+
+import { FakeDevice } from '../../../dev/fakes/FakeDevice';
+import { FakeLocation } from '../../../dev/fakes/FakeLocation';
+import { createFakeNetwork } from '../../../dev/fakes/fakeNetwork';
+import { createFakeSqlConnection } from '../../../dev/fakes/fakeSqlConnection';
+import { FakeStorage } from '../../../dev/fakes/FakeStorage';
+import { addAccountRoutes } from '../../../dev/fakes/inMemoryAccountRoutes';
+import { addClockRoutes } from '../../../dev/fakes/inMemoryClockRoutes';
+import { InMemoryServer } from '../../../dev/fakes/InMemoryServer';
+import { DEV_PASSWORD } from '../../../dev/testLogins';
+import { App } from '../../src/App';
+import { ObservableValue } from '../../src/services/ObservableValue';
+import { getSessionManager } from '../../src/services/session/SessionManager';
+import { flushPendingWork } from './actions';
+import { buildProfile, COLLEAGUE_PROFILE } from './profiles';
+
+/** Creates a signed-out phone and its server. `profileOverrides` change the employee or business. */
+export async function createTestPhone(profileOverrides = {}) {
+  const profile = buildProfile(profileOverrides);
+  const server = new InMemoryServer();
+  const serverClockEvents = [];
+  addAccountRoutes(server, [profile, COLLEAGUE_PROFILE]);
+  addClockRoutes(server, serverClockEvents);
+
+  const sqlConnection = await createFakeSqlConnection();
+  const services = {
+    apiUrl: 'http://127.0.0.1',
+    ...createFakeNetwork(server.httpAdapter, new ObservableValue(true)),
+    openDatabase: async () => sqlConnection,
+    secureStorage: new FakeStorage(),
+    storage: new FakeStorage(),
+    location: new FakeLocation(),
+    device: new FakeDevice('Australia/Sydney'),
+    isForeground: new ObservableValue(true),
+    createId: randomUUID,
+    getCurrentTime: () => new Date(),
+  };
+  return { profile, server, serverClockEvents, services, sqlConnection };
+}
+
+/** Creates a phone that holds a session from an earlier sign-in. */
+export async function createSignedInPhone(profileOverrides = {}) {
+  const phone = await createTestPhone(profileOverrides);
+  await getSessionManager(phone.services).signIn({
+    businessCode: 'HARBOUR',
+    username: '1001',
+    password: DEV_PASSWORD,
+  });
+  return phone;
+}
+
+/** A cold start: the app gets a new services object, so only stored data carries over. */
+export async function renderApp(phone) {
+  getSessionManager(phone.services).getSession()?.close();
+  phone.services = { ...phone.services };
+  render(<App services={phone.services} />);
+  await flushPendingWork();
+}
+
+/** Kills the app, timers included, and starts it again. */
+export async function restartApp(phone) {
+  screen.unmount();
+  // clearAllTimers also resets the fake clock.
+  const now = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(now);
+  await renderApp(phone);
+}
+
+export async function renderSignedInApp(profileOverrides = {}) {
+  const phone = await createSignedInPhone(profileOverrides);
+  await renderApp(phone);
+  return phone;
+}
