@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 
 import { createDatabasePool } from '@shiftlark/backend/data/database';
 import { migrateDatabase } from '@shiftlark/backend/data/migrate';
-import dotenv from 'dotenv';
 import pg from 'pg';
 
+import { readSetting } from './settings';
 import { SetupError } from './setupError';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/shiftlark_dev';
@@ -16,10 +16,8 @@ export interface ScratchDatabase {
   drop: () => Promise<void>;
 }
 
-/** Returns `DATABASE_URL` from the environment or the repository's `.env`, or a localhost default. */
 export function getDatabaseUrl(): string {
-  dotenv.config({ path: new URL('../../.env', import.meta.url), quiet: true });
-  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+  return readSetting('DATABASE_URL') ?? DEFAULT_DATABASE_URL;
 }
 
 function buildEnvironmentLine(host = 'localhost:5432'): string {
@@ -70,7 +68,10 @@ async function runOnServer(
   }
 }
 
-export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export function createDatabaseIfMissing(
+  databaseUrl: string,
+  templateName = 'template0',
+): Promise<void> {
   return runOnServer(databaseUrl, async (client) => {
     const name = getDatabaseName(databaseUrl);
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
@@ -78,7 +79,7 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
 
     try {
       await client.query(
-        `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
+        `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template ${templateName}`,
       );
     } catch (error) {
       if (!(error instanceof pg.DatabaseError) || error.code !== INSUFFICIENT_PRIVILEGE_CODE)
@@ -91,15 +92,24 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
-/** Creates a database with no tables on the server of `DATABASE_URL`. */
-export async function createEmptyDatabase(): Promise<ScratchDatabase> {
+async function createFromTemplate(templateName: string): Promise<ScratchDatabase> {
   const name = `shiftlark_scratch_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDatabaseUrl(), name);
-  await createDatabaseIfMissing(url);
+  await createDatabaseIfMissing(url, templateName);
   return {
     url,
     drop: () => runOnServer(url, (client) => client.query(`drop database ${name} with (force)`)),
   };
+}
+
+/** Creates a database with no tables on the server of `DATABASE_URL`. */
+export function createEmptyDatabase(): Promise<ScratchDatabase> {
+  return createFromTemplate('template0');
+}
+
+/** `source` must have no open connections. */
+export function copyDatabase(source: Pick<ScratchDatabase, 'url'>): Promise<ScratchDatabase> {
+  return createFromTemplate(getDatabaseName(source.url));
 }
 
 /** Creates a migrated database on the server of `DATABASE_URL`. */

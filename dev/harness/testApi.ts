@@ -13,6 +13,7 @@ export interface RunningApi {
 
 export interface TestApi extends RunningApi {
   anonymous: ApiClient;
+  getCurrentTime: () => Date;
   /** Fixes the API's clock at `instant`. Until the first call it follows the system clock. */
   setCurrentTime: (instant: string | Date) => void;
 }
@@ -20,11 +21,12 @@ export interface TestApi extends RunningApi {
 /** Starts the real API in this process, on a free loopback port. */
 export async function startTestApi(databaseUrl: string): Promise<TestApi> {
   let fixedTime: Date | undefined;
+  const getCurrentTime = (): Date => fixedTime ?? new Date();
   const database = createDatabasePool(databaseUrl);
   const app = await buildApp({
     database,
     jwtSecret: TEST_JWT_SECRET,
-    getCurrentTime: () => fixedTime ?? new Date(),
+    getCurrentTime,
     logger: { level: 'error' },
   });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -33,6 +35,7 @@ export async function startTestApi(databaseUrl: string): Promise<TestApi> {
     url,
     database,
     anonymous: createApiClient(url),
+    getCurrentTime,
     setCurrentTime: (instant) => {
       fixedTime = new Date(instant);
     },

@@ -1,7 +1,6 @@
-import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
+import { TEST_DATE, TEST_NOW } from '@shiftlark/domain/testing/clockEventBuilders';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
-import { TEST_NOW } from './fixtures';
 
 export function postClockEvents(employee, events, deviceSentAt = TEST_NOW) {
   return employee.post('/clock-events', { deviceId: 'test-phone', deviceSentAt, events });

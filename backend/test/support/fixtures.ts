@@ -1,11 +1,10 @@
-import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { TEST_NOW } from '@shiftlark/domain/testing/clockEventBuilders';
 import { inject, test } from 'vitest';
 
-import { createTestBusiness, createTestEmployee } from '../../../dev/harness/testAccounts';
 import { startTestApi } from '../../../dev/harness/testApi';
+import { accountFixtures } from './accountFixtures';
 
-/** Wednesday 10 March 2027, 18:00 in Sydney: the API's time at the start of each test. */
-export const TEST_NOW = toTestInstant('18:00', '2027-03-10');
+export { TEST_NOW };
 
 /** Each test gets its own business, and only the accounts that it names. */
 export const it = test.extend({
@@ -22,16 +21,5 @@ export const it = test.extend({
     sharedApi.setCurrentTime(TEST_NOW);
     await use(sharedApi);
   },
-  business: async ({ api }, use) => use(await createTestBusiness(api)),
-  connector: ({ business }, use) => use(business.connector),
-  employee: async ({ business }, use) =>
-    use(await createTestEmployee(business, { defaultBreakMinutes: 30 })),
-  colleague: async ({ business }, use) =>
-    use(await createTestEmployee(business, { firstName: 'Tom', lastName: 'Okafor' })),
-  manager: async ({ business }, use) =>
-    use(
-      await createTestEmployee(business, { firstName: 'Grace', lastName: 'Chen', role: 'manager' }),
-    ),
-  otherBusinessManager: async ({ api }, use) =>
-    use(await createTestEmployee(await createTestBusiness(api), { role: 'manager' })),
+  ...accountFixtures,
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { findRejections, hasClockSkew } from '@shiftlark/domain/eventRejection';
+import { evaluateBatch } from '@shiftlark/domain/batchEvaluation';
+import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
 import type {
   ClockEvent,
   ClockEventBatch,
@@ -22,36 +22,6 @@ import {
   listOwnShiftIds,
 } from './clockSyncQueries';
 
-/** Gives each event of `batch` its date, flags and sync result. */
-function evaluateEvents(
-  { employee, business, now }: EmployeeContext,
-  batch: ClockEventBatch,
-  stored: { acceptedEvents: ClockEvent[]; ownShiftIds: string[] },
-): ClockEvent[] {
-  const eventsById = keyBy([...stored.acceptedEvents, ...batch.events], (event) => event.id);
-  const rejections = findRejections({
-    acceptedEvents: stored.acceptedEvents,
-    newEvents: batch.events,
-    now,
-    timezone: business.timezone,
-    employmentEndDate: employee.employmentEndDate,
-  });
-
-  return batch.events.map((event) => {
-    const shiftOnEvent = eventsById[event.shiftOnEventId] ?? event;
-    return {
-      ...event,
-      employeeId: employee.id,
-      date: toBusinessDate(shiftOnEvent.at, business.timezone),
-      shiftId: stored.ownShiftIds.find((shiftId) => shiftId === event.shiftId) ?? null,
-      durationMinutes: null,
-      hasClockSkew: hasClockSkew(batch.deviceSentAt, now),
-      syncState: rejections.has(event.id) ? 'rejected' : 'synced',
-      rejectionReason: rejections.get(event.id) ?? null,
-    };
-  });
-}
-
 /** Stores a `batch` of events that the server has not seen, rejected ones too, and returns them. */
 async function storeNewEvents(
   transaction: Database,
@@ -63,15 +33,17 @@ async function storeNewEvents(
 
   const acceptedEvents = await listAcceptedEventsAround(transaction, context, batch.events);
   const ownShiftIds = await listOwnShiftIds(transaction, employee.id, batch.events);
-  const newEvents = evaluateEvents(context, batch, { acceptedEvents, ownShiftIds });
+  const newEvents = evaluateBatch(batch, { employee, business, now, acceptedEvents }).map(
+    (event) => ({
+      ...event,
+      shiftId: ownShiftIds.find((shiftId) => shiftId === event.shiftId) ?? null,
+    }),
+  );
 
   const timesheetUpdates = calculateTimesheetUpdates({
     storedEvents: acceptedEvents,
     newEvents: newEvents.filter((event) => event.syncState === 'synced'),
-    policy: {
-      defaultBreakMinutes: employee.defaultBreakMinutes,
-      defaultBreakThresholdMinutes: business.defaultBreakThresholdMinutes,
-    },
+    policy: getDefaultBreakPolicy(employee, business),
     createId: randomUUID,
   });
   const autoBreakEvents = compact(timesheetUpdates.map((update) => update.autoBreakEvent));

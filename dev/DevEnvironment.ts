@@ -1,0 +1,18 @@
+import type { ObservableValue } from '@shiftlark/frontend/src/services/ObservableValue';
+import type { Services } from '@shiftlark/frontend/src/services/Services';
+
+import type { FakeLocation } from './fakes/FakeLocation';
+
+/** The app's services, and the switches that the dev panel operates. */
+export interface DevEnvironment {
+  services: Services;
+  isOnline: ObservableValue<boolean>;
+  /** Absent on a phone, which has the real permission and GPS. */
+  fakeLocation?: FakeLocation;
+  isPanelHidden?: boolean;
+}
+
+/** The API runs on the computer that serves the bundle. */
+export function buildDevApiUrl(hostname: string): string {
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT}`;
+}

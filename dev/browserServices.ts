@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { observeForeground } from '@shiftlark/frontend/src/services/native/appState';
+import { openSqliteConnection } from '@shiftlark/frontend/src/services/native/sqlite';
+import { ObservableValue } from '@shiftlark/frontend/src/services/ObservableValue';
+import axios from 'axios';
+
+import { buildDevApiUrl, type DevEnvironment } from './DevEnvironment';
+import { FakeDevice } from './fakes/FakeDevice';
+import { FakeLocation } from './fakes/FakeLocation';
+import { createFakeNetwork } from './fakes/fakeNetwork';
+
+/** Keeps a switch across reloads, so that a reload acts as a cold start of the same phone. */
+function persistSwitch<Value>(key: string, observable: ObservableValue<Value>): void {
+  const storedJson = localStorage.getItem(key);
+  if (storedJson !== null) observable.set(JSON.parse(storedJson) as Value);
+  observable.subscribe((value) => localStorage.setItem(key, JSON.stringify(value)));
+}
+
+const isOnline = new ObservableValue(true);
+persistSwitch('dev.isOnline', isOnline);
+window.addEventListener('online', () => isOnline.set(true));
+window.addEventListener('offline', () => isOnline.set(false));
+
+const fakeLocation = new FakeLocation();
+persistSwitch('dev.locationPermission', fakeLocation.permission);
+persistSwitch('dev.hasGpsSignal', fakeLocation.hasSignal);
+
+// Browser tests pass ?apiUrl= for their own API, and screenshots pass ?hidePanel.
+const pageUrl = new URL(window.location.href);
+
+export const environment: DevEnvironment = {
+  services: {
+    apiUrl: pageUrl.searchParams.get('apiUrl') ?? buildDevApiUrl(pageUrl.hostname),
+    ...createFakeNetwork(axios.getAdapter('xhr'), isOnline),
+    openDatabase: openSqliteConnection,
+    secureStorage: AsyncStorage,
+    storage: AsyncStorage,
+    location: fakeLocation,
+    device: new FakeDevice(Intl.DateTimeFormat().resolvedOptions().timeZone),
+    isForeground: observeForeground(),
+    createId: () => crypto.randomUUID(),
+    getCurrentTime: () => new Date(),
+  },
+  isOnline,
+  fakeLocation,
+  isPanelHidden: pageUrl.searchParams.has('hidePanel'),
+};
+
+// Lets browser tests and the console operate the switches.
+Object.assign(window, { devEnvironment: environment });

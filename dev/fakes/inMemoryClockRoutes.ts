@@ -1,0 +1,74 @@
+import { evaluateBatch } from '@shiftlark/domain/batchEvaluation';
+import { isDateInRange } from '@shiftlark/domain/businessDate';
+import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import {
+  type ClockEvent,
+  clockEventBatchSchema,
+  type SyncResponse,
+  syncResponseSchema,
+} from '@shiftlark/domain/schemas/clockEvent';
+import { dateRangeSchema } from '@shiftlark/domain/schemas/common';
+import { calculateTimesheet } from '@shiftlark/domain/timesheet';
+import { calculateTimesheetUpdates } from '@shiftlark/domain/timesheetUpdates';
+import { listWorkPeriods } from '@shiftlark/domain/workPeriod';
+import { differenceBy, groupBy, intersectionBy } from 'es-toolkit/array';
+
+import { buildPage, type FakeRequest, type InMemoryServer } from './InMemoryServer';
+
+function isAccepted(event: ClockEvent): boolean {
+  return event.syncState === 'synced';
+}
+
+/** Serves `clockEvents`, and appends to it. Events are keyed on id, so a retry never duplicates. */
+export function addClockRoutes(server: InMemoryServer, clockEvents: ClockEvent[]): void {
+  function listEmployeeEvents(request: FakeRequest): ClockEvent[] {
+    const employeeId = request.query.employeeId ?? server.getCaller(request).id;
+    return clockEvents.filter((event) => event.employeeId === employeeId);
+  }
+
+  function listEventsInRange(request: FakeRequest): ClockEvent[] {
+    const range = dateRangeSchema.parse(request.query);
+    return listEmployeeEvents(request).filter((event) => isDateInRange(event.date, range));
+  }
+
+  function syncEvents(request: FakeRequest): SyncResponse {
+    const employee = server.getCaller(request);
+    const batch = clockEventBatchSchema.parse(request.body);
+    const acceptedEvents = listEmployeeEvents(request).filter(isAccepted);
+    const newEvents = evaluateBatch(
+      { ...batch, events: differenceBy(batch.events, clockEvents, (event) => event.id) },
+      { employee, business: employee.business, now: new Date(), acceptedEvents },
+    );
+    const updates = calculateTimesheetUpdates({
+      storedEvents: acceptedEvents,
+      newEvents: newEvents.filter(isAccepted),
+      policy: getDefaultBreakPolicy(employee, employee.business),
+      createId: () => crypto.randomUUID(),
+    });
+    clockEvents.push(...newEvents, ...updates.flatMap((update) => update.autoBreakEvent ?? []));
+    return syncResponseSchema.parse({
+      results: intersectionBy(clockEvents, batch.events, (event) => event.id),
+    });
+  }
+
+  server.setHandler('POST /clock-events', syncEvents);
+  server.setHandler('GET /clock-events', (request) => buildPage(listEventsInRange(request)));
+  server.setHandler('GET /clock-events/latest', (request) => {
+    const events = listEmployeeEvents(request);
+    const latestDate = listWorkPeriods(events).at(-1)?.date;
+    return buildPage(events.filter((event) => event.date === latestDate));
+  });
+  server.setHandler('GET /timesheets', (request) => {
+    const eventsByDate = groupBy(
+      listEventsInRange(request).filter(isAccepted),
+      (event) => event.date,
+    );
+    const timesheets = Object.entries(eventsByDate).map(([date, events]) => ({
+      id: crypto.randomUUID(),
+      employeeId: events[0]?.employeeId,
+      date,
+      ...calculateTimesheet(events),
+    }));
+    return buildPage(timesheets);
+  });
+}

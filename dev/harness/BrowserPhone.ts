@@ -1,0 +1,64 @@
+import type { Locator, Page } from '@playwright/test';
+import type { SignInInput } from '@shiftlark/domain/schemas/auth';
+
+/** Operates the dev entry in a browser page, as an employee and the dev panel would. */
+export class BrowserPhone {
+  constructor(
+    readonly page: Page,
+    private readonly urls: { webAppUrl: string; apiUrl: string },
+  ) {}
+
+  /** A cold start: stored data and the switches stay as they were. */
+  async launchApp(): Promise<void> {
+    await this.page.goto(`${this.urls.webAppUrl}/?hidePanel&apiUrl=${this.urls.apiUrl}`);
+  }
+
+  async signIn({ businessCode, username, password }: SignInInput): Promise<void> {
+    await this.launchApp();
+    await this.fillField('Business code', businessCode);
+    await this.fillField('E-mail or employee number', username);
+    await this.fillField('Password', password);
+    await this.pressButton('Sign in');
+    await this.getButton('Clock on').waitFor();
+  }
+
+  /** A string must match the whole text. */
+  getText(text: string | RegExp): Locator {
+    // An inactive tab stays laid out behind the active one, hidden only from assistive technology.
+    const isOnActiveScreen = this.page.locator(':not([aria-hidden="true"] *)');
+    return this.page
+      .getByText(text, { exact: true })
+      .and(isOnActiveScreen)
+      .filter({ visible: true });
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  pressButton(name: string | RegExp): Promise<void> {
+    return this.getButton(name).click();
+  }
+
+  fillField(label: string, text: string): Promise<void> {
+    return this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
+  }
+
+  openTab(name: string): Promise<void> {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  async selectAccountMenuItem(name: string): Promise<void> {
+    await this.pressButton('Account menu');
+    await this.page.getByRole('menuitem', { name }).click();
+  }
+
+  setOnline(isOnline: boolean): Promise<void> {
+    return this.setSwitch('isOnline', isOnline);
+  }
+
+  /** `switchPath` names an ObservableValue of the DevEnvironment, such as `fakeLocation.permission`. */
+  setSwitch(switchPath: string, value: unknown): Promise<void> {
+    return this.page.evaluate(`devEnvironment.${switchPath}.set(${JSON.stringify(value)})`);
+  }
+}

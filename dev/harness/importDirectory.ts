@@ -1,0 +1,14 @@
+import { readdir } from 'node:fs/promises';
+
+/** Imports the modules in `directoryUrl` whose file names start with `namePrefix`, in name order. */
+export async function importDirectory<Module>(
+  directoryUrl: URL,
+  namePrefix = '',
+): Promise<Module[]> {
+  const fileNames = (await readdir(directoryUrl))
+    .filter((name) => name.startsWith(namePrefix))
+    .sort();
+  return Promise.all(
+    fileNames.map((name) => import(new URL(name, directoryUrl).href) as Promise<Module>),
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { DevEnvironment } from '../DevEnvironment';
+import { DefaultBreakSection } from './DefaultBreakSection';
+import { LocationSection, NetworkSection } from './deviceSections';
+import { TestLoginSection } from './TestLoginSection';
+
+export function DevPanel({ environment }: { environment: DevEnvironment }): ReactNode {
+  const { services, isOnline, fakeLocation } = environment;
+  return (
+    <ScrollView contentContainerStyle={styles.panel}>
+      <TestLoginSection services={services} />
+      <NetworkSection isOnline={isOnline} />
+      {fakeLocation && <LocationSection location={fakeLocation} />}
+      <DefaultBreakSection services={services} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 16, padding: 16 },
+});

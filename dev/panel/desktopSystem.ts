@@ -1,0 +1,25 @@
+import type { Profile } from '@shiftlark/domain/schemas/employee';
+import type { Services } from '@shiftlark/frontend/src/services/Services';
+import type { Session } from '@shiftlark/frontend/src/services/session/Session';
+import { getSessionManager } from '@shiftlark/frontend/src/services/session/SessionManager';
+
+import { type ApiClient, createApiClient } from '../harness/apiClient';
+import { DEV_CONNECTOR_KEY } from '../testLogins';
+
+export interface DesktopSystem {
+  /** Ignores the network switch, as the payroll computer would. */
+  connector: ApiClient;
+  session: Session;
+  /** The signed-in employee, whom the panel's actions are about. */
+  profile: Profile;
+}
+
+export function getDesktopSystem(services: Services): DesktopSystem {
+  const session = getSessionManager(services).getSession();
+  if (!session) throw new Error('Sign in first');
+  return {
+    connector: createApiClient(services.apiUrl, DEV_CONNECTOR_KEY),
+    session,
+    profile: session.initialProfile,
+  };
+}

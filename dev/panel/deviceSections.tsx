@@ -1,0 +1,58 @@
+import { useObservableValue } from '@shiftlark/frontend/src/hooks/useObservableValue';
+import type { ObservableValue } from '@shiftlark/frontend/src/services/ObservableValue';
+import type { ReactNode } from 'react';
+
+import type { FakeLocation } from '../fakes/FakeLocation';
+import { PanelSection } from './PanelSection';
+
+interface SwitchSectionProps<Value> {
+  title: string;
+  observable: ObservableValue<Value>;
+  valuesByLabel: Record<string, NoInfer<Value>>;
+}
+
+export function SwitchSection<Value>({
+  title,
+  observable,
+  valuesByLabel,
+}: SwitchSectionProps<Value>): ReactNode {
+  const currentValue = useObservableValue(observable);
+  const actions = Object.entries(valuesByLabel).map(([label, value]) => ({
+    label,
+    isSelected: value === currentValue,
+    run: () => observable.set(value),
+  }));
+  return <PanelSection title={title} actions={actions} />;
+}
+
+export function NetworkSection({ isOnline }: { isOnline: ObservableValue<boolean> }): ReactNode {
+  return (
+    <SwitchSection
+      title="Network"
+      observable={isOnline}
+      valuesByLabel={{ Connected: true, 'Airplane mode': false }}
+    />
+  );
+}
+
+export function LocationSection({ location }: { location: FakeLocation }): ReactNode {
+  return (
+    <>
+      <SwitchSection
+        title="Location permission"
+        observable={location.permission}
+        valuesByLabel={{
+          'Not asked': 'undetermined',
+          Allowed: 'precise',
+          Approximate: 'approximate',
+          Denied: 'denied',
+        }}
+      />
+      <SwitchSection
+        title="GPS"
+        observable={location.hasSignal}
+        valuesByLabel={{ 'Has a fix': true, 'No fix': false }}
+      />
+    </>
+  );
+}

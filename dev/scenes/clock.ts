@@ -1,0 +1,56 @@
+import type { Scene, SceneContext } from '../harness/scenes';
+
+/** Presses a clock button at a Sydney time on the scenes' date. */
+async function pressAt(
+  { phone, setTime }: SceneContext,
+  time: string,
+  buttonName: string,
+): Promise<void> {
+  await setTime(`2027-03-10T${time}:00+11:00`);
+  await phone.pressButton(buttonName);
+  await phone.page.waitForTimeout(500);
+}
+
+export const scenes: Scene[] = [
+  { name: 'home-off', username: '1001' },
+  { name: 'home-empty', username: '1012' },
+  {
+    name: 'home-on-shift-offline',
+    username: '1001',
+    prepare: async (context) => {
+      await pressAt(context, '08:58', 'Clock on');
+      await context.phone.setOnline(false);
+      await pressAt(context, '12:30', 'Start break');
+      await pressAt(context, '13:00', 'End break');
+    },
+  },
+  {
+    name: 'home-on-break-without-location',
+    username: '1001',
+    prepare: async (context) => {
+      await pressAt(context, '08:58', 'Clock on');
+      await context.phone.setSwitch('fakeLocation.permission', 'denied');
+      await pressAt(context, '12:30', 'Start break');
+    },
+  },
+  {
+    name: 'home-location-explanation',
+    username: '1001',
+    prepare: async ({ phone }) => {
+      await phone.setSwitch('fakeLocation.permission', 'undetermined');
+      await phone.pressButton('Clock on');
+    },
+  },
+  {
+    name: 'home-overdue-and-outdated',
+    username: '1001',
+    prepare: async (context) => {
+      await context.phone.page.route('**/clock-events', (route) => route.abort());
+      await pressAt(context, '08:58', 'Clock on');
+      await pressAt(context, '17:04', 'Clock off');
+      await context.setTime('2027-03-18T06:00:00+11:00');
+      await context.phone.launchApp();
+      await context.phone.getText('Rosters and pay may be outdated').waitFor();
+    },
+  },
+];

@@ -1,0 +1,17 @@
+import { getLaunchOptions } from '../../dev/harness/chromium';
+import { createScratchDatabase } from '../../dev/harness/postgres';
+import { exitOnSetupError } from '../../dev/harness/setupError';
+import { startWebApp } from '../../dev/harness/webApp';
+
+async function startEnvironment() {
+  process.env.CHROMIUM_PATH = getLaunchOptions().executablePath;
+  const webAppUrl = await startWebApp();
+  const scratchDatabase = await createScratchDatabase();
+  // Workers inherit the environment.
+  process.env.E2E_WEB_APP_URL = webAppUrl;
+  process.env.E2E_DATABASE_URL = scratchDatabase.url;
+
+  return scratchDatabase.drop;
+}
+
+export default () => startEnvironment().catch(exitOnSetupError);
