@@ -1,6 +1,7 @@
 import js from '@eslint/js';
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/test/**', 'e2e/**'];
@@ -50,6 +51,10 @@ function restrictImports(directory, ...patterns) {
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/test-results']),
   js.configs.recommended,
+  {
+    plugins: { 'simple-import-sort': simpleImportSort },
+    rules: { 'simple-import-sort/imports': 'error' },
+  },
   {
     files: ['frontend/**/*.{js,ts,tsx}', 'dev/**/*.{cjs,tsx}'],
     extends: [expoConfig],

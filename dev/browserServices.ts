@@ -5,9 +5,12 @@ import { ObservableValue } from '@shiftlark/frontend/src/services/ObservableValu
 import axios from 'axios';
 
 import { buildDevApiUrl, type DevEnvironment } from './DevEnvironment';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeDevice } from './fakes/FakeDevice';
+import { FakeDocuments } from './fakes/FakeDocuments';
 import { FakeLocation } from './fakes/FakeLocation';
 import { createFakeNetwork } from './fakes/fakeNetwork';
+import { FakePinMap } from './fakes/FakePinMap';
 
 /** Keeps a switch across reloads, so that a reload acts as a cold start of the same phone. */
 function persistSwitch<Value>(key: string, observable: ObservableValue<Value>): void {
@@ -37,6 +40,9 @@ export const environment: DevEnvironment = {
     storage: AsyncStorage,
     location: fakeLocation,
     device: new FakeDevice(Intl.DateTimeFormat().resolvedOptions().timeZone),
+    documents: new FakeDocuments(),
+    DateTimePicker: FakeDateTimePicker,
+    PinMap: FakePinMap,
     isForeground: observeForeground(),
     createId: () => crypto.randomUUID(),
     getCurrentTime: () => new Date(),

@@ -44,6 +44,13 @@ export class BrowserPhone {
     return this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
   }
 
+  /** Sets a date or time field to a `yyyy-MM-dd` or `HH:mm` value. */
+  async pickValue(label: string, value: string): Promise<void> {
+    await this.pressButton(new RegExp(`^${label}: `));
+    await this.page.getByLabel('Picker value').fill(value);
+    await this.pressButton('Done');
+  }
+
   openTab(name: string): Promise<void> {
     return this.page.getByRole('tab', { name }).click();
   }

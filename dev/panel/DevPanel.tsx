@@ -3,7 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { DevEnvironment } from '../DevEnvironment';
 import { DefaultBreakSection } from './DefaultBreakSection';
+import { DetailChangeSection } from './DetailChangeSection';
 import { LocationSection, NetworkSection } from './deviceSections';
+import { PaySection } from './PaySection';
+import { RosterSection } from './RosterSection';
 import { TestLoginSection } from './TestLoginSection';
 
 export function DevPanel({ environment }: { environment: DevEnvironment }): ReactNode {
@@ -14,6 +17,9 @@ export function DevPanel({ environment }: { environment: DevEnvironment }): Reac
       <NetworkSection isOnline={isOnline} />
       {fakeLocation && <LocationSection location={fakeLocation} />}
       <DefaultBreakSection services={services} />
+      <RosterSection services={services} />
+      <PaySection services={services} />
+      <DetailChangeSection services={services} />
     </ScrollView>
   );
 }

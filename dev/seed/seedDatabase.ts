@@ -10,10 +10,23 @@ import type { TestApi } from '../harness/testApi';
 import { DEV_BUSINESS_CODE, DEV_CONNECTOR_KEY, DEV_PASSWORD } from '../testLogins';
 import { seedClockEvents } from './seedClockEvents';
 import type { SeedContext } from './SeedContext';
+import { seedCorrections } from './seedCorrections';
+import { seedDetailChanges } from './seedDetailChanges';
+import { seedMessages } from './seedMessages';
+import { seedNotifications } from './seedNotifications';
+import { seedPay } from './seedPay';
 import { seedRoster } from './seedRoster';
 import { SEED_TIMEZONE, STAFF } from './staff';
 
-const SEED_STEPS = [seedRoster, seedClockEvents];
+const SEED_STEPS = [
+  seedRoster,
+  seedClockEvents,
+  seedCorrections,
+  seedPay,
+  seedMessages,
+  seedDetailChanges,
+  seedNotifications,
+];
 
 async function seedStaff(business: BusinessAccount): Promise<SeedContext['getAccount']> {
   const employees = STAFF.map((member) => member.employee);

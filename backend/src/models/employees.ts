@@ -1,4 +1,5 @@
 import { EMPLOYEE_ROLES, type PublishedEmployee } from '@shiftlark/domain/schemas/employee';
+import { NOTIFICATION_TYPES } from '@shiftlark/domain/schemas/notification';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
@@ -25,6 +26,8 @@ export const employees = pgTable(
     defaultBreakMinutes: integer(),
     employmentEndDate: date(),
     activatedAt: instant(),
+    pushToken: text(),
+    disabledNotificationTypes: text({ enum: NOTIFICATION_TYPES }).array().notNull(),
     /** The desktop system's last values. A publish applies only the fields that differ from them. */
     lastPublished: jsonb().$type<PublishedEmployee>().notNull(),
   },

@@ -7,6 +7,8 @@ import { formatDate } from './dates';
 export interface TimeFormatters {
   /** "9:00 am", or "09:00" on a phone that is set to 24 hours. */
   formatTime: (instant: string) => string;
+  /** The same for an `HH:mm` wall-clock time. */
+  formatTimeOfDay: (time: string) => string;
   /** "9:00 am – 5:00 pm", with the end's weekday when it is on a later date. */
   formatTimeRange: (start: string, end: string) => string;
   /** "Today, 4:12 pm", "Yesterday, 4:12 pm" or "Mon 8 Mar, 4:12 pm". */
@@ -26,6 +28,7 @@ export function createTimeFormatters({
   today,
   uses24HourClock,
 }: TimeFormatOptions): TimeFormatters {
+  const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm aaa';
   const relativeDateNames = {
     [addCalendarDays(today, -1)]: 'Yesterday',
     [today]: 'Today',
@@ -33,7 +36,11 @@ export function createTimeFormatters({
   };
 
   function formatTime(instant: string): string {
-    return format(new TZDate(instant, timezone), uses24HourClock ? 'HH:mm' : 'h:mm aaa');
+    return format(new TZDate(instant, timezone), timePattern);
+  }
+
+  function formatTimeOfDay(time: string): string {
+    return format(new TZDate(`2000-01-01T${time}Z`, 'UTC'), timePattern);
   }
 
   function formatTimeRange(start: string, end: string): string {
@@ -52,5 +59,5 @@ export function createTimeFormatters({
     return `${formatRelativeDate(toBusinessDate(instant, timezone))}, ${formatTime(instant)}`;
   }
 
-  return { formatTime, formatTimeRange, formatDateTime, formatRelativeDate };
+  return { formatTime, formatTimeOfDay, formatTimeRange, formatDateTime, formatRelativeDate };
 }

@@ -4,9 +4,11 @@ import { Menu } from 'react-native-paper';
 import { IconAction } from '../components/forms/IconAction';
 import { radius, useAppTheme } from '../constants/theme';
 import { useSignOut } from '../hooks/session/useSignOut';
+import { useAppNavigation } from './routes';
 
 export function AccountMenu(): ReactNode {
   const { brand } = useAppTheme();
+  const navigation = useAppNavigation();
   const signOut = useSignOut();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -34,6 +36,16 @@ export function AccountMenu(): ReactNode {
       onDismiss={() => setIsOpen(false)}
       contentStyle={{ borderRadius: radius.card }}
     >
+      <Menu.Item
+        leadingIcon="account-outline"
+        title="My details"
+        onPress={() => selectItem(() => navigation.navigate('MyDetails'))}
+      />
+      <Menu.Item
+        leadingIcon="cog-outline"
+        title="Settings"
+        onPress={() => selectItem(() => navigation.navigate('Settings'))}
+      />
       <Menu.Item leadingIcon="logout" title="Sign out" onPress={() => selectItem(signOut)} />
     </Menu>
   );

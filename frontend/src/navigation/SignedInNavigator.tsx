@@ -1,15 +1,32 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { useSyncTriggers } from '../hooks/useSyncTriggers';
 import { AppHeader } from './AppHeader';
+import { DETAILS_SCREENS } from './detailsScreens';
+import { MESSAGES_SCREENS } from './messagesScreens';
+import { PAY_SCREENS } from './payScreens';
+import { ROSTER_SCREENS } from './rosterScreens';
 import type { StackParamList } from './routes';
+import { SETTINGS_SCREENS } from './settingsScreens';
 import { TabNavigator } from './TabNavigator';
+import { TEAM_SCREENS } from './teamScreens';
+import { TIMESHEETS_SCREENS } from './timesheetsScreens';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<StackParamList>();
+
+const SCREENS = [
+  ...ROSTER_SCREENS,
+  ...TIMESHEETS_SCREENS,
+  ...PAY_SCREENS,
+  ...MESSAGES_SCREENS,
+  ...TEAM_SCREENS,
+  ...DETAILS_SCREENS,
+  ...SETTINGS_SCREENS,
+];
 
 export function SignedInNavigator(): ReactNode {
   const queryClient = useQueryClient();
@@ -32,6 +49,14 @@ export function SignedInNavigator(): ReactNode {
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+        {SCREENS.map(({ name, title, component }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+            options={{ title }}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

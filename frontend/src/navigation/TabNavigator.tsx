@@ -3,8 +3,13 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, TAB_BAR_HEIGHT } from '../constants/theme';
+import { useUnreadMessageCount } from '../hooks/messages/useUnreadMessageCount';
+import { useRosterChangeCount } from '../hooks/roster/useRosterChangeCount';
 import { useProfile } from '../hooks/session/useProfile';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { PayScreen } from '../screens/pay/PayScreen';
+import { RosterScreen } from '../screens/roster/RosterScreen';
 import { TimesheetsScreen } from '../screens/timesheets/TimesheetsScreen';
 import { AppHeader } from './AppHeader';
 import type { TabParamList } from './routes';
@@ -14,6 +19,8 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   const { firstName } = useProfile();
+  const rosterChangeCount = useRosterChangeCount();
+  const unreadMessageCount = useUnreadMessageCount();
   const insets = useSafeAreaInsets();
 
   return (
@@ -30,9 +37,24 @@ export function TabNavigator(): ReactNode {
         options={{ ...buildTabOptions('Home', 'clock-outline'), title: `Hi, ${firstName}` }}
       />
       <Tab.Screen
+        name="Roster"
+        component={RosterScreen}
+        options={buildTabOptions('Roster', 'calendar-text-outline', rosterChangeCount)}
+      />
+      <Tab.Screen
         name="Timesheets"
         component={TimesheetsScreen}
         options={buildTabOptions('Timesheets', 'clipboard-text-clock-outline')}
+      />
+      <Tab.Screen
+        name="Pay"
+        component={PayScreen}
+        options={buildTabOptions('Pay', 'wallet-outline')}
+      />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={buildTabOptions('Messages', 'message-outline', unreadMessageCount)}
       />
     </Tab.Navigator>
   );

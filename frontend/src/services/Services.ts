@@ -1,7 +1,11 @@
 import type { Position } from '@shiftlark/domain/schemas/clockEvent';
 import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
 
+import type { DateTimePickerProps } from './DateTimePicker';
 import type { ReadonlyObservableValue } from './ObservableValue';
+import type { DocumentService } from './pay/DocumentService';
+import type { PinMapProps } from './PinMap';
 
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -51,6 +55,9 @@ export interface Services {
   storage: KeyValueStorage;
   location: LocationProvider;
   device: Device;
+  documents: DocumentService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  PinMap: ComponentType<PinMapProps>;
   isOnline: ReadonlyObservableValue<boolean>;
   isForeground: ReadonlyObservableValue<boolean>;
   createId: () => string;

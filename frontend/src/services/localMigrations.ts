@@ -21,5 +21,15 @@ export const LOCAL_MIGRATIONS = [
      rejection_reason text
    );
    create index clock_events_at_index on clock_events (employee_id, at);
-   create index clock_events_sync_state_index on clock_events (employee_id, sync_state);`,
+   create index clock_events_sync_state_index on clock_events (employee_id, sync_state);
+
+   create table queued_requests (
+     sequence_number integer primary key autoincrement,
+     id text not null unique,
+     employee_id text not null,
+     url text not null,
+     body_json text not null,
+     queued_at text not null,
+     refusal_code text
+   );`,
 ];

@@ -74,3 +74,15 @@ export async function submitSignIn({
   await fillField('Password', password);
   await pressButton('Sign in');
 }
+
+/** Confirms `value` in the open date or time picker. */
+export async function submitPicker(value) {
+  fireEvent(screen.getByLabelText('Picker value'), 'change', { target: { value } });
+  await pressButton('Done');
+}
+
+/** Sets a PickerField to a `yyyy-MM-dd` or `HH:mm` value. */
+export async function pickValue(label, value) {
+  await pressButton(new RegExp(`^${label}: `));
+  await submitPicker(value);
+}

@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { render, screen } from '@testing-library/react-native';
 
+import { FakeDateTimePicker } from '../../../dev/fakes/FakeDateTimePicker';
 import { FakeDevice } from '../../../dev/fakes/FakeDevice';
+import { FakeDocuments } from '../../../dev/fakes/FakeDocuments';
 import { FakeLocation } from '../../../dev/fakes/FakeLocation';
 import { createFakeNetwork } from '../../../dev/fakes/fakeNetwork';
+import { FakePinMap } from '../../../dev/fakes/FakePinMap';
 import { createFakeSqlConnection } from '../../../dev/fakes/fakeSqlConnection';
 import { FakeStorage } from '../../../dev/fakes/FakeStorage';
 import { addAccountRoutes } from '../../../dev/fakes/inMemoryAccountRoutes';
@@ -34,6 +37,9 @@ export async function createTestPhone(profileOverrides = {}) {
     storage: new FakeStorage(),
     location: new FakeLocation(),
     device: new FakeDevice('Australia/Sydney'),
+    documents: new FakeDocuments(),
+    DateTimePicker: FakeDateTimePicker,
+    PinMap: FakePinMap,
     isForeground: new ObservableValue(true),
     createId: randomUUID,
     getCurrentTime: () => new Date(),

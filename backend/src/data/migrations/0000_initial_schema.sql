@@ -74,7 +74,20 @@ CREATE TABLE "employees" (
 	"default_break_minutes" integer,
 	"employment_end_date" date,
 	"activated_at" timestamp with time zone,
+	"push_token" text,
+	"disabled_notification_types" text[] NOT NULL,
 	"last_published" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"target" jsonb NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -117,6 +130,7 @@ ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_employee_id_employees_id
 ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -129,6 +143,7 @@ CREATE INDEX "credential_failures_failed_at_index" ON "credential_failures" USIN
 CREATE UNIQUE INDEX "employees_external_id_unique" ON "employees" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE INDEX "employees_username_index" ON "employees" USING btree ("business_id",lower("external_id"));--> statement-breakpoint
 CREATE INDEX "employees_email_index" ON "employees" USING btree ("business_id",lower("email"));--> statement-breakpoint
+CREATE INDEX "notifications_employee_id_sent_at_index" ON "notifications" USING btree ("employee_id","sent_at");--> statement-breakpoint
 CREATE INDEX "sessions_employee_id_index" ON "sessions" USING btree ("employee_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "shifts_external_id_unique" ON "shifts" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE INDEX "shifts_employee_id_start_index" ON "shifts" USING btree ("employee_id","start");--> statement-breakpoint

@@ -37,7 +37,9 @@ const NEW_EMPLOYEE_DEFAULTS = {
   defaultBreakMinutes: null,
   employmentEndDate: null,
   activatedAt: null,
-} as const;
+  pushToken: null,
+  disabledNotificationTypes: [],
+} satisfies Partial<EmployeeRow>;
 
 interface PublishPlan {
   addedRows: EmployeeRow[];

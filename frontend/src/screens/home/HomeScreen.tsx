@@ -8,6 +8,7 @@ import { NextShift } from './NextShift';
 import { OverdueEventsBanner } from './OverdueEventsBanner';
 import { RejectedEvents } from './RejectedEvents';
 import { SyncStatusBanner } from './SyncStatusBanner';
+import { TeamCard } from './TeamCard';
 import { TodayEvents } from './TodayEvents';
 import { WeekHoursCard } from './WeekHoursCard';
 
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactNode {
       <RejectedEvents />
       <OutdatedDataBanner />
       <TimezoneNotice />
+      <TeamCard />
       <NextShift />
       <TodayEvents />
       <WeekHoursCard />

@@ -5,7 +5,10 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '../Services';
 import { observeForeground } from './appState';
 import { nativeDevice } from './device';
+import { nativeDocuments } from './documents';
 import { nativeLocation } from './location';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativePinMap } from './NativePinMap';
 import { observeConnection } from './network';
 import { nativeSecureStorage } from './secureStorage';
 import { openSqliteConnection } from './sqlite';
@@ -19,6 +22,9 @@ export function createNativeServices(apiUrl: string): Services {
     storage: AsyncStorage,
     location: nativeLocation,
     device: nativeDevice,
+    documents: nativeDocuments,
+    DateTimePicker: NativeDateTimePicker,
+    PinMap: NativePinMap,
     isOnline: observeConnection(),
     isForeground: observeForeground(),
     createId: randomUUID,

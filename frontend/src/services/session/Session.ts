@@ -4,9 +4,9 @@ import { jwtDecode } from 'jwt-decode';
 
 import { ApiClient } from '../api/ApiClient';
 import { ClockQueue } from '../clock/ClockQueue';
-import { sendClockEvents } from '../clock/sendClockEvents';
 import type { LocalDatabase } from '../LocalDatabase';
 import { createPersistOptions, createQueryClient, type PersistOptions } from '../queryCache';
+import { sendQueuedRecords } from '../sendQueuedRecords';
 import type { Services } from '../Services';
 import { SyncEngine } from '../SyncEngine';
 import type { SessionStorage, StoredSession } from './SessionStorage';
@@ -34,7 +34,7 @@ export class Session {
   readonly clockQueue: ClockQueue;
   readonly persistOptions: PersistOptions;
   readonly queryClient = createQueryClient();
-  readonly syncEngine = new SyncEngine(() => sendClockEvents(this));
+  readonly syncEngine = new SyncEngine(() => sendQueuedRecords(this));
   private token: string;
   private isOpen = true;
 

@@ -53,6 +53,7 @@ export class SessionStorage {
     await this.services.storage.removeItem(PROFILE_KEY);
     await this.services.storage.removeItem(QUERY_CACHE_KEY);
     await this.services.secureStorage.removeItem(TOKEN_KEY);
+    this.services.documents.deleteAllFiles();
   }
 
   async loadBusinessCode(): Promise<string> {

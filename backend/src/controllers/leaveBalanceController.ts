@@ -1,0 +1,3 @@
+import type { Api } from '../http/api';
+
+export const registerLeaveBalanceRoutes: (api: Api) => void = () => undefined;

@@ -1,0 +1,3 @@
+import type { Api } from '../http/api';
+
+export const registerReviewRoutes: (api: Api) => void = () => undefined;

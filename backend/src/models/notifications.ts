@@ -1,0 +1,27 @@
+import {
+  NOTIFICATION_TYPES,
+  type NotificationTarget,
+} from '@shiftlark/domain/schemas/notification';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant } from './columns';
+import { employees } from './employees';
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: uuid().primaryKey(),
+    employeeId: uuid()
+      .notNull()
+      .references(() => employees.id),
+    type: text({ enum: NOTIFICATION_TYPES }).notNull(),
+    refId: uuid().notNull(),
+    target: jsonb().$type<NotificationTarget>().notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    sentAt: instant().notNull(),
+  },
+  (table) => [index().on(table.employeeId, table.sentAt)],
+);
+
+export type NotificationRow = typeof notifications.$inferSelect;

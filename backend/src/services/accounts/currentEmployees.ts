@@ -1,0 +1,28 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { EmployeeRole } from '@shiftlark/domain/schemas/employee';
+import { and, eq, gte, isNull, or, type SQL } from 'drizzle-orm';
+
+import type { Database } from '../../data/database';
+import { employees } from '../../models/employees';
+import type { BusinessContext } from '../context';
+
+/** Matches the business's employees whose employment has not ended. */
+export function isCurrentEmployee({ business, now }: BusinessContext): SQL | undefined {
+  const today = toBusinessDate(now, business.timezone);
+  return and(
+    eq(employees.businessId, business.id),
+    or(isNull(employees.employmentEndDate), gte(employees.employmentEndDate, today)),
+  );
+}
+
+export async function listCurrentEmployeeIds(
+  database: Database,
+  context: BusinessContext,
+  role?: EmployeeRole,
+): Promise<string[]> {
+  const rows = await database
+    .select({ id: employees.id })
+    .from(employees)
+    .where(and(isCurrentEmployee(context), role && eq(employees.role, role)));
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { useAppNavigation } from '../../navigation/routes';
+import { ActionButton } from './ActionButton';
+
+/** Opens the employee's own thread with `draft`, which says what the message is about. */
+export function MessageManagementButton({ draft }: { draft: string }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ActionButton
+      mode="outlined"
+      icon="message-outline"
+      label="Message management"
+      onPress={() => navigation.navigate('MessageThread', { draft })}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import type { IconName } from '../../constants/icons';
+import { useAppTheme } from '../../constants/theme';
+import { Icon } from '../layouts/Icon';
+import { ListRow, type ListRowProps } from './ListRow';
+
+/** A row with a leading icon. With `onPress` and nothing trailing, it ends in a chevron. */
+export function DetailRow({
+  icon,
+  trailing,
+  ...rowProps
+}: Omit<ListRowProps, 'leading'> & { icon: IconName }): ReactNode {
+  const { colors } = useAppTheme();
+  const chevron = rowProps.onPress && <Icon name="chevron-right" color={colors.onSurfaceVariant} />;
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<Icon name={icon} color={colors.primary} />}
+      trailing={trailing || chevron}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export const StaffList: (props: {
+  onSelectEmployee: (employee: { id: string }) => void;
+}) => ReactNode = () => null;

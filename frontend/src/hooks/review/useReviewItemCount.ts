@@ -1,0 +1,3 @@
+export function useReviewItemCount(): number {
+  return 0;
+}

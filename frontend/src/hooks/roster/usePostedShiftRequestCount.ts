@@ -1,0 +1,3 @@
+export function usePostedShiftRequestCount(): number {
+  return 0;
+}

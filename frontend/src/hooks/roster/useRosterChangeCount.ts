@@ -1,0 +1,3 @@
+export function useRosterChangeCount(): number {
+  return 0;
+}

@@ -1,0 +1,7 @@
+import type { StackScreenDefinition } from './routes';
+
+export type PayParamList = {
+  PaySlip: { paySlipId: string };
+};
+
+export const PAY_SCREENS: StackScreenDefinition[] = [];

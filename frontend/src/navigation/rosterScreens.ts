@@ -1,0 +1,8 @@
+import type { StackScreenDefinition } from './routes';
+
+export type RosterParamList = {
+  ShiftDetail: { shiftId: string };
+  PostedShifts: undefined;
+};
+
+export const ROSTER_SCREENS: StackScreenDefinition[] = [];

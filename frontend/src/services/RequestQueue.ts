@@ -1,0 +1,75 @@
+import type { z } from 'zod';
+
+import { ApiRefusalError } from './api/apiErrors';
+import type { Session } from './session/Session';
+
+/** The statuses with which the API would refuse the same request again. */
+const FINAL_REFUSAL_STATUSES = [400, 403, 404, 409, 413];
+
+export interface QueuedRequest<Body> {
+  body: Body;
+  queuedAt: string;
+  /** The API's error code, once it has refused the request. A refused request is not sent again. */
+  refusalCode: string | null;
+}
+
+/** One employee's unsent POST requests to `url`, in SQLite. The API keys on `id`, so retries are safe. */
+export class RequestQueue<Body extends { id: string }> {
+  constructor(
+    private readonly session: Session,
+    private readonly url: string,
+  ) {}
+
+  /** Replaces a queued request with the same id, which clears its refusal. */
+  async addRequest(body: Body): Promise<void> {
+    const { database, employeeId, services } = this.session;
+    await database.query(
+      `insert or replace into queued_requests (id, employee_id, url, body_json, queued_at)
+       values (?, ?, ?, ?, ?)`,
+      [
+        body.id,
+        employeeId,
+        this.url,
+        JSON.stringify(body),
+        services.getCurrentTime().toISOString(),
+      ],
+    );
+  }
+
+  /** Oldest first. */
+  async listRequests(): Promise<QueuedRequest<Body>[]> {
+    const rows = await this.session.database.query<QueuedRequest<string>>(
+      `select body_json as body, queued_at as queuedAt, refusal_code as refusalCode
+       from queued_requests where employee_id = ? and url = ? order by sequence_number`,
+      [this.session.employeeId, this.url],
+    );
+    return rows.map((row) => ({ ...row, body: JSON.parse(row.body) as Body }));
+  }
+
+  async removeRequest(id: string): Promise<void> {
+    await this.session.database.query('delete from queued_requests where id = ?', [id]);
+  }
+
+  /**
+   * Sends a queued request, removes it and returns the response. A final refusal is recorded and
+   * returns null. Any other failure rejects and leaves the request queued.
+   */
+  async sendRequest<Response>(
+    body: Body,
+    responseSchema: z.ZodType<Response>,
+  ): Promise<Response | null> {
+    try {
+      const response = await this.session.api.post(this.url, responseSchema, body);
+      await this.removeRequest(body.id);
+      return response;
+    } catch (error) {
+      if (!(error instanceof ApiRefusalError && FINAL_REFUSAL_STATUSES.includes(error.status)))
+        throw error;
+      await this.session.database.query(
+        'update queued_requests set refusal_code = ? where id = ?',
+        [error.code, body.id],
+      );
+      return null;
+    }
+  }
+}

@@ -1,0 +1,3 @@
+import type { DocumentService } from '../pay/DocumentService';
+
+export const nativeDocuments: DocumentService = { deleteAllFiles: () => undefined };
