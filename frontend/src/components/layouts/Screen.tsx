@@ -1,19 +1,28 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useScreenContentStyle } from './useScreenContentStyle';
 
+interface ScreenProps {
+  children?: ReactNode;
+  /** A `CreateButton`. It floats over the content, which scrolls clear of it. */
+  createButton?: ReactNode;
+}
+
 /** A scrolling screen of cards that refreshes on pull. See also `ListScreen` and `FormScreen`. */
-export function Screen({ children }: PropsWithChildren): ReactNode {
-  const contentStyle = useScreenContentStyle();
+export function Screen({ children, createButton }: ScreenProps): ReactNode {
+  const contentStyle = useScreenContentStyle({ hasCreateButton: Boolean(createButton) });
   const refreshProps = usePullToRefresh();
   return (
-    <ScrollView
-      contentContainerStyle={contentStyle}
-      refreshControl={<RefreshControl {...refreshProps} />}
-    >
-      {children}
-    </ScrollView>
+    <>
+      <ScrollView
+        contentContainerStyle={contentStyle}
+        refreshControl={<RefreshControl {...refreshProps} />}
+      >
+        {children}
+      </ScrollView>
+      {createButton}
+    </>
   );
 }

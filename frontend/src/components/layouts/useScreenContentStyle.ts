@@ -5,16 +5,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
 
-/** The content container of a scrolling screen. Without a tab bar, it clears the home indicator. */
-export function useScreenContentStyle(): ViewStyle {
+/** The height of `CreateButton` and the gap above it. */
+const CREATE_BUTTON_CLEARANCE = 56 + spacing.lg;
+
+/** The height of the home indicator, or 0 where the tab bar already clears it. */
+export function useBottomInset(): number {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return hasTabBar ? 0 : insets.bottom;
+}
+
+/** The content container of a scrolling screen. Its end scrolls clear of whatever floats over it. */
+export function useScreenContentStyle({ hasCreateButton = false } = {}): ViewStyle {
+  const bottomInset = useBottomInset();
   return {
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     gap: spacing.sm,
     padding: spacing.lg,
-    paddingBottom: spacing.lg + (hasTabBar ? 0 : insets.bottom),
+    paddingBottom: spacing.lg + bottomInset + (hasCreateButton ? CREATE_BUTTON_CLEARANCE : 0),
   };
 }

@@ -19,6 +19,8 @@ interface ListScreenProps<Item> {
   renderItem: (item: Item) => ReactElement;
   header?: ReactNode;
   emptyState: ReactElement;
+  /** A `CreateButton`. It floats over the list, which scrolls clear of it. */
+  createButton?: ReactNode;
 }
 
 /** A virtualized list with the five states of a screen. It refreshes on pull. */
@@ -29,8 +31,9 @@ export function ListScreen<Item>({
   renderItem,
   header,
   emptyState,
+  createButton,
 }: ListScreenProps<Item>): ReactNode {
-  const contentStyle = useScreenContentStyle();
+  const contentStyle = useScreenContentStyle({ hasCreateButton: Boolean(createButton) });
   const refreshProps = usePullToRefresh();
 
   function loadNextPage(): void {
@@ -39,25 +42,28 @@ export function ListScreen<Item>({
   }
 
   return (
-    <FlatList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={({ item }) => renderItem(item)}
-      ListHeaderComponent={
-        <>
-          {header}
-          <QueryStatus query={query} />
-        </>
-      }
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={items ? emptyState : null}
-      ListFooterComponent={query.hasNextPage && !query.error ? <Skeleton cardCount={1} /> : null}
-      onEndReached={loadNextPage}
-      refreshControl={<RefreshControl {...refreshProps} />}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={contentStyle}
-    />
+    <>
+      <FlatList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item }) => renderItem(item)}
+        ListHeaderComponent={
+          <>
+            {header}
+            <QueryStatus query={query} />
+          </>
+        }
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={items ? emptyState : null}
+        ListFooterComponent={query.hasNextPage && !query.error ? <Skeleton cardCount={1} /> : null}
+        onEndReached={loadNextPage}
+        refreshControl={<RefreshControl {...refreshProps} />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={contentStyle}
+      />
+      {createButton}
+    </>
   );
 }
 

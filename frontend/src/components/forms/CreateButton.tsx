@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { FAB } from 'react-native-paper';
+
+import type { IconName } from '../../constants/icons';
+import { spacing, useAppTheme } from '../../constants/theme';
+import { useBottomInset } from '../layouts/useScreenContentStyle';
+
+interface CreateButtonProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+/** The floating button. Pass it as the `createButton` of a `Screen` or a `ListScreen`. */
+export function CreateButton({ label, icon, onPress }: CreateButtonProps): ReactNode {
+  const { colors } = useAppTheme();
+  const bottom = spacing.lg + useBottomInset();
+  return (
+    <FAB
+      label={label}
+      icon={icon}
+      color={colors.onPrimary}
+      labelMaxFontSizeMultiplier={1.5}
+      onPress={onPress}
+      style={[styles.button, { bottom, backgroundColor: colors.primary }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { position: 'absolute', right: spacing.lg },
+});
