@@ -1,3 +1,51 @@
-import type { Api } from '../http/api';
+import { createPageSchema, externalIdSchema, idSchema } from '@shiftlark/domain/schemas/common';
+import { employeePageQuerySchema } from '@shiftlark/domain/schemas/employeePageQuery';
+import { payRunPublishSchema, paySlipSchema } from '@shiftlark/domain/schemas/paySlip';
+import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
+import { z } from 'zod';
 
-export const registerPaySlipRoutes: (api: Api) => void = () => undefined;
+import type { Api } from '../http/api';
+import { access } from '../http/authorization';
+import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
+import { publishPayRun } from '../services/pay/payRunPublishService';
+import { getPaySlip, listPaySlips } from '../services/pay/paySlipService';
+
+export function registerPaySlipRoutes(api: Api): void {
+  api.get('/payslips', {
+    config: access.employees,
+    schema: {
+      summary: 'List pay slips, newest first',
+      querystring: employeePageQuerySchema,
+      response: { 200: createPageSchema(paySlipSchema) },
+    },
+    handler: (request) => listPaySlips(request.employeeContext, request.query),
+  });
+
+  api.get('/payslips/:id', {
+    config: access.employees,
+    schema: {
+      summary: 'Get a pay slip',
+      params: z.object({ id: idSchema }),
+      response: { 200: paySlipSchema },
+    },
+    handler: (request) => getPaySlip(request.employeeContext, request.params.id),
+  });
+
+  api.put('/connector/pay-runs/:externalId', {
+    config: access.connector,
+    bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
+    schema: {
+      summary: 'Publish a pay run',
+      params: z.object({ externalId: externalIdSchema }),
+      querystring: publishQuerySchema,
+      body: payRunPublishSchema,
+      response: { 200: publishCountsSchema },
+    },
+    handler: (request) =>
+      publishPayRun(request.businessContext, {
+        ...request.body,
+        ...request.params,
+        ...request.query,
+      }),
+  });
+}

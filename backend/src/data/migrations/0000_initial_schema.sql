@@ -79,6 +79,14 @@ CREATE TABLE "employees" (
 	"last_published" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "leave_balances" (
+	"employee_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"hours" numeric NOT NULL,
+	"as_of" date NOT NULL,
+	CONSTRAINT "leave_balances_employee_id_type_pk" PRIMARY KEY("employee_id","type")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"employee_id" uuid NOT NULL,
@@ -88,6 +96,27 @@ CREATE TABLE "notifications" (
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"sent_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pay_slips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"pay_run_external_id" text NOT NULL,
+	"period_start" date NOT NULL,
+	"period_end" date NOT NULL,
+	"pay_date" date NOT NULL,
+	"gross" numeric NOT NULL,
+	"tax" numeric NOT NULL,
+	"deductions" numeric NOT NULL,
+	"net" numeric NOT NULL,
+	"retirement" numeric NOT NULL,
+	"lines" jsonb NOT NULL,
+	"year_to_date" jsonb NOT NULL,
+	"bank_last4" text,
+	"amended_at" timestamp with time zone,
+	"is_voided" boolean NOT NULL,
+	CONSTRAINT "pay_slips_net_check" CHECK ("pay_slips"."net" = "pay_slips"."gross" - "pay_slips"."tax" - "pay_slips"."deductions")
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -130,7 +159,10 @@ ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_employee_id_employees_id
 ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_balances" ADD CONSTRAINT "leave_balances_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_slips" ADD CONSTRAINT "pay_slips_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_slips" ADD CONSTRAINT "pay_slips_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -144,6 +176,8 @@ CREATE UNIQUE INDEX "employees_external_id_unique" ON "employees" USING btree ("
 CREATE INDEX "employees_username_index" ON "employees" USING btree ("business_id",lower("external_id"));--> statement-breakpoint
 CREATE INDEX "employees_email_index" ON "employees" USING btree ("business_id",lower("email"));--> statement-breakpoint
 CREATE INDEX "notifications_employee_id_sent_at_index" ON "notifications" USING btree ("employee_id","sent_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "pay_slips_pay_run_employee_unique" ON "pay_slips" USING btree ("business_id","pay_run_external_id","employee_id");--> statement-breakpoint
+CREATE INDEX "pay_slips_employee_id_pay_date_period_end_id_index" ON "pay_slips" USING btree ("employee_id","pay_date","period_end","id");--> statement-breakpoint
 CREATE INDEX "sessions_employee_id_index" ON "sessions" USING btree ("employee_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "shifts_external_id_unique" ON "shifts" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE INDEX "shifts_employee_id_start_index" ON "shifts" USING btree ("employee_id","start");--> statement-breakpoint

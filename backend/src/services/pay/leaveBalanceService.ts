@@ -1,0 +1,95 @@
+import { isSameDecimal } from '@shiftlark/domain/decimal';
+import type { Page } from '@shiftlark/domain/schemas/common';
+import type { EmployeePageQuery } from '@shiftlark/domain/schemas/employeePageQuery';
+import {
+  type LeaveBalance,
+  leaveBalanceSchema,
+  type LeaveBalancesPublish,
+} from '@shiftlark/domain/schemas/leaveBalance';
+import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
+import { and, eq } from 'drizzle-orm';
+
+import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import { type Database, runInTransaction } from '../../data/database';
+import { type LeaveBalanceRow, leaveBalances } from '../../models/leaveBalances';
+import { getAccessibleEmployee } from '../accounts/employeeService';
+import type { BusinessContext, EmployeeContext } from '../context';
+import { defineKeyset } from '../pagination';
+import { lockBusiness } from '../publishing';
+import { resolveEmployeeIds } from './employeeRows';
+import { countOutcomes, type PublishOutcome } from './publishOutcomes';
+
+const leaveBalanceKeyset = defineKeyset({
+  columns: { type: leaveBalances.type },
+  schema: leaveBalanceSchema.pick({ type: true }),
+});
+
+export async function listLeaveBalances(
+  context: EmployeeContext,
+  { employeeId, cursor }: EmployeePageQuery,
+): Promise<Page<LeaveBalance>> {
+  const employee = await getAccessibleEmployee(context, employeeId);
+  const rows = await context.database
+    .select()
+    .from(leaveBalances)
+    .where(and(eq(leaveBalances.employeeId, employee.id), leaveBalanceKeyset.isAfterCursor(cursor)))
+    .orderBy(...leaveBalanceKeyset.orderBy)
+    .limit(leaveBalanceKeyset.limit);
+  return leaveBalanceKeyset.buildPage(rows);
+}
+
+function getPrimaryKey({ employeeId, type }: LeaveBalanceRow): string {
+  return `${employeeId}/${type}`;
+}
+
+async function loadBalancesByPrimaryKey(
+  transaction: Database,
+  employeeIds: string[],
+): Promise<Map<string, LeaveBalanceRow>> {
+  const rows = await transaction
+    .select()
+    .from(leaveBalances)
+    .where(isAnyOf(leaveBalances.employeeId, employeeIds));
+  return new Map(rows.map((row) => [getPrimaryKey(row), row]));
+}
+
+function determineOutcome(
+  row: LeaveBalanceRow,
+  storedRow: LeaveBalanceRow | undefined,
+): PublishOutcome {
+  if (!storedRow) return 'added';
+  const isUnchanged = row.asOf === storedRow.asOf && isSameDecimal(row.hours, storedRow.hours);
+  return isUnchanged ? 'unchanged' : 'changed';
+}
+
+export function publishLeaveBalances(
+  { database, business }: BusinessContext,
+  input: LeaveBalancesPublish & PublishQuery,
+): Promise<PublishCounts> {
+  return runInTransaction(database, async (transaction) => {
+    await lockBusiness(transaction, business.id);
+    const balances = await resolveEmployeeIds(transaction, business.id, {
+      listName: 'leaveBalances',
+      rows: input.leaveBalances,
+      getKey: (balance) => JSON.stringify([balance.employeeExternalId, balance.type]),
+    });
+    const employeeIds = balances.map((balance) => balance.employeeId);
+    const storedRows = await loadBalancesByPrimaryKey(transaction, employeeIds);
+    const changes = balances.map((row) => ({
+      row,
+      outcome: determineOutcome(row, storedRows.get(getPrimaryKey(row))),
+    }));
+
+    if (!input.dryRun) {
+      const rows = changes.filter(({ outcome }) => outcome !== 'unchanged').map(({ row }) => row);
+      await transaction
+        .insert(leaveBalances)
+        .select(selectJsonRows(leaveBalances, JSON.stringify(rows)))
+        .onConflictDoUpdate({
+          target: [leaveBalances.employeeId, leaveBalances.type],
+          set: buildUpsertAssignments(['hours', 'asOf']),
+        });
+    }
+    return countOutcomes(changes);
+  });
+}

@@ -1,0 +1,69 @@
+import type { Page } from '@shiftlark/domain/schemas/common';
+import type { EmployeePageQuery } from '@shiftlark/domain/schemas/employeePageQuery';
+import { type PaySlip, paySlipSchema } from '@shiftlark/domain/schemas/paySlip';
+import { and, eq, not } from 'drizzle-orm';
+
+import { paySlips } from '../../models/paySlips';
+import { getAccessibleEmployee } from '../accounts/employeeService';
+import { writeAuditEntry } from '../auditLog';
+import type { EmployeeContext } from '../context';
+import { NotFoundError } from '../errors';
+import { defineKeyset } from '../pagination';
+
+const paySlipKeyset = defineKeyset({
+  columns: { payDate: paySlips.payDate, periodEnd: paySlips.periodEnd, id: paySlips.id },
+  schema: paySlipSchema.pick({ payDate: true, periodEnd: true, id: true }),
+  direction: 'descending',
+  pageSize: 30,
+});
+
+async function auditManagerRead(
+  context: EmployeeContext,
+  subjectEmployeeId: string,
+  recordId?: string,
+): Promise<void> {
+  if (subjectEmployeeId === context.employee.id) return;
+  await writeAuditEntry(context.database, context, {
+    action: 'pay_slip.read',
+    subjectEmployeeId,
+    recordId,
+  });
+}
+
+export async function listPaySlips(
+  context: EmployeeContext,
+  { employeeId, cursor }: EmployeePageQuery,
+): Promise<Page<PaySlip>> {
+  const employee = await getAccessibleEmployee(context, employeeId);
+  const rows = await context.database
+    .select()
+    .from(paySlips)
+    .where(
+      and(
+        eq(paySlips.employeeId, employee.id),
+        not(paySlips.isVoided),
+        paySlipKeyset.isAfterCursor(cursor),
+      ),
+    )
+    .orderBy(...paySlipKeyset.orderBy)
+    .limit(paySlipKeyset.limit);
+  await auditManagerRead(context, employee.id);
+  return paySlipKeyset.buildPage(rows);
+}
+
+/** A voided slip is not found. */
+export async function getPaySlip(context: EmployeeContext, id: string): Promise<PaySlip> {
+  const { database, employee: caller } = context;
+  const isAccessible =
+    caller.role === 'manager'
+      ? eq(paySlips.businessId, caller.businessId)
+      : eq(paySlips.employeeId, caller.id);
+  const [row] = await database
+    .select()
+    .from(paySlips)
+    .where(and(eq(paySlips.id, id), isAccessible, not(paySlips.isVoided)));
+  if (!row) throw new NotFoundError('Pay slip', id);
+
+  await auditManagerRead(context, row.employeeId, row.id);
+  return row;
+}

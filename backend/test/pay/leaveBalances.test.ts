@@ -1,0 +1,97 @@
+import { describe, expect } from 'vitest';
+
+import { it } from '../support/fixtures';
+import {
+  buildPublishedLeaveBalance,
+  listLeaveBalances,
+  publishLeaveBalances,
+} from '../support/payRequests';
+
+describe('PUT /connector/leave-balances', () => {
+  it('stores a negative balance', async ({ connector, employee }) => {
+    await publishLeaveBalances(connector, [
+      buildPublishedLeaveBalance(employee, { hours: '-4.5' }),
+    ]);
+
+    expect(await listLeaveBalances(employee)).toEqual([
+      { employeeId: employee.id, type: 'Annual leave', hours: '-4.5', asOf: '2027-02-28' },
+    ]);
+  });
+
+  it('replaces only the balance of the listed type', async ({ connector, employee }) => {
+    const sickLeave = buildPublishedLeaveBalance(employee, { type: 'Sick leave', hours: '12' });
+    await publishLeaveBalances(connector, [sickLeave, buildPublishedLeaveBalance(employee)]);
+
+    await publishLeaveBalances(connector, [{ ...sickLeave, hours: '4.4' }]);
+
+    expect(await listLeaveBalances(employee)).toMatchObject([
+      { type: 'Annual leave', hours: '76.25' },
+      { type: 'Sick leave', hours: '4.4' },
+    ]);
+  });
+
+  it.for([
+    [{ hours: '76.2500' }, 'unchangedCount'],
+    [{ hours: '76.26' }, 'changedCount'],
+    [{ asOf: '2027-03-07' }, 'changedCount'],
+    [{ type: 'Sick leave' }, 'addedCount'],
+  ])(
+    'counts a republish with %j in %s',
+    async ([overrides, countName], { connector, employee }) => {
+      await publishLeaveBalances(connector, [buildPublishedLeaveBalance(employee)]);
+
+      const counts = await publishLeaveBalances(connector, [
+        buildPublishedLeaveBalance(employee, overrides),
+      ]);
+
+      expect(counts[countName]).toBe(1);
+    },
+  );
+
+  it('counts and writes nothing with dryRun', async ({ connector, employee }) => {
+    const leaveBalances = [buildPublishedLeaveBalance(employee)];
+
+    const response = await connector.put('/connector/leave-balances?dryRun=true', {
+      leaveBalances,
+    });
+
+    expect(response.body.addedCount).toBe(1);
+    expect(await listLeaveBalances(employee)).toEqual([]);
+  });
+
+  it('stores nothing when an employee and type repeat', async ({ connector, employee }) => {
+    const balance = buildPublishedLeaveBalance(employee);
+
+    const response = await connector.put('/connector/leave-balances', {
+      leaveBalances: [balance, balance],
+    });
+
+    expect(response).toMatchObject({
+      status: 400,
+      body: { details: [{ message: 'repeats leaveBalances[0]' }] },
+    });
+    expect(await listLeaveBalances(employee)).toEqual([]);
+  });
+});
+
+describe('GET /leave-balances', () => {
+  it("omits a colleague's balances", async ({ connector, employee, colleague }) => {
+    await publishLeaveBalances(connector, [buildPublishedLeaveBalance(employee)]);
+
+    expect(await listLeaveBalances(colleague)).toEqual([]);
+  });
+
+  it("answers 404 for a colleague's employeeId", async ({ employee, colleague }) => {
+    const response = await colleague.get(`/leave-balances?employeeId=${employee.id}`);
+
+    expect(response.status).toBe(404);
+  });
+
+  it("returns an employee's balances to a manager", async ({ connector, employee, manager }) => {
+    await publishLeaveBalances(connector, [buildPublishedLeaveBalance(employee)]);
+
+    const response = await manager.get(`/leave-balances?employeeId=${employee.id}`);
+
+    expect(response.body.items).toMatchObject([{ hours: '76.25' }]);
+  });
+});

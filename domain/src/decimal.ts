@@ -1,0 +1,6 @@
+import Big from 'big.js';
+
+/** Compares by value, so "76" equals "76.00". */
+export function isSameDecimal(left: string, right: string): boolean {
+  return Big(left).eq(right);
+}
