@@ -2,11 +2,16 @@ import type { ObservableValue } from '@shiftlark/frontend/src/services/Observabl
 import type { Services } from '@shiftlark/frontend/src/services/Services';
 
 import type { FakeLocation } from './fakes/FakeLocation';
+import type { FakeNotificationDisplay } from './fakes/FakeNotificationDisplay';
+import type { FakePushService } from './fakes/FakePushService';
 
 /** The app's services, and the switches that the dev panel operates. */
 export interface DevEnvironment {
   services: Services;
   isOnline: ObservableValue<boolean>;
+  fakePushService: FakePushService;
+  /** Absent on a phone, which shows real notifications. */
+  fakeNotificationDisplay?: FakeNotificationDisplay;
   /** Absent on a phone, which has the real permission and GPS. */
   fakeLocation?: FakeLocation;
   isPanelHidden?: boolean;

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DISABLED_CRASH_REPORTER } from '@shiftlark/frontend/src/services/crashReports';
 import { observeForeground } from '@shiftlark/frontend/src/services/native/appState';
 import { openSqliteConnection } from '@shiftlark/frontend/src/services/native/sqlite';
 import { ObservableValue } from '@shiftlark/frontend/src/services/ObservableValue';
@@ -10,7 +11,9 @@ import { FakeDevice } from './fakes/FakeDevice';
 import { FakeDocuments } from './fakes/FakeDocuments';
 import { FakeLocation } from './fakes/FakeLocation';
 import { createFakeNetwork } from './fakes/fakeNetwork';
+import { FakeNotificationDisplay } from './fakes/FakeNotificationDisplay';
 import { FakePinMap } from './fakes/FakePinMap';
+import { FakePushService } from './fakes/FakePushService';
 
 /** Keeps a switch across reloads, so that a reload acts as a cold start of the same phone. */
 function persistSwitch<Value>(key: string, observable: ObservableValue<Value>): void {
@@ -28,6 +31,12 @@ const fakeLocation = new FakeLocation();
 persistSwitch('dev.locationPermission', fakeLocation.permission);
 persistSwitch('dev.hasGpsSignal', fakeLocation.hasSignal);
 
+const fakePushService = new FakePushService();
+persistSwitch('dev.canRegisterPush', fakePushService.canRegister);
+
+const fakeNotificationDisplay = new FakeNotificationDisplay();
+persistSwitch('dev.notificationPermission', fakeNotificationDisplay.permission);
+
 // Browser tests pass ?apiUrl= for their own API, and screenshots pass ?hidePanel.
 const pageUrl = new URL(window.location.href);
 
@@ -41,6 +50,9 @@ export const environment: DevEnvironment = {
     location: fakeLocation,
     device: new FakeDevice(Intl.DateTimeFormat().resolvedOptions().timeZone),
     documents: new FakeDocuments(),
+    createPushChannel: fakePushService.createChannel,
+    notificationDisplay: fakeNotificationDisplay,
+    crashReporter: DISABLED_CRASH_REPORTER,
     DateTimePicker: FakeDateTimePicker,
     PinMap: FakePinMap,
     isForeground: observeForeground(),
@@ -48,6 +60,8 @@ export const environment: DevEnvironment = {
     getCurrentTime: () => new Date(),
   },
   isOnline,
+  fakePushService,
+  fakeNotificationDisplay,
   fakeLocation,
   isPanelHidden: pageUrl.searchParams.has('hidePanel'),
 };

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { type ReactNode, Suspense, use } from 'react';
 import { Platform } from 'react-native';
 
+import { FakeNotificationBanners } from './fakes/FakeNotificationBanners';
 import { DevFrame } from './panel/DevFrame';
 
 const environmentModule =
@@ -13,6 +14,9 @@ function DevApp(): ReactNode {
   return (
     <DevFrame environment={environment}>
       <App services={environment.services} />
+      {environment.fakeNotificationDisplay && (
+        <FakeNotificationBanners display={environment.fakeNotificationDisplay} />
+      )}
     </DevFrame>
   );
 }

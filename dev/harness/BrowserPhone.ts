@@ -60,6 +60,15 @@ export class BrowserPhone {
     await this.page.getByRole('menuitem', { name }).click();
   }
 
+  /** The newest system banner whose title or body contains `text`. A banner shows for 10 seconds. */
+  getNotification(text: string | RegExp): Locator {
+    return this.page.getByTestId('system-notification').filter({ hasText: text }).first();
+  }
+
+  tapNotification(text: string | RegExp): Promise<void> {
+    return this.getNotification(text).click();
+  }
+
   setOnline(isOnline: boolean): Promise<void> {
     return this.setSwitch('isOnline', isOnline);
   }

@@ -5,6 +5,7 @@ import type { DevEnvironment } from '../DevEnvironment';
 import { DefaultBreakSection } from './DefaultBreakSection';
 import { DetailChangeSection } from './DetailChangeSection';
 import { LocationSection, NetworkSection } from './deviceSections';
+import { NotificationSections } from './NotificationSections';
 import { PaySection } from './PaySection';
 import { RosterSection } from './RosterSection';
 import { TestLoginSection } from './TestLoginSection';
@@ -16,6 +17,7 @@ export function DevPanel({ environment }: { environment: DevEnvironment }): Reac
       <TestLoginSection services={services} />
       <NetworkSection isOnline={isOnline} />
       {fakeLocation && <LocationSection location={fakeLocation} />}
+      <NotificationSections environment={environment} />
       <DefaultBreakSection services={services} />
       <RosterSection services={services} />
       <PaySection services={services} />

@@ -1,3 +1,14 @@
-import type { SeedContext } from './SeedContext';
+import { notifications } from '@shiftlark/backend/models/notifications';
+import { inArray } from 'drizzle-orm';
 
-export const seedNotifications: (context: SeedContext) => Promise<void> = () => Promise.resolve();
+import type { SeedContext } from './SeedContext';
+import { STAFF } from './staff';
+
+/** Acknowledges what the earlier steps caused, so that a first sign-in shows no notifications. */
+export async function seedNotifications({ api, getAccount, now }: SeedContext): Promise<void> {
+  const employeeIds = STAFF.map(({ employee }) => getAccount(employee.externalId).id);
+  await api.database
+    .update(notifications)
+    .set({ acknowledgedAt: now.toISOString() })
+    .where(inArray(notifications.employeeId, employeeIds));
+}

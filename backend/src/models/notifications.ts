@@ -2,6 +2,7 @@ import {
   NOTIFICATION_TYPES,
   type NotificationTarget,
 } from '@shiftlark/domain/schemas/notification';
+import { isNull } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
@@ -20,8 +21,15 @@ export const notifications = pgTable(
     title: text().notNull(),
     body: text().notNull(),
     sentAt: instant().notNull(),
+    /** When a phone confirmed receipt. */
+    acknowledgedAt: instant(),
   },
-  (table) => [index().on(table.employeeId, table.sentAt)],
+  (table) => [
+    // Partial, so that the cost of a poll does not grow with the delivered history.
+    index('notifications_pending_index')
+      .on(table.employeeId, table.sentAt)
+      .where(isNull(table.acknowledgedAt)),
+  ],
 );
 
 export type NotificationRow = typeof notifications.$inferSelect;

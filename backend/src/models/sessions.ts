@@ -1,4 +1,4 @@
-import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
 import { employees } from './employees';
@@ -12,6 +12,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => employees.id),
     createdAt: instant().notNull(),
+    /** The token that this sign-in registered, so that its sign-out leaves another phone's alone. */
+    pushToken: text(),
   },
   (table) => [index().on(table.employeeId)],
 );

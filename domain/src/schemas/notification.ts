@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateSchema, idSchema, instantSchema } from './common';
+import { dateSchema, idSchema, instantSchema, textSchema } from './common';
 
 export const NOTIFICATION_TYPES = [
   'roster_change',
@@ -38,3 +38,21 @@ export const notificationSchema = z.object({
   sentAt: instantSchema,
 });
 export type Notification = z.infer<typeof notificationSchema>;
+
+export const MAX_NOTIFICATION_BATCH_COUNT = 50;
+
+export const notificationAcknowledgementSchema = z.object({
+  ids: z.array(idSchema).max(MAX_NOTIFICATION_BATCH_COUNT),
+});
+
+export const pushTokenSchema = z.object({ pushToken: textSchema.min(1).max(500) });
+
+/** Whether each type is sent. */
+export const notificationSettingsSchema = z.record(z.enum(NOTIFICATION_TYPES), z.boolean());
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+
+export const notificationToggleSchema = z.object({
+  type: z.enum(NOTIFICATION_TYPES),
+  isEnabled: z.boolean(),
+});
+export type NotificationToggle = z.infer<typeof notificationToggleSchema>;

@@ -1,8 +1,9 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useState } from 'react';
 
+import { useNotificationDelivery } from '../hooks/notifications/useNotificationDelivery';
 import { useSyncTriggers } from '../hooks/useSyncTriggers';
 import { AppHeader } from './AppHeader';
 import { DETAILS_SCREENS } from './detailsScreens';
@@ -15,6 +16,7 @@ import { TabNavigator } from './TabNavigator';
 import { TEAM_SCREENS } from './teamScreens';
 import { TIMESHEETS_SCREENS } from './timesheetsScreens';
 import { useNavigationTheme } from './useNavigationTheme';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -32,7 +34,11 @@ export function SignedInNavigator(): ReactNode {
   const queryClient = useQueryClient();
   const navigationTheme = useNavigationTheme();
   const isCacheRestoring = useIsRestoring();
+  const navigationRef = useNavigationContainerRef<StackParamList>();
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
   useSyncTriggers();
+  useNotificationDelivery();
+  useNotificationTaps(navigationRef, isNavigationReady);
   if (isCacheRestoring) return null;
 
   // Screens stay mounted when they lose focus, so returning to one does not refetch by itself.
@@ -40,7 +46,12 @@ export function SignedInNavigator(): ReactNode {
     void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
 
   return (
-    <NavigationContainer theme={navigationTheme} onStateChange={refetchStaleQueries}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsNavigationReady(true)}
+      theme={navigationTheme}
+      onStateChange={refetchStaleQueries}
+    >
       <Stack.Navigator
         screenOptions={{
           header: ({ navigation, options, route }) => (

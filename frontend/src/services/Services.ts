@@ -2,7 +2,10 @@ import type { Position } from '@shiftlark/domain/schemas/clockEvent';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { CrashReporter } from './crashReports';
 import type { DateTimePickerProps } from './DateTimePicker';
+import type { NotificationDisplay } from './notifications/NotificationDisplay';
+import type { PushChannelFactory } from './notifications/PushChannel';
 import type { ReadonlyObservableValue } from './ObservableValue';
 import type { DocumentService } from './pay/DocumentService';
 import type { PinMapProps } from './PinMap';
@@ -56,6 +59,9 @@ export interface Services {
   location: LocationProvider;
   device: Device;
   documents: DocumentService;
+  createPushChannel: PushChannelFactory;
+  notificationDisplay: NotificationDisplay;
+  crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PinMap: ComponentType<PinMapProps>;
   isOnline: ReadonlyObservableValue<boolean>;

@@ -17,7 +17,10 @@ export class SyncEngine {
   private failureCount = 0;
   private isStopped = false;
 
-  constructor(private readonly sendQueuedRecords: () => Promise<void>) {}
+  constructor(
+    private readonly sendQueuedRecords: () => Promise<void>,
+    private readonly onError: (error: unknown) => void,
+  ) {}
 
   /** Resolves with whether the sync succeeded. Requests during one sync share the next. */
   requestSync(): Promise<boolean> {
@@ -40,7 +43,8 @@ export class SyncEngine {
       await this.sendQueuedRecords();
       this.failureCount = 0;
       return true;
-    } catch {
+    } catch (error) {
+      this.onError(error);
       this.failureCount += 1;
       this.retryTimer = setTimeout(
         () => void this.requestSync(),

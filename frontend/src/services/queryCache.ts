@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -18,8 +18,10 @@ export const LOCAL_QUERY_OPTIONS = { meta: { isPersisted: false }, staleTime: In
 
 export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(onError: (error: Error) => void): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
     defaultOptions: {
       // Offline, a request fails at once and its screen offers Retry, instead of pausing.
       queries: {

@@ -2,31 +2,39 @@ import { randomUUID } from 'node:crypto';
 
 import { render, screen } from '@testing-library/react-native';
 
+import { FakeCrashReporter } from '../../../dev/fakes/FakeCrashReporter';
 import { FakeDateTimePicker } from '../../../dev/fakes/FakeDateTimePicker';
 import { FakeDevice } from '../../../dev/fakes/FakeDevice';
 import { FakeDocuments } from '../../../dev/fakes/FakeDocuments';
 import { FakeLocation } from '../../../dev/fakes/FakeLocation';
 import { createFakeNetwork } from '../../../dev/fakes/fakeNetwork';
+import { FakeNotificationDisplay } from '../../../dev/fakes/FakeNotificationDisplay';
 import { FakePinMap } from '../../../dev/fakes/FakePinMap';
 import { createFakeSqlConnection } from '../../../dev/fakes/fakeSqlConnection';
 import { FakeStorage } from '../../../dev/fakes/FakeStorage';
 import { addAccountRoutes } from '../../../dev/fakes/inMemoryAccountRoutes';
 import { addClockRoutes } from '../../../dev/fakes/inMemoryClockRoutes';
+import { addNotificationRoutes } from '../../../dev/fakes/inMemoryNotificationRoutes';
 import { InMemoryServer } from '../../../dev/fakes/InMemoryServer';
 import { DEV_PASSWORD } from '../../../dev/testLogins';
 import { App } from '../../src/App';
+import { PollingPushChannel } from '../../src/services/notifications/PollingPushChannel';
 import { ObservableValue } from '../../src/services/ObservableValue';
 import { getSessionManager } from '../../src/services/session/SessionManager';
 import { flushPendingWork } from './actions';
 import { buildProfile, COLLEAGUE_PROFILE } from './profiles';
+
+export const POLL_INTERVAL_MS = 10_000;
 
 /** Creates a signed-out phone and its server. `profileOverrides` change the employee or business. */
 export async function createTestPhone(profileOverrides = {}) {
   const profile = buildProfile(profileOverrides);
   const server = new InMemoryServer();
   const serverClockEvents = [];
+  const pendingNotifications = [];
   addAccountRoutes(server, [profile, COLLEAGUE_PROFILE]);
   addClockRoutes(server, serverClockEvents);
+  addNotificationRoutes(server, pendingNotifications);
 
   const sqlConnection = await createFakeSqlConnection();
   const services = {
@@ -38,13 +46,16 @@ export async function createTestPhone(profileOverrides = {}) {
     location: new FakeLocation(),
     device: new FakeDevice('Australia/Sydney'),
     documents: new FakeDocuments(),
+    createPushChannel: (session) => new PollingPushChannel(session, POLL_INTERVAL_MS),
+    notificationDisplay: new FakeNotificationDisplay(),
+    crashReporter: new FakeCrashReporter(),
     DateTimePicker: FakeDateTimePicker,
     PinMap: FakePinMap,
     isForeground: new ObservableValue(true),
     createId: randomUUID,
     getCurrentTime: () => new Date(),
   };
-  return { profile, server, serverClockEvents, services, sqlConnection };
+  return { profile, server, serverClockEvents, pendingNotifications, services, sqlConnection };
 }
 
 /** Creates a phone that holds a session from an earlier sign-in. */

@@ -5,10 +5,10 @@ import { isEmployedOn } from '@shiftlark/domain/employment';
 import type { TokenClaims } from '@shiftlark/domain/schemas/auth';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 import { getUnixTime } from 'date-fns/getUnixTime';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../data/bulkQueries';
-import { type Database, definePreparedQuery } from '../../data/database';
+import { type Database, definePreparedQuery, runInTransaction } from '../../data/database';
 import { businesses } from '../../models/businesses';
 import { employees } from '../../models/employees';
 import { sessions } from '../../models/sessions';
@@ -68,10 +68,29 @@ export async function authenticateEmployee(
   return { ...context, business, employee: { ...employee, role }, sessionId: claims.sid };
 }
 
-export async function endSession({ database, sessionId }: EmployeeContext): Promise<void> {
-  await database.delete(sessions).where(eq(sessions.id, sessionId));
+export async function endSession({
+  database,
+  employee,
+  sessionId,
+}: EmployeeContext): Promise<void> {
+  await runInTransaction(database, async (transaction) => {
+    const isOwnSession = eq(sessions.id, sessionId);
+    const sessionPushToken = transaction
+      .select({ pushToken: sessions.pushToken })
+      .from(sessions)
+      .where(isOwnSession);
+    await transaction
+      .update(employees)
+      .set({ pushToken: null })
+      .where(and(eq(employees.id, employee.id), eq(employees.pushToken, sessionPushToken)));
+    await transaction.delete(sessions).where(isOwnSession);
+  });
 }
 
 export async function revokeSessions(transaction: Database, employeeIds: string[]): Promise<void> {
+  await transaction
+    .update(employees)
+    .set({ pushToken: null })
+    .where(isAnyOf(employees.id, employeeIds));
   await transaction.delete(sessions).where(isAnyOf(sessions.employeeId, employeeIds));
 }

@@ -30,7 +30,12 @@ export async function createNotifications(
 
   const rows = drafts
     .filter((draft) => !recipientsById[draft.employeeId]?.disabledTypes.includes(draft.type))
-    .map((draft): NotificationRow => ({ ...draft, id: randomUUID(), sentAt: now.toISOString() }));
+    .map((draft): NotificationRow => ({
+      ...draft,
+      id: randomUUID(),
+      sentAt: now.toISOString(),
+      acknowledgedAt: null,
+    }));
   await transaction
     .insert(notifications)
     .select(selectJsonRows(notifications, JSON.stringify(rows)));

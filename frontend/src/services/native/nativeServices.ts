@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 
+import type { CrashReporter } from '../crashReports';
+import { PollingPushChannel } from '../notifications/PollingPushChannel';
 import type { Services } from '../Services';
 import { observeForeground } from './appState';
 import { nativeDevice } from './device';
@@ -10,10 +12,13 @@ import { nativeLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePinMap } from './NativePinMap';
 import { observeConnection } from './network';
+import { createNotificationDisplay } from './notificationDisplay';
 import { nativeSecureStorage } from './secureStorage';
 import { openSqliteConnection } from './sqlite';
 
-export function createNativeServices(apiUrl: string): Services {
+const POLL_INTERVAL_MS = 10_000;
+
+export function createNativeServices(apiUrl: string, crashReporter: CrashReporter): Services {
   return {
     apiUrl,
     httpAdapter: axios.getAdapter('xhr'),
@@ -23,6 +28,9 @@ export function createNativeServices(apiUrl: string): Services {
     location: nativeLocation,
     device: nativeDevice,
     documents: nativeDocuments,
+    createPushChannel: (session) => new PollingPushChannel(session, POLL_INTERVAL_MS),
+    notificationDisplay: createNotificationDisplay(),
+    crashReporter,
     DateTimePicker: NativeDateTimePicker,
     PinMap: NativePinMap,
     isOnline: observeConnection(),

@@ -1,10 +1,16 @@
-import { type TokenClaims, tokenResponseSchema } from '@shiftlark/domain/schemas/auth';
+import {
+  type PasswordChangeInput,
+  type TokenClaims,
+  tokenResponseSchema,
+} from '@shiftlark/domain/schemas/auth';
 import { type Profile, profileSchema } from '@shiftlark/domain/schemas/employee';
 import { jwtDecode } from 'jwt-decode';
 
 import { ApiClient } from '../api/ApiClient';
 import { ClockQueue } from '../clock/ClockQueue';
+import { reportUnexpectedError } from '../crashReports';
 import type { LocalDatabase } from '../LocalDatabase';
+import { NotificationReceiver } from '../notifications/NotificationReceiver';
 import { createPersistOptions, createQueryClient, type PersistOptions } from '../queryCache';
 import { sendQueuedRecords } from '../sendQueuedRecords';
 import type { Services } from '../Services';
@@ -33,10 +39,14 @@ export class Session {
   readonly api: ApiClient;
   readonly clockQueue: ClockQueue;
   readonly persistOptions: PersistOptions;
-  readonly queryClient = createQueryClient();
-  readonly syncEngine = new SyncEngine(() => sendQueuedRecords(this));
+  readonly notificationReceiver: NotificationReceiver;
+  readonly reportError = (error: unknown): void =>
+    reportUnexpectedError(this.services.crashReporter, error);
+  readonly queryClient = createQueryClient(this.reportError);
+  readonly syncEngine = new SyncEngine(() => sendQueuedRecords(this), this.reportError);
   private token: string;
   private isOpen = true;
+  private isChangingPassword = false;
 
   constructor({ services, storage, database, token, profile, onUnauthorized }: SessionOptions) {
     this.services = services;
@@ -45,9 +55,16 @@ export class Session {
     this.employeeId = profile.id;
     this.initialProfile = profile;
     this.token = token;
-    this.api = new ApiClient(services, { getToken: () => this.token, onUnauthorized });
+    this.api = new ApiClient(services, {
+      getToken: () => this.token,
+      onUnauthorized: () => {
+        // A password change revokes the token before its response delivers the next one.
+        if (!this.isChangingPassword) onUnauthorized();
+      },
+    });
     this.clockQueue = new ClockQueue(database, profile.id, services.createId);
     this.persistOptions = createPersistOptions(services.storage, profile.id, () => this.isOpen);
+    this.notificationReceiver = new NotificationReceiver(this);
   }
 
   /** Also renews the token once it is a day old, so that a token in use never expires. */
@@ -63,13 +80,26 @@ export class Session {
     return profile;
   }
 
-  async replaceToken(token: string): Promise<void> {
-    this.token = token;
-    if (this.isOpen) await this.storage.saveToken(token);
+  async changePassword(input: PasswordChangeInput): Promise<void> {
+    this.isChangingPassword = true;
+    try {
+      const { token } = await this.api.post('/auth/change-password', tokenResponseSchema, input);
+      await this.replaceToken(token);
+    } finally {
+      this.isChangingPassword = false;
+    }
+    // The push token was revoked with the old sessions.
+    void this.notificationReceiver.register();
   }
 
   close(): void {
     this.isOpen = false;
     this.syncEngine.stop();
+    this.notificationReceiver.stop();
+  }
+
+  private async replaceToken(token: string): Promise<void> {
+    this.token = token;
+    if (this.isOpen) await this.storage.saveToken(token);
   }
 }

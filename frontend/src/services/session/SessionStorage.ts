@@ -7,6 +7,7 @@ const TOKEN_KEY = 'token';
 const PROFILE_KEY = 'profile';
 const DEVICE_ID_KEY = 'deviceId';
 const BUSINESS_CODE_KEY = 'businessCode';
+const RECEIVED_NOTIFICATION_IDS_KEY = 'receivedNotificationIds';
 
 export interface StoredSession {
   token: string;
@@ -52,8 +53,19 @@ export class SessionStorage {
   async clearSession(): Promise<void> {
     await this.services.storage.removeItem(PROFILE_KEY);
     await this.services.storage.removeItem(QUERY_CACHE_KEY);
+    await this.services.storage.removeItem(RECEIVED_NOTIFICATION_IDS_KEY);
     await this.services.secureStorage.removeItem(TOKEN_KEY);
     this.services.documents.deleteAllFiles();
+    await this.services.notificationDisplay.dismissAll();
+  }
+
+  async loadReceivedNotificationIds(): Promise<string[]> {
+    const idList = await this.services.storage.getItem(RECEIVED_NOTIFICATION_IDS_KEY);
+    return idList?.split(',') ?? [];
+  }
+
+  saveReceivedNotificationIds(ids: string[]): Promise<void> {
+    return this.services.storage.setItem(RECEIVED_NOTIFICATION_IDS_KEY, ids.join(','));
   }
 
   async loadBusinessCode(): Promise<string> {

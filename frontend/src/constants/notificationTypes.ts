@@ -1,0 +1,31 @@
+import type { NotificationType } from '@shiftlark/domain/schemas/notification';
+
+import type { IconName } from './icons';
+
+/** How each type reads in Settings, and as a channel in Android's own settings. */
+export const NOTIFICATION_TYPE_APPEARANCE: Record<
+  NotificationType,
+  { name: string; description: string; icon: IconName }
+> = {
+  roster_change: {
+    name: 'Roster changes',
+    description: 'New, moved or cancelled shifts',
+    icon: 'calendar-text-outline',
+  },
+  available_shift: {
+    name: 'Available shifts',
+    description: 'Extra shifts you can request',
+    icon: 'calendar-plus',
+  },
+  payroll_complete: {
+    name: 'Pay slips',
+    description: 'When a pay slip is ready',
+    icon: 'wallet-outline',
+  },
+  message: { name: 'Messages', description: 'New messages and replies', icon: 'message-outline' },
+  request_update: {
+    name: 'Requests',
+    description: 'Shift, timesheet and detail requests',
+    icon: 'clipboard-check-outline',
+  },
+};

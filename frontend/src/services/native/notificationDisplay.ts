@@ -1,0 +1,81 @@
+import { NOTIFICATION_TYPES, notificationSchema } from '@shiftlark/domain/schemas/notification';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { NOTIFICATION_TYPE_APPEARANCE } from '../../constants/notificationTypes';
+import type {
+  NotificationDisplay,
+  NotificationPermission,
+  NotificationTap,
+} from '../notifications/NotificationDisplay';
+
+const tapSchema = notificationSchema.pick({ employeeId: true, target: true });
+
+const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  // Android shows no banner for a silent notification.
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
+
+/** Android 13 reports 'denied' before it has ever asked, so only `canAskAgain` tells them apart. */
+function toPermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
+
+/** Creates one Android channel per type. Creating one again keeps the user's changes to it. */
+async function createChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  for (const type of NOTIFICATION_TYPES) {
+    const { name, description } = NOTIFICATION_TYPE_APPEARANCE[type];
+    const importance = Notifications.AndroidImportance.HIGH;
+    await Notifications.setNotificationChannelAsync(type, { name, description, importance });
+  }
+}
+
+function subscribeToTaps(listener: (tap: NotificationTap) => void): () => void {
+  function handleResponse(response: Notifications.NotificationResponse): void {
+    // Otherwise the next subscriber would get this tap again.
+    Notifications.clearLastNotificationResponse();
+    const tap = tapSchema.safeParse(response.notification.request.content.data);
+    if (tap.success) listener(tap.data);
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  return () => subscription.remove();
+}
+
+export function createNotificationDisplay(): NotificationDisplay {
+  Notifications.setNotificationHandler({
+    handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR),
+  });
+
+  return {
+    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    requestPermission: async () => {
+      // Android shows no prompt for an app that has no channel.
+      await createChannels();
+      return toPermission(await Notifications.requestPermissionsAsync());
+    },
+    showNotification: async ({ id, type, title, body, employeeId, target }) => {
+      // Android 12 and earlier grant the permission without a request.
+      await createChannels();
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true, data: { employeeId, target } },
+        // A trigger with only a channel fires at once on both platforms.
+        trigger: { channelId: type },
+      });
+    },
+    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+    onTap: subscribeToTaps,
+  };
+}

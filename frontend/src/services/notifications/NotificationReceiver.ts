@@ -1,0 +1,71 @@
+import {
+  MAX_NOTIFICATION_BATCH_COUNT,
+  type Notification,
+} from '@shiftlark/domain/schemas/notification';
+
+import { ObservableValue } from '../ObservableValue';
+import type { Session } from '../session/Session';
+import type { PushChannel } from './PushChannel';
+
+/** Only an unacknowledged batch is delivered again, so older ids need not be kept. */
+const MAX_STORED_ID_COUNT = 2 * MAX_NOTIFICATION_BATCH_COUNT;
+
+/** Shows each of one session's notifications once, and refreshes the data that they are about. */
+export class NotificationReceiver {
+  readonly registrationStatus = new ObservableValue<'pending' | 'registered' | 'failed'>('pending');
+  private readonly channel: PushChannel;
+  private stopDelivery: (() => void) | undefined;
+  private isStopped = false;
+
+  constructor(private readonly session: Session) {
+    this.channel = session.services.createPushChannel(session);
+  }
+
+  /** Starts delivery if it succeeds. Never rejects: the outcome is in `registrationStatus`. */
+  async register(): Promise<void> {
+    try {
+      await this.channel.register();
+      if (this.isStopped) return;
+      this.stopDelivery ??= this.channel.onReceive((batch) => this.receiveBatch(batch));
+      this.registrationStatus.set('registered');
+    } catch (error) {
+      this.session.reportError(error);
+      this.registrationStatus.set('failed');
+    }
+  }
+
+  /** Receives what is waiting, registering first if necessary. Never rejects. */
+  async receivePending(): Promise<void> {
+    if (this.registrationStatus.get() !== 'registered') await this.register();
+    if (this.stopDelivery) await this.channel.deliverPending().catch(this.session.reportError);
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.stopDelivery?.();
+  }
+
+  private async receiveBatch(batch: Notification[]): Promise<void> {
+    const { queryClient, services, storage } = this.session;
+    const receivedIds = await storage.loadReceivedNotificationIds();
+    const newNotifications = batch.filter(({ id }) => !receivedIds.includes(id));
+    if (newNotifications.length === 0) return;
+
+    // A screen that refetched in the background would mark its messages as read unseen.
+    const refetchType = services.isForeground.get() ? 'active' : 'none';
+    void queryClient.invalidateQueries({ refetchType });
+
+    for (const notification of newNotifications) {
+      await this.showIfPermitted(notification);
+      if (this.isStopped) return;
+      receivedIds.push(notification.id);
+      await storage.saveReceivedNotificationIds(receivedIds.slice(-MAX_STORED_ID_COUNT));
+    }
+  }
+
+  private async showIfPermitted(notification: Notification): Promise<void> {
+    const { notificationDisplay } = this.session.services;
+    const isPermitted = (await notificationDisplay.getPermission()) === 'granted';
+    if (isPermitted && !this.isStopped) await notificationDisplay.showNotification(notification);
+  }
+}

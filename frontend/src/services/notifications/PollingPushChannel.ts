@@ -1,0 +1,59 @@
+import { notificationSchema } from '@shiftlark/domain/schemas/notification';
+import { z } from 'zod';
+
+import type { Session } from '../session/Session';
+import type { NotificationHandler, PushChannel } from './PushChannel';
+
+/** A push channel over the app's own API. It polls while the app is in the foreground and online. */
+export class PollingPushChannel implements PushChannel {
+  private handler: NotificationHandler | undefined;
+  private currentDelivery: Promise<void> | undefined;
+
+  constructor(
+    private readonly session: Session,
+    private readonly pollIntervalMs: number,
+  ) {}
+
+  async register(): Promise<string> {
+    const pushToken = await this.session.storage.getDeviceId();
+    await this.session.api.put('/me/push-token', z.undefined(), { pushToken });
+    return pushToken;
+  }
+
+  onReceive(handler: NotificationHandler): () => void {
+    const { isForeground, isOnline } = this.session.services;
+    const pollIfActive = (): void => {
+      if (isForeground.get() && isOnline.get())
+        this.deliverPending().catch(this.session.reportError);
+    };
+
+    this.handler = handler;
+    const pollTimer = setInterval(pollIfActive, this.pollIntervalMs);
+    const unsubscribeFromForeground = isForeground.subscribe(pollIfActive);
+    const unsubscribeFromOnline = isOnline.subscribe(pollIfActive);
+    pollIfActive();
+
+    return () => {
+      this.handler = undefined;
+      clearInterval(pollTimer);
+      unsubscribeFromForeground();
+      unsubscribeFromOnline();
+    };
+  }
+
+  /** Calls during one delivery share it, so that polls do not pile up on a slow connection. */
+  deliverPending(): Promise<void> {
+    this.currentDelivery ??= this.deliverBatch().finally(() => {
+      this.currentDelivery = undefined;
+    });
+    return this.currentDelivery;
+  }
+
+  private async deliverBatch(): Promise<void> {
+    const { api } = this.session;
+    const { items } = await api.getPage('/notifications', notificationSchema);
+    if (items.length === 0 || !this.handler) return;
+    await this.handler(items);
+    await api.post('/notifications/ack', z.undefined(), { ids: items.map(({ id }) => id) });
+  }
+}

@@ -1,0 +1,18 @@
+import type { Notification } from '@shiftlark/domain/schemas/notification';
+
+import type { Session } from '../session/Session';
+
+/** A channel may deliver a notification more than once. */
+export type NotificationHandler = (notifications: Notification[]) => Promise<void>;
+
+/** Carries one employee's notifications to this phone. */
+export interface PushChannel {
+  /** Stores this installation's token on the employee, and returns it. */
+  register: () => Promise<string>;
+  /** Starts delivery to the channel's one handler. Returns the function that stops it. */
+  onReceive: (handler: NotificationHandler) => () => void;
+  /** Delivers what is waiting now, also in the background. */
+  deliverPending: () => Promise<void>;
+}
+
+export type PushChannelFactory = (session: Session) => PushChannel;
