@@ -95,7 +95,8 @@ CREATE TABLE "notifications" (
 	"target" jsonb NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
-	"sent_at" timestamp with time zone NOT NULL
+	"sent_at" timestamp with time zone NOT NULL,
+	"acknowledged_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "pay_slips" (
@@ -122,7 +123,8 @@ CREATE TABLE "pay_slips" (
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"employee_id" uuid NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	"push_token" text
 );
 --> statement-breakpoint
 CREATE TABLE "shifts" (
@@ -175,7 +177,7 @@ CREATE INDEX "credential_failures_failed_at_index" ON "credential_failures" USIN
 CREATE UNIQUE INDEX "employees_external_id_unique" ON "employees" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE INDEX "employees_username_index" ON "employees" USING btree ("business_id",lower("external_id"));--> statement-breakpoint
 CREATE INDEX "employees_email_index" ON "employees" USING btree ("business_id",lower("email"));--> statement-breakpoint
-CREATE INDEX "notifications_employee_id_sent_at_index" ON "notifications" USING btree ("employee_id","sent_at");--> statement-breakpoint
+CREATE INDEX "notifications_pending_index" ON "notifications" USING btree ("employee_id","sent_at") WHERE "notifications"."acknowledged_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "pay_slips_pay_run_employee_unique" ON "pay_slips" USING btree ("business_id","pay_run_external_id","employee_id");--> statement-breakpoint
 CREATE INDEX "pay_slips_employee_id_pay_date_period_end_id_index" ON "pay_slips" USING btree ("employee_id","pay_date","period_end","id");--> statement-breakpoint
 CREATE INDEX "sessions_employee_id_index" ON "sessions" USING btree ("employee_id");--> statement-breakpoint
