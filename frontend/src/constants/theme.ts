@@ -33,6 +33,8 @@ export interface AppTheme extends MD3Theme {
   /** The app bar and summary cards. Dark mode's primary is too bright for such large areas. */
   brand: { background: string; text: string };
   cardShadow: string;
+  /** A break's map pin. The light warning tone is too close to red to tell pins apart. */
+  warningPin: string;
 }
 
 type Font = MD3Theme['fonts']['bodyMedium'];
@@ -70,7 +72,7 @@ const fonts = {
   default: { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0 } as const,
 };
 
-interface Palette extends Pick<AppTheme, 'tones' | 'brand' | 'cardShadow'> {
+interface Palette extends Pick<AppTheme, 'tones' | 'brand' | 'cardShadow' | 'warningPin'> {
   background: string;
   surface: string;
   raisedSurface: string;
@@ -93,6 +95,7 @@ const lightPalette: Palette = {
   },
   brand: { background: '#006CAB', text: '#FFFFFF' },
   cardShadow: '0 1px 2px rgba(23, 32, 43, 0.14)',
+  warningPin: '#BA5C00',
   background: '#F3F6FA',
   surface: '#FFFFFF',
   raisedSurface: '#FFFFFF',
@@ -115,6 +118,7 @@ const darkPalette: Palette = {
   },
   brand: { background: '#0B4469', text: '#F0F7FF' },
   cardShadow: '0 1px 2px rgba(0, 0, 0, 0.4)',
+  warningPin: '#FFB870',
   background: '#10151B',
   surface: '#1A212A',
   raisedSurface: '#242D38',
@@ -128,7 +132,7 @@ const darkPalette: Palette = {
 
 /** Assigns every Material 3 role, so that none of Paper's default purple shows through. */
 function createTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Palette): AppTheme {
-  const { tones, brand, cardShadow, raisedSurface } = palette;
+  const { tones, brand, cardShadow, warningPin, raisedSurface } = palette;
   const colors: MD3Theme['colors'] = {
     primary: tones.primary.main,
     onPrimary: tones.primary.onMain,
@@ -171,7 +175,7 @@ function createTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Pale
       level5: raisedSurface,
     },
   };
-  return { ...baseTheme, fonts, colors, tones, brand, cardShadow };
+  return { ...baseTheme, fonts, colors, tones, brand, cardShadow, warningPin };
 }
 
 export const lightTheme = createTheme(MD3LightTheme, lightPalette, darkPalette);

@@ -1,0 +1,82 @@
+import type { Coordinate, MapCamera, MapCircle, MapSize } from '../../services/PinMap';
+import {
+  calculateDistance,
+  getMetersPerDegree,
+  getMetersPerPoint,
+  type Point,
+  toCoordinate,
+  toPoint,
+} from './mapProjection';
+import { type Disc, groupPins, type Positioned } from './pinLayout';
+
+const EDGE_PADDING = 10;
+/** The closest fitted view still shows the streets around a building. */
+const MIN_METERS_PER_POINT = 0.4;
+/** An approximate position's circle is kilometres wide, and fitting it would hide all detail. */
+const MAX_FITTED_RADIUS_M = 500;
+const ZOOM_OUT_FACTOR = 0.9;
+const SAME_VIEW_MAX_OFFSET = 24;
+const SAME_VIEW_MAX_ZOOM_LEVELS = 0.3;
+
+type CircleGeometry = Pick<MapCircle, 'center' | 'radiusM'>;
+
+function getBounds(discs: Disc[]): MapSize & { center: Point } {
+  const left = Math.min(...discs.map(({ x, radius }) => x - radius));
+  const right = Math.max(...discs.map(({ x, radius }) => x + radius));
+  const top = Math.min(...discs.map(({ y, radius }) => y - radius));
+  const bottom = Math.max(...discs.map(({ y, radius }) => y + radius));
+  return {
+    center: { x: (left + right) / 2, y: (top + bottom) / 2 },
+    width: right - left + 2 * EDGE_PADDING,
+    height: bottom - top + 2 * EDGE_PADDING,
+  };
+}
+
+function toDisc({ center, radiusM }: CircleGeometry, camera: MapCamera): Disc {
+  const radius = Math.min(radiusM, MAX_FITTED_RADIUS_M) / getMetersPerPoint(camera);
+  return { ...toPoint(center, camera), radius };
+}
+
+/** Returns the closest camera that shows `coordinates` as points without a size. */
+function fitCoordinates(coordinates: Coordinate[], size: MapSize): MapCamera {
+  const [origin] = coordinates;
+  if (!origin) throw new RangeError('coordinates must not be empty');
+
+  const camera = { center: origin, scale: getMetersPerDegree(origin) / MIN_METERS_PER_POINT };
+  const bounds = getBounds(coordinates.map((center) => toDisc({ center, radiusM: 0 }, camera)));
+  return {
+    center: toCoordinate(bounds.center, camera),
+    scale: camera.scale * Math.min(1, size.width / bounds.width, size.height / bounds.height),
+  };
+}
+
+/**
+ * Returns the closest camera that shows `circles` and the spread-out `pins`. It zooms out in steps,
+ * because the groups that pins form depend on the scale.
+ */
+export function fitCamera(pins: Positioned[], circles: CircleGeometry[], size: MapSize): MapCamera {
+  const worldScale = size.width / 360;
+  const coordinates = [
+    ...pins.map((pin) => pin.coordinate),
+    ...circles.map((circle) => circle.center),
+  ];
+
+  function zoomOutToFit(camera: MapCamera): MapCamera {
+    const circleDiscs = circles.map((circle) => toDisc(circle, camera));
+    const bounds = getBounds([...groupPins(pins, camera), ...circleDiscs]);
+    const isFitted = bounds.width <= size.width && bounds.height <= size.height;
+    return isFitted || camera.scale <= worldScale
+      ? { ...camera, center: toCoordinate(bounds.center, camera) }
+      : zoomOutToFit({ ...camera, scale: camera.scale * ZOOM_OUT_FACTOR });
+  }
+
+  return zoomOutToFit(fitCoordinates(coordinates, size));
+}
+
+/** Compares with a tolerance, because a device's map settles near a camera, not exactly on it. */
+export function isSameView(left: MapCamera, right: MapCamera): boolean {
+  return (
+    calculateDistance(toPoint(left.center, right), { x: 0, y: 0 }) <= SAME_VIEW_MAX_OFFSET &&
+    Math.abs(Math.log2(left.scale / right.scale)) <= SAME_VIEW_MAX_ZOOM_LEVELS
+  );
+}
