@@ -1,3 +1,44 @@
-import type { Api } from '../http/api';
+import { activationCodeSchema } from '@shiftlark/domain/schemas/auth';
+import { createPageSchema } from '@shiftlark/domain/schemas/common';
+import {
+  staffMemberParamsSchema,
+  staffMemberSchema,
+  staffQuerySchema,
+} from '@shiftlark/domain/schemas/staff';
 
-export const registerTeamRoutes: (api: Api) => void = () => undefined;
+import type { Api } from '../http/api';
+import { access } from '../http/authorization';
+import { getAccessibleEmployee } from '../services/accounts/employeeService';
+import { issueStaffActivationCode, listStaff } from '../services/team/staffService';
+
+export function registerTeamRoutes(api: Api): void {
+  api.get('/staff', {
+    config: access.managers,
+    schema: {
+      summary: 'List current employees by name, or search current and former ones',
+      querystring: staffQuerySchema,
+      response: { 200: createPageSchema(staffMemberSchema) },
+    },
+    handler: (request) => listStaff(request.employeeContext, request.query),
+  });
+
+  api.get('/staff/:id', {
+    config: access.managers,
+    schema: {
+      summary: 'Read one employee',
+      params: staffMemberParamsSchema,
+      response: { 200: staffMemberSchema },
+    },
+    handler: (request) => getAccessibleEmployee(request.employeeContext, request.params.id),
+  });
+
+  api.post('/staff/:id/activation-codes', {
+    config: access.managers,
+    schema: {
+      summary: 'Issue an activation code for an employee who is not a manager',
+      params: staffMemberParamsSchema,
+      response: { 200: activationCodeSchema },
+    },
+    handler: (request) => issueStaffActivationCode(request.employeeContext, request.params.id),
+  });
+}

@@ -1,5 +1,61 @@
-import type { ReactNode } from 'react';
+import { formatFullName } from '@shiftlark/domain/personName';
+import type { StaffMember } from '@shiftlark/domain/schemas/staff';
+import { type ReactNode, useState } from 'react';
 
-export const StaffList: (props: {
-  onSelectEmployee: (employee: { id: string }) => void;
-}) => ReactNode = () => null;
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { describeStaffMember, getAccountStatus } from '../../formatting/staff';
+import { useStaff } from '../../hooks/team/useStaff';
+import { SearchField } from '../forms/SearchField';
+import { Avatar } from '../layouts/Avatar';
+import { Card } from '../layouts/Card';
+import { EmptyState } from '../layouts/EmptyState';
+import { KeyboardAvoidingScreen } from '../layouts/KeyboardAvoidingScreen';
+import { StatusChip } from '../layouts/StatusChip';
+import { ListRow } from './ListRow';
+import { ListScreen } from './ListScreen';
+
+function StaffRow({ member, onPress }: { member: StaffMember; onPress: () => void }): ReactNode {
+  const accountStatus = getAccountStatus(member, useBusinessTime().today);
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        leading={<Avatar person={member} />}
+        title={formatFullName(member)}
+        subtitle={describeStaffMember(member)}
+        trailing={accountStatus && <StatusChip {...accountStatus} />}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
+
+interface StaffListProps {
+  onSelectEmployee: (employee: StaffMember) => void;
+}
+
+/** The whole body of a screen in which a manager finds an employee. */
+export function StaffList({ onSelectEmployee }: StaffListProps): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const staffQuery = useStaff(searchText);
+
+  return (
+    <KeyboardAvoidingScreen>
+      <ListScreen
+        query={staffQuery}
+        items={staffQuery.data}
+        getKey={(member) => member.id}
+        renderItem={(member) => (
+          <StaffRow member={member} onPress={() => onSelectEmployee(member)} />
+        )}
+        header={<SearchField label="Search staff" value={searchText} onChange={setSearchText} />}
+        emptyState={
+          <EmptyState
+            icon="account-search-outline"
+            title="Nobody found"
+            message="Check the spelling, or try their employee number."
+          />
+        }
+      />
+    </KeyboardAvoidingScreen>
+  );
+}

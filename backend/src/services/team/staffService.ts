@@ -1,0 +1,69 @@
+import type { ActivationCode } from '@shiftlark/domain/schemas/auth';
+import { idSchema, type Page, textSchema } from '@shiftlark/domain/schemas/common';
+import type { StaffMember, StaffQuery } from '@shiftlark/domain/schemas/staff';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { employees } from '../../models/employees';
+import { issueActivationCode } from '../accounts/activationService';
+import { isCurrentEmployee } from '../accounts/currentEmployees';
+import { getAccessibleEmployee } from '../accounts/employeeService';
+import type { EmployeeContext } from '../context';
+import { ForbiddenError } from '../errors';
+import { defineKeyset } from '../pagination';
+
+const STAFF_PAGE_SIZE = 50;
+const ACCENT_OR_APOSTROPHE_PATTERN = "[\u0300-\u036f'’]";
+
+const sortName = sql<string>`lower(trim(${employees.firstName} || ' ' || ${employees.lastName}))`;
+
+const staffKeyset = defineKeyset({
+  columns: { sortName, id: employees.id },
+  schema: z.object({ sortName: textSchema, id: idSchema }),
+  pageSize: STAFF_PAGE_SIZE,
+});
+
+function normalizeSearchText(text: SQL | string): SQL {
+  return sql`regexp_replace(normalize(${text}, NFD), ${ACCENT_OR_APOSTROPHE_PATTERN}, '', 'g')`;
+}
+
+function escapeLikeWildcards(text: string): string {
+  return text.replaceAll(/[\\%_]/g, '\\$&');
+}
+
+/** Matches the employees whose name or employee number contains every word of `search`. */
+function matchesSearch(search: string): SQL | undefined {
+  const searchedText = normalizeSearchText(sql`${sortName} || ' ' || ${employees.externalId}`);
+  const patterns = search.split(/\s+/).map((word) => `%${escapeLikeWildcards(word)}%`);
+  return and(
+    ...patterns.map((pattern) => sql`${searchedText} ilike ${normalizeSearchText(pattern)}`),
+  );
+}
+
+/** A search also finds former employees, who may need a new password to read their pay slips. */
+export async function listStaff(
+  context: EmployeeContext,
+  { search, cursor }: StaffQuery,
+): Promise<Page<StaffMember>> {
+  const isListed = search
+    ? and(eq(employees.businessId, context.business.id), matchesSearch(search))
+    : isCurrentEmployee(context);
+  const rows = await context.database
+    .select({ ...getTableColumns(employees), sortName })
+    .from(employees)
+    .where(and(isListed, staffKeyset.isAfterCursor(cursor)))
+    .orderBy(...staffKeyset.orderBy)
+    .limit(staffKeyset.limit);
+  return staffKeyset.buildPage(rows);
+}
+
+/** A code resets the password, so one for a manager would let the caller act as that manager. */
+export async function issueStaffActivationCode(
+  context: EmployeeContext,
+  employeeId: string,
+): Promise<ActivationCode> {
+  const employee = await getAccessibleEmployee(context, employeeId);
+  if (employee.role === 'manager')
+    throw new ForbiddenError('Only the connector may issue an activation code for a manager');
+  return issueActivationCode(context, employee.id);
+}

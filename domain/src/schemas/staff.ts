@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { idSchema, pageQuerySchema, textSchema } from './common';
+import { employeeSchema } from './employee';
+
+export const MAX_SEARCH_LENGTH = 100;
+
+/** What a manager sees of an employee: no address, emergency contact or bank details. */
+export const staffMemberSchema = employeeSchema.pick({
+  id: true,
+  externalId: true,
+  role: true,
+  firstName: true,
+  lastName: true,
+  defaultBreakMinutes: true,
+  employmentEndDate: true,
+  activatedAt: true,
+});
+export type StaffMember = z.infer<typeof staffMemberSchema>;
+
+export const staffQuerySchema = pageQuerySchema.extend({
+  search: textSchema.max(MAX_SEARCH_LENGTH).optional(),
+});
+export type StaffQuery = z.infer<typeof staffQuerySchema>;
+
+export const staffMemberParamsSchema = z.object({ id: idSchema });

@@ -1,0 +1,66 @@
+import { MAX_SEARCH_LENGTH } from '@shiftlark/domain/schemas/staff';
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import {
+  fontFamilies,
+  MIN_TOUCH_TARGET,
+  radius,
+  spacing,
+  useAppTheme,
+} from '../../constants/theme';
+import { Icon } from '../layouts/Icon';
+import { IconAction } from './IconAction';
+
+interface SearchFieldProps {
+  /** The placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  onFocus?: () => void;
+}
+
+export function SearchField({ label, value, onChange, onFocus }: SearchFieldProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+      <Icon name="magnify" color={colors.onSurfaceVariant} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.onSurfaceVariant}
+        value={value}
+        onChangeText={onChange}
+        onFocus={onFocus}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.input, { color: colors.onSurface }]}
+      />
+      {value !== '' && (
+        <IconAction icon="close" label="Clear search" onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.sm,
+    fontFamily: fontFamilies.regular,
+    fontSize: 16,
+  },
+});
