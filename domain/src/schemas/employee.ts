@@ -39,16 +39,27 @@ export const profileSchema = employeeSchema.extend({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
+export const MAX_DETAIL_LENGTHS = {
+  name: 100,
+  email: 254,
+  phone: 50,
+  address: 300,
+  emergencyName: 200,
+} as const;
+
 export const publishedEmployeeSchema = z.object({
   externalId: externalIdSchema,
-  firstName: textSchema.min(1).max(100),
-  lastName: textSchema.max(100),
+  firstName: textSchema.min(1).max(MAX_DETAIL_LENGTHS.name),
+  lastName: textSchema.max(MAX_DETAIL_LENGTHS.name),
   role: z.enum(EMPLOYEE_ROLES).optional(),
-  email: textSchema.max(254).regex(z.regexes.email, 'must be an e-mail address').nullish(),
-  phone: textSchema.max(50).nullish(),
-  address: textSchema.max(300).nullish(),
-  emergencyName: textSchema.max(200).nullish(),
-  emergencyPhone: textSchema.max(50).nullish(),
+  email: textSchema
+    .max(MAX_DETAIL_LENGTHS.email)
+    .regex(z.regexes.email, 'must be an e-mail address')
+    .nullish(),
+  phone: textSchema.max(MAX_DETAIL_LENGTHS.phone).nullish(),
+  address: textSchema.max(MAX_DETAIL_LENGTHS.address).nullish(),
+  emergencyName: textSchema.max(MAX_DETAIL_LENGTHS.emergencyName).nullish(),
+  emergencyPhone: textSchema.max(MAX_DETAIL_LENGTHS.phone).nullish(),
   bankLast4: z
     .string()
     .regex(/^\d{4}$/, 'must be 4 digits')

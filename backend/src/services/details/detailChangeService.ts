@@ -1,0 +1,76 @@
+import { findDetailDifference } from '@shiftlark/domain/detailDifference';
+import type { Business } from '@shiftlark/domain/schemas/business';
+import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
+import {
+  createDetailTextsSchema,
+  type DetailChange,
+  type DetailChangeInput,
+  type DetailFields,
+} from '@shiftlark/domain/schemas/detailChange';
+import { and, eq } from 'drizzle-orm';
+import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
+
+import { detailChanges } from '../../models/detailChanges';
+import type { EmployeeContext } from '../context';
+import { ConflictError, InvalidInputError } from '../errors';
+import { defineKeyset } from '../pagination';
+
+const detailChangeKeyset = defineKeyset({
+  columns: { sequenceNumber: detailChanges.sequenceNumber },
+  schema: z.object({ sequenceNumber: z.int() }),
+  direction: 'descending',
+  pageSize: 20,
+});
+
+function parseFields(
+  { fields }: DetailChangeInput,
+  { countryCode }: Business,
+): Partial<DetailFields> {
+  const texts = mapValues(fields, (text) => text ?? '');
+  const result = createDetailTextsSchema(countryCode).partial().safeParse(texts);
+  if (result.success) return result.data;
+  throw new InvalidInputError(
+    result.error.issues.map(({ path, message }) => ({
+      path: ['fields', ...path.map(String)],
+      message,
+    })),
+  );
+}
+
+/** Stores the fields that differ from the caller's details, until the desktop system decides. */
+export async function requestDetailChange(
+  { database, business, employee, now }: EmployeeContext,
+  input: DetailChangeInput,
+): Promise<DetailChange> {
+  const difference = findDetailDifference(employee, parseFields(input, business));
+  if (!difference)
+    throw new InvalidInputError([{ path: ['fields'], message: 'must change at least one value' }]);
+
+  const [detailChange] = await database
+    .insert(detailChanges)
+    .values({
+      ...difference,
+      employeeId: employee.id,
+      status: 'pending',
+      createdAt: now.toISOString(),
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (!detailChange)
+    throw new ConflictError('detail_change_pending', 'Another detail change is already pending');
+  return detailChange;
+}
+
+export async function listDetailChanges(
+  { database, employee }: EmployeeContext,
+  { cursor }: PageQuery,
+): Promise<Page<DetailChange>> {
+  const rows = await database
+    .select()
+    .from(detailChanges)
+    .where(and(eq(detailChanges.employeeId, employee.id), detailChangeKeyset.isAfterCursor(cursor)))
+    .orderBy(...detailChangeKeyset.orderBy)
+    .limit(detailChangeKeyset.limit);
+  return detailChangeKeyset.buildPage(rows);
+}

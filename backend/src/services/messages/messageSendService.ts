@@ -1,0 +1,132 @@
+import { formatFullName } from '@shiftlark/domain/personName';
+import type {
+  Message,
+  MessageInput,
+  MessageRecipientCount,
+} from '@shiftlark/domain/schemas/message';
+import { and, eq } from 'drizzle-orm';
+
+import { type Database, runInTransaction } from '../../data/database';
+import { type MessageRow, messages } from '../../models/messages';
+import { messageThreads } from '../../models/messageThreads';
+import { listCurrentEmployeeIds } from '../accounts/currentEmployees';
+import { getAccessibleEmployee, lockEmployee } from '../accounts/employeeService';
+import type { EmployeeContext } from '../context';
+import { ConflictError } from '../errors';
+import { createNotifications } from '../notifications/createNotifications';
+import { nextThreadRevision } from './messageQueries';
+
+/** Lists the other side of a thread. For a manager's own thread, that is the other managers. */
+async function listRecipientIds(
+  database: Database,
+  context: EmployeeContext,
+  threadEmployeeId: string,
+): Promise<string[]> {
+  if (threadEmployeeId !== context.employee.id) return [threadEmployeeId];
+  const managerIds = await listCurrentEmployeeIds(database, context, 'manager');
+  return managerIds.filter((managerId) => managerId !== context.employee.id);
+}
+
+export async function countOwnThreadRecipients(
+  context: EmployeeContext,
+): Promise<MessageRecipientCount> {
+  const recipientIds = await listRecipientIds(context.database, context, context.employee.id);
+  return { recipientCount: recipientIds.length };
+}
+
+async function notifyRecipients(
+  transaction: Database,
+  context: EmployeeContext,
+  { id, threadEmployeeId }: MessageRow,
+): Promise<void> {
+  const recipientIds = await listRecipientIds(transaction, context, threadEmployeeId);
+  await createNotifications(
+    transaction,
+    context.now,
+    recipientIds.map((employeeId) => ({
+      employeeId,
+      type: 'message',
+      refId: id,
+      target: { kind: 'message_thread', threadEmployeeId },
+      title: 'New message',
+      body: `${formatFullName(context.employee)} sent you a message.`,
+    })),
+  );
+}
+
+async function getNextSequenceNumber(
+  transaction: Database,
+  threadEmployeeId: string,
+): Promise<number> {
+  const [thread] = await transaction
+    .select()
+    .from(messageThreads)
+    .where(eq(messageThreads.employeeId, threadEmployeeId));
+  return (thread?.lastSequenceNumber ?? 0) + 1;
+}
+
+async function upsertThread(transaction: Database, message: MessageRow): Promise<void> {
+  const lastMessageFields = {
+    lastSequenceNumber: message.sequenceNumber,
+    lastSentAt: message.sentAt,
+  };
+  await transaction
+    .insert(messageThreads)
+    .values({
+      employeeId: message.threadEmployeeId,
+      businessId: message.businessId,
+      ...lastMessageFields,
+    })
+    .onConflictDoUpdate({
+      target: messageThreads.employeeId,
+      set: { ...lastMessageFields, revision: nextThreadRevision },
+    });
+}
+
+/** Returns what an earlier attempt of the same request stored. */
+async function getRetriedMessage(
+  transaction: Database,
+  { id, senderId, threadEmployeeId }: MessageRow,
+): Promise<MessageRow> {
+  const [storedMessage] = await transaction
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.id, id),
+        eq(messages.senderId, senderId),
+        eq(messages.threadEmployeeId, threadEmployeeId),
+      ),
+    );
+  if (!storedMessage) throw new ConflictError('id_conflict', `id ${id} belongs to another message`);
+  return storedMessage;
+}
+
+export async function sendMessage(context: EmployeeContext, input: MessageInput): Promise<Message> {
+  const { database, business, employee: sender, now } = context;
+  const threadEmployee = await getAccessibleEmployee(context, input.threadEmployeeId);
+
+  const storedMessage = await runInTransaction(database, async (transaction) => {
+    await lockEmployee(transaction, threadEmployee.id);
+    const message: MessageRow = {
+      id: input.id,
+      businessId: business.id,
+      threadEmployeeId: threadEmployee.id,
+      sequenceNumber: await getNextSequenceNumber(transaction, threadEmployee.id),
+      senderId: sender.id,
+      body: input.body,
+      sentAt: now.toISOString(),
+      readAt: null,
+    };
+    const { rowCount } = await transaction
+      .insert(messages)
+      .values(message)
+      .onConflictDoNothing({ target: messages.id });
+    if (rowCount === 0) return getRetriedMessage(transaction, message);
+
+    await upsertThread(transaction, message);
+    await notifyRecipients(transaction, context, message);
+    return message;
+  });
+  return { ...storedMessage, sender: { firstName: sender.firstName, lastName: sender.lastName } };
+}

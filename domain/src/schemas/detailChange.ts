@@ -1,0 +1,87 @@
+import type { CountryCode } from 'libphonenumber-js/min';
+import { z } from 'zod';
+
+import { normalizePhoneNumber } from '../phoneNumber';
+import { idSchema, instantSchema, textSchema } from './common';
+import { employeeSchema, MAX_DETAIL_LENGTHS } from './employee';
+
+const MAX_REASON_LENGTH = 500;
+
+/** The fields that an employee may ask to change. */
+const detailFieldsSchema = employeeSchema.pick({
+  firstName: true,
+  lastName: true,
+  phone: true,
+  email: true,
+  address: true,
+  emergencyName: true,
+  emergencyPhone: true,
+});
+export type DetailFields = z.infer<typeof detailFieldsSchema>;
+export type DetailFieldName = keyof DetailFields;
+export const DETAIL_FIELD_NAMES = detailFieldsSchema.keyof().options;
+
+/** The fields as they were typed. An empty string clears a field. */
+export type DetailTexts = Record<DetailFieldName, string>;
+
+function createLimitedTextSchema(maxLength: number): z.ZodString {
+  return textSchema.max(maxLength, `Use at most ${maxLength} characters`);
+}
+
+function convertEmptyToNull(text: string): string | null {
+  return text === '' ? null : text;
+}
+
+/** The rules of the form and the API. Phone numbers are read as in `countryCode`, and become E.164. */
+export function createDetailTextsSchema(
+  countryCode: CountryCode,
+): z.ZodObject<{ [Name in DetailFieldName]: z.ZodType<DetailFields[Name], string> }> {
+  const nameSchema = createLimitedTextSchema(MAX_DETAIL_LENGTHS.name);
+  const phoneSchema = createLimitedTextSchema(MAX_DETAIL_LENGTHS.phone)
+    .refine(
+      (text) => text === '' || normalizePhoneNumber(text, countryCode) !== null,
+      'Enter a valid phone number. Start an overseas one with +',
+    )
+    .transform((text) => normalizePhoneNumber(text, countryCode));
+
+  return z.object({
+    firstName: nameSchema.min(1, 'Enter your first name'),
+    lastName: nameSchema,
+    phone: phoneSchema,
+    email: createLimitedTextSchema(MAX_DETAIL_LENGTHS.email)
+      .refine((text) => text === '' || z.regexes.email.test(text), 'Enter a valid e-mail address')
+      .transform(convertEmptyToNull),
+    address: createLimitedTextSchema(MAX_DETAIL_LENGTHS.address).transform(convertEmptyToNull),
+    emergencyName: createLimitedTextSchema(MAX_DETAIL_LENGTHS.emergencyName).transform(
+      convertEmptyToNull,
+    ),
+    emergencyPhone: phoneSchema,
+  });
+}
+
+/** The shape only: the values follow `createDetailTextsSchema`, which needs the caller's country. */
+export const detailChangeInputSchema = z.object({
+  fields: z.partialRecord(z.enum(DETAIL_FIELD_NAMES), z.string().nullable()),
+});
+export type DetailChangeInput = z.infer<typeof detailChangeInputSchema>;
+
+export const DETAIL_CHANGE_STATUSES = ['pending', 'accepted', 'rejected'] as const;
+
+export const detailChangeSchema = z.object({
+  id: idSchema,
+  employeeId: idSchema,
+  fields: detailFieldsSchema.partial(),
+  /** The values that `fields` had when the change was requested. */
+  previousFields: detailFieldsSchema.partial(),
+  status: z.enum(DETAIL_CHANGE_STATUSES),
+  reason: z.string().nullable(),
+  createdAt: instantSchema,
+  decidedAt: instantSchema.nullable(),
+});
+export type DetailChange = z.infer<typeof detailChangeSchema>;
+
+export const detailChangeDecisionSchema = z.object({
+  status: z.enum(DETAIL_CHANGE_STATUSES).exclude(['pending']),
+  reason: textSchema.max(MAX_REASON_LENGTH).nullish(),
+});
+export type DetailChangeDecision = z.infer<typeof detailChangeDecisionSchema>;

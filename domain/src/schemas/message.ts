@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { countMessageCharacters, MAX_MESSAGE_LENGTH } from '../messageLength';
+import { idSchema, instantSchema, pageQuerySchema, textSchema } from './common';
+import { employeeSchema } from './employee';
+
+export const messageSchema = z.object({
+  id: idSchema,
+  businessId: idSchema,
+  threadEmployeeId: idSchema,
+  /** The message's position in its thread, from 1. */
+  sequenceNumber: z.int32(),
+  senderId: idSchema,
+  sender: employeeSchema.pick({ firstName: true, lastName: true }),
+  body: z.string(),
+  sentAt: instantSchema,
+  /** When the other side first read it. Any one manager reads for all of management. */
+  readAt: instantSchema.nullable(),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+export const messageBodySchema = textSchema
+  .min(1, 'must not be empty')
+  .refine(
+    (body) => countMessageCharacters(body) <= MAX_MESSAGE_LENGTH,
+    `must be at most ${MAX_MESSAGE_LENGTH} characters`,
+  );
+
+/** Without `threadEmployeeId`, the message goes to the caller's own thread. */
+export const messageInputSchema = z.object({
+  id: idSchema,
+  body: messageBodySchema,
+  threadEmployeeId: idSchema.optional(),
+});
+export type MessageInput = z.infer<typeof messageInputSchema>;
+
+export const messageQuerySchema = pageQuerySchema.extend({ threadEmployeeId: idSchema.optional() });
+export type MessageQuery = z.infer<typeof messageQuerySchema>;
+
+export const messageThreadSchema = z.object({
+  employee: employeeSchema.pick({ id: true, firstName: true, lastName: true }),
+  lastMessage: messageSchema,
+  unreadCount: z.int(),
+});
+export type MessageThread = z.infer<typeof messageThreadSchema>;
+
+export const messageSummarySchema = z.object({
+  unreadCount: z.int(),
+  /** Changes whenever a message is sent or read in one of the caller's threads. */
+  revision: z.int(),
+});
+export type MessageSummary = z.infer<typeof messageSummarySchema>;
+
+export const messageRecipientCountSchema = z.object({ recipientCount: z.int() });
+export type MessageRecipientCount = z.infer<typeof messageRecipientCountSchema>;
