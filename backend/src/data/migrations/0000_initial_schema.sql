@@ -58,6 +58,18 @@ CREATE TABLE "credentials" (
 	"activation_code_expires_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "detail_changes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "detail_changes_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"employee_id" uuid NOT NULL,
+	"fields" jsonb NOT NULL,
+	"previous_fields" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"decided_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "employees" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -85,6 +97,25 @@ CREATE TABLE "leave_balances" (
 	"hours" numeric NOT NULL,
 	"as_of" date NOT NULL,
 	CONSTRAINT "leave_balances_employee_id_type_pk" PRIMARY KEY("employee_id","type")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"thread_employee_id" uuid NOT NULL,
+	"sequence_number" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "message_threads" (
+	"employee_id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"last_sequence_number" integer NOT NULL,
+	"last_sent_at" timestamp with time zone NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -160,8 +191,14 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_employee_id_em
 ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "detail_changes" ADD CONSTRAINT "detail_changes_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_balances" ADD CONSTRAINT "leave_balances_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_employee_id_employees_id_fk" FOREIGN KEY ("thread_employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_employees_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_threads" ADD CONSTRAINT "message_threads_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_threads" ADD CONSTRAINT "message_threads_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_slips" ADD CONSTRAINT "pay_slips_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_slips" ADD CONSTRAINT "pay_slips_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -174,9 +211,14 @@ CREATE INDEX "clock_events_employee_id_date_index" ON "clock_events" USING btree
 CREATE UNIQUE INDEX "clock_events_auto_break_unique" ON "clock_events" USING btree ("employee_id","date") WHERE "clock_events"."kind" = 'auto_break';--> statement-breakpoint
 CREATE INDEX "credential_failures_account_key_index" ON "credential_failures" USING btree ("account_key");--> statement-breakpoint
 CREATE INDEX "credential_failures_failed_at_index" ON "credential_failures" USING btree ("failed_at");--> statement-breakpoint
+CREATE INDEX "detail_changes_employee_id_sequence_number_index" ON "detail_changes" USING btree ("employee_id","sequence_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "detail_changes_pending_unique" ON "detail_changes" USING btree ("employee_id") WHERE "detail_changes"."status" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_external_id_unique" ON "employees" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE INDEX "employees_username_index" ON "employees" USING btree ("business_id",lower("external_id"));--> statement-breakpoint
 CREATE INDEX "employees_email_index" ON "employees" USING btree ("business_id",lower("email"));--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sequence_number_unique" ON "messages" USING btree ("thread_employee_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("business_id","thread_employee_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "message_threads_business_id_last_sent_at_employee_id_index" ON "message_threads" USING btree ("business_id","last_sent_at","employee_id");--> statement-breakpoint
 CREATE INDEX "notifications_pending_index" ON "notifications" USING btree ("employee_id","sent_at") WHERE "notifications"."acknowledged_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "pay_slips_pay_run_employee_unique" ON "pay_slips" USING btree ("business_id","pay_run_external_id","employee_id");--> statement-breakpoint
 CREATE INDEX "pay_slips_employee_id_pay_date_period_end_id_index" ON "pay_slips" USING btree ("employee_id","pay_date","period_end","id");--> statement-breakpoint
