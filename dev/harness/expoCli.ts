@@ -13,7 +13,13 @@ export function spawnExpo(
 ): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
     cwd: DEV_DIRECTORY,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...environment },
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      ...process.env,
+      ...environment,
+    },
     stdio,
   });
 }

@@ -1,52 +1,78 @@
+import { formatFullName } from '@shiftlark/domain/personName';
 import { type ReactNode, useState } from 'react';
-import { Menu } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Menu, Modal, Portal } from 'react-native-paper';
 
 import { IconAction } from '../components/forms/IconAction';
-import { radius, useAppTheme } from '../constants/theme';
+import { Avatar } from '../components/layouts/Avatar';
+import { ListRow } from '../components/lists/ListRow';
+import { RowGroup } from '../components/lists/RowGroup';
+import { radius, spacing, useAppTheme } from '../constants/theme';
+import { useProfile } from '../hooks/session/useProfile';
 import { useSignOut } from '../hooks/session/useSignOut';
 import { useAppNavigation } from './routes';
 
 export function AccountMenu(): ReactNode {
   const { brand } = useAppTheme();
+  const profile = useProfile();
   const navigation = useAppNavigation();
   const signOut = useSignOut();
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectItem(action: () => unknown): void {
-    setIsOpen(false);
-    action();
-  }
-
-  const anchor = (
-    <IconAction
-      icon="account-circle"
-      label="Account menu"
-      color={brand.text}
-      onPress={() => setIsOpen(true)}
-    />
-  );
-  // Paper's Menu is mounted only while open: its closing animation can swallow the next opening.
-  if (!isOpen) return anchor;
+  const items = [
+    {
+      title: 'My details',
+      icon: 'account-outline',
+      select: () => navigation.navigate('MyDetails'),
+    },
+    { title: 'Settings', icon: 'cog-outline', select: () => navigation.navigate('Settings') },
+    { title: 'Sign out', icon: 'logout', select: () => void signOut() },
+  ];
 
   return (
-    <Menu
-      visible
-      anchor={anchor}
-      anchorPosition="bottom"
-      onDismiss={() => setIsOpen(false)}
-      contentStyle={{ borderRadius: radius.card }}
-    >
-      <Menu.Item
-        leadingIcon="account-outline"
-        title="My details"
-        onPress={() => selectItem(() => navigation.navigate('MyDetails'))}
+    <>
+      <IconAction
+        icon="account-circle"
+        label="Account menu"
+        color={brand.text}
+        onPress={() => setIsOpen(true)}
       />
-      <Menu.Item
-        leadingIcon="cog-outline"
-        title="Settings"
-        onPress={() => selectItem(() => navigation.navigate('Settings'))}
-      />
-      <Menu.Item leadingIcon="logout" title="Sign out" onPress={() => selectItem(signOut)} />
-    </Menu>
+      {isOpen && (
+        <Portal>
+          <Modal
+            visible
+            onDismiss={() => setIsOpen(false)}
+            style={styles.overlay}
+            contentContainerStyle={styles.menu}
+          >
+            <RowGroup>
+              <ListRow
+                leading={<Avatar person={profile} />}
+                title={formatFullName(profile)}
+                subtitle={profile.business.name}
+              />
+              <View role="menu">
+                {items.map(({ title, icon, select }) => (
+                  <Menu.Item
+                    key={title}
+                    title={title}
+                    leadingIcon={icon}
+                    onPress={() => {
+                      setIsOpen(false);
+                      select();
+                    }}
+                  />
+                ))}
+              </View>
+            </RowGroup>
+          </Modal>
+        </Portal>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  overlay: { alignItems: 'flex-end', justifyContent: 'flex-start' },
+  menu: { width: 260, margin: spacing.sm, borderRadius: radius.card },
+});
