@@ -6,5 +6,6 @@ export default defineConfig({
     globalSetup: 'backend/test/support/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
   },
 });

@@ -1,7 +1,7 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyHelmet from '@fastify/helmet';
-import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { registerRoutes } from './controllers/routes';
@@ -10,6 +10,8 @@ import { registerAuthorization } from './http/authorization';
 import { handleError } from './http/errorHandler';
 import { DEFAULT_BODY_LIMIT_BYTES } from './http/limits';
 import { registerOpenApi } from './http/openApi';
+import { registerRateLimits } from './http/rateLimits';
+import { registerRequestLog } from './http/requestLog';
 import { compileValidator } from './http/validation';
 import { ApiError } from './services/errors';
 
@@ -18,12 +20,16 @@ export interface AppOptions {
   jwtSecret: string;
   getCurrentTime: () => Date;
   logger: FastifyServerOptions['logger'];
+  /** Comma-separated addresses or ranges whose X-Forwarded-For header is believed. */
+  trustedProxies?: string;
 }
 
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const { database, jwtSecret, getCurrentTime, logger } = options;
+  const { database, jwtSecret, getCurrentTime, logger, trustedProxies } = options;
   const app = fastify({
     logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     frameworkErrors: handleError,
   });
@@ -49,6 +55,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     jwtSecret,
     createRequestContext: () => ({ database, now: getCurrentTime() }),
   });
+  await registerRateLimits(app);
+  registerRequestLog(app);
   await registerOpenApi(app);
   registerRoutes(app.withTypeProvider<ZodTypeProvider>());
   return app;

@@ -14,6 +14,12 @@ async function startServer(): Promise<void> {
     jwtSecret: settings.JWT_SECRET,
     getCurrentTime: () => new Date(),
     logger: true,
+    trustedProxies: settings.TRUSTED_PROXIES,
+  });
+  // Otherwise the connection of a request in flight would delay the exit by its keep-alive time.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1;
+    done();
   });
   app.addHook('onClose', () => database.$client.end());
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());

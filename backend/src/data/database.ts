@@ -8,7 +8,11 @@ export type Database = Omit<NodePgDatabase, 'transaction'>;
 export type DatabasePool = Database & { $client: pg.Pool };
 
 export function createDatabasePool(connectionString: string): DatabasePool {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
   // A lost connection fails its own query and leaves the pool. Its 'error' event needs a listener
   // only so that it does not end the process.
   pool.on('error', () => undefined);

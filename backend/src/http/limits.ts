@@ -3,3 +3,13 @@ const BYTES_PER_MEBIBYTE = 1024 * 1024;
 export const DEFAULT_BODY_LIMIT_BYTES = BYTES_PER_MEBIBYTE;
 /** For the connector's `PUT` routes. */
 export const PUBLISH_BODY_LIMIT_BYTES = 32 * BYTES_PER_MEBIBYTE;
+
+export const MAX_BODY_DEPTH = 10;
+
+export const MAX_REQUESTS_PER_MINUTE = {
+  session: 3000,
+  // Inviting staff takes one request per employee.
+  connector: 30_000,
+};
+/** Wrong passwords and activation codes from one address. Each account has its own, lower limit. */
+export const MAX_ADDRESS_FAILURES_PER_MINUTE = 600;

@@ -3,6 +3,7 @@ import type { FastifySchemaCompiler } from 'fastify';
 import type { z } from 'zod';
 
 import { InvalidInputError } from '../services/errors';
+import { findOversizedValue } from './bodySize';
 
 const SECRET_FIELD_PATTERN = /password|activationCode|token/i;
 const MAX_QUOTED_VALUE_LENGTH = 100;
@@ -22,6 +23,9 @@ function toErrorDetail(issue: z.core.$ZodIssue): ErrorDetail {
 export const compileValidator: FastifySchemaCompiler<z.ZodType> =
   ({ schema }) =>
   (data) => {
+    const oversizedValue = findOversizedValue(data);
+    if (oversizedValue) return { error: new InvalidInputError([oversizedValue]) };
+
     const result = schema.safeParse(data, { reportInput: true });
     if (result.success) return { value: result.data };
     return { error: new InvalidInputError(result.error.issues.map(toErrorDetail)) };

@@ -1,0 +1,46 @@
+import fastifyRateLimit from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import { InvalidCredentialsError, ThrottledError } from '../services/errors';
+import { MAX_ADDRESS_FAILURES_PER_MINUTE, MAX_REQUESTS_PER_MINUTE } from './limits';
+
+type RateLimiter = ReturnType<FastifyInstance['createRateLimit']>;
+
+const CREDENTIAL_ROUTES = ['/auth/sign-in', '/auth/activate'];
+
+function refuseIfExceeded(limit: Awaited<ReturnType<RateLimiter>>, reply: FastifyReply): void {
+  if (limit.isAllowed || !limit.isExceeded) return;
+  reply.header('retry-after', limit.ttlInSeconds);
+  throw new ThrottledError(
+    `The limit of ${limit.max} a minute is reached; retry in ${limit.ttlInSeconds} s`,
+  );
+}
+
+/** Counts in this process's memory. Register it after authorization, which identifies the caller. */
+export async function registerRateLimits(app: FastifyInstance): Promise<void> {
+  await app.register(fastifyRateLimit, { global: false, timeWindow: '1 minute' });
+
+  const countSessionRequest = app.createRateLimit({
+    max: MAX_REQUESTS_PER_MINUTE.session,
+    keyGenerator: (request: FastifyRequest) => request.employeeContext.sessionId,
+  });
+  const countConnectorRequest = app.createRateLimit({
+    max: MAX_REQUESTS_PER_MINUTE.connector,
+    keyGenerator: (request: FastifyRequest) => request.businessContext.business.id,
+  });
+  const countAddressFailure = app.createRateLimit({ max: MAX_ADDRESS_FAILURES_PER_MINUTE });
+
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.employeeContext) {
+      refuseIfExceeded(await countSessionRequest(request), reply);
+    } else if (request.businessContext) {
+      refuseIfExceeded(await countConnectorRequest(request), reply);
+    } else if (CREDENTIAL_ROUTES.includes(request.routeOptions.url ?? '')) {
+      refuseIfExceeded(await countAddressFailure(request, { increment: false }), reply);
+    }
+  });
+
+  app.addHook('onError', async (request, _reply, error) => {
+    if (error instanceof InvalidCredentialsError) await countAddressFailure(request);
+  });
+}

@@ -1,0 +1,119 @@
+import { range } from 'es-toolkit';
+import { describe, expect, vi } from 'vitest';
+
+import { TEST_JWT_SECRET } from '../../dev/harness/testApi';
+import { buildApp } from '../src/app';
+import { it, TEST_NOW } from './support/fixtures';
+
+// Lowers the rate limits, so that a test reaches them within one window on any machine.
+vi.mock('../src/http/limits', async (importOriginal) => ({
+  ...(await importOriginal()),
+  MAX_REQUESTS_PER_MINUTE: { session: 20, connector: 20 },
+  MAX_ADDRESS_FAILURES_PER_MINUTE: 3,
+}));
+
+function repeatRequest(requestCount, sendRequest) {
+  return Promise.all(range(requestCount).map(sendRequest));
+}
+
+describe('size limits', () => {
+  it('answers 413 to a body over 1 MiB', async ({ employee }) => {
+    const response = await employee.post('/clock-events', { deviceId: 'x'.repeat(1024 * 1024) });
+
+    expect(response).toMatchObject({ status: 413, body: { code: 'too_large' } });
+  });
+
+  it('refuses 20,001 rows without validating them', async ({ connector }) => {
+    const response = await connector.put('/connector/employees', { employees: range(20_001) });
+
+    expect(response.body.details).toEqual([
+      { path: ['employees'], message: 'must have at most 20000 items' },
+    ]);
+  });
+
+  it('refuses a body nested 11 levels deep', async ({ employee }) => {
+    const response = await employee.post(
+      '/clock-events',
+      JSON.parse('['.repeat(11) + ']'.repeat(11)),
+    );
+
+    expect(response.body.message).toContain('must be nested at most 10 levels deep');
+  });
+});
+
+describe('request rate', () => {
+  it('answers 429 with Retry-After to a token past its limit', async ({ employee }) => {
+    await repeatRequest(20, () => employee.get('/me'));
+
+    const response = await employee.get('/me');
+
+    expect(response.status).toBe(429);
+    expect(response.headers.get('retry-after')).toMatch(/^\d+$/);
+  });
+
+  it('does not limit a colleague at the same address', async ({ employee, colleague }) => {
+    await repeatRequest(21, () => employee.get('/me'));
+
+    expect(await colleague.get('/me')).toMatchObject({ status: 200 });
+  });
+
+  it('answers 429 to a connector key past its limit', async ({ connector }) => {
+    await repeatRequest(20, () => connector.get('/connector/business'));
+
+    expect(await connector.get('/connector/business')).toMatchObject({ status: 429 });
+  });
+});
+
+describe('sign-in from one address', () => {
+  /** Returns a function that signs in through a proxy at 127.0.0.1 and resolves with the status. */
+  async function createProxiedSignIn(api, trustedProxies = '127.0.0.1') {
+    const app = await buildApp({
+      database: api.database,
+      jwtSecret: TEST_JWT_SECRET,
+      getCurrentTime: () => new Date(TEST_NOW),
+      logger: false,
+      trustedProxies,
+    });
+    return async (clientAddress, body) => {
+      const response = await app.inject({
+        method: 'POST',
+        url: '/auth/sign-in',
+        headers: { 'x-forwarded-for': clientAddress },
+        body,
+      });
+      return response.statusCode;
+    };
+  }
+
+  it('does not count successes', async ({ api, employee }) => {
+    const signIn = await createProxiedSignIn(api);
+
+    await repeatRequest(3, () => signIn('127.0.0.2', employee.credentials));
+
+    expect(await signIn('127.0.0.2', employee.credentials)).toBe(200);
+  });
+
+  it("limits failures by the client's address behind a trusted proxy", async ({
+    api,
+    employee,
+  }) => {
+    const signIn = await createProxiedSignIn(api);
+
+    await repeatRequest(3, (index) =>
+      signIn('127.0.0.2', { ...employee.credentials, username: `unknown-${index}` }),
+    );
+
+    expect(await signIn('127.0.0.2', employee.credentials)).toBe(429);
+    expect(await signIn('127.0.0.3', employee.credentials)).toBe(200);
+  });
+
+  it('ignores X-Forwarded-For from an untrusted sender', async ({ api, employee }) => {
+    const signIn = await createProxiedSignIn(api, '127.0.0.9');
+
+    await repeatRequest(3, (index) =>
+      signIn('127.0.0.2', { ...employee.credentials, username: `unknown-${index}` }),
+    );
+
+    expect(await signIn('127.0.0.3', employee.credentials)).toBe(429);
+  });
+});

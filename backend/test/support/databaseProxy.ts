@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+
+import { onTestFinished } from 'vitest';
+
+/** Starts a loopback TCP proxy to PostgreSQL, through which a test takes the database away. */
+export async function startDatabaseProxy(databaseUrl) {
+  const { hostname, port } = new URL(databaseUrl);
+  const clientSockets = new Set();
+  let isAvailable = true;
+
+  const server = createServer({ noDelay: true }, (clientSocket) => {
+    if (!isAvailable) return clientSocket.destroy();
+    clientSockets.add(clientSocket);
+    const databaseSocket = connect({ host: hostname, port: Number(port || 5432), noDelay: true });
+    pipeline(clientSocket, databaseSocket, clientSocket, () => clientSockets.delete(clientSocket));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void server.close());
+
+  function cutConnections() {
+    for (const socket of clientSockets) socket.destroy();
+  }
+
+  return {
+    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${server.address().port}` }).href,
+    cutConnections,
+    setAvailable(value) {
+      isAvailable = value;
+      cutConnections();
+    },
+  };
+}
