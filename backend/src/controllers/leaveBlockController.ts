@@ -1,3 +1,34 @@
-import type { Api } from '../http/api';
+import { createPageSchema, dateRangeQuerySchema } from '@shiftlark/domain/schemas/common';
+import { leaveBlockSchema, leaveBlocksPublishSchema } from '@shiftlark/domain/schemas/leaveBlock';
+import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
 
-export const registerLeaveBlockRoutes: (api: Api) => void = () => undefined;
+import type { Api } from '../http/api';
+import { access } from '../http/authorization';
+import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
+import { publishLeaveBlocks } from '../services/roster/leaveBlockPublishService';
+import { listLeaveBlocks } from '../services/roster/leaveBlockService';
+
+export function registerLeaveBlockRoutes(api: Api): void {
+  api.get('/leave-blocks', {
+    config: access.employees,
+    schema: {
+      summary: "List the caller's leave and unavailable times",
+      querystring: dateRangeQuerySchema,
+      response: { 200: createPageSchema(leaveBlockSchema) },
+    },
+    handler: (request) => listLeaveBlocks(request.employeeContext, request.query),
+  });
+
+  api.put('/connector/leave-blocks', {
+    config: access.connector,
+    bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
+    schema: {
+      summary: 'Publish leave and unavailable times',
+      querystring: publishQuerySchema,
+      body: leaveBlocksPublishSchema,
+      response: { 200: publishCountsSchema },
+    },
+    handler: (request) =>
+      publishLeaveBlocks(request.businessContext, { ...request.body, ...request.query }),
+  });
+}

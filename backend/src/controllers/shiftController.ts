@@ -1,22 +1,65 @@
-import { createPageSchema, dateRangeQuerySchema } from '@shiftlark/domain/schemas/common';
+import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
 import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
-import { shiftSchema, shiftsPublishSchema } from '@shiftlark/domain/schemas/shift';
+import {
+  shiftAcknowledgementSchema,
+  shiftParamsSchema,
+  shiftQuerySchema,
+  shiftSchema,
+  shiftsPublishSchema,
+} from '@shiftlark/domain/schemas/shift';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
 import { publishShifts } from '../services/roster/shiftPublishService';
-import { listShifts } from '../services/roster/shiftService';
+import {
+  acknowledgeShiftChange,
+  getShift,
+  listChangedShifts,
+  listShifts,
+} from '../services/roster/shiftService';
 
 export function registerShiftRoutes(api: Api): void {
   api.get('/shifts', {
     config: access.employees,
     schema: {
-      summary: "List the caller's shifts",
-      querystring: dateRangeQuerySchema,
+      summary: "List the caller's shifts, or the available ones",
+      querystring: shiftQuerySchema,
       response: { 200: createPageSchema(shiftSchema) },
     },
     handler: (request) => listShifts(request.employeeContext, request.query),
+  });
+
+  api.get('/shifts/:id', {
+    config: access.employees,
+    schema: {
+      summary: "Read one of the caller's shifts, or an available one",
+      params: shiftParamsSchema,
+      response: { 200: shiftSchema },
+    },
+    handler: (request) => getShift(request.employeeContext, request.params.id),
+  });
+
+  api.get('/changed-shifts', {
+    config: access.employees,
+    schema: {
+      summary: "List the caller's shifts that have a change to acknowledge",
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(shiftSchema) },
+    },
+    handler: (request) => listChangedShifts(request.employeeContext, request.query),
+  });
+
+  api.post('/shifts/:id/acknowledgement', {
+    config: access.employees,
+    schema: {
+      summary: 'Acknowledge a change to a shift',
+      params: shiftParamsSchema,
+      body: shiftAcknowledgementSchema,
+      response: { 200: shiftSchema },
+    },
+    handler: (request) =>
+      acknowledgeShiftChange(request.employeeContext, request.params.id, request.body.changeId),
   });
 
   api.put('/connector/shifts', {

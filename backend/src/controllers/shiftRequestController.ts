@@ -1,3 +1,69 @@
-import type { Api } from '../http/api';
+import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
+import {
+  newShiftRequestSchema,
+  ownShiftRequestSchema,
+  shiftRequestDecisionSchema,
+  shiftRequestParamsSchema,
+  shiftRequestSchema,
+} from '@shiftlark/domain/schemas/shiftRequest';
 
-export const registerShiftRequestRoutes: (api: Api) => void = () => undefined;
+import type { Api } from '../http/api';
+import { access } from '../http/authorization';
+import { decideShiftRequest } from '../services/roster/shiftDecisionService';
+import {
+  listShiftRequests,
+  requestShift,
+  withdrawShiftRequest,
+} from '../services/roster/shiftRequestService';
+
+const decisionRouteSchema = {
+  params: shiftRequestParamsSchema,
+  body: shiftRequestDecisionSchema,
+  response: { 200: shiftRequestSchema },
+};
+
+export function registerShiftRequestRoutes(api: Api): void {
+  api.get('/shift-requests', {
+    config: access.employees,
+    schema: {
+      summary: "List the caller's requests for shifts that have not ended",
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(ownShiftRequestSchema) },
+    },
+    handler: (request) => listShiftRequests(request.employeeContext, request.query),
+  });
+
+  api.post('/shift-requests', {
+    config: access.employees,
+    schema: {
+      summary: 'Request an available shift',
+      body: newShiftRequestSchema,
+      response: { 200: shiftRequestSchema },
+    },
+    handler: (request) => requestShift(request.employeeContext, request.body.shiftId),
+  });
+
+  api.post('/shift-requests/:id/withdrawal', {
+    config: access.employees,
+    schema: {
+      summary: 'Withdraw a pending shift request',
+      params: shiftRequestParamsSchema,
+      response: { 200: shiftRequestSchema },
+    },
+    handler: (request) => withdrawShiftRequest(request.employeeContext, request.params.id),
+  });
+
+  api.post('/shift-requests/:id/decision', {
+    config: access.managers,
+    schema: { summary: 'Decide a request for a posted shift', ...decisionRouteSchema },
+    handler: (request) =>
+      decideShiftRequest(request.employeeContext, request.params.id, request.body),
+  });
+
+  api.post('/connector/shift-requests/:id/decision', {
+    config: access.connector,
+    schema: { summary: 'Decide a request for a published shift', ...decisionRouteSchema },
+    handler: (request) =>
+      decideShiftRequest(request.businessContext, request.params.id, request.body),
+  });
+}

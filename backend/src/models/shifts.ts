@@ -1,4 +1,5 @@
 import { type PublishedShift, SHIFT_STATUSES } from '@shiftlark/domain/schemas/shift';
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { businesses } from './businesses';
@@ -29,7 +30,14 @@ export const shifts = pgTable(
     // The desktop system identifies a shift by externalId alone.
     uniqueIndex('shifts_external_id_unique').on(table.businessId, table.externalId),
     index().on(table.employeeId, table.start),
+    index().on(table.employeeId, table.end),
     index().on(table.businessId, table.start),
+    index('shifts_unfilled_index')
+      .on(table.businessId, table.start)
+      .where(sql`${table.employeeId} is null`),
+    index('shifts_posted_index')
+      .on(table.businessId, table.end)
+      .where(sql`${table.externalId} is null`),
   ],
 );
 

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import {
+  dateRangeQuerySchema,
+  dateRangeSchema,
   externalIdSchema,
   idSchema,
   instantSchema,
@@ -9,20 +11,58 @@ import {
 } from './common';
 
 export const SHIFT_STATUSES = ['rostered', 'available', 'requested', 'cancelled'] as const;
+export const MAX_SHIFT_LABEL_LENGTH = 200;
+export const MAX_SHIFT_NOTES_LENGTH = 2000;
 
-export const shiftSchema = z.object({
-  id: idSchema,
-  businessId: idSchema,
-  employeeId: idSchema.nullable(),
+export const shiftDetailsSchema = z.object({
   start: instantSchema,
   end: instantSchema,
   role: z.string(),
   location: z.string(),
   notes: z.string(),
+});
+export type ShiftDetails = z.infer<typeof shiftDetailsSchema>;
+
+/** A shift as one employee saw it at one time. */
+const shiftSnapshotSchema = shiftDetailsSchema.extend({ isCancelled: z.boolean() });
+export type ShiftSnapshot = z.infer<typeof shiftSnapshotSchema>;
+
+const shiftChangeSchema = z.object({
+  /** Each further change replaces it, so an acknowledgement covers only what was on screen. */
+  id: idSchema,
+  /** The values last acknowledged. Null when the shift was not on the employee's roster. */
+  previous: shiftSnapshotSchema.nullable(),
+});
+export type ShiftChange = z.infer<typeof shiftChangeSchema>;
+
+export const shiftSchema = shiftDetailsSchema.extend({
+  id: idSchema,
+  businessId: idSchema,
+  employeeId: idSchema.nullable(),
   changedAt: instantSchema.nullable(),
   status: z.enum(SHIFT_STATUSES),
+  unacknowledgedChange: shiftChangeSchema.optional(),
 });
 export type Shift = z.infer<typeof shiftSchema>;
+
+export const shiftParamsSchema = z.object({ id: idSchema });
+
+export const shiftQuerySchema = dateRangeQuerySchema.safeExtend({
+  available: z.stringbool().default(false),
+});
+export type ShiftQuery = z.infer<typeof shiftQuerySchema>;
+
+export const shiftAcknowledgementSchema = z.object({ changeId: idSchema });
+
+export function checkEndIsAfterStart(
+  { start, end }: Pick<ShiftDetails, 'start' | 'end'>,
+  context: z.RefinementCtx,
+): void {
+  if (end <= start) {
+    const message = `end (${end}) must be after start (${start})`;
+    context.addIssue({ code: 'custom', path: ['end'], message });
+  }
+}
 
 export const publishedShiftSchema = z
   .object({
@@ -30,20 +70,25 @@ export const publishedShiftSchema = z
     employeeExternalId: externalIdSchema.nullable(),
     start: instantSchema,
     end: instantSchema,
-    role: textSchema.max(200),
-    location: textSchema.max(200),
-    notes: textSchema.max(2000).optional(),
+    role: textSchema.max(MAX_SHIFT_LABEL_LENGTH),
+    location: textSchema.max(MAX_SHIFT_LABEL_LENGTH),
+    notes: textSchema.max(MAX_SHIFT_NOTES_LENGTH).optional(),
     cancelled: z.boolean().optional(),
   })
-  .superRefine(({ start, end }, context) => {
-    if (end <= start) {
-      const message = `end (${end}) must be after start (${start})`;
-      context.addIssue({ code: 'custom', path: ['end'], message });
-    }
-  });
+  .superRefine(checkEndIsAfterStart);
 export type PublishedShift = z.infer<typeof publishedShiftSchema>;
 
 export const shiftsPublishSchema = z.object({
   shifts: z.array(publishedShiftSchema).max(MAX_PUBLISH_ROW_COUNT),
+  // Strict, because a misspelled `locations` would cancel the shifts of every location.
+  replaceRange: dateRangeSchema
+    .safeExtend({
+      locations: z
+        .array(textSchema.max(MAX_SHIFT_LABEL_LENGTH))
+        .max(MAX_PUBLISH_ROW_COUNT)
+        .optional(),
+    })
+    .strict()
+    .optional(),
 });
 export type ShiftsPublish = z.infer<typeof shiftsPublishSchema>;

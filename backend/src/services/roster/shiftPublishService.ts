@@ -1,95 +1,116 @@
-import { randomUUID } from 'node:crypto';
-
+import { toInstantRange } from '@shiftlark/domain/businessDate';
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
 import type { PublishedShift, ShiftsPublish } from '@shiftlark/domain/schemas/shift';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, isNull, lt, ne, not } from 'drizzle-orm';
+import { difference, isEqual, uniq } from 'es-toolkit';
 
-import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
-import { runInTransaction } from '../../data/database';
+import { isAnyOf } from '../../data/bulkQueries';
+import type { Database } from '../../data/database';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
 import {
   findRepeatedExternalIds,
   findUnknownEmployees,
   loadEmployeeIdsByExternalId,
-  lockBusiness,
-  pickChangedFields,
   refuseInvalidRows,
 } from '../publishing';
+import { countOutcomes } from './publishCounts';
+import { applyPublishedShift, getShiftOutcome } from './publishedShifts';
+import { runInRosterTransaction } from './rosterTransaction';
+import { matchTakeovers } from './shiftTakeover';
+import { buildCancellation, saveShiftTransitions } from './shiftTransitions';
 
-const PUBLISHED_COLUMNS = [
-  'employeeId',
-  'start',
-  'end',
-  'role',
-  'location',
-  'notes',
-  'changedAt',
-  'status',
-  'lastPublished',
-];
+function listExternalIds(rows: PublishedShift[]): string[] {
+  return rows.map((row) => row.externalId);
+}
 
-function getPublishedStatus(row: PublishedShift): ShiftRow['status'] {
-  if (row.cancelled) return 'cancelled';
-  return row.employeeExternalId === null ? 'available' : 'rostered';
+async function loadListedShifts(
+  transaction: Database,
+  { business }: BusinessContext,
+  rows: PublishedShift[],
+): Promise<Map<string | null, ShiftRow>> {
+  const storedRows = await transaction
+    .select()
+    .from(shifts)
+    .where(
+      and(eq(shifts.businessId, business.id), isAnyOf(shifts.externalId, listExternalIds(rows))),
+    );
+  return new Map(storedRows.map((row) => [row.externalId, row]));
+}
+
+/** Loads the published shifts that `replaceRange` covers and that the publish does not list. */
+async function loadUnlistedShifts(
+  transaction: Database,
+  { business }: BusinessContext,
+  { shifts: rows, replaceRange }: ShiftsPublish,
+): Promise<ShiftRow[]> {
+  if (!replaceRange) return [];
+  const { start, end } = toInstantRange(replaceRange, business.timezone);
+  return transaction
+    .select()
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.businessId, business.id),
+        gte(shifts.start, start),
+        lt(shifts.start, end),
+        replaceRange.locations && isAnyOf(shifts.location, replaceRange.locations),
+        ne(shifts.status, 'cancelled'),
+        isNotNull(shifts.externalId),
+        not(isAnyOf(shifts.externalId, listExternalIds(rows))),
+      ),
+    );
+}
+
+/** Loads the shifts that managers posted and that one of `newRows` could take over. */
+function loadPostedShifts(
+  transaction: Database,
+  { business }: BusinessContext,
+  newRows: PublishedShift[],
+): Promise<ShiftRow[]> {
+  return transaction
+    .select()
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.businessId, business.id),
+        isNull(shifts.externalId),
+        ne(shifts.status, 'cancelled'),
+        isAnyOf(shifts.end, uniq(newRows.map((row) => row.end))),
+      ),
+    );
 }
 
 export function publishShifts(
-  { database, business, now }: BusinessContext,
+  context: BusinessContext,
   input: ShiftsPublish & PublishQuery,
 ): Promise<PublishCounts> {
-  return runInTransaction(database, async (transaction) => {
-    await lockBusiness(transaction, business.id);
-    const employeeIds = await loadEmployeeIdsByExternalId(transaction, business.id);
+  return runInRosterTransaction(context, async (transaction) => {
+    const employeeIds = await loadEmployeeIdsByExternalId(transaction, context.business.id);
     refuseInvalidRows([
       ...findRepeatedExternalIds('shifts', input.shifts),
       ...findUnknownEmployees('shifts', input.shifts, employeeIds),
     ]);
 
-    const externalIds = input.shifts.map((row) => row.externalId);
-    const storedRows = await transaction
-      .select()
-      .from(shifts)
-      .where(and(eq(shifts.businessId, business.id), isAnyOf(shifts.externalId, externalIds)));
-    const storedRowsByExternalId = new Map(storedRows.map((row) => [row.externalId, row]));
+    const listedShifts = await loadListedShifts(transaction, context, input.shifts);
+    const unlistedShifts = await loadUnlistedShifts(transaction, context, input);
+    const newRows = input.shifts.filter((row) => !listedShifts.has(row.externalId));
+    const postedShifts = await loadPostedShifts(transaction, context, newRows);
+    const takeovers = matchTakeovers(newRows, [...unlistedShifts, ...postedShifts], employeeIds);
 
-    const counts: PublishCounts = {
-      addedCount: 0,
-      changedCount: 0,
-      unchangedCount: 0,
-      cancelledCount: 0,
-    };
-    const rowsToSave: ShiftRow[] = [];
-    for (const row of input.shifts) {
-      const storedRow = storedRowsByExternalId.get(row.externalId);
-      const changedFields = pickChangedFields(row, storedRow?.lastPublished ?? null);
-      if (Object.keys(changedFields).length === 0) {
-        counts.unchangedCount += 1;
-        continue;
-      }
-      if (!storedRow) counts.addedCount += 1;
-      else if (changedFields.cancelled) counts.cancelledCount += 1;
-      else counts.changedCount += 1;
-
-      const published = { ...storedRow?.lastPublished, ...row };
-      rowsToSave.push({
-        notes: '',
-        ...published,
-        id: storedRow?.id ?? randomUUID(),
-        businessId: business.id,
-        employeeId: employeeIds.get(row.employeeExternalId ?? '') ?? null,
-        changedAt: storedRow ? now.toISOString() : null,
-        status: getPublishedStatus(published),
-        lastPublished: published,
-      });
-    }
-
+    const transitions = [
+      ...input.shifts.map((row) => {
+        const before = listedShifts.get(row.externalId) ?? takeovers.get(row.externalId);
+        return applyPublishedShift(context, before, row, employeeIds);
+      }),
+      ...difference(unlistedShifts, [...takeovers.values()]).map((shift) =>
+        buildCancellation(shift, context.now),
+      ),
+    ];
     if (!input.dryRun) {
-      await transaction
-        .insert(shifts)
-        .select(selectJsonRows(shifts, JSON.stringify(rowsToSave)))
-        .onConflictDoUpdate({ target: shifts.id, set: buildUpsertAssignments(PUBLISHED_COLUMNS) });
+      const transitionsToSave = transitions.filter(({ before, after }) => !isEqual(before, after));
+      await saveShiftTransitions(transaction, context, transitionsToSave);
     }
-    return counts;
+    return countOutcomes(transitions.map(getShiftOutcome));
   });
 }

@@ -1,0 +1,30 @@
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant } from './columns';
+import { employees } from './employees';
+import { shifts } from './shifts';
+
+/** A shift as it was when `employeeId` lost it. They see this copy, as cancelled, and no later edit. */
+export const reassignedShifts = pgTable(
+  'reassigned_shifts',
+  {
+    shiftId: uuid()
+      .notNull()
+      .references(() => shifts.id),
+    employeeId: uuid()
+      .notNull()
+      .references(() => employees.id),
+    start: instant().notNull(),
+    end: instant().notNull(),
+    role: text().notNull(),
+    location: text().notNull(),
+    notes: text().notNull(),
+    changedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.shiftId, table.employeeId] }),
+    index().on(table.employeeId, table.start),
+  ],
+);
+
+export type ReassignedShiftRow = typeof reassignedShifts.$inferSelect;

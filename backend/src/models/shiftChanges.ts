@@ -1,0 +1,28 @@
+import type { ShiftSnapshot } from '@shiftlark/domain/schemas/shift';
+import { index, jsonb, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
+import { employees } from './employees';
+import { shifts } from './shifts';
+
+/** The changes that await "Got it". Acknowledging one deletes its row. */
+export const shiftChanges = pgTable(
+  'shift_changes',
+  {
+    id: uuid().primaryKey(),
+    shiftId: uuid()
+      .notNull()
+      .references(() => shifts.id),
+    employeeId: uuid()
+      .notNull()
+      .references(() => employees.id),
+    /** The values last acknowledged. Null when the shift was not on the employee's roster. */
+    previous: jsonb().$type<ShiftSnapshot>(),
+  },
+  (table) => [
+    // However often a shift changes, an employee has one before-and-after for it.
+    uniqueIndex('shift_changes_employee_unique').on(table.shiftId, table.employeeId),
+    index().on(table.employeeId),
+  ],
+);
+
+export type ShiftChangeRow = typeof shiftChanges.$inferSelect;

@@ -1,0 +1,32 @@
+import { SHIFT_REQUEST_STATUSES } from '@shiftlark/domain/schemas/shiftRequest';
+import { sql } from 'drizzle-orm';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
+import { instant } from './columns';
+import { employees } from './employees';
+import { shifts } from './shifts';
+
+export const shiftRequests = pgTable(
+  'shift_requests',
+  {
+    id: uuid().primaryKey(),
+    shiftId: uuid()
+      .notNull()
+      .references(() => shifts.id),
+    employeeId: uuid()
+      .notNull()
+      .references(() => employees.id),
+    status: text({ enum: SHIFT_REQUEST_STATUSES }).notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    // A double tap or a retry must not put an employee in line twice.
+    uniqueIndex('shift_requests_pending_unique')
+      .on(table.shiftId, table.employeeId)
+      .where(sql`${table.status} = 'pending'`),
+    index().on(table.shiftId),
+    index().on(table.employeeId, table.createdAt),
+  ],
+);
+
+export type ShiftRequestRow = typeof shiftRequests.$inferSelect;

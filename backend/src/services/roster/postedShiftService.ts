@@ -1,0 +1,114 @@
+import { toShiftSnapshot } from '@shiftlark/domain/rosterUpdates';
+import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
+import type { NewPostedShift, PostedShift } from '@shiftlark/domain/schemas/postedShift';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { isShiftOpen } from '@shiftlark/domain/shiftTimes';
+import { and, eq, getTableColumns, gt, inArray, isNull, ne } from 'drizzle-orm';
+import { groupBy, isEqual } from 'es-toolkit';
+
+import { isAnyOf } from '../../data/bulkQueries';
+import { employees } from '../../models/employees';
+import { shiftRequests } from '../../models/shiftRequests';
+import { type ShiftRow, shifts } from '../../models/shifts';
+import { writeAuditEntry } from '../auditLog';
+import type { EmployeeContext } from '../context';
+import { ConflictError, InvalidInputError } from '../errors';
+import { runInRosterTransaction } from './rosterTransaction';
+import { loadShift } from './shiftAssignment';
+import { shiftKeyset } from './shiftService';
+import { buildCancellation, saveShiftTransitions } from './shiftTransitions';
+
+/** Lists the shifts that managers posted and that have neither ended nor been cancelled. */
+export async function listPostedShifts(
+  { database, business, now }: EmployeeContext,
+  { cursor }: PageQuery,
+): Promise<Page<PostedShift>> {
+  const rows = await database
+    .select()
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.businessId, business.id),
+        isNull(shifts.externalId),
+        gt(shifts.end, now.toISOString()),
+        ne(shifts.status, 'cancelled'),
+        shiftKeyset.isAfterCursor(cursor),
+      ),
+    )
+    .orderBy(...shiftKeyset.orderBy)
+    .limit(shiftKeyset.limit);
+
+  const shiftIds = rows.map((shift) => shift.id);
+  const requests = await database
+    .select({
+      ...getTableColumns(shiftRequests),
+      employee: { firstName: employees.firstName, lastName: employees.lastName },
+    })
+    .from(shiftRequests)
+    .innerJoin(employees, eq(employees.id, shiftRequests.employeeId))
+    .where(
+      and(
+        isAnyOf(shiftRequests.shiftId, shiftIds),
+        inArray(shiftRequests.status, ['pending', 'approved']),
+      ),
+    )
+    .orderBy(shiftRequests.createdAt, shiftRequests.id);
+  const requestsByShiftId = groupBy(requests, (request) => request.shiftId);
+
+  return shiftKeyset.buildPage(
+    rows.map((shift) => ({ ...shift, requests: requestsByShiftId[shift.id] ?? [] })),
+  );
+}
+
+function isRepeatedPost(storedShift: ShiftRow, shift: ShiftRow): boolean {
+  return (
+    storedShift.businessId === shift.businessId &&
+    storedShift.externalId === null &&
+    isEqual(toShiftSnapshot(storedShift), toShiftSnapshot(shift))
+  );
+}
+
+export function postShift(context: EmployeeContext, input: NewPostedShift): Promise<Shift> {
+  const shift: ShiftRow = {
+    ...input,
+    businessId: context.business.id,
+    externalId: null,
+    employeeId: null,
+    changedAt: null,
+    status: 'available',
+    lastPublished: null,
+  };
+  return runInRosterTransaction(context, async (transaction) => {
+    const [storedShift] = await transaction.select().from(shifts).where(eq(shifts.id, shift.id));
+    if (storedShift && isRepeatedPost(storedShift, shift)) return storedShift;
+    if (storedShift)
+      throw new ConflictError('id_conflict', `id (${shift.id}) belongs to a different shift`);
+    if (!isShiftOpen(shift, context.now)) {
+      throw new InvalidInputError([
+        { path: ['start'], message: 'must be in the future', value: shift.start },
+      ]);
+    }
+
+    await saveShiftTransitions(transaction, context, [{ before: undefined, after: shift }]);
+    return shift;
+  });
+}
+
+/** Cancels a posted shift, filled or not. A repeat changes nothing. */
+export function cancelPostedShift(context: EmployeeContext, shiftId: string): Promise<Shift> {
+  return runInRosterTransaction(context, async (transaction) => {
+    const shift = await loadShift(transaction, context, shiftId);
+    if (shift.externalId !== null)
+      throw new ConflictError('wrong_decider', `Shift ${shiftId} belongs to the desktop system`);
+    if (shift.status === 'cancelled') return shift;
+
+    const cancellation = buildCancellation(shift, context.now);
+    await saveShiftTransitions(transaction, context, [cancellation]);
+    await writeAuditEntry(transaction, context, {
+      action: 'posted_shift.cancelled',
+      subjectEmployeeId: shift.employeeId ?? context.employee.id,
+      recordId: shiftId,
+    });
+    return cancellation.after;
+  });
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+import { type ShiftTransition, toShiftSnapshot } from '@shiftlark/domain/rosterUpdates';
+import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
+import { isEqual } from 'es-toolkit';
+
+import type { ShiftRow } from '../../models/shifts';
+import type { BusinessContext } from '../context';
+import { pickChangedFields } from '../publishing';
+import type { PublishOutcome } from './publishCounts';
+
+function isShiftChanged(before: ShiftRow, after: ShiftRow): boolean {
+  return (
+    before.employeeId !== after.employeeId ||
+    !isEqual(toShiftSnapshot(before), toShiftSnapshot(after))
+  );
+}
+
+function getActiveStatus(employeeId: string | null, before?: ShiftRow): ShiftRow['status'] {
+  if (employeeId !== null) return 'rostered';
+  return before?.status === 'requested' ? 'requested' : 'available';
+}
+
+/**
+ * Applies a published `row` to the stored shift `before`. `replaceRange` cancels a shift without
+ * touching `lastPublished`, so listing that shift again restores it.
+ */
+export function applyPublishedShift(
+  { business, now }: BusinessContext,
+  before: ShiftRow | undefined,
+  row: PublishedShift,
+  employeeIdsByExternalId: Map<string, string>,
+): ShiftTransition<ShiftRow> {
+  const lastPublished = { ...before?.lastPublished, ...row };
+  // An approval sets the employee, which is the only field of a published shift that the app writes.
+  const { employeeExternalId } = pickChangedFields(row, before?.lastPublished ?? null);
+  const employeeId =
+    employeeExternalId === undefined
+      ? (before?.employeeId ?? null)
+      : (employeeIdsByExternalId.get(employeeExternalId ?? '') ?? null);
+
+  const after: ShiftRow = {
+    id: before?.id ?? randomUUID(),
+    businessId: business.id,
+    externalId: row.externalId,
+    employeeId,
+    start: row.start,
+    end: row.end,
+    role: row.role,
+    location: row.location,
+    notes: row.notes ?? before?.notes ?? '',
+    changedAt: before?.changedAt ?? null,
+    status: lastPublished.cancelled ? 'cancelled' : getActiveStatus(employeeId, before),
+    lastPublished,
+  };
+  if (before && isShiftChanged(before, after)) after.changedAt = now.toISOString();
+  return { before, after };
+}
+
+export function getShiftOutcome({ before, after }: ShiftTransition<ShiftRow>): PublishOutcome {
+  if (!before) return 'added';
+  if (after.status === 'cancelled' && before.status !== 'cancelled') return 'cancelled';
+  const isTakeover = before.externalId !== after.externalId;
+  return isTakeover || isShiftChanged(before, after) ? 'changed' : 'unchanged';
+}

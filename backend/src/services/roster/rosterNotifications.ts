@@ -1,0 +1,131 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import {
+  describeRosterUpdate,
+  describeShiftTime,
+  summarizeRosterUpdates,
+} from '@shiftlark/domain/rosterNotificationText';
+import {
+  listRosterUpdates,
+  type RosterUpdate,
+  type ShiftTransition,
+} from '@shiftlark/domain/rosterUpdates';
+import type { ShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
+import { type Interval, isShiftOpen } from '@shiftlark/domain/shiftTimes';
+import { differenceBy, groupBy, sortBy } from 'es-toolkit';
+
+import type { Database } from '../../data/database';
+import { listCurrentEmployeeIds } from '../accounts/currentEmployees';
+import type { BusinessContext } from '../context';
+import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
+
+/** A request that was just approved or declined, with its shift's times. */
+export type DecidedRequest = ShiftRequest & Interval;
+
+type NonEmptyArray<Item> = [Item, ...Item[]];
+
+function groupByEmployee<Item extends { employeeId: string }>(
+  items: Item[],
+): NonEmptyArray<Item>[] {
+  return Object.values(groupBy(items, (item) => item.employeeId)) as NonEmptyArray<Item>[];
+}
+
+/** `updates` are one employee's, earliest first. */
+function buildRosterChangeDraft(
+  updates: NonEmptyArray<RosterUpdate>,
+  timezone: string,
+): NotificationDraft {
+  const [update] = updates;
+  const { employeeId, shiftId, after } = update;
+  const draft = { employeeId, type: 'roster_change', refId: shiftId } as const;
+  if (updates.length === 1)
+    return {
+      ...draft,
+      ...describeRosterUpdate(update, timezone),
+      target: { kind: 'shift', shiftId },
+    };
+  return {
+    ...draft,
+    ...summarizeRosterUpdates(updates, after.start, timezone),
+    target: { kind: 'roster', date: toBusinessDate(after.start, timezone) },
+  };
+}
+
+/** `requests` are one employee's. */
+export function buildRequestUpdateDraft(
+  requests: NonEmptyArray<DecidedRequest>,
+  timezone: string,
+): NotificationDraft {
+  const [{ id, employeeId, shiftId, status }] = requests;
+  const isSingle = requests.length === 1;
+  const sentences = requests.map((request) => {
+    const outcome = request.status === 'approved' ? 'You are working' : 'You didn’t get';
+    return `${outcome} ${describeShiftTime(request, timezone)}`;
+  });
+  return {
+    employeeId,
+    type: 'request_update',
+    refId: id,
+    title: isSingle ? `Shift request ${status}` : `${requests.length} shift requests decided`,
+    body: sentences.join('. '),
+    target:
+      isSingle && status === 'approved' ? { kind: 'shift', shiftId } : { kind: 'available_shifts' },
+  };
+}
+
+async function buildAvailableShiftDrafts(
+  transaction: Database,
+  context: BusinessContext,
+  transitions: ShiftTransition[],
+): Promise<NotificationDraft[]> {
+  const { now, business } = context;
+  const openedShifts = transitions
+    .filter(({ before, after }) => isShiftOpen(after, now) && !(before && isShiftOpen(before, now)))
+    .map(({ after }) => after);
+  const [firstShift] = sortBy(openedShifts, ['start']);
+  if (!firstShift) return [];
+
+  const { id, role, location } = firstShift;
+  const description = [describeShiftTime(firstShift, business.timezone), role, location]
+    .filter(Boolean)
+    .join(' · ');
+  const text =
+    openedShifts.length === 1
+      ? { title: 'Shift available', body: description }
+      : { title: `${openedShifts.length} shifts available`, body: `The first is ${description}` };
+  const employeeIds = await listCurrentEmployeeIds(transaction, context);
+  return employeeIds.map((employeeId) => ({
+    ...text,
+    employeeId,
+    type: 'available_shift',
+    refId: id,
+    target: { kind: 'available_shifts' },
+  }));
+}
+
+function isForEndedShift({ before, after }: RosterUpdate, now: string): boolean {
+  return after.end <= now && (before === null || before.end <= now);
+}
+
+/** Sends each employee at most one notification of each type, and none for a shift that has ended. */
+export async function notifyShiftTransitions(
+  transaction: Database,
+  context: BusinessContext,
+  transitions: ShiftTransition[],
+  decidedRequests: DecidedRequest[],
+): Promise<void> {
+  const { timezone } = context.business;
+  const now = context.now.toISOString();
+  const requests = decidedRequests.filter((request) => request.end > now);
+  // The notification of an approval already tells its employee about the shift.
+  const updates = differenceBy(
+    transitions.flatMap(listRosterUpdates).filter((update) => !isForEndedShift(update, now)),
+    requests,
+    ({ employeeId, shiftId }) => `${employeeId}/${shiftId}`,
+  ).sort((left, right) => Date.parse(left.after.start) - Date.parse(right.after.start));
+
+  await createNotifications(transaction, context.now, [
+    ...groupByEmployee(updates).map((group) => buildRosterChangeDraft(group, timezone)),
+    ...groupByEmployee(requests).map((group) => buildRequestUpdateDraft(group, timezone)),
+    ...(await buildAvailableShiftDrafts(transaction, context, transitions)),
+  ]);
+}

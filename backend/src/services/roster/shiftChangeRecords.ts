@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+
+import { listRosterUpdates, type ShiftTransition } from '@shiftlark/domain/rosterUpdates';
+import { and, eq, exists } from 'drizzle-orm';
+import { isEqual, keyBy, pick } from 'es-toolkit';
+
+import { isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import type { Database } from '../../data/database';
+import { type ReassignedShiftRow, reassignedShifts } from '../../models/reassignedShifts';
+import { type ShiftChangeRow, shiftChanges } from '../../models/shiftChanges';
+import { shifts } from '../../models/shifts';
+
+/** Keeps a copy for each employee who lost a shift, and drops the copy of one who got theirs back. */
+export async function recordReassignments(
+  transaction: Database,
+  savedTransitions: ShiftTransition[],
+  now: Date,
+): Promise<void> {
+  const reassignments = savedTransitions.filter(
+    ({ before, after }) => before?.employeeId !== after.employeeId,
+  );
+  const shiftIds = reassignments.map(({ after }) => after.id);
+  const regainedShift = transaction
+    .select({ id: shifts.id })
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.id, reassignedShifts.shiftId),
+        eq(shifts.employeeId, reassignedShifts.employeeId),
+      ),
+    );
+  await transaction
+    .delete(reassignedShifts)
+    .where(and(isAnyOf(reassignedShifts.shiftId, shiftIds), exists(regainedShift)));
+
+  const rows = reassignments.flatMap<ReassignedShiftRow>(({ before }) => {
+    if (!before?.employeeId) return [];
+    return {
+      ...pick(before, ['start', 'end', 'role', 'location', 'notes']),
+      shiftId: before.id,
+      employeeId: before.employeeId,
+      changedAt: now.toISOString(),
+    };
+  });
+  await transaction
+    .insert(reassignedShifts)
+    .select(selectJsonRows(reassignedShifts, JSON.stringify(rows)));
+}
+
+function buildChangeKey(change: Pick<ShiftChangeRow, 'shiftId' | 'employeeId'>): string {
+  return `${change.shiftId}/${change.employeeId}`;
+}
+
+/**
+ * Stores what each affected employee has to acknowledge. A further change keeps the values that they
+ * last acknowledged, and a change back to those values leaves nothing to acknowledge.
+ */
+export async function recordShiftChanges(
+  transaction: Database,
+  transitions: ShiftTransition[],
+): Promise<void> {
+  const updates = transitions.flatMap(listRosterUpdates);
+  const shiftIds = updates.map((update) => update.shiftId);
+  const storedChanges = keyBy(
+    await transaction.select().from(shiftChanges).where(isAnyOf(shiftChanges.shiftId, shiftIds)),
+    buildChangeKey,
+  );
+
+  const replacedIds = updates.flatMap((update) => storedChanges[buildChangeKey(update)]?.id ?? []);
+  await transaction.delete(shiftChanges).where(isAnyOf(shiftChanges.id, replacedIds));
+
+  const rows = updates.flatMap<ShiftChangeRow>((update) => {
+    const { shiftId, employeeId, before, after } = update;
+    const storedChange = storedChanges[buildChangeKey(update)];
+    const previous = storedChange ? storedChange.previous : before;
+    return isEqual(previous, after) ? [] : { id: randomUUID(), shiftId, employeeId, previous };
+  });
+  await transaction.insert(shiftChanges).select(selectJsonRows(shiftChanges, JSON.stringify(rows)));
+}

@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+
+import { formatFullName } from '@shiftlark/domain/personName';
+import { describeShiftTime } from '@shiftlark/domain/rosterNotificationText';
+import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
+import {
+  type OwnShiftRequest,
+  type ShiftRequest,
+  shiftRequestSchema,
+} from '@shiftlark/domain/schemas/shiftRequest';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import { without } from 'es-toolkit';
+
+import type { Database } from '../../data/database';
+import { type ShiftRequestRow, shiftRequests } from '../../models/shiftRequests';
+import { type ShiftRow, shifts } from '../../models/shifts';
+import { listCurrentEmployeeIds } from '../accounts/currentEmployees';
+import type { EmployeeContext } from '../context';
+import { ConflictError, NotFoundError } from '../errors';
+import { createNotifications } from '../notifications/createNotifications';
+import { defineKeyset } from '../pagination';
+import { runInRosterTransaction } from './rosterTransaction';
+import { assertShiftAssignable, loadShift } from './shiftAssignment';
+
+const requestKeyset = defineKeyset({
+  columns: { createdAt: shiftRequests.createdAt, id: shiftRequests.id },
+  schema: shiftRequestSchema.pick({ createdAt: true, id: true }),
+  direction: 'descending',
+});
+
+/** Lists the caller's requests for shifts that have not ended, newest first. */
+export async function listShiftRequests(
+  { database, employee, now }: EmployeeContext,
+  { cursor }: PageQuery,
+): Promise<Page<OwnShiftRequest>> {
+  const rows = await database
+    .select({ ...getTableColumns(shiftRequests), shift: shifts })
+    .from(shiftRequests)
+    .innerJoin(shifts, eq(shifts.id, shiftRequests.shiftId))
+    .where(
+      and(
+        eq(shiftRequests.employeeId, employee.id),
+        gt(shifts.end, now.toISOString()),
+        requestKeyset.isAfterCursor(cursor),
+      ),
+    )
+    .orderBy(...requestKeyset.orderBy)
+    .limit(requestKeyset.limit);
+  return requestKeyset.buildPage(rows);
+}
+
+async function notifyManagers(
+  transaction: Database,
+  context: EmployeeContext,
+  shift: ShiftRow,
+  requestId: string,
+): Promise<void> {
+  const { employee, business, now } = context;
+  const managerIds = await listCurrentEmployeeIds(transaction, context, 'manager');
+  await createNotifications(
+    transaction,
+    now,
+    without(managerIds, employee.id).map((employeeId) => ({
+      employeeId,
+      type: 'request_update',
+      refId: requestId,
+      title: 'New shift request',
+      body: `${formatFullName(employee)} asked for ${describeShiftTime(shift, business.timezone)}`,
+      target: { kind: 'posted_shifts' },
+    })),
+  );
+}
+
+/** A repeat returns the request that is already pending. */
+export function requestShift(context: EmployeeContext, shiftId: string): Promise<ShiftRequest> {
+  const { employee, now } = context;
+  return runInRosterTransaction(context, async (transaction) => {
+    const shift = await loadShift(transaction, context, shiftId);
+    await assertShiftAssignable(transaction, context, shift, employee);
+
+    const [pendingRequest] = await transaction
+      .select()
+      .from(shiftRequests)
+      .where(
+        and(
+          eq(shiftRequests.shiftId, shiftId),
+          eq(shiftRequests.employeeId, employee.id),
+          eq(shiftRequests.status, 'pending'),
+        ),
+      );
+    if (pendingRequest) return pendingRequest;
+
+    const request: ShiftRequestRow = {
+      id: randomUUID(),
+      shiftId,
+      employeeId: employee.id,
+      status: 'pending',
+      createdAt: now.toISOString(),
+    };
+    await transaction.insert(shiftRequests).values(request);
+    await transaction.update(shifts).set({ status: 'requested' }).where(eq(shifts.id, shiftId));
+    if (shift.externalId === null) await notifyManagers(transaction, context, shift, request.id);
+    return request;
+  });
+}
+
+export function assertRequestPending({ id, status }: ShiftRequest): void {
+  if (status !== 'pending')
+    throw new ConflictError('request_not_pending', `Shift request ${id} is already ${status}`);
+}
+
+/** Ends a pending request without filling its shift, which is `available` again after the last one. */
+export async function closeShiftRequest(
+  transaction: Database,
+  request: ShiftRequest,
+  status: 'declined' | 'withdrawn',
+): Promise<void> {
+  assertRequestPending(request);
+  const { id, shiftId } = request;
+  await transaction.update(shiftRequests).set({ status }).where(eq(shiftRequests.id, id));
+
+  const pendingCount = await transaction.$count(
+    shiftRequests,
+    and(eq(shiftRequests.shiftId, shiftId), eq(shiftRequests.status, 'pending')),
+  );
+  if (pendingCount === 0)
+    await transaction.update(shifts).set({ status: 'available' }).where(eq(shifts.id, shiftId));
+}
+
+export function withdrawShiftRequest(
+  context: EmployeeContext,
+  requestId: string,
+): Promise<ShiftRequest> {
+  return runInRosterTransaction(context, async (transaction) => {
+    const [request] = await transaction
+      .select()
+      .from(shiftRequests)
+      .where(
+        and(eq(shiftRequests.id, requestId), eq(shiftRequests.employeeId, context.employee.id)),
+      );
+    if (!request) throw new NotFoundError('Shift request', requestId);
+
+    if (request.status !== 'withdrawn') await closeShiftRequest(transaction, request, 'withdrawn');
+    return { ...request, status: 'withdrawn' };
+  });
+}

@@ -1,0 +1,56 @@
+import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
+import { groupBy } from 'es-toolkit';
+
+import type { ShiftRow } from '../../models/shifts';
+
+type MatchFields = Pick<
+  PublishedShift,
+  'employeeExternalId' | 'start' | 'end' | 'role' | 'location'
+>;
+
+function buildTimeKey({ employeeExternalId, start, end }: MatchFields): string {
+  return JSON.stringify([employeeExternalId, start, end]);
+}
+
+function buildExactKey(fields: MatchFields): string {
+  return JSON.stringify([buildTimeKey(fields), fields.role, fields.location]);
+}
+
+/**
+ * Pairs each of `newRows` with at most one of `candidates` that has its employee, start and end,
+ * preferring one that also has its role and location. Returns the candidates by new `externalId`.
+ */
+export function matchTakeovers(
+  newRows: PublishedShift[],
+  candidates: ShiftRow[],
+  employeeIdsByExternalId: Map<string, string>,
+): Map<string, ShiftRow> {
+  const externalIdsByEmployeeId = new Map<string | null, string>(
+    [...employeeIdsByExternalId].map(([externalId, id]) => [id, externalId]),
+  );
+  // A candidate also matches as last published, so a stale export keeps an approval made since.
+  const versions = [
+    ...candidates.map((shift) => ({
+      ...shift,
+      employeeExternalId: externalIdsByEmployeeId.get(shift.employeeId) ?? null,
+      shift,
+    })),
+    ...candidates.flatMap((shift) =>
+      shift.lastPublished ? { ...shift.lastPublished, shift } : [],
+    ),
+  ];
+
+  const takeovers = new Map<string, ShiftRow>();
+  const unmatchedShifts = new Set(candidates);
+  for (const buildKey of [buildExactKey, buildTimeKey]) {
+    const versionsByKey = groupBy(versions, buildKey);
+    for (const row of newRows) {
+      if (row.cancelled || takeovers.has(row.externalId)) continue;
+      const match = versionsByKey[buildKey(row)]?.find(({ shift }) => unmatchedShifts.has(shift));
+      if (!match) continue;
+      takeovers.set(row.externalId, match.shift);
+      unmatchedShifts.delete(match.shift);
+    }
+  }
+  return takeovers;
+}

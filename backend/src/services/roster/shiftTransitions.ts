@@ -1,0 +1,75 @@
+import type { ShiftTransition } from '@shiftlark/domain/rosterUpdates';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+
+import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import type { Database } from '../../data/database';
+import { shiftRequests } from '../../models/shiftRequests';
+import { type ShiftRow, shifts } from '../../models/shifts';
+import type { BusinessContext } from '../context';
+import { type DecidedRequest, notifyShiftTransitions } from './rosterNotifications';
+import { recordReassignments, recordShiftChanges } from './shiftChangeRecords';
+
+const UPDATED_COLUMNS = [
+  'externalId',
+  'employeeId',
+  'start',
+  'end',
+  'role',
+  'location',
+  'notes',
+  'changedAt',
+  'status',
+  'lastPublished',
+];
+
+export function buildCancellation(shift: ShiftRow, now: Date): ShiftTransition<ShiftRow> {
+  return { before: shift, after: { ...shift, status: 'cancelled', changedAt: now.toISOString() } };
+}
+
+/** Approves the pending request of whoever now has a shift, and declines those that cannot succeed. */
+function decidePendingRequests(
+  transaction: Database,
+  shiftIds: string[],
+): Promise<DecidedRequest[]> {
+  const isAssigned = and(
+    eq(shifts.status, 'rostered'),
+    eq(shifts.employeeId, shiftRequests.employeeId),
+  );
+  return transaction
+    .update(shiftRequests)
+    .set({ status: sql`case when ${isAssigned} then 'approved' else 'declined' end` })
+    .from(shifts)
+    .where(
+      and(
+        isAnyOf(shiftRequests.shiftId, shiftIds),
+        eq(shiftRequests.status, 'pending'),
+        eq(shifts.id, shiftRequests.shiftId),
+        inArray(shifts.status, ['rostered', 'cancelled']),
+      ),
+    )
+    .returning({ ...getTableColumns(shiftRequests), start: shifts.start, end: shifts.end });
+}
+
+/**
+ * Writes shifts with all that follows from the write: changes to acknowledge, decided requests and
+ * notifications. The number of queries does not depend on the number of `transitions`.
+ */
+export async function saveShiftTransitions(
+  transaction: Database,
+  context: BusinessContext,
+  transitions: ShiftTransition<ShiftRow>[],
+): Promise<void> {
+  await transaction
+    .insert(shifts)
+    .select(selectJsonRows(shifts, JSON.stringify(transitions.map(({ after }) => after))))
+    .onConflictDoUpdate({ target: shifts.id, set: buildUpsertAssignments(UPDATED_COLUMNS) });
+
+  const edits = transitions.filter(({ before }) => before !== undefined);
+  await recordReassignments(transaction, edits, context.now);
+  await recordShiftChanges(transaction, edits);
+  const decidedRequests = await decidePendingRequests(
+    transaction,
+    edits.map(({ after }) => after.id),
+  );
+  await notifyShiftTransitions(transaction, context, transitions, decidedRequests);
+}

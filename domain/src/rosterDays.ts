@@ -1,0 +1,28 @@
+import { groupBy } from 'es-toolkit/array';
+
+import { type DateRange, isDateInRange, listDates, toBusinessDate } from './businessDate';
+import type { LeaveBlock } from './schemas/leaveBlock';
+import type { Shift } from './schemas/shift';
+
+export interface Roster {
+  shifts: Shift[];
+  leaveBlocks: LeaveBlock[];
+}
+
+export interface RosterDay extends Roster {
+  date: string;
+}
+
+export function isLeaveOnDate(block: LeaveBlock, date: string): boolean {
+  return isDateInRange(date, { from: block.start, to: block.end });
+}
+
+/** Returns every date of `range`. A shift is on its start date only, and leave on each of its dates. */
+export function buildRosterDays(roster: Roster, range: DateRange, timezone: string): RosterDay[] {
+  const shiftsByDate = groupBy(roster.shifts, (shift) => toBusinessDate(shift.start, timezone));
+  return listDates(range).map((date) => ({
+    date,
+    shifts: shiftsByDate[date] ?? [],
+    leaveBlocks: roster.leaveBlocks.filter((block) => isLeaveOnDate(block, date)),
+  }));
+}

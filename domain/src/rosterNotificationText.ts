@@ -1,0 +1,87 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { countBy } from 'es-toolkit/array';
+
+import type { RosterUpdate } from './rosterUpdates';
+import type { Notification } from './schemas/notification';
+import type { ShiftDetails } from './schemas/shift';
+import type { Interval } from './shiftTimes';
+
+type NotificationText = Pick<Notification, 'title' | 'body'>;
+type Update = Pick<RosterUpdate, 'before' | 'after'>;
+
+const UPDATE_KINDS = ['added', 'changed', 'cancelled'] as const;
+
+function formatDay(instant: string, timezone: string): string {
+  return format(new TZDate(instant, timezone), 'EEE d MMMM');
+}
+
+function formatTime(instant: string, timezone: string): string {
+  return format(new TZDate(instant, timezone), 'h:mm aaa');
+}
+
+function formatTimes({ start, end }: Interval, timezone: string): string {
+  return `${formatTime(start, timezone)} – ${formatTime(end, timezone)}`;
+}
+
+/** Formats as "Thu 11 March, 7:00 am – 3:00 pm". */
+export function describeShiftTime(shift: Interval, timezone: string): string {
+  return `${formatDay(shift.start, timezone)}, ${formatTimes(shift, timezone)}`;
+}
+
+function describeTimeChange(before: Interval, after: Interval, timezone: string): string | null {
+  if (formatDay(before.start, timezone) !== formatDay(after.start, timezone))
+    return `has moved to ${describeShiftTime(after, timezone)}`;
+  if (before.start !== after.start && before.end !== after.end)
+    return `now starts at ${formatTime(after.start, timezone)} and finishes at ${formatTime(after.end, timezone)}`;
+  if (before.start !== after.start) return `now starts at ${formatTime(after.start, timezone)}`;
+  if (before.end !== after.end) return `now finishes at ${formatTime(after.end, timezone)}`;
+  return null;
+}
+
+function describeChange(before: ShiftDetails, after: ShiftDetails, timezone: string): string {
+  const clauses = [
+    describeTimeChange(before, after, timezone),
+    before.location !== after.location &&
+      (after.location ? `is now at ${after.location}` : 'no longer has a location'),
+    before.role !== after.role &&
+      (after.role ? `has a new role (${after.role})` : 'no longer has a role'),
+    before.notes !== after.notes && 'has updated notes',
+  ];
+  return `${formatDay(before.start, timezone)} ${clauses.filter(Boolean).join(', and ')}`;
+}
+
+function getUpdateKind({ before, after }: Update): (typeof UPDATE_KINDS)[number] {
+  if (after.isCancelled) return 'cancelled';
+  return before === null || before.isCancelled ? 'added' : 'changed';
+}
+
+export function describeRosterUpdate(
+  { before, after }: Update,
+  timezone: string,
+): NotificationText {
+  if (before === null) return { title: 'New shift', body: describeShiftTime(after, timezone) };
+  if (after.isCancelled) {
+    const body = `You are no longer working ${describeShiftTime(before, timezone)}`;
+    return { title: 'Shift cancelled', body };
+  }
+  if (before.isCancelled)
+    return { title: 'Shift back on your roster', body: describeShiftTime(after, timezone) };
+  return { title: 'Shift changed', body: describeChange(before, after, timezone) };
+}
+
+/** Formats as "3 shifts added, 1 shift cancelled, from Thu 11 March". */
+export function summarizeRosterUpdates(
+  updates: Update[],
+  firstStart: string,
+  timezone: string,
+): NotificationText {
+  const counts = countBy(updates, getUpdateKind);
+  const clauses = UPDATE_KINDS.filter((kind) => kind in counts).map(
+    (kind) => `${counts[kind]} ${counts[kind] === 1 ? 'shift' : 'shifts'} ${kind}`,
+  );
+  return {
+    title: 'Roster updated',
+    body: `${clauses.join(', ')}, from ${formatDay(firstStart, timezone)}`,
+  };
+}

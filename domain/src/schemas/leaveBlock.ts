@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import {
+  dateRangeSchema,
+  dateSchema,
+  externalIdSchema,
+  idSchema,
+  MAX_PUBLISH_ROW_COUNT,
+  textSchema,
+} from './common';
+
+export const LEAVE_BLOCK_KINDS = ['leave', 'unavailable'] as const;
+
+const timeOfDaySchema = z.iso.time({ precision: -1, error: 'must be a time as HH:mm' });
+
+export const leaveBlockSchema = z.object({
+  id: idSchema,
+  employeeId: idSchema,
+  kind: z.enum(LEAVE_BLOCK_KINDS),
+  type: z.string(),
+  /** `start` and `end` are inclusive calendar dates, which belong to no time zone. */
+  start: dateSchema,
+  end: dateSchema,
+  /** Both null for whole days. Otherwise they apply to each date. */
+  startTime: timeOfDaySchema.nullable(),
+  endTime: timeOfDaySchema.nullable(),
+});
+export type LeaveBlock = z.infer<typeof leaveBlockSchema>;
+
+const publishedLeaveBlockSchema = z
+  .object({
+    externalId: externalIdSchema,
+    employeeExternalId: externalIdSchema,
+    kind: z.enum(LEAVE_BLOCK_KINDS),
+    type: textSchema.max(200),
+    start: dateSchema,
+    end: dateSchema,
+    startTime: timeOfDaySchema.nullish(),
+    endTime: timeOfDaySchema.nullish(),
+    cancelled: z.boolean().optional(),
+  })
+  .superRefine(({ start, end }, context) => {
+    if (end < start) {
+      const message = `end (${end}) must not be before start (${start})`;
+      context.addIssue({ code: 'custom', path: ['end'], message });
+    }
+  });
+export type PublishedLeaveBlock = z.infer<typeof publishedLeaveBlockSchema>;
+
+export const leaveBlocksPublishSchema = z.object({
+  leaveBlocks: z.array(publishedLeaveBlockSchema).max(MAX_PUBLISH_ROW_COUNT),
+  // Strict, because leave has no location: ignoring `locations` would cancel more than was asked.
+  replaceRange: dateRangeSchema.strict().optional(),
+});
+export type LeaveBlocksPublish = z.infer<typeof leaveBlocksPublishSchema>;

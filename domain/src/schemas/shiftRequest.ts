@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema } from './common';
+import { shiftDetailsSchema } from './shift';
+
+export const SHIFT_REQUEST_STATUSES = ['pending', 'approved', 'declined', 'withdrawn'] as const;
+
+export const shiftRequestSchema = z.object({
+  id: idSchema,
+  shiftId: idSchema,
+  employeeId: idSchema,
+  status: z.enum(SHIFT_REQUEST_STATUSES),
+  createdAt: instantSchema,
+});
+export type ShiftRequest = z.infer<typeof shiftRequestSchema>;
+
+/** Omits the shift's notes, which may by now be written for the employee who got it. */
+export const ownShiftRequestSchema = shiftRequestSchema.extend({
+  shift: shiftDetailsSchema.omit({ notes: true }),
+});
+export type OwnShiftRequest = z.infer<typeof ownShiftRequestSchema>;
+
+export const shiftRequestParamsSchema = shiftRequestSchema.pick({ id: true });
+export const newShiftRequestSchema = shiftRequestSchema.pick({ shiftId: true });
+
+export const shiftRequestDecisionSchema = z.object({ status: z.enum(['approved', 'declined']) });
+export type ShiftRequestDecision = z.infer<typeof shiftRequestDecisionSchema>;

@@ -1,0 +1,23 @@
+import { addCalendarDays, toInstant } from './businessDate';
+import type { Shift } from './schemas/shift';
+
+/** The half-open interval `[start, end)`. */
+export type Interval = Pick<Shift, 'start' | 'end'>;
+
+/** Converts wall-clock times to instants. An `endTime` at or before `startTime` is on the next date. */
+export function toInterval(
+  { date, startTime, endTime }: { date: string; startTime: string; endTime: string },
+  timezone: string,
+): Interval {
+  const endDate = endTime <= startTime ? addCalendarDays(date, 1) : date;
+  return {
+    start: toInstant(date, startTime, timezone),
+    end: toInstant(endDate, endTime, timezone),
+  };
+}
+
+/** Whether `shift` can be requested at `now`: it is not filled, cancelled or started. */
+export function isShiftOpen(shift: Pick<Shift, 'start' | 'status'>, now: Date): boolean {
+  const isUnfilled = shift.status === 'available' || shift.status === 'requested';
+  return isUnfilled && shift.start > now.toISOString();
+}
