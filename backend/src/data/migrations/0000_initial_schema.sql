@@ -99,6 +99,21 @@ CREATE TABLE "leave_balances" (
 	CONSTRAINT "leave_balances_employee_id_type_pk" PRIMARY KEY("employee_id","type")
 );
 --> statement-breakpoint
+CREATE TABLE "leave_blocks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"type" text NOT NULL,
+	"start" date NOT NULL,
+	"end" date NOT NULL,
+	"start_time" text,
+	"end_time" text,
+	"is_cancelled" boolean NOT NULL,
+	"last_published" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -151,11 +166,38 @@ CREATE TABLE "pay_slips" (
 	CONSTRAINT "pay_slips_net_check" CHECK ("pay_slips"."net" = "pay_slips"."gross" - "pay_slips"."tax" - "pay_slips"."deductions")
 );
 --> statement-breakpoint
+CREATE TABLE "reassigned_shifts" (
+	"shift_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone NOT NULL,
+	"role" text NOT NULL,
+	"location" text NOT NULL,
+	"notes" text NOT NULL,
+	"changed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "reassigned_shifts_shift_id_employee_id_pk" PRIMARY KEY("shift_id","employee_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"employee_id" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"push_token" text
+);
+--> statement-breakpoint
+CREATE TABLE "shift_changes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"previous" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "shift_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "shifts" (
@@ -194,6 +236,8 @@ ALTER TABLE "credentials" ADD CONSTRAINT "credentials_employee_id_employees_id_f
 ALTER TABLE "detail_changes" ADD CONSTRAINT "detail_changes_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_balances" ADD CONSTRAINT "leave_balances_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_blocks" ADD CONSTRAINT "leave_blocks_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_blocks" ADD CONSTRAINT "leave_blocks_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_employee_id_employees_id_fk" FOREIGN KEY ("thread_employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_employees_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -202,7 +246,13 @@ ALTER TABLE "message_threads" ADD CONSTRAINT "message_threads_business_id_busine
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_slips" ADD CONSTRAINT "pay_slips_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_slips" ADD CONSTRAINT "pay_slips_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reassigned_shifts" ADD CONSTRAINT "reassigned_shifts_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reassigned_shifts" ADD CONSTRAINT "reassigned_shifts_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_requests" ADD CONSTRAINT "shift_requests_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_requests" ADD CONSTRAINT "shift_requests_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheets" ADD CONSTRAINT "timesheets_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -216,14 +266,26 @@ CREATE UNIQUE INDEX "detail_changes_pending_unique" ON "detail_changes" USING bt
 CREATE UNIQUE INDEX "employees_external_id_unique" ON "employees" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE INDEX "employees_username_index" ON "employees" USING btree ("business_id",lower("external_id"));--> statement-breakpoint
 CREATE INDEX "employees_email_index" ON "employees" USING btree ("business_id",lower("email"));--> statement-breakpoint
+CREATE UNIQUE INDEX "leave_blocks_external_id_unique" ON "leave_blocks" USING btree ("business_id","external_id");--> statement-breakpoint
+CREATE INDEX "leave_blocks_employee_id_end_index" ON "leave_blocks" USING btree ("employee_id","end");--> statement-breakpoint
+CREATE INDEX "leave_blocks_business_id_start_index" ON "leave_blocks" USING btree ("business_id","start");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sequence_number_unique" ON "messages" USING btree ("thread_employee_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("business_id","thread_employee_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "message_threads_business_id_last_sent_at_employee_id_index" ON "message_threads" USING btree ("business_id","last_sent_at","employee_id");--> statement-breakpoint
 CREATE INDEX "notifications_pending_index" ON "notifications" USING btree ("employee_id","sent_at") WHERE "notifications"."acknowledged_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "pay_slips_pay_run_employee_unique" ON "pay_slips" USING btree ("business_id","pay_run_external_id","employee_id");--> statement-breakpoint
 CREATE INDEX "pay_slips_employee_id_pay_date_period_end_id_index" ON "pay_slips" USING btree ("employee_id","pay_date","period_end","id");--> statement-breakpoint
+CREATE INDEX "reassigned_shifts_employee_id_start_index" ON "reassigned_shifts" USING btree ("employee_id","start");--> statement-breakpoint
 CREATE INDEX "sessions_employee_id_index" ON "sessions" USING btree ("employee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "shift_changes_employee_unique" ON "shift_changes" USING btree ("shift_id","employee_id");--> statement-breakpoint
+CREATE INDEX "shift_changes_employee_id_index" ON "shift_changes" USING btree ("employee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "shift_requests_pending_unique" ON "shift_requests" USING btree ("shift_id","employee_id") WHERE "shift_requests"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "shift_requests_shift_id_index" ON "shift_requests" USING btree ("shift_id");--> statement-breakpoint
+CREATE INDEX "shift_requests_employee_id_created_at_index" ON "shift_requests" USING btree ("employee_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "shifts_external_id_unique" ON "shifts" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE INDEX "shifts_employee_id_start_index" ON "shifts" USING btree ("employee_id","start");--> statement-breakpoint
+CREATE INDEX "shifts_employee_id_end_index" ON "shifts" USING btree ("employee_id","end");--> statement-breakpoint
 CREATE INDEX "shifts_business_id_start_index" ON "shifts" USING btree ("business_id","start");--> statement-breakpoint
+CREATE INDEX "shifts_unfilled_index" ON "shifts" USING btree ("business_id","start") WHERE "shifts"."employee_id" is null;--> statement-breakpoint
+CREATE INDEX "shifts_posted_index" ON "shifts" USING btree ("business_id","end") WHERE "shifts"."external_id" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "timesheets_date_unique" ON "timesheets" USING btree ("employee_id","date");
