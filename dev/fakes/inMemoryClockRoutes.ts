@@ -9,6 +9,7 @@ import {
 } from '@shiftlark/domain/schemas/clockEvent';
 import { dateRangeSchema } from '@shiftlark/domain/schemas/common';
 import { calculateTimesheet } from '@shiftlark/domain/timesheet';
+import { isUnresolvedRejection, listCurrentReviewReasons } from '@shiftlark/domain/timesheetReview';
 import { calculateTimesheetUpdates } from '@shiftlark/domain/timesheetUpdates';
 import { listWorkPeriods } from '@shiftlark/domain/workPeriod';
 import { differenceBy, groupBy, intersectionBy } from 'es-toolkit/array';
@@ -42,6 +43,8 @@ export function addClockRoutes(server: InMemoryServer, clockEvents: ClockEvent[]
     const updates = calculateTimesheetUpdates({
       storedEvents: acceptedEvents,
       newEvents: newEvents.filter(isAccepted),
+      corrections: [],
+      shifts: [],
       policy: getDefaultBreakPolicy(employee, employee.business),
       createId: () => crypto.randomUUID(),
     });
@@ -58,17 +61,25 @@ export function addClockRoutes(server: InMemoryServer, clockEvents: ClockEvent[]
     const latestDate = listWorkPeriods(events).at(-1)?.date;
     return buildPage(events.filter((event) => event.date === latestDate));
   });
+  server.setHandler('GET /clock-events/rejected', (request) =>
+    buildPage(listEmployeeEvents(request).filter(isUnresolvedRejection)),
+  );
   server.setHandler('GET /timesheets', (request) => {
     const eventsByDate = groupBy(
       listEventsInRange(request).filter(isAccepted),
       (event) => event.date,
     );
-    const timesheets = Object.entries(eventsByDate).map(([date, events]) => ({
-      id: crypto.randomUUID(),
-      employeeId: events[0]?.employeeId,
-      date,
-      ...calculateTimesheet(events),
-    }));
+    const timesheets = Object.entries(eventsByDate).map(([date, events]) => {
+      const totals = calculateTimesheet(events, { date, corrections: [], shifts: [] });
+      const needsReview = listCurrentReviewReasons(totals, new Date()).length > 0;
+      return {
+        id: crypto.randomUUID(),
+        employeeId: events[0]?.employeeId,
+        date,
+        needsReview,
+        ...totals,
+      };
+    });
     return buildPage(timesheets);
   });
 }

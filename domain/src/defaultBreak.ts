@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit/math';
 import type { Business } from './schemas/business';
 import type { ClockEvent } from './schemas/clockEvent';
 import type { Employee } from './schemas/employee';
+import { buildServerEvent } from './serverEvent';
 import { calculateElapsedMinutes, hasBreakEvent, listWorkPeriods } from './workPeriod';
 
 export interface DefaultBreakPolicy {
@@ -10,7 +11,10 @@ export interface DefaultBreakPolicy {
   defaultBreakThresholdMinutes: number;
 }
 
-export function getDefaultBreakPolicy(employee: Employee, business: Business): DefaultBreakPolicy {
+export function getDefaultBreakPolicy(
+  employee: Pick<Employee, 'defaultBreakMinutes'>,
+  business: Business,
+): DefaultBreakPolicy {
   return {
     defaultBreakMinutes: employee.defaultBreakMinutes,
     defaultBreakThresholdMinutes: business.defaultBreakThresholdMinutes,
@@ -19,19 +23,25 @@ export function getDefaultBreakPolicy(employee: Employee, business: Business): D
 
 export type DefaultBreakExemption = 'break_taken' | 'not_set' | 'below_threshold' | 'too_short';
 
+/** Returns why `policy` deducts nothing from `elapsedMinutes` without a break, or null. */
+export function findDurationExemption(
+  elapsedMinutes: number,
+  policy: DefaultBreakPolicy,
+): DefaultBreakExemption | null {
+  if (!policy.defaultBreakMinutes) return 'not_set';
+  if (elapsedMinutes < policy.defaultBreakThresholdMinutes) return 'below_threshold';
+  if (elapsedMinutes <= policy.defaultBreakMinutes) return 'too_short';
+  return null;
+}
+
 /** Returns why `policy` deducts nothing from one date's `clockEvents`, or null when it applies. */
 export function findDefaultBreakExemption(
   clockEvents: ClockEvent[],
   policy: DefaultBreakPolicy,
 ): DefaultBreakExemption | null {
   const workPeriods = listWorkPeriods(clockEvents);
-  const elapsedMinutes = sumBy(workPeriods, calculateElapsedMinutes);
-
   if (workPeriods.some(hasBreakEvent)) return 'break_taken';
-  if (!policy.defaultBreakMinutes) return 'not_set';
-  if (elapsedMinutes < policy.defaultBreakThresholdMinutes) return 'below_threshold';
-  if (elapsedMinutes <= policy.defaultBreakMinutes) return 'too_short';
-  return null;
+  return findDurationExemption(sumBy(workPeriods, calculateElapsedMinutes), policy);
 }
 
 /**
@@ -50,17 +60,10 @@ export function buildAutoBreakEvent(
   const hasAutoBreak = clockEvents.some((event) => event.kind === 'auto_break');
   if (!shiftOffEvent || hasAutoBreak || findDefaultBreakExemption(clockEvents, policy)) return null;
 
-  return {
-    ...shiftOffEvent,
+  return buildServerEvent(shiftOffEvent, {
     id,
     kind: 'auto_break',
     sequenceNumber: shiftOffEvent.sequenceNumber + 1,
     durationMinutes: policy.defaultBreakMinutes,
-    lat: null,
-    lng: null,
-    accuracyM: null,
-    capturedOffline: false,
-    isLocationMocked: false,
-    hasClockSkew: false,
-  };
+  });
 }

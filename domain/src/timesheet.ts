@@ -1,30 +1,64 @@
+import { sortBy, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
+import { findAppliedCorrection, listAppliedCorrectionsAround } from './correction';
+import { calculateClockOffOverdueAt } from './missedPress';
 import type { ClockEvent } from './schemas/clockEvent';
-import type { TimesheetTotals } from './schemas/timesheet';
-import { calculateElapsedMinutes, hasBreakEvent, listWorkPeriods } from './workPeriod';
+import type { CorrectedWorkPeriod, Correction } from './schemas/correction';
+import type { RosteredShift, TimesheetTotals, WorkPeriod } from './schemas/timesheet';
+import { findOverlappedCorrection, listWorkPeriodReviewReasons } from './timesheetReview';
+import { hasBreakEvent, hasOverlap, listWorkPeriods, sumWorkedMinutes } from './workPeriod';
 
-/** Calculates one employee's totals from the `clockEvents` of one business date. */
-export function calculateTimesheet(clockEvents: ClockEvent[]): TimesheetTotals {
-  const workPeriods = listWorkPeriods(clockEvents);
-  const closedWorkPeriods = workPeriods.filter((workPeriod) => workPeriod.end !== null);
-  const clockedMinutes = sumBy(
-    closedWorkPeriods,
-    (workPeriod) => calculateElapsedMinutes(workPeriod) - workPeriod.breakMinutes,
+/** What a timesheet depends on besides its events. Both lists may cover other dates too. */
+export interface TimesheetSources {
+  /** Oldest first. */
+  corrections: Correction[];
+  shifts: RosteredShift[];
+}
+
+function toWorkPeriod(corrected: CorrectedWorkPeriod, shifts: RosteredShift[]): WorkPeriod {
+  const shift = shifts.find((candidate) => hasOverlap(candidate, corrected));
+  return { ...corrected, shiftOnEventId: null, shiftId: shift?.id ?? null };
+}
+
+/** Calculates one employee's totals from the `clockEvents` of one business `date`. */
+export function calculateTimesheet(
+  clockEvents: ClockEvent[],
+  { date, corrections, shifts }: TimesheetSources & { date: string },
+): TimesheetTotals {
+  const correction = findAppliedCorrection(corrections, date);
+  const nearbyCorrections = listAppliedCorrectionsAround(corrections, date);
+  const unreplacedPeriods = listWorkPeriods(clockEvents).filter(
+    ({ shiftOnEventId }) => !correction?.replacedShiftOnEventIds.includes(shiftOnEventId),
   );
-  const realBreakMinutes = sumBy(workPeriods, (workPeriod) => workPeriod.breakMinutes);
+  const countedPeriods = unreplacedPeriods.filter(
+    (workPeriod) => !findOverlappedCorrection(workPeriod, nearbyCorrections),
+  );
+  const workPeriods: WorkPeriod[] = [
+    ...countedPeriods.map(({ date, events, ...workPeriod }) => workPeriod),
+    ...(correction?.workPeriods ?? []).map((corrected) => toWorkPeriod(corrected, shifts)),
+  ];
 
-  // Any real break replaces the auto_break, even one in a later work period.
+  // Any real break replaces the auto_break, even one in a later work period. So does a correction.
+  const isAutoBreakCounted =
+    !correction && countedPeriods.length > 0 && !countedPeriods.some(hasBreakEvent);
   const autoBreakEvent = clockEvents.find((event) => event.kind === 'auto_break');
-  const autoBreakMinutes = workPeriods.some(hasBreakEvent)
-    ? 0
-    : (autoBreakEvent?.durationMinutes ?? 0);
+  const autoBreakMinutes = isAutoBreakCounted ? (autoBreakEvent?.durationMinutes ?? 0) : 0;
+
+  const openWorkPeriod = unreplacedPeriods.find((workPeriod) => workPeriod.end === null);
+  const reviewReasons = unreplacedPeriods.flatMap((workPeriod) =>
+    listWorkPeriodReviewReasons(workPeriod, nearbyCorrections, shifts),
+  );
+  if (corrections.some((other) => other.date === date && other.status === 'pending'))
+    reviewReasons.unshift('pending_correction');
 
   return {
-    workedMinutes: Math.max(0, clockedMinutes - autoBreakMinutes),
-    breakMinutes: realBreakMinutes + autoBreakMinutes,
+    workedMinutes: Math.max(0, sumWorkedMinutes(workPeriods) - autoBreakMinutes),
+    breakMinutes: sumBy(workPeriods, (workPeriod) => workPeriod.breakMinutes) + autoBreakMinutes,
     isDefaultBreak: autoBreakMinutes > 0,
-    status: closedWorkPeriods.length === workPeriods.length ? 'closed' : 'open',
-    workPeriods: workPeriods.map(({ date, events, ...workPeriod }) => workPeriod),
+    status: openWorkPeriod ? 'open' : 'closed',
+    workPeriods: sortBy(workPeriods, ['start']),
+    reviewReasons: uniq(reviewReasons),
+    clockOffOverdueAt: openWorkPeriod ? calculateClockOffOverdueAt(openWorkPeriod, shifts) : null,
   };
 }

@@ -1,24 +1,26 @@
-import { differenceBy, keyBy, sortBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array';
 
 import { mergeClockEvents } from './clockState';
 import type { DefaultBreakPolicy } from './defaultBreak';
-import { calculateMinutesBetween } from './duration';
+import { isClockOffMissing } from './missedPress';
 import type { ClockEvent } from './schemas/clockEvent';
+import type { Correction } from './schemas/correction';
 import type { Timesheet, TimesheetTotals } from './schemas/timesheet';
+import { calculateTimesheet, type TimesheetSources } from './timesheet';
 import { calculateTimesheetUpdates } from './timesheetUpdates';
 import { calculateRunningMinutes, findOpenWorkPeriod } from './workPeriod';
-
-const MAX_PLAUSIBLE_WORK_PERIOD_MINUTES = 14 * 60;
 
 /** One date as the phone shows it. */
 export interface TimesheetDay extends TimesheetTotals {
   date: string;
   /** In order, rejected ones included. */
   clockEvents: ClockEvent[];
+  /** Oldest first. */
+  corrections: Correction[];
   hasUnsyncedEvents: boolean;
 }
 
-interface TimesheetDaysInput {
+interface TimesheetDayInput extends TimesheetSources {
   /** Fetched after `serverEvents`, so that they account for all of those. */
   serverTimesheets: Timesheet[];
   serverEvents: ClockEvent[];
@@ -26,41 +28,44 @@ interface TimesheetDaysInput {
   policy: DefaultBreakPolicy;
 }
 
-/** Returns the server's timesheets, recalculated for each date with events that the fetch lacks. */
-export function buildTimesheetDays(input: TimesheetDaysInput): TimesheetDay[] {
-  const { serverTimesheets, serverEvents, localEvents, policy } = input;
-  const unfetchedEvents = differenceBy(localEvents, serverEvents, (event) => event.id);
-  const recalculatedTimesheets = calculateTimesheetUpdates({
+/** Returns the server's timesheet for `date`, recalculated if the phone has events that it lacks. */
+export function buildTimesheetDay(date: string, input: TimesheetDayInput): TimesheetDay {
+  const { corrections, shifts, policy } = input;
+  const isOnDate = (record: { date: string }): boolean => record.date === date;
+  const serverEvents = input.serverEvents.filter(isOnDate);
+  const unfetchedEvents = differenceBy(
+    input.localEvents.filter(isOnDate),
+    input.serverEvents,
+    (event) => event.id,
+  );
+
+  const [update] = calculateTimesheetUpdates({
     storedEvents: serverEvents,
     newEvents: unfetchedEvents.filter((event) => event.syncState !== 'rejected'),
+    corrections,
+    shifts,
     policy,
     createId: () => 'unsaved',
-  }).map(({ date, totals }) => ({ date, ...totals }));
-
-  const timesheetsByDate = keyBy(
-    [...serverTimesheets, ...recalculatedTimesheets],
-    (timesheet) => timesheet.date,
-  );
-  const allEvents = mergeClockEvents(serverEvents, localEvents);
-  return sortBy(Object.values(timesheetsByDate), ['date']).map((timesheet) => {
-    const clockEvents = allEvents.filter((event) => event.date === timesheet.date);
-    const hasUnsyncedEvents = clockEvents.some((event) => event.syncState === 'local');
-    return { ...timesheet, clockEvents, hasUnsyncedEvents };
   });
+  const totals =
+    update?.totals ??
+    input.serverTimesheets.find(isOnDate) ??
+    calculateTimesheet(serverEvents, { date, corrections, shifts });
+
+  const clockEvents = mergeClockEvents(serverEvents, unfetchedEvents);
+  return {
+    ...totals,
+    date,
+    clockEvents,
+    corrections: corrections.filter(isOnDate),
+    hasUnsyncedEvents: clockEvents.some((event) => event.syncState === 'local'),
+  };
 }
 
-/** Whether the day has a work period that has been open for implausibly long. */
-export function isClockOffMissing(day: TimesheetTotals, now: Date): boolean {
-  return day.workPeriods.some(
-    ({ start, end }) =>
-      end === null &&
-      calculateMinutesBetween(start, now.toISOString()) > MAX_PLAUSIBLE_WORK_PERIOD_MINUTES,
-  );
-}
-
-/** Returns the day's worked minutes plus those of a work period that is still running. */
+/** Returns the day's worked minutes plus those of a counted work period that is still running. */
 export function calculateLiveMinutes(day: TimesheetDay, now: Date): number {
   const openWorkPeriod = findOpenWorkPeriod(day.clockEvents);
-  if (!openWorkPeriod || isClockOffMissing(day, now)) return day.workedMinutes;
+  const isCounted = day.workPeriods.some((workPeriod) => workPeriod.end === null);
+  if (!openWorkPeriod || !isCounted || isClockOffMissing(day, now)) return day.workedMinutes;
   return day.workedMinutes + calculateRunningMinutes(openWorkPeriod, now);
 }

@@ -1,9 +1,10 @@
 import { groupBy } from 'es-toolkit/array';
 
+import { findAppliedCorrection } from './correction';
 import { buildAutoBreakEvent, type DefaultBreakPolicy } from './defaultBreak';
 import type { ClockEvent } from './schemas/clockEvent';
 import type { TimesheetTotals } from './schemas/timesheet';
-import { calculateTimesheet } from './timesheet';
+import { calculateTimesheet, type TimesheetSources } from './timesheet';
 
 export interface TimesheetUpdate {
   date: string;
@@ -12,7 +13,7 @@ export interface TimesheetUpdate {
   autoBreakEvent: ClockEvent | null;
 }
 
-interface TimesheetUpdateInput {
+interface TimesheetUpdateInput extends TimesheetSources {
   /** The server's accepted events: at least all those on the dates of `newEvents`. */
   storedEvents: ClockEvent[];
   newEvents: ClockEvent[];
@@ -25,15 +26,23 @@ interface TimesheetUpdateInput {
  * until the server's arrives, so the two cannot disagree.
  */
 export function calculateTimesheetUpdates(input: TimesheetUpdateInput): TimesheetUpdate[] {
+  const { corrections, shifts } = input;
   const storedEventsByDate = groupBy(input.storedEvents, (event) => event.date);
   const newEventsByDate = groupBy(input.newEvents, (event) => event.date);
 
   return Object.entries(newEventsByDate).map(([date, newEvents]) => {
     const events = [...(storedEventsByDate[date] ?? []), ...newEvents];
-    const autoBreakEvent = newEvents.some((event) => event.kind === 'shift_off')
+    const isAutoBreakDue =
+      newEvents.some((event) => event.kind === 'shift_off') &&
+      !findAppliedCorrection(corrections, date);
+    const autoBreakEvent = isAutoBreakDue
       ? buildAutoBreakEvent(events, input.policy, input.createId())
       : null;
-    const totals = calculateTimesheet(autoBreakEvent ? [...events, autoBreakEvent] : events);
+    const totals = calculateTimesheet(autoBreakEvent ? [...events, autoBreakEvent] : events, {
+      date,
+      corrections,
+      shifts,
+    });
     return { date, totals, autoBreakEvent };
   });
 }

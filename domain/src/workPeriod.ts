@@ -1,12 +1,16 @@
 import { groupBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
 import { canFollow, type SequencedEvent, sortClockEvents } from './clockState';
 import { calculateMinutesBetween } from './duration';
 import type { ClockEvent } from './schemas/clockEvent';
 import type { WorkPeriod } from './schemas/timesheet';
 
+type Interval = Pick<WorkPeriod, 'start' | 'end'>;
+
 /** A work period with the events that it is made of, in order. */
 export interface ClockedWorkPeriod extends WorkPeriod {
+  shiftOnEventId: string;
   date: string;
   events: ClockEvent[];
 }
@@ -78,10 +82,27 @@ export function calculateRunningMinutes(openWorkPeriod: ClockedWorkPeriod, now: 
 }
 
 /** Returns the minutes from start to end, breaks included: 0 while the work period is open. */
-export function calculateElapsedMinutes({ start, end }: Pick<WorkPeriod, 'start' | 'end'>): number {
+export function calculateElapsedMinutes({ start, end }: Interval): number {
   return end === null ? 0 : calculateMinutesBetween(start, end);
 }
 
 export function hasBreakEvent(workPeriod: ClockedWorkPeriod): boolean {
   return workPeriod.events.some((event) => event.kind === 'break_on');
+}
+
+/** Adds up the closed `workPeriods`, less their breaks. */
+export function sumWorkedMinutes(workPeriods: (Interval & { breakMinutes: number })[]): number {
+  return sumBy(
+    workPeriods.filter((workPeriod) => workPeriod.end !== null),
+    (workPeriod) => calculateElapsedMinutes(workPeriod) - workPeriod.breakMinutes,
+  );
+}
+
+function startsBeforeEnd({ start }: Interval, { end }: Interval): boolean {
+  return end === null || calculateMinutesBetween(start, end) > 0;
+}
+
+/** Whether the intervals share a minute. An open one has no end. */
+export function hasOverlap(left: Interval, right: Interval): boolean {
+  return startsBeforeEnd(left, right) && startsBeforeEnd(right, left);
 }

@@ -9,6 +9,8 @@ function calculateUpdates(newEvents, { storedEvents = [], ...policy } = {}) {
   return calculateTimesheetUpdates({
     storedEvents,
     newEvents,
+    corrections: [],
+    shifts: [],
     policy: { defaultBreakMinutes: 30, defaultBreakThresholdMinutes: 0, ...policy },
     createId: randomUUID,
   });

@@ -7,7 +7,11 @@ import { createPageSchema, employeeRangeQuerySchema } from '@shiftlark/domain/sc
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { listClockEvents, listLatestClockEvents } from '../services/clock/clockEventService';
+import {
+  listClockEvents,
+  listLatestClockEvents,
+  listRejectedClockEvents,
+} from '../services/clock/clockEventService';
 import { syncClockEvents } from '../services/clock/clockSyncService';
 
 export function registerClockEventRoutes(api: Api): void {
@@ -38,5 +42,14 @@ export function registerClockEventRoutes(api: Api): void {
       response: { 200: createPageSchema(clockEventSchema) },
     },
     handler: (request) => listLatestClockEvents(request.employeeContext),
+  });
+
+  api.get('/clock-events/rejected', {
+    config: access.employees,
+    schema: {
+      summary: "List the caller's rejected events that are neither corrected nor dismissed",
+      response: { 200: createPageSchema(clockEventSchema) },
+    },
+    handler: (request) => listRejectedClockEvents(request.employeeContext),
   });
 }

@@ -1,3 +1,61 @@
-import type { Api } from '../http/api';
+import { createPageSchema, employeeRangeQuerySchema } from '@shiftlark/domain/schemas/common';
+import {
+  correctionDecisionSchema,
+  correctionInputSchema,
+  correctionSchema,
+} from '@shiftlark/domain/schemas/correction';
 
-export const registerCorrectionRoutes: (api: Api) => void = () => undefined;
+import type { Api } from '../http/api';
+import { access } from '../http/authorization';
+import {
+  decideCorrection,
+  listCorrections,
+  withdrawCorrection,
+} from '../services/timesheets/correctionService';
+import { submitCorrection } from '../services/timesheets/correctionSubmission';
+
+const paramsSchema = correctionSchema.pick({ id: true });
+
+export function registerCorrectionRoutes(api: Api): void {
+  api.get('/timesheet-corrections', {
+    config: access.employees,
+    schema: {
+      summary: 'List corrections, oldest first',
+      querystring: employeeRangeQuerySchema,
+      response: { 200: createPageSchema(correctionSchema) },
+    },
+    handler: (request) => listCorrections(request.employeeContext, request.query),
+  });
+
+  api.post('/timesheet-corrections', {
+    config: access.employees,
+    schema: {
+      summary: "Request a correction, or as a manager correct an employee's date; safe to retry",
+      body: correctionInputSchema,
+      response: { 200: correctionSchema },
+    },
+    handler: (request) => submitCorrection(request.employeeContext, request.body),
+  });
+
+  api.post('/timesheet-corrections/:id/decision', {
+    config: access.managers,
+    schema: {
+      summary: 'Approve a pending correction, or decline it with a reason',
+      params: paramsSchema,
+      body: correctionDecisionSchema,
+      response: { 200: correctionSchema },
+    },
+    handler: (request) =>
+      decideCorrection(request.employeeContext, request.params.id, request.body),
+  });
+
+  api.post('/timesheet-corrections/:id/withdrawal', {
+    config: access.employees,
+    schema: {
+      summary: "Withdraw the caller's pending correction",
+      params: paramsSchema,
+      response: { 200: correctionSchema },
+    },
+    handler: (request) => withdrawCorrection(request.employeeContext, request.params.id),
+  });
+}

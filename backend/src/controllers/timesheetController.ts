@@ -1,9 +1,9 @@
 import { createPageSchema, employeeRangeQuerySchema } from '@shiftlark/domain/schemas/common';
-import { timesheetSchema } from '@shiftlark/domain/schemas/timesheet';
+import { rosteredShiftSchema, timesheetSchema } from '@shiftlark/domain/schemas/timesheet';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { listTimesheets } from '../services/timesheets/timesheetService';
+import { listRosteredShifts, listTimesheets } from '../services/timesheets/timesheetService';
 
 export function registerTimesheetRoutes(api: Api): void {
   api.get('/timesheets', {
@@ -14,5 +14,15 @@ export function registerTimesheetRoutes(api: Api): void {
       response: { 200: createPageSchema(timesheetSchema) },
     },
     handler: (request) => listTimesheets(request.employeeContext, request.query),
+  });
+
+  api.get('/timesheets/rostered-shifts', {
+    config: access.employees,
+    schema: {
+      summary: 'List the rostered times that timesheets are compared with',
+      querystring: employeeRangeQuerySchema,
+      response: { 200: createPageSchema(rosteredShiftSchema) },
+    },
+    handler: (request) => listRosteredShifts(request.employeeContext, request.query),
   });
 }

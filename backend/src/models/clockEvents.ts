@@ -3,7 +3,7 @@ import {
   type ClockEvent,
   REJECTION_REASONS,
 } from '@shiftlark/domain/schemas/clockEvent';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -20,6 +20,13 @@ import {
 import { instant } from './columns';
 import { employees } from './employees';
 import { shifts } from './shifts';
+
+/** Matches a rejected or mock-located event that no manager has settled. A partial index holds them. */
+export function isAwaitingManager(
+  table: Record<'reviewedAt' | 'syncState' | 'isLocationMocked', SQLWrapper>,
+): SQL {
+  return sql`${table.reviewedAt} is null and (${table.syncState} = 'rejected' or ${table.isLocationMocked})`;
+}
 
 export const clockEvents = pgTable(
   'clock_events',
@@ -48,9 +55,14 @@ export const clockEvents = pgTable(
     /** Null for an event that the server recorded. */
     deviceId: text(),
     receivedAt: instant().notNull(),
+    /** A manager's mark. What the phone recorded never changes. */
+    reviewedAt: instant(),
   },
   (table) => [
     index().on(table.employeeId, table.date),
+    index('clock_events_awaiting_manager_index')
+      .on(table.employeeId, table.date)
+      .where(isAwaitingManager(table)),
     // A second auto_break would deduct the default break twice.
     uniqueIndex('clock_events_auto_break_unique')
       .on(table.employeeId, table.date)

@@ -1,9 +1,14 @@
-import { TIMESHEET_STATUSES, type WorkPeriod } from '@shiftlark/domain/schemas/timesheet';
-import { sql } from 'drizzle-orm';
+import {
+  REVIEW_REASONS,
+  TIMESHEET_STATUSES,
+  type WorkPeriod,
+} from '@shiftlark/domain/schemas/timesheet';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   check,
   date,
+  index,
   integer,
   jsonb,
   pgTable,
@@ -12,7 +17,13 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import { instant } from './columns';
 import { employees } from './employees';
+
+/** A timesheet needs review when this matches, or when its `clockOffOverdueAt` has come. */
+export function hasReviewReasons(table: { reviewReasons: SQLWrapper }): SQL {
+  return sql`${table.reviewReasons} <> '{}'`;
+}
 
 export const timesheets = pgTable(
   'timesheets',
@@ -27,10 +38,18 @@ export const timesheets = pgTable(
     isDefaultBreak: boolean().notNull(),
     status: text({ enum: TIMESHEET_STATUSES }).notNull(),
     workPeriods: jsonb().$type<WorkPeriod[]>().notNull(),
+    reviewReasons: text({ enum: REVIEW_REASONS }).array().notNull().default([]),
+    clockOffOverdueAt: instant(),
   },
   (table) => [
     // A second timesheet for a date would be paid twice.
     uniqueIndex('timesheets_date_unique').on(table.employeeId, table.date),
+    index('timesheets_review_index')
+      .on(table.employeeId, table.date)
+      .where(hasReviewReasons(table)),
+    index('timesheets_overdue_index')
+      .on(table.clockOffOverdueAt)
+      .where(sql`${table.clockOffOverdueAt} is not null`),
     check('timesheets_worked_minutes_check', sql`${table.workedMinutes} >= 0`),
   ],
 );

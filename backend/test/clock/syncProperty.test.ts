@@ -75,6 +75,8 @@ it("stores the phone's totals for any valid days, batch sizes and retries", asyn
         ),
       );
       const phoneTimesheets = calculateTimesheetUpdates({
+        corrections: [],
+        shifts: [],
         storedEvents: [],
         newEvents: events,
         policy: { defaultBreakMinutes, defaultBreakThresholdMinutes: 0 },

@@ -74,5 +74,9 @@ export const clockEventSchema = z.object({
   hasClockSkew: z.boolean(),
   syncState: z.enum(['local', 'synced', 'rejected']),
   rejectionReason: syncResultSchema.shape.rejectionReason,
+  /** Null for an event that the server recorded. Only the server's copy of an event has it. */
+  deviceId: z.string().nullish(),
+  /** When a manager confirmed, dismissed or corrected the event. Only the server's copy has it. */
+  reviewedAt: instantSchema.nullish(),
 });
 export type ClockEvent = z.infer<typeof clockEventSchema>;

@@ -2,7 +2,7 @@ import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clo
 import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
 import { and, between, eq, max } from 'drizzle-orm';
 
-import { clockEvents } from '../../models/clockEvents';
+import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
 import { getAccessibleEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
@@ -47,6 +47,24 @@ export async function listLatestClockEvents({
     .select()
     .from(clockEvents)
     .where(and(isOwnEvent, eq(clockEvents.date, latestDate)))
+    .orderBy(...clockEventKeyset.orderBy);
+  return { items, nextCursor: null };
+}
+
+export async function listRejectedClockEvents({
+  database,
+  employee,
+}: EmployeeContext): Promise<Page<ClockEvent>> {
+  const items = await database
+    .select()
+    .from(clockEvents)
+    .where(
+      and(
+        eq(clockEvents.employeeId, employee.id),
+        isAwaitingManager(clockEvents),
+        eq(clockEvents.syncState, 'rejected'),
+      ),
+    )
     .orderBy(...clockEventKeyset.orderBy);
   return { items, nextCursor: null };
 }

@@ -1,5 +1,5 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import type { ClockEventInput } from '@shiftlark/domain/schemas/clockEvent';
+import type { ClockEvent, ClockEventInput } from '@shiftlark/domain/schemas/clockEvent';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { and, between, desc, eq, gt, lt, lte, sql } from 'drizzle-orm';
@@ -8,7 +8,8 @@ import { compact } from 'es-toolkit';
 import { isAnyOf, selectJsonRows } from '../../data/bulkQueries';
 import { type Database, definePreparedQuery } from '../../data/database';
 import { type ClockEventRow, clockEvents } from '../../models/clockEvents';
-import { shifts } from '../../models/shifts';
+import { type ShiftRow, shifts } from '../../models/shifts';
+import { timesheetCorrections } from '../../models/timesheetCorrections';
 import type { EmployeeContext } from '../context';
 
 const selectEventsByIds = definePreparedQuery((database) =>
@@ -24,7 +25,7 @@ export function findEventsByIds(database: Database, ids: string[]): Promise<Cloc
   return selectEventsByIds(database).execute({ ids });
 }
 
-const selectAcceptedEventsAround = definePreparedQuery((database) => {
+const selectHistoryAround = definePreparedQuery((database) => {
   const firstDate = sql.placeholder('firstDate');
   const lastDate = sql.placeholder('lastDate');
   const isAccepted = and(
@@ -52,34 +53,50 @@ const selectAcceptedEventsAround = definePreparedQuery((database) => {
 
   const from = sql`coalesce(${previousEventDate}, ${firstDate})`;
   const to = sql`coalesce(${nextEventDate}, ${lastDate})`;
+  // An aggregate yields one row even without corrections, and so does the left join without events.
+  const latestCorrection = database
+    .select({ date: sql<string | null>`max(${timesheetCorrections.date})`.as('correction_date') })
+    .from(timesheetCorrections)
+    .where(eq(timesheetCorrections.employeeId, sql.placeholder('employeeId')))
+    .as('latest_correction');
   return database
-    .select()
-    .from(clockEvents)
-    .where(and(isAccepted, between(clockEvents.date, from, to)))
-    .prepare('select_accepted_clock_events_around');
+    .select({ latestCorrectionDate: latestCorrection.date, event: clockEvents })
+    .from(latestCorrection)
+    .leftJoin(clockEvents, and(isAccepted, between(clockEvents.date, from, to)))
+    .prepare('select_clock_history_around');
 });
+
+interface ClockHistory {
+  acceptedEvents: ClockEventRow[];
+  /** Read in the same query, so that a sync far from any correction needs no query for them. */
+  latestCorrectionDate: string | null;
+}
 
 /**
  * Returns the accepted events of whole dates, from the date of the event before `newEvents` to the
  * date of the event after them. The amount read does not grow with the employee's history.
  */
-export function listAcceptedEventsAround(
+export async function loadHistoryAround(
   database: Database,
   { employee, business }: EmployeeContext,
   newEvents: ClockEventInput[],
-): Promise<ClockEventRow[]> {
+): Promise<ClockHistory> {
   const instants = newEvents.map((event) => event.at);
-  return selectAcceptedEventsAround(database).execute({
+  const rows = await selectHistoryAround(database).execute({
     employeeId: employee.id,
     firstAt: min(instants).toISOString(),
     firstDate: toBusinessDate(min(instants), business.timezone),
     lastDate: toBusinessDate(max(instants), business.timezone),
   });
+  return {
+    acceptedEvents: compact(rows.map((row) => row.event)),
+    latestCorrectionDate: rows[0]?.latestCorrectionDate ?? null,
+  };
 }
 
-const selectOwnShiftIds = definePreparedQuery((database) =>
+const selectOwnShifts = definePreparedQuery((database) =>
   database
-    .select({ id: shifts.id })
+    .select({ id: shifts.id, start: shifts.start, end: shifts.end, status: shifts.status })
     .from(shifts)
     .where(
       and(
@@ -87,19 +104,18 @@ const selectOwnShiftIds = definePreparedQuery((database) =>
         eq(shifts.employeeId, sql.placeholder('employeeId')),
       ),
     )
-    .prepare('select_own_shift_ids'),
+    .prepare('select_own_shifts'),
 );
 
-/** Returns those `shiftId` values of `events` that are shifts of `employeeId`. */
-export async function listOwnShiftIds(
+/** Returns the shifts of `employeeId` that `events` name. */
+export async function listOwnShifts(
   database: Database,
   employeeId: string,
-  events: ClockEventInput[],
-): Promise<string[]> {
+  events: Pick<ClockEvent, 'shiftId'>[],
+): Promise<Pick<ShiftRow, 'id' | 'start' | 'end' | 'status'>[]> {
   const shiftIds = compact(events.map((event) => event.shiftId));
   if (shiftIds.length === 0) return [];
-  const rows = await selectOwnShiftIds(database).execute({ employeeId, shiftIds });
-  return rows.map((row) => row.id);
+  return selectOwnShifts(database).execute({ employeeId, shiftIds });
 }
 
 const insertEventRows = definePreparedQuery((database) =>
@@ -111,7 +127,9 @@ const insertEventRows = definePreparedQuery((database) =>
 
 export async function insertClockEvents(
   transaction: Database,
-  rows: ClockEventRow[],
+  events: ClockEvent[],
+  receivedAt: Date,
 ): Promise<void> {
+  const rows = events.map((event) => ({ ...event, receivedAt }));
   await insertEventRows(transaction).execute({ rowsJson: JSON.stringify(rows) });
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { evaluateBatch } from '@shiftlark/domain/batchEvaluation';
+import { addCalendarDays, type DateRange } from '@shiftlark/domain/businessDate';
 import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
 import type {
   ClockEvent,
@@ -14,13 +15,25 @@ import { compact, differenceBy, keyBy, uniqBy } from 'es-toolkit';
 import { type Database, runInTransaction } from '../../data/database';
 import { lockEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
-import { saveTimesheets } from '../timesheets/timesheetService';
+import { loadTimesheetSources } from '../timesheets/timesheetSources';
+import { saveTimesheets } from '../timesheets/timesheetWrites';
 import {
   findEventsByIds,
   insertClockEvents,
-  listAcceptedEventsAround,
-  listOwnShiftIds,
+  listOwnShifts,
+  loadHistoryAround,
 } from './clockSyncQueries';
+
+/** Returns the dates that `events` span if a correction can affect one of them, and otherwise null. */
+function findCorrectableRange(
+  events: ClockEvent[],
+  latestCorrectionDate: string | null,
+): DateRange | null {
+  const dates = events.map((event) => event.date).toSorted();
+  const [from, to] = [dates.at(0), dates.at(-1)];
+  if (!from || !to || !latestCorrectionDate) return null;
+  return from <= addCalendarDays(latestCorrectionDate, 1) ? { from, to } : null;
+}
 
 /** Stores a `batch` of events that the server has not seen, rejected ones too, and returns them. */
 async function storeNewEvents(
@@ -31,28 +44,41 @@ async function storeNewEvents(
   if (batch.events.length === 0) return [];
   const { employee, business, now } = context;
 
-  const acceptedEvents = await listAcceptedEventsAround(transaction, context, batch.events);
-  const ownShiftIds = await listOwnShiftIds(transaction, employee.id, batch.events);
-  const newEvents = evaluateBatch(batch, { employee, business, now, acceptedEvents }).map(
-    (event) => ({
-      ...event,
-      shiftId: ownShiftIds.find((shiftId) => shiftId === event.shiftId) ?? null,
-    }),
+  const { acceptedEvents, latestCorrectionDate } = await loadHistoryAround(
+    transaction,
+    context,
+    batch.events,
   );
+  const evaluatedEvents = evaluateBatch(batch, { employee, business, now, acceptedEvents });
+  const changedDates = new Set(evaluatedEvents.map((event) => event.date));
+  const storedEvents = acceptedEvents.filter((event) => changedDates.has(event.date));
 
+  const ownShifts = await listOwnShifts(transaction, employee.id, [
+    ...storedEvents,
+    ...batch.events,
+  ]);
+  const newEvents = evaluatedEvents.map((event) => ({
+    ...event,
+    deviceId: batch.deviceId,
+    shiftId: ownShifts.find((shift) => shift.id === event.shiftId)?.id ?? null,
+  }));
+  const newAcceptedEvents = newEvents.filter((event) => event.syncState === 'synced');
+
+  const scope = { employeeId: employee.id, timezone: business.timezone };
+  const correctableRange = findCorrectableRange(newAcceptedEvents, latestCorrectionDate);
+  const sources = correctableRange
+    ? await loadTimesheetSources(transaction, scope, correctableRange)
+    : { corrections: [], shifts: ownShifts.filter((shift) => shift.status === 'rostered') };
   const timesheetUpdates = calculateTimesheetUpdates({
-    storedEvents: acceptedEvents,
-    newEvents: newEvents.filter((event) => event.syncState === 'synced'),
+    ...sources,
+    storedEvents,
+    newEvents: newAcceptedEvents,
     policy: getDefaultBreakPolicy(employee, business),
     createId: randomUUID,
   });
   const autoBreakEvents = compact(timesheetUpdates.map((update) => update.autoBreakEvent));
 
-  const receivedAt = now.toISOString();
-  await insertClockEvents(transaction, [
-    ...newEvents.map((event) => ({ ...event, deviceId: batch.deviceId, receivedAt })),
-    ...autoBreakEvents.map((event) => ({ ...event, deviceId: null, receivedAt })),
-  ]);
+  await insertClockEvents(transaction, [...newEvents, ...autoBreakEvents], now);
   await saveTimesheets(transaction, employee.id, timesheetUpdates);
   return newEvents;
 }

@@ -1,16 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
 import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
-import { type Timesheet, timesheetSchema } from '@shiftlark/domain/schemas/timesheet';
-import type { TimesheetUpdate } from '@shiftlark/domain/timesheetUpdates';
-import { and, between, eq, sql } from 'drizzle-orm';
+import {
+  type RosteredShift,
+  type Timesheet,
+  timesheetSchema,
+} from '@shiftlark/domain/schemas/timesheet';
+import { listCurrentReviewReasons } from '@shiftlark/domain/timesheetReview';
+import { and, between, eq } from 'drizzle-orm';
 
-import { buildUpsertAssignments, selectJsonRows } from '../../data/bulkQueries';
-import { type Database, definePreparedQuery } from '../../data/database';
-import { type TimesheetRow, timesheets } from '../../models/timesheets';
+import { timesheets } from '../../models/timesheets';
 import { getAccessibleEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
+import { findRosteredShifts } from './timesheetSources';
 
 const timesheetKeyset = defineKeyset({
   columns: { date: timesheets.date },
@@ -34,37 +35,19 @@ export async function listTimesheets(
     )
     .orderBy(...timesheetKeyset.orderBy)
     .limit(timesheetKeyset.limit);
-  return timesheetKeyset.buildPage(rows);
+  return timesheetKeyset.buildPage(
+    rows.map((row) => ({
+      ...row,
+      needsReview: listCurrentReviewReasons(row, context.now).length > 0,
+    })),
+  );
 }
 
-const upsertTimesheets = definePreparedQuery((database) =>
-  database
-    .insert(timesheets)
-    .select(selectJsonRows(timesheets, sql.placeholder('rowsJson')))
-    .onConflictDoUpdate({
-      target: [timesheets.employeeId, timesheets.date],
-      set: buildUpsertAssignments([
-        'workedMinutes',
-        'breakMinutes',
-        'isDefaultBreak',
-        'status',
-        'workPeriods',
-      ]),
-    })
-    .prepare('upsert_timesheets'),
-);
-
-/** The transaction must hold the lock of `lockEmployee`. */
-export async function saveTimesheets(
-  transaction: Database,
-  employeeId: string,
-  updates: TimesheetUpdate[],
-): Promise<void> {
-  const rows = updates.map(({ date, totals }): TimesheetRow => ({
-    id: randomUUID(),
-    employeeId,
-    date,
-    ...totals,
-  }));
-  await upsertTimesheets(transaction).execute({ rowsJson: JSON.stringify(rows) });
+export async function listRosteredShifts(
+  context: EmployeeContext,
+  query: EmployeeRangeQuery,
+): Promise<Page<RosteredShift>> {
+  const employee = await getAccessibleEmployee(context, query.employeeId);
+  const scope = { employeeId: employee.id, timezone: context.business.timezone };
+  return { items: await findRosteredShifts(context.database, scope, query), nextCursor: null };
 }

@@ -25,9 +25,9 @@ export const PRESS_WARNING_MESSAGES: Record<PressWarning, string> = {
 };
 
 /** `dayTotals` are those of the event's date. Only a clock off reports them. */
-export function describePress(event: ClockEvent, dayTotals: TimesheetTotals | undefined): string {
+export function describePress(event: ClockEvent, dayTotals: TimesheetTotals): string {
   const confirmation = `${CLOCK_EVENT_APPEARANCES[event.kind].label}.`;
-  if (event.kind !== 'shift_off' || !dayTotals) return confirmation;
+  if (event.kind !== 'shift_off') return confirmation;
   const breakText = dayTotals.breakMinutes > 0 ? `, ${describeBreak(dayTotals)}` : '';
   return `${confirmation} ${formatDuration(dayTotals.workedMinutes)} worked${breakText}.`;
 }

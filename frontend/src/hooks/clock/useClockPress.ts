@@ -53,6 +53,7 @@ export function useClockPress(): (kind: PressKind) => Promise<void> {
     try {
       const recordedPress = await recordPress(session, press, {
         policy: getDefaultBreakPolicy(profile, profile.business),
+        corrections: [],
         explainPermission: () => requestConfirmation(LOCATION_EXPLANATION),
       });
       if (recordedPress) showConfirmationToast(recordedPress);

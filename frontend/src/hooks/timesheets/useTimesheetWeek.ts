@@ -1,6 +1,6 @@
-import { type DateRange, isDateInRange } from '@shiftlark/domain/businessDate';
+import { type DateRange, listDates } from '@shiftlark/domain/businessDate';
 import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
-import { buildTimesheetDays, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
+import { buildTimesheetDay, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useRecentClockEvents } from '../clock/useRecentClockEvents';
@@ -16,11 +16,18 @@ interface TimesheetWeek {
 export function useTimesheetWeek(week: DateRange): TimesheetWeek {
   const profile = useProfile();
   const query = useServerTimesheets(week);
-  const days = buildTimesheetDays({
-    serverTimesheets: query.data?.timesheets ?? [],
-    serverEvents: query.data?.clockEvents ?? [],
-    localEvents: useRecentClockEvents().filter((event) => isDateInRange(event.date, week)),
-    policy: getDefaultBreakPolicy(profile, profile.business),
-  });
+  const localEvents = useRecentClockEvents();
+  const days = listDates(week)
+    .map((date) =>
+      buildTimesheetDay(date, {
+        serverTimesheets: query.data?.timesheets ?? [],
+        serverEvents: query.data?.clockEvents ?? [],
+        localEvents,
+        corrections: [],
+        shifts: [],
+        policy: getDefaultBreakPolicy(profile, profile.business),
+      }),
+    )
+    .filter((day) => day.workPeriods.length > 0);
   return { query, days };
 }

@@ -1,8 +1,5 @@
-import {
-  calculateLiveMinutes,
-  isClockOffMissing,
-  type TimesheetDay,
-} from '@shiftlark/domain/timesheetDays';
+import { isClockOffMissing } from '@shiftlark/domain/missedPress';
+import { calculateLiveMinutes, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';

@@ -1,7 +1,8 @@
 import type { DefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
+import type { Correction } from '@shiftlark/domain/schemas/correction';
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
-import { buildTimesheetDays } from '@shiftlark/domain/timesheetDays';
+import { buildTimesheetDay } from '@shiftlark/domain/timesheetDays';
 
 import type { Session } from '../session/Session';
 import { capturePosition, type LocationWarning } from './capturePosition';
@@ -14,12 +15,13 @@ export interface RecordedPress {
   /** The last event that the press saved. */
   event: ClockEvent;
   /** The totals of the event's date, the press included. */
-  dayTotals: TimesheetTotals | undefined;
+  dayTotals: TimesheetTotals;
   warning: PressWarning | null;
 }
 
 interface PressOptions {
   policy: DefaultBreakPolicy;
+  corrections: Correction[];
   explainPermission: () => Promise<unknown>;
 }
 
@@ -58,7 +60,7 @@ async function locatePress(
 export async function recordPress(
   session: Session,
   press: Press,
-  { policy, explainPermission }: PressOptions,
+  { policy, corrections, explainPermission }: PressOptions,
 ): Promise<RecordedPress | null> {
   const serverEvents = getCachedEvents(session, clockQueryKeys.latestEvents);
   const savedEvents = await session.clockQueue.savePress(press, serverEvents);
@@ -73,10 +75,12 @@ export async function recordPress(
   });
   void session.syncEngine.requestSync();
 
-  const [dayTotals] = buildTimesheetDays({
+  const dayTotals = buildTimesheetDay(event.date, {
     serverTimesheets: [],
     serverEvents,
-    localEvents: localEvents.filter((other) => other.date === event.date),
+    localEvents,
+    corrections,
+    shifts: [],
     policy,
   });
   const isOutOfOrder = [...serverEvents, ...localEvents].some(

@@ -1,0 +1,79 @@
+import { type DateRange, toInstantRange } from '@shiftlark/domain/businessDate';
+import { includeAdjacentDates } from '@shiftlark/domain/correction';
+import type { Correction } from '@shiftlark/domain/schemas/correction';
+import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
+import type { TimesheetSources } from '@shiftlark/domain/timesheet';
+import { and, between, eq, gte, lt } from 'drizzle-orm';
+
+import type { Database } from '../../data/database';
+import { type ClockEventRow, clockEvents } from '../../models/clockEvents';
+import { shifts } from '../../models/shifts';
+import { timesheetCorrections } from '../../models/timesheetCorrections';
+
+export interface TimesheetScope {
+  employeeId: string;
+  timezone: string;
+}
+
+/** Includes rejected events. */
+export function findClockEvents(
+  database: Database,
+  employeeId: string,
+  { from, to }: DateRange,
+): Promise<ClockEventRow[]> {
+  return database
+    .select()
+    .from(clockEvents)
+    .where(and(eq(clockEvents.employeeId, employeeId), between(clockEvents.date, from, to)));
+}
+
+/** Oldest first. */
+export function findCorrections(
+  database: Database,
+  employeeId: string,
+  { from, to }: DateRange,
+): Promise<Correction[]> {
+  return database
+    .select()
+    .from(timesheetCorrections)
+    .where(
+      and(
+        eq(timesheetCorrections.employeeId, employeeId),
+        between(timesheetCorrections.date, from, to),
+      ),
+    )
+    .orderBy(timesheetCorrections.sequenceNumber);
+}
+
+export function findRosteredShifts(
+  database: Database,
+  { employeeId, timezone }: TimesheetScope,
+  range: DateRange,
+): Promise<RosteredShift[]> {
+  const { start, end } = toInstantRange(range, timezone);
+  return database
+    .select({ id: shifts.id, start: shifts.start, end: shifts.end })
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.employeeId, employeeId),
+        eq(shifts.status, 'rostered'),
+        gte(shifts.start, start),
+        lt(shifts.start, end),
+      ),
+    )
+    .orderBy(shifts.start);
+}
+
+/** Loads the corrections and shifts that the timesheets of `range` depend on. */
+export async function loadTimesheetSources(
+  database: Database,
+  scope: TimesheetScope,
+  range: DateRange,
+): Promise<TimesheetSources> {
+  const sourceRange = includeAdjacentDates(range);
+  return {
+    corrections: await findCorrections(database, scope.employeeId, sourceRange),
+    shifts: await findRosteredShifts(database, scope, sourceRange),
+  };
+}

@@ -1,0 +1,63 @@
+import { addCalendarDays, type DateRange, listDates } from './businessDate';
+import { getStateAfter, listKindsForPress } from './clockState';
+import type { ClockEvent } from './schemas/clockEvent';
+import type { Correction } from './schemas/correction';
+import { buildServerEvent } from './serverEvent';
+import { findOpenWorkPeriod } from './workPeriod';
+
+/** Widens `range` by a date on each side, where overnight work can overlap it. */
+export function includeAdjacentDates({ from, to }: DateRange): DateRange {
+  return { from: addCalendarDays(from, -1), to: addCalendarDays(to, 1) };
+}
+
+export function isActiveCorrection({ status }: Correction): boolean {
+  return status === 'pending' || status === 'approved';
+}
+
+/** Returns the last approved one of `corrections` (oldest first) for `date`: it replaces the rest. */
+export function findAppliedCorrection(
+  corrections: Correction[],
+  date: string,
+): Correction | undefined {
+  return corrections
+    .filter((correction) => correction.date === date && correction.status === 'approved')
+    .at(-1);
+}
+
+/** Returns the applied corrections of `date` and of the dates on each side of it. */
+export function listAppliedCorrectionsAround(
+  corrections: Correction[],
+  date: string,
+): Correction[] {
+  if (corrections.length === 0) return [];
+  return listDates(includeAdjacentDates({ from: date, to: date })).flatMap(
+    (nearbyDate) => findAppliedCorrection(corrections, nearbyDate) ?? [],
+  );
+}
+
+/**
+ * Builds the events that close the open work period among `clockEvents`, if `correction` replaces it:
+ * at the corrected end, or at the work period's last event when that is later.
+ */
+export function buildClosingEvents(
+  clockEvents: ClockEvent[],
+  correction: Correction,
+  createId: () => string,
+): ClockEvent[] {
+  const lastEvent = findOpenWorkPeriod(clockEvents)?.events.at(-1);
+  if (!lastEvent || !correction.replacedShiftOnEventIds.includes(lastEvent.shiftOnEventId))
+    return [];
+
+  const at = correction.workPeriods.reduce(
+    (latest, { end }) => (end > latest ? end : latest),
+    lastEvent.at,
+  );
+  return listKindsForPress(getStateAfter(lastEvent), 'shift_off').map((kind, index) =>
+    buildServerEvent(lastEvent, {
+      id: createId(),
+      kind,
+      at,
+      sequenceNumber: lastEvent.sequenceNumber + index + 1,
+    }),
+  );
+}

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+
+import { addCalendarDays, toBusinessDate } from '../businessDate';
+import { calculateElapsedMinutes, hasOverlap } from '../workPeriod';
+import { MAX_BREAK_MINUTES } from './business';
+import { dateSchema, idSchema, instantSchema, textSchema } from './common';
+
+export const CORRECTION_STATUSES = ['pending', 'approved', 'declined', 'withdrawn'] as const;
+export const MAX_CORRECTED_WORK_PERIOD_COUNT = 10;
+export const MAX_REASON_LENGTH = 500;
+
+const BREAK_MESSAGE = 'Enter whole minutes, or 0 for no break';
+const REASON_MESSAGE = 'Give a reason';
+
+const reasonSchema = textSchema.max(
+  MAX_REASON_LENGTH,
+  `Use at most ${MAX_REASON_LENGTH} characters`,
+);
+
+const correctedWorkPeriodSchema = z.object({
+  start: instantSchema,
+  end: instantSchema,
+  breakMinutes: z.int(BREAK_MESSAGE).min(0, BREAK_MESSAGE).max(MAX_BREAK_MINUTES, BREAK_MESSAGE),
+});
+export type CorrectedWorkPeriod = z.infer<typeof correctedWorkPeriodSchema>;
+
+/** The shape of a request. `createCorrectionInputSchema` adds the rules that depend on the time. */
+export const correctionInputSchema = z.object({
+  id: idSchema,
+  date: dateSchema,
+  /** Empty when the employee did not work. */
+  workPeriods: z.array(correctedWorkPeriodSchema).max(MAX_CORRECTED_WORK_PERIOD_COUNT),
+  reason: reasonSchema.min(1, REASON_MESSAGE),
+  /** Defaults to every work period that the server holds for `date`. */
+  replacedShiftOnEventIds: z.array(idSchema).max(500).optional(),
+  /** A manager's correction for another employee applies at once. */
+  employeeId: idSchema.optional(),
+});
+export type CorrectionInput = z.infer<typeof correctionInputSchema>;
+
+interface BusinessClock {
+  timezone: string;
+  now: Date;
+}
+
+function findWorkPeriodIssue(
+  workPeriod: CorrectedWorkPeriod,
+  earlierWorkPeriods: CorrectedWorkPeriod[],
+  { date, timezone, now }: BusinessClock & { date: string },
+): { field: keyof CorrectedWorkPeriod; message: string } | null {
+  const { start, end, breakMinutes } = workPeriod;
+  const elapsedMinutes = calculateElapsedMinutes(workPeriod);
+
+  if (toBusinessDate(start, timezone) !== date)
+    return { field: 'start', message: 'Start on the day that you are correcting' };
+  if (start > now.toISOString()) return { field: 'start', message: 'This time is still to come' };
+  if (elapsedMinutes <= 0) return { field: 'end', message: 'Finish after you start' };
+  if (end > now.toISOString()) return { field: 'end', message: 'This time is still to come' };
+  if (toBusinessDate(end, timezone) > addCalendarDays(date, 1))
+    return { field: 'end', message: 'Finish on the same day or the next' };
+  if (breakMinutes >= elapsedMinutes)
+    return { field: 'breakMinutes', message: 'The break must be shorter than the shift' };
+  if (earlierWorkPeriods.some((other) => hasOverlap(other, workPeriod)))
+    return { field: 'start', message: 'These times overlap another shift' };
+  return null;
+}
+
+/** The form and the API both validate with this schema. */
+export function createCorrectionInputSchema(
+  clock: BusinessClock,
+): z.ZodType<CorrectionInput, CorrectionInput> {
+  return correctionInputSchema.superRefine(({ date, workPeriods }, context) => {
+    if (date > toBusinessDate(clock.now, clock.timezone))
+      context.addIssue({ code: 'custom', path: ['date'], message: 'This day is still to come' });
+
+    for (const [index, workPeriod] of workPeriods.entries()) {
+      const issue = findWorkPeriodIssue(workPeriod, workPeriods.slice(0, index), {
+        ...clock,
+        date,
+      });
+      if (!issue) continue;
+      const path = ['workPeriods', index, issue.field];
+      context.addIssue({ code: 'custom', path, message: issue.message });
+    }
+  });
+}
+
+export const correctionDecisionSchema = z
+  .object({ status: z.enum(['approved', 'declined']), reason: reasonSchema.optional() })
+  .refine(({ status, reason }) => status === 'approved' || Boolean(reason), {
+    path: ['reason'],
+    error: REASON_MESSAGE,
+  });
+export type CorrectionDecision = z.infer<typeof correctionDecisionSchema>;
+
+export const correctionSchema = correctionInputSchema.required().extend({
+  status: z.enum(CORRECTION_STATUSES),
+  /** Differs from `employeeId` when a manager entered the correction. */
+  createdById: idSchema,
+  createdAt: instantSchema,
+  decidedAt: instantSchema.nullable(),
+  decidedByName: z.string().nullable(),
+  decisionReason: z.string().nullable(),
+});
+export type Correction = z.infer<typeof correctionSchema>;

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { dateSchema, idSchema } from './common';
+import { REVIEW_REASONS } from './timesheet';
+
+/** The last two are for a manager's attention, and do not hold a timesheet back from payroll. */
+const REVIEW_ITEM_REASONS = [...REVIEW_REASONS, 'rejected_event', 'mocked_location'] as const;
+export type ReviewItemReason = (typeof REVIEW_ITEM_REASONS)[number];
+
+/** One employee's date that awaits a manager. */
+export const reviewItemSchema = z.object({
+  employeeId: idSchema,
+  firstName: z.string(),
+  lastName: z.string(),
+  date: dateSchema,
+  reasons: z.array(z.enum(REVIEW_ITEM_REASONS)),
+});
+export type ReviewItem = z.infer<typeof reviewItemSchema>;
+
+export const reviewItemCountSchema = z.object({ itemCount: z.int() });
+export type ReviewItemCount = z.infer<typeof reviewItemCountSchema>;
+
+export const reviewDecisionSchema = z.object({
+  employeeId: idSchema,
+  date: dateSchema,
+  /** Accepted events are confirmed; rejected ones are dismissed. */
+  status: z.enum(['confirmed', 'dismissed']),
+  /** The events that the manager saw, so that one which arrives meanwhile stays in review. */
+  clockEventIds: z.array(idSchema).min(1).max(2000),
+});
+export type ReviewDecision = z.infer<typeof reviewDecisionSchema>;

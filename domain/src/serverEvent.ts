@@ -1,0 +1,20 @@
+import type { ClockEvent } from './schemas/clockEvent';
+
+/** Builds an event that no press recorded, in the work period of `previousEvent`. */
+export function buildServerEvent(
+  previousEvent: ClockEvent,
+  fields: Pick<ClockEvent, 'id' | 'kind' | 'sequenceNumber'> & Partial<ClockEvent>,
+): ClockEvent {
+  return {
+    ...previousEvent,
+    lat: null,
+    lng: null,
+    accuracyM: null,
+    capturedOffline: false,
+    isLocationMocked: false,
+    hasClockSkew: false,
+    deviceId: null,
+    reviewedAt: null,
+    ...fields,
+  };
+}

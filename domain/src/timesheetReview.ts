@@ -1,0 +1,47 @@
+import { compact } from 'es-toolkit/array';
+
+import { findMissedPress, isClockOffMissing } from './missedPress';
+import type { ClockEvent } from './schemas/clockEvent';
+import type { Correction } from './schemas/correction';
+import type { ReviewReason, RosteredShift, TimesheetTotals } from './schemas/timesheet';
+import { type ClockedWorkPeriod, hasOverlap } from './workPeriod';
+
+export function findOverlappedCorrection(
+  workPeriod: ClockedWorkPeriod,
+  appliedCorrections: Correction[],
+): Correction | undefined {
+  return appliedCorrections.find((correction) =>
+    correction.workPeriods.some((corrected) => hasOverlap(corrected, workPeriod)),
+  );
+}
+
+/** Lists what no manager has confirmed about a `workPeriod` that no correction replaces. */
+export function listWorkPeriodReviewReasons(
+  workPeriod: ClockedWorkPeriod,
+  appliedCorrections: Correction[],
+  shifts: RosteredShift[],
+): ReviewReason[] {
+  const { events, end } = workPeriod;
+  const unreviewedEvents = events.filter((event) => !event.reviewedAt);
+  // A confirmation from before the correction was approved says nothing about the overlap.
+  const overlappedAt = findOverlappedCorrection(workPeriod, appliedCorrections)?.decidedAt;
+  const hasUnreviewedOverlap =
+    overlappedAt && events.some(({ reviewedAt }) => !reviewedAt || reviewedAt < overlappedAt);
+
+  return compact([
+    unreviewedEvents.some((event) => event.hasClockSkew) ? 'clock_skew' : null,
+    hasUnreviewedOverlap ? 'correction_overlap' : null,
+    end && unreviewedEvents.length > 0 ? findMissedPress(workPeriod, end, shifts) : null,
+  ]);
+}
+
+/** Adds the one reason that arises from time passing alone to the calculated `reviewReasons`. */
+export function listCurrentReviewReasons(totals: TimesheetTotals, now: Date): ReviewReason[] {
+  return isClockOffMissing(totals, now)
+    ? [...totals.reviewReasons, 'missing_clock_off']
+    : totals.reviewReasons;
+}
+
+export function isUnresolvedRejection(event: ClockEvent): boolean {
+  return event.syncState === 'rejected' && !event.reviewedAt;
+}
