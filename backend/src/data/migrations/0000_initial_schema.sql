@@ -43,7 +43,8 @@ CREATE TABLE "clock_events" (
 	"sync_state" text NOT NULL,
 	"rejection_reason" text,
 	"device_id" text,
-	"received_at" timestamp with time zone NOT NULL
+	"received_at" timestamp with time zone NOT NULL,
+	"reviewed_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "credential_failures" (
@@ -215,6 +216,22 @@ CREATE TABLE "shifts" (
 	"last_published" jsonb
 );
 --> statement-breakpoint
+CREATE TABLE "timesheet_corrections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "timesheet_corrections_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"employee_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"work_periods" jsonb NOT NULL,
+	"reason" text NOT NULL,
+	"replaced_shift_on_event_ids" uuid[] NOT NULL,
+	"status" text NOT NULL,
+	"created_by_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"decided_at" timestamp with time zone,
+	"decided_by_name" text,
+	"decision_reason" text
+);
+--> statement-breakpoint
 CREATE TABLE "timesheets" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"employee_id" uuid NOT NULL,
@@ -224,6 +241,8 @@ CREATE TABLE "timesheets" (
 	"is_default_break" boolean NOT NULL,
 	"status" text NOT NULL,
 	"work_periods" jsonb NOT NULL,
+	"review_reasons" text[] DEFAULT '{}' NOT NULL,
+	"clock_off_overdue_at" timestamp with time zone,
 	CONSTRAINT "timesheets_worked_minutes_check" CHECK ("timesheets"."worked_minutes" >= 0)
 );
 --> statement-breakpoint
@@ -255,9 +274,12 @@ ALTER TABLE "shift_requests" ADD CONSTRAINT "shift_requests_shift_id_shifts_id_f
 ALTER TABLE "shift_requests" ADD CONSTRAINT "shift_requests_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timesheet_corrections" ADD CONSTRAINT "timesheet_corrections_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timesheet_corrections" ADD CONSTRAINT "timesheet_corrections_created_by_id_employees_id_fk" FOREIGN KEY ("created_by_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheets" ADD CONSTRAINT "timesheets_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_business_id_created_at_index" ON "audit_entries" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE INDEX "clock_events_employee_id_date_index" ON "clock_events" USING btree ("employee_id","date");--> statement-breakpoint
+CREATE INDEX "clock_events_awaiting_manager_index" ON "clock_events" USING btree ("employee_id","date") WHERE "clock_events"."reviewed_at" is null and ("clock_events"."sync_state" = 'rejected' or "clock_events"."is_location_mocked");--> statement-breakpoint
 CREATE UNIQUE INDEX "clock_events_auto_break_unique" ON "clock_events" USING btree ("employee_id","date") WHERE "clock_events"."kind" = 'auto_break';--> statement-breakpoint
 CREATE INDEX "credential_failures_account_key_index" ON "credential_failures" USING btree ("account_key");--> statement-breakpoint
 CREATE INDEX "credential_failures_failed_at_index" ON "credential_failures" USING btree ("failed_at");--> statement-breakpoint
@@ -288,4 +310,8 @@ CREATE INDEX "shifts_employee_id_end_index" ON "shifts" USING btree ("employee_i
 CREATE INDEX "shifts_business_id_start_index" ON "shifts" USING btree ("business_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_unfilled_index" ON "shifts" USING btree ("business_id","start") WHERE "shifts"."employee_id" is null;--> statement-breakpoint
 CREATE INDEX "shifts_posted_index" ON "shifts" USING btree ("business_id","end") WHERE "shifts"."external_id" is null;--> statement-breakpoint
-CREATE UNIQUE INDEX "timesheets_date_unique" ON "timesheets" USING btree ("employee_id","date");
+CREATE INDEX "timesheet_corrections_employee_id_date_index" ON "timesheet_corrections" USING btree ("employee_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "timesheet_corrections_pending_unique" ON "timesheet_corrections" USING btree ("employee_id","date") WHERE "timesheet_corrections"."status" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "timesheets_date_unique" ON "timesheets" USING btree ("employee_id","date");--> statement-breakpoint
+CREATE INDEX "timesheets_review_index" ON "timesheets" USING btree ("employee_id","date") WHERE "timesheets"."review_reasons" <> '{}';--> statement-breakpoint
+CREATE INDEX "timesheets_overdue_index" ON "timesheets" USING btree ("clock_off_overdue_at") WHERE "timesheets"."clock_off_overdue_at" is not null;
