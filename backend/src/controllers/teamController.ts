@@ -5,13 +5,24 @@ import {
   staffMemberSchema,
   staffQuerySchema,
 } from '@shiftlark/domain/schemas/staff';
+import { teamMemberSchema } from '@shiftlark/domain/schemas/team';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { getAccessibleEmployee } from '../services/accounts/employeeService';
 import { issueStaffActivationCode, listStaff } from '../services/team/staffService';
+import { listTeamToday } from '../services/team/teamTodayService';
 
 export function registerTeamRoutes(api: Api): void {
+  api.get('/team/today', {
+    config: access.managers,
+    schema: {
+      summary: 'List everyone who is rostered or at work today, with their state and clock events',
+      response: { 200: createPageSchema(teamMemberSchema) },
+    },
+    handler: (request) => listTeamToday(request.employeeContext),
+  });
+
   api.get('/staff', {
     config: access.managers,
     schema: {

@@ -1,6 +1,7 @@
 import type { ActivationCode } from '@shiftlark/domain/schemas/auth';
 import { idSchema, type Page, textSchema } from '@shiftlark/domain/schemas/common';
 import type { StaffMember, StaffQuery } from '@shiftlark/domain/schemas/staff';
+import { IGNORED_SEARCH_CHARACTERS, splitSearchWords } from '@shiftlark/domain/staffSearch';
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -13,7 +14,6 @@ import { ForbiddenError } from '../errors';
 import { defineKeyset } from '../pagination';
 
 const STAFF_PAGE_SIZE = 50;
-const ACCENT_OR_APOSTROPHE_PATTERN = "[\u0300-\u036f'’]";
 
 const sortName = sql<string>`lower(trim(${employees.firstName} || ' ' || ${employees.lastName}))`;
 
@@ -24,17 +24,17 @@ const staffKeyset = defineKeyset({
 });
 
 function normalizeSearchText(text: SQL | string): SQL {
-  return sql`regexp_replace(normalize(${text}, NFD), ${ACCENT_OR_APOSTROPHE_PATTERN}, '', 'g')`;
+  return sql`regexp_replace(normalize(${text}, NFD), ${IGNORED_SEARCH_CHARACTERS.source}, '', 'g')`;
 }
 
 function escapeLikeWildcards(text: string): string {
   return text.replaceAll(/[\\%_]/g, '\\$&');
 }
 
-/** Matches the employees whose name or employee number contains every word of `search`. */
+/** The SQL form of `matchesStaffSearch`. */
 function matchesSearch(search: string): SQL | undefined {
   const searchedText = normalizeSearchText(sql`${sortName} || ' ' || ${employees.externalId}`);
-  const patterns = search.split(/\s+/).map((word) => `%${escapeLikeWildcards(word)}%`);
+  const patterns = splitSearchWords(search).map((word) => `%${escapeLikeWildcards(word)}%`);
   return and(
     ...patterns.map((pattern) => sql`${searchedText} ilike ${normalizeSearchText(pattern)}`),
   );

@@ -17,10 +17,9 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
-  onFocus?: () => void;
 }
 
-export function SearchField({ label, value, onChange, onFocus }: SearchFieldProps): ReactNode {
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
   const { colors } = useAppTheme();
   return (
     <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
@@ -32,7 +31,6 @@ export function SearchField({ label, value, onChange, onFocus }: SearchFieldProp
         placeholderTextColor={colors.onSurfaceVariant}
         value={value}
         onChangeText={onChange}
-        onFocus={onFocus}
         maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
         autoComplete="off"

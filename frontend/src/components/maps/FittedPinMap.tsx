@@ -9,9 +9,8 @@ import { IconAction } from '../forms/IconAction';
 import { Card } from '../layouts/Card';
 import { fitCamera, isSameView } from './cameraFit';
 import { buildMapShapes, type MapArea } from './mapShapes';
-import { layOutPins } from './pinLayout';
+import { layOutPins, MAP_HEIGHT } from './pinLayout';
 
-const MAP_HEIGHT = 280;
 const CLUSTER_ZOOM_FACTOR = 4;
 
 interface FittedPinMapProps {

@@ -6,11 +6,17 @@ import { spacing, useAppTheme } from '../../constants/theme';
 import { Caption } from '../layouts/Caption';
 import { Icon } from '../layouts/Icon';
 
+interface MapNoticeProps {
+  title: string;
+  message: string;
+  minHeight?: number;
+}
+
 /** Says why no map is shown. */
-export function MapNotice({ title, message }: { title: string; message: string }): ReactNode {
+export function MapNotice({ title, message, minHeight }: MapNoticeProps): ReactNode {
   const { colors } = useAppTheme();
   return (
-    <View style={[styles.notice, { backgroundColor: colors.surfaceVariant }]}>
+    <View style={[styles.notice, { minHeight, backgroundColor: colors.surfaceVariant }]}>
       <Icon name="map-marker-off-outline" size={28} color={colors.onSurfaceVariant} />
       <Text variant="titleSmall" style={styles.title}>
         {title}
@@ -21,6 +27,6 @@ export function MapNotice({ title, message }: { title: string; message: string }
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
+  notice: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.xl },
   title: { textAlign: 'center' },
 });

@@ -3,12 +3,13 @@ import { partition, sortBy } from 'es-toolkit/array';
 import type { Coordinate, MapCamera, MapSize } from '../../services/PinMap';
 import { calculateDistance, type Point, toCoordinate, toPoint } from './mapProjection';
 
+export const MAP_HEIGHT = 280;
 export const PIN_DIAMETER = 32;
 export const PIN_TOUCH_DIAMETER = 44;
 const MIN_RING_RADIUS = 48;
 const MAX_RING_PIN_COUNT = 10;
 const SPIRAL_SPACING = PIN_DIAMETER + 3;
-/** A longer spiral would not fit the height of the map. */
+/** A longer spiral would not fit `MAP_HEIGHT`. */
 const MAX_SPIRAL_PIN_COUNT = 28;
 
 export interface Positioned {

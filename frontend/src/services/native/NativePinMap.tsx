@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import MapView, { Circle, Marker, Polyline, type Region } from 'react-native-maps';
 
 import { MapNotice } from '../../components/maps/MapNotice';
@@ -113,15 +113,10 @@ export function NativePinMap(props: PinMapProps): ReactNode {
   if (isMapSupported()) return <StreetMap key={String(dark)} {...props} />;
 
   return (
-    <View style={[styles.fallback, props.size]}>
-      <MapNotice
-        title="Map not available"
-        message="This version of the app can’t show maps. Locations are still recorded."
-      />
-    </View>
+    <MapNotice
+      minHeight={props.size.height}
+      title="Map not available"
+      message="This version of the app can’t show maps. Locations are still recorded."
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  fallback: { justifyContent: 'center' },
-});

@@ -1,0 +1,64 @@
+import { partition, sortBy } from 'es-toolkit/array';
+
+import { toBusinessDate } from './businessDate';
+import type { Shift } from './schemas/shift';
+import type { Attendance, TeamClockEvent } from './schemas/team';
+import type { WorkPeriod } from './schemas/timesheet';
+
+type Period = Pick<WorkPeriod, 'start' | 'end'>;
+
+/** One employee's records of yesterday and today, and of an open work period of any age. */
+interface AttendanceRecords {
+  workPeriods: Period[];
+  rosteredShifts: Pick<Shift, 'start' | 'end'>[];
+  /** Accepted presses, in order. */
+  clockEvents: TeamClockEvent[];
+}
+
+interface BusinessDay {
+  now: string;
+  startOfToday: string;
+  timezone: string;
+}
+
+function selectPeriod(
+  { workPeriods, rosteredShifts }: AttendanceRecords,
+  { now, startOfToday }: BusinessDay,
+): { state: Attendance['state']; period: Period } | null {
+  const lastWorkPeriod = sortBy(workPeriods, ['start']).at(-1);
+  const openWorkPeriod = workPeriods.find((workPeriod) => workPeriod.end === null);
+  if (openWorkPeriod) return { state: 'on_shift', period: openWorkPeriod };
+
+  const lastClockOff = lastWorkPeriod?.end;
+  const unworkedShifts = sortBy(rosteredShifts, ['start'])
+    .filter((shift) => shift.start >= startOfToday || shift.end > now)
+    .filter((shift) => !lastClockOff || shift.start >= lastClockOff);
+  const [startedShifts, [nextShift]] = partition(unworkedShifts, (shift) => shift.start <= now);
+  const dueShift = startedShifts.at(-1);
+
+  if (dueShift) return { state: 'not_clocked_on', period: dueShift };
+  if (nextShift) return { state: 'rostered_later', period: nextShift };
+  if (lastClockOff && lastClockOff >= startOfToday)
+    return { state: 'finished', period: lastWorkPeriod };
+  return null;
+}
+
+/** Returns null for an employee who is neither rostered nor at work at any time today. */
+export function calculateAttendance(
+  records: AttendanceRecords,
+  day: BusinessDay,
+): Attendance | null {
+  const selection = selectPeriod(records, day);
+  if (!selection) return null;
+
+  const { start, end } = selection.period;
+  const date = toBusinessDate(start, day.timezone);
+  const isOpen = end === null;
+  const clockEvents = records.clockEvents.filter(
+    (event) => event.at >= day.startOfToday || (isOpen && event.at >= start),
+  );
+  const lastEvent = clockEvents.at(-1);
+  return isOpen && lastEvent?.kind === 'break_on'
+    ? { state: 'on_break', start: lastEvent.at, end, date, clockEvents }
+    : { state: selection.state, start, end, date, clockEvents };
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { clockEventSchema } from './clockEvent';
+import { dateSchema, instantSchema } from './common';
+import { staffMemberSchema } from './staff';
+
+/** In list order: first the people whom a manager may need to follow up. */
+export const ATTENDANCE_STATES = [
+  'not_clocked_on',
+  'on_shift',
+  'on_break',
+  'rostered_later',
+  'finished',
+] as const;
+export type AttendanceState = (typeof ATTENDANCE_STATES)[number];
+
+const teamClockEventSchema = clockEventSchema.pick({
+  id: true,
+  kind: true,
+  at: true,
+  date: true,
+  lat: true,
+  lng: true,
+  accuracyM: true,
+});
+export type TeamClockEvent = z.infer<typeof teamClockEventSchema>;
+
+const attendanceSchema = z.object({
+  state: z.enum(ATTENDANCE_STATES),
+  /** The start of the work period, break or rostered shift that `state` refers to. */
+  start: instantSchema,
+  /** Null on shift and on break. */
+  end: instantSchema.nullable(),
+  /** The date of the timesheet that `state` refers to. Before today for overnight work. */
+  date: dateSchema,
+  /** In order: today's accepted events, and the earlier ones of an open work period. */
+  clockEvents: z.array(teamClockEventSchema),
+});
+export type Attendance = z.infer<typeof attendanceSchema>;
+
+export const teamMemberSchema = staffMemberSchema
+  .pick({ id: true, externalId: true, firstName: true, lastName: true })
+  .extend(attendanceSchema.shape);
+export type TeamMember = z.infer<typeof teamMemberSchema>;

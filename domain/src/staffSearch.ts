@@ -1,0 +1,21 @@
+import { formatFullName, type PersonName } from './personName';
+
+/** Accents, in decomposed text, and apostrophes: "zoe obrien" finds Zoë O’Brien. */
+export const IGNORED_SEARCH_CHARACTERS = /[\u0300-\u036f'’]/g;
+
+export function splitSearchWords(search: string): string[] {
+  return search.trim().split(/\s+/);
+}
+
+function normalizeSearchText(text: string): string {
+  return text.toLowerCase().normalize('NFD').replace(IGNORED_SEARCH_CHARACTERS, '');
+}
+
+/** Whether the name or the employee number of `employee` contains every word of `search`. */
+export function matchesStaffSearch(
+  employee: PersonName & { externalId: string },
+  search: string,
+): boolean {
+  const searchedText = normalizeSearchText(`${formatFullName(employee)} ${employee.externalId}`);
+  return splitSearchWords(normalizeSearchText(search)).every((word) => searchedText.includes(word));
+}

@@ -1,0 +1,20 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { type TeamMember, teamMemberSchema } from '@shiftlark/domain/schemas/team';
+import { type QueryObserverBaseResult, useQuery } from '@tanstack/react-query';
+
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useSession } from '../../contexts/SessionContext';
+import { clockQueryKeys } from '../../services/clock/clockQueryKeys';
+
+/** A list that was cached on an earlier date counts as not downloaded. */
+export function useTeamToday(): QueryObserverBaseResult<TeamMember[]> {
+  const { api } = useSession();
+  const { today, timezone } = useBusinessTime();
+  const query = useQuery({
+    // Under the clock key, so that a sync of the manager's own presses refreshes it.
+    queryKey: [...clockQueryKeys.all, 'teamToday'],
+    queryFn: () => api.getAllItems('/team/today', teamMemberSchema),
+  });
+  const isFromEarlierDate = toBusinessDate(new Date(query.dataUpdatedAt), timezone) < today;
+  return isFromEarlierDate ? { ...query, data: undefined } : query;
+}

@@ -1,0 +1,43 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { formatFullName } from '@shiftlark/domain/personName';
+import type { TeamMember } from '@shiftlark/domain/schemas/team';
+import { memo, type ReactNode } from 'react';
+
+import { Avatar } from '../../components/layouts/Avatar';
+import { Card } from '../../components/layouts/Card';
+import { StatusChip } from '../../components/layouts/StatusChip';
+import { ListRow } from '../../components/lists/ListRow';
+import { type BusinessTime, useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useAppNavigation } from '../../navigation/routes';
+import { ATTENDANCE_APPEARANCES } from './attendanceAppearance';
+
+function describeTimes({ state, start, end }: TeamMember, businessTime: BusinessTime): string {
+  const { today, timezone, formatTime, formatDateTime } = businessTime;
+  const startText =
+    toBusinessDate(start, timezone) === today ? formatTime(start) : formatDateTime(start);
+  if (end === null) return `Since ${startText}`;
+  return state === 'finished' ? `${startText} – ${formatTime(end)}` : `Rostered ${startText}`;
+}
+
+export const TeamMemberRow = memo(function TeamMemberRow({
+  member,
+}: {
+  member: TeamMember;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const businessTime = useBusinessTime();
+  const { label, tone } = ATTENDANCE_APPEARANCES[member.state];
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        leading={<Avatar person={member} />}
+        title={formatFullName(member)}
+        subtitle={describeTimes(member, businessTime)}
+        trailing={<StatusChip label={label} tone={tone} />}
+        onPress={() =>
+          navigation.navigate('TimesheetDetail', { employeeId: member.id, date: member.date })
+        }
+      />
+    </Card>
+  );
+});

@@ -1,0 +1,20 @@
+import type { AttendanceState } from '@shiftlark/domain/schemas/team';
+
+import { CLOCK_STATE_APPEARANCES } from '../../constants/clockAppearance';
+import type { Tone } from '../../constants/theme';
+
+interface AttendanceAppearance {
+  label: string;
+  /** Follows a number. */
+  countLabel: string;
+  tone: Tone;
+}
+
+export const ATTENDANCE_APPEARANCES: Record<AttendanceState, AttendanceAppearance> = {
+  // Never "Late": the employee may have clocked on with no signal.
+  not_clocked_on: { label: 'Not clocked on', countLabel: 'not on', tone: 'error' },
+  on_shift: { ...CLOCK_STATE_APPEARANCES.on_shift, countLabel: 'on shift' },
+  on_break: { ...CLOCK_STATE_APPEARANCES.on_break, countLabel: 'on break' },
+  rostered_later: { label: 'Later today', countLabel: 'later', tone: 'primary' },
+  finished: { label: 'Finished', countLabel: 'finished', tone: 'neutral' },
+};
