@@ -4,3 +4,11 @@ import Big from 'big.js';
 export function isSameDecimal(left: string, right: string): boolean {
   return Big(left).eq(right);
 }
+
+export function isNegativeDecimal(decimal: string): boolean {
+  return Big(decimal).lt(0);
+}
+
+export function negateDecimal(decimal: string): string {
+  return Big(decimal).neg().toFixed();
+}

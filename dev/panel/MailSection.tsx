@@ -1,0 +1,45 @@
+import { useObservableValue } from '@shiftlark/frontend/src/hooks/useObservableValue';
+import type { ReactNode } from 'react';
+
+import type { FakeDocuments, OpenedSheet } from '../fakes/FakeDocuments';
+import { PanelSection } from './PanelSection';
+
+function describeSheet(sheet: OpenedSheet): string {
+  if (sheet.kind === 'share') return 'Share sheet';
+  return `Mail composer\nTo: ${sheet.recipients.join(', ')}\nSubject: ${sheet.subject}`;
+}
+
+/** The browser's print preview paginates the HTML as the phone would. */
+function openPrintPreview(html = ''): void {
+  const previewWindow = window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  previewWindow?.addEventListener('load', () => previewWindow.print());
+}
+
+/** Stands in for the phone's mail composer and share sheet. */
+export function MailSection({ documents }: { documents: FakeDocuments }): ReactNode {
+  const hasMailAccount = useObservableValue(documents.hasMailAccount);
+  const sheet = useObservableValue(documents.openedSheet);
+  return (
+    <>
+      <PanelSection
+        title="Mail account"
+        actions={[true, false].map((value) => ({
+          label: value ? 'Set up' : 'Not set up',
+          isSelected: hasMailAccount === value,
+          run: () => documents.hasMailAccount.set(value),
+        }))}
+      />
+      {sheet && (
+        <PanelSection
+          title={describeSheet(sheet)}
+          actions={[
+            {
+              label: `Open ${sheet.attachmentUri.split('/').at(-1)}`,
+              run: () => openPrintPreview(documents.htmlByFileUri.get(sheet.attachmentUri)),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

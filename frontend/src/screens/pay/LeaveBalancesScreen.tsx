@@ -1,0 +1,65 @@
+import { isNegativeDecimal, negateDecimal } from '@shiftlark/domain/decimal';
+import type { LeaveBalance } from '@shiftlark/domain/schemas/leaveBalance';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { Banner } from '../../components/layouts/Banner';
+import { Caption } from '../../components/layouts/Caption';
+import { Card } from '../../components/layouts/Card';
+import { EmptyState } from '../../components/layouts/EmptyState';
+import { IconCircle } from '../../components/layouts/IconCircle';
+import { QueryStatus } from '../../components/layouts/QueryStatus';
+import { Screen } from '../../components/layouts/Screen';
+import { spacing } from '../../constants/theme';
+import { formatDate } from '../../formatting/dates';
+import { formatHours } from '../../formatting/decimals';
+import { useLeaveBalances } from '../../hooks/pay/useLeaveBalances';
+
+function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactNode {
+  const { type, hours, asOf } = balance;
+  return (
+    <Card accessible>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <Text variant="bodyMedium">{type}</Text>
+          <Text variant="headlineSmall">{formatHours(hours)}</Text>
+          <Caption>As of {formatDate(asOf, 'dayMonthYear')}</Caption>
+        </View>
+        <IconCircle icon="calendar-clock-outline" tone="leave" size={44} />
+      </View>
+      {isNegativeDecimal(hours) && (
+        <Banner
+          tone="warning"
+          icon="information-outline"
+          message={`You have taken ${formatHours(negateDecimal(hours))} more than you have built up.`}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function LeaveBalancesScreen(): ReactNode {
+  const query = useLeaveBalances();
+  return (
+    <Screen>
+      <QueryStatus query={query} />
+      {query.data?.map((balance) => (
+        <LeaveBalanceCard key={balance.type} balance={balance} />
+      ))}
+      {query.data?.length === 0 && (
+        <EmptyState
+          icon="beach"
+          tone="leave"
+          title="No leave balances yet"
+          message="Your hours for each type of leave appear here when your employer sends them."
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});
