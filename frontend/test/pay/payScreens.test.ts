@@ -281,7 +281,7 @@ describe('Leave balances', () => {
     await pressButton('Leave balances');
 
     expect(screen.getByText('−4.5 hours')).toBeVisible();
-    expect(screen.getByText('You have taken 4.5 hours more than you have built up.')).toBeVisible();
+    expect(screen.getByText('You have taken 4.5 hours in advance.')).toBeVisible();
   });
 
   it('shows the empty state without balances', async () => {

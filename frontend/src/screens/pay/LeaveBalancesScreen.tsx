@@ -32,7 +32,7 @@ function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactNode {
         <Banner
           tone="warning"
           icon="information-outline"
-          message={`You have taken ${formatHours(negateDecimal(hours))} more than you have built up.`}
+          message={`You have taken ${formatHours(negateDecimal(hours))} in advance.`}
         />
       )}
     </Card>

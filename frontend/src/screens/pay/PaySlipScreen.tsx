@@ -31,8 +31,8 @@ function PaySlipContent({ paySlip }: { paySlip: PaySlip }): ReactNode {
         <Banner
           tone="warning"
           icon="file-edit-outline"
-          title="Amended"
-          message={`Changed by your employer: ${formatDateTime(paySlip.amendedAt)}`}
+          title="Amended by your employer"
+          message={formatDateTime(paySlip.amendedAt)}
         />
       )}
       <Earnings lines={sections.gross.lines} />
