@@ -16,8 +16,8 @@ import { getAccessibleEmployee } from '../accounts/employeeService';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
 import { lockBusiness } from '../publishing';
+import { countOutcomes, type PublishOutcome } from '../roster/publishCounts';
 import { resolveEmployeeIds } from './employeeRows';
-import { countOutcomes, type PublishOutcome } from './publishOutcomes';
 
 const leaveBalanceKeyset = defineKeyset({
   columns: { type: leaveBalances.type },
@@ -90,6 +90,6 @@ export function publishLeaveBalances(
           set: buildUpsertAssignments(['hours', 'asOf']),
         });
     }
-    return countOutcomes(changes);
+    return countOutcomes(changes.map(({ outcome }) => outcome));
   });
 }

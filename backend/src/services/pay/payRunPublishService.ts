@@ -15,8 +15,8 @@ import { type PaySlipRow, paySlips } from '../../models/paySlips';
 import type { BusinessContext } from '../context';
 import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
 import { lockBusiness } from '../publishing';
+import { countOutcomes, type PublishOutcome } from '../roster/publishCounts';
 import { resolveEmployeeIds } from './employeeRows';
-import { countOutcomes, type PublishOutcome } from './publishOutcomes';
 
 /** An older pay run may have been paid into an account that the employee has since replaced. */
 const MAX_CURRENT_PAY_RUN_AGE_DAYS = 7;
@@ -145,6 +145,6 @@ export function publishPayRun(
       const drafts = rows.filter((row) => !row.isVoided).map(buildNotification);
       await createNotifications(transaction, context.now, drafts);
     }
-    return countOutcomes(changes);
+    return countOutcomes(changes.map(({ outcome }) => outcome));
   });
 }
