@@ -1,5 +1,71 @@
 import type { ReactNode } from 'react';
 
+import { ActionButton } from '../../components/forms/ActionButton';
+import { CreateButton } from '../../components/forms/CreateButton';
+import { Banner } from '../../components/layouts/Banner';
+import { EmptyState } from '../../components/layouts/EmptyState';
+import { ListScreen } from '../../components/lists/ListScreen';
+import { formatCount } from '../../formatting/counts';
+import { useMessageThreads } from '../../hooks/messages/useMessageThreads';
+import { useUnsentMessages } from '../../hooks/messages/useUnsentMessages';
+import { useProfile } from '../../hooks/session/useProfile';
+import { useAppNavigation } from '../../navigation/routes';
+import { ThreadCard } from './ThreadCard';
+
+function UnsentMessagesBanner(): ReactNode {
+  const navigation = useAppNavigation();
+  const failedMessages = useUnsentMessages().filter((message) => message.status !== 'sending');
+  const threadEmployeeId = failedMessages[0]?.threadEmployeeId;
+  if (threadEmployeeId === undefined) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      icon="message-alert-outline"
+      message={`${formatCount(failedMessages.length, 'message')} not sent yet`}
+      trailing={
+        <ActionButton
+          mode="text"
+          tone="warning"
+          label="View"
+          onPress={() => navigation.navigate('MessageThread', { threadEmployeeId })}
+        />
+      }
+    />
+  );
+}
+
 export function MessagesScreen(): ReactNode {
-  return null;
+  const navigation = useAppNavigation();
+  const isManager = useProfile().role === 'manager';
+  const threadsQuery = useMessageThreads();
+
+  function startMessage(): void {
+    if (isManager) navigation.navigate('NewMessage');
+    else navigation.navigate('MessageThread', {});
+  }
+
+  return (
+    <ListScreen
+      query={threadsQuery}
+      items={threadsQuery.data}
+      getKey={(thread) => thread.employee.id}
+      renderItem={(thread) => <ThreadCard thread={thread} />}
+      header={<UnsentMessagesBanner />}
+      emptyState={
+        <EmptyState
+          icon="message-outline"
+          title="No messages yet"
+          message={
+            isManager
+              ? 'Conversations with your staff will appear here.'
+              : 'Your conversation with management will appear here.'
+          }
+        />
+      }
+      createButton={
+        <CreateButton label="New message" icon="pencil-outline" onPress={startMessage} />
+      }
+    />
+  );
 }

@@ -1,3 +1,28 @@
-import type { Session } from '../session/Session';
+import { messageSchema } from '@shiftlark/domain/schemas/message';
 
-export const sendMessages: (session: Session) => Promise<void> = () => Promise.resolve();
+import type { Session } from '../session/Session';
+import { messageQueryKeys } from './messageQueryKeys';
+import { getMessageQueue } from './messageQueue';
+import { cacheSentMessage } from './threadCache';
+
+/**
+ * Sends the queued messages in order, and rejects at the first that gets no answer. It reads the queue
+ * again before each, so that a message deleted in the meantime is not sent.
+ */
+export async function sendMessages(session: Session): Promise<void> {
+  const { queryClient } = session;
+  const queue = getMessageQueue(session);
+
+  while (true) {
+    const requests = await queue.listRequests();
+    const request = requests.find(({ refusalCode }) => refusalCode === null);
+    if (!request) return;
+
+    const message = await queue.sendRequest(request.body, messageSchema);
+    if (message) {
+      cacheSentMessage(queryClient, message);
+      void queryClient.invalidateQueries({ queryKey: messageQueryKeys.threads });
+    }
+    await queryClient.invalidateQueries({ queryKey: messageQueryKeys.queue });
+  }
+}

@@ -1,0 +1,29 @@
+import { listMessages } from '../backend/test/support/messageRequests';
+import { expect, test } from './support/fixtures';
+
+test('a message notifies the manager, whose reply appears and is marked read', async ({
+  employee,
+  manager,
+  openPhone,
+}) => {
+  const employeePhone = await openPhone(employee);
+  const managerPhone = await openPhone(manager);
+
+  await employeePhone.openTab('Messages');
+  await employeePhone.pressButton('New message');
+  await employeePhone.fillField('Message', 'Can I swap Friday?');
+  await employeePhone.pressButton('Send');
+
+  await managerPhone.tapNotification('Priya Nair sent you a message.');
+  await expect(managerPhone.getText('Can I swap Friday?')).toBeVisible();
+  await managerPhone.fillField('Message', 'Yes, Tom will cover it.');
+  await managerPhone.pressButton('Send');
+
+  await expect(employeePhone.getText('Yes, Tom will cover it.')).toBeVisible();
+  await expect(employeePhone.getText('9:00 am · Read')).toBeVisible();
+  await expect(managerPhone.getText('9:00 am · Read')).toBeVisible();
+  expect(await listMessages(employee)).toMatchObject([
+    { senderId: manager.id, readAt: expect.any(String) },
+    { senderId: employee.id, readAt: expect.any(String) },
+  ]);
+});

@@ -1,0 +1,104 @@
+import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { DETAIL_FIELD_NAMES, type DetailChange } from '@shiftlark/domain/schemas/detailChange';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { ActionButton } from '../../components/forms/ActionButton';
+import { Banner } from '../../components/layouts/Banner';
+import { Caption } from '../../components/layouts/Caption';
+import { Card } from '../../components/layouts/Card';
+import { ValueChange } from '../../components/lists/ValueChange';
+import { type Tone, useAppTheme } from '../../constants/theme';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useProfile } from '../../hooks/session/useProfile';
+import { useAppNavigation } from '../../navigation/routes';
+import { DETAIL_LABELS, EMPTY_DETAIL_TEXT, formatDetailFields } from './detailFields';
+
+/** How long a decision stays on screen, unless a newer change replaces it. */
+const DECISION_DISPLAY_DAYS = { accepted: 7, rejected: 60 };
+
+interface ChangeCardProps {
+  change: DetailChange;
+  tone: Tone;
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+function ChangeCard({ change, tone, title, message, children }: ChangeCardProps): ReactNode {
+  const { tones } = useAppTheme();
+  const { business } = useProfile();
+  const oldTexts = formatDetailFields(change.previousFields, business);
+  const newTexts = formatDetailFields(change.fields, business);
+  return (
+    <Card tone={tone}>
+      <View>
+        <Text role="heading" variant="titleMedium" style={{ color: tones[tone].main }}>
+          {title}
+        </Text>
+        <Text variant="bodyMedium">{message}</Text>
+      </View>
+      {DETAIL_FIELD_NAMES.filter((name) => name in change.fields).map((name) => (
+        <ValueChange
+          key={name}
+          label={DETAIL_LABELS[name]}
+          before={oldTexts[name] || EMPTY_DETAIL_TEXT}
+          after={newTexts[name] || EMPTY_DETAIL_TEXT}
+        />
+      ))}
+      {children}
+    </Card>
+  );
+}
+
+export function DetailChangeStatus({ change }: { change: DetailChange }): ReactNode {
+  const navigation = useAppNavigation();
+  const { formatDateTime, timezone, today } = useBusinessTime();
+  const { status, reason, fields, createdAt, decidedAt } = change;
+
+  if (status === 'pending' || decidedAt === null) {
+    return (
+      <ChangeCard
+        change={change}
+        tone="warning"
+        title="Change pending"
+        message="Waiting for your employer to accept it. You can edit again after they decide."
+      >
+        <Caption>Sent: {formatDateTime(createdAt)}</Caption>
+      </ChangeCard>
+    );
+  }
+
+  const lastDisplayDate = addCalendarDays(
+    toBusinessDate(decidedAt, timezone),
+    DECISION_DISPLAY_DAYS[status],
+  );
+  if (today > lastDisplayDate) return null;
+
+  if (status === 'accepted') {
+    return (
+      <Banner
+        tone="success"
+        icon="check-circle-outline"
+        title="Change accepted"
+        message={formatDateTime(decidedAt)}
+      />
+    );
+  }
+  return (
+    <ChangeCard
+      change={change}
+      tone="error"
+      title="Change not accepted"
+      message={reason ?? 'Your employer gave no reason.'}
+    >
+      <ActionButton
+        mode="outlined"
+        tone="error"
+        label="Fix and resend"
+        onPress={() => navigation.navigate('EditDetails', { rejectedFields: fields })}
+      />
+    </ChangeCard>
+  );
+}

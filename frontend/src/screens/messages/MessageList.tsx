@@ -1,0 +1,76 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactNode, Ref } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/forms/ActionButton';
+import { QueryStatus } from '../../components/layouts/QueryStatus';
+import { StatusChip } from '../../components/layouts/StatusChip';
+import { spacing } from '../../constants/theme';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatMessageDate } from './messageLabels';
+import { SentMessageBubble } from './SentMessageBubble';
+import type { ThreadRow } from './threadRows';
+import { UnsentMessageBubble } from './UnsentMessageBubble';
+
+function MessageRow({ message, separatorDate }: ThreadRow): ReactNode {
+  const businessTime = useBusinessTime();
+  return (
+    <View>
+      {separatorDate !== undefined && (
+        <View accessible role="heading" style={styles.separator}>
+          <StatusChip tone="neutral" label={formatMessageDate(separatorDate, businessTime)} />
+        </View>
+      )}
+      {'sentAt' in message ? (
+        <SentMessageBubble message={message} />
+      ) : (
+        <UnsentMessageBubble message={message} />
+      )}
+    </View>
+  );
+}
+
+interface MessageListProps {
+  ref: Ref<FlatList<ThreadRow>>;
+  rows: ThreadRow[];
+  query: UseInfiniteQueryResult;
+}
+
+/** Inverted, so that it opens at the newest message and older pages do not move what is on screen. */
+export function MessageList({ ref, rows, query }: MessageListProps): ReactNode {
+  function loadOlderPage(): void {
+    // A refetch in progress may be bringing a new message.
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <FlatList
+      ref={ref}
+      inverted
+      data={rows}
+      keyExtractor={(row) => row.message.id}
+      renderItem={({ item }) => <MessageRow {...item} />}
+      ListFooterComponent={
+        <>
+          {query.data === undefined && <QueryStatus query={query} />}
+          {query.hasNextPage && (
+            <ActionButton
+              mode="text"
+              label="Earlier messages"
+              isLoading={query.isFetchingNextPage}
+              onPress={loadOlderPage}
+            />
+          )}
+        </>
+      }
+      onEndReached={query.error ? undefined : loadOlderPage}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  separator: { alignItems: 'center', marginTop: spacing.sm, marginBottom: spacing.md },
+});

@@ -1,0 +1,91 @@
+import { formatFullName } from '@shiftlark/domain/personName';
+import { type ReactNode, useRef } from 'react';
+import { type FlatList, ScrollView, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../components/layouts/EmptyState';
+import { KeyboardAvoidingScreen } from '../../components/layouts/KeyboardAvoidingScreen';
+import { QueryStatus } from '../../components/layouts/QueryStatus';
+import { useBottomInset } from '../../components/layouts/useScreenContentStyle';
+import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useSession } from '../../contexts/SessionContext';
+import { useReadMarks } from '../../hooks/messages/useReadMarks';
+import { useThreadMessages } from '../../hooks/messages/useThreadMessages';
+import { useUnsentMessages } from '../../hooks/messages/useUnsentMessages';
+import { useStaffMember } from '../../hooks/team/useStaffMember';
+import { useScreenTitle } from '../../hooks/useScreenTitle';
+import type { StackScreenProps } from '../../navigation/routes';
+import { ComposeBox } from './ComposeBox';
+import { OWN_THREAD_TITLE } from './messageLabels';
+import { MessageList } from './MessageList';
+import { ThreadBanners } from './ThreadBanners';
+import { buildThreadRows, type ThreadRow } from './threadRows';
+
+const OWN_THREAD_HINT =
+  'Ask about a shift, your pay or anything else. Only you and management can see it.';
+const STAFF_THREAD_HINT = 'Only this person and your fellow managers can see what you write here.';
+
+function Thread({
+  threadEmployeeId,
+  draft,
+}: {
+  threadEmployeeId: string;
+  draft?: string;
+}): ReactNode {
+  const isOwnThread = threadEmployeeId === useSession().employeeId;
+  const { data: staffMember } = useStaffMember(isOwnThread ? undefined : threadEmployeeId);
+  const staffTitle = staffMember ? formatFullName(staffMember) : 'Messages';
+  useScreenTitle(isOwnThread ? OWN_THREAD_TITLE : staffTitle);
+
+  const { timezone } = useBusinessTime();
+  const messagesQuery = useThreadMessages(threadEmployeeId);
+  const unsentMessages = useUnsentMessages().filter(
+    (message) => message.threadEmployeeId === threadEmployeeId,
+  );
+  const rows = buildThreadRows(messagesQuery.data ?? [], unsentMessages, timezone);
+  const listRef = useRef<FlatList<ThreadRow>>(null);
+  useReadMarks(messagesQuery);
+
+  return (
+    <KeyboardAvoidingScreen>
+      <ThreadBanners threadEmployeeId={threadEmployeeId} query={messagesQuery} />
+      {rows.length > 0 ? (
+        <MessageList ref={listRef} rows={rows} query={messagesQuery} />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+          {messagesQuery.data ? (
+            <EmptyState
+              icon="message-outline"
+              title="No messages yet"
+              message={isOwnThread ? OWN_THREAD_HINT : STAFF_THREAD_HINT}
+            />
+          ) : (
+            <QueryStatus query={messagesQuery} />
+          )}
+        </ScrollView>
+      )}
+      <ComposeBox
+        threadEmployeeId={threadEmployeeId}
+        prefill={draft}
+        onMessageQueued={() => listRef.current?.scrollToOffset({ offset: 0 })}
+      />
+    </KeyboardAvoidingScreen>
+  );
+}
+
+export function MessageThreadScreen({ route }: StackScreenProps<'MessageThread'>): ReactNode {
+  const { employeeId } = useSession();
+  const paddingBottom = useBottomInset();
+  const { threadEmployeeId = employeeId, draft } = route.params;
+  // A notification can switch this screen to another thread. The key keeps typed text out of it.
+  return (
+    <View style={[styles.screen, { paddingBottom }]}>
+      <Thread key={threadEmployeeId} threadEmployeeId={threadEmployeeId} draft={draft} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  emptyContent: { padding: spacing.lg },
+});

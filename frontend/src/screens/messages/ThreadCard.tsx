@@ -1,0 +1,81 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { formatFullName } from '@shiftlark/domain/personName';
+import type { Message, MessageThread } from '@shiftlark/domain/schemas/message';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { Avatar } from '../../components/layouts/Avatar';
+import { Caption } from '../../components/layouts/Caption';
+import { Card } from '../../components/layouts/Card';
+import { IconCircle } from '../../components/layouts/IconCircle';
+import { StatusChip } from '../../components/layouts/StatusChip';
+import { ListRow } from '../../components/lists/ListRow';
+import { fontFamilies, spacing, useAppTheme } from '../../constants/theme';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useSession } from '../../contexts/SessionContext';
+import { useAppNavigation } from '../../navigation/routes';
+import { formatMessageDate, OWN_THREAD_TITLE } from './messageLabels';
+
+function formatPreview(
+  { senderId, sender, threadEmployeeId, body }: Message,
+  viewerId: string,
+): string {
+  if (senderId === viewerId) return `You: ${body}`;
+  return senderId === threadEmployeeId ? body : `${sender.firstName}: ${body}`;
+}
+
+export function ThreadCard({ thread }: { thread: MessageThread }): ReactNode {
+  const { employee, lastMessage, unreadCount } = thread;
+  const navigation = useAppNavigation();
+  const { employeeId } = useSession();
+  const { colors } = useAppTheme();
+  const businessTime = useBusinessTime();
+
+  const isOwnThread = employee.id === employeeId;
+  const sentDate = toBusinessDate(lastMessage.sentAt, businessTime.timezone);
+  const unreadStyle = unreadCount > 0 && {
+    color: colors.onSurface,
+    fontFamily: fontFamilies.semiBold,
+  };
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        leading={
+          isOwnThread ? (
+            <IconCircle icon="account-group-outline" size={40} />
+          ) : (
+            <Avatar person={employee} />
+          )
+        }
+        title={
+          <View style={styles.line}>
+            <Text variant="titleSmall" numberOfLines={1} style={styles.text}>
+              {isOwnThread ? OWN_THREAD_TITLE : formatFullName(employee)}
+            </Text>
+            <Caption maxFontSizeMultiplier={1.3} style={unreadStyle}>
+              {sentDate === businessTime.today
+                ? businessTime.formatTime(lastMessage.sentAt)
+                : formatMessageDate(sentDate, businessTime)}
+            </Caption>
+          </View>
+        }
+        subtitle={
+          <View style={styles.line}>
+            <Caption numberOfLines={2} style={[styles.text, unreadStyle]}>
+              {formatPreview(lastMessage, employeeId)}
+            </Caption>
+            {unreadCount > 0 && <StatusChip tone="primary" label={`${unreadCount} new`} />}
+          </View>
+        }
+        onPress={() => navigation.navigate('MessageThread', { threadEmployeeId: employee.id })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 2 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import type { Page } from '@shiftlark/domain/schemas/common';
+import type { Message } from '@shiftlark/domain/schemas/message';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+import { messageQueryKeys } from './messageQueryKeys';
+
+type ThreadData = InfiniteData<Page<Message>>;
+
+const EMPTY_THREAD: ThreadData = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
+
+/** Keeps a message on screen once it has left the queue, even if the next fetch fails. */
+export function cacheSentMessage(queryClient: QueryClient, message: Message): void {
+  const queryKey = messageQueryKeys.thread(message.threadEmployeeId);
+  const { pages, pageParams } = queryClient.getQueryData<ThreadData>(queryKey) ?? EMPTY_THREAD;
+  if (pages.some((page) => page.items.some((item) => item.id === message.id))) return;
+
+  queryClient.setQueryData<ThreadData>(queryKey, {
+    pages: pages.map((page, index) =>
+      index === 0 ? { ...page, items: [message, ...page.items] } : page,
+    ),
+    pageParams,
+  });
+}
+
+/** A refetch requests every cached page, so only an open thread keeps more than its newest. */
+export function dropOlderPages(queryClient: QueryClient, threadEmployeeId: string): void {
+  const queryKey = messageQueryKeys.thread(threadEmployeeId);
+  queryClient.setQueryData<ThreadData>(
+    queryKey,
+    (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+    { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
+  );
+}

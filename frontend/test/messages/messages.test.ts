@@ -1,0 +1,259 @@
+import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPage, buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import {
+  advanceTime,
+  fillField,
+  getButton,
+  openTab,
+  pressButton,
+  setValue,
+  waitForCacheWrite,
+} from '../support/actions';
+import { addMessageRoutes, buildMessage } from '../support/messageRoutes';
+import { COLLEAGUE_PROFILE } from '../support/profiles';
+import { createSignedInPhone, renderApp, restartApp } from '../support/testPhone';
+
+async function openOwnThread() {
+  await openTab('Messages');
+  await pressButton('New message');
+}
+
+async function renderAppWithMessages(serverMessages = []) {
+  const phone = { ...(await createSignedInPhone()), serverMessages };
+  addMessageRoutes(phone.server, serverMessages);
+  await renderApp(phone);
+  return phone;
+}
+
+async function renderOwnThread(serverMessages = []) {
+  const phone = await renderAppWithMessages(serverMessages);
+  await openOwnThread();
+  return phone;
+}
+
+async function sendMessage(body = 'Running late') {
+  await fillField('Message', body);
+  await pressButton('Send');
+}
+
+describe('sending a message', () => {
+  it('shows it as sending before the server answers', async () => {
+    const { server } = await renderOwnThread();
+    server.interceptOnce('POST /messages', () => new Promise(() => undefined));
+
+    await sendMessage();
+
+    expect(screen.getByText('Running late')).toBeOnTheScreen();
+    expect(screen.getByText('Sending…')).toBeOnTheScreen();
+  });
+
+  it('sends one for a double tap', async () => {
+    const { serverMessages } = await renderOwnThread();
+    await fillField('Message', 'Running late');
+
+    fireEvent.press(getButton('Send'));
+    await pressButton('Send');
+
+    expect(serverMessages).toHaveLength(1);
+  });
+
+  it('does not double it when Retry follows a lost response', async () => {
+    const { server, serverMessages } = await renderOwnThread();
+    server.interceptOnce('POST /messages', (passThrough) => {
+      passThrough();
+      throw new Error('Connection dropped');
+    });
+    await sendMessage();
+
+    await pressButton('Retry sending');
+
+    expect(serverMessages).toHaveLength(1);
+    expect(screen.getAllByText('Running late')).toHaveLength(1);
+    expect(screen.getByText('9:00 am · Sent')).toBeOnTheScreen();
+  });
+
+  it('keeps it on screen when the next fetch fails', async () => {
+    const { server } = await renderOwnThread();
+    server.setHandler('GET /messages', () => buildRefusal(503, 'database_unavailable'));
+
+    await sendMessage();
+
+    expect(screen.getByText('9:00 am · Sent')).toBeOnTheScreen();
+  });
+
+  it('keeps an unsent one across a restart', async () => {
+    const phone = await renderOwnThread();
+    await setValue(phone.services.isOnline, false);
+    await sendMessage();
+
+    await restartApp(phone);
+    await openTab('Messages');
+    await pressButton('View');
+
+    expect(screen.getByText('Running late')).toBeOnTheScreen();
+    expect(getButton('Retry sending')).toBeOnTheScreen();
+  });
+
+  it('sends queued ones in order on reconnecting', async () => {
+    const { services, serverMessages } = await renderOwnThread();
+    await setValue(services.isOnline, false);
+    await sendMessage('First');
+    await sendMessage('Second');
+
+    await setValue(services.isOnline, true);
+
+    expect(serverMessages).toMatchObject([{ body: 'Second' }, { body: 'First' }]);
+  });
+
+  it('is not blocked by a refused one', async () => {
+    const { server, serverMessages } = await renderOwnThread();
+    server.interceptOnce('POST /messages', () => buildRefusal(404, 'not_found'));
+    await sendMessage('First');
+
+    await sendMessage('Second');
+
+    expect(screen.getByText('Couldn’t be delivered')).toBeOnTheScreen();
+    expect(serverMessages).toMatchObject([{ body: 'Second' }]);
+  });
+
+  it('does not send a deleted one', async () => {
+    const { services, serverMessages } = await renderOwnThread();
+    await setValue(services.isOnline, false);
+    await sendMessage();
+
+    await pressButton('Delete');
+    await pressButton('Delete message');
+    await setValue(services.isOnline, true);
+
+    expect(serverMessages).toEqual([]);
+  });
+});
+
+describe('the compose box', () => {
+  it('allows 1,000 emoji', async () => {
+    await renderOwnThread();
+
+    await fillField('Message', '😀'.repeat(1000));
+
+    expect(screen.getByText('1000 / 1000')).toBeOnTheScreen();
+    expect(getButton('Send')).toBeEnabled();
+  });
+
+  it('blocks 1,001 emoji', async () => {
+    await renderOwnThread();
+
+    await fillField('Message', '😀'.repeat(1001));
+
+    expect(screen.getByText('1 character too many')).toBeOnTheScreen();
+    expect(getButton('Send')).toBeDisabled();
+  });
+
+  it('keeps typed text across a restart', async () => {
+    const phone = await renderOwnThread();
+    await fillField('Message', 'About Friday');
+    await waitForCacheWrite();
+
+    await restartApp(phone);
+    await openOwnThread();
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('About Friday');
+  });
+});
+
+describe('receiving a message', () => {
+  it('adds it to the open thread without a notification', async () => {
+    const { serverMessages } = await renderOwnThread();
+
+    serverMessages.unshift(buildMessage());
+    await advanceTime(3000);
+
+    expect(screen.getByText('See you at nine')).toBeOnTheScreen();
+  });
+
+  it('shows the tab badge without a notification', async () => {
+    const { serverMessages } = await renderAppWithMessages();
+
+    serverMessages.unshift(buildMessage());
+    await advanceTime(10_000);
+
+    expect(screen.getByLabelText('Messages, 1 new')).toBeOnTheScreen();
+  });
+
+  it('marks it as read in the open thread', async () => {
+    const message = buildMessage();
+
+    const { server } = await renderOwnThread([message]);
+
+    expect(server.listRequests(`POST /messages/${message.id}/read`)).toHaveLength(1);
+  });
+
+  it('does not mark it as read in the background', async () => {
+    const { server, serverMessages, services } = await renderOwnThread();
+    const message = buildMessage();
+    await setValue(services.isOnline, false);
+    await setValue(services.isForeground, false);
+
+    serverMessages.unshift(message);
+    await setValue(services.isOnline, true);
+
+    expect(screen.getByText('See you at nine')).toBeOnTheScreen();
+    expect(server.listRequests(`POST /messages/${message.id}/read`)).toEqual([]);
+  });
+});
+
+describe('a thread', () => {
+  it('has one separator for each business date', async () => {
+    await renderOwnThread([
+      buildMessage({ sentAt: toTestInstant('08:00') }),
+      buildMessage({ sentAt: toTestInstant('00:01') }),
+      buildMessage({ sentAt: toTestInstant('23:59', '2027-03-07') }),
+      buildMessage({ sentAt: toTestInstant('12:00', '2026-03-07') }),
+    ]);
+
+    const separators = screen.getAllByText(/^(Today|Yesterday|7 March 2026)$/);
+
+    expect(separators.map((separator) => separator.props.children)).toEqual([
+      'Today',
+      'Yesterday',
+      '7 March 2026',
+    ]);
+  });
+
+  it('loads earlier messages', async () => {
+    const { server } = await renderAppWithMessages();
+    const firstPage = { items: [buildMessage()], nextCursor: 'next' };
+    const secondPage = buildPage([buildMessage({ body: 'Welcome aboard' })]);
+    server.setHandler('GET /messages', ({ query }) => (query.cursor ? secondPage : firstPage));
+    await openOwnThread();
+
+    await pressButton('Earlier messages');
+
+    expect(screen.getByText('Welcome aboard')).toBeOnTheScreen();
+  });
+
+  it('shows a manager which other manager replied', async () => {
+    const phone = await createSignedInPhone({ role: 'manager' });
+    const lastMessage = buildMessage({ threadEmployeeId: COLLEAGUE_PROFILE.id });
+    addMessageRoutes(phone.server, [lastMessage]);
+    phone.server.setItems('/message-threads', [
+      { employee: COLLEAGUE_PROFILE, lastMessage, unreadCount: 0 },
+    ]);
+    await renderApp(phone);
+    await openTab('Messages');
+
+    await pressButton(/Tom Okafor/);
+
+    expect(screen.getByText('Grace Chen')).toBeOnTheScreen();
+  });
+
+  it('warns when no manager would receive it', async () => {
+    const { server } = await renderAppWithMessages();
+    server.setHandler('GET /messages/recipient-count', () => ({ recipientCount: 0 }));
+
+    await openOwnThread();
+
+    expect(screen.getByText(/no manager on Shiftlark yet/)).toBeOnTheScreen();
+  });
+});
