@@ -19,7 +19,7 @@ function buildLargeTeam(): TeamMember[] {
     STAFF.map(({ employee: { lastName } }) => ({ firstName, lastName })),
   );
   return names.map((name, index) => {
-    const venue = VENUE_POSITIONS[index % 24 === 0 ? 'The Wharf' : 'Harbour St'];
+    const venue = VENUE_POSITIONS[index % 9 === 0 ? 'The Wharf' : 'Harbour St'];
     const offsetDegrees = 0.00004 * Math.sqrt(index);
     const event = {
       id: randomUUID(),
@@ -30,15 +30,17 @@ function buildLargeTeam(): TeamMember[] {
       lng: venue.lng + offsetDegrees * Math.cos(index),
       accuracyM: 12,
     } as const;
+    const isOnBreak = index % 4 === 1;
+    const breakEvent = { ...event, id: randomUUID(), kind: 'break_on' } as const;
     return {
       ...name,
       id: randomUUID(),
       externalId: String(2000 + index),
-      state: 'on_shift',
+      state: isOnBreak ? 'on_break' : 'on_shift',
       start: event.at,
       end: null,
       date: event.date,
-      clockEvents: [event],
+      clockEvents: isOnBreak ? [event, breakEvent] : [event],
     };
   });
 }

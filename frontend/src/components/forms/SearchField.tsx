@@ -1,5 +1,5 @@
 import { MAX_SEARCH_LENGTH } from '@shiftlark/domain/schemas/staff';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import {
@@ -21,8 +21,11 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
   const { colors } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = isFocused ? colors.primary : colors.outline;
+
   return (
-    <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+    <View style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
       <Icon name="magnify" color={colors.onSurfaceVariant} />
       <TextInput
         role="searchbox"
@@ -31,6 +34,8 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         placeholderTextColor={colors.onSurfaceVariant}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
         autoComplete="off"
@@ -60,5 +65,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     fontFamily: fontFamilies.regular,
     fontSize: 16,
+    // The field's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 });

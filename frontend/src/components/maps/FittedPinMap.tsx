@@ -7,11 +7,9 @@ import { useServices } from '../../contexts/ServicesContext';
 import type { MapCamera, MapMarker } from '../../services/PinMap';
 import { IconAction } from '../forms/IconAction';
 import { Card } from '../layouts/Card';
-import { fitCamera, isSameView } from './cameraFit';
+import { fitCamera, isSameView, zoomCameraTo } from './cameraFit';
 import { buildMapShapes, type MapArea } from './mapShapes';
 import { layOutPins, MAP_HEIGHT } from './pinLayout';
-
-const CLUSTER_ZOOM_FACTOR = 4;
 
 interface FittedPinMapProps {
   /** At least one, each at its true position. */
@@ -44,7 +42,7 @@ export function FittedPinMap({ pins, areas }: FittedPinMapProps): ReactNode {
     accessibilityLabel: `${pinCount} pins. Zoom in`,
     tone: 'primary',
     isCluster: true,
-    onPress: () => moveCamera({ center: coordinate, scale: camera.scale * CLUSTER_ZOOM_FACTOR }),
+    onPress: () => moveCamera(zoomCameraTo(coordinate, camera)),
   }));
 
   return (

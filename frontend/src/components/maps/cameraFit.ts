@@ -11,9 +11,12 @@ import { type Disc, groupPins, type Positioned } from './pinLayout';
 
 const EDGE_PADDING = 10;
 /** The closest fitted view still shows the streets around a building. */
-const MIN_METERS_PER_POINT = 0.4;
+const MIN_FITTED_METERS_PER_POINT = 0.4;
 /** An approximate position's circle is kilometres wide, and fitting it would hide all detail. */
 const MAX_FITTED_RADIUS_M = 500;
+/** Beyond this a device's map may stop zooming, and the pins would be laid out for another scale. */
+const MIN_ZOOMED_METERS_PER_POINT = 0.15;
+const ZOOM_IN_FACTOR = 4;
 const ZOOM_OUT_FACTOR = 0.9;
 const SAME_VIEW_MAX_OFFSET = 24;
 const SAME_VIEW_MAX_ZOOM_LEVELS = 0.3;
@@ -37,13 +40,15 @@ function toDisc({ center, radiusM }: CircleGeometry, camera: MapCamera): Disc {
   return { ...toPoint(center, camera), radius };
 }
 
-/** Returns the closest camera that shows `coordinates` as points without a size. */
-function fitCoordinates(coordinates: Coordinate[], size: MapSize): MapCamera {
-  const [origin] = coordinates;
-  if (!origin) throw new RangeError('coordinates must not be empty');
+function fitCircles(circles: CircleGeometry[], size: MapSize): MapCamera {
+  const origin = circles[0]?.center;
+  if (!origin) throw new RangeError('circles must not be empty');
 
-  const camera = { center: origin, scale: getMetersPerDegree(origin) / MIN_METERS_PER_POINT };
-  const bounds = getBounds(coordinates.map((center) => toDisc({ center, radiusM: 0 }, camera)));
+  const camera = {
+    center: origin,
+    scale: getMetersPerDegree(origin) / MIN_FITTED_METERS_PER_POINT,
+  };
+  const bounds = getBounds(circles.map((circle) => toDisc(circle, camera)));
   return {
     center: toCoordinate(bounds.center, camera),
     scale: camera.scale * Math.min(1, size.width / bounds.width, size.height / bounds.height),
@@ -56,13 +61,13 @@ function fitCoordinates(coordinates: Coordinate[], size: MapSize): MapCamera {
  */
 export function fitCamera(pins: Positioned[], circles: CircleGeometry[], size: MapSize): MapCamera {
   const worldScale = size.width / 360;
-  const coordinates = [
-    ...pins.map((pin) => pin.coordinate),
-    ...circles.map((circle) => circle.center),
+  const groundCircles = [
+    ...pins.map((pin) => ({ center: pin.coordinate, radiusM: 0 })),
+    ...circles,
   ];
 
   function zoomOutToFit(camera: MapCamera): MapCamera {
-    const circleDiscs = circles.map((circle) => toDisc(circle, camera));
+    const circleDiscs = groundCircles.map((circle) => toDisc(circle, camera));
     const bounds = getBounds([...groupPins(pins, camera), ...circleDiscs]);
     const isFitted = bounds.width <= size.width && bounds.height <= size.height;
     return isFitted || camera.scale <= worldScale
@@ -70,7 +75,12 @@ export function fitCamera(pins: Positioned[], circles: CircleGeometry[], size: M
       : zoomOutToFit({ ...camera, scale: camera.scale * ZOOM_OUT_FACTOR });
   }
 
-  return zoomOutToFit(fitCoordinates(coordinates, size));
+  return zoomOutToFit(fitCircles(groundCircles, size));
+}
+
+export function zoomCameraTo(center: Coordinate, { scale }: MapCamera): MapCamera {
+  const maxScale = Math.max(scale, getMetersPerDegree(center) / MIN_ZOOMED_METERS_PER_POINT);
+  return { center, scale: Math.min(scale * ZOOM_IN_FACTOR, maxScale) };
 }
 
 /** Compares with a tolerance, because a device's map settles near a camera, not exactly on it. */

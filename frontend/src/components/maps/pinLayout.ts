@@ -1,4 +1,4 @@
-import { partition, sortBy } from 'es-toolkit/array';
+import { minBy, partition, pull, sortBy } from 'es-toolkit/array';
 
 import type { Coordinate, MapCamera, MapSize } from '../../services/PinMap';
 import { calculateDistance, type Point, toCoordinate, toPoint } from './mapProjection';
@@ -21,15 +21,17 @@ export interface Disc extends Point {
   radius: number;
 }
 
-/** Pins that would overlap, with the disc that they occupy once they are spread out. */
+/** Pins that would overlap, with the disc that they occupy. */
 interface PinGroup<Pin> extends Disc {
-  members: { pin: Pin; index: number }[];
+  members: { pin: Pin; index: number; point: Point }[];
+  /** Whether one marker stands for the pins. Otherwise they are spread out. */
+  isCluster?: boolean;
 }
 
 export interface PinLayout<Pin> {
   /** `displayCoordinate` differs from the pin's own coordinate only if `isDisplaced`. */
   placements: { pin: Pin; displayCoordinate: Coordinate; isDisplaced: boolean }[];
-  /** Groups with too many pins to spread out. */
+  /** Groups that have no room to spread out. */
   clusters: { coordinate: Coordinate; pinCount: number }[];
 }
 
@@ -46,54 +48,96 @@ function getSpreadOffset(index: number, pinCount: number): { distance: number; a
   return { distance: turnCount * SPIRAL_SPACING, angle: turnCount * 2 * Math.PI };
 }
 
-function getGroupRadius(pinCount: number): number {
-  if (pinCount > MAX_SPIRAL_PIN_COUNT) return PIN_TOUCH_DIAMETER / 2;
+function getSpreadRadius(pinCount: number): number {
   return getSpreadOffset(pinCount - 1, pinCount).distance + PIN_DIAMETER / 2;
 }
 
-function mergeGroups<Pin>(left: PinGroup<Pin>, right: PinGroup<Pin>): PinGroup<Pin> {
-  const members = left.members.concat(right.members);
-  const rightWeight = right.members.length / members.length;
-  return {
-    members,
-    x: left.x + (right.x - left.x) * rightWeight,
-    y: left.y + (right.y - left.y) * rightWeight,
-    radius: getGroupRadius(members.length),
-  };
+function areOverlapping(left: Disc, right: Disc): boolean {
+  return calculateDistance(left, right) < left.radius + right.radius;
 }
 
-/** A merged group is larger, so it is added again in case it now overlaps another. */
-function addGroup<Pin>(groups: PinGroup<Pin>[], newGroup: PinGroup<Pin>): PinGroup<Pin>[] {
-  const overlappingGroup = groups.find(
-    (group) => calculateDistance(group, newGroup) < group.radius + newGroup.radius,
-  );
-  if (!overlappingGroup) return [...groups, newGroup];
-  return addGroup(
-    groups.filter((group) => group !== overlappingGroup),
-    mergeGroups(overlappingGroup, newGroup),
-  );
+/** Merges `groups` until none overlap. `getRadius` gives a merged group's radius. */
+function mergeGroups<Pin>(
+  groups: PinGroup<Pin>[],
+  getRadius: (pinCount: number) => number,
+): PinGroup<Pin>[] {
+  const mergedGroups: PinGroup<Pin>[] = [];
+
+  function addGroup(group: PinGroup<Pin>): void {
+    const neighbor = mergedGroups.find((candidate) => areOverlapping(candidate, group));
+    if (!neighbor) {
+      mergedGroups.push(group);
+      return;
+    }
+    mergedGroups.splice(mergedGroups.indexOf(neighbor), 1);
+    const members = neighbor.members.concat(group.members);
+    const weight = group.members.length / members.length;
+    // The merged group has moved and may have grown, so it can overlap another.
+    addGroup({
+      members,
+      x: neighbor.x + (group.x - neighbor.x) * weight,
+      y: neighbor.y + (group.y - neighbor.y) * weight,
+      radius: getRadius(members.length),
+    });
+  }
+
+  groups.forEach(addGroup);
+  return mergedGroups;
 }
 
-/** Partitions `pins` into groups whose discs do not overlap. */
+/** Merges adjacent pins into clusters, then spreads out each cluster that has room. */
+function clusterGroups<Pin>(singlePinGroups: PinGroup<Pin>[]): PinGroup<Pin>[] {
+  const groups = mergeGroups(singlePinGroups, () => PIN_TOUCH_DIAMETER / 2);
+  for (const [index, group] of groups.entries()) {
+    const expandedGroup = { ...group, radius: getSpreadRadius(group.members.length) };
+    const hasRoom =
+      group.members.length <= MAX_SPIRAL_PIN_COUNT &&
+      groups.every((other) => other === group || !areOverlapping(other, expandedGroup));
+    groups[index] = hasRoom ? expandedGroup : { ...group, isCluster: true };
+  }
+  return groups;
+}
+
+/** Partitions `pins` into groups that do not overlap. Pins that fit one spiral form no cluster. */
 export function groupPins<Pin extends Positioned>(pins: Pin[], camera: MapCamera): PinGroup<Pin>[] {
-  return pins
-    .map((pin, index) => ({
-      ...toPoint(pin.coordinate, camera),
-      radius: getGroupRadius(1),
-      members: [{ pin, index }],
-    }))
-    .reduce<PinGroup<Pin>[]>(addGroup, []);
+  const singlePinGroups = pins.map((pin, index) => {
+    const point = toPoint(pin.coordinate, camera);
+    return { x: point.x, y: point.y, radius: PIN_DIAMETER / 2, members: [{ pin, index, point }] };
+  });
+  return pins.length <= MAX_SPIRAL_PIN_COUNT
+    ? mergeGroups(singlePinGroups, getSpreadRadius)
+    : clusterGroups(singlePinGroups);
 }
 
-function spreadGroup<Pin>(group: PinGroup<Pin>, camera: MapCamera): PinLayout<Pin>['placements'] {
-  return sortBy(group.members, ['index']).map(({ pin }, index) => {
-    const { distance, angle } = getSpreadOffset(index, group.members.length);
-    const point = {
-      x: group.x + distance * Math.sin(angle),
-      y: group.y - distance * Math.cos(angle),
-    };
-    return { pin, displayCoordinate: toCoordinate(point, camera), isDisplaced: distance > 0 };
+function listSpreadPoints({ x, y, members }: PinGroup<unknown>): Point[] {
+  return members.map((_, index) => {
+    const { distance, angle } = getSpreadOffset(index, members.length);
+    return { x: x + distance * Math.sin(angle), y: y - distance * Math.cos(angle) };
   });
+}
+
+/**
+ * Gives each pin the nearest free point, outermost pin first, so that few of their lines cross.
+ * Distances are rounded so that coincident pins tie, and take the points in order.
+ */
+function spreadGroup<Pin>(group: PinGroup<Pin>, camera: MapCamera): PinLayout<Pin>['placements'] {
+  const freePoints = listSpreadPoints(group);
+  const outermostFirst = sortBy(group.members, [
+    ({ point }) => -Math.round(calculateDistance(group, point)),
+    'index',
+  ]);
+  const assignments = outermostFirst.map((member) => {
+    const displayPoint =
+      minBy(freePoints, (point) => Math.round(calculateDistance(member.point, point))) ?? group;
+    pull(freePoints, [displayPoint]);
+    return { ...member, displayPoint };
+  });
+
+  return sortBy(assignments, ['index']).map(({ pin, displayPoint }) => ({
+    pin,
+    displayCoordinate: toCoordinate(displayPoint, camera),
+    isDisplaced: group.members.length > 1,
+  }));
 }
 
 /**
@@ -109,13 +153,13 @@ export function layOutPins<Pin extends Positioned>(
     const { x, y } = toPoint(pin.coordinate, camera);
     return Math.abs(x) <= size.width && Math.abs(y) <= size.height;
   });
-  const [largeGroups, smallGroups] = partition(
+  const [clusteredGroups, expandedGroups] = partition(
     groupPins(nearbyPins, camera),
-    (group) => group.members.length > MAX_SPIRAL_PIN_COUNT,
+    (group) => group.isCluster === true,
   );
   return {
-    placements: smallGroups.flatMap((group) => spreadGroup(group, camera)),
-    clusters: largeGroups.map((group) => ({
+    placements: expandedGroups.flatMap((group) => spreadGroup(group, camera)),
+    clusters: clusteredGroups.map((group) => ({
       coordinate: toCoordinate(group, camera),
       pinCount: group.members.length,
     })),

@@ -1,6 +1,7 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { type TeamMember, teamMemberSchema } from '@shiftlark/domain/schemas/team';
 import { type QueryObserverBaseResult, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useSession } from '../../contexts/SessionContext';
@@ -15,6 +16,13 @@ export function useTeamToday(): QueryObserverBaseResult<TeamMember[]> {
     queryKey: [...clockQueryKeys.all, 'teamToday'],
     queryFn: () => api.getAllItems('/team/today', teamMemberSchema),
   });
-  const isFromEarlierDate = toBusinessDate(new Date(query.dataUpdatedAt), timezone) < today;
+  const { data, dataUpdatedAt, refetch } = query;
+  const isFromEarlierDate =
+    data !== undefined && toBusinessDate(new Date(dataUpdatedAt), timezone) < today;
+
+  useEffect(() => {
+    if (isFromEarlierDate) void refetch({ cancelRefetch: false });
+  }, [isFromEarlierDate, refetch]);
+
   return isFromEarlierDate ? { ...query, data: undefined } : query;
 }

@@ -1,4 +1,4 @@
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
 import { memo, type ReactNode } from 'react';
@@ -11,10 +11,19 @@ import { type BusinessTime, useBusinessTime } from '../../contexts/BusinessTimeC
 import { useAppNavigation } from '../../navigation/routes';
 import { ATTENDANCE_APPEARANCES } from './attendanceAppearance';
 
-function describeTimes({ state, start, end }: TeamMember, businessTime: BusinessTime): string {
+/** Formats as "9:00 am", "10:00 pm yesterday" or "Mon 8 Mar, 9:00 am". */
+function formatStart(start: string, businessTime: BusinessTime): string {
   const { today, timezone, formatTime, formatDateTime } = businessTime;
-  const startText =
-    toBusinessDate(start, timezone) === today ? formatTime(start) : formatDateTime(start);
+  const date = toBusinessDate(start, timezone);
+  if (date === today) return formatTime(start);
+  return date === addCalendarDays(today, -1)
+    ? `${formatTime(start)} yesterday`
+    : formatDateTime(start);
+}
+
+function describeTimes({ state, start, end }: TeamMember, businessTime: BusinessTime): string {
+  const { formatTime } = businessTime;
+  const startText = formatStart(start, businessTime);
   if (end === null) return `Since ${startText}`;
   return state === 'finished' ? `${startText} – ${formatTime(end)}` : `Rostered ${startText}`;
 }

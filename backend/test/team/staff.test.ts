@@ -1,0 +1,155 @@
+import { describe, expect } from 'vitest';
+
+import { requireSuccess } from '../../../dev/harness/apiClient';
+import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
+import { listAuditEntries } from '../support/auditEntries';
+import { it } from '../support/fixtures';
+
+const FORMER_EMPLOYEE = {
+  externalId: 'X-9',
+  firstName: 'Ben',
+  lastName: 'Taufa',
+  employmentEndDate: '2027-03-09',
+};
+const SEARCHED_EMPLOYEES = [
+  { externalId: 'X-1042', firstName: 'Zoë', lastName: "O'Brien" },
+  { externalId: 'X_7', firstName: '하나', lastName: '김' },
+  FORMER_EMPLOYEE,
+];
+
+function publishEmployees(connector, employees) {
+  return requireSuccess(connector.put('/connector/employees', { employees }));
+}
+
+async function listFirstNames(manager, search = '') {
+  const { items } = await requireSuccess(manager.get(`/staff?${new URLSearchParams({ search })}`));
+  return items.map((member) => member.firstName);
+}
+
+function issueCode(caller, employee) {
+  return caller.post(`/staff/${employee.id}/activation-codes`, {});
+}
+
+describe('GET /staff', () => {
+  it('lists current employees by name, ignoring case', async ({ manager, connector }) => {
+    await publishEmployees(connector, [
+      { externalId: 'X-1', firstName: 'Tom', lastName: 'Okafor' },
+      { externalId: 'X-2', firstName: 'aisha', lastName: '' },
+      FORMER_EMPLOYEE,
+    ]);
+
+    expect(await listFirstNames(manager)).toEqual(['aisha', 'Grace', 'Tom']);
+  });
+
+  it('lists each of 60 employees with one name once over two pages', async ({
+    manager,
+    connector,
+  }) => {
+    await publishEmployees(
+      connector,
+      Array.from({ length: 60 }, (_, index) => ({
+        externalId: `X-${index}`,
+        firstName: 'Sam',
+        lastName: '',
+      })),
+    );
+
+    const firstPage = await requireSuccess(manager.get('/staff'));
+    const secondPage = await requireSuccess(manager.get(`/staff?cursor=${firstPage.nextCursor}`));
+
+    const ids = [...firstPage.items, ...secondPage.items].map((member) => member.id);
+    expect([ids.length, new Set(ids).size, secondPage.nextCursor]).toEqual([61, 61, null]);
+  });
+
+  it.for([
+    ['BRIEN zo', ['Zoë']],
+    ['zoe o’brien', ['Zoë']],
+    ['x-104', ['Zoë']],
+    ['김', ['하나']],
+    ['taufa', ['Ben']],
+    ['_', ['하나']],
+    ['%', []],
+    ['\\', []],
+  ])('searching for %s finds %j', async ([search, expectedNames], { manager, connector }) => {
+    await publishEmployees(connector, SEARCHED_EMPLOYEES);
+
+    expect(await listFirstNames(manager, search)).toEqual(expectedNames);
+  });
+
+  it('does not search other businesses', async ({ business, otherBusinessManager }) => {
+    await publishTestEmployee(business, FORMER_EMPLOYEE);
+
+    expect(await listFirstNames(otherBusinessManager, 'taufa')).toEqual([]);
+  });
+
+  it.for(['search=%00', 'cursor=x'])('answers 400 to %s', async (query, { manager }) => {
+    expect(await manager.get(`/staff?${query}`)).toMatchObject({ status: 400 });
+  });
+
+  it('answers 403 to an employee', async ({ employee }) => {
+    expect(await employee.get('/staff')).toMatchObject({ status: 403 });
+  });
+});
+
+describe('GET /staff/{id}', () => {
+  it('returns the employee without their personal details', async ({ manager, employee }) => {
+    expect(await requireSuccess(manager.get(`/staff/${employee.id}`))).toEqual({
+      id: employee.id,
+      externalId: employee.externalId,
+      role: 'employee',
+      firstName: 'Priya',
+      lastName: 'Nair',
+      defaultBreakMinutes: 30,
+      employmentEndDate: null,
+      activatedAt: '2027-03-10T07:00:00.000Z',
+    });
+  });
+
+  it("answers 404 to another business's manager", async ({ otherBusinessManager, employee }) => {
+    expect(await otherBusinessManager.get(`/staff/${employee.id}`)).toMatchObject({ status: 404 });
+  });
+
+  it('answers 403 to an employee', async ({ employee, colleague }) => {
+    expect(await employee.get(`/staff/${colleague.id}`)).toMatchObject({ status: 403 });
+  });
+});
+
+describe('POST /staff/{id}/activation-codes', () => {
+  it('issues a code that activates the account', async ({ api, manager, employee }) => {
+    const { activationCode } = await requireSuccess(issueCode(manager, employee));
+
+    const response = await api.anonymous.post('/auth/activate', {
+      ...employee.credentials,
+      activationCode,
+    });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('writes an audit entry that names the manager', async ({
+    api,
+    business,
+    manager,
+    employee,
+  }) => {
+    await issueCode(manager, employee);
+
+    expect(await listAuditEntries(api, business, 'activation_code.issued')).toContainEqual(
+      expect.objectContaining({ actorEmployeeId: manager.id, subjectEmployeeId: employee.id }),
+    );
+  });
+
+  it('answers 403 for a manager’s account', async ({ business, manager }) => {
+    const otherManager = await createTestEmployee(business, { role: 'manager' });
+
+    expect(await issueCode(manager, otherManager)).toMatchObject({ status: 403 });
+  });
+
+  it("answers 404 to another business's manager", async ({ otherBusinessManager, employee }) => {
+    expect(await issueCode(otherBusinessManager, employee)).toMatchObject({ status: 404 });
+  });
+
+  it('answers 403 to an employee', async ({ employee }) => {
+    expect(await issueCode(employee, employee)).toMatchObject({ status: 403 });
+  });
+});

@@ -1,0 +1,126 @@
+import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { describe, expect } from 'vitest';
+
+import { requireSuccess } from '../../../dev/harness/apiClient';
+import { publishTestEmployee } from '../../../dev/harness/testAccounts';
+import { syncClockEvents } from '../support/clockRequests';
+import { it } from '../support/fixtures';
+import { buildPublishedShift, publishShifts } from '../support/rosterRequests';
+
+const TODAY = '2027-03-10';
+const YESTERDAY = '2027-03-09';
+
+async function listTeam(manager) {
+  const { items } = await requireSuccess(manager.get('/team/today'));
+  return items;
+}
+
+function publishTodayShift(connector, employee, overrides = {}) {
+  const times = { start: toTestInstant('17:00', TODAY), end: toTestInstant('21:00', TODAY) };
+  return publishShifts(connector, [buildPublishedShift(employee, { ...times, ...overrides })]);
+}
+
+describe('GET /team/today', () => {
+  it('lists the presses of an unrostered employee in order, without the auto_break', async ({
+    manager,
+    employee,
+  }) => {
+    await syncClockEvents(employee, buildWorkPeriod({ date: TODAY, start: '09:00', end: '17:00' }));
+
+    expect(await listTeam(manager)).toMatchObject([
+      {
+        firstName: 'Priya',
+        state: 'finished',
+        clockEvents: [
+          { kind: 'shift_on', lat: -33.8587, lng: 151.2086, accuracyM: 12 },
+          { kind: 'shift_off' },
+        ],
+      },
+    ]);
+  });
+
+  it('lists a rostered employee with no events first', async ({
+    manager,
+    employee,
+    colleague,
+    connector,
+  }) => {
+    await syncClockEvents(employee, buildWorkPeriod({ date: TODAY, start: '09:00' }));
+    await publishTodayShift(connector, colleague);
+
+    expect(await listTeam(manager)).toMatchObject([
+      { firstName: 'Tom', state: 'not_clocked_on', clockEvents: [] },
+      { firstName: 'Priya', state: 'on_shift' },
+    ]);
+  });
+
+  it.for([YESTERDAY, '2027-03-01'])(
+    'lists a work period that is open since %s',
+    async (date, { manager, employee }) => {
+      await syncClockEvents(employee, buildWorkPeriod({ date, start: '22:00' }));
+
+      expect(await listTeam(manager)).toMatchObject([
+        { state: 'on_shift', date, clockEvents: [{ kind: 'shift_on' }] },
+      ]);
+    },
+  );
+
+  it("lists this morning's shift_off beside tonight's shift_on", async ({ manager, employee }) => {
+    await syncClockEvents(employee, [
+      ...buildWorkPeriod({ date: YESTERDAY, start: '18:00', end: '02:00' }),
+      ...buildWorkPeriod({ date: TODAY, start: '17:55' }),
+    ]);
+
+    expect(await listTeam(manager)).toMatchObject([
+      { date: TODAY, clockEvents: [{ kind: 'shift_off' }, { kind: 'shift_on' }] },
+    ]);
+  });
+
+  it('omits rejected events', async ({ manager, employee }) => {
+    await syncClockEvents(
+      employee,
+      buildWorkPeriod({ date: TODAY, start: '09:00', breaks: [['23:00']] }),
+    );
+
+    expect(await listTeam(manager)).toMatchObject([
+      { state: 'on_shift', clockEvents: [{ kind: 'shift_on' }] },
+    ]);
+  });
+
+  it('omits work that ended yesterday', async ({ manager, employee }) => {
+    await syncClockEvents(
+      employee,
+      buildWorkPeriod({ date: YESTERDAY, start: '15:00', end: '23:59' }),
+    );
+
+    expect(await listTeam(manager)).toEqual([]);
+  });
+
+  it('omits a cancelled shift', async ({ manager, employee, connector }) => {
+    await publishTodayShift(connector, employee);
+    await publishTodayShift(connector, employee, { cancelled: true });
+
+    expect(await listTeam(manager)).toEqual([]);
+  });
+
+  it("omits a former employee's shift", async ({ business, manager, employee, connector }) => {
+    await publishTodayShift(connector, employee);
+    await publishTestEmployee(business, {
+      externalId: employee.externalId,
+      employmentEndDate: YESTERDAY,
+    });
+
+    expect(await listTeam(manager)).toEqual([]);
+  });
+
+  it('omits other businesses', async ({ otherBusinessManager, employee, connector }) => {
+    await publishTodayShift(connector, employee);
+    await syncClockEvents(employee, buildWorkPeriod({ date: TODAY, start: '17:00' }));
+
+    expect(await listTeam(otherBusinessManager)).toEqual([]);
+  });
+
+  it('answers 403 to an employee', async ({ employee }) => {
+    expect(await employee.get('/team/today')).toMatchObject({ status: 403 });
+  });
+});
