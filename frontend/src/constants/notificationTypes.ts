@@ -9,7 +9,7 @@ export const NOTIFICATION_TYPE_APPEARANCE: Record<
 > = {
   roster_change: {
     name: 'Roster changes',
-    description: 'New, moved or cancelled shifts',
+    description: 'When your shifts change',
     icon: 'calendar-text-outline',
   },
   available_shift: {
@@ -24,8 +24,8 @@ export const NOTIFICATION_TYPE_APPEARANCE: Record<
   },
   message: { name: 'Messages', description: 'New messages and replies', icon: 'message-outline' },
   request_update: {
-    name: 'Requests',
-    description: 'Shift, timesheet and detail requests',
+    name: 'Request updates',
+    description: 'Requests and their answers',
     icon: 'clipboard-check-outline',
   },
 };

@@ -80,6 +80,15 @@ export class Session {
     return profile;
   }
 
+  /** Sends the queue and receives waiting notifications. Resolves with whether sending succeeded. */
+  async synchronizeRecords(): Promise<boolean> {
+    const [isQueueSent] = await Promise.all([
+      this.syncEngine.requestSync(),
+      this.notificationReceiver.receivePending(),
+    ]);
+    return isQueueSent;
+  }
+
   async changePassword(input: PasswordChangeInput): Promise<void> {
     this.isChangingPassword = true;
     try {

@@ -1,0 +1,180 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { issueFakeToken } from '../../../dev/fakes/inMemoryAccountRoutes';
+import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import {
+  advanceTime,
+  fillField,
+  flushPendingWork,
+  getButton,
+  pressButton,
+  pressElement,
+  selectAccountMenuItem,
+  setTime,
+  setValue,
+} from '../support/actions';
+import {
+  createSignedInPhone,
+  POLL_INTERVAL_MS,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+} from '../support/testPhone';
+
+// Testing Library's toBeChecked does not recognize Android's native switch.
+const SWITCH_VALUE_PROP = Platform.select({ android: 'on', ios: 'value' });
+
+async function renderSettings() {
+  const phone = await renderSignedInApp();
+  await selectAccountMenuItem('Settings');
+  return phone;
+}
+
+async function submitPasswordChange(newPassword = 'a new password') {
+  await pressButton('Change password');
+  await fillField('Current password', 'the old password');
+  await fillField('New password', newPassword);
+  await pressButton('Save password');
+}
+
+function acceptPasswordChange({ server, profile }, responseDelayMs = 0) {
+  server.setHandler('POST /auth/change-password', () => {
+    server.profilesByToken.clear();
+    const response = issueFakeToken(server, profile);
+    return new Promise((resolve) => setTimeout(resolve, responseDelayMs, response));
+  });
+}
+
+describe('notification settings', () => {
+  it('saves a toggle on the server', async () => {
+    const { server } = await renderSettings();
+
+    fireEvent(screen.getByLabelText('Pay slips'), 'valueChange', false);
+    await flushPendingWork();
+
+    expect(server.listRequests('POST /me/notification-settings')).toMatchObject([
+      { body: { type: 'payroll_complete', isEnabled: false } },
+    ]);
+  });
+
+  it('inverts a toggle when its row is pressed', async () => {
+    await renderSettings();
+
+    await pressElement(screen.getByText('Pay slips'));
+
+    expect(screen.getByLabelText('Pay slips')).toHaveProp(SWITCH_VALUE_PROP, false);
+  });
+
+  it('reverts a toggle that could not be saved', async () => {
+    const { services } = await renderSettings();
+    await setValue(services.isOnline, false);
+
+    await pressElement(screen.getByText('Pay slips'));
+
+    expect(screen.getByLabelText('Pay slips')).toHaveProp(SWITCH_VALUE_PROP, true);
+    expect(screen.getByText(/^Not saved\. Can’t reach Shiftlark/)).toBeOnTheScreen();
+  });
+
+  it('says when registration failed', async () => {
+    const phone = await createSignedInPhone();
+    phone.server.setHandler('PUT /me/push-token', () => buildRefusal(503, 'unavailable'));
+    await renderApp(phone);
+
+    await selectAccountMenuItem('Settings');
+
+    expect(screen.getByText('Notifications aren’t connected')).toBeOnTheScreen();
+  });
+
+  it("says when the permission was refused in the phone's settings", async () => {
+    const { services } = await renderSettings();
+    await setValue(services.isForeground, false);
+    services.notificationDisplay.permission.set('denied');
+
+    await setValue(services.isForeground, true);
+
+    expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  });
+});
+
+describe('Sync now', () => {
+  it('shows its success and time', async () => {
+    await renderSettings();
+    await setTime('11:30');
+
+    await pressButton('Sync now');
+
+    expect(screen.getByText('Everything is up to date.')).toBeOnTheScreen();
+    expect(screen.getByText('Last synced: Today, 11:30 am')).toBeOnTheScreen();
+  });
+
+  it('fails offline even with an empty queue, and keeps the earlier time', async () => {
+    const { services } = await renderSettings();
+    await setValue(services.isOnline, false);
+    await setTime('11:30');
+
+    await pressButton('Sync now');
+
+    expect(screen.getByText(/^Can’t reach Shiftlark/)).toBeOnTheScreen();
+    expect(screen.getByText('Last synced: Today, 9:00 am')).toBeOnTheScreen();
+  });
+
+  it('says when a clock event could not be sent', async () => {
+    const { server } = await renderSignedInApp();
+    server.setHandler('POST /clock-events', () => buildRefusal(503, 'unavailable'));
+    await pressButton('Clock on');
+    await selectAccountMenuItem('Settings');
+
+    await pressButton('Sync now');
+
+    expect(screen.getByText('1 clock time not sent yet')).toBeOnTheScreen();
+    expect(screen.getByText(/^Not everything could be sent/)).toBeOnTheScreen();
+  });
+});
+
+describe('the account', () => {
+  it('stays signed in after a password change and a restart', async () => {
+    const phone = await renderSettings();
+    acceptPasswordChange(phone);
+    await submitPasswordChange();
+
+    await restartApp(phone);
+
+    expect(getButton('Clock on')).toBeOnTheScreen();
+  });
+
+  it('stays signed in when a poll is refused during a password change', async () => {
+    const phone = await renderSettings();
+    acceptPasswordChange(phone, POLL_INTERVAL_MS + 1000);
+
+    await submitPasswordChange();
+    await advanceTime(POLL_INTERVAL_MS + 1000);
+
+    expect(screen.getByText('Password changed.')).toBeOnTheScreen();
+  });
+
+  it('shows a wrong current password beside its field', async () => {
+    const { server } = await renderSettings();
+    server.setHandler('POST /auth/change-password', () => buildRefusal(400, 'invalid_input'));
+
+    await submitPasswordChange();
+
+    expect(screen.getByText('That isn’t your current password')).toBeOnTheScreen();
+  });
+
+  it('refuses a new password of 7 characters', async () => {
+    await renderSettings();
+
+    await submitPasswordChange('1234567');
+
+    expect(screen.getByText('Use at least 8 characters')).toBeOnTheScreen();
+  });
+
+  it('signs out', async () => {
+    await renderSettings();
+
+    await pressButton('Sign out');
+
+    expect(getButton('Sign in')).toBeOnTheScreen();
+  });
+});
