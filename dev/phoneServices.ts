@@ -1,4 +1,5 @@
 import { DISABLED_CRASH_REPORTER } from '@shiftlark/frontend/src/services/crashReports';
+import { scheduleBackgroundSync } from '@shiftlark/frontend/src/services/native/backgroundTask';
 import { createNativeServices } from '@shiftlark/frontend/src/services/native/nativeServices';
 import { ObservableValue } from '@shiftlark/frontend/src/services/ObservableValue';
 import Constants from 'expo-constants';
@@ -24,3 +25,5 @@ export const environment: DevEnvironment = {
   isOnline,
   fakePushService,
 };
+
+scheduleBackgroundSync(environment.services);

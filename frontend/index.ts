@@ -3,13 +3,17 @@ import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from './src/App';
-import { DISABLED_CRASH_REPORTER } from './src/services/crashReports';
+import { scheduleBackgroundSync } from './src/services/native/backgroundTask';
+import { startCrashlytics } from './src/services/native/crashlytics';
 import { createNativeServices } from './src/services/native/nativeServices';
+
+const crashReporter = startCrashlytics();
 
 const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
 if (typeof apiUrl !== 'string') throw new Error('EXPO_PUBLIC_API_URL must be set at build time');
 
-const services = createNativeServices(apiUrl, DISABLED_CRASH_REPORTER);
+const services = createNativeServices(apiUrl, crashReporter);
 
+scheduleBackgroundSync(services);
 void SplashScreen.preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

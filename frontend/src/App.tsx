@@ -17,6 +17,8 @@ import { darkTheme, fontFamilies, lightTheme } from './constants/theme';
 import { ServicesContext } from './contexts/ServicesContext';
 import { useObservableValue } from './hooks/useObservableValue';
 import { RootNavigator } from './navigation/RootNavigator';
+import { ErrorBoundary } from './screens/errors/ErrorBoundary';
+import { reportUnexpectedError } from './services/crashReports';
 import type { Services } from './services/Services';
 import { getSessionManager } from './services/session/SessionManager';
 
@@ -51,7 +53,11 @@ export function App({ services }: { services: Services }): ReactNode {
         <ServicesContext value={services}>
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <StatusBar style="light" />
-            <RootNavigator sessionState={sessionState} />
+            <ErrorBoundary
+              onError={(error) => reportUnexpectedError(services.crashReporter, error)}
+            >
+              <RootNavigator sessionState={sessionState} />
+            </ErrorBoundary>
           </PaperProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -1,8 +1,15 @@
+import { inspect } from 'node:util';
+
 import { screen } from '@testing-library/react-native';
 
+import { FakeResponse } from '../../../dev/fakes/InMemoryServer';
 import { DEV_PASSWORD } from '../../../dev/testLogins';
+import { ApiRefusalError } from '../../src/services/api/apiErrors';
+import { sanitizeError } from '../../src/services/crashReports';
 import {
   fillField,
+  getButton,
+  openTab,
   pressButton,
   selectAccountMenuItem,
   setTime,
@@ -167,5 +174,86 @@ describe('sign-out', () => {
     await restartApp(phone);
 
     expect(screen.getByLabelText('Business code')).toHaveDisplayValue('HARBOUR');
+  });
+});
+
+describe('sanitizeError', () => {
+  it('replaces a message with the type of the error, and keeps the stack frames', () => {
+    const error = new TypeError('Unexpected text "See you\n at 5"');
+    error.stack = `TypeError: ${error.message}\n    at parse (address at index.bundle:1:200)`;
+
+    expect(sanitizeError(error).stack).toBe(
+      'Error: TypeError\n    at parse (address at index.bundle:1:200)',
+    );
+  });
+
+  it('removes record ids from a route', () => {
+    const route = 'GET /payslips/0b9f1c52-7a5e-4c0e-9d53-2f1f6f0f8a11';
+    const error = new ApiRefusalError(route, 500, { code: 'internal_error', message: '' });
+
+    expect(sanitizeError(error).message).toBe(
+      'GET /payslips/{id} was refused with 500 internal_error',
+    );
+  });
+
+  it('drops a thrown value that is not an error', () => {
+    expect(sanitizeError('1696.00').message).toBe('A value of type string was thrown');
+  });
+});
+
+describe('a failed pay request', () => {
+  it('is reported with no figure and no token', async () => {
+    const { server, services } = await renderSignedInApp();
+    const details = [{ path: ['net'], message: 'is wrong', value: '1696.00' }];
+    const body = { code: 'internal_error', message: 'net 1696.00', details };
+    server.setHandler('GET /payslips', () => new FakeResponse(500, body));
+
+    await openTab('Pay');
+
+    const reportText = inspect(services.crashReporter.errors, { depth: null, showHidden: true });
+    expect(reportText).toContain('GET /payslips was refused with 500 internal_error');
+    expect(reportText).not.toContain('1696.00');
+    expect(reportText).not.toContain(server.listRequests('GET /payslips')[0].token);
+  });
+
+  it('is not reported when the phone is offline', async () => {
+    const { services } = await renderSignedInApp();
+    await setValue(services.isOnline, false);
+
+    await openTab('Pay');
+
+    expect(services.crashReporter.errors).toEqual([]);
+  });
+});
+
+describe('a screen that fails to render', () => {
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  async function openFailingScreen() {
+    const phone = await renderSignedInApp();
+    // React logs each error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    Object.defineProperty(phone.services.device, 'appVersion', {
+      get: () => {
+        throw new RangeError('net 1696.00');
+      },
+    });
+    await selectAccountMenuItem('Settings');
+    return phone;
+  }
+
+  it('is reported without its message', async () => {
+    const { services } = await openFailingScreen();
+
+    expect(services.crashReporter.errors.map(({ message }) => message)).toEqual(['RangeError']);
+  });
+
+  it('offers a way back to Home', async () => {
+    await openFailingScreen();
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+    await pressButton('Back to Shiftlark');
+
+    expect(getButton('Clock on')).toBeEnabled();
   });
 });

@@ -8,6 +8,7 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import { ApiClient } from '../api/ApiClient';
+import { reportUnexpectedError } from '../crashReports';
 import { LocalDatabase } from '../LocalDatabase';
 import { ObservableValue } from '../ObservableValue';
 import type { Services } from '../Services';
@@ -54,7 +55,8 @@ export class SessionManager {
         const businessCode = await this.storage.loadBusinessCode();
         if (storedSession) this.openSession(storedSession);
         else this.state.set({ status: 'signed_out', businessCode, wasRevoked: false });
-      } catch {
+      } catch (error) {
+        reportUnexpectedError(this.services.crashReporter, error);
         this.state.set({ status: 'storage_unreadable' });
       }
     });

@@ -1,17 +1,33 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
+import { act, render } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { AppState, Platform } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
 
+import { lightTheme } from '../../src/constants/theme';
+import { observeForeground } from '../../src/services/native/appState';
+import { nativeDevice } from '../../src/services/native/device';
 import { nativeLocation } from '../../src/services/native/location';
+import { NativeDateTimePicker } from '../../src/services/native/NativeDateTimePicker';
 import { observeConnection } from '../../src/services/native/network';
 import { nativeSecureStorage } from '../../src/services/native/secureStorage';
 import { openSqliteConnection } from '../../src/services/native/sqlite';
+import { flushPendingWork, pressButton } from '../support/actions';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
 }));
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 jest.mock('expo-location');
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
@@ -19,7 +35,10 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  getCalendars.mockReturnValue([{ timeZone: 'Australia/Perth', uses24hourClock: true }]);
+});
 
 describe('nativeLocation', () => {
   it.each([
@@ -123,5 +142,106 @@ describe('openSqliteConnection', () => {
     await openSqliteConnection();
 
     expect(execAsync).toHaveBeenCalledWith(expect.stringContaining('synchronous = full'));
+  });
+});
+
+describe('NativeDateTimePicker', () => {
+  const nativePicker = Platform.select({
+    android: DateTimePickerAndroid.open,
+    ios: DateTimePicker,
+  });
+  const getPickerOptions = () => nativePicker.mock.lastCall[0];
+
+  function buildPicker(props) {
+    return (
+      <PaperProvider theme={lightTheme}>
+        <NativeDateTimePicker
+          title="Start"
+          mode="time"
+          value="09:00"
+          onClose={jest.fn()}
+          {...props}
+        />
+      </PaperProvider>
+    );
+  }
+
+  async function renderPicker(props) {
+    const view = render(buildPicker(props));
+    await flushPendingWork();
+    return view;
+  }
+
+  it.each([
+    ['date', '2027-03-08', '2027-04-04'],
+    ['time', '09:00', '17:05'],
+  ])('returns the picked %s', async (mode, value, expectedValue) => {
+    const onClose = jest.fn();
+    await renderPicker({ mode, value, onClose });
+
+    act(() => getPickerOptions().onValueChange({}, new Date(2027, 3, 4, 17, 5)));
+    if (Platform.OS === 'ios') await pressButton('Done');
+
+    expect(onClose.mock.calls).toEqual([[expectedValue]]);
+  });
+
+  it('returns null when it is cancelled', async () => {
+    const onClose = jest.fn();
+    await renderPicker({ onClose });
+
+    if (Platform.OS === 'ios') await pressButton('Cancel');
+    else getPickerOptions().onDismiss();
+
+    expect(onClose.mock.calls).toEqual([[null]]);
+  });
+
+  it('allows the whole of minDate and maxDate', async () => {
+    await renderPicker({
+      mode: 'date',
+      value: '2027-03-08',
+      minDate: '2027-03-01',
+      maxDate: '2027-03-08',
+    });
+
+    expect(getPickerOptions()).toMatchObject({
+      minimumDate: new Date(2027, 2, 1),
+      maximumDate: new Date(2027, 2, 8, 23, 59),
+    });
+  });
+
+  it("does not reopen Android's dialog when its parent renders", async () => {
+    const view = await renderPicker({});
+
+    view.rerender(buildPicker({}));
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(
+      Platform.select({ android: 1, ios: 0 }),
+    );
+  });
+});
+
+describe('nativeDevice', () => {
+  it.each([
+    [{ timeZone: 'Australia/Perth', uses24hourClock: true }, ['Australia/Perth', true]],
+    [{ timeZone: null, uses24hourClock: null }, ['UTC', false]],
+  ])('reads the calendar %j as %j', (calendar, expectedSettings) => {
+    getCalendars.mockReturnValue([calendar]);
+
+    expect([nativeDevice.getTimezone(), nativeDevice.uses24HourClock()]).toEqual(expectedSettings);
+  });
+});
+
+describe('observeForeground', () => {
+  it.each([
+    ['active', true],
+    ['inactive', true],
+    ['background', false],
+  ])('reads the state %s as %s', (state, expectedValue) => {
+    const isForeground = observeForeground();
+    const [, emitChange] = AppState.addEventListener.mock.lastCall;
+
+    emitChange(state);
+
+    expect(isForeground.get()).toBe(expectedValue);
   });
 });
