@@ -5,13 +5,19 @@ import type { ClockEventInput, PressKind } from '@shiftlark/domain/schemas/clock
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { addMinutes } from 'date-fns/addMinutes';
+import { subHours } from 'date-fns/subHours';
+import { difference, takeWhile } from 'es-toolkit';
 
+import type { EmployeeAccount } from '../harness/accounts';
 import { requireSuccess } from '../harness/apiClient';
 import { TEST_LOGINS } from '../testLogins';
 import type { SeedContext } from './SeedContext';
 import { HISTORY_WEEK_COUNT, STAFF, VENUE_POSITIONS, type WeeklyPattern } from './staff';
 
 const DEGREES_PER_METRE = 0.000009;
+const MISSED_CLOCK_OFF_EXTERNAL_ID = '1010';
+const SKEWED_CLOCK_EXTERNAL_ID = '1004';
+const CLOCK_SKEW_MINUTES = -12;
 
 /** Returns an integer from `min` to `max` that looks random but is the same for the same `key`. */
 function deriveInteger(key: string, min: number, max: number): number {
@@ -51,10 +57,42 @@ function buildShiftEvents(externalId: string, shift: Shift): ClockEventInput[] {
   }));
 }
 
+export async function sendSeedEvents(
+  account: EmployeeAccount,
+  events: ClockEventInput[],
+  deviceSentAt: Date,
+): Promise<void> {
+  await requireSuccess(account.post('/clock-events', { deviceId: 'seed', deviceSentAt, events }));
+}
+
+/** Sends the past presses of `workPeriods`. Two employees' recent work period goes wrong, for review. */
+async function sendWorkPeriods(
+  account: EmployeeAccount,
+  workPeriods: ClockEventInput[][],
+  now: Date,
+): Promise<void> {
+  const events = workPeriods.flat().filter((event) => event.at < now.toISOString());
+  const overdueCutoff = subHours(now, 4).toISOString();
+  const recentEvents =
+    workPeriods.findLast((presses) => presses.every(({ at }) => at < overdueCutoff)) ?? [];
+
+  if (account.externalId === MISSED_CLOCK_OFF_EXTERNAL_ID) {
+    await sendSeedEvents(
+      account,
+      takeWhile(events, (event) => event !== recentEvents.at(-1)),
+      now,
+    );
+  } else if (account.externalId === SKEWED_CLOCK_EXTERNAL_ID) {
+    await sendSeedEvents(account, difference(events, recentEvents), now);
+    await sendSeedEvents(account, recentEvents, addMinutes(now, CLOCK_SKEW_MINUTES));
+  } else {
+    await sendSeedEvents(account, events, now);
+  }
+}
+
 /** Clocks every rostered shift up to now. The test logins are left clocked off, ready to try. */
 export async function seedClockEvents({ getAccount, now, today }: SeedContext): Promise<void> {
   const from = addCalendarDays(today, -(HISTORY_WEEK_COUNT + 1) * DAYS_PER_WEEK);
-  const isPast = (event: ClockEventInput): boolean => event.at < now.toISOString();
 
   for (const { employee } of STAFF) {
     const account = getAccount(employee.externalId);
@@ -62,14 +100,10 @@ export async function seedClockEvents({ getAccount, now, today }: SeedContext): 
     const { items: shifts } = await requireSuccess(
       account.get<Page<Shift>>(`/shifts?from=${from}&to=${today}`),
     );
-    const events = shifts
+    const workPeriods = shifts
       .filter((shift) => shift.status === 'rostered')
       .map((shift) => buildShiftEvents(employee.externalId, shift))
-      .filter((shiftEvents) => !isTestLogin || shiftEvents.every(isPast))
-      .flat()
-      .filter(isPast);
-    await requireSuccess(
-      account.post('/clock-events', { deviceId: 'seed', deviceSentAt: now, events }),
-    );
+      .filter((presses) => !isTestLogin || presses.every(({ at }) => at < now.toISOString()));
+    await sendWorkPeriods(account, workPeriods, now);
   }
 }

@@ -5,20 +5,26 @@ import type { Correction } from './schemas/correction';
 import { buildServerEvent } from './serverEvent';
 import { findOpenWorkPeriod } from './workPeriod';
 
+/** The fields of a correction that a timesheet depends on. */
+export type CorrectionEffect = Pick<
+  Correction,
+  'date' | 'status' | 'workPeriods' | 'replacedShiftOnEventIds' | 'decidedAt'
+>;
+
 /** Widens `range` by a date on each side, where overnight work can overlap it. */
 export function includeAdjacentDates({ from, to }: DateRange): DateRange {
   return { from: addCalendarDays(from, -1), to: addCalendarDays(to, 1) };
 }
 
-export function isActiveCorrection({ status }: Correction): boolean {
+export function isActiveCorrection({ status }: CorrectionEffect): boolean {
   return status === 'pending' || status === 'approved';
 }
 
 /** Returns the last approved one of `corrections` (oldest first) for `date`: it replaces the rest. */
 export function findAppliedCorrection(
-  corrections: Correction[],
+  corrections: CorrectionEffect[],
   date: string,
-): Correction | undefined {
+): CorrectionEffect | undefined {
   return corrections
     .filter((correction) => correction.date === date && correction.status === 'approved')
     .at(-1);
@@ -26,9 +32,9 @@ export function findAppliedCorrection(
 
 /** Returns the applied corrections of `date` and of the dates on each side of it. */
 export function listAppliedCorrectionsAround(
-  corrections: Correction[],
+  corrections: CorrectionEffect[],
   date: string,
-): Correction[] {
+): CorrectionEffect[] {
   if (corrections.length === 0) return [];
   return listDates(includeAdjacentDates({ from: date, to: date })).flatMap(
     (nearbyDate) => findAppliedCorrection(corrections, nearbyDate) ?? [],

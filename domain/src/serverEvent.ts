@@ -18,3 +18,7 @@ export function buildServerEvent(
     ...fields,
   };
 }
+
+export function isServerEvent(event: ClockEvent): boolean {
+  return event.kind === 'auto_break' || event.deviceId === null;
+}

@@ -1,10 +1,14 @@
 import { sortBy, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
-import { findAppliedCorrection, listAppliedCorrectionsAround } from './correction';
+import {
+  type CorrectionEffect,
+  findAppliedCorrection,
+  listAppliedCorrectionsAround,
+} from './correction';
 import { calculateClockOffOverdueAt } from './missedPress';
 import type { ClockEvent } from './schemas/clockEvent';
-import type { CorrectedWorkPeriod, Correction } from './schemas/correction';
+import type { CorrectedWorkPeriod } from './schemas/correction';
 import type { RosteredShift, TimesheetTotals, WorkPeriod } from './schemas/timesheet';
 import { findOverlappedCorrection, listWorkPeriodReviewReasons } from './timesheetReview';
 import { hasBreakEvent, hasOverlap, listWorkPeriods, sumWorkedMinutes } from './workPeriod';
@@ -12,7 +16,7 @@ import { hasBreakEvent, hasOverlap, listWorkPeriods, sumWorkedMinutes } from './
 /** What a timesheet depends on besides its events. Both lists may cover other dates too. */
 export interface TimesheetSources {
   /** Oldest first. */
-  corrections: Correction[];
+  corrections: CorrectionEffect[];
   shifts: RosteredShift[];
 }
 

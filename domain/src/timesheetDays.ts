@@ -4,7 +4,7 @@ import { mergeClockEvents } from './clockState';
 import type { DefaultBreakPolicy } from './defaultBreak';
 import { isClockOffMissing } from './missedPress';
 import type { ClockEvent } from './schemas/clockEvent';
-import type { Correction } from './schemas/correction';
+import type { Correction, CorrectionInput } from './schemas/correction';
 import type { Timesheet, TimesheetTotals } from './schemas/timesheet';
 import { calculateTimesheet, type TimesheetSources } from './timesheet';
 import { calculateTimesheetUpdates } from './timesheetUpdates';
@@ -25,6 +25,7 @@ interface TimesheetDayInput extends TimesheetSources {
   serverTimesheets: Timesheet[];
   serverEvents: ClockEvent[];
   localEvents: ClockEvent[];
+  corrections: Correction[];
   policy: DefaultBreakPolicy;
 }
 
@@ -68,4 +69,16 @@ export function calculateLiveMinutes(day: TimesheetDay, now: Date): number {
   const isCounted = day.workPeriods.some((workPeriod) => workPeriod.end === null);
   if (!openWorkPeriod || !isCounted || isClockOffMissing(day, now)) return day.workedMinutes;
   return day.workedMinutes + calculateRunningMinutes(openWorkPeriod, now);
+}
+
+/** Returns the totals that `day` has if `correction` is the one that applies. */
+export function previewCorrection(day: TimesheetDay, correction: CorrectionInput): TimesheetTotals {
+  const { date, workPeriods, replacedShiftOnEventIds = [] } = correction;
+  return calculateTimesheet(day.clockEvents, {
+    date,
+    corrections: [
+      { date, workPeriods, replacedShiftOnEventIds, status: 'approved', decidedAt: null },
+    ],
+    shifts: [],
+  });
 }

@@ -1,15 +1,16 @@
 import { compact } from 'es-toolkit/array';
 
+import type { CorrectionEffect } from './correction';
 import { findMissedPress, isClockOffMissing } from './missedPress';
 import type { ClockEvent } from './schemas/clockEvent';
-import type { Correction } from './schemas/correction';
+import type { ReviewItemReason } from './schemas/review';
 import type { ReviewReason, RosteredShift, TimesheetTotals } from './schemas/timesheet';
 import { type ClockedWorkPeriod, hasOverlap } from './workPeriod';
 
 export function findOverlappedCorrection(
   workPeriod: ClockedWorkPeriod,
-  appliedCorrections: Correction[],
-): Correction | undefined {
+  appliedCorrections: CorrectionEffect[],
+): CorrectionEffect | undefined {
   return appliedCorrections.find((correction) =>
     correction.workPeriods.some((corrected) => hasOverlap(corrected, workPeriod)),
   );
@@ -18,7 +19,7 @@ export function findOverlappedCorrection(
 /** Lists what no manager has confirmed about a `workPeriod` that no correction replaces. */
 export function listWorkPeriodReviewReasons(
   workPeriod: ClockedWorkPeriod,
-  appliedCorrections: Correction[],
+  appliedCorrections: CorrectionEffect[],
   shifts: RosteredShift[],
 ): ReviewReason[] {
   const { events, end } = workPeriod;
@@ -44,4 +45,18 @@ export function listCurrentReviewReasons(totals: TimesheetTotals, now: Date): Re
 
 export function isUnresolvedRejection(event: ClockEvent): boolean {
   return event.syncState === 'rejected' && !event.reviewedAt;
+}
+
+/** Lists everything about one date that awaits a manager, as the review list does. */
+export function listReviewItemReasons(
+  day: TimesheetTotals & { clockEvents: ClockEvent[] },
+  now: Date,
+): ReviewItemReason[] {
+  const reasons: ReviewItemReason[] = [...listCurrentReviewReasons(day, now)];
+  const hasMockedLocation = day.clockEvents.some(
+    (event) => event.syncState === 'synced' && event.isLocationMocked && !event.reviewedAt,
+  );
+  if (day.clockEvents.some(isUnresolvedRejection)) reasons.push('rejected_event');
+  if (hasMockedLocation) reasons.push('mocked_location');
+  return reasons;
 }

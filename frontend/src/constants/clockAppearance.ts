@@ -30,3 +30,11 @@ export const REJECTION_EXPLANATIONS: Record<RejectionReason, string> = {
   employment_ended: 'It was after your last day of employment.',
   id_conflict: 'It could not be stored under your name.',
 };
+
+/** Short, and worded to suit a manager too. */
+export const REJECTION_LABELS: Record<RejectionReason, string> = {
+  future_timestamp: 'Dated in the future',
+  invalid_order: 'Did not fit the other times',
+  employment_ended: 'After employment ended',
+  id_conflict: 'Could not be stored',
+};

@@ -10,6 +10,7 @@ import { useToast } from '../../contexts/ToastContext';
 import { type RecordedPress, recordPress } from '../../services/clock/recordPress';
 import { useUpcomingShifts } from '../roster/useUpcomingShifts';
 import { useProfile } from '../session/useProfile';
+import { useTimesheetRecords } from '../timesheets/useTimesheetRecords';
 import {
   describePress,
   LOCATION_EXPLANATION,
@@ -18,11 +19,14 @@ import {
 } from './pressMessages';
 
 /** Returns the handler of the clock buttons. It reports the outcome in a toast and never rejects. */
-export function useClockPress(): (kind: PressKind) => Promise<void> {
+export function useClockPress({ isConfirmationShown = true } = {}): (
+  kind: PressKind,
+) => Promise<void> {
   const session = useSession();
   const profile = useProfile();
-  const { timezone } = useBusinessTime();
+  const { timezone, currentWeek } = useBusinessTime();
   const { data: shifts = [] } = useUpcomingShifts();
+  const { data: records } = useTimesheetRecords(profile.id, currentWeek);
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const { device, getCurrentTime, isOnline } = session.services;
@@ -53,10 +57,10 @@ export function useClockPress(): (kind: PressKind) => Promise<void> {
     try {
       const recordedPress = await recordPress(session, press, {
         policy: getDefaultBreakPolicy(profile, profile.business),
-        corrections: [],
+        corrections: records?.corrections ?? [],
         explainPermission: () => requestConfirmation(LOCATION_EXPLANATION),
       });
-      if (recordedPress) showConfirmationToast(recordedPress);
+      if (recordedPress && isConfirmationShown) showConfirmationToast(recordedPress);
     } catch {
       showToast({ tone: 'error', message: PRESS_NOT_SAVED_MESSAGE });
     }

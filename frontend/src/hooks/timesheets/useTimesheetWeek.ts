@@ -1,33 +1,93 @@
-import { type DateRange, listDates } from '@shiftlark/domain/businessDate';
+import { type DateRange, getWeekRange, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
 import { buildTimesheetDay, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import type { TimesheetRecords } from '../../services/clock/timesheetRecords';
+import type { QueuedCorrection } from '../../services/corrections/correctionQueue';
 import { useRecentClockEvents } from '../clock/useRecentClockEvents';
+import { useUpcomingShifts } from '../roster/useUpcomingShifts';
 import { useProfile } from '../session/useProfile';
-import { type ServerTimesheets, useServerTimesheets } from './useServerTimesheets';
+import { useQueuedCorrections } from './useQueuedCorrections';
+import { useTimesheetRecords } from './useTimesheetRecords';
 
-interface TimesheetWeek {
-  query: UseQueryResult<ServerTimesheets>;
-  /** Includes the days clocked on this phone, even when `query` has no data. */
-  days: TimesheetDay[];
+export interface EmployeeDay extends TimesheetDay {
+  shifts: RosteredShift[];
+  queuedCorrection: QueuedCorrection | undefined;
+  /** Whether a correction is on its way to a manager or awaits their decision. */
+  hasPendingCorrection: boolean;
 }
 
-export function useTimesheetWeek(week: DateRange): TimesheetWeek {
+interface TimesheetWeek {
+  query: UseQueryResult<TimesheetRecords>;
+  /** Includes what is on this phone, even when `query` has no data. */
+  getDay: (date: string) => EmployeeDay;
+}
+
+/** `employeeId` defaults to the signed-in employee. */
+export function useTimesheetWeek(week: DateRange, employeeId?: string): TimesheetWeek {
   const profile = useProfile();
-  const query = useServerTimesheets(week);
-  const localEvents = useRecentClockEvents();
-  const days = listDates(week)
-    .map((date) =>
-      buildTimesheetDay(date, {
-        serverTimesheets: query.data?.timesheets ?? [],
-        serverEvents: query.data?.clockEvents ?? [],
-        localEvents,
-        corrections: [],
-        shifts: [],
-        policy: getDefaultBreakPolicy(profile, profile.business),
-      }),
-    )
-    .filter((day) => day.workPeriods.length > 0);
-  return { query, days };
+  const { timezone } = useBusinessTime();
+  const query = useTimesheetRecords(employeeId ?? profile.id, week);
+  const ownRecords = {
+    localEvents: useRecentClockEvents(),
+    queuedCorrections: useQueuedCorrections(),
+    upcomingShifts: useUpcomingShifts().data?.filter((shift) => shift.status === 'rostered'),
+  };
+  const isSelf = (employeeId ?? profile.id) === profile.id;
+  const {
+    localEvents = [],
+    queuedCorrections = [],
+    upcomingShifts = [],
+  } = isSelf ? ownRecords : {};
+  const {
+    timesheets = [],
+    clockEvents = [],
+    corrections = [],
+    shifts = upcomingShifts,
+  } = query.data ?? {};
+
+  /** A clock on that falls across midnight from its shift takes the shift to its own date. */
+  function getShiftDate({ id, start }: RosteredShift): string {
+    const shiftOnEvent = [...clockEvents, ...localEvents].find(
+      ({ kind, shiftId }) => kind === 'shift_on' && shiftId === id,
+    );
+    return shiftOnEvent?.date ?? toBusinessDate(start, timezone);
+  }
+
+  function getDay(date: string): EmployeeDay {
+    const day = buildTimesheetDay(date, {
+      serverTimesheets: timesheets,
+      serverEvents: clockEvents,
+      localEvents,
+      corrections,
+      shifts,
+      policy: getDefaultBreakPolicy(profile, profile.business),
+    });
+    const queuedCorrection = queuedCorrections.find(
+      ({ body }) => body.date === date && !corrections.some(({ id }) => id === body.id),
+    );
+    return {
+      ...day,
+      shifts: shifts.filter((shift) => getShiftDate(shift) === date),
+      queuedCorrection,
+      hasPendingCorrection:
+        queuedCorrection?.refusalCode === null ||
+        day.corrections.some(({ status }) => status === 'pending'),
+    };
+  }
+
+  return { query, getDay };
+}
+
+/** Reads the week of `date`, so that a day opens offline once its week has been listed. */
+export function useTimesheetDay(
+  date: string,
+  employeeId?: string,
+): { query: TimesheetWeek['query']; day: EmployeeDay } {
+  const week = getWeekRange(date, useProfile().business.weekStartsOn);
+  const { query, getDay } = useTimesheetWeek(week, employeeId);
+  return { query, day: getDay(date) };
 }

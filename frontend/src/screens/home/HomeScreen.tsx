@@ -4,8 +4,10 @@ import { OutdatedDataBanner } from '../../components/layouts/OutdatedDataBanner'
 import { Screen } from '../../components/layouts/Screen';
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
 import { ClockCard } from './ClockCard';
+import { MissedPressQuestion } from './MissedPressQuestion';
 import { NextShift } from './NextShift';
 import { OverdueEventsBanner } from './OverdueEventsBanner';
+import { RefusedCorrections } from './RefusedCorrections';
 import { RejectedEvents } from './RejectedEvents';
 import { SyncStatusBanner } from './SyncStatusBanner';
 import { TeamCard } from './TeamCard';
@@ -18,8 +20,10 @@ export function HomeScreen(): ReactNode {
     <Screen>
       <SyncStatusBanner />
       <ClockCard />
+      <MissedPressQuestion />
       <OverdueEventsBanner />
       <RejectedEvents />
+      <RefusedCorrections />
       <OutdatedDataBanner />
       <TimezoneNotice />
       <TeamCard />

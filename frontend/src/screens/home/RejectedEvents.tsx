@@ -1,26 +1,45 @@
+import { isActiveCorrection } from '@shiftlark/domain/correction';
 import { uniqBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../components/layouts/Banner';
+import { ActionButton } from '../../components/forms/ActionButton';
 import { CLOCK_EVENT_APPEARANCES, REJECTION_EXPLANATIONS } from '../../constants/clockAppearance';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { useRecentClockEvents } from '../../hooks/clock/useRecentClockEvents';
+import { type RejectedEvent, useRejectedEvents } from '../../hooks/clock/useRejectedEvents';
+import { useTimesheetDay } from '../../hooks/timesheets/useTimesheetWeek';
+import { useAppNavigation } from '../../navigation/routes';
+import { PromptCard } from './PromptCard';
 
-/** One banner per work period: its first rejected event explains the rest. */
-export function RejectedEvents(): ReactNode {
+function RejectedEventCard({ event }: { event: RejectedEvent }): ReactNode {
+  const navigation = useAppNavigation();
   const { formatDateTime } = useBusinessTime();
-  const rejectedEvents = useRecentClockEvents().filter((event) => event.syncState === 'rejected');
+  const { day } = useTimesheetDay(event.correctionDate);
+  const isAnswered = [
+    ...day.corrections.filter(isActiveCorrection),
+    day.queuedCorrection?.body,
+  ].some((correction) => correction?.replacedShiftOnEventIds?.includes(event.shiftOnEventId));
+  if (isAnswered || !event.rejectionReason) return null;
 
-  return uniqBy(rejectedEvents, (event) => event.shiftOnEventId).map(
-    ({ id, kind, at, rejectionReason }) =>
-      rejectionReason && (
-        <Banner
-          key={id}
-          tone="error"
-          icon="alert-circle-outline"
-          title={`Not counted: ${CLOCK_EVENT_APPEARANCES[kind].label} · ${formatDateTime(at)}`}
-          message={`${REJECTION_EXPLANATIONS[rejectionReason]} Tell your manager the hours you worked.`}
-        />
-      ),
+  const pressText = `${CLOCK_EVENT_APPEARANCES[event.kind].label}: ${formatDateTime(event.at)}.`;
+  return (
+    <PromptCard
+      tone="error"
+      icon="alert-circle-outline"
+      title="A clock time was not counted"
+      message={`${pressText} ${REJECTION_EXPLANATIONS[event.rejectionReason]}`}
+    >
+      <ActionButton
+        tone="error"
+        label="Request a correction"
+        onPress={() => navigation.navigate('Correction', { date: day.date })}
+      />
+    </PromptCard>
   );
+}
+
+/** One card per work period: its first rejected event explains the rest. */
+export function RejectedEvents(): ReactNode {
+  return uniqBy(useRejectedEvents(), (event) => event.shiftOnEventId).map((event) => (
+    <RejectedEventCard key={event.id} event={event} />
+  ));
 }

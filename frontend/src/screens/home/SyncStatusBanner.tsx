@@ -4,6 +4,7 @@ import { Banner } from '../../components/layouts/Banner';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import type { IconName } from '../../constants/icons';
 import { useUnsyncedEvents } from '../../hooks/clock/useLocalClockEvents';
+import { useQueuedCorrections } from '../../hooks/timesheets/useQueuedCorrections';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 function describeSyncStatus(
@@ -18,7 +19,8 @@ function describeSyncStatus(
 
 export function SyncStatusBanner(): ReactNode {
   const isOnline = useIsOnline();
-  const unsyncedCount = useUnsyncedEvents().length;
+  const unsentCorrections = useQueuedCorrections().filter(({ refusalCode }) => !refusalCode);
+  const unsyncedCount = useUnsyncedEvents().length + unsentCorrections.length;
   return (
     <Banner
       tone="neutral"

@@ -1,5 +1,6 @@
 import { toInstant } from '@shiftlark/domain/businessDate';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
+import { isServerEvent } from '@shiftlark/domain/serverEvent';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -33,7 +34,7 @@ export function TodayEvents(): ReactNode {
   const { today, timezone, formatTime } = useBusinessTime();
   const startOfToday = toInstant(today, '00:00', timezone);
   const events = useRecentClockEvents().filter(
-    (event) => event.at >= startOfToday && event.kind !== 'auto_break',
+    (event) => event.at >= startOfToday && !isServerEvent(event),
   );
   if (events.length === 0) return null;
 

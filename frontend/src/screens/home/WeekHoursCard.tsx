@@ -1,3 +1,4 @@
+import { listDates } from '@shiftlark/domain/businessDate';
 import { sumRosteredMinutes } from '@shiftlark/domain/rosteredMinutes';
 import { calculateLiveMinutes } from '@shiftlark/domain/timesheetDays';
 import { sumBy } from 'es-toolkit/math';
@@ -18,8 +19,11 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 export function WeekHoursCard(): ReactNode {
   const now = useCurrentTime();
   const { currentWeek, timezone } = useBusinessTime();
-  const { query, days } = useTimesheetWeek(currentWeek);
+  const { query, getDay } = useTimesheetWeek(currentWeek);
   const { data: shifts = [] } = useUpcomingShifts();
+  const days = listDates(currentWeek)
+    .map(getDay)
+    .filter((day) => day.workPeriods.length > 0);
   if (!query.data && days.length === 0) return null;
 
   const workedMinutes = sumBy(days, (day) => calculateLiveMinutes(day, now));

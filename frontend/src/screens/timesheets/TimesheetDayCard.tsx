@@ -1,34 +1,57 @@
-import { isClockOffMissing } from '@shiftlark/domain/missedPress';
-import { calculateLiveMinutes, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
+import { calculateLiveMinutes } from '@shiftlark/domain/timesheetDays';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { Icon } from '../../components/layouts/Icon';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { DayCard } from '../../components/lists/DayCard';
 import { ListRow } from '../../components/lists/ListRow';
+import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
-import { describeBreak } from '../../formatting/timesheets';
+import { describeBreak, formatWorkPeriod } from '../../formatting/timesheets';
+import type { EmployeeDay } from '../../hooks/timesheets/useTimesheetWeek';
+import { describeProblem, getDayStatus, hasRecords } from './dayStatus';
 
-function DayStatusChip({ day }: { day: TimesheetDay }): ReactNode {
-  if (day.hasUnsyncedEvents) return <StatusChip tone="neutral" label="Not synced" />;
-  if (day.status === 'open') return <StatusChip tone="success" label="In progress" />;
-  return null;
+function FixLabel(): ReactNode {
+  const color = useAppTheme().colors.error;
+  return (
+    <View style={styles.fix}>
+      <Text variant="titleSmall" style={{ color }}>
+        Fix
+      </Text>
+      <Icon name="chevron-right" size={18} color={color} />
+    </View>
+  );
 }
 
-export function TimesheetDayCard({ day, now }: { day: TimesheetDay; now: Date }): ReactNode {
-  const { formatTime, formatTimeRange } = useBusinessTime();
-  const times = day.workPeriods
-    .map(({ start, end }) =>
-      end === null ? `${formatTime(start)} –` : formatTimeRange(start, end),
-    )
-    .join('\n');
+interface TimesheetDayCardProps {
+  day: EmployeeDay;
+  now: Date;
+  onPress: () => void;
+}
 
-  if (isClockOffMissing(day, now)) {
+export function TimesheetDayCard({ day, now, onPress }: TimesheetDayCardProps): ReactNode {
+  const formatters = useBusinessTime();
+  const times =
+    day.workPeriods.map((period) => formatWorkPeriod(period, formatters)).join('\n') || 'No hours';
+  const problem = describeProblem(day, now);
+  const status = getDayStatus(day);
+
+  if (problem) {
     return (
       <DayCard date={day.date} tone="error">
-        <ListRow title={times} subtitle="No clock off yet" />
+        <ListRow title={times} subtitle={problem} trailing={<FixLabel />} onPress={onPress} />
+      </DayCard>
+    );
+  }
+
+  if (!hasRecords(day)) {
+    const rosteredTimes = day.shifts.map((shift) => formatWorkPeriod(shift, formatters)).join(', ');
+    return (
+      <DayCard date={day.date} tone="neutral">
+        <ListRow title="Not clocked" subtitle={`Rostered ${rosteredTimes}`} onPress={onPress} />
       </DayCard>
     );
   }
@@ -37,13 +60,14 @@ export function TimesheetDayCard({ day, now }: { day: TimesheetDay; now: Date })
     <DayCard date={day.date}>
       <ListRow
         title={times}
-        subtitle={describeBreak(day)}
+        subtitle={day.workPeriods.length > 0 ? describeBreak(day) : undefined}
         trailing={
           <View style={styles.total}>
             <Text variant="titleSmall">{formatDuration(calculateLiveMinutes(day, now))}</Text>
-            <DayStatusChip day={day} />
+            {status && <StatusChip {...status} />}
           </View>
         }
+        onPress={onPress}
       />
     </DayCard>
   );
@@ -51,4 +75,5 @@ export function TimesheetDayCard({ day, now }: { day: TimesheetDay; now: Date })
 
 const styles = StyleSheet.create({
   total: { alignItems: 'flex-end', gap: 2 },
+  fix: { flexDirection: 'row', alignItems: 'center' },
 });

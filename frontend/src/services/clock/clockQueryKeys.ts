@@ -1,9 +1,14 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
 
-/** A sync invalidates every query under `all`. */
+/** A sync or a decision invalidates every query under `all`. */
 export const clockQueryKeys = {
   all: ['clock'],
   localEvents: ['clock', 'localEvents'],
   latestEvents: ['clock', 'latestEvents'],
-  timesheets: (range: DateRange) => ['clock', 'timesheets', range],
+  rejectedEvents: ['clock', 'rejectedEvents'],
+  queuedCorrections: ['clock', 'queuedCorrections'],
+  reviewItems: ['clock', 'reviewItems'],
+  reviewItemCount: ['clock', 'reviewItemCount'],
+  employeeTimesheets: (employeeId: string) => ['clock', 'timesheets', employeeId],
+  timesheets: (employeeId: string, range: DateRange) => ['clock', 'timesheets', employeeId, range],
 } as const;

@@ -1,0 +1,65 @@
+import type { ReviewItemReason } from '@shiftlark/domain/schemas/review';
+
+import type { Appearance } from './clockAppearance';
+
+/** Worded to suit both the employee and their manager. */
+export const REVIEW_REASON_APPEARANCES: Record<
+  ReviewItemReason,
+  Appearance & { explanation: string }
+> = {
+  pending_correction: {
+    label: 'Correction',
+    icon: 'pencil-outline',
+    tone: 'primary',
+    explanation: 'The hours change once a manager approves it.',
+  },
+  missing_clock_off: {
+    label: 'No clock off',
+    icon: 'clock-alert-outline',
+    tone: 'error',
+    explanation: 'This shift is not counted until it has a finish time.',
+  },
+  rejected_event: {
+    label: 'Time not counted',
+    icon: 'alert-circle-outline',
+    tone: 'error',
+    explanation:
+      'A clock time could not be accepted. If it was real work, the day needs correcting.',
+  },
+  long_work_period: {
+    label: 'Over 14 hours',
+    icon: 'timer-sand',
+    tone: 'warning',
+    explanation: 'A shift this long usually means a forgotten clock off.',
+  },
+  late_clock_off: {
+    label: 'Late clock off',
+    icon: 'clock-alert-outline',
+    tone: 'warning',
+    explanation: 'The clock off was over 3 hours after the rostered finish.',
+  },
+  long_break: {
+    label: 'Long last break',
+    icon: 'coffee-outline',
+    tone: 'warning',
+    explanation: 'A break of over an hour ran until clock off.',
+  },
+  clock_skew: {
+    label: 'Phone clock wrong',
+    icon: 'cellphone-information',
+    tone: 'warning',
+    explanation: 'The phone’s clock was over 5 minutes out when these times were sent.',
+  },
+  mocked_location: {
+    label: 'Simulated location',
+    icon: 'map-marker-alert-outline',
+    tone: 'warning',
+    explanation: 'The phone reported that another app was setting its location.',
+  },
+  correction_overlap: {
+    label: 'Overlapping times',
+    icon: 'layers-outline',
+    tone: 'warning',
+    explanation: 'A clocked shift overlaps corrected times, so only the corrected times count.',
+  },
+};

@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+
+import { ActionButton } from '../../components/forms/ActionButton';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatDate } from '../../formatting/dates';
+import { useMissedPress } from '../../hooks/clock/useMissedPress';
+import { useAppNavigation } from '../../navigation/routes';
+import { PromptCard } from './PromptCard';
+
+export function MissedPressQuestion(): ReactNode {
+  const navigation = useAppNavigation();
+  const { formatTime } = useBusinessTime();
+  const missedPress = useMissedPress();
+  const [dismissedKey, setDismissedKey] = useState<string>();
+  if (!missedPress) return null;
+
+  const { kind, workPeriod } = missedPress;
+  const key = `${workPeriod.shiftOnEventId}/${kind}`;
+  if (key === dismissedKey) return null;
+
+  const { dismissLabel, ...question } =
+    kind === 'long_break'
+      ? {
+          title: 'Did you forget to end your break?',
+          message:
+            'If you have finished work, enter the real times. If not, end the break now and correct it after you clock off.',
+          dismissLabel: 'I’m still on my break',
+        }
+      : {
+          title: 'Did you forget to clock off?',
+          message: `You have been clocked on since ${formatTime(workPeriod.start)} on ${formatDate(workPeriod.date, 'long')}.`,
+          dismissLabel: 'I’m still working',
+        };
+
+  return (
+    <PromptCard tone="warning" icon="clock-alert-outline" {...question}>
+      <ActionButton
+        tone="warning"
+        label="Enter the real times"
+        onPress={() => navigation.navigate('Correction', { date: workPeriod.date })}
+      />
+      <ActionButton
+        mode="text"
+        tone="warning"
+        label={dismissLabel}
+        onPress={() => setDismissedKey(key)}
+      />
+    </PromptCard>
+  );
+}

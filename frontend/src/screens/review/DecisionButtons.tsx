@@ -1,0 +1,35 @@
+import { type ReactNode, useState } from 'react';
+
+import { ActionButton } from '../../components/forms/ActionButton';
+import { FieldRow } from '../../components/forms/FieldRow';
+import { useDecideCorrection } from '../../hooks/review/useDecideCorrection';
+import { useOutcomeToast } from '../../hooks/timesheets/useOutcomeToast';
+import { DeclineDialog } from './DeclineDialog';
+
+export function DecisionButtons({ correctionId }: { correctionId: string }): ReactNode {
+  const reportOutcome = useOutcomeToast();
+  const { mutateAsync, isPending } = useDecideCorrection(correctionId);
+  const [isDeclining, setIsDeclining] = useState(false);
+
+  return (
+    <>
+      <FieldRow>
+        <ActionButton
+          mode="outlined"
+          tone="error"
+          label="Decline"
+          isDisabled={isPending}
+          onPress={() => setIsDeclining(true)}
+        />
+        <ActionButton
+          label="Approve"
+          isLoading={isPending}
+          onPress={() => reportOutcome(mutateAsync({ status: 'approved' }), 'Correction approved.')}
+        />
+      </FieldRow>
+      {isDeclining && (
+        <DeclineDialog correctionId={correctionId} onClose={() => setIsDeclining(false)} />
+      )}
+    </>
+  );
+}

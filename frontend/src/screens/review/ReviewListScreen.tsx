@@ -1,0 +1,69 @@
+import { formatFullName } from '@shiftlark/domain/personName';
+import type { ReviewItem } from '@shiftlark/domain/schemas/review';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '../../components/layouts/Avatar';
+import { Caption } from '../../components/layouts/Caption';
+import { Card } from '../../components/layouts/Card';
+import { EmptyState } from '../../components/layouts/EmptyState';
+import { Icon } from '../../components/layouts/Icon';
+import { StatusChip } from '../../components/layouts/StatusChip';
+import { ListRow } from '../../components/lists/ListRow';
+import { ListScreen } from '../../components/lists/ListScreen';
+import { REVIEW_REASON_APPEARANCES } from '../../constants/reviewAppearance';
+import { spacing, useAppTheme } from '../../constants/theme';
+import { formatDate } from '../../formatting/dates';
+import { useReviewItems } from '../../hooks/review/useReviewItems';
+import { useAppNavigation } from '../../navigation/routes';
+
+function ReviewItemCard({ item }: { item: ReviewItem }): ReactNode {
+  const navigation = useAppNavigation();
+  const { colors } = useAppTheme();
+  const { date, employeeId, reasons } = item;
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        leading={<Avatar person={item} />}
+        title={formatFullName(item)}
+        subtitle={
+          <>
+            <Caption>{formatDate(date, 'long')}</Caption>
+            <View style={styles.reasons}>
+              {reasons.map((reason) => {
+                const { label, tone } = REVIEW_REASON_APPEARANCES[reason];
+                return <StatusChip key={reason} label={label} tone={tone} />;
+              })}
+            </View>
+          </>
+        }
+        trailing={<Icon name="chevron-right" color={colors.onSurfaceVariant} />}
+        onPress={() => navigation.navigate('TimesheetDetail', { date, employeeId })}
+      />
+    </Card>
+  );
+}
+
+export function ReviewListScreen(): ReactNode {
+  const query = useReviewItems();
+  return (
+    <ListScreen
+      query={query}
+      items={query.data}
+      getKey={({ employeeId, date }) => `${employeeId}/${date}`}
+      renderItem={(item) => <ReviewItemCard item={item} />}
+      emptyState={
+        <EmptyState
+          icon="check-all"
+          tone="success"
+          title="Nothing to review"
+          message="Corrections, missed clock offs and unusual times appear here before they go to payroll."
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+});

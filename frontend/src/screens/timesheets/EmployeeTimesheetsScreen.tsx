@@ -1,0 +1,18 @@
+import { formatFullName } from '@shiftlark/domain/personName';
+import { type ReactNode, useState } from 'react';
+
+import { useTimesheetOwner } from '../../hooks/timesheets/useTimesheetOwner';
+import { useScreenTitle } from '../../hooks/useScreenTitle';
+import type { StackScreenProps } from '../../navigation/routes';
+import { TimesheetWeek } from './TimesheetWeek';
+
+export function EmployeeTimesheetsScreen({
+  route,
+}: StackScreenProps<'EmployeeTimesheets'>): ReactNode {
+  const { id, name } = useTimesheetOwner(route.params.employeeId);
+  const [selectedDate, setSelectedDate] = useState<string>();
+  useScreenTitle(name && formatFullName(name));
+  return (
+    <TimesheetWeek employeeId={id} selectedDate={selectedDate} onSelectDate={setSelectedDate} />
+  );
+}

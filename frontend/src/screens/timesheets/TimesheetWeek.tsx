@@ -1,0 +1,91 @@
+import { getWeekRange, listDates } from '@shiftlark/domain/businessDate';
+import { calculateLiveMinutes, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
+import { sumBy } from 'es-toolkit/math';
+import type { ReactNode } from 'react';
+
+import { Caption } from '../../components/layouts/Caption';
+import { EmptyState } from '../../components/layouts/EmptyState';
+import { QueryStatus } from '../../components/layouts/QueryStatus';
+import { Screen } from '../../components/layouts/Screen';
+import { SummaryCard } from '../../components/layouts/SummaryCard';
+import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
+import { WeekSwitcher } from '../../components/layouts/WeekSwitcher';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatDecimalHours, formatDuration } from '../../formatting/durations';
+import { useProfile } from '../../hooks/session/useProfile';
+import { useTimesheetWeek } from '../../hooks/timesheets/useTimesheetWeek';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useAppNavigation } from '../../navigation/routes';
+import { AddDayButton } from './AddDayButton';
+import { hasRecords } from './dayStatus';
+import { TimesheetDayCard } from './TimesheetDayCard';
+
+function WeekSummary({ days, now }: { days: TimesheetDay[]; now: Date }): ReactNode {
+  const workedMinutes = sumBy(days, (day) => calculateLiveMinutes(day, now));
+  const breakMinutes = sumBy(days, (day) => day.breakMinutes);
+  return (
+    <SummaryCard
+      label="Worked"
+      value={formatDuration(workedMinutes)}
+      caption={formatDecimalHours(workedMinutes)}
+      secondary={{ label: 'Breaks', value: formatDuration(breakMinutes) }}
+    />
+  );
+}
+
+interface TimesheetWeekProps {
+  /** A date in the week to show. Defaults to today. */
+  selectedDate: string | undefined;
+  onSelectDate: (date: string) => void;
+  employeeId?: string;
+}
+
+export function TimesheetWeek({
+  selectedDate,
+  onSelectDate,
+  employeeId,
+}: TimesheetWeekProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { business } = useProfile();
+  const { today } = useBusinessTime();
+  const now = useCurrentTime();
+  const week = getWeekRange(selectedDate ?? today, business.weekStartsOn);
+  const { query, getDay } = useTimesheetWeek(week, employeeId);
+  const isDownloaded = query.data !== undefined;
+  const days = listDates(week)
+    .map(getDay)
+    .filter(
+      (day) =>
+        hasRecords(day) || (isDownloaded && day.shifts.some(({ end }) => end < now.toISOString())),
+    );
+  const hasDays = days.length > 0;
+
+  return (
+    <Screen>
+      <WeekSwitcher week={week} maxDate={today} onSelectDate={onSelectDate} />
+      {isDownloaded && <QueryStatus query={query} />}
+      {hasDays && <WeekSummary days={days} now={now} />}
+      {days.map((day) => (
+        <TimesheetDayCard
+          key={day.date}
+          day={day}
+          now={now}
+          onPress={() => navigation.navigate('TimesheetDetail', { date: day.date, employeeId })}
+        />
+      ))}
+      {hasDays && <TimezoneNotice />}
+      {!isDownloaded && hasDays && (
+        <Caption isCentered>Showing only the times that are on this phone</Caption>
+      )}
+      {!isDownloaded && <QueryStatus query={query} />}
+      {isDownloaded && !hasDays && (
+        <EmptyState
+          icon="clipboard-text-clock-outline"
+          title="No timesheets this week"
+          message="Each day with a clock on appears here, with its hours and breaks."
+        />
+      )}
+      <AddDayButton initialDate={week.to < today ? week.to : today} employeeId={employeeId} />
+    </Screen>
+  );
+}

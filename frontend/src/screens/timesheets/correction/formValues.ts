@@ -1,0 +1,69 @@
+import { TZDate } from '@date-fns/tz';
+import { addCalendarDays, toInstant } from '@shiftlark/domain/businessDate';
+import {
+  type CorrectedWorkPeriod,
+  type CorrectionInput,
+  createCorrectionInputSchema,
+} from '@shiftlark/domain/schemas/correction';
+import { format } from 'date-fns/format';
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+
+/** A work period as its fields hold it. The times are `HH:mm`. */
+export interface WorkPeriodValues {
+  start: string;
+  end: string;
+  breakMinutes: string;
+}
+
+export interface CorrectionValues {
+  workPeriods: WorkPeriodValues[];
+  reason: string;
+}
+
+export type CorrectionControl = Control<CorrectionValues, unknown, CorrectionInput>;
+
+export function isOvernight({ start, end }: Pick<WorkPeriodValues, 'start' | 'end'>): boolean {
+  return end < start;
+}
+
+export function toFormValues(
+  { workPeriods, reason }: CorrectionInput,
+  timezone: string,
+): CorrectionValues {
+  const toTime = (instant: string): string => format(new TZDate(instant, timezone), 'HH:mm');
+  return {
+    reason,
+    workPeriods: workPeriods.map(({ start, end, breakMinutes }) => ({
+      start: toTime(start),
+      end: toTime(end),
+      breakMinutes: String(breakMinutes),
+    })),
+  };
+}
+
+export function toWorkPeriods(
+  values: WorkPeriodValues[],
+  date: string,
+  timezone: string,
+): CorrectedWorkPeriod[] {
+  return values.map((value) => ({
+    start: toInstant(date, value.start, timezone),
+    end: toInstant(isOvernight(value) ? addCalendarDays(date, 1) : date, value.end, timezone),
+    breakMinutes: Number(value.breakMinutes),
+  }));
+}
+
+/** Lays the fields over `draft` and applies the API's schema, whose paths are the fields' names. */
+export function createFormSchema(
+  draft: CorrectionInput,
+  clock: { timezone: string; now: Date },
+): z.ZodType<CorrectionInput, CorrectionValues> {
+  return z
+    .transform(({ workPeriods, reason }: CorrectionValues): CorrectionInput => ({
+      ...draft,
+      reason,
+      workPeriods: toWorkPeriods(workPeriods, draft.date, clock.timezone),
+    }))
+    .pipe(createCorrectionInputSchema(clock));
+}

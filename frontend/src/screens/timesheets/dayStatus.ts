@@ -1,0 +1,36 @@
+import { isClockOffMissing } from '@shiftlark/domain/missedPress';
+import { isUnresolvedRejection } from '@shiftlark/domain/timesheetReview';
+
+import type { Tone } from '../../constants/theme';
+import type { EmployeeDay } from '../../hooks/timesheets/useTimesheetWeek';
+
+export function hasRecords(day: EmployeeDay): boolean {
+  return (
+    day.clockEvents.length > 0 ||
+    day.workPeriods.length > 0 ||
+    day.queuedCorrection !== undefined ||
+    day.corrections.some(({ status }) => status !== 'withdrawn')
+  );
+}
+
+/** Returns what is wrong with a day that nobody has asked to correct yet, or null. */
+export function describeProblem(day: EmployeeDay, now: Date): string | null {
+  if (day.queuedCorrection?.refusalCode) return 'Correction not sent';
+  if (day.hasPendingCorrection) return null;
+  if (isClockOffMissing(day, now)) return 'No clock off yet';
+  if (day.clockEvents.some(isUnresolvedRejection)) return 'A time was not counted';
+  return null;
+}
+
+export function getDayStatus(day: EmployeeDay): { label: string; tone: Tone } | null {
+  const lastDecision = day.corrections.filter(({ decidedAt }) => decidedAt).at(-1)?.status;
+  if (day.hasUnsyncedEvents || day.queuedCorrection)
+    return { label: 'Not synced', tone: 'neutral' };
+  if (day.hasPendingCorrection || day.reviewReasons.length > 0)
+    return { label: 'In review', tone: 'warning' };
+  if (day.status === 'exported') return { label: 'Sent to payroll', tone: 'success' };
+  if (day.status === 'open') return { label: 'In progress', tone: 'success' };
+  if (lastDecision === 'approved') return { label: 'Corrected', tone: 'primary' };
+  if (lastDecision === 'declined') return { label: 'Declined', tone: 'error' };
+  return null;
+}

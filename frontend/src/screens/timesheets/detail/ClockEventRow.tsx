@@ -1,0 +1,93 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
+import { compact } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+
+import { Caption } from '../../../components/layouts/Caption';
+import { StatusChip } from '../../../components/layouts/StatusChip';
+import { ListRow } from '../../../components/lists/ListRow';
+import { CLOCK_EVENT_APPEARANCES, REJECTION_LABELS } from '../../../constants/clockAppearance';
+import { REVIEW_REASON_APPEARANCES } from '../../../constants/reviewAppearance';
+import { useAppTheme } from '../../../constants/theme';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
+import { formatDate } from '../../../formatting/dates';
+
+const BADGE_DIAMETER = 26;
+
+function EventStatus({ event }: { event: ClockEvent }): ReactNode {
+  if (event.syncState === 'rejected') return <StatusChip tone="error" label="Not counted" />;
+  if (event.lat === null) return <StatusChip tone="neutral" label="No location" />;
+  if (event.accuracyM === null) return null;
+  return <Caption>{`within ${Math.ceil(event.accuracyM)} m`}</Caption>;
+}
+
+function listNotes(event: ClockEvent): string[] {
+  return compact([
+    event.syncState === 'local' && 'Saved on phone',
+    event.rejectionReason && REJECTION_LABELS[event.rejectionReason],
+    event.hasClockSkew && REVIEW_REASON_APPEARANCES.clock_skew.label,
+    event.isLocationMocked && REVIEW_REASON_APPEARANCES.mocked_location.label,
+  ]);
+}
+
+interface ClockEventRowProps {
+  event: ClockEvent;
+  pinNumber: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function ClockEventRow({
+  event,
+  pinNumber,
+  isSelected,
+  onPress,
+}: ClockEventRowProps): ReactNode {
+  const { colors, tones } = useAppTheme();
+  const { timezone, formatTime } = useBusinessTime();
+  const { label, tone } = CLOCK_EVENT_APPEARANCES[event.kind];
+  const pressDate = toBusinessDate(event.at, timezone);
+  const weekdaySuffix = pressDate === event.date ? '' : ` ${formatDate(pressDate, 'weekday')}`;
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={isSelected && { backgroundColor: colors.primaryContainer }}
+    >
+      <ListRow
+        leading={
+          <View style={[styles.badge, { backgroundColor: tones[tone].main }]}>
+            <Text
+              variant="labelMedium"
+              allowFontScaling={false}
+              style={{ color: tones[tone].onMain }}
+            >
+              {pinNumber}
+            </Text>
+          </View>
+        }
+        title={
+          <Text variant="bodyMedium">
+            <Text variant="titleSmall">{formatTime(event.at) + weekdaySuffix}</Text> {label}
+          </Text>
+        }
+        subtitle={listNotes(event).join(' · ') || undefined}
+        trailing={<EventStatus event={event} />}
+      />
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: BADGE_DIAMETER,
+    height: BADGE_DIAMETER,
+    borderRadius: BADGE_DIAMETER / 2,
+  },
+});

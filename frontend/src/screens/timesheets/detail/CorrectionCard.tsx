@@ -1,0 +1,63 @@
+import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Text } from 'react-native-paper';
+
+import { Caption } from '../../../components/layouts/Caption';
+import { Card } from '../../../components/layouts/Card';
+import { SplitRow } from '../../../components/layouts/SplitRow';
+import { StatusChip } from '../../../components/layouts/StatusChip';
+import { ValueChange } from '../../../components/lists/ValueChange';
+import type { Tone } from '../../../constants/theme';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
+import { formatDuration } from '../../../formatting/durations';
+import { describeBreak, formatWorkPeriod } from '../../../formatting/timesheets';
+
+interface CorrectionCardProps extends PropsWithChildren {
+  title: string;
+  status: { label: string; tone: Tone };
+  before: TimesheetTotals;
+  after: TimesheetTotals;
+  reason: string;
+}
+
+/** What one correction changes. `children` say what became of it, or hold its buttons. */
+export function CorrectionCard({
+  title,
+  status,
+  before,
+  after,
+  reason,
+  children,
+}: CorrectionCardProps): ReactNode {
+  const formatters = useBusinessTime();
+  const valueFormatters: Record<string, (totals: TimesheetTotals) => string> = {
+    Times: ({ workPeriods }) =>
+      workPeriods.map((period) => formatWorkPeriod(period, formatters)).join(', ') || 'No hours',
+    Break: describeBreak,
+    Worked: ({ workedMinutes }) => formatDuration(workedMinutes),
+  };
+  const changes = Object.entries(valueFormatters)
+    .map(([label, formatValue]) => ({
+      label,
+      before: formatValue(before),
+      after: formatValue(after),
+    }))
+    .filter((change) => change.before !== change.after);
+
+  return (
+    <Card>
+      <SplitRow>
+        <Text role="heading" variant="titleMedium">
+          {title}
+        </Text>
+        <StatusChip {...status} />
+      </SplitRow>
+      {changes.map((change) => (
+        <ValueChange key={change.label} {...change} />
+      ))}
+      {changes.length === 0 && <Caption>No change to the hours</Caption>}
+      <Text variant="bodyMedium">{`“${reason}”`}</Text>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { findAppliedCorrection } from '@shiftlark/domain/correction';
+import type { Correction } from '@shiftlark/domain/schemas/correction';
+import { calculateTimesheet } from '@shiftlark/domain/timesheet';
+import { previewCorrection, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
+import type { ReactNode } from 'react';
+
+import { Banner } from '../../../components/layouts/Banner';
+import { Caption } from '../../../components/layouts/Caption';
+import { SectionTitle } from '../../../components/layouts/SectionTitle';
+import type { Tone } from '../../../constants/theme';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
+import { CorrectionCard } from './CorrectionCard';
+
+function getDecisionStatus(
+  day: TimesheetDay,
+  correction: Correction,
+): { label: string; tone: Tone } {
+  if (correction.status === 'declined') return { label: 'Declined', tone: 'error' };
+  return correction === findAppliedCorrection(day.corrections, day.date)
+    ? { label: 'Approved', tone: 'success' }
+    : { label: 'Replaced', tone: 'neutral' };
+}
+
+/** Compares a correction with the times as they were clocked, and names the manager who decided. */
+export function DecidedCorrection({
+  day,
+  correction,
+}: {
+  day: TimesheetDay;
+  correction: Correction;
+}): ReactNode {
+  const { formatDateTime } = useBusinessTime();
+  const { decidedAt, decidedByName, decisionReason } = correction;
+  if (!decidedAt) return null;
+
+  const status = getDecisionStatus(day, correction);
+  const isRequested = correction.createdById === correction.employeeId;
+  const decisionVerb = correction.status === 'declined' ? 'Declined' : 'Approved';
+  return (
+    <CorrectionCard
+      title={isRequested ? 'Correction' : 'Manager’s correction'}
+      status={status}
+      before={calculateTimesheet(day.clockEvents, { date: day.date, corrections: [], shifts: [] })}
+      after={previewCorrection(day, correction)}
+      reason={correction.reason}
+    >
+      <Caption>{`${isRequested ? decisionVerb : 'Entered'} by ${decidedByName} · ${formatDateTime(decidedAt)}`}</Caption>
+      {decisionReason !== null && (
+        <Banner tone={status.tone} icon="message-outline" message={decisionReason} />
+      )}
+    </CorrectionCard>
+  );
+}
+
+/** The decisions before the latest correction, newest first. */
+export function CorrectionHistory({ day }: { day: TimesheetDay }): ReactNode {
+  const corrections = day.corrections.slice(0, -1).filter(({ decidedAt }) => decidedAt);
+  if (corrections.length === 0) return null;
+  return (
+    <>
+      <SectionTitle>Earlier corrections</SectionTitle>
+      {corrections.reverse().map((correction) => (
+        <DecidedCorrection key={correction.id} day={day} correction={correction} />
+      ))}
+    </>
+  );
+}

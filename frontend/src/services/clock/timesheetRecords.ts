@@ -1,0 +1,50 @@
+import { type DateRange, isDateInRange } from '@shiftlark/domain/businessDate';
+import { includeAdjacentDates } from '@shiftlark/domain/correction';
+import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
+import { type Correction, correctionSchema } from '@shiftlark/domain/schemas/correction';
+import {
+  rosteredShiftSchema,
+  type Timesheet,
+  timesheetSchema,
+} from '@shiftlark/domain/schemas/timesheet';
+import type { TimesheetSources } from '@shiftlark/domain/timesheet';
+
+import type { Session } from '../session/Session';
+import { clockQueryKeys } from './clockQueryKeys';
+
+/** What the server holds about one employee's dates in `range`. */
+export interface TimesheetRecords extends TimesheetSources {
+  range: DateRange;
+  clockEvents: ClockEvent[];
+  corrections: Correction[];
+  timesheets: Timesheet[];
+}
+
+export async function fetchTimesheetRecords(
+  { api }: Session,
+  employeeId: string,
+  range: DateRange,
+): Promise<TimesheetRecords> {
+  const params = { ...range, employeeId };
+  const sourceParams = { ...includeAdjacentDates(range), employeeId };
+  const [clockEvents, corrections, shifts] = await Promise.all([
+    api.getAllItems('/clock-events', clockEventSchema, params),
+    api.getAllItems('/timesheet-corrections', correctionSchema, sourceParams),
+    api.getAllItems('/timesheets/rostered-shifts', rosteredShiftSchema, sourceParams),
+  ]);
+  // Fetched last, so that they account for every fetched event and correction.
+  const timesheets = await api.getAllItems('/timesheets', timesheetSchema, params);
+  return { range, clockEvents, corrections, shifts, timesheets };
+}
+
+/** Shows the server's copy of a changed `correction` at once, even if the refetch then fails. */
+export function cacheCorrection({ queryClient }: Session, correction: Correction): void {
+  queryClient.setQueriesData<TimesheetRecords>(
+    { queryKey: clockQueryKeys.employeeTimesheets(correction.employeeId) },
+    (records) => {
+      if (!records || !isDateInRange(correction.date, records.range)) return undefined;
+      const otherCorrections = records.corrections.filter(({ id }) => id !== correction.id);
+      return { ...records, corrections: [...otherCorrections, correction] };
+    },
+  );
+}

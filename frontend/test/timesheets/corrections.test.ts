@@ -1,0 +1,235 @@
+import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
+import { screen } from '@testing-library/react-native';
+
+import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pickValue,
+  pressButton,
+  setTime,
+  setValue,
+  submitPicker,
+} from '../support/actions';
+import { createSignedInPhone, renderApp, restartApp } from '../support/testPhone';
+
+const ROUTE = 'POST /timesheet-corrections';
+
+/** Starts the app on Tuesday at 09:00, with `workPeriods` clocked on Monday. */
+async function renderNextMorning(...workPeriods) {
+  jest.setSystemTime(new Date(toTestInstant('09:00', '2027-03-09')));
+  const phone = await createSignedInPhone();
+  phone.serverClockEvents.push(...workPeriods.flatMap(buildWorkPeriod));
+  phone.corrections = [];
+  phone.server.setItems('/timesheet-corrections', phone.corrections);
+  phone.server.setHandler(ROUTE, ({ body }) => {
+    phone.corrections.push(buildCorrection({ ...body, status: 'pending' }));
+    return phone.corrections.at(-1);
+  });
+  await renderApp(phone);
+  return phone;
+}
+
+async function openForm() {
+  const phone = await renderNextMorning({ start: '09:00', end: '17:00', autoBreakMinutes: 30 });
+  await openTab('Timesheets');
+  await pressButton(/9:00 am – 5:00 pm/);
+  await pressButton('Request a correction');
+  return phone;
+}
+
+async function submitWithoutBreak() {
+  await pressButton(/I worked through my break/);
+  await pressButton('Send to manager');
+}
+
+describe('the correction form', () => {
+  it('previews the new total', async () => {
+    await openForm();
+
+    await pickValue('Finish', '17:45');
+
+    expect(screen.getByText('8 h 15 min')).toBeOnTheScreen();
+    expect(screen.getByText('45 min more than is counted now')).toBeOnTheScreen();
+  });
+
+  it('sends a day worked through its break', async () => {
+    const { corrections, serverClockEvents } = await openForm();
+
+    await submitWithoutBreak();
+
+    expect(corrections).toMatchObject([
+      {
+        workPeriods: [{ ...buildInterval('09:00', '17:00'), breakMinutes: 0 }],
+        replacedShiftOnEventIds: [serverClockEvents[0].id],
+      },
+    ]);
+  });
+
+  it('sends no work periods for a day not worked', async () => {
+    const { corrections } = await openForm();
+
+    await pressButton(/I did not work/);
+    await pressButton('Send to manager');
+
+    expect(corrections).toMatchObject([{ workPeriods: [], reason: 'I did not work' }]);
+  });
+
+  it('sends overnight work on a day without events', async () => {
+    const { corrections } = await renderNextMorning();
+    await openTab('Timesheets');
+    await pressButton('Add a missing day');
+    await submitPicker('2027-03-08');
+
+    await pickValue('Start', '22:00');
+    await pickValue('Finish', '06:00');
+    await fillField('Reason', 'My phone was flat');
+    await pressButton('Send to manager');
+
+    expect(corrections[0].workPeriods).toMatchObject([
+      { start: '2027-03-08T11:00:00.000Z', end: '2027-03-08T19:00:00.000Z' },
+    ]);
+  });
+
+  it.each([
+    ['480', 'The break must be shorter than the shift'],
+    ['1,5', 'Enter whole minutes, or 0 for no break'],
+  ])('stops a break of %s and keeps the input', async (text, expectedMessage) => {
+    const { corrections } = await openForm();
+    await fillField('Break in minutes', text);
+
+    await pressButton('Send to manager');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Break in minutes')).toHaveDisplayValue(text);
+    expect(corrections).toEqual([]);
+  });
+
+  it('tells someone who is still working to clock off first', async () => {
+    await renderNextMorning({ date: '2027-03-09', start: '07:00' });
+    await openTab('Timesheets');
+    await pressButton(/In progress/);
+
+    await pressButton('Request a correction');
+
+    expect(screen.getByText('You are still clocked on')).toBeOnTheScreen();
+  });
+});
+
+describe('the correction queue', () => {
+  it('sends an offline correction once, after a restart', async () => {
+    const phone = await openForm();
+    await setValue(phone.services.isOnline, false);
+    await submitWithoutBreak();
+    await restartApp(phone);
+
+    await setValue(phone.services.isOnline, true);
+
+    expect(phone.corrections).toHaveLength(1);
+  });
+
+  it('does not send a correction that was withdrawn offline', async () => {
+    const { corrections, services } = await openForm();
+    await setValue(services.isOnline, false);
+    await submitWithoutBreak();
+
+    await pressButton('Withdraw correction');
+    await pressButton('Withdraw');
+    await setValue(services.isOnline, true);
+
+    expect(corrections).toEqual([]);
+  });
+
+  it('withdraws a pending correction on the server', async () => {
+    const { corrections, server } = await openForm();
+    await submitWithoutBreak();
+    server.setHandler(`${ROUTE}/${corrections[0].id}/withdrawal`, () =>
+      Object.assign(corrections[0], { status: 'withdrawn' }),
+    );
+
+    await pressButton('Withdraw correction');
+    await pressButton('Withdraw');
+
+    expect(screen.getByText('Request a correction')).toBeOnTheScreen();
+  });
+
+  it('keeps a refused correction for editing', async () => {
+    const { corrections, server } = await openForm();
+    server.interceptOnce(ROUTE, () => buildRefusal(409, 'correction_overlap'));
+    await submitWithoutBreak();
+
+    await pressButton('Edit and send again');
+    await pressButton('Send to manager');
+
+    expect(corrections).toMatchObject([{ workPeriods: [{ breakMinutes: 0 }] }]);
+  });
+});
+
+describe('a likely missed press', () => {
+  it('is asked about once a break has run for over an hour', async () => {
+    await renderNextMorning({ date: '2027-03-09', start: '06:00', breaks: [['08:30']] });
+
+    await setTime('09:31', '2027-03-09');
+
+    expect(screen.getByText('Did you forget to end your break?')).toBeOnTheScreen();
+  });
+
+  it('is not asked about again after "I’m still working"', async () => {
+    await renderNextMorning({ start: '18:00' });
+
+    await pressButton('I’m still working');
+
+    expect(screen.queryByText('Did you forget to clock off?')).not.toBeOnTheScreen();
+  });
+
+  it('holds the correction until its clock off has a position and has synced', async () => {
+    const { corrections, serverClockEvents, services } = await renderNextMorning({
+      start: '09:00',
+    });
+    services.location.hasSignal.set(false);
+    await pressButton('Enter the real times');
+    await pressButton('Send to manager');
+    expect(corrections).toEqual([]);
+
+    await advanceTime(10_000);
+
+    expect(serverClockEvents[1]).toMatchObject({ kind: 'shift_off' });
+    expect(corrections).toMatchObject([{ reason: 'I forgot to clock off' }]);
+  });
+});
+
+describe('a rejected event', () => {
+  const REJECTED_WORK_PERIOD = {
+    start: '08:55',
+    end: '16:00',
+    syncState: 'rejected',
+    rejectionReason: 'invalid_order',
+  };
+
+  async function correctRejectedEvent() {
+    await pressButton('Request a correction');
+    await fillField('Reason', 'I used my old phone');
+    await pressButton('Send to manager');
+  }
+
+  it('prefills its correction', async () => {
+    const { corrections } = await renderNextMorning(REJECTED_WORK_PERIOD);
+
+    await correctRejectedEvent();
+
+    expect(corrections[0].workPeriods).toEqual([
+      { ...buildInterval('08:55', '16:00'), breakMinutes: 30 },
+    ]);
+  });
+
+  it('leaves Home once a correction names it', async () => {
+    await renderNextMorning(REJECTED_WORK_PERIOD);
+
+    await correctRejectedEvent();
+
+    expect(screen.getByText('Clock on')).toBeOnTheScreen();
+    expect(screen.queryByText('A clock time was not counted')).not.toBeOnTheScreen();
+  });
+});
