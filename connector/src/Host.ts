@@ -1,0 +1,13 @@
+/** What the commands take from the process that runs them. */
+export interface Host {
+  environment: NodeJS.ProcessEnv;
+  workingDirectory: string;
+  /** Writes a line to standard output. */
+  printResult: (line: string) => void;
+  /** Writes progress, or the reason why a command stopped, to standard error. */
+  printStatus: (line: string) => void;
+  getCurrentTime: () => Date;
+  sleep: (durationMs: number) => Promise<void>;
+}
+
+export type ExitCode = 0 | 1;

@@ -1,0 +1,30 @@
+import { mkdir } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+
+import type { Host } from '../Host';
+
+export interface DirectoryOptions {
+  directory: string;
+}
+
+export interface Paths {
+  root: string;
+  inbox: string;
+  outbox: string;
+  processed: string;
+  failed: string;
+  configurationFile: string;
+}
+
+/** Creates whichever of the connector's directories are missing, and returns absolute paths. */
+export async function createDirectories(host: Host, options: DirectoryOptions): Promise<Paths> {
+  const root = resolve(host.workingDirectory, options.directory);
+  const directories = {
+    inbox: join(root, 'inbox'),
+    outbox: join(root, 'outbox'),
+    processed: join(root, 'processed'),
+    failed: join(root, 'failed'),
+  };
+  for (const path of Object.values(directories)) await mkdir(path, { recursive: true });
+  return { root, ...directories, configurationFile: join(root, 'connector.json') };
+}

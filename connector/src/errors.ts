@@ -1,0 +1,18 @@
+/** Stops a command. `message` is printed as it is, so it is written for the payroll officer. */
+export class ConnectorError extends Error {}
+
+/** A failure that can end by itself, so `sync --watch` keeps running. */
+export class TemporaryError extends ConnectorError {}
+
+export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof Error && 'code' in error && codes.includes(String(error.code));
+}
+
+/** Rethrows an error that is a defect in the connector, so that its stack trace is printed. */
+export function describeFailure(error: unknown): string {
+  if (error instanceof ConnectorError) return error.message;
+  if (error instanceof Error && 'syscall' in error) {
+    return `A file or folder could not be read or saved (${error.message}).`;
+  }
+  throw error;
+}

@@ -1,0 +1,17 @@
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en');
+}
+
+/** `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatList(items: readonly string[], type: Intl.ListFormatType): string {
+  return new Intl.ListFormat('en-GB', { type }).format(items);
+}
+
+/** Names the month, so that the result cannot be misread in any country: `8 Mar 2027`. */
+export function formatDate(date: string): string {
+  return new Date(date).toLocaleDateString('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
+}

@@ -1,0 +1,62 @@
+import type { Session } from '../session';
+import type { Columns, RowValues } from '../table/columns';
+import type { Diagnostic } from '../table/FileError';
+import { parseTable, type TableFormat } from '../table/parseTable';
+import type { Table } from '../table/Table';
+import { getCountryDateOrder } from '../values/dates';
+import type { EmployeeNumbers } from '../values/EmployeeNumbers';
+
+export interface InboxOptions {
+  watch?: boolean;
+  dryRun?: boolean;
+  allowMassCancel?: boolean;
+  amendPaySlips?: boolean;
+}
+
+export interface InboxContext extends Session {
+  options: InboxOptions;
+  employeeNumbers: EmployeeNumbers;
+}
+
+export interface FileContext extends InboxContext {
+  fileName: string;
+}
+
+export interface PublishResult {
+  /** Follows the file's name in its line of output. */
+  summary: string;
+  notes: Diagnostic[];
+}
+
+export interface FileKind {
+  /** In lower case. */
+  prefix: string;
+  columns: Columns;
+  /** Publishes the whole file, or throws a FileError and publishes nothing. */
+  publishText: (text: string, context: FileContext) => Promise<PublishResult>;
+}
+
+interface FileKindDefinition<Definitions extends Columns> extends TableFormat<Definitions> {
+  prefix: string;
+  /** Returns the summary. */
+  publishTable: (table: Table<RowValues<Definitions>>, context: FileContext) => Promise<string>;
+}
+
+export function defineFileKind<Definitions extends Columns>(
+  definition: FileKindDefinition<Definitions>,
+): FileKind {
+  return {
+    prefix: definition.prefix,
+    columns: definition.columns,
+    publishText: async (text, context) => {
+      const { business, configuration, employeeNumbers } = context;
+      const table = parseTable(text, definition, {
+        business,
+        employeeNumbers,
+        columnMap: configuration.columnMap,
+        dateOrder: configuration.dateOrder ?? getCountryDateOrder(business.countryCode),
+      });
+      return { summary: await definition.publishTable(table, context), notes: table.notes };
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import type { FileKind } from './FileKind';
+import { balancesFile } from './kinds/balances';
+import { employeesFile } from './kinds/employees';
+import { leaveFile } from './kinds/leave';
+import { paySlipsFile } from './kinds/paySlips';
+import { rosterFile } from './kinds/roster';
+
+/** In processing order. */
+export const FILE_KINDS: FileKind[] = [
+  employeesFile,
+  rosterFile,
+  leaveFile,
+  balancesFile,
+  paySlipsFile,
+];

@@ -1,0 +1,13 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { runProgram } from './program';
+
+process.exitCode = await runProgram(process.argv.slice(2), {
+  environment: process.env,
+  // `npm run` moves to the repository's root, and keeps the user's own directory in INIT_CWD.
+  workingDirectory: process.env.INIT_CWD ?? process.cwd(),
+  printResult: console.log,
+  printStatus: console.error,
+  getCurrentTime: () => new Date(),
+  sleep: setTimeout,
+});

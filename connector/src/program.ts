@@ -1,0 +1,55 @@
+import { Command, CommanderError } from 'commander';
+
+import { runInit } from './commands/init';
+import { runInvite } from './commands/invite';
+import { runSync } from './commands/sync';
+import { describeFailure } from './errors';
+import type { ExitCode, Host } from './Host';
+
+/** Runs one command line and returns its exit code. */
+export async function runProgram(commandArguments: string[], host: Host): Promise<number> {
+  let exitCode = 0;
+  const program = new Command('connector')
+    .description('Links your desktop rostering and payroll program to Shiftlark')
+    .exitOverride()
+    .configureOutput({
+      writeOut: (text) => host.printResult(text.trimEnd()),
+      writeErr: (text) => host.printStatus(text.trimEnd()),
+    });
+
+  function addCommand<Options>(
+    name: string,
+    runCommand: (host: Host, options: Options) => Promise<ExitCode>,
+  ): Command {
+    return program
+      .command(name)
+      .option('--directory <folder>', 'the folder that holds the inbox and the outbox', '.')
+      .action(async (options: Options) => {
+        exitCode = await runCommand(host, options);
+      });
+  }
+
+  addCommand('init', runInit).description(
+    'Creates the folders, a template for each kind of file, and connector.json',
+  );
+
+  addCommand('sync', runSync)
+    .description('Publishes the files in the inbox')
+    .option('--watch', 'keep running, and look again every 30 seconds')
+    .option('--dry-run', 'only report what would be added, changed and cancelled')
+    .option('--allow-mass-cancel', 'accept a file that cancels most shifts or leave in its dates')
+    .option('--amend-pay-slips', 'accept a file without a Pay run ID that changes published slips');
+
+  addCommand('invite', runInvite)
+    .description('Writes a printable page of activation codes for everyone who has not activated')
+    .option('--employee-number <number>', 'only this employee; also resets a forgotten password');
+
+  try {
+    await program.parseAsync(commandArguments, { from: 'user' });
+    return exitCode;
+  } catch (error) {
+    if (error instanceof CommanderError) return error.exitCode;
+    host.printStatus(describeFailure(error));
+    return 1;
+  }
+}

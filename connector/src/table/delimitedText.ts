@@ -1,0 +1,18 @@
+import Papa from 'papaparse';
+
+/** A no-break space would make two locations of one, though they look the same. */
+function cleanCell(text: string): string {
+  return text.replaceAll('\u00a0', ' ').trim();
+}
+
+/** Splits `text` into rows of trimmed cells: all of them, or the first `rowLimit`. */
+export function parseDelimitedText(
+  text: string,
+  delimiter: string,
+  rowLimit?: number,
+): Papa.ParseResult<string[]> {
+  // Papa Parse expects one kind of line ending, and no spaces around a quoted cell.
+  const paddedQuotedCell = new RegExp(`(^|${delimiter}) *((?:"[^"]*")+) *`, 'gm');
+  const normalizedText = text.replaceAll(/\r\n?/g, '\n').replaceAll(paddedQuotedCell, '$1$2');
+  return Papa.parse(normalizedText, { delimiter, preview: rowLimit, transform: cleanCell });
+}

@@ -1,0 +1,2 @@
+/** A cell cannot be read. `message` continues a sentence whose subject is the cell's value. */
+export class CellError extends Error {}

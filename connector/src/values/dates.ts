@@ -1,0 +1,86 @@
+import { dateSchema } from '@shiftlark/domain/schemas/common';
+
+import { CellError } from './CellError';
+
+export const DATE_ORDERS = ['DMY', 'MDY'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+
+const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[\s,.]+/;
+/** Spreadsheets and databases append midnight to a date that has no time. */
+const MIDNIGHT_SUFFIX = /[\st](0?0:00(:00(\.0+)?)?|12:00(:00)?\s?am)$/;
+const ORDINAL_SUFFIX = /(?<=\d)(st|nd|rd|th)\b/;
+
+const UNAMBIGUOUS_PATTERNS = [
+  /^(?<year>\d{4}) (?<month>\d\d?|[a-z]{3,}) (?<day>\d\d?)$/,
+  /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)$/,
+  /^(?<day>\d\d?) ?(?<month>[a-z]{3,}) ?(?<year>\d\d|\d{4})$/,
+  /^(?<month>[a-z]{3,}) (?<day>\d\d?) (?<year>\d\d|\d{4})$/,
+];
+const PATTERNS_BY_DATE_ORDER = {
+  DMY: /^(?<day>\d\d?) (?<month>\d\d?) (?<year>\d\d|\d{4})$/,
+  MDY: /^(?<month>\d\d?) (?<day>\d\d?) (?<year>\d\d|\d{4})$/,
+};
+
+/** Returns null for a country that writes the year first, where 8/3/2027 has no settled meaning. */
+export function getCountryDateOrder(countryCode: string): DateOrder | null {
+  const { language } = new Intl.Locale('und', { region: countryCode }).maximize();
+  const [firstPart] = new Intl.DateTimeFormat([`${language}-${countryCode}`, 'en-CA'])
+    .formatToParts(0)
+    .filter((part) => part.type !== 'literal');
+  if (firstPart?.type === 'day') return 'DMY';
+  return firstPart?.type === 'month' ? 'MDY' : null;
+}
+
+function toMonthNumber(month: string): number {
+  return Number(month) || MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 1;
+}
+
+function matchDate(words: string, pattern: RegExp): string | undefined {
+  const { year = '', month = '', day = '' } = pattern.exec(words)?.groups ?? {};
+  const monthDigits = String(toMonthNumber(month)).padStart(2, '0');
+  const date = `${year.padStart(4, '20')}-${monthDigits}-${day.padStart(2, '0')}`;
+  return dateSchema.safeParse(date).data;
+}
+
+function parseNumericDate(words: string, dateOrder: DateOrder | null): string | undefined {
+  const dates = {
+    DMY: matchDate(words, PATTERNS_BY_DATE_ORDER.DMY),
+    MDY: matchDate(words, PATTERNS_BY_DATE_ORDER.MDY),
+  };
+  if (!dates.DMY && !dates.MDY) return undefined;
+  if (dateOrder === null) {
+    throw new CellError(
+      'needs "dateOrder" in connector.json: "DMY" if the day comes first, "MDY" if the month does',
+    );
+  }
+  if (dates[dateOrder]) return dates[dateOrder];
+
+  const [firstPart, otherOrder] = dateOrder === 'DMY' ? ['day', 'MDY'] : ['month', 'DMY'];
+  throw new CellError(
+    `is not a date with the ${firstPart} first. If all your files are written this way, set "dateOrder" to "${otherOrder}" in connector.json`,
+  );
+}
+
+/** Returns `yyyy-MM-dd`. A two-digit year is in the 2000s. */
+export function parseDate(text: string, { dateOrder }: { dateOrder: DateOrder | null }): string {
+  const words = text
+    .toLowerCase()
+    .replace(WEEKDAY_PREFIX, '')
+    .replace(MIDNIGHT_SUFFIX, '')
+    .replace(ORDINAL_SUFFIX, '')
+    .replaceAll(/[\s,./-]+/g, ' ')
+    .trim();
+  const pattern = UNAMBIGUOUS_PATTERNS.find((candidate) => candidate.test(words));
+  if (!pattern && !PATTERNS_BY_DATE_ORDER.DMY.test(words)) {
+    throw new CellError('is not a date. Write it like 2027-03-08 or 8 Mar 2027');
+  }
+
+  const date = pattern ? matchDate(words, pattern) : parseNumericDate(words, dateOrder);
+  if (!date) throw new CellError('is not a day on the calendar');
+  return date;
+}

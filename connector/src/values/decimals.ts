@@ -1,0 +1,53 @@
+import { CellError } from './CellError';
+
+const DECIMAL_MARKS = ['.', ','] as const;
+export type DecimalMark = (typeof DECIMAL_MARKS)[number];
+
+const CURRENCY_SYMBOL = /[A-Z]{0,3}\p{Sc}/u;
+const NEGATIVE_PATTERN = /^[-−](.*)$|^(.*)-$|^\((.*)\)$/;
+const MAGNITUDE_PATTERNS = {
+  '.': /^(?<whole>\d*|[1-9]\d{0,2}([,'’\s]\d{3})+)(\.(?<fraction>\d+))?$/,
+  ',': /^(?<whole>\d*|[1-9]\d{0,2}([.'’\s]\d{3})+)(,(?<fraction>\d+))?$/,
+};
+
+function matchDecimal(text: string, decimalMark: DecimalMark): string | undefined {
+  const signedText = text.replace(CURRENCY_SYMBOL, '').trim();
+  const magnitude = signedText.replace(NEGATIVE_PATTERN, '$1$2$3').trim();
+  const { whole = '', fraction } = MAGNITUDE_PATTERNS[decimalMark].exec(magnitude)?.groups ?? {};
+  if (!whole && !fraction) return undefined;
+
+  const sign = NEGATIVE_PATTERN.test(signedText) && /[1-9]/.test(magnitude) ? '-' : '';
+  const wholeDigits = BigInt(whole.replaceAll(/\D/g, ''));
+  return `${sign}${wholeDigits}${fraction ? `.${fraction}` : ''}`;
+}
+
+/** Returns the decimal mark that `texts` prove, or null when they prove neither or both. */
+export function inferDecimalMark(texts: string[]): DecimalMark | null {
+  const provenMarks = new Set(
+    texts.flatMap((text) => {
+      const possibleMarks = DECIMAL_MARKS.filter((mark) => matchDecimal(text, mark));
+      return possibleMarks.length === 1 ? possibleMarks : [];
+    }),
+  );
+  const [decimalMark = null] = provenMarks;
+  return provenMarks.size === 1 ? decimalMark : null;
+}
+
+/**
+ * Returns a decimal string with the decimal places of `text`. While `decimalMark` is null, only a
+ * text that has one possible value is accepted.
+ */
+export function parseDecimal(
+  text: string,
+  { decimalMark }: { decimalMark: DecimalMark | null },
+): string {
+  const marks = decimalMark ? [decimalMark] : DECIMAL_MARKS;
+  const [value, otherValue = value] = marks.flatMap((mark) => matchDecimal(text, mark) ?? []);
+  if (value === undefined) throw new CellError('is not a number. Write it like 1680.50');
+  if (value !== otherValue) {
+    throw new CellError(
+      `could mean ${value} or ${otherValue}. Write it with two or four decimal places`,
+    );
+  }
+  return value;
+}

@@ -1,0 +1,178 @@
+import { cpSync, utimesSync } from 'node:fs';
+import { readFile, rename } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { describe, expect, vi } from 'vitest';
+
+import { DEV_DIRECTORY } from '../../dev/harness/paths';
+import { EMPLOYEES_FILE, EMPLOYEES_HEADER, listEmployees } from './support/employeeFiles';
+import { it } from './support/fixtures';
+import { interceptWrites, startStubServer } from './support/stubServer';
+
+// Only Windows refuses access to a file that another program has open.
+vi.mock('node:fs/promises', { spy: true });
+const LOCKED_FILE_ERROR = Object.assign(new Error('resource busy or locked'), { code: 'EBUSY' });
+
+const INVALID_FILE = [...EMPLOYEES_FILE, '1002,,Okafor'];
+
+function copySamples(computer) {
+  cpSync(join(DEV_DIRECTORY, 'samples'), computer.getPath('inbox'), { recursive: true });
+}
+
+describe('sync', () => {
+  it('publishes the sample files in the order of their kinds', async ({ computer }) => {
+    copySamples(computer);
+
+    expect(await computer.runCommand(['sync'])).toMatchObject({
+      exitCode: 0,
+      resultLines: [
+        'employees.csv: 13 employees added, 0 changed, 0 cancelled, 0 unchanged.',
+        'roster-2027-03-08-2027-03-14.csv: 43 shifts added, 0 changed, 0 cancelled, 0 unchanged.',
+        'leave.csv: 3 leave records added, 0 changed, 0 cancelled, 0 unchanged.',
+        'balances.csv: 6 leave balances added, 0 changed, 0 cancelled, 0 unchanged.',
+        'payslips.csv: 2 pay slips added, 0 changed, 0 cancelled, 0 unchanged.',
+      ],
+    });
+  });
+
+  it('publishes the oldest file of a kind first', async ({ computer, connector }) => {
+    computer.writeFile('inbox/Employees A.csv', [EMPLOYEES_HEADER, '1001,Priya,Newer']);
+    computer.writeFile('inbox/Employees B.csv', [EMPLOYEES_HEADER, '1001,Priya,Older']);
+    utimesSync(computer.getPath('inbox/Employees B.csv'), 1000, 1000);
+
+    await computer.runCommand(['sync']);
+
+    expect(await listEmployees(connector)).toMatchObject([{ lastName: 'Newer' }]);
+  });
+
+  it('moves a file to processed without overwriting an earlier one', async ({ computer }) => {
+    await computer.syncFile('employees.csv', EMPLOYEES_FILE);
+
+    await computer.syncFile('employees.csv', EMPLOYEES_FILE);
+
+    expect(computer.listFiles('inbox')).toEqual([]);
+    expect(computer.listFiles('processed')).toEqual(['employees (2).csv', 'employees.csv']);
+  });
+
+  it('publishes no row of a file that has an error', async ({ computer, connector }) => {
+    await computer.syncFile('employees.csv', INVALID_FILE);
+
+    expect(await listEmployees(connector)).toEqual([]);
+  });
+
+  it('moves a refused file to failed, beside a report of every error', async ({ computer }) => {
+    const rows = Array.from({ length: 12 }, (_, index) => `${index},,Li`);
+
+    await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, ...rows]);
+
+    expect(computer.listFiles('failed')).toEqual(['employees.csv', 'employees.csv.errors.txt']);
+    expect(computer.readFile('failed/employees.csv.errors.txt').match(/^Row/gm)).toHaveLength(12);
+  });
+
+  it('continues after a refused file and exits with 1', async ({ computer }) => {
+    computer.writeFile('inbox/employees-1.csv', INVALID_FILE);
+
+    const { exitCode } = await computer.syncFile('employees-2.csv', EMPLOYEES_FILE);
+
+    expect(exitCode).toBe(1);
+    expect(computer.listFiles('processed')).toEqual(['employees-2.csv']);
+  });
+
+  it.for(['~$roster.xlsx', 'Thumbs.db', 'roster.tmp', 'roster.csv.errors.txt'])(
+    'ignores %s',
+    async (fileName, { computer }) => {
+      await computer.syncFile(fileName, '');
+
+      expect(computer.listFiles('inbox')).toEqual([fileName]);
+    },
+  );
+
+  it('shows progress for a large file', async ({ computer }) => {
+    const rows = Array.from({ length: 1000 }, (_, index) => `${index},Jo,Li`);
+    computer.writeFile('inbox/employees.csv', [EMPLOYEES_HEADER, ...rows]);
+
+    const { statusLines } = await computer.runCommand(['sync']);
+
+    expect(statusLines).toEqual(['Publishing 1,000 employees from employees.csv...']);
+  });
+
+  it('knows the employees of every page of the list', async ({ computer }) => {
+    const rows = Array.from({ length: 1200 }, (_, index) => `${1000 + index},Jo,Li`);
+    await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, ...rows]);
+
+    const { summary } = await computer.syncFile('balances.csv', [
+      'Employee number,Type,Hours,As of',
+      '2199,Annual leave,76,7/3/27',
+    ]);
+
+    expect(summary).toContain('1 leave balance added');
+  });
+});
+
+describe('sync --dry-run', () => {
+  it('counts the shifts of employees who are only in the inbox', async ({ computer }) => {
+    copySamples(computer);
+
+    const { exitCode, resultLines } = await computer.runCommand(['sync', '--dry-run']);
+
+    expect(exitCode).toBe(0);
+    expect(resultLines).toContainEqual(expect.stringContaining('43 shifts would be added'));
+  });
+
+  it('publishes nothing and moves nothing', async ({ computer, connector }) => {
+    computer.writeFile('inbox/employees-1.csv', INVALID_FILE);
+
+    await computer.syncFile('employees-2.csv', EMPLOYEES_FILE, '--dry-run');
+
+    expect(await listEmployees(connector)).toEqual([]);
+    expect(computer.listFiles('inbox')).toEqual(['employees-1.csv', 'employees-2.csv']);
+  });
+});
+
+describe('a file that another program is using', () => {
+  it.for([
+    ['read', readFile],
+    ['moved', rename],
+  ])('is retried on the next pass when it cannot be %s', async ([, operation], { computer }) => {
+    vi.mocked(operation).mockRejectedValueOnce(LOCKED_FILE_ERROR);
+
+    const firstPass = await computer.syncFile('employees.csv', EMPLOYEES_FILE);
+    await computer.runCommand(['sync']);
+
+    expect(firstPass).toMatchObject({
+      exitCode: 0,
+      summary: expect.stringContaining('open in another program'),
+    });
+    expect(computer.listFiles('processed')).toEqual(['employees.csv']);
+  });
+
+  it('holds back the files that may depend on it', async ({ computer }) => {
+    copySamples(computer);
+    vi.mocked(readFile).mockRejectedValueOnce(LOCKED_FILE_ERROR);
+
+    const { resultLines } = await computer.runCommand(['sync']);
+
+    expect(resultLines).toContain(
+      'leave.csv: left in the inbox for next time, because employees.csv has to go first.',
+    );
+  });
+
+  it('stays in the inbox when it is replaced during publishing', async ({
+    computer,
+    connector,
+  }) => {
+    const counts = { addedCount: 1, changedCount: 0, cancelledCount: 0, unchangedCount: 0 };
+    const server = await startStubServer(
+      interceptWrites(connector, (_request, response) => {
+        computer.writeFile('inbox/employees.csv', [...EMPLOYEES_FILE, '1002,Tom,Okafor']);
+        response.end(JSON.stringify(counts));
+      }),
+    );
+    computer.writeFile('inbox/employees.csv', EMPLOYEES_FILE);
+
+    const { resultLines } = await computer.runCommand(['sync'], server);
+
+    expect(resultLines).toContainEqual(expect.stringContaining('still being saved'));
+    expect(computer.listFiles('inbox')).toEqual(['employees.csv']);
+  });
+});

@@ -1,0 +1,113 @@
+import { describe, expect } from 'vitest';
+
+import { itWithEmployee as it } from './support/fixtures';
+
+const HEADER = 'Employee number,Kind,Type,Start date,End date';
+const RANGE_FILE_NAME = 'leave-2027-03-01-2027-03-31.csv';
+
+function buildRow(day) {
+  return `1001,Leave,Annual leave,${day}/3/27,${day}/3/27`;
+}
+
+async function listLeaveBlocks(employee) {
+  const { body } = await employee.get('/leave-blocks?from=2027-03-01&to=2027-03-31');
+  return body.items;
+}
+
+describe('leave file', () => {
+  it('moves leave by its Leave ID', async ({ computer, priya }) => {
+    await computer.syncFile('leave.csv', [`Leave ID,${HEADER}`, `L1,${buildRow(15)}`]);
+
+    await computer.syncFile('leave.csv', [`Leave ID,${HEADER}`, `L1,${buildRow(22)}`]);
+
+    expect(await listLeaveBlocks(priya)).toMatchObject([{ start: '2027-03-22' }]);
+  });
+
+  it("moves leave within the range in the file's name", async ({ computer, priya }) => {
+    await computer.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(15)]);
+
+    await computer.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(22)]);
+
+    expect(await listLeaveBlocks(priya)).toMatchObject([{ start: '2027-03-22' }]);
+  });
+
+  it('cancels a row that is marked Cancelled', async ({ computer }) => {
+    const header = `Leave ID,${HEADER},Cancelled`;
+    await computer.syncFile('leave.csv', [header, `L1,${buildRow(15)},`]);
+
+    const { summary } = await computer.syncFile('leave.csv', [header, `L1,${buildRow(15)},Yes`]);
+
+    expect(summary).toContain('1 cancelled');
+  });
+
+  it('publishes unavailable times', async ({ computer, priya }) => {
+    await computer.syncFile(RANGE_FILE_NAME, [
+      `${HEADER},Start time,End time`,
+      '1001,unavailable,Study,15/3/27,19/3/27,8am,12:30 PM',
+    ]);
+
+    expect(await listLeaveBlocks(priya)).toMatchObject([
+      { kind: 'unavailable', startTime: '08:00', endTime: '12:30' },
+    ]);
+  });
+
+  it('refuses to cancel most of the range', async ({ computer }) => {
+    await computer.syncFile(RANGE_FILE_NAME, [HEADER, ...[1, 2, 3, 4, 5, 6].map(buildRow)]);
+
+    const { details } = await computer.syncFile(RANGE_FILE_NAME, [HEADER]);
+
+    expect(details).toEqual([
+      expect.stringMatching(/would cancel 6 of the 6 leave records .* --allow-mass-cancel/),
+    ]);
+  });
+
+  it.for([
+    ['no Leave ID column and no range', 'leave.csv', [HEADER, buildRow(15)], 'would show twice'],
+    ['an empty Leave ID', 'leave.csv', [`Leave ID,${HEADER}`, `,${buildRow(15)}`], 'filled in'],
+    ['a repeated row', RANGE_FILE_NAME, [HEADER, buildRow(15), buildRow(15)], 'repeats row 2'],
+    ['reversed dates', RANGE_FILE_NAME, [HEADER, '1001,leave,Sick,9/3/27,8/3/27'], 'is before'],
+    ['other dates', RANGE_FILE_NAME, [HEADER, '1001,leave,Sick,9/4/27,9/4/27'], 'is outside'],
+    ['one time', RANGE_FILE_NAME, [`${HEADER},End time`, `${buildRow(15)},5pm`], 'needs a Start'],
+  ])('refuses %s', async ([, fileName, lines, expectedError], { computer }) => {
+    const { details } = await computer.syncFile(fileName, lines);
+
+    expect(details).toEqual([expect.stringContaining(expectedError)]);
+  });
+});
+
+describe('balances file', () => {
+  const header = 'Employee number;Type;Hours;As of';
+
+  it('reads a decimal comma that another value proves', async ({ computer, priya }) => {
+    await computer.syncFile('balances.csv', [
+      header,
+      '1001;Annual;86,125;7/3/27',
+      '1001;Sick;(7,6);7/3/27',
+    ]);
+
+    const { body } = await priya.get('/leave-balances');
+    expect(body.items).toMatchObject([
+      { type: 'Annual', hours: '86.125', asOf: '2027-03-07' },
+      { type: 'Sick', hours: '-7.6' },
+    ]);
+  });
+
+  it('refuses a comma that could separate thousands', async ({ computer }) => {
+    const { details } = await computer.syncFile('balances.csv', [
+      header,
+      '1001;Annual;1,125;7/3/27',
+    ]);
+
+    expect(details).toEqual([expect.stringContaining('"1,125" could mean 1125 or 1.125')]);
+  });
+
+  it('refuses two balances of one type', async ({ computer }) => {
+    const { details } = await computer.syncFile('balances.csv', [
+      header,
+      '1001;Annual;1;7/3/27',
+      '1001;Annual;2;7/3/27',
+    ]);
+
+    expect(details).toEqual(['Row 3, Type: "Annual" repeats row 2.']);
+  });
+});

@@ -1,0 +1,182 @@
+import { describe, expect } from 'vitest';
+
+import { itWithEmployee as it } from './support/fixtures';
+import { interceptWrites, startStubServer } from './support/stubServer';
+
+const LINES = ['earning,Ordinary,1000', 'tax,PAYG,100', 'net,,900'];
+const AMENDED_LINES = ['earning,Ordinary,1100', 'tax,PAYG,100', 'net,,1000'];
+
+function buildFile(lines, lineHeader = 'Category,Label,Amount') {
+  return [
+    `Employee number,Period start,Period end,Pay date,${lineHeader}`,
+    ...lines.map((line) => `1001,22/2/27,7/3/27,10/3/27,${line}`),
+  ];
+}
+
+function addColumn([header, ...rows], columnHeader, text) {
+  return [`${header},${columnHeader}`, ...rows.map((row) => `${row},${text}`)];
+}
+
+async function listPaySlips(employee) {
+  const { body } = await employee.get('/payslips');
+  return body.items;
+}
+
+it('adds up the totals of a pay slip', async ({ computer, priya }) => {
+  await computer.syncFile(
+    'payslips.csv',
+    buildFile([
+      'Earning,Ordinary,"$1,680.10"',
+      'earning,Overpayment,(20.00)',
+      'tax,PAYG,200.20',
+      'deduction,Social club,10',
+      'retirement,Harbour Super,199.21',
+      'NET,Net pay,1449.9',
+    ]),
+  );
+
+  expect(await listPaySlips(priya)).toMatchObject([
+    { gross: '1660.10', tax: '200.20', deductions: '10.00', retirement: '199.21', net: '1449.90' },
+  ]);
+});
+
+it('publishes units, rates and year-to-date figures as written', async ({ computer, priya }) => {
+  const lines = ['earning,Evening,7.6,39.3036,298.71,900.00', 'net,,,,298.71,850.00'];
+
+  await computer.syncFile(
+    'payslips.csv',
+    buildFile(lines, 'Category,Label,Units,Rate,Amount,Year to date'),
+  );
+
+  expect(await listPaySlips(priya)).toMatchObject([
+    {
+      lines: [{ units: '7.6', rate: '39.3036', amount: '298.71', yearToDate: '900.00' }],
+      yearToDate: { net: '850.00' },
+    },
+  ]);
+});
+
+describe('a second file with the same dates', () => {
+  it('is accepted when it changes nothing', async ({ computer }) => {
+    await computer.syncFile('payslips.csv', buildFile(LINES));
+
+    const { summary } = await computer.syncFile('payslips.csv', buildFile(LINES));
+
+    expect(summary).toBe('payslips.csv: 0 pay slips added, 0 changed, 0 cancelled, 1 unchanged.');
+  });
+
+  it('is refused when it changes a slip and has no Pay run ID', async ({ computer, priya }) => {
+    await computer.syncFile('payslips.csv', buildFile(LINES));
+
+    const { details } = await computer.syncFile('payslips.csv', buildFile(AMENDED_LINES));
+
+    expect(details).toEqual([expect.stringContaining('an amendment or a second pay run')]);
+    expect(await listPaySlips(priya)).toMatchObject([{ net: '900.00' }]);
+  });
+
+  it('amends the slip with --amend-pay-slips', async ({ computer, priya }) => {
+    await computer.syncFile('payslips.csv', buildFile(LINES));
+
+    await computer.syncFile('payslips.csv', buildFile(AMENDED_LINES), '--amend-pay-slips');
+
+    expect(await listPaySlips(priya)).toMatchObject([{ net: '1000.00' }]);
+  });
+
+  it('amends the slip when it has the same Pay run ID', async ({ computer, priya }) => {
+    await computer.syncFile('payslips.csv', addColumn(buildFile(LINES), 'Pay run ID', '2027/05'));
+
+    await computer.syncFile(
+      'payslips.csv',
+      addColumn(buildFile(AMENDED_LINES), 'Pay run ID', '2027/05'),
+    );
+
+    expect(await listPaySlips(priya)).toMatchObject([
+      { payRunExternalId: '2027/05', net: '1000.00' },
+    ]);
+  });
+
+  it('adds a slip when it has another Pay run ID', async ({ computer, priya }) => {
+    await computer.syncFile('payslips.csv', buildFile(LINES));
+
+    await computer.syncFile('payslips.csv', addColumn(buildFile(LINES), 'Pay run ID', 'Bonus'));
+
+    expect(await listPaySlips(priya)).toHaveLength(2);
+  });
+
+  it('voids a slip', async ({ computer }) => {
+    const file = addColumn(buildFile(LINES), 'Pay run ID', 'R1');
+    await computer.syncFile('payslips.csv', file);
+
+    const { summary } = await computer.syncFile('payslips.csv', addColumn(file, 'Voided', 'yes'));
+
+    expect(summary).toContain('1 cancelled');
+  });
+});
+
+describe('errors', () => {
+  it.for([
+    [
+      'a wrong net',
+      buildFile(['earning,Ordinary,1000', 'tax,PAYG,(100)', 'net,,900']),
+      'Row 4, Amount: "900" is not the net pay of employee 1001: earnings 1000.00, less tax -100.00, less deductions 0.00, is 1100.00.',
+    ],
+    [
+      'a missing net row',
+      buildFile(['earning,Ordinary,1000']),
+      'Row 2, Employee number: "1001" has no row with the Category net.',
+    ],
+    [
+      'a second net row',
+      buildFile([...LINES, 'net,,900']),
+      'Row 5, Category: "net" repeats row 4.',
+    ],
+    [
+      'a repeated retirement row',
+      buildFile([...LINES, 'retirement,Fund,120', 'retirement,Fund,120']),
+      'Row 6, Label: "Fund" repeats row 5.',
+    ],
+    [
+      'a line without a label',
+      buildFile(['earning,,900', 'net,,900']),
+      'Row 2, Label: The empty cell must be filled in.',
+    ],
+    [
+      'two pay runs',
+      [...buildFile(LINES), '1001,22/2/27,7/3/27,11/3/27,retirement,Fund,120'],
+      'Row 5, Pay date: "11/3/27" differs from row 2. Save each pay run in its own file.',
+    ],
+    [
+      'a partly voided slip',
+      buildFile(['earning,Ordinary,900,yes', 'net,,900,'], 'Category,Label,Amount,Voided'),
+      'Row 3, Voided: The empty cell differs from row 2. Void all the rows of a pay slip or none.',
+    ],
+  ])('refuses %s', async ([, lines, expectedError], { computer }) => {
+    const { details } = await computer.syncFile('payslips.csv', lines);
+
+    expect(details).toEqual([expectedError]);
+  });
+
+  it("locates the API's refusal of a whole slip", async ({ computer }) => {
+    const lines = [...Array(501).fill('earning,Ordinary,1'), 'net,,501'];
+
+    const { details } = await computer.syncFile('payslips.csv', buildFile(lines));
+
+    expect(details).toEqual([expect.stringMatching(/^Row 2: .* refused "lines": .*500/)]);
+  });
+
+  it("locates the API's refusal of one line", async ({ computer, connector }) => {
+    const details = [{ path: ['paySlips', 0, 'lines', 1, 'label'], message: 'is reserved' }];
+    const server = await startStubServer(
+      interceptWrites(connector, (_request, response) =>
+        response
+          .writeHead(400)
+          .end(JSON.stringify({ code: 'invalid_input', message: '', details })),
+      ),
+    );
+    computer.writeFile('inbox/payslips.csv', buildFile(LINES.toReversed()));
+
+    const { resultLines } = await computer.runCommand(['sync'], server);
+
+    expect(resultLines).toContain('Row 4, Label: "Ordinary" is reserved.');
+  });
+});

@@ -1,0 +1,126 @@
+import { appendFileSync, mkdirSync, utimesSync } from 'node:fs';
+
+import { describe, expect } from 'vitest';
+
+import { ConnectorError } from '../src/errors';
+import { EMPLOYEES_FILE, EMPLOYEES_HEADER, listEmployees } from './support/employeeFiles';
+import { it } from './support/fixtures';
+import { dropConnection, interceptWrites, startStubServer } from './support/stubServer';
+
+const WRONG_KEY = { environment: { SHIFTLARK_CONNECTOR_KEY: 'slk_wrong' } };
+
+/** Runs one of `steps` in place of each sleep, and ends the command at the sleep after the last. */
+function createSleepSequence(...steps) {
+  return async () => {
+    const runStep = steps.shift();
+    if (!runStep) throw new ConnectorError('Stopped');
+    runStep();
+  };
+}
+
+function doNothing() {}
+
+describe('server failures', () => {
+  it('reports a wrong key in one sentence', async ({ computer }) => {
+    expect(await computer.runCommand(['sync'], WRONG_KEY)).toEqual({
+      exitCode: 1,
+      resultLines: [],
+      statusLines: [
+        'The Shiftlark server did not accept the connector key, so check SHIFTLARK_CONNECTOR_KEY.',
+      ],
+    });
+  });
+
+  it.for(['SHIFTLARK_API_URL', 'SHIFTLARK_CONNECTOR_KEY'])(
+    'asks for %s',
+    async (name, { computer }) => {
+      const result = await computer.runCommand(['sync'], { environment: { [name]: undefined } });
+
+      expect(result).toMatchObject({
+        exitCode: 1,
+        statusLines: [expect.stringContaining(`Set ${name}`)],
+      });
+    },
+  );
+
+  it.for([
+    ['could not be reached', dropConnection],
+    ['is not available right now', (_request, response) => response.writeHead(502).end('<html>')],
+    ['did not answer as a Shiftlark server', (_request, response) => response.end('<html>')],
+  ])(
+    'keeps the file when the server %s',
+    async ([expectedText, handleWrite], { computer, connector }) => {
+      const server = await startStubServer(interceptWrites(connector, handleWrite));
+      computer.writeFile('inbox/employees.csv', EMPLOYEES_FILE);
+
+      const result = await computer.runCommand(['sync'], server);
+
+      expect(result).toMatchObject({
+        exitCode: 1,
+        statusLines: [expect.stringContaining(expectedText)],
+      });
+      expect(computer.listFiles('inbox')).toEqual(['employees.csv']);
+    },
+  );
+});
+
+describe('directory lock', () => {
+  function createLock(computer, ageMs) {
+    const refreshTime = new Date(Date.now() - ageMs);
+    mkdirSync(computer.getPath('.connector.lock'));
+    utimesSync(computer.getPath('.connector.lock'), refreshTime, refreshTime);
+  }
+
+  it('processes nothing while another run holds the lock', async ({ computer }) => {
+    createLock(computer, 0);
+
+    const { exitCode } = await computer.syncFile('employees.csv', EMPLOYEES_FILE);
+
+    expect(exitCode).toBe(1);
+    expect(computer.listFiles('inbox')).toEqual(['employees.csv']);
+  });
+
+  it('takes over the lock of a killed run', async ({ computer }) => {
+    createLock(computer, 11_000);
+
+    await computer.syncFile('employees.csv', EMPLOYEES_FILE);
+
+    expect(computer.listFiles('processed')).toEqual(['employees.csv']);
+  });
+});
+
+describe('sync --watch', () => {
+  it('publishes a new file only once it has stopped growing', async ({ computer, connector }) => {
+    const sleep = createSleepSequence(
+      () => computer.writeFile('inbox/employees.csv', [EMPLOYEES_HEADER, '1001,Priya,Na']),
+      () => appendFileSync(computer.getPath('inbox/employees.csv'), 'ir'),
+      doNothing,
+      doNothing,
+    );
+
+    const { resultLines } = await computer.runCommand(['sync', '--watch'], { sleep });
+
+    expect(resultLines).toEqual([
+      'employees.csv: left in the inbox for next time, because it is still being saved.',
+      'employees.csv: 1 employee added, 0 changed, 0 cancelled, 0 unchanged.',
+    ]);
+    expect(await listEmployees(connector)).toMatchObject([{ lastName: 'Nair' }]);
+  });
+
+  it('keeps trying while the server is unreachable', async ({ computer }) => {
+    const server = await startStubServer(dropConnection);
+    const sleep = createSleepSequence(doNothing);
+
+    const { statusLines } = await computer.runCommand(['sync', '--watch'], { ...server, sleep });
+
+    expect(statusLines.filter((line) => line.includes('could not be reached'))).toHaveLength(2);
+  });
+
+  it('stops on a wrong key', async ({ computer }) => {
+    const sleep = createSleepSequence();
+
+    const { statusLines } = await computer.runCommand(['sync', '--watch'], { ...WRONG_KEY, sleep });
+
+    expect(statusLines.at(-1)).toContain('did not accept the connector key');
+  });
+});

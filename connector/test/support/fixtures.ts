@@ -1,0 +1,73 @@
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+
+import { it as apiTest, TEST_NOW } from '../../../backend/test/support/fixtures';
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { runProgram } from '../../src/program';
+
+/** A connector directory, with the command run on it in this process. */
+function createPayrollComputer(business, directory) {
+  const environment = {
+    SHIFTLARK_API_URL: business.apiUrl,
+    SHIFTLARK_CONNECTOR_KEY: business.connectorKey,
+  };
+  const getPath = (relativePath) => join(directory, relativePath);
+
+  /** `content` is text, bytes or an array of lines. */
+  function writeFile(relativePath, content) {
+    mkdirSync(dirname(getPath(relativePath)), { recursive: true });
+    writeFileSync(getPath(relativePath), Array.isArray(content) ? content.join('\n') : content);
+  }
+
+  async function runCommand(commandArguments, hostOverrides = {}) {
+    const resultLines = [];
+    const statusLines = [];
+    const exitCode = await runProgram(commandArguments, {
+      workingDirectory: directory,
+      printResult: (line) => resultLines.push(line.trim()),
+      printStatus: (line) => statusLines.push(line),
+      getCurrentTime: () => new Date(TEST_NOW),
+      sleep: async () => {},
+      ...hostOverrides,
+      environment: { ...environment, ...hostOverrides.environment },
+    });
+    return { exitCode, resultLines, statusLines };
+  }
+
+  /** `details` are the errors or notes that are printed under the file's own line. */
+  async function syncFile(fileName, content, ...options) {
+    writeFile(`inbox/${fileName}`, content);
+    const { exitCode, resultLines } = await runCommand(['sync', ...options]);
+    const [summary, ...details] = resultLines;
+    return { exitCode, summary, details };
+  }
+
+  return {
+    directory,
+    environment,
+    getPath,
+    writeFile,
+    runCommand,
+    syncFile,
+    writeConfiguration: (settings) => writeFile('connector.json', JSON.stringify(settings)),
+    readFile: (relativePath) => readFileSync(getPath(relativePath), 'utf8'),
+    listFiles: (relativePath) => readdirSync(getPath(relativePath)).sort(),
+  };
+}
+
+export const it = apiTest.extend({
+  computer: async ({ business }, use) => {
+    const directory = mkdtempSync(join(tmpdir(), 'shiftlark-connector-'));
+    await use(createPayrollComputer(business, directory));
+    rmSync(directory, { recursive: true });
+  },
+});
+
+/** For files that refer to employee 1001, whether or not the test uses her account. */
+export const itWithEmployee = it.extend({
+  priya: [
+    async ({ business }, use) => use(await createTestEmployee(business, { externalId: '1001' })),
+    { auto: true },
+  ],
+});

@@ -1,0 +1,128 @@
+import { describe, expect, it } from 'vitest';
+
+import { getCountryDateOrder, parseDate } from '../src/values/dates';
+import { inferDecimalMark, parseDecimal } from '../src/values/decimals';
+import { listInstants, parseEndTime, parseTime } from '../src/values/times';
+
+describe('parseDate', () => {
+  it.each([
+    '2027-03-08',
+    '2027/3/8',
+    '20270308',
+    '8/3/2027',
+    '8/3/27',
+    '08.03.2027',
+    '8 Mar 2027',
+    '08-MAR-27',
+    'March 8, 2027',
+    'Mon 8th March 2027',
+    '2027-03-08T00:00:00',
+    '8/03/2027 12:00:00 AM',
+  ])('reads %s', (text) => {
+    expect(parseDate(text, { dateOrder: 'DMY' })).toBe('2027-03-08');
+  });
+
+  it('reads the month first when dateOrder is MDY', () => {
+    expect(parseDate('8/3/27', { dateOrder: 'MDY' })).toBe('2027-08-03');
+  });
+
+  it.each([
+    ['31/2/2027', 'is not a day on the calendar'],
+    ['2027-02-29', 'is not a day on the calendar'],
+    ['8/0/2027', 'is not a day on the calendar'],
+    ['8 Mab 2027', 'is not a day on the calendar'],
+    ['3/14/2027', 'set "dateOrder" to "MDY"'],
+    ['8/3', 'is not a date'],
+    ['46454', 'is not a date'],
+  ])('rejects %s', (text, expectedMessage) => {
+    expect(() => parseDate(text, { dateOrder: 'DMY' })).toThrow(expectedMessage);
+  });
+
+  it('rejects a numeric date when the order is unknown', () => {
+    expect(() => parseDate('8/3/2027', { dateOrder: null })).toThrow('needs "dateOrder"');
+  });
+});
+
+describe('getCountryDateOrder', () => {
+  it.each([
+    ['AU', 'DMY'],
+    ['NZ', 'DMY'],
+    ['GB', 'DMY'],
+    ['DE', 'DMY'],
+    ['US', 'MDY'],
+    ['CA', null],
+  ])('maps %s to %s', (countryCode, expectedOrder) => {
+    expect(getCountryDateOrder(countryCode)).toBe(expectedOrder);
+  });
+});
+
+describe('parseTime', () => {
+  it.each([
+    ['9:00', '09:00'],
+    ['09:00:00', '09:00'],
+    ['0900', '09:00'],
+    ['9am', '09:00'],
+    ['5:30 PM', '17:30'],
+    ['5.30 p.m.', '17:30'],
+    ['12am', '00:00'],
+    ['12:15 pm', '12:15'],
+  ])('reads %s as %s', (text, expectedTime) => {
+    expect(parseTime(text)).toBe(expectedTime);
+  });
+
+  it.each(['5', '9.30', '0.375', '13pm', '24:00', '9:60'])('rejects %s', (text) => {
+    expect(() => parseTime(text)).toThrow('is not a time');
+  });
+
+  it('reads an end of 24:00 as midnight', () => {
+    expect(parseEndTime('24:00')).toBe('00:00');
+  });
+});
+
+describe('listInstants', () => {
+  it.each([
+    ['2027-10-03', '02:30', []],
+    ['2027-10-03', '03:00', ['2027-10-02T16:00:00.000Z']],
+    ['2027-04-04', '02:30', ['2027-04-03T15:30:00.000Z', '2027-04-03T16:30:00.000Z']],
+  ])('resolves %s %s in Sydney', (date, time, expectedInstants) => {
+    expect(listInstants(date, time, 'Australia/Sydney')).toEqual(expectedInstants);
+  });
+});
+
+describe('parseDecimal', () => {
+  it.each([
+    ['$1,680.00', '1680.00'],
+    ['(20.00)', '-20.00'],
+    ['($20.00)', '-20.00'],
+    ['-$20', '-20'],
+    ['20.00-', '-20.00'],
+    ['-0.00', '0.00'],
+    ['.5', '0.5'],
+    ['39.3036', '39.3036'],
+  ])('reads %s as %s', (text, expectedDecimal) => {
+    expect(parseDecimal(text, { decimalMark: '.' })).toBe(expectedDecimal);
+  });
+
+  it.each(['7,6', '1,68.00', '1.5E+01', '7:36', '-', '$', '(-5)'])('rejects %s', (text) => {
+    expect(() => parseDecimal(text, { decimalMark: '.' })).toThrow('is not a number');
+  });
+
+  it('reads a decimal comma', () => {
+    expect(parseDecimal('1.680,50 €', { decimalMark: ',' })).toBe('1680.50');
+  });
+
+  it('rejects a value with two readings when the decimal mark is unknown', () => {
+    expect(() => parseDecimal('1,680', { decimalMark: null })).toThrow('could mean 1680 or 1.680');
+  });
+});
+
+describe('inferDecimalMark', () => {
+  it.each([
+    [['1,680', '7,6'], ','],
+    [['1,680', '7.6'], '.'],
+    [['1,680', '76'], null],
+    [['7.6', '7,6'], null],
+  ])('maps %j to %s', (texts, expectedMark) => {
+    expect(inferDecimalMark(texts)).toBe(expectedMark);
+  });
+});
