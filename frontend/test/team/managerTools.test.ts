@@ -1,0 +1,280 @@
+import { randomUUID } from 'node:crypto';
+
+import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
+import {
+  buildWorkPeriod,
+  TEST_DATE,
+  toTestInstant,
+} from '@shiftlark/domain/testing/clockEventBuilders';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Share } from 'react-native';
+
+import { buildPage } from '../../../dev/fakes/InMemoryServer';
+import {
+  advanceTime,
+  fillField,
+  getButton,
+  pressButton,
+  pressElement,
+  setTime,
+  setValue,
+  waitForCacheWrite,
+} from '../support/actions';
+import { buildProfile, COLLEAGUE_PROFILE } from '../support/profiles';
+import {
+  createSignedInPhone,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+} from '../support/testPhone';
+
+function buildTeamMember(firstName, lastName, overrides = {}) {
+  return {
+    id: randomUUID(),
+    externalId: '2000',
+    firstName,
+    lastName,
+    state: 'on_shift',
+    start: toTestInstant('07:00'),
+    end: null,
+    date: TEST_DATE,
+    clockEvents: buildWorkPeriod({ start: '07:00' }),
+    ...overrides,
+  };
+}
+
+const NIGHT_WORKER = buildTeamMember('Luca', 'Ferraro', {
+  start: toTestInstant('22:00', '2027-03-07'),
+  date: '2027-03-07',
+  clockEvents: buildWorkPeriod({ date: '2027-03-07', start: '22:00' }),
+});
+const TEAM = [
+  buildTeamMember('Tom', 'Okafor', {
+    state: 'not_clocked_on',
+    end: toTestInstant('15:00'),
+    clockEvents: [],
+  }),
+  buildTeamMember('Jun', 'Lee'),
+  NIGHT_WORKER,
+];
+const STAFF = [
+  buildProfile({ id: randomUUID(), firstName: 'Grace', lastName: 'Chen', role: 'manager' }),
+  { ...COLLEAGUE_PROFILE, activatedAt: null },
+];
+
+async function openTeamToday(members = TEAM) {
+  const phone = await createSignedInPhone({ role: 'manager' });
+  phone.server.setItems('/team/today', members);
+  await renderApp(phone);
+  await pressButton('Team today');
+  return phone;
+}
+
+async function reopenTeamTodayOffline(phone) {
+  await waitForCacheWrite();
+  await setValue(phone.services.isOnline, false);
+  await restartApp(phone);
+  await pressButton('Team today');
+}
+
+async function openStaff() {
+  const phone = await renderSignedInApp({ role: 'manager' });
+  phone.server.setHandler('GET /staff', ({ query }) =>
+    buildPage(STAFF.filter((member) => matchesStaffSearch(member, query.search))),
+  );
+  for (const member of STAFF) phone.server.setHandler(`GET /staff/${member.id}`, () => member);
+  phone.server.setHandler(`POST /staff/${COLLEAGUE_PROFILE.id}/activation-codes`, () => ({
+    activationCode: 'K7MQ-2XWD-9HTB',
+    expiresAt: toTestInstant('09:00', '2027-03-15'),
+  }));
+  await pressButton('Staff');
+  return phone;
+}
+
+async function openStaffMember(name = /Tom Okafor/) {
+  const phone = await openStaff();
+  await pressButton(name);
+  return phone;
+}
+
+function listPinNames() {
+  return screen.queryAllByLabelText(/^Clocked on: /).map((pin) => pin.props.accessibilityLabel);
+}
+
+describe('the Team card', () => {
+  it('is hidden from an employee', async () => {
+    await renderSignedInApp();
+
+    expect(screen.queryByText('Team today')).toBeNull();
+  });
+
+  it('shows a manager the number of review items', async () => {
+    const phone = await createSignedInPhone({ role: 'manager' });
+    phone.server.setHandler('GET /review-items/count', () => ({ itemCount: 3 }));
+
+    await renderApp(phone);
+
+    expect(getButton(/To review/)).toHaveTextContent(/3 waiting/);
+  });
+});
+
+describe('Team today', () => {
+  it('shows a rostered employee with no events as not clocked on', async () => {
+    await openTeamToday();
+
+    expect(getButton(/Rostered 7:00 am/)).toHaveTextContent(/Tom Okafor.*Not clocked on/);
+  });
+
+  it('filters the pins and the list by employee', async () => {
+    await openTeamToday();
+
+    await fillField('Filter by employee', 'jun');
+
+    expect(listPinNames()).toEqual(['Clocked on: Jun Lee']);
+    expect(screen.queryByText('Luca Ferraro')).toBeNull();
+  });
+
+  it('filters by the state of a pressed count', async () => {
+    await openTeamToday();
+
+    await pressElement(screen.getByRole('checkbox', { name: '2 on shift' }));
+
+    expect(screen.getByText('Jun Lee')).toBeOnTheScreen();
+    expect(screen.queryByText('Tom Okafor')).toBeNull();
+  });
+
+  it('hides the map only while the keyboard is open', async () => {
+    await openTeamToday();
+    const keyboardEvent = { endCoordinates: { screenY: 300, height: 260 } };
+
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+    expect(listPinNames()).toHaveLength(0);
+
+    await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
+    expect(listPinNames()).toHaveLength(2);
+  });
+
+  it('describes the event of a pressed pin', async () => {
+    await openTeamToday();
+
+    await pressButton('Clocked on: Jun Lee');
+
+    expect(screen.getByText('Clocked on · Today, 7:00 am')).toBeOnTheScreen();
+  });
+
+  it('draws 500 staff at one site as one cluster that zooms in', async () => {
+    await openTeamToday(
+      Array.from({ length: 500 }, (_, index) => buildTeamMember('Employee', String(index))),
+    );
+
+    await pressButton('500 pins. Zoom in');
+
+    expect(getButton('Show all pins')).toBeOnTheScreen();
+  });
+
+  it("opens yesterday's timesheet for a work period that is open since last night", async () => {
+    const { server } = await openTeamToday();
+
+    await pressButton(/Since 10:00 pm yesterday/);
+
+    expect(server.listRequests('GET /clock-events').at(-1).query).toMatchObject({
+      employeeId: NIGHT_WORKER.id,
+      to: '2027-03-07',
+    });
+  });
+
+  it("shows today's cached list with its age when offline", async () => {
+    await reopenTeamTodayOffline(await openTeamToday());
+
+    expect(screen.getByText('Jun Lee')).toBeOnTheScreen();
+    expect(screen.getByText('Last updated: Today, 9:00 am')).toBeOnTheScreen();
+  });
+
+  it('does not show a list that was cached yesterday', async () => {
+    await reopenTeamTodayOffline(await openTeamToday());
+
+    await setTime('07:00', '2027-03-09');
+
+    expect(screen.getByText('Not downloaded yet')).toBeOnTheScreen();
+  });
+
+  it('fetches the list again at midnight', async () => {
+    const { server } = await openTeamToday();
+    server.setItems('/team/today', []);
+
+    await setTime('00:00', '2027-03-09');
+
+    expect(screen.getByText('Nobody on today')).toBeOnTheScreen();
+  });
+});
+
+describe('Staff', () => {
+  it('marks an employee who has not set a password', async () => {
+    await openStaff();
+
+    expect(getButton(/Tom Okafor/)).toHaveTextContent(/Not set up/);
+  });
+
+  it('searches on the server once typing pauses', async () => {
+    const { server } = await openStaff();
+
+    await fillField('Search staff', 'ok');
+    await fillField('Search staff', 'oka');
+    await advanceTime(250);
+
+    expect(server.listRequests('GET /staff').map(({ query }) => query.search)).toEqual(['', 'oka']);
+    expect(screen.queryByText('Grace Chen')).toBeNull();
+  });
+
+  it('shares an issued code with the business code, the username and the expiry', async () => {
+    const shareSpy = jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: 'sharedAction' });
+    await openStaffMember();
+    await pressButton('Issue activation code');
+
+    await pressButton('Share');
+
+    expect(shareSpy.mock.lastCall[0].message.split('\n').slice(1)).toEqual([
+      'Activation code: K7MQ-2XWD-9HTB',
+      'Business code: HARBOUR',
+      'Employee number: 1002',
+      'Expires: Mon 15 Mar, 9:00 am',
+    ]);
+  });
+
+  it('shows an issued code without storing it on the phone', async () => {
+    const { services } = await openStaffMember();
+
+    await pressButton('Issue activation code');
+    await waitForCacheWrite();
+
+    expect(screen.getByText('K7MQ-2XWD-9HTB')).toBeOnTheScreen();
+    expect(await services.storage.getItem('queryCache')).not.toContain('K7MQ');
+  });
+
+  it('reports that a code cannot be issued offline', async () => {
+    const { services } = await openStaffMember();
+    await setValue(services.isOnline, false);
+
+    await pressButton('Issue activation code');
+
+    expect(screen.getByText(/Can’t reach Shiftlark/)).toBeOnTheScreen();
+  });
+
+  it('offers no code for a manager', async () => {
+    await openStaffMember(/Grace Chen/);
+
+    expect(screen.getByText(/whoever runs the payroll computer/)).toBeOnTheScreen();
+    expect(screen.queryByText('Issue activation code')).toBeNull();
+  });
+
+  it.each([
+    ['View timesheets', 'GET /timesheets', 'employeeId'],
+    ['Send a message', 'GET /messages', 'threadEmployeeId'],
+  ])('"%s" requests %s for the employee', async (buttonName, route, parameterName) => {
+    const { server } = await openStaffMember();
+
+    await pressButton(buttonName);
+
+    expect(server.listRequests(route).at(-1).query[parameterName]).toBe(COLLEAGUE_PROFILE.id);
+  });
+});
