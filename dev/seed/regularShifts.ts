@@ -3,9 +3,9 @@ import {
   DAYS_PER_WEEK,
   getWeekRange,
   listDates,
-  toInstant,
 } from '@shiftlark/domain/businessDate';
 import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
+import { type Interval, toInterval } from '@shiftlark/domain/shiftTimes';
 
 import { HISTORY_WEEK_COUNT, SEED_TIMEZONE, STAFF, type WeeklyPattern } from './staff';
 
@@ -16,17 +16,19 @@ export interface RegularShift extends PublishedShift {
   location: WeeklyPattern['location'];
 }
 
+export function toSeedInterval(date: string, startTime: string, endTime: string): Interval {
+  return toInterval({ date, startTime, endTime }, SEED_TIMEZONE);
+}
+
 function buildShift(
   employeeExternalId: string,
   date: string,
   pattern: WeeklyPattern,
 ): RegularShift {
-  const endDate = pattern.end < pattern.start ? addCalendarDays(date, 1) : date;
   return {
     externalId: `${employeeExternalId}-${date}`,
     employeeExternalId,
-    start: toInstant(date, pattern.start, SEED_TIMEZONE),
-    end: toInstant(endDate, pattern.end, SEED_TIMEZONE),
+    ...toSeedInterval(date, pattern.start, pattern.end),
     role: pattern.role,
     location: pattern.location,
   };

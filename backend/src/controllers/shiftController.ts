@@ -33,7 +33,7 @@ export function registerShiftRoutes(api: Api): void {
   api.get('/shifts/:id', {
     config: access.employees,
     schema: {
-      summary: "Read one of the caller's shifts, or an available one",
+      summary: "Read one of the caller's shifts",
       params: shiftParamsSchema,
       response: { 200: shiftSchema },
     },

@@ -8,10 +8,9 @@ import {
   MAX_PUBLISH_ROW_COUNT,
   textSchema,
 } from './common';
+import { timeOfDaySchema } from './shift';
 
 export const LEAVE_BLOCK_KINDS = ['leave', 'unavailable'] as const;
-
-const timeOfDaySchema = z.iso.time({ precision: -1, error: 'must be a time as HH:mm' });
 
 export const leaveBlockSchema = z.object({
   id: idSchema,

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema, textSchema } from './common';
+import { toInterval } from '../shiftTimes';
+import { dateSchema, idSchema, instantSchema, textSchema } from './common';
 import {
   checkEndIsAfterStart,
   MAX_SHIFT_LABEL_LENGTH,
   MAX_SHIFT_NOTES_LENGTH,
+  type ShiftDetails,
   shiftSchema,
+  timeOfDaySchema,
 } from './shift';
 import { shiftRequestSchema } from './shiftRequest';
 
@@ -14,11 +17,35 @@ function createLimitedTextSchema(maxLength: number): typeof textSchema {
 }
 
 /** The fields that the manager's form and the API share. */
-export const postedShiftTextSchema = z.object({
+const postedShiftTextSchema = z.object({
   role: createLimitedTextSchema(MAX_SHIFT_LABEL_LENGTH).min(1, 'Enter the role'),
   location: createLimitedTextSchema(MAX_SHIFT_LABEL_LENGTH).min(1, 'Enter the location'),
   notes: createLimitedTextSchema(MAX_SHIFT_NOTES_LENGTH),
 });
+
+const postShiftFormSchema = postedShiftTextSchema.extend({
+  date: dateSchema,
+  startTime: timeOfDaySchema,
+  endTime: timeOfDaySchema,
+});
+
+/** Validates the manager's form, and converts its date and times in `timezone` to instants. */
+export function createPostShiftFormSchema(
+  timezone: string,
+  now: Date,
+): z.ZodType<ShiftDetails, z.input<typeof postShiftFormSchema>> {
+  return postShiftFormSchema
+    .refine((form) => toInterval(form, timezone).start > now.toISOString(), {
+      path: ['startTime'],
+      error: 'This time has already passed',
+    })
+    .transform(({ role, location, notes, ...times }) => ({
+      ...toInterval(times, timezone),
+      role,
+      location,
+      notes,
+    }));
+}
 
 /** The client makes `id`, so a retry posts nothing twice. */
 export const newPostedShiftSchema = postedShiftTextSchema

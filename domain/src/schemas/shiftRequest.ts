@@ -14,9 +14,11 @@ export const shiftRequestSchema = z.object({
 });
 export type ShiftRequest = z.infer<typeof shiftRequestSchema>;
 
-/** Omits the shift's notes, which may by now be written for the employee who got it. */
 export const ownShiftRequestSchema = shiftRequestSchema.extend({
+  /** Without the notes, which may by now be written for the employee who got the shift. */
   shift: shiftDetailsSchema.omit({ notes: true }),
+  /** Whether the caller has the shift now: an approved one can be cancelled or reassigned later. */
+  isShiftAssigned: z.boolean(),
 });
 export type OwnShiftRequest = z.infer<typeof ownShiftRequestSchema>;
 

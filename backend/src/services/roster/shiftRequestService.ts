@@ -46,7 +46,12 @@ export async function listShiftRequests(
     )
     .orderBy(...requestKeyset.orderBy)
     .limit(requestKeyset.limit);
-  return requestKeyset.buildPage(rows);
+  return requestKeyset.buildPage(
+    rows.map((row) => ({
+      ...row,
+      isShiftAssigned: row.shift.status === 'rostered' && row.shift.employeeId === employee.id,
+    })),
+  );
 }
 
 async function notifyManagers(

@@ -78,10 +78,10 @@ async function selectOwnShifts(
   );
 }
 
-/** Selects from the shifts that the caller can request: open, and within their employment. */
+/** Selects the shifts that the caller can request: open, and within their employment. */
 async function selectAvailableShifts(
   { database, business, employee: { employmentEndDate }, now }: EmployeeContext,
-  condition: SQL | undefined,
+  interval: Interval,
   cursor?: string,
 ): Promise<Page<Shift>> {
   const isWithinEmployment = employmentEndDate
@@ -97,7 +97,7 @@ async function selectAvailableShifts(
         ne(shifts.status, 'cancelled'),
         gt(shifts.start, now.toISOString()),
         isWithinEmployment,
-        condition,
+        isWithinInterval(shifts.start, interval),
         shiftKeyset.isAfterCursor(cursor),
       ),
     )
@@ -110,8 +110,7 @@ async function selectAvailableShifts(
 export function listShifts(context: EmployeeContext, query: ShiftQuery): Promise<Page<Shift>> {
   const { database, employee, business } = context;
   const interval = toInstantRange(query, business.timezone);
-  if (query.available)
-    return selectAvailableShifts(context, isWithinInterval(shifts.start, interval), query.cursor);
+  if (query.available) return selectAvailableShifts(context, interval, query.cursor);
 
   // A union, unlike an `or` across the join, lets each table use its index.
   const shiftIds = unionAll(
@@ -139,15 +138,10 @@ export function listChangedShifts(
   return selectOwnShifts(context, isNotNull(shiftChanges.id), cursor);
 }
 
-/** Returns a shift that is on the caller's roster or that they can request. */
 export async function getShift(context: EmployeeContext, shiftId: string): Promise<Shift> {
-  const hasShiftId = eq(shifts.id, shiftId);
-  const [ownShift] = (await selectOwnShifts(context, hasShiftId)).items;
-  if (ownShift) return ownShift;
-
-  const [availableShift] = (await selectAvailableShifts(context, hasShiftId)).items;
-  if (!availableShift) throw new NotFoundError('Shift', shiftId);
-  return availableShift;
+  const [shift] = (await selectOwnShifts(context, eq(shifts.id, shiftId))).items;
+  if (!shift) throw new NotFoundError('Shift', shiftId);
+  return shift;
 }
 
 /** Does nothing when the shift has changed again since `changeId`, so no change goes unseen. */

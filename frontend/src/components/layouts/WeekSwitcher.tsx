@@ -1,21 +1,47 @@
-import { addCalendarDays, type DateRange } from '@shiftlark/domain/businessDate';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { addCalendarDays, type DateRange, isDateInRange } from '@shiftlark/domain/businessDate';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
 
+import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useServices } from '../../contexts/ServicesContext';
 import { formatDateRange } from '../../formatting/dates';
+import { ActionButton } from '../forms/ActionButton';
 import { IconAction } from '../forms/IconAction';
+import { Caption } from './Caption';
+import { Icon } from './Icon';
+
+const TODAY_BUTTON_WIDTH = 52;
 
 interface WeekSwitcherProps {
   week: DateRange;
   /** Receives a date in the week to show. */
   onSelectDate: (date: string) => void;
   maxDate?: string;
+  caption?: string;
 }
 
-export function WeekSwitcher({ week, onSelectDate, maxDate }: WeekSwitcherProps): ReactNode {
+/** Previous and next, a title that opens the date picker, and Today on any other week. */
+export function WeekSwitcher({
+  week,
+  onSelectDate,
+  maxDate,
+  caption,
+}: WeekSwitcherProps): ReactNode {
+  const { DateTimePicker } = useServices();
   const { today } = useBusinessTime();
+  const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isCurrentWeek = isDateInRange(today, week);
+  const title = formatDateRange(week, today);
+
+  function closePicker(date: string | null): void {
+    setIsPickerOpen(false);
+    if (date) onSelectDate(date);
+  }
+
   return (
     <View style={styles.row}>
       <IconAction
@@ -23,20 +49,64 @@ export function WeekSwitcher({ week, onSelectDate, maxDate }: WeekSwitcherProps)
         label="Previous week"
         onPress={() => onSelectDate(addCalendarDays(week.from, -1))}
       />
-      <Text role="heading" variant="titleMedium" style={styles.title}>
-        {formatDateRange(week, today)}
-      </Text>
+      <View style={styles.side} />
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={`Week: ${caption ? `${title}, ${caption}` : title}`}
+        accessibilityHint="Opens a calendar"
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.titleButton}
+      >
+        <>
+          <View style={styles.row}>
+            <Text variant="titleMedium" style={styles.title}>
+              {title}
+            </Text>
+            <Icon name="menu-down" size={20} color={colors.onSurfaceVariant} />
+          </View>
+          {caption !== undefined && <Caption isCentered>{caption}</Caption>}
+        </>
+      </TouchableRipple>
+      <View style={[styles.side, !isCurrentWeek && { minWidth: TODAY_BUTTON_WIDTH * fontScale }]}>
+        {!isCurrentWeek && (
+          <ActionButton
+            mode="text"
+            label="Today"
+            onPress={() => onSelectDate(today)}
+            style={styles.todayButton}
+          />
+        )}
+      </View>
       <IconAction
         icon="chevron-right"
         label="Next week"
         isDisabled={maxDate !== undefined && week.to >= maxDate}
         onPress={() => onSelectDate(addCalendarDays(week.to, 1))}
       />
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="date"
+          title="Go to a date"
+          value={isCurrentWeek ? today : week.from}
+          maxDate={maxDate}
+          onClose={closePicker}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, textAlign: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  side: { flex: 1, alignItems: 'flex-end' },
+  titleButton: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_TARGET,
+    paddingLeft: spacing.xs,
+    borderRadius: radius.card,
+  },
+  title: { flexShrink: 1, textAlign: 'center' },
+  todayButton: { minWidth: TODAY_BUTTON_WIDTH, padding: 0 },
 });

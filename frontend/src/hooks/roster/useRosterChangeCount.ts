@@ -1,3 +1,5 @@
+import { useChangedShifts } from './useChangedShifts';
+
 export function useRosterChangeCount(): number {
-  return 0;
+  return useChangedShifts().length;
 }

@@ -1,7 +1,11 @@
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { countDays, DAYS_PER_WEEK, toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { findClashingLeave } from '@shiftlark/domain/shiftClashes';
 import { findNextShift } from '@shiftlark/domain/shiftMatching';
 import type { ReactNode } from 'react';
 
+import { Caption } from '../../components/layouts/Caption';
 import { IconCircle } from '../../components/layouts/IconCircle';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { SectionTitle } from '../../components/layouts/SectionTitle';
@@ -9,37 +13,56 @@ import { DayCard } from '../../components/lists/DayCard';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatDate } from '../../formatting/dates';
+import { describeDayOffset } from '../../formatting/roster';
 import { useRecentClockEvents } from '../../hooks/clock/useRecentClockEvents';
-import { useUpcomingShifts } from '../../hooks/roster/useUpcomingShifts';
+import { useRosterWindow } from '../../hooks/roster/useRosterWindow';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { ShiftRow } from '../roster/ShiftRow';
+
+function NextShiftCard({
+  shift,
+  leaveBlocks,
+}: {
+  shift: Shift;
+  leaveBlocks: LeaveBlock[];
+}): ReactNode {
+  const { timezone, today } = useBusinessTime();
+  const date = toBusinessDate(shift.start, timezone);
+  // The card's weekday and day number identify a date only within the coming week.
+  const isDistant = countDays({ from: today, to: date }) > DAYS_PER_WEEK;
+  return (
+    <>
+      <DayCard date={date}>
+        <ShiftRow shift={shift} clashingLeave={findClashingLeave(shift, leaveBlocks, timezone)} />
+      </DayCard>
+      {isDistant && (
+        <Caption>{`${formatDate(date, 'long')}, ${describeDayOffset(date, today)}`}</Caption>
+      )}
+    </>
+  );
+}
 
 /** The next rostered shift that the employee has not clocked on to. */
 export function NextShift(): ReactNode {
-  const { timezone, formatTimeRange } = useBusinessTime();
   const now = useCurrentTime();
-  const query = useUpcomingShifts();
+  const query = useRosterWindow();
+  const { shifts = [], leaveBlocks = [] } = query.data ?? {};
   const shiftOnEvents = useRecentClockEvents().filter((event) => event.kind === 'shift_on');
   const startedShiftIds = new Set(shiftOnEvents.map((event) => event.shiftId));
-  const unstartedShifts = query.data?.filter(({ id }) => !startedShiftIds.has(id)) ?? [];
+  const unstartedShifts = shifts.filter(({ id }) => !startedShiftIds.has(id));
   const shift = findNextShift(unstartedShifts, now.toISOString());
 
   return (
     <>
       <SectionTitle>Next shift</SectionTitle>
-      {shift && (
-        <DayCard date={toBusinessDate(shift.start, timezone)}>
-          <ListRow
-            title={formatTimeRange(shift.start, shift.end)}
-            subtitle={`${shift.role} · ${shift.location}`}
-          />
-        </DayCard>
-      )}
+      {shift && <NextShiftCard shift={shift} leaveBlocks={leaveBlocks} />}
       {query.data && !shift && (
         <RowGroup>
           <ListRow
             leading={<IconCircle icon="calendar-blank-outline" size={40} />}
             title="No shifts rostered"
-            subtitle="Your next shift appears here once it is published."
+            subtitle="Shifts for the next six weeks appear here once they are published."
           />
         </RowGroup>
       )}

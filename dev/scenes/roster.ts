@@ -1,0 +1,168 @@
+import type { Page } from '@shiftlark/domain/schemas/common';
+import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
+
+import { requireSuccess } from '../harness/apiClient';
+import type { Scene, SceneContext } from '../harness/scenes';
+import { listRegularShifts, toSeedInterval } from '../seed/regularShifts';
+
+type Step = (context: SceneContext) => Promise<unknown>;
+
+const EMPLOYEE = '1001';
+const MANAGER = '1003';
+const NEW_STARTER = '1012';
+
+const openRoster: Step = ({ phone }) => phone.openTab('Roster');
+const openAvailableShifts: Step = ({ phone }) => phone.getText(/^Available shifts/).click();
+const goOffline: Step = ({ phone }) => phone.setOnline(false);
+const restartApp: Step = ({ phone }) => phone.launchApp();
+const waitForCacheWrite: Step = ({ phone }) => phone.page.waitForTimeout(1500);
+
+function pressButton(name: string | RegExp): Step {
+  return ({ phone }) => phone.getButton(name).first().click();
+}
+
+function pickValue(label: string, value: string): Step {
+  return ({ phone }) => phone.pickValue(label, value);
+}
+
+function publishShifts(...shifts: PublishedShift[]): Step {
+  return ({ connector }) => requireSuccess(connector.put('/connector/shifts', { shifts }));
+}
+
+function editShift(date: string, changes: Partial<PublishedShift>): Step {
+  const shifts = listRegularShifts(date).filter(
+    ({ externalId }) => externalId === `${EMPLOYEE}-${date}`,
+  );
+  return publishShifts(...shifts.map((shift) => ({ ...shift, ...changes })));
+}
+
+/** Fills the seed's available shift for which the employee has a pending request. */
+function fillRequestedShift(employeeExternalId: string): Step {
+  const interval = toSeedInterval('2027-03-21', '08:00', '14:00');
+  const externalId = `available-${interval.start}`;
+  return publishShifts({
+    ...interval,
+    externalId,
+    employeeExternalId,
+    role: 'Floor',
+    location: 'The Wharf',
+  });
+}
+
+/** For a state that the seeded business cannot reach. */
+function replaceResponse(urlPattern: RegExp, status: number, json: object): Step {
+  const headers = { 'access-control-allow-origin': '*' };
+  return ({ phone }) =>
+    phone.page.route(urlPattern, (route) => route.fulfill({ status, json, headers }));
+}
+
+function defineScene(name: string, username: string, ...steps: Step[]): Scene {
+  const prepare: Step = async (context) => {
+    for (const runStep of steps) await runStep(context);
+  };
+  return { name: `roster-${name}`, username, prepare };
+}
+
+const EMPTY_PAGE: Page<never> = { items: [], nextCursor: null };
+const cancelFridayShift = editShift('2027-03-12', { cancelled: true });
+const openNextWeek = pressButton('Next week');
+const openAnnualLeaveWeek = pickValue('Week', '2027-04-06');
+const openPostedShifts = pressButton(/Posted shifts/);
+
+export const scenes: Scene[] = [
+  defineScene('week', EMPLOYEE, openRoster),
+  defineScene('week-clash', EMPLOYEE, openRoster, openNextWeek),
+  defineScene('week-leave', EMPLOYEE, openRoster, openAnnualLeaveWeek),
+  defineScene(
+    'week-cancelled',
+    EMPLOYEE,
+    cancelFridayShift,
+    editShift('2027-03-08', {
+      location: 'Overseas Passenger Terminal, Level 3 function room and terrace',
+    }),
+    restartApp,
+    openRoster,
+  ),
+  defineScene('week-empty', NEW_STARTER, openRoster),
+  defineScene('week-offline', EMPLOYEE, waitForCacheWrite, goOffline, restartApp, openRoster),
+  defineScene(
+    'week-not-downloaded',
+    EMPLOYEE,
+    goOffline,
+    openRoster,
+    pickValue('Week', '2026-12-02'),
+  ),
+
+  defineScene('shift-changed', EMPLOYEE, pressButton(/Changed/)),
+  defineScene('shift-overnight', EMPLOYEE, openRoster, pressButton(/2:00 am Sat/)),
+  defineScene('shift-clash', EMPLOYEE, openRoster, openNextWeek, pressButton(/Clashes with/)),
+  defineScene(
+    'shift-cancelled',
+    EMPLOYEE,
+    cancelFridayShift,
+    restartApp,
+    openRoster,
+    pressButton(/Cancelled/),
+  ),
+  defineScene(
+    'shift-gone',
+    EMPLOYEE,
+    replaceResponse(/\/shifts\/[\w-]+$/, 404, {
+      code: 'not_found',
+      message: 'Shift was not found',
+    }),
+    pressButton(/Changed/),
+  ),
+  defineScene('leave', EMPLOYEE, openRoster, openAnnualLeaveWeek, pressButton(/Day 2 of 5/)),
+  defineScene('unavailable', EMPLOYEE, openRoster, openNextWeek, pressButton(/Exam/)),
+
+  defineScene('available', EMPLOYEE, openRoster, openAvailableShifts),
+  defineScene(
+    'available-detail',
+    EMPLOYEE,
+    openRoster,
+    openAvailableShifts,
+    pressButton(/Pending/),
+  ),
+  defineScene(
+    'available-clash',
+    EMPLOYEE,
+    openRoster,
+    openAvailableShifts,
+    pressButton(/^Request: Tue/),
+  ),
+  defineScene(
+    'available-approved',
+    EMPLOYEE,
+    fillRequestedShift(EMPLOYEE),
+    openRoster,
+    openAvailableShifts,
+  ),
+  defineScene(
+    'available-empty',
+    NEW_STARTER,
+    replaceResponse(/available=true/, 200, EMPTY_PAGE),
+    openRoster,
+    openAvailableShifts,
+  ),
+
+  defineScene('posted', MANAGER, openPostedShifts),
+  defineScene('posted-filled', MANAGER, openPostedShifts, pressButton('Approve Mia Rossi')),
+  defineScene('posted-cancel', MANAGER, openPostedShifts, pressButton(/^Cancel shift: /)),
+  defineScene(
+    'posted-empty',
+    MANAGER,
+    replaceResponse(/posted-shifts/, 200, EMPTY_PAGE),
+    restartApp,
+    openPostedShifts,
+  ),
+  defineScene('post-form', MANAGER, openPostedShifts, pressButton('Post a shift')),
+  defineScene(
+    'post-form-invalid',
+    MANAGER,
+    openPostedShifts,
+    pressButton('Post a shift'),
+    pickValue('Date', '2027-03-10'),
+    pressButton('Post shift'),
+  ),
+];

@@ -1,0 +1,68 @@
+import { countDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
+import type { Interval } from '@shiftlark/domain/shiftTimes';
+import { calculateElapsedMinutes } from '@shiftlark/domain/workPeriod';
+
+import { formatDate } from './dates';
+import { formatDuration } from './durations';
+
+const DAY_OFFSET_NAMES: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** Joins the parts that have text with " · ". */
+export function joinParts(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Formats as "today", "tomorrow", "in 3 days" or "3 days ago". */
+export function describeDayOffset(date: string, today: string): string {
+  const offset = countDays({ from: today, to: date }) - 1;
+  return DAY_OFFSET_NAMES[offset] ?? (offset > 0 ? `in ${offset} days` : `${-offset} days ago`);
+}
+
+/** Formats as "8 h", or as "8 h · finishes Sat 13 Mar" for a shift that ends on a later date. */
+export function describeShiftLength(shift: Interval, timezone: string): string {
+  const endDate = toBusinessDate(shift.end, timezone);
+  return joinParts(
+    formatDuration(calculateElapsedMinutes(shift)),
+    endDate !== toBusinessDate(shift.start, timezone) && `finishes ${formatDate(endDate, 'short')}`,
+  );
+}
+
+/** Names what happened to a shift that is cancelled or has an unacknowledged change. */
+export function getChangeLabel({
+  status,
+  unacknowledgedChange,
+}: Shift): 'Cancelled' | 'Changed' | 'Added' {
+  if (status === 'cancelled') return 'Cancelled';
+  const previous = unacknowledgedChange?.previous;
+  return previous && !previous.isCancelled ? 'Changed' : 'Added';
+}
+
+export function getLeaveTitle({ kind, type }: LeaveBlock): string {
+  return kind === 'leave' ? type || 'Leave' : 'Unavailable';
+}
+
+/** The reason for an unavailable time, unless it is empty or repeats the title. */
+export function getLeaveReason(block: LeaveBlock): string | null {
+  const isTitle = block.type.toLowerCase() === getLeaveTitle(block).toLowerCase();
+  return isTitle ? null : block.type || null;
+}
+
+/** Formats as "1:00 pm – 6:00 pm". Returns null for a block of whole days. */
+export function formatLeaveTimes(
+  { startTime, endTime }: LeaveBlock,
+  formatTimeOfDay: (time: string) => string,
+): string | null {
+  if (startTime === null || endTime === null) return null;
+  const range = `${formatTimeOfDay(startTime)} – ${formatTimeOfDay(endTime)}`;
+  return endTime <= startTime ? `${range} next day` : range;
+}
+
+export function getLeaveNoun({ kind }: LeaveBlock): string {
+  return kind === 'leave' ? 'leave' : 'unavailable time';
+}
+
+export function describeLeaveClash(block: LeaveBlock): string {
+  return `Clashes with your ${getLeaveNoun(block)}`;
+}

@@ -1,0 +1,67 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { calculateElapsedMinutes } from '@shiftlark/domain/workPeriod';
+import type { ReactNode } from 'react';
+import { Text } from 'react-native-paper';
+
+import { Caption } from '../../components/layouts/Caption';
+import { StatusChip } from '../../components/layouts/StatusChip';
+import { ListRow } from '../../components/lists/ListRow';
+import { useAppTheme } from '../../constants/theme';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatDuration } from '../../formatting/durations';
+import { describeLeaveClash, getChangeLabel, joinParts } from '../../formatting/roster';
+import { useAppNavigation } from '../../navigation/routes';
+import { IconLabel } from './IconLabel';
+
+function ShiftStatus({ shift }: { shift: Shift }): ReactNode {
+  const { timezone, today } = useBusinessTime();
+  if (shift.unacknowledgedChange)
+    return <StatusChip tone="warning" label={getChangeLabel(shift)} />;
+  if (shift.status === 'cancelled') return <Caption>Cancelled</Caption>;
+  if (toBusinessDate(shift.start, timezone) === today)
+    return <StatusChip tone="primary" label="Today" />;
+  return <Caption>{formatDuration(calculateElapsedMinutes(shift))}</Caption>;
+}
+
+/** One of the employee's own shifts, for a `DayCard`. It opens the shift's detail. */
+export function ShiftRow({
+  shift,
+  clashingLeave,
+}: {
+  shift: Shift;
+  clashingLeave?: LeaveBlock;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const { colors } = useAppTheme();
+  const { formatTimeRange } = useBusinessTime();
+  const cancelledStyle = {
+    color: colors.onSurfaceVariant,
+    textDecorationLine: 'line-through',
+  } as const;
+
+  return (
+    <ListRow
+      title={
+        <Text variant="titleSmall" style={shift.status === 'cancelled' && cancelledStyle}>
+          {formatTimeRange(shift.start, shift.end)}
+        </Text>
+      }
+      subtitle={
+        <>
+          <Caption>{joinParts(shift.role, shift.location)}</Caption>
+          {clashingLeave && (
+            <IconLabel
+              icon="alert-outline"
+              tone="error"
+              label={describeLeaveClash(clashingLeave)}
+            />
+          )}
+        </>
+      }
+      trailing={<ShiftStatus shift={shift} />}
+      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { IconName } from '../../../constants/icons';
+import type { Tone } from '../../../constants/theme';
+import { describeLeaveClash } from '../../../formatting/roster';
+import type { AvailableShift } from '../../../services/roster/fetchAvailableShifts';
+
+interface Notice {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+const PENDING_NOTICE: Notice = {
+  icon: 'timer-sand',
+  tone: 'warning',
+  title: 'Pending',
+  message: 'The shift is yours once your request is approved.',
+};
+
+const DECLINED_NOTICE: Notice = {
+  icon: 'close-circle-outline',
+  tone: 'neutral',
+  title: 'Declined',
+  message: 'Your last request for this shift was declined.',
+};
+
+const OVERLAP_NOTICE: Notice = {
+  icon: 'alert-outline',
+  tone: 'error',
+  title: 'Clashes with your shift',
+  message: 'You can’t request a shift while you are rostered on.',
+};
+
+/** Lists the state of the employee's request, and any clash that they should know of first. */
+export function listShiftNotices({
+  latestRequest,
+  clashingShift,
+  clashingLeave,
+}: AvailableShift): Notice[] {
+  const notices: Notice[] = [];
+  if (latestRequest?.status === 'pending') notices.push(PENDING_NOTICE);
+  if (latestRequest?.status === 'declined') notices.push(DECLINED_NOTICE);
+  if (clashingShift) {
+    notices.push(OVERLAP_NOTICE);
+  } else if (clashingLeave) {
+    notices.push({
+      icon: 'alert-outline',
+      tone: 'error',
+      title: describeLeaveClash(clashingLeave),
+      message: 'Request it only if you can work then.',
+    });
+  }
+  return notices;
+}

@@ -1,0 +1,81 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { Shift, ShiftChange, ShiftDetails } from '@shiftlark/domain/schemas/shift';
+import type { ReactNode } from 'react';
+import { Text } from 'react-native-paper';
+
+import { ActionButton } from '../../../components/forms/ActionButton';
+import { Caption } from '../../../components/layouts/Caption';
+import { Card } from '../../../components/layouts/Card';
+import { SplitRow } from '../../../components/layouts/SplitRow';
+import { ValueChange } from '../../../components/lists/ValueChange';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
+import { formatDate } from '../../../formatting/dates';
+import { getChangeLabel } from '../../../formatting/roster';
+import { useAcknowledgeChange } from '../../../hooks/roster/useAcknowledgeChange';
+import { IconLabel } from '../IconLabel';
+
+function ChangedFields({
+  before,
+  after,
+}: {
+  before: ShiftDetails;
+  after: ShiftDetails;
+}): ReactNode {
+  const { timezone, formatTime } = useBusinessTime();
+
+  function formatFinish({ start, end }: ShiftDetails): string {
+    const endDate = toBusinessDate(end, timezone);
+    const isSameDate = endDate === toBusinessDate(start, timezone);
+    return isSameDate ? formatTime(end) : `${formatTime(end)} ${formatDate(endDate, 'weekday')}`;
+  }
+
+  const formattersByLabel: Record<string, (shift: ShiftDetails) => string> = {
+    Date: ({ start }) => formatDate(toBusinessDate(start, timezone), 'short'),
+    Start: ({ start }) => formatTime(start),
+    Finish: formatFinish,
+    Role: ({ role }) => role || 'None',
+    Location: ({ location }) => location || 'None',
+    Notes: ({ notes }) => notes || 'None',
+  };
+  return Object.entries(formattersByLabel)
+    .map(([label, formatField]) => ({
+      label,
+      before: formatField(before),
+      after: formatField(after),
+    }))
+    .filter((field) => field.before !== field.after)
+    .map((field) => <ValueChange key={field.label} {...field} />);
+}
+
+export function ShiftChangeCard({
+  shift,
+  change,
+}: {
+  shift: Shift;
+  change: ShiftChange;
+}): ReactNode {
+  const { formatDateTime } = useBusinessTime();
+  const acknowledgement = useAcknowledgeChange(shift.id, change.id);
+  const label = getChangeLabel(shift);
+
+  return (
+    <Card tone="warning">
+      <SplitRow>
+        <IconLabel icon="swap-horizontal" tone="warning" variant="titleSmall" label={label} />
+        {shift.changedAt !== null && <Caption>{formatDateTime(shift.changedAt)}</Caption>}
+      </SplitRow>
+      {label === 'Cancelled' && (
+        <Text variant="bodyMedium">You are no longer working this shift.</Text>
+      )}
+      {label === 'Added' && <Text variant="bodyMedium">This shift is now on your roster.</Text>}
+      {label !== 'Added' && change.previous && (
+        <ChangedFields before={change.previous} after={shift} />
+      )}
+      <ActionButton
+        label="Got it"
+        isLoading={acknowledgement.isPending}
+        onPress={acknowledgement.run}
+      />
+    </Card>
+  );
+}

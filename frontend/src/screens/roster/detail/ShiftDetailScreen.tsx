@@ -1,0 +1,77 @@
+import { getWeekRange, toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { findClashingLeave } from '@shiftlark/domain/shiftClashes';
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '../../../components/forms/ActionButton';
+import { Banner } from '../../../components/layouts/Banner';
+import { EmptyState } from '../../../components/layouts/EmptyState';
+import { QueryStatus } from '../../../components/layouts/QueryStatus';
+import { Screen } from '../../../components/layouts/Screen';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
+import { getErrorCode } from '../../../formatting/errors';
+import { describeLeaveClash } from '../../../formatting/roster';
+import { useRosterWeek } from '../../../hooks/roster/useRosterWeek';
+import { useShift } from '../../../hooks/roster/useShift';
+import { useProfile } from '../../../hooks/session/useProfile';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { ShiftFields } from '../ShiftFields';
+import { ShiftMessageButton } from '../ShiftMessageButton';
+import { ShiftSummary } from '../ShiftSummary';
+import { ShiftChangeCard } from './ShiftChangeCard';
+
+function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
+  const { business } = useProfile();
+  const { timezone } = useBusinessTime();
+  const week = getWeekRange(toBusinessDate(shift.start, timezone), business.weekStartsOn);
+  const leaveBlocks = useRosterWeek(week).data?.leaveBlocks ?? [];
+  const clashingLeave = findClashingLeave(shift, leaveBlocks, timezone);
+
+  return (
+    <>
+      <ShiftSummary shift={shift} />
+      {shift.unacknowledgedChange && (
+        <ShiftChangeCard shift={shift} change={shift.unacknowledgedChange} />
+      )}
+      {clashingLeave && (
+        <Banner
+          tone="error"
+          icon="alert-outline"
+          title={describeLeaveClash(clashingLeave)}
+          message="You are still rostered on. Message management to sort it out."
+        />
+      )}
+      <ShiftFields shift={shift} />
+      <ShiftMessageButton shift={shift} clashingLeave={clashingLeave} />
+    </>
+  );
+}
+
+export function ShiftDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ShiftDetail'>): ReactNode {
+  const query = useShift(route.params.shiftId);
+
+  if (query.error && getErrorCode(query.error) === 'not_found') {
+    const openRoster = (): void =>
+      navigation.popTo('Tabs', { screen: 'Roster', params: { segment: 'roster' } });
+    return (
+      <Screen>
+        <EmptyState
+          icon="calendar-remove-outline"
+          tone="neutral"
+          title="This shift is no longer on your roster"
+          message="Your roster has the shifts that you are working."
+          action={<ActionButton mode="outlined" label="Open roster" onPress={openRoster} />}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <QueryStatus query={query} />
+      {query.data && <ShiftDetail shift={query.data} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addCalendarDays } from '@shiftlark/domain/businessDate';
+import { createPostShiftFormSchema } from '@shiftlark/domain/schemas/postedShift';
+import { toInterval } from '@shiftlark/domain/shiftTimes';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { ActionButton } from '../../../components/forms/ActionButton';
+import { FieldRow } from '../../../components/forms/FieldRow';
+import { FormError } from '../../../components/forms/FormError';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { PickerField } from '../../../components/forms/PickerField';
+import { TextField } from '../../../components/forms/TextField';
+import { Caption } from '../../../components/layouts/Caption';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
+import { useToast } from '../../../contexts/ToastContext';
+import { describeError } from '../../../formatting/errors';
+import { describeShiftLength, joinParts } from '../../../formatting/roster';
+import { usePostShift } from '../../../hooks/roster/usePostShift';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
+
+const MESSAGES_BY_CODE = {
+  invalid_input: 'Check the date and times. A shift must start in the future.',
+  id_conflict:
+    'Your first try was posted, without these changes. Cancel it in Posted shifts, then post again.',
+};
+
+export function PostShiftScreen(): ReactNode {
+  const { timezone, timezoneNotice, today } = useBusinessTime();
+  const now = useCurrentTime();
+  const showToast = useToast();
+  const { mutate, error, isPending } = usePostShift();
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(createPostShiftFormSchema(timezone, now)),
+    defaultValues: {
+      date: addCalendarDays(today, 1),
+      startTime: '09:00',
+      endTime: '17:00',
+      role: '',
+      location: '',
+      notes: '',
+    },
+  });
+  const closeForm = useDiscardConfirmation(formState.isDirty);
+  const [date, startTime, endTime] = useWatch({ control, name: ['date', 'startTime', 'endTime'] });
+  const interval = toInterval({ date, startTime, endTime }, timezone);
+
+  function confirmPost(): void {
+    showToast({ tone: 'success', message: 'Shift posted. Your team can request it now.' });
+    closeForm();
+  }
+
+  return (
+    <FormScreen>
+      <PickerField control={control} name="date" mode="date" label="Date" minDate={today} />
+      <FieldRow>
+        <PickerField control={control} name="startTime" mode="time" label="Start" />
+        <PickerField control={control} name="endTime" mode="time" label="Finish" />
+      </FieldRow>
+      <Caption>
+        {joinParts(`Length: ${describeShiftLength(interval, timezone)}`, timezoneNotice)}
+      </Caption>
+      <TextField
+        control={control}
+        name="role"
+        label="Role"
+        icon="badge-account-outline"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('location')}
+      />
+      <TextField
+        control={control}
+        name="location"
+        label="Location"
+        icon="map-marker-outline"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('notes')}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes (optional)"
+        multiline
+        numberOfLines={3}
+      />
+      <FormError message={error && describeError(error, MESSAGES_BY_CODE)} />
+      <ActionButton
+        label="Post shift"
+        isLoading={isPending}
+        onPress={handleSubmit((details) => mutate(details, { onSuccess: confirmPost }))}
+      />
+    </FormScreen>
+  );
+}

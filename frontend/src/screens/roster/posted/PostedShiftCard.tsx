@@ -1,0 +1,82 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { PostedShift } from '@shiftlark/domain/schemas/postedShift';
+import { isShiftOpen } from '@shiftlark/domain/shiftTimes';
+import type { ReactNode } from 'react';
+import { Text } from 'react-native-paper';
+
+import { ActionButton } from '../../../components/forms/ActionButton';
+import { Caption } from '../../../components/layouts/Caption';
+import { StatusChip } from '../../../components/layouts/StatusChip';
+import { ListRow } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import type { Tone } from '../../../constants/theme';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
+import { useConfirmation } from '../../../contexts/ConfirmationContext';
+import { formatCount } from '../../../formatting/counts';
+import { formatDate } from '../../../formatting/dates';
+import { joinParts } from '../../../formatting/roster';
+import { useCancelPostedShift } from '../../../hooks/roster/useCancelPostedShift';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { PostedRequestRow } from './PostedRequestRow';
+
+function getStatusChip(shift: PostedShift, isOpen: boolean): { label: string; tone: Tone } {
+  if (shift.status === 'rostered') return { label: 'Filled', tone: 'success' };
+  if (!isOpen) return { label: 'Not filled', tone: 'neutral' };
+  if (shift.requests.length === 0) return { label: 'No requests', tone: 'primary' };
+  return { label: formatCount(shift.requests.length, 'request'), tone: 'warning' };
+}
+
+function describeCancellation({ status }: PostedShift): string {
+  if (status === 'rostered')
+    return 'It comes off the roster of the person who has it, and they are notified.';
+  if (status === 'requested')
+    return 'Its requests are declined, and the people who asked are notified.';
+  return 'Your team will no longer be able to request it.';
+}
+
+export function PostedShiftCard({ shift }: { shift: PostedShift }): ReactNode {
+  const { timezone, formatTimeRange, formatDateTime } = useBusinessTime();
+  const isOpen = isShiftOpen(shift, useCurrentTime());
+  const requestConfirmation = useConfirmation();
+  const cancellation = useCancelPostedShift(shift.id);
+  const date = toBusinessDate(shift.start, timezone);
+
+  async function cancelShift(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: 'calendar-remove-outline',
+      title: `Cancel the shift on ${formatDate(date, 'short')}?`,
+      message: describeCancellation(shift),
+      confirmLabel: 'Cancel shift',
+      cancelLabel: 'Keep shift',
+    });
+    if (isConfirmed) cancellation.run();
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        title={formatDate(date, 'long')}
+        subtitle={
+          <>
+            <Text variant="bodyMedium">{formatTimeRange(shift.start, shift.end)}</Text>
+            <Caption numberOfLines={3}>
+              {joinParts(shift.role, shift.location, shift.notes)}
+            </Caption>
+          </>
+        }
+        trailing={<StatusChip {...getStatusChip(shift, isOpen)} />}
+      />
+      {shift.requests.map((request) => (
+        <PostedRequestRow key={request.id} request={request} isDecidable={isOpen} />
+      ))}
+      <ActionButton
+        mode="text"
+        tone="error"
+        label="Cancel shift"
+        accessibilityLabel={`Cancel shift: ${formatDateTime(shift.start)}`}
+        isLoading={cancellation.isPending}
+        onPress={cancelShift}
+      />
+    </RowGroup>
+  );
+}

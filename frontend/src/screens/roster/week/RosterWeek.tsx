@@ -1,0 +1,63 @@
+import { getWeekRange } from '@shiftlark/domain/businessDate';
+import { buildRosterDays } from '@shiftlark/domain/rosterDays';
+import { sumRosteredMinutes } from '@shiftlark/domain/rosteredMinutes';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '../../../components/layouts/EmptyState';
+import { QueryStatus } from '../../../components/layouts/QueryStatus';
+import { Screen } from '../../../components/layouts/Screen';
+import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
+import { WeekSwitcher } from '../../../components/layouts/WeekSwitcher';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
+import { formatDuration } from '../../../formatting/durations';
+import { useRosterWeek } from '../../../hooks/roster/useRosterWeek';
+import { useProfile } from '../../../hooks/session/useProfile';
+import { OtherWeekChanges } from './OtherWeekChanges';
+import { RosterDayCard } from './RosterDayCard';
+import { WeekSwipeArea } from './WeekSwipeArea';
+
+interface RosterWeekProps {
+  header: ReactNode;
+  /** Any date in the week to show. */
+  date: string;
+  onSelectDate: (date: string) => void;
+}
+
+export function RosterWeek({ header, date, onSelectDate }: RosterWeekProps): ReactNode {
+  const { business } = useProfile();
+  const { timezone } = useBusinessTime();
+  const week = getWeekRange(date, business.weekStartsOn);
+  const query = useRosterWeek(week);
+  const roster = query.data ?? { shifts: [], leaveBlocks: [] };
+
+  const days = buildRosterDays(roster, week, timezone);
+  const hasItems = days.some((day) => day.shifts.length > 0 || day.leaveBlocks.length > 0);
+  const rosteredMinutes = sumRosteredMinutes(roster.shifts, week, timezone);
+
+  return (
+    <WeekSwipeArea week={week} onSelectDate={onSelectDate}>
+      <Screen>
+        {header}
+        <WeekSwitcher
+          week={week}
+          caption={rosteredMinutes > 0 ? `${formatDuration(rosteredMinutes)} rostered` : undefined}
+          onSelectDate={onSelectDate}
+        />
+        <OtherWeekChanges week={week} onSelectDate={onSelectDate} />
+        <QueryStatus query={query} />
+        {hasItems && <TimezoneNotice />}
+        {hasItems &&
+          days.map((day, weekdayIndex) => (
+            <RosterDayCard key={weekdayIndex} day={day} allLeaveBlocks={roster.leaveBlocks} />
+          ))}
+        {query.data && !hasItems && (
+          <EmptyState
+            icon="calendar-blank-outline"
+            title="No shifts rostered"
+            message="Your shifts, leave and unavailable times for this week appear here once they are published."
+          />
+        )}
+      </Screen>
+    </WeekSwipeArea>
+  );
+}

@@ -1,0 +1,40 @@
+import { addCalendarDays, type DateRange } from '@shiftlark/domain/businessDate';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+/** A drag is a swipe if it goes this far sideways first, and a scroll if it goes this far vertically. */
+const DIRECTION_THRESHOLD = 16;
+const MIN_SWIPE_DISTANCE = 60;
+
+interface WeekSwipeAreaProps {
+  week: DateRange;
+  onSelectDate: (date: string) => void;
+  children: ReactNode;
+}
+
+/** A swipe to the left shows the next week, and one to the right the previous week. */
+export function WeekSwipeArea({ week, onSelectDate, children }: WeekSwipeAreaProps): ReactNode {
+  const swipe = Gesture.Pan()
+    .withTestId('weekSwipe')
+    .runOnJS(true)
+    .activeOffsetX([-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD])
+    .failOffsetY([-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD])
+    .onEnd(({ translationX }, isCompleted) => {
+      if (!isCompleted) return;
+      if (translationX <= -MIN_SWIPE_DISTANCE) onSelectDate(addCalendarDays(week.to, 1));
+      if (translationX >= MIN_SWIPE_DISTANCE) onSelectDate(addCalendarDays(week.from, -1));
+    });
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} style={styles.area}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+});

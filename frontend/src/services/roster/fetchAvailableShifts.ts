@@ -1,0 +1,55 @@
+import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import { type Shift, shiftSchema } from '@shiftlark/domain/schemas/shift';
+import {
+  type OwnShiftRequest,
+  ownShiftRequestSchema,
+} from '@shiftlark/domain/schemas/shiftRequest';
+import { findClashingLeave, findClashingShift } from '@shiftlark/domain/shiftClashes';
+import { uniqBy } from 'es-toolkit/array';
+
+import type { ApiClient } from '../api/ApiClient';
+import { fetchRoster } from './fetchRoster';
+
+const DAYS_AHEAD = 365;
+
+export interface AvailableShift extends Shift {
+  latestRequest?: OwnShiftRequest;
+  clashingShift?: Shift;
+  clashingLeave?: LeaveBlock;
+}
+
+export interface AvailableShifts {
+  shifts: AvailableShift[];
+  /** The employee's latest request for each shift that has not ended, filled shifts included. */
+  latestRequests: OwnShiftRequest[];
+}
+
+export async function fetchAvailableShifts(
+  api: ApiClient,
+  today: string,
+  timezone: string,
+): Promise<AvailableShifts> {
+  const query = { from: today, to: addCalendarDays(today, DAYS_AHEAD), available: true };
+  const [shifts, requestsNewestFirst] = await Promise.all([
+    api.getAllItems('/shifts', shiftSchema, query),
+    api.getAllItems('/shift-requests', ownShiftRequestSchema),
+  ]);
+  const latestRequests = uniqBy(requestsNewestFirst, (request) => request.shiftId);
+  const lastShift = shifts.at(-1);
+  if (!lastShift) return { shifts: [], latestRequests };
+
+  const roster = await fetchRoster(api, {
+    from: today,
+    to: toBusinessDate(lastShift.start, timezone),
+  });
+  return {
+    latestRequests,
+    shifts: shifts.map((shift) => ({
+      ...shift,
+      latestRequest: latestRequests.find((request) => request.shiftId === shift.id),
+      clashingShift: findClashingShift(shift, roster.shifts),
+      clashingLeave: findClashingLeave(shift, roster.leaveBlocks, timezone),
+    })),
+  };
+}
