@@ -93,7 +93,7 @@ export const scenes: Scene[] = [
     pickValue('Week', '2026-12-02'),
   ),
 
-  defineScene('shift-changed', EMPLOYEE, pressButton(/Changed/)),
+  defineScene('shift-changed', EMPLOYEE, openRoster, pressButton(/Changed/)),
   defineScene('shift-overnight', EMPLOYEE, openRoster, pressButton(/2:00 am Sat/)),
   defineScene('shift-clash', EMPLOYEE, openRoster, openNextWeek, pressButton(/Clashes with/)),
   defineScene(
@@ -111,6 +111,7 @@ export const scenes: Scene[] = [
       code: 'not_found',
       message: 'Shift was not found',
     }),
+    openRoster,
     pressButton(/Changed/),
   ),
   defineScene('leave', EMPLOYEE, openRoster, openAnnualLeaveWeek, pressButton(/Day 2 of 5/)),

@@ -1,6 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import { TEST_DATE, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
+
+/** Thursday 11 March, the day after `TEST_NOW`. */
+export const UPCOMING_DATE = '2027-03-11';
+
+export function toUpcomingInstant(time) {
+  return toTestInstant(time, UPCOMING_DATE);
+}
 
 export function buildPublishedShift(employee, overrides = {}) {
   return {
@@ -14,11 +23,66 @@ export function buildPublishedShift(employee, overrides = {}) {
   };
 }
 
-export function publishShifts(connector, shifts) {
-  return requireSuccess(connector.put('/connector/shifts', { shifts }));
+/** 09:00 to 17:00 on `UPCOMING_DATE`. A null `employee` makes it available. */
+export function buildUpcomingShift(employee, overrides = {}) {
+  const times = { start: toUpcomingInstant('09:00'), end: toUpcomingInstant('17:00') };
+  return buildPublishedShift(employee, { ...times, ...overrides });
 }
 
-export async function listShifts(employee, from = TEST_DATE, to = from) {
-  const { items } = await requireSuccess(employee.get(`/shifts?from=${from}&to=${to}`));
+export function publishShifts(connector, shifts, replaceRange?) {
+  return requireSuccess(connector.put('/connector/shifts', { shifts, replaceRange }));
+}
+
+export function publishUpcomingShift(connector, employee, overrides = {}) {
+  return publishShifts(connector, [buildUpcomingShift(employee, overrides)]);
+}
+
+export async function listItems(account, path) {
+  const { items } = await requireSuccess(account.get(path));
   return items;
+}
+
+export function listShifts(employee, from = TEST_DATE, to = from) {
+  return listItems(employee, `/shifts?from=${from}&to=${to}`);
+}
+
+export function listUpcomingShifts(employee) {
+  return listShifts(employee, UPCOMING_DATE);
+}
+
+export function listAvailableShifts(employee) {
+  return listItems(employee, `/shifts?available=true&from=${UPCOMING_DATE}&to=${UPCOMING_DATE}`);
+}
+
+/** Publishes an available shift in the business of `employee`, and returns it. */
+export async function publishAvailableShift(employee) {
+  await publishUpcomingShift(employee.business.connector, null);
+  const [shift] = await listAvailableShifts(employee);
+  return shift;
+}
+
+export function acknowledgeChange(employee, shift) {
+  const changeId = shift.unacknowledgedChange.id;
+  return employee.post(`/shifts/${shift.id}/acknowledgement`, { changeId });
+}
+
+export function requestShift(employee, shift) {
+  return requireSuccess(employee.post('/shift-requests', { shiftId: shift.id }));
+}
+
+export function sendConnectorDecision(connector, request, status) {
+  return connector.post(`/connector/shift-requests/${request.id}/decision`, { status });
+}
+
+export function sendManagerDecision(manager, request, status) {
+  return manager.post(`/shift-requests/${request.id}/decision`, { status });
+}
+
+export function buildPostedShift(overrides = {}) {
+  const { start, end, role, location } = buildUpcomingShift(null);
+  return { id: randomUUID(), start, end, role, location, notes: '', ...overrides };
+}
+
+export function postShift(manager) {
+  return requireSuccess(manager.post('/posted-shifts', buildPostedShift()));
 }

@@ -46,7 +46,7 @@ export function PostedShiftCard({ shift }: { shift: PostedShift }): ReactNode {
       icon: 'calendar-remove-outline',
       title: `Cancel the shift on ${formatDate(date, 'short')}?`,
       message: describeCancellation(shift),
-      confirmLabel: 'Cancel shift',
+      confirmLabel: 'Yes, cancel it',
       cancelLabel: 'Keep shift',
     });
     if (isConfirmed) cancellation.run();

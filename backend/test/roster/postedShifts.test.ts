@@ -1,0 +1,126 @@
+import { describe, expect } from 'vitest';
+
+import { listAuditEntries } from '../support/auditEntries';
+import { it, TEST_NOW } from '../support/fixtures';
+import { listStoredNotifications } from '../support/notifications';
+import {
+  buildPostedShift,
+  listAvailableShifts,
+  listItems,
+  listUpcomingShifts,
+  postShift,
+  publishAvailableShift,
+  requestShift,
+  sendConnectorDecision,
+  sendManagerDecision,
+} from '../support/rosterRequests';
+
+function cancelShift(manager, shift) {
+  return manager.post(`/posted-shifts/${shift.id}/cancellation`, {});
+}
+
+describe('POST /posted-shifts', () => {
+  it('posts and notifies once for a retried request', async ({ api, employee, manager }) => {
+    const shift = buildPostedShift();
+    await manager.post('/posted-shifts', shift);
+
+    const response = await manager.post('/posted-shifts', shift);
+
+    expect(response.status).toBe(200);
+    expect(await listAvailableShifts(employee)).toMatchObject([{ id: shift.id }]);
+    expect(await listStoredNotifications(api, employee, 'available_shift')).toHaveLength(1);
+  });
+
+  it("refuses the id of another business's shift", async ({ manager, otherBusinessManager }) => {
+    const { id } = await postShift(manager);
+
+    const response = await otherBusinessManager.post('/posted-shifts', buildPostedShift({ id }));
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
+  });
+
+  it('refuses a start that is not in the future', async ({ manager }) => {
+    const response = await manager.post('/posted-shifts', buildPostedShift({ start: TEST_NOW }));
+
+    expect(response).toMatchObject({ status: 400, body: { details: [{ path: ['start'] }] } });
+  });
+
+  it('answers 403 to an employee', async ({ employee }) => {
+    expect((await employee.post('/posted-shifts', buildPostedShift())).status).toBe(403);
+  });
+});
+
+describe('a request for a posted shift', () => {
+  it('is listed with the name of its employee', async ({ employee, manager }) => {
+    await requestShift(employee, await postShift(manager));
+
+    expect(await listItems(manager, '/posted-shifts')).toMatchObject([
+      { requests: [{ status: 'pending', employee: { firstName: 'Priya', lastName: 'Nair' } }] },
+    ]);
+  });
+
+  it('notifies the managers', async ({ api, employee, manager }) => {
+    await requestShift(employee, await postShift(manager));
+
+    expect(await listStoredNotifications(api, manager, 'request_update')).toMatchObject([
+      {
+        body: 'Priya Nair asked for Thu 11 March, 9:00 am – 5:00 pm',
+        target: { kind: 'posted_shifts' },
+      },
+    ]);
+  });
+
+  it.for(['approved', 'declined'])(
+    'is audit-logged when %s',
+    async (status, { api, business, employee, manager }) => {
+      const request = await requestShift(employee, await postShift(manager));
+
+      await sendManagerDecision(manager, request, status);
+
+      expect(await listAuditEntries(api, business, `shift_request.${status}`)).toMatchObject([
+        { actorEmployeeId: manager.id, subjectEmployeeId: employee.id, recordId: request.id },
+      ]);
+    },
+  );
+
+  it('cannot be decided by the connector', async ({ connector, employee, manager }) => {
+    const request = await requestShift(employee, await postShift(manager));
+
+    const response = await sendConnectorDecision(connector, request, 'approved');
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'wrong_decider' } });
+  });
+});
+
+describe('POST /posted-shifts/:id/cancellation', () => {
+  it('declines the pending requests', async ({ employee, manager }) => {
+    const shift = await postShift(manager);
+    await requestShift(employee, shift);
+
+    await cancelShift(manager, shift);
+
+    expect(await listItems(employee, '/shift-requests')).toMatchObject([{ status: 'declined' }]);
+    expect(await listItems(manager, '/posted-shifts')).toEqual([]);
+  });
+
+  it('cancels a filled shift on the roster of its employee', async ({ employee, manager }) => {
+    const shift = await postShift(manager);
+    await sendManagerDecision(manager, await requestShift(employee, shift), 'approved');
+
+    await cancelShift(manager, shift);
+
+    expect(await listUpcomingShifts(employee)).toMatchObject([{ status: 'cancelled' }]);
+  });
+
+  it('refuses a published shift', async ({ manager }) => {
+    const shift = await publishAvailableShift(manager);
+
+    expect((await cancelShift(manager, shift)).status).toBe(409);
+  });
+
+  it("answers 404 to another business's manager", async ({ manager, otherBusinessManager }) => {
+    const shift = await postShift(manager);
+
+    expect((await cancelShift(otherBusinessManager, shift)).status).toBe(404);
+  });
+});

@@ -1,0 +1,139 @@
+import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { beforeEach, describe, expect } from 'vitest';
+
+import { it, TEST_NOW } from '../support/fixtures';
+import {
+  acknowledgeChange,
+  listItems,
+  listShifts,
+  listUpcomingShifts,
+  publishUpcomingShift,
+} from '../support/rosterRequests';
+
+beforeEach(async ({ connector, employee }) => {
+  await publishUpcomingShift(connector, employee);
+});
+
+function listChangedShifts(employee) {
+  return listItems(employee, '/changed-shifts');
+}
+
+describe('a changed shift', () => {
+  it('does not exist after a first publish', async ({ employee }) => {
+    expect(await listChangedShifts(employee)).toEqual([]);
+  });
+
+  it('keeps the acknowledged values through two changes', async ({ connector, employee }) => {
+    await publishUpcomingShift(connector, employee, { role: 'Floor' });
+
+    await publishUpcomingShift(connector, employee, { role: 'Bar' });
+
+    expect(await listChangedShifts(employee)).toMatchObject([
+      { role: 'Bar', changedAt: TEST_NOW, unacknowledgedChange: { previous: { role: 'Barista' } } },
+    ]);
+  });
+
+  it('leaves the list when it is acknowledged', async ({ connector, employee }) => {
+    await publishUpcomingShift(connector, employee, { role: 'Floor' });
+    const [shift] = await listChangedShifts(employee);
+
+    await acknowledgeChange(employee, shift);
+
+    expect(await listChangedShifts(employee)).toEqual([]);
+  });
+
+  it('compares a later change with the acknowledged values', async ({ connector, employee }) => {
+    await publishUpcomingShift(connector, employee, { role: 'Floor' });
+    const [shift] = await listChangedShifts(employee);
+    await acknowledgeChange(employee, shift);
+
+    await publishUpcomingShift(connector, employee, { role: 'Bar' });
+
+    expect(await listChangedShifts(employee)).toMatchObject([
+      { unacknowledgedChange: { previous: { role: 'Floor' } } },
+    ]);
+  });
+
+  it('ignores the acknowledgement of an earlier change', async ({ connector, employee }) => {
+    await publishUpcomingShift(connector, employee, { role: 'Floor' });
+    const [staleShift] = await listChangedShifts(employee);
+    await publishUpcomingShift(connector, employee, { role: 'Bar' });
+
+    await acknowledgeChange(employee, staleShift);
+
+    expect(await listChangedShifts(employee)).toMatchObject([{ role: 'Bar' }]);
+  });
+
+  it('leaves the list when it is changed back', async ({ connector, employee }) => {
+    await publishUpcomingShift(connector, employee, { role: 'Floor' });
+
+    await publishUpcomingShift(connector, employee, { role: 'Barista' });
+
+    expect(await listChangedShifts(employee)).toEqual([]);
+  });
+
+  it('cannot be acknowledged by a colleague', async ({ connector, employee, colleague }) => {
+    await publishUpcomingShift(connector, employee, { role: 'Floor' });
+    const [shift] = await listChangedShifts(employee);
+
+    const response = await acknowledgeChange(colleague, shift);
+
+    expect(response.status).toBe(404);
+    expect(await listChangedShifts(employee)).toHaveLength(1);
+  });
+});
+
+describe('a reassigned shift', () => {
+  it('reads as cancelled, with its old values, for the employee who lost it', async ({
+    connector,
+    employee,
+    colleague,
+  }) => {
+    await publishUpcomingShift(connector, colleague, {
+      start: toTestInstant('09:00', '2027-03-12'),
+      end: toTestInstant('17:00', '2027-03-12'),
+      notes: 'For Tom',
+    });
+
+    expect(await listUpcomingShifts(employee)).toMatchObject([
+      {
+        status: 'cancelled',
+        employeeId: employee.id,
+        notes: '',
+        unacknowledgedChange: { previous: { isCancelled: false } },
+      },
+    ]);
+    expect(await listShifts(employee, '2027-03-12')).toEqual([]);
+  });
+
+  it('has no previous values for the employee who got it', async ({ connector, colleague }) => {
+    await publishUpcomingShift(connector, colleague);
+
+    expect(await listChangedShifts(colleague)).toMatchObject([
+      { status: 'rostered', unacknowledgedChange: { previous: null } },
+    ]);
+  });
+
+  it('shows once when it is given back', async ({ connector, employee, colleague }) => {
+    await publishUpcomingShift(connector, colleague);
+
+    await publishUpcomingShift(connector, employee);
+
+    expect(await listUpcomingShifts(employee)).toMatchObject([{ status: 'rostered' }]);
+    expect(await listUpcomingShifts(colleague)).toMatchObject([{ status: 'cancelled' }]);
+  });
+});
+
+describe('GET /shifts/:id', () => {
+  it("returns the caller's shift", async ({ employee }) => {
+    const [shift] = await listUpcomingShifts(employee);
+
+    expect((await employee.get(`/shifts/${shift.id}`)).body).toEqual(shift);
+  });
+
+  it("answers 404 for a colleague's shift", async ({ employee, colleague }) => {
+    const [shift] = await listUpcomingShifts(employee);
+
+    expect((await colleague.get(`/shifts/${shift.id}`)).status).toBe(404);
+  });
+});

@@ -1,0 +1,39 @@
+import {
+  listItems,
+  publishUpcomingShift,
+  sendConnectorDecision,
+} from '../backend/test/support/rosterRequests';
+import { createTestEmployee } from '../dev/harness/testAccounts';
+import { expect, test } from './support/fixtures';
+
+const REQUEST_BUTTON = 'Request: Thu 11 Mar, 9:00 am';
+
+async function openAvailableShifts(phone) {
+  await phone.openTab('Roster');
+  await phone.getText('Available shifts (1)').click();
+}
+
+test('a claimed shift is pending, and no longer available to a colleague once approved', async ({
+  business,
+  connector,
+  openPhone,
+}) => {
+  // Published before the employees exist, so that no notification refreshes the colleague's list.
+  await publishUpcomingShift(connector, null);
+  const employee = await createTestEmployee(business);
+  const phone = await openPhone(employee);
+  const colleaguePhone = await openPhone(await createTestEmployee(business));
+  await openAvailableShifts(colleaguePhone);
+  await openAvailableShifts(phone);
+
+  await phone.pressButton(REQUEST_BUTTON);
+  await expect(phone.getText('Pending')).toBeVisible();
+
+  const [request] = await listItems(employee, '/shift-requests');
+  await sendConnectorDecision(connector, request, 'approved');
+  await colleaguePhone.pressButton(REQUEST_BUTTON);
+
+  await expect(colleaguePhone.getText('Shift no longer available')).toBeVisible();
+  await expect(colleaguePhone.getText('No available shifts')).toBeVisible();
+  await expect(phone.getText('Approved')).toBeVisible();
+});

@@ -1,0 +1,18 @@
+import { openTab, setValue, waitForCacheWrite } from './actions';
+import { setRoster } from './shifts';
+import { createSignedInPhone, renderApp, restartApp } from './testPhone';
+
+/** Starts the app on the Roster tab, with a server that holds `roster`. */
+export async function renderRoster(roster = {}, profileOverrides = {}) {
+  const phone = await createSignedInPhone(profileOverrides);
+  setRoster(phone.server, roster);
+  await renderApp(phone);
+  await openTab('Roster');
+  return phone;
+}
+
+export async function restartOffline(phone) {
+  await waitForCacheWrite();
+  await setValue(phone.services.isOnline, false);
+  await restartApp(phone);
+}
