@@ -12,6 +12,7 @@ import {
   waitForCacheWrite,
 } from '../support/actions';
 import { addMessageRoutes, buildMessage } from '../support/messageRoutes';
+import { buildPaySlip } from '../support/paySlips';
 import { COLLEAGUE_PROFILE } from '../support/profiles';
 import { createSignedInPhone, renderApp, restartApp } from '../support/testPhone';
 
@@ -148,6 +149,23 @@ describe('the compose box', () => {
 
     expect(screen.getByText('1 character too many')).toBeOnTheScreen();
     expect(getButton('Send')).toBeDisabled();
+  });
+
+  it('adds what the message is about below text typed earlier', async () => {
+    const { server } = await renderOwnThread();
+    const paySlip = buildPaySlip();
+    server.setItems('/payslips', [paySlip]);
+    server.setHandler(`GET /payslips/${paySlip.id}`, () => paySlip);
+    await fillField('Message', 'Hi Grace');
+    await pressButton('Back');
+    await openTab('Pay');
+    await pressButton(/15 – 28 February/);
+
+    await pressButton('Message management');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+      'Hi Grace\nAbout my pay slip for 15 – 28 February: ',
+    );
   });
 
   it('keeps typed text across a restart', async () => {
