@@ -1,15 +1,16 @@
 import { partition, sortBy } from 'es-toolkit/array';
 
 import { toBusinessDate } from './businessDate';
+import { isClockOffMissing } from './missedPress';
 import type { Shift } from './schemas/shift';
 import type { Attendance, TeamClockEvent } from './schemas/team';
-import type { WorkPeriod } from './schemas/timesheet';
+import type { TimesheetTotals, WorkPeriod } from './schemas/timesheet';
 
 type Period = Pick<WorkPeriod, 'start' | 'end'>;
 
 /** One employee's records of yesterday and today, and of an open work period of any age. */
 interface AttendanceRecords {
-  workPeriods: Period[];
+  timesheets: Pick<TimesheetTotals, 'workPeriods' | 'clockOffOverdueAt'>[];
   rosteredShifts: Pick<Shift, 'start' | 'end'>[];
   /** Accepted presses, in order. */
   clockEvents: TeamClockEvent[];
@@ -22,12 +23,16 @@ interface BusinessDay {
 }
 
 function selectPeriod(
-  { workPeriods, rosteredShifts }: AttendanceRecords,
+  { timesheets, rosteredShifts }: AttendanceRecords,
   { now, startOfToday }: BusinessDay,
 ): { state: Attendance['state']; period: Period } | null {
+  const workPeriods = timesheets.flatMap((timesheet) => timesheet.workPeriods);
   const lastWorkPeriod = sortBy(workPeriods, ['start']).at(-1);
   const openWorkPeriod = workPeriods.find((workPeriod) => workPeriod.end === null);
-  if (openWorkPeriod) return { state: 'on_shift', period: openWorkPeriod };
+  if (openWorkPeriod) {
+    const isOverdue = timesheets.some((timesheet) => isClockOffMissing(timesheet, new Date(now)));
+    return { state: isOverdue ? 'missing_clock_off' : 'on_shift', period: openWorkPeriod };
+  }
 
   const lastClockOff = lastWorkPeriod?.end;
   const unworkedShifts = sortBy(rosteredShifts, ['start'])
@@ -58,7 +63,7 @@ export function calculateAttendance(
     (event) => event.at >= day.startOfToday || (isOpen && event.at >= start),
   );
   const lastEvent = clockEvents.at(-1);
-  return isOpen && lastEvent?.kind === 'break_on'
+  return selection.state === 'on_shift' && lastEvent?.kind === 'break_on'
     ? { state: 'on_break', start: lastEvent.at, end, date, clockEvents }
     : { state: selection.state, start, end, date, clockEvents };
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateAttendance } from '../src/attendance';
-import { listWorkPeriods } from '../src/workPeriod';
+import { calculateTimesheet } from '../src/timesheet';
 import { buildWorkPeriod, TEST_TIMEZONE, toTestInstant } from './support/clockEventBuilders';
 
 const YESTERDAY = '2027-03-07';
@@ -10,8 +10,10 @@ const EVENING_SHIFT = { start: toTestInstant('19:00'), end: toTestInstant('23:00
 const LAST_NIGHT_SHIFT = { start: toTestInstant('22:00', YESTERDAY), end: toTestInstant('06:00') };
 
 function calculateAttendanceAt(time, { clockEvents = [], rosteredShifts = [] }) {
+  const date = clockEvents[0]?.date;
+  const timesheet = calculateTimesheet(clockEvents, { date, corrections: [], shifts: [] });
   return calculateAttendance(
-    { clockEvents, rosteredShifts, workPeriods: listWorkPeriods(clockEvents) },
+    { clockEvents, rosteredShifts, timesheets: [timesheet] },
     { now: toTestInstant(time), startOfToday: toTestInstant('00:00'), timezone: TEST_TIMEZONE },
   );
 }
@@ -41,6 +43,15 @@ describe('calculateAttendance', () => {
       state: 'on_break',
       start: toTestInstant('12:00'),
     });
+  });
+
+  it.each([
+    ['12:00', 'on_shift'],
+    ['12:01', 'missing_clock_off'],
+  ])('at %s, a work period that is open since 22:00 yesterday is %s', (time, expectedState) => {
+    const clockEvents = buildWorkPeriod({ date: YESTERDAY, start: '22:00' });
+
+    expect(calculateAttendanceAt(time, { clockEvents }).state).toBe(expectedState);
   });
 
   it('is finished after a shift_off before the rostered end', () => {

@@ -60,7 +60,7 @@ describe('GET /team/today', () => {
       await syncClockEvents(employee, buildWorkPeriod({ date, start: '22:00' }));
 
       expect(await listTeam(manager)).toMatchObject([
-        { state: 'on_shift', date, clockEvents: [{ kind: 'shift_on' }] },
+        { state: 'missing_clock_off', date, clockEvents: [{ kind: 'shift_on' }] },
       ]);
     },
   );

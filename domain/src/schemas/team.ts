@@ -7,6 +7,7 @@ import { staffMemberSchema } from './staff';
 /** In list order: first the people whom a manager may need to follow up. */
 export const ATTENDANCE_STATES = [
   'not_clocked_on',
+  'missing_clock_off',
   'on_shift',
   'on_break',
   'rostered_later',
@@ -29,7 +30,7 @@ const attendanceSchema = z.object({
   state: z.enum(ATTENDANCE_STATES),
   /** The start of the work period, break or rostered shift that `state` refers to. */
   start: instantSchema,
-  /** Null on shift and on break. */
+  /** Null while the work period is open. */
   end: instantSchema.nullable(),
   /** The date of the timesheet that `state` refers to. Before today for overnight work. */
   date: dateSchema,

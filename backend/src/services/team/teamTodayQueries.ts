@@ -22,6 +22,7 @@ interface RecentTimesheet {
   employee: NamedEmployee;
   date: string;
   workPeriods: WorkPeriod[];
+  clockOffOverdueAt: string | null;
 }
 
 /**
@@ -37,6 +38,7 @@ export function listRecentTimesheets(
       date: timesheets.date,
       status: timesheets.status,
       workPeriods: timesheets.workPeriods,
+      clockOffOverdueAt: timesheets.clockOffOverdueAt,
     })
     .from(timesheets)
     .where(eq(timesheets.employeeId, employees.id))
@@ -46,7 +48,12 @@ export function listRecentTimesheets(
   const isStillOpen = and(eq(latest.status, 'open'), isCurrentEmployee(context));
 
   return context.database
-    .select({ employee: employeeColumns, date: latest.date, workPeriods: latest.workPeriods })
+    .select({
+      employee: employeeColumns,
+      date: latest.date,
+      workPeriods: latest.workPeriods,
+      clockOffOverdueAt: latest.clockOffOverdueAt,
+    })
     .from(employees)
     .crossJoinLateral(latest)
     .where(

@@ -39,7 +39,7 @@ export async function listTeamToday(context: BusinessContext): Promise<Page<Team
   const members = uniqBy(candidates, (employee) => employee.id).flatMap((employee) => {
     const attendance = calculateAttendance(
       {
-        workPeriods: timesheetsByEmployeeId[employee.id]?.flatMap((row) => row.workPeriods) ?? [],
+        timesheets: timesheetsByEmployeeId[employee.id] ?? [],
         rosteredShifts: shiftsByEmployeeId[employee.id] ?? [],
         clockEvents: eventsByEmployeeId[employee.id] ?? [],
       },
