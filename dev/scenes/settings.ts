@@ -51,6 +51,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'settings-render-error',
+    username: '1001',
+    prepare: async ({ phone }) => {
+      // React cannot render an object as text.
+      await phone.page.evaluate('devEnvironment.services.device.appVersion = {}');
+      await phone.selectAccountMenuItem('Settings');
+    },
+  },
+  {
     name: 'settings-change-password',
     username: '1001',
     prepare: async ({ phone }) => {
