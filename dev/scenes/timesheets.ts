@@ -1,3 +1,5 @@
+import { timesheets } from '@shiftlark/backend/models/timesheets';
+
 import type { Scene, SceneContext } from '../harness/scenes';
 
 type ButtonName = string | RegExp;
@@ -50,6 +52,22 @@ export const scenes: Scene[] = [
     await phone.setOnline(false);
     await phone.pressButton('Previous week');
   }),
+  {
+    name: 'timesheets-exported',
+    username: '1001',
+    prepare: async (context) => {
+      await context.api.database.update(timesheets).set({ status: 'exported' });
+      await context.phone.openTab('Timesheets');
+      await pressButtons(context, ['Previous week', 'Previous week']);
+    },
+  },
+  extendScene(defineTimesheetScene('timesheets-not-clocked'), ({ setTime }) =>
+    setTime('2027-03-10T19:00:00+11:00'),
+  ),
+  extendScene(defineTimesheetScene('timesheet-not-clocked'), async ({ phone, setTime }) => {
+    await setTime('2027-03-10T19:00:00+11:00');
+    await phone.pressButton(/Not clocked/);
+  }),
   defineTimesheetScene('timesheet-detail', /break/, /pm Clocked off/),
   defineTimesheetScene('timesheet-pending', 'Previous week', /In review/),
   defineTimesheetScene('timesheet-approved', 'Previous week', /Corrected/),
@@ -81,6 +99,22 @@ export const scenes: Scene[] = [
       await pressButtons(context, [/I worked through my break/, 'Send to manager']);
     },
   ),
+  extendScene(
+    defineTimesheetScene('correction-refused', /break/, 'Request a correction'),
+    async (context) => {
+      context.api.setCurrentTime('2027-03-08T12:00:00+11:00');
+      await pressButtons(context, [/I worked through my break/, 'Send to manager']);
+    },
+  ),
+  {
+    name: 'correction-still-working',
+    username: '1001',
+    prepare: async (context) => {
+      await context.phone.pressButton('Clock on');
+      await context.phone.openTab('Timesheets');
+      await pressButtons(context, [/In progress/, 'Request a correction']);
+    },
+  },
   { name: 'home-missed-press', username: '1001', prepare: missClockOff },
   extendScene(
     { name: 'correction-missed-press', username: '1001', prepare: missClockOff },

@@ -52,7 +52,7 @@ describe('the correction form', () => {
     await pickValue('Finish', '17:45');
 
     expect(screen.getByText('8 h 15 min')).toBeOnTheScreen();
-    expect(screen.getByText('45 min more than is counted now')).toBeOnTheScreen();
+    expect(screen.getByText('45 min more than on the timesheet')).toBeOnTheScreen();
   });
 
   it('sends a day worked through its break', async () => {
@@ -222,6 +222,15 @@ describe('a rejected event', () => {
     expect(corrections[0].workPeriods).toEqual([
       { ...buildInterval('08:55', '16:00'), breakMinutes: 30 },
     ]);
+  });
+
+  it('stays on Home when it arrived after its work period was corrected', async () => {
+    const phone = await renderNextMorning(REJECTED_WORK_PERIOD);
+    phone.corrections.push(buildCorrection({ replacedEvents: phone.serverClockEvents }));
+
+    await restartApp(phone);
+
+    expect(screen.getByText('A clock time was not counted')).toBeOnTheScreen();
   });
 
   it('leaves Home once a correction names it', async () => {

@@ -1,4 +1,3 @@
-import { isActiveCorrection } from '@shiftlark/domain/correction';
 import { uniqBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 
@@ -6,19 +5,29 @@ import { ActionButton } from '../../components/forms/ActionButton';
 import { CLOCK_EVENT_APPEARANCES, REJECTION_EXPLANATIONS } from '../../constants/clockAppearance';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { type RejectedEvent, useRejectedEvents } from '../../hooks/clock/useRejectedEvents';
-import { useTimesheetDay } from '../../hooks/timesheets/useTimesheetWeek';
+import { type EmployeeDay, useTimesheetDay } from '../../hooks/timesheets/useTimesheetWeek';
 import { useAppNavigation } from '../../navigation/routes';
 import { PromptCard } from './PromptCard';
+
+/**
+ * The server stops listing an event that an approval settles, so a stored event that is still listed
+ * arrived after any approval, and only a new correction answers it.
+ */
+function isAnswered(event: RejectedEvent, day: EmployeeDay): boolean {
+  const isStored = event.rejectionReason !== 'id_conflict';
+  const corrections = day.corrections.filter(
+    ({ status }) => status === 'pending' || (status === 'approved' && !isStored),
+  );
+  return [...corrections, day.queuedCorrection?.body].some((correction) =>
+    correction?.replacedShiftOnEventIds?.includes(event.shiftOnEventId),
+  );
+}
 
 function RejectedEventCard({ event }: { event: RejectedEvent }): ReactNode {
   const navigation = useAppNavigation();
   const { formatDateTime } = useBusinessTime();
   const { day } = useTimesheetDay(event.correctionDate);
-  const isAnswered = [
-    ...day.corrections.filter(isActiveCorrection),
-    day.queuedCorrection?.body,
-  ].some((correction) => correction?.replacedShiftOnEventIds?.includes(event.shiftOnEventId));
-  if (isAnswered || !event.rejectionReason) return null;
+  if (isAnswered(event, day) || !event.rejectionReason) return null;
 
   const pressText = `${CLOCK_EVENT_APPEARANCES[event.kind].label}: ${formatDateTime(event.at)}.`;
   return (

@@ -63,7 +63,7 @@ export function TimesheetDayCard({ day, now, onPress }: TimesheetDayCardProps): 
         subtitle={day.workPeriods.length > 0 ? describeBreak(day) : undefined}
         trailing={
           <View style={styles.total}>
-            <Text variant="titleSmall">{formatDuration(calculateLiveMinutes(day, now))}</Text>
+            <Text variant="labelLarge">{formatDuration(calculateLiveMinutes(day, now))}</Text>
             {status && <StatusChip {...status} />}
           </View>
         }

@@ -13,7 +13,6 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
 import { Banner } from '../../../components/layouts/Banner';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
-import { DetailRow } from '../../../components/lists/DetailRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { useToast } from '../../../contexts/ToastContext';
@@ -27,6 +26,7 @@ import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { OwnerRow } from '../OwnerRow';
 import { createFormSchema, toFormValues, type WorkPeriodValues } from './formValues';
 import { EMPLOYEE_WORDING, MANAGER_WORDING } from './formWording';
+import { ShortcutRow } from './ShortcutRow';
 import { TotalPreview } from './TotalPreview';
 import { WorkPeriodFields } from './WorkPeriodFields';
 
@@ -101,17 +101,21 @@ export function CorrectionForm({ day, owner, draft }: CorrectionFormProps): Reac
       <TimezoneNotice />
       <RowGroup>
         {workPeriods.some((values) => Number(values.breakMinutes) > 0) && (
-          <DetailRow icon="coffee-off-outline" title={wording.noBreakLabel} onPress={clearBreaks} />
+          <ShortcutRow
+            icon="coffee-off-outline"
+            title={wording.noBreakLabel}
+            onPress={clearBreaks}
+          />
         )}
         {fields.length < MAX_CORRECTED_WORK_PERIOD_COUNT && (
-          <DetailRow
+          <ShortcutRow
             icon="plus"
             title={fields.length > 0 ? 'Add another shift' : 'Add a shift'}
             onPress={addWorkPeriod}
           />
         )}
         {fields.length > 0 && (
-          <DetailRow
+          <ShortcutRow
             icon="calendar-remove-outline"
             title={wording.noWorkLabel}
             onPress={() => applyShortcut(wording.noWorkLabel, [])}

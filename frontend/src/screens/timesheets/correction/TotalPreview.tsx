@@ -8,8 +8,8 @@ import { formatDuration } from '../../../formatting/durations';
 import { toWorkPeriods, type WorkPeriodValues } from './formValues';
 
 function describeDifference(minutes: number): string {
-  if (minutes === 0) return 'The same as is counted now';
-  return `${formatDuration(Math.abs(minutes))} ${minutes > 0 ? 'more' : 'less'} than is counted now`;
+  if (minutes === 0) return 'No change to the total';
+  return `${formatDuration(Math.abs(minutes))} ${minutes > 0 ? 'more' : 'less'} than on the timesheet`;
 }
 
 interface TotalPreviewProps {

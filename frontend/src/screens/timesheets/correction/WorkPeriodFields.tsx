@@ -32,7 +32,7 @@ export function WorkPeriodFields({
   const [start, end] = useWatch({ control, name: [`${name}.start`, `${name}.end`] });
 
   return (
-    <Card style={{ padding: spacing.md }}>
+    <Card style={{ padding: spacing.md, gap: spacing.md }}>
       {onRemove && (
         <SplitRow>
           <Text role="heading" variant="titleSmall">{`Shift ${index + 1}`}</Text>

@@ -4,7 +4,7 @@ export const EMPLOYEE_WORDING = {
   reasonHint: 'Your manager sees this, with the original times.',
   clockOffNotice: 'Sending this also clocks you off, so you can clock on again straight away.',
   submitLabel: 'Send to manager',
-  savedMessage: 'Correction saved. A manager will review it.',
+  savedMessage: 'Saved for a manager to review.',
 };
 
 export const MANAGER_WORDING: typeof EMPLOYEE_WORDING = {

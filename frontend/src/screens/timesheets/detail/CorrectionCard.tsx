@@ -1,5 +1,6 @@
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Caption } from '../../../components/layouts/Caption';
@@ -18,6 +19,8 @@ interface CorrectionCardProps extends PropsWithChildren {
   before: TimesheetTotals;
   after: TimesheetTotals;
   reason: string;
+  /** The original values still stand, so they are not struck out. */
+  isDeclined?: boolean;
 }
 
 /** What one correction changes. `children` say what became of it, or hold its buttons. */
@@ -27,6 +30,7 @@ export function CorrectionCard({
   before,
   after,
   reason,
+  isDeclined = false,
   children,
 }: CorrectionCardProps): ReactNode {
   const formatters = useBusinessTime();
@@ -52,9 +56,16 @@ export function CorrectionCard({
         </Text>
         <StatusChip {...status} />
       </SplitRow>
-      {changes.map((change) => (
-        <ValueChange key={change.label} {...change} />
-      ))}
+      {changes.map((change) =>
+        isDeclined ? (
+          <View key={change.label}>
+            <Caption>{`${change.label}, as requested`}</Caption>
+            <Text variant="bodyMedium">{change.after}</Text>
+          </View>
+        ) : (
+          <ValueChange key={change.label} {...change} />
+        ),
+      )}
       {changes.length === 0 && <Caption>No change to the hours</Caption>}
       <Text variant="bodyMedium">{`“${reason}”`}</Text>
       {children}

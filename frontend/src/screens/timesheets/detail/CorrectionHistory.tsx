@@ -35,7 +35,8 @@ export function DecidedCorrection({
 
   const status = getDecisionStatus(day, correction);
   const isRequested = correction.createdById === correction.employeeId;
-  const decisionVerb = correction.status === 'declined' ? 'Declined' : 'Approved';
+  const isDeclined = correction.status === 'declined';
+  const decisionVerb = isDeclined ? 'Declined' : 'Approved';
   return (
     <CorrectionCard
       title={isRequested ? 'Correction' : 'Manager’s correction'}
@@ -43,6 +44,7 @@ export function DecidedCorrection({
       before={calculateTimesheet(day.clockEvents, { date: day.date, corrections: [], shifts: [] })}
       after={previewCorrection(day, correction)}
       reason={correction.reason}
+      isDeclined={isDeclined}
     >
       <Caption>{`${isRequested ? decisionVerb : 'Entered'} by ${decidedByName} · ${formatDateTime(decidedAt)}`}</Caption>
       {decisionReason !== null && (

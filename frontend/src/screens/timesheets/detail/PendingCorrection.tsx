@@ -20,6 +20,7 @@ export function PendingCorrection({
   const correction = day.corrections.find(({ status }) => status === 'pending');
   if (!correction) return null;
 
+  const sentText = `Sent: ${formatDateTime(correction.createdAt)}`;
   const { explanation } = REVIEW_REASON_APPEARANCES.pending_correction;
   return (
     <CorrectionCard
@@ -29,7 +30,7 @@ export function PendingCorrection({
       after={previewCorrection(day, correction)}
       reason={correction.reason}
     >
-      <Caption>{`Sent: ${formatDateTime(correction.createdAt)}. ${explanation}`}</Caption>
+      <Caption>{isReviewer ? sentText : `${sentText}. ${explanation}`}</Caption>
       {isReviewer ? (
         <DecisionButtons correctionId={correction.id} />
       ) : (
