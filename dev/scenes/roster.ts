@@ -14,6 +14,7 @@ const NEW_STARTER = '1012';
 const openRoster: Step = ({ phone }) => phone.openTab('Roster');
 const openAvailableShifts: Step = ({ phone }) => phone.getText(/^Available shifts/).click();
 const goOffline: Step = ({ phone }) => phone.setOnline(false);
+const hangRosterDownloads: Step = ({ phone }) => phone.page.route(/\/shifts\?/, () => undefined);
 const restartApp: Step = ({ phone }) => phone.launchApp();
 const waitForCacheWrite: Step = ({ phone }) => phone.page.waitForTimeout(1500);
 
@@ -70,6 +71,12 @@ const openAnnualLeaveWeek = pickValue('Week', '2027-04-06');
 const openPostedShifts = pressButton(/Posted shifts/);
 
 export const scenes: Scene[] = [
+  defineScene(
+    'next-shift',
+    EMPLOYEE,
+    ({ setTime }) => setTime('2027-03-10T18:00:00+11:00'),
+    restartApp,
+  ),
   defineScene('week', EMPLOYEE, openRoster),
   defineScene('week-clash', EMPLOYEE, openRoster, openNextWeek),
   defineScene('week-leave', EMPLOYEE, openRoster, openAnnualLeaveWeek),
@@ -82,6 +89,13 @@ export const scenes: Scene[] = [
     }),
     restartApp,
     openRoster,
+  ),
+  defineScene(
+    'week-loading',
+    EMPLOYEE,
+    hangRosterDownloads,
+    openRoster,
+    pickValue('Week', '2026-12-02'),
   ),
   defineScene('week-empty', NEW_STARTER, openRoster),
   defineScene('week-offline', EMPLOYEE, waitForCacheWrite, goOffline, restartApp, openRoster),

@@ -1,6 +1,9 @@
-import { SHIFT_REQUEST_STATUSES } from '@shiftlark/domain/schemas/shiftRequest';
+import {
+  type OwnShiftRequest,
+  SHIFT_REQUEST_STATUSES,
+} from '@shiftlark/domain/schemas/shiftRequest';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
 import { employees } from './employees';
@@ -17,10 +20,12 @@ export const shiftRequests = pgTable(
       .notNull()
       .references(() => employees.id),
     status: text({ enum: SHIFT_REQUEST_STATUSES }).notNull(),
+    /** The shift as it was at `createdAt`. */
+    requestedShift: jsonb().$type<OwnShiftRequest['shift']>().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [
-    // A double tap or a retry must not put an employee in line twice.
+    // A double tap or a retry must not store a second pending request.
     uniqueIndex('shift_requests_pending_unique')
       .on(table.shiftId, table.employeeId)
       .where(sql`${table.status} = 'pending'`),

@@ -15,7 +15,7 @@ export const shiftRequestSchema = z.object({
 export type ShiftRequest = z.infer<typeof shiftRequestSchema>;
 
 export const ownShiftRequestSchema = shiftRequestSchema.extend({
-  /** Without the notes, which may by now be written for the employee who got the shift. */
+  /** As it was when requested, unless the caller has it: by now it may be a colleague's. */
   shift: shiftDetailsSchema.omit({ notes: true }),
   /** Whether the caller has the shift now: an approved one can be cancelled or reassigned later. */
   isShiftAssigned: z.boolean(),

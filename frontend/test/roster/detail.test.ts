@@ -93,6 +93,6 @@ describe('leave detail', () => {
     await pressButton(/Day 2 of 5/);
 
     expect(screen.getByText('10 – 14 March')).toBeOnTheScreen();
-    expect(screen.getByText('Clashes with 1 shift')).toBeOnTheScreen();
+    expect(screen.getByText('Clashes with your roster')).toBeOnTheScreen();
   });
 });

@@ -32,6 +32,11 @@ async function swipeWeek(translationX) {
   await flushPendingWork();
 }
 
+async function tapNotification({ services, profile }, target) {
+  act(() => services.notificationDisplay.tapNotification({ employeeId: profile.id, target }));
+  await flushPendingWork();
+}
+
 describe('the week list', () => {
   it('is empty on first use', async () => {
     await renderRoster();
@@ -141,6 +146,26 @@ describe('changing the week', () => {
     await pressButton('Show the change on Thursday 25 March');
 
     expect(getDay('2027-03-25').getByText('Changed')).toBeOnTheScreen();
+  });
+});
+
+describe('a notification tap', () => {
+  it('opens the available shifts', async () => {
+    const phone = await renderRoster();
+
+    await tapNotification(phone, { kind: 'available_shifts' });
+
+    expect(screen.getByText('No available shifts')).toBeOnTheScreen();
+  });
+
+  it('opens its week again after the employee has moved to another', async () => {
+    const phone = await renderRoster();
+    await tapNotification(phone, { kind: 'roster', date: '2027-03-25' });
+    await pressButton('Next week');
+
+    await tapNotification(phone, { kind: 'roster', date: '2027-03-25' });
+
+    expect(screen.getByText('22 – 28 March')).toBeOnTheScreen();
   });
 });
 

@@ -198,6 +198,7 @@ CREATE TABLE "shift_requests" (
 	"shift_id" uuid NOT NULL,
 	"employee_id" uuid NOT NULL,
 	"status" text NOT NULL,
+	"requested_shift" jsonb NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -8,8 +8,8 @@ import {
   type ShiftRequest,
   shiftRequestSchema,
 } from '@shiftlark/domain/schemas/shiftRequest';
-import { and, eq, getTableColumns, gt } from 'drizzle-orm';
-import { without } from 'es-toolkit';
+import { and, eq, gt } from 'drizzle-orm';
+import { pick, without } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
 import { type ShiftRequestRow, shiftRequests } from '../../models/shiftRequests';
@@ -34,7 +34,7 @@ export async function listShiftRequests(
   { cursor }: PageQuery,
 ): Promise<Page<OwnShiftRequest>> {
   const rows = await database
-    .select({ ...getTableColumns(shiftRequests), shift: shifts })
+    .select({ request: shiftRequests, shift: shifts })
     .from(shiftRequests)
     .innerJoin(shifts, eq(shifts.id, shiftRequests.shiftId))
     .where(
@@ -47,10 +47,14 @@ export async function listShiftRequests(
     .orderBy(...requestKeyset.orderBy)
     .limit(requestKeyset.limit);
   return requestKeyset.buildPage(
-    rows.map((row) => ({
-      ...row,
-      isShiftAssigned: row.shift.status === 'rostered' && row.shift.employeeId === employee.id,
-    })),
+    rows.map(({ request, shift }) => {
+      const isShiftAssigned = shift.status === 'rostered' && shift.employeeId === employee.id;
+      return {
+        ...request,
+        shift: isShiftAssigned ? shift : request.requestedShift,
+        isShiftAssigned,
+      };
+    }),
   );
 }
 
@@ -100,6 +104,7 @@ export function requestShift(context: EmployeeContext, shiftId: string): Promise
       shiftId,
       employeeId: employee.id,
       status: 'pending',
+      requestedShift: pick(shift, ['start', 'end', 'role', 'location']),
       createdAt: now.toISOString(),
     };
     await transaction.insert(shiftRequests).values(request);

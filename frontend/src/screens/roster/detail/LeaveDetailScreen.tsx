@@ -68,13 +68,13 @@ function LeaveDetail({ block, shifts }: { block: LeaveBlock; shifts: Shift[] }):
       <SummaryCard
         label={getLeaveTitle(block)}
         value={rangeText}
-        caption={formatCount(countDays(range), block.startTime === null ? 'day' : 'part day')}
+        caption={
+          block.startTime === null ? formatCount(countDays(range), 'day') : 'Part of the day'
+        }
       />
       <LeaveFields block={block} />
       <TimezoneNotice />
-      {clashingShifts.length > 0 && (
-        <SectionTitle>{`Clashes with ${formatCount(clashingShifts.length, 'shift')}`}</SectionTitle>
-      )}
+      {clashingShifts.length > 0 && <SectionTitle>Clashes with your roster</SectionTitle>}
       {clashingShifts.map((shift) => (
         <DayCard key={shift.id} date={toBusinessDate(shift.start, timezone)} tone="error">
           <ShiftRow shift={shift} />

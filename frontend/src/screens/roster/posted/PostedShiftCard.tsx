@@ -44,8 +44,8 @@ export function PostedShiftCard({ shift }: { shift: PostedShift }): ReactNode {
   async function cancelShift(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       icon: 'calendar-remove-outline',
-      title: `Cancel the shift on ${formatDate(date, 'short')}?`,
-      message: describeCancellation(shift),
+      title: 'Cancel this shift?',
+      message: `${formatDateTime(shift.start)}. ${describeCancellation(shift)}`,
       confirmLabel: 'Yes, cancel it',
       cancelLabel: 'Keep shift',
     });
