@@ -8,7 +8,7 @@ import { registerRoutes } from './controllers/routes';
 import type { DatabasePool } from './data/database';
 import { registerAuthorization } from './http/authorization';
 import { handleError } from './http/errorHandler';
-import { DEFAULT_BODY_LIMIT_BYTES } from './http/limits';
+import { DEFAULT_BODY_LIMIT_BYTES, MAX_PATH_PARAMETER_LENGTH } from './http/limits';
 import { registerOpenApi } from './http/openApi';
 import { registerRateLimits } from './http/rateLimits';
 import { registerRequestLog } from './http/requestLog';
@@ -29,6 +29,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const app = fastify({
     logger,
     logController: new LogController({ disableRequestLogging: true }),
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
     trustProxy: trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     frameworkErrors: handleError,

@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { describe, expect } from 'vitest';
 
 import { issueActivationCode } from '../../../dev/harness/accounts';
+import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { listAuditEntries } from '../support/auditEntries';
 import { it as baseTest, TEST_NOW } from '../support/fixtures';
 
@@ -62,6 +63,17 @@ describe('POST /auth/activate', () => {
     activation,
   }) => {
     await issueActivationCode(business, employee.externalId);
+
+    expect(await api.anonymous.post('/auth/activate', activation)).toMatchObject({ status: 401 });
+  });
+
+  it('refuses a code that was issued before a promotion', async ({
+    api,
+    business,
+    employee,
+    activation,
+  }) => {
+    await publishTestEmployee(business, { externalId: employee.externalId, role: 'manager' });
 
     expect(await api.anonymous.post('/auth/activate', activation)).toMatchObject({ status: 401 });
   });

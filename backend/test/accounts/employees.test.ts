@@ -51,6 +51,14 @@ describe('PUT /connector/employees', () => {
     expect(await listEmployees(connector)).toMatchObject([{ defaultBreakMinutes: null }]);
   });
 
+  it('counts null in a field that was never published as unchanged', async ({ connector }) => {
+    await putEmployees(connector, [buildEmployee()]);
+
+    const response = await putEmployees(connector, [buildEmployee({ address: null })]);
+
+    expect(response.body.unchangedCount).toBe(1);
+  });
+
   it('stores a national phone number as E.164', async ({ connector }) => {
     await putEmployees(connector, [buildEmployee({ phone: '0412 345 678' })]);
 

@@ -2,7 +2,8 @@ import type { ActivationCode, ActivationInput, TokenClaims } from '@shiftlark/do
 import { addHours } from 'date-fns/addHours';
 import { and, eq } from 'drizzle-orm';
 
-import { runInTransaction } from '../../data/database';
+import { isAnyOf } from '../../data/bulkQueries';
+import { type Database, runInTransaction } from '../../data/database';
 import { credentials } from '../../models/credentials';
 import { employees } from '../../models/employees';
 import { writeAuditEntry } from '../auditLog';
@@ -52,6 +53,16 @@ export async function issueActivationCodeByExternalId(
     );
   if (!employee) throw new NotFoundError('Employee', externalId);
   return issueActivationCode(context, employee.id);
+}
+
+export async function revokeActivationCodes(
+  transaction: Database,
+  employeeIds: string[],
+): Promise<void> {
+  await transaction
+    .update(credentials)
+    .set({ activationCodeHash: null, activationCodeExpiresAt: null })
+    .where(isAnyOf(credentials.employeeId, employeeIds));
 }
 
 /** Redeems an activation code, for a first password or a reset. Revokes the employee's sessions. */

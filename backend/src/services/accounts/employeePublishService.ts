@@ -10,6 +10,7 @@ import {
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
 import { eq } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit';
 
 import { buildUpsertAssignments, selectJsonRows } from '../../data/bulkQueries';
 import { runInTransaction } from '../../data/database';
@@ -21,6 +22,8 @@ import {
   pickChangedFields,
   refuseInvalidRows,
 } from '../publishing';
+import { countOutcomes, type PublishOutcome } from '../roster/publishCounts';
+import { revokeActivationCodes } from './activationService';
 import { revokeSessions } from './sessionService';
 
 const PHONE_FIELDS = ['phone', 'emergencyPhone'] as const;
@@ -42,8 +45,8 @@ const NEW_EMPLOYEE_DEFAULTS = {
 } satisfies Partial<EmployeeRow>;
 
 interface PublishPlan {
-  addedRows: EmployeeRow[];
-  changedRows: EmployeeRow[];
+  rowsToSave: EmployeeRow[];
+  outcomes: PublishOutcome[];
   roleChangeIds: string[];
 }
 
@@ -68,36 +71,38 @@ function normalizePhoneNumbers(
   return { normalizedRows, phoneErrors };
 }
 
+function applyPublishedRow(
+  businessId: string,
+  row: PublishedEmployee,
+  storedRow: EmployeeRow | undefined,
+): EmployeeRow {
+  if (!storedRow)
+    return { id: randomUUID(), businessId, ...NEW_EMPLOYEE_DEFAULTS, ...row, lastPublished: row };
+  const changedFields = pickChangedFields(row, storedRow.lastPublished);
+  return { ...storedRow, ...changedFields, lastPublished: { ...storedRow.lastPublished, ...row } };
+}
+
+function getOutcome(newRow: EmployeeRow, storedRow: EmployeeRow | undefined): PublishOutcome {
+  if (!storedRow) return 'added';
+  return isEqual({ ...newRow, lastPublished: storedRow.lastPublished }, storedRow)
+    ? 'unchanged'
+    : 'changed';
+}
+
 function planPublish(
   businessId: string,
   rows: PublishedEmployee[],
   storedRows: EmployeeRow[],
 ): PublishPlan {
   const storedRowsByExternalId = new Map(storedRows.map((row) => [row.externalId, row]));
-  const plan: PublishPlan = { addedRows: [], changedRows: [], roleChangeIds: [] };
+  const plan: PublishPlan = { rowsToSave: [], outcomes: [], roleChangeIds: [] };
 
   for (const row of rows) {
     const storedRow = storedRowsByExternalId.get(row.externalId);
-    if (!storedRow) {
-      plan.addedRows.push({
-        id: randomUUID(),
-        businessId,
-        ...NEW_EMPLOYEE_DEFAULTS,
-        ...row,
-        lastPublished: row,
-      });
-      continue;
-    }
-
-    const changedFields = pickChangedFields(row, storedRow.lastPublished);
-    if (Object.keys(changedFields).length === 0) continue;
-    const changedRow = {
-      ...storedRow,
-      ...changedFields,
-      lastPublished: { ...storedRow.lastPublished, ...row },
-    };
-    plan.changedRows.push(changedRow);
-    if (changedRow.role !== storedRow.role) plan.roleChangeIds.push(storedRow.id);
+    const newRow = applyPublishedRow(businessId, row, storedRow);
+    plan.outcomes.push(getOutcome(newRow, storedRow));
+    if (!isEqual(newRow, storedRow)) plan.rowsToSave.push(newRow);
+    if (storedRow && newRow.role !== storedRow.role) plan.roleChangeIds.push(storedRow.id);
   }
   return plan;
 }
@@ -115,7 +120,7 @@ export async function publishEmployees(
       .select()
       .from(employees)
       .where(eq(employees.businessId, business.id));
-    const { addedRows, changedRows, roleChangeIds } = planPublish(
+    const { rowsToSave, outcomes, roleChangeIds } = planPublish(
       business.id,
       normalizedRows,
       storedRows,
@@ -124,18 +129,15 @@ export async function publishEmployees(
     if (!input.dryRun) {
       await transaction
         .insert(employees)
-        .select(selectJsonRows(employees, JSON.stringify([...addedRows, ...changedRows])))
+        .select(selectJsonRows(employees, JSON.stringify(rowsToSave)))
         .onConflictDoUpdate({
           target: employees.id,
           set: buildUpsertAssignments(PUBLISHED_COLUMNS),
         });
       await revokeSessions(transaction, roleChangeIds);
+      // A manager may have issued the code, and must not get into a new manager's account with it.
+      await revokeActivationCodes(transaction, roleChangeIds);
     }
-    return {
-      addedCount: addedRows.length,
-      changedCount: changedRows.length,
-      unchangedCount: normalizedRows.length - addedRows.length - changedRows.length,
-      cancelledCount: 0,
-    };
+    return countOutcomes(outcomes);
   });
 }

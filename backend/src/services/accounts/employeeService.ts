@@ -23,7 +23,7 @@ const selectEmployeeForUpdate = definePreparedQuery((database) =>
     .prepare('select_employee_for_update'),
 );
 
-/** Serializes the transactions that write one employee's clock events and timesheets. */
+/** Serializes the transactions that write one employee's clock events, timesheets and messages. */
 export async function lockEmployee(transaction: Database, employeeId: string): Promise<void> {
   await selectEmployeeForUpdate(transaction).execute({ employeeId });
 }
