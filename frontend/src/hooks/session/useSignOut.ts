@@ -1,22 +1,31 @@
 import { useConfirmation } from '../../contexts/ConfirmationContext';
 import { formatCount } from '../../formatting/counts';
 import { useUnsyncedEvents } from '../clock/useLocalClockEvents';
+import { useUnsentMessages } from '../messages/useUnsentMessages';
+import { useQueuedCorrections } from '../timesheets/useQueuedCorrections';
 import { useSessionManager } from './useSessionManager';
 
-/** Returns a function that signs out, after a warning if any clock event is unsynced. */
+/** Returns a function that signs out, after a warning if anything is still queued. */
 export function useSignOut(): () => Promise<void> {
   const sessionManager = useSessionManager();
   const requestConfirmation = useConfirmation();
-  const unsyncedCount = useUnsyncedEvents().length;
+  const unsentCounts = {
+    'clock time': useUnsyncedEvents().length,
+    correction: useQueuedCorrections().length,
+    message: useUnsentMessages().length,
+  };
+  const unsentItems = Object.entries(unsentCounts)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun));
 
   return async () => {
     const isConfirmed =
-      unsyncedCount === 0 ||
+      unsentItems.length === 0 ||
       (await requestConfirmation({
         icon: 'cloud-alert-outline',
-        title: `${formatCount(unsyncedCount, 'clock time')} not sent yet`,
+        title: `${unsentItems.join(' and ')} not sent yet`,
         message:
-          'Nothing is lost if you sign out, but your employer will not get these hours until you sign in on this phone again.',
+          'Nothing is lost if you sign out, but nothing more is sent until you sign in on this phone again.',
         confirmLabel: 'Sign out anyway',
         cancelLabel: 'Stay',
       }));
