@@ -13,10 +13,18 @@ export interface DateRange {
 
 export const DAYS_PER_WEEK = 7;
 
-/** Returns the `yyyy-MM-dd` date of `instant` in `timezone`. */
-export function toBusinessDate(instant: string | Date, timezone: string): string {
+/** Returns what clocks in `timezone` show at `instant`: a `yyyy-MM-dd` date and an `HH:mm` time. */
+export function toWallClock(
+  instant: string | Date,
+  timezone: string,
+): { date: string; time: string } {
   const offsetMinutes = tzOffset(timezone, new Date(instant));
-  return addMinutes(instant, offsetMinutes).toISOString().slice(0, 'yyyy-MM-dd'.length);
+  const isoText = addMinutes(instant, offsetMinutes).toISOString();
+  return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
+}
+
+export function toBusinessDate(instant: string | Date, timezone: string): string {
+  return toWallClock(instant, timezone).date;
 }
 
 /** Returns the UTC instant at which clocks in `timezone` show `time` (`HH:mm`) on `date`. */

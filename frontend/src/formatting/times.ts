@@ -1,6 +1,6 @@
-import { TZDate } from '@date-fns/tz';
-import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { addCalendarDays, toBusinessDate, toWallClock } from '@shiftlark/domain/businessDate';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import { formatDate } from './dates';
 
@@ -36,11 +36,11 @@ export function createTimeFormatters({
   };
 
   function formatTime(instant: string): string {
-    return format(new TZDate(instant, timezone), timePattern);
+    return formatTimeOfDay(toWallClock(instant, timezone).time);
   }
 
   function formatTimeOfDay(time: string): string {
-    return format(new TZDate(`2000-01-01T${time}Z`, 'UTC'), timePattern);
+    return format(parseISO(`2000-01-01T${time}`), timePattern);
   }
 
   function formatTimeRange(start: string, end: string): string {
