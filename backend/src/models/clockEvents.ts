@@ -57,6 +57,7 @@ export const clockEvents = pgTable(
     receivedAt: instant().notNull(),
     /** A manager's mark. What the phone recorded never changes. */
     reviewedAt: instant(),
+    isExported: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.employeeId, table.date),
