@@ -44,7 +44,8 @@ CREATE TABLE "clock_events" (
 	"rejection_reason" text,
 	"device_id" text,
 	"received_at" timestamp with time zone NOT NULL,
-	"reviewed_at" timestamp with time zone
+	"reviewed_at" timestamp with time zone,
+	"is_exported" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "credential_failures" (
