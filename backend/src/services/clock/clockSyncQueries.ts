@@ -130,6 +130,10 @@ export async function insertClockEvents(
   events: ClockEvent[],
   receivedAt: Date,
 ): Promise<void> {
-  const rows = events.map((event) => ({ ...event, receivedAt }));
+  const rows = events.map((event) => ({
+    ...event,
+    receivedAt: receivedAt.toISOString(),
+    isExported: false,
+  }));
   await insertEventRows(transaction).execute({ rowsJson: JSON.stringify(rows) });
 }
