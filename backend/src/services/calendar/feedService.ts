@@ -1,0 +1,109 @@
+import {
+  addCalendarDays,
+  type DateRange,
+  toBusinessDate,
+  toInstantRange,
+} from '@shiftlark/domain/businessDate';
+import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { Interval } from '@shiftlark/domain/shiftTimes';
+import { secondsInHour } from 'date-fns/constants';
+import { and, between, eq, gte, lte } from 'drizzle-orm';
+import { ICalCalendar } from 'ical-generator';
+
+import type { Database } from '../../data/database';
+import { businesses } from '../../models/businesses';
+import { calendarSubscriptions } from '../../models/calendarSubscriptions';
+import { employees } from '../../models/employees';
+import { leaveBlocks } from '../../models/leaveBlocks';
+import { reassignedShifts } from '../../models/reassignedShifts';
+import { shifts } from '../../models/shifts';
+import { hashSecret } from '../accounts/secrets';
+import type { RequestContext } from '../context';
+import { ApiError } from '../errors';
+import { buildLeaveEvents, buildShiftEvent, type CalendarShift } from './calendarEvents';
+
+const PAST_DAY_COUNT = 60;
+const FUTURE_DAY_COUNT = 365;
+
+/** A shift that was reassigned reads as cancelled, with the values that the employee last saw. */
+async function selectShifts(
+  database: Database,
+  employeeId: string,
+  { start, end }: Interval,
+): Promise<CalendarShift[]> {
+  const ownRows = await database
+    .select()
+    .from(shifts)
+    .where(and(eq(shifts.employeeId, employeeId), between(shifts.start, start, end)))
+    .orderBy(shifts.start);
+  const reassignedRows = await database
+    .select()
+    .from(reassignedShifts)
+    .where(
+      and(eq(reassignedShifts.employeeId, employeeId), between(reassignedShifts.start, start, end)),
+    );
+  return [
+    ...ownRows,
+    ...reassignedRows.map((row): CalendarShift => ({
+      ...row,
+      id: row.shiftId,
+      status: 'cancelled',
+    })),
+  ];
+}
+
+function selectLeaveBlocks(
+  database: Database,
+  employeeId: string,
+  { from, to }: DateRange,
+): Promise<LeaveBlock[]> {
+  return database
+    .select()
+    .from(leaveBlocks)
+    .where(
+      and(
+        eq(leaveBlocks.employeeId, employeeId),
+        gte(leaveBlocks.end, from),
+        lte(leaveBlocks.start, to),
+        eq(leaveBlocks.isCancelled, false),
+      ),
+    )
+    .orderBy(leaveBlocks.start);
+}
+
+/** Returns the iCalendar text of the shifts and leave of the employee who holds `token`. */
+export async function buildCalendarFeed(
+  { database, now }: RequestContext,
+  token: string,
+): Promise<string> {
+  const [subscriber] = await database
+    .select({ employeeId: employees.id, name: businesses.name, timezone: businesses.timezone })
+    .from(calendarSubscriptions)
+    .innerJoin(employees, eq(employees.id, calendarSubscriptions.employeeId))
+    .innerJoin(businesses, eq(businesses.id, employees.businessId))
+    .where(eq(calendarSubscriptions.tokenHash, hashSecret(token)));
+  // NotFoundError would quote the token.
+  if (!subscriber) throw new ApiError(404, 'not_found', 'No calendar has this token');
+
+  const { employeeId, name, timezone } = subscriber;
+  const today = toBusinessDate(now, timezone);
+  const range = {
+    from: addCalendarDays(today, -PAST_DAY_COUNT),
+    to: addCalendarDays(today, FUTURE_DAY_COUNT),
+  };
+  const [ownShifts, blocks] = await Promise.all([
+    selectShifts(database, employeeId, toInstantRange(range, timezone)),
+    selectLeaveBlocks(database, employeeId, range),
+  ]);
+  const events = [
+    ...ownShifts.map((shift) => buildShiftEvent(shift, name)),
+    ...blocks.flatMap((block) => buildLeaveEvents(block, range, timezone)),
+  ];
+
+  return new ICalCalendar({
+    name: `${name} roster`,
+    prodId: { company: 'Shiftlark', product: 'Roster' },
+    ttl: secondsInHour,
+    events: events.map((event) => ({ ...event, stamp: now })),
+  }).toString();
+}
