@@ -24,6 +24,13 @@ CREATE TABLE "businesses" (
 	CONSTRAINT "businesses_connector_key_hash_unique" UNIQUE("connector_key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_subscriptions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "clock_events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"employee_id" uuid NOT NULL,
@@ -251,6 +258,7 @@ CREATE TABLE "timesheets" (
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_employee_id_employees_id_fk" FOREIGN KEY ("actor_employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_employee_id_employees_id_fk" FOREIGN KEY ("subject_employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_subscriptions" ADD CONSTRAINT "calendar_subscriptions_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -280,6 +288,8 @@ ALTER TABLE "timesheet_corrections" ADD CONSTRAINT "timesheet_corrections_employ
 ALTER TABLE "timesheet_corrections" ADD CONSTRAINT "timesheet_corrections_created_by_id_employees_id_fk" FOREIGN KEY ("created_by_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheets" ADD CONSTRAINT "timesheets_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_business_id_created_at_index" ON "audit_entries" USING btree ("business_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "calendar_subscriptions_employee_unique" ON "calendar_subscriptions" USING btree ("employee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "calendar_subscriptions_token_unique" ON "calendar_subscriptions" USING btree ("token_hash");--> statement-breakpoint
 CREATE INDEX "clock_events_employee_id_date_index" ON "clock_events" USING btree ("employee_id","date");--> statement-breakpoint
 CREATE INDEX "clock_events_awaiting_manager_index" ON "clock_events" USING btree ("employee_id","date") WHERE "clock_events"."reviewed_at" is null and ("clock_events"."sync_state" = 'rejected' or "clock_events"."is_location_mocked");--> statement-breakpoint
 CREATE UNIQUE INDEX "clock_events_auto_break_unique" ON "clock_events" USING btree ("employee_id","date") WHERE "clock_events"."kind" = 'auto_break';--> statement-breakpoint
