@@ -61,9 +61,15 @@ export const scenes: Scene[] = [
       await pressButtons(context, ['Previous week', 'Previous week']);
     },
   },
-  extendScene(defineTimesheetScene('timesheets-not-clocked'), ({ setTime }) =>
-    setTime('2027-03-10T19:00:00+11:00'),
-  ),
+  extendScene(defineTimesheetScene('timesheets-not-clocked'), async ({ phone, setTime }) => {
+    await setTime('2027-03-10T19:00:00+11:00');
+    await phone.getText('Not clocked').waitFor();
+  }),
+  {
+    name: 'timesheets-of-employee',
+    username: '1003',
+    prepare: (context) => pressButtons(context, ['Staff', /Mia Rossi/, 'View timesheets']),
+  },
   extendScene(defineTimesheetScene('timesheet-not-clocked'), async ({ phone, setTime }) => {
     await setTime('2027-03-10T19:00:00+11:00');
     await phone.pressButton(/Not clocked/);

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { Caption } from '../../components/layouts/Caption';
 import { Icon } from '../../components/layouts/Icon';
+import { SplitRow } from '../../components/layouts/SplitRow';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { DayCard } from '../../components/lists/DayCard';
 import { ListRow } from '../../components/lists/ListRow';
-import { useAppTheme } from '../../constants/theme';
+import { spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
 import { describeBreak, formatWorkPeriod } from '../../formatting/timesheets';
@@ -59,13 +61,19 @@ export function TimesheetDayCard({ day, now, onPress }: TimesheetDayCardProps): 
   return (
     <DayCard date={day.date}>
       <ListRow
-        title={times}
-        subtitle={day.workPeriods.length > 0 ? describeBreak(day) : undefined}
-        trailing={
-          <View style={styles.total}>
+        title={
+          <View style={styles.titleLine}>
+            <Text variant="titleSmall" style={styles.times}>
+              {times}
+            </Text>
             <Text variant="labelLarge">{formatDuration(calculateLiveMinutes(day, now))}</Text>
-            {status && <StatusChip {...status} />}
           </View>
+        }
+        subtitle={
+          <SplitRow>
+            <Caption>{day.workPeriods.length > 0 && describeBreak(day)}</Caption>
+            {status && <StatusChip {...status} />}
+          </SplitRow>
         }
         onPress={onPress}
       />
@@ -74,6 +82,7 @@ export function TimesheetDayCard({ day, now, onPress }: TimesheetDayCardProps): 
 }
 
 const styles = StyleSheet.create({
-  total: { alignItems: 'flex-end', gap: 2 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, marginBottom: 2 },
+  times: { flex: 1 },
   fix: { flexDirection: 'row', alignItems: 'center' },
 });
