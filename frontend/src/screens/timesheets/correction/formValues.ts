@@ -1,11 +1,9 @@
-import { TZDate } from '@date-fns/tz';
-import { addCalendarDays, toInstant } from '@shiftlark/domain/businessDate';
+import { addCalendarDays, toInstant, toWallClock } from '@shiftlark/domain/businessDate';
 import {
   type CorrectedWorkPeriod,
   type CorrectionInput,
   createCorrectionInputSchema,
 } from '@shiftlark/domain/schemas/correction';
-import { format } from 'date-fns/format';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -31,12 +29,11 @@ export function toFormValues(
   { workPeriods, reason }: CorrectionInput,
   timezone: string,
 ): CorrectionValues {
-  const toTime = (instant: string): string => format(new TZDate(instant, timezone), 'HH:mm');
   return {
     reason,
     workPeriods: workPeriods.map(({ start, end, breakMinutes }) => ({
-      start: toTime(start),
-      end: toTime(end),
+      start: toWallClock(start, timezone).time,
+      end: toWallClock(end, timezone).time,
       breakMinutes: String(breakMinutes),
     })),
   };
