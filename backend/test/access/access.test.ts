@@ -1,0 +1,89 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+
+import { mapValues, pickBy, uniq } from 'es-toolkit';
+import { describe, expect } from 'vitest';
+
+import { TEST_JWT_SECRET } from '../../../dev/harness/testApi';
+import { buildApp } from '../../src/app';
+import { ANYONE } from './expectedStatuses';
+import { it } from './fixtures';
+import { ROUTE_TABLE } from './routeTable';
+
+const CALLER_NAMES = Object.keys(ANYONE);
+// Fastify derives HEAD from GET, with the same access rule. OPTIONS is the CORS preflight.
+const DERIVED_ROUTE_PATTERN = /^(HEAD|OPTIONS) /;
+
+/** Unlike the OpenAPI document, includes the routes that are hidden from it. */
+async function listRegisteredRoutes({ database, getCurrentTime }) {
+  const routes = [];
+  const recordRoutes = ({ fastify }) =>
+    fastify.addHook('onRoute', ({ method, url }) => routes.push(`${method} ${url}`));
+  subscribe('fastify.initialization', recordRoutes);
+  const app = await buildApp({
+    database,
+    getCurrentTime,
+    jwtSecret: TEST_JWT_SECRET,
+    logger: false,
+  });
+  unsubscribe('fastify.initialization', recordRoutes);
+  await app.ready();
+  await app.close();
+  return routes.filter((route) => !DERIVED_ROUTE_PATTERN.test(route));
+}
+
+describe('the route table', () => {
+  it('has a row for every registered route', async ({ api }) => {
+    const registeredRoutes = await listRegisteredRoutes(api);
+
+    expect(uniq(ROUTE_TABLE.map((row) => row.route)).sort()).toEqual(registeredRoutes.sort());
+  });
+
+  it('says for every GET who sees the records', () => {
+    const incompleteRows = ROUTE_TABLE.filter(
+      (row) => row.route.startsWith('GET ') && !row.visibleTo,
+    );
+
+    expect(incompleteRows).toEqual([]);
+  });
+});
+
+describe.each(ROUTE_TABLE.map((row) => [row.route, row]))('%s', (_route, row) => {
+  /** Returns the responses by caller. */
+  async function sendAsCallers(sendRequest, callerNames) {
+    const responses = {};
+    for (const name of callerNames) responses[name] = await sendRequest(name, row);
+    return responses;
+  }
+
+  it('gives each caller the expected status', async ({ sendRequest }) => {
+    const responses = await sendAsCallers(sendRequest, CALLER_NAMES);
+
+    expect(mapValues(responses, (response) => response.status)).toEqual(row.statuses);
+  });
+
+  const refusedNames = CALLER_NAMES.filter((name) => row.statuses[name] >= 400);
+  if (refusedNames.length > 0) {
+    it('changes no row for a refused caller', async ({ sendRequest }) => {
+      const responses = await sendAsCallers(sendRequest, refusedNames);
+
+      expect(Object.values(responses).flatMap((response) => response.changedTables)).toEqual([]);
+    });
+  }
+
+  if (row.visibleTo) {
+    it(`shows the owner's record to [${row.visibleTo.join(', ')}] only`, async ({
+      sendRequest,
+      records,
+    }) => {
+      const marker = row.getMarker?.(records) ?? records.owner.id;
+      const allowedNames = CALLER_NAMES.filter((name) => !refusedNames.includes(name));
+
+      const responses = await sendAsCallers(sendRequest, allowedNames);
+
+      const markedResponses = pickBy(responses, ({ body }) =>
+        JSON.stringify(body)?.includes(marker),
+      );
+      expect(Object.keys(markedResponses)).toEqual(row.visibleTo);
+    });
+  }
+});

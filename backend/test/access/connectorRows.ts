@@ -1,0 +1,130 @@
+import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
+
+import {
+  buildPayRun,
+  buildPublishedLeaveBalance,
+  buildPublishedPaySlip,
+} from '../support/payRequests';
+import { buildUpcomingShift, UPCOMING_DATE } from '../support/rosterRequests';
+import { ANY_CONNECTOR, OWN_CONNECTOR, OWN_PUBLISHER } from './expectedStatuses';
+import { buildPublishedLeaveBlock } from './records';
+
+const RANGE = { from: TEST_DATE, to: UPCOMING_DATE };
+const PUBLISH_QUERY = { dryRun: false };
+
+const EMPLOYEE_FIELDS = {
+  firstName: 'Pia',
+  lastName: 'Nair',
+  role: 'employee',
+  email: 'pia@example.com',
+  phone: '0412 345 678',
+  address: '2 Pier Rd',
+  emergencyName: 'Ravi Nair',
+  emergencyPhone: '0412 345 679',
+  bankLast4: '4821',
+  defaultBreakMinutes: 45,
+  employmentEndDate: '2027-12-31',
+};
+
+export const CONNECTOR_ROWS = [
+  {
+    route: 'GET /connector/business',
+    statuses: ANY_CONNECTOR,
+    visibleTo: ['connector'],
+    getMarker: ({ owner }) => owner.business.id,
+  },
+  {
+    route: 'PATCH /connector/business',
+    statuses: ANY_CONNECTOR,
+    visibleTo: ['connector'],
+    getMarker: ({ owner }) => owner.business.id,
+    buildRequest: () => ({
+      body: {
+        name: 'Pier Coffee',
+        taxNumber: '123-456-789',
+        currency: 'NZD',
+        countryCode: 'NZ',
+        weekStartsOn: 0,
+        defaultBreakThresholdMinutes: 300,
+      },
+    }),
+  },
+  {
+    route: 'GET /connector/employees',
+    statuses: ANY_CONNECTOR,
+    visibleTo: ['connector'],
+    cursor: { externalId: 'E1' },
+  },
+  {
+    route: 'PUT /connector/employees',
+    statuses: ANY_CONNECTOR,
+    visibleTo: ['connector'],
+    getMarker: () => '"changedCount":1',
+    buildRequest: ({ owner }) => ({
+      query: PUBLISH_QUERY,
+      body: { employees: [{ ...EMPLOYEE_FIELDS, externalId: owner.externalId }] },
+    }),
+  },
+  {
+    route: 'POST /connector/activation-codes',
+    statuses: OWN_CONNECTOR,
+    buildRequest: ({ owner }) => ({ body: { employeeExternalId: owner.externalId } }),
+  },
+  {
+    route: 'PUT /connector/shifts',
+    statuses: OWN_PUBLISHER,
+    buildRequest: ({ owner }) => ({
+      query: PUBLISH_QUERY,
+      body: {
+        shifts: [buildUpcomingShift(owner, { notes: 'Open up', cancelled: false })],
+        replaceRange: { ...RANGE, locations: ['Harbour St'] },
+      },
+    }),
+  },
+  {
+    route: 'PUT /connector/leave-blocks',
+    statuses: OWN_PUBLISHER,
+    buildRequest: ({ owner }) => ({
+      query: PUBLISH_QUERY,
+      body: {
+        leaveBlocks: [buildPublishedLeaveBlock(owner, { cancelled: false })],
+        replaceRange: RANGE,
+      },
+    }),
+  },
+  {
+    route: 'PUT /connector/leave-balances',
+    statuses: OWN_PUBLISHER,
+    buildRequest: ({ owner }) => ({
+      query: PUBLISH_QUERY,
+      body: { leaveBalances: [buildPublishedLeaveBalance(owner)] },
+    }),
+  },
+  {
+    route: 'PUT /connector/pay-runs/:externalId',
+    statuses: OWN_PUBLISHER,
+    buildRequest: ({ owner }) => ({
+      params: { externalId: 'R2' },
+      query: PUBLISH_QUERY,
+      body: buildPayRun([
+        buildPublishedPaySlip(owner, { yearToDate: { gross: '3960.00' }, voided: false }),
+      ]),
+    }),
+  },
+  {
+    route: 'POST /connector/shift-requests/:id/decision',
+    statuses: OWN_CONNECTOR,
+    buildRequest: ({ publishedShiftRequest }) => ({
+      params: { id: publishedShiftRequest.id },
+      body: { status: 'approved' },
+    }),
+  },
+  {
+    route: 'POST /connector/detail-changes/:id/decision',
+    statuses: OWN_CONNECTOR,
+    buildRequest: ({ detailChange }) => ({
+      params: { id: detailChange.id },
+      body: { status: 'accepted', reason: 'Confirmed by phone' },
+    }),
+  },
+];

@@ -1,0 +1,20 @@
+import { CONNECTOR_ROWS } from './connectorRows';
+import { READ_ROWS } from './readRows';
+import { WRITE_ROWS } from './writeRows';
+
+interface RouteRow {
+  /** The method and the path pattern, as registered. A route may have several rows. */
+  route: string;
+  /** By caller. */
+  statuses: Record<string, number>;
+  /** Builds a valid request. The bad-input test replaces its values, so include optional ones. */
+  buildRequest?: (records) => { params?: object; query?: object; body?: object };
+  /** The values of a valid cursor, for a list that has pages. */
+  cursor?: object;
+  /** The only callers whose response holds the marker. Every GET needs it. */
+  visibleTo?: string[];
+  /** Text that shows that a response holds the owner's record. The default is the owner's id. */
+  getMarker?: (records) => string;
+}
+
+export const ROUTE_TABLE: RouteRow[] = [...READ_ROWS, ...WRITE_ROWS, ...CONNECTOR_ROWS];
