@@ -10,13 +10,18 @@ import { InvalidCredentialsError } from '../errors';
 import { verifyWithThrottle } from './credentialThrottle';
 import { hashSecret } from './secrets';
 
-type CredentialRow = typeof credentials.$inferSelect;
+export type CredentialRow = typeof credentials.$inferSelect;
+
+interface Account {
+  employee: EmployeeRow;
+  credential: CredentialRow;
+}
 
 /** Returns several accounts when relatives share an e-mail address. */
 function listAccounts(
   database: Database,
   { businessCode, username }: AccountName,
-): Promise<{ employee: EmployeeRow; credential: CredentialRow }[]> {
+): Promise<Account[]> {
   return database
     .select({ employee: employees, credential: credentials })
     .from(employees)
@@ -34,24 +39,24 @@ function listAccounts(
     .orderBy(employees.id);
 }
 
-/** Returns the employee with `accountName` whose credential passes `isMatch`. Failures are throttled. */
-export async function identifyEmployee(
+/** Returns the account with `accountName` whose credential passes `isMatch`. Failures are throttled. */
+export async function identifyAccount(
   context: RequestContext,
   accountName: AccountName,
   isMatch: (credential: CredentialRow) => boolean | Promise<boolean>,
-): Promise<EmployeeRow> {
+): Promise<Account> {
   const accounts = await listAccounts(context.database, accountName);
   // An unknown name is throttled too, so that a 429 does not reveal that an account exists.
   const accountKey =
     accounts[0]?.employee.id ??
     hashSecret(`${accountName.businessCode}/${accountName.username.toLowerCase()}`);
 
-  const employee = await verifyWithThrottle(context, accountKey, async () => {
+  const matchedAccount = await verifyWithThrottle(context, accountKey, async () => {
     for (const account of accounts) {
-      if (await isMatch(account.credential)) return account.employee;
+      if (await isMatch(account.credential)) return account;
     }
     return undefined;
   });
-  if (!employee) throw new InvalidCredentialsError();
-  return employee;
+  if (!matchedAccount) throw new InvalidCredentialsError();
+  return matchedAccount;
 }

@@ -9,7 +9,8 @@ import { employees } from '../../models/employees';
 import { writeAuditEntry } from '../auditLog';
 import type { BusinessContext, RequestContext } from '../context';
 import { InvalidCredentialsError, NotFoundError } from '../errors';
-import { identifyEmployee } from './accountLookup';
+import { identifyAccount } from './accountLookup';
+import { lockEmployee } from './employeeService';
 import { hashPassword } from './passwordService';
 import { generateActivationCode, hashActivationCode } from './secrets';
 import { createSession, revokeSessions } from './sessionService';
@@ -72,7 +73,7 @@ export async function activateAccount(
 ): Promise<TokenClaims> {
   const now = context.now.toISOString();
   const codeHash = hashActivationCode(input.activationCode);
-  const employee = await identifyEmployee(
+  const { employee } = await identifyAccount(
     context,
     input,
     ({ activationCodeHash, activationCodeExpiresAt }) =>
@@ -83,6 +84,8 @@ export async function activateAccount(
   const passwordHash = await hashPassword(input.password);
 
   return runInTransaction(context.database, async (transaction) => {
+    // Locks the employee before their credentials, as a publish does, so the two cannot deadlock.
+    await lockEmployee(transaction, employee.id);
     // Matching the hash again lets only one of two concurrent requests redeem the code.
     const { rowCount } = await transaction
       .update(credentials)

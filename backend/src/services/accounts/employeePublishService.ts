@@ -27,7 +27,11 @@ import { revokeActivationCodes } from './activationService';
 import { revokeSessions } from './sessionService';
 
 const PHONE_FIELDS = ['phone', 'emergencyPhone'] as const;
-const PUBLISHED_COLUMNS = [...Object.keys(publishedEmployeeSchema.shape), 'lastPublished'];
+// Assigning the key column externalId would take a lock that blocks foreign key checks on the row.
+const UPDATED_COLUMNS = [
+  ...Object.keys(publishedEmployeeSchema.omit({ externalId: true }).shape),
+  'lastPublished',
+];
 
 const NEW_EMPLOYEE_DEFAULTS = {
   role: 'employee',
@@ -132,7 +136,7 @@ export async function publishEmployees(
         .select(selectJsonRows(employees, JSON.stringify(rowsToSave)))
         .onConflictDoUpdate({
           target: employees.id,
-          set: buildUpsertAssignments(PUBLISHED_COLUMNS),
+          set: buildUpsertAssignments(UPDATED_COLUMNS),
         });
       await revokeSessions(transaction, roleChangeIds);
       // A manager may have issued the code, and must not get into a new manager's account with it.

@@ -2,12 +2,13 @@ import * as argon2 from '@node-rs/argon2';
 import type { PasswordChangeInput, SignInInput, TokenClaims } from '@shiftlark/domain/schemas/auth';
 import { eq } from 'drizzle-orm';
 
-import { runInTransaction } from '../../data/database';
+import { type Database, runInTransaction } from '../../data/database';
 import { credentials } from '../../models/credentials';
 import type { EmployeeContext, RequestContext } from '../context';
-import { InvalidInputError } from '../errors';
-import { identifyEmployee } from './accountLookup';
+import { InvalidCredentialsError, InvalidInputError } from '../errors';
+import { type CredentialRow, identifyAccount } from './accountLookup';
 import { verifyWithThrottle } from './credentialThrottle';
+import { lockEmployee } from './employeeService';
 import { createSession, revokeSessions } from './sessionService';
 
 export function hashPassword(password: string): Promise<string> {
@@ -18,11 +19,44 @@ async function verifyPassword(passwordHash: string | null, password: string): Pr
   return passwordHash !== null && argon2.verify(passwordHash, password);
 }
 
+async function findCredential(
+  database: Database,
+  employeeId: string,
+): Promise<CredentialRow | undefined> {
+  const [credential] = await database
+    .select()
+    .from(credentials)
+    .where(eq(credentials.employeeId, employeeId));
+  return credential;
+}
+
+/**
+ * Locks the employee, and checks that no change or reset has replaced the password while Argon2 was
+ * verifying it. Otherwise the old password would open a session that the reset did not revoke.
+ */
+async function isPasswordCurrent(
+  transaction: Database,
+  { employeeId, passwordHash }: CredentialRow,
+): Promise<boolean> {
+  await lockEmployee(transaction, employeeId);
+  const credential = await findCredential(transaction, employeeId);
+  return credential?.passwordHash === passwordHash;
+}
+
 export async function signIn(context: RequestContext, input: SignInInput): Promise<TokenClaims> {
-  const employee = await identifyEmployee(context, input, (credential) =>
-    verifyPassword(credential.passwordHash, input.password),
+  const { employee, credential } = await identifyAccount(context, input, ({ passwordHash }) =>
+    verifyPassword(passwordHash, input.password),
   );
-  return createSession(context.database, employee, context.now);
+  return runInTransaction(context.database, async (transaction) => {
+    if (!(await isPasswordCurrent(transaction, credential))) throw new InvalidCredentialsError();
+    return createSession(transaction, employee, context.now);
+  });
+}
+
+function createWrongPasswordError(): InvalidInputError {
+  return new InvalidInputError([
+    { path: ['currentPassword'], message: 'is not the current password' },
+  ]);
 }
 
 /** Revokes every session of the caller, and returns the claims of a new one. */
@@ -31,22 +65,22 @@ export async function changePassword(
   { currentPassword, newPassword }: PasswordChangeInput,
 ): Promise<TokenClaims> {
   const { database, employee, now } = context;
-  const isOwnCredential = eq(credentials.employeeId, employee.id);
 
   const verifiedCredential = await verifyWithThrottle(context, employee.id, async () => {
-    const [credential] = await database.select().from(credentials).where(isOwnCredential);
+    const credential = await findCredential(database, employee.id);
     const isMatch = await verifyPassword(credential?.passwordHash ?? null, currentPassword);
     return isMatch ? credential : undefined;
   });
-  if (!verifiedCredential) {
-    throw new InvalidInputError([
-      { path: ['currentPassword'], message: 'is not the current password' },
-    ]);
-  }
+  if (!verifiedCredential) throw createWrongPasswordError();
 
   const passwordHash = await hashPassword(newPassword);
   return runInTransaction(database, async (transaction) => {
-    await transaction.update(credentials).set({ passwordHash }).where(isOwnCredential);
+    if (!(await isPasswordCurrent(transaction, verifiedCredential)))
+      throw createWrongPasswordError();
+    await transaction
+      .update(credentials)
+      .set({ passwordHash })
+      .where(eq(credentials.employeeId, employee.id));
     await revokeSessions(transaction, [employee.id]);
     return createSession(transaction, employee, now);
   });
