@@ -1,12 +1,17 @@
 import { createPageSchema, externalIdSchema, idSchema } from '@shiftlark/domain/schemas/common';
 import { employeePageQuerySchema } from '@shiftlark/domain/schemas/employeePageQuery';
-import { payRunPublishSchema, paySlipSchema } from '@shiftlark/domain/schemas/paySlip';
+import {
+  payRunPublishSchema,
+  paySlipSchema,
+  publishedPaySlipSchema,
+} from '@shiftlark/domain/schemas/paySlip';
 import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
 import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
+import { limitInvalidValues } from '../http/validation';
 import { publishPayRun } from '../services/pay/payRunPublishService';
 import { getPaySlip, listPaySlips } from '../services/pay/paySlipService';
 
@@ -34,6 +39,7 @@ export function registerPaySlipRoutes(api: Api): void {
   api.put('/connector/pay-runs/:externalId', {
     config: access.connector,
     bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
+    preValidation: limitInvalidValues('paySlips', publishedPaySlipSchema),
     schema: {
       summary: 'Publish a pay run',
       params: z.object({ externalId: externalIdSchema }),

@@ -1,8 +1,16 @@
 import type { ErrorResponse } from '@shiftlark/domain/schemas/error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import pg from 'pg';
 
 import { isDatabaseUnavailable, isUniqueViolation, unwrapQueryError } from '../data/databaseErrors';
 import { ApiError, ConflictError } from '../services/errors';
+
+const DEADLOCK_CODE = '40P01';
+
+function isDeadlock(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof pg.DatabaseError && cause.code === DEADLOCK_CODE;
+}
 
 function toApiError(error: FastifyError): ApiError {
   const { statusCode = 500, message } = error;
@@ -15,10 +23,28 @@ function toApiError(error: FastifyError): ApiError {
       'A concurrent request wrote the same record; retry',
     );
   }
-  if (isDatabaseUnavailable(error)) {
+  // PostgreSQL rolls a deadlocked transaction back whole, so it too is safe to retry.
+  if (isDatabaseUnavailable(error) || isDeadlock(error)) {
     return new ApiError(503, 'database_unavailable', 'The database is unavailable; retry later');
   }
   return new ApiError(500, 'internal_error', 'Internal server error');
+}
+
+/** Omits PostgreSQL's message and detail, which can quote the values of a row. */
+function buildLogFields(error: unknown): Record<string, string | undefined> {
+  const cause = unwrapQueryError(error);
+  if (cause instanceof pg.DatabaseError) {
+    const { code, routine, table, column, constraint, message, stack } = cause;
+    return {
+      sqlState: code,
+      routine,
+      table,
+      column,
+      constraint,
+      stack: stack?.replace(message, '[redacted]'),
+    };
+  }
+  return { stack: cause instanceof Error ? cause.stack : undefined };
 }
 
 export function handleError(
@@ -27,10 +53,6 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { statusCode, code, message, details } = toApiError(error);
-  if (statusCode >= 500) {
-    // Only the stack is logged: a driver error's other properties can quote row values.
-    const cause = unwrapQueryError(error);
-    request.log.error({ stack: cause instanceof Error ? cause.stack : undefined }, message);
-  }
+  if (statusCode >= 500) request.log.error(buildLogFields(error), message);
   reply.code(statusCode).send({ code, message, details } satisfies ErrorResponse);
 }

@@ -1,4 +1,5 @@
 import fastifySwagger from '@fastify/swagger';
+import { errorResponseSchema } from '@shiftlark/domain/schemas/error';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
@@ -14,7 +15,11 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
     },
     transform: (input) => {
       const roles = input.route.config?.roles ?? [];
-      const { schema, url } = jsonSchemaTransform(input);
+      const response = { ...(input.schema?.response as object), default: errorResponseSchema };
+      const { schema, url } = jsonSchemaTransform({
+        ...input,
+        schema: { ...input.schema, response },
+      });
       const security = roles.includes('anonymous') ? [] : [{ bearerToken: roles }];
       return { url, schema: { ...schema, security } };
     },

@@ -1,0 +1,46 @@
+import { describe, expect } from 'vitest';
+
+import { TEST_JWT_SECRET } from '../../dev/harness/testApi';
+import { buildApp } from '../src/app';
+import { access } from '../src/http/authorization';
+import { it } from './support/fixtures';
+import { buildPayRun, buildPublishedPaySlip } from './support/payRequests';
+
+describe('error responses', () => {
+  it('stop at 20,000 details for a pay run with 100,000 invalid values', async ({
+    connector,
+    employee,
+  }) => {
+    const paySlip = buildPublishedPaySlip(employee, { lines: Array(500).fill({}) });
+
+    const response = await connector.put(
+      '/connector/pay-runs/R1',
+      buildPayRun(Array(100).fill(paySlip)),
+    );
+
+    expect(response.body.details).toHaveLength(20_000);
+    expect(response.body.details.at(-1).path).toEqual(['paySlips', 19, 'lines', 499, 'amount']);
+  });
+
+  it('ask for a retry after a deadlock', async ({ api }) => {
+    const { database, getCurrentTime } = api;
+    const app = await buildApp({
+      database,
+      getCurrentTime,
+      jwtSecret: TEST_JWT_SECRET,
+      logger: false,
+    });
+    app.get('/deadlock', { config: access.anyone }, async () =>
+      database.execute("do 'begin raise deadlock_detected; end'"),
+    );
+
+    expect(await app.inject('/deadlock')).toMatchObject({ statusCode: 503 });
+  });
+
+  it('are described in the OpenAPI document', async ({ api }) => {
+    const { body } = await api.anonymous.get('/openapi.json');
+
+    const { schema } = body.paths['/me'].get.responses.default.content['application/json'];
+    expect(schema.required).toEqual(['code', 'message']);
+  });
+});
