@@ -15,6 +15,8 @@ import { FakeNotificationDisplay } from './fakes/FakeNotificationDisplay';
 import { FakePinMap } from './fakes/FakePinMap';
 import { FakePushService } from './fakes/FakePushService';
 
+const REMINDER_CHECK_INTERVAL_MS = 1000;
+
 /** Keeps a switch across reloads, so that a reload acts as a cold start of the same phone. */
 function persistSwitch<Value>(key: string, observable: ObservableValue<Value>): void {
   const storedJson = localStorage.getItem(key);
@@ -65,6 +67,11 @@ export const environment: DevEnvironment = {
   fakeLocation,
   isPanelHidden: pageUrl.searchParams.has('hidePanel'),
 };
+
+// Tests and scenes deliver reminders themselves, so that a jump of the clock shows no banner.
+if (!environment.isPanelHidden) {
+  setInterval(() => fakeNotificationDisplay.deliverDueNotifications(), REMINDER_CHECK_INTERVAL_MS);
+}
 
 // Lets browser tests and the console operate the switches.
 Object.assign(window, { devEnvironment: environment });

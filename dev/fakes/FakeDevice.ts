@@ -5,6 +5,9 @@ export class FakeDevice implements Device {
   is24HourClock = false;
   hapticCount = 0;
   openSettingsCount = 0;
+  canOpenUrl = true;
+  readonly openedUrls: string[] = [];
+  readonly sharedTexts: string[] = [];
 
   constructor(public timezone: string) {}
 
@@ -18,5 +21,16 @@ export class FakeDevice implements Device {
 
   openSettings = (): void => {
     this.openSettingsCount += 1;
+  };
+
+  openUrl = (url: string): Promise<void> => {
+    if (!this.canOpenUrl) return Promise.reject(new Error('No app handles url'));
+    this.openedUrls.push(url);
+    return Promise.resolve();
+  };
+
+  shareText = (text: string): Promise<void> => {
+    this.sharedTexts.push(text);
+    return Promise.resolve();
   };
 }

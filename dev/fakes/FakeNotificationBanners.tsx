@@ -1,6 +1,6 @@
-import type { Notification } from '@shiftlark/domain/schemas/notification';
 import { darkTheme } from '@shiftlark/frontend/src/constants/theme';
 import { useObservableValue } from '@shiftlark/frontend/src/hooks/useObservableValue';
+import type { NotificationContent } from '@shiftlark/frontend/src/services/notifications/NotificationDisplay';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
@@ -13,7 +13,7 @@ function NotificationBanner({
   notification: { title, body },
   onPress,
 }: {
-  notification: Notification;
+  notification: NotificationContent;
   onPress: () => void;
 }): ReactNode {
   const [isVisible, setIsVisible] = useState(true);

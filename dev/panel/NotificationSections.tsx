@@ -5,9 +5,11 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import type { DevEnvironment } from '../DevEnvironment';
+import { CalendarSection } from './CalendarSection';
 import { type DesktopSystem, getDesktopSystem } from './desktopSystem';
 import { SwitchSection } from './deviceSections';
 import { PanelSection } from './PanelSection';
+import { ReminderSection } from './ReminderSection';
 
 interface FakeItem {
   type: NotificationType;
@@ -77,6 +79,8 @@ export function NotificationSections({ environment }: { environment: DevEnvironm
           valuesByLabel={{ Granted: 'granted', Refused: 'denied' }}
         />
       )}
+      {fakeNotificationDisplay && <ReminderSection display={fakeNotificationDisplay} />}
+      <CalendarSection services={services} />
     </>
   );
 }

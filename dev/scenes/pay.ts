@@ -26,6 +26,17 @@ function republishLatestSlip({ connector }: SceneContext, changes: object): Prom
   );
 }
 
+/** Its period is earlier than every seeded clock event. */
+const publishUnclockedSlip: Step = ({ connector }) =>
+  requireSuccess(
+    connector.put('/connector/pay-runs/week-2026-11-08', {
+      periodStart: '2026-11-02',
+      periodEnd: '2026-11-08',
+      payDate: '2026-11-11',
+      paySlips: [{ employeeExternalId: '1001', ...AMENDED_PAY.totals, lines: AMENDED_PAY.lines }],
+    }),
+  );
+
 const amendLatestSlip: Step = (context) => republishLatestSlip(context, {});
 const voidLatestSlip: Step = (context) => republishLatestSlip(context, { voided: true });
 const restartApp: Step = ({ phone }) => phone.launchApp();
@@ -35,7 +46,9 @@ const stallPayRequests: Step = ({ phone }) => phone.page.route('**/payslips', ()
 const openPayTab: Step = ({ phone }) => phone.openTab('Pay');
 const waitForSlips: Step = ({ phone }) => phone.getButton(LATEST_SLIP_NAME).waitFor();
 const openLatestSlip: Step = ({ phone }) => phone.pressButton(LATEST_SLIP_NAME);
+const openUnclockedSlip: Step = ({ phone }) => phone.pressButton(/^2 – 8 November/);
 const openLeaveBalances: Step = ({ phone }) => phone.pressButton('Leave balances');
+const openClockedHours: Step = ({ phone }) => phone.pressButton(/See this period’s timesheets/);
 const scrollToEnd: Step = ({ phone }) => phone.getText(/ABN/).scrollIntoViewIfNeeded();
 
 function defineScene(name: string, steps: Step[], username = '1001'): Scene {
@@ -59,6 +72,20 @@ export const scenes: Scene[] = [
   defineScene('pay-slip-amended', [amendLatestSlip, openPayTab, openLatestSlip]),
   defineScene('pay-slip-offline', [openPayTab, waitForSlips, disconnectPhone, openLatestSlip]),
   defineScene('pay-slip-voided', [openPayTab, waitForSlips, voidLatestSlip, openLatestSlip]),
+  defineScene('clocked-hours', [openPayTab, openLatestSlip, openClockedHours]),
+  defineScene('clocked-hours-empty', [
+    publishUnclockedSlip,
+    openPayTab,
+    openUnclockedSlip,
+    openClockedHours,
+  ]),
+  defineScene('clocked-hours-not-downloaded', [
+    openPayTab,
+    waitForSlips,
+    disconnectPhone,
+    openLatestSlip,
+    openClockedHours,
+  ]),
   defineScene('leave-balances', [openPayTab, openLeaveBalances]),
   defineScene('leave-balances-empty', [openPayTab, openLeaveBalances], '1012'),
   defineScene('leave-balances-not-downloaded', [disconnectPhone, openPayTab, openLeaveBalances]),

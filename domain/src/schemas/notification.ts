@@ -13,6 +13,7 @@ export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 /** What a tap on the notification opens. */
 const notificationTargetSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('home') }),
   z.object({ kind: z.literal('shift'), shiftId: idSchema }),
   z.object({ kind: z.literal('roster'), date: dateSchema }),
   z.object({ kind: z.literal('available_shifts') }),

@@ -4,6 +4,7 @@ import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { type ComponentType, type ReactNode, useState } from 'react';
 
 import { useNotificationDelivery } from '../hooks/notifications/useNotificationDelivery';
+import { useReminderSchedule } from '../hooks/notifications/useReminderSchedule';
 import { useSyncTriggers } from '../hooks/useSyncTriggers';
 import { AppHeader } from './AppHeader';
 import { DETAILS_SCREENS } from './detailsScreens';
@@ -30,6 +31,12 @@ const SCREENS = [
   ...SETTINGS_SCREENS,
 ];
 
+/** A component of its own, so that a clock press or a roster download re-renders no navigator. */
+function ReminderSchedule(): ReactNode {
+  useReminderSchedule();
+  return null;
+}
+
 export function SignedInNavigator(): ReactNode {
   const queryClient = useQueryClient();
   const navigationTheme = useNavigationTheme();
@@ -52,6 +59,7 @@ export function SignedInNavigator(): ReactNode {
       theme={navigationTheme}
       onStateChange={refetchStaleQueries}
     >
+      <ReminderSchedule />
       <Stack.Navigator
         screenOptions={{
           header: ({ navigation, options, route }) => (

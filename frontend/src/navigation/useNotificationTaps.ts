@@ -12,6 +12,8 @@ type StackRoute = {
 
 function getTargetRoute(target: NotificationTarget): StackRoute {
   switch (target.kind) {
+    case 'home':
+      return { name: 'Tabs', params: { screen: 'Home' } };
     case 'shift':
       return { name: 'ShiftDetail', params: { shiftId: target.shiftId } };
     case 'roster':

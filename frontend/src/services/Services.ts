@@ -47,6 +47,10 @@ export interface Device {
   uses24HourClock: () => boolean;
   playHaptic: () => void;
   openSettings: () => void;
+  /** Rejects when no installed app handles `url`. */
+  openUrl: (url: string) => Promise<void>;
+  /** Opens the system's share sheet. */
+  shareText: (text: string) => Promise<void>;
 }
 
 /** Everything device-bound. The entry point builds it; policy sits above these interfaces. */

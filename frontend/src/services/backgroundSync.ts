@@ -1,9 +1,13 @@
 import type { Services } from './Services';
 import { getSessionManager } from './session/SessionManager';
 
-/** Sends the queue and shows waiting notifications. Resolves with false if sending failed. */
+/** Sends the queue, shows notifications and updates reminders. Resolves with false if sending failed. */
 export async function runBackgroundSync(services: Services): Promise<boolean> {
   const sessionManager = getSessionManager(services);
   await sessionManager.restoreSession();
-  return sessionManager.getSession()?.synchronizeRecords() ?? true;
+  const session = sessionManager.getSession();
+  if (!session) return true;
+  const isQueueSent = await session.synchronizeRecords();
+  await session.reminderScheduler.updateScheduleFromServer();
+  return isQueueSent;
 }

@@ -31,6 +31,7 @@ jest.mock('expo-background-task', () => ({
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   PermissionStatus: { GRANTED: 'granted' },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -130,6 +131,24 @@ describe('the notification display', () => {
       identifier: 'id-1',
       content: { title: 'Title', body: 'Body', sound: true, data: tap },
       trigger: { channelId: 'message' },
+    });
+  });
+
+  it('schedules a notification for its dueAt, on the reminder channel', async () => {
+    const dueAt = '2027-03-08T21:00:00.000Z';
+
+    await createNotificationDisplay().scheduleNotification({
+      ...tap,
+      id: 'id-2',
+      title: 'Title',
+      body: 'Body',
+      dueAt,
+    });
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'id-2',
+      content: { title: 'Title', body: 'Body', sound: true, data: tap },
+      trigger: { type: 'date', date: new Date(dueAt), channelId: 'reminder' },
     });
   });
 

@@ -292,3 +292,21 @@ describe('Leave balances', () => {
     expect(screen.getByText('No leave balances yet')).toBeVisible();
   });
 });
+
+describe('clocked hours on a pay slip', () => {
+  it('says when the period has none', async () => {
+    await renderPaySlip();
+
+    expect(screen.getByText('No hours clocked')).toBeOnTheScreen();
+  });
+
+  it('states no figure until the timesheets are downloaded', async () => {
+    const phone = await renderPayTab();
+    await setValue(phone.services.isOnline, false);
+
+    await pressButton(PAY_PERIOD);
+
+    expect(screen.getByText('Clocked hours')).toBeOnTheScreen();
+    expect(screen.queryByText(/hours clocked/)).toBeNull();
+  });
+});

@@ -7,7 +7,7 @@ import {
   toTestInstant,
 } from '@shiftlark/domain/testing/clockEventBuilders';
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Share } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { buildPage } from '../../../dev/fakes/InMemoryServer';
 import {
@@ -227,13 +227,12 @@ describe('Staff', () => {
   });
 
   it('shares an issued code with the business code, the username and the expiry', async () => {
-    const shareSpy = jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: 'sharedAction' });
-    await openStaffMember();
+    const phone = await openStaffMember();
     await pressButton('Issue activation code');
 
     await pressButton('Share');
 
-    expect(shareSpy.mock.lastCall[0].message.split('\n').slice(1)).toEqual([
+    expect(phone.services.device.sharedTexts[0].split('\n').slice(1)).toEqual([
       'Activation code: K7MQ-2XWD-9HTB',
       'Business code: HARBOUR',
       'Employee number: 1002',

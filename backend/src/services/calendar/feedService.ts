@@ -8,7 +8,7 @@ import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Interval } from '@shiftlark/domain/shiftTimes';
 import { secondsInHour } from 'date-fns/constants';
 import { and, between, eq, gte, lte } from 'drizzle-orm';
-import { ICalCalendar } from 'ical-generator';
+import { escape, ICalCalendar } from 'ical-generator';
 
 import type { Database } from '../../data/database';
 import { businesses } from '../../models/businesses';
@@ -101,7 +101,8 @@ export async function buildCalendarFeed(
   ];
 
   return new ICalCalendar({
-    name: `${name} roster`,
+    // The library escapes an event's text, but not the calendar's name.
+    name: escape(`${name} roster`, false),
     prodId: { company: 'Shiftlark', product: 'Roster' },
     ttl: secondsInHour,
     events: events.map((event) => ({ ...event, stamp: now })),

@@ -14,6 +14,7 @@ import { useEmailPaySlip } from '../../hooks/pay/useEmailPaySlip';
 import { usePaySlip } from '../../hooks/pay/usePaySlip';
 import { useProfile } from '../../hooks/session/useProfile';
 import type { StackScreenProps } from '../../navigation/routes';
+import { ClockedHours } from './ClockedHours';
 import { NetPayCard } from './NetPayCard';
 import { Earnings, PaySummary, Retirement, YearToDate } from './PaySlipFigures';
 
@@ -36,6 +37,7 @@ function PaySlipContent({ paySlip }: { paySlip: PaySlip }): ReactNode {
         />
       )}
       <Earnings lines={sections.gross.lines} />
+      <ClockedHours paySlip={paySlip} />
       <PaySummary sections={sections} />
       <Retirement section={sections.retirement} />
       <ActionButton

@@ -39,6 +39,22 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         />
       </RowGroup>
 
+      <SectionTitle>Your shifts</SectionTitle>
+      <RowGroup>
+        <DetailRow
+          icon="alarm"
+          title="Reminders"
+          subtitle="Shifts, breaks and clocking off"
+          onPress={() => navigation.navigate('Reminders')}
+        />
+        <DetailRow
+          icon="calendar-sync-outline"
+          title="Calendar link"
+          subtitle="Your roster in your own calendar"
+          onPress={() => navigation.navigate('Calendar')}
+        />
+      </RowGroup>
+
       <SectionTitle>Notifications</SectionTitle>
       <NotificationStatusBanner />
       <NotificationToggles />

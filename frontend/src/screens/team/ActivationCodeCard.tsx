@@ -1,7 +1,7 @@
 import type { ActivationCode } from '@shiftlark/domain/schemas/auth';
 import type { StaffMember } from '@shiftlark/domain/schemas/staff';
 import type { ReactNode } from 'react';
-import { Share, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { ActionButton } from '../../components/forms/ActionButton';
@@ -10,6 +10,7 @@ import { Card } from '../../components/layouts/Card';
 import { SplitRow } from '../../components/layouts/SplitRow';
 import { radius, spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useProfile } from '../../hooks/session/useProfile';
 
@@ -22,6 +23,7 @@ export function ActivationCodeCard({
   expiresAt,
 }: ActivationCode & { member: StaffMember }): ReactNode {
   const { colors } = useAppTheme();
+  const { device } = useServices();
   const { business } = useProfile();
   const { formatDateTime } = useBusinessTime();
   const showToast = useToast();
@@ -37,9 +39,11 @@ export function ActivationCodeCard({
       `Activation code: ${activationCode}`,
       ...details.map(({ label, value }) => `${label}: ${value}`),
     ].join('\n');
-    await Share.share({ message }).catch(() =>
-      showToast({ tone: 'error', message: 'Couldn’t share the code. Read it out instead.' }),
-    );
+    await device
+      .shareText(message)
+      .catch(() =>
+        showToast({ tone: 'error', message: 'Couldn’t share the code. Read it out instead.' }),
+      );
   }
 
   return (

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import type { Device } from '../Services';
 
@@ -11,4 +11,10 @@ export const nativeDevice: Device = {
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
   playHaptic: () => void impactAsync(ImpactFeedbackStyle.Medium),
   openSettings: () => void Linking.openSettings(),
+  openUrl: async (url) => {
+    await Linking.openURL(url);
+  },
+  shareText: async (message) => {
+    await Share.share({ message });
+  },
 };

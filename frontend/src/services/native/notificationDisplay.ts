@@ -4,12 +4,16 @@ import { Platform } from 'react-native';
 
 import { NOTIFICATION_TYPE_APPEARANCE } from '../../constants/notificationTypes';
 import type {
+  NotificationContent,
   NotificationDisplay,
   NotificationPermission,
   NotificationTap,
+  ScheduledNotification,
 } from '../notifications/NotificationDisplay';
 
 const tapSchema = notificationSchema.pick({ employeeId: true, target: true });
+
+const REMINDER_CHANNEL_ID = 'reminder';
 
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
@@ -39,6 +43,34 @@ async function createChannels(): Promise<void> {
   }
 }
 
+function toContentInput({
+  title,
+  body,
+  employeeId,
+  target,
+}: NotificationContent): Notifications.NotificationContentInput {
+  return { title, body, sound: true, data: { employeeId, target } };
+}
+
+async function scheduleNotification(notification: ScheduledNotification): Promise<void> {
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
+      name: 'Reminders',
+      description: 'Shifts, breaks and clocking off',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+  await Notifications.scheduleNotificationAsync({
+    identifier: notification.id,
+    content: toContentInput(notification),
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: new Date(notification.dueAt),
+      channelId: REMINDER_CHANNEL_ID,
+    },
+  });
+}
+
 function subscribeToTaps(listener: (tap: NotificationTap) => void): () => void {
   function handleResponse(response: Notifications.NotificationResponse): void {
     // Otherwise the next subscriber would get this tap again.
@@ -65,16 +97,23 @@ export function createNotificationDisplay(): NotificationDisplay {
       await createChannels();
       return toPermission(await Notifications.requestPermissionsAsync());
     },
-    showNotification: async ({ id, type, title, body, employeeId, target }) => {
+    showNotification: async (notification) => {
       // Android 12 and earlier grant the permission without a request.
       await createChannels();
       await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, sound: true, data: { employeeId, target } },
+        identifier: notification.id,
+        content: toContentInput(notification),
         // A trigger with only a channel fires at once on both platforms.
-        trigger: { channelId: type },
+        trigger: { channelId: notification.type },
       });
     },
+    scheduleNotification,
+    listScheduledIds: async () => {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.map(({ identifier }) => identifier);
+    },
+    cancelScheduled: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    cancelAllScheduled: () => Notifications.cancelAllScheduledNotificationsAsync(),
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
     onTap: subscribeToTaps,
   };

@@ -4,11 +4,22 @@ export type NotificationPermission = 'undetermined' | 'denied' | 'granted';
 
 export type NotificationTap = Pick<Notification, 'employeeId' | 'target'>;
 
-/** The system's banners and notification list. */
+export type NotificationContent = NotificationTap & Pick<Notification, 'id' | 'title' | 'body'>;
+
+export interface ScheduledNotification extends NotificationContent {
+  dueAt: string;
+}
+
+/** The system's banners, notification list and scheduled notifications. */
 export interface NotificationDisplay {
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
   showNotification: (notification: Notification) => Promise<void>;
+  /** Replaces a scheduled notification that has the same id. */
+  scheduleNotification: (notification: ScheduledNotification) => Promise<void>;
+  listScheduledIds: () => Promise<string[]>;
+  cancelScheduled: (id: string) => Promise<void>;
+  cancelAllScheduled: () => Promise<void>;
   dismissAll: () => Promise<void>;
   /**
    * Calls `listener` for each tap, starting with one that no listener has had, such as the tap that

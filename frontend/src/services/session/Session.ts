@@ -11,6 +11,7 @@ import { ClockQueue } from '../clock/ClockQueue';
 import { reportUnexpectedError } from '../crashReports';
 import type { LocalDatabase } from '../LocalDatabase';
 import { NotificationReceiver } from '../notifications/NotificationReceiver';
+import { ReminderScheduler } from '../notifications/ReminderScheduler';
 import { createPersistOptions, createQueryClient, type PersistOptions } from '../queryCache';
 import { sendQueuedRecords } from '../sendQueuedRecords';
 import type { Services } from '../Services';
@@ -40,6 +41,7 @@ export class Session {
   readonly clockQueue: ClockQueue;
   readonly persistOptions: PersistOptions;
   readonly notificationReceiver: NotificationReceiver;
+  readonly reminderScheduler: ReminderScheduler;
   readonly reportError = (error: unknown): void =>
     reportUnexpectedError(this.services.crashReporter, error);
   readonly queryClient = createQueryClient(this.reportError);
@@ -65,6 +67,7 @@ export class Session {
     this.clockQueue = new ClockQueue(database, profile.id, services.createId);
     this.persistOptions = createPersistOptions(services.storage, profile.id, () => this.isOpen);
     this.notificationReceiver = new NotificationReceiver(this);
+    this.reminderScheduler = new ReminderScheduler(this);
   }
 
   /** Also renews the token once it is a day old, so that a token in use never expires. */
@@ -105,6 +108,7 @@ export class Session {
     this.isOpen = false;
     this.syncEngine.stop();
     this.notificationReceiver.stop();
+    this.reminderScheduler.stop();
   }
 
   private async replaceToken(token: string): Promise<void> {

@@ -112,6 +112,8 @@ export class SessionManager {
       session.close();
       const businessCode = session.initialProfile.business.code;
       this.state.set({ status: 'signed_out', businessCode, wasRevoked });
+      // An update in progress would otherwise schedule reminders after they are cleared.
+      await session.reminderScheduler.waitUntilIdle();
       await this.storage.clearSession();
     });
   }

@@ -1,4 +1,15 @@
+import {
+  type IssuedSubscription,
+  issuedSubscriptionSchema,
+} from '@shiftlark/domain/schemas/calendarSubscription';
 import { type Profile, profileSchema } from '@shiftlark/domain/schemas/employee';
+import {
+  DEFAULT_REMINDER_SETTINGS,
+  type ReminderSettings,
+  reminderSettingsSchema,
+} from '@shiftlark/domain/schemas/reminder';
+import { shiftSchema } from '@shiftlark/domain/schemas/shift';
+import { z } from 'zod';
 
 import { QUERY_CACHE_KEY } from '../queryCache';
 import type { Services } from '../Services';
@@ -8,15 +19,22 @@ const PROFILE_KEY = 'profile';
 const DEVICE_ID_KEY = 'deviceId';
 const BUSINESS_CODE_KEY = 'businessCode';
 const RECEIVED_NOTIFICATION_IDS_KEY = 'receivedNotificationIds';
+const REMINDER_SETTINGS_KEY_PREFIX = 'reminderSettings/';
+const BACKGROUND_SHIFTS_KEY = 'backgroundShifts';
+const CALENDAR_SUBSCRIPTION_KEY = 'calendarSubscription';
+
+const shiftDownloadSchema = z.object({ shifts: z.array(shiftSchema), downloadedAtMs: z.number() });
+export type ShiftDownload = z.infer<typeof shiftDownloadSchema>;
 
 export interface StoredSession {
   token: string;
   profile: Profile;
 }
 
-function parseProfile(profileJson: string): Profile | null {
+function parseStoredJson<Value>(schema: z.ZodType<Value>, json: string | null): Value | null {
+  if (json === null) return null;
   try {
-    return profileSchema.parse(JSON.parse(profileJson));
+    return schema.parse(JSON.parse(json));
   } catch {
     return null;
   }
@@ -30,7 +48,7 @@ export class SessionStorage {
   async loadSession(): Promise<StoredSession | null> {
     const token = await this.services.secureStorage.getItem(TOKEN_KEY);
     const profileJson = await this.services.storage.getItem(PROFILE_KEY);
-    const profile = profileJson === null ? null : parseProfile(profileJson);
+    const profile = parseStoredJson(profileSchema, profileJson);
     return token && profile ? { token, profile } : null;
   }
 
@@ -54,8 +72,11 @@ export class SessionStorage {
     await this.services.storage.removeItem(PROFILE_KEY);
     await this.services.storage.removeItem(QUERY_CACHE_KEY);
     await this.services.storage.removeItem(RECEIVED_NOTIFICATION_IDS_KEY);
+    await this.services.storage.removeItem(BACKGROUND_SHIFTS_KEY);
     await this.services.secureStorage.removeItem(TOKEN_KEY);
+    await this.services.secureStorage.removeItem(CALENDAR_SUBSCRIPTION_KEY);
     this.services.documents.deleteAllFiles();
+    await this.services.notificationDisplay.cancelAllScheduled();
     await this.services.notificationDisplay.dismissAll();
   }
 
@@ -66,6 +87,36 @@ export class SessionStorage {
 
   saveReceivedNotificationIds(ids: string[]): Promise<void> {
     return this.services.storage.setItem(RECEIVED_NOTIFICATION_IDS_KEY, ids.join(','));
+  }
+
+  /** Stored for each employee, so that on a shared phone their choices outlast a sign-out. */
+  async loadReminderSettings(employeeId: string): Promise<ReminderSettings> {
+    const json = await this.services.storage.getItem(REMINDER_SETTINGS_KEY_PREFIX + employeeId);
+    return parseStoredJson(reminderSettingsSchema, json) ?? DEFAULT_REMINDER_SETTINGS;
+  }
+
+  saveReminderSettings(employeeId: string, settings: ReminderSettings): Promise<void> {
+    const key = REMINDER_SETTINGS_KEY_PREFIX + employeeId;
+    return this.services.storage.setItem(key, JSON.stringify(settings));
+  }
+
+  async loadBackgroundShifts(): Promise<ShiftDownload | null> {
+    const json = await this.services.storage.getItem(BACKGROUND_SHIFTS_KEY);
+    return parseStoredJson(shiftDownloadSchema, json);
+  }
+
+  saveBackgroundShifts(download: ShiftDownload): Promise<void> {
+    return this.services.storage.setItem(BACKGROUND_SHIFTS_KEY, JSON.stringify(download));
+  }
+
+  async loadCalendarSubscription(): Promise<IssuedSubscription | null> {
+    const json = await this.services.secureStorage.getItem(CALENDAR_SUBSCRIPTION_KEY);
+    return parseStoredJson(issuedSubscriptionSchema, json);
+  }
+
+  saveCalendarSubscription(subscription: IssuedSubscription): Promise<void> {
+    const json = JSON.stringify(subscription);
+    return this.services.secureStorage.setItem(CALENDAR_SUBSCRIPTION_KEY, json);
   }
 
   async loadBusinessCode(): Promise<string> {

@@ -1,0 +1,122 @@
+import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { mergeClockEvents } from '@shiftlark/domain/clockState';
+import { listReminders } from '@shiftlark/domain/reminders';
+import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
+import { shiftSchema } from '@shiftlark/domain/schemas/shift';
+import { Mutex } from 'async-mutex';
+import { difference, differenceWith } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+
+import { createTimeFormatters } from '../../formatting/times';
+import type { Session } from '../session/Session';
+import type { ShiftDownload } from '../session/SessionStorage';
+import type { ScheduledNotification } from './NotificationDisplay';
+import { buildReminderContent } from './reminderNotifications';
+
+const BACKGROUND_DOWNLOAD_DAY_COUNT = 42;
+
+interface ReminderSources {
+  shiftDownload: ShiftDownload;
+  serverEvents: ClockEvent[];
+  timezone: string;
+}
+
+/** Keeps the system's scheduled notifications equal to one session's reminders. */
+export class ReminderScheduler {
+  private readonly mutex = new Mutex();
+  // Empty at launch, so that all are scheduled again: a force stop on Android clears the alarms.
+  private scheduledNotifications: ScheduledNotification[] = [];
+  private isStopped = false;
+
+  constructor(private readonly session: Session) {}
+
+  /** Needs no connection. Never rejects. */
+  updateSchedule(sources: ReminderSources): Promise<void> {
+    return this.mutex
+      .runExclusive(async () => {
+        if (!this.isStopped) await this.applySchedule(await this.buildNotifications(sources));
+      })
+      .catch(this.session.reportError);
+  }
+
+  /** For the background task, which has no query cache. A failure leaves the schedule as it is. */
+  async updateScheduleFromServer(): Promise<void> {
+    const { api, initialProfile, services, storage } = this.session;
+    try {
+      const { timezone } = initialProfile.business;
+      const now = services.getCurrentTime();
+      const today = toBusinessDate(now, timezone);
+      const [shifts, serverEvents] = await Promise.all([
+        api.getAllItems('/shifts', shiftSchema, {
+          from: addCalendarDays(today, -1),
+          to: addCalendarDays(today, BACKGROUND_DOWNLOAD_DAY_COUNT),
+        }),
+        api.getAllItems('/clock-events/latest', clockEventSchema),
+      ]);
+      if (this.isStopped) return;
+      const shiftDownload = { shifts, downloadedAtMs: now.getTime() };
+      await storage.saveBackgroundShifts(shiftDownload);
+      await this.updateSchedule({ shiftDownload, serverEvents, timezone });
+    } catch (error) {
+      this.session.reportError(error);
+    }
+  }
+
+  stop(): void {
+    this.isStopped = true;
+  }
+
+  waitUntilIdle(): Promise<void> {
+    return this.mutex.waitForUnlock();
+  }
+
+  private async buildNotifications(sources: ReminderSources): Promise<ScheduledNotification[]> {
+    const { clockQueue, employeeId, services, storage } = this.session;
+    const { shiftDownload, serverEvents, timezone } = sources;
+    // After an offline launch, the cached roster can be older than the background task's.
+    const backgroundDownload = (await storage.loadBackgroundShifts()) ?? shiftDownload;
+    const isBackgroundNewer = backgroundDownload.downloadedAtMs > shiftDownload.downloadedAtMs;
+    const now = services.getCurrentTime();
+    const reminders = listReminders({
+      shifts: isBackgroundNewer ? backgroundDownload.shifts : shiftDownload.shifts,
+      clockEvents: mergeClockEvents(serverEvents, await clockQueue.listEvents()),
+      settings: await storage.loadReminderSettings(employeeId),
+      now,
+    });
+
+    const formatters = createTimeFormatters({
+      timezone,
+      today: toBusinessDate(now, timezone),
+      uses24HourClock: services.device.uses24HourClock(),
+    });
+    return reminders.map((reminder) => ({
+      ...buildReminderContent(reminder, formatters),
+      dueAt: reminder.dueAt,
+      employeeId,
+    }));
+  }
+
+  private async applySchedule(notifications: ScheduledNotification[]): Promise<void> {
+    const { notificationDisplay, getCurrentTime } = this.session.services;
+    const obsoleteIds = difference(
+      await notificationDisplay.listScheduledIds(),
+      notifications.map(({ id }) => id),
+    );
+    const changedNotifications = differenceWith(
+      notifications,
+      this.scheduledNotifications,
+      isEqual,
+    );
+    // Unless this call completes, the next one schedules them all.
+    this.scheduledNotifications = [];
+
+    for (const id of obsoleteIds) await notificationDisplay.cancelScheduled(id);
+    if ((await notificationDisplay.getPermission()) !== 'granted') return;
+    for (const notification of changedNotifications) {
+      // One that is already due has been shown, or is with the system and late.
+      if (notification.dueAt > getCurrentTime().toISOString())
+        await notificationDisplay.scheduleNotification(notification);
+    }
+    this.scheduledNotifications = notifications;
+  }
+}

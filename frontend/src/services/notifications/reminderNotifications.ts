@@ -1,0 +1,39 @@
+import type { Reminder } from '@shiftlark/domain/reminders';
+
+import type { TimeFormatters } from '../../formatting/times';
+import type { ScheduledNotification } from './NotificationDisplay';
+
+type ReminderContent = Pick<ScheduledNotification, 'id' | 'title' | 'body' | 'target'>;
+
+/** The text names clock times, never "in an hour", so it stays true when it is delivered late. */
+export function buildReminderContent(
+  reminder: Reminder,
+  { formatTime, formatTimeRange }: TimeFormatters,
+): ReminderContent {
+  const idPrefix = `${reminder.kind}/${reminder.dueAt}`;
+  switch (reminder.kind) {
+    case 'shift_start': {
+      const { id, start, end, role, location } = reminder.shift;
+      return {
+        id: `${idPrefix}/${id}`,
+        title: 'Your shift starts soon',
+        body: [formatTimeRange(start, end), role, location].filter(Boolean).join(' · '),
+        target: { kind: 'shift', shiftId: id },
+      };
+    }
+    case 'clock_off':
+      return {
+        id: idPrefix,
+        title: 'You’re still clocked on',
+        body: `Your shift ended at ${formatTime(reminder.shift.end)}. Clock off when you finish.`,
+        target: { kind: 'home' },
+      };
+    case 'long_break':
+      return {
+        id: idPrefix,
+        title: 'Still on your break?',
+        body: `It started at ${formatTime(reminder.breakStart)}. End it when you’re back at work.`,
+        target: { kind: 'home' },
+      };
+  }
+}
