@@ -1,5 +1,3 @@
-import { keyBy } from 'es-toolkit/array';
-
 import { toBusinessDate } from './businessDate';
 import { findRejections, hasClockSkew } from './eventRejection';
 import type { Business } from './schemas/business';
@@ -18,7 +16,9 @@ export function evaluateBatch(
   batch: ClockEventBatch,
   { employee, business, now, acceptedEvents }: BatchContext,
 ): ClockEvent[] {
-  const eventsById = keyBy([...acceptedEvents, ...batch.events], (event) => event.id);
+  const eventsById = new Map(
+    [...acceptedEvents, ...batch.events].map((event) => [event.id, event]),
+  );
   const rejections = findRejections({
     acceptedEvents,
     newEvents: batch.events,
@@ -28,7 +28,7 @@ export function evaluateBatch(
   });
 
   return batch.events.map((event) => {
-    const shiftOnEvent = eventsById[event.shiftOnEventId] ?? event;
+    const shiftOnEvent = eventsById.get(event.shiftOnEventId) ?? event;
     return {
       ...event,
       employeeId: employee.id,

@@ -2,6 +2,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const UNNAMED_STATEMENT = '';
 
 /** Runs queries: either the pool, or the one connection of a transaction. */
 export type Database = Omit<NodePgDatabase, 'transaction'>;
@@ -12,6 +13,8 @@ export function createDatabasePool(connectionString: string): DatabasePool {
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // Queries that a transaction starts together share one round trip.
+    pipeline: true,
   });
   // A lost connection fails its own query and leaves the pool. Its 'error' event needs a listener
   // only so that it does not end the process.
@@ -40,6 +43,18 @@ export function definePreparedQuery<Query>(
   prepare: (database: Database) => Query,
 ): (database: Database) => Query {
   return memoizeWeakly(prepare);
+}
+
+/** Prepares the first page of a hot-path list as `name`. Later pages are rare, and built per request. */
+export function definePagedQuery<Query>(
+  name: string,
+  buildQuery: (database: Database, cursor?: string) => { prepare: (name: string) => Query },
+): (database: Database, cursor?: string) => Query {
+  const getFirstPageQuery = definePreparedQuery((database) => buildQuery(database).prepare(name));
+  return (database, cursor) =>
+    cursor === undefined
+      ? getFirstPageQuery(database)
+      : buildQuery(database, cursor).prepare(UNNAMED_STATEMENT);
 }
 
 /**

@@ -3,9 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { isEmployedOn } from '@shiftlark/domain/employment';
 import type { TokenClaims } from '@shiftlark/domain/schemas/auth';
-import type { Employee } from '@shiftlark/domain/schemas/employee';
+import { businessSchema } from '@shiftlark/domain/schemas/business';
+import { type Employee, employeeSchema } from '@shiftlark/domain/schemas/employee';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { and, eq, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
 import { isAnyOf } from '../../data/bulkQueries';
 import { type Database, definePreparedQuery, runInTransaction } from '../../data/database';
@@ -18,7 +20,10 @@ const TOKEN_LIFETIME_SECONDS = 30 * 24 * 60 * 60;
 
 const selectSession = definePreparedQuery((database) =>
   database
-    .select({ employee: employees, business: businesses })
+    .select({
+      employee: pick(employees, employeeSchema.keyof().options),
+      business: pick(businesses, businessSchema.keyof().options),
+    })
     .from(sessions)
     .innerJoin(employees, eq(employees.id, sessions.employeeId))
     .innerJoin(businesses, eq(businesses.id, employees.businessId))
@@ -63,8 +68,10 @@ export async function authenticateEmployee(
   if (!session) return undefined;
 
   const { employee, business } = session;
-  const isEmployed = isEmployedOn(employee, toBusinessDate(context.now, business.timezone));
-  const role = isEmployed ? employee.role : 'employee';
+  const isManager =
+    employee.role === 'manager' &&
+    isEmployedOn(employee, toBusinessDate(context.now, business.timezone));
+  const role = isManager ? 'manager' : 'employee';
   return { ...context, business, employee: { ...employee, role }, sessionId: claims.sid };
 }
 

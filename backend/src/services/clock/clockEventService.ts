@@ -1,7 +1,8 @@
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
-import { and, between, eq, max } from 'drizzle-orm';
+import { and, between, eq, max, sql } from 'drizzle-orm';
 
+import { definePagedQuery, definePreparedQuery } from '../../data/database';
 import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
 import { getAccessibleEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
@@ -12,59 +13,68 @@ const clockEventKeyset = defineKeyset({
   schema: clockEventSchema.pick({ at: true, sequenceNumber: true, id: true }),
 });
 
-/** Lists accepted and rejected events by their work period's date, so none is cut at midnight. */
-export async function listClockEvents(
-  context: EmployeeContext,
-  query: EmployeeRangeQuery,
-): Promise<Page<ClockEvent>> {
-  const employee = await getAccessibleEmployee(context, query.employeeId);
-  const rows = await context.database
+const isOwnEvent = eq(clockEvents.employeeId, sql.placeholder('employeeId'));
+
+const selectEventsInRange = definePagedQuery('select_clock_events', (database, cursor) =>
+  database
     .select()
     .from(clockEvents)
     .where(
       and(
-        eq(clockEvents.employeeId, employee.id),
-        between(clockEvents.date, query.from, query.to),
-        clockEventKeyset.isAfterCursor(query.cursor),
+        isOwnEvent,
+        between(clockEvents.date, sql.placeholder('from'), sql.placeholder('to')),
+        clockEventKeyset.isAfterCursor(cursor),
       ),
     )
     .orderBy(...clockEventKeyset.orderBy)
-    .limit(clockEventKeyset.limit);
-  return clockEventKeyset.buildPage(rows);
+    .limit(clockEventKeyset.limit),
+);
+
+/** Lists accepted and rejected events by their work period's date, so none is cut at midnight. */
+export async function listClockEvents(
+  context: EmployeeContext,
+  { employeeId, from, to, cursor }: EmployeeRangeQuery,
+): Promise<Page<ClockEvent>> {
+  const employee = await getAccessibleEmployee(context, employeeId);
+  const query = selectEventsInRange(context.database, cursor);
+  return clockEventKeyset.buildPage(await query.execute({ employeeId: employee.id, from, to }));
 }
+
+const selectLatestEvents = definePreparedQuery((database) => {
+  const latestDate = database
+    .select({ date: max(clockEvents.date) })
+    .from(clockEvents)
+    .where(and(isOwnEvent, eq(clockEvents.syncState, 'synced')));
+  return database
+    .select()
+    .from(clockEvents)
+    .where(and(isOwnEvent, eq(clockEvents.date, latestDate)))
+    .orderBy(...clockEventKeyset.orderBy)
+    .prepare('select_latest_clock_events');
+});
 
 /** Lists the events on the date of the caller's latest work period, however old it is. */
 export async function listLatestClockEvents({
   database,
   employee,
 }: EmployeeContext): Promise<Page<ClockEvent>> {
-  const isOwnEvent = eq(clockEvents.employeeId, employee.id);
-  const latestDate = database
-    .select({ date: max(clockEvents.date) })
-    .from(clockEvents)
-    .where(and(isOwnEvent, eq(clockEvents.syncState, 'synced')));
-  const items = await database
-    .select()
-    .from(clockEvents)
-    .where(and(isOwnEvent, eq(clockEvents.date, latestDate)))
-    .orderBy(...clockEventKeyset.orderBy);
+  const items = await selectLatestEvents(database).execute({ employeeId: employee.id });
   return { items, nextCursor: null };
 }
+
+const selectRejectedEvents = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(clockEvents)
+    .where(and(isOwnEvent, isAwaitingManager(clockEvents), eq(clockEvents.syncState, 'rejected')))
+    .orderBy(...clockEventKeyset.orderBy)
+    .prepare('select_rejected_clock_events'),
+);
 
 export async function listRejectedClockEvents({
   database,
   employee,
 }: EmployeeContext): Promise<Page<ClockEvent>> {
-  const items = await database
-    .select()
-    .from(clockEvents)
-    .where(
-      and(
-        eq(clockEvents.employeeId, employee.id),
-        isAwaitingManager(clockEvents),
-        eq(clockEvents.syncState, 'rejected'),
-      ),
-    )
-    .orderBy(...clockEventKeyset.orderBy);
+  const items = await selectRejectedEvents(database).execute({ employeeId: employee.id });
   return { items, nextCursor: null };
 }

@@ -10,19 +10,15 @@ import type {
   SyncResult,
 } from '@shiftlark/domain/schemas/clockEvent';
 import { calculateTimesheetUpdates } from '@shiftlark/domain/timesheetUpdates';
-import { compact, differenceBy, keyBy, uniqBy } from 'es-toolkit';
+import { compact, differenceBy, uniqBy } from 'es-toolkit';
 
 import { type Database, runInTransaction } from '../../data/database';
 import { lockEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
 import { loadTimesheetSources } from '../timesheets/timesheetSources';
 import { saveTimesheets } from '../timesheets/timesheetWrites';
-import {
-  findEventsByIds,
-  insertClockEvents,
-  listOwnShifts,
-  loadHistoryAround,
-} from './clockSyncQueries';
+import { insertClockEvents } from './clockSyncQueries';
+import { loadSyncState, type SyncState } from './syncState';
 
 /** Returns the dates that `events` span if a correction can affect one of them, and otherwise null. */
 function findCorrectableRange(
@@ -40,23 +36,14 @@ async function storeNewEvents(
   transaction: Database,
   context: EmployeeContext,
   batch: ClockEventBatch,
+  { acceptedEvents, ownShifts, latestCorrectionDate }: SyncState,
 ): Promise<ClockEvent[]> {
   if (batch.events.length === 0) return [];
   const { employee, business, now } = context;
 
-  const { acceptedEvents, latestCorrectionDate } = await loadHistoryAround(
-    transaction,
-    context,
-    batch.events,
-  );
   const evaluatedEvents = evaluateBatch(batch, { employee, business, now, acceptedEvents });
   const changedDates = new Set(evaluatedEvents.map((event) => event.date));
   const storedEvents = acceptedEvents.filter((event) => changedDates.has(event.date));
-
-  const ownShifts = await listOwnShifts(transaction, employee.id, [
-    ...storedEvents,
-    ...batch.events,
-  ]);
   const newEvents = evaluatedEvents.map((event) => ({
     ...event,
     deviceId: batch.deviceId,
@@ -78,8 +65,10 @@ async function storeNewEvents(
   });
   const autoBreakEvents = compact(timesheetUpdates.map((update) => update.autoBreakEvent));
 
-  await insertClockEvents(transaction, [...newEvents, ...autoBreakEvents], now);
-  await saveTimesheets(transaction, employee.id, timesheetUpdates);
+  await Promise.all([
+    insertClockEvents(transaction, [...newEvents, ...autoBreakEvents], now),
+    saveTimesheets(transaction, employee.id, timesheetUpdates),
+  ]);
   return newEvents;
 }
 
@@ -94,26 +83,28 @@ function buildSyncResult(
 }
 
 /** Returns one result per event, in request order. A result is final: a retry gets it again. */
-export function syncClockEvents(
+export async function syncClockEvents(
   context: EmployeeContext,
   batch: ClockEventBatch,
 ): Promise<SyncResponse> {
   const eventIds = batch.events.map((event) => event.id);
+  if (eventIds.length === 0) return { results: [] };
 
   return runInTransaction(context.database, async (transaction) => {
-    await lockEmployee(transaction, context.employee.id);
-
-    const knownEvents = await findEventsByIds(transaction, eventIds);
+    // A connection runs its queries in call order, so the read starts once the lock is held.
+    const [, state] = await Promise.all([
+      lockEmployee(transaction, context.employee.id),
+      loadSyncState(transaction, context, batch.events),
+    ]);
     const distinctEvents = uniqBy(batch.events, (event) => event.id);
-    const unknownEvents = differenceBy(distinctEvents, knownEvents, (event) => event.id);
-    const newEvents = await storeNewEvents(transaction, context, {
-      ...batch,
-      events: unknownEvents,
-    });
+    const events = differenceBy(distinctEvents, state.knownEvents, (event) => event.id);
+    const newEvents = await storeNewEvents(transaction, context, { ...batch, events }, state);
 
-    const eventsById = keyBy([...knownEvents, ...newEvents], (event) => event.id);
+    const eventsById = new Map(
+      [...state.knownEvents, ...newEvents].map((event) => [event.id, event]),
+    );
     return {
-      results: eventIds.map((id) => buildSyncResult(id, eventsById[id], context.employee.id)),
+      results: eventIds.map((id) => buildSyncResult(id, eventsById.get(id), context.employee.id)),
     };
   });
 }

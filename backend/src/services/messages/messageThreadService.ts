@@ -4,16 +4,19 @@ import {
   type Page,
   type PageQuery,
 } from '@shiftlark/domain/schemas/common';
+import type { EmployeeRole } from '@shiftlark/domain/schemas/employee';
 import type { MessageSummary, MessageThread } from '@shiftlark/domain/schemas/message';
-import { and, eq, type SQL, sum } from 'drizzle-orm';
+import { and, eq, type SQL, sql, sum } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 
+import { definePreparedQuery } from '../../data/database';
 import { employees } from '../../models/employees';
 import { messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
-import { isUnreadByCaller, senderColumns, senders } from './messageQueries';
+import { type Caller, isUnreadByCaller, senderColumns, senders } from './messageQueries';
 
 const threadSortColumns = {
   lastSentAt: messageThreads.lastSentAt,
@@ -26,7 +29,7 @@ const threadKeyset = defineKeyset({
   pageSize: 30,
 });
 
-function isVisibleThread({ employee }: EmployeeContext): SQL {
+function isVisibleThread({ employee }: Caller): SQL {
   return employee.role === 'manager'
     ? eq(messageThreads.businessId, employee.businessId)
     : eq(messageThreads.employeeId, employee.id);
@@ -64,12 +67,27 @@ export async function listMessageThreads(
   );
 }
 
-export async function getMessageSummary(context: EmployeeContext): Promise<MessageSummary> {
-  const { database } = context;
-  const [totals] = await database
-    .select({ revision: sum(messageThreads.revision).mapWith(Number) })
-    .from(messageThreads)
-    .where(isVisibleThread(context));
-  const unreadCount = await database.$count(messages, isUnreadByCaller(context));
-  return { unreadCount, revision: totals?.revision ?? 0 };
+// Prepared, because every open app polls it.
+const getSummaryQuery = memoize((role: EmployeeRole) =>
+  definePreparedQuery((database) => {
+    const caller = {
+      employee: { id: sql.placeholder('id'), businessId: sql.placeholder('businessId'), role },
+    };
+    return database
+      .select({
+        revision: sum(messageThreads.revision).mapWith(Number),
+        unreadCount: database.$count(messages, isUnreadByCaller(caller)),
+      })
+      .from(messageThreads)
+      .where(isVisibleThread(caller))
+      .prepare(`select_${role}_message_summary`);
+  }),
+);
+
+export async function getMessageSummary({
+  database,
+  employee: { id, businessId, role },
+}: EmployeeContext): Promise<MessageSummary> {
+  const [summary] = await getSummaryQuery(role)(database).execute({ id, businessId });
+  return { unreadCount: summary?.unreadCount ?? 0, revision: summary?.revision ?? 0 };
 }

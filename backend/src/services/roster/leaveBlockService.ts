@@ -1,7 +1,8 @@
 import type { DateRangeQuery, Page } from '@shiftlark/domain/schemas/common';
 import { type LeaveBlock, leaveBlockSchema } from '@shiftlark/domain/schemas/leaveBlock';
-import { and, eq, gte, lte } from 'drizzle-orm';
+import { and, eq, gte, lte, sql } from 'drizzle-orm';
 
+import { definePagedQuery } from '../../data/database';
 import { leaveBlocks } from '../../models/leaveBlocks';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
@@ -11,24 +12,28 @@ const leaveBlockKeyset = defineKeyset({
   schema: leaveBlockSchema.pick({ start: true, id: true }),
 });
 
-/** Lists the caller's leave and unavailable blocks that touch the range. */
-export async function listLeaveBlocks(
-  { database, employee }: EmployeeContext,
-  { from, to, cursor }: DateRangeQuery,
-): Promise<Page<LeaveBlock>> {
-  const rows = await database
+const selectLeaveBlocks = definePagedQuery('select_leave_blocks', (database, cursor) =>
+  database
     .select()
     .from(leaveBlocks)
     .where(
       and(
-        eq(leaveBlocks.employeeId, employee.id),
-        gte(leaveBlocks.end, from),
-        lte(leaveBlocks.start, to),
+        eq(leaveBlocks.employeeId, sql.placeholder('employeeId')),
+        gte(leaveBlocks.end, sql.placeholder('from')),
+        lte(leaveBlocks.start, sql.placeholder('to')),
         eq(leaveBlocks.isCancelled, false),
         leaveBlockKeyset.isAfterCursor(cursor),
       ),
     )
     .orderBy(...leaveBlockKeyset.orderBy)
-    .limit(leaveBlockKeyset.limit);
-  return leaveBlockKeyset.buildPage(rows);
+    .limit(leaveBlockKeyset.limit),
+);
+
+/** Lists the caller's leave and unavailable blocks that touch the range. */
+export async function listLeaveBlocks(
+  { database, employee }: EmployeeContext,
+  { from, to, cursor }: DateRangeQuery,
+): Promise<Page<LeaveBlock>> {
+  const query = selectLeaveBlocks(database, cursor);
+  return leaveBlockKeyset.buildPage(await query.execute({ employeeId: employee.id, from, to }));
 }

@@ -13,11 +13,13 @@ import {
   lt,
   ne,
   or,
+  type Placeholder,
   type SQL,
   sql,
 } from 'drizzle-orm';
 import { type PgColumn, unionAll } from 'drizzle-orm/pg-core';
 
+import { type Database, definePagedQuery } from '../../data/database';
 import { reassignedShifts } from '../../models/reassignedShifts';
 import { shiftChanges } from '../../models/shiftChanges';
 import { shifts } from '../../models/shifts';
@@ -37,45 +39,62 @@ const ownShiftKeyset = defineKeyset({
   schema: cursorSchema,
 });
 
-function isWithinInterval(column: PgColumn, { start, end }: Interval): SQL | undefined {
+function isWithinInterval(
+  column: PgColumn,
+  { start, end }: Record<keyof Interval, string | Placeholder>,
+): SQL | undefined {
   return and(gte(column, start), lt(column, end));
 }
 
-/** Selects from the shifts on the caller's roster. One that was reassigned reads as cancelled. */
-async function selectOwnShifts(
-  { database, employee }: EmployeeContext,
-  condition: SQL,
-  cursor?: string,
-): Promise<Page<Shift>> {
-  const rows = await database
-    .select({ shift: shifts, reassignedShift: reassignedShifts, change: shiftChanges })
-    .from(shifts)
-    .leftJoin(
-      reassignedShifts,
-      and(eq(reassignedShifts.shiftId, shifts.id), eq(reassignedShifts.employeeId, employee.id)),
-    )
-    .leftJoin(
-      shiftChanges,
-      and(eq(shiftChanges.shiftId, shifts.id), eq(shiftChanges.employeeId, employee.id)),
-    )
-    .where(
-      and(
-        or(eq(shifts.employeeId, employee.id), isNotNull(reassignedShifts.shiftId)),
-        condition,
-        ownShiftKeyset.isAfterCursor(cursor),
-      ),
-    )
-    .orderBy(...ownShiftKeyset.orderBy)
-    .limit(ownShiftKeyset.limit);
+const callerId = sql.placeholder('callerId');
 
-  return ownShiftKeyset.buildPage(
-    rows.map(({ shift, reassignedShift, change }): Shift => ({
-      ...shift,
-      ...reassignedShift,
-      status: reassignedShift ? 'cancelled' : shift.status,
-      unacknowledgedChange: change ?? undefined,
-    })),
+type OwnShiftQuery = (
+  context: EmployeeContext,
+  parameters: PageQuery & Partial<Interval & { shiftId: string }>,
+) => Promise<Page<Shift>>;
+
+/** Selects from the shifts on the caller's roster. One that was reassigned reads as cancelled. */
+function defineOwnShiftQuery(
+  name: string,
+  buildCondition: (database: Database) => SQL,
+): OwnShiftQuery {
+  const selectRows = definePagedQuery(name, (database, cursor) =>
+    database
+      .select({ shift: shifts, reassignedShift: reassignedShifts, change: shiftChanges })
+      .from(shifts)
+      .leftJoin(
+        reassignedShifts,
+        and(eq(reassignedShifts.shiftId, shifts.id), eq(reassignedShifts.employeeId, callerId)),
+      )
+      .leftJoin(
+        shiftChanges,
+        and(eq(shiftChanges.shiftId, shifts.id), eq(shiftChanges.employeeId, callerId)),
+      )
+      .where(
+        and(
+          or(eq(shifts.employeeId, callerId), isNotNull(reassignedShifts.shiftId)),
+          buildCondition(database),
+          ownShiftKeyset.isAfterCursor(cursor),
+        ),
+      )
+      .orderBy(...ownShiftKeyset.orderBy)
+      .limit(ownShiftKeyset.limit),
   );
+
+  return async ({ database, employee }, { cursor, ...parameters }) => {
+    const rows = await selectRows(database, cursor).execute({
+      ...parameters,
+      callerId: employee.id,
+    });
+    return ownShiftKeyset.buildPage(
+      rows.map(({ shift, reassignedShift, change }): Shift => ({
+        ...shift,
+        ...reassignedShift,
+        status: reassignedShift ? 'cancelled' : shift.status,
+        unacknowledgedChange: change ?? undefined,
+      })),
+    );
+  };
 }
 
 /** Selects the shifts that the caller can request: open, and within their employment. */
@@ -106,40 +125,52 @@ async function selectAvailableShifts(
   return shiftKeyset.buildPage(rows);
 }
 
-/** Lists the caller's shifts, or the available ones, that start on a business date in the range. */
-export function listShifts(context: EmployeeContext, query: ShiftQuery): Promise<Page<Shift>> {
-  const { database, employee, business } = context;
-  const interval = toInstantRange(query, business.timezone);
-  if (query.available) return selectAvailableShifts(context, interval, query.cursor);
-
+const selectShiftsInInterval = defineOwnShiftQuery('select_own_shifts', (database) => {
+  const interval = { start: sql.placeholder('start'), end: sql.placeholder('end') };
   // A union, unlike an `or` across the join, lets each table use its index.
   const shiftIds = unionAll(
     database
       .select({ id: shifts.id })
       .from(shifts)
-      .where(and(eq(shifts.employeeId, employee.id), isWithinInterval(shifts.start, interval))),
+      .where(and(eq(shifts.employeeId, callerId), isWithinInterval(shifts.start, interval))),
     database
       .select({ id: reassignedShifts.shiftId })
       .from(reassignedShifts)
       .where(
         and(
-          eq(reassignedShifts.employeeId, employee.id),
+          eq(reassignedShifts.employeeId, callerId),
           isWithinInterval(reassignedShifts.start, interval),
         ),
       ),
   );
-  return selectOwnShifts(context, inArray(shifts.id, shiftIds), query.cursor);
+  return inArray(shifts.id, shiftIds);
+});
+
+const selectChangedShifts = defineOwnShiftQuery('select_changed_shifts', () =>
+  isNotNull(shiftChanges.id),
+);
+
+const selectShiftById = defineOwnShiftQuery('select_own_shift', () =>
+  eq(shifts.id, sql.placeholder('shiftId')),
+);
+
+/** Lists the caller's shifts, or the available ones, that start on a business date in the range. */
+export function listShifts(context: EmployeeContext, query: ShiftQuery): Promise<Page<Shift>> {
+  const interval = toInstantRange(query, context.business.timezone);
+  return query.available
+    ? selectAvailableShifts(context, interval, query.cursor)
+    : selectShiftsInInterval(context, { ...interval, cursor: query.cursor });
 }
 
 export function listChangedShifts(
   context: EmployeeContext,
   { cursor }: PageQuery,
 ): Promise<Page<Shift>> {
-  return selectOwnShifts(context, isNotNull(shiftChanges.id), cursor);
+  return selectChangedShifts(context, { cursor });
 }
 
 export async function getShift(context: EmployeeContext, shiftId: string): Promise<Shift> {
-  const [shift] = (await selectOwnShifts(context, eq(shifts.id, shiftId))).items;
+  const [shift] = (await selectShiftById(context, { shiftId })).items;
   if (!shift) throw new NotFoundError('Shift', shiftId);
   return shift;
 }

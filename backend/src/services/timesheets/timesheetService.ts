@@ -5,8 +5,9 @@ import {
   timesheetSchema,
 } from '@shiftlark/domain/schemas/timesheet';
 import { listCurrentReviewReasons } from '@shiftlark/domain/timesheetReview';
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 
+import { definePagedQuery } from '../../data/database';
 import { timesheets } from '../../models/timesheets';
 import { getAccessibleEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
@@ -18,23 +19,28 @@ const timesheetKeyset = defineKeyset({
   schema: timesheetSchema.pick({ date: true }),
 });
 
-export async function listTimesheets(
-  context: EmployeeContext,
-  query: EmployeeRangeQuery,
-): Promise<Page<Timesheet>> {
-  const employee = await getAccessibleEmployee(context, query.employeeId);
-  const rows = await context.database
+const selectTimesheets = definePagedQuery('select_timesheets', (database, cursor) =>
+  database
     .select()
     .from(timesheets)
     .where(
       and(
-        eq(timesheets.employeeId, employee.id),
-        between(timesheets.date, query.from, query.to),
-        timesheetKeyset.isAfterCursor(query.cursor),
+        eq(timesheets.employeeId, sql.placeholder('employeeId')),
+        between(timesheets.date, sql.placeholder('from'), sql.placeholder('to')),
+        timesheetKeyset.isAfterCursor(cursor),
       ),
     )
     .orderBy(...timesheetKeyset.orderBy)
-    .limit(timesheetKeyset.limit);
+    .limit(timesheetKeyset.limit),
+);
+
+export async function listTimesheets(
+  context: EmployeeContext,
+  { employeeId, from, to, cursor }: EmployeeRangeQuery,
+): Promise<Page<Timesheet>> {
+  const employee = await getAccessibleEmployee(context, employeeId);
+  const query = selectTimesheets(context.database, cursor);
+  const rows = await query.execute({ employeeId: employee.id, from, to });
   return timesheetKeyset.buildPage(
     rows.map((row) => ({
       ...row,

@@ -3,9 +3,9 @@ import { includeAdjacentDates } from '@shiftlark/domain/correction';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
 import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
 import type { TimesheetSources } from '@shiftlark/domain/timesheet';
-import { and, between, eq, gte, lt } from 'drizzle-orm';
+import { and, between, eq, gte, lt, sql } from 'drizzle-orm';
 
-import type { Database } from '../../data/database';
+import { type Database, definePreparedQuery } from '../../data/database';
 import { type ClockEventRow, clockEvents } from '../../models/clockEvents';
 import { shifts } from '../../models/shifts';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
@@ -27,42 +27,51 @@ export function findClockEvents(
     .where(and(eq(clockEvents.employeeId, employeeId), between(clockEvents.date, from, to)));
 }
 
+const selectCorrections = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(timesheetCorrections)
+    .where(
+      and(
+        eq(timesheetCorrections.employeeId, sql.placeholder('employeeId')),
+        between(timesheetCorrections.date, sql.placeholder('from'), sql.placeholder('to')),
+      ),
+    )
+    .orderBy(timesheetCorrections.sequenceNumber)
+    .prepare('select_corrections'),
+);
+
 /** Oldest first. */
 export function findCorrections(
   database: Database,
   employeeId: string,
   { from, to }: DateRange,
 ): Promise<Correction[]> {
-  return database
-    .select()
-    .from(timesheetCorrections)
+  return selectCorrections(database).execute({ employeeId, from, to });
+}
+
+const selectRosteredShifts = definePreparedQuery((database) =>
+  database
+    .select({ id: shifts.id, start: shifts.start, end: shifts.end })
+    .from(shifts)
     .where(
       and(
-        eq(timesheetCorrections.employeeId, employeeId),
-        between(timesheetCorrections.date, from, to),
+        eq(shifts.employeeId, sql.placeholder('employeeId')),
+        eq(shifts.status, 'rostered'),
+        gte(shifts.start, sql.placeholder('start')),
+        lt(shifts.start, sql.placeholder('end')),
       ),
     )
-    .orderBy(timesheetCorrections.sequenceNumber);
-}
+    .orderBy(shifts.start)
+    .prepare('select_rostered_shifts'),
+);
 
 export function findRosteredShifts(
   database: Database,
   { employeeId, timezone }: TimesheetScope,
   range: DateRange,
 ): Promise<RosteredShift[]> {
-  const { start, end } = toInstantRange(range, timezone);
-  return database
-    .select({ id: shifts.id, start: shifts.start, end: shifts.end })
-    .from(shifts)
-    .where(
-      and(
-        eq(shifts.employeeId, employeeId),
-        eq(shifts.status, 'rostered'),
-        gte(shifts.start, start),
-        lt(shifts.start, end),
-      ),
-    )
-    .orderBy(shifts.start);
+  return selectRosteredShifts(database).execute({ employeeId, ...toInstantRange(range, timezone) });
 }
 
 /** Loads the corrections and shifts that the timesheets of `range` depend on. */
