@@ -33,7 +33,7 @@ export function ClockedHoursScreen({
         <EmptyState
           icon="clipboard-text-clock-outline"
           title="No timesheets in this pay period"
-          message="Only the days that you clock in Shiftlark appear here."
+          message="Only days with a clock on in Shiftlark appear here."
         />
       )}
       {isDownloaded && clockedDays.length > 0 && (
