@@ -81,7 +81,7 @@ describe.each(ROUTE_TABLE.map((row) => [row.route, row]))('%s', (_route, row) =>
       const responses = await sendAsCallers(sendRequest, allowedNames);
 
       const markedResponses = pickBy(responses, ({ body }) =>
-        JSON.stringify(body)?.includes(marker),
+        JSON.stringify(body).includes(marker),
       );
       expect(Object.keys(markedResponses)).toEqual(row.visibleTo);
     });

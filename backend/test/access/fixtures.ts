@@ -19,6 +19,16 @@ function buildPath(pattern, { params = {}, query = {}, cursor }) {
   return `${path}?${searchParams}`;
 }
 
+/** Unlike `ApiClient`, also reads a response that is not JSON. */
+async function fetchResponse(url, method, token, body) {
+  const headers = new Headers();
+  if (token) headers.set('authorization', `Bearer ${token}`);
+  if (body !== undefined) headers.set('content-type', 'application/json');
+  const response = await fetch(url, { method, headers, body: JSON.stringify(body) });
+  const isJson = response.headers.get('content-type')?.startsWith('application/json');
+  return { status: response.status, body: await (isJson ? response.json() : response.text()) };
+}
+
 /** A file has its own database, so that any changed row is the doing of the request under test. */
 export const it = test.extend({
   api: [
@@ -42,8 +52,8 @@ export const it = test.extend({
       await use(async (callerName, row, editRequest = (request) => request) => {
         const [method, pattern] = row.route.split(' ');
         const request = editRequest(structuredClone(row.buildRequest?.(records) ?? {}));
-        const send = callers[callerName][method.toLowerCase()];
-        const response = await send(buildPath(pattern, request), request.body);
+        const url = api.url + buildPath(pattern, request);
+        const response = await fetchResponse(url, method, callers[callerName].token, request.body);
         return { ...response, changedTables: await snapshot.restore() };
       });
     },

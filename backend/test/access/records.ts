@@ -47,8 +47,8 @@ export async function createCallers(api) {
     colleague: await createTestEmployee(business),
     manager: await createTestEmployee(business, { role: 'manager' }),
     otherManager: await createTestEmployee(otherBusiness, { role: 'manager' }),
-    connector: business.connector,
-    otherConnector: otherBusiness.connector,
+    connector: { ...business.connector, token: business.connectorKey },
+    otherConnector: { ...otherBusiness.connector, token: otherBusiness.connectorKey },
   };
 }
 
