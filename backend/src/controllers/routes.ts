@@ -1,10 +1,12 @@
 import type { Api } from '../http/api';
 import { registerAuthRoutes } from './authController';
 import { registerBusinessRoutes } from './businessController';
+import { registerCalendarRoutes } from './calendarController';
 import { registerClockEventRoutes } from './clockEventController';
 import { registerCorrectionRoutes } from './correctionController';
 import { registerDetailChangeRoutes } from './detailChangeController';
 import { registerEmployeeRoutes } from './employeeController';
+import { registerExportRoutes } from './exportController';
 import { registerHealthRoutes } from './healthController';
 import { registerLeaveBalanceRoutes } from './leaveBalanceController';
 import { registerLeaveBlockRoutes } from './leaveBlockController';
@@ -21,10 +23,12 @@ import { registerTimesheetRoutes } from './timesheetController';
 export function registerRoutes(api: Api): void {
   registerAuthRoutes(api);
   registerBusinessRoutes(api);
+  registerCalendarRoutes(api);
   registerClockEventRoutes(api);
   registerCorrectionRoutes(api);
   registerDetailChangeRoutes(api);
   registerEmployeeRoutes(api);
+  registerExportRoutes(api);
   registerHealthRoutes(api);
   registerLeaveBalanceRoutes(api);
   registerLeaveBlockRoutes(api);

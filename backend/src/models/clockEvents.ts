@@ -28,6 +28,11 @@ export function isAwaitingManager(
   return sql`${table.reviewedAt} is null and (${table.syncState} = 'rejected' or ${table.isLocationMocked})`;
 }
 
+/** Matches an accepted event that is in no export batch yet. A partial index holds them. */
+export function isAwaitingExport(table: Record<'isExported' | 'syncState', SQLWrapper>): SQL {
+  return sql`not ${table.isExported} and ${table.syncState} = 'synced'`;
+}
+
 export const clockEvents = pgTable(
   'clock_events',
   {
@@ -64,6 +69,7 @@ export const clockEvents = pgTable(
     index('clock_events_awaiting_manager_index')
       .on(table.employeeId, table.date)
       .where(isAwaitingManager(table)),
+    index('clock_events_awaiting_export_index').on(table.employeeId).where(isAwaitingExport(table)),
     // A second auto_break would deduct the default break twice.
     uniqueIndex('clock_events_auto_break_unique')
       .on(table.employeeId, table.date)

@@ -4,6 +4,7 @@ import { bigint, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-
 
 import { instant } from './columns';
 import { employees } from './employees';
+import { exportFlagColumns } from './exportFlag';
 
 export const detailChanges = pgTable(
   'detail_changes',
@@ -19,6 +20,7 @@ export const detailChanges = pgTable(
     reason: text(),
     createdAt: instant().notNull(),
     decidedAt: instant(),
+    ...exportFlagColumns,
   },
   (table) => [
     index().on(table.employeeId, table.sequenceNumber),
@@ -26,5 +28,8 @@ export const detailChanges = pgTable(
     uniqueIndex('detail_changes_pending_unique')
       .on(table.employeeId)
       .where(sql`${table.status} = 'pending'`),
+    index('detail_changes_unexported_index')
+      .on(table.employeeId)
+      .where(sql`not ${table.isExported}`),
   ],
 );

@@ -7,6 +7,7 @@ import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-c
 
 import { instant } from './columns';
 import { employees } from './employees';
+import { exportFlagColumns } from './exportFlag';
 import { shifts } from './shifts';
 
 export const shiftRequests = pgTable(
@@ -23,6 +24,7 @@ export const shiftRequests = pgTable(
     /** The shift as it was at `createdAt`. */
     requestedShift: jsonb().$type<OwnShiftRequest['shift']>().notNull(),
     createdAt: instant().notNull(),
+    ...exportFlagColumns,
   },
   (table) => [
     // A double tap or a retry must not store a second pending request.
@@ -31,6 +33,9 @@ export const shiftRequests = pgTable(
       .where(sql`${table.status} = 'pending'`),
     index().on(table.shiftId),
     index().on(table.employeeId, table.createdAt),
+    index('shift_requests_unexported_index')
+      .on(table.employeeId)
+      .where(sql`not ${table.isExported}`),
   ],
 );
 

@@ -1,10 +1,17 @@
 import { type PublishedShift, SHIFT_STATUSES } from '@shiftlark/domain/schemas/shift';
-import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { businesses } from './businesses';
 import { instant } from './columns';
 import { employees } from './employees';
+
+/** Matches a posted shift whose current values are in no export batch. A partial index holds them. */
+export function isUnexportedPostedShift(
+  table: Record<'externalId' | 'isExported', SQLWrapper>,
+): SQL {
+  return sql`${table.externalId} is null and not ${table.isExported}`;
+}
 
 export const shifts = pgTable(
   'shifts',
@@ -25,6 +32,8 @@ export const shifts = pgTable(
     status: text({ enum: SHIFT_STATUSES }).notNull(),
     /** The desktop system's last values. A publish applies only the fields that differ from them. */
     lastPublished: jsonb().$type<PublishedShift>(),
+    /** `saveShiftTransitions` clears it. Only posted shifts are exported. */
+    isExported: boolean().notNull().default(false),
   },
   (table) => [
     // The desktop system identifies a shift by externalId alone.
@@ -35,6 +44,7 @@ export const shifts = pgTable(
     index('shifts_unfilled_index')
       .on(table.businessId, table.start)
       .where(sql`${table.employeeId} is null`),
+    index('shifts_unexported_index').on(table.businessId).where(isUnexportedPostedShift(table)),
     index('shifts_posted_index')
       .on(table.businessId, table.end)
       .where(sql`${table.externalId} is null`),

@@ -50,6 +50,9 @@ export const timesheets = pgTable(
     index('timesheets_overdue_index')
       .on(table.clockOffOverdueAt)
       .where(sql`${table.clockOffOverdueAt} is not null`),
+    index('timesheets_unexported_index')
+      .on(table.employeeId, table.date)
+      .where(sql`${table.status} <> 'exported'`),
     check('timesheets_worked_minutes_check', sql`${table.workedMinutes} >= 0`),
   ],
 );

@@ -160,7 +160,17 @@ describe('POST /connector/detail-changes/:id/decision', () => {
     ]);
   });
 
-  it('answers 409 once decided', async ({ connector, employee }) => {
+  it('changes nothing when a decision is repeated', async ({ connector, employee }) => {
+    const change = await decideAddressChange(employee, { status: 'accepted' });
+    await publishFields(employee, { address: '3 Newer St' });
+
+    const response = await postDecision(connector, change, { status: 'accepted' });
+
+    expect(response).toMatchObject({ status: 200, body: change });
+    expect(await getProfile(employee)).toMatchObject({ address: '3 Newer St' });
+  });
+
+  it('answers 409 to the opposite decision', async ({ connector, employee }) => {
     const change = await decideAddressChange(employee, { status: 'rejected' });
 
     const response = await postDecision(connector, change, { status: 'accepted' });

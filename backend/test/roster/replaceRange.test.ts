@@ -46,6 +46,14 @@ describe('replaceRange', () => {
     expect(await listUpcomingShifts(employee)).toMatchObject([{ status: 'rostered' }]);
   });
 
+  it('matches a location in any letter case', async ({ connector, employee }) => {
+    await publishUpcomingShift(connector, employee);
+
+    await publishShifts(connector, [], { ...RANGE, locations: ['HARBOUR st'] });
+
+    expect(await listUpcomingShifts(employee)).toMatchObject([{ status: 'cancelled' }]);
+  });
+
   it('keeps a shift that a manager posted', async ({ connector, manager }) => {
     await postShift(manager);
 

@@ -76,7 +76,8 @@ CREATE TABLE "detail_changes" (
 	"status" text NOT NULL,
 	"reason" text,
 	"created_at" timestamp with time zone NOT NULL,
-	"decided_at" timestamp with time zone
+	"decided_at" timestamp with time zone,
+	"is_exported" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "employees" (
@@ -98,6 +99,14 @@ CREATE TABLE "employees" (
 	"push_token" text,
 	"disabled_notification_types" text[] NOT NULL,
 	"last_published" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "export_batches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"acknowledged_at" timestamp with time zone,
+	"content" json
 );
 --> statement-breakpoint
 CREATE TABLE "leave_balances" (
@@ -207,7 +216,8 @@ CREATE TABLE "shift_requests" (
 	"employee_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"requested_shift" jsonb NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	"is_exported" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "shifts" (
@@ -222,7 +232,8 @@ CREATE TABLE "shifts" (
 	"notes" text NOT NULL,
 	"changed_at" timestamp with time zone,
 	"status" text NOT NULL,
-	"last_published" jsonb
+	"last_published" jsonb,
+	"is_exported" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "timesheet_corrections" (
@@ -239,6 +250,16 @@ CREATE TABLE "timesheet_corrections" (
 	"decided_at" timestamp with time zone,
 	"decided_by_name" text,
 	"decision_reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "timesheet_revisions" (
+	"timesheet_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"worked_minutes" integer NOT NULL,
+	"break_minutes" integer NOT NULL,
+	"work_periods" jsonb NOT NULL,
+	CONSTRAINT "timesheet_revisions_pk" PRIMARY KEY("timesheet_id","revision")
 );
 --> statement-breakpoint
 CREATE TABLE "timesheets" (
@@ -264,6 +285,7 @@ ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_shift_id_shifts_id_fk" F
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "detail_changes" ADD CONSTRAINT "detail_changes_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_batches" ADD CONSTRAINT "export_batches_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_balances" ADD CONSTRAINT "leave_balances_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_blocks" ADD CONSTRAINT "leave_blocks_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_blocks" ADD CONSTRAINT "leave_blocks_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -286,20 +308,25 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIG
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheet_corrections" ADD CONSTRAINT "timesheet_corrections_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheet_corrections" ADD CONSTRAINT "timesheet_corrections_created_by_id_employees_id_fk" FOREIGN KEY ("created_by_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timesheet_revisions" ADD CONSTRAINT "timesheet_revisions_timesheet_id_timesheets_id_fk" FOREIGN KEY ("timesheet_id") REFERENCES "public"."timesheets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timesheet_revisions" ADD CONSTRAINT "timesheet_revisions_batch_id_export_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."export_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheets" ADD CONSTRAINT "timesheets_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_business_id_created_at_index" ON "audit_entries" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "calendar_subscriptions_employee_unique" ON "calendar_subscriptions" USING btree ("employee_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "calendar_subscriptions_token_unique" ON "calendar_subscriptions" USING btree ("token_hash");--> statement-breakpoint
 CREATE INDEX "clock_events_employee_id_date_index" ON "clock_events" USING btree ("employee_id","date");--> statement-breakpoint
 CREATE INDEX "clock_events_awaiting_manager_index" ON "clock_events" USING btree ("employee_id","date") WHERE "clock_events"."reviewed_at" is null and ("clock_events"."sync_state" = 'rejected' or "clock_events"."is_location_mocked");--> statement-breakpoint
+CREATE INDEX "clock_events_awaiting_export_index" ON "clock_events" USING btree ("employee_id") WHERE not "clock_events"."is_exported" and "clock_events"."sync_state" = 'synced';--> statement-breakpoint
 CREATE UNIQUE INDEX "clock_events_auto_break_unique" ON "clock_events" USING btree ("employee_id","date") WHERE "clock_events"."kind" = 'auto_break';--> statement-breakpoint
 CREATE INDEX "credential_failures_account_key_index" ON "credential_failures" USING btree ("account_key");--> statement-breakpoint
 CREATE INDEX "credential_failures_failed_at_index" ON "credential_failures" USING btree ("failed_at");--> statement-breakpoint
 CREATE INDEX "detail_changes_employee_id_sequence_number_index" ON "detail_changes" USING btree ("employee_id","sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "detail_changes_pending_unique" ON "detail_changes" USING btree ("employee_id") WHERE "detail_changes"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "detail_changes_unexported_index" ON "detail_changes" USING btree ("employee_id") WHERE not "detail_changes"."is_exported";--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_external_id_unique" ON "employees" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE INDEX "employees_username_index" ON "employees" USING btree ("business_id",lower("external_id"));--> statement-breakpoint
 CREATE INDEX "employees_email_index" ON "employees" USING btree ("business_id",lower("email"));--> statement-breakpoint
+CREATE UNIQUE INDEX "export_batches_unacknowledged_unique" ON "export_batches" USING btree ("business_id") WHERE "export_batches"."acknowledged_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "leave_blocks_external_id_unique" ON "leave_blocks" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE INDEX "leave_blocks_employee_id_end_index" ON "leave_blocks" USING btree ("employee_id","end");--> statement-breakpoint
 CREATE INDEX "leave_blocks_business_id_start_index" ON "leave_blocks" USING btree ("business_id","start");--> statement-breakpoint
@@ -316,14 +343,18 @@ CREATE INDEX "shift_changes_employee_id_index" ON "shift_changes" USING btree ("
 CREATE UNIQUE INDEX "shift_requests_pending_unique" ON "shift_requests" USING btree ("shift_id","employee_id") WHERE "shift_requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "shift_requests_shift_id_index" ON "shift_requests" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "shift_requests_employee_id_created_at_index" ON "shift_requests" USING btree ("employee_id","created_at");--> statement-breakpoint
+CREATE INDEX "shift_requests_unexported_index" ON "shift_requests" USING btree ("employee_id") WHERE not "shift_requests"."is_exported";--> statement-breakpoint
 CREATE UNIQUE INDEX "shifts_external_id_unique" ON "shifts" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE INDEX "shifts_employee_id_start_index" ON "shifts" USING btree ("employee_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_employee_id_end_index" ON "shifts" USING btree ("employee_id","end");--> statement-breakpoint
 CREATE INDEX "shifts_business_id_start_index" ON "shifts" USING btree ("business_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_unfilled_index" ON "shifts" USING btree ("business_id","start") WHERE "shifts"."employee_id" is null;--> statement-breakpoint
+CREATE INDEX "shifts_unexported_index" ON "shifts" USING btree ("business_id") WHERE "shifts"."external_id" is null and not "shifts"."is_exported";--> statement-breakpoint
 CREATE INDEX "shifts_posted_index" ON "shifts" USING btree ("business_id","end") WHERE "shifts"."external_id" is null;--> statement-breakpoint
 CREATE INDEX "timesheet_corrections_employee_id_date_index" ON "timesheet_corrections" USING btree ("employee_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "timesheet_corrections_pending_unique" ON "timesheet_corrections" USING btree ("employee_id","date") WHERE "timesheet_corrections"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "timesheet_revisions_batch_id_index" ON "timesheet_revisions" USING btree ("batch_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "timesheets_date_unique" ON "timesheets" USING btree ("employee_id","date");--> statement-breakpoint
 CREATE INDEX "timesheets_review_index" ON "timesheets" USING btree ("employee_id","date") WHERE "timesheets"."review_reasons" <> '{}';--> statement-breakpoint
-CREATE INDEX "timesheets_overdue_index" ON "timesheets" USING btree ("clock_off_overdue_at") WHERE "timesheets"."clock_off_overdue_at" is not null;
+CREATE INDEX "timesheets_overdue_index" ON "timesheets" USING btree ("clock_off_overdue_at") WHERE "timesheets"."clock_off_overdue_at" is not null;--> statement-breakpoint
+CREATE INDEX "timesheets_unexported_index" ON "timesheets" USING btree ("employee_id","date") WHERE "timesheets"."status" <> 'exported';

@@ -21,7 +21,7 @@ const NOTIFICATION_TEXTS = {
   },
 };
 
-async function getPendingDetailChange(
+async function getDetailChange(
   transaction: Database,
   businessId: string,
   id: string,
@@ -32,15 +32,13 @@ async function getPendingDetailChange(
     .innerJoin(employees, eq(employees.id, detailChanges.employeeId))
     .where(and(eq(detailChanges.id, id), eq(employees.businessId, businessId)));
   if (!detailChange) throw new NotFoundError('DetailChange', id);
-  if (detailChange.status !== 'pending')
-    throw new ConflictError(
-      'already_decided',
-      `DetailChange ${id} is already ${detailChange.status}`,
-    );
   return detailChange;
 }
 
-/** Leaves the employee's `lastPublished` alone, so a stale publish does not undo an accepted change. */
+/**
+ * Leaves the employee's `lastPublished` alone, so a stale publish does not undo an accepted change.
+ * Repeating a decision changes nothing, so a caller that lost the response can retry.
+ */
 export function decideDetailChange(
   context: BusinessContext,
   id: string,
@@ -49,7 +47,13 @@ export function decideDetailChange(
   const { database, business, now } = context;
   return runInTransaction(database, async (transaction) => {
     await lockBusiness(transaction, business.id);
-    const detailChange = await getPendingDetailChange(transaction, business.id, id);
+    const detailChange = await getDetailChange(transaction, business.id, id);
+    if (detailChange.status === status) return detailChange;
+    if (detailChange.status !== 'pending')
+      throw new ConflictError(
+        'already_decided',
+        `DetailChange ${id} is already ${detailChange.status}`,
+      );
     const { employeeId, fields } = detailChange;
 
     const decision = { status, reason: reason || null, decidedAt: now.toISOString() };

@@ -77,6 +77,7 @@ export function postShift(context: EmployeeContext, input: NewPostedShift): Prom
     changedAt: null,
     status: 'available',
     lastPublished: null,
+    isExported: false,
   };
   return runInRosterTransaction(context, async (transaction) => {
     const [storedShift] = await transaction.select().from(shifts).where(eq(shifts.id, shift.id));

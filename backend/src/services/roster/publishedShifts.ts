@@ -52,6 +52,7 @@ export function applyPublishedShift(
     changedAt: before?.changedAt ?? null,
     status: lastPublished.cancelled ? 'cancelled' : getActiveStatus(employeeId, before),
     lastPublished,
+    isExported: false,
   };
   if (before && isShiftChanged(before, after)) after.changedAt = now.toISOString();
   return { before, after };

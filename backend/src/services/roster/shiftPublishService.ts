@@ -1,7 +1,7 @@
 import { toInstantRange } from '@shiftlark/domain/businessDate';
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
 import type { PublishedShift, ShiftsPublish } from '@shiftlark/domain/schemas/shift';
-import { and, eq, gte, isNotNull, isNull, lt, ne, not } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, isNull, lt, ne, not, type SQL, sql } from 'drizzle-orm';
 import { difference, isEqual, uniq } from 'es-toolkit';
 
 import { isAnyOf } from '../../data/bulkQueries';
@@ -38,6 +38,11 @@ async function loadListedShifts(
   return new Map(storedRows.map((row) => [row.externalId, row]));
 }
 
+/** Ignores letter case. */
+function isAtAnyLocation(locations: string[]): SQL {
+  return sql`lower(${shifts.location}) in (select lower(unnest(${sql.param(locations)}::text[])))`;
+}
+
 /** Loads the published shifts that `replaceRange` covers and that the publish does not list. */
 async function loadUnlistedShifts(
   transaction: Database,
@@ -54,7 +59,7 @@ async function loadUnlistedShifts(
         eq(shifts.businessId, business.id),
         gte(shifts.start, start),
         lt(shifts.start, end),
-        replaceRange.locations && isAnyOf(shifts.location, replaceRange.locations),
+        replaceRange.locations && isAtAnyLocation(replaceRange.locations),
         ne(shifts.status, 'cancelled'),
         isNotNull(shifts.externalId),
         not(isAnyOf(shifts.externalId, listExternalIds(rows))),

@@ -106,6 +106,7 @@ export function requestShift(context: EmployeeContext, shiftId: string): Promise
       status: 'pending',
       requestedShift: pick(shift, ['start', 'end', 'role', 'location']),
       createdAt: now.toISOString(),
+      isExported: false,
     };
     await transaction.insert(shiftRequests).values(request);
     await transaction.update(shifts).set({ status: 'requested' }).where(eq(shifts.id, shiftId));

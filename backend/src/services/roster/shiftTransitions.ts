@@ -50,6 +50,20 @@ function decidePendingRequests(
     .returning({ ...getTableColumns(shiftRequests), start: shifts.start, end: shifts.end });
 }
 
+/** Once the desktop system takes a posted shift over, it decides the requests that are pending. */
+async function queueTakenOverRequests(
+  transaction: Database,
+  edits: ShiftTransition<ShiftRow>[],
+): Promise<void> {
+  const shiftIds = edits
+    .filter(({ before, after }) => before?.externalId === null && after.externalId !== null)
+    .map(({ after }) => after.id);
+  await transaction
+    .update(shiftRequests)
+    .set({ isExported: false })
+    .where(and(isAnyOf(shiftRequests.shiftId, shiftIds), eq(shiftRequests.status, 'pending')));
+}
+
 /**
  * Writes shifts with all that follows from the write: changes to acknowledge, decided requests and
  * notifications. The number of queries does not depend on the number of `transitions`.
@@ -62,7 +76,10 @@ export async function saveShiftTransitions(
   await transaction
     .insert(shifts)
     .select(selectJsonRows(shifts, JSON.stringify(transitions.map(({ after }) => after))))
-    .onConflictDoUpdate({ target: shifts.id, set: buildUpsertAssignments(UPDATED_COLUMNS) });
+    .onConflictDoUpdate({
+      target: shifts.id,
+      set: { ...buildUpsertAssignments(UPDATED_COLUMNS), isExported: false },
+    });
 
   const edits = transitions.filter(({ before }) => before !== undefined);
   await recordReassignments(transaction, edits, context.now);
@@ -71,5 +88,6 @@ export async function saveShiftTransitions(
     transaction,
     edits.map(({ after }) => after.id),
   );
+  await queueTakenOverRequests(transaction, edits);
   await notifyShiftTransitions(transaction, context, transitions, decidedRequests);
 }

@@ -4,12 +4,23 @@ import { listDates } from '@shiftlark/domain/businessDate';
 import { includeAdjacentDates, isActiveCorrection } from '@shiftlark/domain/correction';
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
 import { calculateTimesheet } from '@shiftlark/domain/timesheet';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 
 import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
 import { type Database, definePreparedQuery } from '../../data/database';
+import { timesheetRevisions } from '../../models/timesheetRevisions';
 import { type TimesheetRow, timesheets } from '../../models/timesheets';
 import { findClockEvents, loadTimesheetSources, type TimesheetScope } from './timesheetSources';
+
+export const EMPTY_TOTALS: TimesheetTotals = {
+  workedMinutes: 0,
+  breakMinutes: 0,
+  isDefaultBreak: false,
+  status: 'closed',
+  workPeriods: [],
+  reviewReasons: [],
+  clockOffOverdueAt: null,
+};
 
 const isExportedAndUnchanged = sql`${timesheets.status} = 'exported' and excluded.status = 'closed'
   and (${timesheets.workedMinutes}, ${timesheets.breakMinutes}, ${timesheets.workPeriods})
@@ -36,25 +47,47 @@ const upsertTimesheets = definePreparedQuery((database) =>
     .prepare('upsert_timesheets'),
 );
 
+/** Deletes the timesheets of `dates` that were never exported, and returns the dates of the others. */
+async function deleteUnexportedTimesheets(
+  transaction: Database,
+  employeeId: string,
+  dates: string[],
+): Promise<string[]> {
+  if (dates.length === 0) return [];
+  const isListed = and(eq(timesheets.employeeId, employeeId), isAnyOf(timesheets.date, dates));
+  const revisions = transaction
+    .select()
+    .from(timesheetRevisions)
+    .where(eq(timesheetRevisions.timesheetId, timesheets.id));
+  await transaction.delete(timesheets).where(and(isListed, notExists(revisions)));
+  const remainingRows = await transaction
+    .select({ date: timesheets.date })
+    .from(timesheets)
+    .where(isListed);
+  return remainingRows.map((row) => row.date);
+}
+
 /**
- * The one place that writes a timesheet's totals. Null `totals` delete it. The transaction must hold
- * the lock of `lockEmployee`.
+ * The one place that writes a timesheet's totals. Null `totals` delete it, or empty it if it has been
+ * exported, so that the next export takes its hours back. The transaction must hold the lock of
+ * `lockEmployee`.
  */
 export async function saveTimesheets(
   transaction: Database,
   employeeId: string,
   updates: { date: string; totals: TimesheetTotals | null }[],
 ): Promise<void> {
-  const rows = updates.flatMap(({ date, totals }): TimesheetRow[] =>
-    totals ? [{ id: randomUUID(), employeeId, date, ...totals }] : [],
-  );
-  await upsertTimesheets(transaction).execute({ rowsJson: JSON.stringify(rows) });
-
   const emptyDates = updates.filter(({ totals }) => !totals).map(({ date }) => date);
-  if (emptyDates.length === 0) return;
-  await transaction
-    .delete(timesheets)
-    .where(and(eq(timesheets.employeeId, employeeId), isAnyOf(timesheets.date, emptyDates)));
+  const exportedEmptyDates = await deleteUnexportedTimesheets(transaction, employeeId, emptyDates);
+  const rows = updates
+    .filter(({ date, totals }) => totals !== null || exportedEmptyDates.includes(date))
+    .map(({ date, totals }): TimesheetRow => ({
+      id: randomUUID(),
+      employeeId,
+      date,
+      ...(totals ?? EMPTY_TOTALS),
+    }));
+  await upsertTimesheets(transaction).execute({ rowsJson: JSON.stringify(rows) });
 }
 
 /**

@@ -1,0 +1,64 @@
+import { createPageSchema, dateRangeQuerySchema } from '@shiftlark/domain/schemas/common';
+import {
+  exportBatchSchema,
+  exportedRequestsSchema,
+  exportOptionsSchema,
+  requestLookupSchema,
+} from '@shiftlark/domain/schemas/exportBatch';
+import { timesheetExceptionSchema } from '@shiftlark/domain/schemas/timesheetException';
+import { z } from 'zod';
+
+import type { Api } from '../http/api';
+import { access } from '../http/authorization';
+import { acknowledgeBatch } from '../services/exports/acknowledgementService';
+import { listTimesheetExceptions } from '../services/exports/exceptionService';
+import { getOrCreateBatch } from '../services/exports/exportBatchService';
+import { findRequests } from '../services/exports/requestExport';
+
+export function registerExportRoutes(api: Api): void {
+  api.post('/connector/exports', {
+    config: access.connector,
+    schema: {
+      summary: 'Get the unacknowledged export batch, or a new one; 204 when nothing is new',
+      body: exportOptionsSchema.nullish(),
+      response: { 200: exportBatchSchema, 204: z.undefined() },
+    },
+    handler: async (request, reply) => {
+      const batch = await getOrCreateBatch(request.businessContext, request.body ?? {});
+      return batch ?? reply.code(204).send();
+    },
+  });
+
+  api.post('/connector/exports/:id/ack', {
+    config: access.connector,
+    schema: {
+      summary: 'Acknowledge that an export batch is stored; safe to repeat',
+      params: exportBatchSchema.pick({ id: true }),
+      response: { 204: z.undefined() },
+    },
+    handler: async (request, reply) => {
+      await acknowledgeBatch(request.businessContext, request.params.id);
+      return reply.code(204).send();
+    },
+  });
+
+  api.get('/connector/timesheet-exceptions', {
+    config: access.connector,
+    schema: {
+      summary: 'List the dates whose hours payroll would miss or should check',
+      querystring: dateRangeQuerySchema,
+      response: { 200: createPageSchema(timesheetExceptionSchema) },
+    },
+    handler: (request) => listTimesheetExceptions(request.businessContext, request.query),
+  });
+
+  api.post('/connector/requests/lookup', {
+    config: access.connector,
+    schema: {
+      summary: 'Read requests of any kind by id, as they are now',
+      body: requestLookupSchema,
+      response: { 200: exportedRequestsSchema },
+    },
+    handler: (request) => findRequests(request.businessContext, request.body.ids),
+  });
+}

@@ -1,0 +1,82 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
+
+import { isAnyOf } from '../../data/bulkQueries';
+import { type Database, runInTransaction } from '../../data/database';
+import { employees } from '../../models/employees';
+import { exportBatches } from '../../models/exportBatches';
+import { timesheetRevisions } from '../../models/timesheetRevisions';
+import { timesheets } from '../../models/timesheets';
+import type { BusinessContext } from '../context';
+import { NotFoundError } from '../errors';
+import { lockBusiness } from '../publishing';
+
+/** A locked employee's clock events wait, so each transaction is kept short. */
+const EMPLOYEES_PER_TRANSACTION = 100;
+
+async function listBatchEmployeeIds(database: Database, batchId: string): Promise<string[]> {
+  const rows = await database
+    .selectDistinct({ employeeId: timesheets.employeeId })
+    .from(timesheetRevisions)
+    .innerJoin(timesheets, eq(timesheets.id, timesheetRevisions.timesheetId))
+    .where(eq(timesheetRevisions.batchId, batchId));
+  return rows.map((row) => row.employeeId);
+}
+
+async function markUnchangedTimesheets(
+  transaction: Database,
+  batchId: string,
+  employeeIds: string[],
+): Promise<void> {
+  // The lock of `lockEmployee`, which every write of a timesheet holds.
+  await transaction
+    .select({ id: employees.id })
+    .from(employees)
+    .where(isAnyOf(employees.id, employeeIds))
+    .orderBy(employees.id)
+    .for('no key update');
+  await transaction
+    .update(timesheets)
+    .set({ status: 'exported' })
+    .from(timesheetRevisions)
+    .innerJoin(exportBatches, eq(exportBatches.id, timesheetRevisions.batchId))
+    .where(
+      and(
+        eq(exportBatches.id, batchId),
+        // After a concurrent acknowledgement, a later batch may hold a newer revision.
+        isNull(exportBatches.acknowledgedAt),
+        isAnyOf(timesheets.employeeId, employeeIds),
+        eq(timesheets.id, timesheetRevisions.timesheetId),
+        eq(timesheets.status, 'closed'),
+        eq(timesheets.workedMinutes, timesheetRevisions.workedMinutes),
+        eq(timesheets.breakMinutes, timesheetRevisions.breakMinutes),
+        eq(timesheets.workPeriods, timesheetRevisions.workPeriods),
+      ),
+    );
+}
+
+/** The batch is marked last, so a call that is interrupted is completed by its retry. */
+export async function acknowledgeBatch(
+  { database, business, now }: BusinessContext,
+  batchId: string,
+): Promise<void> {
+  const isBatch = and(eq(exportBatches.id, batchId), eq(exportBatches.businessId, business.id));
+  const [batch] = await database
+    .select({ acknowledgedAt: exportBatches.acknowledgedAt })
+    .from(exportBatches)
+    .where(isBatch);
+  if (!batch) throw new NotFoundError('Export batch', batchId);
+  if (batch.acknowledgedAt) return;
+
+  const batchEmployeeIds = await listBatchEmployeeIds(database, batchId);
+  for (const employeeIds of chunk(batchEmployeeIds, EMPLOYEES_PER_TRANSACTION)) {
+    await runInTransaction(database, async (transaction) => {
+      await lockBusiness(transaction, business.id);
+      await markUnchangedTimesheets(transaction, batchId, employeeIds);
+    });
+  }
+  await database
+    .update(exportBatches)
+    .set({ acknowledgedAt: now.toISOString(), content: null })
+    .where(isBatch);
+}

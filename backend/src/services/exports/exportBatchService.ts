@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ExportBatch, ExportOptions } from '@shiftlark/domain/schemas/exportBatch';
+import { and, eq, isNull } from 'drizzle-orm';
+
+import { type Database, runInTransaction } from '../../data/database';
+import { exportBatches } from '../../models/exportBatches';
+import type { BusinessContext } from '../context';
+import { lockBusiness } from '../publishing';
+import { claimClockEvents } from './clockEventExport';
+import { MAX_BATCH_RECORD_COUNT } from './employeeRecords';
+import { claimPostedShifts } from './postedShiftExport';
+import { claimRequests } from './requestExport';
+import {
+  buildTimesheetRecords,
+  findDueTimesheets,
+  MAX_BATCH_TIMESHEET_COUNT,
+  saveRevisions,
+} from './timesheetExport';
+
+async function createBatch(
+  transaction: Database,
+  { business: { id: businessId }, now }: BusinessContext,
+  { timesheetEndDate }: ExportOptions,
+): Promise<ExportBatch | null> {
+  const dueTimesheets = timesheetEndDate
+    ? await findDueTimesheets(transaction, businessId, timesheetEndDate)
+    : [];
+  const claimedLists = {
+    clockEvents: await claimClockEvents(transaction, businessId),
+    postedShifts: await claimPostedShifts(transaction, businessId),
+    ...(await claimRequests(transaction, businessId)),
+  };
+  const maxListLength = Math.max(...Object.values(claimedLists).map((list) => list.length));
+  if (maxListLength === 0 && dueTimesheets.length === 0) return null;
+
+  const id = randomUUID();
+  const createdAt = now.toISOString();
+  const batch: ExportBatch = {
+    id,
+    createdAt,
+    hasMore:
+      maxListLength === MAX_BATCH_RECORD_COUNT ||
+      dueTimesheets.length === MAX_BATCH_TIMESHEET_COUNT,
+    timesheets: await buildTimesheetRecords(transaction, dueTimesheets),
+    ...claimedLists,
+  };
+  await transaction.insert(exportBatches).values({ id, businessId, createdAt, content: batch });
+  await saveRevisions(transaction, id, dueTimesheets);
+  return batch;
+}
+
+/** Returns the unacknowledged batch whatever `options` say, else a new one, or null if nothing is new. */
+export function getOrCreateBatch(
+  context: BusinessContext,
+  options: ExportOptions,
+): Promise<ExportBatch | null> {
+  const { database, business } = context;
+  return runInTransaction(database, async (transaction) => {
+    await lockBusiness(transaction, business.id);
+    const [unacknowledgedBatch] = await transaction
+      .select({ content: exportBatches.content })
+      .from(exportBatches)
+      .where(and(eq(exportBatches.businessId, business.id), isNull(exportBatches.acknowledgedAt)));
+    return unacknowledgedBatch?.content ?? createBatch(transaction, context, options);
+  });
+}

@@ -1,0 +1,101 @@
+import {
+  type ExportedRequests,
+  REQUEST_LIST_NAMES,
+  type RequestListName,
+} from '@shiftlark/domain/schemas/exportBatch';
+import { and, eq, getTableColumns, isNotNull, not, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import { isAnyOf } from '../../data/bulkQueries';
+import type { Database } from '../../data/database';
+import { detailChanges } from '../../models/detailChanges';
+import { employees } from '../../models/employees';
+import { shiftRequests } from '../../models/shiftRequests';
+import { shifts } from '../../models/shifts';
+import type { BusinessContext } from '../context';
+import {
+  claimEmployeeRecords,
+  EMPLOYEE_REFERENCE_COLUMNS,
+  type EmployeeRecordTable,
+} from './employeeRecords';
+
+type RequestTable = EmployeeRecordTable & { createdAt: PgColumn };
+
+interface RequestSource<Records> {
+  table: RequestTable;
+  /** `condition` refers to `table` and to `employees`. */
+  selectRecords: (database: Database, condition: SQL | undefined) => Promise<Records>;
+}
+
+const REQUEST_SOURCES: { [Name in RequestListName]: RequestSource<ExportedRequests[Name]> } = {
+  detailChanges: {
+    table: detailChanges,
+    selectRecords: (database, condition) =>
+      database
+        .select({ ...getTableColumns(detailChanges), ...EMPLOYEE_REFERENCE_COLUMNS })
+        .from(detailChanges)
+        .innerJoin(employees, eq(employees.id, detailChanges.employeeId))
+        .where(condition)
+        .orderBy(detailChanges.sequenceNumber),
+  },
+  shiftRequests: {
+    table: shiftRequests,
+    selectRecords: (database, condition) =>
+      database
+        .select({
+          ...getTableColumns(shiftRequests),
+          ...EMPLOYEE_REFERENCE_COLUMNS,
+          shiftExternalId: sql<string>`${shifts.externalId}`,
+          shift: {
+            start: shifts.start,
+            end: shifts.end,
+            role: shifts.role,
+            location: shifts.location,
+          },
+        })
+        .from(shiftRequests)
+        .innerJoin(employees, eq(employees.id, shiftRequests.employeeId))
+        .innerJoin(shifts, eq(shifts.id, shiftRequests.shiftId))
+        // A manager decides the requests for a posted shift.
+        .where(and(condition, isNotNull(shifts.externalId)))
+        .orderBy(shiftRequests.createdAt),
+  },
+};
+
+async function collectRequests(
+  database: Database,
+  businessId: string,
+  getIds: (table: RequestTable) => string[] | Promise<string[]>,
+): Promise<ExportedRequests> {
+  const lists: Partial<Record<RequestListName, unknown[]>> = {};
+  for (const listName of REQUEST_LIST_NAMES) {
+    const { table, selectRecords } = REQUEST_SOURCES[listName];
+    const isListed = isAnyOf(table.id, await getIds(table));
+    lists[listName] = await selectRecords(
+      database,
+      and(isListed, eq(employees.businessId, businessId)),
+    );
+  }
+  return lists as ExportedRequests;
+}
+
+export function claimRequests(
+  transaction: Database,
+  businessId: string,
+): Promise<ExportedRequests> {
+  return collectRequests(transaction, businessId, (table) =>
+    claimEmployeeRecords(transaction, businessId, {
+      table,
+      isDue: not(table.isExported),
+      orderBy: table.createdAt,
+    }),
+  );
+}
+
+/** Returns the requests as they are now. An unknown id is left out. */
+export function findRequests(
+  { database, business }: BusinessContext,
+  ids: string[],
+): Promise<ExportedRequests> {
+  return collectRequests(database, business.id, () => ids);
+}

@@ -1,0 +1,123 @@
+import { addCalendarDays, listDates } from '@shiftlark/domain/businessDate';
+import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
+import { describe, expect } from 'vitest';
+
+import { submitCorrection } from '../support/correctionRequests';
+import { syncWorkPeriod } from '../support/exportRequests';
+import { it } from '../support/fixtures';
+import {
+  buildPublishedShift,
+  listItems,
+  publishShifts,
+  publishUpcomingShift,
+} from '../support/rosterRequests';
+
+function listExceptions(connector) {
+  return listItems(connector, '/connector/timesheet-exceptions?from=2027-03-08&to=2027-03-14');
+}
+
+function publishRoster(employee, ...times) {
+  const shifts = times.map(([start, end]) =>
+    buildPublishedShift(employee, { externalId: start, ...buildInterval(start, end) }),
+  );
+  return publishShifts(employee.business.connector, shifts);
+}
+
+describe('GET /connector/timesheet-exceptions', () => {
+  it.for([
+    [['open'], true, { date: '2027-03-10', end: undefined }],
+    [['open', 'missing_clock_off'], true, { end: undefined }],
+    [['long_work_period'], true, { end: '23:30' }],
+    [['mocked_location'], false, { isLocationMocked: true }],
+    [['rejected_event'], false, { date: '2027-03-12' }],
+  ])(
+    'lists %j with isHeldBack %s',
+    async ([reasons, isHeldBack, overrides], { connector, employee }) => {
+      await syncWorkPeriod(employee, overrides);
+
+      expect(await listExceptions(connector)).toMatchObject([
+        { employeeExternalId: employee.externalId, reasons, isHeldBack },
+      ]);
+    },
+  );
+
+  it('lists a rostered shift that was not clocked', async ({ connector, employee }) => {
+    await publishRoster(employee, ['09:00', '17:00']);
+
+    expect(await listExceptions(connector)).toMatchObject([
+      { date: '2027-03-08', reasons: ['not_clocked'] },
+    ]);
+  });
+
+  it('lists the missed half of a split shift', async ({ connector, employee }) => {
+    await publishRoster(employee, ['09:00', '17:00'], ['19:00', '22:00']);
+    await syncWorkPeriod(employee);
+
+    expect(await listExceptions(connector)).toMatchObject([
+      { reasons: ['not_clocked'], isHeldBack: false },
+    ]);
+  });
+
+  it('omits a midnight shift that was clocked on the date before', async ({
+    connector,
+    employee,
+  }) => {
+    await publishRoster(employee, ['00:00', '08:00']);
+    await syncWorkPeriod(employee, { date: '2027-03-07', start: '23:55', end: '08:00' });
+
+    expect(await listExceptions(connector)).toEqual([]);
+  });
+
+  it('omits a shift that has not started', async ({ connector, employee }) => {
+    await publishUpcomingShift(connector, employee);
+
+    expect(await listExceptions(connector)).toEqual([]);
+  });
+
+  it('omits a shift whose date was corrected to no work', async ({
+    connector,
+    employee,
+    manager,
+  }) => {
+    await publishRoster(employee, ['09:00', '17:00']);
+    await submitCorrection(manager, { employeeId: employee.id, times: [] });
+
+    expect(await listExceptions(connector)).toEqual([]);
+  });
+
+  it('omits a date outside the range', async ({ connector, employee }) => {
+    await syncWorkPeriod(employee, { date: '2027-03-07', end: undefined });
+
+    expect(await listExceptions(connector)).toEqual([]);
+  });
+
+  it("omits another business's dates", async ({ connector, otherBusinessManager }) => {
+    await syncWorkPeriod(otherBusinessManager, { end: undefined, isLocationMocked: true });
+
+    expect(await listExceptions(connector)).toEqual([]);
+  });
+
+  it('continues after 5,000 dates with nextCursor', async ({ connector }) => {
+    const range = { from: '2026-01-01', to: addCalendarDays('2026-01-01', 50) };
+    const employees = Array.from({ length: 100 }, (_, index) => ({
+      externalId: `E${index}`,
+      firstName: 'Priya',
+      lastName: 'Nair',
+    }));
+    await connector.put('/connector/employees', { employees });
+    const shifts = listDates(range).flatMap((date) => {
+      const shift = buildPublishedShift(null, buildInterval('09:00', '17:00', date));
+      return employees.map(({ externalId }) => ({
+        ...shift,
+        externalId: date + externalId,
+        employeeExternalId: externalId,
+      }));
+    });
+    await publishShifts(connector, shifts);
+    const path = `/connector/timesheet-exceptions?from=${range.from}&to=${range.to}`;
+
+    const { body: firstPage } = await connector.get(path);
+
+    expect(await listItems(connector, `${path}&cursor=${firstPage.nextCursor}`)).toHaveLength(100);
+  });
+});

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+
+import { clockEventSchema } from './clockEvent';
+import { dateSchema, idSchema, instantSchema, MAX_PUBLISH_ROW_COUNT } from './common';
+import { detailChangeSchema } from './detailChange';
+import { shiftDetailsSchema, shiftSchema } from './shift';
+import { shiftRequestSchema } from './shiftRequest';
+
+/** Names the employee of a record that goes to the desktop system. */
+export const employeeReferenceSchema = z.object({
+  employeeExternalId: z.string(),
+  firstName: z.string(),
+  lastName: z.string(),
+});
+export type EmployeeReference = z.infer<typeof employeeReferenceSchema>;
+
+const exportedClockEventSchema = clockEventSchema
+  .omit({ syncState: true, rejectionReason: true, deviceId: true, reviewedAt: true })
+  .extend(employeeReferenceSchema.shape);
+export type ExportedClockEvent = z.infer<typeof exportedClockEventSchema>;
+
+const exportedWorkPeriodSchema = z.object({
+  start: instantSchema,
+  end: instantSchema,
+  /** Includes this work period's share of the default break. */
+  breakMinutes: z.int(),
+  /** Null, like `location`, for work outside a rostered shift. */
+  role: z.string().nullable(),
+  location: z.string().nullable(),
+});
+export type ExportedWorkPeriod = z.infer<typeof exportedWorkPeriodSchema>;
+
+const exportedTimesheetSchema = employeeReferenceSchema.extend({
+  id: idSchema,
+  date: dateSchema,
+  /** 1 for the first export. */
+  revision: z.int(),
+  workedMinutes: z.int(),
+  breakMinutes: z.int(),
+  isDefaultBreak: z.boolean(),
+  /** The change in `workedMinutes` since the previous revision. */
+  deltaMinutes: z.int(),
+  workPeriods: z.array(exportedWorkPeriodSchema),
+});
+export type ExportedTimesheet = z.infer<typeof exportedTimesheetSchema>;
+
+const exportedDetailChangeSchema = detailChangeSchema.extend(employeeReferenceSchema.shape);
+export type ExportedDetailChange = z.infer<typeof exportedDetailChangeSchema>;
+
+const exportedShiftRequestSchema = shiftRequestSchema.extend({
+  ...employeeReferenceSchema.shape,
+  shiftExternalId: z.string(),
+  shift: shiftDetailsSchema.omit({ notes: true }),
+});
+export type ExportedShiftRequest = z.infer<typeof exportedShiftRequestSchema>;
+
+const exportedPostedShiftSchema = shiftDetailsSchema.extend({
+  id: idSchema,
+  employeeExternalId: z.string().nullable(),
+  status: shiftSchema.shape.status,
+});
+export type ExportedPostedShift = z.infer<typeof exportedPostedShiftSchema>;
+
+/** One list for each kind of request that the desktop system decides. */
+export const exportedRequestsSchema = z.object({
+  detailChanges: z.array(exportedDetailChangeSchema),
+  shiftRequests: z.array(exportedShiftRequestSchema),
+});
+export type ExportedRequests = z.infer<typeof exportedRequestsSchema>;
+export type RequestListName = keyof ExportedRequests;
+export const REQUEST_LIST_NAMES = exportedRequestsSchema.keyof().options;
+
+export const requestLookupSchema = z.object({ ids: z.array(idSchema).max(MAX_PUBLISH_ROW_COUNT) });
+
+export const exportBatchSchema = z.object({
+  id: idSchema,
+  createdAt: instantSchema,
+  /** Whether a list reached its size limit, so that records may be waiting for the next batch. */
+  hasMore: z.boolean(),
+  clockEvents: z.array(exportedClockEventSchema),
+  timesheets: z.array(exportedTimesheetSchema),
+  ...exportedRequestsSchema.shape,
+  postedShifts: z.array(exportedPostedShiftSchema),
+});
+export type ExportBatch = z.infer<typeof exportBatchSchema>;
+
+export const exportOptionsSchema = z.object({ timesheetEndDate: dateSchema.nullish() });
+export type ExportOptions = z.infer<typeof exportOptionsSchema>;
