@@ -8,6 +8,11 @@ export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof Error && 'code' in error && codes.includes(String(error.code));
 }
 
+/** Windows reports a file that another program has open with any of these codes. */
+export function isLockedFileError(error: unknown): boolean {
+  return hasErrorCode(error, 'EBUSY', 'EPERM', 'EACCES');
+}
+
 /** Rethrows an error that is a defect in the connector, so that its stack trace is printed. */
 export function describeFailure(error: unknown): string {
   if (error instanceof ConnectorError) return error.message;

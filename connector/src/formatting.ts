@@ -1,3 +1,5 @@
+import type { DateRange } from '@shiftlark/domain/businessDate';
+
 export function formatNumber(value: number): string {
   return value.toLocaleString('en');
 }
@@ -14,4 +16,8 @@ export function formatList(items: readonly string[], type: Intl.ListFormatType):
 /** Names the month, so that the result cannot be misread in any country: `8 Mar 2027`. */
 export function formatDate(date: string): string {
   return new Date(date).toLocaleDateString('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
+}
+
+export function formatDateRange({ from, to }: DateRange): string {
+  return `${formatDate(from)} to ${formatDate(to)}`;
 }

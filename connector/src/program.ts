@@ -1,5 +1,6 @@
 import { Command, CommanderError } from 'commander';
 
+import { runExport } from './commands/export';
 import { runInit } from './commands/init';
 import { runInvite } from './commands/invite';
 import { runSync } from './commands/sync';
@@ -34,11 +35,19 @@ export async function runProgram(commandArguments: string[], host: Host): Promis
   );
 
   addCommand('sync', runSync)
-    .description('Publishes the files in the inbox')
+    .description(
+      'Publishes the inbox, then writes new requests, posted shifts and clock events to the outbox',
+    )
     .option('--watch', 'keep running, and look again every 30 seconds')
     .option('--dry-run', 'only report what would be added, changed and cancelled')
     .option('--allow-mass-cancel', 'accept a file that cancels most shifts or leave in its dates')
     .option('--amend-pay-slips', 'accept a file without a Pay run ID that changes published slips');
+
+  addCommand('export', runExport)
+    .description('Pay day: writes the hours that payroll has not had yet, and lists the exceptions')
+    .requiredOption('--from <date>', 'the first day of the pay period, such as 2027-03-08')
+    .requiredOption('--to <date>', 'the last day of the pay period')
+    .option('--dry-run', 'only list the exceptions');
 
   addCommand('invite', runInvite)
     .description('Writes a printable page of activation codes for everyone who has not activated')

@@ -2,16 +2,8 @@ import { cpSync } from 'node:fs';
 
 import { describe, expect } from 'vitest';
 
-import { runScript } from '../../dev/harness/runScript';
 import { EMPLOYEES_FILE } from './support/employeeFiles';
 import { it } from './support/fixtures';
-
-function runProcess(computer, ...commandArguments) {
-  return runScript('connector/src/main.ts', commandArguments, {
-    ...computer.environment,
-    INIT_CWD: computer.directory,
-  });
-}
 
 describe('init', () => {
   it('writes templates and a connector.json that sync accepts', async ({ computer }) => {
@@ -25,6 +17,7 @@ describe('init', () => {
       'employees.csv',
       'leave.csv',
       'payslips.csv',
+      'requests.csv',
       'roster.csv',
     ]);
   });
@@ -49,7 +42,7 @@ describe('init', () => {
 
 describe('the connector process', () => {
   it('resolves --directory from where npm was started', async ({ computer }) => {
-    await runProcess(computer, 'init', '--directory', 'link');
+    await computer.runProcess(['init', '--directory', 'link']);
 
     expect(computer.listFiles('link')).toEqual([
       'connector.json',
@@ -64,7 +57,7 @@ describe('the connector process', () => {
   it('exits with 1 when a file fails', async ({ computer }) => {
     computer.writeFile('inbox/roster.xlsx', '');
 
-    expect(await runProcess(computer, 'sync')).toMatchObject({
+    expect(await computer.runProcess(['sync'])).toMatchObject({
       exitCode: 1,
       stdout: expect.stringContaining('This is a workbook'),
     });
@@ -73,7 +66,10 @@ describe('the connector process', () => {
   it('processes a file once when two runs start together', async ({ computer }) => {
     computer.writeFile('inbox/employees.csv', EMPLOYEES_FILE);
 
-    const results = await Promise.all([runProcess(computer, 'sync'), runProcess(computer, 'sync')]);
+    const results = await Promise.all([
+      computer.runProcess(['sync']),
+      computer.runProcess(['sync']),
+    ]);
 
     expect(results).toMatchObject([{ exitCode: 0 }, { exitCode: 0 }]);
     expect(results.filter(({ stdout }) => stdout.includes('employees.csv'))).toHaveLength(1);

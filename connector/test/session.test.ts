@@ -1,11 +1,16 @@
 import { appendFileSync, mkdirSync, utimesSync } from 'node:fs';
+import { rename } from 'node:fs/promises';
 
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
+import { requestAddressChange } from '../../backend/test/support/exportRequests';
 import { ConnectorError } from '../src/errors';
 import { EMPLOYEES_FILE, EMPLOYEES_HEADER, listEmployees } from './support/employeeFiles';
 import { it } from './support/fixtures';
+import { importOutbox } from './support/outbox';
 import { dropConnection, interceptWrites, startStubServer } from './support/stubServer';
+
+vi.mock('node:fs/promises', { spy: true });
 
 const WRONG_KEY = { environment: { SHIFTLARK_CONNECTOR_KEY: 'slk_wrong' } };
 
@@ -114,6 +119,17 @@ describe('sync --watch', () => {
     const { statusLines } = await computer.runCommand(['sync', '--watch'], { ...server, sleep });
 
     expect(statusLines.filter((line) => line.includes('could not be reached'))).toHaveLength(2);
+  });
+
+  it('delivers a locked outbox file on the next pass', async ({ computer, employee }) => {
+    await requestAddressChange(employee);
+    vi.mocked(rename).mockRejectedValueOnce(
+      Object.assign(new Error('resource busy or locked'), { code: 'EBUSY', syscall: 'rename' }),
+    );
+
+    await computer.runCommand(['sync', '--watch'], { sleep: createSleepSequence(doNothing) });
+
+    expect(importOutbox(computer).requests).toHaveLength(1);
   });
 
   it('stops on a wrong key', async ({ computer }) => {

@@ -41,9 +41,13 @@ export class ApiClient {
   }
 
   /** Reads every page of a list. */
-  async listItems<Item>(path: string, itemSchema: z.ZodType<Item>): Promise<Item[]> {
+  async listItems<Item>(
+    path: string,
+    itemSchema: z.ZodType<Item>,
+    parameters: Record<string, string> = {},
+  ): Promise<Item[]> {
     const pageSchema = createPageSchema(itemSchema);
-    const query = new URLSearchParams();
+    const query = new URLSearchParams(parameters);
     const items: Item[] = [];
     while (true) {
       const page = await this.sendRequest('GET', `${path}?${query.toString()}`, pageSchema);

@@ -1,13 +1,12 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import Papa from 'papaparse';
-
 import { INITIAL_CONFIGURATION } from '../configuration';
 import { createDirectories, type DirectoryOptions } from '../directory/layout';
 import { hasErrorCode } from '../errors';
 import type { ExitCode, Host } from '../Host';
 import { FILE_KINDS } from '../inbox/fileKinds';
+import { formatCsv } from '../table/formatCsv';
 
 async function writeFileUnlessPresent(path: string, content: string): Promise<void> {
   try {
@@ -24,9 +23,7 @@ export async function runInit(host: Host, options: DirectoryOptions): Promise<Ex
   await mkdir(templateDirectory, { recursive: true });
   for (const { prefix, columns } of FILE_KINDS) {
     const headers = Object.values(columns).map((column) => column.header);
-    // With a byte order mark, Excel saves the file as UTF-8 again.
-    const content = `${Papa.BYTE_ORDER_MARK}${Papa.unparse([headers])}\r\n`;
-    await writeFileUnlessPresent(join(templateDirectory, `${prefix}.csv`), content);
+    await writeFileUnlessPresent(join(templateDirectory, `${prefix}.csv`), formatCsv([headers]));
   }
 
   const configurationText = `${JSON.stringify(INITIAL_CONFIGURATION, null, 2)}\n`;

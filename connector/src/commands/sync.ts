@@ -1,8 +1,9 @@
 import type { DirectoryOptions } from '../directory/layout';
-import { TemporaryError } from '../errors';
+import { describeFailure, isLockedFileError, TemporaryError } from '../errors';
 import type { ExitCode, Host } from '../Host';
 import type { InboxOptions } from '../inbox/FileKind';
 import { processInbox } from '../inbox/processInbox';
+import { processOutbox } from '../outbox/processOutbox';
 import { runInSession } from '../session';
 
 const WATCH_INTERVAL_MS = 30_000;
@@ -12,6 +13,7 @@ type SyncOptions = DirectoryOptions & InboxOptions;
 function runPass(host: Host, options: SyncOptions): Promise<ExitCode> {
   return runInSession(host, options, async (session) => {
     const { failedFileCount } = await processInbox(session, options);
+    if (!options.dryRun) await processOutbox(session, {});
     return failedFileCount > 0 ? 1 : 0;
   });
 }
@@ -22,8 +24,8 @@ async function watchInbox(host: Host, options: SyncOptions): Promise<never> {
     try {
       await runPass(host, options);
     } catch (error) {
-      if (!(error instanceof TemporaryError)) throw error;
-      host.printStatus(error.message);
+      if (!(error instanceof TemporaryError || isLockedFileError(error))) throw error;
+      host.printStatus(describeFailure(error));
     }
     await host.sleep(WATCH_INTERVAL_MS);
   }

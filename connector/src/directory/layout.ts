@@ -13,6 +13,8 @@ export interface Paths {
   outbox: string;
   processed: string;
   failed: string;
+  /** Holds outbox files until they are complete. Created when first needed. */
+  staging: string;
   configurationFile: string;
 }
 
@@ -26,5 +28,10 @@ export async function createDirectories(host: Host, options: DirectoryOptions): 
     failed: join(root, 'failed'),
   };
   for (const path of Object.values(directories)) await mkdir(path, { recursive: true });
-  return { root, ...directories, configurationFile: join(root, 'connector.json') };
+  return {
+    root,
+    ...directories,
+    staging: join(root, '.staging'),
+    configurationFile: join(root, 'connector.json'),
+  };
 }

@@ -31,6 +31,8 @@ export interface PublishResult {
 export interface FileKind {
   /** In lower case. */
   prefix: string;
+  /** For a file that the connector wrote, which the desktop program's `encoding` does not describe. */
+  encoding?: string;
   columns: Columns;
   /** Publishes the whole file, or throws a FileError and publishes nothing. */
   publishText: (text: string, context: FileContext) => Promise<PublishResult>;
@@ -38,6 +40,7 @@ export interface FileKind {
 
 interface FileKindDefinition<Definitions extends Columns> extends TableFormat<Definitions> {
   prefix: string;
+  encoding?: string;
   /** Returns the summary. */
   publishTable: (table: Table<RowValues<Definitions>>, context: FileContext) => Promise<string>;
 }
@@ -47,6 +50,7 @@ export function defineFileKind<Definitions extends Columns>(
 ): FileKind {
   return {
     prefix: definition.prefix,
+    encoding: definition.encoding,
     columns: definition.columns,
     publishText: async (text, context) => {
       const { business, configuration, employeeNumbers } = context;

@@ -3,6 +3,7 @@ import { balancesFile } from './kinds/balances';
 import { employeesFile } from './kinds/employees';
 import { leaveFile } from './kinds/leave';
 import { paySlipsFile } from './kinds/paySlips';
+import { requestsFile } from './kinds/requests';
 import { rosterFile } from './kinds/roster';
 
 /** In processing order. */
@@ -12,4 +13,5 @@ export const FILE_KINDS: FileKind[] = [
   leaveFile,
   balancesFile,
   paySlipsFile,
+  requestsFile,
 ];

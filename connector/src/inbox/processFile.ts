@@ -1,16 +1,13 @@
 import { rename, writeFile } from 'node:fs/promises';
 
 import { findUnusedPath } from '../directory/unusedPath';
-import { hasErrorCode } from '../errors';
+import { isLockedFileError } from '../errors';
 import { formatCount, formatList } from '../formatting';
 import { type Diagnostic, FileError } from '../table/FileError';
 import { ERROR_REPORT_SUFFIX, formatErrorReport } from './errorReport';
 import type { InboxContext } from './FileKind';
 import { FILE_KINDS } from './fileKinds';
 import { hasChangedSinceListing, type InboxFile, readFileText } from './inboxFiles';
-
-/** Windows reports a file that another program has open with any of these. */
-const LOCKED_FILE_ERROR_CODES = ['EBUSY', 'EPERM', 'EACCES'];
 
 export interface FileOutcome {
   /** A deferred file stays in the inbox for the next pass. */
@@ -43,7 +40,7 @@ async function publishFile(file: InboxFile, context: InboxContext): Promise<File
     const prefixes = FILE_KINDS.map((kind) => kind.prefix);
     throw new FileError(`The file's name must start with ${formatList(prefixes, 'disjunction')}`);
   }
-  const text = await readFileText(file, context.configuration.encoding);
+  const text = await readFileText(file, file.kind.encoding ?? context.configuration.encoding);
   requireUnchanged(file);
 
   const { summary, notes } = await file.kind.publishText(text, { ...context, fileName: file.name });
@@ -79,7 +76,7 @@ export async function processFile(file: InboxFile, context: InboxContext): Promi
     });
   } catch (error) {
     if (error instanceof FileChangedError) return deferFile('it is still being saved');
-    if (hasErrorCode(error, ...LOCKED_FILE_ERROR_CODES)) {
+    if (isLockedFileError(error)) {
       return deferFile('it is open in another program or you do not have permission to move it');
     }
     throw error;

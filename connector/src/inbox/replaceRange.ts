@@ -1,7 +1,7 @@
 import { countDays, type DateRange } from '@shiftlark/domain/businessDate';
 import { dateSchema, MAX_DATE_RANGE_DAYS } from '@shiftlark/domain/schemas/common';
 
-import { formatCount, formatDate, formatNumber } from '../formatting';
+import { formatCount, formatDateRange, formatNumber } from '../formatting';
 import { FileError } from '../table/FileError';
 import type { Table } from '../table/Table';
 import type { InboxOptions } from './FileKind';
@@ -11,10 +11,6 @@ const ISO_DATE_PATTERN = /\d{4}-\d\d-\d\d/g;
 const MAX_ROUTINE_CANCELLATION_COUNT = 5;
 
 type ErrorCollector = Pick<Table<unknown>, 'addFileError'>;
-
-export function formatDateRange({ from, to }: DateRange): string {
-  return `${formatDate(from)} to ${formatDate(to)}`;
-}
 
 export function checkRangeLength(range: DateRange, table: ErrorCollector): void {
   if (countDays(range) <= MAX_DATE_RANGE_DAYS) return;

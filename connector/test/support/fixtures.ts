@@ -3,10 +3,11 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
 import { it as apiTest, TEST_NOW } from '../../../backend/test/support/fixtures';
+import { runScript } from '../../../dev/harness/runScript';
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { runProgram } from '../../src/program';
 
-/** A connector directory, with the command run on it in this process. */
+/** A connector directory. `runCommand` runs in this process, and `runProcess` in its own. */
 function createPayrollComputer(business, directory) {
   const environment = {
     SHIFTLARK_API_URL: business.apiUrl,
@@ -35,6 +36,14 @@ function createPayrollComputer(business, directory) {
     return { exitCode, resultLines, statusLines };
   }
 
+  function runProcess(commandArguments, otherEnvironment = {}) {
+    return runScript('connector/src/main.ts', commandArguments, {
+      ...environment,
+      ...otherEnvironment,
+      INIT_CWD: directory,
+    });
+  }
+
   /** `details` are the errors or notes that are printed under the file's own line. */
   async function syncFile(fileName, content, ...options) {
     writeFile(`inbox/${fileName}`, content);
@@ -49,6 +58,7 @@ function createPayrollComputer(business, directory) {
     getPath,
     writeFile,
     runCommand,
+    runProcess,
     syncFile,
     writeConfiguration: (settings) => writeFile('connector.json', JSON.stringify(settings)),
     readFile: (relativePath) => readFileSync(getPath(relativePath), 'utf8'),

@@ -6,6 +6,7 @@ import {
   type PublishedLeaveBlock,
 } from '@shiftlark/domain/schemas/leaveBlock';
 
+import { formatDateRange } from '../../formatting';
 import type { Columns, RowValues } from '../../table/columns';
 import type { Table } from '../../table/Table';
 import { createChoiceParser, parseYesOrNo } from '../../values/choices';
@@ -14,7 +15,7 @@ import { parseEndTime, parseTime } from '../../values/times';
 import { deriveExternalId } from '../derivedIds';
 import { defineFileKind, type FileContext } from '../FileKind';
 import { publishRecords, type SourceRecord } from '../publishing';
-import { createMassCancelCheck, formatDateRange, parseNamedRange } from '../replaceRange';
+import { createMassCancelCheck, parseNamedRange } from '../replaceRange';
 import { EMPLOYEE_NUMBER, OPTIONAL_ID } from './commonColumns';
 
 const RECORD_NOUN = 'leave record';

@@ -3,16 +3,12 @@ import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
 import { groupBy, sortBy, uniq } from 'es-toolkit/array';
 
+import { formatDateRange } from '../../formatting';
 import type { Row, Table } from '../../table/Table';
 import { deriveExternalId } from '../derivedIds';
 import { defineFileKind, type FileContext } from '../FileKind';
 import { publishRecords, type SourceRecord } from '../publishing';
-import {
-  checkRangeLength,
-  createMassCancelCheck,
-  formatDateRange,
-  parseNamedRange,
-} from '../replaceRange';
+import { checkRangeLength, createMassCancelCheck, parseNamedRange } from '../replaceRange';
 import { ROSTER_COLUMNS, type RosterValues } from './rosterColumns';
 import { ShiftTimeResolver } from './ShiftTimeResolver';
 

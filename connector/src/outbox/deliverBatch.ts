@@ -1,0 +1,65 @@
+import { existsSync } from 'node:fs';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join, relative } from 'node:path';
+
+import type { ExportBatch } from '@shiftlark/domain/schemas/exportBatch';
+import { z } from 'zod';
+
+import { formatCount } from '../formatting';
+import type { Session } from '../session';
+import { buildBatchFiles } from './batchFiles';
+import { toZonedParts } from './cellFormats';
+import type { OutboxFile } from './OutboxFile';
+
+const MARKER_FILE_NAME = 'complete';
+
+function getStagedPath(stagingDirectory: string, file: OutboxFile): string {
+  return join(stagingDirectory, `${file.prefix}.tmp`);
+}
+
+export async function stageFiles(stagingDirectory: string, files: OutboxFile[]): Promise<void> {
+  await mkdir(stagingDirectory, { recursive: true });
+  for (const file of files) {
+    await writeFile(getStagedPath(stagingDirectory, file), file.text, { flush: true });
+  }
+}
+
+/** Renames those of `files` that are still staged to `<prefix>-<nameSuffix>.csv` in the outbox. */
+export async function moveStagedFiles(
+  { host, paths }: Session,
+  stagingDirectory: string,
+  files: OutboxFile[],
+  nameSuffix: string,
+): Promise<void> {
+  for (const file of files) {
+    const stagedPath = getStagedPath(stagingDirectory, file);
+    if (!existsSync(stagedPath)) continue;
+    const path = join(paths.outbox, file.subdirectory ?? '', `${file.prefix}-${nameSuffix}.csv`);
+    await mkdir(dirname(path), { recursive: true });
+    await rename(stagedPath, path);
+    host.printResult(`${relative(paths.root, path)}: ${formatCount(file.rowCount, file.rowNoun)}.`);
+  }
+}
+
+/**
+ * Puts each file of `batch` in the outbox exactly once, wherever an earlier run was killed. The
+ * marker is written after every file is staged and before any is renamed. From then on, a file that
+ * is no longer staged has been delivered, even if payroll has since moved it out of the outbox.
+ */
+export async function deliverBatch(session: Session, batch: ExportBatch): Promise<void> {
+  const { api, business, paths } = session;
+  const files = buildBatchFiles(batch, business);
+  const stagingDirectory = join(paths.staging, batch.id);
+  const markerPath = join(stagingDirectory, MARKER_FILE_NAME);
+  if (!existsSync(markerPath)) {
+    await stageFiles(stagingDirectory, files);
+    await writeFile(markerPath, '', { flush: true });
+  }
+
+  const { date, time } = toZonedParts(batch.createdAt, business.timezone);
+  const nameSuffix = `${date}-${time.replaceAll(':', '')}-${batch.id}`;
+  await moveStagedFiles(session, stagingDirectory, files, nameSuffix);
+
+  await api.sendRequest('POST', `/connector/exports/${batch.id}/ack`, z.undefined(), {});
+  await rm(stagingDirectory, { recursive: true });
+}

@@ -1,0 +1,46 @@
+import { formatFullName } from '@shiftlark/domain/personName';
+import type {
+  ExceptionReason,
+  TimesheetException,
+} from '@shiftlark/domain/schemas/timesheetException';
+
+import { formatDate } from '../formatting';
+import { formatYesOrNo } from './cellFormats';
+import { EMPLOYEE_COLUMNS, formatRows, type OutboxFile } from './OutboxFile';
+
+const REASON_TEXTS: Record<ExceptionReason, string> = {
+  open: 'Still clocked on',
+  pending_correction: 'A correction is waiting for a manager',
+  clock_skew: "The phone's clock was wrong",
+  correction_overlap: 'Clocked times overlap a correction',
+  long_work_period: 'Clocked on for unusually long',
+  late_clock_off: 'Clocked off long after the rostered end',
+  long_break: 'A long break ran until clock off',
+  missing_clock_off: 'Probably forgot to clock off',
+  rejected_event: 'A clock on, break or clock off was not accepted',
+  mocked_location: 'The phone reported a simulated location',
+  not_clocked: 'Rostered but not clocked',
+};
+
+function describeReasons({ reasons }: TimesheetException): string {
+  return reasons.map((reason) => REASON_TEXTS[reason]).join('. ');
+}
+
+export function describeException(exception: TimesheetException): string {
+  const employee = `${formatFullName(exception)} (${exception.employeeExternalId})`;
+  const effect = exception.isHeldBack ? ' Held back.' : '';
+  return `${formatDate(exception.date)}, ${employee}: ${describeReasons(exception)}.${effect}`;
+}
+
+export function buildExceptionFile(exceptions: TimesheetException[]): OutboxFile {
+  return {
+    prefix: 'exceptions',
+    rowNoun: 'exception',
+    ...formatRows(exceptions, {
+      ...EMPLOYEE_COLUMNS,
+      Date: (exception) => exception.date,
+      'Held back': (exception) => formatYesOrNo(exception.isHeldBack),
+      Reason: describeReasons,
+    }),
+  };
+}

@@ -1,0 +1,37 @@
+import { idSchema } from '@shiftlark/domain/schemas/common';
+import { detailChangeDecisionSchema } from '@shiftlark/domain/schemas/detailChange';
+
+import type { Columns, RowValues } from '../table/columns';
+import { CellError } from '../values/CellError';
+import { parseYesOrNo } from '../values/choices';
+
+export const UNKNOWN_REQUEST_MESSAGE =
+  'is not a request that Shiftlark knows. Copy it again from the requests file in the outbox';
+
+/** Written for the person who decides. It has no effect when the file comes back. */
+const INFORMATIONAL = { isOptional: true, emptyValue: '' } as const;
+
+function parseRequestId(text: string): string {
+  const id = idSchema.safeParse(text).data;
+  if (!id) throw new CellError(UNKNOWN_REQUEST_MESSAGE);
+  return id;
+}
+
+export const REQUEST_COLUMNS = {
+  id: { header: 'Request ID', parse: parseRequestId },
+  kind: { header: 'Kind', ...INFORMATIONAL },
+  employeeExternalId: { header: 'Employee number', ...INFORMATIONAL },
+  lastName: { header: 'Last name', ...INFORMATIONAL },
+  firstName: { header: 'First name', ...INFORMATIONAL },
+  createdAt: { header: 'Requested at', ...INFORMATIONAL },
+  description: { header: 'Details', ...INFORMATIONAL },
+  isApproved: { header: 'Decision', emptyValue: null, parse: parseYesOrNo },
+  reason: {
+    header: 'Reason',
+    isOptional: true,
+    emptyValue: undefined,
+    schema: detailChangeDecisionSchema.shape.reason,
+  },
+} as const satisfies Columns;
+
+export type RequestValues = RowValues<typeof REQUEST_COLUMNS>;

@@ -1,0 +1,40 @@
+import { toWallClock } from '@shiftlark/domain/businessDate';
+import type { Business } from '@shiftlark/domain/schemas/business';
+import { DETAIL_FIELD_NAMES, type DetailFieldName } from '@shiftlark/domain/schemas/detailChange';
+import type {
+  ExportedDetailChange,
+  ExportedShiftRequest,
+} from '@shiftlark/domain/schemas/exportBatch';
+import { compact } from 'es-toolkit/array';
+
+import { formatDate } from '../formatting';
+
+const DETAIL_LABELS: Record<DetailFieldName, string> = {
+  firstName: 'First name',
+  lastName: 'Last name',
+  phone: 'Phone',
+  email: 'Email',
+  address: 'Address',
+  emergencyName: 'Emergency name',
+  emergencyPhone: 'Emergency phone',
+};
+
+export function describeDetailChange({ fields, previousFields }: ExportedDetailChange): string {
+  return DETAIL_FIELD_NAMES.filter((name) => name in fields)
+    .map(
+      (name) =>
+        `${DETAIL_LABELS[name]}: ${fields[name] || 'empty'} (was ${previousFields[name] || 'empty'})`,
+    )
+    .join('; ');
+}
+
+export function describeShiftRequest(
+  { shift }: ExportedShiftRequest,
+  { timezone }: Business,
+): string {
+  const start = toWallClock(shift.start, timezone);
+  const end = toWallClock(shift.end, timezone);
+  const endText = end.date === start.date ? end.time : `${formatDate(end.date)} ${end.time}`;
+  const times = `${formatDate(start.date)} ${start.time} to ${endText}`;
+  return compact([times, shift.role, shift.location]).join(', ');
+}

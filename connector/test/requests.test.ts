@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect } from 'vitest';
+
+import { requestAddressChange } from '../../backend/test/support/exportRequests';
+import {
+  listItems,
+  publishAvailableShift,
+  publishUpcomingShift,
+  requestShift,
+} from '../../backend/test/support/rosterRequests';
+import { it } from './support/fixtures';
+import { importOutbox } from './support/outbox';
+
+function syncDecisions(computer, rows, ...options) {
+  return computer.syncFile('requests.csv', ['Request ID,Decision', ...rows], ...options);
+}
+
+function listDetailChanges(employee) {
+  return listItems(employee, '/detail-changes');
+}
+
+describe('a requests file in the outbox', () => {
+  it('describes each request', async ({ computer, employee }) => {
+    await employee.post('/detail-changes', { fields: { lastName: 'Shah', address: '2 New St' } });
+    await requestShift(employee, await publishAvailableShift(employee));
+
+    await computer.runCommand(['sync']);
+
+    expect(importOutbox(computer).requests).toMatchObject([
+      {
+        Kind: 'Detail change',
+        Details: 'Last name: Shah (was Nair); Address: 2 New St (was empty)',
+        Decision: '',
+        Reason: '',
+      },
+      { Kind: 'Shift request', Details: '11 Mar 2027 09:00 to 17:00, Barista, Harbour St' },
+    ]);
+  });
+});
+
+describe('a requests file in the inbox', () => {
+  it('is read as UTF-8 whatever the configured encoding', async ({ computer, employee }) => {
+    computer.writeConfiguration({ encoding: 'utf-16le' });
+    await requestAddressChange(employee);
+    await computer.runCommand(['sync']);
+    const [name] = computer.listFiles('outbox');
+
+    const result = await computer.syncFile(
+      name,
+      computer.readFile(`outbox/${name}`).replace(',,\r\n', ',yes,\r\n'),
+    );
+
+    expect(result).toMatchObject({ exitCode: 0, details: [] });
+    expect(await listDetailChanges(employee)).toMatchObject([{ status: 'accepted' }]);
+  });
+
+  it('can come back with more rows decided', async ({ computer, employee, colleague }) => {
+    const firstChange = await requestAddressChange(employee);
+    const secondChange = await requestAddressChange(colleague);
+
+    const results = [
+      await syncDecisions(computer, [`${firstChange.id},yes`, `${secondChange.id},`]),
+      await syncDecisions(computer, [`${firstChange.id},yes`, `${secondChange.id},no`]),
+    ];
+
+    expect(results).toMatchObject([
+      { summary: 'requests.csv: 1 decision sent, 0 skipped, 1 left undecided.' },
+      { summary: 'requests.csv: 2 decisions sent, 0 skipped, 0 left undecided.' },
+    ]);
+    expect(await listDetailChanges(colleague)).toMatchObject([{ status: 'rejected' }]);
+  });
+
+  it.for([
+    ['an unknown id', `${randomUUID()},yes`, 'is not a request that Shiftlark knows'],
+    ['a malformed id', '42,yes', 'is not a request that Shiftlark knows'],
+    ['an invalid decision', `${randomUUID()},maybe`, '"maybe" must be yes or no'],
+  ])('decides nothing when a row has %s', async ([, row, expectedText], { computer, employee }) => {
+    const { id } = await requestAddressChange(employee);
+
+    const result = await syncDecisions(computer, [`${id},yes`, row]);
+
+    expect(result).toMatchObject({
+      exitCode: 1,
+      details: expect.arrayContaining([expect.stringContaining(expectedText)]),
+    });
+    expect(await listDetailChanges(employee)).toMatchObject([{ status: 'pending' }]);
+  });
+
+  it('is refused when it gives one shift to two employees', async ({
+    computer,
+    employee,
+    colleague,
+  }) => {
+    const shift = await publishAvailableShift(employee);
+    const requests = [await requestShift(employee, shift), await requestShift(colleague, shift)];
+
+    const { details } = await syncDecisions(
+      computer,
+      requests.map(({ id }) => `${id},yes`),
+    );
+
+    expect(details).toContain(
+      'Row 3, Decision: "yes" gives away the same shift as row 2. Say yes to only one.',
+    );
+  });
+
+  it('skips a withdrawn request', async ({ computer, employee }) => {
+    const { id } = await requestShift(employee, await publishAvailableShift(employee));
+    await employee.post(`/shift-requests/${id}/withdrawal`);
+
+    expect(await syncDecisions(computer, [`${id},yes`])).toEqual({
+      exitCode: 0,
+      summary: 'requests.csv: 0 decisions sent, 1 skipped, 0 left undecided.',
+      details: ['Row 2, Decision: "yes" was skipped, because the request was already withdrawn.'],
+    });
+  });
+
+  it('skips an approval that the server refuses', async ({ computer, connector, employee }) => {
+    const { id } = await requestShift(employee, await publishAvailableShift(employee));
+    await publishUpcomingShift(connector, employee, { externalId: 'S2' });
+
+    const { details } = await syncDecisions(computer, [`${id},yes`]);
+
+    expect(details).toContain(
+      'Row 2, Decision: "yes" was skipped, because the employee has another shift at that time.',
+    );
+  });
+
+  it('decides nothing in a dry run', async ({ computer, employee }) => {
+    const { id } = await requestAddressChange(employee);
+
+    const { details } = await syncDecisions(computer, [`${id},yes`], '--dry-run');
+
+    expect(details).toEqual([
+      'requests.csv: 1 decision would be sent, 0 skipped, 0 left undecided.',
+    ]);
+    expect(await listDetailChanges(employee)).toMatchObject([{ status: 'pending' }]);
+  });
+});
