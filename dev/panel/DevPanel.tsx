@@ -5,6 +5,7 @@ import type { DevEnvironment } from '../DevEnvironment';
 import { DefaultBreakSection } from './DefaultBreakSection';
 import { DetailChangeSection } from './DetailChangeSection';
 import { LocationSection, NetworkSection } from './deviceSections';
+import { ExportSection } from './ExportSection';
 import { NotificationSections } from './NotificationSections';
 import { PaySection } from './PaySection';
 import { RosterSection } from './RosterSection';
@@ -20,6 +21,7 @@ export function DevPanel({ environment }: { environment: DevEnvironment }): Reac
       <NotificationSections environment={environment} />
       <DefaultBreakSection services={services} />
       <RosterSection services={services} />
+      <ExportSection services={services} />
       <PaySection services={services} />
       <DetailChangeSection services={services} />
     </ScrollView>

@@ -12,6 +12,7 @@ import { seedClockEvents } from './seedClockEvents';
 import type { SeedContext } from './SeedContext';
 import { seedCorrections } from './seedCorrections';
 import { seedDetailChanges } from './seedDetailChanges';
+import { seedExports } from './seedExports';
 import { seedMessages } from './seedMessages';
 import { seedNotifications } from './seedNotifications';
 import { seedPay } from './seedPay';
@@ -22,6 +23,7 @@ const SEED_STEPS = [
   seedRoster,
   seedClockEvents,
   seedCorrections,
+  seedExports,
   seedPay,
   seedMessages,
   seedDetailChanges,
