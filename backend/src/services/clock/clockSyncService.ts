@@ -18,7 +18,7 @@ import type { EmployeeContext } from '../context';
 import { loadTimesheetSources } from '../timesheets/timesheetSources';
 import { saveTimesheets } from '../timesheets/timesheetWrites';
 import { insertClockEvents } from './clockSyncQueries';
-import { loadSyncState, type SyncState } from './syncState';
+import { loadSyncState, type SyncState } from './clockSyncState';
 
 /** Returns the dates that `events` span if a correction can affect one of them, and otherwise null. */
 function findCorrectableRange(
