@@ -7,6 +7,7 @@ import { issueActivationCode } from '../../dev/harness/accounts';
 import { startApiProcess } from '../../dev/harness/apiProcess';
 import { createEmptyDatabase } from '../../dev/harness/postgres';
 import { createTestBusiness, createTestEmployee } from '../../dev/harness/testAccounts';
+import { fetchCalendarEvents } from './support/calendarFeeds';
 import { postClockEvents } from './support/clockRequests';
 import { it } from './support/fixtures';
 import { postMessage } from './support/messageRequests';
@@ -55,6 +56,10 @@ async function sendPrivateValues(apiProcess) {
     ];
     await employee.put('/me/push-token', { pushToken: PUSH_TOKEN });
     await employee.get('/payslips');
+    const { body: calendarSubscription } = await employee.post('/me/calendar-subscription');
+    await fetchCalendarEvents(
+      `${apiProcess.url}/calendars/${calendarSubscription.token}/roster.ics`,
+    );
     await employee.get(`/unknown/${token}?token=${token}`);
     await postMessage(employee, { id: MESSAGE_TEXT });
     await employee.post('/auth/sign-in', { ...credentials, username: 'unknown' });
@@ -63,6 +68,7 @@ async function sendPrivateValues(apiProcess) {
       statuses: responses.map((response) => response.status),
       privateValues: [
         token,
+        calendarSubscription.token,
         business.connectorKey,
         activationCode,
         credentials.password,

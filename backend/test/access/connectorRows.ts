@@ -6,7 +6,7 @@ import {
   buildPublishedPaySlip,
 } from '../support/payRequests';
 import { buildUpcomingShift, UPCOMING_DATE } from '../support/rosterRequests';
-import { ANY_CONNECTOR, OWN_CONNECTOR, OWN_PUBLISHER } from './expectedStatuses';
+import { ANY_CONNECTOR, expectNoContent, OWN_CONNECTOR, OWN_PUBLISHER } from './expectedStatuses';
 import { buildPublishedLeaveBlock } from './records';
 
 const RANGE = { from: TEST_DATE, to: UPCOMING_DATE };
@@ -126,5 +126,33 @@ export const CONNECTOR_ROWS = [
       params: { id: detailChange.id },
       body: { status: 'accepted', reason: 'Confirmed by phone' },
     }),
+  },
+  {
+    route: 'POST /connector/exports',
+    // The other business has nothing to export.
+    statuses: { ...ANY_CONNECTOR, otherConnector: 204 },
+    visibleTo: ['connector'],
+    buildRequest: () => ({ body: { timesheetEndDate: TEST_DATE } }),
+  },
+  {
+    route: 'POST /connector/exports/:id/ack',
+    statuses: expectNoContent(OWN_CONNECTOR),
+    buildRequest: ({ exportBatch }) => ({ params: { id: exportBatch.id }, body: {} }),
+  },
+  {
+    route: 'POST /connector/requests/lookup',
+    statuses: ANY_CONNECTOR,
+    visibleTo: ['connector'],
+    buildRequest: ({ detailChange, publishedShiftRequest }) => ({
+      body: { ids: [detailChange.id, publishedShiftRequest.id] },
+    }),
+  },
+  {
+    route: 'GET /connector/timesheet-exceptions',
+    statuses: ANY_CONNECTOR,
+    visibleTo: ['connector'],
+    getMarker: ({ owner }) => owner.externalId,
+    cursor: { date: TEST_DATE, employeeExternalId: 'E1' },
+    buildRequest: () => ({ query: RANGE }),
   },
 ];

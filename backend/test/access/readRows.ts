@@ -81,6 +81,18 @@ export const READ_ROWS = [
   buildOwnRow('GET /shift-requests', { cursor: { createdAt: TEST_NOW, id: CURSOR_ID } }),
   buildOwnRow('GET /leave-blocks', { query: RANGE, cursor: { start: TEST_DATE, id: CURSOR_ID } }),
 
+  buildOwnRow('GET /me/calendar-subscription', {
+    getMarker: ({ calendarSubscription }) => calendarSubscription.id,
+  }),
+  {
+    route: 'GET /calendars/:token/roster.ics',
+    // The token in the path is the only credential.
+    statuses: ANYONE,
+    visibleTo: Object.keys(ANYONE),
+    getMarker: ({ changedShift }) => changedShift.id,
+    buildRequest: ({ calendarSubscription }) => ({ params: { token: calendarSubscription.token } }),
+  },
+
   ...buildWidenableRows('GET /payslips', {
     cursor: { payDate: TEST_DATE, periodEnd: TEST_DATE, id: CURSOR_ID },
   }),

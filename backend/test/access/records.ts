@@ -5,6 +5,7 @@ import { requireSuccess } from '../../../dev/harness/apiClient';
 import { createTestBusiness, createTestEmployee } from '../../../dev/harness/testAccounts';
 import { syncClockEvents } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
+import { pullBatch } from '../support/exportRequests';
 import { sendMessage } from '../support/messageRequests';
 import {
   buildPublishedLeaveBalance,
@@ -90,16 +91,19 @@ async function createPayRecords({ owner, connector }) {
 
 /** Gives `callers.owner` a record of every kind. The other employees get none. */
 export async function createRecords(callers) {
-  const { owner, manager } = callers;
+  const { owner, manager, connector } = callers;
   return {
     owner,
     ...(await createRosterRecords(callers)),
+    // The records below stay unexported, where another business's batch must not find them.
+    exportBatch: await pullBatch(connector),
     ...(await createClockRecords(callers)),
     ...(await createPayRecords(callers)),
     message: await sendMessage(manager, owner),
     detailChange: await requireSuccess(
       owner.post('/detail-changes', { fields: { address: '1 Pier Rd' } }),
     ),
+    calendarSubscription: await requireSuccess(owner.post('/me/calendar-subscription')),
     activationCode: await issueActivationCode(owner.business, owner.externalId),
   };
 }

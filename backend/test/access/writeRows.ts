@@ -164,6 +164,9 @@ export const WRITE_ROWS = [
     buildRequest: ({ postedShift }) => ({ params: { id: postedShift.id } }),
   },
 
+  { route: 'POST /me/calendar-subscription', statuses: ANY_EMPLOYEE },
+  { route: 'POST /me/calendar-subscription/revoke', statuses: expectNoContent(ANY_EMPLOYEE) },
+
   {
     route: 'POST /messages',
     statuses: OWNER_OR_MANAGER,
