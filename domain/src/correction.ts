@@ -20,14 +20,31 @@ export function isActiveCorrection({ status }: CorrectionEffect): boolean {
   return status === 'pending' || status === 'approved';
 }
 
+function listApprovedCorrections(
+  corrections: CorrectionEffect[],
+  date: string,
+): CorrectionEffect[] {
+  return corrections.filter(
+    (correction) => correction.date === date && correction.status === 'approved',
+  );
+}
+
 /** Returns the last approved one of `corrections` (oldest first) for `date`: it replaces the rest. */
 export function findAppliedCorrection(
   corrections: CorrectionEffect[],
   date: string,
 ): CorrectionEffect | undefined {
-  return corrections
-    .filter((correction) => correction.date === date && correction.status === 'approved')
-    .at(-1);
+  return listApprovedCorrections(corrections, date).at(-1);
+}
+
+/** A work period that any approved correction of `date` replaced stays replaced under a later one. */
+export function listReplacedShiftOnEventIds(
+  corrections: CorrectionEffect[],
+  date: string,
+): string[] {
+  return listApprovedCorrections(corrections, date).flatMap(
+    (correction) => correction.replacedShiftOnEventIds,
+  );
 }
 
 /** Returns the applied corrections of `date` and of the dates on each side of it. */

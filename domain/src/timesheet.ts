@@ -5,6 +5,7 @@ import {
   type CorrectionEffect,
   findAppliedCorrection,
   listAppliedCorrectionsAround,
+  listReplacedShiftOnEventIds,
 } from './correction';
 import { calculateClockOffOverdueAt } from './missedPress';
 import type { ClockEvent } from './schemas/clockEvent';
@@ -32,8 +33,9 @@ export function calculateTimesheet(
 ): TimesheetTotals {
   const correction = findAppliedCorrection(corrections, date);
   const nearbyCorrections = listAppliedCorrectionsAround(corrections, date);
+  const replacedIds = listReplacedShiftOnEventIds(corrections, date);
   const unreplacedPeriods = listWorkPeriods(clockEvents).filter(
-    ({ shiftOnEventId }) => !correction?.replacedShiftOnEventIds.includes(shiftOnEventId),
+    ({ shiftOnEventId }) => !replacedIds.includes(shiftOnEventId),
   );
   const countedPeriods = unreplacedPeriods.filter(
     (workPeriod) => !findOverlappedCorrection(workPeriod, nearbyCorrections),

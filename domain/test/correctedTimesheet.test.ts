@@ -49,6 +49,15 @@ describe('calculateTimesheet with corrections', () => {
     expect(calculateDay([], ...corrections).workedMinutes).toBe(60);
   });
 
+  it('does not bring back a work period that an earlier correction replaced', () => {
+    const corrections = [
+      buildCorrection({ times: [], replacedEvents: clockedEvents }),
+      buildCorrection({ times: [['18:00', '19:00']] }),
+    ];
+
+    expect(calculateDay(clockedEvents, ...corrections).workedMinutes).toBe(60);
+  });
+
   it('adds an unnamed work period, without its default break', () => {
     const correction = buildCorrection({ times: [['17:00', '19:00']] });
 
