@@ -7,8 +7,9 @@ import { type ShiftRequestRow, shiftRequests } from '../../models/shiftRequests'
 import { type ShiftRow, shifts } from '../../models/shifts';
 import { writeAuditEntry } from '../auditLog';
 import type { BusinessContext, EmployeeContext } from '../context';
-import { ConflictError, NotFoundError } from '../errors';
+import { ApiError, ConflictError, NotFoundError } from '../errors';
 import { createNotifications } from '../notifications/createNotifications';
+import { listOtherManagerIds } from '../timesheets/reviewers';
 import { buildRequestUpdateDraft } from './rosterNotifications';
 import { runInRosterTransaction } from './rosterTransaction';
 import { assertShiftAssignable } from './shiftAssignment';
@@ -49,9 +50,12 @@ function assertCallerDecides(context: BusinessContext | EmployeeContext, shift: 
 /** Saving the assignment approves this request and declines the shift's others. */
 async function approveRequest(
   transaction: Database,
-  context: BusinessContext,
+  context: BusinessContext | EmployeeContext,
   { request, shift, requester }: RequestRecords,
 ): Promise<void> {
+  const isOwnRequest = 'employee' in context && context.employee.id === requester.id;
+  if (isOwnRequest && (await listOtherManagerIds(transaction, context)).length > 0)
+    throw new ApiError(403, 'own_request', "Another manager must approve the caller's own request");
   await assertShiftAssignable(transaction, context, shift, requester);
   assertRequestPending(request);
   const after: ShiftRow = {

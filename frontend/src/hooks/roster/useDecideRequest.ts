@@ -19,6 +19,7 @@ export function useDecideRequest(
       shift_overlap: `${firstName} already has a shift at that time.`,
       employment_ended: `This shift is after ${firstName}’s last day.`,
       request_not_pending: 'This request has been withdrawn or already decided.',
+      own_request: 'Another manager has to approve your own request.',
       wrong_decider: 'This shift is now in your rostering system. Decide it there.',
     },
   });
