@@ -17,14 +17,18 @@ import { seedMessages } from './seedMessages';
 import { seedNotifications } from './seedNotifications';
 import { seedPay } from './seedPay';
 import { seedRoster } from './seedRoster';
+import { seedRosterRequests } from './seedRosterRequests';
+import { seedWorkSites } from './seedWorkSites';
 import { SEED_TIMEZONE, STAFF } from './staff';
 
 const SEED_STEPS = [
+  seedWorkSites,
   seedRoster,
   seedClockEvents,
   seedCorrections,
   seedExports,
   seedPay,
+  seedRosterRequests,
   seedMessages,
   seedDetailChanges,
   seedNotifications,

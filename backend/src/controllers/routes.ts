@@ -10,6 +10,7 @@ import { registerExportRoutes } from './exportController';
 import { registerHealthRoutes } from './healthController';
 import { registerLeaveBalanceRoutes } from './leaveBalanceController';
 import { registerLeaveBlockRoutes } from './leaveBlockController';
+import { registerLeaveRequestRoutes } from './leaveRequestController';
 import { registerMessageRoutes } from './messageController';
 import { registerNotificationRoutes } from './notificationController';
 import { registerPaySlipRoutes } from './paySlipController';
@@ -19,6 +20,7 @@ import { registerShiftRoutes } from './shiftController';
 import { registerShiftRequestRoutes } from './shiftRequestController';
 import { registerTeamRoutes } from './teamController';
 import { registerTimesheetRoutes } from './timesheetController';
+import { registerWorkSiteRoutes } from './workSiteController';
 
 export function registerRoutes(api: Api): void {
   registerAuthRoutes(api);
@@ -32,6 +34,7 @@ export function registerRoutes(api: Api): void {
   registerHealthRoutes(api);
   registerLeaveBalanceRoutes(api);
   registerLeaveBlockRoutes(api);
+  registerLeaveRequestRoutes(api);
   registerMessageRoutes(api);
   registerNotificationRoutes(api);
   registerPaySlipRoutes(api);
@@ -41,4 +44,5 @@ export function registerRoutes(api: Api): void {
   registerShiftRequestRoutes(api);
   registerTeamRoutes(api);
   registerTimesheetRoutes(api);
+  registerWorkSiteRoutes(api);
 }

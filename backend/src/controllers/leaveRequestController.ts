@@ -1,0 +1,3 @@
+import type { Api } from '../http/api';
+
+export const registerLeaveRequestRoutes: (api: Api) => void = () => undefined;

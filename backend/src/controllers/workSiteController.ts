@@ -1,0 +1,3 @@
+import type { Api } from '../http/api';
+
+export const registerWorkSiteRoutes: (api: Api) => void = () => undefined;
