@@ -69,7 +69,12 @@ export function listWorkPeriods(clockEvents: ClockEvent[]): ClockedWorkPeriod[] 
 
 /** Returns the latest work period if it is still open. */
 export function findOpenWorkPeriod(clockEvents: ClockEvent[]): ClockedWorkPeriod | undefined {
-  const latestWorkPeriod = listWorkPeriods(clockEvents).at(-1);
+  const latestShiftOnEvent = sortClockEvents(
+    clockEvents.filter((event) => event.kind === 'shift_on' && event.syncState !== 'rejected'),
+  ).at(-1);
+  const latestWorkPeriod = listWorkPeriods(
+    clockEvents.filter((event) => event.shiftOnEventId === latestShiftOnEvent?.id),
+  ).at(-1);
   return latestWorkPeriod?.end === null ? latestWorkPeriod : undefined;
 }
 

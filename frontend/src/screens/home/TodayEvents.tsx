@@ -1,7 +1,7 @@
 import { toInstant } from '@shiftlark/domain/businessDate';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import { isServerEvent } from '@shiftlark/domain/serverEvent';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -30,8 +30,25 @@ function SyncStateLabel({ syncState }: Pick<ClockEvent, 'syncState'>): ReactNode
   );
 }
 
+// Memoized, so that a press renders its own row and not the whole day's.
+const EventRow = memo(function EventRow({ event }: { event: ClockEvent }): ReactNode {
+  const { formatTime } = useBusinessTime();
+  const { label, icon, tone } = CLOCK_EVENT_APPEARANCES[event.kind];
+  return (
+    <ListRow
+      leading={<IconCircle icon={icon} tone={tone} size={26} isSolid />}
+      title={
+        <Text variant="bodyMedium">
+          <Text variant="titleSmall">{formatTime(event.at)}</Text> {label}
+        </Text>
+      }
+      trailing={<SyncStateLabel syncState={event.syncState} />}
+    />
+  );
+});
+
 export function TodayEvents(): ReactNode {
-  const { today, timezone, formatTime } = useBusinessTime();
+  const { today, timezone } = useBusinessTime();
   const startOfToday = toInstant(today, '00:00', timezone);
   const events = useRecentClockEvents().filter(
     (event) => event.at >= startOfToday && !isServerEvent(event),
@@ -42,21 +59,9 @@ export function TodayEvents(): ReactNode {
     <>
       <SectionTitle>Today</SectionTitle>
       <RowGroup>
-        {events.map((event) => {
-          const { label, icon, tone } = CLOCK_EVENT_APPEARANCES[event.kind];
-          return (
-            <ListRow
-              key={event.id}
-              leading={<IconCircle icon={icon} tone={tone} size={26} isSolid />}
-              title={
-                <Text variant="bodyMedium">
-                  <Text variant="titleSmall">{formatTime(event.at)}</Text> {label}
-                </Text>
-              }
-              trailing={<SyncStateLabel syncState={event.syncState} />}
-            />
-          );
-        })}
+        {events.map((event) => (
+          <EventRow key={event.id} event={event} />
+        ))}
       </RowGroup>
     </>
   );

@@ -80,16 +80,20 @@ export class ClockQueue {
     });
   }
 
-  /** Stores `fix`, if there is one, and releases `events` for sync even when that write fails. */
-  async attachPosition(events: ClockEvent[], fix: LocationFix | null): Promise<void> {
+  /**
+   * Stores `fix`, if there is one, and returns the events that changed. Releases `events` for sync
+   * even when that write fails.
+   */
+  async attachPosition(events: ClockEvent[], fix: LocationFix | null): Promise<ClockEvent[]> {
     const ids = events.map((event) => event.id);
     try {
-      if (!fix) return;
-      await this.database.query(
+      if (!fix) return [];
+      const rows = await this.database.query<EventRow>(
         `update clock_events set lat = ?, lng = ?, accuracy_m = ?, is_location_mocked = ?
-         where id in (select value from json_each(?))`,
+         where id in (select value from json_each(?)) returning ${EVENT_COLUMNS}`,
         [fix.lat, fix.lng, fix.accuracyM, Number(fix.isLocationMocked), JSON.stringify(ids)],
       );
+      return rows.map(toClockEvent);
     } finally {
       for (const id of ids) this.idsAwaitingPosition.delete(id);
     }

@@ -3,6 +3,7 @@ import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
 import { buildTimesheetDay } from '@shiftlark/domain/timesheetDays';
+import { unionBy } from 'es-toolkit/array';
 
 import type { Session } from '../session/Session';
 import { capturePosition, type LocationWarning } from './capturePosition';
@@ -29,9 +30,14 @@ function getCachedEvents({ queryClient }: Session, queryKey: readonly string[]):
   return queryClient.getQueryData<ClockEvent[]>(queryKey) ?? [];
 }
 
-async function reloadLocalEvents(session: Session): Promise<ClockEvent[]> {
-  await session.queryClient.invalidateQueries({ queryKey: clockQueryKeys.localEvents });
-  return getCachedEvents(session, clockQueryKeys.localEvents);
+/** Shows `committedEvents` without reading the whole queue again, and returns all local events. */
+function cacheLocalEvents(session: Session, committedEvents: ClockEvent[]): ClockEvent[] {
+  const cachedEvents = getCachedEvents(session, clockQueryKeys.localEvents);
+  const localEvents = unionBy(committedEvents, cachedEvents, (event) => event.id).sort(
+    (left, right) => left.sequenceNumber - right.sequenceNumber,
+  );
+  session.queryClient.setQueryData(clockQueryKeys.localEvents, localEvents);
+  return localEvents;
 }
 
 /** Attaches the position to `savedEvents`, which releases them for sync. Never rejects. */
@@ -45,8 +51,7 @@ async function locatePress(
     location: session.services.location,
   });
   try {
-    await session.clockQueue.attachPosition(savedEvents, fix);
-    await reloadLocalEvents(session);
+    cacheLocalEvents(session, await session.clockQueue.attachPosition(savedEvents, fix));
     return warning;
   } catch {
     return 'unavailable';
@@ -67,7 +72,7 @@ export async function recordPress(
   const event = savedEvents.at(-1);
   if (!event) return null;
   session.services.device.playHaptic();
-  const localEvents = await reloadLocalEvents(session);
+  const localEvents = cacheLocalEvents(session, savedEvents);
 
   const locationWarning = await locatePress(session, savedEvents, {
     pressedAt: new Date(press.at),
