@@ -4,6 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import { orderBy } from 'es-toolkit/array';
 
 import type { KeyValueStorage } from './Services';
 
@@ -12,9 +13,17 @@ export const QUERY_CACHE_KEY = 'queryCache';
 const CACHE_FORMAT_VERSION = 1;
 /** The cache is one AsyncStorage row, and Android cannot read a row of more than about 2 MB. */
 const MAX_CACHE_BYTES = 900_000;
+/** Each navigation refetches the stale queries of every mounted screen, hidden tabs included. */
+const NAVIGATION_STALE_TIME_MS = 60_000;
+/** A screen that opens refetches only its own queries, so it can afford fresher data. */
+const MOUNT_STALE_TIME_MS = 10_000;
 
 /** The options of a query over SQLite, which is its own persistent copy. */
-export const LOCAL_QUERY_OPTIONS = { meta: { isPersisted: false }, staleTime: Infinity };
+export const LOCAL_QUERY_OPTIONS = {
+  meta: { isPersisted: false },
+  staleTime: Infinity,
+  refetchOnMount: true,
+};
 
 export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 
@@ -27,7 +36,8 @@ export function createQueryClient(onError: (error: Error) => void): QueryClient 
       queries: {
         networkMode: 'always',
         retry: false,
-        staleTime: 10_000,
+        staleTime: NAVIGATION_STALE_TIME_MS,
+        refetchOnMount: (query) => (query.isStaleByTime(MOUNT_STALE_TIME_MS) ? 'always' : false),
         gcTime: Infinity,
         refetchOnReconnect: 'always',
         refetchOnWindowFocus: 'always',
@@ -37,15 +47,20 @@ export function createQueryClient(onError: (error: Error) => void): QueryClient 
   });
 }
 
-/** Keeps the data of the most recently fetched queries that fit `MAX_CACHE_BYTES`, and no errors. */
-function serializeCache(client: PersistedClient): string {
-  const queriesNewestFirst = [...client.clientState.queries].sort(
-    (left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+/**
+ * Keeps the data that fits `MAX_CACHE_BYTES`, and no errors. The queries of mounted screens come
+ * first, so browsing history cannot evict Home's; the most recently fetched follow.
+ */
+function serializeCache(client: PersistedClient, isActiveByHash: Map<string, boolean>): string {
+  const queriesByPriority = orderBy(
+    client.clientState.queries,
+    [(query) => isActiveByHash.get(query.queryHash), (query) => query.state.dataUpdatedAt],
+    ['desc', 'desc'],
   );
 
   const queries = [];
   let remainingBytes = MAX_CACHE_BYTES;
-  for (const query of queriesNewestFirst) {
+  for (const query of queriesByPriority) {
     const state = {
       ...query.state,
       status: 'success',
@@ -67,10 +82,12 @@ export function createPersistOptions(
   employeeId: string,
   isSessionOpen: () => boolean,
 ): PersistOptions {
+  // A dehydrated query no longer says whether a mounted screen observes it.
+  const isActiveByHash = new Map<string, boolean>();
   return {
     persister: createAsyncStoragePersister({
       key: QUERY_CACHE_KEY,
-      serialize: serializeCache,
+      serialize: (client) => serializeCache(client, isActiveByHash),
       storage: {
         ...storage,
         setItem: async (key, value) => {
@@ -81,8 +98,10 @@ export function createPersistOptions(
     buster: `${CACHE_FORMAT_VERSION}/${employeeId}`,
     maxAge: Infinity,
     dehydrateOptions: {
-      shouldDehydrateQuery: (query) =>
-        query.state.data !== undefined && query.meta?.isPersisted !== false,
+      shouldDehydrateQuery: (query) => {
+        isActiveByHash.set(query.queryHash, query.isActive());
+        return query.state.data !== undefined && query.meta?.isPersisted !== false;
+      },
     },
   };
 }

@@ -1,0 +1,115 @@
+import { addCalendarDays, listDates } from '@shiftlark/domain/businessDate';
+import { screen } from '@testing-library/react-native';
+
+import { rosterQueryKeys } from '../../src/hooks/roster/rosterQueryKeys';
+import { LOCAL_MIGRATIONS } from '../../src/services/localMigrations';
+import { QUERY_CACHE_KEY } from '../../src/services/queryCache';
+import { getSessionManager } from '../../src/services/session/SessionManager';
+import { advanceTime, openTab, pressButton, setValue, waitForCacheWrite } from '../support/actions';
+import { renderRoster, restartOffline } from '../support/rosterPhone';
+import { buildShift, buildShiftOn, setRoster } from '../support/shifts';
+import { renderSignedInApp, restartApp } from '../support/testPhone';
+
+describe('the persisted cache after a year of use', () => {
+  /** Caches 52 past weeks, 1.5 MB in all, each fetched later than the current roster. */
+  async function renderAppWithYearOfHistory() {
+    const phone = await renderRoster({ shifts: [buildShiftOn('2027-03-09', '10:00', '16:00')] });
+    const { queryClient } = getSessionManager(phone.services).getSession();
+    const dailyShifts = Array(2).fill(buildShift({ notes: '珈'.repeat(600) }));
+    for (let weekCount = 3; weekCount < 55; weekCount += 1) {
+      const from = addCalendarDays('2027-03-08', -7 * weekCount);
+      const range = { from, to: addCalendarDays(from, 6) };
+      const shifts = listDates(range).flatMap(() => dailyShifts);
+      queryClient.setQueryData(rosterQueryKeys.getWeek(from), { range, shifts, leaveBlocks: [] });
+    }
+    // These small entries fill any bytes that the weeks leave free.
+    for (const shift of Array.from({ length: 100 }, () => buildShift()))
+      queryClient.setQueryData(rosterQueryKeys.getShift(shift.id), shift, {
+        updatedAt: Date.now() - 1,
+      });
+    await waitForCacheWrite();
+    return phone;
+  }
+
+  it('stays under 1 MB', async () => {
+    const phone = await renderAppWithYearOfHistory();
+
+    const byteCount = Buffer.byteLength(await phone.services.storage.getItem(QUERY_CACHE_KEY));
+
+    expect(byteCount).toBeGreaterThan(800_000);
+    expect(byteCount).toBeLessThan(1_000_000);
+  });
+
+  it.each(['Home', 'Roster'])('still shows the next shift on %s offline', async (tabName) => {
+    const phone = await renderAppWithYearOfHistory();
+
+    await restartOffline(phone);
+    await openTab(tabName);
+
+    expect(screen.getByText('10:00 am – 4:00 pm')).toBeOnTheScreen();
+  });
+});
+
+describe('returning to a tab', () => {
+  async function returnToRosterAfter(durationMs) {
+    const phone = await renderRoster();
+    await openTab('Home');
+    setRoster(phone.server, { shifts: [buildShiftOn('2027-03-09', '10:00', '16:00')] });
+    await advanceTime(durationMs);
+    await openTab('Roster');
+  }
+
+  it('reuses data that is under a minute old', async () => {
+    await returnToRosterAfter(50_000);
+
+    expect(screen.getByText('No shifts rostered')).toBeOnTheScreen();
+  });
+
+  it('refetches data that is a minute old', async () => {
+    await returnToRosterAfter(60_000);
+
+    expect(screen.getByText('10:00 am – 4:00 pm')).toBeOnTheScreen();
+  });
+});
+
+describe('an app update with a SQLite migration', () => {
+  const releasedMigrationCount = LOCAL_MIGRATIONS.length;
+  afterEach(() => void LOCAL_MIGRATIONS.splice(releasedMigrationCount));
+
+  async function renderAppWithQueuedEvents() {
+    const phone = await renderSignedInApp();
+    await setValue(phone.services.isOnline, false);
+    await pressButton('Clock on');
+    await pressButton('Start break');
+    return phone;
+  }
+
+  async function installUpdate(phone, migrationScript) {
+    LOCAL_MIGRATIONS[releasedMigrationCount] = migrationScript;
+    await restartApp(phone);
+  }
+
+  it('migrates the queued events and then sends them', async () => {
+    const phone = await renderAppWithQueuedEvents();
+
+    await installUpdate(phone, "alter table clock_events add column source text default 'app'");
+    await setValue(phone.services.isOnline, true);
+
+    expect(await phone.sqlConnection.query('select source from clock_events')).toEqual([
+      { source: 'app' },
+      { source: 'app' },
+    ]);
+    expect(phone.serverClockEvents.map((event) => event.kind)).toEqual(['shift_on', 'break_on']);
+  });
+
+  it('keeps the queued events when the migration fails part way', async () => {
+    const phone = await renderAppWithQueuedEvents();
+
+    await installUpdate(phone, 'delete from clock_events; drop table missing_table');
+
+    expect(await phone.sqlConnection.query('select kind from clock_events')).toEqual([
+      { kind: 'shift_on' },
+      { kind: 'break_on' },
+    ]);
+  });
+});
