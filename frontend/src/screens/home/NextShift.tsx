@@ -3,7 +3,7 @@ import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { findClashingLeave } from '@shiftlark/domain/shiftClashes';
 import { findNextShift } from '@shiftlark/domain/shiftMatching';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Caption } from '../../components/layouts/Caption';
 import { IconCircle } from '../../components/layouts/IconCircle';
@@ -20,7 +20,8 @@ import { useRosterWindow } from '../../hooks/roster/useRosterWindow';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { ShiftRow } from '../roster/ShiftRow';
 
-function NextShiftCard({
+// Memoized, because most presses leave the next shift as it was.
+const NextShiftCard = memo(function NextShiftCard({
   shift,
   leaveBlocks,
 }: {
@@ -41,7 +42,7 @@ function NextShiftCard({
       )}
     </>
   );
-}
+});
 
 /** The next rostered shift that the employee has not clocked on to. */
 export function NextShift(): ReactNode {

@@ -1,7 +1,7 @@
 import { toInstant } from '@shiftlark/domain/businessDate';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import { isServerEvent } from '@shiftlark/domain/serverEvent';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -47,12 +47,14 @@ const EventRow = memo(function EventRow({ event }: { event: ClockEvent }): React
   );
 });
 
-export function TodayEvents(): ReactNode {
+const EventList = memo(function EventList({
+  recentEvents,
+}: {
+  recentEvents: ClockEvent[];
+}): ReactNode {
   const { today, timezone } = useBusinessTime();
   const startOfToday = toInstant(today, '00:00', timezone);
-  const events = useRecentClockEvents().filter(
-    (event) => event.at >= startOfToday && !isServerEvent(event),
-  );
+  const events = recentEvents.filter((event) => event.at >= startOfToday && !isServerEvent(event));
   if (events.length === 0) return null;
 
   return (
@@ -65,6 +67,11 @@ export function TodayEvents(): ReactNode {
       </RowGroup>
     </>
   );
+});
+
+/** Deferred, so that the clock card shows a press before this list renders it. */
+export function TodayEvents(): ReactNode {
+  return <EventList recentEvents={useDeferredValue(useRecentClockEvents())} />;
 }
 
 const styles = StyleSheet.create({
