@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
@@ -11,8 +10,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import iconFont from '../assets/fonts/icons.ttf';
 import { Icon } from './components/layouts/Icon';
-import type { IconName } from './constants/icons';
+import { ICON_FONT_FAMILY, type IconName } from './constants/icons';
 import { darkTheme, fontFamilies, lightTheme } from './constants/theme';
 import { ServicesContext } from './contexts/ServicesContext';
 import { useObservableValue } from './hooks/useObservableValue';
@@ -26,7 +26,7 @@ const FONTS = {
   [fontFamilies.regular]: Nunito_400Regular,
   [fontFamilies.semiBold]: Nunito_600SemiBold,
   [fontFamilies.bold]: Nunito_700Bold,
-  ...MaterialCommunityIcons.font,
+  [ICON_FONT_FAMILY]: iconFont,
 };
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
@@ -42,6 +42,10 @@ export function App({ services }: { services: Services }): ReactNode {
   const isReady = (areFontsLoaded || fontError !== null) && sessionState.status !== 'restoring';
 
   useEffect(() => void sessionManager.restoreSession(), [sessionManager]);
+  // Home waits for the clock queue, so SQLite opens while the fonts and the cache load.
+  useEffect(() => {
+    if (sessionState.status === 'signed_in') sessionState.session.database.openInBackground();
+  }, [sessionState]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

@@ -1,3 +1,7 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import ICON_GLYPHS from '../../assets/fonts/iconGlyphs.json';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export { ICON_GLYPHS };
+export const ICON_FONT_FAMILY = 'ShiftlarkIcons';
+
+/** To add an icon, write its Material Design Icons name in the code and run `npm run icon-font`. */
+export type IconName = keyof typeof ICON_GLYPHS;

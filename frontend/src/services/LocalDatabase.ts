@@ -39,6 +39,11 @@ export class LocalDatabase {
 
   constructor(private readonly openConnection: () => Promise<SqlConnection>) {}
 
+  /** Opens ahead of the first use. After a failure, that use tries again and gets the error. */
+  openInBackground(): void {
+    this.runExclusively(() => Promise.resolve()).catch(() => undefined);
+  }
+
   query<Row>(statement: string, parameters: SqlValue[]): Promise<Row[]> {
     return this.runExclusively((connection) => connection.query<Row>(statement, parameters));
   }

@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
-import type { IconName } from '../../constants/icons';
+import { ICON_GLYPHS, ICON_FONT_FAMILY, type IconName } from '../../constants/icons';
 
 interface IconProps {
   name: IconName;
@@ -11,5 +11,18 @@ interface IconProps {
 
 /** Decorative: the control or the text beside it carries the accessible name. */
 export function Icon({ name, color, size = 22 }: IconProps): ReactNode {
-  return <MaterialCommunityIcons name={name} color={color} size={size} aria-hidden />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { color, fontSize: size }]}>
+      {ICON_GLYPHS[name]}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: {
+    fontFamily: ICON_FONT_FAMILY,
+    fontStyle: 'normal',
+    fontWeight: 'normal',
+    userSelect: 'none',
+  },
+});
