@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { orderBy } from 'es-toolkit/array';
@@ -76,6 +77,22 @@ function serializeCache(client: PersistedClient, isActiveByHash: Map<string, boo
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+/** A press changes only a local query, and must not wait for the whole cache to be serialized. */
+function skipUnchangedWrites(persister: Persister): Persister {
+  let persistedRevision: string | undefined;
+  return {
+    ...persister,
+    persistClient: async (client) => {
+      const revision = client.clientState.queries
+        .map(({ queryHash, state }) => `${queryHash}${state.dataUpdateCount}`)
+        .join();
+      if (revision === persistedRevision) return;
+      persistedRevision = revision;
+      await persister.persistClient(client);
+    },
+  };
+}
+
 /** `isSessionOpen` stops a throttled write from restoring the cache after sign-out. */
 export function createPersistOptions(
   storage: KeyValueStorage,
@@ -85,16 +102,18 @@ export function createPersistOptions(
   // A dehydrated query no longer says whether a mounted screen observes it.
   const isActiveByHash = new Map<string, boolean>();
   return {
-    persister: createAsyncStoragePersister({
-      key: QUERY_CACHE_KEY,
-      serialize: (client) => serializeCache(client, isActiveByHash),
-      storage: {
-        ...storage,
-        setItem: async (key, value) => {
-          if (isSessionOpen()) await storage.setItem(key, value);
+    persister: skipUnchangedWrites(
+      createAsyncStoragePersister({
+        key: QUERY_CACHE_KEY,
+        serialize: (client) => serializeCache(client, isActiveByHash),
+        storage: {
+          ...storage,
+          setItem: async (key, value) => {
+            if (isSessionOpen()) await storage.setItem(key, value);
+          },
         },
-      },
-    }),
+      }),
+    ),
     buster: `${CACHE_FORMAT_VERSION}/${employeeId}`,
     maxAge: Infinity,
     dehydrateOptions: {

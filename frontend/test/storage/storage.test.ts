@@ -24,9 +24,7 @@ describe('the persisted cache after a year of use', () => {
     }
     // These small entries fill any bytes that the weeks leave free.
     for (const shift of Array.from({ length: 100 }, () => buildShift()))
-      queryClient.setQueryData(rosterQueryKeys.getShift(shift.id), shift, {
-        updatedAt: Date.now() - 1,
-      });
+      queryClient.setQueryData(rosterQueryKeys.getShift(shift.id), shift);
     await waitForCacheWrite();
     return phone;
   }
@@ -38,6 +36,19 @@ describe('the persisted cache after a year of use', () => {
 
     expect(byteCount).toBeGreaterThan(800_000);
     expect(byteCount).toBeLessThan(1_000_000);
+  });
+
+  it('is not rewritten by an offline press', async () => {
+    const phone = await renderAppWithYearOfHistory();
+    await openTab('Home');
+    await setValue(phone.services.isOnline, false);
+    await waitForCacheWrite();
+    const setItemSpy = jest.spyOn(phone.services.storage, 'setItem');
+
+    await pressButton('Clock on');
+    await waitForCacheWrite();
+
+    expect(setItemSpy.mock.calls.map(([key]) => key)).not.toContain(QUERY_CACHE_KEY);
   });
 
   it.each(['Home', 'Roster'])('still shows the next shift on %s offline', async (tabName) => {

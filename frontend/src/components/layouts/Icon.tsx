@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { ICON_GLYPHS, ICON_FONT_FAMILY, type IconName } from '../../constants/icons';
+import { ICON_FONT_FAMILY, ICON_GLYPHS, type IconName } from '../../constants/icons';
 
 interface IconProps {
   name: IconName;
