@@ -2,7 +2,7 @@ import { listDates } from '@shiftlark/domain/businessDate';
 import { sumRosteredMinutes } from '@shiftlark/domain/rosteredMinutes';
 import { calculateLiveMinutes } from '@shiftlark/domain/timesheetDays';
 import { sumBy } from 'es-toolkit/math';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar, Text } from 'react-native-paper';
 
@@ -16,18 +16,14 @@ import { useUpcomingShifts } from '../../hooks/roster/useUpcomingShifts';
 import { useTimesheetWeek } from '../../hooks/timesheets/useTimesheetWeek';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 
-export function WeekHoursCard(): ReactNode {
-  const now = useCurrentTime();
-  const { currentWeek, timezone } = useBusinessTime();
-  const { query, getDay } = useTimesheetWeek(currentWeek);
-  const { data: shifts = [] } = useUpcomingShifts();
-  const days = listDates(currentWeek)
-    .map(getDay)
-    .filter((day) => day.workPeriods.length > 0);
-  if (!query.data && days.length === 0) return null;
-
-  const workedMinutes = sumBy(days, (day) => calculateLiveMinutes(day, now));
-  const rosteredMinutes = sumRosteredMinutes(shifts, currentWeek, timezone);
+// Memoized, because a press rarely changes either total.
+const WeekProgress = memo(function WeekProgress({
+  workedMinutes,
+  rosteredMinutes,
+}: {
+  workedMinutes: number;
+  rosteredMinutes: number;
+}): ReactNode {
   const comparison =
     rosteredMinutes > 0 ? `of ${formatDuration(rosteredMinutes)} rostered` : 'worked';
 
@@ -49,6 +45,24 @@ export function WeekHoursCard(): ReactNode {
       )}
     </Card>
   );
+});
+
+export function WeekHoursCard(): ReactNode {
+  const now = useCurrentTime();
+  const { currentWeek, timezone } = useBusinessTime();
+  const { query, getDay } = useTimesheetWeek(currentWeek);
+  const { data: shifts } = useUpcomingShifts();
+  const rosteredMinutes = useMemo(
+    () => sumRosteredMinutes(shifts ?? [], currentWeek, timezone),
+    [shifts, currentWeek, timezone],
+  );
+  const days = listDates(currentWeek)
+    .map(getDay)
+    .filter((day) => day.workPeriods.length > 0);
+  if (!query.data && days.length === 0) return null;
+
+  const workedMinutes = sumBy(days, (day) => calculateLiveMinutes(day, now));
+  return <WeekProgress workedMinutes={workedMinutes} rosteredMinutes={rosteredMinutes} />;
 }
 
 const styles = StyleSheet.create({
