@@ -10,6 +10,7 @@ export function buildServerEvent(
     lat: null,
     lng: null,
     accuracyM: null,
+    workSite: null,
     capturedOffline: false,
     isLocationMocked: false,
     hasClockSkew: false,

@@ -3,9 +3,10 @@ import { compact } from 'es-toolkit/array';
 import type { CorrectionEffect } from './correction';
 import { findMissedPress, isClockOffMissing } from './missedPress';
 import type { ClockEvent } from './schemas/clockEvent';
-import type { ReviewItemReason } from './schemas/review';
+import type { ReviewItem } from './schemas/review';
 import type { ReviewReason, RosteredShift, TimesheetTotals } from './schemas/timesheet';
 import { type ClockedWorkPeriod, hasOverlap } from './workPeriod';
+import { isOffSite } from './workSite';
 
 export function findOverlappedCorrection(
   workPeriod: ClockedWorkPeriod,
@@ -51,12 +52,13 @@ export function isUnresolvedRejection(event: ClockEvent): boolean {
 export function listReviewItemReasons(
   day: TimesheetTotals & { clockEvents: ClockEvent[] },
   now: Date,
-): ReviewItemReason[] {
-  const reasons: ReviewItemReason[] = [...listCurrentReviewReasons(day, now)];
-  const hasMockedLocation = day.clockEvents.some(
-    (event) => event.syncState === 'synced' && event.isLocationMocked && !event.reviewedAt,
+): ReviewItem['reasons'] {
+  const reasons: ReviewItem['reasons'] = [...listCurrentReviewReasons(day, now)];
+  const unreviewedEvents = day.clockEvents.filter(
+    (event) => event.syncState === 'synced' && !event.reviewedAt,
   );
   if (day.clockEvents.some(isUnresolvedRejection)) reasons.push('rejected_event');
-  if (hasMockedLocation) reasons.push('mocked_location');
+  if (unreviewedEvents.some((event) => event.isLocationMocked)) reasons.push('mocked_location');
+  if (unreviewedEvents.some(isOffSite)) reasons.push('off_site');
   return reasons;
 }

@@ -1,3 +1,33 @@
-import type { Api } from '../http/api';
+import { createPageSchema } from '@shiftlark/domain/schemas/common';
+import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
+import { workSiteSchema, workSitesPublishSchema } from '@shiftlark/domain/schemas/workSite';
 
-export const registerWorkSiteRoutes: (api: Api) => void = () => undefined;
+import type { Api } from '../http/api';
+import { access } from '../http/authorization';
+import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
+import { publishWorkSites } from '../services/workSites/workSitePublishService';
+import { listOwnWorkSites } from '../services/workSites/workSiteService';
+
+export function registerWorkSiteRoutes(api: Api): void {
+  api.get('/work-sites', {
+    config: access.employees,
+    schema: {
+      summary: "List the work sites of the caller's current and upcoming shifts",
+      response: { 200: createPageSchema(workSiteSchema) },
+    },
+    handler: (request) => listOwnWorkSites(request.employeeContext),
+  });
+
+  api.put('/connector/work-sites', {
+    config: access.connector,
+    bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
+    schema: {
+      summary: 'Publish work sites',
+      querystring: publishQuerySchema,
+      body: workSitesPublishSchema,
+      response: { 200: publishCountsSchema },
+    },
+    handler: (request) =>
+      publishWorkSites(request.businessContext, { ...request.body, ...request.query }),
+  });
+}

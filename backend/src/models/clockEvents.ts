@@ -3,6 +3,7 @@ import {
   type ClockEvent,
   REJECTION_REASONS,
 } from '@shiftlark/domain/schemas/clockEvent';
+import type { WorkSite } from '@shiftlark/domain/schemas/workSite';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   bigint,
@@ -11,6 +12,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   uniqueIndex,
@@ -21,11 +23,11 @@ import { instant } from './columns';
 import { employees } from './employees';
 import { shifts } from './shifts';
 
-/** Matches a rejected or mock-located event that no manager has settled. A partial index holds them. */
+/** Matches a rejected or flagged event that no manager has settled. A partial index holds them. */
 export function isAwaitingManager(
-  table: Record<'reviewedAt' | 'syncState' | 'isLocationMocked', SQLWrapper>,
+  table: Record<'reviewedAt' | 'syncState' | 'isLocationMocked' | 'isOffSite', SQLWrapper>,
 ): SQL {
-  return sql`${table.reviewedAt} is null and (${table.syncState} = 'rejected' or ${table.isLocationMocked})`;
+  return sql`${table.reviewedAt} is null and (${table.syncState} = 'rejected' or ${table.isLocationMocked} or ${table.isOffSite})`;
 }
 
 /** Matches an accepted event that is in no export batch yet. A partial index holds them. */
@@ -51,6 +53,10 @@ export const clockEvents = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     accuracyM: doublePrecision(),
+    /** A copy, so that moving or removing the site rewrites no history. */
+    workSite: jsonb().$type<WorkSite>(),
+    /** Follows from the position and `workSite`. Stored for the index of `isAwaitingManager`. */
+    isOffSite: boolean().notNull().default(false),
     capturedOffline: boolean().notNull(),
     isLocationMocked: boolean().notNull(),
     hasClockSkew: boolean().notNull(),

@@ -1,4 +1,5 @@
 import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
+import { TEST_WORK_SITE } from '@shiftlark/domain/testing/workSites';
 
 import {
   buildPayRun,
@@ -6,7 +7,13 @@ import {
   buildPublishedPaySlip,
 } from '../support/payRequests';
 import { buildUpcomingShift, UPCOMING_DATE } from '../support/rosterRequests';
-import { ANY_CONNECTOR, expectNoContent, OWN_CONNECTOR, OWN_PUBLISHER } from './expectedStatuses';
+import {
+  ANY_CONNECTOR,
+  ANY_EMPLOYEE,
+  expectNoContent,
+  OWN_CONNECTOR,
+  OWN_PUBLISHER,
+} from './expectedStatuses';
 import { buildPublishedLeaveBlock } from './records';
 
 const RANGE = { from: TEST_DATE, to: UPCOMING_DATE };
@@ -81,6 +88,15 @@ export const CONNECTOR_ROWS = [
       },
     }),
   },
+  {
+    route: 'PUT /connector/work-sites',
+    statuses: ANY_CONNECTOR,
+    buildRequest: () => ({
+      query: PUBLISH_QUERY,
+      body: { workSites: [{ ...TEST_WORK_SITE, removed: false }] },
+    }),
+  },
+  { route: 'GET /work-sites', statuses: ANY_EMPLOYEE, visibleTo: [] },
   {
     route: 'PUT /connector/leave-blocks',
     statuses: OWN_PUBLISHER,

@@ -19,6 +19,7 @@ const REASON_TEXTS: Record<ExceptionReason, string> = {
   missing_clock_off: 'Probably forgot to clock off',
   rejected_event: 'A clock on, break or clock off was not accepted',
   mocked_location: 'The phone reported a simulated location',
+  off_site: 'Clocked away from the work site',
   not_clocked: 'Rostered but not clocked',
 };
 

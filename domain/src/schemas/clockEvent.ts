@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { dateSchema, idSchema, instantSchema, textSchema } from './common';
+import { workSiteSchema } from './workSite';
 
 export const MAX_BATCH_EVENT_COUNT = 500;
 
@@ -78,5 +79,7 @@ export const clockEventSchema = z.object({
   deviceId: z.string().nullish(),
   /** When a manager confirmed, dismissed or corrected the event. Only the server's copy has it. */
   reviewedAt: instantSchema.nullish(),
+  /** The site that the position is measured against, as it was when the event arrived. */
+  workSite: workSiteSchema.nullish(),
 });
 export type ClockEvent = z.infer<typeof clockEventSchema>;

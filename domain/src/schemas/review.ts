@@ -13,7 +13,7 @@ export const reviewItemSchema = z.object({
   firstName: z.string(),
   lastName: z.string(),
   date: dateSchema,
-  reasons: z.array(z.enum(REVIEW_ITEM_REASONS)),
+  reasons: z.array(z.enum([...REVIEW_ITEM_REASONS, 'off_site'])),
 });
 export type ReviewItem = z.infer<typeof reviewItemSchema>;
 

@@ -23,6 +23,7 @@ const teamClockEventSchema = clockEventSchema.pick({
   lat: true,
   lng: true,
   accuracyM: true,
+  workSite: true,
 });
 export type TeamClockEvent = z.infer<typeof teamClockEventSchema>;
 

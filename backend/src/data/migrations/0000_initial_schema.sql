@@ -43,6 +43,8 @@ CREATE TABLE "clock_events" (
 	"lat" double precision,
 	"lng" double precision,
 	"accuracy_m" double precision,
+	"work_site" jsonb,
+	"is_off_site" boolean DEFAULT false NOT NULL,
 	"captured_offline" boolean NOT NULL,
 	"is_location_mocked" boolean NOT NULL,
 	"has_clock_skew" boolean NOT NULL,
@@ -276,6 +278,16 @@ CREATE TABLE "timesheets" (
 	CONSTRAINT "timesheets_worked_minutes_check" CHECK ("timesheets"."worked_minutes" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "work_sites" (
+	"business_id" uuid NOT NULL,
+	"location_key" text NOT NULL,
+	"location" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"radius_m" integer NOT NULL,
+	CONSTRAINT "work_sites_business_id_location_key_pk" PRIMARY KEY("business_id","location_key")
+);
+--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_employee_id_employees_id_fk" FOREIGN KEY ("actor_employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_employee_id_employees_id_fk" FOREIGN KEY ("subject_employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -311,11 +323,12 @@ ALTER TABLE "timesheet_corrections" ADD CONSTRAINT "timesheet_corrections_create
 ALTER TABLE "timesheet_revisions" ADD CONSTRAINT "timesheet_revisions_timesheet_id_timesheets_id_fk" FOREIGN KEY ("timesheet_id") REFERENCES "public"."timesheets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheet_revisions" ADD CONSTRAINT "timesheet_revisions_batch_id_export_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."export_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheets" ADD CONSTRAINT "timesheets_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_sites" ADD CONSTRAINT "work_sites_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_business_id_created_at_index" ON "audit_entries" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "calendar_subscriptions_employee_unique" ON "calendar_subscriptions" USING btree ("employee_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "calendar_subscriptions_token_unique" ON "calendar_subscriptions" USING btree ("token_hash");--> statement-breakpoint
 CREATE INDEX "clock_events_employee_id_date_index" ON "clock_events" USING btree ("employee_id","date");--> statement-breakpoint
-CREATE INDEX "clock_events_awaiting_manager_index" ON "clock_events" USING btree ("employee_id","date") WHERE "clock_events"."reviewed_at" is null and ("clock_events"."sync_state" = 'rejected' or "clock_events"."is_location_mocked");--> statement-breakpoint
+CREATE INDEX "clock_events_awaiting_manager_index" ON "clock_events" USING btree ("employee_id","date") WHERE "clock_events"."reviewed_at" is null and ("clock_events"."sync_state" = 'rejected' or "clock_events"."is_location_mocked" or "clock_events"."is_off_site");--> statement-breakpoint
 CREATE INDEX "clock_events_awaiting_export_index" ON "clock_events" USING btree ("employee_id") WHERE not "clock_events"."is_exported" and "clock_events"."sync_state" = 'synced';--> statement-breakpoint
 CREATE UNIQUE INDEX "clock_events_auto_break_unique" ON "clock_events" USING btree ("employee_id","date") WHERE "clock_events"."kind" = 'auto_break';--> statement-breakpoint
 CREATE INDEX "credential_failures_account_key_index" ON "credential_failures" USING btree ("account_key");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
+import { isOffSite } from '@shiftlark/domain/workSite';
 import { sql } from 'drizzle-orm';
 
 import { selectJsonRows } from '../../data/bulkQueries';
@@ -19,6 +20,7 @@ export async function insertClockEvents(
 ): Promise<void> {
   const rows = events.map((event) => ({
     ...event,
+    isOffSite: isOffSite(event),
     receivedAt: receivedAt.toISOString(),
     isExported: false,
   }));

@@ -10,6 +10,7 @@ import type {
   SyncResult,
 } from '@shiftlark/domain/schemas/clockEvent';
 import { calculateTimesheetUpdates } from '@shiftlark/domain/timesheetUpdates';
+import { findWorkSite } from '@shiftlark/domain/workSite';
 import { compact, differenceBy, uniqBy } from 'es-toolkit';
 
 import { type Database, runInTransaction } from '../../data/database';
@@ -44,10 +45,13 @@ async function storeNewEvents(
   const evaluatedEvents = evaluateBatch(batch, { employee, business, now, acceptedEvents });
   const changedDates = new Set(evaluatedEvents.map((event) => event.date));
   const storedEvents = acceptedEvents.filter((event) => changedDates.has(event.date));
+  const relatedEvents = [...storedEvents, ...evaluatedEvents];
+  const rosteredShifts = ownShifts.filter((shift) => shift.status === 'rostered');
   const newEvents = evaluatedEvents.map((event) => ({
     ...event,
     deviceId: batch.deviceId,
     shiftId: ownShifts.find((shift) => shift.id === event.shiftId)?.id ?? null,
+    workSite: findWorkSite(event, relatedEvents, rosteredShifts),
   }));
   const newAcceptedEvents = newEvents.filter((event) => event.syncState === 'synced');
 
@@ -55,7 +59,7 @@ async function storeNewEvents(
   const correctableRange = findCorrectableRange(newAcceptedEvents, latestCorrectionDate);
   const sources = correctableRange
     ? await loadTimesheetSources(transaction, scope, correctableRange)
-    : { corrections: [], shifts: ownShifts.filter((shift) => shift.status === 'rostered') };
+    : { corrections: [], shifts: rosteredShifts };
   const timesheetUpdates = calculateTimesheetUpdates({
     ...sources,
     storedEvents,

@@ -1,5 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { ClockEvent, ClockEventInput } from '@shiftlark/domain/schemas/clockEvent';
+import type { ShiftWithWorkSite } from '@shiftlark/domain/workSite';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import {
@@ -21,7 +22,9 @@ import { type Database, definePreparedQuery } from '../../data/database';
 import { clockEvents } from '../../models/clockEvents';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
+import { workSites } from '../../models/workSites';
 import type { EmployeeContext } from '../context';
+import { isWorkSiteOfShift, workSiteJson } from '../workSites/workSiteService';
 
 /** The stored rows that a batch is evaluated against. */
 export interface SyncState {
@@ -29,8 +32,8 @@ export interface SyncState {
   knownEvents: ClockEvent[];
   /** The caller's, from the date of the event before the batch to the date of the event after it. */
   acceptedEvents: ClockEvent[];
-  /** The caller's shifts that the batch or `knownEvents` name. */
-  ownShifts: Pick<ShiftRow, 'id' | 'start' | 'end' | 'status'>[];
+  /** The caller's shifts that the batch or `knownEvents` name, or that start around the batch. */
+  ownShifts: (ShiftWithWorkSite & Pick<ShiftRow, 'status'>)[];
   /** Lets a sync far from any correction skip the query for them. */
   latestCorrectionDate: string | null;
 }
@@ -72,16 +75,30 @@ const selectSyncState = definePreparedQuery((database) => {
   const hasBatchId = sql`${clockEvents.id} = any(${selectIdArray('eventIds')})`;
   const event = database.$with('event').as(
     database
-      .select(omit(getTableColumns(clockEvents), ['receivedAt', 'isExported']))
+      .select(omit(getTableColumns(clockEvents), ['isOffSite', 'receivedAt', 'isExported']))
       .from(clockEvents)
       .where(or(hasBatchId, isAcceptedAroundBatch(database))),
   );
 
   const namedShiftIds = sql`${selectIdArray('shiftIds')} || array(select shift_id from ${event})`;
+  const isNamed = sql`${shifts.id} = any(${namedShiftIds})`;
+  // No event names the second of two shifts in a row when the clock off comes after its end.
+  const startsAroundBatch = between(
+    shifts.start,
+    sql`${sql.placeholder('firstAt')}::timestamptz - interval '16 hours'`,
+    sql.placeholder('lastAt'),
+  );
   const shift = database
-    .select({ id: shifts.id, start: shifts.start, end: shifts.end, status: shifts.status })
+    .select({
+      id: shifts.id,
+      start: shifts.start,
+      end: shifts.end,
+      status: shifts.status,
+      workSite: workSiteJson.as('shift_work_site'),
+    })
     .from(shifts)
-    .where(and(sql`${shifts.id} = any(${namedShiftIds})`, eq(shifts.employeeId, employeeId)))
+    .leftJoin(workSites, isWorkSiteOfShift)
+    .where(and(or(isNamed, startsAroundBatch), eq(shifts.employeeId, employeeId)))
     .as('shift');
 
   const correction = database
@@ -115,6 +132,7 @@ export async function loadSyncState(
     eventIds: batchEvents.map((event) => event.id),
     shiftIds: compact(batchEvents.map((event) => event.shiftId)),
     firstAt: min(instants).toISOString(),
+    lastAt: max(instants).toISOString(),
     firstDate: toBusinessDate(min(instants), business.timezone),
     lastDate: toBusinessDate(max(instants), business.timezone),
   });

@@ -2,7 +2,6 @@ import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import {
   type ReviewItem,
   type ReviewItemCount,
-  type ReviewItemReason,
   reviewItemSchema,
 } from '@shiftlark/domain/schemas/review';
 import { and, countDistinct, eq, ne, type SQL, sql } from 'drizzle-orm';
@@ -32,8 +31,11 @@ function selectFindings(now: Date): SQL {
     select employee_id, date, 'missing_clock_off'
     from ${timesheets} where ${timesheets.clockOffOverdueAt} <= ${now.toISOString()}
     union all
-    select employee_id, date,
-      case sync_state when 'rejected' then 'rejected_event' else 'mocked_location' end
+    select employee_id, date, unnest(case
+      when sync_state = 'rejected' then array['rejected_event']
+      when is_location_mocked and is_off_site then array['mocked_location', 'off_site']
+      when is_location_mocked then array['mocked_location']
+      else array['off_site'] end)
     from ${clockEvents} where ${isAwaitingManager(clockEvents)}
   ) as finding`;
 }
@@ -57,7 +59,7 @@ export async function listReviewItems(
       firstName: employees.firstName,
       lastName: employees.lastName,
       date: findingDate,
-      reasons: sql<ReviewItemReason[]>`array_agg(distinct finding.reason)`,
+      reasons: sql<ReviewItem['reasons']>`array_agg(distinct finding.reason)`,
     })
     .from(selectFindings(context.now))
     .innerJoin(employees, isFindingOfEmployee)

@@ -1,0 +1,64 @@
+import { compact, minBy } from 'es-toolkit/array';
+import haversineDistance from 'haversine-distance';
+
+import type { ClockEvent } from './schemas/clockEvent';
+import type { RosteredShift } from './schemas/timesheet';
+import type { WorkSite } from './schemas/workSite';
+
+export type LocatedEvent = Pick<ClockEvent, 'lat' | 'lng' | 'accuracyM' | 'workSite'>;
+
+export interface ShiftWithWorkSite extends RosteredShift {
+  /** Null when the shift's location has no published coordinates. */
+  workSite: WorkSite | null;
+}
+
+export interface SiteDistance {
+  workSite: WorkSite;
+  /** From the site's centre. */
+  distanceM: number;
+  /** `uncertain`: the position is outside the radius, but the phone may have been inside it. */
+  proximity: 'on_site' | 'uncertain' | 'off_site';
+}
+
+/** Returns null for an event that has no position or no work site. */
+export function measureSiteDistance(event: LocatedEvent): SiteDistance | null {
+  const { lat, lng, accuracyM, workSite } = event;
+  if (lat === null || lng === null || !workSite) return null;
+
+  const distanceM = Math.round(haversineDistance({ lat, lng }, workSite));
+  if (distanceM <= workSite.radiusM) return { workSite, distanceM, proximity: 'on_site' };
+  const isWholeCircleOutside = accuracyM !== null && distanceM - accuracyM > workSite.radiusM;
+  return { workSite, distanceM, proximity: isWholeCircleOutside ? 'off_site' : 'uncertain' };
+}
+
+export function isOffSite(event: LocatedEvent): boolean {
+  return measureSiteDistance(event)?.proximity === 'off_site';
+}
+
+/**
+ * Returns the site that `event` is measured against: the nearest among the shifts of its work period
+ * so far, so that neither a late clock off nor a move to a second venue reads as off site.
+ * `relatedEvents` holds its `shift_on`.
+ */
+export function findWorkSite(
+  event: ClockEvent,
+  relatedEvents: ClockEvent[],
+  rosteredShifts: ShiftWithWorkSite[],
+): WorkSite | null {
+  const shiftOnEvent = relatedEvents.find(({ id }) => id === event.shiftOnEventId) ?? event;
+  const workedShifts = rosteredShifts.filter(
+    ({ id, start, end }) =>
+      id === event.shiftId ||
+      id === shiftOnEvent.shiftId ||
+      (start <= event.at && shiftOnEvent.at < end),
+  );
+  const distances = workedShifts.map(({ workSite }) => measureSiteDistance({ ...event, workSite }));
+  const nearest = minBy(
+    compact(distances),
+    ({ distanceM, workSite }) => distanceM - workSite.radiusM,
+  );
+  if (!nearest) return null;
+
+  const mayBeAtUnmappedLocation = nearest.proximity !== 'on_site' && distances.includes(null);
+  return mayBeAtUnmappedLocation ? null : nearest.workSite;
+}
