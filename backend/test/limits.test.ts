@@ -8,7 +8,7 @@ import { it, TEST_NOW } from './support/fixtures';
 // Lowers the rate limits, so that a test reaches them within one window on any machine.
 vi.mock('../src/http/limits', async (importOriginal) => ({
   ...(await importOriginal()),
-  MAX_REQUESTS_PER_MINUTE: { session: 20, connector: 20 },
+  MAX_REQUESTS_PER_MINUTE: { session: 20, connector: 20, calendar: 20 },
   MAX_ADDRESS_FAILURES_PER_MINUTE: 3,
 }));
 
@@ -55,6 +55,14 @@ describe('request rate', () => {
     await repeatRequest(21, () => employee.get('/me'));
 
     expect(await colleague.get('/me')).toMatchObject({ status: 200 });
+  });
+
+  it('answers 429 to a calendar token past its limit', async ({ api, employee }) => {
+    const { body } = await employee.post('/me/calendar-subscription');
+    const fetchFeed = () => fetch(`${api.url}/calendars/${body.token}/roster.ics`);
+    await repeatRequest(20, fetchFeed);
+
+    expect(await fetchFeed()).toMatchObject({ status: 429 });
   });
 
   it('answers 429 to a connector key past its limit', async ({ connector }) => {

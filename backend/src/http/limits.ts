@@ -14,6 +14,7 @@ export const MAX_REQUESTS_PER_MINUTE = {
   session: 3000,
   // Inviting staff takes one request per employee.
   connector: 30_000,
+  calendar: 1200,
 };
 /** Wrong passwords and activation codes from one address. Each account has its own, lower limit. */
 export const MAX_ADDRESS_FAILURES_PER_MINUTE = 600;

@@ -1,4 +1,5 @@
 import fastifyRateLimit from '@fastify/rate-limit';
+import { getCalendarFeedPath } from '@shiftlark/domain/schemas/calendarSubscription';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { InvalidCredentialsError, ThrottledError } from '../services/errors';
@@ -6,6 +7,7 @@ import { MAX_ADDRESS_FAILURES_PER_MINUTE, MAX_REQUESTS_PER_MINUTE } from './limi
 
 type RateLimiter = ReturnType<FastifyInstance['createRateLimit']>;
 
+const CALENDAR_FEED_ROUTE = getCalendarFeedPath(':token');
 const CREDENTIAL_ROUTES = ['/auth/sign-in', '/auth/activate'];
 
 function refuseIfExceeded(limit: Awaited<ReturnType<RateLimiter>>, reply: FastifyReply): void {
@@ -28,6 +30,10 @@ export async function registerRateLimits(app: FastifyInstance): Promise<void> {
     max: MAX_REQUESTS_PER_MINUTE.connector,
     keyGenerator: (request: FastifyRequest) => request.businessContext.business.id,
   });
+  const countCalendarRequest = app.createRateLimit({
+    max: MAX_REQUESTS_PER_MINUTE.calendar,
+    keyGenerator: (request: FastifyRequest) => JSON.stringify(request.params),
+  });
   const countAddressFailure = app.createRateLimit({ max: MAX_ADDRESS_FAILURES_PER_MINUTE });
 
   app.addHook('onRequest', async (request, reply) => {
@@ -35,6 +41,8 @@ export async function registerRateLimits(app: FastifyInstance): Promise<void> {
       refuseIfExceeded(await countSessionRequest(request), reply);
     } else if (request.businessContext) {
       refuseIfExceeded(await countConnectorRequest(request), reply);
+    } else if (request.routeOptions.url === CALENDAR_FEED_ROUTE) {
+      refuseIfExceeded(await countCalendarRequest(request), reply);
     } else if (CREDENTIAL_ROUTES.includes(request.routeOptions.url ?? '')) {
       refuseIfExceeded(await countAddressFailure(request, { increment: false }), reply);
     }

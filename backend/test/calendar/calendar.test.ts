@@ -2,6 +2,7 @@ import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 
+import { activateEmployee } from '../../../dev/harness/accounts';
 import { createApiClient, requireSuccess } from '../../../dev/harness/apiClient';
 import { TEST_JWT_SECRET } from '../../../dev/harness/testApi';
 import { buildApp } from '../../src/app';
@@ -61,6 +62,12 @@ describe('a calendar subscription', () => {
 
   it('answers 404 once it is revoked', async ({ employee, feedUrl }) => {
     await employee.post(`${SUBSCRIPTION_PATH}/revoke`);
+
+    expect((await fetch(feedUrl)).status).toBe(404);
+  });
+
+  it('answers 404 after a password reset', async ({ business, employee, feedUrl }) => {
+    await activateEmployee(business, employee.externalId, 'new-password');
 
     expect((await fetch(feedUrl)).status).toBe(404);
   });

@@ -7,6 +7,7 @@ import { type Database, runInTransaction } from '../../data/database';
 import { credentials } from '../../models/credentials';
 import { employees } from '../../models/employees';
 import { writeAuditEntry } from '../auditLog';
+import { revokeCalendarSubscription } from '../calendar/subscriptionService';
 import type { BusinessContext, RequestContext } from '../context';
 import { InvalidCredentialsError, NotFoundError } from '../errors';
 import { identifyAccount } from './accountLookup';
@@ -100,6 +101,7 @@ export async function activateAccount(
       .set({ activatedAt: employee.activatedAt ?? now })
       .where(eq(employees.id, employee.id));
     await revokeSessions(transaction, [employee.id]);
+    await revokeCalendarSubscription(transaction, employee.id);
     return createSession(transaction, employee, context.now);
   });
 }
