@@ -19,6 +19,7 @@ describe('init', () => {
       'payslips.csv',
       'requests.csv',
       'roster.csv',
+      'sites.csv',
     ]);
   });
 

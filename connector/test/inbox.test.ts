@@ -27,6 +27,7 @@ describe('sync', () => {
       exitCode: 0,
       resultLines: [
         'employees.csv: 13 employees added, 0 changed, 0 cancelled, 0 unchanged.',
+        'sites.csv: 2 work sites added, 0 changed, 0 cancelled, 0 unchanged.',
         'roster-2027-03-08-2027-03-14.csv: 43 shifts added, 0 changed, 0 cancelled, 0 unchanged.',
         'leave.csv: 3 leave records added, 0 changed, 0 cancelled, 0 unchanged.',
         'balances.csv: 6 leave balances added, 0 changed, 0 cancelled, 0 unchanged.',

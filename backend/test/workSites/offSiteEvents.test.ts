@@ -41,6 +41,14 @@ describe('the work site of a clock event', () => {
     expect(await listClockEvents(employee)).toMatchObject([{ workSite: TEST_WORK_SITE }]);
   });
 
+  it('is listed in GET /team/today', async ({ employee, manager }) => {
+    await workRosteredShift(employee, { end: undefined });
+
+    expect(await listItems(manager, '/team/today')).toMatchObject([
+      { clockEvents: [{ workSite: TEST_WORK_SITE }] },
+    ]);
+  });
+
   it("is never another business's", async ({ connector, employee, otherBusinessManager }) => {
     await publishWorkSites(otherBusinessManager.business.connector, [TEST_WORK_SITE]);
     await publishShifts(connector, [buildPublishedShift(employee)]);

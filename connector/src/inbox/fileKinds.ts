@@ -5,10 +5,12 @@ import { leaveFile } from './kinds/leave';
 import { paySlipsFile } from './kinds/paySlips';
 import { requestsFile } from './kinds/requests';
 import { rosterFile } from './kinds/roster';
+import { sitesFile } from './kinds/sites';
 
 /** In processing order. */
 export const FILE_KINDS: FileKind[] = [
   employeesFile,
+  sitesFile,
   rosterFile,
   leaveFile,
   balancesFile,

@@ -6,9 +6,12 @@ import { MAX_SHIFT_LABEL_LENGTH } from './shift';
 /** Where a roster location is, and how far from that point still counts as being there. */
 export const workSiteSchema = z.object({
   location: textSchema.min(1).max(MAX_SHIFT_LABEL_LENGTH),
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
-  radiusM: z.int().min(10).max(100_000),
+  lat: z.number().min(-90, 'is less than -90').max(90),
+  lng: z.number().min(-180, 'is less than -180').max(180),
+  radiusM: z
+    .int('must be a whole number')
+    .min(10, 'is less than 10')
+    .max(100_000, 'is more than 100000'),
 });
 export type WorkSite = z.infer<typeof workSiteSchema>;
 

@@ -69,12 +69,12 @@ export function listPresses(
   { database }: BusinessContext,
   recentTimesheets: RecentTimesheet[],
 ): Promise<(TeamClockEvent & { employeeId: string })[]> {
-  const { id, employeeId, kind, at, date, lat, lng, accuracyM } = clockEvents;
+  const { id, employeeId, kind, at, date, lat, lng, accuracyM, workSite } = clockEvents;
   const employeeIds = sql.param(recentTimesheets.map((timesheet) => timesheet.employee.id));
   const dates = sql.param(recentTimesheets.map((timesheet) => timesheet.date));
 
   return database
-    .select({ id, employeeId, kind, at, date, lat, lng, accuracyM })
+    .select({ id, employeeId, kind, at, date, lat, lng, accuracyM, workSite })
     .from(clockEvents)
     .where(
       and(

@@ -36,8 +36,9 @@ async function addLocationKeys(
 function findRepeatedLocations(rows: KeyedRow[]): ErrorDetail[] {
   const keys = rows.map((row) => ({ externalId: row.locationKey }));
   return findRepeatedExternalIds('workSites', keys).map((detail) => ({
-    ...detail,
     path: detail.path.with(-1, 'location'),
+    message: 'repeats an earlier location',
+    value: detail.value,
   }));
 }
 

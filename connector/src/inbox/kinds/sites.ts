@@ -1,0 +1,65 @@
+import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
+import { type PublishedWorkSite, workSiteSchema } from '@shiftlark/domain/schemas/workSite';
+import { round } from 'es-toolkit/math';
+
+import type { CellContext, Columns, RowValues } from '../../table/columns';
+import type { Table } from '../../table/Table';
+import { parseYesOrNo } from '../../values/choices';
+import { parseDecimal } from '../../values/decimals';
+import { defineFileKind, type FileContext } from '../FileKind';
+import { publishRecords, type SourceRecord } from '../publishing';
+
+const NUMBER = {
+  isDecimal: true,
+  parse: (text: string, context: CellContext): number => Number(parseDecimal(text, context)),
+} as const;
+
+const { shape } = workSiteSchema;
+
+const COLUMNS = {
+  location: { header: 'Location', schema: shape.location },
+  lat: { header: 'Latitude', ...NUMBER, schema: shape.lat },
+  lng: { header: 'Longitude', ...NUMBER, schema: shape.lng },
+  radiusM: { header: 'Radius metres', ...NUMBER, schema: shape.radiusM },
+  removed: { header: 'Removed', isOptional: true, emptyValue: false, parse: parseYesOrNo },
+} as const satisfies Columns;
+
+type SitesTable = Table<RowValues<typeof COLUMNS>>;
+
+/** A spreadsheet's number format saves two decimals, which moves a site by hundreds of metres. */
+function checkPrecision(table: SitesTable): void {
+  for (const row of table.selectRows('lat', 'lng')) {
+    const { lat, lng, removed } = row.values;
+    if (!removed && lat === round(lat, 2) && lng === round(lng, 2))
+      table.addError(
+        row,
+        'lat',
+        'is not exact enough. Give it and the Longitude four or more decimal places',
+      );
+  }
+}
+
+function publishSites(table: SitesTable, context: FileContext): Promise<string> {
+  table.checkUnique('location');
+  checkPrecision(table);
+  const records = table
+    .requireValidRows()
+    .map((row): SourceRecord<PublishedWorkSite> => ({ row, fields: row.values }));
+  return publishRecords(
+    {
+      table,
+      records,
+      recordNoun: 'work site',
+      path: '/connector/work-sites',
+      listName: 'workSites',
+    },
+    context,
+  );
+}
+
+export const sitesFile = defineFileKind({
+  prefix: 'sites',
+  columns: COLUMNS,
+  maxRowCount: MAX_PUBLISH_ROW_COUNT,
+  publishTable: publishSites,
+});
