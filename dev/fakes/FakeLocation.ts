@@ -6,11 +6,13 @@ import type {
   LocationProvider,
 } from '@shiftlark/frontend/src/services/Services';
 
+import { FAKE_POSITIONS } from './fakePositions';
+
 export class FakeLocation implements LocationProvider {
   readonly permission = new ObservableValue<LocationPermission>('precise');
   /** While false, a watch reports nothing. */
   readonly hasSignal = new ObservableValue(true);
-  position: Position = { lat: -33.8587, lng: 151.2086, accuracyM: 12 };
+  readonly position = new ObservableValue<Position>(FAKE_POSITIONS['Harbour St']);
   lastKnownFix: LocationFix | null = null;
 
   getPermission = (): Promise<LocationPermission> => Promise.resolve(this.permission.get());
@@ -23,7 +25,8 @@ export class FakeLocation implements LocationProvider {
 
   watchPosition = (onFix: (fix: LocationFix) => void): (() => void) => {
     const reportFix = (hasSignal: boolean): void => {
-      if (hasSignal) onFix({ ...this.position, isLocationMocked: false, timestamp: Date.now() });
+      if (hasSignal)
+        onFix({ ...this.position.get(), isLocationMocked: false, timestamp: Date.now() });
     };
     reportFix(this.hasSignal.get());
     return this.hasSignal.subscribe(reportFix);

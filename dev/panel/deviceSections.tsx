@@ -3,6 +3,7 @@ import type { ObservableValue } from '@shiftlark/frontend/src/services/Observabl
 import type { ReactNode } from 'react';
 
 import type { FakeLocation } from '../fakes/FakeLocation';
+import { FAKE_POSITIONS } from '../fakes/fakePositions';
 import { PanelSection } from './PanelSection';
 
 interface SwitchSectionProps<Value> {
@@ -52,6 +53,11 @@ export function LocationSection({ location }: { location: FakeLocation }): React
         title="GPS"
         observable={location.hasSignal}
         valuesByLabel={{ 'Has a fix': true, 'No fix': false }}
+      />
+      <SwitchSection
+        title="Position"
+        observable={location.position}
+        valuesByLabel={FAKE_POSITIONS}
       />
     </>
   );

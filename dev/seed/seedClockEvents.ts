@@ -8,6 +8,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 import { difference, takeWhile } from 'es-toolkit';
 
+import { FAKE_POSITIONS } from '../fakes/fakePositions';
 import type { EmployeeAccount } from '../harness/accounts';
 import { requireSuccess } from '../harness/apiClient';
 import { TEST_LOGINS } from '../testLogins';
@@ -17,6 +18,7 @@ import { HISTORY_WEEK_COUNT, STAFF, VENUE_POSITIONS, type WeeklyPattern } from '
 const DEGREES_PER_METRE = 0.000009;
 const MISSED_CLOCK_OFF_EXTERNAL_ID = '1010';
 const SKEWED_CLOCK_EXTERNAL_ID = '1004';
+const OFF_SITE_EXTERNAL_ID = '1007';
 const CLOCK_SKEW_MINUTES = -12;
 
 /** Returns an integer from `min` to `max` that looks random but is the same for the same `key`. */
@@ -65,7 +67,7 @@ export async function sendSeedEvents(
   await requireSuccess(account.post('/clock-events', { deviceId: 'seed', deviceSentAt, events }));
 }
 
-/** Sends the past presses of `workPeriods`. Two employees' recent work period goes wrong, for review. */
+/** Sends the past presses of `workPeriods`. Three employees' recent work period goes wrong, for review. */
 async function sendWorkPeriods(
   account: EmployeeAccount,
   workPeriods: ClockEventInput[][],
@@ -85,6 +87,12 @@ async function sendWorkPeriods(
   } else if (account.externalId === SKEWED_CLOCK_EXTERNAL_ID) {
     await sendSeedEvents(account, difference(events, recentEvents), now);
     await sendSeedEvents(account, recentEvents, addMinutes(now, CLOCK_SKEW_MINUTES));
+  } else if (account.externalId === OFF_SITE_EXTERNAL_ID) {
+    const lastClockOn = events.findLast((event) => event.kind === 'shift_on');
+    const movedEvents = events.map((event) =>
+      event === lastClockOn ? { ...event, ...FAKE_POSITIONS['Off site'] } : event,
+    );
+    await sendSeedEvents(account, movedEvents, now);
   } else {
     await sendSeedEvents(account, events, now);
   }

@@ -18,6 +18,8 @@ export const CLOCK_EVENT_APPEARANCES: Record<ClockEvent['kind'], Appearance> = {
   auto_break: { label: 'Default break', icon: 'coffee-outline', tone: 'neutral' },
 };
 
+export const WORK_SITE_TONE: Tone = 'primary';
+
 export const CLOCK_STATE_APPEARANCES: Record<ClockState, Appearance> = {
   off: { label: 'Off', icon: 'stop-circle', tone: 'neutral' },
   on_shift: { label: 'On shift', icon: 'play-circle', tone: 'success' },

@@ -67,7 +67,7 @@ describe('the position of a press', () => {
 
   it("is null when the fix fails the API's schema", async () => {
     const phone = await renderSignedInApp();
-    phone.services.location.position = { lat: 0, lng: 0, accuracyM: -1 };
+    await setValue(phone.services.location.position, { lat: 0, lng: 0, accuracyM: -1 });
     await pressButton('Clock on');
 
     await advanceTime(10_000);

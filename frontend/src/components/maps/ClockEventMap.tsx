@@ -5,6 +5,7 @@ import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
 import { buildClockEventPins } from './clockEventPins';
 import { FittedPinMap } from './FittedPinMap';
 import { MapNotice } from './MapNotice';
+import { WorkSiteLegend } from './WorkSiteLegend';
 
 interface ClockEventMapProps {
   /** In order. A pin's number is its event's index + 1, so an event with no position leaves a gap. */
@@ -31,5 +32,10 @@ export function ClockEventMap({
 
   if (pins.length === 0)
     return <MapNotice title="No locations recorded" message="There is no map for this day." />;
-  return <FittedPinMap pins={pins} areas={areas} />;
+  return (
+    <>
+      <FittedPinMap pins={pins} areas={areas} />
+      <WorkSiteLegend clockEvents={clockEvents} />
+    </>
+  );
 }

@@ -1,20 +1,32 @@
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
+import type { WorkSite } from '@shiftlark/domain/schemas/workSite';
+import { compact, uniqBy } from 'es-toolkit/array';
 
-import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
+import { CLOCK_EVENT_APPEARANCES, WORK_SITE_TONE } from '../../constants/clockAppearance';
 import type { MapMarker } from '../../services/PinMap';
 import type { MapArea } from './mapShapes';
 
 interface LabeledEvent extends Omit<MapMarker, 'id' | 'coordinate' | 'tone'> {
-  event: Pick<ClockEvent, 'id' | 'kind' | 'lat' | 'lng' | 'accuracyM'>;
+  event: Pick<ClockEvent, 'id' | 'kind' | 'lat' | 'lng' | 'accuracyM' | 'workSite'>;
 }
 
-/** Returns a pin for each event that has a position, and an area for each known accuracy. */
+function buildWorkSiteArea({ lat, lng, radiusM }: WorkSite): MapArea {
+  return {
+    id: `work-site-${lat},${lng},${radiusM}`,
+    center: { latitude: lat, longitude: lng },
+    radiusM,
+    tone: WORK_SITE_TONE,
+  };
+}
+
+/** Returns a pin for each event that has a position, and an area for each site and known accuracy. */
 export function buildClockEventPins(labeledEvents: LabeledEvent[]): {
   pins: MapMarker[];
   areas: MapArea[];
 } {
   const pins: MapMarker[] = [];
-  const areas: MapArea[] = [];
+  const workSites = compact(labeledEvents.map(({ event }) => event.workSite));
+  const areas = uniqBy(workSites.map(buildWorkSiteArea), (area) => area.id);
   for (const { event, ...markerFields } of labeledEvents) {
     const { id, kind, lat, lng, accuracyM } = event;
     if (lat === null || lng === null) continue;

@@ -18,6 +18,14 @@ export function getPinColor(theme: AppTheme, tone: Tone): string {
   return tone === 'warning' ? theme.warningPin : theme.tones[tone].main;
 }
 
+export function getAreaColors(
+  theme: AppTheme,
+  tone: Tone,
+): Pick<MapCircle, 'fillColor' | 'strokeColor'> {
+  const color = getPinColor(theme, tone);
+  return { fillColor: color + FILL_ALPHA_HEX, strokeColor: color + STROKE_ALPHA_HEX };
+}
+
 /** Returns the circles of `areas`, and for each displaced pin a line to a dot at its position. */
 export function buildMapShapes(
   { placements }: PinLayout<MapMarker>,
@@ -30,8 +38,7 @@ export function buildMapShapes(
     .filter(({ pinId }) => pinId === undefined || drawnPinIds.has(pinId))
     .map(({ tone, pinId, ...geometry }) => ({
       ...geometry,
-      fillColor: getPinColor(theme, tone) + FILL_ALPHA_HEX,
-      strokeColor: getPinColor(theme, tone) + STROKE_ALPHA_HEX,
+      ...getAreaColors(theme, tone),
     }));
   const positionDots = displacedPlacements.map(({ pin }) => ({
     id: `position-${pin.id}`,

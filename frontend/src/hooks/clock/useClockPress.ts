@@ -7,6 +7,7 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
+import { describeSiteDistance } from '../../formatting/distances';
 import { type RecordedPress, recordPress } from '../../services/clock/recordPress';
 import { useUpcomingShifts } from '../roster/useUpcomingShifts';
 import { useProfile } from '../session/useProfile';
@@ -17,6 +18,7 @@ import {
   PRESS_NOT_SAVED_MESSAGE,
   PRESS_WARNING_MESSAGES,
 } from './pressMessages';
+import { useShiftsWithWorkSites } from './useShiftsWithWorkSites';
 
 /** Returns the handler of the clock buttons. It reports the outcome in a toast and never rejects. */
 export function useClockPress({ isConfirmationShown = true } = {}): (
@@ -27,12 +29,14 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
   const { timezone, currentWeek } = useBusinessTime();
   const { data: shifts = [] } = useUpcomingShifts();
   const { data: records } = useTimesheetRecords(profile.id, currentWeek);
+  const rosteredShifts = useShiftsWithWorkSites();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const { device, getCurrentTime, isOnline } = session.services;
 
-  function showConfirmationToast({ event, dayTotals, warning }: RecordedPress): void {
-    const message = describePress(event, dayTotals);
+  function showConfirmationToast({ event, dayTotals, siteDistance, warning }: RecordedPress): void {
+    const distanceText = siteDistance ? ` ${describeSiteDistance(siteDistance)}.` : '';
+    const message = describePress(event, dayTotals) + distanceText;
     if (warning) {
       const action = { label: 'Settings', onPress: device.openSettings };
       showToast({
@@ -58,6 +62,7 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
       const recordedPress = await recordPress(session, press, {
         policy: getDefaultBreakPolicy(profile, profile.business),
         corrections: records?.corrections ?? [],
+        rosteredShifts,
         explainPermission: () => requestConfirmation(LOCATION_EXPLANATION),
       });
       if (recordedPress && isConfirmationShown) showConfirmationToast(recordedPress);

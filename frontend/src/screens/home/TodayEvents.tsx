@@ -12,9 +12,11 @@ import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { SiteDistanceCaption } from '../../components/maps/SiteDistanceCaption';
 import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
 import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useEventsWithWorkSites } from '../../hooks/clock/useEventsWithWorkSites';
 import { useRecentClockEvents } from '../../hooks/clock/useRecentClockEvents';
 
 function SyncStateLabel({ syncState }: Pick<ClockEvent, 'syncState'>): ReactNode {
@@ -42,6 +44,7 @@ const EventRow = memo(function EventRow({ event }: { event: ClockEvent }): React
           <Text variant="titleSmall">{formatTime(event.at)}</Text> {label}
         </Text>
       }
+      subtitle={<SiteDistanceCaption event={event} />}
       trailing={<SyncStateLabel syncState={event.syncState} />}
     />
   );
@@ -54,7 +57,8 @@ const EventList = memo(function EventList({
 }): ReactNode {
   const { today, timezone } = useBusinessTime();
   const startOfToday = toInstant(today, '00:00', timezone);
-  const events = recentEvents.filter((event) => event.at >= startOfToday && !isServerEvent(event));
+  const presses = recentEvents.filter((event) => event.at >= startOfToday && !isServerEvent(event));
+  const events = useEventsWithWorkSites(presses, recentEvents);
   if (events.length === 0) return null;
 
   return (

@@ -3,11 +3,13 @@ import type { TeamClockEvent, TeamMember } from '@shiftlark/domain/schemas/team'
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Caption } from '../../components/layouts/Caption';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { buildClockEventPins } from '../../components/maps/clockEventPins';
 import { FittedPinMap } from '../../components/maps/FittedPinMap';
 import { MapNotice } from '../../components/maps/MapNotice';
 import { MAP_HEIGHT } from '../../components/maps/pinLayout';
+import { SiteDistanceCaption } from '../../components/maps/SiteDistanceCaption';
 import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
 import { spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
@@ -27,7 +29,12 @@ function SelectedEventRow({
     <DetailRow
       icon={icon}
       title={formatFullName(member)}
-      subtitle={`${label} · ${formatDateTime(event.at)}`}
+      subtitle={
+        <>
+          <Caption>{`${label} · ${formatDateTime(event.at)}`}</Caption>
+          <SiteDistanceCaption event={event} />
+        </>
+      }
       onPress={() =>
         navigation.navigate('TimesheetDetail', { employeeId: member.id, date: event.date })
       }

@@ -1,12 +1,15 @@
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
+import { isOffSite } from '@shiftlark/domain/workSite';
 import { memo, type ReactNode } from 'react';
 
 import { Avatar } from '../../components/layouts/Avatar';
+import { Caption } from '../../components/layouts/Caption';
 import { Card } from '../../components/layouts/Card';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { ListRow } from '../../components/lists/ListRow';
+import { useAppTheme } from '../../constants/theme';
 import { type BusinessTime, useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { ATTENDANCE_APPEARANCES } from './attendanceAppearance';
@@ -35,13 +38,21 @@ export const TeamMemberRow = memo(function TeamMemberRow({
 }): ReactNode {
   const navigation = useAppNavigation();
   const businessTime = useBusinessTime();
+  const warningColor = useAppTheme().tones.warning.main;
   const { label, tone } = ATTENDANCE_APPEARANCES[member.state];
   return (
     <Card isPadded={false}>
       <ListRow
         leading={<Avatar person={member} />}
         title={formatFullName(member)}
-        subtitle={describeTimes(member, businessTime)}
+        subtitle={
+          <>
+            <Caption>{describeTimes(member, businessTime)}</Caption>
+            {member.clockEvents.some(isOffSite) && (
+              <Caption style={{ color: warningColor }}>Clocked away from site</Caption>
+            )}
+          </>
+        }
         trailing={<StatusChip label={label} tone={tone} />}
         onPress={() =>
           navigation.navigate('TimesheetDetail', { employeeId: member.id, date: member.date })

@@ -3,6 +3,12 @@ import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
 import { buildTimesheetDay } from '@shiftlark/domain/timesheetDays';
+import {
+  findWorkSite,
+  measureSiteDistance,
+  type ShiftWithWorkSite,
+  type SiteDistance,
+} from '@shiftlark/domain/workSite';
 import { unionBy } from 'es-toolkit/array';
 
 import type { Session } from '../session/Session';
@@ -17,12 +23,14 @@ export interface RecordedPress {
   event: ClockEvent;
   /** The totals of the event's date, the press included. */
   dayTotals: TimesheetTotals;
+  siteDistance: SiteDistance | null;
   warning: PressWarning | null;
 }
 
 interface PressOptions {
   policy: DefaultBreakPolicy;
   corrections: Correction[];
+  rosteredShifts: ShiftWithWorkSite[];
   explainPermission: () => Promise<unknown>;
 }
 
@@ -58,6 +66,20 @@ async function locatePress(
   }
 }
 
+function measurePress(
+  session: Session,
+  eventId: string,
+  rosteredShifts: ShiftWithWorkSite[],
+): SiteDistance | null {
+  const events = [
+    ...getCachedEvents(session, clockQueryKeys.localEvents),
+    ...getCachedEvents(session, clockQueryKeys.latestEvents),
+  ];
+  const event = events.find(({ id }) => id === eventId);
+  if (!event) return null;
+  return measureSiteDistance({ ...event, workSite: findWorkSite(event, events, rosteredShifts) });
+}
+
 /**
  * Saves `press` and shows it before any prompt, fix or request; then attaches its position and starts
  * a sync. Resolves with null for an invalid press. Rejects only when the press was not saved.
@@ -65,7 +87,7 @@ async function locatePress(
 export async function recordPress(
   session: Session,
   press: Press,
-  { policy, corrections, explainPermission }: PressOptions,
+  { policy, corrections, rosteredShifts, explainPermission }: PressOptions,
 ): Promise<RecordedPress | null> {
   const serverEvents = getCachedEvents(session, clockQueryKeys.latestEvents);
   const savedEvents = await session.clockQueue.savePress(press, serverEvents);
@@ -91,5 +113,10 @@ export async function recordPress(
   const isOutOfOrder = [...serverEvents, ...localEvents].some(
     (other) => other.syncState !== 'rejected' && other.at > event.at,
   );
-  return { event, dayTotals, warning: isOutOfOrder ? 'out_of_order' : locationWarning };
+  return {
+    event,
+    dayTotals,
+    siteDistance: measurePress(session, event.id, rosteredShifts),
+    warning: isOutOfOrder ? 'out_of_order' : locationWarning,
+  };
 }

@@ -8,11 +8,13 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { Caption } from '../../../components/layouts/Caption';
 import { StatusChip } from '../../../components/layouts/StatusChip';
 import { ListRow } from '../../../components/lists/ListRow';
+import { SiteDistanceCaption } from '../../../components/maps/SiteDistanceCaption';
 import { CLOCK_EVENT_APPEARANCES, REJECTION_LABELS } from '../../../constants/clockAppearance';
 import { REVIEW_REASON_APPEARANCES } from '../../../constants/reviewAppearance';
 import { useAppTheme } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
+import { formatDistance } from '../../../formatting/distances';
 
 const BADGE_DIAMETER = 26;
 
@@ -20,7 +22,7 @@ function EventStatus({ event }: { event: ClockEvent }): ReactNode {
   if (event.syncState === 'rejected') return <StatusChip tone="error" label="Not counted" />;
   if (event.lat === null) return <StatusChip tone="neutral" label="No location" />;
   if (event.accuracyM === null) return null;
-  return <Caption>{`within ${Math.ceil(event.accuracyM)} m`}</Caption>;
+  return <Caption>{`±${formatDistance(Math.ceil(event.accuracyM))}`}</Caption>;
 }
 
 function listNotes(event: ClockEvent): string[] {
@@ -50,6 +52,7 @@ export function ClockEventRow({
   const { label, tone } = CLOCK_EVENT_APPEARANCES[event.kind];
   const pressDate = toBusinessDate(event.at, timezone);
   const weekdaySuffix = pressDate === event.date ? '' : ` ${formatDate(pressDate, 'weekday')}`;
+  const notes = listNotes(event);
 
   return (
     <TouchableRipple
@@ -75,7 +78,12 @@ export function ClockEventRow({
             <Text variant="titleSmall">{formatTime(event.at) + weekdaySuffix}</Text> {label}
           </Text>
         }
-        subtitle={listNotes(event).join(' · ') || undefined}
+        subtitle={
+          <>
+            <SiteDistanceCaption event={event} />
+            {notes.length > 0 && <Caption>{notes.join(' · ')}</Caption>}
+          </>
+        }
         trailing={<EventStatus event={event} />}
       />
     </TouchableRipple>

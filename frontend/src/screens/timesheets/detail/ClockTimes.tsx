@@ -5,12 +5,13 @@ import { type ReactNode, useState } from 'react';
 import { Card } from '../../../components/layouts/Card';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { ClockEventMap } from '../../../components/maps/ClockEventMap';
+import { useEventsWithWorkSites } from '../../../hooks/clock/useEventsWithWorkSites';
 import { ClockEventRow } from './ClockEventRow';
 
 /** The day's presses, on the map and as a list. */
 export function ClockTimes({ clockEvents }: { clockEvents: ClockEvent[] }): ReactNode {
   const [selectedEventId, setSelectedEventId] = useState<string>();
-  const presses = clockEvents.filter((event) => !isServerEvent(event));
+  const presses = useEventsWithWorkSites(clockEvents.filter((event) => !isServerEvent(event)));
   if (presses.length === 0) return null;
 
   return (
