@@ -4,8 +4,14 @@ import { describe, expect } from 'vitest';
 
 import { requestAddressChange } from '../../backend/test/support/exportRequests';
 import {
+  listLeaveRequests,
+  PART_DAY,
+  requestLeave,
+} from '../../backend/test/support/leaveRequests';
+import {
   listItems,
   publishAvailableShift,
+  publishOfferedShift,
   publishUpcomingShift,
   requestShift,
 } from '../../backend/test/support/rosterRequests';
@@ -37,9 +43,44 @@ describe('a requests file in the outbox', () => {
       { Kind: 'Shift request', Details: '11 Mar 2027 09:00 to 17:00, Barista, Harbour St' },
     ]);
   });
+
+  it('describes leave and unavailable times', async ({ computer, employee }) => {
+    await requestLeave(employee, { note: 'Wedding' });
+    await requestLeave(employee, { ...PART_DAY, type: 'Exam', start: '2027-04-02' });
+
+    await computer.runCommand(['sync']);
+
+    expect(importOutbox(computer).requests).toMatchObject([
+      { Kind: 'Leave request', Details: 'Annual leave, 30 Mar 2027 to 2 Apr 2027. Note: Wedding' },
+      { Kind: 'Leave request', Details: 'Unavailable, Exam, 2 Apr 2027, 13:00 to 18:00' },
+    ]);
+  });
+
+  it('says whose shift would be covered', async ({ computer, employee, colleague }) => {
+    await requestShift(colleague, await publishOfferedShift(employee));
+
+    await computer.runCommand(['sync']);
+
+    expect(importOutbox(computer).requests).toMatchObject([
+      {
+        'First name': 'Tom',
+        Details: `Cover for Priya Nair (${employee.externalId}): 11 Mar 2027 09:00 to 17:00, Barista, Harbour St`,
+      },
+    ]);
+  });
 });
 
 describe('a requests file in the inbox', () => {
+  it('declines a leave request with its reason', async ({ computer, employee }) => {
+    const { id } = await requestLeave(employee);
+
+    await computer.syncFile('requests.csv', ['Request ID,Decision,Reason', `${id},no,Easter`]);
+
+    expect(await listLeaveRequests(employee)).toMatchObject([
+      { status: 'declined', reason: 'Easter' },
+    ]);
+  });
+
   it('is read as UTF-8 whatever the configured encoding', async ({ computer, employee }) => {
     computer.writeConfiguration({ encoding: 'utf-16le' });
     await requestAddressChange(employee);

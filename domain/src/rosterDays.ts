@@ -1,7 +1,8 @@
 import { groupBy } from 'es-toolkit/array';
 
 import { type DateRange, isDateInRange, listDates, toBusinessDate } from './businessDate';
-import type { LeaveBlock } from './schemas/leaveBlock';
+import type { LeaveBlock, LeavePeriod } from './schemas/leaveBlock';
+import type { LeaveRequest } from './schemas/leaveRequest';
 import type { Shift } from './schemas/shift';
 
 export interface Roster {
@@ -13,7 +14,7 @@ export interface RosterDay extends Roster {
   date: string;
 }
 
-export function isLeaveOnDate(block: LeaveBlock, date: string): boolean {
+export function isLeaveOnDate(block: LeavePeriod, date: string): boolean {
   return isDateInRange(date, { from: block.start, to: block.end });
 }
 
@@ -25,4 +26,13 @@ export function buildRosterDays(roster: Roster, range: DateRange, timezone: stri
     shifts: shiftsByDate[date] ?? [],
     leaveBlocks: roster.leaveBlocks.filter((block) => isLeaveOnDate(block, date)),
   }));
+}
+
+/**
+ * A pending request shows on each of its dates, and a declined one on its first. An approved one shows
+ * as its leave block instead.
+ */
+export function isRequestShownOnDate(request: LeaveRequest, date: string): boolean {
+  if (request.status === 'pending') return isLeaveOnDate(request, date);
+  return request.status === 'declined' && request.start === date;
 }

@@ -1,19 +1,22 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-import { countBy } from 'es-toolkit/array';
+import { parseISO } from 'date-fns/parseISO';
+import { countBy, uniq } from 'es-toolkit/array';
 
 import type { RosterUpdate } from './rosterUpdates';
+import type { LeaveRequest } from './schemas/leaveRequest';
 import type { Notification } from './schemas/notification';
 import type { ShiftDetails } from './schemas/shift';
 import type { Interval } from './shiftTimes';
 
 type NotificationText = Pick<Notification, 'title' | 'body'>;
-type Update = Pick<RosterUpdate, 'before' | 'after'>;
+type Update = Pick<RosterUpdate, 'before' | 'after' | 'offerOutcome'>;
 
-const UPDATE_KINDS = ['added', 'changed', 'cancelled'] as const;
+const DAY_PATTERN = 'EEE d MMMM';
+const UPDATE_KINDS = ['added', 'changed', 'covered', 'cancelled'] as const;
 
 function formatDay(instant: string, timezone: string): string {
-  return format(new TZDate(instant, timezone), 'EEE d MMMM');
+  return format(new TZDate(instant, timezone), DAY_PATTERN);
 }
 
 function formatTime(instant: string, timezone: string): string {
@@ -51,23 +54,30 @@ function describeChange(before: ShiftDetails, after: ShiftDetails, timezone: str
   return `${formatDay(before.start, timezone)} ${clauses.filter(Boolean).join(', and ')}`;
 }
 
-function getUpdateKind({ before, after }: Update): (typeof UPDATE_KINDS)[number] {
+function describeLapse(updates: Update[]): string {
+  const hasLapse = updates.some((update) => update.offerOutcome === 'lapsed');
+  return hasLapse ? '. The change ended your offer for cover' : '';
+}
+
+function getUpdateKind({ before, after, offerOutcome }: Update): (typeof UPDATE_KINDS)[number] {
+  if (offerOutcome === 'covered') return 'covered';
   if (after.isCancelled) return 'cancelled';
   return before === null || before.isCancelled ? 'added' : 'changed';
 }
 
-export function describeRosterUpdate(
-  { before, after }: Update,
-  timezone: string,
-): NotificationText {
+export function describeRosterUpdate(update: Update, timezone: string): NotificationText {
+  const { before, after } = update;
   if (before === null) return { title: 'New shift', body: describeShiftTime(after, timezone) };
   if (after.isCancelled) {
     const body = `You are no longer working ${describeShiftTime(before, timezone)}`;
-    return { title: 'Shift cancelled', body };
+    return { title: `Shift ${getUpdateKind(update)}`, body };
   }
   if (before.isCancelled)
     return { title: 'Shift back on your roster', body: describeShiftTime(after, timezone) };
-  return { title: 'Shift changed', body: describeChange(before, after, timezone) };
+  return {
+    title: 'Shift changed',
+    body: describeChange(before, after, timezone) + describeLapse([update]),
+  };
 }
 
 /** Formats as "3 shifts added, 1 shift cancelled, from Thu 11 March". */
@@ -82,6 +92,21 @@ export function summarizeRosterUpdates(
   );
   return {
     title: 'Roster updated',
-    body: `${clauses.join(', ')}, from ${formatDay(firstStart, timezone)}`,
+    body: `${clauses.join(', ')}, from ${formatDay(firstStart, timezone)}${describeLapse(updates)}`,
+  };
+}
+
+/** Omits the type, note and reason, which can be medical and would show on a locked screen. */
+export function describeLeaveDecision({
+  kind,
+  status,
+  start,
+  end,
+}: LeaveRequest): NotificationText {
+  return {
+    title: `${kind === 'leave' ? 'Leave' : 'Unavailable time'} ${status}`,
+    body: uniq([start, end])
+      .map((date) => format(parseISO(date), DAY_PATTERN))
+      .join(' – '),
   };
 }

@@ -15,11 +15,22 @@ export interface RosterUpdate {
   /** Null when the shift was not the employee's. */
   before: ShiftSnapshot | null;
   after: ShiftSnapshot;
+  /** Set when the update ended the employee's offer of the shift for cover. */
+  offerOutcome?: 'covered' | 'lapsed';
 }
 
 export function toShiftSnapshot(shift: Shift): ShiftSnapshot {
   const { start, end, role, location, notes, status } = shift;
   return { start, end, role, location, notes, isCancelled: status === 'cancelled' };
+}
+
+/** Whether the transition gives a shift that was offered for cover to a colleague. */
+export function isCoverTransition({ before, after }: ShiftTransition): boolean {
+  return (
+    before?.isOfferedForCover === true &&
+    after.status === 'rostered' &&
+    after.employeeId !== before.employeeId
+  );
 }
 
 function isVisibleUpdate({ before, after }: RosterUpdate): boolean {
@@ -36,14 +47,17 @@ export function listRosterUpdates({ before, after }: ShiftTransition): RosterUpd
       shiftId: before.id,
       before: toShiftSnapshot(before),
       after: { ...toShiftSnapshot(before), isCancelled: true },
+      offerOutcome: isCoverTransition({ before, after }) ? 'covered' : undefined,
     });
   }
   if (after.employeeId) {
+    const ownShift = before?.employeeId === after.employeeId ? before : null;
     updates.push({
       employeeId: after.employeeId,
       shiftId: after.id,
-      before: before?.employeeId === after.employeeId ? toShiftSnapshot(before) : null,
+      before: ownShift && toShiftSnapshot(ownShift),
       after: toShiftSnapshot(after),
+      offerOutcome: ownShift?.isOfferedForCover ? 'lapsed' : undefined,
     });
   }
   return updates.filter(isVisibleUpdate);

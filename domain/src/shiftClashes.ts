@@ -2,23 +2,23 @@ import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 
 import { addCalendarDays, listDates, toBusinessDate } from './businessDate';
 import { isLeaveOnDate } from './rosterDays';
-import type { LeaveBlock } from './schemas/leaveBlock';
+import type { LeavePeriod } from './schemas/leaveBlock';
 import type { Shift } from './schemas/shift';
 import { type Interval, toInterval } from './shiftTimes';
 
 const MIDNIGHT = '00:00';
 
-function getLeaveInterval(block: LeaveBlock, date: string, timezone: string): Interval {
+function getLeaveInterval(block: LeavePeriod, date: string, timezone: string): Interval {
   const times = { startTime: block.startTime ?? MIDNIGHT, endTime: block.endTime ?? MIDNIGHT };
   return toInterval({ date, ...times }, timezone);
 }
 
 /** Returns the first leave or unavailable block that overlaps `shift`, unless that is cancelled. */
-export function findClashingLeave(
+export function findClashingLeave<Block extends LeavePeriod>(
   shift: Shift,
-  leaveBlocks: LeaveBlock[],
+  leaveBlocks: Block[],
   timezone: string,
-): LeaveBlock | undefined {
+): Block | undefined {
   if (shift.status === 'cancelled') return undefined;
   // An overnight block of the date before can reach into the shift.
   const dates = listDates({
@@ -36,5 +36,15 @@ export function findClashingLeave(
 export function findClashingShift(interval: Interval, shifts: Shift[]): Shift | undefined {
   return shifts.find(
     (shift) => shift.status === 'rostered' && areIntervalsOverlapping(interval, shift),
+  );
+}
+
+/** Whether two periods share a date on which their times overlap. */
+export function areLeavePeriodsOverlapping(left: LeavePeriod, right: LeavePeriod): boolean {
+  if (left.end < right.start || right.end < left.start) return false;
+  // The times repeat on every date, so one date in any zone decides.
+  return areIntervalsOverlapping(
+    getLeaveInterval(left, left.start, 'UTC'),
+    getLeaveInterval(right, left.start, 'UTC'),
   );
 }

@@ -16,8 +16,11 @@ export function toInterval(
   };
 }
 
-/** Whether `shift` can be requested at `now`: it is not filled, cancelled or started. */
-export function isShiftOpen(shift: Pick<Shift, 'start' | 'status'>, now: Date): boolean {
+/** Whether `shift` can be requested at `now`: it is unfilled or offered, and has not started. */
+export function isShiftOpen(
+  shift: Pick<Shift, 'start' | 'status' | 'isOfferedForCover'>,
+  now: Date,
+): boolean {
   const isUnfilled = shift.status === 'available' || shift.status === 'requested';
-  return isUnfilled && shift.start > now.toISOString();
+  return (isUnfilled || shift.isOfferedForCover === true) && shift.start > now.toISOString();
 }

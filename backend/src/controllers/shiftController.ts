@@ -11,6 +11,7 @@ import {
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
+import { setCoverOffer } from '../services/roster/coverOfferService';
 import { publishShifts } from '../services/roster/shiftPublishService';
 import {
   acknowledgeShiftChange,
@@ -60,6 +61,28 @@ export function registerShiftRoutes(api: Api): void {
     },
     handler: (request) =>
       acknowledgeShiftChange(request.employeeContext, request.params.id, request.body.changeId),
+  });
+
+  api.post('/shifts/:id/cover-offer', {
+    config: access.employees,
+    schema: {
+      summary: "Offer one of the caller's shifts for cover",
+      params: shiftParamsSchema,
+      response: { 200: shiftSchema },
+    },
+    handler: (request) =>
+      setCoverOffer(request.employeeContext, request.params.id, { isOffered: true }),
+  });
+
+  api.post('/shifts/:id/cover-offer/withdrawal', {
+    config: access.employees,
+    schema: {
+      summary: 'Withdraw an offer for cover, and decline its pending requests',
+      params: shiftParamsSchema,
+      response: { 200: shiftSchema },
+    },
+    handler: (request) =>
+      setCoverOffer(request.employeeContext, request.params.id, { isOffered: false }),
   });
 
   api.put('/connector/shifts', {

@@ -1,9 +1,8 @@
 import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
+import { requestDecisionSchema, requestParamsSchema } from '@shiftlark/domain/schemas/request';
 import {
   newShiftRequestSchema,
   ownShiftRequestSchema,
-  shiftRequestDecisionSchema,
-  shiftRequestParamsSchema,
   shiftRequestSchema,
 } from '@shiftlark/domain/schemas/shiftRequest';
 
@@ -17,8 +16,8 @@ import {
 } from '../services/roster/shiftRequestService';
 
 const decisionRouteSchema = {
-  params: shiftRequestParamsSchema,
-  body: shiftRequestDecisionSchema,
+  params: requestParamsSchema,
+  body: requestDecisionSchema,
   response: { 200: shiftRequestSchema },
 };
 
@@ -47,7 +46,7 @@ export function registerShiftRequestRoutes(api: Api): void {
     config: access.employees,
     schema: {
       summary: 'Withdraw a pending shift request',
-      params: shiftRequestParamsSchema,
+      params: requestParamsSchema,
       response: { 200: shiftRequestSchema },
     },
     handler: (request) => withdrawShiftRequest(request.employeeContext, request.params.id),

@@ -4,6 +4,17 @@ import { boolean, date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'd
 import { businesses } from './businesses';
 import { employees } from './employees';
 
+/** The columns that a block shares with the request for it. */
+export const leaveColumns = {
+  kind: text({ enum: LEAVE_BLOCK_KINDS }).notNull(),
+  type: text().notNull(),
+  start: date().notNull(),
+  end: date().notNull(),
+  /** `HH:mm` in the business's zone, like `endTime`. */
+  startTime: text(),
+  endTime: text(),
+};
+
 export const leaveBlocks = pgTable(
   'leave_blocks',
   {
@@ -11,20 +22,15 @@ export const leaveBlocks = pgTable(
     businessId: uuid()
       .notNull()
       .references(() => businesses.id),
-    externalId: text().notNull(),
+    /** Null, like `lastPublished`, for an approved request that no published block has taken over. */
+    externalId: text(),
     employeeId: uuid()
       .notNull()
       .references(() => employees.id),
-    kind: text({ enum: LEAVE_BLOCK_KINDS }).notNull(),
-    type: text().notNull(),
-    start: date().notNull(),
-    end: date().notNull(),
-    /** `HH:mm` in the business's zone, like `endTime`. */
-    startTime: text(),
-    endTime: text(),
+    ...leaveColumns,
     isCancelled: boolean().notNull(),
     /** The desktop system's last values. `replaceRange` cancels a block without changing them. */
-    lastPublished: jsonb().$type<PublishedLeaveBlock>().notNull(),
+    lastPublished: jsonb().$type<PublishedLeaveBlock>(),
   },
   (table) => [
     // The desktop system identifies a leave block by externalId alone.

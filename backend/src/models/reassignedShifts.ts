@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
 import { employees } from './employees';
@@ -20,6 +20,7 @@ export const reassignedShifts = pgTable(
     location: text().notNull(),
     notes: text().notNull(),
     changedAt: instant().notNull(),
+    isCovered: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.shiftId, table.employeeId] }),

@@ -1,30 +1,22 @@
-import {
-  type OwnShiftRequest,
-  SHIFT_REQUEST_STATUSES,
-} from '@shiftlark/domain/schemas/shiftRequest';
+import type { OwnShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from './columns';
 import { employees } from './employees';
-import { exportFlagColumns } from './exportFlag';
+import { requestColumns } from './requestColumns';
 import { shifts } from './shifts';
 
 export const shiftRequests = pgTable(
   'shift_requests',
   {
-    id: uuid().primaryKey(),
+    ...requestColumns,
     shiftId: uuid()
       .notNull()
       .references(() => shifts.id),
-    employeeId: uuid()
-      .notNull()
-      .references(() => employees.id),
-    status: text({ enum: SHIFT_REQUEST_STATUSES }).notNull(),
     /** The shift as it was at `createdAt`. */
     requestedShift: jsonb().$type<OwnShiftRequest['shift']>().notNull(),
-    createdAt: instant().notNull(),
-    ...exportFlagColumns,
+    /** Who offered the shift for cover. Only the desktop system is told. */
+    coveredEmployeeId: uuid().references(() => employees.id),
   },
   (table) => [
     // A double tap or a retry must not store a second pending request.

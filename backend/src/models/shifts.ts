@@ -30,9 +30,12 @@ export const shifts = pgTable(
     notes: text().notNull(),
     changedAt: instant(),
     status: text({ enum: SHIFT_STATUSES }).notNull(),
+    isOfferedForCover: boolean().notNull().default(false),
+    /** Who passed the shift on by approved cover since the desktop system last listed its employee. */
+    coveredEmployeeIds: uuid().array().notNull().default([]),
     /** The desktop system's last values. A publish applies only the fields that differ from them. */
     lastPublished: jsonb().$type<PublishedShift>(),
-    /** `saveShiftTransitions` clears it. Only posted shifts are exported. */
+    /** Only posted shifts are exported. Every write clears it, except that of an offer for cover. */
     isExported: boolean().notNull().default(false),
   },
   (table) => [
@@ -44,6 +47,9 @@ export const shifts = pgTable(
     index('shifts_unfilled_index')
       .on(table.businessId, table.start)
       .where(sql`${table.employeeId} is null`),
+    index('shifts_offered_index')
+      .on(table.businessId, table.start)
+      .where(sql`${table.isOfferedForCover}`),
     index('shifts_unexported_index').on(table.businessId).where(isUnexportedPostedShift(table)),
     index('shifts_posted_index')
       .on(table.businessId, table.end)

@@ -79,6 +79,7 @@ export const READ_ROWS = [
   },
   buildOwnRow('GET /changed-shifts', { cursor: SHIFT_CURSOR }),
   buildOwnRow('GET /shift-requests', { cursor: { createdAt: TEST_NOW, id: CURSOR_ID } }),
+  buildOwnRow('GET /leave-requests', { cursor: { start: TEST_DATE, id: CURSOR_ID } }),
   buildOwnRow('GET /leave-blocks', { query: RANGE, cursor: { start: TEST_DATE, id: CURSOR_ID } }),
 
   buildOwnRow('GET /me/calendar-subscription', {

@@ -6,6 +6,7 @@ import { createTestBusiness, createTestEmployee } from '../../../dev/harness/tes
 import { syncClockEvents } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { pullBatch } from '../support/exportRequests';
+import { requestLeave } from '../support/leaveRequests';
 import { sendMessage } from '../support/messageRequests';
 import {
   buildPublishedLeaveBalance,
@@ -20,9 +21,11 @@ import {
   listItems,
   listShifts,
   postShift,
+  publishOfferedShift,
   publishShifts,
   publishUpcomingShift,
   requestShift,
+  toUpcomingInstant,
 } from '../support/rosterRequests';
 
 export function buildPublishedLeaveBlock(employee, overrides = {}) {
@@ -67,6 +70,11 @@ async function createRosterRecords({ owner, manager, connector }) {
     changedShift,
     availableShift,
     postedShift,
+    offeredShift: await publishOfferedShift(owner, {
+      externalId: 'S3',
+      start: toUpcomingInstant('18:00'),
+      end: toUpcomingInstant('22:00'),
+    }),
     publishedShiftRequest: await requestShift(owner, availableShift),
     postedShiftRequest: await requestShift(owner, postedShift),
   };
@@ -103,6 +111,7 @@ export async function createRecords(callers) {
     detailChange: await requireSuccess(
       owner.post('/detail-changes', { fields: { address: '1 Pier Rd' } }),
     ),
+    leaveRequest: await requestLeave(owner),
     calendarSubscription: await requireSuccess(owner.post('/me/calendar-subscription')),
     activationCode: await issueActivationCode(owner.business, owner.externalId),
   };

@@ -1,5 +1,6 @@
 import { CONNECTOR_ROWS } from './connectorRows';
 import { READ_ROWS } from './readRows';
+import { ROSTER_REQUEST_ROWS } from './rosterRequestRows';
 import { WRITE_ROWS } from './writeRows';
 
 interface RouteRow {
@@ -17,4 +18,9 @@ interface RouteRow {
   getMarker?: (records) => string;
 }
 
-export const ROUTE_TABLE: RouteRow[] = [...READ_ROWS, ...WRITE_ROWS, ...CONNECTOR_ROWS];
+export const ROUTE_TABLE: RouteRow[] = [
+  ...READ_ROWS,
+  ...WRITE_ROWS,
+  ...CONNECTOR_ROWS,
+  ...ROSTER_REQUEST_ROWS,
+];

@@ -86,3 +86,14 @@ export function buildPostedShift(overrides = {}) {
 export function postShift(manager) {
   return requireSuccess(manager.post('/posted-shifts', buildPostedShift()));
 }
+
+export function offerShift(employee, shift) {
+  return requireSuccess(employee.post(`/shifts/${shift.id}/cover-offer`));
+}
+
+/** Publishes the first upcoming shift of `employee`, who offers it for cover, and returns it. */
+export async function publishOfferedShift(employee, overrides = {}) {
+  await publishUpcomingShift(employee.business.connector, employee, overrides);
+  const [shift] = await listUpcomingShifts(employee);
+  return offerShift(employee, shift);
+}

@@ -3,9 +3,10 @@ import type { Business } from '@shiftlark/domain/schemas/business';
 import { DETAIL_FIELD_NAMES, type DetailFieldName } from '@shiftlark/domain/schemas/detailChange';
 import type {
   ExportedDetailChange,
+  ExportedLeaveRequest,
   ExportedShiftRequest,
 } from '@shiftlark/domain/schemas/exportBatch';
-import { compact } from 'es-toolkit/array';
+import { compact, uniq } from 'es-toolkit/array';
 
 import { formatDate } from '../formatting';
 
@@ -29,12 +30,26 @@ export function describeDetailChange({ fields, previousFields }: ExportedDetailC
 }
 
 export function describeShiftRequest(
-  { shift }: ExportedShiftRequest,
+  { shift, coveredEmployee }: ExportedShiftRequest,
   { timezone }: Business,
 ): string {
   const start = toWallClock(shift.start, timezone);
   const end = toWallClock(shift.end, timezone);
   const endText = end.date === start.date ? end.time : `${formatDate(end.date)} ${end.time}`;
   const times = `${formatDate(start.date)} ${start.time} to ${endText}`;
-  return compact([times, shift.role, shift.location]).join(', ');
+  const description = compact([times, shift.role, shift.location]).join(', ');
+  if (!coveredEmployee) return description;
+  const { firstName, lastName, employeeExternalId } = coveredEmployee;
+  return `Cover for ${firstName} ${lastName} (${employeeExternalId}): ${description}`;
+}
+
+export function describeLeaveRequest(request: ExportedLeaveRequest): string {
+  const { kind, type, start, end, startTime, endTime, note } = request;
+  const description = compact([
+    kind === 'unavailable' && 'Unavailable',
+    type,
+    uniq([start, end]).map(formatDate).join(' to '),
+    startTime && `${startTime} to ${endTime}`,
+  ]).join(', ');
+  return note ? `${description}. Note: ${note}` : description;
 }

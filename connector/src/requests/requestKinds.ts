@@ -6,7 +6,11 @@ import {
   type RequestListName,
 } from '@shiftlark/domain/schemas/exportBatch';
 
-import { describeDetailChange, describeShiftRequest } from './requestDescriptions';
+import {
+  describeDetailChange,
+  describeLeaveRequest,
+  describeShiftRequest,
+} from './requestDescriptions';
 
 /** The fields that requests of every kind have. */
 interface RequestRecord extends EmployeeReference {
@@ -54,6 +58,13 @@ const REQUEST_KINDS: { [Name in RequestListName]: RequestKindDefinition<RecordsB
       approvedStatus: 'approved',
       declinedStatus: 'declined',
       describeRecord: describeShiftRequest,
+    },
+    leaveRequests: {
+      label: 'Leave request',
+      path: '/connector/leave-requests',
+      approvedStatus: 'approved',
+      declinedStatus: 'declined',
+      describeRecord: describeLeaveRequest,
     },
   };
 

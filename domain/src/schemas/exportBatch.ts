@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { clockEventSchema } from './clockEvent';
 import { dateSchema, idSchema, instantSchema, MAX_PUBLISH_ROW_COUNT } from './common';
 import { detailChangeSchema } from './detailChange';
+import { leaveRequestSchema } from './leaveRequest';
 import { shiftDetailsSchema, shiftSchema } from './shift';
 import { shiftRequestSchema } from './shiftRequest';
 
@@ -51,8 +52,13 @@ const exportedShiftRequestSchema = shiftRequestSchema.extend({
   ...employeeReferenceSchema.shape,
   shiftExternalId: z.string(),
   shift: shiftDetailsSchema.omit({ notes: true }),
+  /** The employee who offered the shift for cover. Null for an unfilled shift. */
+  coveredEmployee: employeeReferenceSchema.nullable(),
 });
 export type ExportedShiftRequest = z.infer<typeof exportedShiftRequestSchema>;
+
+const exportedLeaveRequestSchema = leaveRequestSchema.extend(employeeReferenceSchema.shape);
+export type ExportedLeaveRequest = z.infer<typeof exportedLeaveRequestSchema>;
 
 const exportedPostedShiftSchema = shiftDetailsSchema.extend({
   id: idSchema,
@@ -65,6 +71,7 @@ export type ExportedPostedShift = z.infer<typeof exportedPostedShiftSchema>;
 export const exportedRequestsSchema = z.object({
   detailChanges: z.array(exportedDetailChangeSchema),
   shiftRequests: z.array(exportedShiftRequestSchema),
+  leaveRequests: z.array(exportedLeaveRequestSchema),
 });
 export type ExportedRequests = z.infer<typeof exportedRequestsSchema>;
 export type RequestListName = keyof ExportedRequests;

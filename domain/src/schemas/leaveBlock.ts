@@ -11,6 +11,7 @@ import {
 import { timeOfDaySchema } from './shift';
 
 export const LEAVE_BLOCK_KINDS = ['leave', 'unavailable'] as const;
+export const MAX_LEAVE_TYPE_LENGTH = 200;
 
 export const leaveBlockSchema = z.object({
   id: idSchema,
@@ -25,13 +26,14 @@ export const leaveBlockSchema = z.object({
   endTime: timeOfDaySchema.nullable(),
 });
 export type LeaveBlock = z.infer<typeof leaveBlockSchema>;
+export type LeavePeriod = Pick<LeaveBlock, 'start' | 'end' | 'startTime' | 'endTime'>;
 
 const publishedLeaveBlockSchema = z
   .object({
     externalId: externalIdSchema,
     employeeExternalId: externalIdSchema,
     kind: z.enum(LEAVE_BLOCK_KINDS),
-    type: textSchema.max(200),
+    type: textSchema.max(MAX_LEAVE_TYPE_LENGTH),
     start: dateSchema,
     end: dateSchema,
     startTime: timeOfDaySchema.nullish(),

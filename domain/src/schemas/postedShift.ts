@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { toInterval } from '../shiftTimes';
-import { dateSchema, idSchema, instantSchema, textSchema } from './common';
+import { dateSchema, idSchema, instantSchema } from './common';
+import { createLimitedTextSchema } from './limitedText';
 import {
   checkEndIsAfterStart,
   MAX_SHIFT_LABEL_LENGTH,
@@ -11,10 +12,6 @@ import {
   timeOfDaySchema,
 } from './shift';
 import { shiftRequestSchema } from './shiftRequest';
-
-function createLimitedTextSchema(maxLength: number): typeof textSchema {
-  return textSchema.max(maxLength, `Use at most ${maxLength} characters`);
-}
 
 /** The fields that the manager's form and the API share. */
 const postedShiftTextSchema = z.object({
@@ -59,7 +56,7 @@ const postedShiftRequestSchema = shiftRequestSchema.extend({
 export type PostedShiftRequest = z.infer<typeof postedShiftRequestSchema>;
 
 export const postedShiftSchema = shiftSchema.extend({
-  /** The pending requests, oldest first, or the approved one. */
+  /** The approved request of whoever has the shift, then the pending ones, oldest first. */
   requests: z.array(postedShiftRequestSchema),
 });
 export type PostedShift = z.infer<typeof postedShiftSchema>;

@@ -47,6 +47,10 @@ export const shiftSchema = shiftDetailsSchema.extend({
   employeeId: idSchema.nullable(),
   changedAt: instantSchema.nullable(),
   status: z.enum(SHIFT_STATUSES),
+  /** The shift stays its employee's while colleagues can request it. See `isShiftOpen`. */
+  isOfferedForCover: z.boolean().optional(),
+  /** True when the shift reads as cancelled because a colleague took it over from the caller. */
+  isCovered: z.boolean().optional(),
   unacknowledgedChange: shiftChangeSchema.optional(),
 });
 export type Shift = z.infer<typeof shiftSchema>;

@@ -1,17 +1,10 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema } from './common';
+import { idSchema } from './common';
+import { requestSchema } from './request';
 import { shiftDetailsSchema } from './shift';
 
-export const SHIFT_REQUEST_STATUSES = ['pending', 'approved', 'declined', 'withdrawn'] as const;
-
-export const shiftRequestSchema = z.object({
-  id: idSchema,
-  shiftId: idSchema,
-  employeeId: idSchema,
-  status: z.enum(SHIFT_REQUEST_STATUSES),
-  createdAt: instantSchema,
-});
+export const shiftRequestSchema = requestSchema.extend({ shiftId: idSchema });
 export type ShiftRequest = z.infer<typeof shiftRequestSchema>;
 
 export const ownShiftRequestSchema = shiftRequestSchema.extend({
@@ -22,8 +15,4 @@ export const ownShiftRequestSchema = shiftRequestSchema.extend({
 });
 export type OwnShiftRequest = z.infer<typeof ownShiftRequestSchema>;
 
-export const shiftRequestParamsSchema = shiftRequestSchema.pick({ id: true });
 export const newShiftRequestSchema = shiftRequestSchema.pick({ shiftId: true });
-
-export const shiftRequestDecisionSchema = z.object({ status: z.enum(['approved', 'declined']) });
-export type ShiftRequestDecision = z.infer<typeof shiftRequestDecisionSchema>;

@@ -122,7 +122,7 @@ CREATE TABLE "leave_balances" (
 CREATE TABLE "leave_blocks" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
-	"external_id" text NOT NULL,
+	"external_id" text,
 	"employee_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"type" text NOT NULL,
@@ -131,7 +131,23 @@ CREATE TABLE "leave_blocks" (
 	"start_time" text,
 	"end_time" text,
 	"is_cancelled" boolean NOT NULL,
-	"last_published" jsonb NOT NULL
+	"last_published" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "leave_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"is_exported" boolean DEFAULT false NOT NULL,
+	"kind" text NOT NULL,
+	"type" text NOT NULL,
+	"start" date NOT NULL,
+	"end" date NOT NULL,
+	"start_time" text,
+	"end_time" text,
+	"note" text NOT NULL,
+	"reason" text
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
@@ -195,6 +211,7 @@ CREATE TABLE "reassigned_shifts" (
 	"location" text NOT NULL,
 	"notes" text NOT NULL,
 	"changed_at" timestamp with time zone NOT NULL,
+	"is_covered" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "reassigned_shifts_shift_id_employee_id_pk" PRIMARY KEY("shift_id","employee_id")
 );
 --> statement-breakpoint
@@ -214,12 +231,13 @@ CREATE TABLE "shift_changes" (
 --> statement-breakpoint
 CREATE TABLE "shift_requests" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"shift_id" uuid NOT NULL,
 	"employee_id" uuid NOT NULL,
 	"status" text NOT NULL,
-	"requested_shift" jsonb NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"is_exported" boolean DEFAULT false NOT NULL
+	"is_exported" boolean DEFAULT false NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"requested_shift" jsonb NOT NULL,
+	"covered_employee_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "shifts" (
@@ -234,6 +252,8 @@ CREATE TABLE "shifts" (
 	"notes" text NOT NULL,
 	"changed_at" timestamp with time zone,
 	"status" text NOT NULL,
+	"is_offered_for_cover" boolean DEFAULT false NOT NULL,
+	"covered_employee_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"last_published" jsonb,
 	"is_exported" boolean DEFAULT false NOT NULL
 );
@@ -301,6 +321,7 @@ ALTER TABLE "export_batches" ADD CONSTRAINT "export_batches_business_id_business
 ALTER TABLE "leave_balances" ADD CONSTRAINT "leave_balances_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_blocks" ADD CONSTRAINT "leave_blocks_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_blocks" ADD CONSTRAINT "leave_blocks_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_employee_id_employees_id_fk" FOREIGN KEY ("thread_employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_employees_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -314,8 +335,9 @@ ALTER TABLE "reassigned_shifts" ADD CONSTRAINT "reassigned_shifts_employee_id_em
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "shift_requests" ADD CONSTRAINT "shift_requests_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_requests" ADD CONSTRAINT "shift_requests_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_requests" ADD CONSTRAINT "shift_requests_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_requests" ADD CONSTRAINT "shift_requests_covered_employee_id_employees_id_fk" FOREIGN KEY ("covered_employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheet_corrections" ADD CONSTRAINT "timesheet_corrections_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -343,6 +365,9 @@ CREATE UNIQUE INDEX "export_batches_unacknowledged_unique" ON "export_batches" U
 CREATE UNIQUE INDEX "leave_blocks_external_id_unique" ON "leave_blocks" USING btree ("business_id","external_id");--> statement-breakpoint
 CREATE INDEX "leave_blocks_employee_id_end_index" ON "leave_blocks" USING btree ("employee_id","end");--> statement-breakpoint
 CREATE INDEX "leave_blocks_business_id_start_index" ON "leave_blocks" USING btree ("business_id","start");--> statement-breakpoint
+CREATE INDEX "leave_requests_employee_id_end_index" ON "leave_requests" USING btree ("employee_id","end");--> statement-breakpoint
+CREATE INDEX "leave_requests_pending_index" ON "leave_requests" USING btree ("employee_id") WHERE "leave_requests"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "leave_requests_unexported_index" ON "leave_requests" USING btree ("employee_id") WHERE not "leave_requests"."is_exported";--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sequence_number_unique" ON "messages" USING btree ("thread_employee_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("business_id","thread_employee_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "message_threads_business_id_last_sent_at_employee_id_index" ON "message_threads" USING btree ("business_id","last_sent_at","employee_id");--> statement-breakpoint
@@ -362,6 +387,7 @@ CREATE INDEX "shifts_employee_id_start_index" ON "shifts" USING btree ("employee
 CREATE INDEX "shifts_employee_id_end_index" ON "shifts" USING btree ("employee_id","end");--> statement-breakpoint
 CREATE INDEX "shifts_business_id_start_index" ON "shifts" USING btree ("business_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_unfilled_index" ON "shifts" USING btree ("business_id","start") WHERE "shifts"."employee_id" is null;--> statement-breakpoint
+CREATE INDEX "shifts_offered_index" ON "shifts" USING btree ("business_id","start") WHERE "shifts"."is_offered_for_cover";--> statement-breakpoint
 CREATE INDEX "shifts_unexported_index" ON "shifts" USING btree ("business_id") WHERE "shifts"."external_id" is null and not "shifts"."is_exported";--> statement-breakpoint
 CREATE INDEX "shifts_posted_index" ON "shifts" USING btree ("business_id","end") WHERE "shifts"."external_id" is null;--> statement-breakpoint
 CREATE INDEX "timesheet_corrections_employee_id_date_index" ON "timesheet_corrections" USING btree ("employee_id","date");--> statement-breakpoint

@@ -4,12 +4,13 @@ import {
   type RequestListName,
 } from '@shiftlark/domain/schemas/exportBatch';
 import { and, eq, getTableColumns, isNotNull, not, type SQL, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 
 import { isAnyOf } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { detailChanges } from '../../models/detailChanges';
 import { employees } from '../../models/employees';
+import { leaveRequests } from '../../models/leaveRequests';
 import { shiftRequests } from '../../models/shiftRequests';
 import { shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
@@ -26,6 +27,8 @@ interface RequestSource<Records> {
   /** `condition` refers to `table` and to `employees`. */
   selectRecords: (database: Database, condition: SQL | undefined) => Promise<Records>;
 }
+
+const coveredEmployees = alias(employees, 'covered_employees');
 
 const REQUEST_SOURCES: { [Name in RequestListName]: RequestSource<ExportedRequests[Name]> } = {
   detailChanges: {
@@ -52,13 +55,29 @@ const REQUEST_SOURCES: { [Name in RequestListName]: RequestSource<ExportedReques
             role: shifts.role,
             location: shifts.location,
           },
+          coveredEmployee: {
+            employeeExternalId: coveredEmployees.externalId,
+            firstName: coveredEmployees.firstName,
+            lastName: coveredEmployees.lastName,
+          },
         })
         .from(shiftRequests)
         .innerJoin(employees, eq(employees.id, shiftRequests.employeeId))
         .innerJoin(shifts, eq(shifts.id, shiftRequests.shiftId))
+        .leftJoin(coveredEmployees, eq(coveredEmployees.id, shiftRequests.coveredEmployeeId))
         // A manager decides the requests for a posted shift.
         .where(and(condition, isNotNull(shifts.externalId)))
         .orderBy(shiftRequests.createdAt),
+  },
+  leaveRequests: {
+    table: leaveRequests,
+    selectRecords: (database, condition) =>
+      database
+        .select({ ...getTableColumns(leaveRequests), ...EMPLOYEE_REFERENCE_COLUMNS })
+        .from(leaveRequests)
+        .innerJoin(employees, eq(employees.id, leaveRequests.employeeId))
+        .where(condition)
+        .orderBy(leaveRequests.createdAt, leaveRequests.start),
   },
 };
 

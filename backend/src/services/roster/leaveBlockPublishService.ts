@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
-import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
-import type { LeaveBlocksPublish, PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { LeaveBlocksPublish } from '@shiftlark/domain/schemas/leaveBlock';
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
-import { and, between, eq, or } from 'drizzle-orm';
-import { differenceBy, invariant, isEqual, omit } from 'es-toolkit';
+import { and, between, eq, isNotNull, or } from 'drizzle-orm';
+import { differenceBy, isEqual } from 'es-toolkit';
 
 import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
@@ -16,10 +13,21 @@ import {
   loadEmployeeIdsByExternalId,
   refuseInvalidRows,
 } from '../publishing';
-import { countOutcomes, type PublishOutcome } from './publishCounts';
+import { approveGrantedRequests } from './leaveDecisionService';
+import { matchApprovedBlocks } from './leaveTakeover';
+import { countOutcomes } from './publishCounts';
+import {
+  applyPublishedBlock,
+  buildCancellation,
+  findUnpairedTimes,
+  getBlockOutcome,
+  type LeaveBlockTransition,
+  listChangedBlocks,
+} from './publishedLeaveBlocks';
 import { runInRosterTransaction } from './rosterTransaction';
 
 const UPDATED_COLUMNS = [
+  'externalId',
   'employeeId',
   'kind',
   'type',
@@ -31,12 +39,7 @@ const UPDATED_COLUMNS = [
   'lastPublished',
 ];
 
-interface LeaveBlockTransition {
-  before: LeaveBlockRow | undefined;
-  after: LeaveBlockRow;
-}
-
-/** Loads the blocks that the publish lists, and the active ones that start in its `replaceRange`. */
+/** Loads the blocks that the publish lists, and the active published ones in its `replaceRange`. */
 function loadAffectedBlocks(
   transaction: Database,
   businessId: string,
@@ -49,6 +52,7 @@ function loadAffectedBlocks(
     and(
       between(leaveBlocks.start, replaceRange.from, replaceRange.to),
       eq(leaveBlocks.isCancelled, false),
+      isNotNull(leaveBlocks.externalId),
     );
   return transaction
     .select()
@@ -56,46 +60,20 @@ function loadAffectedBlocks(
     .where(and(eq(leaveBlocks.businessId, businessId), or(isListed, isReplaced)));
 }
 
-function applyPublishedBlock(
-  businessId: string,
-  before: LeaveBlockRow | undefined,
-  row: PublishedLeaveBlock,
-  employeeIdsByExternalId: Map<string, string>,
-): LeaveBlockTransition {
-  const lastPublished = { ...before?.lastPublished, ...row };
-  const { employeeExternalId, cancelled = false, ...fields } = lastPublished;
-  const employeeId = employeeIdsByExternalId.get(employeeExternalId);
-  invariant(employeeId, 'employeeExternalId must be validated before the row is applied');
-
-  const after = {
-    ...fields,
-    id: before?.id ?? randomUUID(),
-    businessId,
-    employeeId,
-    startTime: fields.startTime ?? null,
-    endTime: fields.endTime ?? null,
-    isCancelled: cancelled,
-    lastPublished,
-  };
-  return { before, after };
-}
-
-/** Checks the merged rows, because an omitted time keeps its stored value. */
-function findUnpairedTimes(transitions: LeaveBlockTransition[]): ErrorDetail[] {
-  return transitions.flatMap(({ after: { startTime, endTime } }, index) => {
-    if ((startTime === null) === (endTime === null)) return [];
-    return {
-      path: ['leaveBlocks', index, startTime === null ? 'startTime' : 'endTime'],
-      message: `startTime (${startTime}) and endTime (${endTime}) must both be set or both be null`,
-    };
-  });
-}
-
-function getBlockOutcome({ before, after }: LeaveBlockTransition): PublishOutcome {
-  if (!before) return 'added';
-  if (after.isCancelled && !before.isCancelled) return 'cancelled';
-  const isUnchanged = isEqual(omit(before, ['lastPublished']), omit(after, ['lastPublished']));
-  return isUnchanged ? 'unchanged' : 'changed';
+async function saveTransitions(
+  transaction: Database,
+  transitions: LeaveBlockTransition[],
+): Promise<void> {
+  const rowsToSave = transitions
+    .filter(({ before, after }) => !isEqual(before, after))
+    .map(({ after }) => after);
+  await transaction
+    .insert(leaveBlocks)
+    .select(selectJsonRows(leaveBlocks, JSON.stringify(rowsToSave)))
+    .onConflictDoUpdate({
+      target: leaveBlocks.id,
+      set: buildUpsertAssignments(UPDATED_COLUMNS),
+    });
 }
 
 export function publishLeaveBlocks(
@@ -112,27 +90,34 @@ export function publishLeaveBlocks(
 
     const storedBlocks = await loadAffectedBlocks(transaction, businessId, input);
     const blocksByExternalId = new Map(storedBlocks.map((block) => [block.externalId, block]));
-    const listedTransitions = input.leaveBlocks.map((row) =>
-      applyPublishedBlock(businessId, blocksByExternalId.get(row.externalId), row, employeeIds),
+    const rowTransitions = input.leaveBlocks.map((row) => ({
+      row,
+      ...applyPublishedBlock(businessId, blocksByExternalId.get(row.externalId), row, employeeIds),
+    }));
+    const approvedBlocks = await matchApprovedBlocks(
+      transaction,
+      businessId,
+      listChangedBlocks(rowTransitions),
     );
+    // A new row continues the approved block, whose id is its calendar UID. A stored row replaces it.
+    const listedTransitions = rowTransitions.map(({ row, before, after }) =>
+      before
+        ? { before, after }
+        : applyPublishedBlock(businessId, approvedBlocks.get(after.id), row, employeeIds),
+    );
+    const replacedBlocks = rowTransitions
+      .filter(({ before, after }) => before && !after.isCancelled)
+      .flatMap(({ after }) => approvedBlocks.get(after.id) ?? []);
     refuseInvalidRows(findUnpairedTimes(listedTransitions));
 
     const unlistedBlocks = differenceBy(storedBlocks, input.leaveBlocks, (row) => row.externalId);
-    const transitions = [
-      ...listedTransitions,
-      ...unlistedBlocks.map((before) => ({ before, after: { ...before, isCancelled: true } })),
-    ];
+    const transitions = [...listedTransitions, ...unlistedBlocks.map(buildCancellation)];
     if (!input.dryRun) {
-      const rowsToSave = transitions
-        .filter(({ before, after }) => !isEqual(before, after))
-        .map(({ after }) => after);
-      await transaction
-        .insert(leaveBlocks)
-        .select(selectJsonRows(leaveBlocks, JSON.stringify(rowsToSave)))
-        .onConflictDoUpdate({
-          target: leaveBlocks.id,
-          set: buildUpsertAssignments(UPDATED_COLUMNS),
-        });
+      await saveTransitions(transaction, [
+        ...transitions,
+        ...replacedBlocks.map(buildCancellation),
+      ]);
+      await approveGrantedRequests(transaction, context, listChangedBlocks(listedTransitions));
     }
     return countOutcomes(transitions.map(getBlockOutcome));
   });

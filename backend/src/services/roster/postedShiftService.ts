@@ -1,10 +1,14 @@
 import { toShiftSnapshot } from '@shiftlark/domain/rosterUpdates';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
-import type { NewPostedShift, PostedShift } from '@shiftlark/domain/schemas/postedShift';
+import type {
+  NewPostedShift,
+  PostedShift,
+  PostedShiftRequest,
+} from '@shiftlark/domain/schemas/postedShift';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { isShiftOpen } from '@shiftlark/domain/shiftTimes';
 import { and, eq, getTableColumns, gt, inArray, isNull, ne } from 'drizzle-orm';
-import { groupBy, isEqual } from 'es-toolkit';
+import { compact, groupBy, isEqual } from 'es-toolkit';
 
 import { isAnyOf } from '../../data/bulkQueries';
 import { employees } from '../../models/employees';
@@ -17,6 +21,17 @@ import { runInRosterTransaction } from './rosterTransaction';
 import { loadShift } from './shiftAssignment';
 import { shiftKeyset } from './shiftService';
 import { buildCancellation, saveShiftTransitions } from './shiftTransitions';
+
+/** Drops the approvals that a later cover has superseded. */
+function selectCurrentRequests(
+  shift: ShiftRow,
+  requests: PostedShiftRequest[],
+): PostedShiftRequest[] {
+  return compact([
+    requests.findLast((request) => request.employeeId === shift.employeeId),
+    ...requests.filter((request) => request.status === 'pending'),
+  ]);
+}
 
 /** Lists the shifts that managers posted and that have neither ended nor been cancelled. */
 export async function listPostedShifts(
@@ -56,7 +71,10 @@ export async function listPostedShifts(
   const requestsByShiftId = groupBy(requests, (request) => request.shiftId);
 
   return shiftKeyset.buildPage(
-    rows.map((shift) => ({ ...shift, requests: requestsByShiftId[shift.id] ?? [] })),
+    rows.map((shift) => ({
+      ...shift,
+      requests: selectCurrentRequests(shift, requestsByShiftId[shift.id] ?? []),
+    })),
   );
 }
 
@@ -76,6 +94,8 @@ export function postShift(context: EmployeeContext, input: NewPostedShift): Prom
     employeeId: null,
     changedAt: null,
     status: 'available',
+    isOfferedForCover: false,
+    coveredEmployeeIds: [],
     lastPublished: null,
     isExported: false,
   };

@@ -21,6 +21,16 @@ function getActiveStatus(employeeId: string | null, before?: ShiftRow): ShiftRow
   return before?.status === 'requested' ? 'requested' : 'available';
 }
 
+/** Whether `row` may predate an approval, which is the only way in which the app assigns a shift. */
+function isListedEmployeeStale(
+  before: ShiftRow,
+  row: PublishedShift,
+  listedEmployeeId: string | null,
+): boolean {
+  const isRepeated = pickChangedFields(row, before.lastPublished).employeeExternalId === undefined;
+  return isRepeated || before.coveredEmployeeIds.some((id) => id === listedEmployeeId);
+}
+
 /**
  * Applies a published `row` to the stored shift `before`. `replaceRange` cancels a shift without
  * touching `lastPublished`, so listing that shift again restores it.
@@ -32,12 +42,11 @@ export function applyPublishedShift(
   employeeIdsByExternalId: Map<string, string>,
 ): ShiftTransition<ShiftRow> {
   const lastPublished = { ...before?.lastPublished, ...row };
-  // An approval sets the employee, which is the only field of a published shift that the app writes.
-  const { employeeExternalId } = pickChangedFields(row, before?.lastPublished ?? null);
+  const listedEmployeeId = employeeIdsByExternalId.get(row.employeeExternalId ?? '') ?? null;
   const employeeId =
-    employeeExternalId === undefined
-      ? (before?.employeeId ?? null)
-      : (employeeIdsByExternalId.get(employeeExternalId ?? '') ?? null);
+    before && isListedEmployeeStale(before, row, listedEmployeeId)
+      ? before.employeeId
+      : listedEmployeeId;
 
   const after: ShiftRow = {
     id: before?.id ?? randomUUID(),
@@ -51,10 +60,15 @@ export function applyPublishedShift(
     notes: row.notes ?? before?.notes ?? '',
     changedAt: before?.changedAt ?? null,
     status: lastPublished.cancelled ? 'cancelled' : getActiveStatus(employeeId, before),
+    isOfferedForCover: before?.isOfferedForCover ?? false,
+    coveredEmployeeIds: before && employeeId !== listedEmployeeId ? before.coveredEmployeeIds : [],
     lastPublished,
     isExported: false,
   };
-  if (before && isShiftChanged(before, after)) after.changedAt = now.toISOString();
+  if (before && isShiftChanged(before, after)) {
+    after.changedAt = now.toISOString();
+    after.isOfferedForCover = false;
+  }
   return { before, after };
 }
 

@@ -9,6 +9,7 @@ import {
   type RosterUpdate,
   type ShiftTransition,
 } from '@shiftlark/domain/rosterUpdates';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { ShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
 import { type Interval, isShiftOpen } from '@shiftlark/domain/shiftTimes';
 import { differenceBy, groupBy, sortBy } from 'es-toolkit';
@@ -72,6 +73,27 @@ export function buildRequestUpdateDraft(
   };
 }
 
+export function buildUncoveredShiftDraft(
+  employeeId: string,
+  shift: Shift,
+  timezone: string,
+): NotificationDraft {
+  return {
+    employeeId,
+    type: 'request_update',
+    refId: shift.id,
+    title: 'Shift not covered',
+    body: `You are still working ${describeShiftTime(shift, timezone)}`,
+    target: { kind: 'shift', shiftId: shift.id },
+  };
+}
+
+/** An offered shift that loses its employee opens anew, because its requests were declined. */
+function isNewlyOpen({ before, after }: ShiftTransition, now: Date): boolean {
+  const wasOpen = before?.employeeId === after.employeeId && isShiftOpen(before, now);
+  return isShiftOpen(after, now) && !wasOpen;
+}
+
 async function buildAvailableShiftDrafts(
   transaction: Database,
   context: BusinessContext,
@@ -79,7 +101,7 @@ async function buildAvailableShiftDrafts(
 ): Promise<NotificationDraft[]> {
   const { now, business } = context;
   const openedShifts = transitions
-    .filter(({ before, after }) => isShiftOpen(after, now) && !(before && isShiftOpen(before, now)))
+    .filter((transition) => isNewlyOpen(transition, now))
     .map(({ after }) => after);
   const [firstShift] = sortBy(openedShifts, ['start']);
   if (!firstShift) return [];
@@ -93,7 +115,8 @@ async function buildAvailableShiftDrafts(
       ? { title: 'Shift available', body: description }
       : { title: `${openedShifts.length} shifts available`, body: `The first is ${description}` };
   const employeeIds = await listCurrentEmployeeIds(transaction, context);
-  return employeeIds.map((employeeId) => ({
+  const recipientIds = employeeIds.filter((employeeId) => employeeId !== firstShift.employeeId);
+  return recipientIds.map((employeeId) => ({
     ...text,
     employeeId,
     type: 'available_shift',

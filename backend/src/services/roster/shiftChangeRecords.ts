@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { listRosterUpdates, type ShiftTransition } from '@shiftlark/domain/rosterUpdates';
+import {
+  isCoverTransition,
+  listRosterUpdates,
+  type ShiftTransition,
+} from '@shiftlark/domain/rosterUpdates';
 import { and, eq, exists } from 'drizzle-orm';
 import { isEqual, keyBy, pick } from 'es-toolkit';
 
@@ -33,13 +37,14 @@ export async function recordReassignments(
     .delete(reassignedShifts)
     .where(and(isAnyOf(reassignedShifts.shiftId, shiftIds), exists(regainedShift)));
 
-  const rows = reassignments.flatMap<ReassignedShiftRow>(({ before }) => {
+  const rows = reassignments.flatMap<ReassignedShiftRow>(({ before, after }) => {
     if (!before?.employeeId) return [];
     return {
       ...pick(before, ['start', 'end', 'role', 'location', 'notes']),
       shiftId: before.id,
       employeeId: before.employeeId,
       changedAt: now.toISOString(),
+      isCovered: isCoverTransition({ before, after }),
     };
   });
   await transaction

@@ -1,5 +1,7 @@
-import type { ShiftRequest, ShiftRequestDecision } from '@shiftlark/domain/schemas/shiftRequest';
+import type { RequestDecision } from '@shiftlark/domain/schemas/request';
+import type { ShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
 import { and, eq } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
 import { type EmployeeRow, employees } from '../../models/employees';
@@ -10,10 +12,11 @@ import type { BusinessContext, EmployeeContext } from '../context';
 import { ApiError, ConflictError, NotFoundError } from '../errors';
 import { createNotifications } from '../notifications/createNotifications';
 import { listOtherManagerIds } from '../timesheets/reviewers';
+import { assertRequestPending } from './requestStatus';
 import { buildRequestUpdateDraft } from './rosterNotifications';
 import { runInRosterTransaction } from './rosterTransaction';
 import { assertShiftAssignable } from './shiftAssignment';
-import { assertRequestPending, closeShiftRequest } from './shiftRequestService';
+import { closeShiftRequest } from './shiftRequestService';
 import { saveShiftTransitions } from './shiftTransitions';
 
 interface RequestRecords {
@@ -62,7 +65,10 @@ async function approveRequest(
     ...shift,
     employeeId: requester.id,
     status: 'rostered',
+    isOfferedForCover: false,
+    coveredEmployeeIds: compact([...shift.coveredEmployeeIds, shift.employeeId]),
     changedAt: context.now.toISOString(),
+    isExported: false,
   };
   await saveShiftTransitions(transaction, context, [{ before: shift, after }]);
 }
@@ -83,7 +89,7 @@ async function declineRequest(
 export function decideShiftRequest(
   context: BusinessContext | EmployeeContext,
   requestId: string,
-  { status }: ShiftRequestDecision,
+  { status }: RequestDecision,
 ): Promise<ShiftRequest> {
   return runInRosterTransaction(context, async (transaction) => {
     const records = await loadRequestRecords(transaction, context, requestId);

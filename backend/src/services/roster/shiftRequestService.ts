@@ -16,9 +16,11 @@ import { type ShiftRequestRow, shiftRequests } from '../../models/shiftRequests'
 import { type ShiftRow, shifts } from '../../models/shifts';
 import { listCurrentEmployeeIds } from '../accounts/currentEmployees';
 import type { EmployeeContext } from '../context';
-import { ConflictError, NotFoundError } from '../errors';
+import { NotFoundError } from '../errors';
 import { createNotifications } from '../notifications/createNotifications';
 import { defineKeyset } from '../pagination';
+import { lapseStartedOffers } from './coverOfferService';
+import { assertRequestPending } from './requestStatus';
 import { runInRosterTransaction } from './rosterTransaction';
 import { assertShiftAssignable, loadShift } from './shiftAssignment';
 
@@ -30,9 +32,11 @@ const requestKeyset = defineKeyset({
 
 /** Lists the caller's requests for shifts that have not ended, newest first. */
 export async function listShiftRequests(
-  { database, employee, now }: EmployeeContext,
+  context: EmployeeContext,
   { cursor }: PageQuery,
 ): Promise<Page<OwnShiftRequest>> {
+  const { database, employee, now } = context;
+  await lapseStartedOffers(context);
   const rows = await database
     .select({ request: shiftRequests, shift: shifts })
     .from(shiftRequests)
@@ -105,22 +109,19 @@ export function requestShift(context: EmployeeContext, shiftId: string): Promise
       employeeId: employee.id,
       status: 'pending',
       requestedShift: pick(shift, ['start', 'end', 'role', 'location']),
+      coveredEmployeeId: shift.employeeId,
       createdAt: now.toISOString(),
       isExported: false,
     };
     await transaction.insert(shiftRequests).values(request);
-    await transaction.update(shifts).set({ status: 'requested' }).where(eq(shifts.id, shiftId));
+    if (shift.status === 'available')
+      await transaction.update(shifts).set({ status: 'requested' }).where(eq(shifts.id, shiftId));
     if (shift.externalId === null) await notifyManagers(transaction, context, shift, request.id);
     return request;
   });
 }
 
-export function assertRequestPending({ id, status }: ShiftRequest): void {
-  if (status !== 'pending')
-    throw new ConflictError('request_not_pending', `Shift request ${id} is already ${status}`);
-}
-
-/** Ends a pending request without filling its shift, which is `available` again after the last one. */
+/** Ends a pending request without approval. An unfilled shift is `available` after the last one. */
 export async function closeShiftRequest(
   transaction: Database,
   request: ShiftRequest,
@@ -135,7 +136,10 @@ export async function closeShiftRequest(
     and(eq(shiftRequests.shiftId, shiftId), eq(shiftRequests.status, 'pending')),
   );
   if (pendingCount === 0)
-    await transaction.update(shifts).set({ status: 'available' }).where(eq(shifts.id, shiftId));
+    await transaction
+      .update(shifts)
+      .set({ status: 'available' })
+      .where(and(eq(shifts.id, shiftId), eq(shifts.status, 'requested')));
 }
 
 export function withdrawShiftRequest(

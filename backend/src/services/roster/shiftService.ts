@@ -91,15 +91,22 @@ function defineOwnShiftQuery(
         ...shift,
         ...reassignedShift,
         status: reassignedShift ? 'cancelled' : shift.status,
+        isOfferedForCover: !reassignedShift && shift.isOfferedForCover,
         unacknowledgedChange: change ?? undefined,
       })),
     );
   };
 }
 
+/** To colleagues, a shift that is offered for cover reads as an unfilled one without notes. */
+function redactOfferedShift(shift: Shift): Shift {
+  if (!shift.isOfferedForCover) return shift;
+  return { ...shift, employeeId: null, notes: '', changedAt: null, status: 'available' };
+}
+
 /** Selects the shifts that the caller can request: open, and within their employment. */
 async function selectAvailableShifts(
-  { database, business, employee: { employmentEndDate }, now }: EmployeeContext,
+  { database, business, employee: { id: employeeId, employmentEndDate }, now }: EmployeeContext,
   interval: Interval,
   cursor?: string,
 ): Promise<Page<Shift>> {
@@ -112,7 +119,10 @@ async function selectAvailableShifts(
     .where(
       and(
         eq(shifts.businessId, business.id),
-        isNull(shifts.employeeId),
+        or(
+          isNull(shifts.employeeId),
+          and(sql`${shifts.isOfferedForCover}`, ne(shifts.employeeId, employeeId)),
+        ),
         ne(shifts.status, 'cancelled'),
         gt(shifts.start, now.toISOString()),
         isWithinEmployment,
@@ -122,7 +132,7 @@ async function selectAvailableShifts(
     )
     .orderBy(...shiftKeyset.orderBy)
     .limit(shiftKeyset.limit);
-  return shiftKeyset.buildPage(rows);
+  return shiftKeyset.buildPage(rows.map(redactOfferedShift));
 }
 
 const selectShiftsInInterval = defineOwnShiftQuery('select_own_shifts', (database) => {

@@ -28,16 +28,22 @@ export function matchTakeovers(
   const externalIdsByEmployeeId = new Map<string | null, string>(
     [...employeeIdsByExternalId].map(([externalId, id]) => [id, externalId]),
   );
-  // A candidate also matches as last published, so a stale export keeps an approval made since.
+  const buildVersion = (
+    shift: ShiftRow,
+    employeeId: string | null,
+  ): MatchFields & { shift: ShiftRow } => ({
+    ...shift,
+    employeeExternalId: externalIdsByEmployeeId.get(employeeId) ?? null,
+    shift,
+  });
+  // A candidate also matches as last published and as it was before each cover, so a stale export
+  // keeps an approval made since.
   const versions = [
-    ...candidates.map((shift) => ({
-      ...shift,
-      employeeExternalId: externalIdsByEmployeeId.get(shift.employeeId) ?? null,
-      shift,
-    })),
+    ...candidates.map((shift) => buildVersion(shift, shift.employeeId)),
     ...candidates.flatMap((shift) =>
       shift.lastPublished ? { ...shift.lastPublished, shift } : [],
     ),
+    ...candidates.flatMap((shift) => shift.coveredEmployeeIds.map((id) => buildVersion(shift, id))),
   ];
 
   const takeovers = new Map<string, ShiftRow>();

@@ -1,5 +1,5 @@
 import type { ShiftTransition } from '@shiftlark/domain/rosterUpdates';
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
@@ -19,11 +19,29 @@ const UPDATED_COLUMNS = [
   'notes',
   'changedAt',
   'status',
+  'isOfferedForCover',
+  'coveredEmployeeIds',
   'lastPublished',
+  'isExported',
 ];
 
 export function buildCancellation(shift: ShiftRow, now: Date): ShiftTransition<ShiftRow> {
-  return { before: shift, after: { ...shift, status: 'cancelled', changedAt: now.toISOString() } };
+  return {
+    before: shift,
+    after: {
+      ...shift,
+      status: 'cancelled',
+      isOfferedForCover: false,
+      isExported: false,
+      changedAt: now.toISOString(),
+    },
+  };
+}
+
+/** Whether the shift's offer for cover has ended, or, without an offer, it is filled or cancelled. */
+function isClosedToRequests({ before, after }: ShiftTransition<ShiftRow>): boolean {
+  if (after.isOfferedForCover) return false;
+  return before?.isOfferedForCover || after.status === 'rostered' || after.status === 'cancelled';
 }
 
 /** Approves the pending request of whoever now has a shift, and declines those that cannot succeed. */
@@ -44,7 +62,6 @@ function decidePendingRequests(
         isAnyOf(shiftRequests.shiftId, shiftIds),
         eq(shiftRequests.status, 'pending'),
         eq(shifts.id, shiftRequests.shiftId),
-        inArray(shifts.status, ['rostered', 'cancelled']),
       ),
     )
     .returning({ ...getTableColumns(shiftRequests), start: shifts.start, end: shifts.end });
@@ -78,7 +95,7 @@ export async function saveShiftTransitions(
     .select(selectJsonRows(shifts, JSON.stringify(transitions.map(({ after }) => after))))
     .onConflictDoUpdate({
       target: shifts.id,
-      set: { ...buildUpsertAssignments(UPDATED_COLUMNS), isExported: false },
+      set: buildUpsertAssignments(UPDATED_COLUMNS),
     });
 
   const edits = transitions.filter(({ before }) => before !== undefined);
@@ -86,7 +103,7 @@ export async function saveShiftTransitions(
   await recordShiftChanges(transaction, edits);
   const decidedRequests = await decidePendingRequests(
     transaction,
-    edits.map(({ after }) => after.id),
+    edits.filter(isClosedToRequests).map(({ after }) => after.id),
   );
   await queueTakenOverRequests(transaction, edits);
   await notifyShiftTransitions(transaction, context, transitions, decidedRequests);

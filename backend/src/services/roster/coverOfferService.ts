@@ -1,0 +1,82 @@
+import type { ShiftTransition } from '@shiftlark/domain/rosterUpdates';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { and, eq, lte, sql } from 'drizzle-orm';
+
+import type { Database } from '../../data/database';
+import { type ShiftRow, shifts } from '../../models/shifts';
+import type { BusinessContext, EmployeeContext } from '../context';
+import { ConflictError } from '../errors';
+import { createNotifications } from '../notifications/createNotifications';
+import { buildUncoveredShiftDraft } from './rosterNotifications';
+import { runInRosterTransaction } from './rosterTransaction';
+import { loadShift } from './shiftAssignment';
+import { getShift } from './shiftService';
+import { saveShiftTransitions } from './shiftTransitions';
+
+function buildOfferTransition(
+  shift: ShiftRow,
+  isOfferedForCover: boolean,
+): ShiftTransition<ShiftRow> {
+  return { before: shift, after: { ...shift, isOfferedForCover } };
+}
+
+/** Offers one of the caller's shifts to colleagues, or withdraws the offer. A repeat changes nothing. */
+export async function setCoverOffer(
+  context: EmployeeContext,
+  shiftId: string,
+  { isOffered }: { isOffered: boolean },
+): Promise<Shift> {
+  // Answers 404 unless the shift is or was on the caller's roster.
+  await getShift(context, shiftId);
+  await runInRosterTransaction(context, async (transaction) => {
+    const shift = await loadShift(transaction, context, shiftId);
+    if (shift.employeeId !== context.employee.id || shift.status !== 'rostered')
+      throw new ConflictError('shift_not_rostered', `Shift ${shiftId} is cancelled or reassigned`);
+    if (isOffered && shift.start <= context.now.toISOString())
+      throw new ConflictError('shift_started', `Shift ${shiftId} started at ${shift.start}`);
+
+    if (shift.isOfferedForCover !== isOffered)
+      await saveShiftTransitions(transaction, context, [buildOfferTransition(shift, isOffered)]);
+  });
+  return getShift(context, shiftId);
+}
+
+function loadStartedOffers(
+  database: Database,
+  { business, now }: BusinessContext,
+): Promise<ShiftRow[]> {
+  return database
+    .select()
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.businessId, business.id),
+        sql`${shifts.isOfferedForCover}`,
+        lte(shifts.start, now.toISOString()),
+      ),
+    );
+}
+
+/**
+ * Ends the offers of shifts that have started, which declines their pending requests. The API runs no
+ * timers, so the reads that report those requests call this first.
+ */
+export async function lapseStartedOffers(context: BusinessContext): Promise<void> {
+  const { database, business, now } = context;
+  // Nearly every call ends here, without the business's lock.
+  if ((await loadStartedOffers(database, context)).length === 0) return;
+
+  await runInRosterTransaction(context, async (transaction) => {
+    const startedShifts = await loadStartedOffers(transaction, context);
+    const transitions = startedShifts.map((shift) => buildOfferTransition(shift, false));
+    await saveShiftTransitions(transaction, context, transitions);
+    const drafts = startedShifts
+      .filter((shift) => shift.end > now.toISOString())
+      .flatMap((shift) =>
+        shift.employeeId
+          ? buildUncoveredShiftDraft(shift.employeeId, shift, business.timezone)
+          : [],
+      );
+    await createNotifications(transaction, now, drafts);
+  });
+}

@@ -1,0 +1,157 @@
+import { describe, expect } from 'vitest';
+
+import { exportRecords } from '../support/exportRequests';
+import { it } from '../support/fixtures';
+import { listStoredNotifications } from '../support/notifications';
+import {
+  listAvailableShifts,
+  listItems,
+  listUpcomingShifts,
+  offerShift,
+  postShift,
+  publishOfferedShift,
+  publishUpcomingShift,
+  requestShift,
+  sendConnectorDecision,
+  sendManagerDecision,
+  toUpcomingInstant,
+} from '../support/rosterRequests';
+
+describe('an offer for cover', () => {
+  it('shows colleagues an unfilled shift without notes', async ({ employee, colleague }) => {
+    await publishOfferedShift(employee, { notes: 'Safe code' });
+
+    expect(await listAvailableShifts(colleague)).toMatchObject([
+      { employeeId: null, notes: '', status: 'available' },
+    ]);
+  });
+
+  it('reveals neither its owner nor the notes to a requester', async ({ employee, colleague }) => {
+    const shift = await publishOfferedShift(employee, { notes: 'Safe code' });
+
+    const responses = [
+      await requestShift(colleague, shift),
+      await listAvailableShifts(colleague),
+      await listItems(colleague, '/shift-requests'),
+      await listItems(colleague, '/notifications'),
+      await colleague.get(`/shifts/${shift.id}`),
+    ];
+
+    expect(JSON.stringify(responses)).not.toMatch(
+      new RegExp(`${employee.id}|Priya|Nair|Safe code`),
+    );
+  });
+
+  it("is not among its owner's available shifts", async ({ employee }) => {
+    await publishOfferedShift(employee);
+
+    expect(await listAvailableShifts(employee)).toEqual([]);
+  });
+
+  it('notifies only colleagues, once', async ({ api, employee, colleague }) => {
+    await offerShift(employee, await publishOfferedShift(employee));
+
+    expect(await listStoredNotifications(api, colleague, 'available_shift')).toHaveLength(1);
+    expect(await listStoredNotifications(api, employee, 'available_shift')).toEqual([]);
+  });
+
+  it('leaves the shift rostered through a declined request', async ({
+    connector,
+    employee,
+    colleague,
+  }) => {
+    const request = await requestShift(colleague, await publishOfferedShift(employee));
+
+    await sendConnectorDecision(connector, request, 'declined');
+
+    expect(await listUpcomingShifts(employee)).toMatchObject([
+      { status: 'rostered', isOfferedForCover: true },
+    ]);
+  });
+
+  it('keeps its requests through a publish that changes nothing', async ({
+    connector,
+    employee,
+    colleague,
+  }) => {
+    await requestShift(colleague, await publishOfferedShift(employee));
+
+    await publishUpcomingShift(connector, employee, { cancelled: false });
+
+    expect(await listItems(colleague, '/shift-requests')).toMatchObject([{ status: 'pending' }]);
+  });
+
+  it('does not export a posted shift again', async ({ connector, manager, employee }) => {
+    const shift = await postShift(manager);
+    await sendManagerDecision(manager, await requestShift(employee, shift), 'approved');
+    await exportRecords(connector, 'postedShifts');
+
+    await offerShift(employee, shift);
+
+    expect(await exportRecords(connector, 'postedShifts')).toEqual([]);
+  });
+
+  it('is refused once the shift has started', async ({ api, connector, employee }) => {
+    await publishUpcomingShift(connector, employee);
+    const [shift] = await listUpcomingShifts(employee);
+    api.setCurrentTime(shift.start);
+
+    const response = await employee.post(`/shifts/${shift.id}/cover-offer`);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'shift_started' } });
+  });
+});
+
+describe('the end of an offer', () => {
+  it('by withdrawal declines its requests', async ({ employee, colleague }) => {
+    const shift = await publishOfferedShift(employee);
+    await requestShift(colleague, shift);
+
+    await employee.post(`/shifts/${shift.id}/cover-offer/withdrawal`);
+
+    expect(await listAvailableShifts(colleague)).toEqual([]);
+    expect(await listItems(colleague, '/shift-requests')).toMatchObject([{ status: 'declined' }]);
+  });
+
+  it.for([
+    ['a change', { end: toUpcomingInstant('18:00') }],
+    ['a cancellation', { cancelled: true }],
+    ['the removal of its employee', { employeeExternalId: null }],
+  ])('by %s declines its requests', async ([, overrides], { connector, employee, colleague }) => {
+    await requestShift(colleague, await publishOfferedShift(employee));
+
+    await publishUpcomingShift(connector, employee, overrides);
+
+    expect(await listUpcomingShifts(employee)).toMatchObject([{ isOfferedForCover: false }]);
+    expect(await listItems(colleague, '/shift-requests')).toMatchObject([{ status: 'declined' }]);
+  });
+
+  it('by a change is told to the owner', async ({ api, connector, employee }) => {
+    await publishOfferedShift(employee);
+
+    await publishUpcomingShift(connector, employee, { location: 'Pier Rd' });
+
+    expect(await listStoredNotifications(api, employee, 'roster_change')).toContainEqual(
+      expect.objectContaining({
+        body: 'Thu 11 March is now at Pier Rd. The change ended your offer for cover',
+      }),
+    );
+  });
+
+  it("by the shift's start declines its requests and tells the owner", async ({
+    api,
+    employee,
+    colleague,
+  }) => {
+    const shift = await publishOfferedShift(employee);
+    await requestShift(colleague, shift);
+
+    api.setCurrentTime(shift.start);
+
+    expect(await listAvailableShifts(colleague)).toEqual([]);
+    expect(await listItems(colleague, '/shift-requests')).toMatchObject([{ status: 'declined' }]);
+    expect(await listStoredNotifications(api, employee, 'request_update')).toMatchObject([
+      { title: 'Shift not covered' },
+    ]);
+  });
+});

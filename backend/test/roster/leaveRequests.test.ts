@@ -1,0 +1,139 @@
+import { describe, expect } from 'vitest';
+
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { exportRecords } from '../support/exportRequests';
+import { it } from '../support/fixtures';
+import {
+  buildLeaveRequest,
+  listBlocks,
+  listLeaveRequests,
+  PART_DAY,
+  requestLeave,
+  sendLeaveDecision,
+} from '../support/leaveRequests';
+import { listStoredNotifications } from '../support/notifications';
+
+function withdrawRequest(employee, request) {
+  return employee.post(`/leave-requests/${request.id}/withdrawal`);
+}
+
+describe('POST /leave-requests', () => {
+  it('stores a pending request and no block', async ({ employee }) => {
+    await requestLeave(employee, { note: 'Wedding' });
+
+    expect(await listLeaveRequests(employee)).toMatchObject([
+      { status: 'pending', note: 'Wedding' },
+    ]);
+    expect(await listBlocks(employee)).toEqual([]);
+  });
+
+  it('stores one request for concurrent retries', async ({ employee }) => {
+    const input = buildLeaveRequest();
+
+    await Promise.all([requestLeave(employee, input), requestLeave(employee, input)]);
+
+    expect(await listLeaveRequests(employee)).toHaveLength(1);
+  });
+
+  it('refuses a used id with different values', async ({ employee }) => {
+    const { id } = await requestLeave(employee);
+
+    const response = await employee.post('/leave-requests', buildLeaveRequest({ id, note: 'New' }));
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
+  });
+
+  it('refuses an overlap with a pending request', async ({ employee }) => {
+    await requestLeave(employee);
+
+    const response = await employee.post(
+      '/leave-requests',
+      buildLeaveRequest({ start: '2027-04-02', end: '2027-04-09' }),
+    );
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'leave_overlap' } });
+  });
+
+  it.for([
+    ['2026-12-10', 200],
+    ['2026-12-09', 400],
+  ])('answers a start backdated to %s with %i', async ([start, expectedStatus], { employee }) => {
+    const response = await employee.post('/leave-requests', buildLeaveRequest({ start }));
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it('refuses dates after employmentEndDate', async ({ business }) => {
+    const employee = await createTestEmployee(business, { employmentEndDate: '2027-04-01' });
+
+    const response = await employee.post('/leave-requests', buildLeaveRequest());
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'employment_ended' } });
+  });
+});
+
+describe('a decision', () => {
+  it('creates one block, however often the approval is sent', async ({ connector, employee }) => {
+    const request = await requestLeave(employee, PART_DAY);
+
+    await sendLeaveDecision(connector, request, 'approved');
+    const retry = await sendLeaveDecision(connector, request, 'approved');
+
+    expect(retry.status).toBe(200);
+    expect(await listBlocks(employee)).toMatchObject([
+      { start: '2027-03-30', startTime: '13:00', endTime: '18:00' },
+    ]);
+  });
+
+  it('keeps the reason for a decline, and creates no block', async ({ connector, employee }) => {
+    await sendLeaveDecision(connector, await requestLeave(employee), 'declined', 'Easter');
+
+    expect(await listLeaveRequests(employee)).toMatchObject([
+      { status: 'declined', reason: 'Easter' },
+    ]);
+    expect(await listBlocks(employee)).toEqual([]);
+  });
+
+  it('notifies the employee', async ({ api, connector, employee }) => {
+    await sendLeaveDecision(connector, await requestLeave(employee), 'approved');
+
+    expect(await listStoredNotifications(api, employee, 'request_update')).toMatchObject([
+      {
+        title: 'Leave approved',
+        body: 'Tue 30 March – Fri 2 April',
+        target: { kind: 'roster', date: '2027-03-30' },
+      },
+    ]);
+  });
+
+  it('is refused after a withdrawal', async ({ connector, employee }) => {
+    const request = await requestLeave(employee);
+    await withdrawRequest(employee, request);
+
+    const response = await sendLeaveDecision(connector, request, 'approved');
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'request_not_pending' } });
+  });
+});
+
+describe('a withdrawal', () => {
+  it('is refused after a decision', async ({ connector, employee }) => {
+    const request = await requestLeave(employee);
+    await sendLeaveDecision(connector, request, 'approved');
+
+    const response = await withdrawRequest(employee, request);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'request_not_pending' } });
+  });
+
+  it('exports the request again', async ({ connector, employee }) => {
+    const request = await requestLeave(employee);
+    await exportRecords(connector, 'leaveRequests');
+
+    await withdrawRequest(employee, request);
+
+    expect(await exportRecords(connector, 'leaveRequests')).toMatchObject([
+      { employeeExternalId: employee.externalId, status: 'withdrawn' },
+    ]);
+  });
+});

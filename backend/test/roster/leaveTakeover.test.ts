@@ -1,0 +1,121 @@
+import { describe, expect } from 'vitest';
+
+import { it } from '../support/fixtures';
+import {
+  buildBlock,
+  listBlocks,
+  listLeaveRequests,
+  PART_DAY,
+  publishBlocks,
+  requestLeave,
+  sendLeaveDecision,
+  WEEK,
+} from '../support/leaveRequests';
+
+async function createApprovedBlock(employee, overrides = {}) {
+  const request = await requestLeave(employee, overrides);
+  await sendLeaveDecision(employee.business.connector, request, 'approved');
+}
+
+describe('an approved block', () => {
+  it('survives replaceRange', async ({ connector, employee }) => {
+    await createApprovedBlock(employee);
+
+    await publishBlocks(connector, [], WEEK);
+
+    expect(await listBlocks(employee)).toHaveLength(1);
+  });
+
+  it('keeps its id when a published block takes it over', async ({ connector, employee }) => {
+    await createApprovedBlock(employee);
+    const [{ id }] = await listBlocks(employee);
+
+    const response = await publishBlocks(connector, [buildBlock(employee, { type: 'Holiday' })]);
+
+    expect(response.body).toMatchObject({ addedCount: 0, changedCount: 1 });
+    expect(await listBlocks(employee)).toMatchObject([{ id, type: 'Holiday' }]);
+  });
+
+  it('keeps the times that the published block omits', async ({ connector, employee }) => {
+    await createApprovedBlock(employee, PART_DAY);
+
+    await publishBlocks(connector, [buildBlock(employee, { kind: 'unavailable' })]);
+
+    expect(await listBlocks(employee)).toMatchObject([{ startTime: '13:00', endTime: '18:00' }]);
+  });
+
+  it('is cancelled by replaceRange once taken over', async ({ connector, employee }) => {
+    await createApprovedBlock(employee);
+    await publishBlocks(connector, [buildBlock(employee)]);
+
+    await publishBlocks(connector, [], WEEK);
+
+    expect(await listBlocks(employee)).toEqual([]);
+  });
+
+  it('is cancelled by a new block that is published as cancelled', async ({
+    connector,
+    employee,
+  }) => {
+    await createApprovedBlock(employee);
+
+    await publishBlocks(connector, [buildBlock(employee, { cancelled: true })]);
+
+    expect(await listBlocks(employee)).toEqual([]);
+  });
+
+  it('is replaced by a stored block that moves onto its dates', async ({ connector, employee }) => {
+    await publishBlocks(connector, [buildBlock(employee, { end: '2027-03-30' })]);
+    await createApprovedBlock(employee);
+
+    await publishBlocks(connector, [buildBlock(employee)]);
+
+    expect(await listBlocks(employee)).toHaveLength(1);
+  });
+
+  it.for([
+    ['kind', { kind: 'leave' }],
+    ['end', { end: '2027-04-01' }],
+    ['part of the day', { startTime: '08:00', endTime: '10:00' }],
+  ])('stays beside a block with another %s', async ([, overrides], { connector, employee }) => {
+    await createApprovedBlock(employee, PART_DAY);
+
+    await publishBlocks(connector, [buildBlock(employee, { ...PART_DAY, ...overrides })], WEEK);
+
+    expect(await listBlocks(employee)).toHaveLength(2);
+  });
+
+  it("is not taken over by a colleague's block", async ({ connector, employee, colleague }) => {
+    await createApprovedBlock(employee);
+
+    await publishBlocks(connector, [buildBlock(colleague)]);
+
+    expect(await listBlocks(employee)).toHaveLength(1);
+  });
+
+  it('is not created when it has already been published', async ({ connector, employee }) => {
+    await publishBlocks(connector, [buildBlock(employee)]);
+
+    await createApprovedBlock(employee);
+
+    expect(await listBlocks(employee)).toHaveLength(1);
+  });
+});
+
+describe('a pending request', () => {
+  it('is approved by publishing its block', async ({ connector, employee }) => {
+    await requestLeave(employee);
+
+    await publishBlocks(connector, [buildBlock(employee)]);
+
+    expect(await listLeaveRequests(employee)).toMatchObject([{ status: 'approved' }]);
+  });
+
+  it('stays pending when only part of each day is published', async ({ connector, employee }) => {
+    await requestLeave(employee, { kind: 'unavailable' });
+
+    await publishBlocks(connector, [buildBlock(employee, PART_DAY)]);
+
+    expect(await listLeaveRequests(employee)).toMatchObject([{ status: 'pending' }]);
+  });
+});
