@@ -6,6 +6,7 @@ import { type DesktopSystem, getDesktopSystem } from './desktopSystem';
 import { PanelSection } from './PanelSection';
 import {
   addShiftTomorrow,
+  coverOfferedShift,
   decideLatestRequest,
   editNextShift,
   publishLeaveTomorrow,
@@ -19,8 +20,18 @@ const ACTIONS_BY_LABEL: Record<string, (system: DesktopSystem) => Promise<string
   'Restore it': (system) => editNextShift(system, () => ({})),
   'Add a shift': (system) => addShiftTomorrow(system, system.profile.externalId),
   'Add an available shift': (system) => addShiftTomorrow(system, null),
-  'Approve request': (system) => decideLatestRequest(system, 'approved'),
-  'Decline request': (system) => decideLatestRequest(system, 'declined'),
+  'Approve shift request': (system) =>
+    decideLatestRequest(system, '/shift-requests', { status: 'approved' }),
+  'Decline shift request': (system) =>
+    decideLatestRequest(system, '/shift-requests', { status: 'declined' }),
+  'Approve leave request': (system) =>
+    decideLatestRequest(system, '/leave-requests', { status: 'approved' }),
+  'Decline leave request': (system) =>
+    decideLatestRequest(system, '/leave-requests', {
+      status: 'declined',
+      reason: 'Too many people are away then.',
+    }),
+  'Cover offered shift': coverOfferedShift,
   'Add leave': (system) => publishLeaveTomorrow(system, {}),
   'Add unavailable time': (system) =>
     publishLeaveTomorrow(system, {

@@ -1,16 +1,17 @@
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { PublishCounts } from '@shiftlark/domain/schemas/publish';
-import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
-import {
-  ownShiftRequestSchema,
-  type ShiftRequestDecision,
-} from '@shiftlark/domain/schemas/shiftRequest';
+import { type RequestDecision, requestSchema } from '@shiftlark/domain/schemas/request';
+import { type PublishedShift, shiftSchema } from '@shiftlark/domain/schemas/shift';
+import { maxBy } from 'es-toolkit/array';
 
 import { requireSuccess } from '../harness/apiClient';
 import { listRegularShifts, toSeedInterval } from '../seed/regularShifts';
 import { SEED_TIMEZONE } from '../seed/staff';
 import type { DesktopSystem } from './desktopSystem';
+
+/** Has no regular shifts, so can cover any. */
+const NEW_STARTER_ID = '1012';
 
 function getTomorrow(): string {
   return addCalendarDays(toBusinessDate(new Date(), SEED_TIMEZONE), 1);
@@ -86,13 +87,32 @@ export async function publishLeaveTomorrow(
 
 export async function decideLatestRequest(
   { connector, session }: DesktopSystem,
-  status: ShiftRequestDecision['status'],
+  path: '/shift-requests' | '/leave-requests',
+  decision: RequestDecision & { reason?: string },
 ): Promise<string> {
-  const requests = await session.api.getAllItems('/shift-requests', ownShiftRequestSchema);
-  const request = requests.find((candidate) => candidate.status === 'pending');
-  if (!request) throw new Error('Request an available shift first');
-  await requireSuccess(
-    connector.post(`/connector/shift-requests/${request.id}/decision`, { status }),
+  const requests = await session.api.getAllItems(path, requestSchema);
+  const request = maxBy(
+    requests.filter(({ status }) => status === 'pending'),
+    ({ createdAt }) => Date.parse(createdAt),
   );
-  return `The request is ${status}.`;
+  if (!request) throw new Error('Send a request from the Roster tab first');
+  await requireSuccess(connector.post(`/connector${path}/${request.id}/decision`, decision));
+  return `The request is ${decision.status}.`;
+}
+
+/** Rosters a colleague on the signed-in employee's first regular shift that is offered for cover. */
+export async function coverOfferedShift(desktopSystem: DesktopSystem): Promise<string> {
+  const { session, profile } = desktopSystem;
+  const today = toBusinessDate(new Date(), SEED_TIMEZONE);
+  const ownShifts = await session.api.getAllItems('/shifts', shiftSchema, {
+    from: today,
+    to: addCalendarDays(today, 365),
+  });
+  const offeredShift = ownShifts.find((shift) => shift.isOfferedForCover);
+  const shift = listRegularShifts(today).find(
+    ({ employeeExternalId, end }) =>
+      employeeExternalId === profile.externalId && end === offeredShift?.end,
+  );
+  if (!shift) throw new Error('Offer a regular shift for cover first');
+  return publishShift(desktopSystem, { ...shift, employeeExternalId: NEW_STARTER_ID });
 }

@@ -1,41 +1,26 @@
 import type { Page } from '@shiftlark/domain/schemas/common';
-import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
 
-import { requireSuccess } from '../harness/apiClient';
-import type { Scene, SceneContext } from '../harness/scenes';
-import { listRegularShifts, toSeedInterval } from '../seed/regularShifts';
+import {
+  defineScene,
+  editShift,
+  EMPLOYEE,
+  openAvailableShifts,
+  openRoster,
+  pickValue,
+  pressButton,
+  publishShifts,
+  type Step,
+} from '../harness/rosterSteps';
+import type { Scene } from '../harness/scenes';
+import { toSeedInterval } from '../seed/regularShifts';
 
-type Step = (context: SceneContext) => Promise<unknown>;
-
-const EMPLOYEE = '1001';
 const MANAGER = '1003';
 const NEW_STARTER = '1012';
 
-const openRoster: Step = ({ phone }) => phone.openTab('Roster');
-const openAvailableShifts: Step = ({ phone }) => phone.getText(/^Available shifts/).click();
 const goOffline: Step = ({ phone }) => phone.setOnline(false);
 const hangRosterDownloads: Step = ({ phone }) => phone.page.route(/\/shifts\?/, () => undefined);
 const restartApp: Step = ({ phone }) => phone.launchApp();
 const waitForCacheWrite: Step = ({ phone }) => phone.page.waitForTimeout(1500);
-
-function pressButton(name: string | RegExp): Step {
-  return ({ phone }) => phone.getButton(name).first().click();
-}
-
-function pickValue(label: string, value: string): Step {
-  return ({ phone }) => phone.pickValue(label, value);
-}
-
-function publishShifts(...shifts: PublishedShift[]): Step {
-  return ({ connector }) => requireSuccess(connector.put('/connector/shifts', { shifts }));
-}
-
-function editShift(date: string, changes: Partial<PublishedShift>): Step {
-  const shifts = listRegularShifts(date).filter(
-    ({ externalId }) => externalId === `${EMPLOYEE}-${date}`,
-  );
-  return publishShifts(...shifts.map((shift) => ({ ...shift, ...changes })));
-}
 
 /** Fills the seed's available shift for which the employee has a pending request. */
 function fillRequestedShift(employeeExternalId: string): Step {
@@ -55,13 +40,6 @@ function replaceResponse(urlPattern: RegExp, status: number, json: object): Step
   const headers = { 'access-control-allow-origin': '*' };
   return ({ phone }) =>
     phone.page.route(urlPattern, (route) => route.fulfill({ status, json, headers }));
-}
-
-function defineScene(name: string, username: string, ...steps: Step[]): Scene {
-  const prepare: Step = async (context) => {
-    for (const runStep of steps) await runStep(context);
-  };
-  return { name: `roster-${name}`, username, prepare };
 }
 
 const EMPTY_PAGE: Page<never> = { items: [], nextCursor: null };

@@ -28,7 +28,11 @@ const NOTES_BY_ROLE: Record<string, string> = {
 };
 
 /** Returns the date of `weekday`, `weekOffset` weeks after the week of `today`. */
-function getDate(today: string, weekOffset: number, weekday: (typeof WEEKDAYS)[number]): string {
+export function getDate(
+  today: string,
+  weekOffset: number,
+  weekday: (typeof WEEKDAYS)[number],
+): string {
   const monday = getWeekRange(today, 1).from;
   return addCalendarDays(monday, weekOffset * DAYS_PER_WEEK + WEEKDAYS.indexOf(weekday));
 }

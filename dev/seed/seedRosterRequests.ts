@@ -1,3 +1,65 @@
-import type { SeedContext } from './SeedContext';
+import { randomUUID } from 'node:crypto';
 
-export const seedRosterRequests: (context: SeedContext) => Promise<void> = () => Promise.resolve();
+import type { Page } from '@shiftlark/domain/schemas/common';
+import type { LeaveRequest, LeaveRequestFields } from '@shiftlark/domain/schemas/leaveRequest';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
+
+import type { EmployeeAccount } from '../harness/accounts';
+import { requireSuccess } from '../harness/apiClient';
+import type { SeedContext } from './SeedContext';
+import { getDate } from './seedRoster';
+
+const EMPLOYEE_ID = '1001';
+const WEEKEND_EMPLOYEE_ID = '1011';
+
+async function seedLeaveRequests({ business, getAccount, today }: SeedContext): Promise<void> {
+  const requestLeave = (fields: Partial<LeaveRequestFields>): Promise<LeaveRequest> =>
+    requireSuccess(
+      getAccount(EMPLOYEE_ID).post<LeaveRequest>('/leave-requests', {
+        id: randomUUID(),
+        ...fields,
+      }),
+    );
+
+  await requestLeave({
+    kind: 'leave',
+    type: 'Annual leave',
+    start: getDate(today, 3, 'Thu'),
+    end: getDate(today, 3, 'Fri'),
+    note: 'My sister’s wedding in Hobart.',
+  });
+  const { id } = await requestLeave({
+    kind: 'unavailable',
+    type: 'Driving lesson',
+    start: getDate(today, 3, 'Tue'),
+    end: getDate(today, 3, 'Tue'),
+    startTime: '08:00',
+    endTime: '11:00',
+  });
+  await requireSuccess(
+    business.connector.post(`/connector/leave-requests/${id}/decision`, {
+      status: 'declined',
+      reason: 'We may need you for stocktake. The afternoon would be fine.',
+    }),
+  );
+}
+
+async function offerShift(employee: EmployeeAccount, date: string): Promise<Shift> {
+  const { items } = await requireSuccess(
+    employee.get<Page<Shift>>(`/shifts?from=${date}&to=${date}`),
+  );
+  return requireSuccess(employee.post<Shift>(`/shifts/${items[0]?.id}/cover-offer`));
+}
+
+async function seedCoverOffers({ getAccount, today }: SeedContext): Promise<void> {
+  await offerShift(getAccount(WEEKEND_EMPLOYEE_ID), getDate(today, 2, 'Sun'));
+  const shift = await offerShift(getAccount(EMPLOYEE_ID), getDate(today, 3, 'Mon'));
+  await requireSuccess(
+    getAccount(WEEKEND_EMPLOYEE_ID).post('/shift-requests', { shiftId: shift.id }),
+  );
+}
+
+export async function seedRosterRequests(context: SeedContext): Promise<void> {
+  await seedLeaveRequests(context);
+  await seedCoverOffers(context);
+}

@@ -32,8 +32,10 @@ export function describeShiftLength(shift: Interval, timezone: string): string {
 /** Names what happened to a shift that is cancelled or has an unacknowledged change. */
 export function getChangeLabel({
   status,
+  isCovered,
   unacknowledgedChange,
-}: Shift): 'Cancelled' | 'Changed' | 'Added' {
+}: Shift): 'Covered' | 'Cancelled' | 'Changed' | 'Added' {
+  if (isCovered) return 'Covered';
   if (status === 'cancelled') return 'Cancelled';
   const previous = unacknowledgedChange?.previous;
   return previous && !previous.isCancelled ? 'Changed' : 'Added';

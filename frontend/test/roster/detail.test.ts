@@ -96,3 +96,29 @@ describe('leave detail', () => {
     expect(screen.getByText('Clashes with your roster')).toBeOnTheScreen();
   });
 });
+
+describe('an offer for cover', () => {
+  it('is not possible once the shift has started', async () => {
+    await renderRoster({ shifts: [buildShiftOn('2027-03-08', '07:00')] });
+
+    await pressButton(/7:00 am – 5:00 pm/);
+
+    expect(getButton('Message management')).toBeOnTheScreen();
+    expect(screen.queryByText('Offer for cover')).not.toBeOnTheScreen();
+  });
+
+  it('can be withdrawn', async () => {
+    const shift = buildShiftOn('2027-03-12');
+    const { server } = await renderRoster({ shifts: [{ ...shift, isOfferedForCover: true }] });
+    server.setHandler(`POST /shifts/${shift.id}/cover-offer/withdrawal`, () => {
+      setRoster(server, { shifts: [shift] });
+      return shift;
+    });
+    await pressButton(/Offered for cover/);
+
+    await pressButton('Withdraw offer');
+    await pressButton('Withdraw');
+
+    expect(getButton('Offer for cover')).toBeOnTheScreen();
+  });
+});

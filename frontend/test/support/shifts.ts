@@ -55,6 +55,11 @@ export function buildLeaveBlock(start, overrides = {}) {
   };
 }
 
+export function buildLeaveRequest(start, overrides = {}) {
+  const fields = { status: 'pending', createdAt: toTestInstant('08:00'), note: '', reason: null };
+  return buildLeaveBlock(start, { ...fields, ...overrides });
+}
+
 export function buildShiftRequest(shift, overrides = {}) {
   return {
     id: randomUUID(),
@@ -71,7 +76,7 @@ export function buildShiftRequest(shift, overrides = {}) {
 /** Replaces the rows of every roster route of `server`. */
 export function setRoster(
   server,
-  { shifts = [], leaveBlocks = [], availableShifts = [], requests = [] },
+  { shifts = [], leaveBlocks = [], leaveRequests = [], availableShifts = [], requests = [] },
 ) {
   server.setHandler('GET /shifts', ({ query }) =>
     buildPage(query.available ? availableShifts : shifts),
@@ -81,6 +86,7 @@ export function setRoster(
     shifts.filter((shift) => shift.unacknowledgedChange),
   );
   server.setItems('/leave-blocks', leaveBlocks);
+  server.setItems('/leave-requests', leaveRequests);
   server.setItems('/shift-requests', requests);
   for (const shift of shifts) server.setHandler(`GET /shifts/${shift.id}`, () => shift);
 }

@@ -1,14 +1,12 @@
 import type { PostedShiftRequest } from '@shiftlark/domain/schemas/postedShift';
-import {
-  type ShiftRequestDecision,
-  shiftRequestSchema,
-} from '@shiftlark/domain/schemas/shiftRequest';
+import type { RequestDecision } from '@shiftlark/domain/schemas/request';
+import { shiftRequestSchema } from '@shiftlark/domain/schemas/shiftRequest';
 
 import { type RosterAction, useRosterAction } from './useRosterAction';
 
 export function useDecideRequest(
   { id, employee: { firstName } }: PostedShiftRequest,
-  status: ShiftRequestDecision['status'],
+  status: RequestDecision['status'],
 ): RosterAction {
   return useRosterAction({
     sendRequest: (api) =>

@@ -1,5 +1,5 @@
 import { type DateRange, isDateInRange } from '@shiftlark/domain/businessDate';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useSession } from '../../contexts/SessionContext';
@@ -7,18 +7,35 @@ import { type DownloadedRoster, fetchRoster } from '../../services/roster/fetchR
 import { rosterQueryKeys } from './rosterQueryKeys';
 import { getWindowRange, useRosterWindow } from './useRosterWindow';
 
-/** A roster that covers `week`: the window around today if it does, or else that week's own download. */
-export function useRosterWeek(week: DateRange): UseQueryResult<DownloadedRoster> {
+/** A roster that covers `range`: the window around today if it does, or else the range's own download. */
+function useRoster(
+  range: DateRange,
+  downloadOptions: UseQueryOptions<DownloadedRoster>,
+): UseQueryResult<DownloadedRoster> {
   const { api } = useSession();
   const { currentWeek } = useBusinessTime();
   const windowQuery = useRosterWindow();
   const windowRange = windowQuery.data?.range ?? getWindowRange(currentWeek);
-  const isInWindow = isDateInRange(week.from, windowRange) && isDateInRange(week.to, windowRange);
+  const isInWindow = isDateInRange(range.from, windowRange) && isDateInRange(range.to, windowRange);
 
-  const weekQuery = useQuery({
-    queryKey: rosterQueryKeys.getWeek(week.from),
-    queryFn: () => fetchRoster(api, week),
+  const downloadQuery = useQuery({
+    ...downloadOptions,
+    queryFn: () => fetchRoster(api, range),
     enabled: !isInWindow,
   });
-  return isInWindow ? windowQuery : weekQuery;
+  return isInWindow ? windowQuery : downloadQuery;
+}
+
+/** A week that has been viewed stays available offline. */
+export function useRosterWeek(week: DateRange): UseQueryResult<DownloadedRoster> {
+  return useRoster(week, { queryKey: rosterQueryKeys.getWeek(week.from) });
+}
+
+/** For an arbitrary range, whose download is not kept. */
+export function useRosterRange(range: DateRange): UseQueryResult<DownloadedRoster> {
+  return useRoster(range, {
+    queryKey: rosterQueryKeys.getRange(range),
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
 }

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
 
-import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../constants/theme';
 import { useAvailableShifts } from '../../hooks/roster/useAvailableShifts';
+import { Segments } from './Segments';
 
 type Segment = 'roster' | 'available';
 
@@ -12,9 +10,7 @@ interface RosterSegmentsProps {
   onChange: (value: Segment) => void;
 }
 
-/** Unlike Paper's SegmentedButtons, these are a full touch target high and wrap their labels. */
 export function RosterSegments({ value, onChange }: RosterSegmentsProps): ReactNode {
-  const { colors } = useAppTheme();
   const shiftCount = useAvailableShifts().data?.shifts.length;
   const segments: [Segment, string][] = [
     ['roster', 'My roster'],
@@ -22,42 +18,6 @@ export function RosterSegments({ value, onChange }: RosterSegmentsProps): ReactN
   ];
 
   return (
-    <View
-      role="radiogroup"
-      aria-label="Show"
-      style={[styles.group, { borderColor: colors.outline }]}
-    >
-      {segments.map(([segment, label]) => (
-        <TouchableRipple
-          key={segment}
-          role="radio"
-          aria-checked={segment === value}
-          onPress={() => onChange(segment)}
-          style={[
-            styles.segment,
-            segment === value && { backgroundColor: colors.primaryContainer },
-          ]}
-        >
-          <Text
-            variant="labelLarge"
-            style={[styles.label, segment !== value && { color: colors.onSurfaceVariant }]}
-          >
-            {label}
-          </Text>
-        </TouchableRipple>
-      ))}
-    </View>
+    <Segments accessibilityLabel="Show" segments={segments} value={value} onChange={onChange} />
   );
 }
-
-const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.sheet, overflow: 'hidden' },
-  segment: {
-    flexGrow: 1,
-    flexShrink: 1,
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: spacing.md,
-  },
-  label: { textAlign: 'center' },
-});

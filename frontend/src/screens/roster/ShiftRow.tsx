@@ -1,6 +1,7 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { isShiftOpen } from '@shiftlark/domain/shiftTimes';
 import { calculateElapsedMinutes } from '@shiftlark/domain/workPeriod';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
@@ -12,6 +13,7 @@ import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
 import { describeLeaveClash, getChangeLabel, joinParts } from '../../formatting/roster';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useAppNavigation } from '../../navigation/routes';
 import { IconLabel } from './IconLabel';
 
@@ -19,10 +21,17 @@ function ShiftStatus({ shift }: { shift: Shift }): ReactNode {
   const { timezone, today } = useBusinessTime();
   if (shift.unacknowledgedChange)
     return <StatusChip tone="warning" label={getChangeLabel(shift)} />;
-  if (shift.status === 'cancelled') return <Caption>Cancelled</Caption>;
+  if (shift.status === 'cancelled') return <Caption>{getChangeLabel(shift)}</Caption>;
   if (toBusinessDate(shift.start, timezone) === today)
     return <StatusChip tone="primary" label="Today" />;
   return <Caption>{formatDuration(calculateElapsedMinutes(shift))}</Caption>;
+}
+
+function CoverOfferLabel({ shift }: { shift: Shift }): ReactNode {
+  const isOpen = isShiftOpen(shift, useCurrentTime());
+  return (
+    isOpen && <IconLabel icon="account-switch-outline" tone="warning" label="Offered for cover" />
+  );
 }
 
 /** One of the employee's own shifts, for a `DayCard`. It opens the shift's detail. */
@@ -51,6 +60,7 @@ export function ShiftRow({
       subtitle={
         <>
           <Caption>{joinParts(shift.role, shift.location)}</Caption>
+          {shift.isOfferedForCover && <CoverOfferLabel shift={shift} />}
           {clashingLeave && (
             <IconLabel
               icon="alert-outline"

@@ -14,7 +14,7 @@ export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
   const times = `${formatTime(shift.start)} – ${formatTime(shift.end)}`;
   const text =
     shift.status === 'cancelled'
-      ? { value: 'Shift cancelled', caption: `Was ${times}` }
+      ? { value: shift.isCovered ? 'Shift covered' : 'Shift cancelled', caption: `Was ${times}` }
       : { value: times, caption: describeShiftLength(shift, timezone) };
 
   return (

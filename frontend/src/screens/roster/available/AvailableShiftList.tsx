@@ -46,7 +46,7 @@ export function AvailableShiftList({ header }: { header: ReactNode }): ReactNode
         <EmptyState
           icon="calendar-plus"
           title="No available shifts"
-          message="When your employer has an extra shift to fill, you can request it here."
+          message="When there is an extra shift to fill, or a colleague needs cover, you can request it here."
         />
       }
     />

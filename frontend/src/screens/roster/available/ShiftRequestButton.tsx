@@ -15,7 +15,7 @@ function WithdrawButton({
   requestId: string;
   shiftName: string;
 }): ReactNode {
-  const withdrawal = useWithdrawRequest(requestId);
+  const withdrawal = useWithdrawRequest('/shift-requests', requestId);
   return (
     <ActionButton
       mode="outlined"

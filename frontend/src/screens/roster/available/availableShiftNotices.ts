@@ -2,6 +2,7 @@ import type { IconName } from '../../../constants/icons';
 import type { Tone } from '../../../constants/theme';
 import { describeLeaveClash } from '../../../formatting/roster';
 import type { AvailableShift } from '../../../services/roster/fetchAvailableShifts';
+import { REQUEST_APPEARANCE } from '../requestAppearance';
 
 interface Notice {
   icon: IconName;
@@ -10,17 +11,20 @@ interface Notice {
   message: string;
 }
 
+const COVER_NOTICE: Notice = {
+  icon: 'account-switch-outline',
+  tone: 'primary',
+  title: 'Cover needed',
+  message: 'A colleague has offered this shift. Any notes show once it is yours.',
+};
+
 const PENDING_NOTICE: Notice = {
-  icon: 'timer-sand',
-  tone: 'warning',
-  title: 'Pending',
+  ...REQUEST_APPEARANCE.pending,
   message: 'The shift is yours once your request is approved.',
 };
 
 const DECLINED_NOTICE: Notice = {
-  icon: 'close-circle-outline',
-  tone: 'neutral',
-  title: 'Declined',
+  ...REQUEST_APPEARANCE.declined,
   message: 'Your last request for this shift was declined.',
 };
 
@@ -33,11 +37,13 @@ const OVERLAP_NOTICE: Notice = {
 
 /** Lists the state of the employee's request, and any clash that they should know of first. */
 export function listShiftNotices({
+  isOfferedForCover,
   latestRequest,
   clashingShift,
   clashingLeave,
 }: AvailableShift): Notice[] {
   const notices: Notice[] = [];
+  if (isOfferedForCover) notices.push(COVER_NOTICE);
   if (latestRequest?.status === 'pending') notices.push(PENDING_NOTICE);
   if (latestRequest?.status === 'declined') notices.push(DECLINED_NOTICE);
   if (clashingShift) {

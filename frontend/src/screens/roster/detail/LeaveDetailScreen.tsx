@@ -1,4 +1,4 @@
-import { countDays, getWeekRange, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { getWeekRange, toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { findClashingLeave } from '@shiftlark/domain/shiftClashes';
@@ -9,53 +9,18 @@ import { EmptyState } from '../../../components/layouts/EmptyState';
 import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { SectionTitle } from '../../../components/layouts/SectionTitle';
-import { SummaryCard } from '../../../components/layouts/SummaryCard';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { DayCard } from '../../../components/lists/DayCard';
-import { DetailRow } from '../../../components/lists/DetailRow';
-import { RowGroup } from '../../../components/lists/RowGroup';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatCount } from '../../../formatting/counts';
-import { formatDate, formatDateRange } from '../../../formatting/dates';
-import {
-  formatLeaveTimes,
-  getLeaveNoun,
-  getLeaveReason,
-  getLeaveTitle,
-} from '../../../formatting/roster';
+import { formatDateRange } from '../../../formatting/dates';
+import { getLeaveNoun } from '../../../formatting/roster';
 import { useRosterWeek } from '../../../hooks/roster/useRosterWeek';
 import { useProfile } from '../../../hooks/session/useProfile';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { LeaveFields } from '../leave/LeaveFields';
+import { LeaveSummary } from '../leave/LeaveSummary';
 import { ShiftRow } from '../ShiftRow';
-
-function LeaveFields({ block }: { block: LeaveBlock }): ReactNode {
-  const { formatTimeOfDay } = useBusinessTime();
-  const isSingleDay = block.start === block.end;
-  const reason = getLeaveReason(block);
-  return (
-    <RowGroup>
-      <DetailRow
-        icon="calendar-outline"
-        title={formatDate(block.start, 'long')}
-        subtitle={isSingleDay ? 'Date' : 'First day'}
-      />
-      {!isSingleDay && (
-        <DetailRow
-          icon="calendar-check-outline"
-          title={formatDate(block.end, 'long')}
-          subtitle="Last day"
-        />
-      )}
-      <DetailRow
-        icon="clock-outline"
-        title={formatLeaveTimes(block, formatTimeOfDay) ?? 'All day'}
-        subtitle={isSingleDay ? 'Time' : 'Time each day'}
-      />
-      {reason !== null && <DetailRow icon="note-text-outline" title={reason} subtitle="Reason" />}
-    </RowGroup>
-  );
-}
 
 function LeaveDetail({ block, shifts }: { block: LeaveBlock; shifts: Shift[] }): ReactNode {
   const { timezone, today } = useBusinessTime();
@@ -65,13 +30,7 @@ function LeaveDetail({ block, shifts }: { block: LeaveBlock; shifts: Shift[] }):
 
   return (
     <>
-      <SummaryCard
-        label={getLeaveTitle(block)}
-        value={rangeText}
-        caption={
-          block.startTime === null ? formatCount(countDays(range), 'day') : 'Part of the day'
-        }
-      />
+      <LeaveSummary block={block} />
       <LeaveFields block={block} />
       <TimezoneNotice />
       {clashingShifts.length > 0 && <SectionTitle>Clashes with your roster</SectionTitle>}

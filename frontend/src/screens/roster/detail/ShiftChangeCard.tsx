@@ -67,6 +67,11 @@ export function ShiftChangeCard({
       {label === 'Cancelled' && (
         <Text variant="bodyMedium">You are no longer working this shift.</Text>
       )}
+      {label === 'Covered' && (
+        <Text variant="bodyMedium">
+          A colleague has taken this shift. You are no longer working it.
+        </Text>
+      )}
       {label === 'Added' && <Text variant="bodyMedium">This shift is now on your roster.</Text>}
       {label !== 'Added' && change.previous && (
         <ChangedFields before={change.previous} after={shift} />

@@ -14,10 +14,13 @@ import { describeLeaveClash } from '../../../formatting/roster';
 import { useRosterWeek } from '../../../hooks/roster/useRosterWeek';
 import { useShift } from '../../../hooks/roster/useShift';
 import { useProfile } from '../../../hooks/session/useProfile';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ShiftFields } from '../ShiftFields';
 import { ShiftMessageButton } from '../ShiftMessageButton';
 import { ShiftSummary } from '../ShiftSummary';
+import { CoverOfferCard } from './CoverOfferCard';
+import { OfferCoverButton } from './OfferCoverButton';
 import { ShiftChangeCard } from './ShiftChangeCard';
 
 function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
@@ -26,6 +29,8 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
   const week = getWeekRange(toBusinessDate(shift.start, timezone), business.weekStartsOn);
   const leaveBlocks = useRosterWeek(week).data?.leaveBlocks ?? [];
   const clashingLeave = findClashingLeave(shift, leaveBlocks, timezone);
+  const now = useCurrentTime();
+  const isUpcoming = shift.status === 'rostered' && shift.start > now.toISOString();
 
   return (
     <>
@@ -41,7 +46,9 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
           message="You are still rostered on. Message management to sort it out."
         />
       )}
+      {isUpcoming && shift.isOfferedForCover && <CoverOfferCard shiftId={shift.id} />}
       <ShiftFields shift={shift} />
+      {isUpcoming && !shift.isOfferedForCover && <OfferCoverButton shiftId={shift.id} />}
       <ShiftMessageButton shift={shift} clashingLeave={clashingLeave} />
     </>
   );

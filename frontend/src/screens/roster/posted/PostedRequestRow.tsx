@@ -33,7 +33,7 @@ export function PostedRequestRow({ request, isDecidable }: PostedRequestRowProps
             : `Requested: ${formatDateTime(request.createdAt)}`
         }
       />
-      {isDecidable && (
+      {isDecidable && request.status === 'pending' && (
         <View style={styles.actions}>
           <FieldRow>
             <ActionButton

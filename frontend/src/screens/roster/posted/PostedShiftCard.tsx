@@ -20,6 +20,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { PostedRequestRow } from './PostedRequestRow';
 
 function getStatusChip(shift: PostedShift, isOpen: boolean): { label: string; tone: Tone } {
+  if (shift.isOfferedForCover && isOpen) return { label: 'Cover needed', tone: 'warning' };
   if (shift.status === 'rostered') return { label: 'Filled', tone: 'success' };
   if (!isOpen) return { label: 'Not filled', tone: 'neutral' };
   if (shift.requests.length === 0) return { label: 'No requests', tone: 'primary' };

@@ -1,8 +1,10 @@
 import { countDays } from '@shiftlark/domain/businessDate';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../../components/lists/ListRow';
+import { StatusChip } from '../../../components/layouts/StatusChip';
+import { ListRow, type ListRowProps } from '../../../components/lists/ListRow';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import {
   formatLeaveTimes,
@@ -13,9 +15,14 @@ import {
 import { useAppNavigation } from '../../../navigation/routes';
 import { IconLabel } from '../IconLabel';
 import { LEAVE_APPEARANCE } from '../leaveAppearance';
+import { REQUEST_APPEARANCE } from '../requestAppearance';
 
-export function LeaveRow({ block, date }: { block: LeaveBlock; date: string }): ReactNode {
-  const navigation = useAppNavigation();
+interface LeaveDayRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
+  block: LeaveBlock;
+  date: string;
+}
+
+function LeaveDayRow({ block, date, ...rowProps }: LeaveDayRowProps): ReactNode {
   const { formatTimeOfDay } = useBusinessTime();
   const dayCount = countDays({ from: block.start, to: block.end });
   const dayNumber = countDays({ from: block.start, to: date });
@@ -34,7 +41,37 @@ export function LeaveRow({ block, date }: { block: LeaveBlock; date: string }): 
         />
       }
       subtitle={joinParts(extent || 'All day', getLeaveReason(block))}
+      {...rowProps}
+    />
+  );
+}
+
+export function LeaveRow({ block, date }: { block: LeaveBlock; date: string }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <LeaveDayRow
+      block={block}
+      date={date}
       onPress={() => navigation.navigate('LeaveDetail', { leaveBlockId: block.id, date })}
+    />
+  );
+}
+
+export function LeaveRequestRow({
+  request,
+  date,
+}: {
+  request: LeaveRequest;
+  date: string;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const { tone, title } = REQUEST_APPEARANCE[request.status];
+  return (
+    <LeaveDayRow
+      block={request}
+      date={date}
+      trailing={<StatusChip tone={tone} label={title} />}
+      onPress={() => navigation.navigate('LeaveRequest', { requestId: request.id })}
     />
   );
 }

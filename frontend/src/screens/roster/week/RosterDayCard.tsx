@@ -1,5 +1,6 @@
 import type { RosterDay } from '@shiftlark/domain/rosterDays';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
 import { findClashingLeave } from '@shiftlark/domain/shiftClashes';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,10 +14,10 @@ import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { LEAVE_APPEARANCE } from '../leaveAppearance';
 import { ShiftMessageButton } from '../ShiftMessageButton';
 import { ShiftRow } from '../ShiftRow';
-import { LeaveRow } from './LeaveRow';
+import { LeaveRequestRow, LeaveRow } from './LeaveRow';
 
 interface RosterDayCardProps {
-  day: RosterDay;
+  day: RosterDay & { leaveRequests: LeaveRequest[] };
   /** Not only the day's own: an overnight shift can clash with the next day's. */
   allLeaveBlocks: LeaveBlock[];
 }
@@ -50,6 +51,9 @@ export function RosterDayCard({ day, allLeaveBlocks }: RosterDayCardProps): Reac
   const clash = shiftItems.find((item) => item.clashingLeave);
   const rows = [
     ...day.leaveBlocks.map((block) => <LeaveRow key={block.id} block={block} date={day.date} />),
+    ...day.leaveRequests.map((request) => (
+      <LeaveRequestRow key={request.id} request={request} date={day.date} />
+    )),
     ...shiftItems.map((item) => <ShiftRow key={item.shift.id} {...item} />),
   ];
 

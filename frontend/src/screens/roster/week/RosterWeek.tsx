@@ -1,8 +1,9 @@
-import { getWeekRange } from '@shiftlark/domain/businessDate';
-import { buildRosterDays } from '@shiftlark/domain/rosterDays';
+import { addCalendarDays, getWeekRange } from '@shiftlark/domain/businessDate';
+import { buildRosterDays, isRequestShownOnDate } from '@shiftlark/domain/rosterDays';
 import { sumRosteredMinutes } from '@shiftlark/domain/rosteredMinutes';
 import type { ReactNode } from 'react';
 
+import { CreateButton } from '../../../components/forms/CreateButton';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
@@ -10,8 +11,10 @@ import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { WeekSwitcher } from '../../../components/layouts/WeekSwitcher';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../../formatting/durations';
+import { useLeaveRequests } from '../../../hooks/roster/useLeaveRequests';
 import { useRosterWeek } from '../../../hooks/roster/useRosterWeek';
 import { useProfile } from '../../../hooks/session/useProfile';
+import { useAppNavigation } from '../../../navigation/routes';
 import { OtherWeekChanges } from './OtherWeekChanges';
 import { RosterDayCard } from './RosterDayCard';
 import { WeekSwipeArea } from './WeekSwipeArea';
@@ -23,20 +26,40 @@ interface RosterWeekProps {
   onSelectDate: (date: string) => void;
 }
 
+/** The form starts on the first day of a future week, and otherwise on tomorrow. */
+function RequestLeaveButton({ weekStart }: { weekStart: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const { today } = useBusinessTime();
+  const date = weekStart > today ? weekStart : addCalendarDays(today, 1);
+  return (
+    <CreateButton
+      label="Request time off"
+      icon="plus"
+      onPress={() => navigation.navigate('RequestLeave', { date })}
+    />
+  );
+}
+
 export function RosterWeek({ header, date, onSelectDate }: RosterWeekProps): ReactNode {
   const { business } = useProfile();
   const { timezone } = useBusinessTime();
   const week = getWeekRange(date, business.weekStartsOn);
   const query = useRosterWeek(week);
   const roster = query.data ?? { shifts: [], leaveBlocks: [] };
+  const { data: leaveRequests = [] } = useLeaveRequests();
 
-  const days = buildRosterDays(roster, week, timezone);
-  const hasItems = days.some((day) => day.shifts.length > 0 || day.leaveBlocks.length > 0);
+  const days = buildRosterDays(roster, week, timezone).map((day) => ({
+    ...day,
+    leaveRequests: leaveRequests.filter((request) => isRequestShownOnDate(request, day.date)),
+  }));
+  const hasItems = days.some(
+    (day) => day.shifts.length > 0 || day.leaveBlocks.length > 0 || day.leaveRequests.length > 0,
+  );
   const rosteredMinutes = sumRosteredMinutes(roster.shifts, week, timezone);
 
   return (
     <WeekSwipeArea week={week} onSelectDate={onSelectDate}>
-      <Screen>
+      <Screen createButton={<RequestLeaveButton weekStart={week.from} />}>
         {header}
         <WeekSwitcher
           week={week}

@@ -1,0 +1,59 @@
+import { exportRecords } from '../backend/test/support/exportRequests';
+import { sendLeaveDecision } from '../backend/test/support/leaveRequests';
+import {
+  buildPublishedLeaveBalance,
+  publishLeaveBalances,
+} from '../backend/test/support/payRequests';
+import {
+  publishUpcomingShift,
+  sendConnectorDecision,
+} from '../backend/test/support/rosterRequests';
+import { expect, test } from './support/fixtures';
+
+test('requested leave is pending on the roster until the desktop system approves it', async ({
+  connector,
+  employee,
+  openPhone,
+}) => {
+  await publishLeaveBalances(connector, [buildPublishedLeaveBalance(employee)]);
+  const phone = await openPhone(employee);
+  await phone.openTab('Roster');
+
+  await phone.pressButton('Request time off');
+  await phone.page.getByRole('radio', { name: /Annual leave 76.25/ }).click();
+  await phone.pickValue('First day', '2027-03-18');
+  await phone.pressButton('Send request');
+  await expect(phone.getText('Pending')).toBeVisible();
+
+  const [request] = await exportRecords(connector, 'leaveRequests');
+  await sendLeaveDecision(connector, request, 'approved');
+
+  await expect(phone.getNotification('Leave approved')).toBeVisible();
+  await expect(phone.getText('Pending')).toBeHidden();
+  await expect(phone.getText('Annual leave')).toHaveCount(1);
+});
+
+test("an offered shift stays its owner's until a colleague's request is approved", async ({
+  connector,
+  employee,
+  colleague,
+  openPhone,
+}) => {
+  await publishUpcomingShift(connector, employee);
+  const phone = await openPhone(employee);
+  await phone.tapNotification('New shift');
+
+  await phone.pressButton('Offer for cover');
+  await phone.pressButton('Offer shift');
+  const colleaguePhone = await openPhone(colleague);
+  await colleaguePhone.tapNotification('Shift available');
+  await colleaguePhone.pressButton('Request: Thu 11 Mar, 9:00 am');
+  await expect(colleaguePhone.getText('Pending')).toBeVisible();
+  await expect(phone.getText(/^This is still your shift/)).toBeVisible();
+
+  const [request] = await exportRecords(connector, 'shiftRequests');
+  await sendConnectorDecision(connector, request, 'approved');
+
+  await expect(phone.getText(/^A colleague has taken this shift/)).toBeVisible();
+  await expect(colleaguePhone.getText('Approved')).toBeVisible();
+});

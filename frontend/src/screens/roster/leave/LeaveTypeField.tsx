@@ -1,0 +1,85 @@
+import type { LeaveRequestFields, LeaveRequestForm } from '@shiftlark/domain/schemas/leaveRequest';
+import { type ReactNode, useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { FieldMessage } from '../../../components/forms/FieldMessage';
+import { TextField } from '../../../components/forms/TextField';
+import { Skeleton } from '../../../components/layouts/Skeleton';
+import { DetailRow } from '../../../components/lists/DetailRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { formatDate } from '../../../formatting/dates';
+import { formatHours } from '../../../formatting/decimals';
+import { useLeaveBalances } from '../../../hooks/pay/useLeaveBalances';
+
+interface TypeOptionProps {
+  title: string;
+  subtitle?: string;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+function TypeOption({ isSelected, onSelect, ...rowProps }: TypeOptionProps): ReactNode {
+  return (
+    <TouchableRipple role="radio" aria-checked={isSelected} onPress={onSelect}>
+      <DetailRow {...rowProps} icon={isSelected ? 'radiobox-marked' : 'radiobox-blank'} />
+    </TouchableRipple>
+  );
+}
+
+/** Offers each type that has a balance, and a text field for any other, such as unpaid leave. */
+export function LeaveTypeField({
+  control,
+}: {
+  control: Control<LeaveRequestForm, unknown, LeaveRequestFields>;
+}): ReactNode {
+  const { data: balances = [], isLoading } = useLeaveBalances();
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'type' });
+  const [isOtherType, setIsOtherType] = useState(false);
+
+  function selectBalanceType(type: string): void {
+    setIsOtherType(false);
+    onChange(type);
+  }
+
+  function selectOtherType(): void {
+    if (!isOtherType) onChange('');
+    setIsOtherType(true);
+  }
+
+  const textField = (
+    <TextField
+      control={control}
+      name="type"
+      label="Type of leave"
+      hint="For example, unpaid leave"
+      onFocus={() => setIsOtherType(true)}
+    />
+  );
+  if (isLoading) return <Skeleton cardCount={2} />;
+  if (balances.length === 0) return textField;
+  return (
+    <>
+      <View role="radiogroup" aria-label="Leave types">
+        <RowGroup>
+          {balances.map(({ type, hours, asOf }) => (
+            <TypeOption
+              key={type}
+              title={type}
+              subtitle={`${formatHours(hours)} as of ${formatDate(asOf, 'dayMonthYear')}`}
+              isSelected={!isOtherType && type === value}
+              onSelect={() => selectBalanceType(type)}
+            />
+          ))}
+          <TypeOption title="Another type" isSelected={isOtherType} onSelect={selectOtherType} />
+        </RowGroup>
+        {!isOtherType && <FieldMessage error={fieldState.error?.message} />}
+      </View>
+      {isOtherType && textField}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
+import { screen } from '@testing-library/react-native';
+
+import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import { fillField, pickValue, pressButton, pressElement } from '../support/actions';
+import { renderRoster } from '../support/rosterPhone';
+import { buildLeaveRequest, buildShiftOn } from '../support/shifts';
+
+const ROUTE = 'POST /leave-requests';
+
+function selectOption(name) {
+  return pressElement(screen.getByRole('radio', { name }));
+}
+
+/** The form starts on Tuesday 9 March. */
+async function openForm(roster = {}) {
+  const { server } = await renderRoster(roster);
+  server.setItems('/leave-balances', [
+    { employeeId: TEST_EMPLOYEE_ID, type: 'Annual leave', hours: '76.25', asOf: '2027-02-28' },
+  ]);
+  server.setHandler(ROUTE, ({ body }) => {
+    const request = buildLeaveRequest(body.start, body);
+    server.setItems('/leave-requests', [request]);
+    return request;
+  });
+  await pressButton('Request time off');
+  return server;
+}
+
+describe('the request form', () => {
+  it('lists only the shifts that a part of the day touches', async () => {
+    await openForm({
+      shifts: [
+        buildShiftOn('2027-03-09', '07:00', '10:00'),
+        buildShiftOn('2027-03-09', '17:00', '21:00'),
+      ],
+    });
+
+    await selectOption('Unavailable');
+    await selectOption('Part of the day');
+
+    expect(screen.getByText('You have 1 shift then')).toBeOnTheScreen();
+    expect(screen.getByText('7:00 am – 10:00 am · Barista')).toBeOnTheScreen();
+  });
+
+  it("opens the roster at the sent request's week", async () => {
+    const server = await openForm();
+    await selectOption(/Annual leave/);
+    await pickValue('First day', '2027-06-07');
+
+    await pressButton('Send request');
+
+    expect(server.listRequests(ROUTE)).toMatchObject([
+      { body: { type: 'Annual leave', start: '2027-06-07', end: '2027-06-07', startTime: null } },
+    ]);
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('asks for the type of leave and keeps the note', async () => {
+    await openForm();
+    await fillField('Note (optional)', 'Wedding');
+
+    await pressButton('Send request');
+
+    expect(screen.getByText('Say which type of leave this is')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Wedding')).toBeOnTheScreen();
+  });
+
+  it('retries with the same id and values', async () => {
+    const server = await openForm();
+    server.interceptOnce(ROUTE, () => buildRefusal(503, 'database_unavailable'));
+    await selectOption(/Another type/);
+    await fillField('Type of leave', 'Unpaid leave');
+
+    await pressButton('Send request');
+    await pressButton('Send request');
+
+    const [firstAttempt, retry] = server.listRequests(ROUTE);
+    expect(retry.body).toMatchObject({ id: firstAttempt.body.id, type: 'Unpaid leave' });
+  });
+});
+
+describe('a request on the roster', () => {
+  it('can be withdrawn while it is pending', async () => {
+    const request = buildLeaveRequest('2027-03-12');
+    const withdrawnRequest = { ...request, status: 'withdrawn' };
+    const { server } = await renderRoster({ leaveRequests: [request] });
+    server.setHandler(`${ROUTE}/${request.id}/withdrawal`, () => {
+      server.setItems('/leave-requests', [withdrawnRequest]);
+      return withdrawnRequest;
+    });
+    await pressButton(/Pending/);
+
+    await pressButton('Withdraw request');
+    await pressButton('Withdraw');
+
+    expect(screen.getByText('You withdrew this request.')).toBeOnTheScreen();
+  });
+
+  it('shows why it was declined', async () => {
+    await renderRoster({
+      leaveRequests: [buildLeaveRequest('2027-03-12', { status: 'declined', reason: 'Stocktake' })],
+    });
+
+    await pressButton(/Declined/);
+
+    expect(screen.getByText('“Stocktake”')).toBeOnTheScreen();
+  });
+});
