@@ -7,12 +7,16 @@ const PACKAGES_SHIPPED_UNTRANSPILED = [
   'standard-navigation',
 ];
 
-function defineProject(platform) {
+/** These import nothing from React Native, so one preset is enough. */
+const PLATFORM_INDEPENDENT_TESTS = ['pinLayout', 'paySlipDocument', 'sanitizeError'];
+
+function defineProject(platform, testPathIgnorePatterns = []) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: module.path,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_SHIPPED_UNTRANSPILED.join('|')})`],
@@ -20,4 +24,9 @@ function defineProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(defineProject), testTimeout: 60_000 };
+module.exports = {
+  projects: [defineProject('ios', PLATFORM_INDEPENDENT_TESTS), defineProject('android')],
+  // Jest's default leaves one core idle, which means a single worker on two cores.
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};

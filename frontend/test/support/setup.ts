@@ -1,9 +1,16 @@
+import { format } from 'node:util';
+
 import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// A console warning or error fails its test. A test that expects one mocks that console method.
+const consoleMessages = [];
+console.warn = console.error = (...values) => consoleMessages.push(format(...values));
+afterEach(() => expect(consoleMessages.splice(0)).toEqual([]));
 
 beforeEach(() => {
   // Each test starts on Monday 8 March 2027 at 09:00 in Sydney.
