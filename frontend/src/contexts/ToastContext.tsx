@@ -9,7 +9,6 @@ import {
 import { Toast, type ToastContent } from '../components/modals/Toast';
 import { useRequiredContext } from './useRequiredContext';
 
-export type { ToastContent };
 type ShowToast = (content: ToastContent) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);

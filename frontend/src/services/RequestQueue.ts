@@ -46,8 +46,19 @@ export class RequestQueue<Body extends { id: string }> {
     return rows.map((row) => ({ ...row, body: JSON.parse(row.body) as Body }));
   }
 
-  async removeRequest(id: string): Promise<void> {
-    await this.session.database.query('delete from queued_requests where id = ?', [id]);
+  /** The bodies that have not been refused, oldest first. */
+  async listPendingBodies(): Promise<Body[]> {
+    const requests = await this.listRequests();
+    return requests.filter(({ refusalCode }) => refusalCode === null).map(({ body }) => body);
+  }
+
+  /** Resolves with whether the request was still queued. */
+  async removeRequest(id: string): Promise<boolean> {
+    const deletedRows = await this.session.database.query(
+      'delete from queued_requests where id = ? returning id',
+      [id],
+    );
+    return deletedRows.length > 0;
   }
 
   /**

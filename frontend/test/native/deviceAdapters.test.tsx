@@ -143,6 +143,20 @@ describe('openSqliteConnection', () => {
 
     expect(execAsync).toHaveBeenCalledWith(expect.stringContaining('synchronous = full'));
   });
+
+  it('prepares a statement once, and runs it with the parameters of each query', async () => {
+    const prepareAsync = jest.fn(async () => ({
+      executeAsync: async ([value]) => ({ getAllAsync: async () => [{ value }] }),
+    }));
+    openDatabaseAsync.mockResolvedValue({ execAsync: jest.fn(), prepareAsync });
+    const connection = await openSqliteConnection();
+
+    await connection.query('select ? as value', [1]);
+    const rows = await connection.query('select ? as value', [2]);
+
+    expect(rows).toEqual([{ value: 2 }]);
+    expect(prepareAsync).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('NativeDateTimePicker', () => {

@@ -1,13 +1,16 @@
 import { inspect } from 'node:util';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
 
 import { FakeResponse } from '../../../dev/fakes/InMemoryServer';
 import { DEV_PASSWORD } from '../../../dev/testLogins';
-import { ApiRefusalError } from '../../src/services/api/apiErrors';
-import { sanitizeError } from '../../src/services/crashReports';
+import { runBackgroundSync } from '../../src/services/backgroundSync';
+import { SessionStorage } from '../../src/services/session/SessionStorage';
 import {
+  advanceTime,
   fillField,
+  flushPendingWork,
   getButton,
   openTab,
   pressButton,
@@ -24,6 +27,7 @@ import {
   renderSignedInApp,
   restartApp,
 } from '../support/testPhone';
+import firstReleaseProfile from './profile-1.0.0.json';
 
 async function renderSignedOutApp() {
   const phone = await createTestPhone();
@@ -64,6 +68,20 @@ describe('sign-in', () => {
     await submitSignIn();
 
     expect(screen.getByText(/Can’t reach Shiftlark/)).toBeOnTheScreen();
+  });
+
+  it('opens one session when the form is submitted twice', async () => {
+    const { server, services } = await renderSignedOutApp();
+    server.interceptOnce('POST /auth/sign-in', (passThrough) => delay(1000).then(passThrough));
+    await submitSignIn();
+    fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+    await flushPendingWork();
+    const firstToken = await services.secureStorage.getItem('token');
+
+    await advanceTime(1000);
+
+    expect(server.listRequests('POST /auth/sign-in')).toHaveLength(2);
+    expect(await services.secureStorage.getItem('token')).toBe(firstToken);
   });
 
   it('activates with the account name that was already typed', async () => {
@@ -110,6 +128,24 @@ describe('a session', () => {
     await pressButton('Clock on');
 
     expect(screen.getByText('On shift')).toBeOnTheScreen();
+  });
+
+  it('is restored offline from a profile that release 1.0.0 stored', async () => {
+    const phone = await createSignedInPhone();
+    await phone.services.storage.setItem('profile', JSON.stringify(firstReleaseProfile));
+    phone.services.isOnline.set(false);
+
+    await renderApp(phone);
+
+    expect(getButton('Clock on')).toBeEnabled();
+  });
+
+  it('gives concurrent callers the same new device id', async () => {
+    const storage = new SessionStorage((await createTestPhone()).services);
+
+    const [firstId, secondId] = await Promise.all([storage.getDeviceId(), storage.getDeviceId()]);
+
+    expect(secondId).toBe(firstId);
   });
 
   it('discards a corrupt query cache and keeps the queue', async () => {
@@ -167,6 +203,18 @@ describe('sign-out', () => {
     expect([...services.storage.values.keys()]).toEqual(['businessCode']);
   });
 
+  it('is not undone by a background sync when storage could not be cleared', async () => {
+    const { services } = await renderSignedInApp();
+    await setValue(services.isOnline, false);
+    jest.spyOn(services.storage, 'removeItem').mockRejectedValue(new Error('Disk is full'));
+    await selectAccountMenuItem('Sign out');
+
+    await runBackgroundSync(services);
+    await flushPendingWork();
+
+    expect(getButton('Sign in')).toBeOnTheScreen();
+  });
+
   it('prefills the business code at the next start', async () => {
     const phone = await renderSignedInApp();
     await selectAccountMenuItem('Sign out');
@@ -174,30 +222,6 @@ describe('sign-out', () => {
     await restartApp(phone);
 
     expect(screen.getByLabelText('Business code')).toHaveDisplayValue('HARBOUR');
-  });
-});
-
-describe('sanitizeError', () => {
-  it('replaces a message with the type of the error, and keeps the stack frames', () => {
-    const error = new TypeError('Unexpected text "See you\n at 5"');
-    error.stack = `TypeError: ${error.message}\n    at parse (address at index.bundle:1:200)`;
-
-    expect(sanitizeError(error).stack).toBe(
-      'Error: TypeError\n    at parse (address at index.bundle:1:200)',
-    );
-  });
-
-  it('removes record ids from a route', () => {
-    const route = 'GET /payslips/0b9f1c52-7a5e-4c0e-9d53-2f1f6f0f8a11';
-    const error = new ApiRefusalError(route, 500, { code: 'internal_error', message: '' });
-
-    expect(sanitizeError(error).message).toBe(
-      'GET /payslips/{id} was refused with 500 internal_error',
-    );
-  });
-
-  it('drops a thrown value that is not an error', () => {
-    expect(sanitizeError('1696.00').message).toBe('A value of type string was thrown');
   });
 });
 

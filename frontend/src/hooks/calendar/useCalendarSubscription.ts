@@ -16,7 +16,7 @@ import { z } from 'zod';
 import { useSession } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import { describeError } from '../../formatting/errors';
-import { LOCAL_QUERY_OPTIONS } from '../../services/queryCache';
+import { LOCAL_QUERY_OPTIONS } from '../../services/queryClient';
 import type { Session } from '../../services/session/Session';
 
 const SUBSCRIPTION_URL = '/me/calendar-subscription';
@@ -70,10 +70,10 @@ function useCalendarMutation(
 }
 
 export function useIssueCalendarSubscription(): CalendarMutation {
-  return useCalendarMutation(async ({ api, storage }) => {
-    const { id, createdAt, token } = await api.post(SUBSCRIPTION_URL, issuedSubscriptionSchema);
-    await storage.saveCalendarSubscription({ id, createdAt, token });
-    return { subscription: { id, createdAt } };
+  return useCalendarMutation(async (session) => {
+    const subscription = await session.api.post(SUBSCRIPTION_URL, issuedSubscriptionSchema);
+    if (session.isOpen) await session.storage.saveCalendarSubscription(subscription);
+    return { subscription: { id: subscription.id, createdAt: subscription.createdAt } };
   });
 }
 

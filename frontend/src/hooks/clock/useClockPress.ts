@@ -66,7 +66,8 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
         explainPermission: () => requestConfirmation(LOCATION_EXPLANATION),
       });
       if (recordedPress && isConfirmationShown) showConfirmationToast(recordedPress);
-    } catch {
+    } catch (error) {
+      session.reportError(error);
       showToast({ tone: 'error', message: PRESS_NOT_SAVED_MESSAGE });
     }
   };

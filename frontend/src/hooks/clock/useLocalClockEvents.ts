@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '../../contexts/SessionContext';
 import { clockQueryKeys } from '../../services/clock/clockQueryKeys';
-import { LOCAL_QUERY_OPTIONS } from '../../services/queryCache';
+import { LOCAL_QUERY_OPTIONS } from '../../services/queryClient';
 
 export function useLocalClockEvents(): UseQueryResult<ClockEvent[]> {
   const { clockQueue } = useSession();

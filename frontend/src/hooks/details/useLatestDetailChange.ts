@@ -2,6 +2,7 @@ import { type DetailChange, detailChangeSchema } from '@shiftlark/domain/schemas
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '../../contexts/SessionContext';
+import { PROFILE_QUERY_KEY } from '../session/useProfile';
 
 export const LATEST_DETAIL_CHANGE_KEY = ['details', 'latestChange'];
 
@@ -15,7 +16,7 @@ export function useLatestDetailChange(): UseQueryResult<DetailChange | null> {
       const latestChange = items[0] ?? null;
       // "Change accepted" must not appear above the old values.
       if (latestChange?.status === 'accepted')
-        await queryClient.invalidateQueries({ queryKey: ['profile'] });
+        await queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY });
       return latestChange;
     },
   });

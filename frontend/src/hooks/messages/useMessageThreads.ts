@@ -3,15 +3,13 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 
 import { useSession } from '../../contexts/SessionContext';
 import { messageQueryKeys } from '../../services/messages/messageQueryKeys';
+import { buildPagedQueryOptions } from '../pagedQueryOptions';
 
 export function useMessageThreads(): UseInfiniteQueryResult<MessageThread[]> {
   const { api } = useSession();
-  return useInfiniteQuery({
-    queryKey: messageQueryKeys.threadList,
-    queryFn: ({ pageParam }) =>
-      api.getPage('/message-threads', messageThreadSchema, { cursor: pageParam }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return useInfiniteQuery(
+    buildPagedQueryOptions(messageQueryKeys.threadList, (cursor) =>
+      api.getPage('/message-threads', messageThreadSchema, { cursor }),
+    ),
+  );
 }

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useSession } from '../../contexts/SessionContext';
 import { messageQueryKeys } from '../../services/messages/messageQueryKeys';
 import { dropOlderPages } from '../../services/messages/threadCache';
+import { buildPagedQueryOptions } from '../pagedQueryOptions';
 import { useMessageSummary } from './useMessageSummary';
 
 const OPEN_THREAD_POLL_INTERVAL_MS = 3000;
@@ -18,12 +19,9 @@ export function useThreadMessages(threadEmployeeId: string): UseInfiniteQueryRes
   }, [queryClient, threadEmployeeId]);
 
   return useInfiniteQuery({
-    queryKey: messageQueryKeys.thread(threadEmployeeId),
-    queryFn: ({ pageParam }) =>
-      api.getPage('/messages', messageSchema, { threadEmployeeId, cursor: pageParam }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...buildPagedQueryOptions(messageQueryKeys.thread(threadEmployeeId), (cursor) =>
+      api.getPage('/messages', messageSchema, { threadEmployeeId, cursor }),
+    ),
     refetchOnMount: 'always',
   });
 }

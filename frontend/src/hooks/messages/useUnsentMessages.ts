@@ -3,7 +3,7 @@ import { useIsMutating, useQuery } from '@tanstack/react-query';
 import { useSession } from '../../contexts/SessionContext';
 import { messageQueryKeys } from '../../services/messages/messageQueryKeys';
 import { getMessageQueue, type MessageRequest } from '../../services/messages/messageQueue';
-import { LOCAL_QUERY_OPTIONS } from '../../services/queryCache';
+import { LOCAL_QUERY_OPTIONS } from '../../services/queryClient';
 
 export const SEND_MUTATION_KEY = ['messages', 'send'];
 

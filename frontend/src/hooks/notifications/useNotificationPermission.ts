@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '../../contexts/ServicesContext';
 import type { NotificationPermission } from '../../services/notifications/NotificationDisplay';
-import { LOCAL_QUERY_OPTIONS } from '../../services/queryCache';
+import { LOCAL_QUERY_OPTIONS } from '../../services/queryClient';
 
 export const PERMISSION_QUERY_KEY = ['notificationPermission'];
 

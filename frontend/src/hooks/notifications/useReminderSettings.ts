@@ -8,7 +8,7 @@ import {
 
 import { useSession } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
-import { LOCAL_QUERY_OPTIONS } from '../../services/queryCache';
+import { LOCAL_QUERY_OPTIONS } from '../../services/queryClient';
 
 const SETTINGS_QUERY_KEY = ['reminderSettings'];
 

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useSession } from '../../contexts/SessionContext';
+import { buildPagedQueryOptions } from '../pagedQueryOptions';
 import { payQueryKeys } from './payQueryKeys';
 
 /** Without this, a slip that the list shows as amended would open offline with its old figures. */
@@ -19,15 +20,11 @@ function updateOpenedPaySlips(queryClient: QueryClient, paySlips: PaySlip[]): vo
 /** The employee's own pay slips, newest first. */
 export function usePaySlips(): UseInfiniteQueryResult<PaySlip[]> {
   const { api, queryClient } = useSession();
-  return useInfiniteQuery({
-    queryKey: payQueryKeys.paySlips,
-    queryFn: async ({ pageParam: cursor }) => {
+  return useInfiniteQuery(
+    buildPagedQueryOptions(payQueryKeys.paySlips, async (cursor) => {
       const page = await api.getPage('/payslips', paySlipSchema, { cursor });
       updateOpenedPaySlips(queryClient, page.items);
       return page;
-    },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+    }),
+  );
 }

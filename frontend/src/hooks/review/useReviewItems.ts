@@ -3,15 +3,13 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 
 import { useSession } from '../../contexts/SessionContext';
 import { clockQueryKeys } from '../../services/clock/clockQueryKeys';
+import { buildPagedQueryOptions } from '../pagedQueryOptions';
 
 export function useReviewItems(): UseInfiniteQueryResult<ReviewItem[]> {
   const { api } = useSession();
-  return useInfiniteQuery({
-    queryKey: clockQueryKeys.reviewItems,
-    queryFn: ({ pageParam }) =>
-      api.getPage('/review-items', reviewItemSchema, { cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return useInfiniteQuery(
+    buildPagedQueryOptions(clockQueryKeys.reviewItems, (cursor) =>
+      api.getPage('/review-items', reviewItemSchema, { cursor }),
+    ),
+  );
 }

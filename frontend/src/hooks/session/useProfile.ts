@@ -3,10 +3,12 @@ import { type DefinedUseQueryResult, useQuery } from '@tanstack/react-query';
 
 import { useSession } from '../../contexts/SessionContext';
 
+export const PROFILE_QUERY_KEY = ['profile'];
+
 export function useProfileQuery(): DefinedUseQueryResult<Profile> {
   const session = useSession();
   return useQuery({
-    queryKey: ['profile'],
+    queryKey: PROFILE_QUERY_KEY,
     queryFn: () => session.fetchProfile(),
     initialData: session.initialProfile,
     initialDataUpdatedAt: 0,

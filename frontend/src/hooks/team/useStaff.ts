@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useSession } from '../../contexts/SessionContext';
+import { buildPagedQueryOptions } from '../pagedQueryOptions';
 import { useDebouncedValue } from '../useDebouncedValue';
 
 const SEARCH_DELAY_MS = 250;
@@ -15,12 +16,9 @@ export function useStaff(searchText: string): UseInfiniteQueryResult<StaffMember
   const { api } = useSession();
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   return useInfiniteQuery({
-    queryKey: ['staff', 'list', search],
-    queryFn: ({ pageParam }) =>
-      api.getPage('/staff', staffMemberSchema, { search, cursor: pageParam }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...buildPagedQueryOptions(['staff', 'list', search], (cursor) =>
+      api.getPage('/staff', staffMemberSchema, { search, cursor }),
+    ),
     placeholderData: keepPreviousData,
     meta: { isPersisted: search === '' },
   });

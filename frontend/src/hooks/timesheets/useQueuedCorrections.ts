@@ -6,7 +6,7 @@ import {
   getCorrectionQueue,
   type QueuedCorrection,
 } from '../../services/corrections/correctionQueue';
-import { LOCAL_QUERY_OPTIONS } from '../../services/queryCache';
+import { LOCAL_QUERY_OPTIONS } from '../../services/queryClient';
 
 /** The corrections on this phone that the server has not taken: unsent ones and refused ones. */
 export function useQueuedCorrections(): QueuedCorrection[] {

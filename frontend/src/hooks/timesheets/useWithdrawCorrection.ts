@@ -6,7 +6,8 @@ import { type TimesheetMutation, useTimesheetMutation } from './useTimesheetMuta
 
 export function useWithdrawCorrection(): TimesheetMutation<{ id: string; isQueued: boolean }> {
   return useTimesheetMutation(async (session, { id, isQueued }) => {
-    if (isQueued) return discardQueuedCorrection(session, id);
+    // A sync may have sent a queued correction while its confirmation dialog was open.
+    if (isQueued && (await discardQueuedCorrection(session, id))) return;
     const url = `/timesheet-corrections/${id}/withdrawal`;
     cacheCorrection(session, await session.api.post(url, correctionSchema));
   });

@@ -61,7 +61,8 @@ async function locatePress(
   try {
     cacheLocalEvents(session, await session.clockQueue.attachPosition(savedEvents, fix));
     return warning;
-  } catch {
+  } catch (error) {
+    session.reportError(error);
     return 'unavailable';
   }
 }

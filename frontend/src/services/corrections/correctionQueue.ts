@@ -10,9 +10,11 @@ export function getCorrectionQueue(session: Session): RequestQueue<CorrectionInp
   return new RequestQueue(session, '/timesheet-corrections');
 }
 
-export async function discardQueuedCorrection(session: Session, id: string): Promise<void> {
-  await getCorrectionQueue(session).removeRequest(id);
+/** Resolves with false when the correction has already been sent. */
+export async function discardQueuedCorrection(session: Session, id: string): Promise<boolean> {
+  const wasQueued = await getCorrectionQueue(session).removeRequest(id);
   await session.queryClient.invalidateQueries({ queryKey: clockQueryKeys.queuedCorrections });
+  return wasQueued;
 }
 
 /** Saves `correction` in place of a queued one with the same id, and starts a sync. */

@@ -14,11 +14,10 @@ export async function sendMessages(session: Session): Promise<void> {
   const queue = getMessageQueue(session);
 
   while (true) {
-    const requests = await queue.listRequests();
-    const request = requests.find(({ refusalCode }) => refusalCode === null);
-    if (!request) return;
+    const [body] = await queue.listPendingBodies();
+    if (!body) return;
 
-    const message = await queue.sendRequest(request.body, messageSchema);
+    const message = await queue.sendRequest(body, messageSchema);
     if (message) {
       cacheSentMessage(queryClient, message);
       void queryClient.invalidateQueries({ queryKey: messageQueryKeys.threads });

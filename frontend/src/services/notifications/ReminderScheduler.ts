@@ -17,7 +17,8 @@ const BACKGROUND_DOWNLOAD_DAY_COUNT = 42;
 
 interface ReminderSources {
   shiftDownload: ShiftDownload;
-  serverEvents: ClockEvent[];
+  /** This phone's events, merged with the server's latest. */
+  clockEvents: ClockEvent[];
   timezone: string;
 }
 
@@ -41,7 +42,7 @@ export class ReminderScheduler {
 
   /** For the background task, which has no query cache. A failure leaves the schedule as it is. */
   async updateScheduleFromServer(): Promise<void> {
-    const { api, initialProfile, services, storage } = this.session;
+    const { api, clockQueue, initialProfile, services, storage } = this.session;
     try {
       const { timezone } = initialProfile.business;
       const now = services.getCurrentTime();
@@ -56,7 +57,8 @@ export class ReminderScheduler {
       if (this.isStopped) return;
       const shiftDownload = { shifts, downloadedAtMs: now.getTime() };
       await storage.saveBackgroundShifts(shiftDownload);
-      await this.updateSchedule({ shiftDownload, serverEvents, timezone });
+      const clockEvents = mergeClockEvents(serverEvents, await clockQueue.listEvents());
+      await this.updateSchedule({ shiftDownload, clockEvents, timezone });
     } catch (error) {
       this.session.reportError(error);
     }
@@ -71,15 +73,15 @@ export class ReminderScheduler {
   }
 
   private async buildNotifications(sources: ReminderSources): Promise<ScheduledNotification[]> {
-    const { clockQueue, employeeId, services, storage } = this.session;
-    const { shiftDownload, serverEvents, timezone } = sources;
+    const { employeeId, services, storage } = this.session;
+    const { shiftDownload, clockEvents, timezone } = sources;
     // After an offline launch, the cached roster can be older than the background task's.
     const backgroundDownload = (await storage.loadBackgroundShifts()) ?? shiftDownload;
     const isBackgroundNewer = backgroundDownload.downloadedAtMs > shiftDownload.downloadedAtMs;
     const now = services.getCurrentTime();
     const reminders = listReminders({
       shifts: isBackgroundNewer ? backgroundDownload.shifts : shiftDownload.shifts,
-      clockEvents: mergeClockEvents(serverEvents, await clockQueue.listEvents()),
+      clockEvents,
       settings: await storage.loadReminderSettings(employeeId),
       now,
     });

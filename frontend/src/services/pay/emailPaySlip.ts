@@ -5,7 +5,6 @@ import { deburr } from 'es-toolkit/string';
 
 import { formatFullPayPeriod } from '../../formatting/paySlips';
 import type { Session } from '../session/Session';
-import { getSessionManager } from '../session/SessionManager';
 import type { MailDraft } from './DocumentService';
 import { buildPaySlipHtml } from './paySlipHtml';
 
@@ -36,7 +35,7 @@ export async function emailPaySlip(
   const fileUri = await documents.createPdf(html, buildFileName(paySlip, profile));
 
   // A sign-out during printing deleted the files before this one existed.
-  if (getSessionManager(session.services).getSession() !== session) {
+  if (!session.isOpen) {
     documents.deleteAllFiles();
     return;
   }

@@ -12,7 +12,8 @@ import { reportUnexpectedError } from '../crashReports';
 import type { LocalDatabase } from '../LocalDatabase';
 import { NotificationReceiver } from '../notifications/NotificationReceiver';
 import { ReminderScheduler } from '../notifications/ReminderScheduler';
-import { createPersistOptions, createQueryClient, type PersistOptions } from '../queryCache';
+import { createPersistOptions, type PersistOptions } from '../queryCache';
+import { createQueryClient } from '../queryClient';
 import { sendQueuedRecords } from '../sendQueuedRecords';
 import type { Services } from '../Services';
 import { SyncEngine } from '../SyncEngine';
@@ -47,7 +48,7 @@ export class Session {
   readonly queryClient = createQueryClient(this.reportError);
   readonly syncEngine = new SyncEngine(() => sendQueuedRecords(this), this.reportError);
   private token: string;
-  private isOpen = true;
+  private isClosed = false;
   private isChangingPassword = false;
 
   constructor({ services, storage, database, token, profile, onUnauthorized }: SessionOptions) {
@@ -68,6 +69,11 @@ export class Session {
     this.persistOptions = createPersistOptions(services.storage, profile.id, () => this.isOpen);
     this.notificationReceiver = new NotificationReceiver(this);
     this.reminderScheduler = new ReminderScheduler(this);
+  }
+
+  /** False after sign-out. Work that outlasts its session checks this before it stores anything. */
+  get isOpen(): boolean {
+    return !this.isClosed;
   }
 
   /** Also renews the token once it is a day old, so that a token in use never expires. */
@@ -105,7 +111,7 @@ export class Session {
   }
 
   close(): void {
-    this.isOpen = false;
+    this.isClosed = true;
     this.syncEngine.stop();
     this.notificationReceiver.stop();
     this.reminderScheduler.stop();

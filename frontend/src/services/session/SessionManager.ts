@@ -49,7 +49,9 @@ export class SessionManager {
   /** Awaits no request and ignores the token's expiry, so that clocking always works offline. */
   restoreSession(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      if (this.getSession()) return;
+      // The screens and each background run call this. Once settled, the state is newer than storage.
+      const { status } = this.state.get();
+      if (status === 'signed_in' || status === 'signed_out') return;
       try {
         const storedSession = await this.storage.loadSession();
         const businessCode = await this.storage.loadBusinessCode();
@@ -89,6 +91,8 @@ export class SessionManager {
       profileSchema,
     );
     await this.mutex.runExclusive(async () => {
+      // A form submitted twice must not leave a second session running after sign-out.
+      if (this.getSession()) return;
       await this.storage.saveSession({ token, profile });
       this.openSession({ token, profile });
     });
@@ -114,7 +118,7 @@ export class SessionManager {
       this.state.set({ status: 'signed_out', businessCode, wasRevoked });
       // An update in progress would otherwise schedule reminders after they are cleared.
       await session.reminderScheduler.waitUntilIdle();
-      await this.storage.clearSession();
+      await this.storage.clearSession().catch(session.reportError);
     });
   }
 }

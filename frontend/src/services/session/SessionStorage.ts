@@ -9,6 +9,7 @@ import {
   reminderSettingsSchema,
 } from '@shiftlark/domain/schemas/reminder';
 import { shiftSchema } from '@shiftlark/domain/schemas/shift';
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import { QUERY_CACHE_KEY } from '../queryCache';
@@ -42,9 +43,14 @@ function parseStoredJson<Value>(schema: z.ZodType<Value>, json: string | null): 
 
 /** The profile is stored outside the query cache, so that clocking works when that is discarded. */
 export class SessionStorage {
+  private readonly deviceIdMutex = new Mutex();
+
   constructor(private readonly services: Services) {}
 
-  /** A token without a profile is a leftover: the iOS keychain outlives a reinstall. */
+  /**
+   * A token without a profile is ignored: the iOS keychain outlives a reinstall. An earlier release
+   * may have stored the profile, so a new field of `profileSchema` needs a default.
+   */
   async loadSession(): Promise<StoredSession | null> {
     const token = await this.services.secureStorage.getItem(TOKEN_KEY);
     const profileJson = await this.services.storage.getItem(PROFILE_KEY);
@@ -124,11 +130,13 @@ export class SessionStorage {
   }
 
   /** Kept in secure storage, which a backup does not copy to another phone. */
-  async getDeviceId(): Promise<string> {
-    const storedId = await this.services.secureStorage.getItem(DEVICE_ID_KEY);
-    if (storedId) return storedId;
-    const deviceId = this.services.createId();
-    await this.services.secureStorage.setItem(DEVICE_ID_KEY, deviceId);
-    return deviceId;
+  getDeviceId(): Promise<string> {
+    return this.deviceIdMutex.runExclusive(async () => {
+      const storedId = await this.services.secureStorage.getItem(DEVICE_ID_KEY);
+      if (storedId) return storedId;
+      const deviceId = this.services.createId();
+      await this.services.secureStorage.setItem(DEVICE_ID_KEY, deviceId);
+      return deviceId;
+    });
   }
 }
