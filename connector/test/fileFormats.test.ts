@@ -42,7 +42,7 @@ describe('forms of a file', () => {
 describe('unreadable files', () => {
   it.for([
     ['a workbook', 'employees.xlsx', 'PK', 'This is a workbook'],
-    ['an unknown name', 'staff.csv', EMPLOYEES_FILE, 'must start with employees, roster, leave'],
+    ['an unknown name', 'staff.csv', EMPLOYEES_FILE, 'must start with employees, sites, roster'],
     ['an empty file', 'employees.csv', '', 'no row of column names'],
     [
       'a missing column',

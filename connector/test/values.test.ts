@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { getCountryDateOrder, parseDate } from '../src/values/dates';
 import { inferDecimalMark, parseDecimal } from '../src/values/decimals';
-import { listInstants, parseEndTime, parseTime } from '../src/values/times';
+import { parseEndTime, parseTime } from '../src/values/times';
 
 describe('parseDate', () => {
   it.each([
@@ -76,16 +76,6 @@ describe('parseTime', () => {
 
   it('reads an end of 24:00 as midnight', () => {
     expect(parseEndTime('24:00')).toBe('00:00');
-  });
-});
-
-describe('listInstants', () => {
-  it.each([
-    ['2027-10-03', '02:30', []],
-    ['2027-10-03', '03:00', ['2027-10-02T16:00:00.000Z']],
-    ['2027-04-04', '02:30', ['2027-04-03T15:30:00.000Z', '2027-04-03T16:30:00.000Z']],
-  ])('resolves %s %s in Sydney', (date, time, expectedInstants) => {
-    expect(listInstants(date, time, 'Australia/Sydney')).toEqual(expectedInstants);
   });
 });
 

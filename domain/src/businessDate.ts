@@ -1,4 +1,6 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { uniq } from 'es-toolkit/array';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -27,19 +29,35 @@ export function toBusinessDate(instant: string | Date, timezone: string): string
   return toWallClock(instant, timezone).date;
 }
 
-/** Returns the UTC instant at which clocks in `timezone` show `time` (`HH:mm`) on `date`. */
+function getOffsetMs(instantMs: number, timezone: string): number {
+  return tzOffset(timezone, new Date(instantMs)) * millisecondsInMinute;
+}
+
+/**
+ * Returns each instant at which clocks in `timezone` show `time` on `date`, earliest first: none
+ * when daylight saving skips that time, and two when it repeats it.
+ */
+export function listInstants(date: string, time: string, timezone: string): string[] {
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  const nearbyOffsetsMs = uniq([
+    getOffsetMs(wallClockMs - millisecondsInDay, timezone),
+    getOffsetMs(wallClockMs + millisecondsInDay, timezone),
+  ]);
+  return nearbyOffsetsMs
+    .filter((offsetMs) => getOffsetMs(wallClockMs - offsetMs, timezone) === offsetMs)
+    .map((offsetMs) => new Date(wallClockMs - offsetMs).toISOString());
+}
+
+/**
+ * Returns the first instant at which clocks in `timezone` show `time` (`HH:mm`) on `date`. A time
+ * that daylight saving skips is read with the offset from before the change.
+ */
 export function toInstant(date: string, time: string, timezone: string): string {
-  const wallClock = new Date(`${date}T${time}Z`);
-  const zonedDate = new TZDate(
-    wallClock.getUTCFullYear(),
-    wallClock.getUTCMonth(),
-    wallClock.getUTCDate(),
-    wallClock.getUTCHours(),
-    wallClock.getUTCMinutes(),
-    wallClock.getUTCSeconds(),
-    timezone,
-  );
-  return new Date(zonedDate.getTime()).toISOString();
+  const [firstInstant] = listInstants(date, time, timezone);
+  if (firstInstant) return firstInstant;
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  const earlierOffsetMs = getOffsetMs(wallClockMs - millisecondsInDay, timezone);
+  return new Date(wallClockMs - earlierOffsetMs).toISOString();
 }
 
 /** Returns the half-open interval `[start, end)` that `range` covers in `timezone`. */

@@ -1,7 +1,11 @@
-const MILLISECONDS_PER_MINUTE = 60_000;
+import { millisecondsInMinute } from 'date-fns/constants';
 
 function toEpochMinute(instant: string): number {
-  return Math.floor(Date.parse(instant) / MILLISECONDS_PER_MINUTE);
+  return Math.floor(Date.parse(instant) / millisecondsInMinute);
+}
+
+export function truncateToMinute(instant: string): string {
+  return new Date(toEpochMinute(instant) * millisecondsInMinute).toISOString();
 }
 
 /** Truncates each instant to its minute first, so displayed times add up to displayed totals. */

@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { truncateToMinute } from './duration';
 import { orderBy, sortBy } from 'es-toolkit/array';
 
 import type { ExportedWorkPeriod } from './schemas/exportBatch';
@@ -7,11 +7,6 @@ import type { TimesheetTotals } from './schemas/timesheet';
 import { calculateElapsedMinutes, sumWorkedMinutes } from './workPeriod';
 
 export type ShiftLabelsById = Map<string | null, Pick<ShiftDetails, 'role' | 'location'>>;
-
-function truncateToMinute(instant: string): string {
-  const epochMinute = Math.floor(Date.parse(instant) / millisecondsInMinute);
-  return new Date(epochMinute * millisecondsInMinute).toISOString();
-}
 
 /** Adds `defaultBreakMinutes` to the longest work period, and what does not fit to the next. */
 function allocateDefaultBreak(

@@ -1,8 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { min } from 'date-fns/min';
-import { startOfMinute } from 'date-fns/startOfMinute';
 
-import { calculateMinutesBetween } from './duration';
+import { calculateMinutesBetween, truncateToMinute } from './duration';
 import type { RosteredShift, TimesheetTotals, WorkPeriod } from './schemas/timesheet';
 import type { ClockedWorkPeriod } from './workPeriod';
 
@@ -46,7 +45,7 @@ export function calculateClockOffOverdueAt(
     addMinutes(openWorkPeriod.start, MAX_WORK_PERIOD_MINUTES),
     ...(shift ? [addMinutes(shift.end, MAX_MINUTES_AFTER_SHIFT)] : []),
   ]);
-  return startOfMinute(addMinutes(lastPlausibleEnd, 1)).toISOString();
+  return truncateToMinute(addMinutes(lastPlausibleEnd, 1).toISOString());
 }
 
 export function isClockOffMissing(

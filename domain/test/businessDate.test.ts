@@ -1,6 +1,12 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
-import { getWeekRange, toBusinessDate, toInstantRange } from '../src/businessDate';
+import {
+  getWeekRange,
+  toBusinessDate,
+  toInstantRange,
+  listInstants,
+  toInstant,
+} from '../src/businessDate';
 
 describe('toBusinessDate', () => {
   it.each([
@@ -30,3 +36,27 @@ describe('getWeekRange', () => {
     expect(getWeekRange(date, weekStartsOn)).toEqual(expectedRange);
   });
 });
+
+describe('listInstants', () => {
+  it.each([
+    ['2027-10-03', '02:30', []],
+    ['2027-10-03', '03:00', ['2027-10-02T16:00:00.000Z']],
+    ['2027-04-04', '02:30', ['2027-04-03T15:30:00.000Z', '2027-04-03T16:30:00.000Z']],
+  ])('resolves %s %s in Sydney', (date, time, expectedInstants) => {
+    expect(listInstants(date, time, 'Australia/Sydney')).toEqual(expectedInstants);
+  });
+});
+
+describe.each(['America/Los_Angeles', 'Pacific/Kiritimati'])(
+  'toInstant on a device in %s',
+  (deviceZone) => {
+    it.each([
+      ['a repeated time as its first occurrence', '2027-04-04', '2027-04-03T15:30:00.000Z'],
+      ['a skipped time with the earlier offset', '2027-10-03', '2027-10-02T16:30:00.000Z'],
+    ])('reads %s', (_title, date, expectedInstant) => {
+      vi.stubEnv('TZ', deviceZone);
+
+      expect(toInstant(date, '02:30', 'Australia/Sydney')).toBe(expectedInstant);
+    });
+  },
+);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { calculateTimesheet } from '../src/timesheet';
 import { buildWorkPeriod, TEST_DATE, TEST_NOW, toTestInstant } from './support/clockEventBuilders';
@@ -162,5 +162,13 @@ describe('review reasons', () => {
     const timesheet = calculateDay(buildWorkPeriod({ start: '09:00:30', shiftId }));
 
     expect(timesheet.clockOffOverdueAt).toBe(toTestInstant(expectedTime));
+  });
+
+  it("makes a work period overdue after 14 hours that end in the device's repeated hour", () => {
+    vi.stubEnv('TZ', 'Australia/Sydney');
+
+    const timesheet = calculateDay(buildWorkPeriod({ date: '2027-04-03', start: '13:30' }));
+
+    expect(timesheet.clockOffOverdueAt).toBe('2027-04-03T16:31:00.000Z');
   });
 });

@@ -15,7 +15,7 @@ export interface TableFormat<Definitions extends Columns> {
   maxRowCount: number;
 }
 
-export interface TableContext extends Omit<CellContext, 'decimalMark'> {
+interface TableContext extends Omit<CellContext, 'decimalMark'> {
   columnMap: Map<string, string>;
 }
 

@@ -1,7 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { uniq } from 'es-toolkit/array';
-
 import { CellError } from './CellError';
 
 const TWELVE_HOUR_PATTERN =
@@ -43,18 +39,4 @@ export function allowUtcOffset(parse: (text: string) => string): (text: string) 
     const { time, offset } = splitUtcOffset(text);
     return parse(time) + offset;
   };
-}
-
-/**
- * Returns each instant at which clocks in `timezone` show `time` on `date`, earliest first: none
- * when daylight saving skips that time, and two when it repeats it.
- */
-export function listInstants(date: string, time: string, timezone: string): string[] {
-  const wallClockMs = Date.parse(`${date}T${time}Z`);
-  const getOffsetMs = (instantMs: number): number =>
-    tzOffset(timezone, new Date(instantMs)) * millisecondsInMinute;
-
-  return uniq([wallClockMs - millisecondsInDay, wallClockMs + millisecondsInDay].map(getOffsetMs))
-    .filter((offsetMs) => getOffsetMs(wallClockMs - offsetMs) === offsetMs)
-    .map((offsetMs) => new Date(wallClockMs - offsetMs).toISOString());
 }

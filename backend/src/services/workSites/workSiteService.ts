@@ -1,6 +1,6 @@
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { WorkSite } from '@shiftlark/domain/schemas/workSite';
-import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { shifts } from '../../models/shifts';
@@ -37,7 +37,7 @@ export async function listOwnWorkSites({
       and(
         eq(shifts.employeeId, employee.id),
         eq(shifts.status, 'rostered'),
-        gt(shifts.end, subDays(now, 1).toISOString()),
+        gt(shifts.end, subHours(now, 24).toISOString()),
       ),
     )
     .orderBy(location);

@@ -1,8 +1,8 @@
-import { addCalendarDays } from '@shiftlark/domain/businessDate';
+import { addCalendarDays, listInstants } from '@shiftlark/domain/businessDate';
 
 import { formatDate } from '../../formatting';
 import type { Table } from '../../table/Table';
-import { listInstants, splitUtcOffset } from '../../values/times';
+import { splitUtcOffset } from '../../values/times';
 import type { RosterValues } from './rosterColumns';
 
 type TimeKey = 'start' | 'end';
