@@ -1,11 +1,35 @@
 import { defineConfig } from 'vitest/config';
 
+/** These call `vi.mock`, which needs a module cache of its own. */
+const MOCKING_TEST_FILES = [
+  'backend/test/accounts/signInCost.test.ts',
+  'backend/test/limits.test.ts',
+  'connector/test/inbox.test.ts',
+  'connector/test/session.test.ts',
+];
+
+const COMMON_OPTIONS = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 20_000 } },
+  unstubEnvs: true,
+};
+
 export default defineConfig({
   test: {
-    include: ['{domain,backend,connector,dev}/test/**/*.test.ts'],
     globalSetup: 'backend/test/support/globalSetup.ts',
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
-    expect: { poll: { timeout: 20_000 } },
+    projects: [
+      {
+        test: {
+          ...COMMON_OPTIONS,
+          name: 'shared',
+          include: ['{domain,backend,connector,dev}/test/**/*.test.ts'],
+          exclude: MOCKING_TEST_FILES,
+          // Loading the API's modules takes longer than most files' tests, so a worker does it once.
+          isolate: false,
+        },
+      },
+      { test: { ...COMMON_OPTIONS, name: 'isolated', include: MOCKING_TEST_FILES } },
+    ],
   },
 });

@@ -12,6 +12,14 @@ import { hashSecret } from './secrets';
 
 export type CredentialRow = typeof credentials.$inferSelect;
 
+type Secrets = Omit<CredentialRow, 'employeeId'>;
+
+const NO_SECRETS: Secrets = {
+  passwordHash: null,
+  activationCodeHash: null,
+  activationCodeExpiresAt: null,
+};
+
 interface Account {
   employee: EmployeeRow;
   credential: CredentialRow;
@@ -39,11 +47,11 @@ function listAccounts(
     .orderBy(employees.id);
 }
 
-/** Returns the account with `accountName` whose credential passes `isMatch`. Failures are throttled. */
+/** Returns the account with `accountName` whose secrets pass `isMatch`. Failures are throttled. */
 export async function identifyAccount(
   context: RequestContext,
   accountName: AccountName,
-  isMatch: (credential: CredentialRow) => boolean | Promise<boolean>,
+  isMatch: (secrets: Secrets) => boolean | Promise<boolean>,
 ): Promise<Account> {
   const accounts = await listAccounts(context.database, accountName);
   // An unknown name is throttled too, so that a 429 does not reveal that an account exists.
@@ -52,6 +60,8 @@ export async function identifyAccount(
     hashSecret(`${accountName.businessCode}/${accountName.username.toLowerCase()}`);
 
   const matchedAccount = await verifyWithThrottle(context, accountKey, async () => {
+    // The result is always false. The call makes an unknown name take as long as a known one.
+    if (accounts.length === 0) await isMatch(NO_SECRETS);
     for (const account of accounts) {
       if (await isMatch(account.credential)) return account;
     }

@@ -7,7 +7,7 @@ import type { BusinessContext, RequestContext } from '../context';
 import { ConflictError, NotFoundError } from '../errors';
 import { generateConnectorKey, hashSecret } from './secrets';
 
-export interface ConnectorCredentials {
+interface ConnectorCredentials {
   businessId: string;
   code: string;
   connectorKey: string;

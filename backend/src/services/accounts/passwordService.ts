@@ -15,8 +15,11 @@ export function hashPassword(password: string): Promise<string> {
   return argon2.hash(password);
 }
 
+/** Costs one Argon2 run even without a `passwordHash`, so that the duration reveals nothing. */
 async function verifyPassword(passwordHash: string | null, password: string): Promise<boolean> {
-  return passwordHash !== null && argon2.verify(passwordHash, password);
+  if (passwordHash !== null) return argon2.verify(passwordHash, password);
+  await hashPassword(password);
+  return false;
 }
 
 async function findCredential(
