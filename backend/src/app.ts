@@ -15,12 +15,12 @@ import { registerRequestLog } from './http/requestLog';
 import { compileValidator } from './http/validation';
 import { ApiError } from './services/errors';
 
-export interface AppOptions {
+interface AppOptions {
   database: DatabasePool;
   jwtSecret: string;
   getCurrentTime: () => Date;
   logger: FastifyServerOptions['logger'];
-  /** Comma-separated addresses or ranges whose X-Forwarded-For header is believed. */
+  /** Comma-separated addresses or ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
 }
 

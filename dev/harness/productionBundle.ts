@@ -14,7 +14,7 @@ interface ExportMetadata {
   fileMetadata: Record<Platform, { bundle: string; assets: { path: string }[] }>;
 }
 
-const DEVELOPMENT_DIRECTORY_PATTERN = /(^|\/)(dev|e2e|bench|test|testing)\//;
+const DEVELOPMENT_DIRECTORY_PATTERN = /(^|\/)(dev|e2e|bench|test)\//;
 const TEST_LOGIN_STRINGS = [
   DEV_BUSINESS_CODE,
   DEV_CONNECTOR_KEY,

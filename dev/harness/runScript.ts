@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 
 import { REPOSITORY_DIRECTORY } from './paths';
 
-export interface ScriptResult {
+interface ScriptResult {
   exitCode: number | null;
   stdout: string;
   stderr: string;

@@ -29,7 +29,7 @@ function sumAmounts(lines: PaySlipLine[]): string {
   return lines.reduce((total, line) => total.plus(line.amount), Big(0)).toFixed(2);
 }
 
-/** Plays the payroll program: derives a week's tax, super and totals from earnings and deductions. */
+/** Derives a week's tax, super and totals from earnings and deductions. */
 export function calculateSamplePay(inputLines: PaySlipLine[]): SamplePay {
   const earningLines = inputLines.filter((line) => line.category === 'earning');
   const deductionLines = inputLines.filter((line) => line.category === 'deduction');

@@ -32,7 +32,7 @@ it.each([
   '/dev/fakes/FakeLocation.ts',
   '/dev/panel/DevPanel.tsx',
   '/dev/seed/staff.ts',
-  '/domain/src/testing/clockEventBuilders.ts',
+  '/domain/test/support/clockEventBuilders.ts',
 ])('rejects a bundle that contains %s', async (source) => {
   expect(await checkExport({ sources: [source] })).toMatchObject({
     exitCode: 1,

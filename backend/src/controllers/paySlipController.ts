@@ -11,7 +11,7 @@ import { z } from 'zod';
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
-import { limitInvalidValues } from '../http/validation';
+import { createRowByRowCompiler } from '../http/validation';
 import { publishPayRun } from '../services/pay/payRunPublishService';
 import { getPaySlip, listPaySlips } from '../services/pay/paySlipService';
 
@@ -39,7 +39,7 @@ export function registerPaySlipRoutes(api: Api): void {
   api.put('/connector/pay-runs/:externalId', {
     config: access.connector,
     bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
-    preValidation: limitInvalidValues('paySlips', publishedPaySlipSchema),
+    validatorCompiler: createRowByRowCompiler('paySlips', publishedPaySlipSchema),
     schema: {
       summary: 'Publish a pay run',
       params: z.object({ externalId: externalIdSchema }),

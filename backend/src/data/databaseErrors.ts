@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
 const UNIQUE_VIOLATION_CODE = '23505';
+const DEADLOCK_CODE = '40P01';
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 const UNAVAILABLE_CODE_PATTERN = /^(08|53|57)/;
 // pg reports these without a code.
@@ -12,9 +13,17 @@ export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-export function isUniqueViolation(error: unknown): boolean {
+function hasSqlState(error: unknown, code: string): boolean {
   const cause = unwrapQueryError(error);
-  return cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION_CODE;
+  return cause instanceof pg.DatabaseError && cause.code === code;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return hasSqlState(error, UNIQUE_VIOLATION_CODE);
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return hasSqlState(error, DEADLOCK_CODE);
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

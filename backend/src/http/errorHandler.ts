@@ -2,15 +2,13 @@ import type { ErrorResponse } from '@shiftlark/domain/schemas/error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
-import { isDatabaseUnavailable, isUniqueViolation, unwrapQueryError } from '../data/databaseErrors';
+import {
+  isDatabaseUnavailable,
+  isUniqueViolation,
+  unwrapQueryError,
+  isDeadlock,
+} from '../data/databaseErrors';
 import { ApiError, ConflictError } from '../services/errors';
-
-const DEADLOCK_CODE = '40P01';
-
-function isDeadlock(error: unknown): boolean {
-  const cause = unwrapQueryError(error);
-  return cause instanceof pg.DatabaseError && cause.code === DEADLOCK_CODE;
-}
 
 function toApiError(error: FastifyError): ApiError {
   const { statusCode = 500, message } = error;

@@ -7,7 +7,7 @@ export const PUBLISH_BODY_LIMIT_BYTES = 32 * BYTES_PER_MEBIBYTE;
 export const MAX_BODY_DEPTH = 10;
 /** The validation of a pay run stops once it has found this many invalid values. */
 export const MAX_INVALID_VALUE_COUNT = 20_000;
-/** Above the longest percent-encoded `externalId`, so that its schema words the error. */
+/** Above the longest percent-encoded `externalId`, so that its schema reports the error. */
 export const MAX_PATH_PARAMETER_LENGTH = 2000;
 
 export const MAX_REQUESTS_PER_MINUTE = {

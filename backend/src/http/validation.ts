@@ -1,56 +1,58 @@
-import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
+import { isPlainObject } from 'es-toolkit';
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
-import type { FastifySchemaCompiler, preValidationHookHandler } from 'fastify';
-import { z } from 'zod';
+import type { FastifySchemaCompiler } from 'fastify';
+import type { z } from 'zod';
 
+import { listErrorDetails } from '../services/errorDetails';
 import { InvalidInputError } from '../services/errors';
 import { findOversizedValue } from './bodySize';
 import { MAX_INVALID_VALUE_COUNT } from './limits';
 
-const SECRET_FIELD_PATTERN = /password|activationCode|token/i;
-const MAX_QUOTED_VALUE_LENGTH = 100;
-
-function getQuotableValue({ path, input }: z.core.$ZodIssue): ErrorDetail['value'] {
-  if (SECRET_FIELD_PATTERN.test(path.join('.'))) return undefined;
-  if (typeof input === 'string') return input.slice(0, MAX_QUOTED_VALUE_LENGTH);
-  return typeof input === 'number' || typeof input === 'boolean' ? input : undefined;
+interface ParseResult {
+  value?: unknown;
+  /** Empty when the input is valid. */
+  details: ErrorDetail[];
 }
 
-function toErrorDetail(issue: z.core.$ZodIssue): ErrorDetail {
-  const path = issue.path.filter((key) => typeof key !== 'symbol');
-  return { path, message: issue.message, value: getQuotableValue(issue) };
+function parseValue(schema: z.ZodType, data: unknown, path: ErrorDetail['path'] = []): ParseResult {
+  const { data: value, error } = schema.safeParse(data, { reportInput: true });
+  return { value, details: error ? listErrorDetails(error, path) : [] };
+}
+
+function createValidatorCompiler(
+  parse: (schema: z.ZodType, data: unknown) => ParseResult,
+): FastifySchemaCompiler<unknown> {
+  return ({ schema }) =>
+    (data) => {
+      const oversizedValue = findOversizedValue(data);
+      if (oversizedValue) return { error: new InvalidInputError([oversizedValue]) };
+      const { value, details } = parse(schema as z.ZodType, data);
+      return details.length > 0 ? { error: new InvalidInputError(details) } : { value };
+    };
 }
 
 /** Validates a request part with its zod schema. The 400 names each invalid field, row and value. */
-export const compileValidator: FastifySchemaCompiler<z.ZodType> =
-  ({ schema }) =>
-  (data) => {
-    const oversizedValue = findOversizedValue(data);
-    if (oversizedValue) return { error: new InvalidInputError([oversizedValue]) };
-
-    const result = schema.safeParse(data, { reportInput: true });
-    if (result.success) return { value: result.data };
-    return { error: new InvalidInputError(result.error.issues.map(toErrorDetail)) };
-  };
+export const compileValidator = createValidatorCompiler(parseValue);
 
 /**
  * For a list whose rows hold lists of their own. zod collects every issue of a body, and millions
- * of them would exhaust the process's memory, so this hook counts them row by row first.
+ * of them would exhaust the process's memory, so the rows are parsed one by one, up to a limit.
  */
-export function limitInvalidValues(
+export function createRowByRowCompiler(
   listName: string,
   rowSchema: z.ZodType,
-): preValidationHookHandler {
-  const bodySchema = z.object({ [listName]: z.array(z.unknown()).max(MAX_PUBLISH_ROW_COUNT) });
-  return (request, _reply, done) => {
-    const rows = bodySchema.safeParse(request.body).data?.[listName] ?? [];
-    const details: ErrorDetail[] = [];
-    for (const [index, row] of rows.entries()) {
-      for (const issue of rowSchema.safeParse(row, { reportInput: true }).error?.issues ?? []) {
-        details.push(toErrorDetail({ ...issue, path: [listName, index, ...issue.path] }));
-      }
-      if (details.length >= MAX_INVALID_VALUE_COUNT) throw new InvalidInputError(details);
+): FastifySchemaCompiler<unknown> {
+  return createValidatorCompiler((schema, data) => {
+    if (!isPlainObject(data) || !Array.isArray(data[listName])) return parseValue(schema, data);
+
+    const { value: otherFields, details } = parseValue(schema, { ...data, [listName]: [] });
+    const rows: unknown[] = [];
+    for (const [index, row] of data[listName].entries()) {
+      if (details.length >= MAX_INVALID_VALUE_COUNT) break;
+      const result = parseValue(rowSchema, row, [listName, index]);
+      rows.push(result.value);
+      details.push(...result.details.slice(0, MAX_INVALID_VALUE_COUNT - details.length));
     }
-    done();
-  };
+    return { value: { ...(otherFields as object), [listName]: rows }, details };
+  });
 }

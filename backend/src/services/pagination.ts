@@ -15,7 +15,7 @@ interface KeysetOptions<Key extends string> {
   pageSize?: number;
 }
 
-export interface Keyset<Key extends string> {
+interface Keyset<Key extends string> {
   orderBy: SQL[];
   /** One more than the page size: the extra row shows that another page follows. */
   limit: number;

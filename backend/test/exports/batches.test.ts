@@ -1,3 +1,4 @@
+import { insertClockEvents } from '../../src/services/clock/insertClockEvents';
 import {
   buildClockEvent,
   buildWorkPeriod,
@@ -11,7 +12,6 @@ import { runInTransaction } from '../../src/data/database';
 import { clockEvents } from '../../src/models/clockEvents';
 import { exportBatches } from '../../src/models/exportBatches';
 import { lockEmployee } from '../../src/services/accounts/employeeService';
-import { insertClockEvents } from '../../src/services/clock/clockSyncQueries';
 import { syncClockEvents } from '../support/clockRequests';
 import {
   acknowledgeBatch,

@@ -1,3 +1,4 @@
+import { insertClockEvents } from './insertClockEvents';
 import { randomUUID } from 'node:crypto';
 
 import { evaluateBatch } from '@shiftlark/domain/batchEvaluation';
@@ -18,7 +19,6 @@ import { lockEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
 import { loadTimesheetSources } from '../timesheets/timesheetSources';
 import { saveTimesheets } from '../timesheets/timesheetWrites';
-import { insertClockEvents } from './clockSyncQueries';
 import { loadSyncState, type SyncState } from './clockSyncState';
 
 /** Returns the dates that `events` span if a correction can affect one of them, and otherwise null. */

@@ -1,3 +1,4 @@
+import { listErrorDetails } from '../errorDetails';
 import { findDetailDifference } from '@shiftlark/domain/detailDifference';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
@@ -30,12 +31,7 @@ function parseFields(
   const texts = mapValues(fields, (text) => text ?? '');
   const result = createDetailTextsSchema(countryCode).partial().safeParse(texts);
   if (result.success) return result.data;
-  throw new InvalidInputError(
-    result.error.issues.map(({ path, message }) => ({
-      path: ['fields', ...path.map(String)],
-      message,
-    })),
-  );
+  throw new InvalidInputError(listErrorDetails(result.error, ['fields']));
 }
 
 /** Stores the fields that differ from the caller's details, until the desktop system decides. */

@@ -1,3 +1,4 @@
+import { insertClockEvents } from '../clock/insertClockEvents';
 import { randomUUID } from 'node:crypto';
 
 import { buildClosingEvents } from '@shiftlark/domain/correction';
@@ -10,7 +11,6 @@ import type { Database } from '../../data/database';
 import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
 import { writeAuditEntry } from '../auditLog';
-import { insertClockEvents } from '../clock/clockSyncQueries';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { notifyEmployeeOfDecision } from './correctionNotifications';

@@ -1,3 +1,4 @@
+import { listErrorDetails } from '../errorDetails';
 import { includeAdjacentDates, listAppliedCorrectionsAround } from '@shiftlark/domain/correction';
 import {
   type Correction,
@@ -20,17 +21,10 @@ import { recalculateTimesheets } from './timesheetWrites';
 
 type EmployeeCorrectionInput = CorrectionInput & { employeeId: string };
 
-function assertPossible({ business, now }: EmployeeContext, input: CorrectionInput): void {
-  const { error } = createCorrectionInputSchema({ timezone: business.timezone, now }).safeParse(
-    input,
-  );
-  if (!error) return;
-  throw new InvalidInputError(
-    error.issues.map(({ path, message }) => ({
-      path: path.filter((key) => typeof key !== 'symbol'),
-      message,
-    })),
-  );
+function assertValidTimes({ business, now }: EmployeeContext, input: CorrectionInput): void {
+  const schema = createCorrectionInputSchema({ timezone: business.timezone, now });
+  const { error } = schema.safeParse(input);
+  if (error) throw new InvalidInputError(listErrorDetails(error));
 }
 
 async function assertNoConflict(
@@ -87,7 +81,7 @@ export async function submitCorrection(
   input: CorrectionInput,
 ): Promise<Correction> {
   const { id: employeeId } = await getAccessibleEmployee(context, input.employeeId);
-  assertPossible(context, input);
+  assertValidTimes(context, input);
 
   return runInTransaction(context.database, async (transaction) => {
     await lockEmployee(transaction, employeeId);
