@@ -2,8 +2,9 @@ import { listDates } from '@shiftlark/domain/businessDate';
 import Papa from 'papaparse';
 import { expect } from 'vitest';
 
+import { syncWorkPeriod } from '../../backend/test/support/clockRequests';
 import { postDecision, submitCorrection } from '../../backend/test/support/correctionRequests';
-import { requestAddressChange, syncWorkPeriod } from '../../backend/test/support/exportRequests';
+import { requestAddressChange } from '../../backend/test/support/exportRequests';
 import {
   listItems,
   listShifts,

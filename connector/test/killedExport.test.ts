@@ -2,8 +2,7 @@ import { utimesSync } from 'node:fs';
 
 import { expect } from 'vitest';
 
-import { listTimesheets } from '../../backend/test/support/clockRequests';
-import { syncWorkPeriod } from '../../backend/test/support/exportRequests';
+import { listTimesheets, syncWorkPeriod } from '../../backend/test/support/clockRequests';
 import { it } from './support/fixtures';
 import { EXPORT_ARGUMENTS, importOutbox } from './support/outbox';
 

@@ -15,20 +15,20 @@ async function listLeaveBlocks(employee) {
 }
 
 describe('leave file', () => {
-  it('moves leave by its Leave ID', async ({ computer, priya }) => {
+  it('moves leave by its Leave ID', async ({ computer, numberedEmployee }) => {
     await computer.syncFile('leave.csv', [`Leave ID,${HEADER}`, `L1,${buildRow(15)}`]);
 
     await computer.syncFile('leave.csv', [`Leave ID,${HEADER}`, `L1,${buildRow(22)}`]);
 
-    expect(await listLeaveBlocks(priya)).toMatchObject([{ start: '2027-03-22' }]);
+    expect(await listLeaveBlocks(numberedEmployee)).toMatchObject([{ start: '2027-03-22' }]);
   });
 
-  it("moves leave within the range in the file's name", async ({ computer, priya }) => {
+  it("moves leave within the range in the file's name", async ({ computer, numberedEmployee }) => {
     await computer.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(15)]);
 
     await computer.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(22)]);
 
-    expect(await listLeaveBlocks(priya)).toMatchObject([{ start: '2027-03-22' }]);
+    expect(await listLeaveBlocks(numberedEmployee)).toMatchObject([{ start: '2027-03-22' }]);
   });
 
   it('cancels a row that is marked Cancelled', async ({ computer }) => {
@@ -40,13 +40,13 @@ describe('leave file', () => {
     expect(summary).toContain('1 cancelled');
   });
 
-  it('publishes unavailable times', async ({ computer, priya }) => {
+  it('publishes unavailable times', async ({ computer, numberedEmployee }) => {
     await computer.syncFile(RANGE_FILE_NAME, [
       `${HEADER},Start time,End time`,
       '1001,unavailable,Study,15/3/27,19/3/27,8am,12:30 PM',
     ]);
 
-    expect(await listLeaveBlocks(priya)).toMatchObject([
+    expect(await listLeaveBlocks(numberedEmployee)).toMatchObject([
       { kind: 'unavailable', startTime: '08:00', endTime: '12:30' },
     ]);
   });
@@ -78,14 +78,14 @@ describe('leave file', () => {
 describe('balances file', () => {
   const header = 'Employee number;Type;Hours;As of';
 
-  it('reads a decimal comma that another value proves', async ({ computer, priya }) => {
+  it('reads a decimal comma that another value proves', async ({ computer, numberedEmployee }) => {
     await computer.syncFile('balances.csv', [
       header,
       '1001;Annual;86,125;7/3/27',
       '1001;Sick;(7,6);7/3/27',
     ]);
 
-    const { body } = await priya.get('/leave-balances');
+    const { body } = await numberedEmployee.get('/leave-balances');
     expect(body.items).toMatchObject([
       { type: 'Annual', hours: '86.125', asOf: '2027-03-07' },
       { type: 'Sick', hours: '-7.6' },

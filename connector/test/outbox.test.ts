@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { describe, expect } from 'vitest';
 
+import { syncWorkPeriod } from '../../backend/test/support/clockRequests';
 import { submitCorrection } from '../../backend/test/support/correctionRequests';
 import {
   PAY_DAY,
   pullBatch,
   requestAddressChange,
-  syncWorkPeriod,
 } from '../../backend/test/support/exportRequests';
 import {
   buildPostedShift,

@@ -22,7 +22,7 @@ async function listPaySlips(employee) {
   return body.items;
 }
 
-it('adds up the totals of a pay slip', async ({ computer, priya }) => {
+it('adds up the totals of a pay slip', async ({ computer, numberedEmployee }) => {
   await computer.syncFile(
     'payslips.csv',
     buildFile([
@@ -35,12 +35,15 @@ it('adds up the totals of a pay slip', async ({ computer, priya }) => {
     ]),
   );
 
-  expect(await listPaySlips(priya)).toMatchObject([
+  expect(await listPaySlips(numberedEmployee)).toMatchObject([
     { gross: '1660.10', tax: '200.20', deductions: '10.00', retirement: '199.21', net: '1449.90' },
   ]);
 });
 
-it('publishes units, rates and year-to-date figures as written', async ({ computer, priya }) => {
+it('publishes units, rates and year-to-date figures as written', async ({
+  computer,
+  numberedEmployee,
+}) => {
   const lines = ['earning,Evening,7.6,39.3036,298.71,900.00', 'net,,,,298.71,850.00'];
 
   await computer.syncFile(
@@ -48,7 +51,7 @@ it('publishes units, rates and year-to-date figures as written', async ({ comput
     buildFile(lines, 'Category,Label,Units,Rate,Amount,Year to date'),
   );
 
-  expect(await listPaySlips(priya)).toMatchObject([
+  expect(await listPaySlips(numberedEmployee)).toMatchObject([
     {
       lines: [{ units: '7.6', rate: '39.3036', amount: '298.71', yearToDate: '900.00' }],
       yearToDate: { net: '850.00' },
@@ -65,24 +68,27 @@ describe('a second file with the same dates', () => {
     expect(summary).toBe('payslips.csv: 0 pay slips added, 0 changed, 0 cancelled, 1 unchanged.');
   });
 
-  it('is refused when it changes a slip and has no Pay run ID', async ({ computer, priya }) => {
+  it('is refused when it changes a slip and has no Pay run ID', async ({
+    computer,
+    numberedEmployee,
+  }) => {
     await computer.syncFile('payslips.csv', buildFile(LINES));
 
     const { details } = await computer.syncFile('payslips.csv', buildFile(AMENDED_LINES));
 
     expect(details).toEqual([expect.stringContaining('an amendment or a second pay run')]);
-    expect(await listPaySlips(priya)).toMatchObject([{ net: '900.00' }]);
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([{ net: '900.00' }]);
   });
 
-  it('amends the slip with --amend-pay-slips', async ({ computer, priya }) => {
+  it('amends the slip with --amend-pay-slips', async ({ computer, numberedEmployee }) => {
     await computer.syncFile('payslips.csv', buildFile(LINES));
 
     await computer.syncFile('payslips.csv', buildFile(AMENDED_LINES), '--amend-pay-slips');
 
-    expect(await listPaySlips(priya)).toMatchObject([{ net: '1000.00' }]);
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([{ net: '1000.00' }]);
   });
 
-  it('amends the slip when it has the same Pay run ID', async ({ computer, priya }) => {
+  it('amends the slip when it has the same Pay run ID', async ({ computer, numberedEmployee }) => {
     await computer.syncFile('payslips.csv', addColumn(buildFile(LINES), 'Pay run ID', '2027/05'));
 
     await computer.syncFile(
@@ -90,17 +96,17 @@ describe('a second file with the same dates', () => {
       addColumn(buildFile(AMENDED_LINES), 'Pay run ID', '2027/05'),
     );
 
-    expect(await listPaySlips(priya)).toMatchObject([
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([
       { payRunExternalId: '2027/05', net: '1000.00' },
     ]);
   });
 
-  it('adds a slip when it has another Pay run ID', async ({ computer, priya }) => {
+  it('adds a slip when it has another Pay run ID', async ({ computer, numberedEmployee }) => {
     await computer.syncFile('payslips.csv', buildFile(LINES));
 
     await computer.syncFile('payslips.csv', addColumn(buildFile(LINES), 'Pay run ID', 'Bonus'));
 
-    expect(await listPaySlips(priya)).toHaveLength(2);
+    expect(await listPaySlips(numberedEmployee)).toHaveLength(2);
   });
 
   it('voids a slip', async ({ computer }) => {

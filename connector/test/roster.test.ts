@@ -23,11 +23,14 @@ describe('times', () => {
     ['9am,5:30 PM', '2027-03-14T22:00:00.000Z', '2027-03-15T06:30:00.000Z'],
     ['18:00,02:00', '2027-03-15T07:00:00.000Z', '2027-03-15T15:00:00.000Z'],
     ['18:00,18:00', '2027-03-15T07:00:00.000Z', '2027-03-16T07:00:00.000Z'],
-  ])('reads %s in the business zone', async ([times, start, end], { computer, priya }) => {
-    await computer.syncFile('roster.csv', [HEADER, buildRow(15, times)]);
+  ])(
+    'reads %s in the business zone',
+    async ([times, start, end], { computer, numberedEmployee }) => {
+      await computer.syncFile('roster.csv', [HEADER, buildRow(15, times)]);
 
-    expect(await listRosteredShifts(priya)).toMatchObject([{ start, end }]);
-  });
+      expect(await listRosteredShifts(numberedEmployee)).toMatchObject([{ start, end }]);
+    },
+  );
 
   it('says which occurrence of a repeated time it used', async ({ computer }) => {
     const result = await computer.syncFile('roster.csv', [
@@ -43,10 +46,15 @@ describe('times', () => {
     });
   });
 
-  it('selects the occurrence of a repeated time by its offset', async ({ computer, priya }) => {
+  it('selects the occurrence of a repeated time by its offset', async ({
+    computer,
+    numberedEmployee,
+  }) => {
     await computer.syncFile('roster.csv', [HEADER, '1001,3/4/27,6pm,2:30+10:00,Bar,Wharf']);
 
-    expect(await listRosteredShifts(priya)).toMatchObject([{ end: '2027-04-03T16:30:00.000Z' }]);
+    expect(await listRosteredShifts(numberedEmployee)).toMatchObject([
+      { end: '2027-04-03T16:30:00.000Z' },
+    ]);
   });
 });
 
@@ -64,15 +72,15 @@ describe('without a Shift ID', () => {
 
   it('leaves the evening shift as it is when the morning one is removed', async ({
     computer,
-    priya,
+    numberedEmployee,
   }) => {
     const eveningRow = buildRow(15, '16:00,20:00');
     await computer.syncFile('roster.csv', [HEADER, buildRow(15, '7:00,11:00'), eveningRow]);
-    const [, eveningShift] = await listRosteredShifts(priya);
+    const [, eveningShift] = await listRosteredShifts(numberedEmployee);
 
     await computer.syncFile('roster.csv', [HEADER, eveningRow]);
 
-    expect(await listRosteredShifts(priya)).toEqual([eveningShift]);
+    expect(await listRosteredShifts(numberedEmployee)).toEqual([eveningShift]);
   });
 
   it('ignores the order of rows', async ({ computer }) => {
@@ -86,13 +94,15 @@ describe('without a Shift ID', () => {
 
   it('publishes equal rows without an employee as available shifts', async ({
     computer,
-    priya,
+    numberedEmployee,
   }) => {
     const row = ',15/3/2027,9:00,17:00,Barista,Harbour St';
 
     await computer.syncFile('roster.csv', [HEADER, row, row]);
 
-    const { body } = await priya.get('/shifts?from=2027-03-15&to=2027-03-15&available=true');
+    const { body } = await numberedEmployee.get(
+      '/shifts?from=2027-03-15&to=2027-03-15&available=true',
+    );
     expect(body.items).toHaveLength(2);
   });
 });
@@ -117,23 +127,23 @@ describe('replaced range', () => {
     expect(summary).toContain('3 cancelled');
   });
 
-  it("leaves another location's shifts alone", async ({ computer, priya }) => {
+  it("leaves another location's shifts alone", async ({ computer, numberedEmployee }) => {
     await computer.syncFile('roster.csv', [HEADER, buildRow(15)]);
 
     await computer.syncFile('roster.csv', [HEADER, buildRow(15, '18:00,22:00', 'The Wharf')]);
 
-    expect(await listRosteredShifts(priya)).toMatchObject([
+    expect(await listRosteredShifts(numberedEmployee)).toMatchObject([
       { location: 'Harbour St' },
       { location: 'The Wharf' },
     ]);
   });
 
-  it('cancels nothing for a file without rows', async ({ computer, priya }) => {
+  it('cancels nothing for a file without rows', async ({ computer, numberedEmployee }) => {
     await computer.syncFile('roster.csv', [HEADER, buildRow(15)]);
 
     await computer.syncFile('roster-2027-03-01-2027-03-31.csv', [HEADER]);
 
-    expect(await listRosteredShifts(priya)).toHaveLength(1);
+    expect(await listRosteredShifts(numberedEmployee)).toHaveLength(1);
   });
 
   it.for([
@@ -143,13 +153,16 @@ describe('replaced range', () => {
     { storedCount: 6, listedCount: 1, options: [], expectedCount: 1 },
   ])(
     'keeps $expectedCount of $storedCount shifts when $listedCount are listed, with $options',
-    async ({ storedCount, listedCount, options, expectedCount }, { computer, priya }) => {
+    async (
+      { storedCount, listedCount, options, expectedCount },
+      { computer, numberedEmployee },
+    ) => {
       const fileName = 'roster-2027-03-01-2027-03-31.csv';
       await computer.syncFile(fileName, [HEADER, ...buildDailyRows(storedCount)]);
 
       await computer.syncFile(fileName, [HEADER, ...buildDailyRows(listedCount)], ...options);
 
-      expect(await listRosteredShifts(priya)).toHaveLength(expectedCount);
+      expect(await listRosteredShifts(numberedEmployee)).toHaveLength(expectedCount);
     },
   );
 

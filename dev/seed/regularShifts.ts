@@ -11,7 +11,7 @@ import { HISTORY_WEEK_COUNT, SEED_TIMEZONE, STAFF, type WeeklyPattern } from './
 
 const FUTURE_WEEK_COUNT = 3;
 
-export interface RegularShift extends PublishedShift {
+interface RegularShift extends PublishedShift {
   employeeExternalId: string;
   location: WeeklyPattern['location'];
 }

@@ -8,7 +8,7 @@ const WEEKLY_TAX_FREE_AMOUNT = '350';
 const TAX_RATE = '0.21';
 const RETIREMENT_RATE = '0.12';
 
-export interface SamplePay {
+interface SamplePay {
   totals: PayTotals;
   lines: PaySlipLine[];
 }

@@ -16,11 +16,11 @@ import { listRegularShifts, toSeedInterval } from './regularShifts';
 import type { SeedContext } from './SeedContext';
 import { SEED_TIMEZONE } from './staff';
 
-const EMPLOYEE_ID = '1001';
-const COLLEAGUE_ID = '1002';
-const MANAGER_ID = '1003';
+const EMPLOYEE_EXTERNAL_ID = '1001';
+const COLLEAGUE_EXTERNAL_ID = '1002';
+const MANAGER_EXTERNAL_ID = '1003';
 /** Their regular shifts end by 17:00, so neither overlaps an evening shift on any day. */
-const DAYTIME_EMPLOYEE_IDS = ['1005', '1011'];
+const DAYTIME_EMPLOYEE_EXTERNAL_IDS = ['1005', '1011'];
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
 const NOTES_BY_ROLE: Record<string, string> = {
   Barista: 'Check the milk delivery against the order sheet before you sign for it.',
@@ -50,7 +50,7 @@ async function seedRegularShifts(context: SeedContext): Promise<void> {
   }));
   const changedShift = shifts.find(
     (shift) =>
-      shift.employeeExternalId === EMPLOYEE_ID &&
+      shift.employeeExternalId === EMPLOYEE_EXTERNAL_ID &&
       toBusinessDate(shift.start, SEED_TIMEZONE) > today,
   );
   const originalShifts = shifts.map((shift) =>
@@ -77,7 +77,7 @@ async function seedLeave({ business, today }: SeedContext): Promise<void> {
     fields: Partial<PublishedLeaveBlock> = {},
   ): PublishedLeaveBlock => ({
     externalId: `${type}-${start}`,
-    employeeExternalId: EMPLOYEE_ID,
+    employeeExternalId: EMPLOYEE_EXTERNAL_ID,
     kind,
     type,
     start,
@@ -102,7 +102,7 @@ async function seedLeave({ business, today }: SeedContext): Promise<void> {
       end: getDate(today, 4, 'Fri'),
     }),
     buildBlock('leave', 'Annual leave', getDate(today, 0, 'Sun'), {
-      employeeExternalId: COLLEAGUE_ID,
+      employeeExternalId: COLLEAGUE_EXTERNAL_ID,
       end: getDate(today, 1, 'Mon'),
     }),
   ];
@@ -132,7 +132,10 @@ async function seedAvailableShifts(context: SeedContext): Promise<void> {
 async function seedPostedShifts({ api, getAccount, now, today }: SeedContext): Promise<void> {
   const postShift = (fields: object): Promise<Shift> =>
     requireSuccess(
-      getAccount(MANAGER_ID).post<Shift>('/posted-shifts', { id: randomUUID(), ...fields }),
+      getAccount(MANAGER_EXTERNAL_ID).post<Shift>('/posted-shifts', {
+        id: randomUUID(),
+        ...fields,
+      }),
     );
 
   api.setCurrentTime(addHours(now, -5));
@@ -149,7 +152,7 @@ async function seedPostedShifts({ api, getAccount, now, today }: SeedContext): P
     notes: '',
   });
 
-  for (const externalId of DAYTIME_EMPLOYEE_IDS) {
+  for (const externalId of DAYTIME_EMPLOYEE_EXTERNAL_IDS) {
     api.setCurrentTime(addHours(api.getCurrentTime(), 1));
     await requireSuccess(
       getAccount(externalId).post('/shift-requests', { shiftId: eveningShift.id }),
@@ -159,7 +162,7 @@ async function seedPostedShifts({ api, getAccount, now, today }: SeedContext): P
 
 /** The employee has no regular shift on a Sunday, so nothing overlaps this one. */
 async function seedPendingRequest({ getAccount, today }: SeedContext): Promise<void> {
-  const employee = getAccount(EMPLOYEE_ID);
+  const employee = getAccount(EMPLOYEE_EXTERNAL_ID);
   const sunday = getDate(today, 1, 'Sun');
   const { items } = await requireSuccess(
     employee.get<Page<Shift>>(`/shifts?available=true&from=${sunday}&to=${sunday}`),

@@ -9,13 +9,13 @@ import { requireSuccess } from '../harness/apiClient';
 import type { SeedContext } from './SeedContext';
 import { getDate } from './seedRoster';
 
-const EMPLOYEE_ID = '1001';
-const WEEKEND_EMPLOYEE_ID = '1011';
+const EMPLOYEE_EXTERNAL_ID = '1001';
+const WEEKEND_EMPLOYEE_EXTERNAL_ID = '1011';
 
 async function seedLeaveRequests({ business, getAccount, today }: SeedContext): Promise<void> {
   const requestLeave = (fields: Partial<LeaveRequestFields>): Promise<LeaveRequest> =>
     requireSuccess(
-      getAccount(EMPLOYEE_ID).post<LeaveRequest>('/leave-requests', {
+      getAccount(EMPLOYEE_EXTERNAL_ID).post<LeaveRequest>('/leave-requests', {
         id: randomUUID(),
         ...fields,
       }),
@@ -52,10 +52,10 @@ async function offerShift(employee: EmployeeAccount, date: string): Promise<Shif
 }
 
 async function seedCoverOffers({ getAccount, today }: SeedContext): Promise<void> {
-  await offerShift(getAccount(WEEKEND_EMPLOYEE_ID), getDate(today, 2, 'Sun'));
-  const shift = await offerShift(getAccount(EMPLOYEE_ID), getDate(today, 3, 'Mon'));
+  await offerShift(getAccount(WEEKEND_EMPLOYEE_EXTERNAL_ID), getDate(today, 2, 'Sun'));
+  const shift = await offerShift(getAccount(EMPLOYEE_EXTERNAL_ID), getDate(today, 3, 'Mon'));
   await requireSuccess(
-    getAccount(WEEKEND_EMPLOYEE_ID).post('/shift-requests', { shiftId: shift.id }),
+    getAccount(WEEKEND_EMPLOYEE_EXTERNAL_ID).post('/shift-requests', { shiftId: shift.id }),
   );
 }
 

@@ -18,7 +18,7 @@ export interface WeeklyPattern {
   location: keyof typeof VENUE_POSITIONS;
 }
 
-export interface StaffMember {
+interface StaffMember {
   employee: PublishedEmployee;
   patterns: WeeklyPattern[];
 }

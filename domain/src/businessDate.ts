@@ -1,11 +1,11 @@
-import { uniq } from 'es-toolkit/array';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { uniq } from 'es-toolkit/array';
 
 /** Inclusive `yyyy-MM-dd` dates. */
 export interface DateRange {

@@ -21,7 +21,7 @@ export function getDefaultBreakPolicy(
   };
 }
 
-export type DefaultBreakExemption = 'break_taken' | 'not_set' | 'below_threshold' | 'too_short';
+type DefaultBreakExemption = 'break_taken' | 'not_set' | 'below_threshold' | 'too_short';
 
 /** Returns why `policy` deducts nothing from `elapsedMinutes` without a break, or null. */
 export function findDurationExemption(

@@ -1,6 +1,6 @@
-import { truncateToMinute } from './duration';
 import { orderBy, sortBy } from 'es-toolkit/array';
 
+import { truncateToMinute } from './duration';
 import type { ExportedWorkPeriod } from './schemas/exportBatch';
 import type { ShiftDetails } from './schemas/shift';
 import type { TimesheetTotals } from './schemas/timesheet';

@@ -1,8 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { countBy, uniq } from 'es-toolkit/array';
 
+import { toBusinessDate } from './businessDate';
+import { formatNotificationDate } from './notificationDate';
 import type { RosterUpdate } from './rosterUpdates';
 import type { LeaveRequest } from './schemas/leaveRequest';
 import type { Notification } from './schemas/notification';
@@ -12,11 +13,10 @@ import type { Interval } from './shiftTimes';
 type NotificationText = Pick<Notification, 'title' | 'body'>;
 type Update = Pick<RosterUpdate, 'before' | 'after' | 'offerOutcome'>;
 
-const DAY_PATTERN = 'EEE d MMMM';
 const UPDATE_KINDS = ['added', 'changed', 'covered', 'cancelled'] as const;
 
 function formatDay(instant: string, timezone: string): string {
-  return format(new TZDate(instant, timezone), DAY_PATTERN);
+  return formatNotificationDate(toBusinessDate(instant, timezone));
 }
 
 function formatTime(instant: string, timezone: string): string {
@@ -105,8 +105,6 @@ export function describeLeaveDecision({
 }: LeaveRequest): NotificationText {
   return {
     title: `${kind === 'leave' ? 'Leave' : 'Unavailable time'} ${status}`,
-    body: uniq([start, end])
-      .map((date) => format(parseISO(date), DAY_PATTERN))
-      .join(' – '),
+    body: uniq([start, end]).map(formatNotificationDate).join(' – '),
   };
 }

@@ -8,7 +8,8 @@ import { type Interval, toInterval } from './shiftTimes';
 
 const MIDNIGHT = '00:00';
 
-function getLeaveInterval(block: LeavePeriod, date: string, timezone: string): Interval {
+/** Returns the part of `date` that `block` covers: all of it for a block without times. */
+export function getLeaveInterval(block: LeavePeriod, date: string, timezone: string): Interval {
   const times = { startTime: block.startTime ?? MIDNIGHT, endTime: block.endTime ?? MIDNIGHT };
   return toInterval({ date, ...times }, timezone);
 }

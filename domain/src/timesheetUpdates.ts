@@ -6,7 +6,7 @@ import type { ClockEvent } from './schemas/clockEvent';
 import type { TimesheetTotals } from './schemas/timesheet';
 import { calculateTimesheet, type TimesheetSources } from './timesheet';
 
-export interface TimesheetUpdate {
+interface TimesheetUpdate {
   date: string;
   totals: TimesheetTotals;
   /** The `auto_break` that the new events caused. `totals` includes it. */

@@ -2,10 +2,10 @@ import { describe, expect, it, vi } from 'vitest';
 
 import {
   getWeekRange,
-  toBusinessDate,
-  toInstantRange,
   listInstants,
+  toBusinessDate,
   toInstant,
+  toInstantRange,
 } from '../src/businessDate';
 
 describe('toBusinessDate', () => {

@@ -1,5 +1,4 @@
-import { createPageSchema } from '@shiftlark/domain/schemas/common';
-import { employeePageQuerySchema } from '@shiftlark/domain/schemas/employeePageQuery';
+import { createPageSchema, employeePageQuerySchema } from '@shiftlark/domain/schemas/common';
 import {
   leaveBalanceSchema,
   leaveBalancesPublishSchema,

@@ -1,5 +1,9 @@
-import { createPageSchema, externalIdSchema, idSchema } from '@shiftlark/domain/schemas/common';
-import { employeePageQuerySchema } from '@shiftlark/domain/schemas/employeePageQuery';
+import {
+  createPageSchema,
+  employeePageQuerySchema,
+  externalIdSchema,
+  idSchema,
+} from '@shiftlark/domain/schemas/common';
 import {
   payRunPublishSchema,
   paySlipSchema,

@@ -4,9 +4,9 @@ import pg from 'pg';
 
 import {
   isDatabaseUnavailable,
+  isDeadlock,
   isUniqueViolation,
   unwrapQueryError,
-  isDeadlock,
 } from '../data/databaseErrors';
 import { ApiError, ConflictError } from '../services/errors';
 

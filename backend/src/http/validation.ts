@@ -1,5 +1,5 @@
-import { isPlainObject } from 'es-toolkit';
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
+import { isPlainObject } from 'es-toolkit';
 import type { FastifySchemaCompiler } from 'fastify';
 import type { z } from 'zod';
 

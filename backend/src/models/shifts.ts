@@ -39,8 +39,12 @@ export const shifts = pgTable(
     isExported: boolean().notNull().default(false),
   },
   (table) => [
-    // The desktop system identifies a shift by externalId alone.
-    uniqueIndex('shifts_external_id_unique').on(table.businessId, table.externalId),
+    // The desktop system identifies a shift by externalId alone. The index is partial because an upsert
+    // that assigns a column of a full unique index blocks foreign key checks on its row, and so
+    // the clock events that name the shift, until the publish commits.
+    uniqueIndex('shifts_external_id_unique')
+      .on(table.businessId, table.externalId)
+      .where(sql`${table.externalId} is not null`),
     index().on(table.employeeId, table.start),
     index().on(table.employeeId, table.end),
     index().on(table.businessId, table.start),

@@ -3,18 +3,8 @@ import { eq } from 'drizzle-orm';
 import { isEqual, pickBy } from 'es-toolkit';
 
 import type { Database } from '../data/database';
-import { businesses } from '../models/businesses';
 import { employees } from '../models/employees';
 import { InvalidInputError } from './errors';
-
-/** Serializes a business's publishes, and the decisions that write the same rows. */
-export async function lockBusiness(transaction: Database, businessId: string): Promise<void> {
-  await transaction
-    .select({ id: businesses.id })
-    .from(businesses)
-    .where(eq(businesses.id, businessId))
-    .for('no key update');
-}
 
 /**
  * Returns the fields of `row` that differ from `lastPublished`. Only those are applied, so a stale
@@ -38,19 +28,23 @@ export async function loadEmployeeIdsByExternalId(
   return new Map(rows.map((row) => [row.externalId, row.id]));
 }
 
-export function findRepeatedExternalIds(
+/** Reports `fieldName` of each row that has the key of an earlier row. The default key is that field. */
+export function findRepeatedRows<FieldName extends string, Row extends Record<FieldName, string>>(
   listName: string,
-  rows: { externalId: string }[],
+  rows: Row[],
+  fieldName: FieldName,
+  getKey: (row: Row) => string = (row) => row[fieldName],
 ): ErrorDetail[] {
   const firstIndexes = new Map<string, number>();
   const details: ErrorDetail[] = [];
-  for (const [index, { externalId }] of rows.entries()) {
-    const firstIndex = firstIndexes.get(externalId);
+  for (const [index, row] of rows.entries()) {
+    const key = getKey(row);
+    const firstIndex = firstIndexes.get(key);
     if (firstIndex === undefined) {
-      firstIndexes.set(externalId, index);
+      firstIndexes.set(key, index);
     } else {
       const message = `repeats ${listName}[${firstIndex}]`;
-      details.push({ path: [listName, index, 'externalId'], message, value: externalId });
+      details.push({ path: [listName, index, fieldName], message, value: row[fieldName] });
     }
   }
   return details;

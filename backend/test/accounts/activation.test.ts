@@ -4,9 +4,9 @@ import { describe, expect } from 'vitest';
 import { issueActivationCode } from '../../../dev/harness/accounts';
 import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { listAuditEntries } from '../support/auditEntries';
-import { it as baseTest, TEST_NOW } from '../support/fixtures';
+import { it as baseIt, TEST_NOW } from '../support/fixtures';
 
-const it = baseTest.extend({
+const it = baseIt.extend({
   activation: async ({ business, employee }, use) =>
     use({
       ...employee.credentials,

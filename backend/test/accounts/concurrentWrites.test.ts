@@ -1,24 +1,8 @@
-import { describe, expect, onTestFinished } from 'vitest';
+import { describe, expect } from 'vitest';
 
 import { issueActivationCode } from '../../../dev/harness/accounts';
 import { it } from '../support/fixtures';
-
-/** Opens a transaction that holds the row lock of `employee`, as a concurrent request would. */
-async function holdEmployeeLock(api, employee) {
-  const client = await api.database.$client.connect();
-  onTestFinished(() => client.release(true));
-  await client.query('begin');
-  await client.query('select from employees where id = $1 for update', [employee.id]);
-  return client;
-}
-
-function waitUntilBlockedBy(client) {
-  const listBlockedQueries = () =>
-    client.query(
-      'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
-    );
-  return expect.poll(listBlockedQueries).toMatchObject({ rowCount: 1 });
-}
+import { holdEmployeeLock, waitUntilBlockedBy } from '../support/rowLocks';
 
 async function commitPasswordReset(client, employee) {
   await client.query("update credentials set password_hash = 'reset' where employee_id = $1", [

@@ -1,4 +1,3 @@
-import { insertClockEvents } from '../../src/services/clock/insertClockEvents';
 import {
   buildClockEvent,
   buildWorkPeriod,
@@ -11,15 +10,15 @@ import { runPayDayExport } from '../../../dev/harness/payDayExport';
 import { runInTransaction } from '../../src/data/database';
 import { clockEvents } from '../../src/models/clockEvents';
 import { exportBatches } from '../../src/models/exportBatches';
-import { lockEmployee } from '../../src/services/accounts/employeeService';
-import { syncClockEvents } from '../support/clockRequests';
+import { insertClockEvents } from '../../src/services/clock/insertClockEvents';
+import { lockEmployee } from '../../src/services/locks';
+import { syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
 import {
   acknowledgeBatch,
   exportRecords,
   PAY_DAY,
   pullBatch,
   requestAddressChange,
-  syncWorkPeriod,
 } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import {

@@ -2,8 +2,8 @@ import { addCalendarDays, listDates } from '@shiftlark/domain/businessDate';
 import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { describe, expect } from 'vitest';
 
+import { syncWorkPeriod } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
-import { syncWorkPeriod } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import {
   buildPublishedShift,

@@ -2,15 +2,9 @@ import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
 import { describe, expect } from 'vitest';
 
 import { saveTimesheets } from '../../src/services/timesheets/timesheetWrites';
-import { listTimesheets } from '../support/clockRequests';
+import { listTimesheets, syncWorkPeriod } from '../support/clockRequests';
 import { postDecision, submitCorrection } from '../support/correctionRequests';
-import {
-  acknowledgeBatch,
-  exportRecords,
-  PAY_DAY,
-  pullBatch,
-  syncWorkPeriod,
-} from '../support/exportRequests';
+import { acknowledgeBatch, exportRecords, PAY_DAY, pullBatch } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { buildPublishedShift, listShifts, publishShifts } from '../support/rosterRequests';
 

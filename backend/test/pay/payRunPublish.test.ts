@@ -65,7 +65,7 @@ describe('publishing a pay run', () => {
     expect(await listStoredNotifications(api, employee, 'payroll_complete')).toMatchObject([
       {
         title: 'Your pay slip is ready',
-        body: 'Pay period ending 28 February',
+        body: 'Pay period ending Sun 28 February',
         target: { kind: 'pay_slip', paySlipId: paySlip.id },
       },
     ]);

@@ -1,6 +1,7 @@
-import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildClockEvent, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { describe, expect } from 'vitest';
 
+import { syncClockEvents } from '../support/clockRequests';
 import { it } from '../support/fixtures';
 import { listStoredNotifications } from '../support/notifications';
 import {
@@ -11,6 +12,7 @@ import {
   publishShifts,
   publishUpcomingShift,
 } from '../support/rosterRequests';
+import { holdEmployeeLock, waitUntilBlockedBy } from '../support/rowLocks';
 
 describe('PUT /connector/shifts', () => {
   it('shows a shift only to its employee', async ({ connector, employee, colleague }) => {
@@ -91,4 +93,30 @@ describe('PUT /connector/shifts', () => {
       expect(await listShifts(employee)).toEqual([]);
     },
   );
+
+  it('does not block a clock event that names a shift which it is changing', async ({
+    api,
+    connector,
+    employee,
+    colleague,
+  }) => {
+    await publishShifts(connector, [
+      buildPublishedShift(employee),
+      buildUpcomingShift(colleague, { externalId: 'S2' }),
+    ]);
+    const [shift] = await listShifts(employee);
+    // The publish writes both shifts, then waits to store the colleague's change.
+    const lockHolder = await holdEmployeeLock(api, colleague);
+    const pendingPublish = publishShifts(connector, [
+      buildPublishedShift(employee, { role: 'Floor' }),
+      buildUpcomingShift(colleague, { externalId: 'S2', role: 'Floor' }),
+    ]);
+    await waitUntilBlockedBy(lockHolder);
+
+    const results = await syncClockEvents(employee, [buildClockEvent({ shiftId: shift.id })]);
+    await lockHolder.query('commit');
+    await pendingPublish;
+
+    expect(results).toMatchObject([{ syncState: 'synced' }]);
+  });
 });

@@ -84,10 +84,12 @@ describe('POST /shift-requests', () => {
 
   it('refuses a shift after the last day of employment', async ({ business, employee }) => {
     const shift = await publishAvailableShift(employee);
-    const leaver = await createTestEmployee(business, { employmentEndDate: '2027-03-10' });
+    const departingEmployee = await createTestEmployee(business, {
+      employmentEndDate: '2027-03-10',
+    });
 
-    expect((await sendRequest(leaver, shift)).body.code).toBe('employment_ended');
-    expect(await listAvailableShifts(leaver)).toEqual([]);
+    expect((await sendRequest(departingEmployee, shift)).body.code).toBe('employment_ended');
+    expect(await listAvailableShifts(departingEmployee)).toEqual([]);
   });
 
   it("answers 404 for another business's shift", async ({ employee, otherBusinessManager }) => {

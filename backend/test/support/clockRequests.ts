@@ -1,4 +1,4 @@
-import { TEST_DATE, TEST_NOW } from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildWorkPeriod, TEST_DATE, TEST_NOW } from '@shiftlark/domain/testing/clockEventBuilders';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
 
@@ -20,4 +20,11 @@ export async function listClockEvents(employee, from = TEST_DATE, to = from) {
 export async function listTimesheets(employee, from = TEST_DATE, to = from) {
   const { items } = await requireSuccess(employee.get(`/timesheets?from=${from}&to=${to}`));
   return items;
+}
+
+/** Syncs a work period, 09:00 to 17:00 unless `overrides` say otherwise, and returns its events. */
+export async function syncWorkPeriod(employee, overrides = {}, deviceSentAt?) {
+  const events = buildWorkPeriod({ start: '09:00', end: '17:00', ...overrides });
+  await syncClockEvents(employee, events, deviceSentAt);
+  return events;
 }

@@ -1,8 +1,7 @@
-import { buildWorkPeriod, TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
+import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { runPayDayExport } from '../../../dev/harness/payDayExport';
-import { syncClockEvents } from './clockRequests';
 
 export const PAY_DAY = { timesheetEndDate: TEST_DATE };
 
@@ -19,13 +18,6 @@ export function acknowledgeBatch(connector, batch) {
 export async function exportRecords(connector, listName, timesheetEndDate = TEST_DATE) {
   const batches = await runPayDayExport(connector, timesheetEndDate);
   return batches.flatMap((batch) => batch[listName]);
-}
-
-/** Syncs a work period, 09:00 to 17:00 unless `overrides` say otherwise, and returns its events. */
-export async function syncWorkPeriod(employee, overrides = {}, deviceSentAt?) {
-  const events = buildWorkPeriod({ start: '09:00', end: '17:00', ...overrides });
-  await syncClockEvents(employee, events, deviceSentAt);
-  return events;
 }
 
 export function requestAddressChange(employee, address = '2 New St') {

@@ -92,7 +92,7 @@ describe('POST /timesheet-corrections/{id}/decision', () => {
 
     expect(await listStoredNotifications(api, employee, 'request_update')).toMatchObject([
       {
-        body: 'Grace Chen declined your correction for Mon 8 Mar.',
+        body: 'Grace Chen declined your correction for Mon 8 March.',
         target: { kind: 'timesheet', date: '2027-03-08' },
       },
     ]);

@@ -116,7 +116,7 @@ describe('POST /timesheet-corrections', () => {
     await submitCorrection(employee, { id });
 
     expect(await listStoredNotifications(api, manager, 'request_update')).toMatchObject([
-      { body: 'Priya Nair asked to correct Mon 8 Mar.', target: { kind: 'review_list' } },
+      { body: 'Priya Nair asked to correct Mon 8 March.', target: { kind: 'review_list' } },
     ]);
   });
 

@@ -4,7 +4,7 @@ import { describe, expect } from 'vitest';
 
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { listAuditEntries } from '../support/auditEntries';
-import { listTimesheets, syncClockEvents } from '../support/clockRequests';
+import { listTimesheets, syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
 import {
   listReviewItems,
   postDecision,
@@ -15,12 +15,6 @@ import { it } from '../support/fixtures';
 import { buildPublishedShift, listShifts, publishShifts } from '../support/rosterRequests';
 
 const SKEWED_SENT_AT = '2027-03-10T06:00:00Z';
-
-async function syncWorkPeriod(employee, options = {}, deviceSentAt?) {
-  const events = buildWorkPeriod({ start: '09:00', end: '17:00', ...options });
-  await syncClockEvents(employee, events, deviceSentAt);
-  return events;
-}
 
 async function syncRejectedEvent(employee) {
   const events = buildWorkPeriod({ start: '09:00', end: '17:00' }).slice(1);

@@ -1,5 +1,5 @@
 import { idSchema } from '@shiftlark/domain/schemas/common';
-import { detailChangeDecisionSchema } from '@shiftlark/domain/schemas/detailChange';
+import { decisionReasonSchema } from '@shiftlark/domain/schemas/request';
 
 import type { Columns, RowValues } from '../table/columns';
 import { CellError } from '../values/CellError';
@@ -30,7 +30,7 @@ export const REQUEST_COLUMNS = {
     header: 'Reason',
     isOptional: true,
     emptyValue: undefined,
-    schema: detailChangeDecisionSchema.shape.reason,
+    schema: decisionReasonSchema,
   },
 } as const satisfies Columns;
 

@@ -1,4 +1,5 @@
 import { toWallClock } from '@shiftlark/domain/businessDate';
+import { formatFullName } from '@shiftlark/domain/personName';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import { DETAIL_FIELD_NAMES, type DetailFieldName } from '@shiftlark/domain/schemas/detailChange';
 import type {
@@ -39,8 +40,7 @@ export function describeShiftRequest(
   const times = `${formatDate(start.date)} ${start.time} to ${endText}`;
   const description = compact([times, shift.role, shift.location]).join(', ');
   if (!coveredEmployee) return description;
-  const { firstName, lastName, employeeExternalId } = coveredEmployee;
-  return `Cover for ${firstName} ${lastName} (${employeeExternalId}): ${description}`;
+  return `Cover for ${formatFullName(coveredEmployee)} (${coveredEmployee.employeeExternalId}): ${description}`;
 }
 
 export function describeLeaveRequest(request: ExportedLeaveRequest): string {

@@ -74,9 +74,9 @@ export const it = apiTest.extend({
   },
 });
 
-/** For files that refer to employee 1001, whether or not the test uses her account. */
+/** For files that refer to employee 1001, whether or not the test uses the account. */
 export const itWithEmployee = it.extend({
-  priya: [
+  numberedEmployee: [
     async ({ business }, use) => use(await createTestEmployee(business, { externalId: '1001' })),
     { auto: true },
   ],

@@ -29,16 +29,30 @@ export const dateSchema = z.iso
   .date({ abort: true })
   .refine(hasSupportedYear, unsupportedYearError);
 
+export const timeOfDaySchema = z.iso.time({
+  precision: -1,
+  error: 'must be a time as HH:mm',
+  abort: true,
+});
+
 /** Trimmed text that PostgreSQL can store. Callers add their own length limits. */
 export const textSchema = z
   .string()
   .trim()
   .refine((text) => !/[\0\uD800-\uDFFF]/u.test(text), 'must not contain NUL or a lone surrogate');
 
+export function createLimitedTextSchema(maxLength: number): typeof textSchema {
+  return textSchema.max(maxLength, `Use at most ${maxLength} characters`);
+}
+
 export const externalIdSchema = textSchema.min(1).max(200);
 
 export const pageQuerySchema = z.object({ cursor: z.string().max(2000).optional() });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+/** Without `employeeId`, a list holds the caller's own rows. */
+export const employeePageQuerySchema = pageQuerySchema.extend({ employeeId: idSchema.optional() });
+export type EmployeePageQuery = z.infer<typeof employeePageQuerySchema>;
 
 export const dateRangeSchema = z
   .object({ from: dateSchema, to: dateSchema })
@@ -56,10 +70,7 @@ export const dateRangeSchema = z
 export const dateRangeQuerySchema = dateRangeSchema.safeExtend(pageQuerySchema.shape);
 export type DateRangeQuery = z.infer<typeof dateRangeQuerySchema>;
 
-/** Without `employeeId`, a list holds the caller's own rows. */
-export const employeeRangeQuerySchema = dateRangeQuerySchema.safeExtend({
-  employeeId: idSchema.optional(),
-});
+export const employeeRangeQuerySchema = dateRangeSchema.safeExtend(employeePageQuerySchema.shape);
 export type EmployeeRangeQuery = z.infer<typeof employeeRangeQuerySchema>;
 
 export interface Page<Item> {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { addCalendarDays, toBusinessDate } from '../businessDate';
 import { calculateElapsedMinutes, hasOverlap } from '../workPeriod';
 import { MAX_BREAK_MINUTES } from './business';
-import { dateSchema, idSchema, instantSchema, textSchema } from './common';
+import { createLimitedTextSchema, dateSchema, idSchema, instantSchema } from './common';
 
 export const CORRECTION_STATUSES = ['pending', 'approved', 'declined', 'withdrawn'] as const;
 export const MAX_CORRECTED_WORK_PERIOD_COUNT = 10;
@@ -12,10 +12,7 @@ export const MAX_REASON_LENGTH = 500;
 const BREAK_MESSAGE = 'Enter whole minutes, or 0 for no break';
 const REASON_MESSAGE = 'Give a reason';
 
-const reasonSchema = textSchema.max(
-  MAX_REASON_LENGTH,
-  `Use at most ${MAX_REASON_LENGTH} characters`,
-);
+const reasonSchema = createLimitedTextSchema(MAX_REASON_LENGTH);
 
 const correctedWorkPeriodSchema = z.object({
   start: instantSchema,

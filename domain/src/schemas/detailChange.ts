@@ -2,10 +2,9 @@ import type { CountryCode } from 'libphonenumber-js/min';
 import { z } from 'zod';
 
 import { normalizePhoneNumber } from '../phoneNumber';
-import { idSchema, instantSchema, textSchema } from './common';
+import { createLimitedTextSchema, idSchema, instantSchema } from './common';
 import { employeeSchema, MAX_DETAIL_LENGTHS } from './employee';
-
-const MAX_REASON_LENGTH = 500;
+import { decisionReasonSchema } from './request';
 
 /** The fields that an employee may ask to change. */
 const detailFieldsSchema = employeeSchema.pick({
@@ -23,10 +22,6 @@ export const DETAIL_FIELD_NAMES = detailFieldsSchema.keyof().options;
 
 /** The fields as they were typed. An empty string clears a field. */
 export type DetailTexts = Record<DetailFieldName, string>;
-
-function createLimitedTextSchema(maxLength: number): z.ZodString {
-  return textSchema.max(maxLength, `Use at most ${maxLength} characters`);
-}
 
 function convertEmptyToNull(text: string): string | null {
   return text === '' ? null : text;
@@ -82,6 +77,6 @@ export type DetailChange = z.infer<typeof detailChangeSchema>;
 
 export const detailChangeDecisionSchema = z.object({
   status: z.enum(DETAIL_CHANGE_STATUSES).exclude(['pending']),
-  reason: textSchema.max(MAX_REASON_LENGTH).nullish(),
+  reason: decisionReasonSchema,
 });
 export type DetailChangeDecision = z.infer<typeof detailChangeDecisionSchema>;

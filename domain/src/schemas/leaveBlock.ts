@@ -7,8 +7,8 @@ import {
   idSchema,
   MAX_PUBLISH_ROW_COUNT,
   textSchema,
+  timeOfDaySchema,
 } from './common';
-import { timeOfDaySchema } from './shift';
 
 export const LEAVE_BLOCK_KINDS = ['leave', 'unavailable'] as const;
 export const MAX_LEAVE_TYPE_LENGTH = 200;

@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
 import { addCalendarDays, countDays } from '../businessDate';
-import { dateSchema, idSchema } from './common';
-import { detailChangeDecisionSchema } from './detailChange';
+import { createLimitedTextSchema, dateSchema, idSchema, timeOfDaySchema } from './common';
 import { leaveBlockSchema, type LeavePeriod, MAX_LEAVE_TYPE_LENGTH } from './leaveBlock';
-import { createLimitedTextSchema } from './limitedText';
-import { requestDecisionSchema, requestSchema } from './request';
-import { timeOfDaySchema } from './shift';
+import { decisionReasonSchema, requestDecisionSchema, requestSchema } from './request';
 
 const MAX_LEAVE_DAY_COUNT = 366;
 const MAX_BACKDATED_DAY_COUNT = 90;
@@ -93,7 +90,6 @@ export function createLeaveRequestFormSchema(
 }
 
 export const leaveRequestDecisionSchema = requestDecisionSchema.extend({
-  // The connector reads the reason for every kind of request from one column.
-  reason: detailChangeDecisionSchema.shape.reason,
+  reason: decisionReasonSchema,
 });
 export type LeaveRequestDecision = z.infer<typeof leaveRequestDecisionSchema>;

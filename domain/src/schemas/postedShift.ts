@@ -1,15 +1,19 @@
 import { z } from 'zod';
 
 import { toInterval } from '../shiftTimes';
-import { dateSchema, idSchema, instantSchema } from './common';
-import { createLimitedTextSchema } from './limitedText';
+import {
+  createLimitedTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  timeOfDaySchema,
+} from './common';
 import {
   checkEndIsAfterStart,
   MAX_SHIFT_LABEL_LENGTH,
   MAX_SHIFT_NOTES_LENGTH,
   type ShiftDetails,
   shiftSchema,
-  timeOfDaySchema,
 } from './shift';
 import { shiftRequestSchema } from './shiftRequest';
 

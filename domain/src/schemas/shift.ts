@@ -14,12 +14,6 @@ export const SHIFT_STATUSES = ['rostered', 'available', 'requested', 'cancelled'
 export const MAX_SHIFT_LABEL_LENGTH = 200;
 export const MAX_SHIFT_NOTES_LENGTH = 2000;
 
-export const timeOfDaySchema = z.iso.time({
-  precision: -1,
-  error: 'must be a time as HH:mm',
-  abort: true,
-});
-
 export const shiftDetailsSchema = z.object({
   start: instantSchema,
   end: instantSchema,

@@ -42,7 +42,7 @@ export function buildClockEvent(overrides: Partial<ClockEvent> = {}): ClockEvent
   };
 }
 
-export interface WorkPeriodOptions extends Partial<ClockEvent> {
+interface WorkPeriodOptions extends Partial<ClockEvent> {
   start: string;
   /** Omit for an open work period. */
   end?: string;

@@ -382,7 +382,7 @@ CREATE UNIQUE INDEX "shift_requests_pending_unique" ON "shift_requests" USING bt
 CREATE INDEX "shift_requests_shift_id_index" ON "shift_requests" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "shift_requests_employee_id_created_at_index" ON "shift_requests" USING btree ("employee_id","created_at");--> statement-breakpoint
 CREATE INDEX "shift_requests_unexported_index" ON "shift_requests" USING btree ("employee_id") WHERE not "shift_requests"."is_exported";--> statement-breakpoint
-CREATE UNIQUE INDEX "shifts_external_id_unique" ON "shifts" USING btree ("business_id","external_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "shifts_external_id_unique" ON "shifts" USING btree ("business_id","external_id") WHERE "shifts"."external_id" is not null;--> statement-breakpoint
 CREATE INDEX "shifts_employee_id_start_index" ON "shifts" USING btree ("employee_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_employee_id_end_index" ON "shifts" USING btree ("employee_id","end");--> statement-breakpoint
 CREATE INDEX "shifts_business_id_start_index" ON "shifts" USING btree ("business_id","start");--> statement-breakpoint

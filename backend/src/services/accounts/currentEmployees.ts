@@ -4,7 +4,7 @@ import { and, eq, gte, isNull, or, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
-import type { BusinessContext } from '../context';
+import type { BusinessContext, EmployeeContext } from '../context';
 
 /** Matches the business's employees whose employment has not ended. */
 export function isCurrentEmployee({ business, now }: BusinessContext): SQL | undefined {
@@ -25,4 +25,13 @@ export async function listCurrentEmployeeIds(
     .from(employees)
     .where(and(isCurrentEmployee(context), role && eq(employees.role, role)));
   return rows.map((row) => row.id);
+}
+
+/** Lists the current managers, except the caller. */
+export async function listOtherManagerIds(
+  database: Database,
+  context: EmployeeContext,
+): Promise<string[]> {
+  const managerIds = await listCurrentEmployeeIds(database, context, 'manager');
+  return managerIds.filter((managerId) => managerId !== context.employee.id);
 }

@@ -13,16 +13,11 @@ import { eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 
 import { buildUpsertAssignments, selectJsonRows } from '../../data/bulkQueries';
-import { runInTransaction } from '../../data/database';
 import { type EmployeeRow, employees } from '../../models/employees';
 import type { BusinessContext } from '../context';
-import {
-  findRepeatedExternalIds,
-  lockBusiness,
-  pickChangedFields,
-  refuseInvalidRows,
-} from '../publishing';
-import { countOutcomes, type PublishOutcome } from '../roster/publishCounts';
+import { runWithBusinessLock } from '../locks';
+import { countOutcomes, type PublishOutcome } from '../publishCounts';
+import { findRepeatedRows, pickChangedFields, refuseInvalidRows } from '../publishing';
 import { revokeActivationCodes } from './activationService';
 import { revokeSessions } from './sessionService';
 
@@ -86,7 +81,7 @@ function applyPublishedRow(
   return { ...storedRow, ...changedFields, lastPublished: { ...storedRow.lastPublished, ...row } };
 }
 
-function getOutcome(newRow: EmployeeRow, storedRow: EmployeeRow | undefined): PublishOutcome {
+function determineOutcome(newRow: EmployeeRow, storedRow: EmployeeRow | undefined): PublishOutcome {
   if (!storedRow) return 'added';
   return isEqual({ ...newRow, lastPublished: storedRow.lastPublished }, storedRow)
     ? 'unchanged'
@@ -104,7 +99,7 @@ function planPublish(
   for (const row of rows) {
     const storedRow = storedRowsByExternalId.get(row.externalId);
     const newRow = applyPublishedRow(businessId, row, storedRow);
-    plan.outcomes.push(getOutcome(newRow, storedRow));
+    plan.outcomes.push(determineOutcome(newRow, storedRow));
     if (!isEqual(newRow, storedRow)) plan.rowsToSave.push(newRow);
     if (storedRow && newRow.role !== storedRow.role) plan.roleChangeIds.push(storedRow.id);
   }
@@ -112,14 +107,17 @@ function planPublish(
 }
 
 export async function publishEmployees(
-  { database, business }: BusinessContext,
+  context: BusinessContext,
   input: EmployeesPublish & PublishQuery,
 ): Promise<PublishCounts> {
+  const { business } = context;
   const { normalizedRows, phoneErrors } = normalizePhoneNumbers(input.employees, business);
-  refuseInvalidRows([...findRepeatedExternalIds('employees', input.employees), ...phoneErrors]);
+  refuseInvalidRows([
+    ...findRepeatedRows('employees', input.employees, 'externalId'),
+    ...phoneErrors,
+  ]);
 
-  return runInTransaction(database, async (transaction) => {
-    await lockBusiness(transaction, business.id);
+  return runWithBusinessLock(context, async (transaction) => {
     const storedRows = await transaction
       .select()
       .from(employees)

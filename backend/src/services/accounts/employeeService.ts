@@ -1,9 +1,8 @@
 import { externalIdSchema, type Page, type PageQuery } from '@shiftlark/domain/schemas/common';
 import type { Employee, Profile } from '@shiftlark/domain/schemas/employee';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { type Database, definePreparedQuery } from '../../data/database';
 import { employees } from '../../models/employees';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
@@ -13,20 +12,6 @@ const employeeKeyset = defineKeyset({
   columns: { externalId: employees.externalId },
   schema: z.object({ externalId: externalIdSchema }),
 });
-
-const selectEmployeeForUpdate = definePreparedQuery((database) =>
-  database
-    .select({ id: employees.id })
-    .from(employees)
-    .where(eq(employees.id, sql.placeholder('employeeId')))
-    .for('no key update')
-    .prepare('select_employee_for_update'),
-);
-
-/** Serializes the transactions that write one employee's clock events, timesheets and messages. */
-export async function lockEmployee(transaction: Database, employeeId: string): Promise<void> {
-  await selectEmployeeForUpdate(transaction).execute({ employeeId });
-}
 
 export function getProfile({ employee, business }: EmployeeContext): Profile {
   return { ...employee, authSubject: employee.id, business };

@@ -6,9 +6,9 @@ import { type Database, runInTransaction } from '../../data/database';
 import { credentials } from '../../models/credentials';
 import type { EmployeeContext, RequestContext } from '../context';
 import { InvalidCredentialsError, InvalidInputError } from '../errors';
+import { lockEmployee } from '../locks';
 import { type CredentialRow, identifyAccount } from './accountLookup';
 import { verifyWithThrottle } from './credentialThrottle';
-import { lockEmployee } from './employeeService';
 import { createSession, revokeSessions } from './sessionService';
 
 export function hashPassword(password: string): Promise<string> {

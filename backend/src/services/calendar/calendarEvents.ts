@@ -1,12 +1,10 @@
 import { addCalendarDays, type DateRange, listDates } from '@shiftlark/domain/businessDate';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift, ShiftDetails } from '@shiftlark/domain/schemas/shift';
-import { toInterval } from '@shiftlark/domain/shiftTimes';
+import { getLeaveInterval } from '@shiftlark/domain/shiftClashes';
 import { type ICalEventData, ICalEventStatus } from 'ical-generator';
 
 export type CalendarShift = ShiftDetails & Pick<Shift, 'id' | 'status' | 'changedAt'>;
-
-const MIDNIGHT = '00:00';
 
 /** The shift's id is the UID, so a calendar moves a changed shift instead of adding another. */
 export function buildShiftEvent(shift: CalendarShift, businessName: string): ICalEventData {
@@ -44,13 +42,12 @@ export function buildLeaveEvents(
     return [{ id: block.id, summary, allDay: true, start: new Date(block.start), end }];
   }
 
-  const times = { startTime: block.startTime ?? MIDNIGHT, endTime: block.endTime ?? MIDNIGHT };
   const dates = listDates({
     from: block.start > range.from ? block.start : range.from,
     to: block.end < range.to ? block.end : range.to,
   });
   return dates.map((date) => {
-    const { start, end } = toInterval({ date, ...times }, timezone);
+    const { start, end } = getLeaveInterval(block, date, timezone);
     return { id: `${block.id}-${date}`, summary, start: new Date(start), end: new Date(end) };
   });
 }

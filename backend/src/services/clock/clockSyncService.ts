@@ -1,4 +1,3 @@
-import { insertClockEvents } from './insertClockEvents';
 import { randomUUID } from 'node:crypto';
 
 import { evaluateBatch } from '@shiftlark/domain/batchEvaluation';
@@ -15,11 +14,12 @@ import { findWorkSite } from '@shiftlark/domain/workSite';
 import { compact, differenceBy, uniqBy } from 'es-toolkit';
 
 import { type Database, runInTransaction } from '../../data/database';
-import { lockEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
+import { lockEmployee } from '../locks';
 import { loadTimesheetSources } from '../timesheets/timesheetSources';
 import { saveTimesheets } from '../timesheets/timesheetWrites';
 import { loadSyncState, type SyncState } from './clockSyncState';
+import { insertClockEvents } from './insertClockEvents';
 
 /** Returns the dates that `events` span if a correction can affect one of them, and otherwise null. */
 function findCorrectableRange(

@@ -1,14 +1,14 @@
 import type { DetailChange, DetailChangeDecision } from '@shiftlark/domain/schemas/detailChange';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 
-import { type Database, runInTransaction } from '../../data/database';
+import type { Database } from '../../data/database';
 import { detailChanges } from '../../models/detailChanges';
 import { employees } from '../../models/employees';
 import { writeAuditEntry } from '../auditLog';
 import type { BusinessContext } from '../context';
 import { ConflictError, NotFoundError } from '../errors';
+import { runWithBusinessLock } from '../locks';
 import { createNotifications } from '../notifications/createNotifications';
-import { lockBusiness } from '../publishing';
 
 const NOTIFICATION_TEXTS = {
   accepted: {
@@ -31,7 +31,7 @@ async function getDetailChange(
     .from(detailChanges)
     .innerJoin(employees, eq(employees.id, detailChanges.employeeId))
     .where(and(eq(detailChanges.id, id), eq(employees.businessId, businessId)));
-  if (!detailChange) throw new NotFoundError('DetailChange', id);
+  if (!detailChange) throw new NotFoundError('Detail change', id);
   return detailChange;
 }
 
@@ -44,15 +44,14 @@ export function decideDetailChange(
   id: string,
   { status, reason }: DetailChangeDecision,
 ): Promise<DetailChange> {
-  const { database, business, now } = context;
-  return runInTransaction(database, async (transaction) => {
-    await lockBusiness(transaction, business.id);
+  const { business, now } = context;
+  return runWithBusinessLock(context, async (transaction) => {
     const detailChange = await getDetailChange(transaction, business.id, id);
     if (detailChange.status === status) return detailChange;
     if (detailChange.status !== 'pending')
       throw new ConflictError(
         'already_decided',
-        `DetailChange ${id} is already ${detailChange.status}`,
+        `Detail change ${id} is already ${detailChange.status}`,
       );
     const { employeeId, fields } = detailChange;
 

@@ -1,4 +1,3 @@
-import { listErrorDetails } from '../errorDetails';
 import { findDetailDifference } from '@shiftlark/domain/detailDifference';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
@@ -14,6 +13,7 @@ import { z } from 'zod';
 
 import { detailChanges } from '../../models/detailChanges';
 import type { EmployeeContext } from '../context';
+import { listErrorDetails } from '../errorDetails';
 import { ConflictError, InvalidInputError } from '../errors';
 import { defineKeyset } from '../pagination';
 

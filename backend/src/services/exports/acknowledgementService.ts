@@ -2,14 +2,13 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import { isAnyOf } from '../../data/bulkQueries';
-import { type Database, runInTransaction } from '../../data/database';
-import { employees } from '../../models/employees';
+import type { Database } from '../../data/database';
 import { exportBatches } from '../../models/exportBatches';
 import { timesheetRevisions } from '../../models/timesheetRevisions';
 import { timesheets } from '../../models/timesheets';
 import type { BusinessContext } from '../context';
 import { NotFoundError } from '../errors';
-import { lockBusiness } from '../publishing';
+import { lockEmployees, runWithBusinessLock } from '../locks';
 
 /** A locked employee's clock events wait, so each transaction is kept short. */
 const EMPLOYEES_PER_TRANSACTION = 100;
@@ -28,13 +27,8 @@ async function markUnchangedTimesheets(
   batchId: string,
   employeeIds: string[],
 ): Promise<void> {
-  // The lock of `lockEmployee`, which every write of a timesheet holds.
-  await transaction
-    .select({ id: employees.id })
-    .from(employees)
-    .where(isAnyOf(employees.id, employeeIds))
-    .orderBy(employees.id)
-    .for('no key update');
+  // Every write of a timesheet holds this lock.
+  await lockEmployees(transaction, employeeIds);
   await transaction
     .update(timesheets)
     .set({ status: 'exported' })
@@ -56,10 +50,8 @@ async function markUnchangedTimesheets(
 }
 
 /** The batch is marked last, so a call that is interrupted is completed by its retry. */
-export async function acknowledgeBatch(
-  { database, business, now }: BusinessContext,
-  batchId: string,
-): Promise<void> {
+export async function acknowledgeBatch(context: BusinessContext, batchId: string): Promise<void> {
+  const { database, business, now } = context;
   const isBatch = and(eq(exportBatches.id, batchId), eq(exportBatches.businessId, business.id));
   const [batch] = await database
     .select({ acknowledgedAt: exportBatches.acknowledgedAt })
@@ -70,10 +62,9 @@ export async function acknowledgeBatch(
 
   const batchEmployeeIds = await listBatchEmployeeIds(database, batchId);
   for (const employeeIds of chunk(batchEmployeeIds, EMPLOYEES_PER_TRANSACTION)) {
-    await runInTransaction(database, async (transaction) => {
-      await lockBusiness(transaction, business.id);
-      await markUnchangedTimesheets(transaction, batchId, employeeIds);
-    });
+    await runWithBusinessLock(context, (transaction) =>
+      markUnchangedTimesheets(transaction, batchId, employeeIds),
+    );
   }
   await database
     .update(exportBatches)

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { ExportBatch, ExportOptions } from '@shiftlark/domain/schemas/exportBatch';
 import { and, eq, isNull } from 'drizzle-orm';
 
-import { type Database, runInTransaction } from '../../data/database';
+import type { Database } from '../../data/database';
 import { exportBatches } from '../../models/exportBatches';
 import type { BusinessContext } from '../context';
-import { lockBusiness } from '../publishing';
+import { runWithBusinessLock } from '../locks';
 import { claimClockEvents } from './clockEventExport';
 import { MAX_BATCH_RECORD_COUNT } from './employeeRecords';
 import { claimPostedShifts } from './postedShiftExport';
@@ -55,9 +55,8 @@ export function getOrCreateBatch(
   context: BusinessContext,
   options: ExportOptions,
 ): Promise<ExportBatch | null> {
-  const { database, business } = context;
-  return runInTransaction(database, async (transaction) => {
-    await lockBusiness(transaction, business.id);
+  const { business } = context;
+  return runWithBusinessLock(context, async (transaction) => {
     const [unacknowledgedBatch] = await transaction
       .select({ content: exportBatches.content })
       .from(exportBatches)

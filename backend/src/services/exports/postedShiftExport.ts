@@ -7,7 +7,7 @@ import { employees } from '../../models/employees';
 import { isUnexportedPostedShift, shifts } from '../../models/shifts';
 import { MAX_BATCH_RECORD_COUNT } from './employeeRecords';
 
-/** The transaction must hold the lock of `lockBusiness`, as every write of a shift does. */
+/** The transaction must hold the business's lock, as every write of a shift does. */
 export async function claimPostedShifts(
   transaction: Database,
   businessId: string,

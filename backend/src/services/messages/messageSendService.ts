@@ -9,10 +9,11 @@ import { and, eq } from 'drizzle-orm';
 import { type Database, runInTransaction } from '../../data/database';
 import { type MessageRow, messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
-import { listCurrentEmployeeIds } from '../accounts/currentEmployees';
-import { getAccessibleEmployee, lockEmployee } from '../accounts/employeeService';
+import { listOtherManagerIds } from '../accounts/currentEmployees';
+import { getAccessibleEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
+import { lockEmployee } from '../locks';
 import { createNotifications } from '../notifications/createNotifications';
 import { nextThreadRevision } from './messageQueries';
 
@@ -23,8 +24,7 @@ async function listRecipientIds(
   threadEmployeeId: string,
 ): Promise<string[]> {
   if (threadEmployeeId !== context.employee.id) return [threadEmployeeId];
-  const managerIds = await listCurrentEmployeeIds(database, context, 'manager');
-  return managerIds.filter((managerId) => managerId !== context.employee.id);
+  return listOtherManagerIds(database, context);
 }
 
 export async function countOwnThreadRecipients(

@@ -5,9 +5,10 @@ import { and, eq, lte } from 'drizzle-orm';
 import { runInTransaction } from '../../data/database';
 import { messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
-import { getAccessibleEmployee, lockEmployee } from '../accounts/employeeService';
+import { getAccessibleEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
+import { lockEmployee } from '../locks';
 import { defineKeyset } from '../pagination';
 import {
   isUnreadByCaller,

@@ -1,6 +1,5 @@
 import { isSameDecimal } from '@shiftlark/domain/decimal';
-import type { Page } from '@shiftlark/domain/schemas/common';
-import type { EmployeePageQuery } from '@shiftlark/domain/schemas/employeePageQuery';
+import type { EmployeePageQuery, Page } from '@shiftlark/domain/schemas/common';
 import {
   type LeaveBalance,
   leaveBalanceSchema,
@@ -10,13 +9,13 @@ import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publ
 import { and, eq } from 'drizzle-orm';
 
 import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
-import { type Database, runInTransaction } from '../../data/database';
+import type { Database } from '../../data/database';
 import { type LeaveBalanceRow, leaveBalances } from '../../models/leaveBalances';
 import { getAccessibleEmployee } from '../accounts/employeeService';
 import type { BusinessContext, EmployeeContext } from '../context';
+import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
-import { lockBusiness } from '../publishing';
-import { countOutcomes, type PublishOutcome } from '../roster/publishCounts';
+import { countOutcomes, type PublishOutcome } from '../publishCounts';
 import { resolveEmployeeIds } from './employeeRows';
 
 const leaveBalanceKeyset = defineKeyset({
@@ -63,11 +62,11 @@ function determineOutcome(
 }
 
 export function publishLeaveBalances(
-  { database, business }: BusinessContext,
+  context: BusinessContext,
   input: LeaveBalancesPublish & PublishQuery,
 ): Promise<PublishCounts> {
-  return runInTransaction(database, async (transaction) => {
-    await lockBusiness(transaction, business.id);
+  const { business } = context;
+  return runWithBusinessLock(context, async (transaction) => {
     const balances = await resolveEmployeeIds(transaction, business.id, {
       listName: 'leaveBalances',
       rows: input.leaveBalances,

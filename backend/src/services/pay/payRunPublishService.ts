@@ -1,21 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { formatNotificationDate } from '@shiftlark/domain/notificationDate';
 import { isSamePaySlipContent } from '@shiftlark/domain/paySlipComparison';
 import type { PayRunPublish } from '@shiftlark/domain/schemas/paySlip';
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { and, eq } from 'drizzle-orm';
 
 import { buildUpsertAssignments, selectJsonRows } from '../../data/bulkQueries';
-import { type Database, runInTransaction } from '../../data/database';
+import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
 import { type PaySlipRow, paySlips } from '../../models/paySlips';
 import type { BusinessContext } from '../context';
+import { runWithBusinessLock } from '../locks';
 import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
-import { lockBusiness } from '../publishing';
-import { countOutcomes, type PublishOutcome } from '../roster/publishCounts';
+import { countOutcomes, type PublishOutcome } from '../publishCounts';
 import { resolveEmployeeIds } from './employeeRows';
 
 /** An older pay run may have been paid into an account that the employee has since replaced. */
@@ -120,7 +119,7 @@ function buildNotification(row: PaySlipRow): NotificationDraft {
     refId: row.id,
     target: { kind: 'pay_slip', paySlipId: row.id },
     title: row.amendedAt ? 'Your pay slip was amended' : 'Your pay slip is ready',
-    body: `Pay period ending ${format(parseISO(row.periodEnd), 'd MMMM')}`,
+    body: `Pay period ending ${formatNotificationDate(row.periodEnd)}`,
   };
 }
 
@@ -129,8 +128,7 @@ export function publishPayRun(
   context: BusinessContext,
   { dryRun, ...payRun }: PayRun & PublishQuery,
 ): Promise<PublishCounts> {
-  return runInTransaction(context.database, async (transaction) => {
-    await lockBusiness(transaction, context.business.id);
+  return runWithBusinessLock(context, async (transaction) => {
     const changes = await planChanges(transaction, context, payRun);
 
     if (!dryRun) {

@@ -1,5 +1,4 @@
-import type { Page } from '@shiftlark/domain/schemas/common';
-import type { EmployeePageQuery } from '@shiftlark/domain/schemas/employeePageQuery';
+import type { EmployeePageQuery, Page } from '@shiftlark/domain/schemas/common';
 import { type PaySlip, paySlipSchema } from '@shiftlark/domain/schemas/paySlip';
 import { and, eq, not } from 'drizzle-orm';
 

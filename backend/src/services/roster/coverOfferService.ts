@@ -6,9 +6,9 @@ import type { Database } from '../../data/database';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
+import { runWithBusinessLock } from '../locks';
 import { createNotifications } from '../notifications/createNotifications';
 import { buildUncoveredShiftDraft } from './rosterNotifications';
-import { runInRosterTransaction } from './rosterTransaction';
 import { loadShift } from './shiftAssignment';
 import { getShift } from './shiftService';
 import { saveShiftTransitions } from './shiftTransitions';
@@ -28,7 +28,7 @@ export async function setCoverOffer(
 ): Promise<Shift> {
   // Answers 404 unless the shift is or was on the caller's roster.
   await getShift(context, shiftId);
-  await runInRosterTransaction(context, async (transaction) => {
+  await runWithBusinessLock(context, async (transaction) => {
     const shift = await loadShift(transaction, context, shiftId);
     if (shift.employeeId !== context.employee.id || shift.status !== 'rostered')
       throw new ConflictError('shift_not_rostered', `Shift ${shiftId} is cancelled or reassigned`);
@@ -66,7 +66,7 @@ export async function lapseStartedOffers(context: BusinessContext): Promise<void
   // Nearly every call ends here, without the business's lock.
   if ((await loadStartedOffers(database, context)).length === 0) return;
 
-  await runInRosterTransaction(context, async (transaction) => {
+  await runWithBusinessLock(context, async (transaction) => {
     const startedShifts = await loadStartedOffers(transaction, context);
     const transitions = startedShifts.map((shift) => buildOfferTransition(shift, false));
     await saveShiftTransitions(transaction, context, transitions);

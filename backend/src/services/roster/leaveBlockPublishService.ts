@@ -7,24 +7,24 @@ import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulk
 import type { Database } from '../../data/database';
 import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
 import type { BusinessContext } from '../context';
+import { runWithBusinessLock } from '../locks';
+import { countOutcomes } from '../publishCounts';
 import {
-  findRepeatedExternalIds,
+  findRepeatedRows,
   findUnknownEmployees,
   loadEmployeeIdsByExternalId,
   refuseInvalidRows,
 } from '../publishing';
 import { approveGrantedRequests } from './leaveDecisionService';
 import { matchApprovedBlocks } from './leaveTakeover';
-import { countOutcomes } from './publishCounts';
 import {
   applyPublishedBlock,
-  buildCancellation,
+  buildBlockCancellation,
+  determineBlockOutcome,
   findUnpairedTimes,
-  getBlockOutcome,
   type LeaveBlockTransition,
   listChangedBlocks,
 } from './publishedLeaveBlocks';
-import { runInRosterTransaction } from './rosterTransaction';
 
 const UPDATED_COLUMNS = [
   'externalId',
@@ -81,10 +81,10 @@ export function publishLeaveBlocks(
   input: LeaveBlocksPublish & PublishQuery,
 ): Promise<PublishCounts> {
   const businessId = context.business.id;
-  return runInRosterTransaction(context, async (transaction) => {
+  return runWithBusinessLock(context, async (transaction) => {
     const employeeIds = await loadEmployeeIdsByExternalId(transaction, businessId);
     refuseInvalidRows([
-      ...findRepeatedExternalIds('leaveBlocks', input.leaveBlocks),
+      ...findRepeatedRows('leaveBlocks', input.leaveBlocks, 'externalId'),
       ...findUnknownEmployees('leaveBlocks', input.leaveBlocks, employeeIds),
     ]);
 
@@ -111,14 +111,14 @@ export function publishLeaveBlocks(
     refuseInvalidRows(findUnpairedTimes(listedTransitions));
 
     const unlistedBlocks = differenceBy(storedBlocks, input.leaveBlocks, (row) => row.externalId);
-    const transitions = [...listedTransitions, ...unlistedBlocks.map(buildCancellation)];
+    const transitions = [...listedTransitions, ...unlistedBlocks.map(buildBlockCancellation)];
     if (!input.dryRun) {
       await saveTransitions(transaction, [
         ...transitions,
-        ...replacedBlocks.map(buildCancellation),
+        ...replacedBlocks.map(buildBlockCancellation),
       ]);
       await approveGrantedRequests(transaction, context, listChangedBlocks(listedTransitions));
     }
-    return countOutcomes(transitions.map(getBlockOutcome));
+    return countOutcomes(transitions.map(determineBlockOutcome));
   });
 }

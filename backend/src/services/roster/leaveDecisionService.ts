@@ -12,11 +12,11 @@ import { leaveRequests } from '../../models/leaveRequests';
 import { writeAuditEntry } from '../auditLog';
 import type { BusinessContext } from '../context';
 import { NotFoundError } from '../errors';
+import { runWithBusinessLock } from '../locks';
 import { createNotifications } from '../notifications/createNotifications';
 import { isRequestGrantedBy } from './leaveMatching';
 import { loadPendingLeaveRequests } from './leaveRequestService';
 import { assertRequestPending } from './requestStatus';
-import { runInRosterTransaction } from './rosterTransaction';
 
 async function saveDecision(
   transaction: Database,
@@ -78,7 +78,7 @@ export function decideLeaveRequest(
   decision: LeaveRequestDecision,
 ): Promise<LeaveRequest> {
   const businessId = context.business.id;
-  return runInRosterTransaction(context, async (transaction) => {
+  return runWithBusinessLock(context, async (transaction) => {
     const [request] = await transaction
       .select(getTableColumns(leaveRequests))
       .from(leaveRequests)

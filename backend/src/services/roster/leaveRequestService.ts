@@ -16,9 +16,9 @@ import type { Database } from '../../data/database';
 import { leaveRequests } from '../../models/leaveRequests';
 import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError, NotFoundError } from '../errors';
+import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
 import { assertRequestPending } from './requestStatus';
-import { runInRosterTransaction } from './rosterTransaction';
 
 const requestKeyset = defineKeyset({
   columns: { start: leaveRequests.start, id: leaveRequests.id },
@@ -87,7 +87,7 @@ export function requestLeave(
   input: NewLeaveRequest,
 ): Promise<LeaveRequest> {
   const fields = { ...input, employeeId: context.employee.id };
-  return runInRosterTransaction(context, async (transaction) => {
+  return runWithBusinessLock(context, async (transaction) => {
     const [storedRequest] = await transaction
       .select()
       .from(leaveRequests)
@@ -118,7 +118,7 @@ export function withdrawLeaveRequest(
     eq(leaveRequests.id, requestId),
     eq(leaveRequests.employeeId, context.employee.id),
   );
-  return runInRosterTransaction(context, async (transaction) => {
+  return runWithBusinessLock(context, async (transaction) => {
     const [request] = await transaction.select().from(leaveRequests).where(isOwnRequest);
     if (!request) throw new NotFoundError('Leave request', requestId);
     if (request.status === 'withdrawn') return request;

@@ -17,10 +17,10 @@ import { type ShiftRow, shifts } from '../../models/shifts';
 import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError } from '../errors';
-import { runInRosterTransaction } from './rosterTransaction';
+import { runWithBusinessLock } from '../locks';
 import { loadShift } from './shiftAssignment';
-import { shiftKeyset } from './shiftService';
-import { buildCancellation, saveShiftTransitions } from './shiftTransitions';
+import { shiftKeyset } from './shiftQueries';
+import { buildShiftCancellation, saveShiftTransitions } from './shiftTransitions';
 
 /** Drops the approvals that a later cover has superseded. */
 function selectCurrentRequests(
@@ -99,7 +99,7 @@ export function postShift(context: EmployeeContext, input: NewPostedShift): Prom
     lastPublished: null,
     isExported: false,
   };
-  return runInRosterTransaction(context, async (transaction) => {
+  return runWithBusinessLock(context, async (transaction) => {
     const [storedShift] = await transaction.select().from(shifts).where(eq(shifts.id, shift.id));
     if (storedShift && isRepeatedPost(storedShift, shift)) return storedShift;
     if (storedShift)
@@ -117,13 +117,13 @@ export function postShift(context: EmployeeContext, input: NewPostedShift): Prom
 
 /** Cancels a posted shift, filled or not. A repeat changes nothing. */
 export function cancelPostedShift(context: EmployeeContext, shiftId: string): Promise<Shift> {
-  return runInRosterTransaction(context, async (transaction) => {
+  return runWithBusinessLock(context, async (transaction) => {
     const shift = await loadShift(transaction, context, shiftId);
     if (shift.externalId !== null)
       throw new ConflictError('wrong_decider', `Shift ${shiftId} belongs to the desktop system`);
     if (shift.status === 'cancelled') return shift;
 
-    const cancellation = buildCancellation(shift, context.now);
+    const cancellation = buildShiftCancellation(shift, context.now);
     await saveShiftTransitions(transaction, context, [cancellation]);
     await writeAuditEntry(transaction, context, {
       action: 'posted_shift.cancelled',

@@ -5,7 +5,7 @@ import type { PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import { invariant, isEqual, omit } from 'es-toolkit';
 
 import type { LeaveBlockRow } from '../../models/leaveBlocks';
-import type { PublishOutcome } from './publishCounts';
+import type { PublishOutcome } from '../publishCounts';
 
 export interface LeaveBlockTransition {
   before: LeaveBlockRow | undefined;
@@ -53,19 +53,19 @@ export function findUnpairedTimes(transitions: LeaveBlockTransition[]): ErrorDet
   });
 }
 
-export function getBlockOutcome({ before, after }: LeaveBlockTransition): PublishOutcome {
+export function determineBlockOutcome({ before, after }: LeaveBlockTransition): PublishOutcome {
   if (!before) return 'added';
   if (after.isCancelled && !before.isCancelled) return 'cancelled';
   const isUnchanged = isEqual(omit(before, ['lastPublished']), omit(after, ['lastPublished']));
   return isUnchanged ? 'unchanged' : 'changed';
 }
 
-export function buildCancellation(block: LeaveBlockRow): LeaveBlockTransition {
+export function buildBlockCancellation(block: LeaveBlockRow): LeaveBlockTransition {
   return { before: block, after: { ...block, isCancelled: true } };
 }
 
 export function listChangedBlocks(transitions: LeaveBlockTransition[]): LeaveBlockRow[] {
   return transitions
-    .filter((transition) => getBlockOutcome(transition) !== 'unchanged')
+    .filter((transition) => determineBlockOutcome(transition) !== 'unchanged')
     .map(({ after }) => after);
 }

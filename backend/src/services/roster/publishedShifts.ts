@@ -6,8 +6,8 @@ import { isEqual } from 'es-toolkit';
 
 import type { ShiftRow } from '../../models/shifts';
 import type { BusinessContext } from '../context';
+import type { PublishOutcome } from '../publishCounts';
 import { pickChangedFields } from '../publishing';
-import type { PublishOutcome } from './publishCounts';
 
 function isShiftChanged(before: ShiftRow, after: ShiftRow): boolean {
   return (
@@ -72,7 +72,10 @@ export function applyPublishedShift(
   return { before, after };
 }
 
-export function getShiftOutcome({ before, after }: ShiftTransition<ShiftRow>): PublishOutcome {
+export function determineShiftOutcome({
+  before,
+  after,
+}: ShiftTransition<ShiftRow>): PublishOutcome {
   if (!before) return 'added';
   if (after.status === 'cancelled' && before.status !== 'cancelled') return 'cancelled';
   const isTakeover = before.externalId !== after.externalId;

@@ -7,14 +7,14 @@ import type { Database } from '../../data/database';
 import { type EmployeeRow, employees } from '../../models/employees';
 import { type ShiftRequestRow, shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
+import { listOtherManagerIds } from '../accounts/currentEmployees';
 import { writeAuditEntry } from '../auditLog';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { ApiError, ConflictError, NotFoundError } from '../errors';
+import { runWithBusinessLock } from '../locks';
 import { createNotifications } from '../notifications/createNotifications';
-import { listOtherManagerIds } from '../timesheets/reviewers';
 import { assertRequestPending } from './requestStatus';
 import { buildRequestUpdateDraft } from './rosterNotifications';
-import { runInRosterTransaction } from './rosterTransaction';
 import { assertShiftAssignable } from './shiftAssignment';
 import { closeShiftRequest } from './shiftRequestService';
 import { saveShiftTransitions } from './shiftTransitions';
@@ -91,7 +91,7 @@ export function decideShiftRequest(
   requestId: string,
   { status }: RequestDecision,
 ): Promise<ShiftRequest> {
-  return runInRosterTransaction(context, async (transaction) => {
+  return runWithBusinessLock(context, async (transaction) => {
     const records = await loadRequestRecords(transaction, context, requestId);
     const { request, shift } = records;
     assertCallerDecides(context, shift);

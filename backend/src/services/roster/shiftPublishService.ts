@@ -8,17 +8,17 @@ import { isAnyOf } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
+import { runWithBusinessLock } from '../locks';
+import { countOutcomes } from '../publishCounts';
 import {
-  findRepeatedExternalIds,
+  findRepeatedRows,
   findUnknownEmployees,
   loadEmployeeIdsByExternalId,
   refuseInvalidRows,
 } from '../publishing';
-import { countOutcomes } from './publishCounts';
-import { applyPublishedShift, getShiftOutcome } from './publishedShifts';
-import { runInRosterTransaction } from './rosterTransaction';
+import { applyPublishedShift, determineShiftOutcome } from './publishedShifts';
 import { matchTakeovers } from './shiftTakeover';
-import { buildCancellation, saveShiftTransitions } from './shiftTransitions';
+import { buildShiftCancellation, saveShiftTransitions } from './shiftTransitions';
 
 function listExternalIds(rows: PublishedShift[]): string[] {
   return rows.map((row) => row.externalId);
@@ -90,10 +90,10 @@ export function publishShifts(
   context: BusinessContext,
   input: ShiftsPublish & PublishQuery,
 ): Promise<PublishCounts> {
-  return runInRosterTransaction(context, async (transaction) => {
+  return runWithBusinessLock(context, async (transaction) => {
     const employeeIds = await loadEmployeeIdsByExternalId(transaction, context.business.id);
     refuseInvalidRows([
-      ...findRepeatedExternalIds('shifts', input.shifts),
+      ...findRepeatedRows('shifts', input.shifts, 'externalId'),
       ...findUnknownEmployees('shifts', input.shifts, employeeIds),
     ]);
 
@@ -109,13 +109,13 @@ export function publishShifts(
         return applyPublishedShift(context, before, row, employeeIds);
       }),
       ...difference(unlistedShifts, [...takeovers.values()]).map((shift) =>
-        buildCancellation(shift, context.now),
+        buildShiftCancellation(shift, context.now),
       ),
     ];
     if (!input.dryRun) {
       const transitionsToSave = transitions.filter(({ before, after }) => !isEqual(before, after));
       await saveShiftTransitions(transaction, context, transitionsToSave);
     }
-    return countOutcomes(transitions.map(getShiftOutcome));
+    return countOutcomes(transitions.map(determineShiftOutcome));
   });
 }

@@ -9,19 +9,19 @@ import {
   shiftRequestSchema,
 } from '@shiftlark/domain/schemas/shiftRequest';
 import { and, eq, gt } from 'drizzle-orm';
-import { pick, without } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
 import { type ShiftRequestRow, shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
-import { listCurrentEmployeeIds } from '../accounts/currentEmployees';
+import { listOtherManagerIds } from '../accounts/currentEmployees';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
+import { runWithBusinessLock } from '../locks';
 import { createNotifications } from '../notifications/createNotifications';
 import { defineKeyset } from '../pagination';
 import { lapseStartedOffers } from './coverOfferService';
 import { assertRequestPending } from './requestStatus';
-import { runInRosterTransaction } from './rosterTransaction';
 import { assertShiftAssignable, loadShift } from './shiftAssignment';
 
 const requestKeyset = defineKeyset({
@@ -69,11 +69,11 @@ async function notifyManagers(
   requestId: string,
 ): Promise<void> {
   const { employee, business, now } = context;
-  const managerIds = await listCurrentEmployeeIds(transaction, context, 'manager');
+  const managerIds = await listOtherManagerIds(transaction, context);
   await createNotifications(
     transaction,
     now,
-    without(managerIds, employee.id).map((employeeId) => ({
+    managerIds.map((employeeId) => ({
       employeeId,
       type: 'request_update',
       refId: requestId,
@@ -87,7 +87,7 @@ async function notifyManagers(
 /** A repeat returns the request that is already pending. */
 export function requestShift(context: EmployeeContext, shiftId: string): Promise<ShiftRequest> {
   const { employee, now } = context;
-  return runInRosterTransaction(context, async (transaction) => {
+  return runWithBusinessLock(context, async (transaction) => {
     const shift = await loadShift(transaction, context, shiftId);
     await assertShiftAssignable(transaction, context, shift, employee);
 
@@ -146,7 +146,7 @@ export function withdrawShiftRequest(
   context: EmployeeContext,
   requestId: string,
 ): Promise<ShiftRequest> {
-  return runInRosterTransaction(context, async (transaction) => {
+  return runWithBusinessLock(context, async (transaction) => {
     const [request] = await transaction
       .select()
       .from(shiftRequests)

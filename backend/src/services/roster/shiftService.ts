@@ -1,23 +1,9 @@
-import { addCalendarDays, toInstant, toInstantRange } from '@shiftlark/domain/businessDate';
+import { toInstantRange } from '@shiftlark/domain/businessDate';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
-import { type Shift, type ShiftQuery, shiftSchema } from '@shiftlark/domain/schemas/shift';
+import type { Shift, ShiftQuery } from '@shiftlark/domain/schemas/shift';
 import type { Interval } from '@shiftlark/domain/shiftTimes';
-import {
-  and,
-  eq,
-  gt,
-  gte,
-  inArray,
-  isNotNull,
-  isNull,
-  lt,
-  ne,
-  or,
-  type Placeholder,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
-import { type PgColumn, unionAll } from 'drizzle-orm/pg-core';
+import { and, eq, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 
 import { type Database, definePagedQuery } from '../../data/database';
 import { reassignedShifts } from '../../models/reassignedShifts';
@@ -26,25 +12,13 @@ import { shifts } from '../../models/shifts';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
 import { defineKeyset } from '../pagination';
-
-const cursorSchema = shiftSchema.pick({ start: true, id: true });
-
-export const shiftKeyset = defineKeyset({
-  columns: { start: shifts.start, id: shifts.id },
-  schema: cursorSchema,
-});
+import { selectAvailableShifts } from './availableShifts';
+import { isWithinInterval, shiftCursorSchema } from './shiftQueries';
 
 const ownShiftKeyset = defineKeyset({
   columns: { start: sql`coalesce(${reassignedShifts.start}, ${shifts.start})`, id: shifts.id },
-  schema: cursorSchema,
+  schema: shiftCursorSchema,
 });
-
-function isWithinInterval(
-  column: PgColumn,
-  { start, end }: Record<keyof Interval, string | Placeholder>,
-): SQL | undefined {
-  return and(gte(column, start), lt(column, end));
-}
 
 const callerId = sql.placeholder('callerId');
 
@@ -96,43 +70,6 @@ function defineOwnShiftQuery(
       })),
     );
   };
-}
-
-/** To colleagues, a shift that is offered for cover reads as an unfilled one without notes. */
-function redactOfferedShift(shift: Shift): Shift {
-  if (!shift.isOfferedForCover) return shift;
-  return { ...shift, employeeId: null, notes: '', changedAt: null, status: 'available' };
-}
-
-/** Selects the shifts that the caller can request: open, and within their employment. */
-async function selectAvailableShifts(
-  { database, business, employee: { id: employeeId, employmentEndDate }, now }: EmployeeContext,
-  interval: Interval,
-  cursor?: string,
-): Promise<Page<Shift>> {
-  const isWithinEmployment = employmentEndDate
-    ? lt(shifts.start, toInstant(addCalendarDays(employmentEndDate, 1), '00:00', business.timezone))
-    : undefined;
-  const rows = await database
-    .select()
-    .from(shifts)
-    .where(
-      and(
-        eq(shifts.businessId, business.id),
-        or(
-          isNull(shifts.employeeId),
-          and(sql`${shifts.isOfferedForCover}`, ne(shifts.employeeId, employeeId)),
-        ),
-        ne(shifts.status, 'cancelled'),
-        gt(shifts.start, now.toISOString()),
-        isWithinEmployment,
-        isWithinInterval(shifts.start, interval),
-        shiftKeyset.isAfterCursor(cursor),
-      ),
-    )
-    .orderBy(...shiftKeyset.orderBy)
-    .limit(shiftKeyset.limit);
-  return shiftKeyset.buildPage(rows.map(redactOfferedShift));
 }
 
 const selectShiftsInInterval = defineOwnShiftQuery('select_own_shifts', (database) => {

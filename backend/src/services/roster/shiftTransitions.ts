@@ -25,7 +25,7 @@ const UPDATED_COLUMNS = [
   'isExported',
 ];
 
-export function buildCancellation(shift: ShiftRow, now: Date): ShiftTransition<ShiftRow> {
+export function buildShiftCancellation(shift: ShiftRow, now: Date): ShiftTransition<ShiftRow> {
   return {
     before: shift,
     after: {

@@ -87,7 +87,7 @@ export function listPresses(
 }
 
 /** Lists the shifts of current employees that start within `range`. */
-export function listRosteredShifts(
+export function listTeamShifts(
   context: BusinessContext,
   range: DateRange,
 ): Promise<{ employee: NamedEmployee; start: string; end: string }[]> {

@@ -6,7 +6,7 @@ import { ATTENDANCE_STATES, type TeamMember } from '@shiftlark/domain/schemas/te
 import { groupBy, uniqBy } from 'es-toolkit';
 
 import type { BusinessContext } from '../context';
-import { listPresses, listRecentTimesheets, listRosteredShifts } from './teamTodayQueries';
+import { listPresses, listRecentTimesheets, listTeamShifts } from './teamTodayQueries';
 
 function compareTeamMembers(left: TeamMember, right: TeamMember): number {
   return (
@@ -24,7 +24,7 @@ export async function listTeamToday(context: BusinessContext): Promise<Page<Team
 
   const [timesheetRows, shiftRows] = await Promise.all([
     listRecentTimesheets(context, yesterday),
-    listRosteredShifts(context, { from: yesterday, to: today }),
+    listTeamShifts(context, { from: yesterday, to: today }),
   ]);
   const timesheetsWorkedToday = timesheetRows.filter(({ workPeriods }) =>
     workPeriods.some(({ end }) => end === null || end >= startOfToday),

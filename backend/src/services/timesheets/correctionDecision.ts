@@ -1,4 +1,3 @@
-import { insertClockEvents } from '../clock/insertClockEvents';
 import { randomUUID } from 'node:crypto';
 
 import { buildClosingEvents } from '@shiftlark/domain/correction';
@@ -11,6 +10,7 @@ import type { Database } from '../../data/database';
 import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
 import { writeAuditEntry } from '../auditLog';
+import { insertClockEvents } from '../clock/insertClockEvents';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { notifyEmployeeOfDecision } from './correctionNotifications';

@@ -1,16 +1,11 @@
+import { formatNotificationDate } from '@shiftlark/domain/notificationDate';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 
 import type { Database } from '../../data/database';
+import { listOtherManagerIds } from '../accounts/currentEmployees';
 import type { EmployeeContext } from '../context';
 import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
-import { listOtherManagerIds } from './reviewers';
-
-function formatCorrectionDate({ date }: Correction): string {
-  return format(parseISO(date), 'EEE d MMM');
-}
 
 export async function notifyManagersOfRequest(
   transaction: Database,
@@ -24,14 +19,14 @@ export async function notifyManagersOfRequest(
     refId: correction.id,
     target: { kind: 'review_list' },
     title: 'Correction to review',
-    body: `${formatFullName(context.employee)} asked to correct ${formatCorrectionDate(correction)}.`,
+    body: `${formatFullName(context.employee)} asked to correct ${formatNotificationDate(correction.date)}.`,
   }));
   await createNotifications(transaction, context.now, drafts);
 }
 
 function describeDecision(correction: Correction): Pick<NotificationDraft, 'title' | 'body'> {
   const { createdById, employeeId, decidedByName, status } = correction;
-  const date = formatCorrectionDate(correction);
+  const date = formatNotificationDate(correction.date);
   return createdById === employeeId
     ? {
         title: `Correction ${status}`,

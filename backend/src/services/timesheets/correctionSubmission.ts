@@ -1,4 +1,3 @@
-import { listErrorDetails } from '../errorDetails';
 import { includeAdjacentDates, listAppliedCorrectionsAround } from '@shiftlark/domain/correction';
 import {
   type Correction,
@@ -11,9 +10,11 @@ import { uniq } from 'es-toolkit';
 
 import { type Database, runInTransaction } from '../../data/database';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
-import { getAccessibleEmployee, lockEmployee } from '../accounts/employeeService';
+import { getAccessibleEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
+import { listErrorDetails } from '../errorDetails';
 import { ConflictError, InvalidInputError } from '../errors';
+import { lockEmployee } from '../locks';
 import { recordDecision } from './correctionDecision';
 import { notifyManagersOfRequest } from './correctionNotifications';
 import { findClockEvents, findCorrections } from './timesheetSources';

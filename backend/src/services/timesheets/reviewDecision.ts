@@ -6,10 +6,11 @@ import { isAnyOf } from '../../data/bulkQueries';
 import { runInTransaction } from '../../data/database';
 import { clockEvents } from '../../models/clockEvents';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
-import { getAccessibleEmployee, lockEmployee } from '../accounts/employeeService';
+import { getAccessibleEmployee } from '../accounts/employeeService';
 import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
+import { lockEmployee } from '../locks';
 import { assertCanReview } from './reviewers';
 import { recalculateTimesheets } from './timesheetWrites';
 

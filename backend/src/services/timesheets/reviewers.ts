@@ -1,15 +1,6 @@
-import type { Database } from '../../data/database';
-import { listCurrentEmployeeIds } from '../accounts/currentEmployees';
+import { listOtherManagerIds } from '../accounts/currentEmployees';
 import type { EmployeeContext } from '../context';
 import { ApiError } from '../errors';
-
-export async function listOtherManagerIds(
-  database: Database,
-  context: EmployeeContext,
-): Promise<string[]> {
-  const managerIds = await listCurrentEmployeeIds(database, context, 'manager');
-  return managerIds.filter((managerId) => managerId !== context.employee.id);
-}
 
 /** A manager reviews their own hours only when the business has no other manager. */
 export async function canReviewOwnHours(context: EmployeeContext): Promise<boolean> {

@@ -9,11 +9,12 @@ import { and, eq, sql } from 'drizzle-orm';
 import { zipWith } from 'es-toolkit';
 
 import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
-import { type Database, runInTransaction } from '../../data/database';
+import type { Database } from '../../data/database';
 import { workSites } from '../../models/workSites';
 import type { BusinessContext } from '../context';
-import { findRepeatedExternalIds, lockBusiness, refuseInvalidRows } from '../publishing';
-import { countOutcomes, type PublishOutcome } from '../roster/publishCounts';
+import { runWithBusinessLock } from '../locks';
+import { countOutcomes, type PublishOutcome } from '../publishCounts';
+import { findRepeatedRows, refuseInvalidRows } from '../publishing';
 import { WORK_SITE_COLUMNS } from './workSiteService';
 
 const PUBLISHED_FIELDS = ['location', 'lat', 'lng', 'radiusM'] as const;
@@ -34,12 +35,9 @@ async function addLocationKeys(
 }
 
 function findRepeatedLocations(rows: KeyedRow[]): ErrorDetail[] {
-  const keys = rows.map((row) => ({ externalId: row.locationKey }));
-  return findRepeatedExternalIds('workSites', keys).map((detail) => ({
-    path: detail.path.with(-1, 'location'),
-    message: 'repeats an earlier location',
-    value: detail.value,
-  }));
+  const details = findRepeatedRows('workSites', rows, 'location', (row) => row.locationKey);
+  // The connector prints this message, and its reader sees row numbers, not list indexes.
+  return details.map((detail) => ({ ...detail, message: 'repeats an earlier location' }));
 }
 
 async function loadSitesByKey(
@@ -80,11 +78,11 @@ async function saveWorkSites(
 
 /** Sites that `input` does not list stay as they are, and so do stored clock events. */
 export function publishWorkSites(
-  { database, business }: BusinessContext,
+  context: BusinessContext,
   input: WorkSitesPublish & PublishQuery,
 ): Promise<PublishCounts> {
-  return runInTransaction(database, async (transaction) => {
-    await lockBusiness(transaction, business.id);
+  const { business } = context;
+  return runWithBusinessLock(context, async (transaction) => {
     const rows = await addLocationKeys(transaction, input.workSites);
     refuseInvalidRows(findRepeatedLocations(rows));
 
