@@ -17,7 +17,7 @@ export class FakeLocation implements LocationProvider {
 
   getPermission = (): Promise<LocationPermission> => Promise.resolve(this.permission.get());
 
-  /** Plays an employee who allows the first prompt. */
+  /** Simulates an employee who allows the first prompt. */
   requestPermission = (): Promise<LocationPermission> => {
     if (this.permission.get() === 'undetermined') this.permission.set('precise');
     return this.getPermission();

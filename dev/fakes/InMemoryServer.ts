@@ -18,8 +18,8 @@ export class FakeResponse {
   ) {}
 }
 
-/** Returns the response body. Throwing plays a connection that drops before the response. */
-export type RouteHandler = (request: FakeRequest) => unknown;
+/** Returns the response body. Throwing simulates a connection that drops before the response. */
+type RouteHandler = (request: FakeRequest) => unknown;
 
 const PUBLIC_ROUTES = ['POST /auth/sign-in', 'POST /auth/activate'];
 

@@ -19,5 +19,11 @@ export async function createFakeSqlConnection(): Promise<SqlConnection> {
       preparedStatement.free();
       return rows;
     },
+    insert: async (statement, parameters) => {
+      await Promise.resolve();
+      database.run(statement, parameters);
+      const [result] = database.exec('select last_insert_rowid()');
+      return Number(result?.values[0]?.[0]);
+    },
   };
 }

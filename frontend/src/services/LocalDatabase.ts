@@ -30,8 +30,8 @@ async function applyMigrations(connection: SqlConnection): Promise<void> {
 }
 
 /**
- * The phone's SQLite database, opened and migrated on first use. Callers take turns, because a
- * statement on the shared connection would otherwise join another caller's transaction.
+ * The phone's SQLite database, opened and migrated on first use. A mutex serializes access:
+ * a statement on the shared connection would otherwise join another caller's transaction.
  */
 export class LocalDatabase {
   private readonly mutex = new Mutex();

@@ -22,6 +22,8 @@ export type SqlValue = string | number | null;
 export interface SqlConnection {
   execute: (script: string) => Promise<void>;
   query: <Row>(statement: string, parameters?: SqlValue[]) => Promise<Row[]>;
+  /** Inserts one row, and resolves with its rowid. */
+  insert: (statement: string, parameters: SqlValue[]) => Promise<number>;
 }
 
 export type LocationPermission = 'undetermined' | 'denied' | 'approximate' | 'precise';

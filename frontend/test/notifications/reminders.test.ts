@@ -4,12 +4,10 @@ import {
   TEST_TIMEZONE,
   toTestInstant,
 } from '@shiftlark/domain/testing/clockEventBuilders';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { runBackgroundSync } from '../../src/services/backgroundSync';
-import { getSessionManager } from '../../src/services/session/SessionManager';
 import {
-  flushPendingWork,
   pressButton,
   pressElement,
   selectAccountMenuItem,
@@ -20,7 +18,7 @@ import {
 } from '../support/actions';
 import { restartOffline } from '../support/rosterPhone';
 import { buildShiftOn, setRoster } from '../support/shifts';
-import { createSignedInPhone, renderApp, restartApp } from '../support/testPhone';
+import { createSignedInPhone, renderApp, restartApp, signOut } from '../support/testPhone';
 
 const AFTERNOON_SHIFT = buildShiftOn(TEST_DATE, '14:00', '20:00');
 const MOVED_SHIFT = { ...AFTERNOON_SHIFT, start: toTestInstant('16:00') };
@@ -52,11 +50,6 @@ async function selectLeadTime(name) {
   await openReminders();
   await pressButton(/before it starts/);
   await pressElement(screen.getByRole('radio', { name }));
-}
-
-async function signOut(phone) {
-  await act(() => getSessionManager(phone.services).signOut());
-  await flushPendingWork();
 }
 
 async function moveShiftInBackground(phone) {

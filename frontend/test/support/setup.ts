@@ -7,6 +7,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React captures a stack trace for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // A console warning or error fails its test. A test that expects one mocks that console method.
 const consoleMessages = [];
 console.warn = console.error = (...values) => consoleMessages.push(format(...values));

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { FakeCrashReporter } from '../../../dev/fakes/FakeCrashReporter';
 import { FakeDateTimePicker } from '../../../dev/fakes/FakeDateTimePicker';
@@ -85,6 +85,12 @@ export async function restartApp(phone) {
   jest.clearAllTimers();
   jest.setSystemTime(now);
   await renderApp(phone);
+}
+
+/** Signs out from any screen, without the account menu. */
+export async function signOut(phone) {
+  await act(() => getSessionManager(phone.services).signOut());
+  await flushPendingWork();
 }
 
 export async function renderSignedInApp(profileOverrides = {}) {

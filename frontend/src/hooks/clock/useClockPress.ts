@@ -9,7 +9,7 @@ import { useSession } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import { describeSiteDistance } from '../../formatting/distances';
 import { type RecordedPress, recordPress } from '../../services/clock/recordPress';
-import { useUpcomingShifts } from '../roster/useUpcomingShifts';
+import { useRosteredShifts } from '../roster/useRosteredShifts';
 import { useProfile } from '../session/useProfile';
 import { useTimesheetRecords } from '../timesheets/useTimesheetRecords';
 import {
@@ -27,9 +27,9 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
   const session = useSession();
   const profile = useProfile();
   const { timezone, currentWeek } = useBusinessTime();
-  const { data: shifts = [] } = useUpcomingShifts();
+  const rosteredShifts = useRosteredShifts();
   const { data: records } = useTimesheetRecords(profile.id, currentWeek);
-  const rosteredShifts = useShiftsWithWorkSites();
+  const shiftsWithWorkSites = useShiftsWithWorkSites();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const { device, getCurrentTime, isOnline } = session.services;
@@ -55,14 +55,14 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
       kind,
       at,
       date: toBusinessDate(at, timezone),
-      shiftId: findShiftForPress(shifts, at)?.id ?? null,
+      shiftId: findShiftForPress(rosteredShifts, at)?.id ?? null,
       capturedOffline: !isOnline.get(),
     };
     try {
       const recordedPress = await recordPress(session, press, {
         policy: getDefaultBreakPolicy(profile, profile.business),
         corrections: records?.corrections ?? [],
-        rosteredShifts,
+        rosteredShifts: shiftsWithWorkSites,
         explainPermission: () => requestConfirmation(LOCATION_EXPLANATION),
       });
       if (recordedPress && isConfirmationShown) showConfirmationToast(recordedPress);

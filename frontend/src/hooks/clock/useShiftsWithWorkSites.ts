@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useSession } from '../../contexts/SessionContext';
 import { rosterQueryKeys } from '../roster/rosterQueryKeys';
-import { useUpcomingShifts } from '../roster/useUpcomingShifts';
+import { useRosteredShifts } from '../roster/useRosteredShifts';
 
 /** Under the roster's key, because a roster change can add a location. */
 const WORK_SITES_QUERY_KEY = [...rosterQueryKeys.all, 'workSites'];
@@ -19,12 +19,10 @@ function attachWorkSite(shift: Shift, workSites: WorkSite[]): ShiftWithWorkSite 
 /** The employee's rostered shifts with their sites. Both are cached, so a press is measured offline too. */
 export function useShiftsWithWorkSites(): ShiftWithWorkSite[] {
   const { api } = useSession();
-  const { data: shifts = [] } = useUpcomingShifts();
+  const rosteredShifts = useRosteredShifts();
   const { data: workSites = [] } = useQuery({
     queryKey: WORK_SITES_QUERY_KEY,
     queryFn: () => api.getAllItems('/work-sites', workSiteSchema),
   });
-  return shifts
-    .filter((shift) => shift.status === 'rostered')
-    .map((shift) => attachWorkSite(shift, workSites));
+  return rosteredShifts.map((shift) => attachWorkSite(shift, workSites));
 }

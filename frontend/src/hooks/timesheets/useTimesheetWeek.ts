@@ -8,7 +8,7 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import type { TimesheetRecords } from '../../services/clock/timesheetRecords';
 import type { QueuedCorrection } from '../../services/corrections/correctionQueue';
 import { useRecentClockEvents } from '../clock/useRecentClockEvents';
-import { useUpcomingShifts } from '../roster/useUpcomingShifts';
+import { useRosteredShifts } from '../roster/useRosteredShifts';
 import { useProfile } from '../session/useProfile';
 import { useQueuedCorrections } from './useQueuedCorrections';
 import { useTimesheetRecords } from './useTimesheetRecords';
@@ -34,19 +34,19 @@ export function useTimesheetWeek(week: DateRange, employeeId?: string): Timeshee
   const ownRecords = {
     localEvents: useRecentClockEvents(),
     queuedCorrections: useQueuedCorrections(),
-    upcomingShifts: useUpcomingShifts().data?.filter((shift) => shift.status === 'rostered'),
+    rosteredShifts: useRosteredShifts(),
   };
   const isSelf = (employeeId ?? profile.id) === profile.id;
   const {
     localEvents = [],
     queuedCorrections = [],
-    upcomingShifts = [],
+    rosteredShifts = [],
   } = isSelf ? ownRecords : {};
   const {
     timesheets = [],
     clockEvents = [],
     corrections = [],
-    shifts = upcomingShifts,
+    shifts = rosteredShifts,
   } = query.data ?? {};
 
   /** A clock on that falls across midnight from its shift takes the shift to its own date. */

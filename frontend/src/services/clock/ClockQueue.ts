@@ -6,7 +6,7 @@ import { takeWhile } from 'es-toolkit/array';
 import type { LocalDatabase } from '../LocalDatabase';
 import type { LocationFix, SqlConnection } from '../Services';
 
-/** Synced events stay in view for this many days, to bridge the time until they are fetched. */
+/** Synced events are listed for this many days, because the server's copies may not be fetched yet. */
 const RECENT_DAY_COUNT = 35;
 
 const EVENT_COLUMNS = `
@@ -14,6 +14,17 @@ const EVENT_COLUMNS = `
   shift_on_event_id as shiftOnEventId, shift_id as shiftId, lat, lng, accuracy_m as accuracyM,
   captured_offline as capturedOffline, is_location_mocked as isLocationMocked,
   sync_state as syncState, rejection_reason as rejectionReason`;
+
+const NEW_EVENT_DEFAULTS = {
+  lat: null,
+  lng: null,
+  accuracyM: null,
+  isLocationMocked: false,
+  syncState: 'local',
+  rejectionReason: null,
+  durationMinutes: null,
+  hasClockSkew: false,
+} as const;
 
 type BooleanColumn = 'capturedOffline' | 'isLocationMocked';
 type EventRow = Omit<ClockEvent, BooleanColumn | 'durationMinutes' | 'hasClockSkew'> &
@@ -25,11 +36,10 @@ export interface Press extends Pick<ClockEvent, 'at' | 'date' | 'shiftId' | 'cap
 
 function toClockEvent(row: EventRow): ClockEvent {
   return {
+    ...NEW_EVENT_DEFAULTS,
     ...row,
     capturedOffline: row.capturedOffline === 1,
     isLocationMocked: row.isLocationMocked === 1,
-    durationMinutes: null,
-    hasClockSkew: false,
   };
 }
 
@@ -54,29 +64,16 @@ export class ClockQueue {
       const openWorkPeriod = findOpenWorkPeriod(mergeClockEvents(serverEvents, localEvents));
       const kinds = listKindsForPress(getStateAfter(openWorkPeriod?.events.at(-1)), press.kind);
 
-      const savedRows: EventRow[] = [];
+      const savedEvents: ClockEvent[] = [];
       for (const kind of kinds) {
         const id = this.createId();
         const { date, shiftOnEventId } = openWorkPeriod ?? { date: press.date, shiftOnEventId: id };
         this.idsAwaitingPosition.add(id);
-        const rows = await connection.query<EventRow>(
-          `insert into clock_events
-             (id, employee_id, kind, at, date, shift_on_event_id, shift_id, captured_offline)
-           values (?, ?, ?, ?, ?, ?, ?, ?) returning ${EVENT_COLUMNS}`,
-          [
-            id,
-            this.employeeId,
-            kind,
-            press.at,
-            date,
-            shiftOnEventId,
-            press.shiftId,
-            Number(press.capturedOffline),
-          ],
+        savedEvents.push(
+          await this.insertEvent(connection, { ...press, id, kind, date, shiftOnEventId }),
         );
-        savedRows.push(...rows);
       }
-      return savedRows.map(toClockEvent);
+      return savedEvents;
     });
   }
 
@@ -130,6 +127,22 @@ export class ClockQueue {
        from json_each(?) as result where clock_events.id = result.value ->> 'id'`,
       [JSON.stringify(results)],
     );
+  }
+
+  /** Builds the event itself, because reading the row back would delay the press by two native calls. */
+  private async insertEvent(
+    connection: SqlConnection,
+    fields: Press & Pick<ClockEvent, 'id' | 'shiftOnEventId'>,
+  ): Promise<ClockEvent> {
+    const { employeeId } = this;
+    const { id, kind, at, date, shiftOnEventId, shiftId, capturedOffline } = fields;
+    const sequenceNumber = await connection.insert(
+      `insert into clock_events
+         (id, employee_id, kind, at, date, shift_on_event_id, shift_id, captured_offline)
+       values (?, ?, ?, ?, ?, ?, ?, ?)`,
+      [id, employeeId, kind, at, date, shiftOnEventId, shiftId, Number(capturedOffline)],
+    );
+    return { ...NEW_EVENT_DEFAULTS, ...fields, employeeId, sequenceNumber };
   }
 
   private async listLatestWorkPeriodEvents(connection: SqlConnection): Promise<ClockEvent[]> {

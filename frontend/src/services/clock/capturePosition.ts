@@ -7,7 +7,7 @@ const MAX_FIX_AGE_MS = 5 * 60_000;
 
 export type LocationWarning = 'denied' | 'unavailable' | 'approximate';
 
-export interface PositionCapture {
+interface PositionCapture {
   fix: LocationFix | null;
   warning: LocationWarning | null;
 }

@@ -1,4 +1,8 @@
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import {
+  openDatabaseAsync,
+  type SQLiteExecuteAsyncResult,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
 import type { SqlConnection, SqlValue } from '../Services';
 
@@ -10,12 +14,19 @@ export async function openSqliteConnection(): Promise<SqlConnection> {
   // Reusing a statement saves two native calls per query. The app has a fixed set of SQL texts.
   const statementsBySql = new Map<string, SQLiteStatement>();
 
-  async function runQuery<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
+  async function runStatement<Row>(
+    sql: string,
+    parameters: SqlValue[] = [],
+  ): Promise<SQLiteExecuteAsyncResult<Row>> {
     const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
     statementsBySql.set(sql, statement);
-    const result = await statement.executeAsync<Row>(parameters);
-    return result.getAllAsync();
+    return statement.executeAsync<Row>(parameters);
   }
 
-  return { execute: (script) => database.execAsync(script), query: runQuery };
+  return {
+    execute: (script) => database.execAsync(script),
+    query: async <Row>(sql: string, parameters?: SqlValue[]) =>
+      (await runStatement<Row>(sql, parameters)).getAllAsync(),
+    insert: async (sql, parameters) => (await runStatement(sql, parameters)).lastInsertRowId,
+  };
 }

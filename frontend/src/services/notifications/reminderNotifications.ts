@@ -1,5 +1,6 @@
 import type { Reminder } from '@shiftlark/domain/reminders';
 
+import { joinParts } from '../../formatting/roster';
 import type { TimeFormatters } from '../../formatting/times';
 import type { ScheduledNotification } from './NotificationDisplay';
 
@@ -17,7 +18,7 @@ export function buildReminderContent(
       return {
         id: `${idPrefix}/${id}`,
         title: 'Your shift starts soon',
-        body: [formatTimeRange(start, end), role, location].filter(Boolean).join(' · '),
+        body: joinParts(formatTimeRange(start, end), role, location),
         target: { kind: 'shift', shiftId: id },
       };
     }
