@@ -3,10 +3,13 @@ import Papa from 'papaparse';
 import { expect } from 'vitest';
 
 import { syncWorkPeriod } from '../../backend/test/support/clockRequests';
-import { postDecision, submitCorrection } from '../../backend/test/support/correctionRequests';
-import { requestAddressChange } from '../../backend/test/support/exportRequests';
 import {
-  listItems,
+  postCorrectionDecision,
+  submitCorrection,
+} from '../../backend/test/support/correctionRequests';
+import { requestAddressChange } from '../../backend/test/support/exportRequests';
+import { listItems } from '../../backend/test/support/listItems';
+import {
   listShifts,
   listUpcomingShifts,
   publishAvailableShift,
@@ -66,7 +69,7 @@ it('exports a fortnight, and then only the difference that a late event makes', 
   const shifts = await listShifts(employee, '2027-02-22', '2027-03-07');
   for (const [index, date] of WEEKDAYS.entries())
     await syncWorkPeriod(employee, { date, shiftId: shifts[index].id });
-  await postDecision(manager, await submitCorrection(employee, { date: '2027-02-22' }));
+  await postCorrectionDecision(manager, await submitCorrection(employee, { date: '2027-02-22' }));
   await runSuccessfully(computer, 'export', '--from', '2027-02-22', '--to', '2027-03-07');
 
   expect(importOutbox(computer)).toMatchObject({

@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 
+import { listItems } from '../../backend/test/support/listItems';
 import { itWithEmployee as it } from './support/fixtures';
 
 const HEADER = 'Employee number,Kind,Type,Start date,End date';
@@ -9,9 +10,8 @@ function buildRow(day) {
   return `1001,Leave,Annual leave,${day}/3/27,${day}/3/27`;
 }
 
-async function listLeaveBlocks(employee) {
-  const { body } = await employee.get('/leave-blocks?from=2027-03-01&to=2027-03-31');
-  return body.items;
+function listLeaveBlocks(employee) {
+  return listItems(employee, '/leave-blocks?from=2027-03-01&to=2027-03-31');
 }
 
 describe('leave file', () => {

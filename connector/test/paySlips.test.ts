@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 
+import { listItems } from '../../backend/test/support/listItems';
 import { itWithEmployee as it } from './support/fixtures';
 import { interceptWrites, startStubServer } from './support/stubServer';
 
@@ -17,9 +18,8 @@ function addColumn([header, ...rows], columnHeader, text) {
   return [`${header},${columnHeader}`, ...rows.map((row) => `${row},${text}`)];
 }
 
-async function listPaySlips(employee) {
-  const { body } = await employee.get('/payslips');
-  return body.items;
+function listPaySlips(employee) {
+  return listItems(employee, '/payslips');
 }
 
 it('adds up the totals of a pay slip', async ({ computer, numberedEmployee }) => {

@@ -8,8 +8,8 @@ import {
   PART_DAY,
   requestLeave,
 } from '../../backend/test/support/leaveRequests';
+import { listItems } from '../../backend/test/support/listItems';
 import {
-  listItems,
   publishAvailableShift,
   publishOfferedShift,
   publishUpcomingShift,

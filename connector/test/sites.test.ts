@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 
-import { listItems, publishUpcomingShift } from '../../backend/test/support/rosterRequests';
+import { listItems } from '../../backend/test/support/listItems';
+import { publishUpcomingShift } from '../../backend/test/support/rosterRequests';
 import { it } from './support/fixtures';
 
 const HEADER = 'Location,Latitude,Longitude,Radius metres';

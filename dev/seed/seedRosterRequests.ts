@@ -7,7 +7,7 @@ import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { EmployeeAccount } from '../harness/accounts';
 import { requireSuccess } from '../harness/apiClient';
 import type { SeedContext } from './SeedContext';
-import { getDate } from './seedRoster';
+import { getWeekdayDate } from './seedRoster';
 
 const EMPLOYEE_EXTERNAL_ID = '1001';
 const WEEKEND_EMPLOYEE_EXTERNAL_ID = '1011';
@@ -24,15 +24,15 @@ async function seedLeaveRequests({ business, getAccount, today }: SeedContext): 
   await requestLeave({
     kind: 'leave',
     type: 'Annual leave',
-    start: getDate(today, 3, 'Thu'),
-    end: getDate(today, 3, 'Fri'),
+    start: getWeekdayDate(today, 3, 'Thu'),
+    end: getWeekdayDate(today, 3, 'Fri'),
     note: 'My sister’s wedding in Hobart.',
   });
   const { id } = await requestLeave({
     kind: 'unavailable',
     type: 'Driving lesson',
-    start: getDate(today, 3, 'Tue'),
-    end: getDate(today, 3, 'Tue'),
+    start: getWeekdayDate(today, 3, 'Tue'),
+    end: getWeekdayDate(today, 3, 'Tue'),
     startTime: '08:00',
     endTime: '11:00',
   });
@@ -52,8 +52,8 @@ async function offerShift(employee: EmployeeAccount, date: string): Promise<Shif
 }
 
 async function seedCoverOffers({ getAccount, today }: SeedContext): Promise<void> {
-  await offerShift(getAccount(WEEKEND_EMPLOYEE_EXTERNAL_ID), getDate(today, 2, 'Sun'));
-  const shift = await offerShift(getAccount(EMPLOYEE_EXTERNAL_ID), getDate(today, 3, 'Mon'));
+  await offerShift(getAccount(WEEKEND_EMPLOYEE_EXTERNAL_ID), getWeekdayDate(today, 2, 'Sun'));
+  const shift = await offerShift(getAccount(EMPLOYEE_EXTERNAL_ID), getWeekdayDate(today, 3, 'Mon'));
   await requireSuccess(
     getAccount(WEEKEND_EMPLOYEE_EXTERNAL_ID).post('/shift-requests', { shiftId: shift.id }),
   );

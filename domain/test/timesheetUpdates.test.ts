@@ -4,12 +4,13 @@ import { describe, expect, it } from 'vitest';
 
 import { calculateTimesheetUpdates } from '../src/timesheetUpdates';
 import { buildWorkPeriod } from './support/clockEventBuilders';
+import { buildCorrection } from './support/correctionBuilders';
 
-function calculateUpdates(newEvents, { storedEvents = [], ...policy } = {}) {
+function calculateUpdates(newEvents, { storedEvents = [], corrections = [], ...policy } = {}) {
   return calculateTimesheetUpdates({
     storedEvents,
     newEvents,
-    corrections: [],
+    corrections,
     shifts: [],
     policy: { defaultBreakMinutes: 30, defaultBreakThresholdMinutes: 0, ...policy },
     createId: randomUUID,
@@ -121,6 +122,14 @@ describe('calculateTimesheetUpdates', () => {
     const [update] = calculateUpdates(newEvents, { storedEvents, defaultBreakMinutes: 45 });
 
     expect(update.totals.breakMinutes).toBe(30);
+  });
+
+  it('builds no auto_break for a corrected date', () => {
+    const newEvents = buildWorkPeriod({ start: '18:00', end: '22:00' });
+
+    const [update] = calculateUpdates(newEvents, { corrections: [buildCorrection()] });
+
+    expect(update.autoBreakEvent).toBeNull();
   });
 
   it('builds no auto_break without a new shift_off', () => {

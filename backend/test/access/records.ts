@@ -7,6 +7,7 @@ import { syncClockEvents } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { pullBatch } from '../support/exportRequests';
 import { requestLeave } from '../support/leaveRequests';
+import { listItems } from '../support/listItems';
 import { sendMessage } from '../support/messageRequests';
 import {
   buildPublishedLeaveBalance,
@@ -18,7 +19,6 @@ import {
 import {
   buildPublishedShift,
   listAvailableShifts,
-  listItems,
   listShifts,
   postShift,
   publishOfferedShift,

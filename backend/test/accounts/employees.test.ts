@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 
 import { it, TEST_NOW } from '../support/fixtures';
+import { listItems } from '../support/listItems';
 
 function buildEmployee(overrides = {}) {
   return { externalId: '1001', firstName: 'Priya', lastName: 'Nair', ...overrides };
@@ -10,9 +11,8 @@ function putEmployees(connector, employees, query = '') {
   return connector.put(`/connector/employees${query}`, { employees });
 }
 
-async function listEmployees(connector) {
-  const response = await connector.get('/connector/employees');
-  return response.body.items;
+function listEmployees(connector) {
+  return listItems(connector, '/connector/employees');
 }
 
 describe('PUT /connector/employees', () => {

@@ -53,18 +53,22 @@ describe('tokens', () => {
     expect(await manager.get('/me')).toMatchObject({ status: 401 });
   });
 
-  it("carry no manager's rights after employmentEndDate", async ({ business, employee }) => {
-    const formerManager = await createTestEmployee(business, {
-      role: 'manager',
-      employmentEndDate: '2027-03-09',
-    });
+  it.for([
+    ['2027-03-10T23:59:59+11:00', 200],
+    ['2027-03-11T00:00:00+11:00', 403],
+  ])(
+    "carry a manager's rights until employmentEndDate ends in the business's zone: %s gets %i",
+    async ([now, expectedStatus], { api, business }) => {
+      const manager = await createTestEmployee(business, {
+        role: 'manager',
+        employmentEndDate: '2027-03-10',
+      });
 
-    const response = await formerManager.get(
-      `/timesheets?from=2027-03-08&to=2027-03-08&employeeId=${employee.id}`,
-    );
+      api.setCurrentTime(now);
 
-    expect(response.status).toBe(404);
-  });
+      expect(await manager.get('/staff')).toMatchObject({ status: expectedStatus });
+    },
+  );
 });
 
 describe('POST /auth/change-password', () => {

@@ -32,6 +32,8 @@ describe('POST /clock-events: stored fields', () => {
   it.for([
     [300, false],
     [301, true],
+    [-300, false],
+    [-301, true],
   ])(
     'with deviceSentAt %i s behind, accepts the event with hasClockSkew %s',
     async ([seconds, hasClockSkew], { employee }) => {

@@ -1,9 +1,12 @@
 import { buildClockEvent, TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { chunk, countBy, range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
+import { insertClockEvents } from '../../src/services/clock/insertClockEvents';
 import { listClockEvents, syncClockEvents } from '../support/clockRequests';
 import { it } from '../support/fixtures';
+import { holdEmployeeLock, waitUntilBlockedBy } from '../support/rowLocks';
 
 describe('POST /clock-events: stored state', () => {
   it('accepts one of several concurrent shift_on events', async ({ employee }) => {
@@ -11,6 +14,22 @@ describe('POST /clock-events: stored state', () => {
 
     const events = await listClockEvents(employee);
     expect(countBy(events, (event) => event.syncState)).toEqual({ synced: 1, rejected: 7 });
+  });
+
+  it('rejects a shift_on when another commits while it waits for the lock', async ({
+    api,
+    employee,
+  }) => {
+    const lockHolder = await holdEmployeeLock(api, employee);
+    const pendingResults = syncClockEvents(employee, [buildClockEvent()]);
+    await waitUntilBlockedBy(lockHolder);
+
+    const transaction = drizzle(lockHolder, { casing: 'snake_case' });
+    const otherEvent = buildClockEvent({ employeeId: employee.id });
+    await insertClockEvents(transaction, [otherEvent], api.getCurrentTime());
+    await lockHolder.query('commit');
+
+    expect(await pendingResults).toMatchObject([{ rejectionReason: 'invalid_order' }]);
   });
 
   it('returns no results for an empty batch', async ({ employee }) => {

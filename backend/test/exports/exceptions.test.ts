@@ -5,9 +5,9 @@ import { describe, expect } from 'vitest';
 import { syncWorkPeriod } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { it } from '../support/fixtures';
+import { listItems } from '../support/listItems';
 import {
   buildPublishedShift,
-  listItems,
   publishShifts,
   publishUpcomingShift,
 } from '../support/rosterRequests';

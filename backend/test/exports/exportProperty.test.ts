@@ -7,7 +7,7 @@ import { requireSuccess } from '../../../dev/harness/apiClient';
 import { runPayDayExport } from '../../../dev/harness/payDayExport';
 import { createTestBusiness, createTestEmployee } from '../../../dev/harness/testAccounts';
 import { listClockEvents, listTimesheets, syncClockEvents } from '../support/clockRequests';
-import { postDecision, submitCorrection } from '../support/correctionRequests';
+import { postCorrectionDecision, submitCorrection } from '../support/correctionRequests';
 import { acknowledgeBatch, pullBatch } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 
@@ -43,7 +43,9 @@ async function startChange({ employee, manager }, { kind, date, minutes }, hour)
   }
   const correction = await submitCorrection(employee, { date, times: [[start, end]] });
   return () =>
-    requireSuccess(postDecision(manager, correction, { status: kind, reason: 'Checked' }));
+    requireSuccess(
+      postCorrectionDecision(manager, correction, { status: kind, reason: 'Checked' }),
+    );
 }
 
 /** Returns the distinct batches that a connector received. */

@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 
 import { saveTimesheets } from '../../src/services/timesheets/timesheetWrites';
 import { listTimesheets, syncWorkPeriod } from '../support/clockRequests';
-import { postDecision, submitCorrection } from '../support/correctionRequests';
+import { postCorrectionDecision, submitCorrection } from '../support/correctionRequests';
 import { acknowledgeBatch, exportRecords, PAY_DAY, pullBatch } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { buildPublishedShift, listShifts, publishShifts } from '../support/rosterRequests';
@@ -78,7 +78,7 @@ describe('timesheets in a batch', () => {
     const correction = await submitCorrection(employee);
     expect(await exportTimesheets(connector)).toEqual([]);
 
-    await postDecision(manager, correction);
+    await postCorrectionDecision(manager, correction);
 
     expect(await exportTimesheets(connector)).toMatchObject([{ revision: 1, deltaMinutes: 480 }]);
   });
@@ -96,6 +96,19 @@ describe('timesheets in a batch', () => {
     expect(await exportTimesheets(connector)).toMatchObject([
       { revision: 2, workedMinutes: 420, deltaMinutes: -30 },
     ]);
+  });
+
+  it('has moved times with the same total as the next revision', async ({
+    connector,
+    employee,
+    manager,
+  }) => {
+    await correctEnd(manager, employee, '17:00');
+    await exportTimesheets(connector);
+
+    await submitCorrection(manager, { employeeId: employee.id, times: [['14:00', '22:00']] });
+
+    expect(await exportTimesheets(connector)).toMatchObject([{ revision: 2, deltaMinutes: 0 }]);
   });
 
   it('has a zero delta for one that changed and changed back', async ({

@@ -3,13 +3,13 @@ import { describe, expect } from 'vitest';
 
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { it, TEST_NOW } from '../support/fixtures';
+import { listItems } from '../support/listItems';
 import { listMessages, sendMessage } from '../support/messageRequests';
 
 const ONE_MINUTE_LATER = new Date(new Date(TEST_NOW).getTime() + 60_000).toISOString();
 
-async function listThreads(caller) {
-  const response = await caller.get('/message-threads');
-  return response.body.items;
+function listThreads(caller) {
+  return listItems(caller, '/message-threads');
 }
 
 async function getSummary(caller) {

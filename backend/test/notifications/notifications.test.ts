@@ -8,6 +8,7 @@ import { createApiClient, requireSuccess } from '../../../dev/harness/apiClient'
 import { employees } from '../../src/models/employees';
 import { createNotifications } from '../../src/services/notifications/createNotifications';
 import { it, TEST_NOW } from '../support/fixtures';
+import { listItems } from '../support/listItems';
 
 function sendNotifications(
   api,
@@ -25,9 +26,8 @@ function sendNotifications(
   return createNotifications(api.database, api.getCurrentTime(), Array(count).fill(draft));
 }
 
-async function listNotifications(employee) {
-  const { items } = await requireSuccess(employee.get('/notifications'));
-  return items;
+function listNotifications(employee) {
+  return listItems(employee, '/notifications');
 }
 
 function acknowledgeNotifications(employee, notifications) {

@@ -68,7 +68,7 @@ describe('PUT /connector/leave-balances', () => {
 
     expect(response).toMatchObject({
       status: 400,
-      body: { details: [{ message: 'repeats leaveBalances[0]' }] },
+      body: { details: [{ message: 'repeats leaveBalances[0]', value: employee.externalId }] },
     });
     expect(await listLeaveBalances(employee)).toEqual([]);
   });

@@ -1,10 +1,10 @@
 import { describe, expect } from 'vitest';
 
 import { it } from '../support/fixtures';
+import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
 import {
   buildUpcomingShift,
-  listItems,
   listUpcomingShifts,
   offerShift,
   postShift,

@@ -2,10 +2,10 @@ import { describe, expect } from 'vitest';
 
 import { exportRecords } from '../support/exportRequests';
 import { it } from '../support/fixtures';
+import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
 import {
   listAvailableShifts,
-  listItems,
   listUpcomingShifts,
   offerShift,
   postShift,

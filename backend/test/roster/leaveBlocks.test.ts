@@ -2,42 +2,50 @@ import { describe, expect } from 'vitest';
 
 import { createTestBusiness, createTestEmployee } from '../../../dev/harness/testAccounts';
 import { it } from '../support/fixtures';
-import { buildBlock, listBlocks, PART_DAY, publishBlocks, WEEK } from '../support/leaveRequests';
+import {
+  buildLeaveBlock,
+  LEAVE_WEEK,
+  listLeaveBlocks,
+  PART_DAY,
+  putLeaveBlocks,
+} from '../support/leaveRequests';
 
 describe('GET /leave-blocks', () => {
   it('keeps the calendar dates of a business in Los Angeles', async ({ api }) => {
     const business = await createTestBusiness(api, { timezone: 'America/Los_Angeles' });
     const employee = await createTestEmployee(business);
 
-    await publishBlocks(business.connector, [buildBlock(employee)]);
+    await putLeaveBlocks(business.connector, [buildLeaveBlock(employee)]);
 
-    expect(await listBlocks(employee)).toMatchObject([{ start: '2027-03-30', end: '2027-04-02' }]);
+    expect(await listLeaveBlocks(employee)).toMatchObject([
+      { start: '2027-03-30', end: '2027-04-02' },
+    ]);
   });
 
   it('lists a block from its first date to its last', async ({ connector, employee }) => {
-    await publishBlocks(connector, [buildBlock(employee)]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
     const dates = ['2027-03-29', '2027-03-30', '2027-04-02', '2027-04-03'];
 
     const lists = await Promise.all(
-      dates.map((date) => listBlocks(employee, { from: date, to: date })),
+      dates.map((date) => listLeaveBlocks(employee, { from: date, to: date })),
     );
 
     expect(lists.map((blocks) => blocks.length)).toEqual([0, 1, 1, 0]);
   });
 
   it("omits a colleague's blocks", async ({ connector, employee, colleague }) => {
-    await publishBlocks(connector, [buildBlock(employee)]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
 
-    expect(await listBlocks(colleague)).toEqual([]);
+    expect(await listLeaveBlocks(colleague)).toEqual([]);
   });
 });
 
 describe('PUT /connector/leave-blocks', () => {
   it('counts added, changed, unchanged and cancelled rows', async ({ connector, employee }) => {
-    const buildRow = (externalId, fields?) => buildBlock(employee, { externalId, ...fields });
-    await publishBlocks(connector, [buildRow('L1'), buildRow('L2'), buildRow('L3')]);
+    const buildRow = (externalId, fields?) => buildLeaveBlock(employee, { externalId, ...fields });
+    await putLeaveBlocks(connector, [buildRow('L1'), buildRow('L2'), buildRow('L3')]);
 
-    const response = await publishBlocks(connector, [
+    const response = await putLeaveBlocks(connector, [
       buildRow('L1'),
       buildRow('L2', { end: '2027-04-01' }),
       buildRow('L3', { cancelled: true }),
@@ -53,51 +61,55 @@ describe('PUT /connector/leave-blocks', () => {
   });
 
   it('keeps omitted times', async ({ connector, employee }) => {
-    await publishBlocks(connector, [buildBlock(employee, PART_DAY)]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee, PART_DAY)]);
 
-    await publishBlocks(connector, [buildBlock(employee, { kind: 'unavailable', type: 'Uni' })]);
+    await putLeaveBlocks(connector, [
+      buildLeaveBlock(employee, { kind: 'unavailable', type: 'Uni' }),
+    ]);
 
-    expect(await listBlocks(employee)).toMatchObject([
+    expect(await listLeaveBlocks(employee)).toMatchObject([
       { type: 'Uni', startTime: '13:00', endTime: '18:00' },
     ]);
   });
 
   it('clears times that are null', async ({ connector, employee }) => {
-    await publishBlocks(connector, [buildBlock(employee, PART_DAY)]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee, PART_DAY)]);
 
-    await publishBlocks(connector, [buildBlock(employee, { startTime: null, endTime: null })]);
+    await putLeaveBlocks(connector, [
+      buildLeaveBlock(employee, { startTime: null, endTime: null }),
+    ]);
 
-    expect(await listBlocks(employee)).toMatchObject([{ startTime: null, endTime: null }]);
+    expect(await listLeaveBlocks(employee)).toMatchObject([{ startTime: null, endTime: null }]);
   });
 
   it('cancels only the unlisted blocks that start in replaceRange', async ({
     connector,
     employee,
   }) => {
-    const earlierBlock = buildBlock(employee, { externalId: 'L2', start: '2027-03-28' });
-    await publishBlocks(connector, [buildBlock(employee), earlierBlock]);
+    const earlierBlock = buildLeaveBlock(employee, { externalId: 'L2', start: '2027-03-28' });
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee), earlierBlock]);
 
-    await publishBlocks(connector, [], WEEK);
+    await putLeaveBlocks(connector, [], LEAVE_WEEK);
 
-    expect(await listBlocks(employee)).toMatchObject([{ start: '2027-03-28' }]);
+    expect(await listLeaveBlocks(employee)).toMatchObject([{ start: '2027-03-28' }]);
   });
 
   it('restores a block that replaceRange cancelled', async ({ connector, employee }) => {
-    await publishBlocks(connector, [buildBlock(employee)]);
-    await publishBlocks(connector, [], WEEK);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
+    await putLeaveBlocks(connector, [], LEAVE_WEEK);
 
-    await publishBlocks(connector, [buildBlock(employee)]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
 
-    expect(await listBlocks(employee)).toHaveLength(1);
+    expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
 
   it('writes nothing in a dry run', async ({ connector, employee }) => {
-    const leaveBlocks = [buildBlock(employee)];
+    const leaveBlocks = [buildLeaveBlock(employee)];
 
     const response = await connector.put('/connector/leave-blocks?dryRun=true', { leaveBlocks });
 
     expect(response.body.addedCount).toBe(1);
-    expect(await listBlocks(employee)).toEqual([]);
+    expect(await listLeaveBlocks(employee)).toEqual([]);
   });
 
   it.for([
@@ -108,15 +120,15 @@ describe('PUT /connector/leave-blocks', () => {
   ])(
     'stores nothing when a row has %j',
     async ([fields, expectedField], { connector, employee }) => {
-      const invalidRow = buildBlock(employee, { externalId: 'L2', ...fields });
+      const invalidRow = buildLeaveBlock(employee, { externalId: 'L2', ...fields });
 
-      const response = await publishBlocks(connector, [buildBlock(employee), invalidRow]);
+      const response = await putLeaveBlocks(connector, [buildLeaveBlock(employee), invalidRow]);
 
       expect(response).toMatchObject({
         status: 400,
         body: { details: [{ path: ['leaveBlocks', 1, expectedField] }] },
       });
-      expect(await listBlocks(employee)).toEqual([]);
+      expect(await listLeaveBlocks(employee)).toEqual([]);
     },
   );
 });

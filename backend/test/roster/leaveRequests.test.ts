@@ -5,7 +5,7 @@ import { exportRecords } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import {
   buildLeaveRequest,
-  listBlocks,
+  listLeaveBlocks,
   listLeaveRequests,
   PART_DAY,
   requestLeave,
@@ -24,7 +24,7 @@ describe('POST /leave-requests', () => {
     expect(await listLeaveRequests(employee)).toMatchObject([
       { status: 'pending', note: 'Wedding' },
     ]);
-    expect(await listBlocks(employee)).toEqual([]);
+    expect(await listLeaveBlocks(employee)).toEqual([]);
   });
 
   it('stores one request for concurrent retries', async ({ employee }) => {
@@ -80,7 +80,7 @@ describe('a decision', () => {
     const retry = await sendLeaveDecision(connector, request, 'approved');
 
     expect(retry.status).toBe(200);
-    expect(await listBlocks(employee)).toMatchObject([
+    expect(await listLeaveBlocks(employee)).toMatchObject([
       { start: '2027-03-30', startTime: '13:00', endTime: '18:00' },
     ]);
   });
@@ -91,7 +91,7 @@ describe('a decision', () => {
     expect(await listLeaveRequests(employee)).toMatchObject([
       { status: 'declined', reason: 'Easter' },
     ]);
-    expect(await listBlocks(employee)).toEqual([]);
+    expect(await listLeaveBlocks(employee)).toEqual([]);
   });
 
   it('notifies the employee', async ({ api, connector, employee }) => {

@@ -2,14 +2,14 @@ import { describe, expect } from 'vitest';
 
 import { it } from '../support/fixtures';
 import {
-  buildBlock,
-  listBlocks,
+  buildLeaveBlock,
+  LEAVE_WEEK,
+  listLeaveBlocks,
   listLeaveRequests,
   PART_DAY,
-  publishBlocks,
+  putLeaveBlocks,
   requestLeave,
   sendLeaveDecision,
-  WEEK,
 } from '../support/leaveRequests';
 
 async function createApprovedBlock(employee, overrides = {}) {
@@ -21,36 +21,40 @@ describe('an approved block', () => {
   it('survives replaceRange', async ({ connector, employee }) => {
     await createApprovedBlock(employee);
 
-    await publishBlocks(connector, [], WEEK);
+    await putLeaveBlocks(connector, [], LEAVE_WEEK);
 
-    expect(await listBlocks(employee)).toHaveLength(1);
+    expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
 
   it('keeps its id when a published block takes it over', async ({ connector, employee }) => {
     await createApprovedBlock(employee);
-    const [{ id }] = await listBlocks(employee);
+    const [{ id }] = await listLeaveBlocks(employee);
 
-    const response = await publishBlocks(connector, [buildBlock(employee, { type: 'Holiday' })]);
+    const response = await putLeaveBlocks(connector, [
+      buildLeaveBlock(employee, { type: 'Holiday' }),
+    ]);
 
     expect(response.body).toMatchObject({ addedCount: 0, changedCount: 1 });
-    expect(await listBlocks(employee)).toMatchObject([{ id, type: 'Holiday' }]);
+    expect(await listLeaveBlocks(employee)).toMatchObject([{ id, type: 'Holiday' }]);
   });
 
   it('keeps the times that the published block omits', async ({ connector, employee }) => {
     await createApprovedBlock(employee, PART_DAY);
 
-    await publishBlocks(connector, [buildBlock(employee, { kind: 'unavailable' })]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee, { kind: 'unavailable' })]);
 
-    expect(await listBlocks(employee)).toMatchObject([{ startTime: '13:00', endTime: '18:00' }]);
+    expect(await listLeaveBlocks(employee)).toMatchObject([
+      { startTime: '13:00', endTime: '18:00' },
+    ]);
   });
 
   it('is cancelled by replaceRange once taken over', async ({ connector, employee }) => {
     await createApprovedBlock(employee);
-    await publishBlocks(connector, [buildBlock(employee)]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
 
-    await publishBlocks(connector, [], WEEK);
+    await putLeaveBlocks(connector, [], LEAVE_WEEK);
 
-    expect(await listBlocks(employee)).toEqual([]);
+    expect(await listLeaveBlocks(employee)).toEqual([]);
   });
 
   it('is cancelled by a new block that is published as cancelled', async ({
@@ -59,18 +63,18 @@ describe('an approved block', () => {
   }) => {
     await createApprovedBlock(employee);
 
-    await publishBlocks(connector, [buildBlock(employee, { cancelled: true })]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee, { cancelled: true })]);
 
-    expect(await listBlocks(employee)).toEqual([]);
+    expect(await listLeaveBlocks(employee)).toEqual([]);
   });
 
   it('is replaced by a stored block that moves onto its dates', async ({ connector, employee }) => {
-    await publishBlocks(connector, [buildBlock(employee, { end: '2027-03-30' })]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee, { end: '2027-03-30' })]);
     await createApprovedBlock(employee);
 
-    await publishBlocks(connector, [buildBlock(employee)]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
 
-    expect(await listBlocks(employee)).toHaveLength(1);
+    expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
 
   it.for([
@@ -80,25 +84,29 @@ describe('an approved block', () => {
   ])('stays beside a block with another %s', async ([, overrides], { connector, employee }) => {
     await createApprovedBlock(employee, PART_DAY);
 
-    await publishBlocks(connector, [buildBlock(employee, { ...PART_DAY, ...overrides })], WEEK);
+    await putLeaveBlocks(
+      connector,
+      [buildLeaveBlock(employee, { ...PART_DAY, ...overrides })],
+      LEAVE_WEEK,
+    );
 
-    expect(await listBlocks(employee)).toHaveLength(2);
+    expect(await listLeaveBlocks(employee)).toHaveLength(2);
   });
 
   it("is not taken over by a colleague's block", async ({ connector, employee, colleague }) => {
     await createApprovedBlock(employee);
 
-    await publishBlocks(connector, [buildBlock(colleague)]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(colleague)]);
 
-    expect(await listBlocks(employee)).toHaveLength(1);
+    expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
 
   it('is not created when it has already been published', async ({ connector, employee }) => {
-    await publishBlocks(connector, [buildBlock(employee)]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
 
     await createApprovedBlock(employee);
 
-    expect(await listBlocks(employee)).toHaveLength(1);
+    expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
 });
 
@@ -106,7 +114,7 @@ describe('a pending request', () => {
   it('is approved by publishing its block', async ({ connector, employee }) => {
     await requestLeave(employee);
 
-    await publishBlocks(connector, [buildBlock(employee)]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
 
     expect(await listLeaveRequests(employee)).toMatchObject([{ status: 'approved' }]);
   });
@@ -114,7 +122,7 @@ describe('a pending request', () => {
   it('stays pending when only part of each day is published', async ({ connector, employee }) => {
     await requestLeave(employee, { kind: 'unavailable' });
 
-    await publishBlocks(connector, [buildBlock(employee, PART_DAY)]);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee, PART_DAY)]);
 
     expect(await listLeaveRequests(employee)).toMatchObject([{ status: 'pending' }]);
   });

@@ -2,11 +2,11 @@ import { describe, expect } from 'vitest';
 
 import { listAuditEntries } from '../support/auditEntries';
 import { it, TEST_NOW } from '../support/fixtures';
+import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
 import {
   buildPostedShift,
   listAvailableShifts,
-  listItems,
   listUpcomingShifts,
   postShift,
   publishAvailableShift,

@@ -2,9 +2,9 @@ import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { beforeEach, describe, expect } from 'vitest';
 
 import { it, TEST_NOW } from '../support/fixtures';
+import { listItems } from '../support/listItems';
 import {
   acknowledgeChange,
-  listItems,
   listShifts,
   listUpcomingShifts,
   publishUpcomingShift,

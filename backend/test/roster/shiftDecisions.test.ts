@@ -1,10 +1,10 @@
 import { describe, expect } from 'vitest';
 
 import { it as baseIt } from '../support/fixtures';
+import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
 import {
   listAvailableShifts,
-  listItems,
   listUpcomingShifts,
   publishAvailableShift,
   publishUpcomingShift,

@@ -2,9 +2,9 @@ import { describe, expect } from 'vitest';
 
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { it } from '../support/fixtures';
+import { listItems } from '../support/listItems';
 import {
   listAvailableShifts,
-  listItems,
   publishAvailableShift,
   publishUpcomingShift,
   requestShift,

@@ -1,6 +1,7 @@
 import { buildWorkPeriod, TEST_DATE, TEST_NOW } from '@shiftlark/domain/testing/clockEventBuilders';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
+import { listItems } from './listItems';
 
 export function postClockEvents(employee, events, deviceSentAt = TEST_NOW) {
   return employee.post('/clock-events', { deviceId: 'test-phone', deviceSentAt, events });
@@ -12,14 +13,12 @@ export async function syncClockEvents(employee, events, deviceSentAt = TEST_NOW)
   return results;
 }
 
-export async function listClockEvents(employee, from = TEST_DATE, to = from) {
-  const { items } = await requireSuccess(employee.get(`/clock-events?from=${from}&to=${to}`));
-  return items;
+export function listClockEvents(employee, from = TEST_DATE, to = from) {
+  return listItems(employee, `/clock-events?from=${from}&to=${to}`);
 }
 
-export async function listTimesheets(employee, from = TEST_DATE, to = from) {
-  const { items } = await requireSuccess(employee.get(`/timesheets?from=${from}&to=${to}`));
-  return items;
+export function listTimesheets(employee, from = TEST_DATE, to = from) {
+  return listItems(employee, `/timesheets?from=${from}&to=${to}`);
 }
 
 /** Syncs a work period, 09:00 to 17:00 unless `overrides` say otherwise, and returns its events. */

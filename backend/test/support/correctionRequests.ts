@@ -2,6 +2,7 @@ import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
 import { buildCorrectionInput } from '@shiftlark/domain/testing/correctionBuilders';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
+import { listItems } from './listItems';
 
 export function postCorrection(caller, overrides = {}) {
   return caller.post('/timesheet-corrections', buildCorrectionInput(overrides));
@@ -11,11 +12,11 @@ export function submitCorrection(caller, overrides = {}) {
   return requireSuccess(postCorrection(caller, overrides));
 }
 
-export function postDecision(manager, correction, decision = { status: 'approved' }) {
+export function postCorrectionDecision(manager, correction, decision = { status: 'approved' }) {
   return manager.post(`/timesheet-corrections/${correction.id}/decision`, decision);
 }
 
-export function postWithdrawal(caller, correction) {
+export function postCorrectionWithdrawal(caller, correction) {
   return caller.post(`/timesheet-corrections/${correction.id}/withdrawal`, {});
 }
 
@@ -28,7 +29,6 @@ export function postReviewDecision(manager, employee, status, events) {
   });
 }
 
-export async function listReviewItems(manager) {
-  const { items } = await requireSuccess(manager.get('/review-items'));
-  return items;
+export function listReviewItems(manager) {
+  return listItems(manager, '/review-items');
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
+import { listItems } from './listItems';
 
 export function postMessage(sender, overrides = {}) {
   return sender.post('/messages', { id: randomUUID(), body: 'Can I swap Friday?', ...overrides });
@@ -11,7 +12,6 @@ export function sendMessage(sender, threadEmployee = sender, body = 'Can I swap 
   return requireSuccess(postMessage(sender, { threadEmployeeId: threadEmployee.id, body }));
 }
 
-export async function listMessages(employee) {
-  const { items } = await requireSuccess(employee.get('/messages'));
-  return items;
+export function listMessages(employee) {
+  return listItems(employee, '/messages');
 }

@@ -1,4 +1,5 @@
 import { requireSuccess } from '../../../dev/harness/apiClient';
+import { listItems } from './listItems';
 
 /** Holds only the required fields. */
 export function buildPublishedPaySlip(employee, overrides = {}) {
@@ -33,9 +34,8 @@ export function publishPayRun(connector, paySlips, { externalId = 'R1', ...dates
   );
 }
 
-export async function listPaySlips(employee) {
-  const { items } = await requireSuccess(employee.get('/payslips'));
-  return items;
+export function listPaySlips(employee) {
+  return listItems(employee, '/payslips');
 }
 
 export function buildPublishedLeaveBalance(employee, overrides = {}) {
@@ -52,7 +52,6 @@ export function publishLeaveBalances(connector, leaveBalances) {
   return requireSuccess(connector.put('/connector/leave-balances', { leaveBalances }));
 }
 
-export async function listLeaveBalances(employee) {
-  const { items } = await requireSuccess(employee.get('/leave-balances'));
-  return items;
+export function listLeaveBalances(employee) {
+  return listItems(employee, '/leave-balances');
 }

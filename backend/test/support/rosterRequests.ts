@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { TEST_DATE, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
+import { listItems } from './listItems';
+
+export { listItems };
 
 /** Thursday 11 March, the day after `TEST_NOW`. */
 export const UPCOMING_DATE = '2027-03-11';
@@ -35,11 +38,6 @@ export function publishShifts(connector, shifts, replaceRange?) {
 
 export function publishUpcomingShift(connector, employee, overrides = {}) {
   return publishShifts(connector, [buildUpcomingShift(employee, overrides)]);
-}
-
-export async function listItems(account, path) {
-  const { items } = await requireSuccess(account.get(path));
-  return items;
 }
 
 export function listShifts(employee, from = TEST_DATE, to = from) {

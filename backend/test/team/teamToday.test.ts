@@ -1,18 +1,17 @@
 import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { describe, expect } from 'vitest';
 
-import { requireSuccess } from '../../../dev/harness/apiClient';
 import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { syncClockEvents } from '../support/clockRequests';
 import { it } from '../support/fixtures';
+import { listItems } from '../support/listItems';
 import { buildPublishedShift, publishShifts } from '../support/rosterRequests';
 
 const TODAY = '2027-03-10';
 const YESTERDAY = '2027-03-09';
 
-async function listTeam(manager) {
-  const { items } = await requireSuccess(manager.get('/team/today'));
-  return items;
+function listTeam(manager) {
+  return listItems(manager, '/team/today');
 }
 
 function publishTodayShift(connector, employee, overrides = {}) {

@@ -6,7 +6,7 @@ import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { timesheets } from '../../src/models/timesheets';
 import { listAuditEntries } from '../support/auditEntries';
 import { listClockEvents, listTimesheets, syncClockEvents } from '../support/clockRequests';
-import { postDecision, submitCorrection } from '../support/correctionRequests';
+import { postCorrectionDecision, submitCorrection } from '../support/correctionRequests';
 import { it } from '../support/fixtures';
 import { listStoredNotifications } from '../support/notifications';
 
@@ -19,7 +19,7 @@ describe('POST /timesheet-corrections/{id}/decision', () => {
   ])('after %j counts %i minutes', async ([decision, workedMinutes], { employee, manager }) => {
     await syncClockEvents(employee, buildWorkPeriod({ start: '09:00', end: '17:00' }));
 
-    await postDecision(manager, await submitCorrection(employee), decision);
+    await postCorrectionDecision(manager, await submitCorrection(employee), decision);
 
     expect(await listTimesheets(employee)).toMatchObject([{ workedMinutes, needsReview: false }]);
   });
@@ -36,14 +36,14 @@ describe('POST /timesheet-corrections/{id}/decision', () => {
         .set({ status: 'exported' })
         .where(eq(timesheets.employeeId, employee.id));
 
-      await postDecision(manager, await submitCorrection(employee), decision);
+      await postCorrectionDecision(manager, await submitCorrection(employee), decision);
 
       expect(await listTimesheets(employee)).toMatchObject([{ status }]);
     },
   );
 
   it('answers 400 for a decline without a reason', async ({ employee, manager }) => {
-    const response = await postDecision(manager, await submitCorrection(employee), {
+    const response = await postCorrectionDecision(manager, await submitCorrection(employee), {
       status: 'declined',
     });
 
@@ -54,22 +54,22 @@ describe('POST /timesheet-corrections/{id}/decision', () => {
     const correction = await submitCorrection(employee);
 
     const responses = await Promise.all([
-      postDecision(manager, correction),
-      postDecision(manager, correction, DECLINE),
+      postCorrectionDecision(manager, correction),
+      postCorrectionDecision(manager, correction, DECLINE),
     ]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 
   it('answers 403 to an employee', async ({ employee }) => {
-    expect(await postDecision(employee, await submitCorrection(employee))).toMatchObject({
+    expect(await postCorrectionDecision(employee, await submitCorrection(employee))).toMatchObject({
       status: 403,
     });
   });
 
   it("answers 404 to another business's manager", async ({ employee, otherBusinessManager }) => {
     expect(
-      await postDecision(otherBusinessManager, await submitCorrection(employee)),
+      await postCorrectionDecision(otherBusinessManager, await submitCorrection(employee)),
     ).toMatchObject({ status: 404 });
   });
 
@@ -81,14 +81,14 @@ describe('POST /timesheet-corrections/{id}/decision', () => {
     async ([, employmentEndDate, status], { business, manager }) => {
       await createTestEmployee(business, { role: 'manager', employmentEndDate });
 
-      expect(await postDecision(manager, await submitCorrection(manager))).toMatchObject({
+      expect(await postCorrectionDecision(manager, await submitCorrection(manager))).toMatchObject({
         status,
       });
     },
   );
 
   it('notifies the employee, without the reason', async ({ api, employee, manager }) => {
-    await postDecision(manager, await submitCorrection(employee), DECLINE);
+    await postCorrectionDecision(manager, await submitCorrection(employee), DECLINE);
 
     expect(await listStoredNotifications(api, employee, 'request_update')).toMatchObject([
       {
@@ -101,7 +101,7 @@ describe('POST /timesheet-corrections/{id}/decision', () => {
   it('writes an audit entry', async ({ api, business, employee, manager }) => {
     const correction = await submitCorrection(employee);
 
-    await postDecision(manager, correction);
+    await postCorrectionDecision(manager, correction);
 
     expect(await listAuditEntries(api, business, 'correction.approved')).toMatchObject([
       { actorEmployeeId: manager.id, subjectEmployeeId: employee.id, recordId: correction.id },

@@ -5,8 +5,8 @@ import { describe, expect } from 'vitest';
 import { listTimesheets, syncClockEvents } from '../support/clockRequests';
 import {
   postCorrection,
-  postDecision,
-  postWithdrawal,
+  postCorrectionDecision,
+  postCorrectionWithdrawal,
   submitCorrection,
 } from '../support/correctionRequests';
 import { it } from '../support/fixtures';
@@ -80,7 +80,7 @@ describe('POST /timesheet-corrections', () => {
 
   it('returns the stored correction for a retry', async ({ employee, manager }) => {
     const correction = await submitCorrection(employee);
-    await postDecision(manager, correction);
+    await postCorrectionDecision(manager, correction);
 
     expect(await submitCorrection(employee, { id: correction.id })).toMatchObject({
       status: 'approved',
@@ -158,27 +158,29 @@ describe('reading corrections', () => {
 
 describe('POST /timesheet-corrections/{id}/withdrawal', () => {
   it('allows a new correction for the date', async ({ employee }) => {
-    await postWithdrawal(employee, await submitCorrection(employee));
+    await postCorrectionWithdrawal(employee, await submitCorrection(employee));
 
     expect(await postCorrection(employee)).toMatchObject({ status: 200 });
   });
 
   it('leaves no timesheet on a date without events', async ({ employee }) => {
-    await postWithdrawal(employee, await submitCorrection(employee));
+    await postCorrectionWithdrawal(employee, await submitCorrection(employee));
 
     expect(await listTimesheets(employee)).toEqual([]);
   });
 
   it('answers 409 after a decision', async ({ employee, manager }) => {
     const correction = await submitCorrection(employee);
-    await postDecision(manager, correction);
+    await postCorrectionDecision(manager, correction);
 
-    expect(await postWithdrawal(employee, correction)).toMatchObject({ status: 409 });
+    expect(await postCorrectionWithdrawal(employee, correction)).toMatchObject({ status: 409 });
   });
 
   it("answers 404 for another employee's correction", async ({ employee, manager }) => {
-    expect(await postWithdrawal(manager, await submitCorrection(employee))).toMatchObject({
-      status: 404,
-    });
+    expect(await postCorrectionWithdrawal(manager, await submitCorrection(employee))).toMatchObject(
+      {
+        status: 404,
+      },
+    );
   });
 });

@@ -7,7 +7,7 @@ import { listAuditEntries } from '../support/auditEntries';
 import { listTimesheets, syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
 import {
   listReviewItems,
-  postDecision,
+  postCorrectionDecision,
   postReviewDecision,
   submitCorrection,
 } from '../support/correctionRequests';
@@ -212,7 +212,10 @@ describe('a rejected event', () => {
   it('leaves the review list when its date is corrected', async ({ employee, manager }) => {
     await syncRejectedEvent(employee);
 
-    await postDecision(manager, await submitCorrection(employee, { replacedShiftOnEventIds: [] }));
+    await postCorrectionDecision(
+      manager,
+      await submitCorrection(employee, { replacedShiftOnEventIds: [] }),
+    );
 
     expect(await listReviewItems(manager)).toEqual([]);
   });
@@ -220,7 +223,7 @@ describe('a rejected event', () => {
   it('stays in review when the correction is declined', async ({ employee, manager }) => {
     await syncRejectedEvent(employee);
 
-    await postDecision(manager, await submitCorrection(employee), {
+    await postCorrectionDecision(manager, await submitCorrection(employee), {
       status: 'declined',
       reason: 'Wrong day',
     });

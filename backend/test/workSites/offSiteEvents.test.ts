@@ -14,7 +14,8 @@ import { describe, expect } from 'vitest';
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { listClockEvents, syncClockEvents } from '../support/clockRequests';
 import { it } from '../support/fixtures';
-import { buildPublishedShift, listItems, publishShifts } from '../support/rosterRequests';
+import { listItems } from '../support/listItems';
+import { buildPublishedShift, publishShifts } from '../support/rosterRequests';
 import { publishWorkSites } from '../support/workSiteRequests';
 
 const OFF_SITE = buildCoordinates(2000);

@@ -2,7 +2,8 @@ import { SECOND_WORK_SITE, TEST_WORK_SITE } from '@shiftlark/domain/testing/work
 import { describe, expect } from 'vitest';
 
 import { it } from '../support/fixtures';
-import { buildUpcomingShift, listItems, publishShifts } from '../support/rosterRequests';
+import { listItems } from '../support/listItems';
+import { buildUpcomingShift, publishShifts } from '../support/rosterRequests';
 import { publishWorkSites } from '../support/workSiteRequests';
 
 describe('PUT /connector/work-sites', () => {

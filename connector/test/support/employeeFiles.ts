@@ -1,9 +1,8 @@
-import { requireSuccess } from '../../../dev/harness/apiClient';
+import { listItems } from '../../../backend/test/support/listItems';
 
 export const EMPLOYEES_HEADER = 'Employee number,First name,Last name';
 export const EMPLOYEES_FILE = [EMPLOYEES_HEADER, '1001,Priya,Nair'];
 
-export async function listEmployees(connector) {
-  const { items } = await requireSuccess(connector.get('/connector/employees'));
-  return items;
+export function listEmployees(connector) {
+  return listItems(connector, '/connector/employees');
 }
