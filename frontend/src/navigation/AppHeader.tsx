@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Appbar, Text } from 'react-native-paper';
 
 import { IconAction } from '../components/forms/IconAction';
+import { useIsLargeText } from '../components/layouts/useIsLargeText';
 import { spacing, useAppTheme } from '../constants/theme';
 import { AccountMenu } from './AccountMenu';
 
@@ -14,14 +15,15 @@ interface AppHeaderProps {
 
 export function AppHeader({ title, onBack }: AppHeaderProps): ReactNode {
   const { brand } = useAppTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Appbar.Header mode="small" style={{ backgroundColor: brand.background }}>
       {onBack && <IconAction icon="arrow-left" label="Back" color={brand.text} onPress={onBack} />}
       <Text
         role="heading"
         variant="titleLarge"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        numberOfLines={isLargeText ? 2 : 1}
+        maxFontSizeMultiplier={1.3}
         style={[styles.title, { color: brand.text }]}
       >
         {title}
@@ -32,5 +34,6 @@ export function AppHeader({ title, onBack }: AppHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, marginHorizontal: spacing.md },
+  // Two lines at the largest size fit the bar's height.
+  title: { flex: 1, lineHeight: 24, marginHorizontal: spacing.md },
 });

@@ -8,6 +8,7 @@ import type { IconName } from '../constants/icons';
 import { radius, useAppTheme } from '../constants/theme';
 
 const MAX_BADGE_COUNT = 99;
+const BADGE_CHARACTER_WIDTH = 6;
 /** The longest label fits a fifth of the screen at up to this font size per point of width. */
 const MAX_LABEL_SIZE_RATIO = 0.035;
 
@@ -42,12 +43,15 @@ export function buildTabOptions(
   icon: IconName,
   badgeCount = 0,
 ): BottomTabNavigationOptions {
-  const badgeText = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount;
+  const badgeText = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : `${badgeCount}`;
   return {
     title: label,
     tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
     tabBarLabel: ({ focused }) => <TabLabel label={label} isFocused={focused} />,
     tabBarBadge: badgeCount > 0 ? badgeText : undefined,
+    // A badge grows towards its icon, so each character moves it further out.
+    tabBarBadgeStyle: { top: -4, end: -BADGE_CHARACTER_WIDTH * (badgeText.length + 1) },
+    tabBarAllowFontScaling: false,
     tabBarAccessibilityLabel: badgeCount > 0 ? `${label}, ${badgeCount} new` : label,
   };
 }

@@ -68,6 +68,7 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
       style={[
         styles.button,
         { backgroundColor },
+        mode !== 'text' && styles.filledButton,
         mode === 'outlined' && { borderWidth: 1, borderColor: theme.colors.outline },
         props.style,
       ]}
@@ -89,11 +90,13 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
 const styles = StyleSheet.create({
   button: {
     justifyContent: 'center',
-    minWidth: 80,
+    minWidth: MIN_TOUCH_TARGET,
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_TARGET,
     padding: spacing.sm,
     borderRadius: radius.card,
   },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  filledButton: { minWidth: 80, paddingHorizontal: spacing.lg },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
   label: { flexShrink: 1, marginHorizontal: spacing.xs, textAlign: 'center' },
 });

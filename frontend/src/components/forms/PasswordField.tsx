@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { MIN_TOUCH_TARGET } from '../../constants/theme';
 import { TextField, type TextFieldProps } from './TextField';
 
 export function PasswordField<Values extends FieldValues, Output>(
@@ -20,9 +22,14 @@ export function PasswordField<Values extends FieldValues, Output>(
           accessibilityLabel={isVisible ? 'Hide characters' : 'Show characters'}
           forceTextInputFocus={false}
           onPress={() => setIsVisible(!isVisible)}
+          style={styles.toggle}
         />
       }
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  toggle: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, margin: 0 },
+});

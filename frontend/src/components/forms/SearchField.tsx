@@ -37,6 +37,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={1.5}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

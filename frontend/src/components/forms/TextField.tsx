@@ -10,6 +10,8 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { radius, useAppTheme } from '../../constants/theme';
+import { Caption } from '../layouts/Caption';
+import { useIsLargeText } from '../layouts/useIsLargeText';
 import { FieldMessage } from './FieldMessage';
 
 export interface TextFieldProps<Values extends FieldValues, Output> extends TextInputProps {
@@ -30,6 +32,8 @@ export function TextField<Values extends FieldValues, Output>({
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
   const { colors } = useAppTheme();
+  // A floating label has one line, which large text does not fit.
+  const isLabelAbove = useIsLargeText();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -37,9 +41,11 @@ export function TextField<Values extends FieldValues, Output>({
 
   return (
     <View>
+      {isLabelAbove && <Caption aria-hidden>{label}</Caption>}
       <TextInput
         mode="outlined"
-        label={label}
+        label={isLabelAbove ? undefined : label}
+        maxFontSizeMultiplier={2}
         aria-label={label}
         left={icon && <TextInput.Icon icon={icon} aria-hidden tabIndex={-1} />}
         ref={ref}

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { MIN_TOUCH_TARGET, radius, spacing, type Tone, useAppTheme } from '../../constants/theme';
 import { Icon } from './Icon';
+
+/** When less than this is left for the text, at normal font size, `trailing` moves below it. */
+const MIN_TEXT_WIDTH = 110;
 
 interface BannerProps {
   tone: Tone;
@@ -17,6 +20,7 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, trailing }: BannerProps): ReactNode {
   const { main, container } = useAppTheme().tones[tone];
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
@@ -24,17 +28,19 @@ export function Banner({ tone, icon, title, message, trailing }: BannerProps): R
       style={[styles.banner, { backgroundColor: container }]}
     >
       <Icon name={icon} color={main} />
-      <View style={styles.text}>
-        {title !== undefined && (
-          <Text variant="labelLarge" style={{ color: main }}>
-            {title}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          {title !== undefined && (
+            <Text variant="labelLarge" style={{ color: main }}>
+              {title}
+            </Text>
+          )}
+          <Text variant="bodySmall" style={{ color: main }}>
+            {message}
           </Text>
-        )}
-        <Text variant="bodySmall" style={{ color: main }}>
-          {message}
-        </Text>
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing}
     </View>
   );
 }
@@ -48,6 +54,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.card,
   },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   // Two lines fit within minHeight, so a message that wraps does not move the content below.
-  text: { flex: 1, paddingVertical: 6 },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
+  trailing: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_TARGET },
 });

@@ -26,12 +26,13 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Text variant="bodyMedium" style={[styles.text, { color: colors.onSurfaceVariant }]}>
         {message}
       </Text>
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+  action: { maxWidth: '100%', marginTop: spacing.sm },
   text: { textAlign: 'center' },
 });

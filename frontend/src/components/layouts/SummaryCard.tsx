@@ -23,7 +23,7 @@ export function SummaryCard({ label, value, caption, secondary }: SummaryCardPro
           <Text variant="bodyMedium" style={textStyle}>
             {label}
           </Text>
-          <Text variant="headlineMedium" style={textStyle}>
+          <Text variant="headlineMedium" maxFontSizeMultiplier={1.5} style={textStyle}>
             {value}
           </Text>
           {caption !== undefined && (

@@ -1,6 +1,6 @@
 import { addCalendarDays, type DateRange, isDateInRange } from '@shiftlark/domain/businessDate';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
 import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../constants/theme';
@@ -11,8 +11,9 @@ import { ActionButton } from '../forms/ActionButton';
 import { IconAction } from '../forms/IconAction';
 import { Caption } from './Caption';
 import { Icon } from './Icon';
+import { useIsLargeText } from './useIsLargeText';
 
-const TODAY_BUTTON_WIDTH = 52;
+const TODAY_BUTTON_WIDTH = 58;
 
 interface WeekSwitcherProps {
   week: DateRange;
@@ -32,7 +33,7 @@ export function WeekSwitcher({
   const { DateTimePicker } = useServices();
   const { today } = useBusinessTime();
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isCurrentWeek = isDateInRange(today, week);
   const title = formatDateRange(week, today);
@@ -42,48 +43,54 @@ export function WeekSwitcher({
     if (date) onSelectDate(date);
   }
 
+  const todayButton = !isCurrentWeek && (
+    <ActionButton
+      mode="text"
+      label="Today"
+      onPress={() => onSelectDate(today)}
+      style={styles.todayButton}
+    />
+  );
+  const inlineTodayButton = !isLargeText && todayButton;
+
   return (
-    <View style={styles.row}>
-      <IconAction
-        icon="chevron-left"
-        label="Previous week"
-        onPress={() => onSelectDate(addCalendarDays(week.from, -1))}
-      />
-      <View style={styles.side} />
-      <TouchableRipple
-        borderless
-        role="button"
-        aria-label={`Week: ${caption ? `${title}, ${caption}` : title}`}
-        accessibilityHint="Opens a calendar"
-        onPress={() => setIsPickerOpen(true)}
-        style={styles.titleButton}
-      >
-        <>
-          <View style={styles.row}>
-            <Text variant="titleMedium" style={styles.title}>
-              {title}
-            </Text>
-            <Icon name="menu-down" size={20} color={colors.onSurfaceVariant} />
-          </View>
-          {caption !== undefined && <Caption isCentered>{caption}</Caption>}
-        </>
-      </TouchableRipple>
-      <View style={[styles.side, !isCurrentWeek && { minWidth: TODAY_BUTTON_WIDTH * fontScale }]}>
-        {!isCurrentWeek && (
-          <ActionButton
-            mode="text"
-            label="Today"
-            onPress={() => onSelectDate(today)}
-            style={styles.todayButton}
-          />
-        )}
+    <View>
+      <View style={[styles.row, styles.bar]}>
+        <IconAction
+          icon="chevron-left"
+          label="Previous week"
+          onPress={() => onSelectDate(addCalendarDays(week.from, -1))}
+        />
+        <View style={styles.side} />
+        <TouchableRipple
+          borderless
+          role="button"
+          aria-label={`Week: ${caption ? `${title}, ${caption}` : title}`}
+          accessibilityHint="Opens a calendar"
+          onPress={() => setIsPickerOpen(true)}
+          style={styles.titleButton}
+        >
+          <>
+            <View style={styles.row}>
+              <Text variant="titleMedium" style={styles.title}>
+                {title}
+              </Text>
+              <Icon name="menu-down" size={20} color={colors.onSurfaceVariant} />
+            </View>
+            {caption !== undefined && <Caption isCentered>{caption}</Caption>}
+          </>
+        </TouchableRipple>
+        <View style={[styles.side, inlineTodayButton && { minWidth: TODAY_BUTTON_WIDTH }]}>
+          {inlineTodayButton}
+        </View>
+        <IconAction
+          icon="chevron-right"
+          label="Next week"
+          isDisabled={maxDate !== undefined && week.to >= maxDate}
+          onPress={() => onSelectDate(addCalendarDays(week.to, 1))}
+        />
       </View>
-      <IconAction
-        icon="chevron-right"
-        label="Next week"
-        isDisabled={maxDate !== undefined && week.to >= maxDate}
-        onPress={() => onSelectDate(addCalendarDays(week.to, 1))}
-      />
+      {isLargeText && todayButton}
       {isPickerOpen && (
         <DateTimePicker
           mode="date"
@@ -99,6 +106,8 @@ export function WeekSwitcher({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  // The margin cancels the arrows' padding, which aligns them with the cards below.
+  bar: { marginHorizontal: -spacing.md },
   side: { flex: 1, alignItems: 'flex-end' },
   titleButton: {
     flexShrink: 1,

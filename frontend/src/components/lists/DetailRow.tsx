@@ -8,16 +8,17 @@ import { ListRow, type ListRowProps } from './ListRow';
 /** A row with a leading icon. With `onPress` and nothing trailing, it ends in a chevron. */
 export function DetailRow({
   icon,
-  trailing,
   ...rowProps
 }: Omit<ListRowProps, 'leading'> & { icon: IconName }): ReactNode {
   const { colors } = useAppTheme();
-  const chevron = rowProps.onPress && <Icon name="chevron-right" color={colors.onSurfaceVariant} />;
+  const chevron = rowProps.onPress && !rowProps.trailing && (
+    <Icon name="chevron-right" color={colors.onSurfaceVariant} />
+  );
   return (
     <ListRow
+      accessory={chevron}
       {...rowProps}
       leading={<Icon name={icon} color={colors.primary} />}
-      trailing={trailing || chevron}
     />
   );
 }

@@ -6,7 +6,7 @@ import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import { Caption } from '../layouts/Caption';
 
 /** When less than this is left for the text, at normal font size, `trailing` moves below it. */
-const MIN_TEXT_WIDTH = 130;
+const MIN_TEXT_WIDTH = 126;
 
 export interface ListRowProps {
   /** A string is set in bold. */
@@ -15,10 +15,19 @@ export interface ListRowProps {
   subtitle?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A chevron or a switch. Unlike `trailing`, it never moves below the text. */
+  accessory?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  accessory,
+  onPress,
+}: ListRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const content = (
     <View style={styles.row}>
@@ -30,6 +39,7 @@ export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRow
         </View>
         {trailing}
       </View>
+      {accessory}
     </View>
   );
   return onPress ? (
@@ -50,6 +60,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -11,6 +11,7 @@ import { Card } from '../../components/layouts/Card';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
 import { SectionTitle } from '../../components/layouts/SectionTitle';
+import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import type { IconName } from '../../constants/icons';
@@ -48,6 +49,7 @@ function ValueRow({
 export function MyDetailsScreen({ navigation }: StackScreenProps<'MyDetails'>): ReactNode {
   const profile = useProfile();
   const changeQuery = useLatestDetailChange();
+  const isLargeText = useIsLargeText();
   const texts = formatDetailFields(profile, profile.business);
 
   return (
@@ -62,10 +64,12 @@ export function MyDetailsScreen({ navigation }: StackScreenProps<'MyDetails'>): 
         />
       )}
       <Card style={styles.profileCard}>
-        <View style={styles.identity}>
+        <View style={isLargeText ? styles.stackedIdentity : styles.identity}>
           <Avatar person={profile} size={56} />
           <View style={styles.name}>
-            <Text variant="titleLarge">{formatFullName(profile)}</Text>
+            <Text variant="titleLarge" maxFontSizeMultiplier={1.6}>
+              {formatFullName(profile)}
+            </Text>
             <Caption>{profile.business.name}</Caption>
             <Caption>Employee number {profile.externalId}</Caption>
           </View>
@@ -110,5 +114,6 @@ export function MyDetailsScreen({ navigation }: StackScreenProps<'MyDetails'>): 
 const styles = StyleSheet.create({
   profileCard: { gap: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  name: { flex: 1 },
+  stackedIdentity: { gap: spacing.sm },
+  name: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import { Caption } from '../../components/layouts/Caption';
 import { Card } from '../../components/layouts/Card';
 import { IconCircle } from '../../components/layouts/IconCircle';
 import { StatusChip } from '../../components/layouts/StatusChip';
+import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { ListRow } from '../../components/lists/ListRow';
 import { fontFamilies, spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
@@ -31,7 +32,9 @@ export function ThreadCard({ thread }: { thread: MessageThread }): ReactNode {
   const { employeeId } = useSession();
   const { colors } = useAppTheme();
   const businessTime = useBusinessTime();
+  const isLargeText = useIsLargeText();
 
+  const lineStyle = isLargeText ? styles.stack : styles.line;
   const isOwnThread = employee.id === employeeId;
   const sentDate = toBusinessDate(lastMessage.sentAt, businessTime.timezone);
   const unreadStyle = unreadCount > 0 && {
@@ -50,11 +53,15 @@ export function ThreadCard({ thread }: { thread: MessageThread }): ReactNode {
           )
         }
         title={
-          <View style={styles.line}>
-            <Text variant="titleSmall" numberOfLines={1} style={styles.text}>
+          <View style={lineStyle}>
+            <Text
+              variant="titleSmall"
+              numberOfLines={isLargeText ? undefined : 1}
+              style={styles.text}
+            >
               {isOwnThread ? OWN_THREAD_TITLE : formatFullName(employee)}
             </Text>
-            <Caption maxFontSizeMultiplier={1.3} style={unreadStyle}>
+            <Caption style={unreadStyle}>
               {sentDate === businessTime.today
                 ? businessTime.formatTime(lastMessage.sentAt)
                 : formatMessageDate(sentDate, businessTime)}
@@ -62,7 +69,7 @@ export function ThreadCard({ thread }: { thread: MessageThread }): ReactNode {
           </View>
         }
         subtitle={
-          <View style={styles.line}>
+          <View style={lineStyle}>
             <Caption numberOfLines={2} style={[styles.text, unreadStyle]}>
               {formatPreview(lastMessage, employeeId)}
             </Caption>
@@ -76,6 +83,13 @@ export function ThreadCard({ thread }: { thread: MessageThread }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 2 },
-  text: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingVertical: 2,
+  },
+  stack: { alignItems: 'flex-start' },
+  text: { flexShrink: 1 },
 });

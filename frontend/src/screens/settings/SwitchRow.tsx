@@ -22,7 +22,7 @@ export function SwitchRow({ icon, name, description, isOn, onChange }: SwitchRow
         icon={icon}
         title={name}
         subtitle={description}
-        trailing={<Switch accessibilityLabel={name} value={isOn} onValueChange={invertSwitch} />}
+        accessory={<Switch accessibilityLabel={name} value={isOn} onValueChange={invertSwitch} />}
       />
     </Pressable>
   );

@@ -57,11 +57,12 @@ const styles = StyleSheet.create({
   },
   card: {
     alignSelf: 'center',
-    width: '90%',
+    width: '92%',
     maxWidth: 440,
     gap: spacing.md,
     marginTop: -CARD_OVERLAP,
     paddingTop: spacing.xl,
+    paddingHorizontal: '4%',
     borderRadius: radius.sheet,
   },
   cardHeading: { alignItems: 'center', gap: spacing.sm },
