@@ -14,6 +14,7 @@ import { createFakeNetwork } from './fakes/fakeNetwork';
 import { FakeNotificationDisplay } from './fakes/FakeNotificationDisplay';
 import { FakePinMap } from './fakes/FakePinMap';
 import { FakePushService } from './fakes/FakePushService';
+import { installPageInspector } from './inspection/pageInspector';
 
 const REMINDER_CHECK_INTERVAL_MS = 1000;
 
@@ -75,3 +76,4 @@ if (!environment.isPanelHidden) {
 
 // Lets browser tests and the console operate the switches.
 Object.assign(window, { devEnvironment: environment });
+installPageInspector();

@@ -1,12 +1,29 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Request, ViewportSize } from '@playwright/test';
 import type { SignInInput } from '@shiftlark/domain/schemas/auth';
+
+/** A request that is pending for longer was stalled on purpose, to show a loading state. */
+const STALLED_REQUEST_AGE_MS = 2000;
+
+export interface Display {
+  viewport: ViewportSize;
+  colorScheme: 'light' | 'dark';
+  fontScale: number;
+}
 
 /** Operates the dev entry in a browser page, as an employee and the dev panel would. */
 export class BrowserPhone {
+  private readonly requestStartTimes = new Map<Request, number>();
+
   constructor(
     readonly page: Page,
     private readonly urls: { webAppUrl: string; apiUrl: string },
-  ) {}
+  ) {
+    page.on('request', (request) => {
+      if (request.resourceType() === 'xhr') this.requestStartTimes.set(request, Date.now());
+    });
+    page.on('requestfinished', (request) => this.requestStartTimes.delete(request));
+    page.on('requestfailed', (request) => this.requestStartTimes.delete(request));
+  }
 
   /** A cold start: stored data and the switches stay as they were. */
   async launchApp(): Promise<void> {
@@ -76,5 +93,27 @@ export class BrowserPhone {
   /** `switchPath` names an ObservableValue of the DevEnvironment, such as `fakeLocation.permission`. */
   setSwitch(switchPath: string, value: unknown): Promise<void> {
     return this.page.evaluate(`devEnvironment.${switchPath}.set(${JSON.stringify(value)})`);
+  }
+
+  async setDisplay({ viewport, colorScheme, fontScale }: Display): Promise<void> {
+    await this.page.setViewportSize(viewport);
+    await this.page.emulateMedia({ colorScheme });
+    await this.page.evaluate(`pageInspector.setFontScale(${fontScale})`);
+    await this.waitUntilIdle();
+  }
+
+  /** Waits for requests, renders and animations to end. */
+  async waitUntilIdle(): Promise<void> {
+    let hadPendingRequest: boolean;
+    do {
+      hadPendingRequest = this.hasPendingRequest();
+      await this.page.evaluate('pageInspector.waitForStableDom()');
+    } while (hadPendingRequest || this.hasPendingRequest());
+  }
+
+  private hasPendingRequest(): boolean {
+    return [...this.requestStartTimes.values()].some(
+      (startTime) => Date.now() - startTime < STALLED_REQUEST_AGE_MS,
+    );
   }
 }

@@ -1,18 +1,18 @@
 import type { Browser } from '@playwright/test';
+import type { TokenResponse } from '@shiftlark/domain/schemas/auth';
 
 import { seedDatabase } from '../seed/seedDatabase';
 import { DEV_BUSINESS_CODE, DEV_CONNECTOR_KEY, DEV_PASSWORD } from '../testLogins';
-import { type ApiClient, createApiClient } from './apiClient';
+import { type ApiClient, createApiClient, requireSuccess } from './apiClient';
 import { BrowserPhone } from './BrowserPhone';
 import { PHONE_CONTEXT_OPTIONS } from './chromium';
 import { importDirectory } from './importDirectory';
 import { copyDatabase, createScratchDatabase, type ScratchDatabase } from './postgres';
+import { SMALL_PHONE } from './screenChecks';
 import { startTestApi, type TestApi } from './testApi';
 
 /** Wednesday 10 March 2027, 13:10 in Sydney. */
 const SCENE_TIME = new Date('2027-03-10T02:10:00Z');
-/** Long enough for requests and animations to end. */
-const SETTLE_DELAY_MS = 600;
 
 export interface SceneContext {
   phone: BrowserPhone;
@@ -50,6 +50,22 @@ export async function createSeededDatabase(): Promise<ScratchDatabase> {
   return database;
 }
 
+/** Signs in through the API and returns the localStorage entries that the app would save. */
+async function createStoredSession(
+  api: TestApi,
+  username: string,
+): Promise<{ name: string; value: string }[]> {
+  const credentials = { businessCode: DEV_BUSINESS_CODE, username, password: DEV_PASSWORD };
+  const { token } = await requireSuccess(
+    api.anonymous.post<TokenResponse>('/auth/sign-in', credentials),
+  );
+  const profile = await requireSuccess(createApiClient(api.url, token).get('/me'));
+  return [
+    { name: 'token', value: token },
+    { name: 'profile', value: JSON.stringify(profile) },
+  ];
+}
+
 /** Prepares `scene` on its own phone and copy of the seed, and passes the phone to `inspect`. */
 export async function runScene(
   { browser, webAppUrl, seededDatabase }: SceneEnvironment,
@@ -58,7 +74,13 @@ export async function runScene(
 ): Promise<void> {
   const database = await copyDatabase(seededDatabase);
   const api = await startTestApi(database.url);
-  const context = await browser.newContext(PHONE_CONTEXT_OPTIONS);
+  api.setCurrentTime(SCENE_TIME);
+  const localStorage = scene.username ? await createStoredSession(api, scene.username) : [];
+  const context = await browser.newContext({
+    ...PHONE_CONTEXT_OPTIONS,
+    viewport: SMALL_PHONE,
+    storageState: { cookies: [], origins: [{ origin: webAppUrl, localStorage }] },
+  });
   const setTime = (instant: string): Promise<void> => {
     api.setCurrentTime(instant);
     return context.clock.setSystemTime(instant);
@@ -67,19 +89,19 @@ export async function runScene(
   try {
     await setTime(SCENE_TIME.toISOString());
     const phone = new BrowserPhone(await context.newPage(), { webAppUrl, apiUrl: api.url });
-    const { username } = scene;
-    if (username)
-      await phone.signIn({ businessCode: DEV_BUSINESS_CODE, username, password: DEV_PASSWORD });
-    else await phone.launchApp();
+    await phone.launchApp();
+    await phone.getButton(scene.username ? 'Clock on' : 'Sign in').waitFor();
+    await phone.waitUntilIdle();
 
-    await phone.page.waitForTimeout(SETTLE_DELAY_MS);
     await scene.prepare?.({
       phone,
       api,
       connector: createApiClient(api.url, DEV_CONNECTOR_KEY),
       setTime,
     });
-    await phone.page.waitForTimeout(SETTLE_DELAY_MS);
+    // A finger leaves no hover state on the last control that it pressed.
+    await phone.page.mouse.move(0, 0);
+    await phone.waitUntilIdle();
     await inspect(phone);
   } finally {
     await context.close();

@@ -27,6 +27,11 @@ export const scenes: Scene[] = [
   { name: 'messages-empty', username: '1012', prepare: ({ phone }) => phone.openTab('Messages') },
   { name: 'messages-manager', username: '1003', prepare: ({ phone }) => phone.openTab('Messages') },
   {
+    name: 'messages-new',
+    username: '1003',
+    prepare: ({ phone }) => openThread(phone, 'New message'),
+  },
+  {
     name: 'messages-unsent',
     username: '1001',
     prepare: async ({ phone }) => {

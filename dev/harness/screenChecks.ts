@@ -1,0 +1,55 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import type { BrowserPhone, Display } from './BrowserPhone';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Rules that report on react-native-web's markup and have no counterpart on a phone. */
+const BROWSER_ONLY_RULES = [
+  // A ScrollView becomes a div without tabindex. VoiceOver and TalkBack scroll it themselves.
+  'scrollable-region-focusable',
+];
+
+export const SMALL_PHONE = { width: 320, height: 568 };
+
+async function listAxeViolations(builder: AxeBuilder): Promise<string[]> {
+  // Legacy mode runs in the page itself. The default mode opens a second page for iframes.
+  const { violations } = await builder.setLegacyMode().analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) =>
+      `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')} ${failureSummary}`.replace(
+        /\s+/g,
+        ' ',
+      ),
+    ),
+  );
+}
+
+/** Checks WCAG A and AA in light and dark, touch targets, and text at 100% and 200%. */
+export async function listScreenViolations(phone: BrowserPhone): Promise<string[]> {
+  const { page } = phone;
+  const display: Display = { viewport: SMALL_PHONE, colorScheme: 'light', fontScale: 1 };
+  const createBuilder = (): AxeBuilder =>
+    new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
+
+  await phone.setDisplay(display);
+  const lightViolations = [
+    ...(await listAxeViolations(
+      createBuilder().withTags(WCAG_TAGS).disableRules(BROWSER_ONLY_RULES),
+    )),
+    ...(await page.evaluate<string[]>('pageInspector.listSmallTouchTargets()')),
+    ...(await page.evaluate<string[]>('pageInspector.listClippedText()')),
+  ];
+
+  await phone.setDisplay({ ...display, colorScheme: 'dark' });
+  const darkViolations = await listAxeViolations(createBuilder().withRules('color-contrast'));
+
+  await phone.setDisplay({ ...display, colorScheme: 'dark', fontScale: 2 });
+  const largeTextViolations = await page.evaluate<string[]>('pageInspector.listClippedText()');
+
+  return [
+    ...lightViolations,
+    ...darkViolations.map((violation) => `dark mode, ${violation}`),
+    ...largeTextViolations.map((violation) => `200% text, ${violation}`),
+  ];
+}
