@@ -1,5 +1,6 @@
 import { getLaunchOptions } from '../../dev/harness/chromium';
 import { createScratchDatabase } from '../../dev/harness/postgres';
+import { createSeededDatabase } from '../../dev/harness/scenes';
 import { exitOnSetupError } from '../../dev/harness/setupError';
 import { startWebApp } from '../../dev/harness/webApp';
 
@@ -7,11 +8,13 @@ async function startEnvironment() {
   process.env.CHROMIUM_PATH = getLaunchOptions().executablePath;
   const webAppUrl = await startWebApp();
   const scratchDatabase = await createScratchDatabase();
+  const seededDatabase = await createSeededDatabase();
   // Workers inherit the environment.
   process.env.E2E_WEB_APP_URL = webAppUrl;
   process.env.E2E_DATABASE_URL = scratchDatabase.url;
+  process.env.E2E_SEEDED_DATABASE_URL = seededDatabase.url;
 
-  return scratchDatabase.drop;
+  return () => Promise.all([scratchDatabase.drop(), seededDatabase.drop()]);
 }
 
 export default () => startEnvironment().catch(exitOnSetupError);
