@@ -26,12 +26,15 @@ export interface ToneColors {
   main: string;
   onMain: string;
   container: string;
+  /** Fills a button or a toast, under `onSolid`. Dark mode's pale reds and oranges look alike. */
+  solid: string;
 }
 
 export interface AppTheme extends MD3Theme {
   tones: Record<Tone, ToneColors>;
   /** The app bar and summary cards. Dark mode's primary is too bright for such large areas. */
   brand: { background: string; text: string };
+  onSolid: string;
   cardShadow: string;
   /** A break's map pin. The light warning tone is too close to red to tell pins apart. */
   warningPin: string;
@@ -86,12 +89,12 @@ interface Palette extends Pick<AppTheme, 'tones' | 'brand' | 'cardShadow' | 'war
 
 const lightPalette: Palette = {
   tones: {
-    primary: { main: '#006CAB', onMain: '#FFFFFF', container: '#D8E9F9' },
-    success: { main: '#17753F', onMain: '#FFFFFF', container: '#DCF3E3' },
-    warning: { main: '#A34E00', onMain: '#FFFFFF', container: '#FFEBD2' },
-    error: { main: '#B3261E', onMain: '#FFFFFF', container: '#FCE4E1' },
-    leave: { main: '#00696E', onMain: '#FFFFFF', container: '#D5F1F1' },
-    neutral: { main: '#4A5565', onMain: '#FFFFFF', container: '#E6EAF0' },
+    primary: { main: '#006CAB', onMain: '#FFFFFF', container: '#D8E9F9', solid: '#006CAB' },
+    success: { main: '#17753F', onMain: '#FFFFFF', container: '#DCF3E3', solid: '#17753F' },
+    warning: { main: '#A34E00', onMain: '#FFFFFF', container: '#FFEBD2', solid: '#A34E00' },
+    error: { main: '#B3261E', onMain: '#FFFFFF', container: '#FCE4E1', solid: '#B3261E' },
+    leave: { main: '#00696E', onMain: '#FFFFFF', container: '#D5F1F1', solid: '#00696E' },
+    neutral: { main: '#4A5565', onMain: '#FFFFFF', container: '#E6EAF0', solid: '#4A5565' },
   },
   brand: { background: '#006CAB', text: '#FFFFFF' },
   cardShadow: '0 1px 2px rgba(23, 32, 43, 0.14)',
@@ -109,12 +112,12 @@ const lightPalette: Palette = {
 
 const darkPalette: Palette = {
   tones: {
-    primary: { main: '#8CCBFF', onMain: '#00304F', container: '#153A57' },
-    success: { main: '#7BD99A', onMain: '#00361A', container: '#153B25' },
-    warning: { main: '#FFB870', onMain: '#452300', container: '#472C0E' },
-    error: { main: '#FFB4AB', onMain: '#5C0B07', container: '#4F1D1A' },
-    leave: { main: '#7FD5DA', onMain: '#003538', container: '#10393C' },
-    neutral: { main: '#A9B4C2', onMain: '#17202B', container: '#2A333F' },
+    primary: { main: '#8CCBFF', onMain: '#00304F', container: '#153A57', solid: '#0F74B8' },
+    success: { main: '#7BD99A', onMain: '#00361A', container: '#153B25', solid: '#1E8449' },
+    warning: { main: '#FFB870', onMain: '#452300', container: '#472C0E', solid: '#B35900' },
+    error: { main: '#FFB4AB', onMain: '#5C0B07', container: '#4F1D1A', solid: '#C9372D' },
+    leave: { main: '#7FD5DA', onMain: '#003538', container: '#10393C', solid: '#007E84' },
+    neutral: { main: '#A9B4C2', onMain: '#17202B', container: '#2A333F', solid: '#5F6C7E' },
   },
   brand: { background: '#0B4469', text: '#F0F7FF' },
   cardShadow: '0 1px 2px rgba(0, 0, 0, 0.4)',
@@ -175,7 +178,7 @@ function createTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Pale
       level5: raisedSurface,
     },
   };
-  return { ...baseTheme, fonts, colors, tones, brand, cardShadow, warningPin };
+  return { ...baseTheme, fonts, colors, tones, brand, onSolid: '#FFFFFF', cardShadow, warningPin };
 }
 
 export const lightTheme = createTheme(MD3LightTheme, lightPalette, darkPalette);

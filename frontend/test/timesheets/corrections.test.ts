@@ -110,11 +110,11 @@ describe('the correction form', () => {
   it('tells someone who is still working to clock off first', async () => {
     await renderNextMorning({ date: '2027-03-09', start: '07:00' });
     await openTab('Timesheets');
+
     await pressButton(/In progress/);
 
-    await pressButton('Request a correction');
-
-    expect(screen.getByText('You are still clocked on')).toBeOnTheScreen();
+    expect(screen.getByText('You can correct this day after you clock off.')).toBeOnTheScreen();
+    expect(screen.queryByText('Request a correction')).not.toBeOnTheScreen();
   });
 });
 

@@ -12,6 +12,7 @@ import {
   useAppTheme,
 } from '../../constants/theme';
 import { Icon } from '../layouts/Icon';
+import { useIsLargeText } from '../layouts/useIsLargeText';
 
 type ButtonMode = 'contained' | 'tonal' | 'outlined' | 'text';
 
@@ -30,17 +31,17 @@ export interface ActionButtonProps {
 }
 
 function getButtonColors(
-  { colors, tones }: AppTheme,
+  { colors, tones, onSolid }: AppTheme,
   { mode, tone, isDisabled }: { mode: ButtonMode; tone: Tone; isDisabled: boolean },
 ): { color: string; backgroundColor?: string } {
-  const { main, onMain, container } = tones[tone];
+  const { main, container, solid } = tones[tone];
   if (isDisabled) {
     return {
       color: colors.onSurfaceDisabled,
       backgroundColor: mode === 'text' ? undefined : colors.surfaceDisabled,
     };
   }
-  if (mode === 'contained') return { color: onMain, backgroundColor: main };
+  if (mode === 'contained') return { color: onSolid, backgroundColor: solid };
   return { color: main, backgroundColor: mode === 'tonal' ? container : undefined };
 }
 
@@ -55,6 +56,8 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
     isLoading = false,
   } = props;
   const theme = useAppTheme();
+  // Large text needs the width that the icon and the padding would take.
+  const isLargeText = useIsLargeText();
   const { color, backgroundColor } = getButtonColors(theme, { mode, tone, isDisabled });
 
   return (
@@ -68,14 +71,14 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
       style={[
         styles.button,
         { backgroundColor },
-        mode !== 'text' && styles.filledButton,
+        mode !== 'text' && !isLargeText && styles.filledButton,
         mode === 'outlined' && { borderWidth: 1, borderColor: theme.colors.outline },
         props.style,
       ]}
     >
       <View style={styles.content}>
         {isLoading && <ActivityIndicator aria-hidden color={color} />}
-        {icon && !isLoading && <Icon name={icon} color={color} />}
+        {icon && !isLoading && !isLargeText && <Icon name={icon} color={color} />}
         <Text
           variant={mode === 'text' ? 'labelLarge' : 'titleSmall'}
           style={[styles.label, { color }]}

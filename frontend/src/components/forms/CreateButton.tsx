@@ -14,16 +14,16 @@ interface CreateButtonProps {
 
 /** The floating button. Pass it as the `createButton` of a `Screen` or a `ListScreen`. */
 export function CreateButton({ label, icon, onPress }: CreateButtonProps): ReactNode {
-  const { colors } = useAppTheme();
+  const { tones, onSolid } = useAppTheme();
   const bottom = spacing.lg + useBottomInset();
   return (
     <FAB
       label={label}
       icon={icon}
-      color={colors.onPrimary}
+      color={onSolid}
       labelMaxFontSizeMultiplier={1.5}
       onPress={onPress}
-      style={[styles.button, { bottom, backgroundColor: colors.primary }]}
+      style={[styles.button, { bottom, backgroundColor: tones.primary.solid }]}
     />
   );
 }

@@ -72,7 +72,7 @@ export function WeekSwitcher({
         >
           <>
             <View style={styles.row}>
-              <Text variant="titleMedium" style={styles.title}>
+              <Text variant="titleMedium" maxFontSizeMultiplier={1.5} style={styles.title}>
                 {title}
               </Text>
               <Icon name="menu-down" size={20} color={colors.onSurfaceVariant} />

@@ -35,6 +35,8 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactNode {
   const contentStyle = useScreenContentStyle({ hasCreateButton: Boolean(createButton) });
   const refreshProps = usePullToRefresh();
+  // An empty header would still add a gap above the first item.
+  const hasHeader = Boolean(header || query.error) || query.data === undefined;
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.error)
@@ -48,10 +50,12 @@ export function ListScreen<Item>({
         keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}
         ListHeaderComponent={
-          <>
-            {header}
-            <QueryStatus query={query} />
-          </>
+          hasHeader ? (
+            <>
+              {header}
+              <QueryStatus query={query} />
+            </>
+          ) : null
         }
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={items ? emptyState : null}

@@ -1,11 +1,12 @@
 import { minBy, partition, pull, sortBy } from 'es-toolkit/array';
 
+import { MIN_TOUCH_TARGET } from '../../constants/theme';
 import type { Coordinate, MapCamera, MapSize } from '../../services/PinMap';
 import { calculateDistance, type Point, toCoordinate, toPoint } from './mapProjection';
 
 export const MAP_HEIGHT = 280;
 export const PIN_DIAMETER = 32;
-export const PIN_TOUCH_DIAMETER = 44;
+export const PIN_TOUCH_DIAMETER = MIN_TOUCH_TARGET;
 const MIN_RING_RADIUS = 48;
 const MAX_RING_PIN_COUNT = 10;
 const SPIRAL_SPACING = PIN_DIAMETER + 3;

@@ -26,7 +26,7 @@ export function Toast({
   action,
   onDismiss,
 }: ToastContent & { onDismiss: () => void }): ReactNode {
-  const { main, onMain } = useAppTheme().tones[tone];
+  const { tones, onSolid } = useAppTheme();
 
   // Snackbar is a live region, which VoiceOver does not support.
   useEffect(() => {
@@ -36,11 +36,12 @@ export function Toast({
   return (
     <Snackbar
       visible
+      testID="toast"
       duration={tone === 'success' ? Snackbar.DURATION_SHORT : Snackbar.DURATION_LONG}
       action={
         action && {
           ...action,
-          textColor: onMain,
+          textColor: onSolid,
           maxFontSizeMultiplier: MAX_FONT_SCALE,
           contentStyle: styles.action,
           labelStyle: styles.actionLabel,
@@ -49,9 +50,13 @@ export function Toast({
       onDismiss={onDismiss}
       contentStyle={styles.content}
       wrapperStyle={styles.wrapper}
-      style={[styles.toast, { backgroundColor: main }]}
+      style={[styles.toast, { backgroundColor: tones[tone].solid }]}
     >
-      <Text variant="labelLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color: onMain }}>
+      <Text
+        variant="labelLarge"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.message, { color: onSolid }]}
+      >
         {message}
       </Text>
     </Snackbar>
@@ -61,7 +66,9 @@ export function Toast({
 const styles = StyleSheet.create({
   wrapper: { bottom: TAB_BAR_HEIGHT },
   toast: { borderRadius: radius.card },
-  content: { marginVertical: spacing.sm },
+  // Six lines fit between the clock buttons and the tab bar of a 320 × 568 screen.
+  content: { justifyContent: 'center', marginVertical: 6, marginHorizontal: spacing.md },
+  message: { lineHeight: 18 },
   action: { minHeight: MIN_TOUCH_TARGET },
   actionLabel: { textDecorationLine: 'underline' },
 });

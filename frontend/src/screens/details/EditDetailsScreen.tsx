@@ -46,7 +46,7 @@ export function EditDetailsScreen({ route }: StackScreenProps<'EditDetails'>): R
     }
     changeRequest.mutate(difference.fields, {
       onSuccess: () => {
-        showToast({ tone: 'success', message: 'Change sent to your employer' });
+        showToast({ tone: 'success', message: 'Change sent to your employer.' });
         closeForm();
       },
     });

@@ -37,5 +37,5 @@ export function ClockButtons({ state }: { state: ClockState }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexBasis: '40%', minHeight: 56 },
+  button: { flexGrow: 1, flexBasis: '40%', minHeight: 56, paddingHorizontal: spacing.xs },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { OutdatedDataBanner } from '../../components/layouts/OutdatedDataBanner';
 import { Screen } from '../../components/layouts/Screen';
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
+import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { ClockCard } from './ClockCard';
 import { MissedPressQuestion } from './MissedPressQuestion';
 import { NextShift } from './NextShift';
@@ -16,10 +17,13 @@ import { WeekHoursCard } from './WeekHoursCard';
 
 /** Whatever comes and goes sits below the clock card, so its buttons never move under a thumb. */
 export function HomeScreen(): ReactNode {
+  // With large text the banner's height depends on its message.
+  const isLargeText = useIsLargeText();
   return (
     <Screen>
-      <SyncStatusBanner />
+      {!isLargeText && <SyncStatusBanner />}
       <ClockCard />
+      {isLargeText && <SyncStatusBanner />}
       <MissedPressQuestion />
       <OverdueEventsBanner />
       <RejectedEvents />

@@ -5,6 +5,8 @@ import { useWindowDimensions } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Caption } from '../../components/layouts/Caption';
+import { useIsLargeText } from '../../components/layouts/useIsLargeText';
+import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
 import { formatDuration } from '../../formatting/durations';
@@ -14,13 +16,19 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 const NARROW_SCREEN_WIDTH = 360;
 
 function Figure({ value, caption }: { value: string; caption: string }): ReactNode {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_SCREEN_WIDTH;
+  // Reserves the second line that large text needs in some states, so that the buttons stay put.
+  const captionLineCount = useIsLargeText() ? 2 : 1;
+  const minHeight = captionLineCount * useAppTheme().fonts.bodySmall.lineHeight * fontScale;
   return (
     <>
       <Text variant={isNarrow ? 'displaySmall' : 'displayMedium'} maxFontSizeMultiplier={1}>
         {value}
       </Text>
-      <Caption isCentered>{caption}</Caption>
+      <Caption isCentered style={{ minHeight }}>
+        {caption}
+      </Caption>
     </>
   );
 }

@@ -24,7 +24,7 @@ export function ComposeBox({
   prefill,
   onMessageQueued,
 }: ComposeBoxProps): ReactNode {
-  const { colors, fonts } = useAppTheme();
+  const { colors, fonts, tones, onSolid } = useAppTheme();
   const { sendMessage } = useMessageActions();
   const [text, setText] = useMessageDraft(threadEmployeeId, prefill);
   const [saveError, setSaveError] = useState<string>();
@@ -73,8 +73,8 @@ export function ComposeBox({
           icon="send"
           mode="contained"
           accessibilityLabel="Send"
-          iconColor={colors.onPrimary}
-          containerColor={colors.primary}
+          iconColor={onSolid}
+          containerColor={tones.primary.solid}
           disabled={!messageBodySchema.safeParse(text).success}
           onPress={() => void submitMessage()}
           style={styles.sendButton}

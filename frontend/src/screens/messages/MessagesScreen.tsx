@@ -12,17 +12,19 @@ import { useProfile } from '../../hooks/session/useProfile';
 import { useAppNavigation } from '../../navigation/routes';
 import { ThreadCard } from './ThreadCard';
 
-function UnsentMessagesBanner(): ReactNode {
+function UnsentMessagesBanner({
+  messageCount,
+  threadEmployeeId,
+}: {
+  messageCount: number;
+  threadEmployeeId: string;
+}): ReactNode {
   const navigation = useAppNavigation();
-  const failedMessages = useUnsentMessages().filter((message) => message.status !== 'sending');
-  const threadEmployeeId = failedMessages[0]?.threadEmployeeId;
-  if (threadEmployeeId === undefined) return null;
-
   return (
     <Banner
       tone="warning"
       icon="message-alert-outline"
-      message={`${formatCount(failedMessages.length, 'message')} not sent yet`}
+      message={`${formatCount(messageCount, 'message')} not sent yet`}
       trailing={
         <ActionButton
           mode="text"
@@ -39,6 +41,7 @@ export function MessagesScreen(): ReactNode {
   const navigation = useAppNavigation();
   const isManager = useProfile().role === 'manager';
   const threadsQuery = useMessageThreads();
+  const failedMessages = useUnsentMessages().filter((message) => message.status !== 'sending');
 
   function startMessage(): void {
     if (isManager) navigation.navigate('NewMessage');
@@ -51,7 +54,14 @@ export function MessagesScreen(): ReactNode {
       items={threadsQuery.data}
       getKey={(thread) => thread.employee.id}
       renderItem={(thread) => <ThreadCard thread={thread} />}
-      header={<UnsentMessagesBanner />}
+      header={
+        failedMessages[0] && (
+          <UnsentMessagesBanner
+            messageCount={failedMessages.length}
+            threadEmployeeId={failedMessages[0].threadEmployeeId}
+          />
+        )
+      }
       emptyState={
         <EmptyState
           icon="message-outline"

@@ -61,7 +61,7 @@ export function ThreadCard({ thread }: { thread: MessageThread }): ReactNode {
             >
               {isOwnThread ? OWN_THREAD_TITLE : formatFullName(employee)}
             </Text>
-            <Caption style={unreadStyle}>
+            <Caption style={[styles.date, unreadStyle]}>
               {sentDate === businessTime.today
                 ? businessTime.formatTime(lastMessage.sentAt)
                 : formatMessageDate(sentDate, businessTime)}
@@ -91,5 +91,6 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
   },
   stack: { alignItems: 'flex-start' },
+  date: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });

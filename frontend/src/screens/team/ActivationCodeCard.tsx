@@ -53,7 +53,7 @@ export function ActivationCodeCard({
         style={[styles.codePanel, { backgroundColor: colors.primaryContainer }]}
       >
         <Text variant="bodySmall">Activation code</Text>
-        <Text selectable variant="headlineSmall" style={styles.code}>
+        <Text selectable variant="headlineSmall" maxFontSizeMultiplier={1.5} style={styles.code}>
           {activationCode}
         </Text>
       </View>

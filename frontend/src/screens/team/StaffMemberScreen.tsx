@@ -30,7 +30,7 @@ function IdentityCard({ member }: { member: StaffMember }): ReactNode {
   return (
     <Card style={styles.identity}>
       <Avatar person={member} size={56} />
-      <Text role="heading" variant="titleLarge" style={styles.name}>
+      <Text role="heading" variant="titleLarge" maxFontSizeMultiplier={1.6} style={styles.name}>
         {formatFullName(member)}
       </Text>
       <Caption
@@ -82,5 +82,5 @@ export function StaffMemberScreen({
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xs },
-  name: { textAlign: 'center' },
+  name: { maxWidth: '100%', textAlign: 'center' },
 });

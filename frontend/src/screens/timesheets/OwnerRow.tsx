@@ -7,11 +7,21 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import type { TimesheetOwner } from '../../hooks/timesheets/useTimesheetOwner';
 
 /** Tells a manager whose hours are on the screen. */
-export function OwnerRow({ owner: { name } }: { owner: TimesheetOwner }): ReactNode {
+export function OwnerRow({
+  owner: { name },
+  accessory,
+}: {
+  owner: TimesheetOwner;
+  accessory?: ReactNode;
+}): ReactNode {
   if (!name) return null;
   return (
     <RowGroup>
-      <ListRow leading={<Avatar person={name} size={32} />} title={formatFullName(name)} />
+      <ListRow
+        accessory={accessory}
+        leading={<Avatar person={name} size={32} />}
+        title={formatFullName(name)}
+      />
     </RowGroup>
   );
 }

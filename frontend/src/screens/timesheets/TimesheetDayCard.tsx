@@ -7,6 +7,7 @@ import { Caption } from '../../components/layouts/Caption';
 import { Icon } from '../../components/layouts/Icon';
 import { SplitRow } from '../../components/layouts/SplitRow';
 import { StatusChip } from '../../components/layouts/StatusChip';
+import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { DayCard } from '../../components/lists/DayCard';
 import { ListRow } from '../../components/lists/ListRow';
 import { spacing, useAppTheme } from '../../constants/theme';
@@ -36,6 +37,7 @@ interface TimesheetDayCardProps {
 
 export function TimesheetDayCard({ day, now, onPress }: TimesheetDayCardProps): ReactNode {
   const formatters = useBusinessTime();
+  const isLargeText = useIsLargeText();
   const times =
     day.workPeriods.map((period) => formatWorkPeriod(period, formatters)).join('\n') || 'No hours';
   const problem = describeProblem(day, now);
@@ -62,8 +64,8 @@ export function TimesheetDayCard({ day, now, onPress }: TimesheetDayCardProps): 
     <DayCard date={day.date}>
       <ListRow
         title={
-          <View style={styles.titleLine}>
-            <Text variant="titleSmall" style={styles.times}>
+          <View style={!isLargeText && styles.titleLine}>
+            <Text variant="titleSmall" style={!isLargeText && styles.times}>
               {times}
             </Text>
             <Text variant="labelLarge">{formatDuration(calculateLiveMinutes(day, now))}</Text>

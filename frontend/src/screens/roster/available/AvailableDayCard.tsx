@@ -17,7 +17,7 @@ import { listShiftNotices } from './availableShiftNotices';
 import { ShiftRequestButton } from './ShiftRequestButton';
 
 /** On a narrower window, at normal font size, the button moves below the text. */
-const MIN_INLINE_BUTTON_WINDOW_WIDTH = 360;
+const MIN_INLINE_BUTTON_WINDOW_WIDTH = 375;
 
 function AvailableShiftRow({ shift }: { shift: AvailableShift }): ReactNode {
   const navigation = useAppNavigation();
@@ -71,7 +71,7 @@ export function AvailableDayCard({
 const styles = StyleSheet.create({
   inlineRow: { flexDirection: 'row', alignItems: 'center' },
   inlineText: { flex: 1 },
-  inlineButton: { minWidth: 108, paddingVertical: spacing.sm, paddingRight: spacing.md },
+  inlineButton: { minWidth: 124, paddingVertical: spacing.sm, paddingRight: spacing.md },
   stackedButton: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   divider: { marginHorizontal: spacing.md },
 });

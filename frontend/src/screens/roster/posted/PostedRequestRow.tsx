@@ -38,6 +38,7 @@ export function PostedRequestRow({ request, isDecidable }: PostedRequestRowProps
           <FieldRow>
             <ActionButton
               mode="outlined"
+              tone="error"
               label="Decline"
               accessibilityLabel={`Decline ${name}`}
               isLoading={decline.isPending}
@@ -45,7 +46,6 @@ export function PostedRequestRow({ request, isDecidable }: PostedRequestRowProps
               onPress={decline.run}
             />
             <ActionButton
-              mode="tonal"
               label="Approve"
               accessibilityLabel={`Approve ${name}`}
               isLoading={approval.isPending}

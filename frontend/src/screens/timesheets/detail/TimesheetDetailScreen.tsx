@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 
-import { ActionButton } from '../../../components/forms/ActionButton';
+import { IconAction } from '../../../components/forms/IconAction';
 import { Caption } from '../../../components/layouts/Caption';
 import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
-import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
 import { useTimesheetOwner } from '../../../hooks/timesheets/useTimesheetOwner';
 import { useTimesheetDay } from '../../../hooks/timesheets/useTimesheetWeek';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ReviewActions } from '../../review/ReviewActions';
-import { hasRecords } from '../dayStatus';
+import { describeProblem, hasRecords } from '../dayStatus';
 import { OwnerRow } from '../OwnerRow';
 import { ClockTimes } from './ClockTimes';
+import { CorrectionButton } from './CorrectionButton';
 import { CorrectionHistory, DecidedCorrection } from './CorrectionHistory';
 import { HoursBreakdown } from './HoursBreakdown';
 import { PendingCorrection } from './PendingCorrection';
@@ -27,7 +28,7 @@ export function TimesheetDetailScreen({
 }: StackScreenProps<'TimesheetDetail'>): ReactNode {
   const { date, employeeId } = route.params;
   const isReviewer = employeeId !== undefined;
-  const { today } = useBusinessTime();
+  const now = useCurrentTime();
   const owner = useTimesheetOwner(employeeId);
   const { query, day } = useTimesheetDay(date, employeeId);
   const latestCorrection = day.corrections.at(-1);
@@ -41,29 +42,40 @@ export function TimesheetDetailScreen({
     );
   }
 
+  const messageButton = (
+    <IconAction
+      icon="message-outline"
+      label="Send a message"
+      onPress={() => navigation.navigate('MessageThread', { threadEmployeeId: owner.id })}
+    />
+  );
+  const hasProblem = describeProblem(day, now) !== null;
+  const correctionButton = (
+    <CorrectionButton
+      day={day}
+      isOwnDay={owner.isSelf}
+      onPress={() => navigation.navigate('Correction', route.params)}
+    />
+  );
+
   return (
-    <Screen>
+    // The key returns the screen to its top, where a new correction appears.
+    <Screen key={String(day.hasPendingCorrection)}>
       {query.data && <QueryStatus query={query} />}
       {!query.data && query.error && (
         <Caption isCentered>Showing only the times that are on this phone</Caption>
       )}
-      {isReviewer && <OwnerRow owner={owner} />}
+      {isReviewer && <OwnerRow owner={owner} accessory={!owner.isSelf && messageButton} />}
       <QueuedCorrectionCard day={day} />
       <PendingCorrection day={day} isReviewer={isReviewer} />
       {latestCorrection && <DecidedCorrection day={day} correction={latestCorrection} />}
       <ReviewNotices day={day} isReviewer={isReviewer} />
+      {isReviewer && <ReviewActions day={day} employeeId={owner.id} />}
+      {hasProblem && correctionButton}
       <ClockTimes clockEvents={day.clockEvents} />
       <HoursBreakdown day={day} policy={owner.policy} />
       <TimezoneNotice />
-      {isReviewer && <ReviewActions day={day} employeeId={owner.id} />}
-      {!day.hasPendingCorrection && !day.queuedCorrection && date <= today && (
-        <ActionButton
-          mode="outlined"
-          icon="pencil-outline"
-          label={owner.isSelf ? 'Request a correction' : 'Correct these times'}
-          onPress={() => navigation.navigate('Correction', route.params)}
-        />
-      )}
+      {!hasProblem && correctionButton}
       <CorrectionHistory day={day} />
     </Screen>
   );
