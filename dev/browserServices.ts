@@ -14,7 +14,7 @@ import { createFakeNetwork } from './fakes/fakeNetwork';
 import { FakeNotificationDisplay } from './fakes/FakeNotificationDisplay';
 import { FakePinMap } from './fakes/FakePinMap';
 import { FakePushService } from './fakes/FakePushService';
-import { installPageInspector } from './inspection/pageInspector';
+import { installPageInspector } from './panel/inspection/pageInspector';
 
 const REMINDER_CHECK_INTERVAL_MS = 1000;
 

@@ -1,70 +1,102 @@
-import { listScenes, runScene } from '../dev/harness/scenes';
+import { listScenes, openScene, runWithSceneContext } from '../dev/harness/scenes';
 import { listScreenViolations } from '../dev/harness/screenChecks';
 import { expect, test } from './support/fixtures';
 
-/** The scene that shows the most of each screen. `npm run screenshots` checks all the others. */
-const SCENE_NAMES = {
+// One scene for each screen. `npm run screenshots` checks all the others.
+// The scenes of a group have one username and share a phone, because a new phone is slow to start.
+const SIGNED_OUT_SCENES = {
   SignIn: 'sign-in-refused',
   Activation: 'activation-invalid',
-  Home: 'home-rejected-event',
-  Roster: 'roster-week',
-  Timesheets: 'timesheets',
-  Pay: 'pay',
+};
+const MANAGER_SCENES = {
+  Home: 'team-card',
   Messages: 'messages-manager',
-  ShiftDetail: 'roster-shift-changed',
-  LeaveDetail: 'roster-unavailable',
-  AvailableShift: 'roster-available-detail',
   PostedShifts: 'roster-posted',
   PostShift: 'roster-post-form',
   TimesheetDetail: 'review-correction',
-  Correction: 'correction-form',
   EmployeeTimesheets: 'timesheets-of-employee',
   ReviewList: 'review-list',
-  PaySlip: 'pay-slip',
-  ClockedHours: 'clocked-hours',
-  LeaveBalances: 'leave-balances',
-  MessageThread: 'messages-thread',
   NewMessage: 'messages-new',
   TeamToday: 'team-today',
   Staff: 'staff',
   StaffMember: 'staff-member-code',
-  MyDetails: 'details-rejected',
+};
+const SHIFT_SCENES = {
+  Roster: 'roster-week',
+  Timesheets: 'timesheets',
+  ShiftDetail: 'roster-shift-changed',
+  LeaveDetail: 'roster-unavailable',
+  RequestLeave: 'roster-request-leave-form',
+  LeaveRequest: 'roster-request-pending',
+  AvailableShift: 'roster-available-detail',
+  Correction: 'correction-form',
+};
+const ACCOUNT_SCENES = {
+  Pay: 'pay',
+  PaySlip: 'pay-slip',
+  ClockedHours: 'clocked-hours',
+  LeaveBalances: 'leave-balances',
+  MessageThread: 'messages-thread',
+  MyDetails: 'details',
   EditDetails: 'details-edit-invalid',
   Settings: 'settings',
   ChangePassword: 'settings-change-password',
   Reminders: 'reminders',
   Calendar: 'calendar-on',
 };
+const SIGNED_IN_SCENES = { ...MANAGER_SCENES, ...SHIFT_SCENES, ...ACCOUNT_SCENES };
 
-async function openScene(browser, sceneName, inspect) {
-  const scene = (await listScenes()).find(({ name }) => name === sceneName);
+async function inspectScenes(browser, sceneNames, inspect) {
+  const allScenes = await listScenes();
+  const scenes = sceneNames.map((sceneName) => allScenes.find(({ name }) => name === sceneName));
   const environment = {
     browser,
     webAppUrl: process.env.E2E_WEB_APP_URL,
     seededDatabase: { url: process.env.E2E_SEEDED_DATABASE_URL },
   };
-  await runScene(environment, scene, inspect);
+  await runWithSceneContext(environment, scenes[0].username, async (context) => {
+    for (const scene of scenes) {
+      await openScene(context, scene);
+      await inspect(context.phone, scene.name);
+    }
+  });
 }
 
-test.describe.configure({ mode: 'parallel' });
+test.describe.configure({ mode: 'parallel', timeout: 180_000 });
 
-for (const [screenName, sceneName] of Object.entries(SCENE_NAMES)) {
-  test(`the ${screenName} screen has no accessibility violations`, ({ browser }) =>
-    openScene(browser, sceneName, async (phone) => {
-      expect(await phone.page.evaluate('pageInspector.getScreenName()')).toBe(screenName);
-      expect(await listScreenViolations(phone)).toEqual([]);
+for (const [groupName, scenesByScreen] of Object.entries({
+  manager: MANAGER_SCENES,
+  'pay, message and account': ACCOUNT_SCENES,
+  'roster and timesheet': SHIFT_SCENES,
+  'signed-out': SIGNED_OUT_SCENES,
+})) {
+  test(`the ${groupName} screens have no accessibility violations`, ({ browser }) =>
+    inspectScenes(browser, Object.values(scenesByScreen), async (phone, sceneName) => {
+      const screenName = await phone.page.evaluate('pageInspector.getScreenName()');
+
+      expect.soft(scenesByScreen[screenName]).toBe(sceneName);
+      expect.soft(await listScreenViolations(phone), sceneName).toEqual([]);
     }));
 }
 
-for (const [navigatorName, sceneName] of [
-  ['signed-out', 'sign-in'],
-  ['signed-in', 'home-off'],
-]) {
-  test(`every ${navigatorName} screen has an entry in SCENE_NAMES`, ({ browser }) =>
-    openScene(browser, sceneName, async ({ page }) => {
-      const screenNames = await page.evaluate('pageInspector.listRegisteredScreens()');
+test('every signed-out screen has a scene', ({ browser }) =>
+  inspectScenes(browser, ['sign-in'], async ({ page }) => {
+    const screenNames = await page.evaluate('pageInspector.listRegisteredScreens()');
 
-      expect(screenNames).not.toEqual([]);
-      expect(screenNames.filter((name) => name !== 'Tabs' && !SCENE_NAMES[name])).toEqual([]);
-    }));
-}
+    expect(new Set(screenNames)).toEqual(new Set(Object.keys(SIGNED_OUT_SCENES)));
+  }));
+
+test('every signed-in screen has a scene', ({ browser }) =>
+  inspectScenes(browser, ['home-off'], async ({ page }) => {
+    const screenNames = await page.evaluate('pageInspector.listRegisteredScreens()');
+
+    expect(new Set(screenNames)).toEqual(new Set(['Tabs', ...Object.keys(SIGNED_IN_SCENES)]));
+  }));
+
+test('the longest toast does not cover the clock buttons on a small phone', ({ browser }) =>
+  inspectScenes(browser, ['home-longest-toast'], async (phone) => {
+    const buttonBounds = await phone.getButton('End break').boundingBox();
+    const toastBounds = await phone.page.getByTestId('toast').boundingBox();
+
+    expect(toastBounds.y).toBeGreaterThanOrEqual(buttonBounds.y + buttonBounds.height);
+  }));

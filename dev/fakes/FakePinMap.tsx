@@ -83,6 +83,7 @@ export function FakePinMap({ size, camera, circles, lines, markers }: PinMapProp
       {markers.map((marker) => (
         <Pressable
           key={marker.id}
+          testID="map-marker"
           role="button"
           aria-label={marker.accessibilityLabel}
           aria-selected={marker.isSelected}

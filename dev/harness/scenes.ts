@@ -8,7 +8,7 @@ import { BrowserPhone } from './BrowserPhone';
 import { PHONE_CONTEXT_OPTIONS } from './chromium';
 import { importDirectory } from './importDirectory';
 import { copyDatabase, createScratchDatabase, type ScratchDatabase } from './postgres';
-import { SMALL_PHONE } from './screenChecks';
+import { SMALL_DISPLAY } from './screenChecks';
 import { startTestApi, type TestApi } from './testApi';
 
 /** Wednesday 10 March 2027, 13:10 in Sydney. */
@@ -66,19 +66,19 @@ async function createStoredSession(
   ];
 }
 
-/** Prepares `scene` on its own phone and copy of the seed, and passes the phone to `inspect`. */
-export async function runScene(
+/** Calls `work` with a new phone, signed in as `username`, and its own API and copy of the seed. */
+export async function runWithSceneContext(
   { browser, webAppUrl, seededDatabase }: SceneEnvironment,
-  scene: Scene,
-  inspect: (phone: BrowserPhone) => Promise<void>,
+  username: string | undefined,
+  work: (context: SceneContext) => Promise<void>,
 ): Promise<void> {
   const database = await copyDatabase(seededDatabase);
   const api = await startTestApi(database.url);
   api.setCurrentTime(SCENE_TIME);
-  const localStorage = scene.username ? await createStoredSession(api, scene.username) : [];
+  const localStorage = username ? await createStoredSession(api, username) : [];
   const context = await browser.newContext({
     ...PHONE_CONTEXT_OPTIONS,
-    viewport: SMALL_PHONE,
+    viewport: SMALL_DISPLAY.viewport,
     storageState: { cookies: [], origins: [{ origin: webAppUrl, localStorage }] },
   });
   const setTime = (instant: string): Promise<void> => {
@@ -89,23 +89,23 @@ export async function runScene(
   try {
     await setTime(SCENE_TIME.toISOString());
     const phone = new BrowserPhone(await context.newPage(), { webAppUrl, apiUrl: api.url });
-    await phone.launchApp();
-    await phone.getButton(scene.username ? 'Clock on' : 'Sign in').waitFor();
-    await phone.waitUntilIdle();
-
-    await scene.prepare?.({
-      phone,
-      api,
-      connector: createApiClient(api.url, DEV_CONNECTOR_KEY),
-      setTime,
-    });
-    // A finger leaves no hover state on the last control that it pressed.
-    await phone.page.mouse.move(0, 0);
-    await phone.waitUntilIdle();
-    await inspect(phone);
+    await work({ phone, api, connector: createApiClient(api.url, DEV_CONNECTOR_KEY), setTime });
   } finally {
     await context.close();
     await api.stop();
     await database.drop();
   }
+}
+
+/** Starts the app and brings it to `scene`. */
+export async function openScene(context: SceneContext, scene: Scene): Promise<void> {
+  const { phone } = context;
+  await phone.launchApp();
+  await phone.page.getByLabel(scene.username ? 'Clock on' : 'Sign in', { exact: true }).waitFor();
+  await phone.waitUntilIdle();
+
+  await scene.prepare?.(context);
+  // A finger leaves no hover state on the last control that it pressed.
+  await phone.page.mouse.move(0, 0);
+  await phone.waitUntilIdle();
 }

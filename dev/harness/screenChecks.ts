@@ -10,29 +10,41 @@ const BROWSER_ONLY_RULES = [
   'scrollable-region-focusable',
 ];
 
-export const SMALL_PHONE = { width: 320, height: 568 };
+const EXEMPT_VIOLATIONS = [
+  // A phone announces the selected state of a button. Only ARIA forbids it.
+  /^aria-allowed-attr: <button .* attribute is not allowed: aria-selected="\w+"$/,
+  // WCAG 2.5.8 exempts overlapping map pins, because their position is essential.
+  /^target-size: <button [^>]*data-testid="map-marker"/,
+];
+
+export const SMALL_DISPLAY: Display = {
+  viewport: { width: 320, height: 568 },
+  colorScheme: 'light',
+  fontScale: 1,
+};
 
 async function listAxeViolations(builder: AxeBuilder): Promise<string[]> {
   // Legacy mode runs in the page itself. The default mode opens a second page for iframes.
   const { violations } = await builder.setLegacyMode().analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) =>
-      `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')} ${failureSummary}`.replace(
-        /\s+/g,
-        ' ',
+  return violations
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) =>
+        `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')} ${failureSummary}`.replace(
+          /\s+/g,
+          ' ',
+        ),
       ),
-    ),
-  );
+    )
+    .filter((violation) => !EXEMPT_VIOLATIONS.some((pattern) => pattern.test(violation)));
 }
 
 /** Checks WCAG A and AA in light and dark, touch targets, and text at 100% and 200%. */
 export async function listScreenViolations(phone: BrowserPhone): Promise<string[]> {
   const { page } = phone;
-  const display: Display = { viewport: SMALL_PHONE, colorScheme: 'light', fontScale: 1 };
   const createBuilder = (): AxeBuilder =>
     new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
 
-  await phone.setDisplay(display);
+  await phone.setDisplay(SMALL_DISPLAY);
   const lightViolations = [
     ...(await listAxeViolations(
       createBuilder().withTags(WCAG_TAGS).disableRules(BROWSER_ONLY_RULES),
@@ -41,10 +53,10 @@ export async function listScreenViolations(phone: BrowserPhone): Promise<string[
     ...(await page.evaluate<string[]>('pageInspector.listClippedText()')),
   ];
 
-  await phone.setDisplay({ ...display, colorScheme: 'dark' });
+  await phone.setDisplay({ ...SMALL_DISPLAY, colorScheme: 'dark' });
   const darkViolations = await listAxeViolations(createBuilder().withRules('color-contrast'));
 
-  await phone.setDisplay({ ...display, colorScheme: 'dark', fontScale: 2 });
+  await phone.setDisplay({ ...SMALL_DISPLAY, colorScheme: 'dark', fontScale: 2 });
   const largeTextViolations = await page.evaluate<string[]>('pageInspector.listClippedText()');
 
   return [

@@ -1,3 +1,4 @@
+import { FAKE_POSITIONS } from '../fakes/fakePositions';
 import type { Scene, SceneContext } from '../harness/scenes';
 
 /** Presses a clock button at a Sydney time on the scenes' date. */
@@ -8,7 +9,8 @@ async function pressAt(
 ): Promise<void> {
   await setTime(`2027-03-10T${time}:00+11:00`);
   await phone.pressButton(buttonName);
-  await phone.page.waitForTimeout(500);
+  await phone.page.getByRole('button', { name: buttonName, disabled: true }).waitFor();
+  await phone.waitUntilIdle();
 }
 
 export const scenes: Scene[] = [
@@ -39,6 +41,21 @@ export const scenes: Scene[] = [
     prepare: async ({ phone }) => {
       await phone.setSwitch('fakeLocation.permission', 'undetermined');
       await phone.pressButton('Clock on');
+      await phone.getButton('Continue').waitFor();
+    },
+  },
+  {
+    name: 'home-longest-toast',
+    username: '1001',
+    prepare: async (context) => {
+      await context.phone.setOnline(false);
+      await context.phone.setSwitch('fakeLocation.position', FAKE_POSITIONS['Off site']);
+      await pressAt(context, '08:58', 'Clock on');
+      await pressAt(context, '12:30', 'Start break');
+      await pressAt(context, '13:45', 'End break');
+      await context.setTime('2027-03-10T13:00:00+11:00');
+      await context.phone.pressButton('Clock off');
+      await context.phone.getText(/this phone’s clock/).waitFor();
     },
   },
   {

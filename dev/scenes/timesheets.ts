@@ -76,8 +76,8 @@ export const scenes: Scene[] = [
   }),
   defineTimesheetScene('timesheet-detail', /break/, /pm Clocked off/),
   defineTimesheetScene('timesheet-pending', 'Previous week', /In review/),
-  defineTimesheetScene('timesheet-approved', 'Previous week', /Corrected/),
-  defineTimesheetScene('timesheet-declined', 'Previous week', /Declined/),
+  defineTimesheetScene('timesheet-approved', 'Previous week', /^8:31 am/),
+  defineTimesheetScene('timesheet-declined', 'Previous week', /^8:55 am/),
   {
     name: 'timesheet-open-without-location',
     username: '1001',
@@ -113,12 +113,12 @@ export const scenes: Scene[] = [
     },
   ),
   {
-    name: 'correction-still-working',
+    name: 'timesheet-in-progress',
     username: '1001',
     prepare: async (context) => {
       await context.phone.pressButton('Clock on');
       await context.phone.openTab('Timesheets');
-      await pressButtons(context, [/In progress/, 'Request a correction']);
+      await context.phone.pressButton(/In progress/);
     },
   },
   { name: 'home-missed-press', username: '1001', prepare: missClockOff },

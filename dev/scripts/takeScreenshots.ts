@@ -9,29 +9,26 @@ import { REPOSITORY_DIRECTORY } from '../harness/paths';
 import {
   createSeededDatabase,
   listScenes,
-  runScene,
+  openScene,
+  runWithSceneContext,
   type Scene,
   type SceneEnvironment,
 } from '../harness/scenes';
-import { listScreenViolations, SMALL_PHONE } from '../harness/screenChecks';
+import { listScreenViolations, SMALL_DISPLAY } from '../harness/screenChecks';
 import { exitOnSetupError } from '../harness/setupError';
 import { startWebApp } from '../harness/webApp';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const CONCURRENT_SCENE_COUNT = availableParallelism();
-const LARGE_PHONE = { width: 430, height: 932 };
+const LARGE_DISPLAY: Display = { ...SMALL_DISPLAY, viewport: { width: 430, height: 932 } };
 /** Keyed by the suffix of the file name. */
 const DISPLAYS: Record<string, Display> = {
-  '320.light': { viewport: SMALL_PHONE, colorScheme: 'light', fontScale: 1 },
-  '320.dark': { viewport: SMALL_PHONE, colorScheme: 'dark', fontScale: 1 },
-  '430.dark': { viewport: LARGE_PHONE, colorScheme: 'dark', fontScale: 1 },
-  '430.light': { viewport: LARGE_PHONE, colorScheme: 'light', fontScale: 1 },
+  '320.light': SMALL_DISPLAY,
+  '320.dark': { ...SMALL_DISPLAY, colorScheme: 'dark' },
+  '430.dark': { ...LARGE_DISPLAY, colorScheme: 'dark' },
+  '430.light': LARGE_DISPLAY,
   // Twice as tall, to show about as much of the screen as the other pictures.
-  '320.large-text': {
-    viewport: { ...SMALL_PHONE, height: 2 * SMALL_PHONE.height },
-    colorScheme: 'light',
-    fontScale: 2,
-  },
+  '320.large-text': { ...SMALL_DISPLAY, viewport: { width: 320, height: 1136 }, fontScale: 2 },
 };
 
 async function saveScreenshots(phone: BrowserPhone, sceneName: string): Promise<void> {
@@ -47,9 +44,10 @@ async function saveScreenshots(phone: BrowserPhone, sceneName: string): Promise<
 
 async function captureScene(environment: SceneEnvironment, scene: Scene): Promise<void> {
   try {
-    await runScene(environment, scene, async (phone) => {
-      await saveScreenshots(phone, scene.name);
-      const violations = await listScreenViolations(phone);
+    await runWithSceneContext(environment, scene.username, async (context) => {
+      await openScene(context, scene);
+      await saveScreenshots(context.phone, scene.name);
+      const violations = await listScreenViolations(context.phone);
       if (violations.length > 0) throw new Error(['violations', ...violations].join('\n  '));
     });
     console.log(scene.name);

@@ -33,8 +33,9 @@ export function listSmallTouchTargets(): string[] {
 
 /** Whether the text leaves its parent, or an ancestor that clips it and cannot scroll sideways. */
 function isOverflowing(element: HTMLElement): boolean {
-  const { left, right } = element.getBoundingClientRect();
-  const { marginLeft, position } = getComputedStyle(element);
+  const { marginLeft, paddingLeft, paddingRight, position } = getComputedStyle(element);
+  const left = element.getBoundingClientRect().left + parseFloat(paddingLeft);
+  const right = element.getBoundingClientRect().right - parseFloat(paddingRight);
   const mayLeaveParent = position === 'absolute' || parseFloat(marginLeft) < 0;
   for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
     const { overflowX } = getComputedStyle(ancestor);
