@@ -1,5 +1,5 @@
+import { listItems } from '../backend/test/support/listItems';
 import {
-  listItems,
   publishUpcomingShift,
   sendConnectorDecision,
 } from '../backend/test/support/rosterRequests';

@@ -1,10 +1,7 @@
 import { buildCoordinates, TEST_WORK_SITE } from '@shiftlark/domain/testing/workSites';
 
-import {
-  buildPublishedShift,
-  listItems,
-  publishShifts,
-} from '../backend/test/support/rosterRequests';
+import { listItems } from '../backend/test/support/listItems';
+import { buildPublishedShift, publishShifts } from '../backend/test/support/rosterRequests';
 import { publishWorkSites } from '../backend/test/support/workSiteRequests';
 import { expect, test } from './support/fixtures';
 

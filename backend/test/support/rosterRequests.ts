@@ -5,8 +5,6 @@ import { TEST_DATE, toTestInstant } from '@shiftlark/domain/testing/clockEventBu
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { listItems } from './listItems';
 
-export { listItems };
-
 /** Thursday 11 March, the day after `TEST_NOW`. */
 export const UPCOMING_DATE = '2027-03-11';
 
