@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 
 import { exportRecords } from '../support/exportRequests';
+import { pullBatch } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
@@ -153,5 +154,20 @@ describe('the end of an offer', () => {
     expect(await listStoredNotifications(api, employee, 'request_update')).toMatchObject([
       { title: 'Shift not covered' },
     ]);
+  });
+
+  it("by the shift's start reaches the next export", async ({
+    api,
+    connector,
+    employee,
+    colleague,
+  }) => {
+    const shift = await publishOfferedShift(employee);
+    await requestShift(colleague, shift);
+    api.setCurrentTime(shift.start);
+
+    const batch = await pullBatch(connector);
+
+    expect(batch.shiftRequests).toMatchObject([{ status: 'declined' }]);
   });
 });

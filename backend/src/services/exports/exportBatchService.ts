@@ -7,6 +7,7 @@ import type { Database } from '../../data/database';
 import { exportBatches } from '../../models/exportBatches';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
+import { lapseStartedOffers } from '../roster/coverOfferService';
 import { claimClockEvents } from './clockEventExport';
 import { MAX_BATCH_RECORD_COUNT } from './employeeRecords';
 import { claimPostedShifts } from './postedShiftExport';
@@ -51,11 +52,12 @@ async function createBatch(
 }
 
 /** Returns the unacknowledged batch whatever `options` say, else a new one, or null if nothing is new. */
-export function getOrCreateBatch(
+export async function getOrCreateBatch(
   context: BusinessContext,
   options: ExportOptions,
 ): Promise<ExportBatch | null> {
   const { business } = context;
+  await lapseStartedOffers(context);
   return runWithBusinessLock(context, async (transaction) => {
     const [unacknowledgedBatch] = await transaction
       .select({ content: exportBatches.content })
