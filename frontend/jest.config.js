@@ -28,5 +28,7 @@ module.exports = {
   projects: [defineProject('ios', PLATFORM_INDEPENDENT_TESTS), defineProject('android')],
   // Jest's default leaves one core idle, which means a single worker on two cores.
   maxWorkers: '100%',
+  // A worker otherwise grows to 1.5 GB, and then takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 60_000,
 };
