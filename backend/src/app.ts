@@ -24,6 +24,9 @@ interface AppOptions {
   trustedProxies?: string;
 }
 
+// A smaller response fits TCP's first window, so compressing it costs time and saves no round trip.
+const COMPRESSION_THRESHOLD_BYTES = 8192;
+
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { database, jwtSecret, getCurrentTime, logger, trustedProxies } = options;
   const app = fastify({
@@ -45,7 +48,11 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(fastifyHelmet);
   // Any origin may call: credentials travel in the bearer header, never in a cookie.
   await app.register(fastifyCors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
-  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(fastifyCompress, {
+    encodings: ['gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    globalDecompression: false,
+  });
   // Phones keep an HTTP disk cache, which would outlive a sign-out.
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
