@@ -110,6 +110,7 @@ export const scenes: Scene[] = [
     async (context) => {
       context.api.setCurrentTime('2027-03-08T12:00:00+11:00');
       await pressButtons(context, [/I worked through my break/, 'Send to manager']);
+      await context.phone.getText('Not sent').waitFor();
     },
   ),
   {

@@ -81,6 +81,7 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
         {icon && !isLoading && !isLargeText && <Icon name={icon} color={color} />}
         <Text
           variant={mode === 'text' ? 'labelLarge' : 'titleSmall'}
+          maxFontSizeMultiplier={1.75}
           style={[styles.label, { color }]}
         >
           {label}

@@ -77,7 +77,11 @@ export function WeekSwitcher({
               </Text>
               <Icon name="menu-down" size={20} color={colors.onSurfaceVariant} />
             </View>
-            {caption !== undefined && <Caption isCentered>{caption}</Caption>}
+            {caption !== undefined && (
+              <Caption isCentered maxFontSizeMultiplier={1.5}>
+                {caption}
+              </Caption>
+            )}
           </>
         </TouchableRipple>
         <View style={[styles.side, inlineTodayButton && { minWidth: TODAY_BUTTON_WIDTH }]}>

@@ -8,6 +8,9 @@ import { formatDate } from '../../formatting/dates';
 import { Caption } from '../layouts/Caption';
 import { Card } from '../layouts/Card';
 
+/** Up to this scale every date fits the column's width, so the dividers of a list line up. */
+const MAX_DATE_FONT_SCALE = 1.5;
+
 interface DayCardProps {
   date: string;
   tone?: Tone;
@@ -32,8 +35,10 @@ export function DayCard({ date, tone, children }: DayCardProps): ReactNode {
         aria-label={formatDate(date, 'long')}
         style={[styles.dateColumn, { borderColor: colors.outlineVariant }]}
       >
-        <Caption style={styles.weekday}>{formatDate(date, 'weekday')}</Caption>
-        <Text variant="titleLarge" style={styles.day}>
+        <Caption maxFontSizeMultiplier={MAX_DATE_FONT_SCALE} style={styles.weekday}>
+          {formatDate(date, 'weekday')}
+        </Caption>
+        <Text variant="titleLarge" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE} style={styles.day}>
           {formatDate(date, 'day')}
         </Text>
       </View>

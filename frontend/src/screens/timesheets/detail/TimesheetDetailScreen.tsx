@@ -49,13 +49,17 @@ export function TimesheetDetailScreen({
       onPress={() => navigation.navigate('MessageThread', { threadEmployeeId: owner.id })}
     />
   );
+  // A problem's actions follow its notice. Hours are confirmed below them, after they are read.
   const hasProblem = describeProblem(day, now) !== null;
-  const correctionButton = (
-    <CorrectionButton
-      day={day}
-      isOwnDay={owner.isSelf}
-      onPress={() => navigation.navigate('Correction', route.params)}
-    />
+  const actions = (
+    <>
+      {isReviewer && <ReviewActions day={day} employeeId={owner.id} />}
+      <CorrectionButton
+        day={day}
+        isOwnDay={owner.isSelf}
+        onPress={() => navigation.navigate('Correction', route.params)}
+      />
+    </>
   );
 
   return (
@@ -70,12 +74,11 @@ export function TimesheetDetailScreen({
       <PendingCorrection day={day} isReviewer={isReviewer} />
       {latestCorrection && <DecidedCorrection day={day} correction={latestCorrection} />}
       <ReviewNotices day={day} isReviewer={isReviewer} />
-      {isReviewer && <ReviewActions day={day} employeeId={owner.id} />}
-      {hasProblem && correctionButton}
+      {hasProblem && actions}
       <ClockTimes clockEvents={day.clockEvents} />
       <HoursBreakdown day={day} policy={owner.policy} />
       <TimezoneNotice />
-      {!hasProblem && correctionButton}
+      {!hasProblem && actions}
       <CorrectionHistory day={day} />
     </Screen>
   );
