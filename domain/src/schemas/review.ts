@@ -3,8 +3,13 @@ import { z } from 'zod';
 import { dateSchema, idSchema } from './common';
 import { REVIEW_REASONS } from './timesheet';
 
-/** The last two are for a manager's attention, and do not hold a timesheet back from payroll. */
-const REVIEW_ITEM_REASONS = [...REVIEW_REASONS, 'rejected_event', 'mocked_location'] as const;
+/** The last three are for a manager's attention, and do not hold a timesheet back from payroll. */
+const REVIEW_ITEM_REASONS = [
+  ...REVIEW_REASONS,
+  'rejected_event',
+  'mocked_location',
+  'off_site',
+] as const;
 export type ReviewItemReason = (typeof REVIEW_ITEM_REASONS)[number];
 
 /** One employee's date that awaits a manager. */
@@ -13,7 +18,7 @@ export const reviewItemSchema = z.object({
   firstName: z.string(),
   lastName: z.string(),
   date: dateSchema,
-  reasons: z.array(z.enum([...REVIEW_ITEM_REASONS, 'off_site'])),
+  reasons: z.array(z.enum(REVIEW_ITEM_REASONS)),
 });
 export type ReviewItem = z.infer<typeof reviewItemSchema>;
 

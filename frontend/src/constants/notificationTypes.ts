@@ -3,7 +3,7 @@ import type { NotificationType } from '@shiftlark/domain/schemas/notification';
 import type { IconName } from './icons';
 
 /** How each type reads in Settings, and as a channel in Android's own settings. */
-export const NOTIFICATION_TYPE_APPEARANCE: Record<
+export const NOTIFICATION_TYPE_APPEARANCES: Record<
   NotificationType,
   { name: string; description: string; icon: IconName }
 > = {

@@ -56,6 +56,12 @@ export const REVIEW_REASON_APPEARANCES: Record<
     tone: 'warning',
     explanation: 'The phone reported that another app was setting its location.',
   },
+  off_site: {
+    label: 'Off site',
+    icon: 'map-marker-radius-outline',
+    tone: 'warning',
+    explanation: 'A time was clocked away from the work site. The hours still count.',
+  },
   correction_overlap: {
     label: 'Overlapping times',
     icon: 'layers-outline',

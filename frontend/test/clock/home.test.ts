@@ -126,7 +126,7 @@ describe('Home', () => {
     expect(screen.getByText('1 clock time not sent for over 7 days')).toBeOnTheScreen();
   });
 
-  it('warns when the connector has been silent for over 24 hours', async () => {
+  it('warns when the connector was last seen over 24 hours ago', async () => {
     await renderSignedInApp({
       business: { connectorLastSeen: toTestInstant('08:59', '2027-03-07') },
     });
@@ -134,7 +134,7 @@ describe('Home', () => {
     expect(screen.getByText('Rosters and pay may be outdated')).toBeOnTheScreen();
   });
 
-  it('does not blame the connector for a phone that is offline', async () => {
+  it('shows no connector warning on a phone that is offline', async () => {
     const { services } = await renderSignedInApp();
     await setValue(services.isOnline, false);
 

@@ -77,6 +77,15 @@ describe('saving a press', () => {
     expect(shiftOff).toMatchObject({ kind: 'shift_off', syncState: 'synced', lat: -33.8587 });
   });
 
+  it('sends a crash report when SQLite refuses the write', async () => {
+    const { services, sqlConnection } = await renderSignedInApp();
+    await sqlConnection.execute('pragma query_only = true');
+
+    await pressButton('Clock on');
+
+    expect(services.crashReporter.errors).toHaveLength(1);
+  });
+
   it('says that the press was not saved when SQLite refuses the write', async () => {
     const phone = await renderSignedInApp();
     await phone.sqlConnection.execute('pragma query_only = true');

@@ -6,9 +6,9 @@ import {
 } from '@shiftlark/domain/testing/workSites';
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, setTime, setValue, waitForCacheWrite } from '../support/actions';
+import { openTab, pressButton, setTime, setValue } from '../support/actions';
 import { buildShift } from '../support/shifts';
-import { createSignedInPhone, renderApp, restartApp } from '../support/testPhone';
+import { createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
 
 async function renderRosteredApp(serverEvents = []) {
   const phone = await createSignedInPhone();
@@ -46,9 +46,7 @@ describe('the distance from the work site', () => {
 
   it('shows for a press after an offline restart', async () => {
     const phone = await renderRosteredApp();
-    await waitForCacheWrite();
-    await setValue(phone.services.isOnline, false);
-    await restartApp(phone);
+    await restartOffline(phone);
 
     await pressButton('Clock on');
 

@@ -16,9 +16,14 @@ import {
   submitSignIn,
   waitForCacheWrite,
 } from '../support/actions';
-import { restartOffline } from '../support/rosterPhone';
 import { buildShiftOn, setRoster } from '../support/shifts';
-import { createSignedInPhone, renderApp, restartApp, signOut } from '../support/testPhone';
+import {
+  createSignedInPhone,
+  renderApp,
+  restartApp,
+  restartOffline,
+  signOut,
+} from '../support/testPhone';
 
 const AFTERNOON_SHIFT = buildShiftOn(TEST_DATE, '14:00', '20:00');
 const MOVED_SHIFT = { ...AFTERNOON_SHIFT, start: toTestInstant('16:00') };

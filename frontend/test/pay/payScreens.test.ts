@@ -1,8 +1,7 @@
 import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPage, buildRefusal } from '../../../dev/fakes/InMemoryServer';
-import { getSessionManager } from '../../src/services/session/SessionManager';
 import {
   advanceTime,
   flushPendingWork,
@@ -17,7 +16,8 @@ import {
   createSignedInPhone,
   renderApp,
   renderSignedInApp,
-  restartApp,
+  restartOffline,
+  signOut,
 } from '../support/testPhone';
 
 const PAY_PERIOD = /15 – 28 February/;
@@ -137,9 +137,7 @@ describe('a pay slip', () => {
 
   it('opens offline after a restart once the list has loaded', async () => {
     const phone = await renderPayTab();
-    await waitForCacheWrite();
-    await setValue(phone.services.isOnline, false);
-    await restartApp(phone);
+    await restartOffline(phone);
 
     await openTab('Pay');
     await pressButton(PAY_PERIOD);
@@ -234,11 +232,6 @@ describe('sign-out', () => {
     return [...services.storage.values.values(), ...services.secureStorage.values.values()].join();
   }
 
-  async function signOut({ services }) {
-    await act(() => getSessionManager(services).signOut());
-    await waitForCacheWrite();
-  }
-
   it('deletes the PDF', async () => {
     const phone = await renderPaySlip();
     await pressButton('E-mail');
@@ -266,6 +259,7 @@ describe('sign-out', () => {
     expect(readStoredText(phone)).toContain('1696.00');
 
     await signOut(phone);
+    await waitForCacheWrite();
 
     expect(readStoredText(phone)).not.toContain('1696.00');
   });

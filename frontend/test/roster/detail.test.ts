@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
 import { getButton, pressButton, setValue } from '../support/actions';
-import { renderRoster, restartOffline } from '../support/rosterPhone';
+import { renderRoster } from '../support/rosterPhone';
 import { buildChangedShift, buildLeaveBlock, buildShiftOn, setRoster } from '../support/shifts';
+import { restartOffline } from '../support/testPhone';
 
 describe('shift detail', () => {
   it('shows before and after for the changed fields only', async () => {

@@ -11,9 +11,9 @@ import {
   pressButton,
   setTime,
 } from '../support/actions';
-import { renderRoster, restartOffline } from '../support/rosterPhone';
+import { renderRoster } from '../support/rosterPhone';
 import { buildChangedShift, buildLeaveBlock, buildShiftOn, setRoster } from '../support/shifts';
-import { createSignedInPhone, renderApp } from '../support/testPhone';
+import { createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
 
 function getDay(date) {
   return within(screen.UNSAFE_getAllByType(DayCard).findLast((card) => card.props.date === date));

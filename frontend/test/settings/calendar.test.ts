@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
 
-import { getSessionManager } from '../../src/services/session/SessionManager';
 import {
-  flushPendingWork,
+  advanceTime,
   getButton,
   pressButton,
   selectAccountMenuItem,
@@ -12,7 +12,7 @@ import {
   submitSignIn,
   waitForCacheWrite,
 } from '../support/actions';
-import { renderSignedInApp, restartApp } from '../support/testPhone';
+import { renderSignedInApp, restartApp, signOut } from '../support/testPhone';
 
 const FEED_URL = 'http://127.0.0.1/calendars/secret-token/roster.ics';
 const MISSING_TOKEN_TITLE = 'Your link isn’t saved on this phone';
@@ -102,11 +102,23 @@ describe('the calendar link', () => {
     expect(screen.getByText(MISSING_TOKEN_TITLE)).toBeOnTheScreen();
   });
 
-  it('is removed from the phone at sign-out', async () => {
-    const { services } = await renderSubscribedScreen();
+  it('is not stored when its response arrives after sign-out', async () => {
+    const phone = await renderCalendarScreen();
+    phone.server.interceptOnce('POST /me/calendar-subscription', (passThrough) =>
+      delay(1000).then(passThrough),
+    );
+    await pressButton('Turn on calendar link');
 
-    await act(() => getSessionManager(services).signOut());
-    await flushPendingWork();
+    await signOut(phone);
+    await advanceTime(1000);
+
+    expect(await phone.services.secureStorage.getItem('calendarSubscription')).toBeNull();
+  });
+
+  it('is removed from the phone at sign-out', async () => {
+    const phone = await renderSubscribedScreen();
+
+    await signOut(phone);
     await submitSignIn();
     await openCalendarScreen();
 

@@ -6,9 +6,9 @@ import { LOCAL_MIGRATIONS } from '../../src/services/localMigrations';
 import { QUERY_CACHE_KEY } from '../../src/services/queryCache';
 import { getSessionManager } from '../../src/services/session/SessionManager';
 import { advanceTime, openTab, pressButton, setValue, waitForCacheWrite } from '../support/actions';
-import { renderRoster, restartOffline } from '../support/rosterPhone';
+import { renderRoster } from '../support/rosterPhone';
 import { buildShift, buildShiftOn, setRoster } from '../support/shifts';
-import { renderSignedInApp, restartApp } from '../support/testPhone';
+import { renderSignedInApp, restartApp, restartOffline } from '../support/testPhone';
 
 describe('the persisted cache after a year of use', () => {
   /** Caches 52 past weeks, 1.5 MB in all, each fetched later than the current roster. */

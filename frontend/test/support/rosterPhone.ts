@@ -1,6 +1,6 @@
-import { openTab, setValue, waitForCacheWrite } from './actions';
+import { openTab } from './actions';
 import { setRoster } from './shifts';
-import { createSignedInPhone, renderApp, restartApp } from './testPhone';
+import { createSignedInPhone, renderApp } from './testPhone';
 
 /** Starts the app on the Roster tab, with a server that holds `roster`. */
 export async function renderRoster(roster = {}, profileOverrides = {}) {
@@ -9,10 +9,4 @@ export async function renderRoster(roster = {}, profileOverrides = {}) {
   await renderApp(phone);
   await openTab('Roster');
   return phone;
-}
-
-export async function restartOffline(phone) {
-  await waitForCacheWrite();
-  await setValue(phone.services.isOnline, false);
-  await restartApp(phone);
 }

@@ -21,7 +21,7 @@ import { App } from '../../src/App';
 import { PollingPushChannel } from '../../src/services/notifications/PollingPushChannel';
 import { ObservableValue } from '../../src/services/ObservableValue';
 import { getSessionManager } from '../../src/services/session/SessionManager';
-import { flushPendingWork } from './actions';
+import { flushPendingWork, setValue, waitForCacheWrite } from './actions';
 import { buildProfile, COLLEAGUE_PROFILE } from './profiles';
 
 export const POLL_INTERVAL_MS = 10_000;
@@ -85,6 +85,12 @@ export async function restartApp(phone) {
   jest.clearAllTimers();
   jest.setSystemTime(now);
   await renderApp(phone);
+}
+
+export async function restartOffline(phone) {
+  await waitForCacheWrite();
+  await setValue(phone.services.isOnline, false);
+  await restartApp(phone);
 }
 
 /** Signs out from any screen, without the account menu. */

@@ -25,7 +25,7 @@ import {
   createSignedInPhone,
   renderApp,
   renderSignedInApp,
-  restartApp,
+  restartOffline,
 } from '../support/testPhone';
 
 function buildTeamMember(firstName, lastName, overrides = {}) {
@@ -71,9 +71,7 @@ async function openTeamToday(members = TEAM) {
 }
 
 async function reopenTeamTodayOffline(phone) {
-  await waitForCacheWrite();
-  await setValue(phone.services.isOnline, false);
-  await restartApp(phone);
+  await restartOffline(phone);
   await pressButton('Team today');
 }
 

@@ -155,6 +155,18 @@ describe('the correction queue', () => {
     expect(screen.getByText('Request a correction')).toBeOnTheScreen();
   });
 
+  it('withdraws on the server a correction that was sent during the confirmation', async () => {
+    const { corrections, server, services } = await openForm();
+    await setValue(services.isOnline, false);
+    await submitWithoutBreak();
+    await pressButton('Withdraw correction');
+    await setValue(services.isOnline, true);
+
+    await pressButton('Withdraw');
+
+    expect(server.listRequests(`${ROUTE}/${corrections[0].id}/withdrawal`)).toHaveLength(1);
+  });
+
   it('keeps a refused correction for editing', async () => {
     const { corrections, server } = await openForm();
     server.interceptOnce(ROUTE, () => buildRefusal(409, 'correction_overlap'));

@@ -4,16 +4,16 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useProfileQuery } from '../../hooks/session/useProfile';
 import { Banner } from './Banner';
 
-const MAX_CONNECTOR_SILENCE_MS = 24 * 60 * 60 * 1000;
+const CONNECTOR_OFFLINE_THRESHOLD_MS = 24 * 60 * 60 * 1000;
 
-/** Compares with the time of the fetch, so that an offline phone does not blame the connector. */
+/** Compares with the time of the fetch, so that an offline phone shows no false warning. */
 export function OutdatedDataBanner(): ReactNode {
   const { data: profile, dataUpdatedAt } = useProfileQuery();
   const { formatDateTime } = useBusinessTime();
   const { connectorLastSeen } = profile.business;
   if (
     !connectorLastSeen ||
-    dataUpdatedAt - Date.parse(connectorLastSeen) <= MAX_CONNECTOR_SILENCE_MS
+    dataUpdatedAt - Date.parse(connectorLastSeen) <= CONNECTOR_OFFLINE_THRESHOLD_MS
   )
     return null;
 

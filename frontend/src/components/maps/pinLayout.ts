@@ -91,10 +91,10 @@ function clusterGroups<Pin>(singlePinGroups: PinGroup<Pin>[]): PinGroup<Pin>[] {
   const groups = mergeGroups(singlePinGroups, () => PIN_TOUCH_DIAMETER / 2);
   for (const [index, group] of groups.entries()) {
     const expandedGroup = { ...group, radius: getSpreadRadius(group.members.length) };
-    const hasRoom =
+    const canExpand =
       group.members.length <= MAX_SPIRAL_PIN_COUNT &&
       groups.every((other) => other === group || !areOverlapping(other, expandedGroup));
-    groups[index] = hasRoom ? expandedGroup : { ...group, isCluster: true };
+    groups[index] = canExpand ? expandedGroup : { ...group, isCluster: true };
   }
   return groups;
 }

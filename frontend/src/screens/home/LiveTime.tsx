@@ -10,7 +10,7 @@ import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
 import { formatDuration } from '../../formatting/durations';
-import { useUpcomingShifts } from '../../hooks/roster/useUpcomingShifts';
+import { useRosteredShifts } from '../../hooks/roster/useRosteredShifts';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 
 const NARROW_SCREEN_WIDTH = 360;
@@ -41,7 +41,7 @@ export function LiveTime({
 }): ReactNode {
   const now = useCurrentTime();
   const { today, formatTime } = useBusinessTime();
-  const { data: shifts } = useUpcomingShifts();
+  const shifts = useRosteredShifts();
   if (!openWorkPeriod)
     return <Figure value={formatTime(now.toISOString())} caption={formatDate(today, 'long')} />;
 
@@ -57,9 +57,7 @@ export function LiveTime({
     );
   }
 
-  const shift = shifts?.find(
-    ({ id, status }) => id === openWorkPeriod.shiftId && status === 'rostered',
-  );
+  const shift = shifts.find(({ id }) => id === openWorkPeriod.shiftId);
   const startDate =
     openWorkPeriod.date === today ? '' : ` ${formatDate(openWorkPeriod.date, 'weekday')}`;
   const rosteredEnd = shift ? ` · rostered to ${formatTime(shift.end)}` : '';

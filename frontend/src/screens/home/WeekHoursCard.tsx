@@ -12,7 +12,7 @@ import { SplitRow } from '../../components/layouts/SplitRow';
 import { radius, spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
-import { useUpcomingShifts } from '../../hooks/roster/useUpcomingShifts';
+import { useRosteredShifts } from '../../hooks/roster/useRosteredShifts';
 import { useTimesheetWeek } from '../../hooks/timesheets/useTimesheetWeek';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 
@@ -51,9 +51,9 @@ export function WeekHoursCard(): ReactNode {
   const now = useCurrentTime();
   const { currentWeek, timezone } = useBusinessTime();
   const { query, getDay } = useTimesheetWeek(currentWeek);
-  const { data: shifts } = useUpcomingShifts();
+  const shifts = useRosteredShifts();
   const rosteredMinutes = useMemo(
-    () => sumRosteredMinutes(shifts ?? [], currentWeek, timezone),
+    () => sumRosteredMinutes(shifts, currentWeek, timezone),
     [shifts, currentWeek, timezone],
   );
   const days = listDates(currentWeek)

@@ -11,11 +11,11 @@ import { Icon } from '../../components/layouts/Icon';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListScreen } from '../../components/lists/ListScreen';
+import { REVIEW_REASON_APPEARANCES } from '../../constants/reviewAppearance';
 import { spacing, useAppTheme } from '../../constants/theme';
 import { formatDate } from '../../formatting/dates';
 import { useReviewItems } from '../../hooks/review/useReviewItems';
 import { useAppNavigation } from '../../navigation/routes';
-import { REASON_APPEARANCES } from './reasonAppearance';
 
 function ReviewItemCard({ item }: { item: ReviewItem }): ReactNode {
   const navigation = useAppNavigation();
@@ -31,7 +31,7 @@ function ReviewItemCard({ item }: { item: ReviewItem }): ReactNode {
             <Caption>{formatDate(date, 'long')}</Caption>
             <View style={styles.reasons}>
               {reasons.map((reason) => {
-                const { label, tone } = REASON_APPEARANCES[reason];
+                const { label, tone } = REVIEW_REASON_APPEARANCES[reason];
                 return <StatusChip key={reason} label={label} tone={tone} />;
               })}
             </View>

@@ -3,7 +3,7 @@ import type { RosterRequest } from '@shiftlark/domain/schemas/request';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 
-export const REQUEST_APPEARANCE: Record<
+export const REQUEST_APPEARANCES: Record<
   RosterRequest['status'],
   { icon: IconName; tone: Tone; title: string }
 > = {

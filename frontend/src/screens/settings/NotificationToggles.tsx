@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { Caption } from '../../components/layouts/Caption';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { RowGroup } from '../../components/lists/RowGroup';
-import { NOTIFICATION_TYPE_APPEARANCE } from '../../constants/notificationTypes';
+import { NOTIFICATION_TYPE_APPEARANCES } from '../../constants/notificationTypes';
 import {
   useNotificationSettings,
   useNotificationToggle,
@@ -17,7 +17,9 @@ import { SwitchRow } from './SwitchRow';
 function ToggleRow({ type, isEnabled }: NotificationToggle): ReactNode {
   const toggle = useNotificationToggle(type);
   const isOn = toggle.isPending ? toggle.variables : isEnabled;
-  return <SwitchRow {...NOTIFICATION_TYPE_APPEARANCE[type]} isOn={isOn} onChange={toggle.mutate} />;
+  return (
+    <SwitchRow {...NOTIFICATION_TYPE_APPEARANCES[type]} isOn={isOn} onChange={toggle.mutate} />
+  );
 }
 
 export function NotificationToggles(): ReactNode {

@@ -2,7 +2,7 @@ import { NOTIFICATION_TYPES, notificationSchema } from '@shiftlark/domain/schema
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { NOTIFICATION_TYPE_APPEARANCE } from '../../constants/notificationTypes';
+import { NOTIFICATION_TYPE_APPEARANCES } from '../../constants/notificationTypes';
 import type {
   NotificationContent,
   NotificationDisplay,
@@ -37,7 +37,7 @@ function toPermission({
 async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
   for (const type of NOTIFICATION_TYPES) {
-    const { name, description } = NOTIFICATION_TYPE_APPEARANCE[type];
+    const { name, description } = NOTIFICATION_TYPE_APPEARANCES[type];
     const importance = Notifications.AndroidImportance.HIGH;
     await Notifications.setNotificationChannelAsync(type, { name, description, importance });
   }

@@ -2,7 +2,7 @@ import type { IconName } from '../../../constants/icons';
 import type { Tone } from '../../../constants/theme';
 import { describeLeaveClash } from '../../../formatting/roster';
 import type { AvailableShift } from '../../../services/roster/fetchAvailableShifts';
-import { REQUEST_APPEARANCE } from '../requestAppearance';
+import { REQUEST_APPEARANCES } from '../requestAppearance';
 
 interface Notice {
   icon: IconName;
@@ -19,12 +19,12 @@ const COVER_NOTICE: Notice = {
 };
 
 const PENDING_NOTICE: Notice = {
-  ...REQUEST_APPEARANCE.pending,
+  ...REQUEST_APPEARANCES.pending,
   message: 'The shift is yours once your request is approved.',
 };
 
 const DECLINED_NOTICE: Notice = {
-  ...REQUEST_APPEARANCE.declined,
+  ...REQUEST_APPEARANCES.declined,
   message: 'Your last request for this shift was declined.',
 };
 

@@ -16,7 +16,7 @@ import { useLeaveRequests } from '../../../hooks/roster/useLeaveRequests';
 import { useWithdrawRequest } from '../../../hooks/roster/useWithdrawRequest';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { IconLabel } from '../IconLabel';
-import { REQUEST_APPEARANCE } from '../requestAppearance';
+import { REQUEST_APPEARANCES } from '../requestAppearance';
 import { AffectedShifts } from './AffectedShifts';
 import { LeaveFields } from './LeaveFields';
 import { LeaveSummary } from './LeaveSummary';
@@ -39,7 +39,7 @@ const WITHDRAWAL_QUESTION = {
 function StatusCard({ request: { id, status, reason } }: { request: LeaveRequest }): ReactNode {
   const requestConfirmation = useConfirmation();
   const withdrawal = useWithdrawRequest('/leave-requests', id);
-  const { icon, tone, title } = REQUEST_APPEARANCE[status];
+  const { icon, tone, title } = REQUEST_APPEARANCES[status];
 
   async function withdrawRequest(): Promise<void> {
     if (await requestConfirmation(WITHDRAWAL_QUESTION)) withdrawal.run();

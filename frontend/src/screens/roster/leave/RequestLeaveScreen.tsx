@@ -39,7 +39,7 @@ const DEFAULT_VALUES: Omit<LeaveRequestForm, 'start' | 'end'> = {
   note: '',
 };
 
-const MESSAGES_BY_CODE = {
+const REFUSAL_MESSAGES = {
   invalid_input: 'Check the first and last day.',
   leave_overlap:
     'You already have a pending request for some of this time. Withdraw it first, or choose other days.',
@@ -118,7 +118,7 @@ export function RequestLeaveScreen({
         message={
           hasFieldErrors
             ? 'Check the fields marked above.'
-            : error && describeError(error, MESSAGES_BY_CODE)
+            : error && describeError(error, REFUSAL_MESSAGES)
         }
       />
       <ActionButton

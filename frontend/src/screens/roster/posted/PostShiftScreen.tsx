@@ -20,7 +20,7 @@ import { usePostShift } from '../../../hooks/roster/usePostShift';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 
-const MESSAGES_BY_CODE = {
+const REFUSAL_MESSAGES = {
   invalid_input: 'Check the date and times. A shift must start in the future.',
   id_conflict:
     'Your first try was posted, without these changes. Cancel it in Posted shifts, then post again.',
@@ -86,7 +86,7 @@ export function PostShiftScreen(): ReactNode {
         multiline
         numberOfLines={3}
       />
-      <FormError message={error && describeError(error, MESSAGES_BY_CODE)} />
+      <FormError message={error && describeError(error, REFUSAL_MESSAGES)} />
       <ActionButton
         label="Post shift"
         isLoading={isPending}

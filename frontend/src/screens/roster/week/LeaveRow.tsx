@@ -14,8 +14,8 @@ import {
 } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../navigation/routes';
 import { IconLabel } from '../IconLabel';
-import { LEAVE_APPEARANCE } from '../leaveAppearance';
-import { REQUEST_APPEARANCE } from '../requestAppearance';
+import { LEAVE_APPEARANCES } from '../leaveAppearance';
+import { REQUEST_APPEARANCES } from '../requestAppearance';
 
 interface LeaveDayRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
   block: LeaveBlock;
@@ -35,7 +35,7 @@ function LeaveDayRow({ block, date, ...rowProps }: LeaveDayRowProps): ReactNode 
     <ListRow
       title={
         <IconLabel
-          {...LEAVE_APPEARANCE[block.kind]}
+          {...LEAVE_APPEARANCES[block.kind]}
           variant="titleSmall"
           label={getLeaveTitle(block)}
         />
@@ -65,7 +65,7 @@ export function LeaveRequestRow({
   date: string;
 }): ReactNode {
   const navigation = useAppNavigation();
-  const { tone, title } = REQUEST_APPEARANCE[request.status];
+  const { tone, title } = REQUEST_APPEARANCES[request.status];
   return (
     <LeaveDayRow
       block={request}

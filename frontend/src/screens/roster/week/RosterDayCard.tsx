@@ -11,7 +11,7 @@ import { DayCard } from '../../../components/lists/DayCard';
 import { ListRow } from '../../../components/lists/ListRow';
 import { spacing, type Tone, useAppTheme } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { LEAVE_APPEARANCE } from '../leaveAppearance';
+import { LEAVE_APPEARANCES } from '../leaveAppearance';
 import { ShiftMessageButton } from '../ShiftMessageButton';
 import { ShiftRow } from '../ShiftRow';
 import { LeaveRequestRow, LeaveRow } from './LeaveRow';
@@ -25,7 +25,7 @@ interface RosterDayCardProps {
 /** A day takes the colour of its leave only when it has no shift to work. */
 function getLeaveTone({ shifts, leaveBlocks: [block] }: RosterDay): Tone | undefined {
   const isWorkingDay = shifts.some((shift) => shift.status === 'rostered');
-  return block && !isWorkingDay ? LEAVE_APPEARANCE[block.kind].tone : undefined;
+  return block && !isWorkingDay ? LEAVE_APPEARANCES[block.kind].tone : undefined;
 }
 
 function NoShiftRow({ isToday }: { isToday: boolean }): ReactNode {

@@ -2,9 +2,9 @@ import { listReviewItemReasons } from '@shiftlark/domain/timesheetReview';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/layouts/Banner';
+import { REVIEW_REASON_APPEARANCES } from '../../../constants/reviewAppearance';
 import type { EmployeeDay } from '../../../hooks/timesheets/useTimesheetWeek';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { REASON_APPEARANCES } from '../../review/reasonAppearance';
 
 /** Says why the day awaits a manager. A pending correction answers for the day, with its own card. */
 export function ReviewNotices({
@@ -18,7 +18,7 @@ export function ReviewNotices({
   if (day.hasPendingCorrection) return null;
 
   return listReviewItemReasons(day, now).map((reason) => {
-    const { label, icon, tone, explanation } = REASON_APPEARANCES[reason];
+    const { label, icon, tone, explanation } = REVIEW_REASON_APPEARANCES[reason];
     const nextStep = !isReviewer && tone === 'warning' ? ' A manager will check it.' : '';
     return (
       <Banner key={reason} tone={tone} icon={icon} title={label} message={explanation + nextStep} />
