@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'home-longest-toast',
+    name: 'home-clock-behind',
     username: '1001',
     prepare: async (context) => {
       await context.phone.setOnline(false);

@@ -159,6 +159,8 @@ describe('Home', () => {
 
     await pressButton('Clock off');
 
-    expect(screen.getByText(/this phone’s clock: it is behind your last press/)).toBeOnTheScreen();
+    expect(
+      screen.getByText('That press may not count: this phone’s clock is behind your last one.'),
+    ).toBeOnTheScreen();
   });
 });

@@ -21,7 +21,7 @@ export const PRESS_WARNING_MESSAGES: Record<PressWarning, string> = {
   denied: 'No location: access is off.',
   unavailable: 'No location could be found.',
   approximate: 'Precise location is off.',
-  out_of_order: 'Check this phone’s clock: it is behind your last press.',
+  out_of_order: 'That press may not count: this phone’s clock is behind your last one.',
 };
 
 /** `dayTotals` are those of the event's date. Only a clock off reports them. */

@@ -39,9 +39,11 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
     const message = describePress(event, dayTotals) + distanceText;
     if (warning) {
       const action = { label: 'Settings', onPress: device.openSettings };
+      // An out-of-order press does not change the state, so it must not read as confirmed.
+      const confirmation = warning === 'out_of_order' ? '' : `${message} `;
       showToast({
         tone: 'warning',
-        message: `${message} ${PRESS_WARNING_MESSAGES[warning]}`,
+        message: confirmation + PRESS_WARNING_MESSAGES[warning],
         action,
       });
     } else {

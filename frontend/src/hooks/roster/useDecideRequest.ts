@@ -11,7 +11,7 @@ export function useDecideRequest(
   return useRosterAction({
     sendRequest: (api) =>
       api.post(`/shift-requests/${id}/decision`, shiftRequestSchema, { status }),
-    successMessage: status === 'approved' ? `${firstName} has the shift` : 'Request declined',
+    successMessage: status === 'approved' ? `${firstName} has the shift.` : 'Request declined.',
     messagesByCode: {
       shift_unavailable: 'Shift no longer available',
       shift_overlap: `${firstName} already has a shift at that time.`,

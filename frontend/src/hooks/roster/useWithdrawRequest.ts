@@ -8,7 +8,7 @@ export function useWithdrawRequest(
 ): RosterAction {
   return useRosterAction({
     sendRequest: (api) => api.post(`${path}/${requestId}/withdrawal`, requestSchema),
-    successMessage: 'Request withdrawn',
+    successMessage: 'Request withdrawn.',
     messagesByCode: {
       request_not_pending: 'Not withdrawn: this request has already been decided.',
     },
