@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'home-clock-behind',
+    name: 'home-longest-toast',
     username: '1001',
     prepare: async (context) => {
       await context.phone.setOnline(false);
@@ -53,9 +53,9 @@ export const scenes: Scene[] = [
       await pressAt(context, '08:58', 'Clock on');
       await pressAt(context, '12:30', 'Start break');
       await pressAt(context, '13:45', 'End break');
-      await context.setTime('2027-03-10T13:00:00+11:00');
-      await context.phone.pressButton('Clock off');
-      await context.phone.getText(/this phone’s clock/).waitFor();
+      await context.phone.setSwitch('fakeLocation.permission', 'approximate');
+      await pressAt(context, '17:04', 'Clock off');
+      await context.phone.getText(/Precise location is off/).waitFor();
     },
   },
   {
