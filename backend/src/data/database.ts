@@ -1,8 +1,12 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
+import { CoalescingSocket } from './CoalescingSocket';
+
 const CONNECTION_TIMEOUT_MS = 5000;
 const UNNAMED_STATEMENT = '';
+// Named, because pg corks its socket only for prepared statements.
+const BEGIN_STATEMENT = { name: 'begin', text: 'begin' };
 
 /** Runs queries: either the pool, or the one connection of a transaction. */
 export type Database = Omit<NodePgDatabase, 'transaction'>;
@@ -15,6 +19,7 @@ export function createDatabasePool(connectionString: string): DatabasePool {
     keepAlive: true,
     // Queries that a transaction starts together share one round trip.
     pipeline: true,
+    stream: () => new CoalescingSocket(),
   });
   // A lost connection fails its own query and leaves the pool. Its 'error' event needs a listener
   // only so that it does not end the process.
@@ -67,8 +72,16 @@ export async function runInTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.$client.connect();
   try {
-    const connection = getConnection(client);
-    return await connection.transaction(() => work(connection));
+    // A connection runs its queries in call order, so `work` need not wait for `begin`.
+    const [, result] = await Promise.all([
+      client.query(BEGIN_STATEMENT),
+      work(getConnection(client)),
+    ]);
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
   } finally {
     client.release();
   }

@@ -11,6 +11,7 @@ import { pick } from 'es-toolkit';
 
 import { isAnyOf } from '../../data/bulkQueries';
 import { type Database, definePreparedQuery, runInTransaction } from '../../data/database';
+import { toJsonObject } from '../../data/jsonSelection';
 import { businesses } from '../../models/businesses';
 import { employees } from '../../models/employees';
 import { sessions } from '../../models/sessions';
@@ -21,8 +22,8 @@ const TOKEN_LIFETIME_SECONDS = 30 * 24 * 60 * 60;
 const selectSession = definePreparedQuery((database) =>
   database
     .select({
-      employee: pick(employees, employeeSchema.keyof().options),
-      business: pick(businesses, businessSchema.keyof().options),
+      employee: toJsonObject(pick(employees, employeeSchema.keyof().options)),
+      business: toJsonObject(pick(businesses, businessSchema.keyof().options)),
     })
     .from(sessions)
     .innerJoin(employees, eq(employees.id, sessions.employeeId))

@@ -1,8 +1,10 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import type { ClockEvent, ClockEventInput } from '@shiftlark/domain/schemas/clockEvent';
+import {
+  type ClockEvent,
+  type ClockEventInput,
+  clockEventSchema,
+} from '@shiftlark/domain/schemas/clockEvent';
 import type { ShiftWithWorkSite } from '@shiftlark/domain/workSite';
-import { max } from 'date-fns/max';
-import { min } from 'date-fns/min';
 import {
   and,
   between,
@@ -16,9 +18,10 @@ import {
   type SQL,
   sql,
 } from 'drizzle-orm';
-import { compact, omit, uniqBy } from 'es-toolkit';
+import { compact, mapValues, pick } from 'es-toolkit';
 
 import { type Database, definePreparedQuery } from '../../data/database';
+import { toJsonArray } from '../../data/jsonSelection';
 import { clockEvents } from '../../models/clockEvents';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
@@ -75,10 +78,12 @@ const selectSyncState = definePreparedQuery((database) => {
   const hasBatchId = sql`${clockEvents.id} = any(${selectIdArray('eventIds')})`;
   const event = database.$with('event').as(
     database
-      .select(omit(getTableColumns(clockEvents), ['isOffSite', 'receivedAt', 'isExported']))
+      .select()
       .from(clockEvents)
       .where(or(hasBatchId, isAcceptedAroundBatch(database))),
   );
+
+  const eventFields = mapValues(clockEventSchema.shape, (_schema, key) => event[key]);
 
   const namedShiftIds = sql`${selectIdArray('shiftIds')} || array(select shift_id from ${event})`;
   const isNamed = sql`${shifts.id} = any(${namedShiftIds})`;
@@ -88,32 +93,30 @@ const selectSyncState = definePreparedQuery((database) => {
     sql`${sql.placeholder('firstAt')}::timestamptz - interval '16 hours'`,
     sql.placeholder('lastAt'),
   );
-  const shift = database
+  const ownShifts = database
     .select({
-      id: shifts.id,
-      start: shifts.start,
-      end: shifts.end,
-      status: shifts.status,
-      workSite: workSiteJson.as('shift_work_site'),
+      rows: toJsonArray({
+        ...pick(getTableColumns(shifts), ['id', 'start', 'end', 'status']),
+        workSite: workSiteJson,
+      }),
     })
     .from(shifts)
     .leftJoin(workSites, isWorkSiteOfShift)
-    .where(and(or(isNamed, startsAroundBatch), eq(shifts.employeeId, employeeId)))
-    .as('shift');
+    .where(and(or(isNamed, startsAroundBatch), eq(shifts.employeeId, employeeId)));
 
-  const correction = database
-    .select({ latestDate: sql<string | null>`max(${timesheetCorrections.date})`.as('latest_date') })
+  const latestCorrectionDate = database
+    .select({ date: sql`max(${timesheetCorrections.date})` })
     .from(timesheetCorrections)
-    .where(eq(timesheetCorrections.employeeId, employeeId))
-    .as('correction');
+    .where(eq(timesheetCorrections.employeeId, employeeId));
 
-  // The outer joins keep every row of the three parts, even when the other two are empty.
   return database
     .with(event)
-    .select()
+    .select({
+      knownEvents: sql<ClockEvent[]>`${toJsonArray(eventFields)}`,
+      ownShifts: sql<SyncState['ownShifts']>`${ownShifts}`,
+      latestCorrectionDate: sql<string | null>`${latestCorrectionDate}`,
+    })
     .from(event)
-    .fullJoin(shift, eq(shift.id, event.shiftId))
-    .rightJoin(correction, sql`true`)
     .prepare('select_clock_sync_state');
 });
 
@@ -126,24 +129,22 @@ export async function loadSyncState(
   { employee, business }: EmployeeContext,
   batchEvents: ClockEventInput[],
 ): Promise<SyncState> {
-  const instants = batchEvents.map((event) => event.at);
-  const rows = await selectSyncState(database).execute({
+  const instants = batchEvents.map((event) => event.at).toSorted();
+  const dates = instants.map((instant) => toBusinessDate(instant, business.timezone));
+  const [state] = await selectSyncState(database).execute({
     employeeId: employee.id,
     eventIds: batchEvents.map((event) => event.id),
     shiftIds: compact(batchEvents.map((event) => event.shiftId)),
-    firstAt: min(instants).toISOString(),
-    lastAt: max(instants).toISOString(),
-    firstDate: toBusinessDate(min(instants), business.timezone),
-    lastDate: toBusinessDate(max(instants), business.timezone),
+    firstAt: instants.at(0),
+    lastAt: instants.at(-1),
+    firstDate: dates.at(0),
+    lastDate: dates.at(-1),
   });
 
-  const knownEvents = compact(rows.map((row) => row.event));
-  return {
-    knownEvents,
-    acceptedEvents: knownEvents.filter(
-      (event) => event.employeeId === employee.id && event.syncState === 'synced',
-    ),
-    ownShifts: uniqBy(compact(rows.map((row) => row.shift)), (shift) => shift.id),
-    latestCorrectionDate: rows[0]?.correction.latestDate ?? null,
-  };
+  if (!state) throw new Error('select_clock_sync_state is an aggregate and must return one row');
+
+  const acceptedEvents = state.knownEvents.filter(
+    (event) => event.employeeId === employee.id && event.syncState === 'synced',
+  );
+  return { ...state, acceptedEvents };
 }
