@@ -45,7 +45,10 @@ export function createTimeFormatters({
 
   function formatTimeRange(start: string, end: string): string {
     const endDate = toBusinessDate(end, timezone);
-    const range = `${formatTime(start)} – ${formatTime(end)}`;
+    // A no-break space keeps "pm" with its time when the range wraps.
+    const range = [start, end]
+      .map((instant) => formatTime(instant).replace(' ', '\u00A0'))
+      .join(' – ');
     return endDate === toBusinessDate(start, timezone)
       ? range
       : `${range} ${formatDate(endDate, 'weekday')}`;
