@@ -45,7 +45,10 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     throw new ApiError(404, 'not_found', `No ${request.method} route has this path`);
   });
 
-  await app.register(fastifyHelmet);
+  // The API serves no pages, so its responses may load nothing.
+  await app.register(fastifyHelmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
+  });
   // Any origin may call: credentials travel in the bearer header, never in a cookie.
   await app.register(fastifyCors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   await app.register(fastifyCompress, {

@@ -4,6 +4,8 @@ import pg from 'pg';
 import { CoalescingSocket } from './CoalescingSocket';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+// With pg's default of 10, a busy process idles while every connection waits for its commit.
+const MAX_CONNECTION_COUNT = 20;
 const UNNAMED_STATEMENT = '';
 // Named, because pg corks its socket only for prepared statements.
 const BEGIN_STATEMENT = { name: 'begin', text: 'begin' };
@@ -16,6 +18,7 @@ export function createDatabasePool(connectionString: string): DatabasePool {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: MAX_CONNECTION_COUNT,
     keepAlive: true,
     // Queries that a transaction starts together share one round trip.
     pipeline: true,
