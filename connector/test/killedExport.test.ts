@@ -15,6 +15,8 @@ const STEPS = [
   'renaming timesheets',
   'renaming work periods',
   'renaming clock events',
+  'writing the ledger',
+  'renaming the ledger',
   'acknowledging',
   'removing the marker',
   'pulling nothing',

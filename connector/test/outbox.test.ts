@@ -19,12 +19,7 @@ import { createTestEmployee } from '../../dev/harness/testAccounts';
 import { formatZonedDateTime } from '../src/outbox/cellFormats';
 import { formatCsv } from '../src/table/formatCsv';
 import { it } from './support/fixtures';
-import { EXPORT_ARGUMENTS, importOutbox } from './support/outbox';
-
-async function runAndImport(computer, commandArguments = EXPORT_ARGUMENTS) {
-  expect(await computer.runCommand(commandArguments)).toMatchObject({ exitCode: 0 });
-  return importOutbox(computer);
-}
+import { EXPORT_ARGUMENTS, runAndImport } from './support/outbox';
 
 describe('sync', () => {
   it('writes clock events and no timesheets', async ({ computer, employee }) => {

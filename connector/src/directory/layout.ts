@@ -15,6 +15,8 @@ export interface Paths {
   failed: string;
   /** Holds outbox files until they are complete. Created when first needed. */
   staging: string;
+  /** Holds the last delivered revision of each timesheet. Created when first needed. */
+  ledger: string;
   configurationFile: string;
 }
 
@@ -32,6 +34,7 @@ export async function createDirectories(host: Host, options: DirectoryOptions): 
     root,
     ...directories,
     staging: join(root, '.staging'),
+    ledger: join(root, 'ledger'),
     configurationFile: join(root, 'connector.json'),
   };
 }

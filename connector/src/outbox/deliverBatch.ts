@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
 
-import type { ExportBatch } from '@shiftlark/domain/schemas/exportBatch';
+import type { ExportBatch, ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
 import { z } from 'zod';
 
 import { formatCount } from '../formatting';
@@ -10,6 +10,7 @@ import type { Session } from '../session';
 import { buildBatchFiles } from './batchFiles';
 import { toZonedParts } from './cellFormats';
 import type { OutboxFile } from './OutboxFile';
+import { reconcileTimesheets, recordTimesheets } from './timesheetLedger';
 
 const MARKER_FILE_NAME = 'complete';
 
@@ -45,10 +46,22 @@ export async function moveStagedFiles(
  * Puts each file of `batch` in the outbox exactly once, wherever an earlier run was killed. The
  * marker is written after every file is staged and before any is renamed. From then on, a file that
  * is no longer staged has been delivered, even if payroll has since moved it out of the outbox.
+ * Returns the timesheets as they were written.
  */
-export async function deliverBatch(session: Session, batch: ExportBatch): Promise<void> {
-  const { api, business, paths } = session;
-  const files = buildBatchFiles(batch, business);
+export async function deliverBatch(
+  session: Session,
+  batch: ExportBatch,
+): Promise<ExportedTimesheet[]> {
+  const { api, business, host, paths } = session;
+  const timesheets = await reconcileTimesheets(session, batch.timesheets);
+  const duplicateCount = batch.timesheets.length - timesheets.length;
+  if (duplicateCount > 0) {
+    host.printResult(
+      `Left out ${formatCount(duplicateCount, 'timesheet')} that an earlier export held.`,
+    );
+  }
+
+  const files = buildBatchFiles({ ...batch, timesheets }, business);
   const stagingDirectory = join(paths.staging, batch.id);
   const markerPath = join(stagingDirectory, MARKER_FILE_NAME);
   if (!existsSync(markerPath)) {
@@ -59,7 +72,9 @@ export async function deliverBatch(session: Session, batch: ExportBatch): Promis
   const { date, time } = toZonedParts(batch.createdAt, business.timezone);
   const nameSuffix = `${date}-${time.replaceAll(':', '')}-${batch.id}`;
   await moveStagedFiles(session, stagingDirectory, files, nameSuffix);
+  await recordTimesheets(session, timesheets);
 
   await api.sendRequest('POST', `/connector/exports/${batch.id}/ack`, z.undefined(), {});
   await rm(stagingDirectory, { recursive: true });
+  return timesheets;
 }

@@ -23,8 +23,7 @@ export async function processOutbox(
       options,
     );
     if (!batch) break;
-    await deliverBatch(session, batch);
-    timesheetLists.push(batch.timesheets);
+    timesheetLists.push(await deliverBatch(session, batch));
     // The first batch may be one that an earlier run left, made without `options`. Waiting for an
     // empty response instead might never end while employees are clocking.
     if (batchIndex > 0 && !batch.hasMore) break;

@@ -1,6 +1,7 @@
 import { readdirSync, rmSync } from 'node:fs';
 
 import Papa from 'papaparse';
+import { expect } from 'vitest';
 
 export const EXPORT_ARGUMENTS = ['export', '--from', '2027-03-08', '--to', '2027-03-09'];
 
@@ -18,4 +19,9 @@ export function importOutbox(computer) {
     rmSync(computer.getPath(`outbox/${path}`));
   }
   return rowsByPrefix;
+}
+
+export async function runAndImport(computer, commandArguments = EXPORT_ARGUMENTS) {
+  expect(await computer.runCommand(commandArguments)).toMatchObject({ exitCode: 0 });
+  return importOutbox(computer);
 }

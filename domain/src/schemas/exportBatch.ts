@@ -31,7 +31,7 @@ const exportedWorkPeriodSchema = z.object({
 });
 export type ExportedWorkPeriod = z.infer<typeof exportedWorkPeriodSchema>;
 
-const exportedTimesheetSchema = employeeReferenceSchema.extend({
+export const exportedTimesheetSchema = employeeReferenceSchema.extend({
   id: idSchema,
   date: dateSchema,
   /** 1 for the first export. */
