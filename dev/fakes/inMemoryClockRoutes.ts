@@ -4,6 +4,7 @@ import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
 import {
   type ClockEvent,
   clockEventBatchSchema,
+  MISSING_EVENTS_ERROR_CODE,
   type SyncResponse,
   syncResponseSchema,
 } from '@shiftlark/domain/schemas/clockEvent';
@@ -14,7 +15,13 @@ import { calculateTimesheetUpdates } from '@shiftlark/domain/timesheetUpdates';
 import { listWorkPeriods } from '@shiftlark/domain/workPeriod';
 import { differenceBy, groupBy, intersectionBy } from 'es-toolkit/array';
 
-import { buildPage, type FakeRequest, type InMemoryServer } from './InMemoryServer';
+import {
+  buildPage,
+  buildRefusal,
+  type FakeRequest,
+  type FakeResponse,
+  type InMemoryServer,
+} from './InMemoryServer';
 
 function isAccepted(event: ClockEvent): boolean {
   return event.syncState === 'synced';
@@ -32,9 +39,11 @@ export function addClockRoutes(server: InMemoryServer, clockEvents: ClockEvent[]
     return listEmployeeEvents(request).filter((event) => isDateInRange(event.date, range));
   }
 
-  function syncEvents(request: FakeRequest): SyncResponse {
+  function syncEvents(request: FakeRequest): SyncResponse | FakeResponse {
     const employee = server.getCaller(request);
     const batch = clockEventBatchSchema.parse(request.body);
+    if (batch.lastSyncedEventId && !clockEvents.some(({ id }) => id === batch.lastSyncedEventId))
+      return buildRefusal(409, MISSING_EVENTS_ERROR_CODE);
     const acceptedEvents = listEmployeeEvents(request).filter(isAccepted);
     const newEvents = evaluateBatch(
       { ...batch, events: differenceBy(batch.events, clockEvents, (event) => event.id) },

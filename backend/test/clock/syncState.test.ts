@@ -1,11 +1,15 @@
-import { buildClockEvent, TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
+import {
+  buildClockEvent,
+  buildWorkPeriod,
+  TEST_DATE,
+} from '@shiftlark/domain/testing/clockEventBuilders';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { chunk, countBy, range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
 import { insertClockEvents } from '../../src/services/clock/insertClockEvents';
 import { listClockEvents, syncClockEvents } from '../support/clockRequests';
-import { it } from '../support/fixtures';
+import { it, TEST_NOW } from '../support/fixtures';
 import { holdEmployeeLock, waitUntilBlockedBy } from '../support/rowLocks';
 
 describe('POST /clock-events: stored state', () => {
@@ -34,6 +38,34 @@ describe('POST /clock-events: stored state', () => {
 
   it('returns no results for an empty batch', async ({ employee }) => {
     expect(await syncClockEvents(employee, [])).toEqual([]);
+  });
+});
+
+describe('POST /clock-events: lastSyncedEventId', () => {
+  const postAfter = (employee, lastSyncedEvent, event) =>
+    employee.post('/clock-events', {
+      deviceId: 'test-phone',
+      deviceSentAt: TEST_NOW,
+      lastSyncedEventId: lastSyncedEvent.id,
+      events: [event],
+    });
+
+  it('accepts a batch after a stored event', async ({ employee }) => {
+    const [shiftOn, shiftOff] = buildWorkPeriod({ start: '09:00', end: '17:00' });
+    await syncClockEvents(employee, [shiftOn]);
+
+    const response = await postAfter(employee, shiftOn, shiftOff);
+
+    expect(response.body.results).toMatchObject([{ syncState: 'synced' }]);
+  });
+
+  it('answers 409 and stores nothing after an event that is not stored', async ({ employee }) => {
+    const [shiftOn, shiftOff] = buildWorkPeriod({ start: '09:00', end: '17:00' });
+
+    const response = await postAfter(employee, shiftOn, shiftOff);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'synced_events_missing' } });
+    expect(await listClockEvents(employee)).toEqual([]);
   });
 });
 

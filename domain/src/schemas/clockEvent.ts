@@ -5,6 +5,9 @@ import { workSiteSchema } from './workSite';
 
 export const MAX_BATCH_EVENT_COUNT = 500;
 
+/** The error code for a batch whose `lastSyncedEventId` the server does not have. */
+export const MISSING_EVENTS_ERROR_CODE = 'synced_events_missing';
+
 /** The kinds that a button press records. Only the server records `auto_break`. */
 export const PRESS_KINDS = ['shift_on', 'break_on', 'break_off', 'shift_off'] as const;
 export type PressKind = (typeof PRESS_KINDS)[number];
@@ -49,6 +52,8 @@ export type ClockEventInput = z.infer<typeof clockEventInputSchema>;
 export const clockEventBatchSchema = z.object({
   deviceId: textSchema.min(1).max(100),
   deviceSentAt: instantSchema,
+  /** The last event that the server accepted from this phone. A restored database may lack it. */
+  lastSyncedEventId: idSchema.nullish(),
   events: z.array(clockEventInputSchema).max(MAX_BATCH_EVENT_COUNT),
 });
 export type ClockEventBatch = z.infer<typeof clockEventBatchSchema>;

@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { evaluateBatch } from '@shiftlark/domain/batchEvaluation';
 import { addCalendarDays, type DateRange } from '@shiftlark/domain/businessDate';
 import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
-import type {
-  ClockEvent,
-  ClockEventBatch,
-  SyncResponse,
-  SyncResult,
+import {
+  type ClockEvent,
+  type ClockEventBatch,
+  MISSING_EVENTS_ERROR_CODE,
+  type SyncResponse,
+  type SyncResult,
 } from '@shiftlark/domain/schemas/clockEvent';
 import { calculateTimesheetUpdates } from '@shiftlark/domain/timesheetUpdates';
 import { findWorkSite } from '@shiftlark/domain/workSite';
@@ -15,6 +16,7 @@ import { compact, differenceBy, uniqBy } from 'es-toolkit';
 
 import { type Database, runInTransaction } from '../../data/database';
 import type { EmployeeContext } from '../context';
+import { ConflictError } from '../errors';
 import { lockEmployee } from '../locks';
 import { loadTimesheetSources } from '../timesheets/timesheetSources';
 import { saveTimesheets } from '../timesheets/timesheetWrites';
@@ -98,8 +100,16 @@ export async function syncClockEvents(
     // A connection runs its queries in call order, so the read starts once the lock is held.
     const [, state] = await Promise.all([
       lockEmployee(transaction, context.employee.id),
-      loadSyncState(transaction, context, batch.events),
+      loadSyncState(transaction, context, batch),
     ]);
+    // Without the missing events, a valid clock off would be rejected for good.
+    if (batch.lastSyncedEventId && !state.hasLastSyncedEvent) {
+      throw new ConflictError(
+        MISSING_EVENTS_ERROR_CODE,
+        `lastSyncedEventId (${batch.lastSyncedEventId}) is not stored; send its work period again`,
+      );
+    }
+
     const distinctEvents = uniqBy(batch.events, (event) => event.id);
     const events = differenceBy(distinctEvents, state.knownEvents, (event) => event.id);
     const newEvents = await storeNewEvents(transaction, context, { ...batch, events }, state);

@@ -1,7 +1,7 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import {
   type ClockEvent,
-  type ClockEventInput,
+  type ClockEventBatch,
   clockEventSchema,
 } from '@shiftlark/domain/schemas/clockEvent';
 import type { ShiftWithWorkSite } from '@shiftlark/domain/workSite';
@@ -10,6 +10,7 @@ import {
   between,
   desc,
   eq,
+  exists,
   getTableColumns,
   gt,
   lt,
@@ -39,6 +40,7 @@ export interface SyncState {
   ownShifts: (ShiftWithWorkSite & Pick<ShiftRow, 'status'>)[];
   /** Lets a sync far from any correction skip the query for them. */
   latestCorrectionDate: string | null;
+  hasLastSyncedEvent: boolean;
 }
 
 const employeeId = sql.placeholder('employeeId');
@@ -109,12 +111,18 @@ const selectSyncState = definePreparedQuery((database) => {
     .from(timesheetCorrections)
     .where(eq(timesheetCorrections.employeeId, employeeId));
 
+  const lastSyncedEvent = database
+    .select({ id: clockEvents.id })
+    .from(clockEvents)
+    .where(eq(clockEvents.id, sql.placeholder('lastSyncedEventId')));
+
   return database
     .with(event)
     .select({
       knownEvents: sql<ClockEvent[]>`${toJsonArray(eventFields)}`,
       ownShifts: sql<SyncState['ownShifts']>`${ownShifts}`,
       latestCorrectionDate: sql<string | null>`${latestCorrectionDate}`,
+      hasLastSyncedEvent: sql<boolean>`${exists(lastSyncedEvent)}`,
     })
     .from(event)
     .prepare('select_clock_sync_state');
@@ -122,19 +130,20 @@ const selectSyncState = definePreparedQuery((database) => {
 
 /**
  * Takes one round trip, since round trips are most of a sync's cost. The amount read does not grow
- * with the employee's history. `batchEvents` must not be empty.
+ * with the employee's history. `events` must not be empty.
  */
 export async function loadSyncState(
   database: Database,
   { employee, business }: EmployeeContext,
-  batchEvents: ClockEventInput[],
+  { events, lastSyncedEventId = null }: ClockEventBatch,
 ): Promise<SyncState> {
-  const instants = batchEvents.map((event) => event.at).toSorted();
+  const instants = events.map((event) => event.at).toSorted();
   const dates = instants.map((instant) => toBusinessDate(instant, business.timezone));
   const [state] = await selectSyncState(database).execute({
     employeeId: employee.id,
-    eventIds: batchEvents.map((event) => event.id),
-    shiftIds: compact(batchEvents.map((event) => event.shiftId)),
+    eventIds: events.map((event) => event.id),
+    shiftIds: compact(events.map((event) => event.shiftId)),
+    lastSyncedEventId,
     firstAt: instants.at(0),
     lastAt: instants.at(-1),
     firstDate: dates.at(0),

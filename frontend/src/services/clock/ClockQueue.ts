@@ -129,6 +129,24 @@ export class ClockQueue {
     );
   }
 
+  async findLastSyncedEvent(): Promise<ClockEvent | undefined> {
+    const [row] = await this.database.query<EventRow>(
+      `select ${EVENT_COLUMNS} from clock_events
+       where employee_id = ? and sync_state = 'synced' order by sequence_number desc limit 1`,
+      [this.employeeId],
+    );
+    return row && toClockEvent(row);
+  }
+
+  /** Queues a synced work period again, for a server that was restored from an earlier backup. */
+  async requeueWorkPeriod(shiftOnEventId: string): Promise<void> {
+    await this.database.query(
+      `update clock_events set sync_state = 'local'
+       where employee_id = ? and sync_state = 'synced' and shift_on_event_id = ?`,
+      [this.employeeId, shiftOnEventId],
+    );
+  }
+
   /** Builds the event itself, because reading the row back would delay the press by two native calls. */
   private async insertEvent(
     connection: SqlConnection,

@@ -3,12 +3,14 @@ import {
   type ClockEvent,
   clockEventInputSchema,
   MAX_BATCH_EVENT_COUNT,
+  MISSING_EVENTS_ERROR_CODE,
   syncResponseSchema,
   type SyncResult,
 } from '@shiftlark/domain/schemas/clockEvent';
 import { selectSyncBatch } from '@shiftlark/domain/syncBatch';
 import { difference, keyBy } from 'es-toolkit/array';
 
+import { ApiRefusalError } from '../api/apiErrors';
 import type { Session } from '../session/Session';
 import { clockQueryKeys } from './clockQueryKeys';
 
@@ -24,10 +26,15 @@ function cacheRejectedEvents(session: Session, batch: ClockEvent[], results: Syn
   );
 }
 
-async function sendBatch(session: Session, batch: ClockEvent[]): Promise<void> {
+async function sendBatch(
+  session: Session,
+  batch: ClockEvent[],
+  lastSyncedEventId: string | undefined,
+): Promise<void> {
   const { results } = await session.api.post('/clock-events', syncResponseSchema, {
     deviceId: await session.storage.getDeviceId(),
     deviceSentAt: session.services.getCurrentTime().toISOString(),
+    lastSyncedEventId,
     events: batch.map((event) => clockEventInputSchema.parse(event)),
   });
   await session.clockQueue.saveSyncResults(results);
@@ -35,12 +42,27 @@ async function sendBatch(session: Session, batch: ClockEvent[]): Promise<void> {
   void session.queryClient.invalidateQueries({ queryKey: clockQueryKeys.all });
 }
 
-/** Sends the queued events in time order. Rejects at the first batch that gets no results. */
+function isMissingEventsRefusal(error: unknown): boolean {
+  return error instanceof ApiRefusalError && error.code === MISSING_EVENTS_ERROR_CODE;
+}
+
+/**
+ * Sends the queued events in time order. Rejects at the first batch that gets no results. Work periods
+ * that the server has lost join the queue, latest first, until it has the one before them.
+ */
 export async function sendClockEvents(session: Session): Promise<void> {
-  let unsentEvents = await session.clockQueue.listSendableEvents();
+  const { clockQueue } = session;
+  let unsentEvents = await clockQueue.listSendableEvents();
   while (unsentEvents.length > 0) {
     const batch = selectSyncBatch(unsentEvents, MAX_BATCH_EVENT_COUNT);
-    await sendBatch(session, batch);
-    unsentEvents = difference(unsentEvents, batch);
+    const lastSyncedEvent = await clockQueue.findLastSyncedEvent();
+    try {
+      await sendBatch(session, batch, lastSyncedEvent?.id);
+      unsentEvents = difference(unsentEvents, batch);
+    } catch (error) {
+      if (!lastSyncedEvent || !isMissingEventsRefusal(error)) throw error;
+      await clockQueue.requeueWorkPeriod(lastSyncedEvent.shiftOnEventId);
+      unsentEvents = await clockQueue.listSendableEvents();
+    }
   }
 }
