@@ -28,7 +28,8 @@ export function createTimeFormatters({
   today,
   uses24HourClock,
 }: TimeFormatOptions): TimeFormatters {
-  const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm aaa';
+  // The no-break space keeps "pm" on the line of its time.
+  const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm\u00A0aaa';
   const relativeDateNames = {
     [addCalendarDays(today, -1)]: 'Yesterday',
     [today]: 'Today',
@@ -45,10 +46,7 @@ export function createTimeFormatters({
 
   function formatTimeRange(start: string, end: string): string {
     const endDate = toBusinessDate(end, timezone);
-    // A no-break space keeps "pm" with its time when the range wraps.
-    const range = [start, end]
-      .map((instant) => formatTime(instant).replace(' ', '\u00A0'))
-      .join(' – ');
+    const range = `${formatTime(start)} – ${formatTime(end)}`;
     return endDate === toBusinessDate(start, timezone)
       ? range
       : `${range} ${formatDate(endDate, 'weekday')}`;

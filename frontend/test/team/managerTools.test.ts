@@ -234,7 +234,7 @@ describe('Staff', () => {
       'Activation code: K7MQ-2XWD-9HTB',
       'Business code: HARBOUR',
       'Employee number: 1002',
-      'Expires: Mon 15 Mar, 9:00 am',
+      'Expires: Mon 15 Mar, 9:00\u00A0am',
     ]);
   });
 

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FAB } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { spacing, useAppTheme } from '../../constants/theme';
 import { useBottomInset } from '../layouts/useScreenContentStyle';
+
+/** In a shorter window, a labelled button would hide too much of the content. */
+const MIN_LABELLED_WINDOW_HEIGHT = 640;
 
 interface CreateButtonProps {
   label: string;
@@ -16,9 +19,11 @@ interface CreateButtonProps {
 export function CreateButton({ label, icon, onPress }: CreateButtonProps): ReactNode {
   const { tones, onSolid } = useAppTheme();
   const bottom = spacing.lg + useBottomInset();
+  const hasLabel = useWindowDimensions().height >= MIN_LABELLED_WINDOW_HEIGHT;
   return (
     <FAB
-      label={label}
+      label={hasLabel ? label : undefined}
+      accessibilityLabel={label}
       icon={icon}
       color={onSolid}
       labelMaxFontSizeMultiplier={1.5}

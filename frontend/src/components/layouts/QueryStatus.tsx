@@ -24,21 +24,25 @@ export interface QueryState extends Pick<
 export function QueryStatus({
   query,
   skeletonCardCount,
+  isCompact = false,
 }: {
   query: QueryState;
   skeletonCardCount?: number;
+  /** For one section of a screen, whose error must not push the other sections out of view. */
+  isCompact?: boolean;
 }): ReactNode {
   const { formatDateTime } = useBusinessTime();
   const { data, error, dataUpdatedAt, isFetching } = query;
   if (!error) return data === undefined ? <Skeleton cardCount={skeletonCardCount} /> : null;
 
   const retryProps = { label: 'Retry', isLoading: isFetching, onPress: query.refetch };
-  if (data === undefined) {
+  const title = error instanceof ConnectionError ? 'Not downloaded yet' : 'Couldn’t load this';
+  if (data === undefined && !isCompact) {
     return (
       <EmptyState
         icon="cloud-off-outline"
         tone="neutral"
-        title={error instanceof ConnectionError ? 'Not downloaded yet' : 'Couldn’t load this'}
+        title={title}
         message={describeError(error)}
         action={<ActionButton {...retryProps} mode="outlined" />}
       />
@@ -48,7 +52,11 @@ export function QueryStatus({
     <Banner
       tone="neutral"
       icon="cloud-off-outline"
-      message={`Last updated: ${formatDateTime(new Date(dataUpdatedAt).toISOString())}`}
+      message={
+        data === undefined
+          ? title
+          : `Last updated: ${formatDateTime(new Date(dataUpdatedAt).toISOString())}`
+      }
       trailing={<ActionButton {...retryProps} mode="text" />}
     />
   );

@@ -67,7 +67,7 @@ export function NextShift(): ReactNode {
           />
         </RowGroup>
       )}
-      <QueryStatus query={query} skeletonCardCount={1} />
+      <QueryStatus query={query} skeletonCardCount={1} isCompact />
     </>
   );
 }

@@ -27,7 +27,7 @@ export function NotificationToggles(): ReactNode {
   const settings = settingsQuery.data;
   return (
     <>
-      <QueryStatus query={settingsQuery} skeletonCardCount={4} />
+      <QueryStatus query={settingsQuery} skeletonCardCount={4} isCompact />
       {settings && (
         <>
           <RowGroup>

@@ -69,7 +69,11 @@ export const TeamMap = memo(function TeamMap({ members }: { members: TeamMember[
         <MapNotice
           minHeight={MAP_HEIGHT}
           title="No locations to show"
-          message="A pin appears when someone clocks on with their location turned on."
+          message={
+            members.length > 0
+              ? 'A pin appears when someone clocks on with their location turned on.'
+              : 'The map follows the filters below.'
+          }
         />
       )}
       {selection && <SelectedEventRow {...selection} />}

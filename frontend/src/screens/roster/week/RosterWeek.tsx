@@ -34,7 +34,7 @@ function RequestLeaveButton({ weekStart }: { weekStart: string }): ReactNode {
   return (
     <CreateButton
       label="Request time off"
-      icon="plus"
+      icon="calendar-plus"
       onPress={() => navigation.navigate('RequestLeave', { date })}
     />
   );
