@@ -1,8 +1,14 @@
 import { requireSuccess } from '../harness/apiClient';
 import type { Scene, SceneContext } from '../harness/scenes';
+import {
+  defineScene,
+  disconnectPhone,
+  EMPLOYEE,
+  NEW_STARTER,
+  restartApp,
+  type Step,
+} from '../harness/sceneSteps';
 import { buildAmountLine, buildHourlyLine, calculateSamplePay } from '../seed/samplePay';
-
-type Step = (context: SceneContext) => Promise<unknown>;
 
 const LATEST_SLIP_NAME = /^1 – 7 March/;
 
@@ -39,8 +45,6 @@ const publishUnclockedSlip: Step = ({ connector }) =>
 
 const amendLatestSlip: Step = (context) => republishLatestSlip(context, {});
 const voidLatestSlip: Step = (context) => republishLatestSlip(context, { voided: true });
-const restartApp: Step = ({ phone }) => phone.launchApp();
-const disconnectPhone: Step = ({ phone }) => phone.setOnline(false);
 const advanceTwoDays: Step = ({ setTime }) => setTime('2027-03-12T02:10:00Z');
 const stallPayRequests: Step = ({ phone }) => phone.page.route('**/payslips', () => undefined);
 const openPayTab: Step = ({ phone }) => phone.openTab('Pay');
@@ -51,42 +55,56 @@ const openLeaveBalances: Step = ({ phone }) => phone.pressButton('Leave balances
 const openClockedHours: Step = ({ phone }) => phone.pressButton(/See this period’s timesheets/);
 const scrollToEnd: Step = ({ phone }) => phone.getText(/ABN/).scrollIntoViewIfNeeded();
 
-function defineScene(name: string, steps: Step[], username = '1001'): Scene {
-  return {
-    name,
-    username,
-    prepare: async (context) => {
-      for (const runStep of steps) await runStep(context);
-    },
-  };
-}
-
 export const scenes: Scene[] = [
-  defineScene('pay', [openPayTab]),
-  defineScene('pay-loading', [stallPayRequests, openPayTab]),
-  defineScene('pay-empty', [openPayTab], '1012'),
-  defineScene('pay-not-downloaded', [disconnectPhone, openPayTab]),
-  defineScene('pay-outdated', [amendLatestSlip, advanceTwoDays, restartApp, openPayTab]),
-  defineScene('pay-slip', [openPayTab, openLatestSlip]),
-  defineScene('pay-slip-year-to-date', [openPayTab, openLatestSlip, scrollToEnd]),
-  defineScene('pay-slip-amended', [amendLatestSlip, openPayTab, openLatestSlip]),
-  defineScene('pay-slip-offline', [openPayTab, waitForSlips, disconnectPhone, openLatestSlip]),
-  defineScene('pay-slip-voided', [openPayTab, waitForSlips, voidLatestSlip, openLatestSlip]),
-  defineScene('clocked-hours', [openPayTab, openLatestSlip, openClockedHours]),
-  defineScene('clocked-hours-empty', [
+  defineScene('pay', EMPLOYEE, openPayTab),
+  defineScene('pay-loading', EMPLOYEE, stallPayRequests, openPayTab),
+  defineScene('pay-empty', NEW_STARTER, openPayTab),
+  defineScene('pay-not-downloaded', EMPLOYEE, disconnectPhone, openPayTab),
+  defineScene('pay-outdated', EMPLOYEE, amendLatestSlip, advanceTwoDays, restartApp, openPayTab),
+  defineScene('pay-slip', EMPLOYEE, openPayTab, openLatestSlip),
+  defineScene('pay-slip-year-to-date', EMPLOYEE, openPayTab, openLatestSlip, scrollToEnd),
+  defineScene('pay-slip-amended', EMPLOYEE, amendLatestSlip, openPayTab, openLatestSlip),
+  defineScene(
+    'pay-slip-offline',
+    EMPLOYEE,
+    openPayTab,
+    waitForSlips,
+    disconnectPhone,
+    openLatestSlip,
+  ),
+  defineScene(
+    'pay-slip-voided',
+    EMPLOYEE,
+    openPayTab,
+    waitForSlips,
+    voidLatestSlip,
+    openLatestSlip,
+  ),
+  defineScene('clocked-hours', EMPLOYEE, openPayTab, openLatestSlip, openClockedHours),
+  defineScene(
+    'clocked-hours-empty',
+    EMPLOYEE,
     publishUnclockedSlip,
     openPayTab,
     openUnclockedSlip,
     openClockedHours,
-  ]),
-  defineScene('clocked-hours-not-downloaded', [
+  ),
+  defineScene(
+    'clocked-hours-not-downloaded',
+    EMPLOYEE,
     openPayTab,
     waitForSlips,
     disconnectPhone,
     openLatestSlip,
     openClockedHours,
-  ]),
-  defineScene('leave-balances', [openPayTab, openLeaveBalances]),
-  defineScene('leave-balances-empty', [openPayTab, openLeaveBalances], '1012'),
-  defineScene('leave-balances-not-downloaded', [disconnectPhone, openPayTab, openLeaveBalances]),
+  ),
+  defineScene('leave-balances', EMPLOYEE, openPayTab, openLeaveBalances),
+  defineScene('leave-balances-empty', NEW_STARTER, openPayTab, openLeaveBalances),
+  defineScene(
+    'leave-balances-not-downloaded',
+    EMPLOYEE,
+    disconnectPhone,
+    openPayTab,
+    openLeaveBalances,
+  ),
 ];

@@ -1,25 +1,21 @@
 import type { Page } from '@shiftlark/domain/schemas/common';
 
+import { editShift, openAvailableShifts, openRoster, publishShifts } from '../harness/rosterSteps';
+import type { Scene } from '../harness/scenes';
 import {
   defineScene,
-  editShift,
+  disconnectPhone,
   EMPLOYEE,
-  openAvailableShifts,
-  openRoster,
+  MANAGER,
+  NEW_STARTER,
   pickValue,
   pressButton,
-  publishShifts,
+  restartApp,
   type Step,
-} from '../harness/rosterSteps';
-import type { Scene } from '../harness/scenes';
+} from '../harness/sceneSteps';
 import { toSeedInterval } from '../seed/regularShifts';
 
-const MANAGER = '1003';
-const NEW_STARTER = '1012';
-
-const goOffline: Step = ({ phone }) => phone.setOnline(false);
-const hangRosterDownloads: Step = ({ phone }) => phone.page.route(/\/shifts\?/, () => undefined);
-const restartApp: Step = ({ phone }) => phone.launchApp();
+const stallRosterRequests: Step = ({ phone }) => phone.page.route(/\/shifts\?/, () => undefined);
 const waitForCacheWrite: Step = ({ phone }) => phone.page.waitForTimeout(1500);
 
 /** Fills the seed's available shift for which the employee has a pending request. */
@@ -50,16 +46,16 @@ const openPostedShifts = pressButton(/Posted shifts/);
 
 export const scenes: Scene[] = [
   defineScene(
-    'next-shift',
+    'roster-next-shift',
     EMPLOYEE,
     ({ setTime }) => setTime('2027-03-10T18:00:00+11:00'),
     restartApp,
   ),
-  defineScene('week', EMPLOYEE, openRoster),
-  defineScene('week-clash', EMPLOYEE, openRoster, openNextWeek),
-  defineScene('week-leave', EMPLOYEE, openRoster, openAnnualLeaveWeek),
+  defineScene('roster-week', EMPLOYEE, openRoster),
+  defineScene('roster-week-clash', EMPLOYEE, openRoster, openNextWeek),
+  defineScene('roster-week-leave', EMPLOYEE, openRoster, openAnnualLeaveWeek),
   defineScene(
-    'week-cancelled',
+    'roster-week-cancelled',
     EMPLOYEE,
     cancelFridayShift,
     editShift('2027-03-08', {
@@ -69,27 +65,40 @@ export const scenes: Scene[] = [
     openRoster,
   ),
   defineScene(
-    'week-loading',
+    'roster-week-loading',
     EMPLOYEE,
-    hangRosterDownloads,
+    stallRosterRequests,
     openRoster,
     pickValue('Week', '2026-12-02'),
   ),
-  defineScene('week-empty', NEW_STARTER, openRoster),
-  defineScene('week-offline', EMPLOYEE, waitForCacheWrite, goOffline, restartApp, openRoster),
+  defineScene('roster-week-empty', NEW_STARTER, openRoster),
   defineScene(
-    'week-not-downloaded',
+    'roster-week-offline',
     EMPLOYEE,
-    goOffline,
+    waitForCacheWrite,
+    disconnectPhone,
+    restartApp,
+    openRoster,
+  ),
+  defineScene(
+    'roster-week-not-downloaded',
+    EMPLOYEE,
+    disconnectPhone,
     openRoster,
     pickValue('Week', '2026-12-02'),
   ),
 
-  defineScene('shift-changed', EMPLOYEE, openRoster, pressButton(/Changed/)),
-  defineScene('shift-overnight', EMPLOYEE, openRoster, pressButton(/2:00 am Sat/)),
-  defineScene('shift-clash', EMPLOYEE, openRoster, openNextWeek, pressButton(/Clashes with/)),
+  defineScene('roster-shift-changed', EMPLOYEE, openRoster, pressButton(/Changed/)),
+  defineScene('roster-shift-overnight', EMPLOYEE, openRoster, pressButton(/2:00 am Sat/)),
   defineScene(
-    'shift-cancelled',
+    'roster-shift-clash',
+    EMPLOYEE,
+    openRoster,
+    openNextWeek,
+    pressButton(/Clashes with/),
+  ),
+  defineScene(
+    'roster-shift-cancelled',
     EMPLOYEE,
     cancelFridayShift,
     restartApp,
@@ -97,7 +106,7 @@ export const scenes: Scene[] = [
     pressButton(/Cancelled/),
   ),
   defineScene(
-    'shift-gone',
+    'roster-shift-gone',
     EMPLOYEE,
     replaceResponse(/\/shifts\/[\w-]+$/, 404, {
       code: 'not_found',
@@ -106,52 +115,52 @@ export const scenes: Scene[] = [
     openRoster,
     pressButton(/Changed/),
   ),
-  defineScene('leave', EMPLOYEE, openRoster, openAnnualLeaveWeek, pressButton(/Day 2 of 5/)),
-  defineScene('unavailable', EMPLOYEE, openRoster, openNextWeek, pressButton(/Exam/)),
+  defineScene('roster-leave', EMPLOYEE, openRoster, openAnnualLeaveWeek, pressButton(/Day 2 of 5/)),
+  defineScene('roster-unavailable', EMPLOYEE, openRoster, openNextWeek, pressButton(/Exam/)),
 
-  defineScene('available', EMPLOYEE, openRoster, openAvailableShifts),
+  defineScene('roster-available', EMPLOYEE, openRoster, openAvailableShifts),
   defineScene(
-    'available-detail',
+    'roster-available-detail',
     EMPLOYEE,
     openRoster,
     openAvailableShifts,
     pressButton(/Pending/),
   ),
   defineScene(
-    'available-clash',
+    'roster-available-clash',
     EMPLOYEE,
     openRoster,
     openAvailableShifts,
     pressButton(/^Request: Tue/),
   ),
   defineScene(
-    'available-approved',
+    'roster-available-approved',
     EMPLOYEE,
     fillRequestedShift(EMPLOYEE),
     openRoster,
     openAvailableShifts,
   ),
   defineScene(
-    'available-empty',
+    'roster-available-empty',
     NEW_STARTER,
     replaceResponse(/available=true/, 200, EMPTY_PAGE),
     openRoster,
     openAvailableShifts,
   ),
 
-  defineScene('posted', MANAGER, openPostedShifts),
-  defineScene('posted-filled', MANAGER, openPostedShifts, pressButton('Approve Mia Rossi')),
-  defineScene('posted-cancel', MANAGER, openPostedShifts, pressButton(/^Cancel shift: /)),
+  defineScene('roster-posted', MANAGER, openPostedShifts),
+  defineScene('roster-posted-filled', MANAGER, openPostedShifts, pressButton('Approve Mia Rossi')),
+  defineScene('roster-posted-cancel', MANAGER, openPostedShifts, pressButton(/^Cancel shift: /)),
   defineScene(
-    'posted-empty',
+    'roster-posted-empty',
     MANAGER,
     replaceResponse(/posted-shifts/, 200, EMPTY_PAGE),
     restartApp,
     openPostedShifts,
   ),
-  defineScene('post-form', MANAGER, openPostedShifts, pressButton('Post a shift')),
+  defineScene('roster-post-form', MANAGER, openPostedShifts, pressButton('Post a shift')),
   defineScene(
-    'post-form-invalid',
+    'roster-post-form-invalid',
     MANAGER,
     openPostedShifts,
     pressButton('Post a shift'),

@@ -1,21 +1,13 @@
-import {
-  defineScene,
-  editShift,
-  EMPLOYEE,
-  openAvailableShifts,
-  openRoster,
-  pickValue,
-  pressButton,
-  type Step,
-} from '../harness/rosterSteps';
+import { editShift, openAvailableShifts, openRoster } from '../harness/rosterSteps';
 import type { Scene } from '../harness/scenes';
+import { defineScene, EMPLOYEE, pickValue, pressButton, type Step } from '../harness/sceneSteps';
 
 function selectOption(name: string): Step {
   return ({ phone }) => phone.page.getByRole('radio', { name }).click();
 }
 
 function defineRequestScene(name: string, ...steps: Step[]): Scene {
-  return defineScene(`request-${name}`, EMPLOYEE, openRoster, ...steps);
+  return defineScene(`roster-request-${name}`, EMPLOYEE, openRoster, ...steps);
 }
 
 const openRequestWeek = pickValue('Week', '2027-03-29');

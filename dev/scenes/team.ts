@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
 
 import { requireSuccess } from '../harness/apiClient';
-import type { Scene, SceneContext } from '../harness/scenes';
+import type { Scene } from '../harness/scenes';
+import { defineScene, disconnectPhone, MANAGER, type Step } from '../harness/sceneSteps';
 import { STAFF, VENUE_POSITIONS } from '../seed/staff';
 
-const MANAGER_USERNAME = '1003';
-const NEW_STARTER = {
+const UNACTIVATED_EMPLOYEE = {
   externalId: '1013',
   firstName: 'Anastasia-Wilhelmina',
   lastName: 'Featherstonehaugh-Cholmondeley de Vries',
@@ -45,68 +45,59 @@ function buildLargeTeam(): TeamMember[] {
   });
 }
 
-function defineScene(
-  name: string,
-  ...steps: ((context: SceneContext) => Promise<unknown>)[]
-): Scene {
-  return {
-    name,
-    username: MANAGER_USERNAME,
-    prepare: async (context) => {
-      for (const runStep of steps) await runStep(context);
-    },
-  };
+const openTeamToday: Step = ({ phone }) => phone.pressButton('Team today');
+const openStaff: Step = ({ phone }) => phone.pressButton('Staff');
+const openStaffMember: Step = ({ phone }) => phone.pressButton(/^Priya Nair/);
+const issueCode: Step = ({ phone }) => phone.pressButton('Issue activation code');
+
+function serveTeam(items: TeamMember[]): Step {
+  return ({ phone }) =>
+    phone.page.route('**/team/today', (route) =>
+      route.fulfill({ json: { items, nextCursor: null } }),
+    );
 }
 
-const openTeamToday = ({ phone }: SceneContext): Promise<void> => phone.pressButton('Team today');
-const openStaff = ({ phone }: SceneContext): Promise<void> => phone.pressButton('Staff');
-const openStaffMember = ({ phone }: SceneContext): Promise<void> =>
-  phone.pressButton(/^Priya Nair/);
-const disconnectPhone = ({ phone }: SceneContext): Promise<void> => phone.setOnline(false);
-const issueCode = ({ phone }: SceneContext): Promise<void> =>
-  phone.pressButton('Issue activation code');
-
-function serveTeam({ phone }: SceneContext, items: TeamMember[]): Promise<unknown> {
-  return phone.page.route('**/team/today', (route) =>
-    route.fulfill({ json: { items, nextCursor: null } }),
-  );
-}
-
-function fillSearch({ phone }: SceneContext, text: string): Promise<void> {
-  return phone.page.getByRole('searchbox').fill(text);
+function fillSearch(text: string): Step {
+  return ({ phone }) => phone.page.getByRole('searchbox').fill(text);
 }
 
 export const scenes: Scene[] = [
-  defineScene('team-card', ({ phone }) => phone.getButton('Staff').scrollIntoViewIfNeeded()),
-  defineScene('team-today', openTeamToday),
-  defineScene('team-today-selected-pin', openTeamToday, ({ phone }) =>
+  defineScene('team-card', MANAGER, ({ phone }) =>
+    phone.getButton('Staff').scrollIntoViewIfNeeded(),
+  ),
+  defineScene('team-today', MANAGER, openTeamToday),
+  defineScene('team-today-selected-pin', MANAGER, openTeamToday, ({ phone }) =>
     phone.pressButton('Clocked off: Sam Walsh'),
   ),
-  defineScene('team-today-one-employee', openTeamToday, (context) => fillSearch(context, 'sam')),
-  defineScene('team-today-not-clocked-on', openTeamToday, ({ phone }) =>
+  defineScene('team-today-one-employee', MANAGER, openTeamToday, fillSearch('sam')),
+  defineScene('team-today-not-clocked-on', MANAGER, openTeamToday, ({ phone }) =>
     phone.page.getByRole('checkbox', { name: /not on/ }).click(),
   ),
-  defineScene('team-today-no-match', openTeamToday, (context) => fillSearch(context, 'xyz')),
-  defineScene('team-today-large', (context) => serveTeam(context, buildLargeTeam()), openTeamToday),
-  defineScene('team-today-empty', (context) => serveTeam(context, []), openTeamToday),
-  defineScene('team-today-not-downloaded', disconnectPhone, openTeamToday),
-  defineScene('staff', openStaff),
-  defineScene('staff-no-match', openStaff, (context) => fillSearch(context, 'xyz')),
+  defineScene('team-today-no-match', MANAGER, openTeamToday, fillSearch('xyz')),
+  defineScene('team-today-large', MANAGER, serveTeam(buildLargeTeam()), openTeamToday),
+  defineScene('team-today-empty', MANAGER, serveTeam([]), openTeamToday),
+  defineScene('team-today-not-downloaded', MANAGER, disconnectPhone, openTeamToday),
+  defineScene('staff', MANAGER, openStaff),
+  defineScene('staff-no-match', MANAGER, openStaff, fillSearch('xyz')),
   defineScene(
     'staff-member-new-starter',
+    MANAGER,
     ({ connector }) =>
-      requireSuccess(connector.put('/connector/employees', { employees: [NEW_STARTER] })),
+      requireSuccess(connector.put('/connector/employees', { employees: [UNACTIVATED_EMPLOYEE] })),
     openStaff,
     ({ phone }) => phone.pressButton(/^Anastasia/),
   ),
-  defineScene('staff-member-code', openStaff, openStaffMember, issueCode),
+  defineScene('staff-member-code', MANAGER, openStaff, openStaffMember, issueCode),
   defineScene(
     'staff-member-offline',
+    MANAGER,
     openStaff,
     openStaffMember,
     ({ phone }) => phone.getText('App access').waitFor(),
     disconnectPhone,
     issueCode,
   ),
-  defineScene('staff-member-manager', openStaff, ({ phone }) => phone.pressButton(/^Grace Chen/)),
+  defineScene('staff-member-manager', MANAGER, openStaff, ({ phone }) =>
+    phone.pressButton(/^Grace Chen/),
+  ),
 ];

@@ -1,0 +1,29 @@
+import type { Scene, SceneContext } from './scenes';
+
+export const EMPLOYEE = '1001';
+export const MANAGER = '1003';
+export const NEW_STARTER = '1012';
+
+export type Step = (context: SceneContext) => Promise<unknown>;
+
+export function defineScene(name: string, username: string, ...steps: Step[]): Scene {
+  const prepare: Step = async (context) => {
+    for (const runStep of steps) await runStep(context);
+  };
+  return { name, username, prepare };
+}
+
+export const disconnectPhone: Step = ({ phone }) => phone.setOnline(false);
+
+export const restartApp: Step = async ({ phone }) => {
+  await phone.launchApp();
+  await phone.getButton('Clock on').waitFor();
+};
+
+export function pressButton(name: string | RegExp): Step {
+  return ({ phone }) => phone.getButton(name).first().click();
+}
+
+export function pickValue(label: string, value: string): Step {
+  return ({ phone }) => phone.pickValue(label, value);
+}
