@@ -5,6 +5,7 @@ import {
   useCallback,
   useState,
 } from 'react';
+import { Keyboard } from 'react-native';
 
 import {
   type ConfirmationContent,
@@ -26,11 +27,11 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode
   const [queue, setQueue] = useState<PendingConfirmation[]>([]);
   const [current] = queue;
 
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    (content) =>
-      new Promise((resolve) => setQueue((pending) => [...pending, { content, resolve }])),
-    [],
-  );
+  const requestConfirmation = useCallback<RequestConfirmation>((content) => {
+    // The dialog's KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+    Keyboard.dismiss();
+    return new Promise((resolve) => setQueue((pending) => [...pending, { content, resolve }]));
+  }, []);
 
   function closeDialog(isConfirmed: boolean): void {
     current?.resolve(isConfirmed);

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
 
 import { ApiRefusalError } from './api/apiErrors';
@@ -5,6 +6,8 @@ import type { Session } from './session/Session';
 
 /** The statuses with which the API would refuse the same request again. */
 const FINAL_REFUSAL_STATUSES = [400, 403, 404, 409, 413];
+/** Marks a request that the API may have stored: it has left the phone and has no response yet. */
+const UNANSWERED_KEY_PREFIX = 'unansweredRequest/';
 
 export interface QueuedRequest<Body> {
   body: Body;
@@ -15,6 +18,9 @@ export interface QueuedRequest<Body> {
 
 /** One employee's unsent POST requests to `url`, in SQLite. The API keys on `id`, so retries are safe. */
 export class RequestQueue<Body extends { id: string }> {
+  /** Keeps `cancelRequest` and `startAttempt` from interleaving. */
+  private readonly mutex = new Mutex();
+
   constructor(
     private readonly session: Session,
     private readonly url: string,
@@ -58,17 +64,29 @@ export class RequestQueue<Body extends { id: string }> {
       'delete from queued_requests where id = ? returning id',
       [id],
     );
+    await this.session.services.storage.removeItem(UNANSWERED_KEY_PREFIX + id);
     return deletedRows.length > 0;
   }
 
+  /** Removes the request only if the API cannot have stored it, and resolves with whether it did. */
+  cancelRequest(id: string): Promise<boolean> {
+    const { storage } = this.session.services;
+    return this.mutex.runExclusive(async () => {
+      const isUnanswered = (await storage.getItem(UNANSWERED_KEY_PREFIX + id)) !== null;
+      return isUnanswered ? false : this.removeRequest(id);
+    });
+  }
+
   /**
-   * Sends a queued request, removes it and returns the response. A final refusal is recorded and
-   * returns null. Any other failure rejects and leaves the request queued.
+   * Sends a queued request, removes it and returns the response. Returns null for a cancelled
+   * request, and after recording a final refusal. Any other failure rejects and leaves it queued.
    */
   async sendRequest<Response>(
     body: Body,
     responseSchema: z.ZodType<Response>,
   ): Promise<Response | null> {
+    if (!(await this.startAttempt(body.id))) return null;
+
     try {
       const response = await this.session.api.post(this.url, responseSchema, body);
       await this.removeRequest(body.id);
@@ -80,7 +98,21 @@ export class RequestQueue<Body extends { id: string }> {
         'update queued_requests set refusal_code = ? where id = ?',
         [error.code, body.id],
       );
+      await this.session.services.storage.removeItem(UNANSWERED_KEY_PREFIX + body.id);
       return null;
     }
+  }
+
+  /** Marks the request as unanswered, unless offline. Resolves with whether it is still queued. */
+  private startAttempt(id: string): Promise<boolean> {
+    const { database, services } = this.session;
+    return this.mutex.runExclusive(async () => {
+      const rows = await database.query('select id from queued_requests where id = ?', [id]);
+      if (rows.length === 0) return false;
+
+      if (services.isOnline.get())
+        await services.storage.setItem(UNANSWERED_KEY_PREFIX + id, 'true');
+      return true;
+    });
   }
 }

@@ -1,5 +1,6 @@
 import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { buildPage, buildRefusal } from '../../../dev/fakes/InMemoryServer';
 import {
@@ -14,7 +15,7 @@ import {
 import { addMessageRoutes, buildMessage } from '../support/messageRoutes';
 import { buildPaySlip } from '../support/paySlips';
 import { COLLEAGUE_PROFILE } from '../support/profiles';
-import { createSignedInPhone, renderApp, restartApp } from '../support/testPhone';
+import { createSignedInPhone, dropNextResponse, renderApp, restartApp } from '../support/testPhone';
 
 async function openOwnThread() {
   await openTab('Messages');
@@ -62,10 +63,7 @@ describe('sending a message', () => {
 
   it('does not double it when Retry follows a lost response', async () => {
     const { server, serverMessages } = await renderOwnThread();
-    server.interceptOnce('POST /messages', (passThrough) => {
-      passThrough();
-      throw new Error('Connection dropped');
-    });
+    dropNextResponse(server, 'POST /messages');
     await sendMessage();
 
     await pressButton('Retry sending');
@@ -118,17 +116,58 @@ describe('sending a message', () => {
     expect(screen.getByText('Couldn’t be delivered')).toBeOnTheScreen();
     expect(serverMessages).toMatchObject([{ body: 'Second' }]);
   });
+});
 
-  it('does not send a deleted one', async () => {
-    const { services, serverMessages } = await renderOwnThread();
-    await setValue(services.isOnline, false);
+describe('deleting an unsent message', () => {
+  async function queueMessageOffline() {
+    const phone = await renderOwnThread();
+    await setValue(phone.services.isOnline, false);
     await sendMessage();
+    return phone;
+  }
 
+  async function deleteMessage() {
     await pressButton('Delete');
     await pressButton('Delete message');
+  }
+
+  it('stops one that was queued offline, without a warning', async () => {
+    const { services, serverMessages } = await queueMessageOffline();
+
+    await deleteMessage();
     await setValue(services.isOnline, true);
 
     expect(serverMessages).toEqual([]);
+    expect(screen.queryByTestId('toast')).not.toBeOnTheScreen();
+  });
+
+  it('warns when its response was lost', async () => {
+    const { server } = await renderOwnThread();
+    dropNextResponse(server, 'POST /messages');
+    await sendMessage();
+
+    await deleteMessage();
+
+    expect(screen.getByText(/may already have been delivered/)).toBeOnTheScreen();
+  });
+
+  it('warns when it was sent during the confirmation', async () => {
+    const { services } = await queueMessageOffline();
+    await pressButton('Delete');
+    await setValue(services.isOnline, true);
+
+    await pressButton('Delete message');
+
+    expect(screen.getByText('Not deleted: that message has already been sent.')).toBeOnTheScreen();
+  });
+
+  it('closes the keyboard, which would cover the confirmation', async () => {
+    await queueMessageOffline();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressButton('Delete');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -93,6 +93,14 @@ export async function restartOffline(phone) {
   await restartApp(phone);
 }
 
+/** The server handles the next request to `route`, and the connection drops before its response. */
+export function dropNextResponse(server, route) {
+  server.interceptOnce(route, (passThrough) => {
+    passThrough();
+    throw new Error('Connection dropped');
+  });
+}
+
 /** Signs out from any screen, without the account menu. */
 export async function signOut(phone) {
   await act(() => getSessionManager(phone.services).signOut());

@@ -1,6 +1,7 @@
 import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
 
 import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
 import {
@@ -12,8 +13,10 @@ import {
   setTime,
   setValue,
   submitPicker,
+  waitForCacheWrite,
 } from '../support/actions';
-import { createSignedInPhone, renderApp, restartApp } from '../support/testPhone';
+import { addCorrectionRoutes } from '../support/correctionRoutes';
+import { createSignedInPhone, dropNextResponse, renderApp, restartApp } from '../support/testPhone';
 
 const ROUTE = 'POST /timesheet-corrections';
 
@@ -23,19 +26,19 @@ async function renderNextMorning(...workPeriods) {
   const phone = await createSignedInPhone();
   phone.serverClockEvents.push(...workPeriods.flatMap(buildWorkPeriod));
   phone.corrections = [];
-  phone.server.setItems('/timesheet-corrections', phone.corrections);
-  phone.server.setHandler(ROUTE, ({ body }) => {
-    phone.corrections.push(buildCorrection({ ...body, status: 'pending' }));
-    return phone.corrections.at(-1);
-  });
+  addCorrectionRoutes(phone.server, phone.corrections);
   await renderApp(phone);
   return phone;
 }
 
-async function openForm() {
-  const phone = await renderNextMorning({ start: '09:00', end: '17:00', autoBreakMinutes: 30 });
+async function openMonday() {
   await openTab('Timesheets');
   await pressButton(/9:00 am – 5:00 pm/);
+}
+
+async function openForm() {
+  const phone = await renderNextMorning({ start: '09:00', end: '17:00', autoBreakMinutes: 30 });
+  await openMonday();
   await pressButton('Request a correction');
   return phone;
 }
@@ -43,6 +46,11 @@ async function openForm() {
 async function submitWithoutBreak() {
   await pressButton(/I worked through my break/);
   await pressButton('Send to manager');
+}
+
+async function withdrawCorrection() {
+  await pressButton('Withdraw correction');
+  await pressButton('Withdraw');
 }
 
 describe('the correction form', () => {
@@ -130,43 +138,6 @@ describe('the correction queue', () => {
     expect(phone.corrections).toHaveLength(1);
   });
 
-  it('does not send a correction that was withdrawn offline', async () => {
-    const { corrections, services } = await openForm();
-    await setValue(services.isOnline, false);
-    await submitWithoutBreak();
-
-    await pressButton('Withdraw correction');
-    await pressButton('Withdraw');
-    await setValue(services.isOnline, true);
-
-    expect(corrections).toEqual([]);
-  });
-
-  it('withdraws a pending correction on the server', async () => {
-    const { corrections, server } = await openForm();
-    await submitWithoutBreak();
-    server.setHandler(`${ROUTE}/${corrections[0].id}/withdrawal`, () =>
-      Object.assign(corrections[0], { status: 'withdrawn' }),
-    );
-
-    await pressButton('Withdraw correction');
-    await pressButton('Withdraw');
-
-    expect(screen.getByText('Request a correction')).toBeOnTheScreen();
-  });
-
-  it('withdraws on the server a correction that was sent during the confirmation', async () => {
-    const { corrections, server, services } = await openForm();
-    await setValue(services.isOnline, false);
-    await submitWithoutBreak();
-    await pressButton('Withdraw correction');
-    await setValue(services.isOnline, true);
-
-    await pressButton('Withdraw');
-
-    expect(server.listRequests(`${ROUTE}/${corrections[0].id}/withdrawal`)).toHaveLength(1);
-  });
-
   it('keeps a refused correction for editing', async () => {
     const { corrections, server } = await openForm();
     server.interceptOnce(ROUTE, () => buildRefusal(409, 'correction_overlap'));
@@ -176,6 +147,94 @@ describe('the correction queue', () => {
     await pressButton('Send to manager');
 
     expect(corrections).toMatchObject([{ workPeriods: [{ breakMinutes: 0 }] }]);
+  });
+});
+
+describe('a withdrawal', () => {
+  it('discards a correction that was queued offline, even after a restart', async () => {
+    const phone = await openForm();
+    await waitForCacheWrite();
+    await setValue(phone.services.isOnline, false);
+    await submitWithoutBreak();
+    await restartApp(phone);
+    await openMonday();
+
+    await withdrawCorrection();
+    await setValue(phone.services.isOnline, true);
+
+    expect(phone.corrections).toEqual([]);
+  });
+
+  it('discards a refused correction offline', async () => {
+    const { server, services } = await openForm();
+    server.interceptOnce(ROUTE, () => buildRefusal(409, 'correction_overlap'));
+    await submitWithoutBreak();
+    await setValue(services.isOnline, false);
+
+    await withdrawCorrection();
+
+    expect(screen.getByText('Request a correction')).toBeOnTheScreen();
+  });
+
+  it('applies to a pending correction', async () => {
+    await openForm();
+    await submitWithoutBreak();
+
+    await withdrawCorrection();
+
+    expect(screen.getByText('Request a correction')).toBeOnTheScreen();
+  });
+
+  it('applies to a correction that was sent during the confirmation', async () => {
+    const { corrections, services } = await openForm();
+    await setValue(services.isOnline, false);
+    await submitWithoutBreak();
+    await pressButton('Withdraw correction');
+    await setValue(services.isOnline, true);
+
+    await pressButton('Withdraw');
+
+    expect(corrections).toMatchObject([{ status: 'withdrawn' }]);
+  });
+
+  it.each([
+    ['is in flight', 5000],
+    ['arrives after its timeout', 20_000],
+  ])('applies to a correction whose request %s', async (_title, latencyMs) => {
+    const { corrections, server } = await openForm();
+    server.interceptOnce(ROUTE, (passThrough) => delay(latencyMs).then(passThrough));
+    await submitWithoutBreak();
+
+    await withdrawCorrection();
+    await advanceTime(latencyMs);
+
+    expect(corrections).toMatchObject([{ status: 'withdrawn' }]);
+  });
+
+  it('applies to a correction whose response was lost', async () => {
+    const { corrections, server } = await openForm();
+    server.setHandler('GET /timesheet-corrections', () => buildRefusal(503, 'unavailable'));
+    dropNextResponse(server, ROUTE);
+    await submitWithoutBreak();
+
+    await withdrawCorrection();
+
+    expect(corrections).toMatchObject([{ status: 'withdrawn' }]);
+  });
+
+  it('reports a failure offline when a response was lost before a restart', async () => {
+    const phone = await openForm();
+    await waitForCacheWrite();
+    phone.server.setHandler('GET /timesheet-corrections', () => buildRefusal(503, 'unavailable'));
+    dropNextResponse(phone.server, ROUTE);
+    await submitWithoutBreak();
+    await setValue(phone.services.isOnline, false);
+    await restartApp(phone);
+    await openMonday();
+
+    await withdrawCorrection();
+
+    expect(screen.getByTestId('toast')).toHaveTextContent(/Can’t reach Shiftlark/);
   });
 });
 

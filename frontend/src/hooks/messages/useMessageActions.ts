@@ -1,21 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useSession } from '../../contexts/SessionContext';
+import { useToast } from '../../contexts/ToastContext';
 import { messageQueryKeys } from '../../services/messages/messageQueryKeys';
-import { getMessageQueue, type MessageRequest } from '../../services/messages/messageQueue';
+import type { MessageRequest } from '../../services/messages/sendMessages';
 import { SEND_MUTATION_KEY, type UnsentMessage } from './useUnsentMessages';
+
+const SENT_WARNING = 'Not deleted: that message has already been sent.';
+const UNANSWERED_WARNING =
+  'That message may already have been delivered. If so, it will show here as sent.';
 
 interface MessageActions {
   /** Resolves once the message is saved on the phone. Sending goes on in the background. */
   sendMessage: (threadEmployeeId: string, body: string) => Promise<void>;
   retryMessage: (message: UnsentMessage) => Promise<void>;
+  /** Warns in a toast when the API has the message, or may have it. */
   deleteMessage: (message: UnsentMessage) => Promise<void>;
 }
 
 export function useMessageActions(): MessageActions {
-  const session = useSession();
-  const { queryClient, services, syncEngine } = session;
-  const queue = getMessageQueue(session);
+  const { messageQueue, queryClient, services, syncEngine } = useSession();
+  const showToast = useToast();
   const { mutate: sendQueue } = useMutation({
     mutationKey: SEND_MUTATION_KEY,
     mutationFn: () => syncEngine.requestSync(),
@@ -26,7 +31,7 @@ export function useMessageActions(): MessageActions {
   }
 
   async function queueAndSend({ id, threadEmployeeId, body }: MessageRequest): Promise<void> {
-    await queue.addRequest({ id, threadEmployeeId, body });
+    await messageQueue.addRequest({ id, threadEmployeeId, body });
     sendQueue();
     await reloadQueue();
   }
@@ -40,7 +45,11 @@ export function useMessageActions(): MessageActions {
       else sendQueue();
     },
     async deleteMessage({ id }) {
-      await queue.removeRequest(id);
+      const isCancelled = await messageQueue.cancelRequest(id);
+      if (!isCancelled) {
+        const wasQueued = await messageQueue.removeRequest(id);
+        showToast({ tone: 'warning', message: wasQueued ? UNANSWERED_WARNING : SENT_WARNING });
+      }
       await reloadQueue();
     },
   };

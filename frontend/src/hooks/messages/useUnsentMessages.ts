@@ -2,7 +2,7 @@ import { useIsMutating, useQuery } from '@tanstack/react-query';
 
 import { useSession } from '../../contexts/SessionContext';
 import { messageQueryKeys } from '../../services/messages/messageQueryKeys';
-import { getMessageQueue, type MessageRequest } from '../../services/messages/messageQueue';
+import type { MessageRequest } from '../../services/messages/sendMessages';
 import { LOCAL_QUERY_OPTIONS } from '../../services/queryClient';
 
 export const SEND_MUTATION_KEY = ['messages', 'send'];
@@ -15,11 +15,11 @@ export interface UnsentMessage extends MessageRequest {
 
 /** The queued messages of every thread, oldest first. */
 export function useUnsentMessages(): UnsentMessage[] {
-  const session = useSession();
+  const { messageQueue } = useSession();
   const { data: requests = [] } = useQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: messageQueryKeys.queue,
-    queryFn: () => getMessageQueue(session).listRequests(),
+    queryFn: () => messageQueue.listRequests(),
   });
   const attemptStatus =
     useIsMutating({ mutationKey: SEND_MUTATION_KEY }) > 0 ? 'sending' : 'failed';

@@ -6,7 +6,7 @@ import { type TimesheetMutation, useTimesheetMutation } from './useTimesheetMuta
 
 export function useWithdrawCorrection(): TimesheetMutation<{ id: string; isQueued: boolean }> {
   return useTimesheetMutation(async (session, { id, isQueued }) => {
-    // A sync may have sent a queued correction while its confirmation dialog was open.
+    // The API may already have a correction that the screen shows as queued.
     if (isQueued && (await discardQueuedCorrection(session, id))) return;
     const url = `/timesheet-corrections/${id}/withdrawal`;
     cacheCorrection(session, await session.api.post(url, correctionSchema));

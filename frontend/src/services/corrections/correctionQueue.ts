@@ -1,20 +1,28 @@
 import type { CorrectionInput } from '@shiftlark/domain/schemas/correction';
 
+import { ConnectionError } from '../api/apiErrors';
 import { clockQueryKeys } from '../clock/clockQueryKeys';
-import { type QueuedRequest, RequestQueue } from '../RequestQueue';
+import type { QueuedRequest } from '../RequestQueue';
 import type { Session } from '../session/Session';
 
 export type QueuedCorrection = QueuedRequest<CorrectionInput>;
 
-export function getCorrectionQueue(session: Session): RequestQueue<CorrectionInput> {
-  return new RequestQueue(session, '/timesheet-corrections');
+async function cancelCorrection(session: Session, id: string): Promise<boolean> {
+  const isCancelled = await session.correctionQueue.cancelRequest(id);
+  await session.queryClient.invalidateQueries({ queryKey: clockQueryKeys.queuedCorrections });
+  return isCancelled;
 }
 
-/** Resolves with false when the correction has already been sent. */
+/** Resolves with false when the API has the correction. Rejects when that cannot be determined. */
 export async function discardQueuedCorrection(session: Session, id: string): Promise<boolean> {
-  const wasQueued = await getCorrectionQueue(session).removeRequest(id);
-  await session.queryClient.invalidateQueries({ queryKey: clockQueryKeys.queuedCorrections });
-  return wasQueued;
+  if (await cancelCorrection(session, id)) return true;
+
+  // An unanswered request could reach the API after its withdrawal, so it needs a response first.
+  const isQueueSent = await session.syncEngine.requestSync();
+  if (!isQueueSent) throw new ConnectionError('The sync before a withdrawal failed');
+
+  // A correction that the sync found refused is still queued.
+  return cancelCorrection(session, id);
 }
 
 /** Saves `correction` in place of a queued one with the same id, and starts a sync. */
@@ -22,7 +30,7 @@ export async function queueCorrection(
   session: Session,
   correction: CorrectionInput,
 ): Promise<void> {
-  await getCorrectionQueue(session).addRequest(correction);
+  await session.correctionQueue.addRequest(correction);
   await session.queryClient.invalidateQueries({ queryKey: clockQueryKeys.queuedCorrections });
   void session.syncEngine.requestSync();
 }

@@ -3,6 +3,7 @@ import {
   type TokenClaims,
   tokenResponseSchema,
 } from '@shiftlark/domain/schemas/auth';
+import type { CorrectionInput } from '@shiftlark/domain/schemas/correction';
 import { type Profile, profileSchema } from '@shiftlark/domain/schemas/employee';
 import { jwtDecode } from 'jwt-decode';
 
@@ -10,10 +11,12 @@ import { ApiClient } from '../api/ApiClient';
 import { ClockQueue } from '../clock/ClockQueue';
 import { reportUnexpectedError } from '../crashReports';
 import type { LocalDatabase } from '../LocalDatabase';
+import type { MessageRequest } from '../messages/sendMessages';
 import { NotificationReceiver } from '../notifications/NotificationReceiver';
 import { ReminderScheduler } from '../notifications/ReminderScheduler';
 import { createPersistOptions, type PersistOptions } from '../queryCache';
 import { createQueryClient } from '../queryClient';
+import { RequestQueue } from '../RequestQueue';
 import { sendQueuedRecords } from '../sendQueuedRecords';
 import type { Services } from '../Services';
 import { SyncEngine } from '../SyncEngine';
@@ -46,6 +49,8 @@ export class Session {
   readonly reportError = (error: unknown): void =>
     reportUnexpectedError(this.services.crashReporter, error);
   readonly queryClient = createQueryClient(this.reportError);
+  readonly correctionQueue = new RequestQueue<CorrectionInput>(this, '/timesheet-corrections');
+  readonly messageQueue = new RequestQueue<MessageRequest>(this, '/messages');
   readonly syncEngine = new SyncEngine(() => sendQueuedRecords(this), this.reportError);
   private token: string;
   private isClosed = false;
