@@ -139,6 +139,32 @@ describe('delivery', () => {
   });
 });
 
+describe('with a newer API', () => {
+  it.each([{ type: 'new_type' }, { target: { kind: 'new_kind' } }])(
+    'shows the whole batch when one notification has %j',
+    async (overrides) => {
+      const phone = await renderSignedInApp();
+      phone.pendingNotifications.push(buildNotification({ ...overrides, title: 'Training due' }));
+
+      await deliverNotification(phone);
+
+      expect(listShownTitles(phone)).toEqual(['Details updated', 'Training due']);
+    },
+  );
+
+  it('shows the toggles when the settings have an unknown type', async () => {
+    const { server } = await renderSignedInApp();
+    server.interceptOnce('GET /me/notification-settings', (passThrough) => ({
+      ...passThrough(),
+      new_type: true,
+    }));
+
+    await selectAccountMenuItem('Settings');
+
+    expect(screen.getByText('Roster changes')).toBeOnTheScreen();
+  });
+});
+
 describe('a tap', () => {
   it.each([
     { target: { kind: 'shift', shiftId: randomUUID() }, expectedTitle: 'Shift' },

@@ -4,6 +4,12 @@ import { z } from 'zod';
 import type { Session } from '../session/Session';
 import type { NotificationHandler, PushChannel } from './PushChannel';
 
+/** A newer API may send a `type` or a `target` that this version does not know. */
+const receivedNotificationSchema = notificationSchema.extend({
+  type: notificationSchema.shape.type.catch('request_update'),
+  target: notificationSchema.shape.target.catch({ kind: 'home' }),
+});
+
 /** A push channel over the app's own API. It polls while the app is in the foreground and online. */
 export class PollingPushChannel implements PushChannel {
   private handler: NotificationHandler | undefined;
@@ -51,7 +57,7 @@ export class PollingPushChannel implements PushChannel {
 
   private async deliverBatch(): Promise<void> {
     const { api } = this.session;
-    const { items } = await api.getPage('/notifications', notificationSchema);
+    const { items } = await api.getPage('/notifications', receivedNotificationSchema);
     if (items.length === 0 || !this.handler) return;
     await this.handler(items);
     await api.post('/notifications/ack', z.undefined(), { ids: items.map(({ id }) => id) });
