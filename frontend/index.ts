@@ -6,6 +6,7 @@ import { App } from './src/App';
 import { scheduleBackgroundSync } from './src/services/native/backgroundTask';
 import { startCrashlytics } from './src/services/native/crashlytics';
 import { createNativeServices } from './src/services/native/nativeServices';
+import { SanitizingErrorBoundary } from './src/services/native/SanitizingErrorBoundary';
 
 const crashReporter = startCrashlytics();
 
@@ -16,4 +17,6 @@ const services = createNativeServices(apiUrl, crashReporter);
 
 scheduleBackgroundSync(services);
 void SplashScreen.preventAutoHideAsync();
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() =>
+  createElement(SanitizingErrorBoundary, null, createElement(App, { services })),
+);

@@ -3,6 +3,7 @@ import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics'
 import { render } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
+import * as SplashScreen from 'expo-splash-screen';
 import { defineTask } from 'expo-task-manager';
 import { AppRegistry, Platform } from 'react-native';
 
@@ -41,6 +42,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('react-native-maps', () => ({}));
@@ -55,14 +57,25 @@ describe('the production entry, in a build without Firebase files', () => {
     jest.requireActual('../../index');
   });
 
-  it('starts at the sign-in screen', async () => {
+  async function renderRootComponent() {
     const [, getRootComponent] = registerComponent.mock.lastCall;
     const RootComponent = getRootComponent();
-
     render(<RootComponent />);
     await flushPendingWork();
+  }
+
+  it('starts at the sign-in screen', async () => {
+    await renderRootComponent();
 
     expect(getButton('Sign in')).toBeOnTheScreen();
+  });
+
+  it("sanitizes a React error that the app's own boundary cannot catch", async () => {
+    SplashScreen.hide.mockImplementationOnce(() => {
+      throw new RangeError('net 1696.00');
+    });
+
+    await expect(renderRootComponent()).rejects.toEqual(new Error('RangeError'));
   });
 
   it('defines a background task that runs without a screen', async () => {
