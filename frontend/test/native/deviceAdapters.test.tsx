@@ -223,6 +223,12 @@ describe('NativeDateTimePicker', () => {
     });
   });
 
+  it('centres the iOS spinner in its dialog', async () => {
+    await renderPicker({});
+
+    expect(getPickerOptions().style).toEqual(Platform.select({ ios: { alignSelf: 'center' } }));
+  });
+
   it("does not reopen Android's dialog when its parent renders", async () => {
     const view = await renderPicker({});
 

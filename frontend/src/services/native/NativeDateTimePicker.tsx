@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { PickerDialog } from '../../components/modals/PickerDialog';
 import type { DateTimePickerProps } from '../DateTimePicker';
@@ -54,10 +54,19 @@ function IosPicker(props: DateTimePickerProps): ReactNode {
     <PickerDialog
       {...props}
       renderInput={(value, onChange) => (
-        <DateTimePicker {...buildPickerOptions({ ...props, value }, onChange)} display="spinner" />
+        <DateTimePicker
+          {...buildPickerOptions({ ...props, value }, onChange)}
+          display="spinner"
+          style={styles.spinner}
+        />
       )}
     />
   );
 }
 
 export const NativeDateTimePicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+
+const styles = StyleSheet.create({
+  // The spinner sets its own width, which exceeds the dialog's content width on most iPhones.
+  spinner: { alignSelf: 'center' },
+});
