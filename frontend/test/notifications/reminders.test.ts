@@ -6,6 +6,7 @@ import {
 } from '@shiftlark/domain/testing/clockEventBuilders';
 import { screen } from '@testing-library/react-native';
 
+import appConfig from '../../app.json';
 import { runBackgroundSync } from '../../src/services/backgroundSync';
 import {
   pressButton,
@@ -87,6 +88,15 @@ describe('scheduled reminders', () => {
     expect(listSchedule(phone)).toEqual(['15:00 Your shift starts soon']);
   });
 
+  it('are set by the background task when the phone does not know the business zone', async () => {
+    const phone = await createSignedInPhone({ business: { timezone: 'Unknown/Zone' } });
+    setRoster(phone.server, { shifts: [AFTERNOON_SHIFT] });
+
+    await runBackgroundSync(phone.services);
+
+    expect(listSchedule(phone)).toEqual(['13:00 Your shift starts soon']);
+  });
+
   it('do not revert to an older cached roster at an offline launch', async () => {
     const phone = await renderRosteredApp();
     await moveShiftInBackground(phone);
@@ -135,6 +145,19 @@ describe('scheduled reminders', () => {
     await signOut(phone);
 
     expect(listSchedule(phone)).toEqual([]);
+  });
+
+  it('are cancelled at sign-out when storage cannot be cleared', async () => {
+    const phone = await renderRosteredApp();
+    jest.spyOn(phone.services.storage, 'removeItem').mockRejectedValue(new Error('Disk is full'));
+
+    await signOut(phone);
+
+    expect(listSchedule(phone)).toEqual([]);
+  });
+
+  it('may use exact alarms on Android', () => {
+    expect(appConfig.expo.android.permissions).toContain('android.permission.SCHEDULE_EXACT_ALARM');
   });
 });
 

@@ -8,6 +8,7 @@ import { difference, differenceWith } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { createTimeFormatters } from '../../formatting/times';
+import { selectDisplayZone } from '../displayZone';
 import type { Session } from '../session/Session';
 import type { ShiftDownload } from '../session/SessionStorage';
 import type { ScheduledNotification } from './NotificationDisplay';
@@ -44,8 +45,9 @@ export class ReminderScheduler {
   async updateScheduleFromServer(): Promise<void> {
     const { api, clockQueue, initialProfile, services, storage } = this.session;
     try {
-      const { timezone } = initialProfile.business;
       const now = services.getCurrentTime();
+      const businessZone = initialProfile.business.timezone;
+      const { timezone } = selectDisplayZone(businessZone, services.device.getTimezone(), now);
       const today = toBusinessDate(now, timezone);
       const [shifts, serverEvents] = await Promise.all([
         api.getAllItems('/shifts', shiftSchema, {

@@ -15,7 +15,7 @@ import type { Services } from '../Services';
 import { Session } from './Session';
 import { SessionStorage, type StoredSession } from './SessionStorage';
 
-export interface SignedOutState {
+interface SignedOutState {
   status: 'signed_out';
   /** The code of the last sign-in, or an empty string. */
   businessCode: string;

@@ -74,16 +74,19 @@ export class SessionStorage {
     return this.services.storage.setItem(PROFILE_KEY, JSON.stringify(profile));
   }
 
+  /** Attempts every step, so that one failure leaves no token, reminder or pay slip behind. */
   async clearSession(): Promise<void> {
-    await this.services.storage.removeItem(PROFILE_KEY);
-    await this.services.storage.removeItem(QUERY_CACHE_KEY);
-    await this.services.storage.removeItem(RECEIVED_NOTIFICATION_IDS_KEY);
-    await this.services.storage.removeItem(BACKGROUND_SHIFTS_KEY);
-    await this.services.secureStorage.removeItem(TOKEN_KEY);
-    await this.services.secureStorage.removeItem(CALENDAR_SUBSCRIPTION_KEY);
-    this.services.documents.deleteAllFiles();
-    await this.services.notificationDisplay.cancelAllScheduled();
-    await this.services.notificationDisplay.dismissAll();
+    const { documents, notificationDisplay, secureStorage, storage } = this.services;
+    await Promise.all([
+      storage.removeItem(PROFILE_KEY),
+      storage.removeItem(QUERY_CACHE_KEY),
+      storage.removeItem(RECEIVED_NOTIFICATION_IDS_KEY),
+      storage.removeItem(BACKGROUND_SHIFTS_KEY),
+      secureStorage.removeItem(TOKEN_KEY),
+      secureStorage.removeItem(CALENDAR_SUBSCRIPTION_KEY),
+      notificationDisplay.cancelAllScheduled(),
+      notificationDisplay.dismissAll(),
+    ]).finally(() => documents.deleteAllFiles());
   }
 
   async loadReceivedNotificationIds(): Promise<string[]> {
