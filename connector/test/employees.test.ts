@@ -67,6 +67,18 @@ it.for(['"1,001"', '1001.0', '1.001E+03'])(
   },
 );
 
+it.for(['1/1/1970', '1/1/00', '1/1/1900', '31/12/9999'])(
+  'refuses the placeholder End date %s',
+  async (text, { computer }) => {
+    const { details } = await computer.syncFile('employees.csv', [
+      `${EMPLOYEES_HEADER},End date`,
+      `1001,Priya,Nair,${text}`,
+    ]);
+
+    expect(details).toEqual([expect.stringContaining('If there is no date, leave the cell empty')]);
+  },
+);
+
 it('refuses a row of totals', async ({ computer }) => {
   const { details } = await computer.syncFile('employees.csv', [...EMPLOYEES_FILE, 'Total,1,']);
 

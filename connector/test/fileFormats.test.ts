@@ -20,6 +20,8 @@ describe('forms of a file', () => {
     ['spaces around quoted cells', `${EMPLOYEES_HEADER}\n "1001" , "Priya", "Nair" `],
     ['an extra column', `Team,${EMPLOYEES_HEADER}\nBar,1001,Priya,Nair`],
     ['a delimiter after every row', `${EMPLOYEES_HEADER}\n1001,Priya,Nair,`],
+    ['a number kept as text by a formula', `${EMPLOYEES_HEADER}\n="1001",Priya,Nair`],
+    ['a number kept as text by an apostrophe', `${EMPLOYEES_HEADER}\n'1001,Priya,Nair`],
     ['a repeated header', `${EMPLOYEES_FILE.join('\n')}\n${EMPLOYEES_HEADER}`],
   ])('reads %s', async ([, content], { computer, connector }) => {
     await computer.syncFile('employees.csv', content);
@@ -27,6 +29,12 @@ describe('forms of a file', () => {
     expect(await listEmployees(connector)).toMatchObject([
       { externalId: '1001', firstName: 'Priya', lastName: 'Nair' },
     ]);
+  });
+
+  it('keeps an apostrophe that starts a name', async ({ computer, connector }) => {
+    await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, "1001,'Ana,Taufa"]);
+
+    expect(await listEmployees(connector)).toMatchObject([{ firstName: "'Ana" }]);
   });
 
   it('names the columns that it did not use', async ({ computer }) => {
@@ -98,6 +106,21 @@ describe('connector.json', () => {
 
     expect(await listEmployees(connector)).toMatchObject([
       { firstName: 'Zoë', lastName: 'O’Brien' },
+    ]);
+  });
+
+  it('refuses a "CSV UTF-8" file when it sets another encoding', async ({ computer }) => {
+    computer.writeConfiguration({ encoding: 'windows-1252' });
+
+    const { details } = await computer.syncFile('employees.csv', [
+      `\ufeffTeam,${EMPLOYEES_HEADER}`,
+      'Bar,1001,Zoë,Li',
+    ]);
+
+    expect(details).toEqual([
+      expect.stringContaining(
+        'saved as "CSV UTF-8", but "encoding" in connector.json is windows-1252',
+      ),
     ]);
   });
 

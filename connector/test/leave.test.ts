@@ -68,6 +68,24 @@ describe('leave file', () => {
     ['reversed dates', RANGE_FILE_NAME, [HEADER, '1001,leave,Sick,9/3/27,8/3/27'], 'is before'],
     ['other dates', RANGE_FILE_NAME, [HEADER, '1001,leave,Sick,9/4/27,9/4/27'], 'is outside'],
     ['one time', RANGE_FILE_NAME, [`${HEADER},End time`, `${buildRow(15)},5pm`], 'needs a Start'],
+    [
+      'times without pm',
+      RANGE_FILE_NAME,
+      [`${HEADER},Start time,End time`, `${buildRow(15)},9:00,5:00`],
+      'needs am or pm',
+    ],
+    [
+      'a rounded Leave ID',
+      'leave.csv',
+      [`Leave ID,${HEADER}`, `2.02703E+11,${buildRow(15)}`],
+      'was rounded by a spreadsheet',
+    ],
+    [
+      'a file of balances',
+      'Leave Balances.csv',
+      ['Employee number,Type,Hours,As of'],
+      'start its name with balances',
+    ],
   ])('refuses %s', async ([, fileName, lines, expectedError], { computer }) => {
     const { details } = await computer.syncFile(fileName, lines);
 
@@ -92,14 +110,16 @@ describe('balances file', () => {
     ]);
   });
 
-  it('refuses a comma that could separate thousands', async ({ computer }) => {
-    const { details } = await computer.syncFile('balances.csv', [
-      header,
-      '1001;Annual;1,125;7/3/27',
-    ]);
+  it.for([';', '\t'])(
+    'refuses a comma that could separate thousands, with the delimiter %j',
+    async (delimiter, { computer }) => {
+      const content = `${header}\n1001;Annual;1,125;7/3/27`.replaceAll(';', delimiter);
 
-    expect(details).toEqual([expect.stringContaining('"1,125" could mean 1125 or 1.125')]);
-  });
+      const { details } = await computer.syncFile('balances.csv', content);
+
+      expect(details).toEqual([expect.stringContaining('"1,125" could mean 1125 or 1.125')]);
+    },
+  );
 
   it('refuses two balances of one type', async ({ computer }) => {
     const { details } = await computer.syncFile('balances.csv', [

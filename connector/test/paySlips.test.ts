@@ -152,6 +152,11 @@ describe('errors', () => {
       'Row 5, Pay date: "11/3/27" differs from row 2. Save each pay run in its own file.',
     ],
     [
+      'a rounded Pay run ID',
+      addColumn(buildFile(['net,,0']), 'Pay run ID', '2.02703E+11'),
+      'Row 2, Pay run ID: "2.02703E+11" was rounded by a spreadsheet. Export the file again, or format the column as text and type the whole number.',
+    ],
+    [
       'a partly voided slip',
       buildFile(['earning,Ordinary,900,yes', 'net,,900,'], 'Category,Label,Amount,Voided'),
       'Row 3, Voided: The empty cell differs from row 2. Void all the rows of a pay slip or none.',

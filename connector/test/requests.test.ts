@@ -71,6 +71,16 @@ describe('a requests file in the outbox', () => {
 });
 
 describe('a requests file in the inbox', () => {
+  it('puts approved leave on the roster', async ({ computer, employee }) => {
+    const { id } = await requestLeave(employee);
+
+    await syncDecisions(computer, [`${id},Yes`]);
+
+    expect(await listItems(employee, '/leave-blocks?from=2027-03-01&to=2027-04-30')).toMatchObject([
+      { start: '2027-03-30', end: '2027-04-02' },
+    ]);
+  });
+
   it('declines a leave request with its reason', async ({ computer, employee }) => {
     const { id } = await requestLeave(employee);
 
@@ -94,6 +104,12 @@ describe('a requests file in the inbox', () => {
 
     expect(result).toMatchObject({ exitCode: 0, details: [] });
     expect(await listDetailChanges(employee)).toMatchObject([{ status: 'accepted' }]);
+  });
+
+  it('is refused in another encoding, without advice to set one', async ({ computer }) => {
+    const { details } = await computer.syncFile('requests.csv', Buffer.from('Zoë,', 'latin1'));
+
+    expect(details).toEqual(['The file is not utf-8 text. Save it as "CSV UTF-8".']);
   });
 
   it('can come back with more rows decided', async ({ computer, employee, colleague }) => {

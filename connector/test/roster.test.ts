@@ -32,6 +32,50 @@ describe('times', () => {
     },
   );
 
+  it.for([
+    ['9:00,5:00', 'End: "5:00"'],
+    ['6pm,12:00', 'End: "12:00"'],
+    ['1:00,5pm', 'Start: "1:00"'],
+  ])('refuses %s, where pm is probably left out', async ([times, expectedCell], { computer }) => {
+    const result = await computer.syncFile('roster.csv', [HEADER, buildRow(15, times)]);
+
+    expect(result).toMatchObject({
+      exitCode: 1,
+      details: [
+        `Row 2, ${expectedCell} needs am or pm, because without it the row lasts over 12 hours.`,
+      ],
+    });
+  });
+
+  it.for([
+    '6:00,11:00',
+    '10pm,6:00',
+    '7pm,7:00',
+    '6:00,19:00',
+    '18:00,7:00',
+    '9:00,05:00',
+    '9am,5am',
+  ])('accepts %s without a note', async (times, { computer }) => {
+    const result = await computer.syncFile('roster.csv', [HEADER, buildRow(15, times)]);
+
+    expect(result).toMatchObject({ exitCode: 0, details: [] });
+  });
+
+  it('accepts a long shift with a note when another row has a 24-hour time', async ({
+    computer,
+  }) => {
+    const result = await computer.syncFile('roster.csv', [
+      HEADER,
+      buildRow(15),
+      buildRow(16, '8:00,8:00'),
+    ]);
+
+    expect(result).toMatchObject({
+      exitCode: 0,
+      details: ['Row 3, End: "8:00" was read as a 24-hour time, so the row lasts over 12 hours.'],
+    });
+  });
+
   it('says which occurrence of a repeated time it used', async ({ computer }) => {
     const result = await computer.syncFile('roster.csv', [
       HEADER,
@@ -174,6 +218,30 @@ describe('replaced range', () => {
     const { details } = await computer.syncFile(fileName, [HEADER, ...rows]);
 
     expect(details).toEqual([expect.stringContaining(expectedError)]);
+  });
+});
+
+describe('a row with fewer values than the others', () => {
+  it('is refused when it ends before a required column', async ({ computer }) => {
+    const { details } = await computer.syncFile('roster.csv', [
+      HEADER,
+      buildRow(15),
+      '1001,16/3/2027,9:00,17:00,Harbour St',
+    ]);
+
+    expect(details).toEqual([
+      'Row 3: There are values for only 5 of the 6 columns. Add what is missing, or remove the row.',
+    ]);
+  });
+
+  it('is accepted when it omits only optional columns', async ({ computer }) => {
+    const { summary } = await computer.syncFile('roster.csv', [
+      `${HEADER},Notes`,
+      `${buildRow(15)},Bring keys`,
+      buildRow(16),
+    ]);
+
+    expect(summary).toContain('2 shifts added');
   });
 });
 

@@ -36,6 +36,10 @@ describe('sites file', () => {
       'Pier,-33.86,151.21,60',
       'Row 3, Latitude: "-33.86" is not exact enough. Give it and the Longitude four or more decimal places.',
     ],
+    [
+      'Pier,33.8587° S,151.2086° E,60',
+      'Row 3, Latitude: "33.8587° S" must be only a number, with a minus sign for south or west, like -33.8587.',
+    ],
     ['Pier,-33.8587,151.2086,2', 'Row 3, Radius metres: "2" is less than 10.'],
     ['Pier,-33.8587,151.2086,60.5', 'Row 3, Radius metres: "60.5" must be a whole number.'],
     [

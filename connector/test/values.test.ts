@@ -16,6 +16,7 @@ describe('parseDate', () => {
     '08-MAR-27',
     'March 8, 2027',
     'Mon 8th March 2027',
+    'Monday, 8 March 2027',
     '2027-03-08T00:00:00',
     '8/03/2027 12:00:00 AM',
   ])('reads %s', (text) => {
@@ -32,6 +33,8 @@ describe('parseDate', () => {
     ['8/0/2027', 'is not a day on the calendar'],
     ['8 Mab 2027', 'is not a day on the calendar'],
     ['3/14/2027', 'set "dateOrder" to "MDY"'],
+    ['Mon 3/8/2027', 'has the wrong day of the week: 3 Aug 2027 is a Tuesday'],
+    ['8/3/0227', 'is too far in the past or the future'],
     ['8/3', 'is not a date'],
     ['46454', 'is not a date'],
   ])('rejects %s', (text, expectedMessage) => {

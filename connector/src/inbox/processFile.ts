@@ -40,7 +40,7 @@ async function publishFile(file: InboxFile, context: InboxContext): Promise<File
     const prefixes = FILE_KINDS.map((kind) => kind.prefix);
     throw new FileError(`The file's name must start with ${formatList(prefixes, 'disjunction')}`);
   }
-  const text = await readFileText(file, file.kind.encoding ?? context.configuration.encoding);
+  const text = await readFileText(file, context.configuration.encoding);
   requireUnchanged(file);
 
   const { summary, notes } = await file.kind.publishText(text, { ...context, fileName: file.name });

@@ -52,12 +52,20 @@ export class Table<Values> {
     );
   }
 
+  getCellText(row: TextRow, key: string): string {
+    return row.cells[this.header.keys.indexOf(key)] ?? '';
+  }
+
   /** Describes the whole row when the file has no column for `key`. */
-  describeCell({ rowNumber, cells }: TextRow, key: string, message: string): Diagnostic {
-    const index = this.header.keys.indexOf(key);
-    const header = this.header.cells[index];
+  describeCell(row: TextRow, key: string, message: string): Diagnostic {
+    const { rowNumber } = row;
+    const header = this.header.cells[this.header.keys.indexOf(key)];
     if (header === undefined) return { rowNumber, message };
-    return { rowNumber, cell: { header, text: cells[index] ?? '' }, message };
+    return { rowNumber, cell: { header, text: this.getCellText(row, key) }, message };
+  }
+
+  addNote(row: TextRow, key: Key<Values>, message: string): void {
+    this.notes.push(this.describeCell(row, key, message));
   }
 
   addError(row: TextRow, key: Key<Values>, message: string): void {

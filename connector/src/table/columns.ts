@@ -19,7 +19,7 @@ export interface Column {
   header: string;
   /** The file may leave the column out. Its value is then undefined in every row. */
   isOptional?: true;
-  /** Its cells show whether a semicolon-delimited file uses a decimal comma. */
+  /** Its cells show whether a file that is not comma-delimited uses a decimal comma. */
   isDecimal?: true;
   /** The value of an empty cell. Without it, an empty cell is an error. */
   emptyValue?: unknown;

@@ -1,8 +1,11 @@
 import Papa from 'papaparse';
 
+/** `="0042"` and `'0042` are how programs make a spreadsheet keep a number as text. */
+const TEXT_MARKUP_PATTERN = /^="([^"]*)"$|^'(\d+)$/;
+
 /** A no-break space would make two locations of one, though they look the same. */
 function cleanCell(text: string): string {
-  return text.replaceAll('\u00a0', ' ').trim();
+  return text.replaceAll('\u00a0', ' ').trim().replace(TEXT_MARKUP_PATTERN, '$1$2');
 }
 
 /** Splits `text` into rows of trimmed cells: all of them, or the first `rowLimit`. */

@@ -20,7 +20,7 @@ interface TableContext extends Omit<CellContext, 'decimalMark'> {
 }
 
 function findDecimalMark(header: HeaderRow, rows: TextRow[], columns: Columns): DecimalMark | null {
-  if (header.delimiter !== ';') return '.';
+  if (header.delimiter === ',') return '.';
   const decimalTexts = header.keys.flatMap((key, index) =>
     key && columns[key]?.isDecimal ? rows.map(({ cells }) => cells[index] ?? '') : [],
   );
@@ -34,7 +34,7 @@ export function parseTable<Definitions extends Columns>(
   context: TableContext,
 ): Table<RowValues<Definitions>> {
   const header = findHeaderRow(text, columns, context.columnMap);
-  const { rows: textRows, errors } = splitRows(text, header);
+  const { rows: textRows, errors } = splitRows(text, header, columns);
   if (textRows.length > maxRowCount) {
     throw new FileError(
       `The file has ${formatCount(textRows.length, 'row')}, and the limit is ${formatNumber(maxRowCount)}. Split it into smaller files`,

@@ -1,5 +1,7 @@
+import { uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
+import type { Columns } from './columns';
 import { parseDelimitedText } from './delimitedText';
 import type { Diagnostic } from './FileError';
 import type { HeaderRow } from './headerRow';
@@ -10,10 +12,28 @@ export interface TextRow {
   cells: string[];
 }
 
+/**
+ * Some programs end every row with a delimiter, and people leave out a row's last, empty values.
+ * But when only some rows are too long, or end before a required column, their values have moved.
+ */
+function getCellCountRange(
+  rows: TextRow[],
+  header: HeaderRow,
+  columns: Columns,
+): { minCellCount: number; maxCellCount: number } {
+  const cellCounts = uniq(rows.map(({ cells }) => cells.length));
+  const lastRequiredIndex = header.keys.findLastIndex((key) => key && !columns[key]?.isOptional);
+  return {
+    minCellCount: Math.min(lastRequiredIndex + 1, Math.max(...cellCounts)),
+    maxCellCount: Math.max(header.cells.length, Math.min(...cellCounts)),
+  };
+}
+
 /** Splits the text below the header. A row whose cells cannot be told apart becomes an error. */
 export function splitRows(
   text: string,
   header: HeaderRow,
+  columns: Columns,
 ): { rows: TextRow[]; errors: Diagnostic[] } {
   const { delimiter } = header;
   const result = parseDelimitedText(text, delimiter);
@@ -23,12 +43,8 @@ export function splitRows(
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .slice(header.rowIndex + 1)
     .filter(({ cells }) => cells.some(Boolean) && !isEqual(cells, header.cells));
-
-  // Some programs end every row with a delimiter. When only some rows are longer, an unquoted
-  // delimiter has moved their values to the right, even if the surplus cell is empty.
   const columnCount = header.cells.length;
-  const minCellCount = dataRows.reduce((min, { cells }) => Math.min(min, cells.length), Infinity);
-  const maxCellCount = Math.max(columnCount, minCellCount);
+  const { minCellCount, maxCellCount } = getCellCountRange(dataRows, header, columns);
 
   const rows: TextRow[] = [];
   const errors: Diagnostic[] = [...misquotedIndexes].map((index = 0) => ({
@@ -41,6 +57,11 @@ export function splitRows(
       errors.push({
         rowNumber: row.rowNumber,
         message: `There are ${row.cells.length} values for ${columnCount} columns. Put quotation marks around a value that contains ${JSON.stringify(delimiter)}`,
+      });
+    } else if (row.cells.length < minCellCount) {
+      errors.push({
+        rowNumber: row.rowNumber,
+        message: `There are values for only ${row.cells.length} of the ${columnCount} columns. Add what is missing, or remove the row`,
       });
     } else {
       rows.push(row);

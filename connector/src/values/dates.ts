@@ -1,9 +1,14 @@
 import { dateSchema } from '@shiftlark/domain/schemas/common';
+import { z } from 'zod';
 
+import { formatDate } from '../formatting';
 import { CellError } from './CellError';
 
 export const DATE_ORDERS = ['DMY', 'MDY'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export const PLACEHOLDER_DATE_MESSAGE =
+  'is too far in the past or the future. If there is no date, leave the cell empty';
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
@@ -44,7 +49,7 @@ function matchDate(words: string, pattern: RegExp): string | undefined {
   const { year = '', month = '', day = '' } = pattern.exec(words)?.groups ?? {};
   const monthDigits = String(toMonthNumber(month)).padStart(2, '0');
   const date = `${year.padStart(4, '20')}-${monthDigits}-${day.padStart(2, '0')}`;
-  return dateSchema.safeParse(date).data;
+  return z.iso.date().safeParse(date).data;
 }
 
 function parseNumericDate(words: string, dateOrder: DateOrder | null): string | undefined {
@@ -66,6 +71,15 @@ function parseNumericDate(words: string, dateOrder: DateOrder | null): string | 
   );
 }
 
+/** A day of the week that does not match shows a mistyped date, or the other date order. */
+function checkWeekday(text: string, date: string): void {
+  const [, writtenWeekday] = WEEKDAY_PREFIX.exec(text.toLowerCase()) ?? [];
+  if (!writtenWeekday) return;
+  const weekday = new Date(date).toLocaleDateString('en', { weekday: 'long', timeZone: 'UTC' });
+  if (!weekday.toLowerCase().startsWith(writtenWeekday))
+    throw new CellError(`has the wrong day of the week: ${formatDate(date)} is a ${weekday}`);
+}
+
 /** Returns `yyyy-MM-dd`. A two-digit year is in the 2000s. */
 export function parseDate(text: string, { dateOrder }: { dateOrder: DateOrder | null }): string {
   const words = text
@@ -82,5 +96,7 @@ export function parseDate(text: string, { dateOrder }: { dateOrder: DateOrder | 
 
   const date = pattern ? matchDate(words, pattern) : parseNumericDate(words, dateOrder);
   if (!date) throw new CellError('is not a day on the calendar');
+  if (!dateSchema.safeParse(date).success) throw new CellError(PLACEHOLDER_DATE_MESSAGE);
+  checkWeekday(text, date);
   return date;
 }

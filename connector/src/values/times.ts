@@ -1,3 +1,5 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+
 import { CellError } from './CellError';
 
 const TWELVE_HOUR_PATTERN =
@@ -5,8 +7,11 @@ const TWELVE_HOUR_PATTERN =
 // Excludes 9.30, which could be decimal hours, and a bare 5, which could be 5 pm.
 const TWENTY_FOUR_HOUR_PATTERN = /^(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(:[0-5]\d)?$/;
 const FOUR_DIGIT_PATTERN = /^(?<hour>[01]\d|2[0-3])(?<minute>[0-5]\d)$/;
+const EITHER_CLOCK_PATTERN = /^([1-9]|1[0-2])(:\d\d)+$/;
 const END_OF_DAY_PATTERN = /^24:?00(:00)?$/;
 const UTC_OFFSET_PATTERN = /[+-]\d\d:\d\d$/;
+
+export type ClockFormat = '12-hour' | '24-hour' | 'either';
 
 /** Returns `HH:mm`. Seconds are dropped, as they are from clock events. */
 export function parseTime(text: string): string {
@@ -39,4 +44,20 @@ export function allowUtcOffset(parse: (text: string) => string): (text: string) 
     const { time, offset } = splitUtcOffset(text);
     return parse(time) + offset;
   };
+}
+
+/** Returns the clock that a valid time is written in. `5:00` could be 5 pm without its "pm". */
+export function getClockFormat(text: string): ClockFormat {
+  if (EITHER_CLOCK_PATTERN.test(text)) return 'either';
+  return TWELVE_HOUR_PATTERN.test(text) ? '12-hour' : '24-hour';
+}
+
+function toMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3, 5));
+}
+
+/** Both times start with `HH:mm`. An `endTime` at or before `startTime` is on the next day. */
+export function countMinutesBetween(startTime: string, endTime: string): number {
+  const minutes = toMinuteOfDay(endTime) - toMinuteOfDay(startTime);
+  return minutes > 0 ? minutes : minutes + minutesInDay;
 }

@@ -30,7 +30,7 @@ export class ShiftTimeResolver {
         const date = formatDate(getDate(row.values, key));
         if (instantCount > 1) {
           const message = `happens twice on ${date}, when the clocks go back. The first was used`;
-          table.notes.push(table.describeCell(row, key, message));
+          table.addNote(row, key, message);
         } else if (splitUtcOffset(row.values[key]).offset) {
           table.addError(row, key, `is not a time in ${this.timezone} on ${date}`);
         } else {

@@ -10,7 +10,7 @@ import type { CellContext, Columns, RowValues } from '../../table/columns';
 import type { Table } from '../../table/Table';
 import { CellError } from '../../values/CellError';
 import { createChoiceParser } from '../../values/choices';
-import { parseDate } from '../../values/dates';
+import { parseDate, PLACEHOLDER_DATE_MESSAGE } from '../../values/dates';
 import type { EmployeeNumbers } from '../../values/EmployeeNumbers';
 import { defineFileKind, type FileContext } from '../FileKind';
 import { publishRecords, type SourceRecord } from '../publishing';
@@ -18,6 +18,8 @@ import { publishRecords, type SourceRecord } from '../publishing';
 /** 1001 as a spreadsheet may format it: 1,001 or 1001.00 or 1.001E+03. */
 const FORMATTED_NUMBER_PATTERN = /^([1-9]\d{0,2}([,. ]\d{3})+|[\d,]+\.0+|[\d.,]+E\+\d+)$/i;
 const TOTAL_LABEL_PATTERN = /\btotals?\b/i;
+/** What programs export for no date: the Unix epoch, and 1/1/1900 with a two-digit year. */
+const PLACEHOLDER_DATES = ['1970-01-01', '2000-01-01'];
 
 function parseNewOrKnownNumber(text: string, { employeeNumbers }: CellContext): string {
   const knownNumber = employeeNumbers.findNumber(text);
@@ -47,6 +49,13 @@ function parseMinutes(text: string): number {
   if (!/^(\d+|(0|\d{2,})[.,]0{1,2})$/.test(text))
     throw new CellError('must be a whole number of minutes, such as 30');
   return Number.parseInt(text, 10);
+}
+
+/** A placeholder would end the employment, and with it the employee's clocking. */
+function parseEndDate(text: string, context: CellContext): string {
+  const date = parseDate(text, context);
+  if (PLACEHOLDER_DATES.includes(date)) throw new CellError(PLACEHOLDER_DATE_MESSAGE);
+  return date;
 }
 
 const { shape } = publishedEmployeeSchema;
@@ -83,7 +92,7 @@ const COLUMNS = {
     parse: parseMinutes,
     schema: shape.defaultBreakMinutes,
   },
-  employmentEndDate: { header: 'End date', ...CLEARABLE, parse: parseDate },
+  employmentEndDate: { header: 'End date', ...CLEARABLE, parse: parseEndDate },
 } as const satisfies Columns;
 
 type EmployeeTable = Table<RowValues<typeof COLUMNS>>;

@@ -8,6 +8,7 @@ import {
 
 import { formatDateRange } from '../../formatting';
 import type { Columns, RowValues } from '../../table/columns';
+import { FileError } from '../../table/FileError';
 import type { Table } from '../../table/Table';
 import { createChoiceParser, parseYesOrNo } from '../../values/choices';
 import { parseDate } from '../../values/dates';
@@ -16,6 +17,7 @@ import { deriveExternalId } from '../derivedIds';
 import { defineFileKind, type FileContext } from '../FileKind';
 import { publishRecords, type SourceRecord } from '../publishing';
 import { createMassCancelCheck, parseNamedRange } from '../replaceRange';
+import { checkAmbiguousTimes } from './ambiguousTimes';
 import { EMPLOYEE_NUMBER, OPTIONAL_ID } from './commonColumns';
 
 const RECORD_NOUN = 'leave record';
@@ -70,11 +72,22 @@ function checkRowsWithoutId(table: LeaveTable, range: DateRange | undefined): vo
   }
 }
 
+/** "Leave balances.csv" has this kind's prefix, and its missing columns would not explain that. */
+function refuseBalancesFile(table: LeaveTable, fileName: string): void {
+  if (/balance/i.test(fileName) && !table.hasColumn('start')) {
+    throw new FileError(
+      'A file whose name starts with leave holds dates of leave. If this one holds leave balances, start its name with balances',
+    );
+  }
+}
+
 function publishLeave(table: LeaveTable, context: FileContext): Promise<string> {
+  refuseBalancesFile(table, context.fileName);
   const range = parseNamedRange(context.fileName, table);
   table.checkUnique('externalId');
   table.checkUnique(...IDENTITY_KEYS, 'externalId');
   checkDatesAndTimes(table);
+  checkAmbiguousTimes(table, 'startTime', 'endTime');
   checkRowsWithoutId(table, range);
 
   const records = table.requireValidRows().map((row): SourceRecord<PublishedLeaveBlock> => {

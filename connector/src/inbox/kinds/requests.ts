@@ -111,7 +111,7 @@ async function publishDecisions(
       sentCount += 1;
     } else {
       const message = `was skipped, because ${skipReason}`;
-      table.notes.push(table.describeCell(decision.row, 'isApproved', message));
+      table.addNote(decision.row, 'isApproved', message);
     }
   }
   return [

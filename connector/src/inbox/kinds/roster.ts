@@ -9,6 +9,7 @@ import { deriveExternalId } from '../derivedIds';
 import { defineFileKind, type FileContext } from '../FileKind';
 import { publishRecords, type SourceRecord } from '../publishing';
 import { checkRangeLength, createMassCancelCheck, parseNamedRange } from '../replaceRange';
+import { checkAmbiguousTimes } from './ambiguousTimes';
 import { ROSTER_COLUMNS, type RosterValues } from './rosterColumns';
 import { ShiftTimeResolver } from './ShiftTimeResolver';
 
@@ -60,6 +61,7 @@ async function publishRoster(table: Table<RosterValues>, context: FileContext): 
   const range = determineRange(table, context.fileName);
   table.checkUnique('externalId');
   table.checkUnique('employeeExternalId', 'date', 'start', 'end');
+  checkAmbiguousTimes(table, 'start', 'end');
   timeResolver.checkTimes(table);
   const rows = table.requireValidRows();
   if (rows.length === 0) return 'no shifts in the file, so nothing changes.';

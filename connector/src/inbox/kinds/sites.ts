@@ -4,23 +4,31 @@ import { round } from 'es-toolkit/math';
 
 import type { CellContext, Columns, RowValues } from '../../table/columns';
 import type { Table } from '../../table/Table';
+import { CellError } from '../../values/CellError';
 import { parseYesOrNo } from '../../values/choices';
 import { parseDecimal } from '../../values/decimals';
 import { defineFileKind, type FileContext } from '../FileKind';
 import { publishRecords, type SourceRecord } from '../publishing';
 
-const NUMBER = {
-  isDecimal: true,
-  parse: (text: string, context: CellContext): number => Number(parseDecimal(text, context)),
-} as const;
+const COMPASS_NOTATION_PATTERN = /°|^[NSEW]\s*\d|\d\s*[NSEW]$/i;
+
+function parseNumber(text: string, context: CellContext): number {
+  return Number(parseDecimal(text, context));
+}
+
+/** Told only that 33.8587° S is not a number, a person would drop the S and move the site north. */
+function parseCoordinate(text: string, context: CellContext): number {
+  if (!COMPASS_NOTATION_PATTERN.test(text)) return parseNumber(text, context);
+  throw new CellError('must be only a number, with a minus sign for south or west, like -33.8587');
+}
 
 const { shape } = workSiteSchema;
 
 const COLUMNS = {
   location: { header: 'Location', schema: shape.location },
-  lat: { header: 'Latitude', ...NUMBER, schema: shape.lat },
-  lng: { header: 'Longitude', ...NUMBER, schema: shape.lng },
-  radiusM: { header: 'Radius metres', ...NUMBER, schema: shape.radiusM },
+  lat: { header: 'Latitude', isDecimal: true, parse: parseCoordinate, schema: shape.lat },
+  lng: { header: 'Longitude', isDecimal: true, parse: parseCoordinate, schema: shape.lng },
+  radiusM: { header: 'Radius metres', isDecimal: true, parse: parseNumber, schema: shape.radiusM },
   removed: { header: 'Removed', isOptional: true, emptyValue: false, parse: parseYesOrNo },
 } as const satisfies Columns;
 
