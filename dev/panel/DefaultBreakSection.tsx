@@ -2,22 +2,31 @@ import type { Services } from '@shiftlark/frontend/src/services/Services';
 import type { ReactNode } from 'react';
 
 import { requireSuccess } from '../harness/apiClient';
-import { getDesktopSystem } from './desktopSystem';
-import { PanelSection } from './PanelSection';
+import type { DesktopAction, DesktopSystem } from './desktopSystem';
+import { DesktopSystemSection } from './DesktopSystemSection';
+
+async function publishDefaultBreak(
+  { connector, profile }: DesktopSystem,
+  defaultBreakMinutes: number,
+): Promise<string> {
+  const { externalId, firstName, lastName } = profile;
+  const employees = [{ externalId, firstName, lastName, defaultBreakMinutes }];
+  await requireSuccess(connector.put('/connector/employees', { employees }));
+  return `${firstName}’s default break is now ${defaultBreakMinutes} min.`;
+}
+
+const ACTIONS_BY_LABEL: Record<string, DesktopAction> = {
+  '0 min': (system) => publishDefaultBreak(system, 0),
+  '1 min': (system) => publishDefaultBreak(system, 1),
+  '30 min': (system) => publishDefaultBreak(system, 30),
+};
 
 export function DefaultBreakSection({ services }: { services: Services }): ReactNode {
-  async function publishDefaultBreak(defaultBreakMinutes: number): Promise<string> {
-    const { connector, session, profile } = getDesktopSystem(services);
-    const { externalId, firstName, lastName } = profile;
-    const employees = [{ externalId, firstName, lastName, defaultBreakMinutes }];
-    await requireSuccess(connector.put('/connector/employees', { employees }));
-    await session.queryClient.invalidateQueries();
-    return `${firstName}’s default break is now ${defaultBreakMinutes} min.`;
-  }
-
-  const actions = [0, 1, 30].map((minutes) => ({
-    label: `${minutes} min`,
-    run: () => publishDefaultBreak(minutes),
-  }));
-  return <PanelSection title="Desktop system: default break" actions={actions} />;
+  return (
+    <DesktopSystemSection
+      services={services}
+      topic="default break"
+      actionsByLabel={ACTIONS_BY_LABEL}
+    />
+  );
 }

@@ -2,10 +2,13 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { DevEnvironment } from '../DevEnvironment';
+import { FakeDocuments } from '../fakes/FakeDocuments';
+import { CalendarSection } from './CalendarSection';
 import { DefaultBreakSection } from './DefaultBreakSection';
 import { DetailChangeSection } from './DetailChangeSection';
 import { LocationSection, NetworkSection } from './deviceSections';
 import { ExportSection } from './ExportSection';
+import { MailSection } from './MailSection';
 import { NotificationSections } from './NotificationSections';
 import { PaySection } from './PaySection';
 import { RosterSection } from './RosterSection';
@@ -19,10 +22,14 @@ export function DevPanel({ environment }: { environment: DevEnvironment }): Reac
       <NetworkSection isOnline={isOnline} />
       {fakeLocation && <LocationSection location={fakeLocation} />}
       <NotificationSections environment={environment} />
+      <CalendarSection services={services} />
       <DefaultBreakSection services={services} />
       <RosterSection services={services} />
       <ExportSection services={services} />
       <PaySection services={services} />
+      {services.documents instanceof FakeDocuments && (
+        <MailSection documents={services.documents} />
+      )}
       <DetailChangeSection services={services} />
     </ScrollView>
   );

@@ -1,20 +1,19 @@
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Services } from '@shiftlark/frontend/src/services/Services';
 import type { ReactNode } from 'react';
 
 import { runPayDayExport } from '../harness/payDayExport';
-import { getDesktopSystem } from './desktopSystem';
-import { PanelSection } from './PanelSection';
+import { type DesktopSystem, getToday } from './desktopSystem';
+import { DesktopSystemSection } from './DesktopSystemSection';
+
+async function exportHours(desktopSystem: DesktopSystem): Promise<string> {
+  const batches = await runPayDayExport(desktopSystem.connector, getToday(desktopSystem));
+  return `Timesheets sent to payroll: ${batches.flatMap((batch) => batch.timesheets).length}.`;
+}
+
+const ACTIONS_BY_LABEL = { 'Export hours up to today': exportHours };
 
 export function ExportSection({ services }: { services: Services }): ReactNode {
-  async function exportHours(): Promise<string> {
-    const { connector, session, profile } = getDesktopSystem(services);
-    const today = toBusinessDate(new Date(), profile.business.timezone);
-    const batches = await runPayDayExport(connector, today);
-    await session.queryClient.invalidateQueries();
-    return `Timesheets sent to payroll: ${batches.flatMap((batch) => batch.timesheets).length}.`;
-  }
-
-  const actions = [{ label: 'Export hours up to today', run: exportHours }];
-  return <PanelSection title="Desktop system: pay day" actions={actions} />;
+  return (
+    <DesktopSystemSection services={services} topic="pay day" actionsByLabel={ACTIONS_BY_LABEL} />
+  );
 }

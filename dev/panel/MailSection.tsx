@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { FakeDocuments, OpenedSheet } from '../fakes/FakeDocuments';
 import { PanelSection } from './PanelSection';
+import { SwitchSection } from './SwitchSection';
 
 function describeSheet(sheet: OpenedSheet): string {
   if (sheet.kind === 'share') return 'Share sheet';
@@ -17,17 +18,13 @@ function openPrintPreview(html = ''): void {
 
 /** Stands in for the phone's mail composer and share sheet. */
 export function MailSection({ documents }: { documents: FakeDocuments }): ReactNode {
-  const hasMailAccount = useObservableValue(documents.hasMailAccount);
   const sheet = useObservableValue(documents.openedSheet);
   return (
     <>
-      <PanelSection
+      <SwitchSection
         title="Mail account"
-        actions={[true, false].map((value) => ({
-          label: value ? 'Set up' : 'Not set up',
-          isSelected: hasMailAccount === value,
-          run: () => documents.hasMailAccount.set(value),
-        }))}
+        observable={documents.hasMailAccount}
+        valuesByLabel={{ 'Set up': true, 'Not set up': false }}
       />
       {sheet && (
         <PanelSection

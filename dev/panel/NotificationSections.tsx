@@ -1,15 +1,13 @@
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { idSchema } from '@shiftlark/domain/schemas/common';
 import type { NotificationTarget, NotificationType } from '@shiftlark/domain/schemas/notification';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import type { DevEnvironment } from '../DevEnvironment';
-import { CalendarSection } from './CalendarSection';
-import { type DesktopSystem, getDesktopSystem } from './desktopSystem';
-import { SwitchSection } from './deviceSections';
+import { type DesktopSystem, getDesktopSystem, getToday } from './desktopSystem';
 import { PanelSection } from './PanelSection';
 import { ReminderSection } from './ReminderSection';
+import { SwitchSection } from './SwitchSection';
 
 interface FakeItem {
   type: NotificationType;
@@ -21,10 +19,7 @@ const FAKE_ITEMS: FakeItem[] = [
   {
     type: 'roster_change',
     title: 'Roster change',
-    getTarget: ({ profile }) => ({
-      kind: 'roster',
-      date: toBusinessDate(new Date(), profile.business.timezone),
-    }),
+    getTarget: (system) => ({ kind: 'roster', date: getToday(system) }),
   },
   {
     type: 'available_shift',
@@ -80,7 +75,6 @@ export function NotificationSections({ environment }: { environment: DevEnvironm
         />
       )}
       {fakeNotificationDisplay && <ReminderSection display={fakeNotificationDisplay} />}
-      <CalendarSection services={services} />
     </>
   );
 }

@@ -2,8 +2,8 @@ import type { Services } from '@shiftlark/frontend/src/services/Services';
 import { addHours } from 'date-fns/addHours';
 import type { ReactNode } from 'react';
 
-import { type DesktopSystem, getDesktopSystem } from './desktopSystem';
-import { PanelSection } from './PanelSection';
+import type { DesktopAction } from './desktopSystem';
+import { DesktopSystemSection } from './DesktopSystemSection';
 import {
   addShiftTomorrow,
   coverOfferedShift,
@@ -12,7 +12,7 @@ import {
   publishLeaveTomorrow,
 } from './rosterActions';
 
-const ACTIONS_BY_LABEL: Record<string, (system: DesktopSystem) => Promise<string>> = {
+const ACTIONS_BY_LABEL: Record<string, DesktopAction> = {
   'Start next shift earlier': (system) =>
     editNextShift(system, ({ start }) => ({ start: addHours(start, -1).toISOString() })),
   'Cancel it': (system) => editNextShift(system, () => ({ cancelled: true })),
@@ -44,14 +44,7 @@ const ACTIONS_BY_LABEL: Record<string, (system: DesktopSystem) => Promise<string
 };
 
 export function RosterSection({ services }: { services: Services }): ReactNode {
-  const actions = Object.entries(ACTIONS_BY_LABEL).map(([label, runAction]) => ({
-    label,
-    run: async () => {
-      const system = getDesktopSystem(services);
-      const outcome = await runAction(system);
-      await system.session.queryClient.invalidateQueries();
-      return outcome;
-    },
-  }));
-  return <PanelSection title="Desktop system: roster" actions={actions} />;
+  return (
+    <DesktopSystemSection services={services} topic="roster" actionsByLabel={ACTIONS_BY_LABEL} />
+  );
 }

@@ -1,3 +1,4 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Profile } from '@shiftlark/domain/schemas/employee';
 import type { Services } from '@shiftlark/frontend/src/services/Services';
 import type { Session } from '@shiftlark/frontend/src/services/session/Session';
@@ -14,6 +15,9 @@ export interface DesktopSystem {
   profile: Profile;
 }
 
+/** Resolves with the outcome to show. */
+export type DesktopAction = (desktopSystem: DesktopSystem) => Promise<string>;
+
 export function getDesktopSystem(services: Services): DesktopSystem {
   const session = getSessionManager(services).getSession();
   if (!session) throw new Error('Sign in first');
@@ -22,4 +26,8 @@ export function getDesktopSystem(services: Services): DesktopSystem {
     session,
     profile: session.initialProfile,
   };
+}
+
+export function getToday({ profile }: DesktopSystem): string {
+  return toBusinessDate(new Date(), profile.business.timezone);
 }

@@ -1,4 +1,4 @@
-import { addCalendarDays, getWeekRange, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { addCalendarDays, getWeekRange } from '@shiftlark/domain/businessDate';
 import {
   type PaySlip,
   paySlipSchema,
@@ -13,11 +13,7 @@ import {
   calculateSamplePay,
   PAY_DELAY_DAYS,
 } from '../seed/samplePay';
-import type { DesktopSystem } from './desktopSystem';
-
-function getToday({ profile }: DesktopSystem): string {
-  return toBusinessDate(new Date(), profile.business.timezone);
-}
+import { type DesktopSystem, getToday } from './desktopSystem';
 
 async function republishLatestPaySlip(
   { connector, session, profile }: DesktopSystem,

@@ -7,11 +7,8 @@ import { maxBy } from 'es-toolkit/array';
 
 import { requireSuccess } from '../harness/apiClient';
 import { listRegularShifts, toSeedInterval } from '../seed/regularShifts';
-import { SEED_TIMEZONE } from '../seed/staff';
+import { NEW_STARTER_EXTERNAL_ID, SEED_TIMEZONE } from '../seed/staff';
 import type { DesktopSystem } from './desktopSystem';
-
-/** Has no regular shifts, so can cover any. */
-const NEW_STARTER_ID = '1012';
 
 function getTomorrow(): string {
   return addCalendarDays(toBusinessDate(new Date(), SEED_TIMEZONE), 1);
@@ -114,5 +111,5 @@ export async function coverOfferedShift(desktopSystem: DesktopSystem): Promise<s
       employeeExternalId === profile.externalId && end === offeredShift?.end,
   );
   if (!shift) throw new Error('Offer a regular shift for cover first');
-  return publishShift(desktopSystem, { ...shift, employeeExternalId: NEW_STARTER_ID });
+  return publishShift(desktopSystem, { ...shift, employeeExternalId: NEW_STARTER_EXTERNAL_ID });
 }

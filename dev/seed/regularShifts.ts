@@ -10,10 +10,21 @@ import { type Interval, toInterval } from '@shiftlark/domain/shiftTimes';
 import { HISTORY_WEEK_COUNT, SEED_TIMEZONE, STAFF, type WeeklyPattern } from './staff';
 
 const FUTURE_WEEK_COUNT = 3;
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
 
 interface RegularShift extends PublishedShift {
   employeeExternalId: string;
   location: WeeklyPattern['location'];
+}
+
+/** Returns the date of `weekday`, `weekOffset` weeks after the week of `today`. */
+export function getWeekdayDate(
+  today: string,
+  weekOffset: number,
+  weekday: (typeof WEEKDAYS)[number],
+): string {
+  const monday = getWeekRange(today, 1).from;
+  return addCalendarDays(monday, weekOffset * DAYS_PER_WEEK + WEEKDAYS.indexOf(weekday));
 }
 
 export function toSeedInterval(date: string, startTime: string, endTime: string): Interval {

@@ -11,9 +11,8 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { requireSuccess } from '../harness/apiClient';
 import { sendSeedEvents } from './seedClockEvents';
 import type { SeedContext } from './SeedContext';
-import { HISTORY_WEEK_COUNT, VENUE_POSITIONS } from './staff';
+import { HISTORY_WEEK_COUNT, MANAGER_EXTERNAL_ID, VENUE_POSITIONS } from './staff';
 
-const MANAGER_EXTERNAL_ID = '1003';
 const REJECTED_EVENT_EXTERNAL_ID = '1002';
 const REQUEST_DELAY_HOURS = 1;
 const DECISION_DELAY_HOURS = 3;

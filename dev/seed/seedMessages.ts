@@ -4,9 +4,7 @@ import { addCalendarDays, toInstant } from '@shiftlark/domain/businessDate';
 
 import { requireSuccess } from '../harness/apiClient';
 import type { SeedContext } from './SeedContext';
-import { SEED_TIMEZONE } from './staff';
-
-const MANAGER_EXTERNAL_ID = '1003';
+import { MANAGER_EXTERNAL_ID, SEED_TIMEZONE } from './staff';
 
 /** `daysAgo` is at least 1, so that no message is in the future at any hour. */
 type SeedMessage = [daysAgo: number, time: string, side: 'employee' | 'manager', body: string];

@@ -1,41 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  addCalendarDays,
-  DAYS_PER_WEEK,
-  getWeekRange,
-  toBusinessDate,
-} from '@shiftlark/domain/businessDate';
+import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { PublishedShift, Shift } from '@shiftlark/domain/schemas/shift';
 import { addHours } from 'date-fns/addHours';
 
 import { requireSuccess } from '../harness/apiClient';
-import { listRegularShifts, toSeedInterval } from './regularShifts';
+import { getWeekdayDate, listRegularShifts, toSeedInterval } from './regularShifts';
 import type { SeedContext } from './SeedContext';
-import { SEED_TIMEZONE } from './staff';
+import {
+  COLLEAGUE_EXTERNAL_ID,
+  EMPLOYEE_EXTERNAL_ID,
+  MANAGER_EXTERNAL_ID,
+  SEED_TIMEZONE,
+} from './staff';
 
-const EMPLOYEE_EXTERNAL_ID = '1001';
-const COLLEAGUE_EXTERNAL_ID = '1002';
-const MANAGER_EXTERNAL_ID = '1003';
 /** Their regular shifts end by 17:00, so neither overlaps an evening shift on any day. */
 const DAYTIME_EMPLOYEE_EXTERNAL_IDS = ['1005', '1011'];
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
 const NOTES_BY_ROLE: Record<string, string> = {
   Barista: 'Check the milk delivery against the order sheet before you sign for it.',
   Bar: 'You are closing. The till float goes in the office safe.',
 };
-
-/** Returns the date of `weekday`, `weekOffset` weeks after the week of `today`. */
-export function getWeekdayDate(
-  today: string,
-  weekOffset: number,
-  weekday: (typeof WEEKDAYS)[number],
-): string {
-  const monday = getWeekRange(today, 1).from;
-  return addCalendarDays(monday, weekOffset * DAYS_PER_WEEK + WEEKDAYS.indexOf(weekday));
-}
 
 async function publishShifts({ business }: SeedContext, shifts: PublishedShift[]): Promise<void> {
   await requireSuccess(business.connector.put('/connector/shifts', { shifts }));

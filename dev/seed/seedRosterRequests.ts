@@ -6,10 +6,10 @@ import type { Shift } from '@shiftlark/domain/schemas/shift';
 
 import type { EmployeeAccount } from '../harness/accounts';
 import { requireSuccess } from '../harness/apiClient';
+import { getWeekdayDate } from './regularShifts';
 import type { SeedContext } from './SeedContext';
-import { getWeekdayDate } from './seedRoster';
+import { EMPLOYEE_EXTERNAL_ID } from './staff';
 
-const EMPLOYEE_EXTERNAL_ID = '1001';
 const WEEKEND_EMPLOYEE_EXTERNAL_ID = '1011';
 
 async function seedLeaveRequests({ business, getAccount, today }: SeedContext): Promise<void> {

@@ -3,6 +3,13 @@ import type { PublishedEmployee } from '@shiftlark/domain/schemas/employee';
 export const SEED_TIMEZONE = 'Australia/Sydney';
 export const HISTORY_WEEK_COUNT = 8;
 
+// The test logins.
+export const EMPLOYEE_EXTERNAL_ID = '1001';
+export const COLLEAGUE_EXTERNAL_ID = '1002';
+export const MANAGER_EXTERNAL_ID = '1003';
+/** Has no regular shifts, so can cover any. */
+export const NEW_STARTER_EXTERNAL_ID = '1012';
+
 export const VENUE_POSITIONS = {
   'Harbour St': { lat: -33.8587, lng: 151.2086 },
   'The Wharf': { lat: -33.8561, lng: 151.2052 },
