@@ -74,6 +74,12 @@ if (!environment.isPanelHidden) {
   setInterval(() => fakeNotificationDisplay.deliverDueNotifications(), REMINDER_CHECK_INTERVAL_MS);
 }
 
+// A phone's multiline input grows with its text, and shows no focus ring.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>textarea { field-sizing: content; outline: none }</style>',
+);
+
 // Lets browser tests and the console operate the switches.
 Object.assign(window, { devEnvironment: environment });
 installPageInspector();

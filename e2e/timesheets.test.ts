@@ -61,7 +61,7 @@ test('a forgotten clock off is corrected offline the next morning and approved',
   await managerPhone.pressButton(/To review/);
   await managerPhone.pressButton(/^Priya Nair/);
   await managerPhone.pressButton('Approve');
-  await expect(managerPhone.getText('Approved')).toBeVisible();
+  await expect(managerPhone.getText('Nothing to review')).toBeVisible();
   await setTime('17:00', TUESDAY);
   await phone.pressButton('Clock off');
 

@@ -16,7 +16,7 @@ test('a clock off away from the work site counts, and a manager confirms it', as
   await publishShifts(connector, [buildPublishedShift(employee)]);
   const phone = await openPhone(employee);
   await phone.pressButton('Clock on');
-  await expect(phone.getText('0 m from Harbour St')).toBeVisible();
+  await expect(phone.getText('At Harbour St')).toBeVisible();
   await expect(phone.getText('Sent')).toHaveCount(1);
 
   await setTime('17:20');

@@ -25,7 +25,7 @@ async function exportWebApp(): Promise<void> {
  * `REUSE_WEB_BUILD=1` serves the last build.
  */
 export async function startWebApp(): Promise<string> {
-  if (!process.env.REUSE_WEB_BUILD) await exportWebApp();
+  if (process.env.REUSE_WEB_BUILD !== '1') await exportWebApp();
   const server = createServer(sirv(OUTPUT_DIRECTORY, { single: true, dotfiles: true })).listen(
     0,
     '127.0.0.1',

@@ -17,6 +17,17 @@ export const scenes: Scene[] = [
   { name: 'home-off', username: '1001' },
   { name: 'home-empty', username: '1012' },
   {
+    name: 'home-out-of-order',
+    username: '1001',
+    prepare: async (context) => {
+      await context.phone.setOnline(false);
+      await pressAt(context, '13:15', 'Clock on');
+      await context.setTime('2027-03-10T13:12:00+11:00');
+      await context.phone.pressButton('Start break');
+      await context.phone.getText(/That press may not count/).waitFor();
+    },
+  },
+  {
     name: 'home-on-shift-offline',
     username: '1001',
     prepare: async (context) => {

@@ -17,6 +17,7 @@ const sendRequest = pressButton('Send request');
 export const scenes: Scene[] = [
   defineRequestScene('week', openRequestWeek),
   defineRequestScene('leave-form', openForm, selectOption('Annual leave')),
+  defineRequestScene('leave-sent', openForm, selectOption('Annual leave'), sendRequest),
   defineRequestScene('leave-invalid', openForm, selectOption('Another type'), sendRequest),
   defineRequestScene(
     'leave-refused',

@@ -78,7 +78,9 @@ export const scenes: Scene[] = [
   defineScene('team-today-empty', MANAGER, serveTeam([]), openTeamToday),
   defineScene('team-today-not-downloaded', MANAGER, disconnectPhone, openTeamToday),
   defineScene('staff', MANAGER, openStaff),
-  defineScene('staff-no-match', MANAGER, openStaff, fillSearch('xyz')),
+  defineScene('staff-no-match', MANAGER, openStaff, fillSearch('xyz'), ({ phone }) =>
+    phone.getText('Nobody found').waitFor(),
+  ),
   defineScene(
     'staff-member-new-starter',
     MANAGER,

@@ -113,6 +113,13 @@ export const scenes: Scene[] = [
   ),
   defineScene('home-rejected-event', EMPLOYEE_WITH_REJECTED_EVENT),
   defineScene('timesheets-problem', EMPLOYEE_WITH_REJECTED_EVENT, openTimesheets),
+  defineScene(
+    'home-week-in-review',
+    EMPLOYEE,
+    missClockOff,
+    pressButtons('Enter the real times', 'Send to manager'),
+    ({ phone }) => phone.getText(/in review/).scrollIntoViewIfNeeded(),
+  ),
   defineReviewScene('review-list'),
   defineScene('review-empty', MANAGER, serveEmptyReviewList, openReviewList),
   defineReviewScene('review-correction', pressButton(/Mia Rossi/)),
@@ -121,4 +128,8 @@ export const scenes: Scene[] = [
   defineReviewScene('review-rejected', pressButton(/Tom Okafor/)),
   defineReviewScene('review-missed-clock-off', pressButton(/Ben Taufa/)),
   defineReviewScene('review-manager-correction', pressButtons(/Ben Taufa/, 'Correct these times')),
+  defineReviewScene(
+    'review-corrected',
+    pressButtons(/Ben Taufa/, 'Correct these times', 'Save correction'),
+  ),
 ];

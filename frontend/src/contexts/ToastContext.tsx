@@ -3,6 +3,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
   useCallback,
+  useContext,
   useState,
 } from 'react';
 
@@ -12,9 +13,11 @@ import { useRequiredContext } from './useRequiredContext';
 type ShowToast = (content: ToastContent) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const ToastHeightContext = createContext(0);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<{ key: number; content: ToastContent }>();
+  const [height, setHeight] = useState(0);
   // A new key remounts the toast, which restarts its timer.
   const showToast = useCallback<ShowToast>(
     (content) => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, content })),
@@ -23,12 +26,24 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast key={toast.key} {...toast.content} onDismiss={() => setToast(undefined)} />}
+      <ToastHeightContext value={toast ? height : 0}>{children}</ToastHeightContext>
+      {toast && (
+        <Toast
+          key={toast.key}
+          {...toast.content}
+          onDismiss={() => setToast(undefined)}
+          onHeightChange={setHeight}
+        />
+      )}
     </ToastContext>
   );
 }
 
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastProvider');
+}
+
+/** 0 while no toast shows. */
+export function useToastHeight(): number {
+  return useContext(ToastHeightContext);
 }

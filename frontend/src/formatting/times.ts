@@ -49,7 +49,7 @@ export function createTimeFormatters({
     const range = `${formatTime(start)} – ${formatTime(end)}`;
     return endDate === toBusinessDate(start, timezone)
       ? range
-      : `${range} ${formatDate(endDate, 'weekday')}`;
+      : `${range}\u00A0${formatDate(endDate, 'weekday')}`;
   }
 
   function formatRelativeDate(date: string): string {

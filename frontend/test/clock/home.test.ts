@@ -116,6 +116,19 @@ describe('Home', () => {
     expect(screen.getByText('1 h 30 min of 8 h rostered')).toBeOnTheScreen();
   });
 
+  it("says when the week's hours include a day in review", async () => {
+    const phone = await createSignedInPhone();
+    phone.serverClockEvents.push(
+      ...buildWorkPeriod({ start: '04:00', end: '08:00', hasClockSkew: true }),
+    );
+
+    await renderApp(phone);
+
+    expect(
+      screen.getByText('Includes 1 day in review, so the total may change.'),
+    ).toBeOnTheScreen();
+  });
+
   it('warns about events that are unsynced for over 7 days', async () => {
     const { services } = await renderSignedInApp();
     await setValue(services.isOnline, false);

@@ -48,6 +48,17 @@ describe('the position of a press', () => {
     expect(phone.serverClockEvents).toMatchObject([{ lat: null }]);
   });
 
+  it('is the last known one, sent at once, when the phone is locked before a fix', async () => {
+    const phone = await renderSignedInApp();
+    await setValue(phone.services.location.hasSignal, false);
+    phone.services.location.lastKnownFix = buildLastKnownFix(1);
+    await pressButton('Clock on');
+
+    await setValue(phone.services.isForeground, false);
+
+    expect(phone.serverClockEvents).toMatchObject([{ lat: -33.9 }]);
+  });
+
   it.each([
     [4, -33.9],
     [6, null],

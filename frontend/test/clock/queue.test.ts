@@ -35,7 +35,9 @@ describe('saving a press', () => {
     await setValue(phone.services.location.hasSignal, false);
 
     await pressButton('Clock on');
-    await setValue(phone.services.isForeground, false);
+    // Reconnecting starts a sync.
+    await setValue(phone.services.isOnline, false);
+    await setValue(phone.services.isOnline, true);
 
     expect(screen.getByText('On shift')).toBeOnTheScreen();
     expect(phone.serverClockEvents).toEqual([]);

@@ -41,7 +41,7 @@ describe('the distance from the work site', () => {
 
     await pressButton('Clock on');
 
-    expect(screen.getByText('Clocked on. 0 m from Harbour St.')).toBeOnTheScreen();
+    expect(screen.getByText('Clocked on. At Harbour St.')).toBeOnTheScreen();
   });
 
   it('shows for a press after an offline restart', async () => {
@@ -50,7 +50,7 @@ describe('the distance from the work site', () => {
 
     await pressButton('Clock on');
 
-    expect(screen.getByText('0 m from Harbour St')).toBeOnTheScreen();
+    expect(screen.getByText('At Harbour St')).toBeOnTheScreen();
   });
 
   it("uses the site on the server's copy of an event, not the current one", async () => {

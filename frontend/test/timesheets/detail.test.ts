@@ -74,6 +74,21 @@ describe('a timesheet', () => {
     expect(screen.getByText('Deducted because no break was clocked.')).toBeOnTheScreen();
   });
 
+  it("compares a correction with the presses, without the server's clock off", async () => {
+    const phone = await createSignedInPhone();
+    const [shiftOn, shiftOff] = buildWorkPeriod(MORNING);
+    phone.serverClockEvents.push(shiftOn, { ...shiftOff, deviceId: null });
+    phone.server.setItems('/timesheet-corrections', [
+      buildCorrection({ times: [['04:00', '08:00', 30]], replacedEvents: [shiftOn] }),
+    ]);
+    await renderApp(phone);
+    await openTab('Timesheets');
+
+    await pressButton(/4:00 am –/);
+
+    expect(screen.getByLabelText('Worked: from 0 min to 3 h 30 min')).toBeOnTheScreen();
+  });
+
   it('shows who declined a correction, and why', async () => {
     await openDay({
       corrections: [buildCorrection({ status: 'declined', decisionReason: 'You took lunch' })],
@@ -164,6 +179,22 @@ describe("a manager's review", () => {
     await pressButton('Dismiss');
 
     expect(server.listRequests(REVIEW_ROUTE)).toMatchObject([{ body: { status: 'dismissed' } }]);
+  });
+
+  it('returns to the list after a decision', async () => {
+    await openReviewItem({ hasClockSkew: true });
+
+    await pressButton('Confirm these hours');
+
+    expect(screen.getByText('To review')).toBeOnTheScreen();
+  });
+
+  it('suggests the reason for a missed clock off', async () => {
+    await openReviewItem({ end: undefined });
+
+    await pressButton('Correct these times');
+
+    expect(screen.getByDisplayValue('Missed clock off')).toBeOnTheScreen();
   });
 
   it('enters a correction for the employee', async () => {

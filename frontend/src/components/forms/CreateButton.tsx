@@ -4,9 +4,10 @@ import { FAB } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { spacing, useAppTheme } from '../../constants/theme';
-import { useBottomInset } from '../layouts/useScreenContentStyle';
+import { useToastHeight } from '../../contexts/ToastContext';
+import { useBottomInset, useHasTabBar } from '../layouts/useScreenContentStyle';
 
-/** In a shorter window, a labelled button would hide too much of the content. */
+/** At normal font size. In a shorter window, a labelled button would hide too much of the content. */
 const MIN_LABELLED_WINDOW_HEIGHT = 640;
 
 interface CreateButtonProps {
@@ -18,8 +19,11 @@ interface CreateButtonProps {
 /** The floating button. Pass it as the `createButton` of a `Screen` or a `ListScreen`. */
 export function CreateButton({ label, icon, onPress }: CreateButtonProps): ReactNode {
   const { tones, onSolid } = useAppTheme();
-  const bottom = spacing.lg + useBottomInset();
-  const hasLabel = useWindowDimensions().height >= MIN_LABELLED_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const toastHeight = useToastHeight();
+  // A toast shows just above the tab bar. On a screen without one, the button fits below the toast.
+  const bottom = spacing.lg + useBottomInset() + (useHasTabBar() ? toastHeight : 0);
+  const hasLabel = height / fontScale >= MIN_LABELLED_WINDOW_HEIGHT;
   return (
     <FAB
       label={hasLabel ? label : undefined}

@@ -8,11 +8,14 @@ import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
 /** The height of `CreateButton` and the gap above it. */
 const CREATE_BUTTON_CLEARANCE = 56 + spacing.lg;
 
+export function useHasTabBar(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
 /** The height of the home indicator, or 0 where the tab bar already clears it. */
 export function useBottomInset(): number {
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  return hasTabBar ? 0 : insets.bottom;
+  return useHasTabBar() ? 0 : insets.bottom;
 }
 
 /** The content container of a scrolling screen. Its end scrolls clear of whatever floats over it. */

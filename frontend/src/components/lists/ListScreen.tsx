@@ -62,6 +62,8 @@ export function ListScreen<Item>({
         ListFooterComponent={query.hasNextPage && !query.error ? <Skeleton cardCount={1} /> : null}
         onEndReached={loadNextPage}
         refreshControl={<RefreshControl {...refreshProps} />}
+        // Android would otherwise rebuild a map in the header each time it scrolls back into view.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={contentStyle}

@@ -24,10 +24,12 @@ export function ValueChange({
         <Text variant="bodyMedium" style={[styles.value, styles.before]}>
           {before}
         </Text>
-        <Icon name="arrow-right" size={16} color={colors.onSurface} />
-        <Text variant="titleSmall" style={styles.value}>
-          {after}
-        </Text>
+        <View style={[styles.value, styles.after]}>
+          <Icon name="arrow-right" size={16} color={colors.onSurface} />
+          <Text variant="titleSmall" style={styles.afterText}>
+            {after}
+          </Text>
+        </View>
       </View>
     </View>
   );
@@ -37,4 +39,6 @@ const styles = StyleSheet.create({
   values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   value: { maxWidth: '100%' },
   before: { textDecorationLine: 'line-through' },
+  after: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  afterText: { flexShrink: 1 },
 });

@@ -20,12 +20,12 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-export function Toast({
-  tone,
-  message,
-  action,
-  onDismiss,
-}: ToastContent & { onDismiss: () => void }): ReactNode {
+interface ToastProps extends ToastContent {
+  onDismiss: () => void;
+  onHeightChange: (height: number) => void;
+}
+
+export function Toast({ tone, message, action, onDismiss, onHeightChange }: ToastProps): ReactNode {
   const { tones, onSolid } = useAppTheme();
 
   // Snackbar is a live region, which VoiceOver does not support.
@@ -48,6 +48,7 @@ export function Toast({
         }
       }
       onDismiss={onDismiss}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       contentStyle={styles.content}
       wrapperStyle={styles.wrapper}
       style={[styles.toast, { backgroundColor: tones[tone].solid }]}

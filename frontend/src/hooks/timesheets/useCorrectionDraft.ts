@@ -32,6 +32,7 @@ export function useCorrectionDraft(
     const rejectedEvents = owner.isSelf
       ? ownRejectedEvents
       : day.clockEvents.filter(isUnresolvedRejection);
+    const missedClockOffReason = owner.isSelf ? 'I forgot to clock off' : 'Missed clock off';
     return {
       id: createId(),
       date: day.date,
@@ -44,7 +45,7 @@ export function useCorrectionDraft(
         timezone,
         now,
       }),
-      reason: owner.isSelf && day.status === 'open' ? 'I forgot to clock off' : '',
+      reason: day.status === 'open' ? missedClockOffReason : '',
       replacedShiftOnEventIds: uniq(
         [...day.clockEvents, ...rejectedEvents].map((event) => event.shiftOnEventId),
       ),

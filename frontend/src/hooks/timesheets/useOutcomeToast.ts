@@ -1,11 +1,10 @@
 import { useToast } from '../../contexts/ToastContext';
 import { describeTimesheetError } from '../../formatting/timesheets';
 
+export type ReportOutcome = (request: Promise<unknown>, successMessage: string) => Promise<void>;
+
 /** Returns a function that reports how `request` ends, even after its button has left the screen. */
-export function useOutcomeToast(): (
-  request: Promise<unknown>,
-  successMessage: string,
-) => Promise<void> {
+export function useOutcomeToast(): ReportOutcome {
   const showToast = useToast();
   return (request, successMessage) =>
     request.then(

@@ -15,14 +15,17 @@ import { formatDuration } from '../../formatting/durations';
 import { useRosteredShifts } from '../../hooks/roster/useRosteredShifts';
 import { useTimesheetWeek } from '../../hooks/timesheets/useTimesheetWeek';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { describeDaysInReview } from '../timesheets/dayStatus';
 
 // Memoized, because a press rarely changes either total.
 const WeekProgress = memo(function WeekProgress({
   workedMinutes,
   rosteredMinutes,
+  reviewNotice,
 }: {
   workedMinutes: number;
   rosteredMinutes: number;
+  reviewNotice: string | null;
 }): ReactNode {
   const comparison =
     rosteredMinutes > 0 ? `of ${formatDuration(rosteredMinutes)} rostered` : 'worked';
@@ -43,6 +46,7 @@ const WeekProgress = memo(function WeekProgress({
           />
         </View>
       )}
+      {reviewNotice !== null && <Caption>{reviewNotice}</Caption>}
     </Card>
   );
 });
@@ -62,7 +66,13 @@ export function WeekHoursCard(): ReactNode {
   if (!query.data && days.length === 0) return null;
 
   const workedMinutes = sumBy(days, (day) => calculateLiveMinutes(day, now));
-  return <WeekProgress workedMinutes={workedMinutes} rosteredMinutes={rosteredMinutes} />;
+  return (
+    <WeekProgress
+      workedMinutes={workedMinutes}
+      rosteredMinutes={rosteredMinutes}
+      reviewNotice={describeDaysInReview(days)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

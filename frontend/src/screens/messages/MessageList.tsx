@@ -52,7 +52,7 @@ export function MessageList({ ref, rows, query }: MessageListProps): ReactNode {
       renderItem={({ item }) => <MessageRow {...item} />}
       ListFooterComponent={
         <>
-          {query.data === undefined && <QueryStatus query={query} />}
+          {query.data === undefined && <QueryStatus query={query} isCompact />}
           {query.hasNextPage && (
             <ActionButton
               mode="text"

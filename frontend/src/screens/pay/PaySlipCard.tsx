@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { StatusChip } from '../../components/layouts/StatusChip';
+import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
@@ -16,6 +17,7 @@ export function PaySlipCard({ paySlip }: { paySlip: PaySlip }): ReactNode {
   const navigation = useAppNavigation();
   const { today } = useBusinessTime();
   const formatMoney = useMoneyFormatter();
+  const isLargeText = useIsLargeText();
   return (
     <RowGroup>
       <DetailRow
@@ -23,7 +25,7 @@ export function PaySlipCard({ paySlip }: { paySlip: PaySlip }): ReactNode {
         title={formatPayPeriod(paySlip, today)}
         subtitle={upperFirst(formatPayDate(paySlip, today))}
         trailing={
-          <View style={styles.trailing}>
+          <View style={isLargeText ? styles.belowTitle : styles.besideTitle}>
             <Text variant="titleSmall">{formatMoney(paySlip.net)}</Text>
             {paySlip.amendedAt !== null && <StatusChip tone="warning" label="Amended" />}
           </View>
@@ -35,5 +37,6 @@ export function PaySlipCard({ paySlip }: { paySlip: PaySlip }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end' },
+  besideTitle: { alignItems: 'flex-end' },
+  belowTitle: { alignItems: 'flex-start' },
 });

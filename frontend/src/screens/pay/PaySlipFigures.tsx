@@ -94,7 +94,7 @@ export function PaySummary({ sections }: { sections: PaySlipSections }): ReactNo
 
 export function Retirement({ section }: { section: PaySlipSection }): ReactNode {
   const formatMoney = useMoneyFormatter();
-  const details = ['Paid by your employer, on top', describeLines(section, formatMoney)];
+  const details = ['Paid on top of your wages', describeLines(section, formatMoney)];
   return (
     <RowGroup>
       <DetailRow

@@ -3,11 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { ActionButton } from '../../components/forms/ActionButton';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { useDecideCorrection } from '../../hooks/review/useDecideCorrection';
-import { useOutcomeToast } from '../../hooks/timesheets/useOutcomeToast';
 import { DeclineDialog } from './DeclineDialog';
+import { useDecisionOutcome } from './useDecisionOutcome';
 
 export function DecisionButtons({ correctionId }: { correctionId: string }): ReactNode {
-  const reportOutcome = useOutcomeToast();
+  const reportOutcome = useDecisionOutcome();
   const { mutateAsync, isPending } = useDecideCorrection(correctionId);
   const [isDeclining, setIsDeclining] = useState(false);
 

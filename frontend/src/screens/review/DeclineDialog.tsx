@@ -9,7 +9,7 @@ import { TextField } from '../../components/forms/TextField';
 import { AppDialog } from '../../components/modals/AppDialog';
 import { describeTimesheetError } from '../../formatting/timesheets';
 import { useDecideCorrection } from '../../hooks/review/useDecideCorrection';
-import { useOutcomeToast } from '../../hooks/timesheets/useOutcomeToast';
+import { useDecisionOutcome } from './useDecisionOutcome';
 
 /** A decision removes the pending correction's card, and this dialog with it. */
 export function DeclineDialog({
@@ -19,7 +19,7 @@ export function DeclineDialog({
   correctionId: string;
   onClose: () => void;
 }): ReactNode {
-  const reportOutcome = useOutcomeToast();
+  const reportOutcome = useDecisionOutcome();
   const { mutateAsync, isPending, error } = useDecideCorrection(correctionId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(correctionDecisionSchema.required()),

@@ -7,9 +7,9 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/forms/ActionButton';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
 import { useDecideReviewItem } from '../../hooks/review/useDecideReviewItem';
-import { useOutcomeToast } from '../../hooks/timesheets/useOutcomeToast';
 import type { EmployeeDay } from '../../hooks/timesheets/useTimesheetWeek';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDecisionOutcome } from './useDecisionOutcome';
 
 const UNCONFIRMABLE_REASONS: ReviewItemReason[] = [
   'pending_correction',
@@ -35,7 +35,7 @@ export function ReviewActions({
 }): ReactNode {
   const reasons = listReviewItemReasons(day, useCurrentTime());
   const requestConfirmation = useConfirmation();
-  const reportOutcome = useOutcomeToast();
+  const reportOutcome = useDecisionOutcome();
   const { mutateAsync, isPending, variables } = useDecideReviewItem();
   if (day.hasPendingCorrection) return null;
 

@@ -37,7 +37,7 @@ function ReviewItemCard({ item }: { item: ReviewItem }): ReactNode {
             </View>
           </>
         }
-        trailing={<Icon name="chevron-right" color={colors.onSurfaceVariant} />}
+        accessory={<Icon name="chevron-right" color={colors.onSurfaceVariant} />}
         onPress={() => navigation.navigate('TimesheetDetail', { date, employeeId })}
       />
     </Card>

@@ -2,6 +2,7 @@ import { isClockOffMissing } from '@shiftlark/domain/missedPress';
 import { isUnresolvedRejection } from '@shiftlark/domain/timesheetReview';
 
 import type { Tone } from '../../constants/theme';
+import { formatCount } from '../../formatting/counts';
 import type { EmployeeDay } from '../../hooks/timesheets/useTimesheetWeek';
 
 export function hasRecords(day: EmployeeDay): boolean {
@@ -22,12 +23,23 @@ export function describeProblem(day: EmployeeDay, now: Date): string | null {
   return null;
 }
 
+function isInReview(day: EmployeeDay): boolean {
+  return day.hasPendingCorrection || day.reviewReasons.length > 0;
+}
+
+/** Explains a total of `days` that a manager may still change, or returns null. */
+export function describeDaysInReview(days: EmployeeDay[]): string | null {
+  const dayCount = days.filter(isInReview).length;
+  return dayCount > 0
+    ? `Includes ${formatCount(dayCount, 'day')} in review, so the total may change.`
+    : null;
+}
+
 export function getDayStatus(day: EmployeeDay): { label: string; tone: Tone } | null {
   const lastDecision = day.corrections.filter(({ decidedAt }) => decidedAt).at(-1)?.status;
   if (day.hasUnsyncedEvents || day.queuedCorrection)
     return { label: 'Not synced', tone: 'neutral' };
-  if (day.hasPendingCorrection || day.reviewReasons.length > 0)
-    return { label: 'In review', tone: 'warning' };
+  if (isInReview(day)) return { label: 'In review', tone: 'warning' };
   if (day.status === 'exported') return { label: 'Sent to payroll', tone: 'success' };
   if (day.status === 'open') return { label: 'In progress', tone: 'success' };
   if (lastDecision === 'approved') return { label: 'Corrected', tone: 'primary' };

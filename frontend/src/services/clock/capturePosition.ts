@@ -12,7 +12,7 @@ interface PositionCapture {
   warning: LocationWarning | null;
 }
 
-interface CaptureOptions extends Pick<Services, 'location'> {
+interface CaptureOptions extends Pick<Services, 'location' | 'isForeground'> {
   pressedAt: Date;
   /** Resolves once the employee has read why the system is about to ask for their location. */
   explainPermission: () => Promise<unknown>;
@@ -34,11 +34,20 @@ async function obtainPermission({
   return location.requestPermission();
 }
 
-async function waitForFix({ location, pressedAt }: CaptureOptions): Promise<LocationFix | null> {
+async function waitForFix({
+  location,
+  isForeground,
+  pressedAt,
+}: CaptureOptions): Promise<LocationFix | null> {
   let timeoutTimer: ReturnType<typeof setTimeout> | undefined;
   let stopWatching: (() => void) | undefined;
+  let unsubscribe: (() => void) | undefined;
   const fix = await new Promise<LocationFix | null>((resolve) => {
     timeoutTimer = setTimeout(() => resolve(null), LOCATION_TIMEOUT_MS);
+    // In the background the system pauses the watch and the timer, which would hold the press back.
+    unsubscribe = isForeground.subscribe((value) => {
+      if (!value) resolve(null);
+    });
     stopWatching = location.watchPosition(
       (candidateFix) => {
         if (isUsableFix(candidateFix, pressedAt)) resolve(candidateFix);
@@ -48,6 +57,7 @@ async function waitForFix({ location, pressedAt }: CaptureOptions): Promise<Loca
   });
   clearTimeout(timeoutTimer);
   stopWatching?.();
+  unsubscribe?.();
   return fix;
 }
 

@@ -54,10 +54,8 @@ async function locatePress(
   savedEvents: ClockEvent[],
   options: { pressedAt: Date; explainPermission: () => Promise<unknown> },
 ): Promise<LocationWarning | null> {
-  const { fix, warning } = await capturePosition({
-    ...options,
-    location: session.services.location,
-  });
+  const { location, isForeground } = session.services;
+  const { fix, warning } = await capturePosition({ ...options, location, isForeground });
   try {
     cacheLocalEvents(session, await session.clockQueue.attachPosition(savedEvents, fix));
     return warning;

@@ -4,19 +4,21 @@ import { CreateButton } from '../../../components/forms/CreateButton';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { ListScreen } from '../../../components/lists/ListScreen';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { usePostedShifts } from '../../../hooks/roster/usePostedShifts';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { PostedShiftCard } from './PostedShiftCard';
 
 export function PostedShiftsScreen({ navigation }: StackScreenProps<'PostedShifts'>): ReactNode {
   const query = usePostedShifts();
+  const { timezoneNotice } = useBusinessTime();
   return (
     <ListScreen
       query={query}
       items={query.data}
       getKey={(shift) => shift.id}
       renderItem={(shift) => <PostedShiftCard shift={shift} />}
-      header={<TimezoneNotice />}
+      header={timezoneNotice !== null && <TimezoneNotice />}
       emptyState={
         <EmptyState
           icon="calendar-plus"

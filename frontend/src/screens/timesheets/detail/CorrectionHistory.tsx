@@ -1,5 +1,7 @@
 import { findAppliedCorrection } from '@shiftlark/domain/correction';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
+import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
+import { isServerEvent } from '@shiftlark/domain/serverEvent';
 import { calculateTimesheet } from '@shiftlark/domain/timesheet';
 import { previewCorrection, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
 import type { ReactNode } from 'react';
@@ -19,6 +21,14 @@ function getDecisionStatus(
   return correction === findAppliedCorrection(day.corrections, day.date)
     ? { label: 'Approved', tone: 'success' }
     : { label: 'Replaced', tone: 'neutral' };
+}
+
+/** Leaves out the clock off that the server adds when it applies a correction to an open work period. */
+function calculateClockedTotals({ clockEvents, date }: TimesheetDay): TimesheetTotals {
+  const clockedEvents = clockEvents.filter(
+    (event) => event.kind === 'auto_break' || !isServerEvent(event),
+  );
+  return calculateTimesheet(clockedEvents, { date, corrections: [], shifts: [] });
 }
 
 /** Compares a correction with the times as they were clocked, and names the manager who decided. */
@@ -41,7 +51,7 @@ export function DecidedCorrection({
     <CorrectionCard
       title={isRequested ? 'Correction' : 'Manager’s correction'}
       status={status}
-      before={calculateTimesheet(day.clockEvents, { date: day.date, corrections: [], shifts: [] })}
+      before={calculateClockedTotals(day)}
       after={previewCorrection(day, correction)}
       reason={correction.reason}
       isDeclined={isDeclined}
