@@ -22,6 +22,20 @@ describe('error responses', () => {
     expect(response.body.details.at(-1).path).toEqual(['paySlips', 19, 'lines', 499, 'amount']);
   });
 
+  it.for([
+    ['employees', 'employees'],
+    ['shifts', 'shifts'],
+    ['leave-blocks', 'leaveBlocks'],
+    ['leave-balances', 'leaveBalances'],
+    ['work-sites', 'workSites'],
+  ])('stop at 20,000 details for 20,000 empty %s', async ([path, listName], { connector }) => {
+    const response = await connector.put(`/connector/${path}`, {
+      [listName]: Array(20_000).fill({}),
+    });
+
+    expect(response.body.details).toHaveLength(20_000);
+  });
+
   it('ask for a retry after a deadlock', async ({ api }) => {
     const { database, getCurrentTime } = api;
     const app = await buildApp({

@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { range } from 'es-toolkit';
 import { describe, expect, vi } from 'vitest';
 
 import { TEST_JWT_SECRET } from '../../dev/harness/testApi';
 import { buildApp } from '../src/app';
 import { it, TEST_NOW } from './support/fixtures';
+import { postMessage } from './support/messageRequests';
 
 // Lowers the rate limits, so that a test reaches them within one window on any machine.
 vi.mock('../src/http/limits', async (importOriginal) => ({
@@ -38,6 +41,44 @@ describe('size limits', () => {
     );
 
     expect(response.body.message).toContain('must be nested at most 10 levels deep');
+  });
+
+  it('accepts a list of 20,000 items', async ({ connector }) => {
+    const response = await connector.post('/connector/requests/lookup', {
+      ids: Array(20_000).fill(randomUUID()),
+    });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('names the row of an object with 20,001 fields', async ({ connector }) => {
+    const response = await connector.put('/connector/employees', {
+      employees: [{}, { firstName: 'Priya', address: { ...range(20_001) } }],
+    });
+
+    expect(response.body.message).toBe('employees[1].address: must have at most 20000 items');
+  });
+
+  it('refuses a body of over 1,250,000 lists and objects', async ({ connector }) => {
+    const response = await connector.put('/connector/pay-runs/R1', {
+      paySlips: Array(2500).fill({ lines: Array(500).fill({}) }),
+    });
+
+    expect(response.body.message).toBe('body: must have at most 1250000 lists and objects');
+  });
+
+  it('does not count the brackets within a text', async ({ employee }) => {
+    const response = await postMessage(employee, { body: '[[[[[[[[[[[ " [[[[[[[[[[[ \\' });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('answers 400 to an e-mail address of 20 MB', async ({ connector }) => {
+    const response = await connector.put('/connector/employees', {
+      employees: [{ externalId: '1', firstName: 'Priya', lastName: '', email: 'a.'.repeat(1e7) }],
+    });
+
+    expect(response.body.details).toMatchObject([{ path: ['employees', 0, 'email'] }]);
   });
 });
 

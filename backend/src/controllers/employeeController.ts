@@ -3,12 +3,13 @@ import {
   employeeSchema,
   employeesPublishSchema,
   profileSchema,
+  publishedEmployeeSchema,
 } from '@shiftlark/domain/schemas/employee';
 import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
+import { createPublishOptions } from '../http/publishOptions';
 import { publishEmployees } from '../services/accounts/employeePublishService';
 import { getProfile, listEmployees } from '../services/accounts/employeeService';
 
@@ -31,7 +32,7 @@ export function registerEmployeeRoutes(api: Api): void {
 
   api.put('/connector/employees', {
     config: access.connector,
-    bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
+    ...createPublishOptions('employees', publishedEmployeeSchema),
     schema: {
       summary: 'Publish employees',
       querystring: publishQuerySchema,

@@ -2,12 +2,13 @@ import { createPageSchema, employeePageQuerySchema } from '@shiftlark/domain/sch
 import {
   leaveBalanceSchema,
   leaveBalancesPublishSchema,
+  publishedLeaveBalanceSchema,
 } from '@shiftlark/domain/schemas/leaveBalance';
 import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
+import { createPublishOptions } from '../http/publishOptions';
 import { listLeaveBalances, publishLeaveBalances } from '../services/pay/leaveBalanceService';
 
 export function registerLeaveBalanceRoutes(api: Api): void {
@@ -23,7 +24,7 @@ export function registerLeaveBalanceRoutes(api: Api): void {
 
   api.put('/connector/leave-balances', {
     config: access.connector,
-    bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
+    ...createPublishOptions('leaveBalances', publishedLeaveBalanceSchema),
     schema: {
       summary: 'Publish leave balances',
       querystring: publishQuerySchema,

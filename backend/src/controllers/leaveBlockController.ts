@@ -1,10 +1,14 @@
 import { createPageSchema, dateRangeQuerySchema } from '@shiftlark/domain/schemas/common';
-import { leaveBlockSchema, leaveBlocksPublishSchema } from '@shiftlark/domain/schemas/leaveBlock';
+import {
+  leaveBlockSchema,
+  leaveBlocksPublishSchema,
+  publishedLeaveBlockSchema,
+} from '@shiftlark/domain/schemas/leaveBlock';
 import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
+import { createPublishOptions } from '../http/publishOptions';
 import { publishLeaveBlocks } from '../services/roster/leaveBlockPublishService';
 import { listLeaveBlocks } from '../services/roster/leaveBlockService';
 
@@ -21,7 +25,7 @@ export function registerLeaveBlockRoutes(api: Api): void {
 
   api.put('/connector/leave-blocks', {
     config: access.connector,
-    bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
+    ...createPublishOptions('leaveBlocks', publishedLeaveBlockSchema),
     schema: {
       summary: 'Publish leave and unavailable times',
       querystring: publishQuerySchema,

@@ -14,8 +14,7 @@ import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
-import { createRowByRowCompiler } from '../http/validation';
+import { createPublishOptions } from '../http/publishOptions';
 import { publishPayRun } from '../services/pay/payRunPublishService';
 import { getPaySlip, listPaySlips } from '../services/pay/paySlipService';
 
@@ -42,8 +41,7 @@ export function registerPaySlipRoutes(api: Api): void {
 
   api.put('/connector/pay-runs/:externalId', {
     config: access.connector,
-    bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
-    validatorCompiler: createRowByRowCompiler('paySlips', publishedPaySlipSchema),
+    ...createPublishOptions('paySlips', publishedPaySlipSchema),
     schema: {
       summary: 'Publish a pay run',
       params: z.object({ externalId: externalIdSchema }),

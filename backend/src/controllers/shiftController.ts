@@ -1,6 +1,7 @@
 import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
 import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
 import {
+  publishedShiftSchema,
   shiftAcknowledgementSchema,
   shiftParamsSchema,
   shiftQuerySchema,
@@ -10,7 +11,7 @@ import {
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
+import { createPublishOptions } from '../http/publishOptions';
 import { setCoverOffer } from '../services/roster/coverOfferService';
 import { publishShifts } from '../services/roster/shiftPublishService';
 import {
@@ -87,7 +88,7 @@ export function registerShiftRoutes(api: Api): void {
 
   api.put('/connector/shifts', {
     config: access.connector,
-    bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
+    ...createPublishOptions('shifts', publishedShiftSchema),
     schema: {
       summary: 'Publish shifts',
       querystring: publishQuerySchema,

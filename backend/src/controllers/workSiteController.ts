@@ -1,10 +1,14 @@
 import { createPageSchema } from '@shiftlark/domain/schemas/common';
 import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
-import { workSiteSchema, workSitesPublishSchema } from '@shiftlark/domain/schemas/workSite';
+import {
+  publishedWorkSiteSchema,
+  workSiteSchema,
+  workSitesPublishSchema,
+} from '@shiftlark/domain/schemas/workSite';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
+import { createPublishOptions } from '../http/publishOptions';
 import { publishWorkSites } from '../services/workSites/workSitePublishService';
 import { listOwnWorkSites } from '../services/workSites/workSiteService';
 
@@ -20,7 +24,7 @@ export function registerWorkSiteRoutes(api: Api): void {
 
   api.put('/connector/work-sites', {
     config: access.connector,
-    bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
+    ...createPublishOptions('workSites', publishedWorkSiteSchema),
     schema: {
       summary: 'Publish work sites',
       querystring: publishQuerySchema,

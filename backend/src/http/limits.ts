@@ -5,7 +5,9 @@ export const DEFAULT_BODY_LIMIT_BYTES = BYTES_PER_MEBIBYTE;
 export const PUBLISH_BODY_LIMIT_BYTES = 32 * BYTES_PER_MEBIBYTE;
 
 export const MAX_BODY_DEPTH = 10;
-/** The validation of a pay run stops once it has found this many invalid values. */
+/** Lists and objects. A pay run that fills its body limit with the shortest valid lines has fewer. */
+export const MAX_BODY_CONTAINER_COUNT = 1_250_000;
+/** The validation of a publish stops once it has found this many invalid values. */
 export const MAX_INVALID_VALUE_COUNT = 20_000;
 /** Above the longest percent-encoded `externalId`, so that its schema reports the error. */
 export const MAX_PATH_PARAMETER_LENGTH = 2000;

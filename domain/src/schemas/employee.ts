@@ -53,7 +53,8 @@ export const publishedEmployeeSchema = z.object({
   lastName: textSchema.max(MAX_DETAIL_LENGTHS.name),
   role: z.enum(EMPLOYEE_ROLES).optional(),
   email: textSchema
-    .max(MAX_DETAIL_LENGTHS.email)
+    // Aborts, because the pattern overflows the stack on megabytes of text.
+    .max(MAX_DETAIL_LENGTHS.email, { abort: true })
     .regex(z.regexes.email, 'must be an e-mail address')
     .nullish(),
   phone: textSchema.max(MAX_DETAIL_LENGTHS.phone).nullish(),

@@ -28,7 +28,7 @@ export const leaveBlockSchema = z.object({
 export type LeaveBlock = z.infer<typeof leaveBlockSchema>;
 export type LeavePeriod = Pick<LeaveBlock, 'start' | 'end' | 'startTime' | 'endTime'>;
 
-const publishedLeaveBlockSchema = z
+export const publishedLeaveBlockSchema = z
   .object({
     externalId: externalIdSchema,
     employeeExternalId: externalIdSchema,
