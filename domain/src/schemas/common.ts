@@ -9,12 +9,15 @@ export const MAX_PUBLISH_ROW_COUNT = 20_000;
 const MIN_YEAR = 1969;
 const MAX_YEAR = 2999;
 
-function hasSupportedYear(isoText: string): boolean {
-  const year = Number.parseInt(isoText, 10);
-  return MIN_YEAR <= year && year <= MAX_YEAR;
+function createYearCheck(minYear: number, maxYear: number): z.core.$ZodCheck<string> {
+  return z.refine<string>(
+    (isoText) => {
+      const year = Number.parseInt(isoText, 10);
+      return minYear <= year && year <= maxYear;
+    },
+    { error: `year must be ${minYear} to ${maxYear}`, abort: true },
+  );
 }
-
-const unsupportedYearError = { error: `year must be ${MIN_YEAR} to ${MAX_YEAR}`, abort: true };
 
 /** Lower-cased, because PostgreSQL returns UUIDs in lower case and ids are compared as strings. */
 export const idSchema = z.uuid().toLowerCase();
@@ -23,11 +26,12 @@ export const idSchema = z.uuid().toLowerCase();
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
   .overwrite((instant) => new Date(instant).toISOString())
-  .refine(hasSupportedYear, unsupportedYearError);
+  .check(createYearCheck(MIN_YEAR, MAX_YEAR));
 
+/** A year wider than `instantSchema` at each end, so that every instant has a valid business date. */
 export const dateSchema = z.iso
   .date({ abort: true })
-  .refine(hasSupportedYear, unsupportedYearError);
+  .check(createYearCheck(MIN_YEAR - 1, MAX_YEAR + 1));
 
 export const timeOfDaySchema = z.iso.time({
   precision: -1,
