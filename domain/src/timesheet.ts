@@ -12,7 +12,13 @@ import type { ClockEvent } from './schemas/clockEvent';
 import type { CorrectedWorkPeriod } from './schemas/correction';
 import type { RosteredShift, TimesheetTotals, WorkPeriod } from './schemas/timesheet';
 import { findOverlappedCorrection, listWorkPeriodReviewReasons } from './timesheetReview';
-import { hasBreakEvent, hasOverlap, listWorkPeriods, sumWorkedMinutes } from './workPeriod';
+import {
+  type ClockedWorkPeriod,
+  hasBreakEvent,
+  hasOverlap,
+  listWorkPeriods,
+  sumWorkedMinutes,
+} from './workPeriod';
 
 /** What a timesheet depends on besides its events. Both lists may cover other dates too. */
 export interface TimesheetSources {
@@ -24,6 +30,18 @@ export interface TimesheetSources {
 function toWorkPeriod(corrected: CorrectedWorkPeriod, shifts: RosteredShift[]): WorkPeriod {
   const shift = shifts.find((candidate) => hasOverlap(candidate, corrected));
   return { ...corrected, shiftOnEventId: null, shiftId: shift?.id ?? null };
+}
+
+/** Returns the minutes that the `auto_break` among `clockEvents` deducts from `countedPeriods`. */
+function calculateAutoBreakMinutes(
+  clockEvents: ClockEvent[],
+  countedPeriods: ClockedWorkPeriod[],
+): number {
+  // Any real break replaces the auto_break, even one in a later work period.
+  if (countedPeriods.some(hasBreakEvent)) return 0;
+  const minutes = clockEvents.find((event) => event.kind === 'auto_break')?.durationMinutes ?? 0;
+  // An adjacent date's correction can exclude the work period that the auto_break was recorded for.
+  return sumWorkedMinutes(countedPeriods) > minutes ? minutes : 0;
 }
 
 /** Calculates one employee's totals from the `clockEvents` of one business `date`. */
@@ -45,11 +63,8 @@ export function calculateTimesheet(
     ...(correction?.workPeriods ?? []).map((corrected) => toWorkPeriod(corrected, shifts)),
   ];
 
-  // Any real break replaces the auto_break, even one in a later work period. So does a correction.
-  const isAutoBreakCounted =
-    !correction && countedPeriods.length > 0 && !countedPeriods.some(hasBreakEvent);
-  const autoBreakEvent = clockEvents.find((event) => event.kind === 'auto_break');
-  const autoBreakMinutes = isAutoBreakCounted ? (autoBreakEvent?.durationMinutes ?? 0) : 0;
+  // A corrected date has no default break.
+  const autoBreakMinutes = correction ? 0 : calculateAutoBreakMinutes(clockEvents, countedPeriods);
 
   const openWorkPeriod = unreplacedPeriods.find((workPeriod) => workPeriod.end === null);
   const reviewReasons = unreplacedPeriods.flatMap((workPeriod) =>
@@ -59,7 +74,7 @@ export function calculateTimesheet(
     reviewReasons.unshift('pending_correction');
 
   return {
-    workedMinutes: Math.max(0, sumWorkedMinutes(workPeriods) - autoBreakMinutes),
+    workedMinutes: sumWorkedMinutes(workPeriods) - autoBreakMinutes,
     breakMinutes: sumBy(workPeriods, (workPeriod) => workPeriod.breakMinutes) + autoBreakMinutes,
     isDefaultBreak: autoBreakMinutes > 0,
     status: openWorkPeriod ? 'open' : 'closed',

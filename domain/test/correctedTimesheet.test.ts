@@ -86,6 +86,16 @@ describe('calculateTimesheet with corrections', () => {
     });
   });
 
+  it("deducts no default break from the 20 minutes that the next date's correction leaves", () => {
+    const events = [
+      ...buildWorkPeriod({ start: '09:00', end: '09:20' }),
+      ...buildWorkPeriod({ start: '23:55', end: '08:00', autoBreakMinutes: 30 }),
+    ];
+    const correction = buildCorrection({ date: '2027-03-09', times: [['00:00', '08:00', 30]] });
+
+    expect(calculateDay(events, correction)).toMatchObject({ workedMinutes: 20, breakMinutes: 0 });
+  });
+
   it('reviews an overlap that arose after the events were confirmed', () => {
     const events = buildWorkPeriod({
       start: '09:00',
