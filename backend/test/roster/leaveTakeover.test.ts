@@ -77,6 +77,21 @@ describe('an approved block', () => {
     expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
 
+  it('is taken over by a new block while a stored one is cancelled', async ({
+    connector,
+    employee,
+  }) => {
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee, PART_DAY)]);
+    await createApprovedBlock(employee, { ...PART_DAY, startTime: '12:10' });
+
+    await putLeaveBlocks(connector, [
+      buildLeaveBlock(employee, { ...PART_DAY, cancelled: true }),
+      buildLeaveBlock(employee, { ...PART_DAY, externalId: 'L2', startTime: '12:00' }),
+    ]);
+
+    expect(await listLeaveBlocks(employee)).toMatchObject([{ startTime: '12:00' }]);
+  });
+
   it.for([
     ['kind', { kind: 'leave' }],
     ['end', { end: '2027-04-01' }],

@@ -94,10 +94,14 @@ export function publishLeaveBlocks(
       row,
       ...applyPublishedBlock(businessId, blocksByExternalId.get(row.externalId), row, employeeIds),
     }));
+    // Cancelling a stored block says nothing about an approved one on the same dates.
+    const matchableTransitions = rowTransitions.filter(
+      ({ before, after }) => !before || !after.isCancelled,
+    );
     const approvedBlocks = await matchApprovedBlocks(
       transaction,
       businessId,
-      listChangedBlocks(rowTransitions),
+      listChangedBlocks(matchableTransitions),
     );
     // A new row continues the approved block, whose id is its calendar UID. A stored row replaces it.
     const listedTransitions = rowTransitions.map(({ row, before, after }) =>
@@ -106,7 +110,7 @@ export function publishLeaveBlocks(
         : applyPublishedBlock(businessId, approvedBlocks.get(after.id), row, employeeIds),
     );
     const replacedBlocks = rowTransitions
-      .filter(({ before, after }) => before && !after.isCancelled)
+      .filter(({ before }) => before)
       .flatMap(({ after }) => approvedBlocks.get(after.id) ?? []);
     refuseInvalidRows(findUnpairedTimes(listedTransitions));
 
