@@ -170,4 +170,31 @@ describe('the end of an offer', () => {
 
     expect(batch.shiftRequests).toMatchObject([{ status: 'declined' }]);
   });
+
+  it("by the shift's start reaches a lookup", async ({ api, connector, employee, colleague }) => {
+    const shift = await publishOfferedShift(employee);
+    const { id } = await requestShift(colleague, shift);
+    api.setCurrentTime(shift.start);
+
+    const response = await connector.post('/connector/requests/lookup', { ids: [id] });
+
+    expect(response.body.shiftRequests).toMatchObject([{ status: 'declined' }]);
+  });
+
+  it("by a posted shift's start leaves managers no request to decide", async ({
+    api,
+    manager,
+    employee,
+    colleague,
+  }) => {
+    const shift = await postShift(manager);
+    await sendManagerDecision(manager, await requestShift(employee, shift), 'approved');
+    await requestShift(colleague, await offerShift(employee, shift));
+
+    api.setCurrentTime(shift.start);
+
+    expect(await listItems(manager, '/posted-shifts')).toMatchObject([
+      { requests: [{ status: 'approved' }] },
+    ]);
+  });
 });

@@ -14,6 +14,7 @@ import { leaveRequests } from '../../models/leaveRequests';
 import { shiftRequests } from '../../models/shiftRequests';
 import { shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
+import { lapseStartedOffers } from '../roster/coverOfferService';
 import {
   claimEmployeeRecords,
   EMPLOYEE_REFERENCE_COLUMNS,
@@ -112,9 +113,10 @@ export function claimRequests(
 }
 
 /** Returns the requests as they are now. An unknown id is left out. */
-export function findRequests(
-  { database, business }: BusinessContext,
+export async function findRequests(
+  context: BusinessContext,
   ids: string[],
 ): Promise<ExportedRequests> {
-  return collectRequests(database, business.id, () => ids);
+  await lapseStartedOffers(context);
+  return collectRequests(context.database, context.business.id, () => ids);
 }

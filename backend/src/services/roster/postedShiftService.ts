@@ -18,6 +18,7 @@ import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError } from '../errors';
 import { runWithBusinessLock } from '../locks';
+import { lapseStartedOffers } from './coverOfferService';
 import { loadShift } from './shiftAssignment';
 import { shiftKeyset } from './shiftQueries';
 import { buildShiftCancellation, saveShiftTransitions } from './shiftTransitions';
@@ -35,9 +36,11 @@ function selectCurrentRequests(
 
 /** Lists the shifts that managers posted and that have neither ended nor been cancelled. */
 export async function listPostedShifts(
-  { database, business, now }: EmployeeContext,
+  context: EmployeeContext,
   { cursor }: PageQuery,
 ): Promise<Page<PostedShift>> {
+  const { database, business, now } = context;
+  await lapseStartedOffers(context);
   const rows = await database
     .select()
     .from(shifts)
