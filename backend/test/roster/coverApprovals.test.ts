@@ -4,31 +4,22 @@ import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
 import {
+  assignPublishedShift,
   buildUpcomingShift,
   listUpcomingShifts,
   offerShift,
-  postShift,
+  postFilledShift,
   publishAvailableShift,
   publishOfferedShift,
   publishShifts,
   publishUpcomingShift,
   requestShift,
-  sendConnectorDecision,
   sendManagerDecision,
   UPCOMING_DATE,
 } from '../support/rosterRequests';
 
-async function assignPublishedShift(employee, shift) {
-  await sendConnectorDecision(
-    employee.business.connector,
-    await requestShift(employee, shift),
-    'approved',
-  );
-}
-
 async function coverPostedShift({ manager, employee, colleague }) {
-  const shift = await postShift(manager);
-  await sendManagerDecision(manager, await requestShift(employee, shift), 'approved');
+  const shift = await postFilledShift(manager, employee);
   await offerShift(employee, shift);
   await sendManagerDecision(manager, await requestShift(colleague, shift), 'approved');
 }

@@ -9,12 +9,11 @@ import {
   listAvailableShifts,
   listUpcomingShifts,
   offerShift,
-  postShift,
+  postFilledShift,
   publishOfferedShift,
   publishUpcomingShift,
   requestShift,
   sendConnectorDecision,
-  sendManagerDecision,
   toUpcomingInstant,
 } from '../support/rosterRequests';
 
@@ -83,13 +82,29 @@ describe('an offer for cover', () => {
   });
 
   it('does not export a posted shift again', async ({ connector, manager, employee }) => {
-    const shift = await postShift(manager);
-    await sendManagerDecision(manager, await requestShift(employee, shift), 'approved');
+    const shift = await postFilledShift(manager, employee);
     await exportRecords(connector, 'postedShifts');
 
     await offerShift(employee, shift);
 
     expect(await exportRecords(connector, 'postedShifts')).toEqual([]);
+  });
+
+  it('exports its requests once its posted shift is taken over', async ({
+    connector,
+    manager,
+    employee,
+    colleague,
+  }) => {
+    const shift = await postFilledShift(manager, employee);
+    const { id } = await requestShift(colleague, await offerShift(employee, shift));
+    await exportRecords(connector, 'shiftRequests');
+
+    await publishUpcomingShift(connector, employee);
+
+    expect(await exportRecords(connector, 'shiftRequests')).toMatchObject([
+      { id, status: 'pending' },
+    ]);
   });
 
   it('is refused once the shift has started', async ({ api, connector, employee }) => {
@@ -187,8 +202,7 @@ describe('the end of an offer', () => {
     employee,
     colleague,
   }) => {
-    const shift = await postShift(manager);
-    await sendManagerDecision(manager, await requestShift(employee, shift), 'approved');
+    const shift = await postFilledShift(manager, employee);
     await requestShift(colleague, await offerShift(employee, shift));
 
     api.setCurrentTime(shift.start);

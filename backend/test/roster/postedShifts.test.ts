@@ -8,6 +8,7 @@ import {
   buildPostedShift,
   listAvailableShifts,
   listUpcomingShifts,
+  postFilledShift,
   postShift,
   publishAvailableShift,
   requestShift,
@@ -104,8 +105,7 @@ describe('POST /posted-shifts/:id/cancellation', () => {
   });
 
   it('cancels a filled shift on the roster of its employee', async ({ employee, manager }) => {
-    const shift = await postShift(manager);
-    await sendManagerDecision(manager, await requestShift(employee, shift), 'approved');
+    const shift = await postFilledShift(manager, employee);
 
     await cancelShift(manager, shift);
 

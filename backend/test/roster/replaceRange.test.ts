@@ -8,13 +8,13 @@ import {
   listAvailableShifts,
   listShifts,
   listUpcomingShifts,
+  postFilledShift,
   postShift,
   publishAvailableShift,
   publishShifts,
   publishUpcomingShift,
   requestShift,
   sendConnectorDecision,
-  sendManagerDecision,
   UPCOMING_DATE,
 } from '../support/rosterRequests';
 
@@ -100,8 +100,7 @@ describe('a new externalId', () => {
   });
 
   it('takes over a posted shift that was filled', async ({ connector, employee, manager }) => {
-    const shift = await postShift(manager);
-    await sendManagerDecision(manager, await requestShift(employee, shift), 'approved');
+    const shift = await postFilledShift(manager, employee);
 
     await publishUpcomingShift(connector, employee);
 

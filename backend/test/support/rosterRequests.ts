@@ -70,6 +70,12 @@ export function sendConnectorDecision(connector, request, status) {
   return connector.post(`/connector/shift-requests/${request.id}/decision`, { status });
 }
 
+/** Gives `employee` a published shift that is available or offered, by an approved request. */
+export async function assignPublishedShift(employee, shift) {
+  const request = await requestShift(employee, shift);
+  await requireSuccess(sendConnectorDecision(employee.business.connector, request, 'approved'));
+}
+
 export function sendManagerDecision(manager, request, status) {
   return manager.post(`/shift-requests/${request.id}/decision`, { status });
 }
@@ -81,6 +87,15 @@ export function buildPostedShift(overrides = {}) {
 
 export function postShift(manager) {
   return requireSuccess(manager.post('/posted-shifts', buildPostedShift()));
+}
+
+/** Posts a shift and approves the request of `employee` for it. */
+export async function postFilledShift(manager, employee) {
+  const shift = await postShift(manager);
+  await requireSuccess(
+    sendManagerDecision(manager, await requestShift(employee, shift), 'approved'),
+  );
+  return shift;
 }
 
 export function offerShift(employee, shift) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { type ShiftTransition, toShiftSnapshot } from '@shiftlark/domain/rosterUpdates';
 import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
+import { hasOverlap } from '@shiftlark/domain/workPeriod';
 import { isEqual } from 'es-toolkit';
 
 import type { ShiftRow } from '../../models/shifts';
@@ -27,6 +28,8 @@ function isListedEmployeeStale(
   row: PublishedShift,
   listedEmployeeId: string | null,
 ): boolean {
+  // The approval ended with its shift, and `row` reuses the id for another.
+  if (before.status === 'cancelled' && !hasOverlap(before, row)) return false;
   const isRepeated = pickChangedFields(row, before.lastPublished).employeeExternalId === undefined;
   return isRepeated || before.coveredEmployeeIds.some((id) => id === listedEmployeeId);
 }
@@ -78,6 +81,6 @@ export function determineShiftOutcome({
 }: ShiftTransition<ShiftRow>): PublishOutcome {
   if (!before) return 'added';
   if (after.status === 'cancelled' && before.status !== 'cancelled') return 'cancelled';
-  const isTakeover = before.externalId !== after.externalId;
+  const isTakeover = before.lastPublished?.externalId !== after.externalId;
   return isTakeover || isShiftChanged(before, after) ? 'changed' : 'unchanged';
 }

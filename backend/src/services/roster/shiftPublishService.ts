@@ -1,8 +1,9 @@
 import { toInstantRange } from '@shiftlark/domain/businessDate';
+import type { ShiftTransition } from '@shiftlark/domain/rosterUpdates';
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
 import type { PublishedShift, ShiftsPublish } from '@shiftlark/domain/schemas/shift';
-import { and, eq, gte, isNotNull, isNull, lt, ne, not, type SQL, sql } from 'drizzle-orm';
-import { difference, isEqual, uniq } from 'es-toolkit';
+import { and, eq, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
+import { difference, differenceBy, isEqual, uniq } from 'es-toolkit';
 
 import { isAnyOf } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
@@ -17,6 +18,8 @@ import {
   refuseInvalidRows,
 } from '../publishing';
 import { applyPublishedShift, determineShiftOutcome } from './publishedShifts';
+import { isWithinInterval } from './shiftQueries';
+import { rematchApprovedShifts, saveRematchedShifts } from './shiftRematching';
 import { matchTakeovers } from './shiftTakeover';
 import { buildShiftCancellation, saveShiftTransitions } from './shiftTransitions';
 
@@ -24,18 +27,17 @@ function listExternalIds(rows: PublishedShift[]): string[] {
   return rows.map((row) => row.externalId);
 }
 
-async function loadListedShifts(
+function loadListedShifts(
   transaction: Database,
   { business }: BusinessContext,
   rows: PublishedShift[],
-): Promise<Map<string | null, ShiftRow>> {
-  const storedRows = await transaction
+): Promise<ShiftRow[]> {
+  return transaction
     .select()
     .from(shifts)
     .where(
       and(eq(shifts.businessId, business.id), isAnyOf(shifts.externalId, listExternalIds(rows))),
     );
-  return new Map(storedRows.map((row) => [row.externalId, row]));
 }
 
 /** Ignores letter case. */
@@ -50,15 +52,13 @@ async function loadUnlistedShifts(
   { shifts: rows, replaceRange }: ShiftsPublish,
 ): Promise<ShiftRow[]> {
   if (!replaceRange) return [];
-  const { start, end } = toInstantRange(replaceRange, business.timezone);
   return transaction
     .select()
     .from(shifts)
     .where(
       and(
         eq(shifts.businessId, business.id),
-        gte(shifts.start, start),
-        lt(shifts.start, end),
+        isWithinInterval(shifts.start, toInstantRange(replaceRange, business.timezone)),
         replaceRange.locations && isAtAnyLocation(replaceRange.locations),
         ne(shifts.status, 'cancelled'),
         isNotNull(shifts.externalId),
@@ -67,11 +67,11 @@ async function loadUnlistedShifts(
     );
 }
 
-/** Loads the shifts that managers posted and that one of `newRows` could take over. */
+/** Loads the shifts that managers posted and that one of `rows` could take over. */
 function loadPostedShifts(
   transaction: Database,
   { business }: BusinessContext,
-  newRows: PublishedShift[],
+  rows: PublishedShift[],
 ): Promise<ShiftRow[]> {
   return transaction
     .select()
@@ -81,9 +81,35 @@ function loadPostedShifts(
         eq(shifts.businessId, business.id),
         isNull(shifts.externalId),
         ne(shifts.status, 'cancelled'),
-        isAnyOf(shifts.end, uniq(newRows.map((row) => row.end))),
+        isAnyOf(shifts.end, uniq(rows.map((row) => row.end))),
       ),
     );
+}
+
+/** Applies each of `rows`, and cancels the published `storedShifts` that none lists or takes over. */
+function planTransitions(
+  context: BusinessContext,
+  rows: PublishedShift[],
+  storedShifts: ShiftRow[],
+  employeeIds: Map<string, string>,
+): ShiftTransition<ShiftRow>[] {
+  const shiftsByExternalId = new Map(storedShifts.map((shift) => [shift.externalId, shift]));
+  const unlistedShifts = differenceBy(storedShifts, rows, ({ externalId }) => externalId).filter(
+    (shift) => shift.status !== 'cancelled',
+  );
+  const newRows = rows.filter((row) => !shiftsByExternalId.has(row.externalId));
+  const takeovers = matchTakeovers(newRows, unlistedShifts, employeeIds);
+  const removedShifts = difference(unlistedShifts, [...takeovers.values()]).filter(
+    (shift) => shift.lastPublished !== null,
+  );
+
+  return [
+    ...rows.map((row) => {
+      const before = shiftsByExternalId.get(row.externalId) ?? takeovers.get(row.externalId);
+      return applyPublishedShift(context, before, row, employeeIds);
+    }),
+    ...removedShifts.map((shift) => buildShiftCancellation(shift, context.now)),
+  ];
 }
 
 export function publishShifts(
@@ -97,22 +123,15 @@ export function publishShifts(
       ...findUnknownEmployees('shifts', input.shifts, employeeIds),
     ]);
 
-    const listedShifts = await loadListedShifts(transaction, context, input.shifts);
-    const unlistedShifts = await loadUnlistedShifts(transaction, context, input);
-    const newRows = input.shifts.filter((row) => !listedShifts.has(row.externalId));
-    const postedShifts = await loadPostedShifts(transaction, context, newRows);
-    const takeovers = matchTakeovers(newRows, [...unlistedShifts, ...postedShifts], employeeIds);
-
-    const transitions = [
-      ...input.shifts.map((row) => {
-        const before = listedShifts.get(row.externalId) ?? takeovers.get(row.externalId);
-        return applyPublishedShift(context, before, row, employeeIds);
-      }),
-      ...difference(unlistedShifts, [...takeovers.values()]).map((shift) =>
-        buildShiftCancellation(shift, context.now),
-      ),
+    const storedShifts = [
+      ...(await loadListedShifts(transaction, context, input.shifts)),
+      ...(await loadUnlistedShifts(transaction, context, input)),
+      ...(await loadPostedShifts(transaction, context, input.shifts)),
     ];
+    const rematchedShifts = rematchApprovedShifts(input.shifts, storedShifts, employeeIds);
+    const transitions = planTransitions(context, input.shifts, rematchedShifts, employeeIds);
     if (!input.dryRun) {
+      await saveRematchedShifts(transaction, storedShifts, rematchedShifts);
       const transitionsToSave = transitions.filter(({ before, after }) => !isEqual(before, after));
       await saveShiftTransitions(transaction, context, transitionsToSave);
     }

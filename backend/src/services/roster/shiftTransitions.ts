@@ -32,7 +32,8 @@ export function buildShiftCancellation(shift: ShiftRow, now: Date): ShiftTransit
       ...shift,
       status: 'cancelled',
       isOfferedForCover: false,
-      isExported: false,
+      // A published shift has no externalId once a posted one has taken it, and is still not exported.
+      isExported: shift.lastPublished !== null,
       changedAt: now.toISOString(),
     },
   };
@@ -73,7 +74,7 @@ async function queueTakenOverRequests(
   edits: ShiftTransition<ShiftRow>[],
 ): Promise<void> {
   const shiftIds = edits
-    .filter(({ before, after }) => before?.externalId === null && after.externalId !== null)
+    .filter(({ before, after }) => before?.lastPublished === null && after.lastPublished !== null)
     .map(({ after }) => after.id);
   await transaction
     .update(shiftRequests)
