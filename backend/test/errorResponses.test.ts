@@ -1,10 +1,9 @@
 import { describe, expect } from 'vitest';
 
-import { TEST_JWT_SECRET } from '../../dev/harness/testApi';
-import { buildApp } from '../src/app';
 import { access } from '../src/http/authorization';
 import { it } from './support/fixtures';
 import { buildPayRun, buildPublishedPaySlip } from './support/payRequests';
+import { buildTestApp } from './support/testApp';
 
 describe('error responses', () => {
   it('stop at 20,000 details for a pay run with 100,000 invalid values', async ({
@@ -37,15 +36,9 @@ describe('error responses', () => {
   });
 
   it('ask for a retry after a deadlock', async ({ api }) => {
-    const { database, getCurrentTime } = api;
-    const app = await buildApp({
-      database,
-      getCurrentTime,
-      jwtSecret: TEST_JWT_SECRET,
-      logger: false,
-    });
+    const app = await buildTestApp(api);
     app.get('/deadlock', { config: access.anyone }, async () =>
-      database.execute("do 'begin raise deadlock_detected; end'"),
+      api.database.execute("do 'begin raise deadlock_detected; end'"),
     );
 
     expect(await app.inject('/deadlock')).toMatchObject({ statusCode: 503 });

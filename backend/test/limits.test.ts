@@ -3,10 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { describe, expect, vi } from 'vitest';
 
-import { TEST_JWT_SECRET } from '../../dev/harness/testApi';
-import { buildApp } from '../src/app';
-import { it, TEST_NOW } from './support/fixtures';
+import { it } from './support/fixtures';
 import { postMessage } from './support/messageRequests';
+import { buildTestApp } from './support/testApp';
 
 // Lowers the rate limits, so that a test reaches them within one window on any machine.
 vi.mock('../src/http/limits', async (importOriginal) => ({
@@ -116,13 +115,7 @@ describe('request rate', () => {
 describe('sign-in from one address', () => {
   /** Returns a function that signs in through a proxy at 127.0.0.1 and resolves with the status. */
   async function createProxiedSignIn(api, trustedProxies = '127.0.0.1') {
-    const app = await buildApp({
-      database: api.database,
-      jwtSecret: TEST_JWT_SECRET,
-      getCurrentTime: () => new Date(TEST_NOW),
-      logger: false,
-      trustedProxies,
-    });
+    const app = await buildTestApp(api, { trustedProxies });
     return async (clientAddress, body) => {
       const response = await app.inject({
         method: 'POST',

@@ -3,8 +3,7 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { mapValues, pickBy, uniq } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
-import { TEST_JWT_SECRET } from '../../../dev/harness/testApi';
-import { buildApp } from '../../src/app';
+import { buildTestApp } from '../support/testApp';
 import { ANYONE } from './expectedStatuses';
 import { it } from './fixtures';
 import { ROUTE_TABLE } from './routeTable';
@@ -14,17 +13,12 @@ const CALLER_NAMES = Object.keys(ANYONE);
 const DERIVED_ROUTE_PATTERN = /^(HEAD|OPTIONS) /;
 
 /** Unlike the OpenAPI document, includes the routes that are hidden from it. */
-async function listRegisteredRoutes({ database, getCurrentTime }) {
+async function listRegisteredRoutes(api) {
   const routes = [];
   const recordRoutes = ({ fastify }) =>
     fastify.addHook('onRoute', ({ method, url }) => routes.push(`${method} ${url}`));
   subscribe('fastify.initialization', recordRoutes);
-  const app = await buildApp({
-    database,
-    getCurrentTime,
-    jwtSecret: TEST_JWT_SECRET,
-    logger: false,
-  });
+  const app = await buildTestApp(api);
   unsubscribe('fastify.initialization', recordRoutes);
   await app.ready();
   await app.close();

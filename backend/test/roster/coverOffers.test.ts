@@ -119,13 +119,20 @@ describe('an offer for cover', () => {
 });
 
 describe('the end of an offer', () => {
+  it('by withdrawal hides the shift from colleagues', async ({ employee, colleague }) => {
+    const shift = await publishOfferedShift(employee);
+
+    await employee.post(`/shifts/${shift.id}/cover-offer/withdrawal`);
+
+    expect(await listAvailableShifts(colleague)).toEqual([]);
+  });
+
   it('by withdrawal declines its requests', async ({ employee, colleague }) => {
     const shift = await publishOfferedShift(employee);
     await requestShift(colleague, shift);
 
     await employee.post(`/shifts/${shift.id}/cover-offer/withdrawal`);
 
-    expect(await listAvailableShifts(colleague)).toEqual([]);
     expect(await listItems(colleague, '/shift-requests')).toMatchObject([{ status: 'declined' }]);
   });
 
@@ -154,18 +161,33 @@ describe('the end of an offer', () => {
     );
   });
 
-  it("by the shift's start declines its requests and tells the owner", async ({
-    api,
-    employee,
-    colleague,
-  }) => {
+  it("by the shift's start declines its requests", async ({ api, employee, colleague }) => {
     const shift = await publishOfferedShift(employee);
     await requestShift(colleague, shift);
 
     api.setCurrentTime(shift.start);
 
-    expect(await listAvailableShifts(colleague)).toEqual([]);
     expect(await listItems(colleague, '/shift-requests')).toMatchObject([{ status: 'declined' }]);
+  });
+
+  it("by the shift's start hides the shift from colleagues", async ({
+    api,
+    employee,
+    colleague,
+  }) => {
+    const shift = await publishOfferedShift(employee);
+
+    api.setCurrentTime(shift.start);
+
+    expect(await listAvailableShifts(colleague)).toEqual([]);
+  });
+
+  it("by the shift's start is told to the owner", async ({ api, connector, employee }) => {
+    const shift = await publishOfferedShift(employee);
+    api.setCurrentTime(shift.start);
+
+    await pullBatch(connector);
+
     expect(await listStoredNotifications(api, employee, 'request_update')).toMatchObject([
       { title: 'Shift not covered' },
     ]);

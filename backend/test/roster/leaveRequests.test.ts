@@ -85,12 +85,17 @@ describe('a decision', () => {
     ]);
   });
 
-  it('keeps the reason for a decline, and creates no block', async ({ connector, employee }) => {
+  it('keeps the reason for a decline', async ({ connector, employee }) => {
     await sendLeaveDecision(connector, await requestLeave(employee), 'declined', 'Easter');
 
     expect(await listLeaveRequests(employee)).toMatchObject([
       { status: 'declined', reason: 'Easter' },
     ]);
+  });
+
+  it('creates no block for a decline', async ({ connector, employee }) => {
+    await sendLeaveDecision(connector, await requestLeave(employee), 'declined');
+
     expect(await listLeaveBlocks(employee)).toEqual([]);
   });
 

@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { listAuditEntries } from '../support/auditEntries';
 import { it, TEST_NOW } from '../support/fixtures';
 import { listItems } from '../support/listItems';
@@ -93,6 +94,23 @@ describe('a request for a posted shift', () => {
   });
 });
 
+describe("a manager's approval of their own shift request", () => {
+  it('is refused when the business has another manager', async ({ business, manager }) => {
+    await createTestEmployee(business, { role: 'manager' });
+    const request = await requestShift(manager, await postShift(manager));
+
+    const response = await sendManagerDecision(manager, request, 'approved');
+
+    expect(response).toMatchObject({ status: 403, body: { code: 'own_request' } });
+  });
+
+  it('succeeds for the only manager', async ({ manager }) => {
+    const request = await requestShift(manager, await postShift(manager));
+
+    expect(await sendManagerDecision(manager, request, 'approved')).toMatchObject({ status: 200 });
+  });
+});
+
 describe('POST /posted-shifts/:id/cancellation', () => {
   it('declines the pending requests', async ({ employee, manager }) => {
     const shift = await postShift(manager);
@@ -101,6 +119,11 @@ describe('POST /posted-shifts/:id/cancellation', () => {
     await cancelShift(manager, shift);
 
     expect(await listItems(employee, '/shift-requests')).toMatchObject([{ status: 'declined' }]);
+  });
+
+  it("removes the shift from the managers' list", async ({ manager }) => {
+    await cancelShift(manager, await postShift(manager));
+
     expect(await listItems(manager, '/posted-shifts')).toEqual([]);
   });
 

@@ -12,7 +12,8 @@ import {
 import { describe, expect } from 'vitest';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
-import { listClockEvents, syncClockEvents } from '../support/clockRequests';
+import { listClockEvents, syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
+import { listReviewItems, postReviewDecision } from '../support/correctionRequests';
 import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import { buildPublishedShift, publishShifts } from '../support/rosterRequests';
@@ -28,9 +29,7 @@ async function rosterAtWorkSite(employee, shiftOverrides = {}) {
 
 async function workRosteredShift(employee, eventOverrides = {}) {
   await rosterAtWorkSite(employee);
-  const events = buildWorkPeriod({ start: '09:00', end: '17:00', ...eventOverrides });
-  await syncClockEvents(employee, events);
-  return events;
+  return syncWorkPeriod(employee, eventOverrides);
 }
 
 describe('the work site of a clock event', () => {
@@ -110,7 +109,7 @@ describe('an off-site event', () => {
     async ([expectedReasons, fields], { employee, manager }) => {
       await workRosteredShift(employee, fields);
 
-      const items = await listItems(manager, '/review-items');
+      const items = await listReviewItems(manager);
 
       expect(items.map((item) => item.reasons)).toEqual(expectedReasons);
     },
@@ -119,16 +118,9 @@ describe('an off-site event', () => {
   it('leaves the review list once a manager confirms it', async ({ employee, manager }) => {
     const events = await workRosteredShift(employee, OFF_SITE);
 
-    await requireSuccess(
-      manager.post('/review-items/decision', {
-        employeeId: employee.id,
-        date: TEST_DATE,
-        status: 'confirmed',
-        clockEventIds: events.map((event) => event.id),
-      }),
-    );
+    await requireSuccess(postReviewDecision(manager, employee, 'confirmed', events));
 
-    expect(await listItems(manager, '/review-items')).toEqual([]);
+    expect(await listReviewItems(manager)).toEqual([]);
   });
 
   it('is a payroll exception that holds no hours back', async ({ connector, employee }) => {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { businessCodeSchema } from './business';
-import { externalIdSchema, idSchema, instantSchema, textSchema } from './common';
-import { EMPLOYEE_ROLES } from './employee';
+import { externalIdSchema, instantSchema, textSchema } from './common';
+import type { EmployeeRole } from './employee';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
@@ -45,15 +45,14 @@ export const tokenResponseSchema = z.object({ token: z.string() });
 export type TokenResponse = z.infer<typeof tokenResponseSchema>;
 
 /** `sub` is the employee id and `sid` the session id. `iat` and `exp` are Unix seconds. */
-export const tokenClaimsSchema = z.object({
-  sub: idSchema,
-  sid: idSchema,
-  role: z.enum(EMPLOYEE_ROLES),
-  businessId: idSchema,
-  iat: z.int(),
-  exp: z.int(),
-});
-export type TokenClaims = z.infer<typeof tokenClaimsSchema>;
+export interface TokenClaims {
+  sub: string;
+  sid: string;
+  role: EmployeeRole;
+  businessId: string;
+  iat: number;
+  exp: number;
+}
 
 export const activationCodeRequestSchema = z.object({ employeeExternalId: externalIdSchema });
 

@@ -7,7 +7,7 @@ import {
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Interval } from '@shiftlark/domain/shiftTimes';
 import { secondsInHour } from 'date-fns/constants';
-import { and, between, eq, gte, lte } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { escape, ICalCalendar } from 'ical-generator';
 
 import type { Database } from '../../data/database';
@@ -20,6 +20,8 @@ import { shifts } from '../../models/shifts';
 import { hashSecret } from '../accounts/secrets';
 import type { RequestContext } from '../context';
 import { ApiError } from '../errors';
+import { isActiveLeaveInRange } from '../roster/leaveBlockService';
+import { isWithinInterval } from '../roster/shiftQueries';
 import { buildLeaveEvents, buildShiftEvent, type CalendarShift } from './calendarEvents';
 
 const PAST_DAY_COUNT = 60;
@@ -29,18 +31,21 @@ const FUTURE_DAY_COUNT = 365;
 async function selectShifts(
   database: Database,
   employeeId: string,
-  { start, end }: Interval,
+  interval: Interval,
 ): Promise<CalendarShift[]> {
   const ownRows = await database
     .select()
     .from(shifts)
-    .where(and(eq(shifts.employeeId, employeeId), between(shifts.start, start, end)))
+    .where(and(eq(shifts.employeeId, employeeId), isWithinInterval(shifts.start, interval)))
     .orderBy(shifts.start);
   const reassignedRows = await database
     .select()
     .from(reassignedShifts)
     .where(
-      and(eq(reassignedShifts.employeeId, employeeId), between(reassignedShifts.start, start, end)),
+      and(
+        eq(reassignedShifts.employeeId, employeeId),
+        isWithinInterval(reassignedShifts.start, interval),
+      ),
     );
   return [
     ...ownRows,
@@ -55,19 +60,12 @@ async function selectShifts(
 function selectLeaveBlocks(
   database: Database,
   employeeId: string,
-  { from, to }: DateRange,
+  range: DateRange,
 ): Promise<LeaveBlock[]> {
   return database
     .select()
     .from(leaveBlocks)
-    .where(
-      and(
-        eq(leaveBlocks.employeeId, employeeId),
-        gte(leaveBlocks.end, from),
-        lte(leaveBlocks.start, to),
-        eq(leaveBlocks.isCancelled, false),
-      ),
-    )
+    .where(isActiveLeaveInRange({ employeeId, ...range }))
     .orderBy(leaveBlocks.start);
 }
 

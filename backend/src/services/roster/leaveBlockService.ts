@@ -1,6 +1,6 @@
 import type { DateRangeQuery, Page } from '@shiftlark/domain/schemas/common';
 import { type LeaveBlock, leaveBlockSchema } from '@shiftlark/domain/schemas/leaveBlock';
-import { and, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import { definePagedQuery } from '../../data/database';
 import { leaveBlocks } from '../../models/leaveBlocks';
@@ -12,16 +12,31 @@ const leaveBlockKeyset = defineKeyset({
   schema: leaveBlockSchema.pick({ start: true, id: true }),
 });
 
+/** Matches an employee's blocks that are not cancelled and that touch the range. */
+export function isActiveLeaveInRange({
+  employeeId,
+  from,
+  to,
+}: Record<'employeeId' | 'from' | 'to', string | Placeholder>): SQL | undefined {
+  return and(
+    eq(leaveBlocks.employeeId, employeeId),
+    gte(leaveBlocks.end, from),
+    lte(leaveBlocks.start, to),
+    eq(leaveBlocks.isCancelled, false),
+  );
+}
+
 const selectLeaveBlocks = definePagedQuery('select_leave_blocks', (database, cursor) =>
   database
     .select()
     .from(leaveBlocks)
     .where(
       and(
-        eq(leaveBlocks.employeeId, sql.placeholder('employeeId')),
-        gte(leaveBlocks.end, sql.placeholder('from')),
-        lte(leaveBlocks.start, sql.placeholder('to')),
-        eq(leaveBlocks.isCancelled, false),
+        isActiveLeaveInRange({
+          employeeId: sql.placeholder('employeeId'),
+          from: sql.placeholder('from'),
+          to: sql.placeholder('to'),
+        }),
         leaveBlockKeyset.isAfterCursor(cursor),
       ),
     )

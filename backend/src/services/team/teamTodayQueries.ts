@@ -1,7 +1,7 @@
 import { type DateRange, toInstantRange } from '@shiftlark/domain/businessDate';
 import type { TeamClockEvent, TeamMember } from '@shiftlark/domain/schemas/team';
 import type { WorkPeriod } from '@shiftlark/domain/schemas/timesheet';
-import { and, desc, eq, gte, lt, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, ne, or, sql } from 'drizzle-orm';
 
 import { clockEvents } from '../../models/clockEvents';
 import { employees } from '../../models/employees';
@@ -9,6 +9,7 @@ import { shifts } from '../../models/shifts';
 import { timesheets } from '../../models/timesheets';
 import { isCurrentEmployee } from '../accounts/currentEmployees';
 import type { BusinessContext } from '../context';
+import { isWithinInterval } from '../roster/shiftQueries';
 
 const employeeColumns = {
   id: employees.id,
@@ -91,7 +92,6 @@ export function listTeamShifts(
   context: BusinessContext,
   range: DateRange,
 ): Promise<{ employee: NamedEmployee; start: string; end: string }[]> {
-  const { start, end } = toInstantRange(range, context.business.timezone);
   return context.database
     .select({ employee: employeeColumns, start: shifts.start, end: shifts.end })
     .from(shifts)
@@ -99,8 +99,7 @@ export function listTeamShifts(
     .where(
       and(
         eq(shifts.businessId, context.business.id),
-        gte(shifts.start, start),
-        lt(shifts.start, end),
+        isWithinInterval(shifts.start, toInstantRange(range, context.business.timezone)),
         eq(shifts.status, 'rostered'),
         isCurrentEmployee(context),
       ),
