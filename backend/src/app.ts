@@ -8,6 +8,7 @@ import { registerRoutes } from './controllers/routes';
 import type { DatabasePool } from './data/database';
 import { registerAuthorization } from './http/authorization';
 import { handleError } from './http/errorHandler';
+import { registerJsonParser } from './http/jsonParser';
 import { DEFAULT_BODY_LIMIT_BYTES, MAX_PATH_PARAMETER_LENGTH } from './http/limits';
 import { registerOpenApi } from './http/openApi';
 import { registerRateLimits } from './http/rateLimits';
@@ -38,6 +39,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     frameworkErrors: handleError,
   });
 
+  registerJsonParser(app);
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

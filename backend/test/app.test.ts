@@ -1,8 +1,7 @@
 import { describe, expect } from 'vitest';
 
-import { TEST_JWT_SECRET } from '../../dev/harness/testApi';
-import { buildApp } from '../src/app';
-import { it, TEST_NOW } from './support/fixtures';
+import { it } from './support/fixtures';
+import { buildTestApp } from './support/testApp';
 
 describe('the API', () => {
   it('answers GET /health without a token', async ({ api }) => {
@@ -47,12 +46,7 @@ describe('the API', () => {
   });
 
   it('admits nobody to a route that declares no roles', async ({ api, manager }) => {
-    const app = await buildApp({
-      database: api.database,
-      jwtSecret: TEST_JWT_SECRET,
-      getCurrentTime: () => new Date(TEST_NOW),
-      logger: false,
-    });
+    const app = await buildTestApp(api);
     app.get('/undeclared', () => ({}));
 
     const response = await app.inject({

@@ -101,6 +101,20 @@ describe('a second file with the same dates', () => {
     ]);
   });
 
+  it('amends the slip when its Pay run ID has lost its zeros', async ({
+    computer,
+    numberedEmployee,
+  }) => {
+    await computer.syncFile('payslips.csv', addColumn(buildFile(LINES), 'Pay run ID', '0042'));
+
+    await computer.syncFile(
+      'payslips.csv',
+      addColumn(buildFile(AMENDED_LINES), 'Pay run ID', '42'),
+    );
+
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([{ net: '1000.00' }]);
+  });
+
   it('adds a slip when it has another Pay run ID', async ({ computer, numberedEmployee }) => {
     await computer.syncFile('payslips.csv', buildFile(LINES));
 

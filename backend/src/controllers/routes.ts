@@ -1,5 +1,4 @@
 import type { Api } from '../http/api';
-import { registerJsonParser } from '../http/jsonParser';
 import { registerAuthRoutes } from './authController';
 import { registerBusinessRoutes } from './businessController';
 import { registerCalendarRoutes } from './calendarController';
@@ -24,8 +23,6 @@ import { registerTimesheetRoutes } from './timesheetController';
 import { registerWorkSiteRoutes } from './workSiteController';
 
 export function registerRoutes(api: Api): void {
-  registerJsonParser(api);
-
   registerAuthRoutes(api);
   registerBusinessRoutes(api);
   registerCalendarRoutes(api);

@@ -21,6 +21,18 @@ describe('POST /clock-events: stored fields', () => {
     expect(await listClockEvents(employee)).toMatchObject([{ at: '2027-03-07T22:00:00.000Z' }]);
   });
 
+  it('adds the default break after the largest sequenceNumber', async ({ employee }) => {
+    const [shiftOn, shiftOff] = buildWorkPeriod({ start: '09:00', end: '17:00' });
+
+    await syncClockEvents(employee, [shiftOn, { ...shiftOff, sequenceNumber: 1e15 }]);
+
+    expect(await listClockEvents(employee)).toMatchObject([
+      { kind: 'shift_on' },
+      { kind: 'shift_off' },
+      { kind: 'auto_break' },
+    ]);
+  });
+
   it('stores a rejected event', async ({ employee }) => {
     await syncClockEvents(employee, [buildClockEvent({ kind: 'shift_off' })]);
 

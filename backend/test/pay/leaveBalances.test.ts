@@ -30,6 +30,16 @@ describe('PUT /connector/leave-balances', () => {
     ]);
   });
 
+  it('replaces the balance of a type in another letter case', async ({ connector, employee }) => {
+    await publishLeaveBalances(connector, [buildPublishedLeaveBalance(employee)]);
+
+    await publishLeaveBalances(connector, [
+      buildPublishedLeaveBalance(employee, { type: 'ANNUAL LEAVE', hours: '4' }),
+    ]);
+
+    expect(await listLeaveBalances(employee)).toMatchObject([{ type: 'Annual leave', hours: '4' }]);
+  });
+
   it.for([
     [{ hours: '76.2500' }, 'unchangedCount'],
     [{ hours: '76.26' }, 'changedCount'],

@@ -11,7 +11,6 @@ import { FILE_KINDS } from './fileKinds';
 
 const MAX_FILE_SIZE_MB = 20;
 const BYTES_PER_MB = 1024 * 1024;
-const UTF8_BYTE_ORDER_MARK = Buffer.from('\ufeff');
 
 /** What Windows, spreadsheets and unfinished downloads leave in a directory. */
 const IGNORED_NAME_PATTERN = /^[.~]|^(thumbs\.db|desktop\.ini)$|\.(tmp|part|crdownload)$/i;
@@ -47,15 +46,6 @@ export function hasChangedSinceListing(file: InboxFile): boolean {
   return stats?.size !== file.size || stats.mtimeMs !== file.mtimeMs;
 }
 
-/** Any bytes are valid windows-1252, so its decoder would silently read a UTF-8 "é" as "Ã©". */
-function checkByteOrderMark(bytes: Buffer, encoding: string): void {
-  const isUtf8 = bytes.subarray(0, UTF8_BYTE_ORDER_MARK.length).equals(UTF8_BYTE_ORDER_MARK);
-  if (!isUtf8 || encoding === 'utf-8') return;
-  throw new FileError(
-    `The file is saved as "CSV UTF-8", but "encoding" in connector.json is ${encoding}. Save it in the same way as your program's files, or change that setting`,
-  );
-}
-
 export async function readFileText(file: InboxFile, configuredEncoding: string): Promise<string> {
   if (WORKBOOK_NAME_PATTERN.test(file.name)) {
     throw new FileError('This is a workbook. Open it, choose Save As, and save it as "CSV UTF-8"');
@@ -66,7 +56,6 @@ export async function readFileText(file: InboxFile, configuredEncoding: string):
 
   const bytes = await readFile(file.path);
   const decoder = new TextDecoder(file.kind?.encoding ?? configuredEncoding, { fatal: true });
-  checkByteOrderMark(bytes, decoder.encoding);
   try {
     // Without `stream`, Node 20 decodes windows-1252 as Latin-1, which loses the ’ of O’Brien.
     return decoder.decode(bytes, { stream: true }) + decoder.decode();

@@ -71,6 +71,8 @@ export type SyncResponse = z.infer<typeof syncResponseSchema>;
 export const clockEventSchema = z.object({
   ...clockEventInputSchema.shape,
   kind: z.enum(CLOCK_EVENT_KINDS),
+  /** Has no maximum, because an event that the server records follows the phone's last. */
+  sequenceNumber: z.int(),
   employeeId: idSchema,
   /** The business date of the work period's `shift_on`. */
   date: dateSchema,

@@ -37,11 +37,12 @@ export async function listLeaveBalances(
   return leaveBalanceKeyset.buildPage(rows);
 }
 
-function getPrimaryKey({ employeeId, type }: LeaveBalanceRow): string {
-  return `${employeeId}/${type}`;
+/** Ignores letter case, because no publish could remove a second balance of the same type. */
+function getBalanceKey({ employeeId, type }: LeaveBalanceRow): string {
+  return `${employeeId}/${type.toLowerCase()}`;
 }
 
-async function loadBalancesByPrimaryKey(
+async function loadBalancesByKey(
   transaction: Database,
   employeeIds: string[],
 ): Promise<Map<string, LeaveBalanceRow>> {
@@ -49,7 +50,7 @@ async function loadBalancesByPrimaryKey(
     .select()
     .from(leaveBalances)
     .where(isAnyOf(leaveBalances.employeeId, employeeIds));
-  return new Map(rows.map((row) => [getPrimaryKey(row), row]));
+  return new Map(rows.map((row) => [getBalanceKey(row), row]));
 }
 
 function determineOutcome(
@@ -70,14 +71,15 @@ export function publishLeaveBalances(
     const balances = await resolveEmployeeIds(transaction, business.id, {
       listName: 'leaveBalances',
       rows: input.leaveBalances,
-      getKey: (balance) => JSON.stringify([balance.employeeExternalId, balance.type]),
+      getKey: (balance) => JSON.stringify([balance.employeeExternalId, balance.type.toLowerCase()]),
     });
     const employeeIds = balances.map((balance) => balance.employeeId);
-    const storedRows = await loadBalancesByPrimaryKey(transaction, employeeIds);
-    const changes = balances.map((row) => ({
-      row,
-      outcome: determineOutcome(row, storedRows.get(getPrimaryKey(row))),
-    }));
+    const storedRows = await loadBalancesByKey(transaction, employeeIds);
+    const changes = balances.map((balance) => {
+      const storedRow = storedRows.get(getBalanceKey(balance));
+      const row = { ...balance, type: storedRow?.type ?? balance.type };
+      return { row, outcome: determineOutcome(row, storedRow) };
+    });
 
     if (!input.dryRun) {
       const rows = changes.filter(({ outcome }) => outcome !== 'unchanged').map(({ row }) => row);

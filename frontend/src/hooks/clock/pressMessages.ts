@@ -21,7 +21,8 @@ export const PRESS_WARNING_MESSAGES: Record<PressWarning, string> = {
   denied: 'No location: access is off.',
   unavailable: 'No location could be found.',
   approximate: 'Precise location is off.',
-  out_of_order: 'That press may not count: this phone’s clock is behind your last one.',
+  out_of_order:
+    'That press may not count: it is earlier than your last one. Turn on automatic time on this phone.',
 };
 
 /** `dayTotals` are those of the event's date. Only a clock off reports them. */

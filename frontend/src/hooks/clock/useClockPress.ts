@@ -37,14 +37,14 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
   function showConfirmationToast({ event, dayTotals, siteDistance, warning }: RecordedPress): void {
     const distanceText = siteDistance ? ` ${describeSiteDistance(siteDistance)}.` : '';
     const message = describePress(event, dayTotals) + distanceText;
-    if (warning) {
-      const action = { label: 'Settings', onPress: device.openSettings };
-      // An out-of-order press does not change the state, so it must not read as confirmed.
-      const confirmation = warning === 'out_of_order' ? '' : `${message} `;
+    if (warning === 'out_of_order') {
+      // This press does not change the state, so it must not read as confirmed.
+      showToast({ tone: 'warning', message: PRESS_WARNING_MESSAGES[warning] });
+    } else if (warning) {
       showToast({
         tone: 'warning',
-        message: confirmation + PRESS_WARNING_MESSAGES[warning],
-        action,
+        message: `${message} ${PRESS_WARNING_MESSAGES[warning]}`,
+        action: { label: 'Settings', onPress: device.openSettings },
       });
     } else {
       showToast({ tone: 'success', message });
