@@ -173,7 +173,9 @@ describe('Home', () => {
     await pressButton('Clock off');
 
     expect(
-      screen.getByText('That press may not count: this phone’s clock is behind your last one.'),
+      screen.getByText(
+        'That press may not count: it is earlier than your last one. Turn on automatic time on this phone.',
+      ),
     ).toBeOnTheScreen();
   });
 });
