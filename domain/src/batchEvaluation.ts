@@ -30,8 +30,8 @@ export function evaluateBatch(
   return batch.events.map((event) => {
     const shiftOnEvent = eventsById.get(event.shiftOnEventId) ?? event;
     return {
-      ...event,
       employeeId: employee.id,
+      ...event,
       date: toBusinessDate(shiftOnEvent.at, business.timezone),
       durationMinutes: null,
       hasClockSkew: hasClockSkew(batch.deviceSentAt, now),

@@ -1,6 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
-import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -20,8 +19,8 @@ export function toWallClock(
   instant: string | Date,
   timezone: string,
 ): { date: string; time: string } {
-  const offsetMinutes = tzOffset(timezone, new Date(instant));
-  const isoText = addMinutes(instant, offsetMinutes).toISOString();
+  const instantMs = new Date(instant).getTime();
+  const isoText = new Date(instantMs + getOffsetMs(instantMs, timezone)).toISOString();
   return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 }
 

@@ -73,7 +73,7 @@ export async function authenticateEmployee(
     employee.role === 'manager' &&
     isEmployedOn(employee, toBusinessDate(context.now, business.timezone));
   const role = isManager ? 'manager' : 'employee';
-  return { ...context, business, employee: { ...employee, role }, sessionId: claims.sid };
+  return { business, employee: { ...employee, role }, sessionId: claims.sid, ...context };
 }
 
 export async function endSession({

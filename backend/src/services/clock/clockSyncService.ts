@@ -50,8 +50,8 @@ async function storeNewEvents(
   const relatedEvents = [...storedEvents, ...evaluatedEvents];
   const rosteredShifts = ownShifts.filter((shift) => shift.status === 'rostered');
   const newEvents = evaluatedEvents.map((event) => ({
-    ...event,
     deviceId: batch.deviceId,
+    ...event,
     shiftId: ownShifts.find((shift) => shift.id === event.shiftId)?.id ?? null,
     workSite: findWorkSite(event, relatedEvents, rosteredShifts),
   }));
@@ -59,11 +59,12 @@ async function storeNewEvents(
 
   const scope = { employeeId: employee.id, timezone: business.timezone };
   const correctableRange = findCorrectableRange(newAcceptedEvents, latestCorrectionDate);
-  const sources = correctableRange
+  const { corrections, shifts } = correctableRange
     ? await loadTimesheetSources(transaction, scope, correctableRange)
     : { corrections: [], shifts: rosteredShifts };
   const timesheetUpdates = calculateTimesheetUpdates({
-    ...sources,
+    corrections,
+    shifts,
     storedEvents,
     newEvents: newAcceptedEvents,
     policy: getDefaultBreakPolicy(employee, business),

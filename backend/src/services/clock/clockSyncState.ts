@@ -155,5 +155,5 @@ export async function loadSyncState(
   const acceptedEvents = state.knownEvents.filter(
     (event) => event.employeeId === employee.id && event.syncState === 'synced',
   );
-  return { ...state, acceptedEvents };
+  return { acceptedEvents, ...state };
 }

@@ -19,10 +19,10 @@ export async function insertClockEvents(
   receivedAt: Date,
 ): Promise<void> {
   const rows = events.map((event) => ({
-    ...event,
     isOffSite: isOffSite(event),
     receivedAt: receivedAt.toISOString(),
     isExported: false,
+    ...event,
   }));
   await insertEventRows(transaction).execute({ rowsJson: JSON.stringify(rows) });
 }
