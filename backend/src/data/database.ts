@@ -1,4 +1,5 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { once } from 'es-toolkit';
 import pg from 'pg';
 
 import { CoalescingSocket } from './CoalescingSocket';
@@ -9,6 +10,7 @@ const MAX_CONNECTION_COUNT = 20;
 const UNNAMED_STATEMENT = '';
 // Named, because pg corks its socket only for prepared statements.
 const BEGIN_STATEMENT = { name: 'begin', text: 'begin' };
+const COMMIT_STATEMENT = { name: 'commit', text: 'commit' };
 
 /** Runs queries: either the pool, or the one connection of a transaction. */
 export type Database = Omit<NodePgDatabase, 'transaction'>;
@@ -68,19 +70,22 @@ export function definePagedQuery<Query>(
 /**
  * Commits when `work` resolves and rolls back when it rejects. Unlike Drizzle's transaction object,
  * the one that `work` receives lives as long as its connection, so prepared queries are reused.
+ * To save a round trip, `work` may call `commit` as soon as it has started its last query. PostgreSQL
+ * rolls back instead if that query fails.
  */
 export async function runInTransaction<Result>(
   pool: DatabasePool,
-  work: (transaction: Database) => Promise<Result>,
+  work: (transaction: Database, commit: () => Promise<unknown>) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.$client.connect();
+  const commit = once(() => client.query(COMMIT_STATEMENT));
   try {
     // A connection runs its queries in call order, so `work` need not wait for `begin`.
     const [, result] = await Promise.all([
       client.query(BEGIN_STATEMENT),
-      work(getConnection(client)),
+      work(getConnection(client), commit),
     ]);
-    await client.query('commit');
+    await commit();
     return result;
   } catch (error) {
     await client.query('rollback');

@@ -15,13 +15,14 @@ import { findWorkSite } from '@shiftlark/domain/workSite';
 import { compact, differenceBy, uniqBy } from 'es-toolkit';
 
 import { type Database, runInTransaction } from '../../data/database';
+import type { TimesheetRow } from '../../models/timesheets';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { lockEmployee } from '../locks';
 import { loadTimesheetSources } from '../timesheets/timesheetSources';
-import { saveTimesheets } from '../timesheets/timesheetWrites';
+import { buildTimesheetRow } from '../timesheets/timesheetWrites';
+import { insertClockEvents } from './clockEventWrites';
 import { loadSyncState, type SyncState } from './clockSyncState';
-import { insertClockEvents } from './insertClockEvents';
 
 /** Returns the dates that `events` span if a correction can affect one of them, and otherwise null. */
 function findCorrectableRange(
@@ -34,14 +35,13 @@ function findCorrectableRange(
   return from <= addCalendarDays(latestCorrectionDate, 1) ? { from, to } : null;
 }
 
-/** Stores a `batch` of events that the server has not seen, rejected ones too, and returns them. */
-async function storeNewEvents(
+/** Returns the rows to store for a `batch` of events that the server has not seen, rejected ones too. */
+async function planWrites(
   transaction: Database,
   context: EmployeeContext,
   batch: ClockEventBatch,
   { acceptedEvents, ownShifts, latestCorrectionDate }: SyncState,
-): Promise<ClockEvent[]> {
-  if (batch.events.length === 0) return [];
+): Promise<{ newEvents: ClockEvent[]; timesheetRows: TimesheetRow[] }> {
   const { employee, business, now } = context;
 
   const evaluatedEvents = evaluateBatch(batch, { employee, business, now, acceptedEvents });
@@ -72,11 +72,10 @@ async function storeNewEvents(
   });
   const autoBreakEvents = compact(timesheetUpdates.map((update) => update.autoBreakEvent));
 
-  await Promise.all([
-    insertClockEvents(transaction, [...newEvents, ...autoBreakEvents], now),
-    saveTimesheets(transaction, employee.id, timesheetUpdates),
-  ]);
-  return newEvents;
+  return {
+    newEvents: [...newEvents, ...autoBreakEvents],
+    timesheetRows: timesheetUpdates.map((update) => buildTimesheetRow(employee.id, update)),
+  };
 }
 
 function buildSyncResult(
@@ -97,7 +96,7 @@ export async function syncClockEvents(
   const eventIds = batch.events.map((event) => event.id);
   if (eventIds.length === 0) return { results: [] };
 
-  return runInTransaction(context.database, async (transaction) => {
+  return runInTransaction(context.database, async (transaction, commit) => {
     // A connection runs its queries in call order, so the read starts once the lock is held.
     const [, state] = await Promise.all([
       lockEmployee(transaction, context.employee.id),
@@ -113,7 +112,16 @@ export async function syncClockEvents(
 
     const distinctEvents = uniqBy(batch.events, (event) => event.id);
     const events = differenceBy(distinctEvents, state.knownEvents, (event) => event.id);
-    const newEvents = await storeNewEvents(transaction, context, { ...batch, events }, state);
+    const { newEvents, timesheetRows } = await planWrites(
+      transaction,
+      context,
+      { ...batch, events },
+      state,
+    );
+    await Promise.all([
+      insertClockEvents(transaction, newEvents, context.now, timesheetRows),
+      commit(),
+    ]);
 
     const eventsById = new Map(
       [...state.knownEvents, ...newEvents].map((event) => [event.id, event]),

@@ -10,7 +10,7 @@ import type { Database } from '../../data/database';
 import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
 import { writeAuditEntry } from '../auditLog';
-import { insertClockEvents } from '../clock/insertClockEvents';
+import { insertClockEvents } from '../clock/clockEventWrites';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { notifyEmployeeOfDecision } from './correctionNotifications';

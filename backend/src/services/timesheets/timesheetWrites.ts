@@ -4,13 +4,20 @@ import { listDates } from '@shiftlark/domain/businessDate';
 import { includeAdjacentDates, isActiveCorrection } from '@shiftlark/domain/correction';
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
 import { calculateTimesheet } from '@shiftlark/domain/timesheet';
-import { and, eq, notExists, sql } from 'drizzle-orm';
+import { and, eq, notExists, type Placeholder, sql } from 'drizzle-orm';
+import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgInsert } from 'drizzle-orm/pg-core';
 
 import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
-import { type Database, definePreparedQuery } from '../../data/database';
+import type { Database } from '../../data/database';
 import { timesheetRevisions } from '../../models/timesheetRevisions';
 import { type TimesheetRow, timesheets } from '../../models/timesheets';
 import { findClockEvents, loadTimesheetSources, type TimesheetScope } from './timesheetSources';
+
+interface TimesheetUpdate {
+  date: string;
+  totals: TimesheetTotals | null;
+}
 
 export const EMPTY_TOTALS: TimesheetTotals = {
   workedMinutes: 0,
@@ -26,10 +33,14 @@ const isExportedAndUnchanged = sql`${timesheets.status} = 'exported' and exclude
   and (${timesheets.workedMinutes}, ${timesheets.breakMinutes}, ${timesheets.workPeriods})
     = (excluded.worked_minutes, excluded.break_minutes, excluded.work_periods)`;
 
-const upsertTimesheets = definePreparedQuery((database) =>
-  database
+/** The one statement that writes a timesheet's totals. `rowsJson` holds `TimesheetRow` values. */
+export function buildTimesheetUpsert(
+  database: Database,
+  rowsJson: string | Placeholder,
+): PgInsert<typeof timesheets, NodePgQueryResultHKT, undefined> {
+  return database
     .insert(timesheets)
-    .select(selectJsonRows(timesheets, sql.placeholder('rowsJson')))
+    .select(selectJsonRows(timesheets, rowsJson))
     .onConflictDoUpdate({
       target: [timesheets.employeeId, timesheets.date],
       set: {
@@ -44,8 +55,15 @@ const upsertTimesheets = definePreparedQuery((database) =>
         status: sql`case when ${isExportedAndUnchanged} then 'exported' else excluded.status end`,
       },
     })
-    .prepare('upsert_timesheets'),
-);
+    .$dynamic();
+}
+
+export function buildTimesheetRow(
+  employeeId: string,
+  { date, totals }: TimesheetUpdate,
+): TimesheetRow {
+  return { id: randomUUID(), employeeId, date, ...(totals ?? EMPTY_TOTALS) };
+}
 
 /** Deletes the timesheets of `dates` that were never exported, and returns the dates of the others. */
 async function deleteUnexportedTimesheets(
@@ -68,26 +86,20 @@ async function deleteUnexportedTimesheets(
 }
 
 /**
- * The one place that writes a timesheet's totals. Null `totals` delete it, or empty it if it has been
- * exported, so that the next export takes its hours back. The transaction must hold the lock of
- * `lockEmployee`.
+ * Null `totals` delete a timesheet, or empty it if it has been exported, so that the next export takes
+ * its hours back. The transaction must hold the lock of `lockEmployee`.
  */
 export async function saveTimesheets(
   transaction: Database,
   employeeId: string,
-  updates: { date: string; totals: TimesheetTotals | null }[],
+  updates: TimesheetUpdate[],
 ): Promise<void> {
   const emptyDates = updates.filter(({ totals }) => !totals).map(({ date }) => date);
   const exportedEmptyDates = await deleteUnexportedTimesheets(transaction, employeeId, emptyDates);
   const rows = updates
     .filter(({ date, totals }) => totals !== null || exportedEmptyDates.includes(date))
-    .map(({ date, totals }): TimesheetRow => ({
-      id: randomUUID(),
-      employeeId,
-      date,
-      ...(totals ?? EMPTY_TOTALS),
-    }));
-  await upsertTimesheets(transaction).execute({ rowsJson: JSON.stringify(rows) });
+    .map((update) => buildTimesheetRow(employeeId, update));
+  await buildTimesheetUpsert(transaction, JSON.stringify(rows));
 }
 
 /**
