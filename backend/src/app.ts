@@ -1,6 +1,5 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
-import fastifyHelmet from '@fastify/helmet';
 import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
@@ -28,6 +27,15 @@ interface AppOptions {
 // A smaller response fits TCP's first window, so compressing it costs time and saves no round trip.
 const COMPRESSION_THRESHOLD_BYTES = 8192;
 
+const SECURITY_HEADERS = {
+  // Phones keep an HTTP disk cache, which would outlive a sign-out.
+  'cache-control': 'no-store',
+  // The API serves no pages, so a browser may neither run nor frame a response.
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { database, jwtSecret, getCurrentTime, logger, trustedProxies } = options;
   const app = fastify({
@@ -47,10 +55,6 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     throw new ApiError(404, 'not_found', `No ${request.method} route has this path`);
   });
 
-  // The API serves no pages, so its responses may load nothing.
-  await app.register(fastifyHelmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
-  });
   // Any origin may call: credentials travel in the bearer header, never in a cookie.
   await app.register(fastifyCors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   await app.register(fastifyCompress, {
@@ -58,9 +62,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     threshold: COMPRESSION_THRESHOLD_BYTES,
     globalDecompression: false,
   });
-  // Phones keep an HTTP disk cache, which would outlive a sign-out.
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(SECURITY_HEADERS);
     done();
   });
 

@@ -20,6 +20,15 @@ describe('the API', () => {
     expect(response.headers.get('cache-control')).toBe('no-store');
   });
 
+  it('forbids a browser to run a response, even an error', async ({ api }) => {
+    const response = await api.anonymous.get('/me');
+
+    expect(Object.fromEntries(response.headers)).toMatchObject({
+      'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+      'x-content-type-options': 'nosniff',
+    });
+  });
+
   it('answers 404 for an unknown path', async ({ api }) => {
     expect(await api.anonymous.get('/unknown')).toMatchObject({
       status: 404,
