@@ -10,7 +10,7 @@ import { describe, expect } from 'vitest';
 import { insertClockEvents } from '../../src/services/clock/clockEventWrites';
 import { listClockEvents, syncClockEvents } from '../support/clockRequests';
 import { it, TEST_NOW } from '../support/fixtures';
-import { holdEmployeeLock, waitUntilBlockedBy } from '../support/rowLocks';
+import { holdEmployeeLock, holdLocks, waitUntilBlockedBy } from '../support/rowLocks';
 
 describe('POST /clock-events: stored state', () => {
   it('accepts one of several concurrent shift_on events', async ({ employee }) => {
@@ -34,6 +34,27 @@ describe('POST /clock-events: stored state', () => {
     await lockHolder.query('commit');
 
     expect(await pendingResults).toMatchObject([{ rejectionReason: 'invalid_order' }]);
+  });
+
+  it("holds the employee's lock until its timesheet is written", async ({ api, employee }) => {
+    const [shiftOn, shiftOff] = buildWorkPeriod({ start: '09:00', end: '17:00' });
+    await syncClockEvents(employee, [shiftOn]);
+    const timesheetLockHolder = await holdLocks(
+      api,
+      'select from timesheets where employee_id = $1 for update',
+      [employee.id],
+    );
+    const pendingResults = syncClockEvents(employee, [shiftOff]);
+    await waitUntilBlockedBy(timesheetLockHolder);
+
+    const { rowCount: unlockedRowCount } = await timesheetLockHolder.query(
+      'select from employees where id = $1 for no key update skip locked',
+      [employee.id],
+    );
+    await timesheetLockHolder.query('commit');
+    await pendingResults;
+
+    expect(unlockedRowCount).toBe(0);
   });
 
   it('returns no results for an empty batch', async ({ employee }) => {

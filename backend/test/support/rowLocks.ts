@@ -1,12 +1,16 @@
 import { expect, onTestFinished } from 'vitest';
 
-/** Opens a transaction that holds the row lock of `employee`, as a concurrent request would. */
-export async function holdEmployeeLock(api, employee) {
+/** Opens a transaction that holds the locks of `query`, as a concurrent request would. */
+export async function holdLocks(api, query, values) {
   const client = await api.database.$client.connect();
   onTestFinished(() => client.release(true));
   await client.query('begin');
-  await client.query('select from employees where id = $1 for update', [employee.id]);
+  await client.query(query, values);
   return client;
+}
+
+export function holdEmployeeLock(api, employee) {
+  return holdLocks(api, 'select from employees where id = $1 for update', [employee.id]);
 }
 
 export function waitUntilBlockedBy(client) {
