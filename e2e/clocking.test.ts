@@ -97,3 +97,22 @@ test('an offline cold start opens Home with the queue', async ({ employee, openP
   await expect(phone.getText('On shift')).toBeVisible();
   await expect(phone.getText('1 unsynced')).toBeVisible();
 });
+
+test('a database that lost a press gets it back when the app opens', async ({
+  api,
+  employee,
+  openPhone,
+}) => {
+  const phone = await openPhone(employee);
+  await phone.pressButton('Clock on');
+  await expect(phone.getText('Sent')).toBeVisible();
+  await api.database.$client.query('delete from clock_events where employee_id = $1', [
+    employee.id,
+  ]);
+
+  await phone.launchApp();
+
+  await expect
+    .poll(() => listClockEvents(employee))
+    .toMatchObject([{ kind: 'shift_on', ...FAKE_POSITION }]);
+});
