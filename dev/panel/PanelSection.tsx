@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 const { colors } = darkTheme;
 
-export interface PanelAction {
+interface PanelAction {
   label: string;
   /** A string that it returns, or resolves with, is shown as the outcome. */
   run: () => unknown;

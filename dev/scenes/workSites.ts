@@ -13,7 +13,7 @@ async function pressAtThreeDistances({ phone, setTime }: SceneContext): Promise<
     accuracyM: 450,
   });
   await phone.pressButton('Start break');
-  await phone.getText(/^About \d+ m/).waitFor();
+  await phone.getText(/^About \d+\sm/).waitFor();
 
   await setTime('2027-03-10T14:00:00+11:00');
   await phone.setSwitch('fakeLocation.position', FAKE_POSITIONS['Off site']);

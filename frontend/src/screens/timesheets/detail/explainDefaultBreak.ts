@@ -7,8 +7,7 @@ import { formatDuration } from '../../../formatting/durations';
 /** Says why the default break was or was not deducted from `day`. */
 export function explainDefaultBreak(day: TimesheetDay, policy: DefaultBreakPolicy): string {
   if (day.isDefaultBreak) return 'Deducted because no break was clocked.';
-  if (findAppliedCorrection(day.corrections, day.date))
-    return 'No default break on a corrected day.';
+  if (findAppliedCorrection(day.corrections, day.date)) return 'As given in the correction.';
 
   const exemption = findDefaultBreakExemption(day.clockEvents, policy);
   if (exemption === 'break_taken') return 'No default break, because a break was clocked.';
