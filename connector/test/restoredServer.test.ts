@@ -98,6 +98,16 @@ describe('the ledger', () => {
     expect(timesheets).toMatchObject([{ Hours: '0.2500', Revision: '3' }]);
   });
 
+  it("keeps a date's earlier entries", async ({ api, computer, employee, colleague }) => {
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+    await syncWorkPeriod(colleague);
+    await runAndImport(computer);
+    await deleteExportHistory(api, employee);
+
+    expect(await runAndImport(computer)).toEqual({ exceptions: [] });
+  });
+
   it('stops the export when a file is damaged', async ({ business, computer, employee }) => {
     await syncWorkPeriod(employee);
     computer.writeFile(`ledger/${business.id}/2027-03-08.json`, '[{"employee');

@@ -1,8 +1,9 @@
+import { EMPLOYEE_EXTERNAL_ID, MANAGER_EXTERNAL_ID, NEW_STARTER_EXTERNAL_ID } from '../seed/staff';
 import type { Scene, SceneContext } from './scenes';
 
-export const EMPLOYEE = '1001';
-export const MANAGER = '1003';
-export const NEW_STARTER = '1012';
+export const EMPLOYEE = EMPLOYEE_EXTERNAL_ID;
+export const MANAGER = MANAGER_EXTERNAL_ID;
+export const NEW_STARTER = NEW_STARTER_EXTERNAL_ID;
 
 export type Step = (context: SceneContext) => Promise<unknown>;
 

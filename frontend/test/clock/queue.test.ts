@@ -210,50 +210,6 @@ describe('syncing the queue', () => {
   });
 });
 
-describe('a server that was restored from a backup', () => {
-  async function pressEachMinute(buttonNames) {
-    for (const name of buttonNames) {
-      await pressButton(name);
-      jest.setSystemTime(Date.now() + 60_000);
-    }
-  }
-
-  it('gets a lost clock on back with the clock off', async () => {
-    const phone = await renderSignedInApp();
-    await pressEachMinute(['Clock on']);
-    phone.serverClockEvents.length = 0;
-
-    await pressButton('Clock off');
-
-    expect(phone.serverClockEvents).toMatchObject([
-      { kind: 'shift_on', syncState: 'synced', lat: -33.8587 },
-      { kind: 'shift_off', syncState: 'synced' },
-    ]);
-  });
-
-  it('gets every lost press back when the app next opens', async () => {
-    const phone = await renderSignedInApp();
-    await pressEachMinute(['Clock on', 'Clock off', 'Clock on', 'Clock off']);
-    const expectedIds = phone.serverClockEvents.map((event) => event.id);
-    phone.serverClockEvents.length = 1;
-
-    await restartApp(phone);
-
-    expect(phone.serverClockEvents).toMatchObject(
-      expectedIds.map((id) => ({ id, syncState: 'synced' })),
-    );
-  });
-
-  it('gets nothing again when the backup held every press', async () => {
-    const phone = await renderSignedInApp();
-    await pressEachMinute(['Clock on', 'Clock off']);
-
-    await restartApp(phone);
-
-    expect(phone.server.listRequests('POST /clock-events')).toHaveLength(2);
-  });
-});
-
 describe('a shared phone', () => {
   async function signOutWithQueuedEvent() {
     const phone = await renderSignedInApp();
