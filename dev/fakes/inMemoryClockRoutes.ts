@@ -1,6 +1,13 @@
-import { evaluateBatch } from '@shiftlark/domain/batchEvaluation';
 import { isDateInRange } from '@shiftlark/domain/businessDate';
-import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import { evaluateBatch } from '@shiftlark/domain/clock/batchEvaluation';
+import { getDefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import { calculateTimesheet } from '@shiftlark/domain/hours/timesheet';
+import {
+  isUnresolvedRejection,
+  listCurrentReviewReasons,
+} from '@shiftlark/domain/hours/timesheetReview';
+import { calculateTimesheetUpdates } from '@shiftlark/domain/hours/timesheetUpdates';
+import { listWorkPeriods } from '@shiftlark/domain/hours/workPeriod';
 import {
   type ClockEvent,
   clockEventBatchSchema,
@@ -9,10 +16,6 @@ import {
   syncResponseSchema,
 } from '@shiftlark/domain/schemas/clockEvent';
 import { dateRangeSchema } from '@shiftlark/domain/schemas/common';
-import { calculateTimesheet } from '@shiftlark/domain/timesheet';
-import { isUnresolvedRejection, listCurrentReviewReasons } from '@shiftlark/domain/timesheetReview';
-import { calculateTimesheetUpdates } from '@shiftlark/domain/timesheetUpdates';
-import { listWorkPeriods } from '@shiftlark/domain/workPeriod';
 import { differenceBy, groupBy, intersectionBy } from 'es-toolkit/array';
 
 import {

@@ -4,8 +4,8 @@ import {
   getWeekRange,
   listDates,
 } from '@shiftlark/domain/businessDate';
+import { type Interval, toInterval } from '@shiftlark/domain/roster/shiftTimes';
 import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
-import { type Interval, toInterval } from '@shiftlark/domain/shiftTimes';
 
 import { HISTORY_WEEK_COUNT, SEED_TIMEZONE, STAFF, type WeeklyPattern } from './staff';
 

@@ -1,11 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { sortBy } from 'es-toolkit/array';
 
+import { findShiftForPress } from './hours/shiftMatching';
+import { type ClockedWorkPeriod, findOpenWorkPeriod, listWorkPeriods } from './hours/workPeriod';
 import type { ClockEvent } from './schemas/clockEvent';
 import type { ReminderSettings } from './schemas/reminder';
 import type { Shift } from './schemas/shift';
-import { findShiftForPress } from './shiftMatching';
-import { type ClockedWorkPeriod, findOpenWorkPeriod, listWorkPeriods } from './workPeriod';
 
 export const CLOCK_OFF_DELAY_MINUTES = 15;
 /** iOS keeps 64 scheduled notifications for each app. */

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { calculateAttendance } from '../src/attendance';
-import { calculateTimesheet } from '../src/timesheet';
+import { calculateAttendance } from '../src/hours/attendance';
+import { calculateTimesheet } from '../src/hours/timesheet';
 import { buildWorkPeriod, TEST_TIMEZONE, toTestInstant } from './support/clockEventBuilders';
 
 const YESTERDAY = '2027-03-07';

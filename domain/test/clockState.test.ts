@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { listKindsForPress, sortClockEvents } from '../src/clockState';
+import { listKindsForPress, sortClockEvents } from '../src/clock/clockState';
 import { buildClockEvent } from './support/clockEventBuilders';
 
 describe('listKindsForPress', () => {

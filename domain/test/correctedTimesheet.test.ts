@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { calculateTimesheet } from '../src/timesheet';
+import { calculateTimesheet } from '../src/hours/timesheet';
 import { buildWorkPeriod, TEST_DATE, TEST_NOW, toTestInstant } from './support/clockEventBuilders';
 import { buildCorrection, buildInterval } from './support/correctionBuilders';
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { suggestWorkPeriods } from '../src/correctionDraft';
-import { buildTimesheetDay } from '../src/timesheetDays';
+import { suggestWorkPeriods } from '../src/hours/correctionDraft';
+import { buildTimesheetDay } from '../src/hours/timesheetDays';
 import { buildWorkPeriod, TEST_DATE, TEST_NOW, TEST_TIMEZONE } from './support/clockEventBuilders';
 import { buildCorrection, buildCorrectionInput, buildInterval } from './support/correctionBuilders';
 

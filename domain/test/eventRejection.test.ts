@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { sortClockEvents } from '../src/clockState';
-import { findRejections } from '../src/eventRejection';
+import { sortClockEvents } from '../src/clock/clockState';
+import { findRejections } from '../src/clock/eventRejection';
 import { buildWorkPeriod, TEST_TIMEZONE } from './support/clockEventBuilders';
 
 function listRejectionReasons(acceptedEvents, newEvents) {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildExportedWorkPeriods } from '../src/exportedWorkPeriods';
-import { calculateTimesheet } from '../src/timesheet';
+import { buildExportedWorkPeriods } from '../src/hours/exportedWorkPeriods';
+import { calculateTimesheet } from '../src/hours/timesheet';
 import { buildWorkPeriod, TEST_DATE } from './support/clockEventBuilders';
 
 function exportWorkPeriods(...workPeriods) {

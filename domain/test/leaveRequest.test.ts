@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { isRequestShownOnDate } from '../src/rosterDays';
+import { isRequestShownOnDate } from '../src/roster/rosterDays';
+import { areLeavePeriodsOverlapping } from '../src/roster/shiftClashes';
 import { createLeaveRequestFormSchema, newLeaveRequestSchema } from '../src/schemas/leaveRequest';
-import { areLeavePeriodsOverlapping } from '../src/shiftClashes';
 
 const REQUEST = {
   id: '3f0c2a52-8f0e-4c57-9d1b-6a7e5b1c9d20',

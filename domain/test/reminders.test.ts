@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { listDates, toWallClock } from '../src/businessDate';
 import { listReminders } from '../src/reminders';
+import { toInterval } from '../src/roster/shiftTimes';
 import { DEFAULT_REMINDER_SETTINGS } from '../src/schemas/reminder';
-import { toInterval } from '../src/shiftTimes';
 import {
   buildWorkPeriod,
   TEST_DATE,

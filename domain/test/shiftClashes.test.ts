@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { findClashingLeave, findClashingShift } from '../src/shiftClashes';
-import { toInterval } from '../src/shiftTimes';
+import { findClashingLeave, findClashingShift } from '../src/roster/shiftClashes';
+import { toInterval } from '../src/roster/shiftTimes';
 import { TEST_TIMEZONE } from './support/clockEventBuilders';
 
 function buildShift(date, startTime, endTime, status = 'rostered') {

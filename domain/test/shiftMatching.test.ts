@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { findShiftForPress } from '../src/shiftMatching';
+import { findShiftForPress } from '../src/hours/shiftMatching';
 import { toTestInstant } from './support/clockEventBuilders';
 
 const shifts = [

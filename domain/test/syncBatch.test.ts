@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { selectSyncBatch } from '../src/syncBatch';
+import { selectSyncBatch } from '../src/clock/syncBatch';
 import { buildWorkPeriod } from './support/clockEventBuilders';
 
 const mondayEvents = buildWorkPeriod({ date: '2027-03-08', start: '09:00', end: '17:00' });

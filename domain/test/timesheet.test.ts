@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { calculateTimesheet } from '../src/timesheet';
+import { calculateTimesheet } from '../src/hours/timesheet';
 import { buildWorkPeriod, TEST_DATE, toTestInstant } from './support/clockEventBuilders';
 
 const NO_SOURCES = { date: TEST_DATE, corrections: [], shifts: [] };

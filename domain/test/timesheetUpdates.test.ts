@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { calculateTimesheetUpdates } from '../src/timesheetUpdates';
+import { calculateTimesheetUpdates } from '../src/hours/timesheetUpdates';
 import { buildWorkPeriod } from './support/clockEventBuilders';
 import { buildCorrection } from './support/correctionBuilders';
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { calculateRunningMinutes, findOpenWorkPeriod } from '../src/workPeriod';
+import { calculateRunningMinutes, findOpenWorkPeriod } from '../src/hours/workPeriod';
 import { buildWorkPeriod, toTestInstant } from './support/clockEventBuilders';
 
 describe('findOpenWorkPeriod', () => {

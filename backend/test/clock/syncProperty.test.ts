@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays } from '@shiftlark/domain/businessDate';
-import { selectSyncBatch } from '@shiftlark/domain/syncBatch';
+import { selectSyncBatch } from '@shiftlark/domain/clock/syncBatch';
+import { calculateTimesheetUpdates } from '@shiftlark/domain/hours/timesheetUpdates';
 import { buildWorkPeriod } from '@shiftlark/domain/testing/clockEventBuilders';
-import { calculateTimesheetUpdates } from '@shiftlark/domain/timesheetUpdates';
 import { chunk, difference } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect } from 'vitest';

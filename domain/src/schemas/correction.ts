@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { addCalendarDays, toBusinessDate } from '../businessDate';
-import { calculateElapsedMinutes, hasOverlap } from '../workPeriod';
+import { calculateElapsedMinutes, hasOverlap } from '../hours/workPeriod';
 import { MAX_BREAK_MINUTES } from './business';
 import { createLimitedTextSchema, dateSchema, idSchema, instantSchema } from './common';
 

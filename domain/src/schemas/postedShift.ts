@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { toInterval } from '../shiftTimes';
+import { toInterval } from '../roster/shiftTimes';
 import {
   createLimitedTextSchema,
   dateSchema,

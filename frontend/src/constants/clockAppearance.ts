@@ -1,4 +1,4 @@
-import type { ClockState } from '@shiftlark/domain/clockState';
+import type { ClockState } from '@shiftlark/domain/clock/clockState';
 import type { ClockEvent, RejectionReason } from '@shiftlark/domain/schemas/clockEvent';
 
 import type { IconName } from './icons';

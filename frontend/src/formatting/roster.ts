@@ -1,8 +1,8 @@
 import { countDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
+import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import type { Interval } from '@shiftlark/domain/shiftTimes';
-import { calculateElapsedMinutes } from '@shiftlark/domain/workPeriod';
 
 import { formatDate } from './dates';
 import { formatDuration } from './durations';

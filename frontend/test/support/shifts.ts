@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { toInterval } from '@shiftlark/domain/shiftTimes';
+import { toInterval } from '@shiftlark/domain/roster/shiftTimes';
 import {
   TEST_EMPLOYEE_ID,
   TEST_TIMEZONE,

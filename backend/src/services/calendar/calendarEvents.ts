@@ -1,7 +1,7 @@
 import { addCalendarDays, type DateRange, listDates } from '@shiftlark/domain/businessDate';
+import { getLeaveInterval } from '@shiftlark/domain/roster/shiftClashes';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift, ShiftDetails } from '@shiftlark/domain/schemas/shift';
-import { getLeaveInterval } from '@shiftlark/domain/shiftClashes';
 import { type ICalEventData, ICalEventStatus } from 'ical-generator';
 
 export type CalendarShift = ShiftDetails & Pick<Shift, 'id' | 'status' | 'changedAt'>;

@@ -4,8 +4,8 @@ import {
   toBusinessDate,
   toInstantRange,
 } from '@shiftlark/domain/businessDate';
+import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
-import type { Interval } from '@shiftlark/domain/shiftTimes';
 import { secondsInHour } from 'date-fns/constants';
 import { and, eq } from 'drizzle-orm';
 import { escape, ICalCalendar } from 'ical-generator';

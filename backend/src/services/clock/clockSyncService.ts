@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { evaluateBatch } from '@shiftlark/domain/batchEvaluation';
 import { addCalendarDays, type DateRange } from '@shiftlark/domain/businessDate';
-import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import { evaluateBatch } from '@shiftlark/domain/clock/batchEvaluation';
+import { getDefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import { calculateTimesheetUpdates } from '@shiftlark/domain/hours/timesheetUpdates';
 import {
   type ClockEvent,
   type ClockEventBatch,
@@ -10,7 +11,6 @@ import {
   type SyncResponse,
   type SyncResult,
 } from '@shiftlark/domain/schemas/clockEvent';
-import { calculateTimesheetUpdates } from '@shiftlark/domain/timesheetUpdates';
 import { findWorkSite } from '@shiftlark/domain/workSite';
 import { compact, differenceBy, uniqBy } from 'es-toolkit';
 

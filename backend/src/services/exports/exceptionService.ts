@@ -1,4 +1,5 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
+import { listReviewItemReasons } from '@shiftlark/domain/hours/timesheetReview';
 import {
   type DateRangeQuery,
   dateSchema,
@@ -9,7 +10,6 @@ import type {
   ExceptionReason,
   TimesheetException,
 } from '@shiftlark/domain/schemas/timesheetException';
-import { listReviewItemReasons } from '@shiftlark/domain/timesheetReview';
 import { and, between, eq, getTableColumns, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { z } from 'zod';

@@ -1,7 +1,7 @@
 import {
   buildExportedWorkPeriods,
   type ShiftLabelsById,
-} from '@shiftlark/domain/exportedWorkPeriods';
+} from '@shiftlark/domain/hours/exportedWorkPeriods';
 import type { EmployeeReference, ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
 import { and, desc, eq, getTableColumns, lte, not, sql } from 'drizzle-orm';
 import { compact, pick } from 'es-toolkit';

@@ -1,7 +1,7 @@
 import { addCalendarDays, toInstant } from '@shiftlark/domain/businessDate';
+import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import type { Interval } from '@shiftlark/domain/shiftTimes';
 import { and, eq, gt, isNull, lt, ne, or, sql } from 'drizzle-orm';
 
 import { shifts } from '../../models/shifts';

@@ -1,4 +1,4 @@
-import type { ShiftTransition } from '@shiftlark/domain/rosterUpdates';
+import type { ShiftTransition } from '@shiftlark/domain/roster/rosterUpdates';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { and, eq, lte, sql } from 'drizzle-orm';
 

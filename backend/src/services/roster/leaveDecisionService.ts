@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describeLeaveDecision } from '@shiftlark/domain/rosterNotificationText';
+import { describeLeaveDecision } from '@shiftlark/domain/roster/rosterNotificationText';
 import type { LeaveRequest, LeaveRequestDecision } from '@shiftlark/domain/schemas/leaveRequest';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { groupBy, pick } from 'es-toolkit';

@@ -1,5 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { isEmployedOn } from '@shiftlark/domain/employment';
+import { areLeavePeriodsOverlapping } from '@shiftlark/domain/roster/shiftClashes';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import {
   getEarliestLeaveDate,
@@ -7,7 +8,6 @@ import {
   leaveRequestSchema,
   type NewLeaveRequest,
 } from '@shiftlark/domain/schemas/leaveRequest';
-import { areLeavePeriodsOverlapping } from '@shiftlark/domain/shiftClashes';
 import { and, eq, gte } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 

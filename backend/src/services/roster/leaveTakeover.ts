@@ -1,4 +1,4 @@
-import { areLeavePeriodsOverlapping } from '@shiftlark/domain/shiftClashes';
+import { areLeavePeriodsOverlapping } from '@shiftlark/domain/roster/shiftClashes';
 import { and, eq, isNull } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 

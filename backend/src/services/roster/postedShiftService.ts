@@ -1,4 +1,5 @@
-import { toShiftSnapshot } from '@shiftlark/domain/rosterUpdates';
+import { toShiftSnapshot } from '@shiftlark/domain/roster/rosterUpdates';
+import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import type {
   NewPostedShift,
@@ -6,7 +7,6 @@ import type {
   PostedShiftRequest,
 } from '@shiftlark/domain/schemas/postedShift';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { isShiftOpen } from '@shiftlark/domain/shiftTimes';
 import { and, eq, getTableColumns, gt, inArray, isNull, ne } from 'drizzle-orm';
 import { compact, groupBy, isEqual } from 'es-toolkit';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { type ShiftTransition, toShiftSnapshot } from '@shiftlark/domain/rosterUpdates';
+import { hasOverlap } from '@shiftlark/domain/hours/workPeriod';
+import { type ShiftTransition, toShiftSnapshot } from '@shiftlark/domain/roster/rosterUpdates';
 import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
-import { hasOverlap } from '@shiftlark/domain/workPeriod';
 import { isEqual } from 'es-toolkit';
 
 import type { ShiftRow } from '../../models/shifts';

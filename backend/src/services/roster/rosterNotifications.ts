@@ -3,15 +3,15 @@ import {
   describeRosterUpdate,
   describeShiftTime,
   summarizeRosterUpdates,
-} from '@shiftlark/domain/rosterNotificationText';
+} from '@shiftlark/domain/roster/rosterNotificationText';
 import {
   listRosterUpdates,
   type RosterUpdate,
   type ShiftTransition,
-} from '@shiftlark/domain/rosterUpdates';
+} from '@shiftlark/domain/roster/rosterUpdates';
+import { type Interval, isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { ShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
-import { type Interval, isShiftOpen } from '@shiftlark/domain/shiftTimes';
 import { differenceBy, groupBy, sortBy } from 'es-toolkit';
 
 import type { Database } from '../../data/database';

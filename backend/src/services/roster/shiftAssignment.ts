@@ -1,7 +1,7 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { isEmployedOn } from '@shiftlark/domain/employment';
+import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
-import { isShiftOpen } from '@shiftlark/domain/shiftTimes';
 import { and, eq, gt, lt } from 'drizzle-orm';
 
 import type { Database } from '../../data/database';

@@ -4,7 +4,7 @@ import {
   isCoverTransition,
   listRosterUpdates,
   type ShiftTransition,
-} from '@shiftlark/domain/rosterUpdates';
+} from '@shiftlark/domain/roster/rosterUpdates';
 import { and, eq, exists } from 'drizzle-orm';
 import { isEqual, keyBy, pick } from 'es-toolkit';
 

@@ -1,5 +1,5 @@
 import { toInstantRange } from '@shiftlark/domain/businessDate';
-import type { ShiftTransition } from '@shiftlark/domain/rosterUpdates';
+import type { ShiftTransition } from '@shiftlark/domain/roster/rosterUpdates';
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
 import type { PublishedShift, ShiftsPublish } from '@shiftlark/domain/schemas/shift';
 import { and, eq, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';

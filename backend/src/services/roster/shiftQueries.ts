@@ -1,5 +1,5 @@
+import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import { shiftSchema } from '@shiftlark/domain/schemas/shift';
-import type { Interval } from '@shiftlark/domain/shiftTimes';
 import { and, gte, lt, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 

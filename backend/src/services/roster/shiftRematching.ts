@@ -1,6 +1,6 @@
+import { hasOverlap } from '@shiftlark/domain/hours/workPeriod';
+import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
-import type { Interval } from '@shiftlark/domain/shiftTimes';
-import { hasOverlap } from '@shiftlark/domain/workPeriod';
 import { groupBy } from 'es-toolkit';
 
 import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';

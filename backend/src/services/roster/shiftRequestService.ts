@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { formatFullName } from '@shiftlark/domain/personName';
-import { describeShiftTime } from '@shiftlark/domain/rosterNotificationText';
+import { describeShiftTime } from '@shiftlark/domain/roster/rosterNotificationText';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import {
   type OwnShiftRequest,

@@ -1,7 +1,7 @@
 import { toInstantRange } from '@shiftlark/domain/businessDate';
+import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import type { Shift, ShiftQuery } from '@shiftlark/domain/schemas/shift';
-import type { Interval } from '@shiftlark/domain/shiftTimes';
 import { and, eq, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 

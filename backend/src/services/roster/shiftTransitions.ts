@@ -1,4 +1,4 @@
-import type { ShiftTransition } from '@shiftlark/domain/rosterUpdates';
+import type { ShiftTransition } from '@shiftlark/domain/roster/rosterUpdates';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';

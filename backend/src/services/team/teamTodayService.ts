@@ -1,5 +1,5 @@
-import { calculateAttendance } from '@shiftlark/domain/attendance';
 import { addCalendarDays, toBusinessDate, toInstant } from '@shiftlark/domain/businessDate';
+import { calculateAttendance } from '@shiftlark/domain/hours/attendance';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import { ATTENDANCE_STATES, type TeamMember } from '@shiftlark/domain/schemas/team';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildClosingEvents } from '@shiftlark/domain/correction';
+import { buildClosingEvents } from '@shiftlark/domain/hours/correction';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { Correction, CorrectionDecision } from '@shiftlark/domain/schemas/correction';
 import { and, eq, lte, or } from 'drizzle-orm';

@@ -1,10 +1,13 @@
-import { includeAdjacentDates, listAppliedCorrectionsAround } from '@shiftlark/domain/correction';
+import {
+  includeAdjacentDates,
+  listAppliedCorrectionsAround,
+} from '@shiftlark/domain/hours/correction';
+import { hasOverlap } from '@shiftlark/domain/hours/workPeriod';
 import {
   type Correction,
   type CorrectionInput,
   createCorrectionInputSchema,
 } from '@shiftlark/domain/schemas/correction';
-import { hasOverlap } from '@shiftlark/domain/workPeriod';
 import { eq } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 

@@ -1,10 +1,10 @@
+import { listCurrentReviewReasons } from '@shiftlark/domain/hours/timesheetReview';
 import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
 import {
   type RosteredShift,
   type Timesheet,
   timesheetSchema,
 } from '@shiftlark/domain/schemas/timesheet';
-import { listCurrentReviewReasons } from '@shiftlark/domain/timesheetReview';
 import { and, between, eq, sql } from 'drizzle-orm';
 
 import { definePagedQuery } from '../../data/database';

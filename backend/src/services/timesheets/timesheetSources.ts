@@ -1,8 +1,8 @@
 import { type DateRange, toInstantRange } from '@shiftlark/domain/businessDate';
-import { includeAdjacentDates } from '@shiftlark/domain/correction';
+import { includeAdjacentDates } from '@shiftlark/domain/hours/correction';
+import type { TimesheetSources } from '@shiftlark/domain/hours/timesheet';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
 import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
-import type { TimesheetSources } from '@shiftlark/domain/timesheet';
 import { and, between, eq, gte, lt, sql } from 'drizzle-orm';
 
 import { type Database, definePreparedQuery } from '../../data/database';

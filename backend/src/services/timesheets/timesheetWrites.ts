@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { listDates } from '@shiftlark/domain/businessDate';
-import { includeAdjacentDates, isActiveCorrection } from '@shiftlark/domain/correction';
+import { includeAdjacentDates, isActiveCorrection } from '@shiftlark/domain/hours/correction';
+import { calculateTimesheet } from '@shiftlark/domain/hours/timesheet';
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
-import { calculateTimesheet } from '@shiftlark/domain/timesheet';
 import { and, eq, notExists, type Placeholder, sql } from 'drizzle-orm';
 import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgInsert } from 'drizzle-orm/pg-core';

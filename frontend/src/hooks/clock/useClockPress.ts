@@ -1,7 +1,7 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import { getDefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import { findShiftForPress } from '@shiftlark/domain/hours/shiftMatching';
 import type { PressKind } from '@shiftlark/domain/schemas/clockEvent';
-import { findShiftForPress } from '@shiftlark/domain/shiftMatching';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useConfirmation } from '../../contexts/ConfirmationContext';

@@ -1,5 +1,5 @@
-import { findMissedPress, type MissedPress } from '@shiftlark/domain/missedPress';
-import { type ClockedWorkPeriod, findOpenWorkPeriod } from '@shiftlark/domain/workPeriod';
+import { findMissedPress, type MissedPress } from '@shiftlark/domain/hours/missedPress';
+import { type ClockedWorkPeriod, findOpenWorkPeriod } from '@shiftlark/domain/hours/workPeriod';
 
 import { useRosteredShifts } from '../roster/useRosteredShifts';
 import { useCurrentTime } from '../useCurrentTime';

@@ -1,4 +1,4 @@
-import { mergeClockEvents } from '@shiftlark/domain/clockState';
+import { mergeClockEvents } from '@shiftlark/domain/clock/clockState';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 
 import { useLatestClockEvents } from './useLatestClockEvents';

@@ -1,4 +1,4 @@
-import { mergeClockEvents } from '@shiftlark/domain/clockState';
+import { mergeClockEvents } from '@shiftlark/domain/clock/clockState';
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import { useQuery } from '@tanstack/react-query';
 

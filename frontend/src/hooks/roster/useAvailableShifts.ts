@@ -1,4 +1,4 @@
-import { isShiftOpen } from '@shiftlark/domain/shiftTimes';
+import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';

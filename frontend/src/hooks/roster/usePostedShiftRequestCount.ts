@@ -1,4 +1,4 @@
-import { isShiftOpen } from '@shiftlark/domain/shiftTimes';
+import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 
 import { useCurrentTime } from '../useCurrentTime';
 import { usePostedShifts } from './usePostedShifts';

@@ -1,7 +1,7 @@
-import { suggestWorkPeriods } from '@shiftlark/domain/correctionDraft';
-import type { DefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import { suggestWorkPeriods } from '@shiftlark/domain/hours/correctionDraft';
+import type { DefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import { isUnresolvedRejection } from '@shiftlark/domain/hours/timesheetReview';
 import type { CorrectionInput } from '@shiftlark/domain/schemas/correction';
-import { isUnresolvedRejection } from '@shiftlark/domain/timesheetReview';
 import { uniq } from 'es-toolkit/array';
 import { useState } from 'react';
 

@@ -1,4 +1,7 @@
-import { type DefaultBreakPolicy, getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import {
+  type DefaultBreakPolicy,
+  getDefaultBreakPolicy,
+} from '@shiftlark/domain/hours/defaultBreak';
 import type { PersonName } from '@shiftlark/domain/personName';
 import type { UseQueryResult } from '@tanstack/react-query';
 

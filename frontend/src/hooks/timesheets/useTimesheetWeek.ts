@@ -1,7 +1,7 @@
 import { type DateRange, getWeekRange, toBusinessDate } from '@shiftlark/domain/businessDate';
-import { getDefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import { getDefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import { buildTimesheetDay, type TimesheetDay } from '@shiftlark/domain/hours/timesheetDays';
 import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
-import { buildTimesheetDay, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';

@@ -1,4 +1,4 @@
-import { type ClockState, listKindsForPress } from '@shiftlark/domain/clockState';
+import { type ClockState, listKindsForPress } from '@shiftlark/domain/clock/clockState';
 import type { PressKind } from '@shiftlark/domain/schemas/clockEvent';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
-import { getStateAfter } from '@shiftlark/domain/clockState';
-import { findOpenWorkPeriod } from '@shiftlark/domain/workPeriod';
+import { getStateAfter } from '@shiftlark/domain/clock/clockState';
+import { findOpenWorkPeriod } from '@shiftlark/domain/hours/workPeriod';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,8 @@
 import { calculateMinutesBetween } from '@shiftlark/domain/duration';
-import { calculateRunningMinutes, type ClockedWorkPeriod } from '@shiftlark/domain/workPeriod';
+import {
+  calculateRunningMinutes,
+  type ClockedWorkPeriod,
+} from '@shiftlark/domain/hours/workPeriod';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Text } from 'react-native-paper';

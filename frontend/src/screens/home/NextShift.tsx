@@ -1,8 +1,8 @@
 import { countDays, DAYS_PER_WEEK, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { findNextShift } from '@shiftlark/domain/hours/shiftMatching';
+import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { findClashingLeave } from '@shiftlark/domain/shiftClashes';
-import { findNextShift } from '@shiftlark/domain/shiftMatching';
 import { memo, type ReactNode } from 'react';
 
 import { Caption } from '../../components/layouts/Caption';

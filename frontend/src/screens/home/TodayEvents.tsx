@@ -1,6 +1,6 @@
 import { toInstant } from '@shiftlark/domain/businessDate';
+import { isServerEvent } from '@shiftlark/domain/clock/serverEvent';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
-import { isServerEvent } from '@shiftlark/domain/serverEvent';
 import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';

@@ -1,6 +1,9 @@
+import {
+  isUnresolvedRejection,
+  listReviewItemReasons,
+} from '@shiftlark/domain/hours/timesheetReview';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { ReviewDecision, ReviewItemReason } from '@shiftlark/domain/schemas/review';
-import { isUnresolvedRejection, listReviewItemReasons } from '@shiftlark/domain/timesheetReview';
 import { difference } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 

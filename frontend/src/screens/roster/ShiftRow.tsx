@@ -1,8 +1,8 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
+import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { isShiftOpen } from '@shiftlark/domain/shiftTimes';
-import { calculateElapsedMinutes } from '@shiftlark/domain/workPeriod';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 

@@ -1,4 +1,4 @@
-import { calculateLiveMinutes } from '@shiftlark/domain/timesheetDays';
+import { calculateLiveMinutes } from '@shiftlark/domain/hours/timesheetDays';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';

@@ -1,5 +1,5 @@
 import { getWeekRange, listDates } from '@shiftlark/domain/businessDate';
-import { calculateLiveMinutes, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
+import { calculateLiveMinutes, type TimesheetDay } from '@shiftlark/domain/hours/timesheetDays';
 import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,5 @@
-import { isClockOffMissing } from '@shiftlark/domain/missedPress';
-import { isUnresolvedRejection } from '@shiftlark/domain/timesheetReview';
+import { isClockOffMissing } from '@shiftlark/domain/hours/missedPress';
+import { isUnresolvedRejection } from '@shiftlark/domain/hours/timesheetReview';
 
 import type { Tone } from '../../constants/theme';
 import { formatCount } from '../../formatting/counts';

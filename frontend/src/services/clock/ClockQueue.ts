@@ -1,6 +1,10 @@
-import { getStateAfter, listKindsForPress, mergeClockEvents } from '@shiftlark/domain/clockState';
+import {
+  getStateAfter,
+  listKindsForPress,
+  mergeClockEvents,
+} from '@shiftlark/domain/clock/clockState';
+import { findOpenWorkPeriod } from '@shiftlark/domain/hours/workPeriod';
 import type { ClockEvent, PressKind, SyncResult } from '@shiftlark/domain/schemas/clockEvent';
-import { findOpenWorkPeriod } from '@shiftlark/domain/workPeriod';
 import { takeWhile } from 'es-toolkit/array';
 
 import type { LocalDatabase } from '../LocalDatabase';

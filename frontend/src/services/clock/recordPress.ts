@@ -1,8 +1,8 @@
-import type { DefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import type { DefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import { buildTimesheetDay } from '@shiftlark/domain/hours/timesheetDays';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
-import { buildTimesheetDay } from '@shiftlark/domain/timesheetDays';
 import {
   findWorkSite,
   measureSiteDistance,

@@ -1,4 +1,5 @@
-import { mergeClockEvents } from '@shiftlark/domain/clockState';
+import { mergeClockEvents } from '@shiftlark/domain/clock/clockState';
+import { selectSyncBatch } from '@shiftlark/domain/clock/syncBatch';
 import {
   type ClockEvent,
   clockEventInputSchema,
@@ -7,7 +8,6 @@ import {
   syncResponseSchema,
   type SyncResult,
 } from '@shiftlark/domain/schemas/clockEvent';
-import { selectSyncBatch } from '@shiftlark/domain/syncBatch';
 import { difference, keyBy } from 'es-toolkit/array';
 
 import { ApiRefusalError } from '../api/apiErrors';

@@ -1,5 +1,6 @@
 import { type DateRange, isDateInRange } from '@shiftlark/domain/businessDate';
-import { includeAdjacentDates } from '@shiftlark/domain/correction';
+import { includeAdjacentDates } from '@shiftlark/domain/hours/correction';
+import type { TimesheetSources } from '@shiftlark/domain/hours/timesheet';
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import { type Correction, correctionSchema } from '@shiftlark/domain/schemas/correction';
 import {
@@ -7,7 +8,6 @@ import {
   type Timesheet,
   timesheetSchema,
 } from '@shiftlark/domain/schemas/timesheet';
-import type { TimesheetSources } from '@shiftlark/domain/timesheet';
 
 import type { Session } from '../session/Session';
 import { clockQueryKeys } from './clockQueryKeys';

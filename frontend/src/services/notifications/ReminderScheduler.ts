@@ -1,5 +1,5 @@
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
-import { mergeClockEvents } from '@shiftlark/domain/clockState';
+import { mergeClockEvents } from '@shiftlark/domain/clock/clockState';
 import { listReminders } from '@shiftlark/domain/reminders';
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import { shiftSchema } from '@shiftlark/domain/schemas/shift';

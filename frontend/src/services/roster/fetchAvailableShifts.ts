@@ -1,11 +1,11 @@
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { findClashingLeave, findClashingShift } from '@shiftlark/domain/roster/shiftClashes';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import { type Shift, shiftSchema } from '@shiftlark/domain/schemas/shift';
 import {
   type OwnShiftRequest,
   ownShiftRequestSchema,
 } from '@shiftlark/domain/schemas/shiftRequest';
-import { findClashingLeave, findClashingShift } from '@shiftlark/domain/shiftClashes';
 import { uniqBy } from 'es-toolkit/array';
 
 import type { ApiClient } from '../api/ApiClient';

@@ -1,5 +1,5 @@
 import { addCalendarDays, type DateRange } from '@shiftlark/domain/businessDate';
-import type { Roster } from '@shiftlark/domain/rosterDays';
+import type { Roster } from '@shiftlark/domain/roster/rosterDays';
 import { leaveBlockSchema } from '@shiftlark/domain/schemas/leaveBlock';
 import { shiftSchema } from '@shiftlark/domain/schemas/shift';
 

@@ -1,4 +1,4 @@
-import { calculateElapsedMinutes } from '@shiftlark/domain/workPeriod';
+import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';

@@ -1,7 +1,7 @@
 import { getWeekRange, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { findClashingLeave } from '@shiftlark/domain/shiftClashes';
 import type { ReactNode } from 'react';
 
 import { MessageManagementButton } from '../../../components/forms/MessageManagementButton';

@@ -1,6 +1,6 @@
 import { getWeekRange, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { findClashingLeave } from '@shiftlark/domain/shiftClashes';
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../../components/forms/ActionButton';

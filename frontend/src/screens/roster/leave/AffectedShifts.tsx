@@ -1,6 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
 import type { LeavePeriod } from '@shiftlark/domain/schemas/leaveBlock';
-import { findClashingLeave } from '@shiftlark/domain/shiftClashes';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/layouts/Banner';

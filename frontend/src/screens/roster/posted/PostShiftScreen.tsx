@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addCalendarDays } from '@shiftlark/domain/businessDate';
+import { toInterval } from '@shiftlark/domain/roster/shiftTimes';
 import { createPostShiftFormSchema } from '@shiftlark/domain/schemas/postedShift';
-import { toInterval } from '@shiftlark/domain/shiftTimes';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 

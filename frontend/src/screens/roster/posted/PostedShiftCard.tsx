@@ -1,6 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { PostedShift } from '@shiftlark/domain/schemas/postedShift';
-import { isShiftOpen } from '@shiftlark/domain/shiftTimes';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 

@@ -1,7 +1,7 @@
-import type { RosterDay } from '@shiftlark/domain/rosterDays';
+import type { RosterDay } from '@shiftlark/domain/roster/rosterDays';
+import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
-import { findClashingLeave } from '@shiftlark/domain/shiftClashes';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';

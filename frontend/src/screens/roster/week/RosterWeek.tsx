@@ -1,6 +1,6 @@
 import { addCalendarDays, getWeekRange } from '@shiftlark/domain/businessDate';
-import { buildRosterDays, isRequestShownOnDate } from '@shiftlark/domain/rosterDays';
-import { sumRosteredMinutes } from '@shiftlark/domain/rosteredMinutes';
+import { sumRosteredMinutes } from '@shiftlark/domain/hours/rosteredMinutes';
+import { buildRosterDays, isRequestShownOnDate } from '@shiftlark/domain/roster/rosterDays';
 import type { ReactNode } from 'react';
 
 import { CreateButton } from '../../../components/forms/CreateButton';

@@ -1,4 +1,4 @@
-import type { DefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
+import type { DefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
 import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../../components/layouts/EmptyState';

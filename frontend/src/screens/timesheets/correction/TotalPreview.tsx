@@ -1,4 +1,4 @@
-import { sumWorkedMinutes } from '@shiftlark/domain/workPeriod';
+import { sumWorkedMinutes } from '@shiftlark/domain/hours/workPeriod';
 import type { ReactNode } from 'react';
 
 import { SummaryCard } from '../../../components/layouts/SummaryCard';

@@ -1,5 +1,5 @@
+import { isServerEvent } from '@shiftlark/domain/clock/serverEvent';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
-import { isServerEvent } from '@shiftlark/domain/serverEvent';
 import { type ReactNode, useState } from 'react';
 
 import { Card } from '../../../components/layouts/Card';

@@ -1,9 +1,9 @@
-import { findAppliedCorrection } from '@shiftlark/domain/correction';
+import { isServerEvent } from '@shiftlark/domain/clock/serverEvent';
+import { findAppliedCorrection } from '@shiftlark/domain/hours/correction';
+import { calculateTimesheet } from '@shiftlark/domain/hours/timesheet';
+import { previewCorrection, type TimesheetDay } from '@shiftlark/domain/hours/timesheetDays';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
-import { isServerEvent } from '@shiftlark/domain/serverEvent';
-import { calculateTimesheet } from '@shiftlark/domain/timesheet';
-import { previewCorrection, type TimesheetDay } from '@shiftlark/domain/timesheetDays';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/layouts/Banner';

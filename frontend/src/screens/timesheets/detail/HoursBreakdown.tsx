@@ -1,8 +1,8 @@
-import type { DefaultBreakPolicy } from '@shiftlark/domain/defaultBreak';
-import { isClockOffMissing } from '@shiftlark/domain/missedPress';
+import type { DefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import { isClockOffMissing } from '@shiftlark/domain/hours/missedPress';
+import { calculateLiveMinutes } from '@shiftlark/domain/hours/timesheetDays';
+import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
 import type { WorkPeriod } from '@shiftlark/domain/schemas/timesheet';
-import { calculateLiveMinutes } from '@shiftlark/domain/timesheetDays';
-import { calculateElapsedMinutes } from '@shiftlark/domain/workPeriod';
 import { compact } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';

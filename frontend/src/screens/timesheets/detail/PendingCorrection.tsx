@@ -1,4 +1,4 @@
-import { previewCorrection } from '@shiftlark/domain/timesheetDays';
+import { previewCorrection } from '@shiftlark/domain/hours/timesheetDays';
 import type { ReactNode } from 'react';
 
 import { Caption } from '../../../components/layouts/Caption';

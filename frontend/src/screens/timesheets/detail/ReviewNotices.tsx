@@ -1,4 +1,4 @@
-import { listReviewItemReasons } from '@shiftlark/domain/timesheetReview';
+import { listReviewItemReasons } from '@shiftlark/domain/hours/timesheetReview';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/layouts/Banner';

@@ -1,6 +1,9 @@
-import { findAppliedCorrection } from '@shiftlark/domain/correction';
-import { type DefaultBreakPolicy, findDefaultBreakExemption } from '@shiftlark/domain/defaultBreak';
-import type { TimesheetDay } from '@shiftlark/domain/timesheetDays';
+import { findAppliedCorrection } from '@shiftlark/domain/hours/correction';
+import {
+  type DefaultBreakPolicy,
+  findDefaultBreakExemption,
+} from '@shiftlark/domain/hours/defaultBreak';
+import type { TimesheetDay } from '@shiftlark/domain/hours/timesheetDays';
 
 import { formatDuration } from '../../../formatting/durations';
 

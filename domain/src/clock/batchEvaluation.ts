@@ -1,8 +1,8 @@
-import { toBusinessDate } from './businessDate';
+import { toBusinessDate } from '../businessDate';
+import type { Business } from '../schemas/business';
+import type { ClockEvent, ClockEventBatch } from '../schemas/clockEvent';
+import type { Employee } from '../schemas/employee';
 import { findRejections, hasClockSkew } from './eventRejection';
-import type { Business } from './schemas/business';
-import type { ClockEvent, ClockEventBatch } from './schemas/clockEvent';
-import type { Employee } from './schemas/employee';
 
 interface BatchContext {
   employee: Employee;

@@ -1,8 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { min } from 'date-fns/min';
 
-import { calculateMinutesBetween, truncateToMinute } from './duration';
-import type { RosteredShift, TimesheetTotals, WorkPeriod } from './schemas/timesheet';
+import { calculateMinutesBetween, truncateToMinute } from '../duration';
+import type { RosteredShift, TimesheetTotals, WorkPeriod } from '../schemas/timesheet';
 import type { ClockedWorkPeriod } from './workPeriod';
 
 const MAX_WORK_PERIOD_MINUTES = 14 * 60;

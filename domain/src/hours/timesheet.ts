@@ -1,6 +1,9 @@
 import { sortBy, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
+import type { ClockEvent } from '../schemas/clockEvent';
+import type { CorrectedWorkPeriod } from '../schemas/correction';
+import type { RosteredShift, TimesheetTotals, WorkPeriod } from '../schemas/timesheet';
 import {
   type CorrectionEffect,
   findAppliedCorrection,
@@ -8,9 +11,6 @@ import {
   listReplacedShiftOnEventIds,
 } from './correction';
 import { calculateClockOffOverdueAt } from './missedPress';
-import type { ClockEvent } from './schemas/clockEvent';
-import type { CorrectedWorkPeriod } from './schemas/correction';
-import type { RosteredShift, TimesheetTotals, WorkPeriod } from './schemas/timesheet';
 import { findOverlappedCorrection, listWorkPeriodReviewReasons } from './timesheetReview';
 import {
   type ClockedWorkPeriod,

@@ -1,10 +1,10 @@
 import { partition, sortBy } from 'es-toolkit/array';
 
-import { toBusinessDate } from './businessDate';
+import { toBusinessDate } from '../businessDate';
+import type { Shift } from '../schemas/shift';
+import type { Attendance, TeamClockEvent } from '../schemas/team';
+import type { TimesheetTotals, WorkPeriod } from '../schemas/timesheet';
 import { isClockOffMissing } from './missedPress';
-import type { Shift } from './schemas/shift';
-import type { Attendance, TeamClockEvent } from './schemas/team';
-import type { TimesheetTotals, WorkPeriod } from './schemas/timesheet';
 
 type Period = Pick<WorkPeriod, 'start' | 'end'>;
 

@@ -1,11 +1,11 @@
 import { differenceBy } from 'es-toolkit/array';
 
-import { mergeClockEvents } from './clockState';
+import { mergeClockEvents } from '../clock/clockState';
+import type { ClockEvent } from '../schemas/clockEvent';
+import type { Correction, CorrectionInput } from '../schemas/correction';
+import type { Timesheet, TimesheetTotals } from '../schemas/timesheet';
 import type { DefaultBreakPolicy } from './defaultBreak';
 import { isClockOffMissing } from './missedPress';
-import type { ClockEvent } from './schemas/clockEvent';
-import type { Correction, CorrectionInput } from './schemas/correction';
-import type { Timesheet, TimesheetTotals } from './schemas/timesheet';
 import { calculateTimesheet, type TimesheetSources } from './timesheet';
 import { calculateTimesheetUpdates } from './timesheetUpdates';
 import { calculateRunningMinutes, findOpenWorkPeriod } from './workPeriod';

@@ -1,10 +1,10 @@
 import { addSeconds } from 'date-fns/addSeconds';
 
-import { toBusinessDate } from './businessDate';
+import { toBusinessDate } from '../businessDate';
+import { isEmployedOn } from '../employment';
+import { collectWorkPeriodEvents } from '../hours/workPeriod';
+import type { RejectionReason } from '../schemas/clockEvent';
 import { canFollow, compareClockEvents, type SequencedEvent, sortClockEvents } from './clockState';
-import { isEmployedOn } from './employment';
-import type { RejectionReason } from './schemas/clockEvent';
-import { collectWorkPeriodEvents } from './workPeriod';
 
 const CLOCK_TOLERANCE_SECONDS = 300;
 

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 
-import { type DateRange, toInstantRange } from './businessDate';
-import type { Shift } from './schemas/shift';
+import { type DateRange, toInstantRange } from '../businessDate';
+import type { Shift } from '../schemas/shift';
 import { calculateElapsedMinutes } from './workPeriod';
 
 /** Adds up the rostered shifts that start on a business date in `range`. */

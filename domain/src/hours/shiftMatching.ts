@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { minBy } from 'es-toolkit/array';
 
-import type { Shift } from './schemas/shift';
+import type { Shift } from '../schemas/shift';
 
 const EARLY_PRESS_HOURS = 2;
 

@@ -2,12 +2,12 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { countBy, uniq } from 'es-toolkit/array';
 
-import { toBusinessDate } from './businessDate';
-import { formatNotificationDate } from './notificationDate';
+import { toBusinessDate } from '../businessDate';
+import { formatNotificationDate } from '../notificationDate';
+import type { LeaveRequest } from '../schemas/leaveRequest';
+import type { Notification } from '../schemas/notification';
+import type { ShiftDetails } from '../schemas/shift';
 import type { RosterUpdate } from './rosterUpdates';
-import type { LeaveRequest } from './schemas/leaveRequest';
-import type { Notification } from './schemas/notification';
-import type { ShiftDetails } from './schemas/shift';
 import type { Interval } from './shiftTimes';
 
 type NotificationText = Pick<Notification, 'title' | 'body'>;

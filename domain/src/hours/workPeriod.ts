@@ -1,10 +1,10 @@
 import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
-import { canFollow, type SequencedEvent, sortClockEvents } from './clockState';
-import { calculateMinutesBetween } from './duration';
-import type { ClockEvent } from './schemas/clockEvent';
-import type { WorkPeriod } from './schemas/timesheet';
+import { canFollow, type SequencedEvent, sortClockEvents } from '../clock/clockState';
+import { calculateMinutesBetween } from '../duration';
+import type { ClockEvent } from '../schemas/clockEvent';
+import type { WorkPeriod } from '../schemas/timesheet';
 
 type Interval = Pick<WorkPeriod, 'start' | 'end'>;
 

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 
-import type { Shift, ShiftSnapshot } from './schemas/shift';
+import type { Shift, ShiftSnapshot } from '../schemas/shift';
 
 /** One shift before and after a write. `before` is undefined for a new shift. */
 export interface ShiftTransition<Row extends Shift = Shift> {

@@ -1,4 +1,4 @@
-import type { ClockEvent } from './schemas/clockEvent';
+import type { ClockEvent } from '../schemas/clockEvent';
 
 /** Builds an event that no press recorded, in the work period of `previousEvent`. */
 export function buildServerEvent(

@@ -1,9 +1,9 @@
 import { groupBy } from 'es-toolkit/array';
 
-import { type DateRange, isDateInRange, listDates, toBusinessDate } from './businessDate';
-import type { LeaveBlock, LeavePeriod } from './schemas/leaveBlock';
-import type { LeaveRequest } from './schemas/leaveRequest';
-import type { Shift } from './schemas/shift';
+import { type DateRange, isDateInRange, listDates, toBusinessDate } from '../businessDate';
+import type { LeaveBlock, LeavePeriod } from '../schemas/leaveBlock';
+import type { LeaveRequest } from '../schemas/leaveRequest';
+import type { Shift } from '../schemas/shift';
 
 export interface Roster {
   shifts: Shift[];

@@ -1,9 +1,9 @@
 import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 
-import { addCalendarDays, listDates, toBusinessDate } from './businessDate';
+import { addCalendarDays, listDates, toBusinessDate } from '../businessDate';
+import type { LeavePeriod } from '../schemas/leaveBlock';
+import type { Shift } from '../schemas/shift';
 import { isLeaveOnDate } from './rosterDays';
-import type { LeavePeriod } from './schemas/leaveBlock';
-import type { Shift } from './schemas/shift';
 import { type Interval, toInterval } from './shiftTimes';
 
 const MIDNIGHT = '00:00';

@@ -1,9 +1,9 @@
 import { groupBy } from 'es-toolkit/array';
 
+import type { ClockEvent } from '../schemas/clockEvent';
+import type { TimesheetTotals } from '../schemas/timesheet';
 import { findAppliedCorrection } from './correction';
 import { buildAutoBreakEvent, type DefaultBreakPolicy } from './defaultBreak';
-import type { ClockEvent } from './schemas/clockEvent';
-import type { TimesheetTotals } from './schemas/timesheet';
 import { calculateTimesheet, type TimesheetSources } from './timesheet';
 
 interface TimesheetUpdate {

@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
 
-import type { Business } from './schemas/business';
-import type { ClockEvent } from './schemas/clockEvent';
-import type { Employee } from './schemas/employee';
-import { buildServerEvent } from './serverEvent';
+import { buildServerEvent } from '../clock/serverEvent';
+import type { Business } from '../schemas/business';
+import type { ClockEvent } from '../schemas/clockEvent';
+import type { Employee } from '../schemas/employee';
 import { calculateElapsedMinutes, hasBreakEvent, listWorkPeriods } from './workPeriod';
 
 export interface DefaultBreakPolicy {

@@ -1,12 +1,12 @@
 import { compact } from 'es-toolkit/array';
 
+import type { ClockEvent } from '../schemas/clockEvent';
+import type { ReviewItem } from '../schemas/review';
+import type { ReviewReason, RosteredShift, TimesheetTotals } from '../schemas/timesheet';
+import { isOffSite } from '../workSite';
 import type { CorrectionEffect } from './correction';
 import { findMissedPress, isClockOffMissing } from './missedPress';
-import type { ClockEvent } from './schemas/clockEvent';
-import type { ReviewItem } from './schemas/review';
-import type { ReviewReason, RosteredShift, TimesheetTotals } from './schemas/timesheet';
 import { type ClockedWorkPeriod, hasOverlap } from './workPeriod';
-import { isOffSite } from './workSite';
 
 export function findOverlappedCorrection(
   workPeriod: ClockedWorkPeriod,

@@ -1,9 +1,9 @@
 import { orderBy, sortBy } from 'es-toolkit/array';
 
-import { truncateToMinute } from './duration';
-import type { ExportedWorkPeriod } from './schemas/exportBatch';
-import type { ShiftDetails } from './schemas/shift';
-import type { TimesheetTotals } from './schemas/timesheet';
+import { truncateToMinute } from '../duration';
+import type { ExportedWorkPeriod } from '../schemas/exportBatch';
+import type { ShiftDetails } from '../schemas/shift';
+import type { TimesheetTotals } from '../schemas/timesheet';
 import { calculateElapsedMinutes, sumWorkedMinutes } from './workPeriod';
 
 export type ShiftLabelsById = Map<string | null, Pick<ShiftDetails, 'role' | 'location'>>;

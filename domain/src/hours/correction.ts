@@ -1,8 +1,8 @@
-import { addCalendarDays, type DateRange, listDates } from './businessDate';
-import { getStateAfter, listKindsForPress } from './clockState';
-import type { ClockEvent } from './schemas/clockEvent';
-import type { Correction } from './schemas/correction';
-import { buildServerEvent } from './serverEvent';
+import { addCalendarDays, type DateRange, listDates } from '../businessDate';
+import { getStateAfter, listKindsForPress } from '../clock/clockState';
+import { buildServerEvent } from '../clock/serverEvent';
+import type { ClockEvent } from '../schemas/clockEvent';
+import type { Correction } from '../schemas/correction';
 import { findOpenWorkPeriod } from './workPeriod';
 
 /** The fields of a correction that a timesheet depends on. */

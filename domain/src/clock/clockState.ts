@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
 
-import type { ClockEvent, PressKind } from './schemas/clockEvent';
+import type { ClockEvent, PressKind } from '../schemas/clockEvent';
 
 export type ClockState = 'off' | 'on_shift' | 'on_break';
 

@@ -4,12 +4,12 @@ import { min } from 'date-fns/min';
 import { sortBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
-import { toInstant } from './businessDate';
+import { toInstant } from '../businessDate';
+import type { ClockEvent } from '../schemas/clockEvent';
+import type { CorrectedWorkPeriod } from '../schemas/correction';
+import type { RosteredShift, WorkPeriod } from '../schemas/timesheet';
 import { type DefaultBreakPolicy, findDurationExemption } from './defaultBreak';
 import { findMissedPress } from './missedPress';
-import type { ClockEvent } from './schemas/clockEvent';
-import type { CorrectedWorkPeriod } from './schemas/correction';
-import type { RosteredShift, WorkPeriod } from './schemas/timesheet';
 import type { TimesheetDay } from './timesheetDays';
 import {
   calculateElapsedMinutes,

@@ -1,5 +1,5 @@
-import { addCalendarDays, toInstant } from './businessDate';
-import type { Shift } from './schemas/shift';
+import { addCalendarDays, toInstant } from '../businessDate';
+import type { Shift } from '../schemas/shift';
 
 /** The half-open interval `[start, end)`. */
 export type Interval = Pick<Shift, 'start' | 'end'>;
