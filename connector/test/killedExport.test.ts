@@ -53,7 +53,10 @@ it.for(STEPS)(
   },
 );
 
-it('has no step after those', async ({ computer, employee }) => {
+it('exits normally when the kill step is past the last of STEPS', async ({
+  computer,
+  employee,
+}) => {
   await syncWorkPeriod(employee);
 
   expect(await runExportUntilStep(computer, STEPS.length + 1)).toMatchObject({ exitCode: 0 });

@@ -54,7 +54,10 @@ describe('sync', () => {
     });
   });
 
-  it('writes posted shifts that a roster file takes over', async ({ computer, manager }) => {
+  it('writes posted shifts that a roster file matches by Shift ID', async ({
+    computer,
+    manager,
+  }) => {
     const { id } = await postShift(manager);
     const outbox = await runAndImport(computer, ['sync']);
 
@@ -153,7 +156,7 @@ describe('export', () => {
     expect(await runAndImport(computer)).toMatchObject({ timesheets: [{ Hours: '7.5000' }] });
   });
 
-  it('writes no hours a second time', async ({ computer, employee }) => {
+  it('writes no timesheets on a repeated export', async ({ computer, employee }) => {
     await syncWorkPeriod(employee);
     await runAndImport(computer);
 
@@ -192,7 +195,7 @@ describe('export', () => {
     ['8/3/2027', '2027-03-09', '--from 8/3/2027 is not a date'],
     ['2027-02-15', '2027-02-31', '--to 2027-02-31 is not a date'],
     ['2027-03-09', '2027-03-08', "--from must be the pay period's first day"],
-  ])('refuses --from %s --to %s', async ([from, to, expectedText], { computer }) => {
+  ])('rejects --from %s --to %s', async ([from, to, expectedText], { computer }) => {
     expect(await computer.runCommand(['export', '--from', from, '--to', to])).toMatchObject({
       exitCode: 1,
       statusLines: [expect.stringContaining(expectedText)],

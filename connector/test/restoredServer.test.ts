@@ -23,7 +23,7 @@ function correctEndTime(manager, employee, end) {
 }
 
 describe('export from a server that was restored from a backup', () => {
-  it('writes no hours a second time', async ({ api, computer, employee }) => {
+  it('excludes a timesheet that the ledger holds', async ({ api, computer, employee }) => {
     await syncWorkPeriod(employee);
     await runAndImport(computer);
     await deleteExportHistory(api, employee);
@@ -31,7 +31,7 @@ describe('export from a server that was restored from a backup', () => {
     expect(await runAndImport(computer)).toEqual({ exceptions: [] });
   });
 
-  it('prints how many timesheets it left out', async ({ api, computer, employee }) => {
+  it('prints the count of excluded timesheets', async ({ api, computer, employee }) => {
     await syncWorkPeriod(employee);
     await runAndImport(computer);
     await deleteExportHistory(api, employee);
@@ -80,7 +80,7 @@ describe('export from a server that was restored from a backup', () => {
 });
 
 describe('the ledger', () => {
-  it('yields to a revision that another computer exported', async ({
+  it("uses the server's delta after a revision that it lacks", async ({
     computer,
     connector,
     employee,

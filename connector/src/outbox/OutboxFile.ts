@@ -5,15 +5,15 @@ import { type Cell, formatCsv } from '../table/formatCsv';
 export interface OutboxFile {
   /** The start of the file's name. */
   prefix: string;
-  /** Inside the outbox. */
+  /** Relative to the outbox directory. */
   subdirectory?: string;
-  /** What the user calls one row. */
+  /** The singular noun for `rowCount` in messages. */
   rowNoun: string;
   rowCount: number;
   text: string;
 }
 
-/** Maps each header, in order, to the function that gives its cell. */
+/** Maps each header, in order, to the function that returns its cell. */
 export type OutboxColumns<Item> = Record<string, (item: Item) => Cell>;
 
 export const EMPLOYEE_COLUMNS: OutboxColumns<EmployeeReference> = {

@@ -83,7 +83,7 @@ function buildClockEventFile(events: ExportedClockEvent[], timezone: string): Ou
   };
 }
 
-/** Leaves out each file that would have no rows. */
+/** Omits each file whose `rowCount` is 0. */
 export function buildBatchFiles(batch: ExportBatch, business: Business): OutboxFile[] {
   const { timezone } = business;
   const [cancelledShifts, activeShifts] = partition(

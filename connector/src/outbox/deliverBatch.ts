@@ -43,10 +43,9 @@ export async function moveStagedFiles(
 }
 
 /**
- * Puts each file of `batch` in the outbox exactly once, wherever an earlier run was killed. The
- * marker is written after every file is staged and before any is renamed. From then on, a file that
- * is no longer staged has been delivered, even if payroll has since moved it out of the outbox.
- * Returns the timesheets as they were written.
+ * Writes each file of `batch` to the outbox exactly once, at whichever step an earlier run was killed.
+ * The marker is written after every file is staged and before any is renamed. While the marker exists,
+ * a file missing from staging counts as delivered. Returns the reconciled timesheets.
  */
 export async function deliverBatch(
   session: Session,

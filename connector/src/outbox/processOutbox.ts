@@ -9,7 +9,7 @@ import { deliverBatch } from './deliverBatch';
 
 const responseSchema = exportBatchSchema.optional();
 
-/** Delivers everything that is new on the server, and returns the timesheets among it. */
+/** Delivers every pending export batch, and returns the delivered timesheets. */
 export async function processOutbox(
   session: Session,
   options: ExportOptions,

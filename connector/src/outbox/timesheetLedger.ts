@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { ConnectorError } from '../errors';
 import type { Session } from '../session';
 
-// A database that is restored from a backup forgets its later exports and sends those revisions
+// A database that is restored from a backup lacks its later exports and sends those revisions
 // again. The ledger, one file per date, records what payroll has already received.
 
 const entrySchema = exportedTimesheetSchema.pick({
@@ -66,7 +66,7 @@ export async function reconcileTimesheets(
   });
 }
 
-/** Call it only once the files of `timesheets` are in the outbox. */
+/** The files of `timesheets` must already be in the outbox. */
 export async function recordTimesheets(
   session: Session,
   timesheets: ExportedTimesheet[],
