@@ -1,4 +1,4 @@
-/** What the commands take from the process that runs them. */
+/** The process facilities that commands use. Tests inject their own. */
 export interface Host {
   environment: NodeJS.ProcessEnv;
   workingDirectory: string;

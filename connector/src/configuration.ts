@@ -21,7 +21,7 @@ function isColumnHeader(text: string): boolean {
   );
 }
 
-/** Maps the desktop program's headers to ours. A pair may be written in either order. */
+/** Maps source headers to column headers. A pair may be written in either order. */
 const columnMapSchema = z.record(z.string(), z.string()).transform((pairs, context) => {
   const columnMap = new Map<string, string>();
   for (const [key, value] of Object.entries(pairs)) {

@@ -1,7 +1,7 @@
-/** Stops a command. `message` is printed as it is, so it is written for the payroll officer. */
+/** Stops a command. `message` is printed verbatim, so it is user-facing text. */
 export class ConnectorError extends Error {}
 
-/** A failure that can end by itself, so `sync --watch` keeps running. */
+/** A transient failure, after which `sync --watch` keeps running. */
 export class TemporaryError extends ConnectorError {}
 
 export function hasErrorCode(error: unknown, ...codes: string[]): boolean {

@@ -13,7 +13,7 @@ export function formatList(items: readonly string[], type: Intl.ListFormatType):
   return new Intl.ListFormat('en-GB', { type }).format(items);
 }
 
-/** Names the month, so that the result cannot be misread in any country: `8 Mar 2027`. */
+/** Spells out the month, so that the result is unambiguous in every locale: `8 Mar 2027`. */
 export function formatDate(date: string): string {
   return new Date(date).toLocaleDateString('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
 }

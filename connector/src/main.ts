@@ -4,7 +4,7 @@ import { runProgram } from './program';
 
 process.exitCode = await runProgram(process.argv.slice(2), {
   environment: process.env,
-  // `npm run` moves to the repository's root, and keeps the user's own directory in INIT_CWD.
+  // `npm run` changes to the repository root, and stores the original directory in INIT_CWD.
   workingDirectory: process.env.INIT_CWD ?? process.cwd(),
   printResult: console.log,
   printStatus: console.error,

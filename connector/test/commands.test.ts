@@ -31,7 +31,7 @@ describe('init', () => {
     expect(computer.readFile('connector.json')).toBe('{"dateOrder":"MDY"}');
   });
 
-  it('explains a directory that cannot be created', async ({ computer }) => {
+  it('reports a directory that cannot be created', async ({ computer }) => {
     computer.writeFile('link', '');
 
     expect(await computer.runCommand(['init', '--directory', 'link'])).toMatchObject({

@@ -47,7 +47,7 @@ it('matches a known employee number in another letter case', async ({ business, 
   expect(summary).toBe('employees.csv: 0 employees added, 0 changed, 0 cancelled, 1 unchanged.');
 });
 
-it('refuses a known employee number without its leading zeros', async ({ business, computer }) => {
+it('rejects a known employee number without its leading zeros', async ({ business, computer }) => {
   await publishTestEmployee(business, { externalId: '001001' });
 
   const { details } = await computer.syncFile('employees.csv', EMPLOYEES_FILE);
@@ -56,7 +56,7 @@ it('refuses a known employee number without its leading zeros', async ({ busines
 });
 
 it.for(['"1,001"', '1001.0', '1.001E+03'])(
-  'refuses the new number %s',
+  'rejects the new number %s',
   async (text, { computer }) => {
     const { details } = await computer.syncFile('employees.csv', [
       EMPLOYEES_HEADER,
@@ -68,7 +68,7 @@ it.for(['"1,001"', '1001.0', '1.001E+03'])(
 );
 
 it.for(['1/1/1970', '1/1/00', '1/1/1900', '31/12/9999'])(
-  'refuses the placeholder End date %s',
+  'rejects the placeholder End date %s',
   async (text, { computer }) => {
     const { details } = await computer.syncFile('employees.csv', [
       `${EMPLOYEES_HEADER},End date`,
@@ -79,7 +79,7 @@ it.for(['1/1/1970', '1/1/00', '1/1/1900', '31/12/9999'])(
   },
 );
 
-it('refuses a row of totals', async ({ computer }) => {
+it('rejects a row of totals', async ({ computer }) => {
   const { details } = await computer.syncFile('employees.csv', [...EMPLOYEES_FILE, 'Total,1,']);
 
   expect(details).toEqual([expect.stringContaining('"Total" starts a row of totals')]);

@@ -37,7 +37,7 @@ describe('forms of a file', () => {
     expect(await listEmployees(connector)).toMatchObject([{ firstName: "'Ana" }]);
   });
 
-  it('names the columns that it did not use', async ({ computer }) => {
+  it('lists the unused columns', async ({ computer }) => {
     const { details } = await computer.syncFile('employees.csv', [
       `${EMPLOYEES_HEADER},Default break`,
       '1001,Priya,Nair,30',
@@ -72,7 +72,7 @@ describe('unreadable files', () => {
       Buffer.from(ZOE_FILE, 'latin1'),
       'Save it as "CSV UTF-8"',
     ],
-  ])('refuses %s', async ([, fileName, content, expectedError], { computer }) => {
+  ])('rejects %s', async ([, fileName, content, expectedError], { computer }) => {
     const result = await computer.syncFile(fileName, content);
 
     expect(result).toMatchObject({
@@ -81,7 +81,7 @@ describe('unreadable files', () => {
     });
   });
 
-  it('refuses a file over 20 MB', async ({ computer }) => {
+  it('rejects a file over 20 MB', async ({ computer }) => {
     const { details } = await computer.syncFile('employees.csv', Buffer.alloc(20 * 2 ** 20 + 1));
 
     expect(details).toEqual(['The file is over 20 MB. Split it into smaller files.']);
@@ -141,7 +141,7 @@ describe('connector.json', () => {
     expect(body.defaultBreakThresholdMinutes).toBe(300);
   });
 
-  it('leaves the business alone in a dry run', async ({ computer, connector }) => {
+  it('does not update the business in a dry run', async ({ computer, connector }) => {
     computer.writeConfiguration({ business: { defaultBreakThresholdMinutes: 300 } });
 
     await computer.runCommand(['sync', '--dry-run']);

@@ -9,7 +9,7 @@ import { EMPLOYEES_FILE, EMPLOYEES_HEADER, listEmployees } from './support/emplo
 import { it } from './support/fixtures';
 import { interceptWrites, startStubServer } from './support/stubServer';
 
-// Only Windows refuses access to a file that another program has open.
+// Only Windows denies access to a file that another program has open.
 vi.mock('node:fs/promises', { spy: true });
 const LOCKED_FILE_ERROR = Object.assign(new Error('resource busy or locked'), { code: 'EBUSY' });
 
@@ -61,7 +61,7 @@ describe('sync', () => {
     expect(await listEmployees(connector)).toEqual([]);
   });
 
-  it('moves a refused file to failed, beside a report of every error', async ({ computer }) => {
+  it('moves a rejected file to failed, beside a report of every error', async ({ computer }) => {
     const rows = Array.from({ length: 12 }, (_, index) => `${index},,Li`);
 
     await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, ...rows]);
@@ -70,7 +70,7 @@ describe('sync', () => {
     expect(computer.readFile('failed/employees.csv.errors.txt').match(/^Row/gm)).toHaveLength(12);
   });
 
-  it('continues after a refused file and exits with 1', async ({ computer }) => {
+  it('continues after a rejected file and exits with 1', async ({ computer }) => {
     computer.writeFile('inbox/employees-1.csv', INVALID_FILE);
 
     const { exitCode } = await computer.syncFile('employees-2.csv', EMPLOYEES_FILE);
@@ -97,7 +97,7 @@ describe('sync', () => {
     expect(statusLines).toEqual(['Publishing 1,000 employees from employees.csv...']);
   });
 
-  it('knows the employees of every page of the list', async ({ computer }) => {
+  it('follows nextCursor when it loads employees', async ({ computer }) => {
     const rows = Array.from({ length: 1200 }, (_, index) => `${1000 + index},Jo,Li`);
     await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, ...rows]);
 
@@ -147,7 +147,7 @@ describe('a file that another program is using', () => {
     expect(computer.listFiles('processed')).toEqual(['employees.csv']);
   });
 
-  it('holds back the files that may depend on it', async ({ computer }) => {
+  it('blocks the files that may depend on the locked file', async ({ computer }) => {
     copySamples(computer);
     vi.mocked(readFile).mockRejectedValueOnce(LOCKED_FILE_ERROR);
 

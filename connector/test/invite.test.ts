@@ -49,14 +49,14 @@ it('invites an activated employee by number', async ({ computer }) => {
   expect(listInvitedNames(computer)).toEqual(['Priya Nair']);
 });
 
-it('refuses an unknown employee number', async ({ computer }) => {
+it('rejects an unknown employee number', async ({ computer }) => {
   expect(await computer.runCommand(['invite', '--employee-number', '9'])).toMatchObject({
     exitCode: 1,
     statusLines: ['No employee has the number 9.'],
   });
 });
 
-it('says when everyone has activated', async ({ computer }) => {
+it('reports that every employee has activated', async ({ computer }) => {
   expect(await computer.runCommand(['invite'])).toMatchObject({
     exitCode: 0,
     resultLines: ['Every current employee has activated, so there is nobody to invite.'],

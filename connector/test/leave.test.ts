@@ -51,7 +51,7 @@ describe('leave file', () => {
     ]);
   });
 
-  it('refuses to cancel most of the range', async ({ computer }) => {
+  it('rejects to cancel most of the range', async ({ computer }) => {
     await computer.syncFile(RANGE_FILE_NAME, [HEADER, ...[1, 2, 3, 4, 5, 6].map(buildRow)]);
 
     const { details } = await computer.syncFile(RANGE_FILE_NAME, [HEADER]);
@@ -86,7 +86,7 @@ describe('leave file', () => {
       ['Employee number,Type,Hours,As of'],
       'start its name with balances',
     ],
-  ])('refuses %s', async ([, fileName, lines, expectedError], { computer }) => {
+  ])('rejects %s', async ([, fileName, lines, expectedError], { computer }) => {
     const { details } = await computer.syncFile(fileName, lines);
 
     expect(details).toEqual([expect.stringContaining(expectedError)]);
@@ -111,7 +111,7 @@ describe('balances file', () => {
   });
 
   it.for([';', '\t'])(
-    'refuses a comma that could separate thousands, with the delimiter %j',
+    'rejects a comma that could separate thousands, with the delimiter %j',
     async (delimiter, { computer }) => {
       const content = `${header}\n1001;Annual;1,125;7/3/27`.replaceAll(';', delimiter);
 
@@ -121,7 +121,7 @@ describe('balances file', () => {
     },
   );
 
-  it('refuses two balances of one type', async ({ computer }) => {
+  it('rejects two balances of one type', async ({ computer }) => {
     const { details } = await computer.syncFile('balances.csv', [
       header,
       '1001;Annual;1;7/3/27',

@@ -68,7 +68,7 @@ describe('a second file with the same dates', () => {
     expect(summary).toBe('payslips.csv: 0 pay slips added, 0 changed, 0 cancelled, 1 unchanged.');
   });
 
-  it('is refused when it changes a slip and has no Pay run ID', async ({
+  it('is rejected when it changes a slip and has no Pay run ID', async ({
     computer,
     numberedEmployee,
   }) => {
@@ -175,13 +175,13 @@ describe('errors', () => {
       buildFile(['earning,Ordinary,900,yes', 'net,,900,'], 'Category,Label,Amount,Voided'),
       'Row 3, Voided: The empty cell differs from row 2. Void all the rows of a pay slip or none.',
     ],
-  ])('refuses %s', async ([, lines, expectedError], { computer }) => {
+  ])('rejects %s', async ([, lines, expectedError], { computer }) => {
     const { details } = await computer.syncFile('payslips.csv', lines);
 
     expect(details).toEqual([expectedError]);
   });
 
-  it("locates the API's refusal of a whole slip", async ({ computer }) => {
+  it("locates the API's error for a whole slip", async ({ computer }) => {
     const lines = [...Array(501).fill('earning,Ordinary,1'), 'net,,501'];
 
     const { details } = await computer.syncFile('payslips.csv', buildFile(lines));
@@ -189,7 +189,7 @@ describe('errors', () => {
     expect(details).toEqual([expect.stringMatching(/^Row 2: .* refused "lines": .*500/)]);
   });
 
-  it("locates the API's refusal of one line", async ({ computer, connector }) => {
+  it("locates the API's error for one line", async ({ computer, connector }) => {
     const details = [{ path: ['paySlips', 0, 'lines', 1, 'label'], message: 'is reserved' }];
     const server = await startStubServer(
       interceptWrites(connector, (_request, response) =>

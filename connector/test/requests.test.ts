@@ -56,7 +56,7 @@ describe('a requests file in the outbox', () => {
     ]);
   });
 
-  it('says whose shift would be covered', async ({ computer, employee, colleague }) => {
+  it('includes the owner of a covered shift', async ({ computer, employee, colleague }) => {
     await requestShift(colleague, await publishOfferedShift(employee));
 
     await computer.runCommand(['sync']);
@@ -106,13 +106,17 @@ describe('a requests file in the inbox', () => {
     expect(await listDetailChanges(employee)).toMatchObject([{ status: 'accepted' }]);
   });
 
-  it('is refused in another encoding, without advice to set one', async ({ computer }) => {
+  it('is rejected in another encoding, without advice to set one', async ({ computer }) => {
     const { details } = await computer.syncFile('requests.csv', Buffer.from('Zoë,', 'latin1'));
 
     expect(details).toEqual(['The file is not utf-8 text. Save it as "CSV UTF-8".']);
   });
 
-  it('can come back with more rows decided', async ({ computer, employee, colleague }) => {
+  it('accepts the same file again with more decisions', async ({
+    computer,
+    employee,
+    colleague,
+  }) => {
     const firstChange = await requestAddressChange(employee);
     const secondChange = await requestAddressChange(colleague);
 
@@ -144,7 +148,7 @@ describe('a requests file in the inbox', () => {
     expect(await listDetailChanges(employee)).toMatchObject([{ status: 'pending' }]);
   });
 
-  it('is refused when it gives one shift to two employees', async ({
+  it('is rejected when it gives one shift to two employees', async ({
     computer,
     employee,
     colleague,
@@ -173,7 +177,7 @@ describe('a requests file in the inbox', () => {
     });
   });
 
-  it('skips an approval that the server refuses', async ({ computer, connector, employee }) => {
+  it('skips an approval that the server rejects', async ({ computer, connector, employee }) => {
     const { id } = await requestShift(employee, await publishAvailableShift(employee));
     await publishUpcomingShift(connector, employee, { externalId: 'S2' });
 

@@ -36,7 +36,7 @@ describe('times', () => {
     ['9:00,5:00', 'End: "5:00"'],
     ['6pm,12:00', 'End: "12:00"'],
     ['1:00,5pm', 'Start: "1:00"'],
-  ])('refuses %s, where pm is probably left out', async ([times, expectedCell], { computer }) => {
+  ])('rejects %s, where pm is probably left out', async ([times, expectedCell], { computer }) => {
     const result = await computer.syncFile('roster.csv', [HEADER, buildRow(15, times)]);
 
     expect(result).toMatchObject({
@@ -76,7 +76,7 @@ describe('times', () => {
     });
   });
 
-  it('says which occurrence of a repeated time it used', async ({ computer }) => {
+  it('reports which occurrence of a repeated time was used', async ({ computer }) => {
     const result = await computer.syncFile('roster.csv', [
       HEADER,
       '1001,3/4/27,6pm,2:30,Bar,Wharf',
@@ -114,7 +114,7 @@ describe('without a Shift ID', () => {
     expect(summary).toBe('roster.csv: 0 shifts added, 1 changed, 0 cancelled, 0 unchanged.');
   });
 
-  it('leaves the evening shift as it is when the morning one is removed', async ({
+  it('keeps the evening shift unchanged when the morning shift is removed', async ({
     computer,
     numberedEmployee,
   }) => {
@@ -171,7 +171,7 @@ describe('replaced range', () => {
     expect(summary).toContain('3 cancelled');
   });
 
-  it("leaves another location's shifts alone", async ({ computer, numberedEmployee }) => {
+  it("keeps another location's shifts", async ({ computer, numberedEmployee }) => {
     await computer.syncFile('roster.csv', [HEADER, buildRow(15)]);
 
     await computer.syncFile('roster.csv', [HEADER, buildRow(15, '18:00,22:00', 'The Wharf')]);
@@ -214,7 +214,7 @@ describe('replaced range', () => {
     ['roster-2027-03-08-2027-03-14.csv', [buildRow(15)], "is outside the dates in the file's name"],
     ['roster-2027-03-21-2027-03-15.csv', [buildRow(15)], 'its first day and its last day'],
     ['roster.csv', [buildRow(15), '1001,15/3/2072,9am,5pm,Bar,Wharf'], 'is over 400 days'],
-  ])('refuses the dates of %s', async ([fileName, rows, expectedError], { computer }) => {
+  ])('rejects the dates of %s', async ([fileName, rows, expectedError], { computer }) => {
     const { details } = await computer.syncFile(fileName, [HEADER, ...rows]);
 
     expect(details).toEqual([expect.stringContaining(expectedError)]);
@@ -222,7 +222,7 @@ describe('replaced range', () => {
 });
 
 describe('a row with fewer values than the others', () => {
-  it('is refused when it ends before a required column', async ({ computer }) => {
+  it('is rejected when it ends before a required column', async ({ computer }) => {
     const { details } = await computer.syncFile('roster.csv', [
       HEADER,
       buildRow(15),

@@ -37,7 +37,7 @@ describe('server failures', () => {
   });
 
   it.for(['SHIFTLARK_API_URL', 'SHIFTLARK_CONNECTOR_KEY'])(
-    'asks for %s',
+    'reports a missing %s',
     async (name, { computer }) => {
       const result = await computer.runCommand(['sync'], { environment: { [name]: undefined } });
 
@@ -85,7 +85,7 @@ describe('directory lock', () => {
     expect(computer.listFiles('inbox')).toEqual(['employees.csv']);
   });
 
-  it('takes over the lock of a killed run', async ({ computer }) => {
+  it('replaces the stale lock of a killed run', async ({ computer }) => {
     createLock(computer, 11_000);
 
     await computer.syncFile('employees.csv', EMPLOYEES_FILE);

@@ -46,7 +46,7 @@ describe('sites file', () => {
       'HARBOUR ST,-33.8587,151.2086,60',
       'Row 3, Location: "HARBOUR ST" repeats an earlier location.',
     ],
-  ])('refuses %s', async ([row, expectedError], { computer }) => {
+  ])('rejects %s', async ([row, expectedError], { computer }) => {
     const { details } = await computer.syncFile('sites.csv', [HEADER, ROW, row]);
 
     expect(details).toContain(expectedError);

@@ -12,8 +12,8 @@ const WRITE_TIMEOUT_MS = 120_000;
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH';
 
-/** The server understood the request and refused it, so a retry would get the same response. */
-export class ApiRefusalError extends ConnectorError {
+/** A 4xx response that a retry of the same request would get again. */
+export class ApiResponseError extends ConnectorError {
   constructor(readonly response: ErrorResponse) {
     super(`The Shiftlark server refused the request: ${response.message}`);
   }
@@ -94,7 +94,10 @@ export class ApiClient {
     }
     if (status === 413) {
       // A proxy in front of the API sends this status with a body of its own.
-      return new ApiRefusalError({ code: 'too_large', message: 'it is too large to send at once' });
+      return new ApiResponseError({
+        code: 'too_large',
+        message: 'it is too large to send at once',
+      });
     }
     if (!response) {
       return new TemporaryError(
@@ -106,6 +109,6 @@ export class ApiClient {
         'The Shiftlark server did not accept the connector key, so check SHIFTLARK_CONNECTOR_KEY.',
       );
     }
-    return new ApiRefusalError(response);
+    return new ApiResponseError(response);
   }
 }

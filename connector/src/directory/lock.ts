@@ -9,12 +9,12 @@ import type { Host } from '../Host';
 const STALE_LOCK_MS = 10_000;
 const REFRESH_INTERVAL_MS = 1000;
 const RETRY_INTERVAL_MS = 250;
-/** Longer than STALE_LOCK_MS, so that a run outlasts the lock of a killed one. */
+/** Longer than STALE_LOCK_MS, so that the lock of a killed run expires during the wait. */
 const LOCK_TIMEOUT_MS = 30_000;
 
 /**
  * Waits until no other run uses `directory`, and returns the function that releases it. If another
- * run takes the lock over as stale, proper-lockfile ends this process with an uncaught error.
+ * run replaces the lock as stale, proper-lockfile ends this process with an uncaught error.
  */
 export async function lockDirectory(host: Host, directory: string): Promise<() => Promise<void>> {
   for (let waitedMs = 0; waitedMs < LOCK_TIMEOUT_MS; waitedMs += RETRY_INTERVAL_MS) {

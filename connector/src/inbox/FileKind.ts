@@ -1,9 +1,13 @@
-import type { Session } from '../session';
+import type { Business } from '@shiftlark/domain/schemas/business';
+
+import type { ApiClient } from '../api/ApiClient';
+import type { Paths } from '../directory/layout';
+import type { Host } from '../Host';
 import type { Columns, RowValues } from '../table/columns';
 import type { Diagnostic } from '../table/FileError';
 import { parseTable, type TableFormat } from '../table/parseTable';
 import type { Table } from '../table/Table';
-import { getCountryDateOrder } from '../values/dates';
+import { type DateOrder, getCountryDateOrder } from '../values/dates';
 import type { EmployeeNumbers } from '../values/EmployeeNumbers';
 
 export interface InboxOptions {
@@ -13,7 +17,12 @@ export interface InboxOptions {
   amendPaySlips?: boolean;
 }
 
-export interface InboxContext extends Session {
+export interface InboxContext {
+  host: Host;
+  paths: Paths;
+  api: ApiClient;
+  business: Business;
+  configuration: { encoding: string; dateOrder?: DateOrder; columnMap: Map<string, string> };
   options: InboxOptions;
   employeeNumbers: EmployeeNumbers;
 }

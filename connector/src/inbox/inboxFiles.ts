@@ -12,7 +12,7 @@ import { FILE_KINDS } from './fileKinds';
 const MAX_FILE_SIZE_MB = 20;
 const BYTES_PER_MB = 1024 * 1024;
 
-/** What Windows, spreadsheets and unfinished downloads leave in a directory. */
+/** Hidden, system, lock and partially downloaded files. */
 const IGNORED_NAME_PATTERN = /^[.~]|^(thumbs\.db|desktop\.ini)$|\.(tmp|part|crdownload)$/i;
 const WORKBOOK_NAME_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
 

@@ -28,7 +28,7 @@ function requireUnchanged(file: InboxFile): void {
 }
 
 async function moveFile(file: InboxFile, directory: string): Promise<string> {
-  // A newer export may have replaced the file meanwhile, and that one has not been read.
+  // An unread export may have replaced `file.path` since the listing.
   requireUnchanged(file);
   const destinationPath = findUnusedPath(directory, file.name);
   await rename(file.path, destinationPath);
@@ -48,7 +48,7 @@ async function publishFile(file: InboxFile, context: InboxContext): Promise<File
   return { status: 'published', summary, diagnostics: notes };
 }
 
-async function refuseFile(
+async function rejectFile(
   file: InboxFile,
   { diagnostics }: FileError,
   { options, paths }: InboxContext,
@@ -71,7 +71,7 @@ export async function processFile(file: InboxFile, context: InboxContext): Promi
   try {
     requireUnchanged(file);
     return await publishFile(file, context).catch((error: unknown) => {
-      if (error instanceof FileError) return refuseFile(file, error, context);
+      if (error instanceof FileError) return rejectFile(file, error, context);
       throw error;
     });
   } catch (error) {

@@ -19,7 +19,7 @@ async function loadEmployeeNumbers({ api }: Session): Promise<EmployeeNumbers> {
   return employeeNumbers;
 }
 
-/** An older file must not overwrite a newer one later, and any file may name a new employee. */
+/** An older file must not overwrite a newer one later, and any file may reference a new employee. */
 function isPrerequisite(earlierFile: InboxFile, file: InboxFile): boolean {
   return earlierFile.kind === file.kind || earlierFile.kind === employeesFile;
 }

@@ -2,7 +2,7 @@ import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
 import { type PublishCounts, publishCountsSchema } from '@shiftlark/domain/schemas/publish';
 import { partition } from 'es-toolkit/array';
 
-import { ApiRefusalError } from '../api/ApiClient';
+import { ApiResponseError } from '../api/ApiClient';
 import { formatCount, formatNumber } from '../formatting';
 import { type Diagnostic, FileError } from '../table/FileError';
 import type { Table } from '../table/Table';
@@ -22,13 +22,13 @@ export interface SourceRecord<Fields extends object = object> {
 /** A file as one `PUT` request. */
 export interface Publication {
   table: Pick<Table<unknown>, 'describeCell'>;
-  /** What the user calls one record. */
+  /** The user-facing noun for one record. */
   recordNoun: string;
   path: string;
   listName: string;
   records: SourceRecord[];
   otherFields?: object;
-  /** Gets the counts of a dry run before anything is published. Throws a FileError to refuse. */
+  /** Receives the dry-run counts before publishing. Throws a FileError to reject the file. */
   checkCounts?: (counts: PublishCounts) => void;
 }
 
@@ -68,7 +68,7 @@ async function sendPublication(
     });
     return { ...counts, addedCount: counts.addedCount + newEmployeeRecords.length };
   } catch (error) {
-    if (!(error instanceof ApiRefusalError)) throw error;
+    if (!(error instanceof ApiResponseError)) throw error;
     const diagnostics = error.response.details?.map((detail) =>
       locateErrorDetail(detail, { ...publication, records }),
     );

@@ -20,7 +20,7 @@ export function checkRangeLength(range: DateRange, table: ErrorCollector): void 
 }
 
 /** Returns the range that two dates in `fileName` state. One date is only the day of the export. */
-export function parseNamedRange(fileName: string, table: ErrorCollector): DateRange | undefined {
+export function parseFileNameRange(fileName: string, table: ErrorCollector): DateRange | undefined {
   const dates = fileName.match(ISO_DATE_PATTERN) ?? [];
   const [from, to] = dates;
   if (!from || !to) return undefined;
@@ -35,7 +35,7 @@ export function parseNamedRange(fileName: string, table: ErrorCollector): DateRa
   return { from, to };
 }
 
-/** A partial export looks like the cancellation of everything that it leaves out. */
+/** Guards against a partial export, which would cancel every omitted record in `range`. */
 export function createMassCancelCheck(
   range: DateRange | undefined,
   recordNoun: string,

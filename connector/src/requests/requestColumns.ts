@@ -8,7 +8,7 @@ import { parseYesOrNo } from '../values/choices';
 export const UNKNOWN_REQUEST_MESSAGE =
   'is not a request that Shiftlark knows. Copy it again from the requests file in the outbox';
 
-/** Written for the person who decides. It has no effect when the file comes back. */
+/** A column that the outbox writes for the approver, and that the inbox ignores. */
 const INFORMATIONAL = { isOptional: true, emptyValue: '' } as const;
 
 function parseRequestId(text: string): string {

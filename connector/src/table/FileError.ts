@@ -8,7 +8,7 @@ export interface Diagnostic {
   message: string;
 }
 
-/** Refuses a whole file. */
+/** Rejects a whole file. */
 export class FileError extends Error {
   readonly diagnostics: Diagnostic[];
 

@@ -22,7 +22,7 @@ export function groupRows<Values>(rows: Row<Values>[], key: Key<Values>): RowGro
 
 /** A parsed file. It collects errors instead of throwing, so that one report lists them all. */
 export class Table<Values> {
-  /** What the user should know about a file that is accepted. */
+  /** Diagnostics that do not reject the file. */
   readonly notes: Diagnostic[] = [];
   private readonly repeatedRows = new Set<TextRow>();
 

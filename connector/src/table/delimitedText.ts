@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 /** `="0042"` and `'0042` are how programs make a spreadsheet keep a number as text. */
 const TEXT_MARKUP_PATTERN = /^="([^"]*)"$|^'(\d+)$/;
 
-/** A no-break space would make two locations of one, though they look the same. */
+/** Replaces no-break spaces, which make visually equal values compare as different. */
 function cleanCell(text: string): string {
   return text.replaceAll('\u00a0', ' ').trim().replace(TEXT_MARKUP_PATTERN, '$1$2');
 }

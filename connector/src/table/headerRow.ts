@@ -22,8 +22,8 @@ export function normalizeHeader(header: string): string {
 }
 
 /**
- * Returns the row, and the delimiter, that name the most of `columns`. The delimiter cannot be
- * told from the first rows alone, because they may be titles. `columnMap` is normalized.
+ * Returns the row, and the delimiter, that match the most of `columns`. The delimiter cannot be
+ * inferred from the first rows alone, because they may be titles. `columnMap` is normalized.
  */
 export function findHeaderRow(
   text: string,

@@ -29,7 +29,7 @@ function getCellCountRange(
   };
 }
 
-/** Splits the text below the header. A row whose cells cannot be told apart becomes an error. */
+/** Splits the text below the header. A row with ambiguous cell boundaries becomes an error. */
 export function splitRows(
   text: string,
   header: HeaderRow,

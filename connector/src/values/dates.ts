@@ -31,7 +31,7 @@ const PATTERNS_BY_DATE_ORDER = {
   MDY: /^(?<month>\d\d?) (?<day>\d\d?) (?<year>\d\d|\d{4})$/,
 };
 
-/** Returns null for a country that writes the year first, where 8/3/2027 has no settled meaning. */
+/** Returns null for a country that writes the year first, where 8/3/2027 is ambiguous. */
 export function getCountryDateOrder(countryCode: string): DateOrder | null {
   const { language } = new Intl.Locale('und', { region: countryCode }).maximize();
   const [firstPart] = new Intl.DateTimeFormat([`${language}-${countryCode}`, 'en-CA'])

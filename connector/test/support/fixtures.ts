@@ -8,7 +8,7 @@ import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { runProgram } from '../../src/program';
 
 /** A connector directory. `runCommand` runs in this process, and `runProcess` in its own. */
-function createPayrollComputer(business, directory) {
+function createConnectorFixture(business, directory) {
   const environment = {
     SHIFTLARK_API_URL: business.apiUrl,
     SHIFTLARK_CONNECTOR_KEY: business.connectorKey,
@@ -69,7 +69,7 @@ function createPayrollComputer(business, directory) {
 export const it = apiTest.extend({
   computer: async ({ business }, use) => {
     const directory = mkdtempSync(join(tmpdir(), 'shiftlark-connector-'));
-    await use(createPayrollComputer(business, directory));
+    await use(createConnectorFixture(business, directory));
     rmSync(directory, { recursive: true });
   },
 });

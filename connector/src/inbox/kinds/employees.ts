@@ -18,7 +18,7 @@ import { publishRecords, type SourceRecord } from '../publishing';
 /** 1001 as a spreadsheet may format it: 1,001 or 1001.00 or 1.001E+03. */
 const FORMATTED_NUMBER_PATTERN = /^([1-9]\d{0,2}([,. ]\d{3})+|[\d,]+\.0+|[\d.,]+E\+\d+)$/i;
 const TOTAL_LABEL_PATTERN = /\btotals?\b/i;
-/** What programs export for no date: the Unix epoch, and 1/1/1900 with a two-digit year. */
+/** Sentinel values for a null date: the Unix epoch, and 1/1/1900 with a two-digit year. */
 const PLACEHOLDER_DATES = ['1970-01-01', '2000-01-01'];
 
 function parseNewOrKnownNumber(text: string, { employeeNumbers }: CellContext): string {

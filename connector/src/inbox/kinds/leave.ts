@@ -16,7 +16,7 @@ import { parseEndTime, parseTime } from '../../values/times';
 import { deriveExternalId } from '../derivedIds';
 import { defineFileKind, type FileContext } from '../FileKind';
 import { publishRecords, type SourceRecord } from '../publishing';
-import { createMassCancelCheck, parseNamedRange } from '../replaceRange';
+import { createMassCancelCheck, parseFileNameRange } from '../replaceRange';
 import { checkAmbiguousTimes } from './ambiguousTimes';
 import { EMPLOYEE_NUMBER, OPTIONAL_ID } from './commonColumns';
 
@@ -36,7 +36,7 @@ const COLUMNS = {
   cancelled: { header: 'Cancelled', isOptional: true, emptyValue: false, parse: parseYesOrNo },
 } as const satisfies Columns;
 
-/** What identifies a row that has no Leave ID. */
+/** The natural key of a row that has no Leave ID. */
 const IDENTITY_KEYS = ['employeeExternalId', 'kind', 'type', 'start', 'startTime'] as const;
 
 type LeaveTable = Table<RowValues<typeof COLUMNS>>;
@@ -73,7 +73,7 @@ function checkRowsWithoutId(table: LeaveTable, range: DateRange | undefined): vo
 }
 
 /** "Leave balances.csv" has this kind's prefix, and its missing columns would not explain that. */
-function refuseBalancesFile(table: LeaveTable, fileName: string): void {
+function rejectBalancesFile(table: LeaveTable, fileName: string): void {
   if (/balance/i.test(fileName) && !table.hasColumn('start')) {
     throw new FileError(
       'A file whose name starts with leave holds dates of leave. If this one holds leave balances, start its name with balances',
@@ -82,8 +82,8 @@ function refuseBalancesFile(table: LeaveTable, fileName: string): void {
 }
 
 function publishLeave(table: LeaveTable, context: FileContext): Promise<string> {
-  refuseBalancesFile(table, context.fileName);
-  const range = parseNamedRange(context.fileName, table);
+  rejectBalancesFile(table, context.fileName);
+  const range = parseFileNameRange(context.fileName, table);
   table.checkUnique('externalId');
   table.checkUnique(...IDENTITY_KEYS, 'externalId');
   checkDatesAndTimes(table);

@@ -11,7 +11,7 @@ function formatAmount(amount: Big): string {
   return amount.toFixed(isWholeCents ? MIN_DECIMAL_PLACES : undefined);
 }
 
-/** Adds up one employee's lines. `net` is what their net row must equal. */
+/** Sums one employee's `lines`. The net row must equal the returned `net`. */
 export function calculateTotals(lines: Partial<PayLineValues>[]): PayTotals {
   const sumCategory = (category: PayLineValues['category']): Big =>
     lines

@@ -36,7 +36,7 @@ function buildPaySlip(rows: RowGroup<PayLineValues>): SourceRecord<PublishedPayS
   };
 }
 
-function refuseAmendments({ changedCount, cancelledCount }: PublishCounts): void {
+function rejectAmendments({ changedCount, cancelledCount }: PublishCounts): void {
   const amendedCount = changedCount + cancelledCount;
   if (amendedCount === 0) return;
   throw new FileError(
@@ -59,7 +59,7 @@ async function publishPayRun(table: Table<PayLineValues>, context: FileContext):
       path: `/connector/pay-runs/${encodeURIComponent(payRunId)}`,
       listName: 'paySlips',
       otherFields: { periodStart, periodEnd, payDate },
-      checkCounts: externalId || context.options.amendPaySlips ? undefined : refuseAmendments,
+      checkCounts: externalId || context.options.amendPaySlips ? undefined : rejectAmendments,
     },
     context,
   );

@@ -2,7 +2,7 @@ import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import { exportedRequestsSchema } from '@shiftlark/domain/schemas/exportBatch';
 import { z } from 'zod';
 
-import { ApiRefusalError } from '../../api/ApiClient';
+import { ApiResponseError } from '../../api/ApiClient';
 import { formatCount, formatNumber } from '../../formatting';
 import {
   REQUEST_COLUMNS,
@@ -88,7 +88,7 @@ async function sendDecision(
     });
     return null;
   } catch (error) {
-    if (!(error instanceof ApiRefusalError)) throw error;
+    if (!(error instanceof ApiResponseError)) throw error;
     const { code, message } = error.response;
     return SKIP_REASONS_BY_ERROR_CODE[code] ?? `the Shiftlark server refused it (${message})`;
   }

@@ -8,7 +8,7 @@ import type { Row, Table } from '../../table/Table';
 import { deriveExternalId } from '../derivedIds';
 import { defineFileKind, type FileContext } from '../FileKind';
 import { publishRecords, type SourceRecord } from '../publishing';
-import { checkRangeLength, createMassCancelCheck, parseNamedRange } from '../replaceRange';
+import { checkRangeLength, createMassCancelCheck, parseFileNameRange } from '../replaceRange';
 import { checkAmbiguousTimes } from './ambiguousTimes';
 import { ROSTER_COLUMNS, type RosterValues } from './rosterColumns';
 import { ShiftTimeResolver } from './ShiftTimeResolver';
@@ -20,13 +20,13 @@ type RosterRow = Row<RosterValues>;
 /** Returns the range in the file's name, or else the one from its first to its last date. */
 function determineRange(table: Table<RosterValues>, fileName: string): DateRange | undefined {
   const rows = table.selectRows('date');
-  const namedRange = parseNamedRange(fileName, table);
-  if (namedRange) {
-    const message = `is outside the dates in the file's name, ${formatDateRange(namedRange)}`;
+  const fileNameRange = parseFileNameRange(fileName, table);
+  if (fileNameRange) {
+    const message = `is outside the dates in the file's name, ${formatDateRange(fileNameRange)}`;
     for (const row of rows) {
-      if (!isDateInRange(row.values.date, namedRange)) table.addError(row, 'date', message);
+      if (!isDateInRange(row.values.date, fileNameRange)) table.addError(row, 'date', message);
     }
-    return namedRange;
+    return fileNameRange;
   }
 
   const dates = rows.map(({ values }) => values.date).sort();
@@ -39,8 +39,8 @@ function determineRange(table: Table<RosterValues>, fileName: string): DateRange
 /**
  * A shift without a Shift ID is identified by its employee (its role, if it is available), date,
  * location and index among the shifts that share those. No time is included, so a changed time is
- * a changed shift. The group's size is: when a shift joins or leaves a group, the others get new
- * ids, which the server matches by their times, instead of each taking over a neighbour's.
+ * a changed shift. The id includes the group size, so adding or removing a shift changes every id
+ * in the group, and the server matches those shifts by time instead of by a shifted index.
  */
 function assignExternalIds(rows: RosterRow[]): { row: RosterRow; externalId: string }[] {
   const sortedRows = sortBy(rows, [({ values }) => values.start, ({ values }) => values.end]);

@@ -16,7 +16,7 @@ function parseNumber(text: string, context: CellContext): number {
   return Number(parseDecimal(text, context));
 }
 
-/** Told only that 33.8587° S is not a number, a person would drop the S and move the site north. */
+/** The generic number error would invite deleting the S of 33.8587° S, which flips the sign. */
 function parseCoordinate(text: string, context: CellContext): number {
   if (!COMPASS_NOTATION_PATTERN.test(text)) return parseNumber(text, context);
   throw new CellError('must be only a number, with a minus sign for south or west, like -33.8587');
