@@ -17,7 +17,7 @@ import {
   issueActivationCodeByExternalId,
 } from '../services/accounts/activationService';
 import { changePassword, signIn } from '../services/accounts/passwordService';
-import { buildTokenClaims, endSession } from '../services/accounts/sessionService';
+import { endSession, renewSession } from '../services/accounts/sessionService';
 
 export function registerAuthRoutes(api: Api): void {
   const signToken = (claims: TokenClaims): TokenResponse => ({ token: api.jwt.sign(claims) });
@@ -44,7 +44,7 @@ export function registerAuthRoutes(api: Api): void {
       summary: 'Get a token that lasts another 30 days',
       response: { 200: tokenResponseSchema },
     },
-    handler: (request) => signToken(buildTokenClaims(request.employeeContext)),
+    handler: async (request) => signToken(await renewSession(request.employeeContext)),
   });
 
   api.post('/auth/change-password', {

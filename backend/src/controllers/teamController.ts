@@ -9,7 +9,7 @@ import { teamMemberSchema } from '@shiftlark/domain/schemas/team';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { getAccessibleEmployee } from '../services/accounts/employeeService';
+import { getAccessibleEmployee } from '../services/access/managerScope';
 import { issueStaffActivationCode, listStaff } from '../services/team/staffService';
 import { listTeamToday } from '../services/team/teamTodayService';
 

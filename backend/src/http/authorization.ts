@@ -1,15 +1,15 @@
 import fastifyJwt from '@fastify/jwt';
 import type { TokenClaims } from '@shiftlark/domain/schemas/auth';
-import type { EmployeeRole } from '@shiftlark/domain/schemas/employee';
 import { attempt } from 'es-toolkit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import type { Caller } from '../services/access/caller';
 import { authenticateConnector } from '../services/accounts/businessService';
 import { authenticateEmployee } from '../services/accounts/sessionService';
 import type { BusinessContext, EmployeeContext, RequestContext } from '../services/context';
 import { ForbiddenError, InvalidTokenError } from '../services/errors';
 
-type Role = EmployeeRole | 'connector' | 'anonymous';
+type Role = Caller['kind'] | 'anonymous';
 
 /** A route's `config`. Each comment names the context that the route's handler may read. */
 export const access = {
@@ -39,21 +39,25 @@ interface AuthorizationOptions {
   createRequestContext: () => RequestContext;
 }
 
-async function authenticateRequest(
-  request: FastifyRequest,
-): Promise<EmployeeContext | BusinessContext> {
+/** Sets `request.businessContext`, and for an employee's token also `request.employeeContext`. */
+async function authenticateRequest(request: FastifyRequest): Promise<void> {
   const bearerToken = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!bearerToken) throw new InvalidTokenError();
 
   const [, claims] = attempt(() => request.server.jwt.verify<TokenClaims>(bearerToken));
-  const callerContext = claims
-    ? await authenticateEmployee(request.context, claims)
-    : await authenticateConnector(request.context, bearerToken);
-  if (!callerContext) throw new InvalidTokenError();
-  return callerContext;
+  if (claims) {
+    const employeeContext = await authenticateEmployee(request.context, claims);
+    if (!employeeContext) throw new InvalidTokenError();
+    request.employeeContext = employeeContext;
+    request.businessContext = employeeContext;
+  } else {
+    const connectorContext = await authenticateConnector(request.context, bearerToken);
+    if (!connectorContext) throw new InvalidTokenError();
+    request.businessContext = connectorContext;
+  }
 }
 
-/** Closes every route to all but the roles in its `config`. A route without roles admits nobody. */
+/** Rejects a caller whose `kind` is not in the route's `config.roles`, which is empty by default. */
 export async function registerAuthorization(
   app: FastifyInstance,
   options: AuthorizationOptions,
@@ -69,12 +73,9 @@ export async function registerAuthorization(
     const allowedRoles = request.routeOptions.config.roles ?? [];
     if (request.is404 || allowedRoles.includes('anonymous')) return;
 
-    const callerContext = await authenticateRequest(request);
-    const role = 'employee' in callerContext ? callerContext.employee.role : 'connector';
-    if (!allowedRoles.includes(role))
-      throw new ForbiddenError(`Role ${role} may not use this route`);
-
-    request.businessContext = callerContext;
-    if ('employee' in callerContext) request.employeeContext = callerContext;
+    await authenticateRequest(request);
+    const { kind } = request.businessContext.caller;
+    if (!allowedRoles.includes(kind))
+      throw new ForbiddenError(`Role ${kind} may not use this route`);
   });
 }

@@ -1,19 +1,10 @@
-import { LEAVE_BLOCK_KINDS, type PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
-import { boolean, date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { businesses } from './businesses';
+import { sourceColumns } from './columns';
 import { employees } from './employees';
-
-/** The columns that a block shares with the request for it. */
-export const leaveColumns = {
-  kind: text({ enum: LEAVE_BLOCK_KINDS }).notNull(),
-  type: text().notNull(),
-  start: date().notNull(),
-  end: date().notNull(),
-  /** `HH:mm` in the business's zone, like `endTime`. */
-  startTime: text(),
-  endTime: text(),
-};
+import { leaveColumns, leaveRequests } from './leaveRequests';
 
 export const leaveBlocks = pgTable(
   'leave_blocks',
@@ -22,7 +13,9 @@ export const leaveBlocks = pgTable(
     businessId: uuid()
       .notNull()
       .references(() => businesses.id),
-    /** Null, like `lastPublished`, for an approved request that no published block has taken over. */
+    ...sourceColumns,
+    /** The request whose approval created the block. */
+    requestId: uuid().references(() => leaveRequests.id),
     externalId: text(),
     employeeId: uuid()
       .notNull()

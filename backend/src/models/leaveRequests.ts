@@ -1,8 +1,19 @@
+import { LEAVE_BLOCK_KINDS } from '@shiftlark/domain/schemas/leaveBlock';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { date, index, pgTable, text } from 'drizzle-orm/pg-core';
 
-import { leaveColumns } from './leaveBlocks';
 import { requestColumns } from './requestColumns';
+
+/** The columns that a block shares with the request for it. */
+export const leaveColumns = {
+  kind: text({ enum: LEAVE_BLOCK_KINDS }).notNull(),
+  type: text().notNull(),
+  start: date().notNull(),
+  end: date().notNull(),
+  /** `HH:mm` in the business's zone, like `endTime`. */
+  startTime: text(),
+  endTime: text(),
+};
 
 export const leaveRequests = pgTable(
   'leave_requests',

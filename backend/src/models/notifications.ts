@@ -29,6 +29,7 @@ export const notifications = pgTable(
     index('notifications_pending_index')
       .on(table.employeeId, table.sentAt)
       .where(isNull(table.acknowledgedAt)),
+    index().on(table.sentAt),
   ],
 );
 

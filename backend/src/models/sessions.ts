@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
@@ -12,8 +13,12 @@ export const sessions = pgTable(
       .notNull()
       .references(() => employees.id),
     createdAt: instant().notNull(),
+    /** When the session's latest bearer token was issued. */
+    renewedAt: instant()
+      .notNull()
+      .default(sql`now()`),
     /** The token that this sign-in registered, so that its sign-out leaves another phone's alone. */
     pushToken: text(),
   },
-  (table) => [index().on(table.employeeId)],
+  (table) => [index().on(table.employeeId), index().on(table.renewedAt)],
 );

@@ -3,14 +3,12 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { businesses } from './businesses';
-import { instant } from './columns';
+import { instant, sourceColumns } from './columns';
 import { employees } from './employees';
 
 /** Matches a posted shift whose current values are in no export batch. A partial index holds them. */
-export function isUnexportedPostedShift(
-  table: Record<'externalId' | 'isExported', SQLWrapper>,
-): SQL {
-  return sql`${table.externalId} is null and not ${table.isExported}`;
+export function isUnexportedPostedShift(table: Record<'source' | 'isExported', SQLWrapper>): SQL {
+  return sql`${table.source} = 'app' and not ${table.isExported}`;
 }
 
 export const shifts = pgTable(
@@ -20,7 +18,7 @@ export const shifts = pgTable(
     businessId: uuid()
       .notNull()
       .references(() => businesses.id),
-    /** Null, like `lastPublished`, for a shift that a manager posted in the app. */
+    ...sourceColumns,
     externalId: text(),
     employeeId: uuid().references(() => employees.id),
     start: instant().notNull(),
@@ -41,7 +39,7 @@ export const shifts = pgTable(
   (table) => [
     // The desktop system identifies a shift by externalId alone. The index is partial because an upsert
     // that assigns a column of a full unique index blocks foreign key checks on its row, and so
-    // the clock events that name the shift, until the publish commits.
+    // the clock events that reference the shift, until the publish commits.
     uniqueIndex('shifts_external_id_unique')
       .on(table.businessId, table.externalId)
       .where(sql`${table.externalId} is not null`),
@@ -57,7 +55,7 @@ export const shifts = pgTable(
     index('shifts_unexported_index').on(table.businessId).where(isUnexportedPostedShift(table)),
     index('shifts_posted_index')
       .on(table.businessId, table.end)
-      .where(sql`${table.externalId} is null`),
+      .where(sql`${table.source} = 'app'`),
   ],
 );
 

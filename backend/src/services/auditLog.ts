@@ -1,6 +1,6 @@
 import type { Database } from '../data/database';
 import { auditEntries } from '../models/auditEntries';
-import type { BusinessContext, EmployeeContext } from './context';
+import type { BusinessContext } from './context';
 
 type AuditEntry = Pick<
   typeof auditEntries.$inferInsert,
@@ -9,13 +9,13 @@ type AuditEntry = Pick<
 
 export async function writeAuditEntry(
   transaction: Database,
-  context: BusinessContext | EmployeeContext,
+  context: BusinessContext,
   entry: AuditEntry,
 ): Promise<void> {
   await transaction.insert(auditEntries).values({
     ...entry,
     businessId: context.business.id,
-    actorEmployeeId: 'employee' in context ? context.employee.id : null,
+    actorEmployeeId: context.caller.employeeId,
     createdAt: context.now.toISOString(),
   });
 }

@@ -2,6 +2,7 @@ import type { Business } from '@shiftlark/domain/schemas/business';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 
 import type { DatabasePool } from '../data/database';
+import type { Caller, EmployeeCaller } from './access/caller';
 
 /** The first argument of every service that a controller calls. */
 export interface RequestContext {
@@ -13,10 +14,12 @@ export interface RequestContext {
 /** The context of a connector route, and of a service that the connector and the app share. */
 export interface BusinessContext extends RequestContext {
   business: Business;
+  caller: Caller;
 }
 
 export interface EmployeeContext extends BusinessContext {
-  /** The caller. `role` is the effective one: a manager's rights end with their employment. */
+  caller: EmployeeCaller;
+  /** The caller's record. `role` equals `caller.kind`. */
   employee: Employee;
   sessionId: string;
 }

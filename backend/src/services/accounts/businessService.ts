@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../data/database';
 import { businesses } from '../../models/businesses';
+import { CONNECTOR_CALLER } from '../access/caller';
 import type { BusinessContext, RequestContext } from '../context';
 import { ConflictError, NotFoundError } from '../errors';
 import { generateConnectorKey, hashSecret } from './secrets';
@@ -52,7 +53,7 @@ export async function authenticateConnector(
     .set({ connectorLastSeen: context.now.toISOString() })
     .where(eq(businesses.connectorKeyHash, hashSecret(connectorKey)))
     .returning();
-  return business && { ...context, business };
+  return business && { ...context, business, caller: CONNECTOR_CALLER };
 }
 
 export async function updateBusiness(

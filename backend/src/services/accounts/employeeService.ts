@@ -5,7 +5,6 @@ import { z } from 'zod';
 
 import { employees } from '../../models/employees';
 import type { BusinessContext, EmployeeContext } from '../context';
-import { NotFoundError } from '../errors';
 import { defineKeyset } from '../pagination';
 
 const employeeKeyset = defineKeyset({
@@ -15,25 +14,6 @@ const employeeKeyset = defineKeyset({
 
 export function getProfile({ employee, business }: EmployeeContext): Profile {
   return { ...employee, authSubject: employee.id, business };
-}
-
-/**
- * Returns the employee whose rows a request is about: the caller by default, or anyone in the
- * business for a manager. Every other `employeeId` is not found.
- */
-export async function getAccessibleEmployee(
-  { database, employee: caller }: EmployeeContext,
-  employeeId: string = caller.id,
-): Promise<Employee> {
-  if (employeeId === caller.id) return caller;
-  if (caller.role !== 'manager') throw new NotFoundError('Employee', employeeId);
-
-  const [employee] = await database
-    .select()
-    .from(employees)
-    .where(and(eq(employees.id, employeeId), eq(employees.businessId, caller.businessId)));
-  if (!employee) throw new NotFoundError('Employee', employeeId);
-  return employee;
 }
 
 export async function listEmployees(

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { isEmployedOn } from '@shiftlark/domain/employment';
 import type { TokenClaims } from '@shiftlark/domain/schemas/auth';
 import { businessSchema } from '@shiftlark/domain/schemas/business';
 import { type Employee, employeeSchema } from '@shiftlark/domain/schemas/employee';
@@ -15,9 +13,10 @@ import { toJsonObject } from '../../data/jsonSelection';
 import { businesses } from '../../models/businesses';
 import { employees } from '../../models/employees';
 import { sessions } from '../../models/sessions';
+import { buildEmployeeCaller } from '../access/caller';
 import type { EmployeeContext, RequestContext } from '../context';
 
-const TOKEN_LIFETIME_SECONDS = 30 * 24 * 60 * 60;
+export const TOKEN_LIFETIME_SECONDS = 30 * 24 * 60 * 60;
 
 const selectSession = definePreparedQuery((database) =>
   database
@@ -53,10 +52,19 @@ export async function createSession(
   now: Date,
 ): Promise<TokenClaims> {
   const sessionId = randomUUID();
+  const createdAt = now.toISOString();
   await database
     .insert(sessions)
-    .values({ id: sessionId, employeeId: employee.id, createdAt: now.toISOString() });
+    .values({ id: sessionId, employeeId: employee.id, createdAt, renewedAt: createdAt });
   return buildTokenClaims({ employee, sessionId, now });
+}
+
+export async function renewSession(context: EmployeeContext): Promise<TokenClaims> {
+  await context.database
+    .update(sessions)
+    .set({ renewedAt: context.now.toISOString() })
+    .where(eq(sessions.id, context.sessionId));
+  return buildTokenClaims(context);
 }
 
 /** Returns the caller's context, or undefined when `claims` have expired or were revoked. */
@@ -69,18 +77,21 @@ export async function authenticateEmployee(
   if (!session) return undefined;
 
   const { employee, business } = session;
-  const isManager =
-    employee.role === 'manager' &&
-    isEmployedOn(employee, toBusinessDate(context.now, business.timezone));
-  const role = isManager ? 'manager' : 'employee';
-  return { business, employee: { ...employee, role }, sessionId: claims.sid, ...context };
+  const caller = buildEmployeeCaller(employee, business, context.now);
+  return {
+    business,
+    caller,
+    employee: { ...employee, role: caller.kind },
+    sessionId: claims.sid,
+    ...context,
+  };
 }
 
 export async function endSession({
   database,
   employee,
   sessionId,
-}: EmployeeContext): Promise<void> {
+}: Pick<EmployeeContext, 'database' | 'sessionId'> & { employee: { id: string } }): Promise<void> {
   await runInTransaction(database, async (transaction) => {
     const isOwnSession = eq(sessions.id, sessionId);
     const sessionPushToken = transaction

@@ -4,7 +4,7 @@ import { and, between, eq, max, sql } from 'drizzle-orm';
 
 import { definePagedQuery, definePreparedQuery } from '../../data/database';
 import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
-import { getAccessibleEmployee } from '../accounts/employeeService';
+import { getAccessibleEmployee } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
 

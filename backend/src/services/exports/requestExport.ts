@@ -3,7 +3,7 @@ import {
   REQUEST_LIST_NAMES,
   type RequestListName,
 } from '@shiftlark/domain/schemas/exportBatch';
-import { and, eq, getTableColumns, isNotNull, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 
 import { isAnyOf } from '../../data/bulkQueries';
@@ -49,7 +49,8 @@ const REQUEST_SOURCES: { [Name in RequestListName]: RequestSource<ExportedReques
         .select({
           ...getTableColumns(shiftRequests),
           ...EMPLOYEE_REFERENCE_COLUMNS,
-          shiftExternalId: sql<string>`${shifts.externalId}`,
+          // externalId is null after rematchApprovedShifts has moved it to a posted shift.
+          shiftExternalId: sql<string>`coalesce(${shifts.externalId}, ${shifts.lastPublished} ->> 'externalId')`,
           shift: {
             start: shifts.start,
             end: shifts.end,
@@ -67,7 +68,7 @@ const REQUEST_SOURCES: { [Name in RequestListName]: RequestSource<ExportedReques
         .innerJoin(shifts, eq(shifts.id, shiftRequests.shiftId))
         .leftJoin(coveredEmployees, eq(coveredEmployees.id, shiftRequests.coveredEmployeeId))
         // A manager decides the requests for a posted shift.
-        .where(and(condition, isNotNull(shifts.externalId)))
+        .where(and(condition, eq(shifts.source, 'desktop')))
         .orderBy(shiftRequests.createdAt),
   },
   leaveRequests: {

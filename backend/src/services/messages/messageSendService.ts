@@ -9,8 +9,7 @@ import { and, eq } from 'drizzle-orm';
 import { type Database, runInTransaction } from '../../data/database';
 import { type MessageRow, messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
-import { listOtherManagerIds } from '../accounts/currentEmployees';
-import { getAccessibleEmployee } from '../accounts/employeeService';
+import { getAccessibleEmployee, listManagerIds } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { lockEmployee } from '../locks';
@@ -24,7 +23,7 @@ async function listRecipientIds(
   threadEmployeeId: string,
 ): Promise<string[]> {
   if (threadEmployeeId !== context.employee.id) return [threadEmployeeId];
-  return listOtherManagerIds(database, context);
+  return listManagerIds(database, context, threadEmployeeId);
 }
 
 export async function countOwnThreadRecipients(

@@ -5,14 +5,14 @@ import { and, eq, lte } from 'drizzle-orm';
 import { runInTransaction } from '../../data/database';
 import { messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
-import { getAccessibleEmployee } from '../accounts/employeeService';
+import { getAccessibleEmployee } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
 import { lockEmployee } from '../locks';
 import { defineKeyset } from '../pagination';
 import {
-  isUnreadByCaller,
-  isVisibleMessage,
+  buildMessageScopeCondition,
+  buildUnreadCondition,
   messageColumns,
   nextThreadRevision,
   senders,
@@ -50,7 +50,7 @@ export async function markMessagesRead(
   const [lastMessage] = await context.database
     .select()
     .from(messages)
-    .where(and(eq(messages.id, lastMessageId), isVisibleMessage(context)));
+    .where(and(eq(messages.id, lastMessageId), buildMessageScopeCondition(context)));
   if (!lastMessage) throw new NotFoundError('Message', lastMessageId);
   const { threadEmployeeId, sequenceNumber } = lastMessage;
 
@@ -63,7 +63,7 @@ export async function markMessagesRead(
         and(
           eq(messages.threadEmployeeId, threadEmployeeId),
           lte(messages.sequenceNumber, sequenceNumber),
-          isUnreadByCaller(context),
+          buildUnreadCondition(context),
         ),
       );
     if (rowCount === 0) return;

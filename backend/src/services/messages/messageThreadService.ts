@@ -4,9 +4,8 @@ import {
   type Page,
   type PageQuery,
 } from '@shiftlark/domain/schemas/common';
-import type { EmployeeRole } from '@shiftlark/domain/schemas/employee';
 import type { MessageSummary, MessageThread } from '@shiftlark/domain/schemas/message';
-import { and, eq, type SQL, sql, sum } from 'drizzle-orm';
+import { and, eq, sql, sum } from 'drizzle-orm';
 import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -14,9 +13,11 @@ import { definePreparedQuery } from '../../data/database';
 import { employees } from '../../models/employees';
 import { messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
+import type { EmployeeCaller } from '../access/caller';
+import { buildScopeCondition } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
-import { type Caller, isUnreadByCaller, senderColumns, senders } from './messageQueries';
+import { buildUnreadCondition, senderColumns, senders } from './messageQueries';
 
 const threadSortColumns = {
   lastSentAt: messageThreads.lastSentAt,
@@ -28,12 +29,6 @@ const threadKeyset = defineKeyset({
   direction: 'descending',
   pageSize: 30,
 });
-
-function isVisibleThread({ employee }: Caller): SQL {
-  return employee.role === 'manager'
-    ? eq(messageThreads.businessId, employee.businessId)
-    : eq(messageThreads.employeeId, employee.id);
-}
 
 export async function listMessageThreads(
   context: EmployeeContext,
@@ -47,7 +42,7 @@ export async function listMessageThreads(
       employee: { id: employees.id, firstName: employees.firstName, lastName: employees.lastName },
       lastMessage: messages,
       sender: senderColumns,
-      unreadCount: database.$count(messages, and(isInThread, isUnreadByCaller(context))),
+      unreadCount: database.$count(messages, and(isInThread, buildUnreadCondition(context))),
     })
     .from(messageThreads)
     .innerJoin(employees, eq(employees.id, messageThreads.employeeId))
@@ -56,7 +51,7 @@ export async function listMessageThreads(
       and(isInThread, eq(messages.sequenceNumber, messageThreads.lastSequenceNumber)),
     )
     .innerJoin(senders, eq(senders.id, messages.senderId))
-    .where(and(isVisibleThread(context), threadKeyset.isAfterCursor(cursor)))
+    .where(and(buildScopeCondition(context, messageThreads), threadKeyset.isAfterCursor(cursor)))
     .orderBy(...threadKeyset.orderBy)
     .limit(threadKeyset.limit);
   return threadKeyset.buildPage(
@@ -68,26 +63,31 @@ export async function listMessageThreads(
 }
 
 // Prepared, because every open app polls it.
-const getSummaryQuery = memoize((role: EmployeeRole) =>
+const getSummaryQuery = memoize((kind: EmployeeCaller['kind']) =>
   definePreparedQuery((database) => {
-    const caller = {
-      employee: { id: sql.placeholder('id'), businessId: sql.placeholder('businessId'), role },
+    const context = {
+      business: { id: sql.placeholder('businessId') },
+      caller: { kind, employeeId: sql.placeholder('employeeId') },
     };
     return database
       .select({
         revision: sum(messageThreads.revision).mapWith(Number),
-        unreadCount: database.$count(messages, isUnreadByCaller(caller)),
+        unreadCount: database.$count(messages, buildUnreadCondition(context)),
       })
       .from(messageThreads)
-      .where(isVisibleThread(caller))
-      .prepare(`select_${role}_message_summary`);
+      .where(buildScopeCondition(context, messageThreads))
+      .prepare(`select_${kind}_message_summary`);
   }),
 );
 
 export async function getMessageSummary({
   database,
-  employee: { id, businessId, role },
+  business,
+  caller: { kind, employeeId },
 }: EmployeeContext): Promise<MessageSummary> {
-  const [summary] = await getSummaryQuery(role)(database).execute({ id, businessId });
+  const [summary] = await getSummaryQuery(kind)(database).execute({
+    businessId: business.id,
+    employeeId,
+  });
   return { unreadCount: summary?.unreadCount ?? 0, revision: summary?.revision ?? 0 };
 }

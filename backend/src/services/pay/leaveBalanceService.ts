@@ -11,7 +11,7 @@ import { and, eq } from 'drizzle-orm';
 import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { type LeaveBalanceRow, leaveBalances } from '../../models/leaveBalances';
-import { getAccessibleEmployee } from '../accounts/employeeService';
+import { getAccessibleEmployee } from '../access/managerScope';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';

@@ -3,7 +3,7 @@ import { type PaySlip, paySlipSchema } from '@shiftlark/domain/schemas/paySlip';
 import { and, eq, not } from 'drizzle-orm';
 
 import { paySlips } from '../../models/paySlips';
-import { getAccessibleEmployee } from '../accounts/employeeService';
+import { buildScopeCondition, getAccessibleEmployee } from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
@@ -52,15 +52,12 @@ export async function listPaySlips(
 
 /** A voided slip is not found. */
 export async function getPaySlip(context: EmployeeContext, id: string): Promise<PaySlip> {
-  const { database, employee: caller } = context;
-  const isAccessible =
-    caller.role === 'manager'
-      ? eq(paySlips.businessId, caller.businessId)
-      : eq(paySlips.employeeId, caller.id);
-  const [row] = await database
+  const [row] = await context.database
     .select()
     .from(paySlips)
-    .where(and(eq(paySlips.id, id), isAccessible, not(paySlips.isVoided)));
+    .where(
+      and(eq(paySlips.id, id), buildScopeCondition(context, paySlips), not(paySlips.isVoided)),
+    );
   if (!row) throw new NotFoundError('Pay slip', id);
 
   await auditManagerRead(context, row.employeeId, row.id);

@@ -1,6 +1,6 @@
 import type { LeaveBlocksPublish } from '@shiftlark/domain/schemas/leaveBlock';
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
-import { and, between, eq, isNotNull, or } from 'drizzle-orm';
+import { and, between, eq, or } from 'drizzle-orm';
 import { differenceBy, isEqual } from 'es-toolkit';
 
 import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
@@ -27,6 +27,7 @@ import {
 } from './publishedLeaveBlocks';
 
 const UPDATED_COLUMNS = [
+  'source',
   'externalId',
   'employeeId',
   'kind',
@@ -52,7 +53,7 @@ function loadAffectedBlocks(
     and(
       between(leaveBlocks.start, replaceRange.from, replaceRange.to),
       eq(leaveBlocks.isCancelled, false),
-      isNotNull(leaveBlocks.externalId),
+      eq(leaveBlocks.source, 'desktop'),
     );
   return transaction
     .select()

@@ -67,6 +67,8 @@ async function createApprovedBlock(
     ...pick(request, ['employeeId', 'kind', 'type', 'start', 'end', 'startTime', 'endTime']),
     id: randomUUID(),
     businessId,
+    source: 'app',
+    requestId: request.id,
     isCancelled: false,
   });
 }

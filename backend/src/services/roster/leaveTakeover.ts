@@ -1,5 +1,5 @@
 import { areLeavePeriodsOverlapping } from '@shiftlark/domain/roster/shiftClashes';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 
 import { isAnyOf } from '../../data/bulkQueries';
@@ -23,7 +23,7 @@ export async function matchApprovedBlocks(
     .where(
       and(
         eq(leaveBlocks.businessId, businessId),
-        isNull(leaveBlocks.externalId),
+        eq(leaveBlocks.source, 'app'),
         eq(leaveBlocks.isCancelled, false),
         isAnyOf(leaveBlocks.start, uniq(publishedBlocks.map((block) => block.start))),
       ),

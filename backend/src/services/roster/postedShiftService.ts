@@ -7,7 +7,7 @@ import type {
   PostedShiftRequest,
 } from '@shiftlark/domain/schemas/postedShift';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { and, eq, getTableColumns, gt, inArray, isNull, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, ne } from 'drizzle-orm';
 import { compact, groupBy, isEqual } from 'es-toolkit';
 
 import { isAnyOf } from '../../data/bulkQueries';
@@ -47,7 +47,7 @@ export async function listPostedShifts(
     .where(
       and(
         eq(shifts.businessId, business.id),
-        isNull(shifts.externalId),
+        eq(shifts.source, 'app'),
         gt(shifts.end, now.toISOString()),
         ne(shifts.status, 'cancelled'),
         shiftKeyset.isAfterCursor(cursor),
@@ -84,7 +84,7 @@ export async function listPostedShifts(
 function isRepeatedPost(storedShift: ShiftRow, shift: ShiftRow): boolean {
   return (
     storedShift.businessId === shift.businessId &&
-    storedShift.externalId === null &&
+    storedShift.source === 'app' &&
     isEqual(toShiftSnapshot(storedShift), toShiftSnapshot(shift))
   );
 }
@@ -93,6 +93,7 @@ export function postShift(context: EmployeeContext, input: NewPostedShift): Prom
   const shift: ShiftRow = {
     ...input,
     businessId: context.business.id,
+    source: 'app',
     externalId: null,
     employeeId: null,
     changedAt: null,
@@ -122,7 +123,7 @@ export function postShift(context: EmployeeContext, input: NewPostedShift): Prom
 export function cancelPostedShift(context: EmployeeContext, shiftId: string): Promise<Shift> {
   return runWithBusinessLock(context, async (transaction) => {
     const shift = await loadShift(transaction, context, shiftId);
-    if (shift.externalId !== null)
+    if (shift.source === 'desktop')
       throw new ConflictError('wrong_decider', `Shift ${shiftId} belongs to the desktop system`);
     if (shift.status === 'cancelled') return shift;
 

@@ -29,10 +29,12 @@ export function applyPublishedBlock(
   const employeeId = employeeIdsByExternalId.get(employeeExternalId);
   invariant(employeeId, 'employeeExternalId must be validated before the row is applied');
 
-  const after = {
+  const after: LeaveBlockRow = {
     ...fields,
     id: before?.id ?? randomUUID(),
     businessId,
+    source: 'desktop',
+    requestId: before?.requestId ?? null,
     employeeId,
     startTime,
     endTime,

@@ -54,6 +54,7 @@ export function applyPublishedShift(
   const after: ShiftRow = {
     id: before?.id ?? randomUUID(),
     businessId: business.id,
+    source: 'desktop',
     externalId: row.externalId,
     employeeId,
     start: row.start,

@@ -2,7 +2,7 @@ import { toInstantRange } from '@shiftlark/domain/businessDate';
 import type { ShiftTransition } from '@shiftlark/domain/roster/rosterUpdates';
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
 import type { PublishedShift, ShiftsPublish } from '@shiftlark/domain/schemas/shift';
-import { and, eq, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, ne, not, type SQL, sql } from 'drizzle-orm';
 import { difference, differenceBy, isEqual, uniq } from 'es-toolkit';
 
 import { isAnyOf } from '../../data/bulkQueries';
@@ -61,7 +61,7 @@ async function loadUnlistedShifts(
         isWithinInterval(shifts.start, toInstantRange(replaceRange, business.timezone)),
         replaceRange.locations && isAtAnyLocation(replaceRange.locations),
         ne(shifts.status, 'cancelled'),
-        isNotNull(shifts.externalId),
+        eq(shifts.source, 'desktop'),
         not(isAnyOf(shifts.externalId, listExternalIds(rows))),
       ),
     );
@@ -79,7 +79,7 @@ function loadPostedShifts(
     .where(
       and(
         eq(shifts.businessId, business.id),
-        isNull(shifts.externalId),
+        eq(shifts.source, 'app'),
         ne(shifts.status, 'cancelled'),
         isAnyOf(shifts.end, uniq(rows.map((row) => row.end))),
       ),
@@ -100,7 +100,7 @@ function planTransitions(
   const newRows = rows.filter((row) => !shiftsByExternalId.has(row.externalId));
   const takeovers = matchTakeovers(newRows, unlistedShifts, employeeIds);
   const removedShifts = difference(unlistedShifts, [...takeovers.values()]).filter(
-    (shift) => shift.lastPublished !== null,
+    (shift) => shift.source === 'desktop',
   );
 
   return [

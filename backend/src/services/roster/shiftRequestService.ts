@@ -116,7 +116,7 @@ export function requestShift(context: EmployeeContext, shiftId: string): Promise
     await transaction.insert(shiftRequests).values(request);
     if (shift.status === 'available')
       await transaction.update(shifts).set({ status: 'requested' }).where(eq(shifts.id, shiftId));
-    if (shift.externalId === null) await notifyManagers(transaction, context, shift, request.id);
+    if (shift.source === 'app') await notifyManagers(transaction, context, shift, request.id);
     return request;
   });
 }

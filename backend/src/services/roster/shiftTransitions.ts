@@ -10,6 +10,7 @@ import { type DecidedRequest, notifyShiftTransitions } from './rosterNotificatio
 import { recordReassignments, recordShiftChanges } from './shiftChangeRecords';
 
 const UPDATED_COLUMNS = [
+  'source',
   'externalId',
   'employeeId',
   'start',
@@ -32,8 +33,7 @@ export function buildShiftCancellation(shift: ShiftRow, now: Date): ShiftTransit
       ...shift,
       status: 'cancelled',
       isOfferedForCover: false,
-      // A published shift has no externalId once a posted one has taken it, and is still not exported.
-      isExported: shift.lastPublished !== null,
+      isExported: false,
       changedAt: now.toISOString(),
     },
   };
@@ -74,7 +74,7 @@ async function queueTakenOverRequests(
   edits: ShiftTransition<ShiftRow>[],
 ): Promise<void> {
   const shiftIds = edits
-    .filter(({ before, after }) => before?.lastPublished === null && after.lastPublished !== null)
+    .filter(({ before, after }) => before?.source === 'app' && after.source === 'desktop')
     .map(({ after }) => after.id);
   await transaction
     .update(shiftRequests)

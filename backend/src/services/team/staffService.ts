@@ -6,9 +6,9 @@ import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { employees } from '../../models/employees';
+import { buildScopeCondition, getAccessibleEmployee } from '../access/managerScope';
 import { issueActivationCode } from '../accounts/activationService';
 import { isCurrentEmployee } from '../accounts/currentEmployees';
-import { getAccessibleEmployee } from '../accounts/employeeService';
 import type { EmployeeContext } from '../context';
 import { ForbiddenError } from '../errors';
 import { defineKeyset } from '../pagination';
@@ -32,7 +32,7 @@ function escapeLikeWildcards(text: string): string {
 }
 
 /** The SQL form of `matchesStaffSearch`. */
-function matchesSearch(search: string): SQL | undefined {
+function buildSearchCondition(search: string): SQL | undefined {
   const searchedText = normalizeSearchText(sql`${sortName} || ' ' || ${employees.externalId}`);
   const patterns = splitSearchWords(search).map((word) => `%${escapeLikeWildcards(word)}%`);
   return and(
@@ -45,13 +45,11 @@ export async function listStaff(
   context: EmployeeContext,
   { search, cursor }: StaffQuery,
 ): Promise<Page<StaffMember>> {
-  const isListed = search
-    ? and(eq(employees.businessId, context.business.id), matchesSearch(search))
-    : isCurrentEmployee(context);
+  const isListed = search ? buildSearchCondition(search) : isCurrentEmployee(context);
   const rows = await context.database
     .select({ ...getTableColumns(employees), sortName })
     .from(employees)
-    .where(and(isListed, staffKeyset.isAfterCursor(cursor)))
+    .where(and(buildScopeCondition(context), isListed, staffKeyset.isAfterCursor(cursor)))
     .orderBy(...staffKeyset.orderBy)
     .limit(staffKeyset.limit);
   return staffKeyset.buildPage(rows);

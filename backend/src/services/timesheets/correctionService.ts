@@ -5,7 +5,7 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import { type Database, runInTransaction } from '../../data/database';
 import { employees } from '../../models/employees';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
-import { getAccessibleEmployee } from '../accounts/employeeService';
+import { getAccessibleEmployee } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
 import { lockEmployee } from '../locks';

@@ -13,7 +13,7 @@ import { uniq } from 'es-toolkit';
 
 import { type Database, runInTransaction } from '../../data/database';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
-import { getAccessibleEmployee } from '../accounts/employeeService';
+import { getAccessibleEmployee } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { listErrorDetails } from '../errorDetails';
 import { ConflictError, InvalidInputError } from '../errors';

@@ -6,7 +6,7 @@ import { isAnyOf } from '../../data/bulkQueries';
 import { runInTransaction } from '../../data/database';
 import { clockEvents } from '../../models/clockEvents';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
-import { getAccessibleEmployee } from '../accounts/employeeService';
+import { getAccessibleEmployee } from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';

@@ -9,7 +9,7 @@ import { and, between, eq, sql } from 'drizzle-orm';
 
 import { definePagedQuery } from '../../data/database';
 import { timesheets } from '../../models/timesheets';
-import { getAccessibleEmployee } from '../accounts/employeeService';
+import { getAccessibleEmployee } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
 import { findRosteredShifts } from './timesheetSources';
