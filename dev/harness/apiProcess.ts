@@ -2,7 +2,7 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-import { createDatabasePool } from '@shiftlark/backend/data/database';
+import { createDatabasePool, DATABASE_TIMEOUTS } from '@shiftlark/backend/data/database';
 
 import { REPOSITORY_DIRECTORY } from './paths';
 import { type RunningApi, TEST_JWT_SECRET } from './testApi';
@@ -42,7 +42,12 @@ export async function startApiProcess(
     childProcess.once('exit', (exitCode) => reject(new Error(`API exited with code ${exitCode}`)));
   });
 
-  const database = createDatabasePool(databaseUrl);
+  // A benchmark inserts years of history in one statement.
+  const database = createDatabasePool(databaseUrl, {
+    ...DATABASE_TIMEOUTS,
+    statementMs: 0,
+    responseMs: 0,
+  });
   const stop = async (): Promise<void> => {
     childProcess.kill('SIGTERM');
     await Promise.all([exitEvent, database.$client.end()]);

@@ -1,33 +1,47 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { once } from 'es-toolkit';
 import pg from 'pg';
 
-import { CoalescingSocket } from './CoalescingSocket';
+import { isDatabaseUnavailable } from './databaseErrors';
 
-const CONNECTION_TIMEOUT_MS = 5000;
 // With pg's default of 10, a busy process idles while every connection waits for its commit.
-const MAX_CONNECTION_COUNT = 20;
+export const MAX_CONNECTION_COUNT = 20;
 const UNNAMED_STATEMENT = '';
-// Named, because pg corks its socket only for prepared statements.
-const BEGIN_STATEMENT = { name: 'begin', text: 'begin' };
-const COMMIT_STATEMENT = { name: 'commit', text: 'commit' };
+
+export const DATABASE_TIMEOUTS = {
+  /** To open a connection, or to wait for a free one. */
+  connectionMs: 5000,
+  lockMs: 10_000,
+  /** Releases the locks of a process that is paused or disconnected in a transaction. */
+  idleTransactionMs: 15_000,
+  statementMs: 20_000,
+  /** Enforced by this process, for a database that does not respond at all. */
+  responseMs: 21_000,
+};
 
 /** Runs queries: either the pool, or the one connection of a transaction. */
 export type Database = Omit<NodePgDatabase, 'transaction'>;
 export type DatabasePool = Database & { $client: pg.Pool };
 
-export function createDatabasePool(connectionString: string): DatabasePool {
+export function createDatabasePool(
+  connectionString: string,
+  timeouts = DATABASE_TIMEOUTS,
+): DatabasePool {
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: MAX_CONNECTION_COUNT,
     keepAlive: true,
-    // Queries that a transaction starts together share one round trip.
-    pipeline: true,
-    stream: () => new CoalescingSocket(),
+    connectionTimeoutMillis: timeouts.connectionMs,
+    query_timeout: timeouts.responseMs,
+    // pg's options of the same names are startup parameters, which PgBouncer rejects.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits onConnect
+    onConnect: (client) =>
+      client.query(`
+        set lock_timeout = ${timeouts.lockMs};
+        set idle_in_transaction_session_timeout = ${timeouts.idleTransactionMs};
+        set statement_timeout = ${timeouts.statementMs}`),
   });
-  // A lost connection fails its own query and leaves the pool. Its 'error' event needs a listener
-  // only so that it does not end the process.
+  // A lost connection fails its own query and leaves the pool. An 'error' event without a listener
+  // would also end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
   return drizzle(pool, { casing: 'snake_case' });
@@ -69,28 +83,28 @@ export function definePagedQuery<Query>(
 
 /**
  * Commits when `work` resolves and rolls back when it rejects. Unlike Drizzle's transaction object,
- * the one that `work` receives lives as long as its connection, so prepared queries are reused.
- * To save a round trip, `work` may call `commit` as soon as it has started its last query. PostgreSQL
- * rolls back instead if that query fails.
+ * `transaction` lives as long as its connection, so prepared queries are reused.
  */
 export async function runInTransaction<Result>(
   pool: DatabasePool,
-  work: (transaction: Database, commit: () => Promise<unknown>) => Promise<Result>,
+  work: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.$client.connect();
-  const commit = once(() => client.query(COMMIT_STATEMENT));
+  let isTransactionOpen = true;
   try {
-    // A connection runs its queries in call order, so `work` need not wait for `begin`.
-    const [, result] = await Promise.all([
-      client.query(BEGIN_STATEMENT),
-      work(getConnection(client), commit),
-    ]);
-    await commit();
+    await client.query('begin');
+    const result = await work(getConnection(client));
+    await client.query('commit');
+    isTransactionOpen = false;
     return result;
   } catch (error) {
+    // A rollback on an unresponsive connection would wait for a second timeout.
+    if (isDatabaseUnavailable(error)) throw error;
     await client.query('rollback');
+    isTransactionOpen = false;
     throw error;
   } finally {
-    client.release();
+    // `release(true)` closes the connection, which rolls its transaction back.
+    client.release(isTransactionOpen);
   }
 }

@@ -2,13 +2,8 @@ import type { ErrorResponse } from '@shiftlark/domain/schemas/error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
-import {
-  isDatabaseUnavailable,
-  isDeadlock,
-  isUniqueViolation,
-  unwrapQueryError,
-} from '../data/databaseErrors';
-import { ApiError, ConflictError } from '../services/errors';
+import { isDatabaseUnavailable, isUniqueViolation, unwrapQueryError } from '../data/databaseErrors';
+import { ApiError, ConflictError, DatabaseUnavailableError } from '../services/errors';
 
 function toApiError(error: FastifyError): ApiError {
   const { statusCode = 500, message } = error;
@@ -21,10 +16,7 @@ function toApiError(error: FastifyError): ApiError {
       'A concurrent request wrote the same record; retry',
     );
   }
-  // PostgreSQL rolls a deadlocked transaction back whole, so it too is safe to retry.
-  if (isDatabaseUnavailable(error) || isDeadlock(error)) {
-    return new ApiError(503, 'database_unavailable', 'The database is unavailable; retry later');
-  }
+  if (isDatabaseUnavailable(error)) return new DatabaseUnavailableError();
   return new ApiError(500, 'internal_error', 'Internal server error');
 }
 

@@ -66,3 +66,9 @@ export class ThrottledError extends ApiError {
     super(429, 'throttled', message);
   }
 }
+
+export class DatabaseUnavailableError extends ApiError {
+  constructor() {
+    super(503, 'database_unavailable', 'The database is unavailable; retry later');
+  }
+}

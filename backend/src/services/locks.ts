@@ -1,10 +1,35 @@
+import { Semaphore, type SemaphoreInterface, withTimeout } from 'async-mutex';
 import { eq, sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 
-import { isAnyOf } from '../data/bulkQueries';
-import { type Database, definePreparedQuery, runInTransaction } from '../data/database';
-import { businesses } from '../models/businesses';
+import { buildAnyOfCondition } from '../data/bulkQueries';
+import {
+  type Database,
+  type DatabasePool,
+  definePreparedQuery,
+  MAX_CONNECTION_COUNT,
+  runInTransaction,
+} from '../data/database';
 import { employees } from '../models/employees';
-import type { BusinessContext } from './context';
+import { DatabaseUnavailableError } from './errors';
+
+const QUEUE_TIMEOUT_MS = 30_000;
+
+interface LockContext {
+  database: DatabasePool;
+  business: { id: string };
+}
+
+function defineQueue(concurrency: number): (businessId: string) => SemaphoreInterface {
+  return memoize(() =>
+    withTimeout(new Semaphore(concurrency), QUEUE_TIMEOUT_MS, new DatabaseUnavailableError()),
+  );
+}
+
+// A transaction that waits for a lock holds a connection. Each business's excess waits in memory
+// instead, so that it cannot exhaust the pool. Only PostgreSQL's locks guard the data.
+const getBusinessLockQueue = defineQueue(1);
+const getEmployeeLockQueue = defineQueue(MAX_CONNECTION_COUNT / 2);
 
 const selectEmployeeForUpdate = definePreparedQuery((database) =>
   database
@@ -15,35 +40,53 @@ const selectEmployeeForUpdate = definePreparedQuery((database) =>
     .prepare('select_employee_for_update'),
 );
 
-/** Serializes the transactions that write one employee's clock events, timesheets and messages. */
+/** Takes the lock of `runWithEmployeeLock` in an open transaction. */
 export async function lockEmployee(transaction: Database, employeeId: string): Promise<void> {
   await selectEmployeeForUpdate(transaction).execute({ employeeId });
 }
 
-/** Takes the lock of `lockEmployee` for several employees, in id order to avoid a deadlock. */
+/** Takes the lock of `runWithEmployeeLock` for several employees, in id order to avoid a deadlock. */
 export async function lockEmployees(transaction: Database, employeeIds: string[]): Promise<void> {
   await transaction
     .select({ id: employees.id })
     .from(employees)
-    .where(isAnyOf(employees.id, employeeIds))
+    .where(buildAnyOfCondition(employees.id, employeeIds))
     .orderBy(employees.id)
     .for('no key update');
 }
 
 /**
- * Runs `work` in a transaction that holds the business's lock. The lock serializes publishes, exports,
- * roster writes and decisions, so the rows that `work` reads stay current.
+ * Runs `work` in a transaction that holds the lock of `employeeId`. The lock serializes writes to one
+ * employee's clock events, timesheets, messages and credentials.
  */
-export function runWithBusinessLock<Result>(
-  { database, business }: BusinessContext,
+export function runWithEmployeeLock<Result>(
+  { database, business }: LockContext,
+  employeeId: string,
   work: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  return runInTransaction(database, async (transaction) => {
-    await transaction
-      .select({ id: businesses.id })
-      .from(businesses)
-      .where(eq(businesses.id, business.id))
-      .for('no key update');
-    return work(transaction);
-  });
+  return getEmployeeLockQueue(business.id).runExclusive(() =>
+    runInTransaction(database, async (transaction) => {
+      await lockEmployee(transaction, employeeId);
+      return work(transaction);
+    }),
+  );
+}
+
+/**
+ * Runs `work` in a transaction that holds the lock of `business`. The lock serializes publishes,
+ * exports, roster writes and decisions. It is advisory, because connector authentication updates the
+ * business's row.
+ */
+export function runWithBusinessLock<Result>(
+  { database, business }: LockContext,
+  work: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return getBusinessLockQueue(business.id).runExclusive(() =>
+    runInTransaction(database, async (transaction) => {
+      await transaction.execute(
+        sql`select pg_advisory_xact_lock(hashtextextended(${business.id}, 0))`,
+      );
+      return work(transaction);
+    }),
+  );
 }

@@ -19,7 +19,7 @@ interface Keyset<Key extends string> {
   orderBy: SQL[];
   /** One more than the page size: the extra row shows that another page follows. */
   limit: number;
-  isAfterCursor: (cursor: string | undefined) => SQL | undefined;
+  buildCursorCondition: (cursor: string | undefined) => SQL | undefined;
   buildPage: <Row extends Record<Key, unknown>>(rows: Row[]) => Page<Row>;
 }
 
@@ -43,7 +43,7 @@ export function defineKeyset<Key extends string>(options: KeysetOptions<Key>): K
   return {
     orderBy: columns.map((column) => (direction === 'ascending' ? asc(column) : desc(column))),
     limit: pageSize + 1,
-    isAfterCursor(cursor) {
+    buildCursorCondition(cursor) {
       if (cursor === undefined) return undefined;
       const values = decodeCursor(cursor);
       return direction === 'ascending' ? sql`${columns} > ${values}` : sql`${columns} < ${values}`;

@@ -1,10 +1,19 @@
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
+import type { PublishCounts } from '@shiftlark/domain/schemas/publish';
 import { eq } from 'drizzle-orm';
 import { isEqual, pickBy } from 'es-toolkit';
 
 import type { Database } from '../data/database';
 import { employees } from '../models/employees';
 import { InvalidInputError } from './errors';
+
+export type PublishOutcome = 'added' | 'changed' | 'unchanged' | 'cancelled';
+
+export function countOutcomes(outcomes: PublishOutcome[]): PublishCounts {
+  const counts = { addedCount: 0, changedCount: 0, unchangedCount: 0, cancelledCount: 0 };
+  for (const outcome of outcomes) counts[`${outcome}Count`] += 1;
+  return counts;
+}
 
 /**
  * Returns the fields of `row` that differ from `lastPublished`. Only those are applied, so a stale
@@ -62,7 +71,7 @@ export function findUnknownEmployees(
   });
 }
 
-/** One invalid row refuses the whole publish. */
-export function refuseInvalidRows(details: ErrorDetail[]): void {
+/** Rejects the whole publish if `details` reports an invalid row. */
+export function assertValidRows(details: ErrorDetail[]): void {
   if (details.length > 0) throw new InvalidInputError(details);
 }

@@ -8,7 +8,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
-import { isCurrentEmployee } from '../accounts/currentEmployees';
+import { buildCurrentEmployeeCondition } from '../accounts/currentEmployees';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { ApiError, NotFoundError } from '../errors';
 import type { Caller } from './caller';
@@ -73,7 +73,11 @@ export async function listManagerIds(
     .select({ id: employees.id })
     .from(employees)
     .where(
-      and(isCurrentEmployee(context), eq(employees.role, 'manager'), ne(employees.id, employeeId)),
+      and(
+        buildCurrentEmployeeCondition(context),
+        eq(employees.role, 'manager'),
+        ne(employees.id, employeeId),
+      ),
     );
   return rows.map((row) => row.id);
 }

@@ -2,7 +2,7 @@ import type { ActivationCode, ActivationInput, TokenClaims } from '@shiftlark/do
 import { addHours } from 'date-fns/addHours';
 import { and, eq } from 'drizzle-orm';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { type Database, runInTransaction } from '../../data/database';
 import { credentials } from '../../models/credentials';
 import { employees } from '../../models/employees';
@@ -64,7 +64,7 @@ export async function revokeActivationCodes(
   await transaction
     .update(credentials)
     .set({ activationCodeHash: null, activationCodeExpiresAt: null })
-    .where(isAnyOf(credentials.employeeId, employeeIds));
+    .where(buildAnyOfCondition(credentials.employeeId, employeeIds));
 }
 
 /** Redeems an activation code, for a first password or a reset. Revokes the employee's sessions. */

@@ -7,7 +7,7 @@ import { employees } from '../../models/employees';
 import type { BusinessContext, EmployeeContext } from '../context';
 
 /** Matches the business's employees whose employment has not ended. */
-export function isCurrentEmployee({ business, now }: BusinessContext): SQL | undefined {
+export function buildCurrentEmployeeCondition({ business, now }: BusinessContext): SQL | undefined {
   const today = toBusinessDate(now, business.timezone);
   return and(
     eq(employees.businessId, business.id),
@@ -23,7 +23,7 @@ export async function listCurrentEmployeeIds(
   const rows = await database
     .select({ id: employees.id })
     .from(employees)
-    .where(and(isCurrentEmployee(context), role && eq(employees.role, role)));
+    .where(and(buildCurrentEmployeeCondition(context), role && eq(employees.role, role)));
   return rows.map((row) => row.id);
 }
 

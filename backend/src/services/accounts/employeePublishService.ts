@@ -16,17 +16,22 @@ import { buildUpsertAssignments, selectJsonRows } from '../../data/bulkQueries';
 import { type EmployeeRow, employees } from '../../models/employees';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
-import { countOutcomes, type PublishOutcome } from '../publishCounts';
-import { findRepeatedRows, pickChangedFields, refuseInvalidRows } from '../publishing';
+import {
+  countOutcomes,
+  type PublishOutcome,
+  assertValidRows,
+  findRepeatedRows,
+  pickChangedFields,
+} from '../publishing';
 import { revokeActivationCodes } from './activationService';
 import { revokeSessions } from './sessionService';
 
 const PHONE_FIELDS = ['phone', 'emergencyPhone'] as const;
 // Assigning the key column externalId would take a lock that blocks foreign key checks on the row.
 const UPDATED_COLUMNS = [
-  ...Object.keys(publishedEmployeeSchema.omit({ externalId: true }).shape),
+  ...publishedEmployeeSchema.omit({ externalId: true }).keyof().options,
   'lastPublished',
-];
+] as const;
 
 const NEW_EMPLOYEE_DEFAULTS = {
   role: 'employee',
@@ -112,7 +117,7 @@ export async function publishEmployees(
 ): Promise<PublishCounts> {
   const { business } = context;
   const { normalizedRows, phoneErrors } = normalizePhoneNumbers(input.employees, business);
-  refuseInvalidRows([
+  assertValidRows([
     ...findRepeatedRows('employees', input.employees, 'externalId'),
     ...phoneErrors,
   ]);
@@ -134,7 +139,7 @@ export async function publishEmployees(
         .select(selectJsonRows(employees, JSON.stringify(rowsToSave)))
         .onConflictDoUpdate({
           target: employees.id,
-          set: buildUpsertAssignments(UPDATED_COLUMNS),
+          set: buildUpsertAssignments(employees, UPDATED_COLUMNS),
         });
       await revokeSessions(transaction, roleChangeIds);
       // A manager may have issued the code, and must not get into a new manager's account with it.

@@ -23,7 +23,7 @@ export async function listEmployees(
   const rows = await database
     .select()
     .from(employees)
-    .where(and(eq(employees.businessId, business.id), employeeKeyset.isAfterCursor(cursor)))
+    .where(and(eq(employees.businessId, business.id), employeeKeyset.buildCursorCondition(cursor)))
     .orderBy(...employeeKeyset.orderBy)
     .limit(employeeKeyset.limit);
   return employeeKeyset.buildPage(rows);

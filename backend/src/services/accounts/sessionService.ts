@@ -7,7 +7,7 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 import { and, eq, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { type Database, definePreparedQuery, runInTransaction } from '../../data/database';
 import { toJsonObject } from '../../data/jsonSelection';
 import { businesses } from '../../models/businesses';
@@ -110,6 +110,6 @@ export async function revokeSessions(transaction: Database, employeeIds: string[
   await transaction
     .update(employees)
     .set({ pushToken: null })
-    .where(isAnyOf(employees.id, employeeIds));
-  await transaction.delete(sessions).where(isAnyOf(sessions.employeeId, employeeIds));
+    .where(buildAnyOfCondition(employees.id, employeeIds));
+  await transaction.delete(sessions).where(buildAnyOfCondition(sessions.employeeId, employeeIds));
 }

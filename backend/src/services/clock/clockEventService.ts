@@ -23,7 +23,7 @@ const selectEventsInRange = definePagedQuery('select_clock_events', (database, c
       and(
         isOwnEvent,
         between(clockEvents.date, sql.placeholder('from'), sql.placeholder('to')),
-        clockEventKeyset.isAfterCursor(cursor),
+        clockEventKeyset.buildCursorCondition(cursor),
       ),
     )
     .orderBy(...clockEventKeyset.orderBy)

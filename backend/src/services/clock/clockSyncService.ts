@@ -14,11 +14,11 @@ import {
 import { findWorkSite } from '@shiftlark/domain/workSite';
 import { compact, differenceBy, uniqBy } from 'es-toolkit';
 
-import { type Database, runInTransaction } from '../../data/database';
+import type { Database } from '../../data/database';
 import type { TimesheetRow } from '../../models/timesheets';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
-import { lockEmployee } from '../locks';
+import { runWithEmployeeLock } from '../locks';
 import { loadTimesheetSources } from '../timesheets/timesheetSources';
 import { buildTimesheetRow } from '../timesheets/timesheetWrites';
 import { insertClockEvents } from './clockEventWrites';
@@ -96,12 +96,8 @@ export async function syncClockEvents(
   const eventIds = batch.events.map((event) => event.id);
   if (eventIds.length === 0) return { results: [] };
 
-  return runInTransaction(context.database, async (transaction, commit) => {
-    // A connection runs its queries in call order, so the read starts once the lock is held.
-    const [, state] = await Promise.all([
-      lockEmployee(transaction, context.employee.id),
-      loadSyncState(transaction, context, batch),
-    ]);
+  return runWithEmployeeLock(context, context.employee.id, async (transaction) => {
+    const state = await loadSyncState(transaction, context, batch);
     // Without the missing events, a valid clock off would be rejected for good.
     if (batch.lastSyncedEventId && !state.hasLastSyncedEvent) {
       throw new ConflictError(
@@ -118,10 +114,7 @@ export async function syncClockEvents(
       { ...batch, events },
       state,
     );
-    await Promise.all([
-      insertClockEvents(transaction, newEvents, context.now, timesheetRows),
-      commit(),
-    ]);
+    await insertClockEvents(transaction, newEvents, context.now, timesheetRows);
 
     const eventsById = new Map(
       [...state.knownEvents, ...newEvents].map((event) => [event.id, event]),

@@ -65,7 +65,12 @@ export async function listDetailChanges(
   const rows = await database
     .select()
     .from(detailChanges)
-    .where(and(eq(detailChanges.employeeId, employee.id), detailChangeKeyset.isAfterCursor(cursor)))
+    .where(
+      and(
+        eq(detailChanges.employeeId, employee.id),
+        detailChangeKeyset.buildCursorCondition(cursor),
+      ),
+    )
     .orderBy(...detailChangeKeyset.orderBy)
     .limit(detailChangeKeyset.limit);
   return detailChangeKeyset.buildPage(rows);

@@ -1,7 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { exportBatches } from '../../models/exportBatches';
 import { timesheetRevisions } from '../../models/timesheetRevisions';
@@ -39,7 +39,7 @@ async function markUnchangedTimesheets(
         eq(exportBatches.id, batchId),
         // After a concurrent acknowledgement, a later batch may hold a newer revision.
         isNull(exportBatches.acknowledgedAt),
-        isAnyOf(timesheets.employeeId, employeeIds),
+        buildAnyOfCondition(timesheets.employeeId, employeeIds),
         eq(timesheets.id, timesheetRevisions.timesheetId),
         eq(timesheets.status, 'closed'),
         eq(timesheets.workedMinutes, timesheetRevisions.workedMinutes),

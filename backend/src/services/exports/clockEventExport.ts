@@ -1,7 +1,7 @@
 import type { ExportedClockEvent } from '@shiftlark/domain/schemas/exportBatch';
 import { eq, getTableColumns } from 'drizzle-orm';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { clockEvents, isAwaitingExport } from '../../models/clockEvents';
 import { employees } from '../../models/employees';
@@ -20,6 +20,6 @@ export async function claimClockEvents(
     .select({ ...getTableColumns(clockEvents), ...EMPLOYEE_REFERENCE_COLUMNS })
     .from(clockEvents)
     .innerJoin(employees, eq(employees.id, clockEvents.employeeId))
-    .where(isAnyOf(clockEvents.id, ids))
+    .where(buildAnyOfCondition(clockEvents.id, ids))
     .orderBy(clockEvents.at, clockEvents.sequenceNumber);
 }

@@ -68,7 +68,12 @@ export async function listTimesheetExceptions(
       timesheets,
       and(eq(timesheets.employeeId, employees.id), eq(timesheets.date, exceptionDate)),
     )
-    .where(and(eq(employees.businessId, business.id), exceptionKeyset.isAfterCursor(query.cursor)))
+    .where(
+      and(
+        eq(employees.businessId, business.id),
+        exceptionKeyset.buildCursorCondition(query.cursor),
+      ),
+    )
     .orderBy(...exceptionKeyset.orderBy)
     .limit(exceptionKeyset.limit);
   const events = await findEventsAwaitingManager(context, query);

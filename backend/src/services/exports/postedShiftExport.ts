@@ -1,7 +1,7 @@
 import type { ExportedPostedShift } from '@shiftlark/domain/schemas/exportBatch';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
 import { isUnexportedPostedShift, shifts } from '../../models/shifts';
@@ -20,6 +20,9 @@ export async function claimPostedShifts(
     .orderBy(shifts.start)
     .limit(MAX_BATCH_RECORD_COUNT);
   const ids = postedShifts.map((shift) => shift.id);
-  await transaction.update(shifts).set({ isExported: true }).where(isAnyOf(shifts.id, ids));
+  await transaction
+    .update(shifts)
+    .set({ isExported: true })
+    .where(buildAnyOfCondition(shifts.id, ids));
   return postedShifts;
 }

@@ -6,7 +6,7 @@ import {
 import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { detailChanges } from '../../models/detailChanges';
 import { employees } from '../../models/employees';
@@ -91,7 +91,7 @@ async function collectRequests(
   const lists: Partial<Record<RequestListName, unknown[]>> = {};
   for (const listName of REQUEST_LIST_NAMES) {
     const { table, selectRecords } = REQUEST_SOURCES[listName];
-    const isListed = isAnyOf(table.id, await getIds(table));
+    const isListed = buildAnyOfCondition(table.id, await getIds(table));
     lists[listName] = await selectRecords(
       database,
       and(isListed, eq(employees.businessId, businessId)),

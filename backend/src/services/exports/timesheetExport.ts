@@ -6,7 +6,7 @@ import type { EmployeeReference, ExportedTimesheet } from '@shiftlark/domain/sch
 import { and, desc, eq, getTableColumns, lte, not, sql } from 'drizzle-orm';
 import { compact, pick } from 'es-toolkit';
 
-import { isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import { buildAnyOfCondition, selectJsonRows } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
@@ -65,7 +65,7 @@ export async function buildTimesheetRecords(
   const workedShifts = await transaction
     .select({ id: shifts.id, role: shifts.role, location: shifts.location })
     .from(shifts)
-    .where(isAnyOf(shifts.id, compact(workPeriods.map(({ shiftId }) => shiftId))));
+    .where(buildAnyOfCondition(shifts.id, compact(workPeriods.map(({ shiftId }) => shiftId))));
   const shiftLabelsById: ShiftLabelsById = new Map(workedShifts.map((shift) => [shift.id, shift]));
   return dueTimesheets.map((timesheet) => ({
     ...timesheet,

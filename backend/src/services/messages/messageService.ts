@@ -35,7 +35,10 @@ export async function listMessages(
     .from(messages)
     .innerJoin(senders, eq(senders.id, messages.senderId))
     .where(
-      and(eq(messages.threadEmployeeId, threadEmployee.id), messageKeyset.isAfterCursor(cursor)),
+      and(
+        eq(messages.threadEmployeeId, threadEmployee.id),
+        messageKeyset.buildCursorCondition(cursor),
+      ),
     )
     .orderBy(...messageKeyset.orderBy)
     .limit(messageKeyset.limit);

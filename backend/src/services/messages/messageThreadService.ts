@@ -51,7 +51,9 @@ export async function listMessageThreads(
       and(isInThread, eq(messages.sequenceNumber, messageThreads.lastSequenceNumber)),
     )
     .innerJoin(senders, eq(senders.id, messages.senderId))
-    .where(and(buildScopeCondition(context, messageThreads), threadKeyset.isAfterCursor(cursor)))
+    .where(
+      and(buildScopeCondition(context, messageThreads), threadKeyset.buildCursorCondition(cursor)),
+    )
     .orderBy(...threadKeyset.orderBy)
     .limit(threadKeyset.limit);
   return threadKeyset.buildPage(

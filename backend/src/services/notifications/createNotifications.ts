@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Notification } from '@shiftlark/domain/schemas/notification';
 import { keyBy } from 'es-toolkit';
 
-import { isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import { buildAnyOfCondition, selectJsonRows } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
 import { type NotificationRow, notifications } from '../../models/notifications';
@@ -21,7 +21,7 @@ export async function createNotifications(
     .select({ id: employees.id, disabledTypes: employees.disabledNotificationTypes })
     .from(employees)
     .where(
-      isAnyOf(
+      buildAnyOfCondition(
         employees.id,
         drafts.map((draft) => draft.employeeId),
       ),

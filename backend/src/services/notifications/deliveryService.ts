@@ -6,7 +6,7 @@ import {
 import { subHours } from 'date-fns/subHours';
 import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { definePreparedQuery, runInTransaction } from '../../data/database';
 import { employees } from '../../models/employees';
 import { notifications } from '../../models/notifications';
@@ -67,7 +67,7 @@ export async function acknowledgeNotifications(
       and(
         eq(notifications.employeeId, employee.id),
         isNull(notifications.acknowledgedAt),
-        isAnyOf(notifications.id, ids),
+        buildAnyOfCondition(notifications.id, ids),
       ),
     );
 }

@@ -1,9 +1,9 @@
 import type { Database } from '../../data/database';
 import {
+  assertValidRows,
   findRepeatedRows,
   findUnknownEmployees,
   loadEmployeeIdsByExternalId,
-  refuseInvalidRows,
 } from '../publishing';
 
 interface PublishedList<Row> {
@@ -20,7 +20,7 @@ export async function resolveEmployeeIds<Row extends { employeeExternalId: strin
   { listName, rows, getKey }: PublishedList<Row>,
 ): Promise<(Row & { employeeId: string })[]> {
   const employeeIds = await loadEmployeeIdsByExternalId(transaction, businessId);
-  refuseInvalidRows([
+  assertValidRows([
     ...findRepeatedRows(listName, rows, 'employeeExternalId', getKey),
     ...findUnknownEmployees(listName, rows, employeeIds),
   ]);

@@ -8,14 +8,18 @@ import {
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
 import { and, eq } from 'drizzle-orm';
 
-import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import {
+  buildAnyOfCondition,
+  buildUpsertAssignments,
+  selectJsonRows,
+} from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { type LeaveBalanceRow, leaveBalances } from '../../models/leaveBalances';
 import { getAccessibleEmployee } from '../access/managerScope';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
-import { countOutcomes, type PublishOutcome } from '../publishCounts';
+import { countOutcomes, type PublishOutcome } from '../publishing';
 import { resolveEmployeeIds } from './employeeRows';
 
 const leaveBalanceKeyset = defineKeyset({
@@ -31,7 +35,12 @@ export async function listLeaveBalances(
   const rows = await context.database
     .select()
     .from(leaveBalances)
-    .where(and(eq(leaveBalances.employeeId, employee.id), leaveBalanceKeyset.isAfterCursor(cursor)))
+    .where(
+      and(
+        eq(leaveBalances.employeeId, employee.id),
+        leaveBalanceKeyset.buildCursorCondition(cursor),
+      ),
+    )
     .orderBy(...leaveBalanceKeyset.orderBy)
     .limit(leaveBalanceKeyset.limit);
   return leaveBalanceKeyset.buildPage(rows);
@@ -49,7 +58,7 @@ async function loadBalancesByKey(
   const rows = await transaction
     .select()
     .from(leaveBalances)
-    .where(isAnyOf(leaveBalances.employeeId, employeeIds));
+    .where(buildAnyOfCondition(leaveBalances.employeeId, employeeIds));
   return new Map(rows.map((row) => [getBalanceKey(row), row]));
 }
 
@@ -88,7 +97,7 @@ export function publishLeaveBalances(
         .select(selectJsonRows(leaveBalances, JSON.stringify(rows)))
         .onConflictDoUpdate({
           target: [leaveBalances.employeeId, leaveBalances.type],
-          set: buildUpsertAssignments(['hours', 'asOf']),
+          set: buildUpsertAssignments(leaveBalances, ['hours', 'asOf']),
         });
     }
     return countOutcomes(changes.map(({ outcome }) => outcome));

@@ -14,7 +14,7 @@ import { type PaySlipRow, paySlips } from '../../models/paySlips';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
 import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
-import { countOutcomes, type PublishOutcome } from '../publishCounts';
+import { countOutcomes, type PublishOutcome } from '../publishing';
 import { resolveEmployeeIds } from './employeeRows';
 
 /** An older pay run may have been paid into an account that the employee has since replaced. */
@@ -33,7 +33,7 @@ const AMENDABLE_COLUMNS = [
   'yearToDate',
   'amendedAt',
   'isVoided',
-];
+] as const;
 
 type PayRun = PayRunPublish & { externalId: string };
 
@@ -138,7 +138,7 @@ export function publishPayRun(
         .select(selectJsonRows(paySlips, JSON.stringify(rows)))
         .onConflictDoUpdate({
           target: paySlips.id,
-          set: buildUpsertAssignments(AMENDABLE_COLUMNS),
+          set: buildUpsertAssignments(paySlips, AMENDABLE_COLUMNS),
         });
       const drafts = rows.filter((row) => !row.isVoided).map(buildNotification);
       await createNotifications(transaction, context.now, drafts);

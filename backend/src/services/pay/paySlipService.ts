@@ -41,7 +41,7 @@ export async function listPaySlips(
       and(
         eq(paySlips.employeeId, employee.id),
         not(paySlips.isVoided),
-        paySlipKeyset.isAfterCursor(cursor),
+        paySlipKeyset.buildCursorCondition(cursor),
       ),
     )
     .orderBy(...paySlipKeyset.orderBy)

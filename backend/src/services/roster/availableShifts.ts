@@ -37,7 +37,7 @@ export async function selectAvailableShifts(
         gt(shifts.start, now.toISOString()),
         isWithinEmployment,
         isWithinInterval(shifts.start, interval),
-        shiftKeyset.isAfterCursor(cursor),
+        shiftKeyset.buildCursorCondition(cursor),
       ),
     )
     .orderBy(...shiftKeyset.orderBy)

@@ -3,17 +3,21 @@ import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publ
 import { and, between, eq, or } from 'drizzle-orm';
 import { differenceBy, isEqual } from 'es-toolkit';
 
-import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import {
+  buildAnyOfCondition,
+  buildUpsertAssignments,
+  selectJsonRows,
+} from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
-import { countOutcomes } from '../publishCounts';
 import {
+  countOutcomes,
+  assertValidRows,
   findRepeatedRows,
   findUnknownEmployees,
   loadEmployeeIdsByExternalId,
-  refuseInvalidRows,
 } from '../publishing';
 import { approveGrantedRequests } from './leaveDecisionService';
 import { matchApprovedBlocks } from './leaveTakeover';
@@ -38,7 +42,7 @@ const UPDATED_COLUMNS = [
   'endTime',
   'isCancelled',
   'lastPublished',
-];
+] as const;
 
 /** Loads the blocks that the publish lists, and the active published ones in its `replaceRange`. */
 function loadAffectedBlocks(
@@ -47,7 +51,7 @@ function loadAffectedBlocks(
   { leaveBlocks: rows, replaceRange }: LeaveBlocksPublish,
 ): Promise<LeaveBlockRow[]> {
   const externalIds = rows.map((row) => row.externalId);
-  const isListed = isAnyOf(leaveBlocks.externalId, externalIds);
+  const isListed = buildAnyOfCondition(leaveBlocks.externalId, externalIds);
   const isReplaced =
     replaceRange &&
     and(
@@ -73,7 +77,7 @@ async function saveTransitions(
     .select(selectJsonRows(leaveBlocks, JSON.stringify(rowsToSave)))
     .onConflictDoUpdate({
       target: leaveBlocks.id,
-      set: buildUpsertAssignments(UPDATED_COLUMNS),
+      set: buildUpsertAssignments(leaveBlocks, UPDATED_COLUMNS),
     });
 }
 
@@ -84,7 +88,7 @@ export function publishLeaveBlocks(
   const businessId = context.business.id;
   return runWithBusinessLock(context, async (transaction) => {
     const employeeIds = await loadEmployeeIdsByExternalId(transaction, businessId);
-    refuseInvalidRows([
+    assertValidRows([
       ...findRepeatedRows('leaveBlocks', input.leaveBlocks, 'externalId'),
       ...findUnknownEmployees('leaveBlocks', input.leaveBlocks, employeeIds),
     ]);
@@ -113,7 +117,7 @@ export function publishLeaveBlocks(
     const replacedBlocks = rowTransitions
       .filter(({ before }) => before)
       .flatMap(({ after }) => approvedBlocks.get(after.id) ?? []);
-    refuseInvalidRows(findUnpairedTimes(listedTransitions));
+    assertValidRows(findUnpairedTimes(listedTransitions));
 
     const unlistedBlocks = differenceBy(storedBlocks, input.leaveBlocks, (row) => row.externalId);
     const transitions = [...listedTransitions, ...unlistedBlocks.map(buildBlockCancellation)];

@@ -37,7 +37,7 @@ const selectLeaveBlocks = definePagedQuery('select_leave_blocks', (database, cur
           from: sql.placeholder('from'),
           to: sql.placeholder('to'),
         }),
-        leaveBlockKeyset.isAfterCursor(cursor),
+        leaveBlockKeyset.buildCursorCondition(cursor),
       ),
     )
     .orderBy(...leaveBlockKeyset.orderBy)

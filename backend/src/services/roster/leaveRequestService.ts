@@ -11,7 +11,7 @@ import {
 import { and, eq, gte } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { leaveRequests } from '../../models/leaveRequests';
 import type { EmployeeContext } from '../context';
@@ -37,7 +37,7 @@ export async function listLeaveRequests(
       and(
         eq(leaveRequests.employeeId, employee.id),
         gte(leaveRequests.end, getEarliestLeaveDate(toBusinessDate(now, business.timezone))),
-        requestKeyset.isAfterCursor(cursor),
+        requestKeyset.buildCursorCondition(cursor),
       ),
     )
     .orderBy(...requestKeyset.orderBy)
@@ -53,7 +53,10 @@ export function loadPendingLeaveRequests(
     .select()
     .from(leaveRequests)
     .where(
-      and(isAnyOf(leaveRequests.employeeId, employeeIds), eq(leaveRequests.status, 'pending')),
+      and(
+        buildAnyOfCondition(leaveRequests.employeeId, employeeIds),
+        eq(leaveRequests.status, 'pending'),
+      ),
     );
 }
 

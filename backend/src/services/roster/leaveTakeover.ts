@@ -2,7 +2,7 @@ import { areLeavePeriodsOverlapping } from '@shiftlark/domain/roster/shiftClashe
 import { and, eq } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
 import { buildLeaveKey, hasSameTimes } from './leaveMatching';
@@ -25,7 +25,7 @@ export async function matchApprovedBlocks(
         eq(leaveBlocks.businessId, businessId),
         eq(leaveBlocks.source, 'app'),
         eq(leaveBlocks.isCancelled, false),
-        isAnyOf(leaveBlocks.start, uniq(publishedBlocks.map((block) => block.start))),
+        buildAnyOfCondition(leaveBlocks.start, uniq(publishedBlocks.map((block) => block.start))),
       ),
     );
   const approvedBlocksByKey = groupBy(approvedBlocks, buildLeaveKey);

@@ -10,7 +10,7 @@ import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { and, eq, getTableColumns, gt, inArray, ne } from 'drizzle-orm';
 import { compact, groupBy, isEqual } from 'es-toolkit';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { employees } from '../../models/employees';
 import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
@@ -50,7 +50,7 @@ export async function listPostedShifts(
         eq(shifts.source, 'app'),
         gt(shifts.end, now.toISOString()),
         ne(shifts.status, 'cancelled'),
-        shiftKeyset.isAfterCursor(cursor),
+        shiftKeyset.buildCursorCondition(cursor),
       ),
     )
     .orderBy(...shiftKeyset.orderBy)
@@ -66,7 +66,7 @@ export async function listPostedShifts(
     .innerJoin(employees, eq(employees.id, shiftRequests.employeeId))
     .where(
       and(
-        isAnyOf(shiftRequests.shiftId, shiftIds),
+        buildAnyOfCondition(shiftRequests.shiftId, shiftIds),
         inArray(shiftRequests.status, ['pending', 'approved']),
       ),
     )

@@ -5,7 +5,7 @@ import type { PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import { invariant, isEqual, omit } from 'es-toolkit';
 
 import type { LeaveBlockRow } from '../../models/leaveBlocks';
-import type { PublishOutcome } from '../publishCounts';
+import type { PublishOutcome } from '../publishing';
 
 export interface LeaveBlockTransition {
   before: LeaveBlockRow | undefined;

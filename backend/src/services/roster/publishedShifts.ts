@@ -7,8 +7,7 @@ import { isEqual } from 'es-toolkit';
 
 import type { ShiftRow } from '../../models/shifts';
 import type { BusinessContext } from '../context';
-import type { PublishOutcome } from '../publishCounts';
-import { pickChangedFields } from '../publishing';
+import { type PublishOutcome, pickChangedFields } from '../publishing';
 
 function isShiftChanged(before: ShiftRow, after: ShiftRow): boolean {
   return (

@@ -8,7 +8,7 @@ import {
 import { and, eq, exists } from 'drizzle-orm';
 import { isEqual, keyBy, pick } from 'es-toolkit';
 
-import { isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import { buildAnyOfCondition, selectJsonRows } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { type ReassignedShiftRow, reassignedShifts } from '../../models/reassignedShifts';
 import { type ShiftChangeRow, shiftChanges } from '../../models/shiftChanges';
@@ -35,7 +35,7 @@ export async function recordReassignments(
     );
   await transaction
     .delete(reassignedShifts)
-    .where(and(isAnyOf(reassignedShifts.shiftId, shiftIds), exists(regainedShift)));
+    .where(and(buildAnyOfCondition(reassignedShifts.shiftId, shiftIds), exists(regainedShift)));
 
   const rows = reassignments.flatMap<ReassignedShiftRow>(({ before, after }) => {
     if (!before?.employeeId) return [];
@@ -67,12 +67,15 @@ export async function recordShiftChanges(
   const updates = transitions.flatMap(listRosterUpdates);
   const shiftIds = updates.map((update) => update.shiftId);
   const storedChanges = keyBy(
-    await transaction.select().from(shiftChanges).where(isAnyOf(shiftChanges.shiftId, shiftIds)),
+    await transaction
+      .select()
+      .from(shiftChanges)
+      .where(buildAnyOfCondition(shiftChanges.shiftId, shiftIds)),
     buildChangeKey,
   );
 
   const replacedIds = updates.flatMap((update) => storedChanges[buildChangeKey(update)]?.id ?? []);
-  await transaction.delete(shiftChanges).where(isAnyOf(shiftChanges.id, replacedIds));
+  await transaction.delete(shiftChanges).where(buildAnyOfCondition(shiftChanges.id, replacedIds));
 
   const rows = updates.flatMap<ShiftChangeRow>((update) => {
     const { shiftId, employeeId, before, after } = update;

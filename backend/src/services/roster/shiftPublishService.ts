@@ -5,17 +5,17 @@ import type { PublishedShift, ShiftsPublish } from '@shiftlark/domain/schemas/sh
 import { and, eq, ne, not, type SQL, sql } from 'drizzle-orm';
 import { difference, differenceBy, isEqual, uniq } from 'es-toolkit';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
-import { countOutcomes } from '../publishCounts';
 import {
+  countOutcomes,
   findRepeatedRows,
   findUnknownEmployees,
   loadEmployeeIdsByExternalId,
-  refuseInvalidRows,
+  assertValidRows,
 } from '../publishing';
 import { applyPublishedShift, determineShiftOutcome } from './publishedShifts';
 import { isWithinInterval } from './shiftQueries';
@@ -36,7 +36,10 @@ function loadListedShifts(
     .select()
     .from(shifts)
     .where(
-      and(eq(shifts.businessId, business.id), isAnyOf(shifts.externalId, listExternalIds(rows))),
+      and(
+        eq(shifts.businessId, business.id),
+        buildAnyOfCondition(shifts.externalId, listExternalIds(rows)),
+      ),
     );
 }
 
@@ -62,7 +65,7 @@ async function loadUnlistedShifts(
         replaceRange.locations && isAtAnyLocation(replaceRange.locations),
         ne(shifts.status, 'cancelled'),
         eq(shifts.source, 'desktop'),
-        not(isAnyOf(shifts.externalId, listExternalIds(rows))),
+        not(buildAnyOfCondition(shifts.externalId, listExternalIds(rows))),
       ),
     );
 }
@@ -81,7 +84,7 @@ function loadPostedShifts(
         eq(shifts.businessId, business.id),
         eq(shifts.source, 'app'),
         ne(shifts.status, 'cancelled'),
-        isAnyOf(shifts.end, uniq(rows.map((row) => row.end))),
+        buildAnyOfCondition(shifts.end, uniq(rows.map((row) => row.end))),
       ),
     );
 }
@@ -118,7 +121,7 @@ export function publishShifts(
 ): Promise<PublishCounts> {
   return runWithBusinessLock(context, async (transaction) => {
     const employeeIds = await loadEmployeeIdsByExternalId(transaction, context.business.id);
-    refuseInvalidRows([
+    assertValidRows([
       ...findRepeatedRows('shifts', input.shifts, 'externalId'),
       ...findUnknownEmployees('shifts', input.shifts, employeeIds),
     ]);

@@ -3,7 +3,11 @@ import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
 import { groupBy } from 'es-toolkit';
 
-import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import {
+  buildAnyOfCondition,
+  buildUpsertAssignments,
+  selectJsonRows,
+} from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { type ShiftRow, shifts } from '../../models/shifts';
 
@@ -97,9 +101,12 @@ export async function saveRematchedShifts(
   );
   const ids = changedShifts.map((shift) => shift.id);
   // PostgreSQL checks a unique index row by row, so one statement cannot exchange two values.
-  await transaction.update(shifts).set({ externalId: null }).where(isAnyOf(shifts.id, ids));
+  await transaction
+    .update(shifts)
+    .set({ externalId: null })
+    .where(buildAnyOfCondition(shifts.id, ids));
   await transaction
     .insert(shifts)
     .select(selectJsonRows(shifts, JSON.stringify(changedShifts)))
-    .onConflictDoUpdate({ target: shifts.id, set: buildUpsertAssignments(['externalId']) });
+    .onConflictDoUpdate({ target: shifts.id, set: buildUpsertAssignments(shifts, ['externalId']) });
 }

@@ -45,7 +45,7 @@ export async function listShiftRequests(
       and(
         eq(shiftRequests.employeeId, employee.id),
         gt(shifts.end, now.toISOString()),
-        requestKeyset.isAfterCursor(cursor),
+        requestKeyset.buildCursorCondition(cursor),
       ),
     )
     .orderBy(...requestKeyset.orderBy)

@@ -48,7 +48,7 @@ function defineOwnShiftQuery(
         and(
           or(eq(shifts.employeeId, callerId), isNotNull(reassignedShifts.shiftId)),
           buildCondition(database),
-          ownShiftKeyset.isAfterCursor(cursor),
+          ownShiftKeyset.buildCursorCondition(cursor),
         ),
       )
       .orderBy(...ownShiftKeyset.orderBy)

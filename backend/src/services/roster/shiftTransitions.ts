@@ -1,7 +1,11 @@
 import type { ShiftTransition } from '@shiftlark/domain/roster/rosterUpdates';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
-import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import {
+  buildAnyOfCondition,
+  buildUpsertAssignments,
+  selectJsonRows,
+} from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
@@ -24,7 +28,7 @@ const UPDATED_COLUMNS = [
   'coveredEmployeeIds',
   'lastPublished',
   'isExported',
-];
+] as const;
 
 export function buildShiftCancellation(shift: ShiftRow, now: Date): ShiftTransition<ShiftRow> {
   return {
@@ -60,7 +64,7 @@ function decidePendingRequests(
     .from(shifts)
     .where(
       and(
-        isAnyOf(shiftRequests.shiftId, shiftIds),
+        buildAnyOfCondition(shiftRequests.shiftId, shiftIds),
         eq(shiftRequests.status, 'pending'),
         eq(shifts.id, shiftRequests.shiftId),
       ),
@@ -79,7 +83,12 @@ async function queueTakenOverRequests(
   await transaction
     .update(shiftRequests)
     .set({ isExported: false })
-    .where(and(isAnyOf(shiftRequests.shiftId, shiftIds), eq(shiftRequests.status, 'pending')));
+    .where(
+      and(
+        buildAnyOfCondition(shiftRequests.shiftId, shiftIds),
+        eq(shiftRequests.status, 'pending'),
+      ),
+    );
 }
 
 /**
@@ -96,7 +105,7 @@ export async function saveShiftTransitions(
     .select(selectJsonRows(shifts, JSON.stringify(transitions.map(({ after }) => after))))
     .onConflictDoUpdate({
       target: shifts.id,
-      set: buildUpsertAssignments(UPDATED_COLUMNS),
+      set: buildUpsertAssignments(shifts, UPDATED_COLUMNS),
     });
 
   const edits = transitions.filter(({ before }) => before !== undefined);

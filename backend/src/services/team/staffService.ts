@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { employees } from '../../models/employees';
 import { buildScopeCondition, getAccessibleEmployee } from '../access/managerScope';
 import { issueActivationCode } from '../accounts/activationService';
-import { isCurrentEmployee } from '../accounts/currentEmployees';
+import { buildCurrentEmployeeCondition } from '../accounts/currentEmployees';
 import type { EmployeeContext } from '../context';
 import { ForbiddenError } from '../errors';
 import { defineKeyset } from '../pagination';
@@ -45,11 +45,11 @@ export async function listStaff(
   context: EmployeeContext,
   { search, cursor }: StaffQuery,
 ): Promise<Page<StaffMember>> {
-  const isListed = search ? buildSearchCondition(search) : isCurrentEmployee(context);
+  const isListed = search ? buildSearchCondition(search) : buildCurrentEmployeeCondition(context);
   const rows = await context.database
     .select({ ...getTableColumns(employees), sortName })
     .from(employees)
-    .where(and(buildScopeCondition(context), isListed, staffKeyset.isAfterCursor(cursor)))
+    .where(and(buildScopeCondition(context), isListed, staffKeyset.buildCursorCondition(cursor)))
     .orderBy(...staffKeyset.orderBy)
     .limit(staffKeyset.limit);
   return staffKeyset.buildPage(rows);

@@ -7,7 +7,7 @@ import { clockEvents } from '../../models/clockEvents';
 import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
 import { timesheets } from '../../models/timesheets';
-import { isCurrentEmployee } from '../accounts/currentEmployees';
+import { buildCurrentEmployeeCondition } from '../accounts/currentEmployees';
 import type { BusinessContext } from '../context';
 import { isWithinInterval } from '../roster/shiftQueries';
 
@@ -46,7 +46,7 @@ export function listRecentTimesheets(
     .orderBy(desc(timesheets.date))
     .limit(2)
     .as('latest');
-  const isStillOpen = and(eq(latest.status, 'open'), isCurrentEmployee(context));
+  const isStillOpen = and(eq(latest.status, 'open'), buildCurrentEmployeeCondition(context));
 
   return context.database
     .select({
@@ -101,7 +101,7 @@ export function listTeamShifts(
         eq(shifts.businessId, context.business.id),
         isWithinInterval(shifts.start, toInstantRange(range, context.business.timezone)),
         eq(shifts.status, 'rostered'),
-        isCurrentEmployee(context),
+        buildCurrentEmployeeCondition(context),
       ),
     );
 }

@@ -5,7 +5,7 @@ import { formatFullName } from '@shiftlark/domain/personName';
 import type { Correction, CorrectionDecision } from '@shiftlark/domain/schemas/correction';
 import { and, eq, lte, or } from 'drizzle-orm';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
@@ -44,7 +44,10 @@ async function closeReplacedWorkPeriod(
 
 /** Takes the rejected and flagged events that `correction` settles off the review list. */
 async function markSettledEvents(transaction: Database, correction: Correction): Promise<void> {
-  const isNamed = isAnyOf(clockEvents.shiftOnEventId, correction.replacedShiftOnEventIds);
+  const isNamed = buildAnyOfCondition(
+    clockEvents.shiftOnEventId,
+    correction.replacedShiftOnEventIds,
+  );
   const isOnDate = eq(clockEvents.date, correction.date);
   const isRejected = eq(clockEvents.syncState, 'rejected');
   await transaction

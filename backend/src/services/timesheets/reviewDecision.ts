@@ -2,7 +2,7 @@ import type { ReviewDecision } from '@shiftlark/domain/schemas/review';
 import { and, eq, isNull, lt, max, or } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 
-import { isAnyOf } from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { runInTransaction } from '../../data/database';
 import { clockEvents } from '../../models/clockEvents';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
@@ -34,7 +34,7 @@ export async function decideReviewItem(
       .set({ reviewedAt: context.now.toISOString() })
       .where(
         and(
-          isAnyOf(clockEvents.id, clockEventIds),
+          buildAnyOfCondition(clockEvents.id, clockEventIds),
           eq(clockEvents.employeeId, employeeId),
           eq(clockEvents.date, date),
           eq(clockEvents.syncState, status === 'confirmed' ? 'synced' : 'rejected'),

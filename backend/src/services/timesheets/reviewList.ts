@@ -63,7 +63,7 @@ export async function listReviewItems(
     })
     .from(selectFindings(context.now))
     .innerJoin(employees, isFindingOfEmployee)
-    .where(and(isReviewable, reviewItemKeyset.isAfterCursor(cursor)))
+    .where(and(isReviewable, reviewItemKeyset.buildCursorCondition(cursor)))
     .groupBy(findingDate, employees.id)
     .orderBy(...reviewItemKeyset.orderBy)
     .limit(reviewItemKeyset.limit);

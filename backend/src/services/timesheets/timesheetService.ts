@@ -27,7 +27,7 @@ const selectTimesheets = definePagedQuery('select_timesheets', (database, cursor
       and(
         eq(timesheets.employeeId, sql.placeholder('employeeId')),
         between(timesheets.date, sql.placeholder('from'), sql.placeholder('to')),
-        timesheetKeyset.isAfterCursor(cursor),
+        timesheetKeyset.buildCursorCondition(cursor),
       ),
     )
     .orderBy(...timesheetKeyset.orderBy)

@@ -8,7 +8,11 @@ import { and, eq, notExists, type Placeholder, sql } from 'drizzle-orm';
 import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgInsert } from 'drizzle-orm/pg-core';
 
-import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import {
+  buildAnyOfCondition,
+  buildUpsertAssignments,
+  selectJsonRows,
+} from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { timesheetRevisions } from '../../models/timesheetRevisions';
 import { type TimesheetRow, timesheets } from '../../models/timesheets';
@@ -44,7 +48,7 @@ export function buildTimesheetUpsert(
     .onConflictDoUpdate({
       target: [timesheets.employeeId, timesheets.date],
       set: {
-        ...buildUpsertAssignments([
+        ...buildUpsertAssignments(timesheets, [
           'workedMinutes',
           'breakMinutes',
           'isDefaultBreak',
@@ -72,7 +76,10 @@ async function deleteUnexportedTimesheets(
   dates: string[],
 ): Promise<string[]> {
   if (dates.length === 0) return [];
-  const isListed = and(eq(timesheets.employeeId, employeeId), isAnyOf(timesheets.date, dates));
+  const isListed = and(
+    eq(timesheets.employeeId, employeeId),
+    buildAnyOfCondition(timesheets.date, dates),
+  );
   const revisions = transaction
     .select()
     .from(timesheetRevisions)

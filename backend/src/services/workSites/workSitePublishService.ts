@@ -8,13 +8,21 @@ import type {
 import { and, eq, sql } from 'drizzle-orm';
 import { zipWith } from 'es-toolkit';
 
-import { buildUpsertAssignments, isAnyOf, selectJsonRows } from '../../data/bulkQueries';
+import {
+  buildAnyOfCondition,
+  buildUpsertAssignments,
+  selectJsonRows,
+} from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { workSites } from '../../models/workSites';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
-import { countOutcomes, type PublishOutcome } from '../publishCounts';
-import { findRepeatedRows, refuseInvalidRows } from '../publishing';
+import {
+  countOutcomes,
+  type PublishOutcome,
+  assertValidRows,
+  findRepeatedRows,
+} from '../publishing';
 import { WORK_SITE_COLUMNS } from './workSiteService';
 
 const PUBLISHED_FIELDS = ['location', 'lat', 'lng', 'radiusM'] as const;
@@ -66,13 +74,18 @@ async function saveWorkSites(
   const keptRows = rows.filter((row) => !row.removed).map((row) => ({ ...row, businessId }));
   await transaction
     .delete(workSites)
-    .where(and(eq(workSites.businessId, businessId), isAnyOf(workSites.locationKey, removedKeys)));
+    .where(
+      and(
+        eq(workSites.businessId, businessId),
+        buildAnyOfCondition(workSites.locationKey, removedKeys),
+      ),
+    );
   await transaction
     .insert(workSites)
     .select(selectJsonRows(workSites, JSON.stringify(keptRows)))
     .onConflictDoUpdate({
       target: [workSites.businessId, workSites.locationKey],
-      set: buildUpsertAssignments(PUBLISHED_FIELDS),
+      set: buildUpsertAssignments(workSites, PUBLISHED_FIELDS),
     });
 }
 
@@ -84,7 +97,7 @@ export function publishWorkSites(
   const { business } = context;
   return runWithBusinessLock(context, async (transaction) => {
     const rows = await addLocationKeys(transaction, input.workSites);
-    refuseInvalidRows(findRepeatedLocations(rows));
+    assertValidRows(findRepeatedLocations(rows));
 
     const storedSites = await loadSitesByKey(transaction, business.id);
     const outcomes = rows.map((row) => determineOutcome(row, storedSites.get(row.locationKey)));
