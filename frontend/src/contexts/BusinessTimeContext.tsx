@@ -2,8 +2,8 @@ import { type DateRange, getWeekRange, toBusinessDate } from '@shiftlark/domain/
 import { createContext, type PropsWithChildren, type ReactNode, useMemo } from 'react';
 
 import { createTimeFormatters, type TimeFormatters } from '../formatting/times';
-import { useProfile } from '../hooks/session/useProfile';
 import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useProfile } from '../hooks/useProfile';
 import { type DisplayZone, selectDisplayZone } from '../services/displayZone';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';

@@ -1,4 +1,4 @@
-import { ApiRefusalError, ConnectionError } from '../services/api/apiErrors';
+import { ApiResponseError, ConnectionError } from '../services/api/apiErrors';
 
 const COMMON_MESSAGES: Record<string, string> = {
   throttled: 'Too many tries. Wait a few minutes, then try again.',
@@ -8,7 +8,7 @@ const COMMON_MESSAGES: Record<string, string> = {
 
 /** Returns the API's code for a refusal, or 'unknown' for any other error. */
 export function getErrorCode(error: Error): string {
-  return error instanceof ApiRefusalError ? error.code : 'unknown';
+  return error instanceof ApiResponseError ? error.code : 'unknown';
 }
 
 /** Says what happened and what to do. `messagesByCode` words the refusals of one route. */

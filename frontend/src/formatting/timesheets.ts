@@ -1,10 +1,9 @@
 import type { TimesheetTotals, WorkPeriod } from '@shiftlark/domain/schemas/timesheet';
 
 import { formatDuration } from './durations';
-import { describeError } from './errors';
 import type { TimeFormatters } from './times';
 
-const REFUSAL_MESSAGES: Record<string, string> = {
+export const TIMESHEET_ERROR_MESSAGES: Record<string, string> = {
   correction_pending: 'This day already has a correction waiting for a manager.',
   correction_overlap: 'These times overlap a correction for the day before or after.',
   correction_not_pending: 'This correction has already been decided or withdrawn.',
@@ -29,10 +28,6 @@ export function formatWorkPeriod(
   return end === null ? `${formatTime(start)} –` : formatTimeRange(start, end);
 }
 
-export function describeTimesheetError(error: Error): string {
-  return describeError(error, REFUSAL_MESSAGES);
-}
-
-export function describeCorrectionRefusal(refusalCode: string): string {
-  return REFUSAL_MESSAGES[refusalCode] ?? 'Check the times and send it again.';
+export function describeCorrectionError(errorCode: string): string {
+  return TIMESHEET_ERROR_MESSAGES[errorCode] ?? 'Check the times and send it again.';
 }

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useConfirmation } from '../contexts/ConfirmationContext';
 
-const DISCARD_QUESTION = {
+const DISCARD_CONFIRMATION = {
   icon: 'pencil-off-outline',
   title: 'Discard your changes?',
   message: 'What you entered has not been saved.',
@@ -21,7 +21,7 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
   const [isSaved, setIsSaved] = useState(false);
 
   usePreventRemove(hasUnsavedInput && !isSaved, ({ data }) => {
-    void requestConfirmation(DISCARD_QUESTION).then((isConfirmed) => {
+    void requestConfirmation(DISCARD_CONFIRMATION).then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });

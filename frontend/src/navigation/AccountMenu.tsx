@@ -8,8 +8,8 @@ import { Avatar } from '../components/layouts/Avatar';
 import { ListRow } from '../components/lists/ListRow';
 import { RowGroup } from '../components/lists/RowGroup';
 import { radius, spacing, useAppTheme } from '../constants/theme';
-import { useProfile } from '../hooks/session/useProfile';
-import { useSignOut } from '../hooks/session/useSignOut';
+import { useSignOut } from '../hooks/useAccount';
+import { useProfile } from '../hooks/useProfile';
 import { useAppNavigation } from './routes';
 
 export function AccountMenu(): ReactNode {

@@ -3,9 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { type ComponentType, type ReactNode, useState } from 'react';
 
-import { useNotificationDelivery } from '../hooks/notifications/useNotificationDelivery';
-import { useReminderSchedule } from '../hooks/notifications/useReminderSchedule';
-import { useSyncTriggers } from '../hooks/useSyncTriggers';
+import { useNotificationDelivery } from '../hooks/useNotifications';
+import { useReminderSchedule } from '../hooks/useReminders';
+import { useSyncTriggers } from '../hooks/useSync';
 import { AppHeader } from './AppHeader';
 import { DETAILS_SCREENS } from './detailsScreens';
 import { MESSAGES_SCREENS } from './messagesScreens';

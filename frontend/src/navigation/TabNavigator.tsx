@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, TAB_BAR_HEIGHT } from '../constants/theme';
-import { useUnreadMessageCount } from '../hooks/messages/useUnreadMessageCount';
-import { useRosterChangeCount } from '../hooks/roster/useRosterChangeCount';
-import { useProfile } from '../hooks/session/useProfile';
+import { useUnreadMessageCount } from '../hooks/useMessages';
+import { useProfile } from '../hooks/useProfile';
+import { useChangedShifts } from '../hooks/useRoster';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { PayScreen } from '../screens/pay/PayScreen';
@@ -19,7 +19,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   const { firstName } = useProfile();
-  const rosterChangeCount = useRosterChangeCount();
+  const rosterChangeCount = useChangedShifts().length;
   const unreadMessageCount = useUnreadMessageCount();
   const insets = useSafeAreaInsets();
 

@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
 
-import { ApiRefusalError } from './api/apiErrors';
+import { ApiResponseError } from './api/apiErrors';
 import type { Session } from './session/Session';
 
 /** The statuses with which the API would refuse the same request again. */
-const FINAL_REFUSAL_STATUSES = [400, 403, 404, 409, 413];
+const NON_RETRYABLE_STATUS_CODES = [400, 403, 404, 409, 413];
 /** Marks a request that the API may have stored: it has left the phone and has no response yet. */
 const UNANSWERED_KEY_PREFIX = 'unansweredRequest/';
 
@@ -13,7 +13,7 @@ export interface QueuedRequest<Body> {
   body: Body;
   queuedAt: string;
   /** The API's error code, once it has refused the request. A refused request is not sent again. */
-  refusalCode: string | null;
+  errorCode: string | null;
 }
 
 /** One employee's unsent POST requests to `url`, in SQLite. The API keys on `id`, so retries are safe. */
@@ -45,7 +45,7 @@ export class RequestQueue<Body extends { id: string }> {
   /** Oldest first. */
   async listRequests(): Promise<QueuedRequest<Body>[]> {
     const rows = await this.session.database.query<QueuedRequest<string>>(
-      `select body_json as body, queued_at as queuedAt, refusal_code as refusalCode
+      `select body_json as body, queued_at as queuedAt, refusal_code as errorCode
        from queued_requests where employee_id = ? and url = ? order by sequence_number`,
       [this.session.employeeId, this.url],
     );
@@ -55,7 +55,7 @@ export class RequestQueue<Body extends { id: string }> {
   /** The bodies that have not been refused, oldest first. */
   async listPendingBodies(): Promise<Body[]> {
     const requests = await this.listRequests();
-    return requests.filter(({ refusalCode }) => refusalCode === null).map(({ body }) => body);
+    return requests.filter(({ errorCode }) => errorCode === null).map(({ body }) => body);
   }
 
   /** Resolves with whether the request was still queued. */
@@ -92,7 +92,7 @@ export class RequestQueue<Body extends { id: string }> {
       await this.removeRequest(body.id);
       return response;
     } catch (error) {
-      if (!(error instanceof ApiRefusalError && FINAL_REFUSAL_STATUSES.includes(error.status)))
+      if (!(error instanceof ApiResponseError && NON_RETRYABLE_STATUS_CODES.includes(error.status)))
         throw error;
       await this.session.database.query(
         'update queued_requests set refusal_code = ? where id = ?',

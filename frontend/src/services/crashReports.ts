@@ -1,4 +1,4 @@
-import { ApiRefusalError, ConnectionError } from './api/apiErrors';
+import { ApiResponseError, ConnectionError } from './api/apiErrors';
 
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
 const STACK_FRAME_PATTERN = /^\s+at /;
@@ -17,7 +17,7 @@ export const DISABLED_CRASH_REPORTER: CrashReporter = { recordError: () => undef
 export function sanitizeError(error: unknown): Error {
   if (!(error instanceof Error)) return new Error(`A value of type ${typeof error} was thrown`);
 
-  const hasSafeMessage = error instanceof ApiRefusalError || error instanceof ConnectionError;
+  const hasSafeMessage = error instanceof ApiResponseError || error instanceof ConnectionError;
   const message = hasSafeMessage ? error.message.replace(UUID_PATTERN, '{id}') : error.name;
   const stackFrames = (error.stack ?? '')
     .replace(error.message, '')
@@ -32,6 +32,6 @@ export function sanitizeError(error: unknown): Error {
 /** Reports `error`, unless it is a lost connection or a refusal that the API means to give. */
 export function reportUnexpectedError(crashReporter: CrashReporter, error: unknown): void {
   const isExpected =
-    error instanceof ConnectionError || (error instanceof ApiRefusalError && error.status !== 500);
+    error instanceof ConnectionError || (error instanceof ApiResponseError && error.status !== 500);
   if (!isExpected) crashReporter.recordError(sanitizeError(error));
 }

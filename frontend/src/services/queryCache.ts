@@ -1,4 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { matchQuery, type Query } from '@tanstack/react-query';
 import type {
   PersistedClient,
   Persister,
@@ -6,6 +7,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { orderBy } from 'es-toolkit/array';
 
+import { PERSISTED_QUERY_KEYS } from './queryKeys';
 import type { KeyValueStorage } from './Services';
 
 export const QUERY_CACHE_KEY = 'queryCache';
@@ -43,6 +45,10 @@ function serializeCache(client: PersistedClient, isActiveByHash: Map<string, boo
     queries.push({ ...query, state });
   }
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+function isPersisted(query: Query): boolean {
+  return Object.values(PERSISTED_QUERY_KEYS).some((queryKey) => matchQuery({ queryKey }, query));
 }
 
 /** A press changes only a local query, and must not wait for the whole cache to be serialized. */
@@ -87,7 +93,7 @@ export function createPersistOptions(
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => {
         isActiveByHash.set(query.queryHash, query.isActive());
-        return query.state.data !== undefined && query.meta?.isPersisted !== false;
+        return query.state.data !== undefined && isPersisted(query);
       },
     },
   };

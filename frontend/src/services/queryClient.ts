@@ -1,4 +1,11 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import type { Page } from '@shiftlark/domain/schemas/common';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+} from '@tanstack/react-query';
 
 /** Each navigation refetches the stale queries of every mounted screen, hidden tabs included. */
 const NAVIGATION_STALE_TIME_MS = 60_000;
@@ -6,11 +13,7 @@ const NAVIGATION_STALE_TIME_MS = 60_000;
 const MOUNT_STALE_TIME_MS = 10_000;
 
 /** The options of a query over SQLite, which is its own persistent copy. */
-export const LOCAL_QUERY_OPTIONS = {
-  meta: { isPersisted: false },
-  staleTime: Infinity,
-  refetchOnMount: true,
-};
+export const LOCAL_QUERY_OPTIONS = { staleTime: Infinity, refetchOnMount: true };
 
 export function createQueryClient(onError: (error: Error) => void): QueryClient {
   return new QueryClient({
@@ -30,4 +33,20 @@ export function createQueryClient(onError: (error: Error) => void): QueryClient 
       mutations: { networkMode: 'always' },
     },
   });
+}
+
+type Cursor = Page<unknown>['nextCursor'];
+
+/** The options of an infinite query over a paged route. Its data is the items of every fetched page. */
+export function buildPagedQueryOptions<Item>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
+): UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, Cursor> {
+  return {
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  };
 }

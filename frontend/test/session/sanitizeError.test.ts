@@ -1,4 +1,4 @@
-import { ApiRefusalError } from '../../src/services/api/apiErrors';
+import { ApiResponseError } from '../../src/services/api/apiErrors';
 import { sanitizeError } from '../../src/services/crashReports';
 
 describe('sanitizeError', () => {
@@ -13,7 +13,7 @@ describe('sanitizeError', () => {
 
   it('removes record ids from a route', () => {
     const route = 'GET /payslips/0b9f1c52-7a5e-4c0e-9d53-2f1f6f0f8a11';
-    const error = new ApiRefusalError(route, 500, { code: 'internal_error', message: '' });
+    const error = new ApiResponseError(route, 500, { code: 'internal_error', message: '' });
 
     expect(sanitizeError(error).message).toBe(
       'GET /payslips/{id} was refused with 500 internal_error',

@@ -1,9 +1,9 @@
 import { addCalendarDays, listDates } from '@shiftlark/domain/businessDate';
 import { screen } from '@testing-library/react-native';
 
-import { rosterQueryKeys } from '../../src/hooks/roster/rosterQueryKeys';
 import { LOCAL_MIGRATIONS } from '../../src/services/localMigrations';
 import { QUERY_CACHE_KEY } from '../../src/services/queryCache';
+import { queryKeys } from '../../src/services/queryKeys';
 import { getSessionManager } from '../../src/services/session/SessionManager';
 import { advanceTime, openTab, pressButton, setValue, waitForCacheWrite } from '../support/actions';
 import { renderRoster } from '../support/rosterPhone';
@@ -20,11 +20,11 @@ describe('the persisted cache after a year of use', () => {
       const from = addCalendarDays('2027-03-08', -7 * weekCount);
       const range = { from, to: addCalendarDays(from, 6) };
       const shifts = listDates(range).flatMap(() => dailyShifts);
-      queryClient.setQueryData(rosterQueryKeys.getWeek(from), { range, shifts, leaveBlocks: [] });
+      queryClient.setQueryData([...queryKeys.rosterWeek, from], { range, shifts, leaveBlocks: [] });
     }
     // These small entries fill any bytes that the weeks leave free.
-    for (const shift of Array.from({ length: 100 }, () => buildShift()))
-      queryClient.setQueryData(rosterQueryKeys.getShift(shift.id), shift);
+    for (let index = 0; index < 100; index += 1)
+      queryClient.setQueryData([...queryKeys.messageDraft, index], 'x'.repeat(300));
     await waitForCacheWrite();
     return phone;
   }

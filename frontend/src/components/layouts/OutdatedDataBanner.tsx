@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { useProfileQuery } from '../../hooks/session/useProfile';
+import { useProfileQuery } from '../../hooks/useProfile';
 import { Banner } from './Banner';
 
 const CONNECTOR_OFFLINE_THRESHOLD_MS = 24 * 60 * 60 * 1000;

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/useSync';
 import { type QueryState, QueryStatus } from '../layouts/QueryStatus';
 import { Skeleton } from '../layouts/Skeleton';
 import { useScreenContentStyle } from '../layouts/useScreenContentStyle';

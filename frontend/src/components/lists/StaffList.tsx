@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { describeStaffMember, getAccountStatus } from '../../formatting/staff';
-import { useStaff } from '../../hooks/team/useStaff';
+import { useStaff } from '../../hooks/useStaff';
 import { SearchField } from '../forms/SearchField';
 import { Avatar } from '../layouts/Avatar';
 import { Card } from '../layouts/Card';

@@ -11,7 +11,7 @@ import { Card } from '../../components/layouts/Card';
 import { ValueChange } from '../../components/lists/ValueChange';
 import { type Tone, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { useProfile } from '../../hooks/session/useProfile';
+import { useProfile } from '../../hooks/useProfile';
 import { useAppNavigation } from '../../navigation/routes';
 import { DETAIL_LABELS, EMPTY_DETAIL_TEXT, formatDetailFields } from './detailFields';
 

@@ -9,17 +9,12 @@ import { FormError } from '../../components/forms/FormError';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { Caption } from '../../components/layouts/Caption';
 import { useToast } from '../../contexts/ToastContext';
-import { describeError } from '../../formatting/errors';
-import { useDetailChangeRequest } from '../../hooks/details/useDetailChangeRequest';
-import { useProfile } from '../../hooks/session/useProfile';
+import { useRequestDetailChange } from '../../hooks/useDetailChanges';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useProfile } from '../../hooks/useProfile';
 import type { StackScreenProps } from '../../navigation/routes';
 import { formatDetailFields } from './detailFields';
 import { DetailInputs } from './DetailInputs';
-
-const REFUSAL_MESSAGES = {
-  detail_change_pending: 'Your employer already has a change from you. Go back to see it.',
-};
 
 export function EditDetailsScreen({ route }: StackScreenProps<'EditDetails'>): ReactNode {
   // Fixed at opening, so that a field which the employer updates meanwhile does not count as edited.
@@ -34,7 +29,7 @@ export function EditDetailsScreen({ route }: StackScreenProps<'EditDetails'>): R
     ),
   });
   const closeForm = useDiscardConfirmation(form.formState.isDirty);
-  const changeRequest = useDetailChangeRequest();
+  const changeRequest = useRequestDetailChange();
   const showToast = useToast();
 
   const submitForm = form.handleSubmit((fields) => {
@@ -44,20 +39,13 @@ export function EditDetailsScreen({ route }: StackScreenProps<'EditDetails'>): R
       closeForm();
       return;
     }
-    changeRequest.mutate(difference.fields, {
-      onSuccess: () => {
-        showToast({ tone: 'success', message: 'Change sent to your employer.' });
-        closeForm();
-      },
-    });
+    changeRequest.mutate(difference.fields, { onSuccess: closeForm });
   });
 
   return (
     <FormScreen>
       <DetailInputs form={form} />
-      <FormError
-        message={changeRequest.error && describeError(changeRequest.error, REFUSAL_MESSAGES)}
-      />
+      <FormError message={changeRequest.errorMessage} />
       <ActionButton label="Save" isLoading={changeRequest.isPending} onPress={submitForm} />
       <Caption isCentered>Changes apply once your employer accepts them.</Caption>
     </FormScreen>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton, type ActionButtonProps } from '../../components/forms/ActionButton';
 import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
 import { spacing } from '../../constants/theme';
-import { useClockPress } from '../../hooks/clock/useClockPress';
+import { useClockPress } from '../../hooks/useClockPress';
 
 const BUTTONS: { kind: PressKind; label: string; mode: ActionButtonProps['mode'] }[] = [
   { kind: 'shift_on', label: 'Clock on', mode: 'contained' },

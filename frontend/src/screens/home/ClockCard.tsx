@@ -8,8 +8,7 @@ import { Skeleton } from '../../components/layouts/Skeleton';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { CLOCK_STATE_APPEARANCES } from '../../constants/clockAppearance';
 import { radius, spacing } from '../../constants/theme';
-import { useLocalClockEvents } from '../../hooks/clock/useLocalClockEvents';
-import { useRecentClockEvents } from '../../hooks/clock/useRecentClockEvents';
+import { useLocalClockEvents, useRecentClockEvents } from '../../hooks/useClockEvents';
 import { ClockButtons } from './ClockButtons';
 import { LiveTime } from './LiveTime';
 

@@ -8,7 +8,7 @@ import { ClockCard } from './ClockCard';
 import { MissedPressQuestion } from './MissedPressQuestion';
 import { NextShift } from './NextShift';
 import { OverdueEventsBanner } from './OverdueEventsBanner';
-import { RefusedCorrections } from './RefusedCorrections';
+import { RejectedCorrections } from './RejectedCorrections';
 import { RejectedEvents } from './RejectedEvents';
 import { SyncStatusBanner } from './SyncStatusBanner';
 import { TeamCard } from './TeamCard';
@@ -27,7 +27,7 @@ export function HomeScreen(): ReactNode {
       <MissedPressQuestion />
       <OverdueEventsBanner />
       <RejectedEvents />
-      <RefusedCorrections />
+      <RejectedCorrections />
       <OutdatedDataBanner />
       <TimezoneNotice />
       <TeamCard />

@@ -13,8 +13,8 @@ import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
 import { formatDuration } from '../../formatting/durations';
-import { useRosteredShifts } from '../../hooks/roster/useRosteredShifts';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useRosteredShifts } from '../../hooks/useRoster';
 
 const NARROW_SCREEN_WIDTH = 360;
 

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ActionButton } from '../../components/forms/ActionButton';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
-import { useMissedPress } from '../../hooks/clock/useMissedPress';
+import { useMissedPress } from '../../hooks/useClockEvents';
 import { useAppNavigation } from '../../navigation/routes';
 import { PromptCard } from './PromptCard';
 

@@ -15,9 +15,9 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
 import { describeDayOffset } from '../../formatting/roster';
-import { useRecentClockEvents } from '../../hooks/clock/useRecentClockEvents';
-import { useRosterWindow } from '../../hooks/roster/useRosterWindow';
+import { useRecentClockEvents } from '../../hooks/useClockEvents';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useRosterWindow } from '../../hooks/useRoster';
 import { ShiftRow } from '../roster/ShiftRow';
 
 // Memoized, because most presses leave the next shift as it was.

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/layouts/Banner';
 import { formatCount } from '../../formatting/counts';
-import { useUnsyncedEvents } from '../../hooks/clock/useLocalClockEvents';
+import { useUnsyncedEvents } from '../../hooks/useClockEvents';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 
 const OVERDUE_DAY_COUNT = 7;

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/forms/ActionButton';
 import { CLOCK_EVENT_APPEARANCES, REJECTION_EXPLANATIONS } from '../../constants/clockAppearance';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { type RejectedEvent, useRejectedEvents } from '../../hooks/clock/useRejectedEvents';
-import { type EmployeeDay, useTimesheetDay } from '../../hooks/timesheets/useTimesheetWeek';
+import { type RejectedEvent, useRejectedEvents } from '../../hooks/useClockEvents';
+import { type EmployeeDay, useTimesheetDay } from '../../hooks/useTimesheets';
 import { useAppNavigation } from '../../navigation/routes';
 import { PromptCard } from './PromptCard';
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../components/layouts/Banner';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import type { IconName } from '../../constants/icons';
-import { useUnsyncedEvents } from '../../hooks/clock/useLocalClockEvents';
-import { useQueuedCorrections } from '../../hooks/timesheets/useQueuedCorrections';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useUnsyncedEvents } from '../../hooks/useClockEvents';
+import { useQueuedCorrections } from '../../hooks/useCorrections';
+import { useIsOnline } from '../../hooks/useSync';
 
 function describeSyncStatus(
   isOnline: boolean,
@@ -19,7 +19,7 @@ function describeSyncStatus(
 
 export function SyncStatusBanner(): ReactNode {
   const isOnline = useIsOnline();
-  const unsentCorrections = useQueuedCorrections().filter(({ refusalCode }) => !refusalCode);
+  const unsentCorrections = useQueuedCorrections().filter(({ errorCode }) => !errorCode);
   const unsyncedCount = useUnsyncedEvents().length + unsentCorrections.length;
   return (
     <Banner

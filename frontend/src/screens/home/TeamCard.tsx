@@ -5,9 +5,9 @@ import { StatusChip } from '../../components/layouts/StatusChip';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { formatCount } from '../../formatting/counts';
-import { useReviewItemCount } from '../../hooks/review/useReviewItemCount';
-import { usePostedShiftRequestCount } from '../../hooks/roster/usePostedShiftRequestCount';
-import { useProfile } from '../../hooks/session/useProfile';
+import { usePostedShiftRequestCount } from '../../hooks/usePostedShifts';
+import { useProfile } from '../../hooks/useProfile';
+import { useReviewItemCount } from '../../hooks/useReviewItems';
 import { useAppNavigation } from '../../navigation/routes';
 
 function ManagerTools(): ReactNode {

@@ -16,8 +16,8 @@ import { SiteDistanceCaption } from '../../components/maps/SiteDistanceCaption';
 import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
 import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { useEventsWithWorkSites } from '../../hooks/clock/useEventsWithWorkSites';
-import { useRecentClockEvents } from '../../hooks/clock/useRecentClockEvents';
+import { useRecentClockEvents } from '../../hooks/useClockEvents';
+import { useEventsWithWorkSites } from '../../hooks/useWorkSites';
 
 function SyncStateLabel({ syncState }: Pick<ClockEvent, 'syncState'>): ReactNode {
   const { colors } = useAppTheme();

@@ -12,9 +12,9 @@ import { SplitRow } from '../../components/layouts/SplitRow';
 import { radius, spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
-import { useRosteredShifts } from '../../hooks/roster/useRosteredShifts';
-import { useTimesheetWeek } from '../../hooks/timesheets/useTimesheetWeek';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useRosteredShifts } from '../../hooks/useRoster';
+import { useTimesheetWeek } from '../../hooks/useTimesheets';
 import { describeDaysInReview } from '../timesheets/dayStatus';
 
 // Memoized, because a press rarely changes either total.

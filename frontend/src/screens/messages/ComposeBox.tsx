@@ -8,8 +8,7 @@ import { FieldMessage } from '../../components/forms/FieldMessage';
 import { FormError } from '../../components/forms/FormError';
 import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../constants/theme';
 import { formatCount } from '../../formatting/counts';
-import { useMessageActions } from '../../hooks/messages/useMessageActions';
-import { useMessageDraft } from '../../hooks/messages/useMessageDraft';
+import { useMessageActions, useMessageDraft } from '../../hooks/useUnsentMessages';
 
 const SAVE_ERROR = 'Couldn’t save this message. Free up some space on your phone, then try again.';
 

@@ -6,9 +6,9 @@ import { Banner } from '../../components/layouts/Banner';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { ListScreen } from '../../components/lists/ListScreen';
 import { formatCount } from '../../formatting/counts';
-import { useMessageThreads } from '../../hooks/messages/useMessageThreads';
-import { useUnsentMessages } from '../../hooks/messages/useUnsentMessages';
-import { useProfile } from '../../hooks/session/useProfile';
+import { useMessageThreads } from '../../hooks/useMessages';
+import { useProfile } from '../../hooks/useProfile';
+import { useUnsentMessages } from '../../hooks/useUnsentMessages';
 import { useAppNavigation } from '../../navigation/routes';
 import { ThreadCard } from './ThreadCard';
 

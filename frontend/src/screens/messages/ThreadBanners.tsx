@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/layouts/Banner';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { spacing } from '../../constants/theme';
-import { useHasNoRecipient } from '../../hooks/messages/useHasNoRecipient';
-import { useProfile } from '../../hooks/session/useProfile';
+import { useHasNoRecipient } from '../../hooks/useMessages';
+import { useProfile } from '../../hooks/useProfile';
 
 const NO_RECIPIENT_MESSAGES = {
   manager: 'You’re the only manager, so nobody else will see this for now.',

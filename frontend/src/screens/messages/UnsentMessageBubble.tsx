@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/forms/ActionButton';
+import { ConfirmButton } from '../../components/forms/ConfirmButton';
 import type { Tone } from '../../constants/theme';
-import { useConfirmation } from '../../contexts/ConfirmationContext';
-import { useMessageActions } from '../../hooks/messages/useMessageActions';
-import type { UnsentMessage } from '../../hooks/messages/useUnsentMessages';
+import { type UnsentMessage, useMessageActions } from '../../hooks/useUnsentMessages';
 import { MessageBubble, type MessageFootnote } from './MessageBubble';
 
 const STATUS_APPEARANCES: Record<
@@ -24,13 +23,13 @@ const STATUS_APPEARANCES: Record<
       icon: 'cloud-off-outline',
     },
   },
-  refused: {
+  rejected: {
     tone: 'error',
     footnote: { text: 'Couldn’t be delivered', tone: 'error', icon: 'alert-circle-outline' },
   },
 };
 
-const DELETE_QUESTION = {
+const DELETION_CONFIRMATION = {
   icon: 'delete-outline',
   title: 'Delete this message?',
   message: 'Shiftlark will stop trying to send it.',
@@ -40,18 +39,18 @@ const DELETE_QUESTION = {
 
 export function UnsentMessageBubble({ message }: { message: UnsentMessage }): ReactNode {
   const { retryMessage, deleteMessage } = useMessageActions();
-  const requestConfirmation = useConfirmation();
-
-  async function confirmDeletion(): Promise<void> {
-    if (await requestConfirmation(DELETE_QUESTION)) await deleteMessage(message);
-  }
-
   return (
     <>
       <MessageBubble {...STATUS_APPEARANCES[message.status]} body={message.body} />
       {message.status !== 'sending' && (
         <View style={styles.actions}>
-          <ActionButton mode="text" tone="neutral" label="Delete" onPress={confirmDeletion} />
+          <ConfirmButton
+            mode="text"
+            tone="neutral"
+            label="Delete"
+            confirmation={DELETION_CONFIRMATION}
+            onPress={() => deleteMessage(message)}
+          />
           <ActionButton
             mode="text"
             label="Retry"

@@ -2,7 +2,7 @@ import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Message } from '@shiftlark/domain/schemas/message';
 import { differenceBy } from 'es-toolkit/array';
 
-import type { UnsentMessage } from '../../hooks/messages/useUnsentMessages';
+import type { UnsentMessage } from '../../hooks/useUnsentMessages';
 
 export interface ThreadRow {
   message: Message | UnsentMessage;

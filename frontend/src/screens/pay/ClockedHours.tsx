@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { formatDecimalHours } from '../../formatting/durations';
-import { usePayPeriodTimesheets } from '../../hooks/pay/usePayPeriodTimesheets';
+import { usePayPeriodTimesheets } from '../../hooks/useTimesheets';
 import { useAppNavigation } from '../../navigation/routes';
 
 function describeWorkedMinutes(workedMinutes: number): string {

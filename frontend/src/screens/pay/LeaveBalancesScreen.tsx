@@ -14,7 +14,7 @@ import { Screen } from '../../components/layouts/Screen';
 import { spacing } from '../../constants/theme';
 import { formatDate } from '../../formatting/dates';
 import { formatHours } from '../../formatting/decimals';
-import { useLeaveBalances } from '../../hooks/pay/useLeaveBalances';
+import { useLeaveBalances } from '../../hooks/useLeave';
 
 function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactNode {
   const { type, hours, asOf } = balance;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { SummaryCard } from '../../components/layouts/SummaryCard';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatPayDate, formatPayPeriod } from '../../formatting/paySlips';
-import { useMoneyFormatter } from '../../hooks/pay/useMoneyFormatter';
+import { useMoneyFormatter } from '../../hooks/usePaySlips';
 
 export function NetPayCard({ label, paySlip }: { label: string; paySlip: PaySlip }): ReactNode {
   const { today } = useBusinessTime();

@@ -7,7 +7,7 @@ import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { ListScreen } from '../../components/lists/ListScreen';
 import { RowGroup } from '../../components/lists/RowGroup';
-import { usePaySlips } from '../../hooks/pay/usePaySlips';
+import { usePaySlips } from '../../hooks/usePaySlips';
 import { useAppNavigation } from '../../navigation/routes';
 import { NetPayCard } from './NetPayCard';
 import { PaySlipCard } from './PaySlipCard';

@@ -10,7 +10,7 @@ import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatPayDate, formatPayPeriod } from '../../formatting/paySlips';
-import { useMoneyFormatter } from '../../hooks/pay/useMoneyFormatter';
+import { useMoneyFormatter } from '../../hooks/usePaySlips';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function PaySlipCard({ paySlip }: { paySlip: PaySlip }): ReactNode {

@@ -9,7 +9,7 @@ import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { formatDecimal, type MoneyFormatter } from '../../formatting/decimals';
 import type { PaySlipSection, PaySlipSections } from '../../formatting/paySlips';
-import { useMoneyFormatter } from '../../hooks/pay/useMoneyFormatter';
+import { useMoneyFormatter } from '../../hooks/usePaySlips';
 
 type LabelledAmount = Pick<PaySlipLine, 'label' | 'amount'>;
 

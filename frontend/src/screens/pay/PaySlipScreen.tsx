@@ -10,9 +10,8 @@ import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { buildPaySlipSections, formatPayPeriod, formatTaxNumber } from '../../formatting/paySlips';
-import { useEmailPaySlip } from '../../hooks/pay/useEmailPaySlip';
-import { usePaySlip } from '../../hooks/pay/usePaySlip';
-import { useProfile } from '../../hooks/session/useProfile';
+import { useEmailPaySlip, usePaySlip } from '../../hooks/usePaySlips';
+import { useProfile } from '../../hooks/useProfile';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ClockedHours } from './ClockedHours';
 import { NetPayCard } from './NetPayCard';
@@ -21,7 +20,7 @@ import { Earnings, PaySummary, Retirement, YearToDate } from './PaySlipFigures';
 function PaySlipContent({ paySlip }: { paySlip: PaySlip }): ReactNode {
   const { business } = useProfile();
   const { today, formatDateTime } = useBusinessTime();
-  const emailMutation = useEmailPaySlip();
+  const emailMutation = useEmailPaySlip(paySlip);
   const sections = buildPaySlipSections(paySlip, business.countryCode);
   const taxNumber = formatTaxNumber(business);
 
@@ -44,7 +43,7 @@ function PaySlipContent({ paySlip }: { paySlip: PaySlip }): ReactNode {
         icon="email-outline"
         label="E-mail"
         isLoading={emailMutation.isPending}
-        onPress={() => emailMutation.mutate(paySlip)}
+        onPress={emailMutation.mutate}
       />
       <YearToDate sections={sections} />
       <MessageManagementButton

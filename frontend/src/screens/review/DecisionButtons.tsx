@@ -2,13 +2,11 @@ import { type ReactNode, useState } from 'react';
 
 import { ActionButton } from '../../components/forms/ActionButton';
 import { FieldRow } from '../../components/forms/FieldRow';
-import { useDecideCorrection } from '../../hooks/review/useDecideCorrection';
+import { useDecideCorrection } from '../../hooks/useReviewItems';
 import { DeclineDialog } from './DeclineDialog';
-import { useDecisionOutcome } from './useDecisionOutcome';
 
 export function DecisionButtons({ correctionId }: { correctionId: string }): ReactNode {
-  const reportOutcome = useDecisionOutcome();
-  const { mutateAsync, isPending } = useDecideCorrection(correctionId);
+  const { mutate, isPending } = useDecideCorrection(correctionId, 'approved');
   const [isDeclining, setIsDeclining] = useState(false);
 
   return (
@@ -21,11 +19,7 @@ export function DecisionButtons({ correctionId }: { correctionId: string }): Rea
           isDisabled={isPending}
           onPress={() => setIsDeclining(true)}
         />
-        <ActionButton
-          label="Approve"
-          isLoading={isPending}
-          onPress={() => reportOutcome(mutateAsync({ status: 'approved' }), 'Correction approved.')}
-        />
+        <ActionButton label="Approve" isLoading={isPending} onPress={() => mutate({})} />
       </FieldRow>
       {isDeclining && (
         <DeclineDialog correctionId={correctionId} onClose={() => setIsDeclining(false)} />

@@ -7,9 +7,7 @@ import { ActionButton } from '../../components/forms/ActionButton';
 import { FormError } from '../../components/forms/FormError';
 import { TextField } from '../../components/forms/TextField';
 import { AppDialog } from '../../components/modals/AppDialog';
-import { describeTimesheetError } from '../../formatting/timesheets';
-import { useDecideCorrection } from '../../hooks/review/useDecideCorrection';
-import { useDecisionOutcome } from './useDecisionOutcome';
+import { useDecideCorrection } from '../../hooks/useReviewItems';
 
 /** A decision removes the pending correction's card, and this dialog with it. */
 export function DeclineDialog({
@@ -19,15 +17,12 @@ export function DeclineDialog({
   correctionId: string;
   onClose: () => void;
 }): ReactNode {
-  const reportOutcome = useDecisionOutcome();
-  const { mutateAsync, isPending, error } = useDecideCorrection(correctionId);
+  const { mutate, isPending, errorMessage } = useDecideCorrection(correctionId, 'declined');
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(correctionDecisionSchema.required()),
     defaultValues: { status: 'declined' as const, reason: '' },
   });
-  const submitForm = handleSubmit((decision) =>
-    reportOutcome(mutateAsync(decision), 'Correction declined.'),
-  );
+  const submitForm = handleSubmit((decision) => mutate(decision));
 
   return (
     <AppDialog
@@ -54,7 +49,7 @@ export function DeclineDialog({
         maxLength={MAX_REASON_LENGTH}
         multiline
       />
-      <FormError message={error && describeTimesheetError(error)} />
+      <FormError message={errorMessage} />
     </AppDialog>
   );
 }

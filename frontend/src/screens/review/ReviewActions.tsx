@@ -2,17 +2,15 @@ import {
   isUnresolvedRejection,
   listReviewItemReasons,
 } from '@shiftlark/domain/hours/timesheetReview';
-import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
-import type { ReviewDecision, ReviewItemReason } from '@shiftlark/domain/schemas/review';
+import type { ReviewItemReason } from '@shiftlark/domain/schemas/review';
 import { difference } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../components/forms/ActionButton';
-import { useConfirmation } from '../../contexts/ConfirmationContext';
-import { useDecideReviewItem } from '../../hooks/review/useDecideReviewItem';
-import type { EmployeeDay } from '../../hooks/timesheets/useTimesheetWeek';
+import { ConfirmButton } from '../../components/forms/ConfirmButton';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useDecisionOutcome } from './useDecisionOutcome';
+import { useDecideReviewItem } from '../../hooks/useReviewItems';
+import type { EmployeeDay } from '../../hooks/useTimesheets';
 
 const UNCONFIRMABLE_REASONS: ReviewItemReason[] = [
   'pending_correction',
@@ -20,7 +18,7 @@ const UNCONFIRMABLE_REASONS: ReviewItemReason[] = [
   'rejected_event',
 ];
 
-const DISMISS_QUESTION = {
+const DISMISSAL_CONFIRMATION = {
   icon: 'close-circle-outline',
   title: 'Dismiss the uncounted times?',
   message: 'They stay on record but add no hours. If they were real work, correct the day instead.',
@@ -37,23 +35,9 @@ export function ReviewActions({
   employeeId: string;
 }): ReactNode {
   const reasons = listReviewItemReasons(day, useCurrentTime());
-  const requestConfirmation = useConfirmation();
-  const reportOutcome = useDecisionOutcome();
-  const { mutateAsync, isPending, variables } = useDecideReviewItem();
+  const confirmation = useDecideReviewItem({ employeeId, date: day.date, status: 'confirmed' });
+  const dismissal = useDecideReviewItem({ employeeId, date: day.date, status: 'dismissed' });
   if (day.hasPendingCorrection) return null;
-
-  function sendDecision(status: ReviewDecision['status'], events: ClockEvent[]): Promise<void> {
-    const clockEventIds = events.map((event) => event.id);
-    return reportOutcome(
-      mutateAsync({ employeeId, date: day.date, status, clockEventIds }),
-      `Times ${status}.`,
-    );
-  }
-
-  async function dismissRejectedEvents(): Promise<void> {
-    if (await requestConfirmation(DISMISS_QUESTION))
-      await sendDecision('dismissed', day.clockEvents.filter(isUnresolvedRejection));
-  }
 
   return (
     <>
@@ -61,17 +45,18 @@ export function ReviewActions({
         <ActionButton
           icon="check"
           label="Confirm these hours"
-          isLoading={isPending && variables.status === 'confirmed'}
-          onPress={() => sendDecision('confirmed', day.clockEvents)}
+          isLoading={confirmation.isPending}
+          onPress={() => confirmation.mutate(day.clockEvents)}
         />
       )}
       {reasons.includes('rejected_event') && (
-        <ActionButton
+        <ConfirmButton
           mode="outlined"
           icon="close"
           label="Dismiss uncounted times"
-          isLoading={isPending && variables.status === 'dismissed'}
-          onPress={dismissRejectedEvents}
+          isLoading={dismissal.isPending}
+          confirmation={DISMISSAL_CONFIRMATION}
+          onPress={() => dismissal.mutate(day.clockEvents.filter(isUnresolvedRejection))}
         />
       )}
     </>

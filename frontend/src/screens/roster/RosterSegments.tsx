@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useAvailableShifts } from '../../hooks/roster/useAvailableShifts';
+import { useAvailableShifts } from '../../hooks/useAvailableShifts';
 import { Segments } from './Segments';
 
 type Segment = 'roster' | 'available';

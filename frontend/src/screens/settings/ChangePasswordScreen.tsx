@@ -9,24 +9,17 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { Banner } from '../../components/layouts/Banner';
 import { Caption } from '../../components/layouts/Caption';
-import { useToast } from '../../contexts/ToastContext';
 import { describeError, getErrorCode } from '../../formatting/errors';
-import { useChangePassword } from '../../hooks/session/useChangePassword';
+import { useChangePassword } from '../../hooks/useAccount';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 
 export function ChangePasswordScreen(): ReactNode {
-  const showToast = useToast();
   const passwordChange = useChangePassword();
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
   const closeForm = useDiscardConfirmation(formState.isDirty);
-
-  function handleSuccess(): void {
-    showToast({ tone: 'success', message: 'Password changed.' });
-    closeForm();
-  }
 
   // The form applies the API's schema, so the API can only find the current password invalid.
   function handleError(error: Error): void {
@@ -37,7 +30,7 @@ export function ChangePasswordScreen(): ReactNode {
 
   const submitForm = handleSubmit((input) => {
     if (!passwordChange.isPending)
-      passwordChange.mutate(input, { onSuccess: handleSuccess, onError: handleError });
+      passwordChange.mutate(input, { onSuccess: closeForm, onError: handleError });
   });
 
   return (

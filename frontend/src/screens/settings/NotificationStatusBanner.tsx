@@ -4,7 +4,7 @@ import { ActionButton } from '../../components/forms/ActionButton';
 import { Banner } from '../../components/layouts/Banner';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
-import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { useNotificationPermission } from '../../hooks/useNotifications';
 import { useObservableValue } from '../../hooks/useObservableValue';
 
 export function NotificationPermissionBanner(): ReactNode {

@@ -8,14 +8,11 @@ import { Caption } from '../../components/layouts/Caption';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { NOTIFICATION_TYPE_APPEARANCES } from '../../constants/notificationTypes';
-import {
-  useNotificationSettings,
-  useNotificationToggle,
-} from '../../hooks/notifications/useNotificationSettings';
+import { useNotificationSettings, useToggleNotification } from '../../hooks/useNotifications';
 import { SwitchRow } from './SwitchRow';
 
 function ToggleRow({ type, isEnabled }: NotificationToggle): ReactNode {
-  const toggle = useNotificationToggle(type);
+  const toggle = useToggleNotification(type);
   const isOn = toggle.isPending ? toggle.variables : isEnabled;
   return (
     <SwitchRow {...NOTIFICATION_TYPE_APPEARANCES[type]} isOn={isOn} onChange={toggle.mutate} />

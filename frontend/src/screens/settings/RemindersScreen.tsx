@@ -7,10 +7,7 @@ import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { formatDuration } from '../../formatting/durations';
-import {
-  useReminderSettings,
-  useSaveReminderSettings,
-} from '../../hooks/notifications/useReminderSettings';
+import { useReminderSettings, useSaveReminderSettings } from '../../hooks/useReminders';
 import { DurationRow } from './DurationRow';
 import { NotificationPermissionBanner } from './NotificationStatusBanner';
 import { SwitchRow } from './SwitchRow';

@@ -9,10 +9,9 @@ import { DetailRow } from '../../components/lists/DetailRow';
 import { spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatCount } from '../../formatting/counts';
-import { describeError } from '../../formatting/errors';
-import { useUnsyncedEvents } from '../../hooks/clock/useLocalClockEvents';
-import { useManualSync } from '../../hooks/session/useManualSync';
-import { useProfileQuery } from '../../hooks/session/useProfile';
+import { useUnsyncedEvents } from '../../hooks/useClockEvents';
+import { useProfileQuery } from '../../hooks/useProfile';
+import { useManualSync } from '../../hooks/useSync';
 
 export function SyncCard(): ReactNode {
   const { formatDateTime } = useBusinessTime();
@@ -47,13 +46,13 @@ export function SyncCard(): ReactNode {
             message="Not everything could be sent. It is safe on this phone, and Shiftlark keeps trying."
           />
         )}
-        <FormError message={sync.error && describeError(sync.error)} />
+        <FormError message={sync.errorMessage} />
         <ActionButton
           mode="tonal"
           icon="sync"
           label="Sync now"
           isLoading={sync.isPending}
-          onPress={() => sync.mutate()}
+          onPress={sync.mutate}
         />
       </View>
     </Card>

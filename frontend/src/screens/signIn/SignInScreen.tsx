@@ -7,7 +7,7 @@ import { ActionButton } from '../../components/forms/ActionButton';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { TextField } from '../../components/forms/TextField';
 import { Banner } from '../../components/layouts/Banner';
-import { useSessionManager } from '../../hooks/session/useSessionManager';
+import { useSessionManager } from '../../hooks/useAccount';
 import type { SignedOutScreenProps } from '../../navigation/routes';
 import { BUSINESS_CODE_FIELD, USERNAME_FIELD } from './accountFields';
 import { CredentialsError } from './CredentialsError';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../components/forms/ActionButton';
 import { Caption } from '../../components/layouts/Caption';
-import { useSessionManager } from '../../hooks/session/useSessionManager';
+import { useSessionManager } from '../../hooks/useAccount';
 import { SignInLayout } from './SignInLayout';
 
 /** A failed read of secure storage is not a sign-out: the token is still there. */

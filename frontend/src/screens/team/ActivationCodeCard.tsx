@@ -12,7 +12,7 @@ import { radius, spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
-import { useProfile } from '../../hooks/session/useProfile';
+import { useProfile } from '../../hooks/useProfile';
 
 const ACTIVATION_BUTTON_NAME = '“First time, or forgot your password?”';
 

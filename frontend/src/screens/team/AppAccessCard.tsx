@@ -7,17 +7,11 @@ import { FormError } from '../../components/forms/FormError';
 import { Banner } from '../../components/layouts/Banner';
 import { Caption } from '../../components/layouts/Caption';
 import { Card } from '../../components/layouts/Card';
-import { describeError } from '../../formatting/errors';
-import { useIssueActivationCode } from '../../hooks/team/useIssueActivationCode';
+import { useIssueActivationCode } from '../../hooks/useStaff';
 import { ActivationCodeCard } from './ActivationCodeCard';
 
 export function AppAccessCard({ member }: { member: StaffMember }): ReactNode {
-  const {
-    data: issuedCode,
-    error,
-    isPending,
-    mutate: issueCode,
-  } = useIssueActivationCode(member.id);
+  const { data: issuedCode, errorMessage, isPending, mutate } = useIssueActivationCode(member.id);
 
   if (member.role === 'manager') {
     return (
@@ -37,12 +31,12 @@ export function AppAccessCard({ member }: { member: StaffMember }): ReactNode {
           ? `${member.firstName} needs an activation code to choose a password and sign in.`
           : `If ${member.firstName} has forgotten their password, a code lets them choose a new one.`}
       </Text>
-      <FormError message={error && describeError(error)} />
+      <FormError message={errorMessage} />
       <ActionButton
         icon="key-outline"
         label="Issue activation code"
         isLoading={isPending}
-        onPress={issueCode}
+        onPress={mutate}
       />
       <Caption isCentered>A new code replaces any earlier one.</Caption>
     </Card>

@@ -18,7 +18,7 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useSession } from '../../contexts/SessionContext';
 import { formatDuration } from '../../formatting/durations';
 import { describeStaffMember, getAccountStatus } from '../../formatting/staff';
-import { useStaffMember } from '../../hooks/team/useStaffMember';
+import { useStaffMember } from '../../hooks/useStaff';
 import type { StackScreenProps } from '../../navigation/routes';
 import { AppAccessCard } from './AppAccessCard';
 

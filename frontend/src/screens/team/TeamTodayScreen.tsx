@@ -10,8 +10,8 @@ import { KeyboardAvoidingScreen } from '../../components/layouts/KeyboardAvoidin
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
 import { ListScreen } from '../../components/lists/ListScreen';
 import { spacing } from '../../constants/theme';
-import { useTeamToday } from '../../hooks/team/useTeamToday';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useTeamToday } from '../../hooks/useTeamToday';
 import { StateCounts } from './StateCounts';
 import { TeamMap } from './TeamMap';
 import { TeamMemberRow } from './TeamMemberRow';

@@ -1,8 +1,8 @@
 import { formatFullName } from '@shiftlark/domain/personName';
 import { type ReactNode, useState } from 'react';
 
-import { useTimesheetOwner } from '../../hooks/timesheets/useTimesheetOwner';
 import { useScreenTitle } from '../../hooks/useScreenTitle';
+import { useTimesheetOwner } from '../../hooks/useTimesheets';
 import type { StackScreenProps } from '../../navigation/routes';
 import { TimesheetWeek } from './TimesheetWeek';
 

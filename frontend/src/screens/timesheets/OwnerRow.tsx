@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '../../components/layouts/Avatar';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
-import type { TimesheetOwner } from '../../hooks/timesheets/useTimesheetOwner';
+import type { TimesheetOwner } from '../../hooks/useTimesheets';
 
 /** Tells a manager whose hours are on the screen. */
 export function OwnerRow({

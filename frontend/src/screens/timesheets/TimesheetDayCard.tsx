@@ -14,7 +14,7 @@ import { spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
 import { describeBreak, formatWorkPeriod } from '../../formatting/timesheets';
-import type { EmployeeDay } from '../../hooks/timesheets/useTimesheetWeek';
+import type { EmployeeDay } from '../../hooks/useTimesheets';
 import { describeProblem, getDayStatus, hasRecords } from './dayStatus';
 
 function FixLabel(): ReactNode {

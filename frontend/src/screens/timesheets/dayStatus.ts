@@ -3,7 +3,7 @@ import { isUnresolvedRejection } from '@shiftlark/domain/hours/timesheetReview';
 
 import type { Tone } from '../../constants/theme';
 import { formatCount } from '../../formatting/counts';
-import type { EmployeeDay } from '../../hooks/timesheets/useTimesheetWeek';
+import type { EmployeeDay } from '../../hooks/useTimesheets';
 
 export function hasRecords(day: EmployeeDay): boolean {
   return (
@@ -16,7 +16,7 @@ export function hasRecords(day: EmployeeDay): boolean {
 
 /** Returns what is wrong with a day that nobody has asked to correct yet, or null. */
 export function describeProblem(day: EmployeeDay, now: Date): string | null {
-  if (day.queuedCorrection?.refusalCode) return 'Correction not sent';
+  if (day.queuedCorrection?.errorCode) return 'Correction not sent';
   if (day.hasPendingCorrection) return null;
   if (isClockOffMissing(day, now)) return 'No clock off yet';
   if (day.clockEvents.some(isUnresolvedRejection)) return 'A time was not counted';

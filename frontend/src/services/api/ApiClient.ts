@@ -4,7 +4,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
 import type { Services } from '../Services';
-import { ApiRefusalError, ConnectionError } from './apiErrors';
+import { ApiResponseError, ConnectionError } from './apiErrors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -67,7 +67,7 @@ export class ApiClient {
     if (!refusal.success) throw new ConnectionError(`${route} got an unexpected ${status} body`);
     if (status === 401 && token === this.authorization?.getToken())
       this.authorization?.onUnauthorized?.();
-    throw new ApiRefusalError(route, status, refusal.data);
+    throw new ApiResponseError(route, status, refusal.data);
   }
 
   /** Aborts at a fixed deadline, because iOS applies axios's `timeout` only to idle time. */

@@ -7,7 +7,7 @@ import type { ErrorDetail, ErrorResponse } from '@shiftlark/domain/schemas/error
 export class ConnectionError extends Error {}
 
 /** The API answered with one of its own errors. */
-export class ApiRefusalError extends Error {
+export class ApiResponseError extends Error {
   readonly code: string;
   readonly details: ErrorDetail[];
 

@@ -11,9 +11,9 @@ import {
 } from '@shiftlark/domain/workSite';
 import { unionBy } from 'es-toolkit/array';
 
+import { queryKeys } from '../queryKeys';
 import type { Session } from '../session/Session';
 import { capturePosition, type LocationWarning } from './capturePosition';
-import { clockQueryKeys } from './clockQueryKeys';
 import type { Press } from './ClockQueue';
 
 export type PressWarning = LocationWarning | 'out_of_order';
@@ -40,11 +40,11 @@ function getCachedEvents({ queryClient }: Session, queryKey: readonly string[]):
 
 /** Shows `committedEvents` without reading the whole queue again, and returns all local events. */
 function cacheLocalEvents(session: Session, committedEvents: ClockEvent[]): ClockEvent[] {
-  const cachedEvents = getCachedEvents(session, clockQueryKeys.localEvents);
+  const cachedEvents = getCachedEvents(session, queryKeys.localEvents);
   const localEvents = unionBy(committedEvents, cachedEvents, (event) => event.id).sort(
     (left, right) => left.sequenceNumber - right.sequenceNumber,
   );
-  session.queryClient.setQueryData(clockQueryKeys.localEvents, localEvents);
+  session.queryClient.setQueryData(queryKeys.localEvents, localEvents);
   return localEvents;
 }
 
@@ -71,8 +71,8 @@ function measurePress(
   rosteredShifts: ShiftWithWorkSite[],
 ): SiteDistance | null {
   const events = [
-    ...getCachedEvents(session, clockQueryKeys.localEvents),
-    ...getCachedEvents(session, clockQueryKeys.latestEvents),
+    ...getCachedEvents(session, queryKeys.localEvents),
+    ...getCachedEvents(session, queryKeys.latestEvents),
   ];
   const event = events.find(({ id }) => id === eventId);
   if (!event) return null;
@@ -88,7 +88,7 @@ export async function recordPress(
   press: Press,
   { policy, corrections, rosteredShifts, explainPermission }: PressOptions,
 ): Promise<RecordedPress | null> {
-  const serverEvents = getCachedEvents(session, clockQueryKeys.latestEvents);
+  const serverEvents = getCachedEvents(session, queryKeys.latestEvents);
   const savedEvents = await session.clockQueue.savePress(press, serverEvents);
   const event = savedEvents.at(-1);
   if (!event) return null;

@@ -10,9 +10,9 @@ import {
 } from '@shiftlark/domain/schemas/clockEvent';
 import { difference, keyBy } from 'es-toolkit/array';
 
-import { ApiRefusalError } from '../api/apiErrors';
+import { ApiResponseError } from '../api/apiErrors';
+import { queryKeys } from '../queryKeys';
 import type { Session } from '../session/Session';
-import { clockQueryKeys } from './clockQueryKeys';
 
 /** Puts new rejections on Home at once, even if the refetch that follows fails. */
 function cacheRejectedEvents(session: Session, batch: ClockEvent[], results: SyncResult[]): void {
@@ -20,9 +20,8 @@ function cacheRejectedEvents(session: Session, batch: ClockEvent[], results: Syn
   const rejectedEvents = batch
     .map((event) => ({ ...event, ...resultsById[event.id] }))
     .filter((event) => event.syncState === 'rejected');
-  session.queryClient.setQueryData<ClockEvent[]>(
-    clockQueryKeys.rejectedEvents,
-    (cachedEvents = []) => mergeClockEvents(cachedEvents, rejectedEvents),
+  session.queryClient.setQueryData<ClockEvent[]>(queryKeys.rejectedEvents, (cachedEvents = []) =>
+    mergeClockEvents(cachedEvents, rejectedEvents),
   );
 }
 
@@ -39,11 +38,11 @@ async function sendBatch(
   });
   await session.clockQueue.saveSyncResults(results);
   cacheRejectedEvents(session, batch, results);
-  void session.queryClient.invalidateQueries({ queryKey: clockQueryKeys.all });
+  void session.queryClient.invalidateQueries({ queryKey: queryKeys.clock });
 }
 
-function isMissingEventsRefusal(error: unknown): boolean {
-  return error instanceof ApiRefusalError && error.code === MISSING_EVENTS_ERROR_CODE;
+function isMissingEventsError(error: unknown): boolean {
+  return error instanceof ApiResponseError && error.code === MISSING_EVENTS_ERROR_CODE;
 }
 
 /**
@@ -60,7 +59,7 @@ export async function sendClockEvents(session: Session): Promise<void> {
       await sendBatch(session, batch, lastSyncedEvent?.id);
       unsentEvents = difference(unsentEvents, batch);
     } catch (error) {
-      if (!lastSyncedEvent || !isMissingEventsRefusal(error)) throw error;
+      if (!lastSyncedEvent || !isMissingEventsError(error)) throw error;
       await clockQueue.requeueWorkPeriod(lastSyncedEvent.shiftOnEventId);
       unsentEvents = await clockQueue.listSendableEvents();
     }

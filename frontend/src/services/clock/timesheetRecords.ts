@@ -8,9 +8,10 @@ import {
   type Timesheet,
   timesheetSchema,
 } from '@shiftlark/domain/schemas/timesheet';
+import type { QueryClient } from '@tanstack/react-query';
 
-import type { Session } from '../session/Session';
-import { clockQueryKeys } from './clockQueryKeys';
+import type { ApiClient } from '../api/ApiClient';
+import { queryKeys } from '../queryKeys';
 
 /** What the server holds about one employee's dates in `range`. */
 export interface TimesheetRecords extends TimesheetSources {
@@ -21,7 +22,7 @@ export interface TimesheetRecords extends TimesheetSources {
 }
 
 export async function fetchTimesheetRecords(
-  { api }: Session,
+  api: ApiClient,
   employeeId: string,
   range: DateRange,
 ): Promise<TimesheetRecords> {
@@ -38,9 +39,9 @@ export async function fetchTimesheetRecords(
 }
 
 /** Shows the server's copy of a changed `correction` at once, even if the refetch then fails. */
-export function cacheCorrection({ queryClient }: Session, correction: Correction): void {
+export function cacheCorrection(queryClient: QueryClient, correction: Correction): void {
   queryClient.setQueriesData<TimesheetRecords>(
-    { queryKey: clockQueryKeys.employeeTimesheets(correction.employeeId) },
+    { queryKey: [...queryKeys.timesheets, correction.employeeId] },
     (records) => {
       if (!records || !isDateInRange(correction.date, records.range)) return undefined;
       const otherCorrections = records.corrections.filter(({ id }) => id !== correction.id);

@@ -1,7 +1,7 @@
 import { type CorrectionInput, correctionSchema } from '@shiftlark/domain/schemas/correction';
 
-import { clockQueryKeys } from '../clock/clockQueryKeys';
 import { cacheCorrection } from '../clock/timesheetRecords';
+import { queryKeys } from '../queryKeys';
 import type { Session } from '../session/Session';
 
 /** Skips a correction whose events still await a position: the sync of those events sends it. */
@@ -22,7 +22,7 @@ async function listSendableCorrections(session: Session): Promise<CorrectionInpu
 export async function sendCorrections(session: Session): Promise<void> {
   for (const body of await listSendableCorrections(session)) {
     const correction = await session.correctionQueue.sendRequest(body, correctionSchema);
-    if (correction) cacheCorrection(session, correction);
-    void session.queryClient.invalidateQueries({ queryKey: clockQueryKeys.all });
+    if (correction) cacheCorrection(session.queryClient, correction);
+    void session.queryClient.invalidateQueries({ queryKey: queryKeys.clock });
   }
 }

@@ -1,7 +1,7 @@
 import { type MessageInput, messageSchema } from '@shiftlark/domain/schemas/message';
 
+import { queryKeys } from '../queryKeys';
 import type { Session } from '../session/Session';
-import { messageQueryKeys } from './messageQueryKeys';
 import { cacheSentMessage } from './threadCache';
 
 export type MessageRequest = Required<MessageInput>;
@@ -12,8 +12,8 @@ export async function sendMessages({ messageQueue, queryClient }: Session): Prom
     const message = await messageQueue.sendRequest(body, messageSchema);
     if (message) {
       cacheSentMessage(queryClient, message);
-      void queryClient.invalidateQueries({ queryKey: messageQueryKeys.threads });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.messageThreads });
     }
-    await queryClient.invalidateQueries({ queryKey: messageQueryKeys.queue });
+    await queryClient.invalidateQueries({ queryKey: queryKeys.queuedMessages });
   }
 }

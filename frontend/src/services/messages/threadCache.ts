@@ -2,7 +2,7 @@ import type { Page } from '@shiftlark/domain/schemas/common';
 import type { Message } from '@shiftlark/domain/schemas/message';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
-import { messageQueryKeys } from './messageQueryKeys';
+import { queryKeys } from '../queryKeys';
 
 type ThreadData = InfiniteData<Page<Message>>;
 
@@ -10,7 +10,7 @@ const EMPTY_THREAD: ThreadData = { pages: [{ items: [], nextCursor: null }], pag
 
 /** Keeps a message on screen once it has left the queue, even if the next fetch fails. */
 export function cacheSentMessage(queryClient: QueryClient, message: Message): void {
-  const queryKey = messageQueryKeys.thread(message.threadEmployeeId);
+  const queryKey = [...queryKeys.messageThreads, message.threadEmployeeId];
   const { pages, pageParams } = queryClient.getQueryData<ThreadData>(queryKey) ?? EMPTY_THREAD;
   if (pages.some((page) => page.items.some((item) => item.id === message.id))) return;
 
@@ -24,7 +24,7 @@ export function cacheSentMessage(queryClient: QueryClient, message: Message): vo
 
 /** A refetch requests every cached page, so only an open thread keeps more than its newest. */
 export function dropOlderPages(queryClient: QueryClient, threadEmployeeId: string): void {
-  const queryKey = messageQueryKeys.thread(threadEmployeeId);
+  const queryKey = [...queryKeys.messageThreads, threadEmployeeId];
   queryClient.setQueryData<ThreadData>(
     queryKey,
     (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },

@@ -4,8 +4,7 @@ import type { PaySlip } from '@shiftlark/domain/schemas/paySlip';
 import { deburr } from 'es-toolkit/string';
 
 import { formatFullPayPeriod } from '../../formatting/paySlips';
-import type { Session } from '../session/Session';
-import type { MailDraft } from './DocumentService';
+import type { DocumentService, MailDraft } from './DocumentService';
 import { buildPaySlipHtml } from './paySlipHtml';
 
 /** Keeps only ASCII letters and digits, which every file system and mail client accepts. */
@@ -25,17 +24,17 @@ function buildMailDraft(paySlip: PaySlip, profile: Profile, attachmentUri: strin
 
 /** Opens the mail composer with the slip as a PDF, or the share sheet without a mail account. */
 export async function emailPaySlip(
-  session: Session,
+  documents: DocumentService,
   paySlip: PaySlip,
   profile: Profile,
+  isSessionOpen: () => boolean,
 ): Promise<void> {
-  const { documents } = session.services;
   const canComposeMail = await documents.canComposeMail();
   const html = buildPaySlipHtml(paySlip, profile);
   const fileUri = await documents.createPdf(html, buildFileName(paySlip, profile));
 
   // A sign-out during printing deleted the files before this one existed.
-  if (!session.isOpen) {
+  if (!isSessionOpen()) {
     documents.deleteAllFiles();
     return;
   }

@@ -10,7 +10,7 @@ import { ListScreen } from '../../../components/lists/ListScreen';
 import { spacing } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
-import { useAvailableShifts } from '../../../hooks/roster/useAvailableShifts';
+import { useAvailableShifts } from '../../../hooks/useAvailableShifts';
 import { AvailableDayCard } from './AvailableDayCard';
 import { RequestOutcomes } from './RequestOutcomes';
 

@@ -5,7 +5,7 @@ import { Banner } from '../../../components/layouts/Banner';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
-import { useAvailableShifts } from '../../../hooks/roster/useAvailableShifts';
+import { useAvailableShifts } from '../../../hooks/useAvailableShifts';
 import { type StackScreenProps, useAppNavigation } from '../../../navigation/routes';
 import type { AvailableShifts } from '../../../services/roster/fetchAvailableShifts';
 import { ShiftFields } from '../ShiftFields';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../../components/forms/ActionButton';
+import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { useConfirmation } from '../../../contexts/ConfirmationContext';
 import { describeLeaveClash } from '../../../formatting/roster';
-import { useRequestShift } from '../../../hooks/roster/useRequestShift';
-import { useWithdrawRequest } from '../../../hooks/roster/useWithdrawRequest';
+import { useRequestShift } from '../../../hooks/useAvailableShifts';
+import { useWithdrawRequest } from '../../../hooks/useRoster';
 import type { AvailableShift } from '../../../services/roster/fetchAvailableShifts';
 
 function WithdrawButton({
@@ -22,7 +22,7 @@ function WithdrawButton({
       label="Withdraw"
       accessibilityLabel={`Withdraw: ${shiftName}`}
       isLoading={withdrawal.isPending}
-      onPress={withdrawal.run}
+      onPress={withdrawal.mutate}
     />
   );
 }
@@ -31,31 +31,26 @@ function WithdrawButton({
 export function ShiftRequestButton({ shift }: { shift: AvailableShift }): ReactNode {
   const { latestRequest, clashingShift, clashingLeave } = shift;
   const shiftName = useBusinessTime().formatDateTime(shift.start);
-  const requestConfirmation = useConfirmation();
   const request = useRequestShift(shift.id);
-
-  async function submitRequest(): Promise<void> {
-    const isConfirmed =
-      !clashingLeave ||
-      (await requestConfirmation({
-        icon: 'alert-outline',
-        title: describeLeaveClash(clashingLeave),
-        message: 'If your request is approved, you will be rostered on for this shift.',
-        confirmLabel: 'Request anyway',
-        cancelLabel: 'Cancel',
-      }));
-    if (isConfirmed) request.run();
-  }
 
   if (latestRequest?.status === 'pending')
     return <WithdrawButton requestId={latestRequest.id} shiftName={shiftName} />;
   return (
-    <ActionButton
+    <ConfirmButton
       label="Request"
       accessibilityLabel={`Request: ${shiftName}`}
       isDisabled={clashingShift !== undefined}
       isLoading={request.isPending}
-      onPress={submitRequest}
+      confirmation={
+        clashingLeave && {
+          icon: 'alert-outline',
+          title: describeLeaveClash(clashingLeave),
+          message: 'If your request is approved, you will be rostered on for this shift.',
+          confirmLabel: 'Request anyway',
+          cancelLabel: 'Cancel',
+        }
+      }
+      onPress={request.mutate}
     />
   );
 }

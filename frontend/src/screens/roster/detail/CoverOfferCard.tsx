@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
-import { ActionButton } from '../../../components/forms/ActionButton';
+import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { Card } from '../../../components/layouts/Card';
-import { useConfirmation } from '../../../contexts/ConfirmationContext';
-import { useWithdrawCoverOffer } from '../../../hooks/roster/useWithdrawCoverOffer';
+import { useWithdrawCoverOffer } from '../../../hooks/useShift';
 import { IconLabel } from '../IconLabel';
 
-const WITHDRAWAL_QUESTION = {
+const WITHDRAWAL_CONFIRMATION = {
   icon: 'account-switch-outline',
   title: 'Withdraw your offer?',
   message: 'You keep the shift. Any requests to cover it are declined.',
@@ -16,13 +15,7 @@ const WITHDRAWAL_QUESTION = {
 } as const;
 
 export function CoverOfferCard({ shiftId }: { shiftId: string }): ReactNode {
-  const requestConfirmation = useConfirmation();
   const withdrawal = useWithdrawCoverOffer(shiftId);
-
-  async function withdrawOffer(): Promise<void> {
-    if (await requestConfirmation(WITHDRAWAL_QUESTION)) withdrawal.run();
-  }
-
   return (
     <Card tone="warning">
       <IconLabel
@@ -35,12 +28,13 @@ export function CoverOfferCard({ shiftId }: { shiftId: string }): ReactNode {
         This is still your shift until a colleague’s request is approved. The offer ends if the
         shift changes or starts.
       </Text>
-      <ActionButton
+      <ConfirmButton
         mode="outlined"
         tone="warning"
         label="Withdraw offer"
         isLoading={withdrawal.isPending}
-        onPress={withdrawOffer}
+        confirmation={WITHDRAWAL_CONFIRMATION}
+        onPress={withdrawal.mutate}
       />
     </Card>
   );

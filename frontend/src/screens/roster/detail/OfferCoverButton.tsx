@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ActionButton } from '../../../components/forms/ActionButton';
-import { useConfirmation } from '../../../contexts/ConfirmationContext';
-import { useOfferCover } from '../../../hooks/roster/useOfferCover';
+import { ConfirmButton } from '../../../components/forms/ConfirmButton';
+import { useOfferCover } from '../../../hooks/useShift';
 
-const OFFER_QUESTION = {
+const OFFER_CONFIRMATION = {
   icon: 'account-switch-outline',
   title: 'Offer this shift for cover?',
   message:
@@ -14,20 +13,15 @@ const OFFER_QUESTION = {
 } as const;
 
 export function OfferCoverButton({ shiftId }: { shiftId: string }): ReactNode {
-  const requestConfirmation = useConfirmation();
   const offer = useOfferCover(shiftId);
-
-  async function offerShift(): Promise<void> {
-    if (await requestConfirmation(OFFER_QUESTION)) offer.run();
-  }
-
   return (
-    <ActionButton
+    <ConfirmButton
       mode="outlined"
       icon="account-switch-outline"
       label="Offer for cover"
       isLoading={offer.isPending}
-      onPress={offerShift}
+      confirmation={OFFER_CONFIRMATION}
+      onPress={offer.mutate}
     />
   );
 }

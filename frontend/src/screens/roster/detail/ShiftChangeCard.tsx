@@ -11,7 +11,7 @@ import { ValueChange } from '../../../components/lists/ValueChange';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
 import { getChangeLabel } from '../../../formatting/roster';
-import { useAcknowledgeChange } from '../../../hooks/roster/useAcknowledgeChange';
+import { useAcknowledgeChange } from '../../../hooks/useShift';
 import { IconLabel } from '../IconLabel';
 
 function ChangedFields({
@@ -79,7 +79,7 @@ export function ShiftChangeCard({
       <ActionButton
         label="Got it"
         isLoading={acknowledgement.isPending}
-        onPress={acknowledgement.run}
+        onPress={acknowledgement.mutate}
       />
     </Card>
   );

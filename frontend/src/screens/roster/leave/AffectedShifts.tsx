@@ -10,7 +10,7 @@ import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatCount } from '../../../formatting/counts';
 import { formatDate } from '../../../formatting/dates';
 import { joinParts } from '../../../formatting/roster';
-import { useRosterRange } from '../../../hooks/roster/useRosterWeek';
+import { useRosterRange } from '../../../hooks/useRoster';
 
 /** The employee's rostered shifts that overlap `period`. */
 export function AffectedShifts({ period }: { period: LeavePeriod }): ReactNode {

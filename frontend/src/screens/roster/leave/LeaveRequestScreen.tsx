@@ -2,18 +2,17 @@ import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
-import { ActionButton } from '../../../components/forms/ActionButton';
+import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { MessageManagementButton } from '../../../components/forms/MessageManagementButton';
 import { Card } from '../../../components/layouts/Card';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { useConfirmation } from '../../../contexts/ConfirmationContext';
 import { formatDateRange } from '../../../formatting/dates';
 import { getLeaveNoun } from '../../../formatting/roster';
-import { useLeaveRequests } from '../../../hooks/roster/useLeaveRequests';
-import { useWithdrawRequest } from '../../../hooks/roster/useWithdrawRequest';
+import { useLeaveRequests } from '../../../hooks/useLeave';
+import { useWithdrawRequest } from '../../../hooks/useRoster';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { IconLabel } from '../IconLabel';
 import { REQUEST_APPEARANCES } from '../requestAppearance';
@@ -28,7 +27,7 @@ const MESSAGES_BY_STATUS: Record<LeaveRequest['status'], string> = {
   withdrawn: 'You withdrew this request.',
 };
 
-const WITHDRAWAL_QUESTION = {
+const WITHDRAWAL_CONFIRMATION = {
   icon: 'calendar-remove-outline',
   title: 'Withdraw this request?',
   message: 'It comes off your roster, and can no longer be approved.',
@@ -37,26 +36,21 @@ const WITHDRAWAL_QUESTION = {
 } as const;
 
 function StatusCard({ request: { id, status, reason } }: { request: LeaveRequest }): ReactNode {
-  const requestConfirmation = useConfirmation();
   const withdrawal = useWithdrawRequest('/leave-requests', id);
   const { icon, tone, title } = REQUEST_APPEARANCES[status];
-
-  async function withdrawRequest(): Promise<void> {
-    if (await requestConfirmation(WITHDRAWAL_QUESTION)) withdrawal.run();
-  }
-
   return (
     <Card tone={tone}>
       <IconLabel icon={icon} tone={tone} variant="titleSmall" label={title} />
       <Text variant="bodyMedium">{MESSAGES_BY_STATUS[status]}</Text>
       {reason !== null && <Text variant="titleSmall">“{reason}”</Text>}
       {status === 'pending' && (
-        <ActionButton
+        <ConfirmButton
           mode="outlined"
           tone={tone}
           label="Withdraw request"
           isLoading={withdrawal.isPending}
-          onPress={withdrawRequest}
+          confirmation={WITHDRAWAL_CONFIRMATION}
+          onPress={withdrawal.mutate}
         />
       )}
     </Card>

@@ -11,7 +11,7 @@ import { DetailRow } from '../../../components/lists/DetailRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { formatDate } from '../../../formatting/dates';
 import { formatHours } from '../../../formatting/decimals';
-import { useLeaveBalances } from '../../../hooks/pay/useLeaveBalances';
+import { useLeaveBalances } from '../../../hooks/useLeave';
 
 interface TypeOptionProps {
   title: string;

@@ -15,10 +15,8 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { PickerField } from '../../../components/forms/PickerField';
 import { TextField } from '../../../components/forms/TextField';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { useToast } from '../../../contexts/ToastContext';
-import { describeError } from '../../../formatting/errors';
-import { useRequestLeave } from '../../../hooks/roster/useRequestLeave';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
+import { useRequestLeave } from '../../../hooks/useLeave';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { Segments } from '../Segments';
 import { AffectedShifts } from './AffectedShifts';
@@ -39,22 +37,12 @@ const DEFAULT_VALUES: Omit<LeaveRequestForm, 'start' | 'end'> = {
   note: '',
 };
 
-const REFUSAL_MESSAGES = {
-  invalid_input: 'Check the first and last day.',
-  leave_overlap:
-    'You already have a pending request for some of this time. Withdraw it first, or choose other days.',
-  employment_ended: 'These days run past your last day of employment.',
-  id_conflict:
-    'Your first try was sent, without these changes. Withdraw it from your roster, then request again.',
-};
-
 export function RequestLeaveScreen({
   navigation,
   route,
 }: StackScreenProps<'RequestLeave'>): ReactNode {
   const { today } = useBusinessTime();
-  const showToast = useToast();
-  const { mutate, data: sentRequest, error, isPending } = useRequestLeave();
+  const { mutate, data: sentRequest, errorMessage, isPending } = useRequestLeave();
   const { control, formState, handleSubmit, getValues, setValue, resetField } = useForm({
     resolver: zodResolver(createLeaveRequestFormSchema(today)),
     defaultValues: { ...DEFAULT_VALUES, start: route.params.date, end: route.params.date },
@@ -84,10 +72,6 @@ export function RequestLeaveScreen({
     setValue('kind', selectedKind);
   }
 
-  function confirmRequest(): void {
-    showToast({ tone: 'success', message: 'Request sent. It’s pending until it’s approved.' });
-  }
-
   return (
     <FormScreen>
       <Segments
@@ -114,17 +98,11 @@ export function RequestLeaveScreen({
         multiline
         numberOfLines={3}
       />
-      <FormError
-        message={
-          hasFieldErrors
-            ? 'Check the fields marked above.'
-            : error && describeError(error, REFUSAL_MESSAGES)
-        }
-      />
+      <FormError message={hasFieldErrors ? 'Check the fields marked above.' : errorMessage} />
       <ActionButton
         label="Send request"
         isLoading={isPending}
-        onPress={handleSubmit((fields) => mutate(fields, { onSuccess: confirmRequest }))}
+        onPress={handleSubmit((fields) => mutate(fields))}
       />
     </FormScreen>
   );

@@ -13,24 +13,15 @@ import { PickerField } from '../../../components/forms/PickerField';
 import { TextField } from '../../../components/forms/TextField';
 import { Caption } from '../../../components/layouts/Caption';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { useToast } from '../../../contexts/ToastContext';
-import { describeError } from '../../../formatting/errors';
 import { describeShiftLength, joinParts } from '../../../formatting/roster';
-import { usePostShift } from '../../../hooks/roster/usePostShift';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
-
-const REFUSAL_MESSAGES = {
-  invalid_input: 'Check the date and times. A shift must start in the future.',
-  id_conflict:
-    'Your first try was posted, without these changes. Cancel it in Posted shifts, then post again.',
-};
+import { usePostShift } from '../../../hooks/usePostedShifts';
 
 export function PostShiftScreen(): ReactNode {
   const { timezone, timezoneNotice, today } = useBusinessTime();
   const now = useCurrentTime();
-  const showToast = useToast();
-  const { mutate, error, isPending } = usePostShift();
+  const { mutate, errorMessage, isPending } = usePostShift();
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(createPostShiftFormSchema(timezone, now)),
     defaultValues: {
@@ -45,11 +36,6 @@ export function PostShiftScreen(): ReactNode {
   const closeForm = useDiscardConfirmation(formState.isDirty);
   const [date, startTime, endTime] = useWatch({ control, name: ['date', 'startTime', 'endTime'] });
   const interval = toInterval({ date, startTime, endTime }, timezone);
-
-  function confirmPost(): void {
-    showToast({ tone: 'success', message: 'Shift posted. Your team can request it now.' });
-    closeForm();
-  }
 
   return (
     <FormScreen>
@@ -86,11 +72,11 @@ export function PostShiftScreen(): ReactNode {
         multiline
         numberOfLines={3}
       />
-      <FormError message={error && describeError(error, REFUSAL_MESSAGES)} />
+      <FormError message={errorMessage} />
       <ActionButton
         label="Post shift"
         isLoading={isPending}
-        onPress={handleSubmit((details) => mutate(details, { onSuccess: confirmPost }))}
+        onPress={handleSubmit((details) => mutate(details, { onSuccess: closeForm }))}
       />
     </FormScreen>
   );

@@ -9,7 +9,7 @@ import { Avatar } from '../../../components/layouts/Avatar';
 import { ListRow } from '../../../components/lists/ListRow';
 import { spacing } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { useDecideRequest } from '../../../hooks/roster/useDecideRequest';
+import { useDecideShiftRequest } from '../../../hooks/usePostedShifts';
 
 interface PostedRequestRowProps {
   request: PostedShiftRequest;
@@ -18,8 +18,8 @@ interface PostedRequestRowProps {
 
 export function PostedRequestRow({ request, isDecidable }: PostedRequestRowProps): ReactNode {
   const { formatDateTime } = useBusinessTime();
-  const approval = useDecideRequest(request, 'approved');
-  const decline = useDecideRequest(request, 'declined');
+  const approval = useDecideShiftRequest(request, 'approved');
+  const decline = useDecideShiftRequest(request, 'declined');
   const name = formatFullName(request.employee);
 
   return (
@@ -43,14 +43,14 @@ export function PostedRequestRow({ request, isDecidable }: PostedRequestRowProps
               accessibilityLabel={`Decline ${name}`}
               isLoading={decline.isPending}
               isDisabled={approval.isPending}
-              onPress={decline.run}
+              onPress={decline.mutate}
             />
             <ActionButton
               label="Approve"
               accessibilityLabel={`Approve ${name}`}
               isLoading={approval.isPending}
               isDisabled={decline.isPending}
-              onPress={approval.run}
+              onPress={approval.mutate}
             />
           </FieldRow>
         </View>

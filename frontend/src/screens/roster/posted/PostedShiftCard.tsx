@@ -4,19 +4,18 @@ import type { PostedShift } from '@shiftlark/domain/schemas/postedShift';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
-import { ActionButton } from '../../../components/forms/ActionButton';
+import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { Caption } from '../../../components/layouts/Caption';
 import { StatusChip } from '../../../components/layouts/StatusChip';
 import { ListRow } from '../../../components/lists/ListRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import type { Tone } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { useConfirmation } from '../../../contexts/ConfirmationContext';
 import { formatCount } from '../../../formatting/counts';
 import { formatDate } from '../../../formatting/dates';
 import { joinParts } from '../../../formatting/roster';
-import { useCancelPostedShift } from '../../../hooks/roster/useCancelPostedShift';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useCancelPostedShift } from '../../../hooks/usePostedShifts';
 import { PostedRequestRow } from './PostedRequestRow';
 
 function getStatusChip(shift: PostedShift, isOpen: boolean): { label: string; tone: Tone } {
@@ -38,21 +37,8 @@ function describeCancellation({ status }: PostedShift): string {
 export function PostedShiftCard({ shift }: { shift: PostedShift }): ReactNode {
   const { timezone, formatTimeRange, formatDateTime } = useBusinessTime();
   const isOpen = isShiftOpen(shift, useCurrentTime());
-  const requestConfirmation = useConfirmation();
   const cancellation = useCancelPostedShift(shift.id);
   const date = toBusinessDate(shift.start, timezone);
-
-  async function cancelShift(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'calendar-remove-outline',
-      title: 'Cancel this shift?',
-      message: `${formatDateTime(shift.start)}. ${describeCancellation(shift)}`,
-      confirmLabel: 'Yes, cancel it',
-      cancelLabel: 'Keep shift',
-    });
-    if (isConfirmed) cancellation.run();
-  }
-
   return (
     <RowGroup>
       <ListRow
@@ -70,13 +56,20 @@ export function PostedShiftCard({ shift }: { shift: PostedShift }): ReactNode {
       {shift.requests.map((request) => (
         <PostedRequestRow key={request.id} request={request} isDecidable={isOpen} />
       ))}
-      <ActionButton
+      <ConfirmButton
         mode="text"
         tone="error"
         label="Cancel shift"
         accessibilityLabel={`Cancel shift: ${formatDateTime(shift.start)}`}
         isLoading={cancellation.isPending}
-        onPress={cancelShift}
+        confirmation={{
+          icon: 'calendar-remove-outline',
+          title: 'Cancel this shift?',
+          message: `${formatDateTime(shift.start)}. ${describeCancellation(shift)}`,
+          confirmLabel: 'Yes, cancel it',
+          cancelLabel: 'Keep shift',
+        }}
+        onPress={cancellation.mutate}
       />
     </RowGroup>
   );

@@ -5,7 +5,7 @@ import { EmptyState } from '../../../components/layouts/EmptyState';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { ListScreen } from '../../../components/lists/ListScreen';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { usePostedShifts } from '../../../hooks/roster/usePostedShifts';
+import { usePostedShifts } from '../../../hooks/usePostedShifts';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { PostedShiftCard } from './PostedShiftCard';
 

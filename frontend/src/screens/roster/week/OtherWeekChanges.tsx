@@ -5,7 +5,7 @@ import { ActionButton } from '../../../components/forms/ActionButton';
 import { Banner } from '../../../components/layouts/Banner';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
-import { useChangedShifts } from '../../../hooks/roster/useChangedShifts';
+import { useChangedShifts } from '../../../hooks/useRoster';
 
 interface OtherWeekChangesProps {
   week: DateRange;

@@ -11,7 +11,7 @@ import { radius, spacing, useAppTheme } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
-import { useCalendarFeedUrl } from '../../../hooks/calendar/useCalendarSubscription';
+import { useCalendarFeedUrl } from '../../../hooks/useCalendarSubscription';
 
 function FeedUrlCard({ feedUrl }: { feedUrl: string }): ReactNode {
   const backgroundColor = useAppTheme().colors.primaryContainer;

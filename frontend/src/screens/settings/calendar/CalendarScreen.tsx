@@ -9,7 +9,7 @@ import { Screen } from '../../../components/layouts/Screen';
 import {
   useCalendarStatus,
   useIssueCalendarSubscription,
-} from '../../../hooks/calendar/useCalendarSubscription';
+} from '../../../hooks/useCalendarSubscription';
 import { CalendarLinkActions } from './CalendarLinkActions';
 import { CalendarLinkCard } from './CalendarLinkCard';
 
@@ -25,7 +25,7 @@ function CalendarOffCard(): ReactNode {
           <ActionButton
             label="Turn on calendar link"
             isLoading={issueMutation.isPending}
-            onPress={() => issueMutation.mutate()}
+            onPress={issueMutation.mutate}
           />
         }
       />

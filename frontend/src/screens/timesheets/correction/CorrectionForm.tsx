@@ -15,17 +15,14 @@ import { Banner } from '../../../components/layouts/Banner';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { useToast } from '../../../contexts/ToastContext';
-import { describeTimesheetError } from '../../../formatting/timesheets';
-import { useClockPress } from '../../../hooks/clock/useClockPress';
-import { useSubmitCorrection } from '../../../hooks/timesheets/useSubmitCorrection';
-import type { TimesheetOwner } from '../../../hooks/timesheets/useTimesheetOwner';
-import type { EmployeeDay } from '../../../hooks/timesheets/useTimesheetWeek';
+import { useClockPress } from '../../../hooks/useClockPress';
+import { useSubmitCorrection } from '../../../hooks/useCorrections';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
+import type { EmployeeDay, TimesheetOwner } from '../../../hooks/useTimesheets';
 import { OwnerRow } from '../OwnerRow';
+import { EMPLOYEE_FORM_LABELS, MANAGER_FORM_LABELS } from './formLabels';
 import { createFormSchema, toFormValues, type WorkPeriodValues } from './formValues';
-import { EMPLOYEE_WORDING, MANAGER_WORDING } from './formWording';
 import { ShortcutRow } from './ShortcutRow';
 import { TotalPreview } from './TotalPreview';
 import { WorkPeriodFields } from './WorkPeriodFields';
@@ -39,12 +36,11 @@ interface CorrectionFormProps {
 }
 
 export function CorrectionForm({ day, owner, draft }: CorrectionFormProps): ReactNode {
-  const wording = owner.isSelf ? EMPLOYEE_WORDING : MANAGER_WORDING;
+  const labels = owner.isSelf ? EMPLOYEE_FORM_LABELS : MANAGER_FORM_LABELS;
   const { timezone } = useBusinessTime();
   const now = useCurrentTime();
-  const showToast = useToast();
   const handlePress = useClockPress({ isConfirmationShown: false });
-  const submission = useSubmitCorrection();
+  const submission = useSubmitCorrection(owner.isSelf);
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createFormSchema(draft, { timezone, now })),
     defaultValues: toFormValues(draft, timezone),
@@ -57,7 +53,6 @@ export function CorrectionForm({ day, owner, draft }: CorrectionFormProps): Reac
     submission.mutate(correction, {
       onSuccess: () => {
         if (owner.isSelf && day.status === 'open') void handlePress('shift_off');
-        showToast({ tone: 'success', message: wording.savedMessage });
         closeForm();
       },
     }),
@@ -74,13 +69,13 @@ export function CorrectionForm({ day, owner, draft }: CorrectionFormProps): Reac
   /** Also gives the shortcut's label as the reason, unless one has been typed. */
   function applyShortcut(label: string, newWorkPeriods: WorkPeriodValues[]): void {
     replace(newWorkPeriods);
-    if (['', wording.noBreakLabel, wording.noWorkLabel].includes(getValues('reason')))
+    if (['', labels.noBreakLabel, labels.noWorkLabel].includes(getValues('reason')))
       setValue('reason', label, { shouldDirty: true, shouldValidate: true });
   }
 
   function clearBreaks(): void {
     applyShortcut(
-      wording.noBreakLabel,
+      labels.noBreakLabel,
       workPeriods.map((values) => ({ ...values, breakMinutes: '0' })),
     );
   }
@@ -103,7 +98,7 @@ export function CorrectionForm({ day, owner, draft }: CorrectionFormProps): Reac
         {workPeriods.some((values) => Number(values.breakMinutes) > 0) && (
           <ShortcutRow
             icon="coffee-off-outline"
-            title={wording.noBreakLabel}
+            title={labels.noBreakLabel}
             onPress={clearBreaks}
           />
         )}
@@ -117,8 +112,8 @@ export function CorrectionForm({ day, owner, draft }: CorrectionFormProps): Reac
         {fields.length > 0 && (
           <ShortcutRow
             icon="calendar-remove-outline"
-            title={wording.noWorkLabel}
-            onPress={() => applyShortcut(wording.noWorkLabel, [])}
+            title={labels.noWorkLabel}
+            onPress={() => applyShortcut(labels.noWorkLabel, [])}
           />
         )}
       </RowGroup>
@@ -126,17 +121,17 @@ export function CorrectionForm({ day, owner, draft }: CorrectionFormProps): Reac
         control={control}
         name="reason"
         label="Reason"
-        hint={wording.reasonHint}
+        hint={labels.reasonHint}
         maxLength={MAX_REASON_LENGTH}
         multiline
       />
       {day.status === 'open' && (
-        <Banner tone="warning" icon="logout" message={wording.clockOffNotice} />
+        <Banner tone="warning" icon="logout" message={labels.clockOffNotice} />
       )}
-      <FormError message={submission.error && describeTimesheetError(submission.error)} />
+      <FormError message={submission.errorMessage} />
       <FormError message={formState.errors.workPeriods && 'Check the times marked above.'} />
       <ActionButton
-        label={wording.submitLabel}
+        label={labels.submitLabel}
         isLoading={submission.isPending}
         onPress={submitForm}
       />

@@ -5,16 +5,17 @@ import { EmptyState } from '../../../components/layouts/EmptyState';
 import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { useMissedPress } from '../../../hooks/clock/useMissedPress';
-import { useCorrectionDraft } from '../../../hooks/timesheets/useCorrectionDraft';
+import { useMissedPress } from '../../../hooks/useClockEvents';
 import {
+  type EmployeeDay,
   type TimesheetOwner,
+  useTimesheetDay,
   useTimesheetOwner,
-} from '../../../hooks/timesheets/useTimesheetOwner';
-import { type EmployeeDay, useTimesheetDay } from '../../../hooks/timesheets/useTimesheetWeek';
+} from '../../../hooks/useTimesheets';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { hasRecords } from '../dayStatus';
 import { CorrectionForm } from './CorrectionForm';
+import { useCorrectionDraft } from './useCorrectionDraft';
 
 const BLOCKING_NOTICES = {
   future: {

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { Card } from '../../../components/layouts/Card';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { ClockEventMap } from '../../../components/maps/ClockEventMap';
-import { useEventsWithWorkSites } from '../../../hooks/clock/useEventsWithWorkSites';
+import { useEventsWithWorkSites } from '../../../hooks/useWorkSites';
 import { ClockEventRow } from './ClockEventRow';
 
 /** The day's presses, on the map and as a list. */

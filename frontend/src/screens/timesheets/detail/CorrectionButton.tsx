@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '../../../components/forms/ActionButton';
 import { Caption } from '../../../components/layouts/Caption';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { useMissedPress } from '../../../hooks/clock/useMissedPress';
-import type { EmployeeDay } from '../../../hooks/timesheets/useTimesheetWeek';
+import { useMissedPress } from '../../../hooks/useClockEvents';
+import type { EmployeeDay } from '../../../hooks/useTimesheets';
 
 interface CorrectionButtonProps {
   day: EmployeeDay;

@@ -12,8 +12,8 @@ import { RowGroup } from '../../../components/lists/RowGroup';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../../formatting/durations';
 import { formatWorkPeriod } from '../../../formatting/timesheets';
-import type { EmployeeDay } from '../../../hooks/timesheets/useTimesheetWeek';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import type { EmployeeDay } from '../../../hooks/useTimesheets';
 import { explainDefaultBreak } from './explainDefaultBreak';
 
 interface HoursBreakdownProps {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Caption } from '../../../components/layouts/Caption';
 import { REVIEW_REASON_APPEARANCES } from '../../../constants/reviewAppearance';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import type { EmployeeDay } from '../../../hooks/timesheets/useTimesheetWeek';
+import type { EmployeeDay } from '../../../hooks/useTimesheets';
 import { DecisionButtons } from '../../review/DecisionButtons';
 import { CorrectionCard } from './CorrectionCard';
 import { WithdrawButton } from './WithdrawButton';

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '../../../components/forms/ActionButton';
 import { FormError } from '../../../components/forms/FormError';
 import { Caption } from '../../../components/layouts/Caption';
-import { describeCorrectionRefusal } from '../../../formatting/timesheets';
-import type { EmployeeDay } from '../../../hooks/timesheets/useTimesheetWeek';
+import { describeCorrectionError } from '../../../formatting/timesheets';
+import type { EmployeeDay } from '../../../hooks/useTimesheets';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CorrectionCard } from './CorrectionCard';
 import { WithdrawButton } from './WithdrawButton';
@@ -13,13 +13,13 @@ import { WithdrawButton } from './WithdrawButton';
 export function QueuedCorrectionCard({ day }: { day: EmployeeDay }): ReactNode {
   const navigation = useAppNavigation();
   if (!day.queuedCorrection) return null;
-  const { body, refusalCode } = day.queuedCorrection;
+  const { body, errorCode } = day.queuedCorrection;
 
   return (
     <CorrectionCard
       title="Correction"
       status={
-        refusalCode
+        errorCode
           ? { label: 'Not sent', tone: 'error' }
           : { label: 'Saved on phone', tone: 'neutral' }
       }
@@ -27,8 +27,8 @@ export function QueuedCorrectionCard({ day }: { day: EmployeeDay }): ReactNode {
       after={previewCorrection(day, body)}
       reason={body.reason}
     >
-      {refusalCode ? (
-        <FormError message={describeCorrectionRefusal(refusalCode)} />
+      {errorCode ? (
+        <FormError message={describeCorrectionError(errorCode)} />
       ) : (
         <Caption>It goes to your manager as soon as this phone is online.</Caption>
       )}

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/layouts/Banner';
 import { REVIEW_REASON_APPEARANCES } from '../../../constants/reviewAppearance';
-import type { EmployeeDay } from '../../../hooks/timesheets/useTimesheetWeek';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import type { EmployeeDay } from '../../../hooks/useTimesheets';
 
 /** Says why the day awaits a manager. A pending correction answers for the day, with its own card. */
 export function ReviewNotices({

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ActionButton } from '../../../components/forms/ActionButton';
-import { useConfirmation } from '../../../contexts/ConfirmationContext';
-import { useOutcomeToast } from '../../../hooks/timesheets/useOutcomeToast';
-import { useWithdrawCorrection } from '../../../hooks/timesheets/useWithdrawCorrection';
+import { ConfirmButton } from '../../../components/forms/ConfirmButton';
+import { useWithdrawCorrection } from '../../../hooks/useCorrections';
 
-const WITHDRAW_QUESTION = {
+const WITHDRAWAL_CONFIRMATION = {
   icon: 'undo',
   title: 'Withdraw this correction?',
   message: 'The day keeps the hours that it has now.',
@@ -14,21 +12,14 @@ const WITHDRAW_QUESTION = {
 } as const;
 
 export function WithdrawButton({ id, isQueued }: { id: string; isQueued: boolean }): ReactNode {
-  const requestConfirmation = useConfirmation();
-  const reportOutcome = useOutcomeToast();
-  const { mutateAsync, isPending } = useWithdrawCorrection();
-
-  async function withdrawCorrection(): Promise<void> {
-    if (await requestConfirmation(WITHDRAW_QUESTION))
-      await reportOutcome(mutateAsync({ id, isQueued }), 'Correction withdrawn.');
-  }
-
+  const { mutate, isPending } = useWithdrawCorrection(id, isQueued);
   return (
-    <ActionButton
+    <ConfirmButton
       mode="outlined"
       label="Withdraw correction"
       isLoading={isPending}
-      onPress={withdrawCorrection}
+      confirmation={WITHDRAWAL_CONFIRMATION}
+      onPress={mutate}
     />
   );
 }

@@ -1,5 +1,0 @@
-export const payQueryKeys = {
-  paySlips: ['paySlips'],
-  paySlip: (paySlipId: string) => ['paySlip', paySlipId] as const,
-  leaveBalances: ['leaveBalances'],
-} as const;

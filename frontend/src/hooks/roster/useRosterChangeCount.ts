@@ -1,5 +1,0 @@
-import { useChangedShifts } from './useChangedShifts';
-
-export function useRosterChangeCount(): number {
-  return useChangedShifts().length;
-}

@@ -1,0 +1,42 @@
+import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
+import { shiftRequestSchema } from '@shiftlark/domain/schemas/shiftRequest';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useBusinessTime } from '../contexts/BusinessTimeContext';
+import { useSession } from '../contexts/SessionContext';
+import { queryKeys } from '../services/queryKeys';
+import {
+  type AvailableShifts,
+  fetchAvailableShifts,
+} from '../services/roster/fetchAvailableShifts';
+import { type AppMutation, useAppMutation } from './useAppMutation';
+import { useCurrentTime } from './useCurrentTime';
+
+/** A cached shift leaves the list when it starts, with or without a connection. */
+export function useAvailableShifts(): UseQueryResult<AvailableShifts> {
+  const { api } = useSession();
+  const { today, timezone } = useBusinessTime();
+  const now = useCurrentTime();
+  return useQuery({
+    queryKey: queryKeys.availableShifts,
+    queryFn: () => fetchAvailableShifts(api, today, timezone),
+    select: ({ shifts, latestRequests }) => ({
+      shifts: shifts.filter((shift) => isShiftOpen(shift, now)),
+      latestRequests: latestRequests.filter(({ shift }) => shift.end > now.toISOString()),
+    }),
+  });
+}
+
+export function useRequestShift(shiftId: string): AppMutation {
+  const { api } = useSession();
+  return useAppMutation({
+    mutationFn: () => api.post('/shift-requests', shiftRequestSchema, { shiftId }),
+    invalidatedKey: queryKeys.roster,
+    successMessage: 'Request sent. The shift is yours once it’s approved.',
+    errorMessages: {
+      shift_unavailable: 'Shift no longer available',
+      shift_overlap: 'You already have a shift at that time.',
+      employment_ended: 'This shift is after your last day.',
+    },
+  });
+}

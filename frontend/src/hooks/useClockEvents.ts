@@ -1,0 +1,94 @@
+import { mergeClockEvents } from '@shiftlark/domain/clock/clockState';
+import { findMissedPress, type MissedPress } from '@shiftlark/domain/hours/missedPress';
+import { type ClockedWorkPeriod, findOpenWorkPeriod } from '@shiftlark/domain/hours/workPeriod';
+import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useBusinessTime } from '../contexts/BusinessTimeContext';
+import { useSession } from '../contexts/SessionContext';
+import { fetchLatestClockEvents } from '../services/clock/fetchLatestClockEvents';
+import { LOCAL_QUERY_OPTIONS } from '../services/queryClient';
+import { queryKeys } from '../services/queryKeys';
+import { useCurrentTime } from './useCurrentTime';
+import { useRosteredShifts } from './useRoster';
+
+export function useLocalClockEvents(): UseQueryResult<ClockEvent[]> {
+  const { clockQueue } = useSession();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: queryKeys.localEvents,
+    queryFn: () => clockQueue.listEvents(),
+  });
+}
+
+export function useUnsyncedEvents(): ClockEvent[] {
+  const { data: localEvents = [] } = useLocalClockEvents();
+  return localEvents.filter((event) => event.syncState === 'local');
+}
+
+/** The server's latest work period, which gives a fresh install or a second phone its clock state. */
+function useLatestClockEvents(): UseQueryResult<ClockEvent[]> {
+  const { api, clockQueue, syncEngine } = useSession();
+  return useQuery({
+    queryKey: queryKeys.latestEvents,
+    queryFn: () => fetchLatestClockEvents(api, clockQueue, syncEngine),
+  });
+}
+
+const NO_EVENTS: ClockEvent[] = [];
+
+const mergesByLocalEvents = new WeakMap<
+  ClockEvent[],
+  { serverEvents: ClockEvent[]; mergedEvents: ClockEvent[] }
+>();
+
+/** Memoized across components, unlike `useMemo`: a press renders six that need the same merge. */
+function getMergedEvents(serverEvents: ClockEvent[], localEvents: ClockEvent[]): ClockEvent[] {
+  const cachedMerge = mergesByLocalEvents.get(localEvents);
+  if (cachedMerge?.serverEvents === serverEvents) return cachedMerge.mergedEvents;
+
+  const mergedEvents = mergeClockEvents(serverEvents, localEvents);
+  mergesByLocalEvents.set(localEvents, { serverEvents, mergedEvents });
+  return mergedEvents;
+}
+
+/** This phone's events merged with the server's latest, in order. The clock state derives from them. */
+export function useRecentClockEvents(): ClockEvent[] {
+  const { data: serverEvents = NO_EVENTS } = useLatestClockEvents();
+  const { data: localEvents = NO_EVENTS } = useLocalClockEvents();
+  return getMergedEvents(serverEvents, localEvents);
+}
+
+export interface RejectedEvent extends ClockEvent {
+  /** The event's date, or today when a wrong phone clock put the event on a later one. */
+  correctionDate: string;
+}
+
+/** The signed-in employee's rejected events that no manager has settled, in order. */
+export function useRejectedEvents(): RejectedEvent[] {
+  const { api } = useSession();
+  const { today } = useBusinessTime();
+  const { data: localEvents = [] } = useLocalClockEvents();
+  const { data: serverEvents = [] } = useQuery({
+    queryKey: queryKeys.rejectedEvents,
+    queryFn: () => api.getAllItems('/clock-events/rejected', clockEventSchema),
+  });
+  // The server cannot store an event whose id is another employee's.
+  const unstoredEvents = localEvents.filter((event) => event.rejectionReason === 'id_conflict');
+
+  return mergeClockEvents(serverEvents, unstoredEvents).map((event) => ({
+    ...event,
+    correctionDate: event.date < today ? event.date : today,
+  }));
+}
+
+/** The signed-in employee's open work period, while it looks like a missed press. */
+export function useMissedPress(): { kind: MissedPress; workPeriod: ClockedWorkPeriod } | null {
+  const now = useCurrentTime();
+  const rosteredShifts = useRosteredShifts();
+  const workPeriod = findOpenWorkPeriod(useRecentClockEvents());
+  if (!workPeriod) return null;
+
+  const kind = findMissedPress(workPeriod, now.toISOString(), rosteredShifts);
+  return kind && { kind, workPeriod };
+}

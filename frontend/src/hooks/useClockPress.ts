@@ -1,0 +1,101 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { getDefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import { findShiftForPress } from '@shiftlark/domain/hours/shiftMatching';
+import type { ClockEvent, PressKind } from '@shiftlark/domain/schemas/clockEvent';
+import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
+
+import { CLOCK_EVENT_APPEARANCES } from '../constants/clockAppearance';
+import { useBusinessTime } from '../contexts/BusinessTimeContext';
+import { useConfirmation } from '../contexts/ConfirmationContext';
+import { useSession } from '../contexts/SessionContext';
+import { useToast } from '../contexts/ToastContext';
+import { describeSiteDistance } from '../formatting/distances';
+import { formatDuration } from '../formatting/durations';
+import { describeBreak } from '../formatting/timesheets';
+import { type PressWarning, type RecordedPress, recordPress } from '../services/clock/recordPress';
+import { useProfile } from './useProfile';
+import { useRosteredShifts } from './useRoster';
+import { useTimesheetRecords } from './useTimesheets';
+import { useShiftsWithWorkSites } from './useWorkSites';
+
+const LOCATION_EXPLANATION = {
+  icon: 'map-marker-radius-outline',
+  title: 'Your time is saved',
+  message:
+    'Next, your phone asks to share your location. Shiftlark records it only when you press a clock button, so that you and your manager can see where that was. It never follows you in between.',
+  confirmLabel: 'Continue',
+} as const;
+
+const PRESS_NOT_SAVED_MESSAGE =
+  'That press was not saved. Free up some space on this phone and press again.';
+
+const PRESS_WARNING_MESSAGES: Record<PressWarning, string> = {
+  denied: 'No location: access is off.',
+  unavailable: 'No location could be found.',
+  approximate: 'Precise location is off.',
+  out_of_order:
+    'That press may not count: it is earlier than your last one. Turn on automatic time on this phone.',
+};
+
+/** `dayTotals` are those of the event's date. Only a clock off reports them. */
+function describePress(event: ClockEvent, dayTotals: TimesheetTotals): string {
+  const confirmation = `${CLOCK_EVENT_APPEARANCES[event.kind].label}.`;
+  if (event.kind !== 'shift_off') return confirmation;
+  const breakText = dayTotals.breakMinutes > 0 ? `, ${describeBreak(dayTotals)}` : '';
+  return `${confirmation} ${formatDuration(dayTotals.workedMinutes)} worked${breakText}.`;
+}
+
+/** Returns the handler of the clock buttons. It reports the outcome in a toast and never rejects. */
+export function useClockPress({ isConfirmationShown = true } = {}): (
+  kind: PressKind,
+) => Promise<void> {
+  const session = useSession();
+  const profile = useProfile();
+  const { timezone, currentWeek } = useBusinessTime();
+  const rosteredShifts = useRosteredShifts();
+  const { data: records } = useTimesheetRecords(profile.id, currentWeek);
+  const shiftsWithWorkSites = useShiftsWithWorkSites();
+  const showToast = useToast();
+  const requestConfirmation = useConfirmation();
+  const { device, getCurrentTime, isOnline } = session.services;
+
+  function showConfirmationToast({ event, dayTotals, siteDistance, warning }: RecordedPress): void {
+    const distanceText = siteDistance ? ` ${describeSiteDistance(siteDistance)}.` : '';
+    const message = describePress(event, dayTotals) + distanceText;
+    if (warning === 'out_of_order') {
+      // This press does not change the state, so it must not read as confirmed.
+      showToast({ tone: 'warning', message: PRESS_WARNING_MESSAGES[warning] });
+    } else if (warning) {
+      showToast({
+        tone: 'warning',
+        message: `${message} ${PRESS_WARNING_MESSAGES[warning]}`,
+        action: { label: 'Settings', onPress: device.openSettings },
+      });
+    } else {
+      showToast({ tone: 'success', message });
+    }
+  }
+
+  return async (kind) => {
+    const at = getCurrentTime().toISOString();
+    const press = {
+      kind,
+      at,
+      date: toBusinessDate(at, timezone),
+      shiftId: findShiftForPress(rosteredShifts, at)?.id ?? null,
+      capturedOffline: !isOnline.get(),
+    };
+    try {
+      const recordedPress = await recordPress(session, press, {
+        policy: getDefaultBreakPolicy(profile, profile.business),
+        corrections: records?.corrections ?? [],
+        rosteredShifts: shiftsWithWorkSites,
+        explainPermission: () => requestConfirmation(LOCATION_EXPLANATION),
+      });
+      if (recordedPress && isConfirmationShown) showConfirmationToast(recordedPress);
+    } catch (error) {
+      session.reportError(error);
+      showToast({ tone: 'error', message: PRESS_NOT_SAVED_MESSAGE });
+    }
+  };
+}

@@ -1,0 +1,46 @@
+import { type LeaveBalance, leaveBalanceSchema } from '@shiftlark/domain/schemas/leaveBalance';
+import {
+  type LeaveRequest,
+  type LeaveRequestFields,
+  leaveRequestSchema,
+} from '@shiftlark/domain/schemas/leaveRequest';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useSession } from '../contexts/SessionContext';
+import { queryKeys } from '../services/queryKeys';
+import { type AppMutation, useAppMutation, useRecordId } from './useAppMutation';
+
+export function useLeaveBalances(): UseQueryResult<LeaveBalance[]> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: queryKeys.leaveBalances,
+    queryFn: () => api.getAllItems('/leave-balances', leaveBalanceSchema),
+  });
+}
+
+export function useLeaveRequests(): UseQueryResult<LeaveRequest[]> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: queryKeys.leaveRequests,
+    queryFn: () => api.getAllItems('/leave-requests', leaveRequestSchema),
+  });
+}
+
+export function useRequestLeave(): AppMutation<LeaveRequestFields, LeaveRequest> {
+  const { api } = useSession();
+  const id = useRecordId();
+  return useAppMutation({
+    isForm: true,
+    mutationFn: (fields) => api.post('/leave-requests', leaveRequestSchema, { ...fields, id }),
+    invalidatedKey: queryKeys.roster,
+    successMessage: 'Request sent. It’s pending until it’s approved.',
+    errorMessages: {
+      invalid_input: 'Check the first and last day.',
+      leave_overlap:
+        'You already have a pending request for some of this time. Withdraw it first, or choose other days.',
+      employment_ended: 'These days run past your last day of employment.',
+      id_conflict:
+        'Your first try was sent, without these changes. Withdraw it from your roster, then request again.',
+    },
+  });
+}

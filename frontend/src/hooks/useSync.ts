@@ -1,0 +1,66 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import type { RefreshControlProps } from 'react-native';
+
+import { useAppTheme } from '../constants/theme';
+import { useServices } from '../contexts/ServicesContext';
+import { useSession } from '../contexts/SessionContext';
+import { type AppMutation, useAppMutation } from './useAppMutation';
+import { useObservableValue } from './useObservableValue';
+import { useProfileQuery } from './useProfile';
+
+export function useIsOnline(): boolean {
+  return useObservableValue(useServices().isOnline);
+}
+
+/** Sends the queue and refetches at start-up, on reconnecting and on returning to the foreground. */
+export function useSyncTriggers(): void {
+  const { services, syncEngine } = useSession();
+  const isOnline = useIsOnline();
+  const isForeground = useObservableValue(services.isForeground);
+
+  useEffect(() => {
+    onlineManager.setOnline(isOnline);
+    focusManager.setFocused(isForeground);
+    void syncEngine.requestSync();
+  }, [isOnline, isForeground, syncEngine]);
+}
+
+/** Sends the queue and refetches everything. Its data is whether the whole queue was sent. */
+export function useManualSync(): AppMutation<void, boolean> {
+  const session = useSession();
+  const { refetch: refetchProfile } = useProfileQuery();
+  return useAppMutation({
+    isForm: true,
+    mutationFn: async () => {
+      const isQueueSent = await session.synchronizeRecords();
+      await Promise.all([
+        session.queryClient.invalidateQueries(),
+        // An empty queue makes no request, so the profile shows whether the API is reachable.
+        refetchProfile({ cancelRefetch: false, throwOnError: true }),
+      ]);
+      return isQueueSent;
+    },
+  });
+}
+
+/** Returns the props of a RefreshControl that sends the queue and refetches what is on screen. */
+export function usePullToRefresh(): RefreshControlProps {
+  const { queryClient, syncEngine } = useSession();
+  const { colors } = useAppTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshData(): Promise<void> {
+    setIsRefreshing(true);
+    await Promise.all([syncEngine.requestSync(), queryClient.invalidateQueries()]);
+    setIsRefreshing(false);
+  }
+
+  return {
+    refreshing: isRefreshing,
+    onRefresh: () => void refreshData(),
+    colors: [colors.primary],
+    tintColor: colors.primary,
+    progressBackgroundColor: colors.surface,
+  };
+}

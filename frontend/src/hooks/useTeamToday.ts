@@ -1,0 +1,27 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { type TeamMember, teamMemberSchema } from '@shiftlark/domain/schemas/team';
+import { type QueryObserverBaseResult, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useBusinessTime } from '../contexts/BusinessTimeContext';
+import { useSession } from '../contexts/SessionContext';
+import { queryKeys } from '../services/queryKeys';
+
+/** A list that was cached on an earlier date counts as not downloaded. */
+export function useTeamToday(): QueryObserverBaseResult<TeamMember[]> {
+  const { api } = useSession();
+  const { today, timezone } = useBusinessTime();
+  const query = useQuery({
+    queryKey: queryKeys.teamToday,
+    queryFn: () => api.getAllItems('/team/today', teamMemberSchema),
+  });
+  const { data, dataUpdatedAt, refetch } = query;
+  const isFromEarlierDate =
+    data !== undefined && toBusinessDate(new Date(dataUpdatedAt), timezone) < today;
+
+  useEffect(() => {
+    if (isFromEarlierDate) void refetch({ cancelRefetch: false });
+  }, [isFromEarlierDate, refetch]);
+
+  return isFromEarlierDate ? { ...query, data: undefined } : query;
+}

@@ -1,0 +1,52 @@
+/** The queries that are saved for offline use. Their data must be plain JSON. */
+export const PERSISTED_QUERY_KEYS = {
+  profile: ['profile'],
+  latestDetailChange: ['details', 'latestChange'],
+  notificationSettings: ['notificationSettings'],
+  calendarStatus: ['calendar', 'status'],
+  latestEvents: ['clock', 'latestEvents'],
+  rejectedEvents: ['clock', 'rejectedEvents'],
+  timesheets: ['clock', 'timesheets'],
+  reviewItems: ['clock', 'reviewItems'],
+  reviewItemCount: ['clock', 'reviewItemCount'],
+  teamToday: ['clock', 'teamToday'],
+  rosterWindow: ['roster', 'downloads', 'window'],
+  rosterWeek: ['roster', 'downloads', 'week'],
+  changedShifts: ['roster', 'changedShifts'],
+  availableShifts: ['roster', 'availableShifts'],
+  postedShifts: ['roster', 'postedShifts'],
+  leaveRequests: ['roster', 'leaveRequests'],
+  workSites: ['roster', 'workSites'],
+  paySlips: ['paySlips'],
+  paySlip: ['paySlip'],
+  leaveBalances: ['leaveBalances'],
+  messageSummary: ['messages', 'summary'],
+  messageRecipientCount: ['messages', 'recipientCount'],
+  messageThreads: ['messages', 'threads'],
+  messageDraft: ['messages', 'draft'],
+  staffList: ['staff', 'list'],
+  staffMember: ['staff', 'member'],
+} as const;
+
+/** Key prefixes. A query appends its parameters. */
+export const queryKeys = {
+  ...PERSISTED_QUERY_KEYS,
+
+  // Read from the device.
+  localEvents: ['clock', 'localEvents'],
+  queuedCorrections: ['clock', 'queuedCorrections'],
+  queuedMessages: ['messages', 'queue'],
+  calendarFeedUrl: ['calendar', 'feedUrl'],
+  notificationPermission: ['notificationPermission'],
+  reminderSettings: ['reminderSettings'],
+
+  // Fetched, and kept in memory only.
+  shift: ['roster', 'shift'],
+  rosterRange: ['roster', 'downloads', 'range'],
+  staffSearch: ['staff', 'search'],
+
+  // Groups of the queries above.
+  clock: ['clock'],
+  roster: ['roster'],
+  rosterDownloads: ['roster', 'downloads'],
+} as const;
