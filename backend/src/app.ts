@@ -6,14 +6,16 @@ import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-
 import { registerRoutes } from './controllers/routes';
 import type { DatabasePool } from './data/database';
 import { registerAuthorization } from './http/authorization';
-import { handleError } from './http/errorHandler';
+import { buildLogFields, handleError } from './http/errorHandler';
 import { registerJsonParser } from './http/jsonParser';
 import { DEFAULT_BODY_LIMIT_BYTES, MAX_PATH_PARAMETER_LENGTH } from './http/limits';
 import { registerOpenApi } from './http/openApi';
 import { registerRateLimits } from './http/rateLimits';
 import { registerRequestLog } from './http/requestLog';
 import { compileValidator } from './http/validation';
+import type { RequestContext } from './services/context';
 import { ApiError } from './services/errors';
+import { startMaintenance } from './services/maintenance/maintenanceService';
 
 interface AppOptions {
   database: DatabasePool;
@@ -22,6 +24,7 @@ interface AppOptions {
   logger: FastifyServerOptions['logger'];
   /** Comma-separated addresses or ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
+  isMaintenanceEnabled?: boolean;
 }
 
 // A smaller response fits TCP's first window, so compressing it costs time and saves no round trip.
@@ -67,13 +70,18 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     done();
   });
 
-  await registerAuthorization(app, {
-    jwtSecret,
-    createRequestContext: () => ({ database, now: getCurrentTime() }),
-  });
+  const createRequestContext = (): RequestContext => ({ database, now: getCurrentTime() });
+  await registerAuthorization(app, { jwtSecret, createRequestContext });
   await registerRateLimits(app);
   registerRequestLog(app);
   await registerOpenApi(app);
   registerRoutes(app.withTypeProvider<ZodTypeProvider>());
+
+  if (options.isMaintenanceEnabled) {
+    const stopMaintenance = startMaintenance(createRequestContext, (error) =>
+      app.log.error(buildLogFields(error), 'A maintenance step failed'),
+    );
+    app.addHook('preClose', stopMaintenance);
+  }
   return app;
 }

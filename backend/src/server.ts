@@ -15,6 +15,7 @@ async function startServer(): Promise<void> {
     getCurrentTime: () => new Date(),
     logger: true,
     trustedProxies: settings.TRUSTED_PROXIES,
+    isMaintenanceEnabled: true,
   });
   // Otherwise the connection of a request in flight would delay the exit by its keep-alive time.
   app.addHook('preClose', (done) => {

@@ -27,6 +27,7 @@ async function startApi(databaseUrl: string, port: string): Promise<void> {
     jwtSecret: TEST_JWT_SECRET,
     getCurrentTime: () => new Date(),
     logger: { level: 'warn' },
+    isMaintenanceEnabled: true,
   });
   await app
     .listen({ host: readSetting('HOST') ?? '0.0.0.0', port: Number(port) })

@@ -4,17 +4,12 @@ import {
   correctionInputSchema,
   correctionSchema,
 } from '@shiftlark/domain/schemas/correction';
+import { requestParamsSchema } from '@shiftlark/domain/schemas/request';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import {
-  decideCorrection,
-  listCorrections,
-  withdrawCorrection,
-} from '../services/timesheets/correctionService';
-import { submitCorrection } from '../services/timesheets/correctionSubmission';
-
-const paramsSchema = correctionSchema.pick({ id: true });
+import { correctionKind, listCorrections, submitCorrection } from '../services/requests/correction';
+import { decideRequest, withdrawRequest } from '../services/requests/requestService';
 
 export function registerCorrectionRoutes(api: Api): void {
   api.get('/timesheet-corrections', {
@@ -41,21 +36,22 @@ export function registerCorrectionRoutes(api: Api): void {
     config: access.managers,
     schema: {
       summary: 'Approve a pending correction, or decline it with a reason',
-      params: paramsSchema,
+      params: requestParamsSchema,
       body: correctionDecisionSchema,
       response: { 200: correctionSchema },
     },
     handler: (request) =>
-      decideCorrection(request.employeeContext, request.params.id, request.body),
+      decideRequest(request.employeeContext, correctionKind, request.params.id, request.body),
   });
 
   api.post('/timesheet-corrections/:id/withdrawal', {
     config: access.employees,
     schema: {
       summary: "Withdraw the caller's pending correction",
-      params: paramsSchema,
+      params: requestParamsSchema,
       response: { 200: correctionSchema },
     },
-    handler: (request) => withdrawCorrection(request.employeeContext, request.params.id),
+    handler: (request) =>
+      withdrawRequest(request.employeeContext, correctionKind, request.params.id),
   });
 }

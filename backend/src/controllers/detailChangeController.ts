@@ -4,11 +4,16 @@ import {
   detailChangeInputSchema,
   detailChangeSchema,
 } from '@shiftlark/domain/schemas/detailChange';
+import { requestParamsSchema } from '@shiftlark/domain/schemas/request';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { decideDetailChange } from '../services/details/detailChangeDecisionService';
-import { listDetailChanges, requestDetailChange } from '../services/details/detailChangeService';
+import {
+  detailChangeKind,
+  listDetailChanges,
+  requestDetailChange,
+} from '../services/requests/detailChange';
+import { decideRequest, withdrawRequest } from '../services/requests/requestService';
 
 export function registerDetailChangeRoutes(api: Api): void {
   api.post('/detail-changes', {
@@ -31,15 +36,26 @@ export function registerDetailChangeRoutes(api: Api): void {
     handler: (request) => listDetailChanges(request.employeeContext, request.query),
   });
 
+  api.post('/detail-changes/:id/withdrawal', {
+    config: access.employees,
+    schema: {
+      summary: "Withdraw the caller's pending detail change",
+      params: requestParamsSchema,
+      response: { 200: detailChangeSchema },
+    },
+    handler: (request) =>
+      withdrawRequest(request.employeeContext, detailChangeKind, request.params.id),
+  });
+
   api.post('/connector/detail-changes/:id/decision', {
     config: access.connector,
     schema: {
       summary: 'Accept or reject a pending detail change',
-      params: detailChangeSchema.pick({ id: true }),
+      params: requestParamsSchema,
       body: detailChangeDecisionSchema,
       response: { 200: detailChangeSchema },
     },
     handler: (request) =>
-      decideDetailChange(request.businessContext, request.params.id, request.body),
+      decideRequest(request.businessContext, detailChangeKind, request.params.id, request.body),
   });
 }

@@ -10,9 +10,8 @@ import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { acknowledgeBatch } from '../services/exports/acknowledgementService';
 import { listTimesheetExceptions } from '../services/exports/exceptionService';
-import { getOrCreateBatch } from '../services/exports/exportBatchService';
+import { acknowledgeBatch, getOrCreateBatch } from '../services/exports/exportBatchService';
 import { findRequests } from '../services/exports/requestExport';
 
 export function registerExportRoutes(api: Api): void {

@@ -1,19 +1,15 @@
 import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
-import {
-  leaveRequestDecisionSchema,
-  leaveRequestSchema,
-  newLeaveRequestSchema,
-} from '@shiftlark/domain/schemas/leaveRequest';
-import { requestParamsSchema } from '@shiftlark/domain/schemas/request';
+import { leaveRequestSchema, newLeaveRequestSchema } from '@shiftlark/domain/schemas/leaveRequest';
+import { requestDecisionSchema, requestParamsSchema } from '@shiftlark/domain/schemas/request';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { decideLeaveRequest } from '../services/roster/leaveDecisionService';
 import {
+  leaveRequestKind,
   listLeaveRequests,
   requestLeave,
-  withdrawLeaveRequest,
-} from '../services/roster/leaveRequestService';
+} from '../services/requests/leaveRequest';
+import { decideRequest, withdrawRequest } from '../services/requests/requestService';
 
 export function registerLeaveRequestRoutes(api: Api): void {
   api.get('/leave-requests', {
@@ -43,7 +39,8 @@ export function registerLeaveRequestRoutes(api: Api): void {
       params: requestParamsSchema,
       response: { 200: leaveRequestSchema },
     },
-    handler: (request) => withdrawLeaveRequest(request.employeeContext, request.params.id),
+    handler: (request) =>
+      withdrawRequest(request.employeeContext, leaveRequestKind, request.params.id),
   });
 
   api.post('/connector/leave-requests/:id/decision', {
@@ -51,10 +48,10 @@ export function registerLeaveRequestRoutes(api: Api): void {
     schema: {
       summary: 'Decide a leave request',
       params: requestParamsSchema,
-      body: leaveRequestDecisionSchema,
+      body: requestDecisionSchema,
       response: { 200: leaveRequestSchema },
     },
     handler: (request) =>
-      decideLeaveRequest(request.businessContext, request.params.id, request.body),
+      decideRequest(request.businessContext, leaveRequestKind, request.params.id, request.body),
   });
 }

@@ -12,13 +12,11 @@ import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import {
   acknowledgeNotifications,
-  listPendingNotifications,
-  savePushToken,
-} from '../services/notifications/deliveryService';
-import {
   getNotificationSettings,
+  listPendingNotifications,
   saveNotificationToggle,
-} from '../services/notifications/settingsService';
+  savePushToken,
+} from '../services/notifications/notificationService';
 
 export function registerNotificationRoutes(api: Api): void {
   api.put('/me/push-token', {

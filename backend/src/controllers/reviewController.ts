@@ -8,8 +8,11 @@ import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { decideReviewItem } from '../services/timesheets/reviewDecision';
-import { countReviewItems, listReviewItems } from '../services/timesheets/reviewList';
+import {
+  countReviewItems,
+  decideReviewItem,
+  listReviewItems,
+} from '../services/timesheets/reviewService';
 
 export function registerReviewRoutes(api: Api): void {
   api.get('/review-items', {

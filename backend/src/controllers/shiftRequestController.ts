@@ -8,16 +8,16 @@ import {
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { decideShiftRequest } from '../services/roster/shiftDecisionService';
+import { decideRequest, withdrawRequest } from '../services/requests/requestService';
 import {
   listShiftRequests,
   requestShift,
-  withdrawShiftRequest,
-} from '../services/roster/shiftRequestService';
+  shiftRequestKind,
+} from '../services/requests/shiftRequest';
 
 const decisionRouteSchema = {
   params: requestParamsSchema,
-  body: requestDecisionSchema,
+  body: requestDecisionSchema.pick({ status: true }),
   response: { 200: shiftRequestSchema },
 };
 
@@ -49,20 +49,21 @@ export function registerShiftRequestRoutes(api: Api): void {
       params: requestParamsSchema,
       response: { 200: shiftRequestSchema },
     },
-    handler: (request) => withdrawShiftRequest(request.employeeContext, request.params.id),
+    handler: (request) =>
+      withdrawRequest(request.employeeContext, shiftRequestKind, request.params.id),
   });
 
   api.post('/shift-requests/:id/decision', {
     config: access.managers,
     schema: { summary: 'Decide a request for a posted shift', ...decisionRouteSchema },
     handler: (request) =>
-      decideShiftRequest(request.employeeContext, request.params.id, request.body),
+      decideRequest(request.employeeContext, shiftRequestKind, request.params.id, request.body),
   });
 
   api.post('/connector/shift-requests/:id/decision', {
     config: access.connector,
     schema: { summary: 'Decide a request for a published shift', ...decisionRouteSchema },
     handler: (request) =>
-      decideShiftRequest(request.businessContext, request.params.id, request.body),
+      decideRequest(request.businessContext, shiftRequestKind, request.params.id, request.body),
   });
 }

@@ -21,7 +21,7 @@ function toApiError(error: FastifyError): ApiError {
 }
 
 /** Omits PostgreSQL's message and detail, which can quote the values of a row. */
-function buildLogFields(error: unknown): Record<string, string | undefined> {
+export function buildLogFields(error: unknown): Record<string, string | undefined> {
   const cause = unwrapQueryError(error);
   if (cause instanceof pg.DatabaseError) {
     const { code, routine, table, column, constraint, message, stack } = cause;

@@ -4,7 +4,7 @@ import { bigint, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-
 
 import { instant } from './columns';
 import { employees } from './employees';
-import { exportFlagColumns } from './exportFlag';
+import { exportFlagColumns } from './requestColumns';
 
 export const detailChanges = pgTable(
   'detail_changes',

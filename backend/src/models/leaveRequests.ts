@@ -2,7 +2,7 @@ import { LEAVE_BLOCK_KINDS } from '@shiftlark/domain/schemas/leaveBlock';
 import { sql } from 'drizzle-orm';
 import { date, index, pgTable, text } from 'drizzle-orm/pg-core';
 
-import { requestColumns } from './requestColumns';
+import { exportFlagColumns, requestColumns } from './requestColumns';
 
 /** The columns that a block shares with the request for it. */
 export const leaveColumns = {
@@ -19,6 +19,7 @@ export const leaveRequests = pgTable(
   'leave_requests',
   {
     ...requestColumns,
+    ...exportFlagColumns,
     ...leaveColumns,
     note: text().notNull(),
     /** Given with the decision. */

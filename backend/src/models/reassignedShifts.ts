@@ -4,7 +4,7 @@ import { instant } from './columns';
 import { employees } from './employees';
 import { shifts } from './shifts';
 
-/** A shift as it was when `employeeId` lost it. They see this copy, as cancelled, and no later edit. */
+/** A shift as it was when it was reassigned from `employeeId`, who sees this copy as cancelled. */
 export const reassignedShifts = pgTable(
   'reassigned_shifts',
   {

@@ -1,11 +1,10 @@
 import { REQUEST_STATUSES } from '@shiftlark/domain/schemas/request';
-import { text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
 import { employees } from './employees';
-import { exportFlagColumns } from './exportFlag';
 
-/** The columns that shift requests and leave requests share. */
+/** The columns of `requestSchema`. */
 export const requestColumns = {
   id: uuid().primaryKey(),
   employeeId: uuid()
@@ -13,5 +12,12 @@ export const requestColumns = {
     .references(() => employees.id),
   status: text({ enum: REQUEST_STATUSES }).notNull(),
   createdAt: instant().notNull(),
-  ...exportFlagColumns,
+};
+
+/** Every update clears `isExported`, so the changed row goes in the next batch. */
+export const exportFlagColumns = {
+  isExported: boolean()
+    .notNull()
+    .default(false)
+    .$onUpdate(() => false),
 };

@@ -3,19 +3,20 @@ import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { employees } from './employees';
-import { requestColumns } from './requestColumns';
+import { exportFlagColumns, requestColumns } from './requestColumns';
 import { shifts } from './shifts';
 
 export const shiftRequests = pgTable(
   'shift_requests',
   {
     ...requestColumns,
+    ...exportFlagColumns,
     shiftId: uuid()
       .notNull()
       .references(() => shifts.id),
     /** The shift as it was at `createdAt`. */
     requestedShift: jsonb().$type<OwnShiftRequest['shift']>().notNull(),
-    /** Who offered the shift for cover. Only the desktop system is told. */
+    /** The employee who offered the shift for cover. Only exports include it. */
     coveredEmployeeId: uuid().references(() => employees.id),
   },
   (table) => [

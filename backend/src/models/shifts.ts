@@ -7,7 +7,9 @@ import { instant, sourceColumns } from './columns';
 import { employees } from './employees';
 
 /** Matches a posted shift whose current values are in no export batch. A partial index holds them. */
-export function isUnexportedPostedShift(table: Record<'source' | 'isExported', SQLWrapper>): SQL {
+export function buildUnexportedShiftCondition(
+  table: Record<'source' | 'isExported', SQLWrapper>,
+): SQL {
   return sql`${table.source} = 'app' and not ${table.isExported}`;
 }
 
@@ -29,7 +31,7 @@ export const shifts = pgTable(
     changedAt: instant(),
     status: text({ enum: SHIFT_STATUSES }).notNull(),
     isOfferedForCover: boolean().notNull().default(false),
-    /** Who passed the shift on by approved cover since the desktop system last listed its employee. */
+    /** The former owners by approved cover, since a publish last listed `employeeId`. */
     coveredEmployeeIds: uuid().array().notNull().default([]),
     /** The desktop system's last values. A publish applies only the fields that differ from them. */
     lastPublished: jsonb().$type<PublishedShift>(),
@@ -52,7 +54,9 @@ export const shifts = pgTable(
     index('shifts_offered_index')
       .on(table.businessId, table.start)
       .where(sql`${table.isOfferedForCover}`),
-    index('shifts_unexported_index').on(table.businessId).where(isUnexportedPostedShift(table)),
+    index('shifts_unexported_index')
+      .on(table.businessId)
+      .where(buildUnexportedShiftCondition(table)),
     index('shifts_posted_index')
       .on(table.businessId, table.end)
       .where(sql`${table.source} = 'app'`),

@@ -1,34 +1,26 @@
-import {
-  type CorrectedWorkPeriod,
-  CORRECTION_STATUSES,
-} from '@shiftlark/domain/schemas/correction';
+import type { CorrectedWorkPeriod } from '@shiftlark/domain/schemas/correction';
 import { sql } from 'drizzle-orm';
 import { bigint, date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
 import { employees } from './employees';
+import { requestColumns } from './requestColumns';
 
 export const timesheetCorrections = pgTable(
   'timesheet_corrections',
   {
-    // The phone makes the id, so a retry cannot store a correction twice.
-    id: uuid().primaryKey(),
+    ...requestColumns,
     /** Orders a date's corrections, whatever the clocks of the API servers say. */
     sequenceNumber: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-    employeeId: uuid()
-      .notNull()
-      .references(() => employees.id),
     date: date().notNull(),
     workPeriods: jsonb().$type<CorrectedWorkPeriod[]>().notNull(),
     reason: text().notNull(),
     replacedShiftOnEventIds: uuid().array().notNull(),
-    status: text({ enum: CORRECTION_STATUSES }).notNull(),
     createdById: uuid()
       .notNull()
       .references(() => employees.id),
-    createdAt: instant().notNull(),
     decidedAt: instant(),
-    /** As the employee is shown it. The audit log holds the manager's id. */
+    /** The name shown to the employee. The audit log holds the manager's id. */
     decidedByName: text(),
     decisionReason: text(),
   },

@@ -58,3 +58,14 @@ export const timesheets = pgTable(
 );
 
 export type TimesheetRow = typeof timesheets.$inferSelect;
+
+/** Matches a timesheet whose hours an export may include: it is not open and needs no review. */
+export function buildReadyForPayrollCondition(): SQL {
+  return sql`not (${timesheets.status} = 'open' or ${hasReviewReasons(timesheets)})`;
+}
+
+/** Matches a timesheet whose exported values equal those of `otherRow`, a table or its alias. */
+export function buildUnchangedHoursCondition(otherRow: SQLWrapper): SQL {
+  return sql`(${timesheets.workedMinutes}, ${timesheets.breakMinutes}, ${timesheets.workPeriods})
+    = (${otherRow}.worked_minutes, ${otherRow}.break_minutes, ${otherRow}.work_periods)`;
+}

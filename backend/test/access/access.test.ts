@@ -1,6 +1,6 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 
-import { mapValues, pickBy, uniq } from 'es-toolkit';
+import { mapValues, pickBy, uniq, without } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
 import { buildTestApp } from '../support/testApp';
@@ -55,12 +55,21 @@ describe.each(ROUTE_TABLE.map((row) => [row.route, row]))('%s', (_route, row) =>
     expect(mapValues(responses, (response) => response.status)).toEqual(row.statuses);
   });
 
-  const refusedNames = CALLER_NAMES.filter((name) => row.statuses[name] >= 400);
-  if (refusedNames.length > 0) {
-    it('changes no row for a refused caller', async ({ sendRequest }) => {
-      const responses = await sendAsCallers(sendRequest, refusedNames);
+  const rejectedNames = CALLER_NAMES.filter((name) => row.statuses[name] >= 400);
+  if (rejectedNames.length > 0) {
+    it('changes no row for a rejected caller', async ({ sendRequest }) => {
+      const responses = await sendAsCallers(sendRequest, rejectedNames);
 
       expect(Object.values(responses).flatMap((response) => response.changedTables)).toEqual([]);
+    });
+  }
+
+  if (row.route.startsWith('GET ')) {
+    it('writes only connectorLastSeen and the audit log', async ({ sendRequest }) => {
+      const responses = await sendAsCallers(sendRequest, ['owner', 'manager', 'connector']);
+
+      const changedTables = Object.values(responses).flatMap((response) => response.changedTables);
+      expect(without(changedTables, 'businesses', 'audit_entries')).toEqual([]);
     });
   }
 
@@ -70,7 +79,7 @@ describe.each(ROUTE_TABLE.map((row) => [row.route, row]))('%s', (_route, row) =>
       records,
     }) => {
       const marker = row.getMarker?.(records) ?? records.owner.id;
-      const allowedNames = CALLER_NAMES.filter((name) => !refusedNames.includes(name));
+      const allowedNames = CALLER_NAMES.filter((name) => !rejectedNames.includes(name));
 
       const responses = await sendAsCallers(sendRequest, allowedNames);
 

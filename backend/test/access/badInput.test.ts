@@ -101,7 +101,7 @@ describe.each(ROUTE_TABLE.map((row) => [row.route, row]))('%s', (_route, row) =>
     expect(response.status).toBe(row.statuses[callerName]);
   });
 
-  it('accepts a bad value, or refuses it with a 4xx and changes no row', async ({
+  it('accepts a bad value, or rejects it with a 4xx and changes no row', async ({
     sendRequest,
     records,
   }) => {

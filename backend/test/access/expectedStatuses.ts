@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit';
 
-// The status that each caller gets. The owner is the employee whose records the requests name.
+// The status that each caller gets. The owner is the employee whose records the requests reference.
 
 export const ANYONE = {
   anonymous: 200,
@@ -29,7 +29,7 @@ export const ANY_CONNECTOR = {
   otherManager: 403,
 };
 export const OWN_CONNECTOR = { ...ANY_CONNECTOR, otherConnector: 404 };
-/** A published row that names another business's employee is invalid input. */
+/** A published row that references another business's employee is invalid input. */
 export const OWN_PUBLISHER = { ...ANY_CONNECTOR, otherConnector: 400 };
 
 /** For a route whose success has no body. */

@@ -1,6 +1,6 @@
 import { CONNECTOR_ROWS } from './connectorRows';
 import { READ_ROWS } from './readRows';
-import { ROSTER_REQUEST_ROWS } from './rosterRequestRows';
+import { REQUEST_ROWS } from './requestRows';
 import { WRITE_ROWS } from './writeRows';
 
 interface RouteRow {
@@ -22,5 +22,5 @@ export const ROUTE_TABLE: RouteRow[] = [
   ...READ_ROWS,
   ...WRITE_ROWS,
   ...CONNECTOR_ROWS,
-  ...ROSTER_REQUEST_ROWS,
+  ...REQUEST_ROWS,
 ];

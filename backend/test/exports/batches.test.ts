@@ -37,17 +37,17 @@ function insertShiftOnEvents(database, employee, eventCount) {
 }
 
 describe('POST /connector/exports', () => {
-  it.for([{}, undefined])('answers 204 to %j when nothing is new', async (body, { connector }) => {
+  it.for([{}, undefined])('returns 204 to %j when nothing is new', async (body, { connector }) => {
     expect(await connector.post('/connector/exports', body)).toMatchObject({ status: 204 });
   });
 
-  it('answers 400 to an invalid timesheetEndDate', async ({ connector }) => {
+  it('returns 400 to an invalid timesheetEndDate', async ({ connector }) => {
     const response = await connector.post('/connector/exports', { timesheetEndDate: '2027-02-31' });
 
     expect(response.status).toBe(400);
   });
 
-  it('repeats an unacknowledged batch, whatever the request says', async ({
+  it('repeats an unacknowledged batch, for any request body', async ({
     connector,
     employee,
     colleague,
@@ -144,7 +144,7 @@ describe('POST /connector/exports/:id/ack', () => {
     expect(await pullBatch(connector)).toMatchObject({ id: secondBatch.id });
   });
 
-  it("answers 404 to another business's connector", async ({
+  it("returns 404 to another business's connector", async ({
     connector,
     employee,
     otherBusinessManager,
@@ -223,7 +223,7 @@ describe('requests', () => {
     ]);
   });
 
-  it('exports a request for a posted shift only after a takeover', async ({
+  it('exports a request for a posted shift only after a published row matches the shift', async ({
     connector,
     employee,
     manager,
@@ -257,7 +257,7 @@ describe('requests', () => {
 });
 
 describe('postedShifts', () => {
-  it('includes a new one', async ({ connector, manager }) => {
+  it('includes a new posted shift', async ({ connector, manager }) => {
     const { id } = await postShift(manager);
 
     expect(await exportRecords(connector, 'postedShifts')).toMatchObject([
@@ -265,7 +265,7 @@ describe('postedShifts', () => {
     ]);
   });
 
-  it('repeats one when it is filled, and not when it is requested', async ({
+  it('exports a posted shift again when filled, but not when requested', async ({
     connector,
     employee,
     manager,

@@ -17,7 +17,7 @@ function correctEnd(manager, employee, end) {
 }
 
 describe('timesheets in a batch', () => {
-  it('has none without timesheetEndDate', async ({ connector, employee }) => {
+  it('includes no timesheet without timesheetEndDate', async ({ connector, employee }) => {
     await syncWorkPeriod(employee);
 
     expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
@@ -63,13 +63,13 @@ describe('timesheets in a batch', () => {
     ]);
   });
 
-  it('holds back an open one', async ({ connector, employee }) => {
+  it('excludes an open timesheet', async ({ connector, employee }) => {
     await syncWorkPeriod(employee, { end: undefined });
 
     expect(await exportTimesheets(connector)).toEqual([]);
   });
 
-  it('holds back one that needs review until it is settled', async ({
+  it('excludes a timesheet until its review reasons are resolved', async ({
     connector,
     employee,
     manager,
@@ -111,7 +111,7 @@ describe('timesheets in a batch', () => {
     expect(await exportTimesheets(connector)).toMatchObject([{ revision: 2, deltaMinutes: 0 }]);
   });
 
-  it('has a zero delta for one that changed and changed back', async ({
+  it('has a zero delta for a timesheet whose change was reverted', async ({
     connector,
     employee,
     manager,
@@ -125,7 +125,7 @@ describe('timesheets in a batch', () => {
     expect(await exportTimesheets(connector)).toMatchObject([{ revision: 2, deltaMinutes: 0 }]);
   });
 
-  it('has a negative delta for an exported one that is recalculated to nothing', async ({
+  it('has a negative delta for an exported timesheet that is recalculated to 0 minutes', async ({
     api,
     connector,
     employee,

@@ -103,13 +103,13 @@ describe('POST /notifications/ack', () => {
     expect(await listNotifications(employee)).toHaveLength(1);
   });
 
-  it('refuses an id that is not a UUID', async ({ employee }) => {
+  it('rejects an id that is not a UUID', async ({ employee }) => {
     expect(await acknowledgeNotifications(employee, [{ id: '7' }])).toMatchObject({ status: 400 });
   });
 });
 
 describe('/me/notification-settings', () => {
-  it('sends only the types that are on', async ({ api, employee }) => {
+  it('sends only the types that are enabled', async ({ api, employee }) => {
     await setToggle(employee, 'message', false);
 
     await sendNotifications(api, employee, { type: 'message' });
@@ -118,7 +118,7 @@ describe('/me/notification-settings', () => {
     expect(await listNotifications(employee)).toMatchObject([{ type: 'roster_change' }]);
   });
 
-  it('sends a type again once it is back on', async ({ api, employee }) => {
+  it('sends a type again once it is re-enabled', async ({ api, employee }) => {
     await setToggle(employee, 'message', false);
     await setToggle(employee, 'message', true);
 
@@ -142,7 +142,7 @@ describe('/me/notification-settings', () => {
     });
   });
 
-  it('refuses an unknown type', async ({ employee }) => {
+  it('rejects an unknown type', async ({ employee }) => {
     expect(await setToggle(employee, 'birthday', false)).toMatchObject({ status: 400 });
   });
 });
@@ -173,7 +173,7 @@ describe('the push token', () => {
     expect(await getPushToken(api, employee)).toBeNull();
   });
 
-  it('survives sign-out on an earlier phone', async ({ api, employee }) => {
+  it('is kept after sign-out of an earlier session', async ({ api, employee }) => {
     await employee.put('/me/push-token', { pushToken: 'phone-1' });
     const { token } = await requireSuccess(
       api.anonymous.post('/auth/sign-in', employee.credentials),

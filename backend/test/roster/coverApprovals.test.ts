@@ -36,7 +36,7 @@ describe('an approved cover', () => {
     ]);
   });
 
-  it('is told to the owner', async ({ api, employee, colleague }) => {
+  it('notifies the owner', async ({ api, employee, colleague }) => {
     await assignPublishedShift(colleague, await publishOfferedShift(employee));
 
     expect(await listStoredNotifications(api, employee, 'roster_change')).toContainEqual(
@@ -47,7 +47,7 @@ describe('an approved cover', () => {
     );
   });
 
-  it("keeps the former owner from withdrawing the colleague's offer", async ({
+  it("rejects the former owner's withdrawal of the colleague's offer", async ({
     employee,
     colleague,
   }) => {
@@ -75,7 +75,7 @@ describe('an approved cover', () => {
     },
   );
 
-  it('survives an export that knows only the approval before it', async ({
+  it('is kept by a publish that lists only the previous approval', async ({
     connector,
     employee,
     colleague,
@@ -112,7 +112,7 @@ describe('an approved cover of a posted shift', () => {
     ]);
   });
 
-  it('survives a takeover that names the former owner', async ({
+  it('is kept when a matching row references the former owner', async ({
     connector,
     manager,
     employee,

@@ -33,7 +33,7 @@ describe('POST /posted-shifts', () => {
     expect(await listStoredNotifications(api, employee, 'available_shift')).toHaveLength(1);
   });
 
-  it("refuses the id of another business's shift", async ({ manager, otherBusinessManager }) => {
+  it("rejects the id of another business's shift", async ({ manager, otherBusinessManager }) => {
     const { id } = await postShift(manager);
 
     const response = await otherBusinessManager.post('/posted-shifts', buildPostedShift({ id }));
@@ -41,13 +41,13 @@ describe('POST /posted-shifts', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
   });
 
-  it('refuses a start that is not in the future', async ({ manager }) => {
+  it('rejects a start that is not in the future', async ({ manager }) => {
     const response = await manager.post('/posted-shifts', buildPostedShift({ start: TEST_NOW }));
 
     expect(response).toMatchObject({ status: 400, body: { details: [{ path: ['start'] }] } });
   });
 
-  it('answers 403 to an employee', async ({ employee }) => {
+  it('returns 403 to an employee', async ({ employee }) => {
     expect((await employee.post('/posted-shifts', buildPostedShift())).status).toBe(403);
   });
 });
@@ -95,7 +95,7 @@ describe('a request for a posted shift', () => {
 });
 
 describe("a manager's approval of their own shift request", () => {
-  it('is refused when the business has another manager', async ({ business, manager }) => {
+  it('is rejected when the business has another manager', async ({ business, manager }) => {
     await createTestEmployee(business, { role: 'manager' });
     const request = await requestShift(manager, await postShift(manager));
 
@@ -135,13 +135,13 @@ describe('POST /posted-shifts/:id/cancellation', () => {
     expect(await listUpcomingShifts(employee)).toMatchObject([{ status: 'cancelled' }]);
   });
 
-  it('refuses a published shift', async ({ manager }) => {
+  it('rejects a published shift', async ({ manager }) => {
     const shift = await publishAvailableShift(manager);
 
     expect((await cancelShift(manager, shift)).status).toBe(409);
   });
 
-  it("answers 404 to another business's manager", async ({ manager, otherBusinessManager }) => {
+  it("returns 404 to another business's manager", async ({ manager, otherBusinessManager }) => {
     const shift = await postShift(manager);
 
     expect((await cancelShift(otherBusinessManager, shift)).status).toBe(404);

@@ -75,7 +75,7 @@ describe('replaceRange', () => {
   it.for([
     { ...RANGE, location: ['The Wharf'] },
     { from: '2027-03-12', to: '2027-03-11' },
-  ])('refuses %j', async (replaceRange, { connector }) => {
+  ])('rejects %j', async (replaceRange, { connector }) => {
     const response = await connector.put('/connector/shifts', { shifts: [], replaceRange });
 
     expect(response.status).toBe(400);
@@ -83,7 +83,7 @@ describe('replaceRange', () => {
 });
 
 describe('a new externalId', () => {
-  it('takes over a shift that would be cancelled, and notifies nobody', async ({
+  it('matches a shift that would be cancelled, and notifies nobody', async ({
     api,
     connector,
     employee,
@@ -99,7 +99,7 @@ describe('a new externalId', () => {
     ]);
   });
 
-  it('takes over a posted shift that was filled', async ({ connector, employee, manager }) => {
+  it('matches a posted shift that was filled', async ({ connector, employee, manager }) => {
     const shift = await postFilledShift(manager, employee);
 
     await publishUpcomingShift(connector, employee);
@@ -107,7 +107,7 @@ describe('a new externalId', () => {
     expect(await listUpcomingShifts(employee)).toMatchObject([{ id: shift.id }]);
   });
 
-  it('takes over the posted shift with its own role first', async ({ connector, manager }) => {
+  it('matches the posted shift with its own role first', async ({ connector, manager }) => {
     const postedShift = await postShift(manager);
 
     await publishShifts(connector, [

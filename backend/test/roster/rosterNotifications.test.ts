@@ -59,7 +59,7 @@ describe('roster_change', () => {
     expect(await listStoredNotifications(api, employee, 'roster_change')).toEqual([]);
   });
 
-  it('tells the employee who loses a shift', async ({ api, connector, employee, colleague }) => {
+  it('notifies the employee who loses a shift', async ({ api, connector, employee, colleague }) => {
     await publishUpcomingShift(connector, employee);
 
     await publishUpcomingShift(connector, colleague);

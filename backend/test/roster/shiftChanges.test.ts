@@ -131,7 +131,7 @@ describe('GET /shifts/:id', () => {
     expect((await employee.get(`/shifts/${shift.id}`)).body).toEqual(shift);
   });
 
-  it("answers 404 for a colleague's shift", async ({ employee, colleague }) => {
+  it("returns 404 for a colleague's shift", async ({ employee, colleague }) => {
     const [shift] = await listUpcomingShifts(employee);
 
     expect((await colleague.get(`/shifts/${shift.id}`)).status).toBe(404);

@@ -94,7 +94,7 @@ describe('PUT /connector/shifts', () => {
     },
   );
 
-  it('does not block a clock event that names a shift which it is changing', async ({
+  it('does not block a clock event that references a shift which it is changing', async ({
     api,
     connector,
     employee,

@@ -23,13 +23,13 @@ async function syncRejectedEvent(employee) {
 }
 
 describe('GET /review-items', () => {
-  it('omits an ordinary day', async ({ employee, manager }) => {
+  it('omits a date without review reasons', async ({ employee, manager }) => {
     await syncWorkPeriod(employee);
 
     expect(await listReviewItems(manager)).toEqual([]);
   });
 
-  it("gathers a date's reasons in one item", async ({ employee, manager }) => {
+  it("groups a date's reasons in one item", async ({ employee, manager }) => {
     await syncWorkPeriod(employee, { isLocationMocked: true }, SKEWED_SENT_AT);
     await syncRejectedEvent(employee);
     await submitCorrection(employee);
@@ -40,7 +40,7 @@ describe('GET /review-items', () => {
         firstName: 'Priya',
         lastName: 'Nair',
         date: '2027-03-08',
-        reasons: ['clock_skew', 'mocked_location', 'pending_correction', 'rejected_event'],
+        reasons: ['pending_correction', 'clock_skew', 'rejected_event', 'mocked_location'],
       },
     ]);
   });
@@ -59,11 +59,7 @@ describe('GET /review-items', () => {
     },
   );
 
-  it('lists a late shift_off that itself names no shift', async ({
-    connector,
-    employee,
-    manager,
-  }) => {
+  it('lists a late shift_off whose shiftId is null', async ({ connector, employee, manager }) => {
     await publishShifts(connector, [buildPublishedShift(employee)]);
     const [shift] = await listShifts(employee);
     const [shiftOn, shiftOff] = buildWorkPeriod({ start: '09:00', end: '20:01' });
@@ -111,7 +107,7 @@ describe('GET /review-items', () => {
   });
 
   it.for(['/review-items', '/review-items/count'])(
-    'answers 403 to an employee at %s',
+    'returns 403 to an employee at %s',
     async (path, { employee }) => {
       expect(await employee.get(path)).toMatchObject({ status: 403 });
     },
@@ -119,7 +115,7 @@ describe('GET /review-items', () => {
 });
 
 describe('confirming events', () => {
-  it('releases the timesheet with its hours', async ({ employee, manager }) => {
+  it('clears needsReview and keeps the hours', async ({ employee, manager }) => {
     const events = await syncWorkPeriod(employee, { start: '05:00', end: '23:00' }, SKEWED_SENT_AT);
 
     await postReviewDecision(manager, employee, 'confirmed', events);
@@ -152,7 +148,7 @@ describe('confirming events', () => {
     expect(await listReviewItems(manager)).toEqual([]);
   });
 
-  it('applies one of two confirmations at once', async ({ employee, manager }) => {
+  it('applies one of two concurrent confirmations', async ({ employee, manager }) => {
     const events = await syncWorkPeriod(employee, { isLocationMocked: true });
 
     const responses = await Promise.all([
@@ -173,7 +169,7 @@ describe('confirming events', () => {
     ]);
   });
 
-  it("answers 403 for the caller's own events when there is another manager", async ({
+  it("returns 403 for the caller's own events when there is another manager", async ({
     business,
     manager,
   }) => {
@@ -185,7 +181,7 @@ describe('confirming events', () => {
     });
   });
 
-  it("answers 404 to another business's manager", async ({ employee, otherBusinessManager }) => {
+  it("returns 404 to another business's manager", async ({ employee, otherBusinessManager }) => {
     const events = await syncWorkPeriod(employee, {}, SKEWED_SENT_AT);
 
     expect(
@@ -231,7 +227,10 @@ describe('a rejected event', () => {
     expect(await listReviewItems(manager)).toMatchObject([{ reasons: ['rejected_event'] }]);
   });
 
-  it('is settled by a correction of another date that names it', async ({ employee, manager }) => {
+  it('is resolved by a correction of another date that references it', async ({
+    employee,
+    manager,
+  }) => {
     const [shiftOn] = await syncWorkPeriod(employee, { date: '2027-04-08' });
 
     await submitCorrection(manager, {

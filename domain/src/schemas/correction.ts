@@ -4,8 +4,8 @@ import { addCalendarDays, toBusinessDate } from '../businessDate';
 import { calculateElapsedMinutes, hasOverlap } from '../hours/workPeriod';
 import { MAX_BREAK_MINUTES } from './business';
 import { createLimitedTextSchema, dateSchema, idSchema, instantSchema } from './common';
+import { requestDecisionSchema, requestSchema } from './request';
 
-export const CORRECTION_STATUSES = ['pending', 'approved', 'declined', 'withdrawn'] as const;
 export const MAX_CORRECTED_WORK_PERIOD_COUNT = 10;
 export const MAX_REASON_LENGTH = 500;
 
@@ -82,8 +82,8 @@ export function createCorrectionInputSchema(
   });
 }
 
-export const correctionDecisionSchema = z
-  .object({ status: z.enum(['approved', 'declined']), reason: reasonSchema.optional() })
+export const correctionDecisionSchema = requestDecisionSchema
+  .extend({ reason: reasonSchema.optional() })
   .refine(({ status, reason }) => status === 'approved' || Boolean(reason), {
     path: ['reason'],
     error: REASON_MESSAGE,
@@ -91,10 +91,9 @@ export const correctionDecisionSchema = z
 export type CorrectionDecision = z.infer<typeof correctionDecisionSchema>;
 
 export const correctionSchema = correctionInputSchema.required().extend({
-  status: z.enum(CORRECTION_STATUSES),
+  ...requestSchema.shape,
   /** Differs from `employeeId` when a manager entered the correction. */
   createdById: idSchema,
-  createdAt: instantSchema,
   decidedAt: instantSchema.nullable(),
   decidedByName: z.string().nullable(),
   decisionReason: z.string().nullable(),

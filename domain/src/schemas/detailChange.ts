@@ -2,9 +2,9 @@ import type { CountryCode } from 'libphonenumber-js/min';
 import { z } from 'zod';
 
 import { normalizePhoneNumber } from '../phoneNumber';
-import { createLimitedTextSchema, idSchema, instantSchema } from './common';
+import { createLimitedTextSchema, instantSchema } from './common';
 import { employeeSchema, MAX_DETAIL_LENGTHS } from './employee';
-import { decisionReasonSchema } from './request';
+import { requestDecisionSchema, requestSchema } from './request';
 
 /** The fields that an employee may ask to change. */
 const detailFieldsSchema = employeeSchema.pick({
@@ -60,23 +60,20 @@ export const detailChangeInputSchema = z.object({
 });
 export type DetailChangeInput = z.infer<typeof detailChangeInputSchema>;
 
-export const DETAIL_CHANGE_STATUSES = ['pending', 'accepted', 'rejected'] as const;
+/** `REQUEST_STATUSES`, with `accepted` for `approved` and `rejected` for `declined`. */
+export const DETAIL_CHANGE_STATUSES = ['pending', 'accepted', 'rejected', 'withdrawn'] as const;
 
-export const detailChangeSchema = z.object({
-  id: idSchema,
-  employeeId: idSchema,
+export const detailChangeSchema = requestSchema.extend({
   fields: detailFieldsSchema.partial(),
   /** The values that `fields` had when the change was requested. */
   previousFields: detailFieldsSchema.partial(),
   status: z.enum(DETAIL_CHANGE_STATUSES),
   reason: z.string().nullable(),
-  createdAt: instantSchema,
   decidedAt: instantSchema.nullable(),
 });
 export type DetailChange = z.infer<typeof detailChangeSchema>;
 
-export const detailChangeDecisionSchema = z.object({
-  status: z.enum(DETAIL_CHANGE_STATUSES).exclude(['pending']),
-  reason: decisionReasonSchema,
+export const detailChangeDecisionSchema = requestDecisionSchema.extend({
+  status: z.enum(['accepted', 'rejected']),
 });
 export type DetailChangeDecision = z.infer<typeof detailChangeDecisionSchema>;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { addCalendarDays, countDays } from '../businessDate';
 import { createLimitedTextSchema, dateSchema, idSchema, timeOfDaySchema } from './common';
 import { leaveBlockSchema, type LeavePeriod, MAX_LEAVE_TYPE_LENGTH } from './leaveBlock';
-import { decisionReasonSchema, requestDecisionSchema, requestSchema } from './request';
+import { requestSchema } from './request';
 
 const MAX_LEAVE_DAY_COUNT = 366;
 const MAX_BACKDATED_DAY_COUNT = 90;
@@ -88,8 +88,3 @@ export function createLeaveRequestFormSchema(
       error: `Choose a day within the last ${MAX_BACKDATED_DAY_COUNT} days, or later`,
     });
 }
-
-export const leaveRequestDecisionSchema = requestDecisionSchema.extend({
-  reason: decisionReasonSchema,
-});
-export type LeaveRequestDecision = z.infer<typeof leaveRequestDecisionSchema>;

@@ -6,7 +6,7 @@ const MAX_DECISION_REASON_LENGTH = 500;
 
 export const REQUEST_STATUSES = ['pending', 'approved', 'declined', 'withdrawn'] as const;
 
-/** The fields that shift requests and leave requests share. */
+/** The fields that all four kinds of request share. */
 export const requestSchema = z.object({
   id: idSchema,
   employeeId: idSchema,
@@ -17,8 +17,10 @@ export type RosterRequest = z.infer<typeof requestSchema>;
 
 export const requestParamsSchema = requestSchema.pick({ id: true });
 
-export const requestDecisionSchema = z.object({ status: z.enum(['approved', 'declined']) });
-export type RequestDecision = z.infer<typeof requestDecisionSchema>;
-
-/** The desktop system's reason for a decision, on any kind of request. */
 export const decisionReasonSchema = textSchema.max(MAX_DECISION_REASON_LENGTH).nullish();
+
+export const requestDecisionSchema = z.object({
+  status: z.enum(['approved', 'declined']),
+  reason: decisionReasonSchema,
+});
+export type RequestDecision = z.infer<typeof requestDecisionSchema>;

@@ -2,7 +2,8 @@
 // and which managers are notified. Other services do not filter a manager's rows by business or role.
 
 import type { Employee } from '@shiftlark/domain/schemas/employee';
-import { and, eq, ne, type Placeholder, type SQL } from 'drizzle-orm';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { and, eq, ne, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../data/database';
@@ -38,6 +39,11 @@ export function buildScopeCondition(
 /** Matches the shifts that a manager or the connector may manage. */
 export function buildShiftScopeCondition({ business }: ScopeContext): SQL {
   return eq(shifts.businessId, business.id);
+}
+
+/** Matches the employees who are notified when `shift` becomes available. */
+export function buildShiftAudienceCondition(context: BusinessContext, shift: Shift): SQL {
+  return sql`${buildCurrentEmployeeCondition(context)} and ${employees.id} is distinct from ${shift.employeeId}`;
 }
 
 export async function findAccessibleEmployee(
@@ -99,7 +105,7 @@ export async function assertCanDecideFor(
   database: Database,
   context: BusinessContext,
   employeeId: string,
-  errorCode: 'own_request' | 'own_timesheet',
+  errorCode: 'own_request' | 'own_timesheet' = 'own_request',
 ): Promise<void> {
   if (!(await canDecideFor(database, context, employeeId)))
     throw new ApiError(403, errorCode, `Another manager must decide for employee ${employeeId}`);

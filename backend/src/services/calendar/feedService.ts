@@ -20,7 +20,7 @@ import { shifts } from '../../models/shifts';
 import { hashSecret } from '../accounts/secrets';
 import type { RequestContext } from '../context';
 import { ApiError } from '../errors';
-import { isActiveLeaveInRange } from '../roster/leaveBlockService';
+import { buildActiveLeaveCondition } from '../roster/leaveBlockService';
 import { isWithinInterval } from '../roster/shiftQueries';
 import { buildLeaveEvents, buildShiftEvent, type CalendarShift } from './calendarEvents';
 
@@ -65,7 +65,7 @@ function selectLeaveBlocks(
   return database
     .select()
     .from(leaveBlocks)
-    .where(isActiveLeaveInRange({ employeeId, ...range }))
+    .where(buildActiveLeaveCondition({ employeeId, ...range }))
     .orderBy(leaveBlocks.start);
 }
 

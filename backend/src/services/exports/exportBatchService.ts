@@ -2,22 +2,26 @@ import { randomUUID } from 'node:crypto';
 
 import type { ExportBatch, ExportOptions } from '@shiftlark/domain/schemas/exportBatch';
 import { and, eq, isNull } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
 import { exportBatches } from '../../models/exportBatches';
 import type { BusinessContext } from '../context';
+import { NotFoundError } from '../errors';
 import { runWithBusinessLock } from '../locks';
-import { lapseStartedOffers } from '../roster/coverOfferService';
-import { claimClockEvents } from './clockEventExport';
-import { MAX_BATCH_RECORD_COUNT } from './employeeRecords';
-import { claimPostedShifts } from './postedShiftExport';
+import { claimClockEvents, claimPostedShifts, MAX_BATCH_RECORD_COUNT } from './recordExport';
 import { claimRequests } from './requestExport';
 import {
   buildTimesheetRecords,
   findDueTimesheets,
+  listBatchEmployeeIds,
+  markUnchangedTimesheets,
   MAX_BATCH_TIMESHEET_COUNT,
   saveRevisions,
 } from './timesheetExport';
+
+/** An acknowledgement blocks the clock events of the employees that it has locked. */
+const EMPLOYEES_PER_TRANSACTION = 100;
 
 async function createBatch(
   transaction: Database,
@@ -57,7 +61,6 @@ export async function getOrCreateBatch(
   options: ExportOptions,
 ): Promise<ExportBatch | null> {
   const { business } = context;
-  await lapseStartedOffers(context);
   return runWithBusinessLock(context, async (transaction) => {
     const [unacknowledgedBatch] = await transaction
       .select({ content: exportBatches.content })
@@ -65,4 +68,27 @@ export async function getOrCreateBatch(
       .where(and(eq(exportBatches.businessId, business.id), isNull(exportBatches.acknowledgedAt)));
     return unacknowledgedBatch?.content ?? createBatch(transaction, context, options);
   });
+}
+
+/** The batch is marked last, so a call that is interrupted is completed by its retry. */
+export async function acknowledgeBatch(context: BusinessContext, batchId: string): Promise<void> {
+  const { database, business, now } = context;
+  const isBatch = and(eq(exportBatches.id, batchId), eq(exportBatches.businessId, business.id));
+  const [batch] = await database
+    .select({ acknowledgedAt: exportBatches.acknowledgedAt })
+    .from(exportBatches)
+    .where(isBatch);
+  if (!batch) throw new NotFoundError('Export batch', batchId);
+  if (batch.acknowledgedAt) return;
+
+  const batchEmployeeIds = await listBatchEmployeeIds(database, batchId);
+  for (const employeeIds of chunk(batchEmployeeIds, EMPLOYEES_PER_TRANSACTION)) {
+    await runWithBusinessLock(context, (transaction) =>
+      markUnchangedTimesheets(transaction, batchId, employeeIds),
+    );
+  }
+  await database
+    .update(exportBatches)
+    .set({ acknowledgedAt: now.toISOString(), content: null })
+    .where(isBatch);
 }

@@ -3,23 +3,30 @@ import {
   type ShiftLabelsById,
 } from '@shiftlark/domain/hours/exportedWorkPeriods';
 import type { EmployeeReference, ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
-import { and, desc, eq, getTableColumns, lte, not, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, lte, ne, sql } from 'drizzle-orm';
 import { compact, pick } from 'es-toolkit';
 
 import { buildAnyOfCondition, selectJsonRows } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
+import { exportBatches } from '../../models/exportBatches';
 import { shifts } from '../../models/shifts';
 import { type TimesheetRevisionRow, timesheetRevisions } from '../../models/timesheetRevisions';
-import { hasReviewReasons, type TimesheetRow, timesheets } from '../../models/timesheets';
-import { EMPLOYEE_REFERENCE_COLUMNS } from './employeeRecords';
+import {
+  buildReadyForPayrollCondition,
+  buildUnchangedHoursCondition,
+  type TimesheetRow,
+  timesheets,
+} from '../../models/timesheets';
+import { lockEmployees } from '../locks';
+import { EMPLOYEE_REFERENCE_COLUMNS } from './recordExport';
 
 /** A month for 2,000 employees fits, so that a pay day is one set of files. */
 export const MAX_BATCH_TIMESHEET_COUNT = 50_000;
 
 type DueTimesheet = TimesheetRow & EmployeeReference & { revision: number; deltaMinutes: number };
 
-/** Locks nothing, so clocking goes on. The acknowledgement finds what has changed since. */
+/** Takes no employee lock: `markUnchangedTimesheets` detects a change made after this read. */
 export function findDueTimesheets(
   transaction: Database,
   businessId: string,
@@ -48,9 +55,9 @@ export function findDueTimesheets(
     .where(
       and(
         eq(employees.businessId, businessId),
-        eq(timesheets.status, 'closed'),
+        ne(timesheets.status, 'exported'),
         lte(timesheets.date, endDate),
-        not(hasReviewReasons(timesheets)),
+        buildReadyForPayrollCondition(),
       ),
     )
     .orderBy(employees.externalId, timesheets.date)
@@ -86,4 +93,38 @@ export async function saveRevisions(
   await transaction
     .insert(timesheetRevisions)
     .select(selectJsonRows(timesheetRevisions, JSON.stringify(rows)));
+}
+
+export async function listBatchEmployeeIds(database: Database, batchId: string): Promise<string[]> {
+  const rows = await database
+    .selectDistinct({ employeeId: timesheets.employeeId })
+    .from(timesheetRevisions)
+    .innerJoin(timesheets, eq(timesheets.id, timesheetRevisions.timesheetId))
+    .where(eq(timesheetRevisions.batchId, batchId));
+  return rows.map((row) => row.employeeId);
+}
+
+export async function markUnchangedTimesheets(
+  transaction: Database,
+  batchId: string,
+  employeeIds: string[],
+): Promise<void> {
+  // Every write of a timesheet holds this lock.
+  await lockEmployees(transaction, employeeIds);
+  await transaction
+    .update(timesheets)
+    .set({ status: 'exported' })
+    .from(timesheetRevisions)
+    .innerJoin(exportBatches, eq(exportBatches.id, timesheetRevisions.batchId))
+    .where(
+      and(
+        eq(exportBatches.id, batchId),
+        // After a concurrent acknowledgement, a later batch may hold a newer revision.
+        isNull(exportBatches.acknowledgedAt),
+        buildAnyOfCondition(timesheets.employeeId, employeeIds),
+        eq(timesheets.id, timesheetRevisions.timesheetId),
+        eq(timesheets.status, 'closed'),
+        buildUnchangedHoursCondition(timesheetRevisions),
+      ),
+    );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Notification } from '@shiftlark/domain/schemas/notification';
+import { and, arrayContains, not, type SQL, sql } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 
 import { buildAnyOfCondition, selectJsonRows } from '../../data/bulkQueries';
@@ -9,8 +10,9 @@ import { employees } from '../../models/employees';
 import { type NotificationRow, notifications } from '../../models/notifications';
 
 export type NotificationDraft = Omit<Notification, 'id' | 'sentAt'>;
+export type NotificationContent = Pick<Notification, 'title' | 'body' | 'target'>;
 
-/** Stores the `drafts` whose recipient has their type on. Call it in the transaction that causes them. */
+/** Stores the `drafts` whose recipient has enabled their `type`. Call it in the transaction that causes them. */
 export async function createNotifications(
   transaction: Database,
   now: Date,
@@ -39,4 +41,19 @@ export async function createNotifications(
   await transaction
     .insert(notifications)
     .select(selectJsonRows(notifications, JSON.stringify(rows)));
+}
+
+/** Stores `draft` for each employee who matches `recipientCondition`, without loading the employees. */
+export async function broadcastNotification(
+  transaction: Database,
+  now: Date,
+  recipientCondition: SQL,
+  { type, refId, target, title, body }: Omit<NotificationDraft, 'employeeId'>,
+): Promise<void> {
+  const isEnabled = not(arrayContains(employees.disabledNotificationTypes, [type]));
+  await transaction.execute(sql`
+    insert into ${notifications} (id, employee_id, type, ref_id, target, title, body, sent_at)
+    select gen_random_uuid(), ${employees.id}, ${type}, ${refId}, ${JSON.stringify(target)},
+      ${title}, ${body}, ${now.toISOString()}
+    from ${employees} where ${and(recipientCondition, isEnabled)}`);
 }

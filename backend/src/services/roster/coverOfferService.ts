@@ -1,15 +1,14 @@
 import type { ShiftTransition } from '@shiftlark/domain/roster/rosterUpdates';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
-import type { Database } from '../../data/database';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { runWithBusinessLock } from '../locks';
 import { createNotifications } from '../notifications/createNotifications';
 import { buildUncoveredShiftDraft } from './rosterNotifications';
-import { loadShift } from './shiftAssignment';
+import { loadShift } from './shiftQueries';
 import { getShift } from './shiftService';
 import { saveShiftTransitions } from './shiftTransitions';
 
@@ -26,10 +25,10 @@ export async function setCoverOffer(
   shiftId: string,
   { isOffered }: { isOffered: boolean },
 ): Promise<Shift> {
-  // Answers 404 unless the shift is or was on the caller's roster.
+  // Throws NotFoundError unless the shift is or was on the caller's roster.
   await getShift(context, shiftId);
   await runWithBusinessLock(context, async (transaction) => {
-    const shift = await loadShift(transaction, context, shiftId);
+    const shift = await loadShift(transaction, shiftId, eq(shifts.businessId, context.business.id));
     if (shift.employeeId !== context.employee.id || shift.status !== 'rostered')
       throw new ConflictError('shift_not_rostered', `Shift ${shiftId} is cancelled or reassigned`);
     if (isOffered && shift.start <= context.now.toISOString())
@@ -41,33 +40,18 @@ export async function setCoverOffer(
   return getShift(context, shiftId);
 }
 
-function loadStartedOffers(
-  database: Database,
-  { business, now }: BusinessContext,
-): Promise<ShiftRow[]> {
-  return database
-    .select()
-    .from(shifts)
-    .where(
-      and(
-        eq(shifts.businessId, business.id),
-        sql`${shifts.isOfferedForCover}`,
-        lte(shifts.start, now.toISOString()),
-      ),
-    );
+export function buildExpiredOfferCondition(now: Date): SQL {
+  return sql`${shifts.isOfferedForCover} and ${shifts.start} <= ${now.toISOString()}`;
 }
 
-/**
- * Ends the offers of shifts that have started, which declines their pending requests. The API runs no
- * timers, so the reads that report those requests call this first.
- */
-export async function lapseStartedOffers(context: BusinessContext): Promise<void> {
-  const { database, business, now } = context;
-  // Nearly every call ends here, without the business's lock.
-  if ((await loadStartedOffers(database, context)).length === 0) return;
-
-  await runWithBusinessLock(context, async (transaction) => {
-    const startedShifts = await loadStartedOffers(transaction, context);
+/** Ends the offers of the business's started shifts, which declines their pending requests. */
+export function expireCoverOffers(context: BusinessContext): Promise<void> {
+  const { business, now } = context;
+  return runWithBusinessLock(context, async (transaction) => {
+    const startedShifts = await transaction
+      .select()
+      .from(shifts)
+      .where(and(eq(shifts.businessId, business.id), buildExpiredOfferCondition(now)));
     const transitions = startedShifts.map((shift) => buildOfferTransition(shift, false));
     await saveShiftTransitions(transaction, context, transitions);
     const drafts = startedShifts

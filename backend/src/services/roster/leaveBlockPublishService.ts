@@ -13,14 +13,14 @@ import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
 import {
-  countOutcomes,
   assertValidRows,
+  countOutcomes,
   findRepeatedRows,
   findUnknownEmployees,
   loadEmployeeIdsByExternalId,
 } from '../publishing';
-import { approveGrantedRequests } from './leaveDecisionService';
-import { matchApprovedBlocks } from './leaveTakeover';
+import { approveGrantedRequests } from '../requests/leaveRequest';
+import { matchApprovedBlocks } from './leaveMatching';
 import {
   applyPublishedBlock,
   buildBlockCancellation,
@@ -99,7 +99,7 @@ export function publishLeaveBlocks(
       row,
       ...applyPublishedBlock(businessId, blocksByExternalId.get(row.externalId), row, employeeIds),
     }));
-    // Cancelling a stored block says nothing about an approved one on the same dates.
+    // The cancellation of a stored block does not match an approved block on the same dates.
     const matchableTransitions = rowTransitions.filter(
       ({ before, after }) => !before || !after.isCancelled,
     );

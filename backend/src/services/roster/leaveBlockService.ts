@@ -13,7 +13,7 @@ const leaveBlockKeyset = defineKeyset({
 });
 
 /** Matches an employee's blocks that are not cancelled and that touch the range. */
-export function isActiveLeaveInRange({
+export function buildActiveLeaveCondition({
   employeeId,
   from,
   to,
@@ -32,7 +32,7 @@ const selectLeaveBlocks = definePagedQuery('select_leave_blocks', (database, cur
     .from(leaveBlocks)
     .where(
       and(
-        isActiveLeaveInRange({
+        buildActiveLeaveCondition({
           employeeId: sql.placeholder('employeeId'),
           from: sql.placeholder('from'),
           to: sql.placeholder('to'),

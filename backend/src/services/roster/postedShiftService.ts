@@ -14,13 +14,12 @@ import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { employees } from '../../models/employees';
 import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
+import { buildShiftScopeCondition } from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError } from '../errors';
 import { runWithBusinessLock } from '../locks';
-import { lapseStartedOffers } from './coverOfferService';
-import { loadShift } from './shiftAssignment';
-import { shiftKeyset } from './shiftQueries';
+import { loadShift, shiftKeyset } from './shiftQueries';
 import { buildShiftCancellation, saveShiftTransitions } from './shiftTransitions';
 
 /** Drops the approvals that a later cover has superseded. */
@@ -39,14 +38,13 @@ export async function listPostedShifts(
   context: EmployeeContext,
   { cursor }: PageQuery,
 ): Promise<Page<PostedShift>> {
-  const { database, business, now } = context;
-  await lapseStartedOffers(context);
+  const { database, now } = context;
   const rows = await database
     .select()
     .from(shifts)
     .where(
       and(
-        eq(shifts.businessId, business.id),
+        buildShiftScopeCondition(context),
         eq(shifts.source, 'app'),
         gt(shifts.end, now.toISOString()),
         ne(shifts.status, 'cancelled'),
@@ -122,7 +120,7 @@ export function postShift(context: EmployeeContext, input: NewPostedShift): Prom
 /** Cancels a posted shift, filled or not. A repeat changes nothing. */
 export function cancelPostedShift(context: EmployeeContext, shiftId: string): Promise<Shift> {
   return runWithBusinessLock(context, async (transaction) => {
-    const shift = await loadShift(transaction, context, shiftId);
+    const shift = await loadShift(transaction, shiftId, buildShiftScopeCondition(context));
     if (shift.source === 'desktop')
       throw new ConflictError('wrong_decider', `Shift ${shiftId} belongs to the desktop system`);
     if (shift.status === 'cancelled') return shift;

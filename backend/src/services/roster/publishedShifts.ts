@@ -7,7 +7,7 @@ import { isEqual } from 'es-toolkit';
 
 import type { ShiftRow } from '../../models/shifts';
 import type { BusinessContext } from '../context';
-import { type PublishOutcome, pickChangedFields } from '../publishing';
+import { pickChangedFields, type PublishOutcome } from '../publishing';
 
 function isShiftChanged(before: ShiftRow, after: ShiftRow): boolean {
   return (
@@ -81,6 +81,6 @@ export function determineShiftOutcome({
 }: ShiftTransition<ShiftRow>): PublishOutcome {
   if (!before) return 'added';
   if (after.status === 'cancelled' && before.status !== 'cancelled') return 'cancelled';
-  const isTakeover = before.lastPublished?.externalId !== after.externalId;
-  return isTakeover || isShiftChanged(before, after) ? 'changed' : 'unchanged';
+  const isExternalIdChanged = before.lastPublished?.externalId !== after.externalId;
+  return isExternalIdChanged || isShiftChanged(before, after) ? 'changed' : 'unchanged';
 }

@@ -15,9 +15,13 @@ import type { ShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
 import { differenceBy, groupBy, sortBy } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
-import { listCurrentEmployeeIds } from '../accounts/currentEmployees';
+import { buildShiftAudienceCondition } from '../access/managerScope';
 import type { BusinessContext } from '../context';
-import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
+import {
+  broadcastNotification,
+  createNotifications,
+  type NotificationDraft,
+} from '../notifications/createNotifications';
 
 /** A request that was just approved or declined, with its shift's times. */
 export type DecidedRequest = ShiftRequest & Interval;
@@ -88,23 +92,23 @@ export function buildUncoveredShiftDraft(
   };
 }
 
-/** An offered shift that loses its employee opens anew, because its requests were declined. */
+/** An offered shift whose `employeeId` changes counts as newly open, because its requests were declined. */
 function isNewlyOpen({ before, after }: ShiftTransition, now: Date): boolean {
   const wasOpen = before?.employeeId === after.employeeId && isShiftOpen(before, now);
   return isShiftOpen(after, now) && !wasOpen;
 }
 
-async function buildAvailableShiftDrafts(
+async function notifyAvailableShifts(
   transaction: Database,
   context: BusinessContext,
   transitions: ShiftTransition[],
-): Promise<NotificationDraft[]> {
+): Promise<void> {
   const { now, business } = context;
   const openedShifts = transitions
     .filter((transition) => isNewlyOpen(transition, now))
     .map(({ after }) => after);
   const [firstShift] = sortBy(openedShifts, ['start']);
-  if (!firstShift) return [];
+  if (!firstShift) return;
 
   const { id, role, location } = firstShift;
   const description = [describeShiftTime(firstShift, business.timezone), role, location]
@@ -114,15 +118,12 @@ async function buildAvailableShiftDrafts(
     openedShifts.length === 1
       ? { title: 'Shift available', body: description }
       : { title: `${openedShifts.length} shifts available`, body: `The first is ${description}` };
-  const employeeIds = await listCurrentEmployeeIds(transaction, context);
-  const recipientIds = employeeIds.filter((employeeId) => employeeId !== firstShift.employeeId);
-  return recipientIds.map((employeeId) => ({
+  await broadcastNotification(transaction, now, buildShiftAudienceCondition(context, firstShift), {
     ...text,
-    employeeId,
     type: 'available_shift',
     refId: id,
     target: { kind: 'available_shifts' },
-  }));
+  });
 }
 
 function isForEndedShift({ before, after }: RosterUpdate, now: string): boolean {
@@ -139,7 +140,7 @@ export async function notifyShiftTransitions(
   const { timezone } = context.business;
   const now = context.now.toISOString();
   const requests = decidedRequests.filter((request) => request.end > now);
-  // The notification of an approval already tells its employee about the shift.
+  // An approval's request_update replaces the roster_change for the same employee and shift.
   const updates = differenceBy(
     transitions.flatMap(listRosterUpdates).filter((update) => !isForEndedShift(update, now)),
     requests,
@@ -149,6 +150,6 @@ export async function notifyShiftTransitions(
   await createNotifications(transaction, context.now, [
     ...groupByEmployee(updates).map((group) => buildRosterChangeDraft(group, timezone)),
     ...groupByEmployee(requests).map((group) => buildRequestUpdateDraft(group, timezone)),
-    ...(await buildAvailableShiftDrafts(transaction, context, transitions)),
   ]);
+  await notifyAvailableShifts(transaction, context, transitions);
 }

@@ -11,16 +11,16 @@ import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
 import {
+  assertValidRows,
   countOutcomes,
   findRepeatedRows,
   findUnknownEmployees,
   loadEmployeeIdsByExternalId,
-  assertValidRows,
 } from '../publishing';
 import { applyPublishedShift, determineShiftOutcome } from './publishedShifts';
+import { matchShiftsByNaturalKey } from './shiftMatching';
 import { isWithinInterval } from './shiftQueries';
 import { rematchApprovedShifts, saveRematchedShifts } from './shiftRematching';
-import { matchTakeovers } from './shiftTakeover';
 import { buildShiftCancellation, saveShiftTransitions } from './shiftTransitions';
 
 function listExternalIds(rows: PublishedShift[]): string[] {
@@ -44,7 +44,7 @@ function loadListedShifts(
 }
 
 /** Ignores letter case. */
-function isAtAnyLocation(locations: string[]): SQL {
+function buildLocationCondition(locations: string[]): SQL {
   return sql`lower(${shifts.location}) in (select lower(unnest(${sql.param(locations)}::text[])))`;
 }
 
@@ -62,7 +62,7 @@ async function loadUnlistedShifts(
       and(
         eq(shifts.businessId, business.id),
         isWithinInterval(shifts.start, toInstantRange(replaceRange, business.timezone)),
-        replaceRange.locations && isAtAnyLocation(replaceRange.locations),
+        replaceRange.locations && buildLocationCondition(replaceRange.locations),
         ne(shifts.status, 'cancelled'),
         eq(shifts.source, 'desktop'),
         not(buildAnyOfCondition(shifts.externalId, listExternalIds(rows))),
@@ -70,7 +70,7 @@ async function loadUnlistedShifts(
     );
 }
 
-/** Loads the shifts that managers posted and that one of `rows` could take over. */
+/** Loads the shifts that managers posted and that one of `rows` could match. */
 function loadPostedShifts(
   transaction: Database,
   { business }: BusinessContext,
@@ -89,7 +89,7 @@ function loadPostedShifts(
     );
 }
 
-/** Applies each of `rows`, and cancels the published `storedShifts` that none lists or takes over. */
+/** Applies each of `rows`, and cancels the published `storedShifts` that no row lists or matches. */
 function planTransitions(
   context: BusinessContext,
   rows: PublishedShift[],
@@ -101,14 +101,14 @@ function planTransitions(
     (shift) => shift.status !== 'cancelled',
   );
   const newRows = rows.filter((row) => !shiftsByExternalId.has(row.externalId));
-  const takeovers = matchTakeovers(newRows, unlistedShifts, employeeIds);
-  const removedShifts = difference(unlistedShifts, [...takeovers.values()]).filter(
+  const matches = matchShiftsByNaturalKey(newRows, unlistedShifts, employeeIds);
+  const removedShifts = difference(unlistedShifts, [...matches.values()]).filter(
     (shift) => shift.source === 'desktop',
   );
 
   return [
     ...rows.map((row) => {
-      const before = shiftsByExternalId.get(row.externalId) ?? takeovers.get(row.externalId);
+      const before = shiftsByExternalId.get(row.externalId) ?? matches.get(row.externalId);
       return applyPublishedShift(context, before, row, employeeIds);
     }),
     ...removedShifts.map((shift) => buildShiftCancellation(shift, context.now)),

@@ -1,9 +1,11 @@
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import { shiftSchema } from '@shiftlark/domain/schemas/shift';
-import { and, gte, lt, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-import { shifts } from '../../models/shifts';
+import type { Database } from '../../data/database';
+import { type ShiftRow, shifts } from '../../models/shifts';
+import { NotFoundError } from '../errors';
 import { defineKeyset } from '../pagination';
 
 export const shiftCursorSchema = shiftSchema.pick({ start: true, id: true });
@@ -18,4 +20,18 @@ export function isWithinInterval(
   { start, end }: Record<keyof Interval, string | Placeholder>,
 ): SQL | undefined {
   return and(gte(column, start), lt(column, end));
+}
+
+/** Throws `NotFoundError` unless the shift matches `scopeCondition`. */
+export async function loadShift(
+  transaction: Database,
+  shiftId: string,
+  scopeCondition: SQL,
+): Promise<ShiftRow> {
+  const [shift] = await transaction
+    .select()
+    .from(shifts)
+    .where(and(eq(shifts.id, shiftId), scopeCondition));
+  if (!shift) throw new NotFoundError('Shift', shiftId);
+  return shift;
 }

@@ -1,8 +1,8 @@
-import { toInstantRange } from '@shiftlark/domain/businessDate';
+import { addCalendarDays, toInstant, toInstantRange } from '@shiftlark/domain/businessDate';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import type { Shift, ShiftQuery } from '@shiftlark/domain/schemas/shift';
-import { and, eq, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, lt, ne, or, type SQL, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 
 import { type Database, definePagedQuery } from '../../data/database';
@@ -12,8 +12,7 @@ import { shifts } from '../../models/shifts';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
 import { defineKeyset } from '../pagination';
-import { selectAvailableShifts } from './availableShifts';
-import { isWithinInterval, shiftCursorSchema } from './shiftQueries';
+import { isWithinInterval, shiftCursorSchema, shiftKeyset } from './shiftQueries';
 
 const ownShiftKeyset = defineKeyset({
   columns: { start: sql`coalesce(${reassignedShifts.start}, ${shifts.start})`, id: shifts.id },
@@ -100,6 +99,43 @@ const selectChangedShifts = defineOwnShiftQuery('select_changed_shifts', () =>
 const selectShiftById = defineOwnShiftQuery('select_own_shift', () =>
   eq(shifts.id, sql.placeholder('shiftId')),
 );
+
+/** To colleagues, a shift that is offered for cover reads as an unfilled one without notes. */
+function redactOfferedShift(shift: Shift): Shift {
+  if (!shift.isOfferedForCover) return shift;
+  return { ...shift, employeeId: null, notes: '', changedAt: null, status: 'available' };
+}
+
+/** Selects the shifts that the caller can request: open, and within their employment. */
+async function selectAvailableShifts(
+  { database, business, employee: { id: employeeId, employmentEndDate }, now }: EmployeeContext,
+  interval: Interval,
+  cursor?: string,
+): Promise<Page<Shift>> {
+  const isWithinEmployment = employmentEndDate
+    ? lt(shifts.start, toInstant(addCalendarDays(employmentEndDate, 1), '00:00', business.timezone))
+    : undefined;
+  const rows = await database
+    .select()
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.businessId, business.id),
+        or(
+          isNull(shifts.employeeId),
+          and(sql`${shifts.isOfferedForCover}`, ne(shifts.employeeId, employeeId)),
+        ),
+        ne(shifts.status, 'cancelled'),
+        gt(shifts.start, now.toISOString()),
+        isWithinEmployment,
+        isWithinInterval(shifts.start, interval),
+        shiftKeyset.buildCursorCondition(cursor),
+      ),
+    )
+    .orderBy(...shiftKeyset.orderBy)
+    .limit(shiftKeyset.limit);
+  return shiftKeyset.buildPage(rows.map(redactOfferedShift));
+}
 
 /** Lists the caller's shifts, or the available ones, that start on a business date in the range. */
 export function listShifts(context: EmployeeContext, query: ShiftQuery): Promise<Page<Shift>> {

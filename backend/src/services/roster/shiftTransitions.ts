@@ -49,7 +49,7 @@ function isClosedToRequests({ before, after }: ShiftTransition<ShiftRow>): boole
   return before?.isOfferedForCover || after.status === 'rostered' || after.status === 'cancelled';
 }
 
-/** Approves the pending request of whoever now has a shift, and declines those that cannot succeed. */
+/** For each of `shiftIds`, approves the pending request of its `employeeId` and declines the others. */
 function decidePendingRequests(
   transaction: Database,
   shiftIds: string[],
@@ -72,8 +72,8 @@ function decidePendingRequests(
     .returning({ ...getTableColumns(shiftRequests), start: shifts.start, end: shifts.end });
 }
 
-/** Once the desktop system takes a posted shift over, it decides the requests that are pending. */
-async function queueTakenOverRequests(
+/** When a shift's `source` becomes `desktop`, the connector decides its pending requests. */
+async function flagRequestsForExport(
   transaction: Database,
   edits: ShiftTransition<ShiftRow>[],
 ): Promise<void> {
@@ -115,6 +115,6 @@ export async function saveShiftTransitions(
     transaction,
     edits.filter(isClosedToRequests).map(({ after }) => after.id),
   );
-  await queueTakenOverRequests(transaction, edits);
+  await flagRequestsForExport(transaction, edits);
   await notifyShiftTransitions(transaction, context, transitions, decidedRequests);
 }

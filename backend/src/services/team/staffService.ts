@@ -2,7 +2,7 @@ import type { ActivationCode } from '@shiftlark/domain/schemas/auth';
 import { idSchema, type Page, textSchema } from '@shiftlark/domain/schemas/common';
 import type { StaffMember, StaffQuery } from '@shiftlark/domain/schemas/staff';
 import { IGNORED_SEARCH_CHARACTERS, splitSearchWords } from '@shiftlark/domain/staffSearch';
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { employees } from '../../models/employees';

@@ -57,6 +57,7 @@ export function DetailChangeStatus({ change }: { change: DetailChange }): ReactN
   const { formatDateTime, timezone, today } = useBusinessTime();
   const { status, reason, fields, createdAt, decidedAt } = change;
 
+  if (status === 'withdrawn') return null;
   if (status === 'pending' || decidedAt === null) {
     return (
       <ChangeCard

@@ -12,10 +12,12 @@ import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
 import { detailChanges } from '../../models/detailChanges';
+import { employees } from '../../models/employees';
 import type { EmployeeContext } from '../context';
 import { listErrorDetails } from '../errorDetails';
 import { ConflictError, InvalidInputError } from '../errors';
 import { defineKeyset } from '../pagination';
+import type { RequestKind } from './requestService';
 
 const detailChangeKeyset = defineKeyset({
   columns: { sequenceNumber: detailChanges.sequenceNumber },
@@ -75,3 +77,33 @@ export async function listDetailChanges(
     .limit(detailChangeKeyset.limit);
   return detailChangeKeyset.buildPage(rows);
 }
+
+export const detailChangeKind: RequestKind<DetailChange> = {
+  name: 'detail_change',
+  notPendingErrorCode: 'already_decided',
+
+  async findRequest(transaction, id) {
+    const [request] = await transaction
+      .select()
+      .from(detailChanges)
+      .where(eq(detailChanges.id, id));
+    return request;
+  },
+
+  async applyOutcome(transaction, { now }, request, { status, reason }) {
+    const { id, employeeId, fields } = request;
+    const decidedAt = status === 'withdrawn' ? null : now.toISOString();
+    const changes = { status, reason: reason || null, decidedAt };
+    await transaction.update(detailChanges).set(changes).where(eq(detailChanges.id, id));
+    // employees.lastPublished is unchanged, so a stale publish does not undo the accepted fields.
+    if (status === 'accepted')
+      await transaction.update(employees).set(fields).where(eq(employees.id, employeeId));
+    return { ...request, ...changes };
+  },
+
+  describeDecision: ({ status }) => ({
+    title: status === 'accepted' ? 'Details updated' : 'Details not updated',
+    body: `Your employer ${status === 'accepted' ? 'accepted' : 'did not accept'} the change to your details.`,
+    target: { kind: 'my_details' },
+  }),
+};

@@ -89,7 +89,7 @@ describe('POST /connector/shift-requests/:id/decision', () => {
     ]);
   });
 
-  it('refuses an approval that overlaps a shift rostered since', async ({
+  it('rejects an approval that overlaps a shift rostered since', async ({
     connector,
     employee,
     request,
@@ -101,7 +101,7 @@ describe('POST /connector/shift-requests/:id/decision', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'shift_overlap' } });
   });
 
-  it('refuses to approve a withdrawn request', async ({ connector, employee, request }) => {
+  it('rejects to approve a withdrawn request', async ({ connector, employee, request }) => {
     await employee.post(`/shift-requests/${request.id}/withdrawal`, {});
 
     const response = await sendConnectorDecision(connector, request, 'approved');
@@ -109,7 +109,7 @@ describe('POST /connector/shift-requests/:id/decision', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'request_not_pending' } });
   });
 
-  it("answers 404 to another business's connector", async ({ otherBusinessManager, request }) => {
+  it("returns 404 to another business's connector", async ({ otherBusinessManager, request }) => {
     const response = await sendConnectorDecision(
       otherBusinessManager.business.connector,
       request,

@@ -55,14 +55,14 @@ describe('POST /timesheet-corrections', () => {
     ],
     ['a blank reason', { reason: ' ' }, 'reason'],
     ['a future date', { date: '2027-03-11', times: [] }, 'date'],
-  ])('answers 400 for %s', async ([, overrides, expectedPath], { employee }) => {
+  ])('returns 400 for %s', async ([, overrides, expectedPath], { employee }) => {
     const { status, body } = await postCorrection(employee, overrides);
 
     expect(status).toBe(400);
     expect(body.details.map(({ path }) => path.join('.'))).toEqual([expectedPath]);
   });
 
-  it('holds the timesheet for review and keeps its hours', async ({ employee }) => {
+  it('sets needsReview and keeps its hours', async ({ employee }) => {
     await syncClockEvents(employee, buildWorkPeriod({ start: '09:00', end: '17:00' }));
 
     await submitCorrection(employee);
@@ -72,7 +72,7 @@ describe('POST /timesheet-corrections', () => {
     ]);
   });
 
-  it('accepts one of two corrections for a date at once', async ({ employee }) => {
+  it('accepts one of two concurrent corrections for a date', async ({ employee }) => {
     const responses = await Promise.all([postCorrection(employee), postCorrection(employee)]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
@@ -87,7 +87,7 @@ describe('POST /timesheet-corrections', () => {
     });
   });
 
-  it("answers 409 for the id of a colleague's correction", async ({ employee, colleague }) => {
+  it("returns 409 for the id of a colleague's correction", async ({ employee, colleague }) => {
     const { id } = await submitCorrection(colleague);
 
     expect(await postCorrection(employee, { id })).toMatchObject({
@@ -96,7 +96,7 @@ describe('POST /timesheet-corrections', () => {
     });
   });
 
-  it("answers 409 for an overlap with the previous date's correction", async ({ employee }) => {
+  it("returns 409 for an overlap with the previous date's correction", async ({ employee }) => {
     await submitCorrection(employee, { date: '2027-03-07', times: [['22:00', '09:01']] });
 
     expect(await postCorrection(employee)).toMatchObject({
@@ -105,7 +105,7 @@ describe('POST /timesheet-corrections', () => {
     });
   });
 
-  it("answers 404 for a colleague's employeeId", async ({ employee, colleague }) => {
+  it("returns 404 for a colleague's employeeId", async ({ employee, colleague }) => {
     expect(await postCorrection(employee, { employeeId: colleague.id })).toMatchObject({
       status: 404,
     });
@@ -147,7 +147,7 @@ describe('reading corrections', () => {
   });
 
   it.for(['/timesheet-corrections', '/timesheets/rostered-shifts'])(
-    "answers 404 for a colleague's %s",
+    "returns 404 for a colleague's %s",
     async (path, { employee, colleague }) => {
       expect(await employee.get(`${path}?${RANGE}&employeeId=${colleague.id}`)).toMatchObject({
         status: 404,
@@ -169,14 +169,14 @@ describe('POST /timesheet-corrections/{id}/withdrawal', () => {
     expect(await listTimesheets(employee)).toEqual([]);
   });
 
-  it('answers 409 after a decision', async ({ employee, manager }) => {
+  it('returns 409 after a decision', async ({ employee, manager }) => {
     const correction = await submitCorrection(employee);
     await postCorrectionDecision(manager, correction);
 
     expect(await postCorrectionWithdrawal(employee, correction)).toMatchObject({ status: 409 });
   });
 
-  it("answers 404 for another employee's correction", async ({ employee, manager }) => {
+  it("returns 404 for another employee's correction", async ({ employee, manager }) => {
     expect(await postCorrectionWithdrawal(manager, await submitCorrection(employee))).toMatchObject(
       {
         status: 404,

@@ -3,6 +3,7 @@ import { describe, expect } from 'vitest';
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { listAuditEntries } from '../support/auditEntries';
+import { exportRecords, requestAddressChange } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { listStoredNotifications } from '../support/notifications';
 
@@ -73,7 +74,7 @@ describe('POST /detail-changes', () => {
     [{ address: '2 New St', bankLast4: '1234' }, 'bankLast4'],
     [{ address: '2 New St', role: 'manager' }, 'role'],
     [{ firstName: 'Priya' }, 'must change at least one value'],
-  ])('refuses %j', async ([fields, expectedText], { employee }) => {
+  ])('rejects %j', async ([fields, expectedText], { employee }) => {
     const response = await postChange(employee, fields);
 
     expect(response).toMatchObject({
@@ -82,7 +83,7 @@ describe('POST /detail-changes', () => {
     });
   });
 
-  it('answers 409 to one of two concurrent changes', async ({ employee }) => {
+  it('returns 409 to one of two concurrent changes', async ({ employee }) => {
     const responses = await Promise.all([
       postChange(employee),
       postChange(employee, { lastName: 'Shah' }),
@@ -170,15 +171,7 @@ describe('POST /connector/detail-changes/:id/decision', () => {
     expect(await getProfile(employee)).toMatchObject({ address: '3 Newer St' });
   });
 
-  it('answers 409 to the opposite decision', async ({ connector, employee }) => {
-    const change = await decideAddressChange(employee, { status: 'rejected' });
-
-    const response = await postDecision(connector, change, { status: 'accepted' });
-
-    expect(response).toMatchObject({ status: 409, body: { code: 'already_decided' } });
-  });
-
-  it("answers 404 to another business's connector", async ({ employee, otherBusinessManager }) => {
+  it("returns 404 to another business's connector", async ({ employee, otherBusinessManager }) => {
     const { body: change } = await postChange(employee);
 
     const response = await postDecision(otherBusinessManager.business.connector, change, {
@@ -188,11 +181,32 @@ describe('POST /connector/detail-changes/:id/decision', () => {
     expect(response.status).toBe(404);
   });
 
-  it('answers 403 to a manager', async ({ employee, manager }) => {
+  it('returns 403 to a manager', async ({ employee, manager }) => {
     const { body: change } = await postChange(employee);
 
     const response = await postDecision(manager, change, { status: 'accepted' });
 
     expect(response.status).toBe(403);
+  });
+});
+
+describe('POST /detail-changes/:id/withdrawal', () => {
+  it('allows another change', async ({ employee }) => {
+    const { id } = await requestAddressChange(employee);
+
+    await employee.post(`/detail-changes/${id}/withdrawal`);
+
+    expect(await postChange(employee)).toMatchObject({ status: 200, body: { status: 'pending' } });
+  });
+
+  it('exports the change again', async ({ connector, employee }) => {
+    const { id } = await requestAddressChange(employee);
+    await exportRecords(connector, 'detailChanges');
+
+    await employee.post(`/detail-changes/${id}/withdrawal`);
+
+    expect(await exportRecords(connector, 'detailChanges')).toMatchObject([
+      { status: 'withdrawn' },
+    ]);
   });
 });

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { isEmployedOn } from '@shiftlark/domain/employment';
+import { describeLeaveDecision } from '@shiftlark/domain/roster/rosterNotificationText';
 import { areLeavePeriodsOverlapping } from '@shiftlark/domain/roster/shiftClashes';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import {
@@ -9,16 +12,18 @@ import {
   type NewLeaveRequest,
 } from '@shiftlark/domain/schemas/leaveRequest';
 import { and, eq, gte } from 'drizzle-orm';
-import { isEqual } from 'es-toolkit';
+import { groupBy, isEqual, pick } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
+import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
 import { leaveRequests } from '../../models/leaveRequests';
-import type { EmployeeContext } from '../context';
-import { ConflictError, InvalidInputError, NotFoundError } from '../errors';
+import type { BusinessContext, EmployeeContext } from '../context';
+import { ConflictError, InvalidInputError } from '../errors';
 import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
-import { assertRequestPending } from './requestStatus';
+import { isRequestGrantedBy } from '../roster/leaveMatching';
+import { recordDecision, type RequestKind } from './requestService';
 
 const requestKeyset = defineKeyset({
   columns: { start: leaveRequests.start, id: leaveRequests.id },
@@ -45,7 +50,7 @@ export async function listLeaveRequests(
   return requestKeyset.buildPage(rows);
 }
 
-export function loadPendingLeaveRequests(
+function loadPendingLeaveRequests(
   transaction: Database,
   employeeIds: string[],
 ): Promise<LeaveRequest[]> {
@@ -91,10 +96,7 @@ export function requestLeave(
 ): Promise<LeaveRequest> {
   const fields = { ...input, employeeId: context.employee.id };
   return runWithBusinessLock(context, async (transaction) => {
-    const [storedRequest] = await transaction
-      .select()
-      .from(leaveRequests)
-      .where(eq(leaveRequests.id, input.id));
+    const storedRequest = await leaveRequestKind.findRequest(transaction, input.id);
     if (storedRequest) {
       const isRetry = isEqual(storedRequest, { ...storedRequest, ...fields });
       if (isRetry) return storedRequest;
@@ -113,21 +115,72 @@ export function requestLeave(
   });
 }
 
-export function withdrawLeaveRequest(
-  context: EmployeeContext,
-  requestId: string,
-): Promise<LeaveRequest> {
-  const isOwnRequest = and(
-    eq(leaveRequests.id, requestId),
-    eq(leaveRequests.employeeId, context.employee.id),
-  );
-  return runWithBusinessLock(context, async (transaction) => {
-    const [request] = await transaction.select().from(leaveRequests).where(isOwnRequest);
-    if (!request) throw new NotFoundError('Leave request', requestId);
-    if (request.status === 'withdrawn') return request;
+/** Does nothing when the desktop system has already published the block. */
+async function createApprovedBlock(
+  transaction: Database,
+  businessId: string,
+  request: LeaveRequest,
+): Promise<void> {
+  const storedBlocks = await transaction
+    .select()
+    .from(leaveBlocks)
+    .where(
+      and(
+        eq(leaveBlocks.employeeId, request.employeeId),
+        eq(leaveBlocks.end, request.end),
+        eq(leaveBlocks.isCancelled, false),
+      ),
+    );
+  if (storedBlocks.some((block) => isRequestGrantedBy(request, block))) return;
 
-    assertRequestPending(request);
-    await transaction.update(leaveRequests).set({ status: 'withdrawn' }).where(isOwnRequest);
-    return { ...request, status: 'withdrawn' };
+  await transaction.insert(leaveBlocks).values({
+    ...pick(request, ['employeeId', 'kind', 'type', 'start', 'end', 'startTime', 'endTime']),
+    id: randomUUID(),
+    businessId,
+    source: 'app',
+    requestId: request.id,
+    isCancelled: false,
   });
+}
+
+export const leaveRequestKind: RequestKind<LeaveRequest> = {
+  name: 'leave_request',
+  notPendingErrorCode: 'request_not_pending',
+
+  async findRequest(transaction, id) {
+    const [request] = await transaction
+      .select()
+      .from(leaveRequests)
+      .where(eq(leaveRequests.id, id));
+    return request;
+  },
+
+  async applyOutcome(transaction, { business }, request, { status, reason }) {
+    const changes = { status, reason: reason || null };
+    await transaction.update(leaveRequests).set(changes).where(eq(leaveRequests.id, request.id));
+    if (status === 'approved') await createApprovedBlock(transaction, business.id, request);
+    return { ...request, ...changes };
+  },
+
+  describeDecision: (request) => ({
+    ...describeLeaveDecision(request),
+    target: { kind: 'roster', date: request.start },
+  }),
+};
+
+/** Approves the pending requests that `publishedBlocks` grant, which would otherwise show twice. */
+export async function approveGrantedRequests(
+  transaction: Database,
+  context: BusinessContext,
+  publishedBlocks: LeaveBlockRow[],
+): Promise<void> {
+  const blocksByEmployeeId = groupBy(
+    publishedBlocks.filter((block) => !block.isCancelled),
+    (block) => block.employeeId,
+  );
+  const requests = await loadPendingLeaveRequests(transaction, Object.keys(blocksByEmployeeId));
+  for (const request of requests) {
+    if (blocksByEmployeeId[request.employeeId]?.some((block) => isRequestGrantedBy(request, block)))
+      await recordDecision(transaction, context, leaveRequestKind, request, { status: 'approved' });
+  }
 }

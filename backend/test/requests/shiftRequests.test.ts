@@ -53,7 +53,7 @@ describe('POST /shift-requests', () => {
     expect(await listAvailableShifts(colleague)).toMatchObject([{ status: 'requested' }]);
   });
 
-  it('stores one request for a double tap', async ({ employee }) => {
+  it('stores one request for two concurrent calls', async ({ employee }) => {
     const shift = await publishAvailableShift(employee);
 
     await Promise.all([requestShift(employee, shift), requestShift(employee, shift)]);
@@ -61,21 +61,21 @@ describe('POST /shift-requests', () => {
     expect(await listItems(employee, '/shift-requests')).toHaveLength(1);
   });
 
-  it('refuses a filled shift', async ({ connector, employee, colleague }) => {
+  it('rejects a filled shift', async ({ connector, employee, colleague }) => {
     const shift = await publishAvailableShift(employee);
     await publishUpcomingShift(connector, colleague);
 
     expect(await sendRequest(employee, shift)).toMatchObject(SHIFT_UNAVAILABLE);
   });
 
-  it('refuses a cancelled shift', async ({ connector, employee }) => {
+  it('rejects a cancelled shift', async ({ connector, employee }) => {
     const shift = await publishAvailableShift(employee);
     await publishUpcomingShift(connector, null, { cancelled: true });
 
     expect(await sendRequest(employee, shift)).toMatchObject(SHIFT_UNAVAILABLE);
   });
 
-  it('refuses a shift that has started', async ({ api, employee }) => {
+  it('rejects a shift that has started', async ({ api, employee }) => {
     const shift = await publishAvailableShift(employee);
     api.setCurrentTime(shift.start);
 
@@ -99,7 +99,7 @@ describe('POST /shift-requests', () => {
     },
   );
 
-  it('refuses a shift after the last day of employment', async ({ business, employee }) => {
+  it('rejects a shift after the last day of employment', async ({ business, employee }) => {
     const shift = await publishAvailableShift(employee);
     const departingEmployee = await createTestEmployee(business, {
       employmentEndDate: '2027-03-10',
@@ -108,7 +108,7 @@ describe('POST /shift-requests', () => {
     expect((await sendRequest(departingEmployee, shift)).body.code).toBe('employment_ended');
   });
 
-  it("answers 404 for another business's shift", async ({ employee, otherBusinessManager }) => {
+  it("returns 404 for another business's shift", async ({ employee, otherBusinessManager }) => {
     const shift = await publishAvailableShift(employee);
 
     expect((await sendRequest(otherBusinessManager, shift)).status).toBe(404);
@@ -168,14 +168,14 @@ describe('POST /shift-requests/:id/withdrawal', () => {
     expect(await listAvailableShifts(employee)).toMatchObject([{ status: 'requested' }]);
   });
 
-  it('refuses an approved request', async ({ connector, employee }) => {
+  it('rejects an approved request', async ({ connector, employee }) => {
     const request = await requestShift(employee, await publishAvailableShift(employee));
     await sendConnectorDecision(connector, request, 'approved');
 
     expect((await withdrawRequest(employee, request)).body.code).toBe('request_not_pending');
   });
 
-  it("answers 404 for a colleague's request", async ({ employee, colleague }) => {
+  it("returns 404 for a colleague's request", async ({ employee, colleague }) => {
     const request = await requestShift(employee, await publishAvailableShift(employee));
 
     expect((await withdrawRequest(colleague, request)).status).toBe(404);

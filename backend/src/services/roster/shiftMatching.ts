@@ -20,7 +20,7 @@ function buildExactKey(fields: MatchFields): string {
  * Pairs each of `newRows` with at most one of `candidates` that has its employee, start and end,
  * preferring one that also has its role and location. Returns the candidates by new `externalId`.
  */
-export function matchTakeovers(
+export function matchShiftsByNaturalKey(
   newRows: PublishedShift[],
   candidates: ShiftRow[],
   employeeIdsByExternalId: Map<string, string>,
@@ -46,17 +46,17 @@ export function matchTakeovers(
     ...candidates.flatMap((shift) => shift.coveredEmployeeIds.map((id) => buildVersion(shift, id))),
   ];
 
-  const takeovers = new Map<string, ShiftRow>();
+  const matches = new Map<string, ShiftRow>();
   const unmatchedShifts = new Set(candidates);
   for (const buildKey of [buildExactKey, buildTimeKey]) {
     const versionsByKey = groupBy(versions, buildKey);
     for (const row of newRows) {
-      if (row.cancelled || takeovers.has(row.externalId)) continue;
+      if (row.cancelled || matches.has(row.externalId)) continue;
       const match = versionsByKey[buildKey(row)]?.find(({ shift }) => unmatchedShifts.has(shift));
       if (!match) continue;
-      takeovers.set(row.externalId, match.shift);
+      matches.set(row.externalId, match.shift);
       unmatchedShifts.delete(match.shift);
     }
   }
-  return takeovers;
+  return matches;
 }

@@ -42,7 +42,7 @@ describe('POST /timesheet-corrections/{id}/decision', () => {
     },
   );
 
-  it('answers 400 for a decline without a reason', async ({ employee, manager }) => {
+  it('returns 400 for a decline without a reason', async ({ employee, manager }) => {
     const response = await postCorrectionDecision(manager, await submitCorrection(employee), {
       status: 'declined',
     });
@@ -50,7 +50,7 @@ describe('POST /timesheet-corrections/{id}/decision', () => {
     expect(response).toMatchObject({ status: 400, body: { details: [{ path: ['reason'] }] } });
   });
 
-  it('applies one of two decisions at once', async ({ employee, manager }) => {
+  it('applies one of two concurrent decisions', async ({ employee, manager }) => {
     const correction = await submitCorrection(employee);
 
     const responses = await Promise.all([
@@ -61,13 +61,13 @@ describe('POST /timesheet-corrections/{id}/decision', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 
-  it('answers 403 to an employee', async ({ employee }) => {
+  it('returns 403 to an employee', async ({ employee }) => {
     expect(await postCorrectionDecision(employee, await submitCorrection(employee))).toMatchObject({
       status: 403,
     });
   });
 
-  it("answers 404 to another business's manager", async ({ employee, otherBusinessManager }) => {
+  it("returns 404 to another business's manager", async ({ employee, otherBusinessManager }) => {
     expect(
       await postCorrectionDecision(otherBusinessManager, await submitCorrection(employee)),
     ).toMatchObject({ status: 404 });
@@ -77,7 +77,7 @@ describe('POST /timesheet-corrections/{id}/decision', () => {
     ['a current', null, 403],
     ['only a former', '2027-03-01', 200],
   ])(
-    "with %s second manager, answers a manager's own decision",
+    "with %s second manager, responds to a manager's own decision",
     async ([, employmentEndDate, status], { business, manager }) => {
       await createTestEmployee(business, { role: 'manager', employmentEndDate });
 
@@ -178,7 +178,7 @@ describe('an approved correction of 09:00 to 17:00', () => {
     ]);
   });
 
-  it("holds the previous date's overnight work period that it overlaps", async ({
+  it("flags for review the previous date's overnight work period that it overlaps", async ({
     employee,
     manager,
   }) => {
@@ -195,7 +195,7 @@ describe('an approved correction of 09:00 to 17:00', () => {
   });
 });
 
-it("holds a work period that syncs into the previous date's overnight correction", async ({
+it("flags for review a work period that syncs into the previous date's overnight correction", async ({
   employee,
   manager,
 }) => {

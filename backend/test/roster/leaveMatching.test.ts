@@ -18,7 +18,7 @@ async function createApprovedBlock(employee, overrides = {}) {
 }
 
 describe('an approved block', () => {
-  it('survives replaceRange', async ({ connector, employee }) => {
+  it('is not cancelled by replaceRange', async ({ connector, employee }) => {
     await createApprovedBlock(employee);
 
     await putLeaveBlocks(connector, [], LEAVE_WEEK);
@@ -26,7 +26,7 @@ describe('an approved block', () => {
     expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
 
-  it('keeps its id when a published block takes it over', async ({ connector, employee }) => {
+  it('keeps its id when a published block matches it', async ({ connector, employee }) => {
     await createApprovedBlock(employee);
     const [{ id }] = await listLeaveBlocks(employee);
 
@@ -48,7 +48,10 @@ describe('an approved block', () => {
     ]);
   });
 
-  it('is cancelled by replaceRange once taken over', async ({ connector, employee }) => {
+  it('is cancelled by replaceRange once a published block has matched it', async ({
+    connector,
+    employee,
+  }) => {
     await createApprovedBlock(employee);
     await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
 
@@ -77,7 +80,7 @@ describe('an approved block', () => {
     expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
 
-  it('is taken over by a new block while a stored one is cancelled', async ({
+  it('is matched by a new block while a stored one is cancelled', async ({
     connector,
     employee,
   }) => {
@@ -96,19 +99,22 @@ describe('an approved block', () => {
     ['kind', { kind: 'leave' }],
     ['end', { end: '2027-04-01' }],
     ['part of the day', { startTime: '08:00', endTime: '10:00' }],
-  ])('stays beside a block with another %s', async ([, overrides], { connector, employee }) => {
-    await createApprovedBlock(employee, PART_DAY);
+  ])(
+    'is not matched by a block with another %s',
+    async ([, overrides], { connector, employee }) => {
+      await createApprovedBlock(employee, PART_DAY);
 
-    await putLeaveBlocks(
-      connector,
-      [buildLeaveBlock(employee, { ...PART_DAY, ...overrides })],
-      LEAVE_WEEK,
-    );
+      await putLeaveBlocks(
+        connector,
+        [buildLeaveBlock(employee, { ...PART_DAY, ...overrides })],
+        LEAVE_WEEK,
+      );
 
-    expect(await listLeaveBlocks(employee)).toHaveLength(2);
-  });
+      expect(await listLeaveBlocks(employee)).toHaveLength(2);
+    },
+  );
 
-  it("is not taken over by a colleague's block", async ({ connector, employee, colleague }) => {
+  it("is not matched by a colleague's block", async ({ connector, employee, colleague }) => {
     await createApprovedBlock(employee);
 
     await putLeaveBlocks(connector, [buildLeaveBlock(colleague)]);

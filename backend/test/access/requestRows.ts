@@ -1,8 +1,8 @@
 import { buildLeaveRequest, PART_DAY } from '../support/leaveRequests';
 import { ANY_EMPLOYEE, OWN_BUSINESS, OWN_CONNECTOR, OWNER_ONLY } from './expectedStatuses';
 
-/** The writes of leave requests and of offers for cover. */
-export const ROSTER_REQUEST_ROWS = [
+/** The writes of leave requests and offers for cover, and the withdrawal of a detail change. */
+export const REQUEST_ROWS = [
   {
     route: 'POST /leave-requests',
     statuses: ANY_EMPLOYEE,
@@ -19,6 +19,11 @@ export const ROSTER_REQUEST_ROWS = [
     route: 'POST /leave-requests/:id/withdrawal',
     statuses: OWNER_ONLY,
     buildRequest: ({ leaveRequest }) => ({ params: { id: leaveRequest.id } }),
+  },
+  {
+    route: 'POST /detail-changes/:id/withdrawal',
+    statuses: OWNER_ONLY,
+    buildRequest: ({ detailChange }) => ({ params: { id: detailChange.id } }),
   },
   {
     route: 'POST /connector/leave-requests/:id/decision',

@@ -35,7 +35,7 @@ describe('POST /leave-requests', () => {
     expect(await listLeaveRequests(employee)).toHaveLength(1);
   });
 
-  it('refuses a used id with different values', async ({ employee }) => {
+  it('rejects a used id with different values', async ({ employee }) => {
     const { id } = await requestLeave(employee);
 
     const response = await employee.post('/leave-requests', buildLeaveRequest({ id, note: 'New' }));
@@ -43,7 +43,7 @@ describe('POST /leave-requests', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
   });
 
-  it('refuses an overlap with a pending request', async ({ employee }) => {
+  it('rejects an overlap with a pending request', async ({ employee }) => {
     await requestLeave(employee);
 
     const response = await employee.post(
@@ -57,13 +57,13 @@ describe('POST /leave-requests', () => {
   it.for([
     ['2026-12-10', 200],
     ['2026-12-09', 400],
-  ])('answers a start backdated to %s with %i', async ([start, expectedStatus], { employee }) => {
+  ])('for a start backdated to %s returns %i', async ([start, expectedStatus], { employee }) => {
     const response = await employee.post('/leave-requests', buildLeaveRequest({ start }));
 
     expect(response.status).toBe(expectedStatus);
   });
 
-  it('refuses dates after employmentEndDate', async ({ business }) => {
+  it('rejects dates after employmentEndDate', async ({ business }) => {
     const employee = await createTestEmployee(business, { employmentEndDate: '2027-04-01' });
 
     const response = await employee.post('/leave-requests', buildLeaveRequest());
@@ -73,7 +73,7 @@ describe('POST /leave-requests', () => {
 });
 
 describe('a decision', () => {
-  it('creates one block, however often the approval is sent', async ({ connector, employee }) => {
+  it('creates one block, for a repeated approval', async ({ connector, employee }) => {
     const request = await requestLeave(employee, PART_DAY);
 
     await sendLeaveDecision(connector, request, 'approved');
@@ -110,27 +110,9 @@ describe('a decision', () => {
       },
     ]);
   });
-
-  it('is refused after a withdrawal', async ({ connector, employee }) => {
-    const request = await requestLeave(employee);
-    await withdrawRequest(employee, request);
-
-    const response = await sendLeaveDecision(connector, request, 'approved');
-
-    expect(response).toMatchObject({ status: 409, body: { code: 'request_not_pending' } });
-  });
 });
 
 describe('a withdrawal', () => {
-  it('is refused after a decision', async ({ connector, employee }) => {
-    const request = await requestLeave(employee);
-    await sendLeaveDecision(connector, request, 'approved');
-
-    const response = await withdrawRequest(employee, request);
-
-    expect(response).toMatchObject({ status: 409, body: { code: 'request_not_pending' } });
-  });
-
   it('exports the request again', async ({ connector, employee }) => {
     const request = await requestLeave(employee);
     await exportRecords(connector, 'leaveRequests');

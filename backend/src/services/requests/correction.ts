@@ -1,0 +1,202 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  buildClosingEvents,
+  includeAdjacentDates,
+  listAppliedCorrectionsAround,
+} from '@shiftlark/domain/hours/correction';
+import { hasOverlap } from '@shiftlark/domain/hours/workPeriod';
+import { formatNotificationDate } from '@shiftlark/domain/notificationDate';
+import { formatFullName } from '@shiftlark/domain/personName';
+import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
+import {
+  type Correction,
+  type CorrectionInput,
+  createCorrectionInputSchema,
+} from '@shiftlark/domain/schemas/correction';
+import { and, eq, lte, or } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
+
+import { buildAnyOfCondition } from '../../data/bulkQueries';
+import type { Database } from '../../data/database';
+import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
+import { timesheetCorrections } from '../../models/timesheetCorrections';
+import { getAccessibleEmployee } from '../access/managerScope';
+import { insertClockEvents } from '../clock/clockEventWrites';
+import type { EmployeeContext } from '../context';
+import { listErrorDetails } from '../errorDetails';
+import { ConflictError, InvalidInputError } from '../errors';
+import { lockEmployees, runWithEmployeeLock } from '../locks';
+import { findClockEvents, findCorrections } from '../timesheets/timesheetSources';
+import { recalculateTimesheets } from '../timesheets/timesheetWrites';
+import { notifyManagers, recordDecision, type RequestKind } from './requestService';
+
+type EmployeeCorrectionInput = CorrectionInput & { employeeId: string };
+
+export async function listCorrections(
+  context: EmployeeContext,
+  query: EmployeeRangeQuery,
+): Promise<Page<Correction>> {
+  const employee = await getAccessibleEmployee(context, query.employeeId);
+  return { items: await findCorrections(context.database, employee.id, query), nextCursor: null };
+}
+
+async function assertNoConflict(
+  transaction: Database,
+  { employeeId, date, workPeriods }: EmployeeCorrectionInput,
+): Promise<void> {
+  const range = includeAdjacentDates({ from: date, to: date });
+  const corrections = await findCorrections(transaction, employeeId, range);
+  const pendingCorrections = corrections.filter(({ status }) => status === 'pending');
+  if (pendingCorrections.some((other) => other.date === date))
+    throw new ConflictError('correction_pending', `A correction for ${date} is already pending`);
+
+  const adjacentWorkPeriods = [
+    ...pendingCorrections,
+    ...listAppliedCorrectionsAround(corrections, date),
+  ]
+    .filter((other) => other.date !== date)
+    .flatMap((other) => other.workPeriods);
+  if (adjacentWorkPeriods.some((other) => workPeriods.some((own) => hasOverlap(own, other)))) {
+    const message = `workPeriods overlap a correction for the date before or after ${date}`;
+    throw new ConflictError('correction_overlap', message);
+  }
+}
+
+async function insertPendingCorrection(
+  transaction: Database,
+  context: EmployeeContext,
+  input: EmployeeCorrectionInput,
+): Promise<Correction> {
+  const events = await findClockEvents(transaction, input.employeeId, {
+    from: input.date,
+    to: input.date,
+  });
+  const [correction] = await transaction
+    .insert(timesheetCorrections)
+    .values({
+      ...input,
+      replacedShiftOnEventIds: uniq(
+        input.replacedShiftOnEventIds ?? events.map((event) => event.shiftOnEventId),
+      ),
+      status: 'pending',
+      createdById: context.employee.id,
+      createdAt: context.now.toISOString(),
+    })
+    .onConflictDoNothing({ target: timesheetCorrections.id })
+    .returning();
+  if (!correction) throw new ConflictError('id_conflict', `id ${input.id} is already in use`);
+  return correction;
+}
+
+/** A manager's correction for another employee is approved at once. A retry of `input.id` changes nothing. */
+export async function submitCorrection(
+  context: EmployeeContext,
+  input: CorrectionInput,
+): Promise<Correction> {
+  const { employee, now } = context;
+  const { timezone } = context.business;
+  const { id: employeeId } = await getAccessibleEmployee(context, input.employeeId);
+  const { error } = createCorrectionInputSchema({ timezone, now }).safeParse(input);
+  if (error) throw new InvalidInputError(listErrorDetails(error));
+
+  return runWithEmployeeLock(context, employeeId, async (transaction) => {
+    const storedCorrection = await correctionKind.findRequest(transaction, input.id);
+    if (storedCorrection?.employeeId === employeeId) return storedCorrection;
+
+    await assertNoConflict(transaction, { ...input, employeeId });
+    const request = await insertPendingCorrection(transaction, context, { ...input, employeeId });
+    if (employeeId !== employee.id)
+      return recordDecision(transaction, context, correctionKind, request, { status: 'approved' });
+
+    await recalculateTimesheets(transaction, { employeeId, timezone }, input.date);
+    await notifyManagers(transaction, context, request.id, {
+      title: 'Correction to review',
+      body: `${formatFullName(employee)} asked to correct ${formatNotificationDate(input.date)}.`,
+      target: { kind: 'review_list' },
+    });
+    return request;
+  });
+}
+
+async function closeReplacedWorkPeriod(
+  transaction: Database,
+  correction: Correction,
+  now: Date,
+): Promise<void> {
+  const { employeeId, date } = correction;
+  const events = await findClockEvents(transaction, employeeId, { from: date, to: date });
+  await insertClockEvents(transaction, buildClosingEvents(events, correction, randomUUID), now);
+}
+
+/** Sets `reviewedAt` on the rejected and flagged events that `correction` resolves. */
+async function markEventsReviewed(transaction: Database, correction: Correction): Promise<void> {
+  const isReplaced = buildAnyOfCondition(
+    clockEvents.shiftOnEventId,
+    correction.replacedShiftOnEventIds,
+  );
+  const isOnDate = eq(clockEvents.date, correction.date);
+  const isRejected = eq(clockEvents.syncState, 'rejected');
+  await transaction
+    .update(clockEvents)
+    .set({ reviewedAt: correction.decidedAt })
+    .where(
+      and(
+        eq(clockEvents.employeeId, correction.employeeId),
+        isAwaitingManager(clockEvents),
+        or(
+          and(isReplaced, isOnDate),
+          // A wrong phone clock can put a rejected event on any date.
+          and(isReplaced, isRejected),
+          and(isOnDate, isRejected, lte(clockEvents.receivedAt, correction.createdAt)),
+        ),
+      ),
+    );
+}
+
+export const correctionKind: RequestKind<Correction, EmployeeContext> = {
+  name: 'correction',
+  notPendingErrorCode: 'correction_not_pending',
+  ownRequestErrorCode: 'own_timesheet',
+
+  async findRequest(transaction, id) {
+    const [request] = await transaction
+      .select()
+      .from(timesheetCorrections)
+      .where(eq(timesheetCorrections.id, id));
+    return request;
+  },
+
+  async applyOutcome(transaction, { business, employee, now }, request, { status, reason }) {
+    const { id, employeeId, date } = request;
+    const decision = {
+      decidedAt: now.toISOString(),
+      decidedByName: formatFullName(employee),
+      decisionReason: reason || null,
+    };
+    const changes = status === 'withdrawn' ? { status } : { ...decision, status };
+    const correction = { ...request, ...changes };
+
+    await lockEmployees(transaction, [employeeId]);
+    await transaction
+      .update(timesheetCorrections)
+      .set(changes)
+      .where(eq(timesheetCorrections.id, id));
+    if (status === 'approved') {
+      await closeReplacedWorkPeriod(transaction, correction, now);
+      await markEventsReviewed(transaction, correction);
+    }
+    await recalculateTimesheets(transaction, { employeeId, timezone: business.timezone }, date);
+    return correction;
+  },
+
+  describeDecision({ createdById, employeeId, decidedByName, status, date }) {
+    const isRequested = createdById === employeeId;
+    const action = isRequested ? `${status} your correction` : 'corrected your hours';
+    return {
+      title: isRequested ? `Correction ${status}` : 'Timesheet corrected',
+      body: `${decidedByName} ${action} for ${formatNotificationDate(date)}.`,
+      target: { kind: 'timesheet', date },
+    };
+  },
+};

@@ -1,0 +1,216 @@
+import { randomUUID } from 'node:crypto';
+
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { isEmployedOn } from '@shiftlark/domain/employment';
+import { formatFullName } from '@shiftlark/domain/personName';
+import { describeShiftTime } from '@shiftlark/domain/roster/rosterNotificationText';
+import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
+import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
+import type { Employee } from '@shiftlark/domain/schemas/employee';
+import {
+  type OwnShiftRequest,
+  type ShiftRequest,
+  shiftRequestSchema,
+} from '@shiftlark/domain/schemas/shiftRequest';
+import { and, eq, gt, lt } from 'drizzle-orm';
+import { compact, pick } from 'es-toolkit';
+
+import type { Database } from '../../data/database';
+import { employees } from '../../models/employees';
+import { type ShiftRequestRow, shiftRequests } from '../../models/shiftRequests';
+import { type ShiftRow, shifts } from '../../models/shifts';
+import { buildShiftScopeCondition } from '../access/managerScope';
+import type { BusinessContext, EmployeeContext } from '../context';
+import { ConflictError } from '../errors';
+import { runWithBusinessLock } from '../locks';
+import { defineKeyset } from '../pagination';
+import { buildRequestUpdateDraft } from '../roster/rosterNotifications';
+import { loadShift } from '../roster/shiftQueries';
+import { saveShiftTransitions } from '../roster/shiftTransitions';
+import { notifyManagers, type RequestKind } from './requestService';
+
+type LoadedShiftRequest = ShiftRequest & { shift: ShiftRow; requester: Employee };
+
+const DECIDER_KINDS_BY_SOURCE = { app: 'manager', desktop: 'connector' } as const;
+
+const requestKeyset = defineKeyset({
+  columns: { createdAt: shiftRequests.createdAt, id: shiftRequests.id },
+  schema: shiftRequestSchema.pick({ createdAt: true, id: true }),
+  direction: 'descending',
+});
+
+/** Lists the caller's requests for shifts that have not ended, newest first. */
+export async function listShiftRequests(
+  { database, employee, now }: EmployeeContext,
+  { cursor }: PageQuery,
+): Promise<Page<OwnShiftRequest>> {
+  const rows = await database
+    .select({ request: shiftRequests, shift: shifts })
+    .from(shiftRequests)
+    .innerJoin(shifts, eq(shifts.id, shiftRequests.shiftId))
+    .where(
+      and(
+        eq(shiftRequests.employeeId, employee.id),
+        gt(shifts.end, now.toISOString()),
+        requestKeyset.buildCursorCondition(cursor),
+      ),
+    )
+    .orderBy(...requestKeyset.orderBy)
+    .limit(requestKeyset.limit);
+  return requestKeyset.buildPage(
+    rows.map(({ request, shift }) => {
+      const isShiftAssigned = shift.status === 'rostered' && shift.employeeId === employee.id;
+      return {
+        ...request,
+        shift: isShiftAssigned ? shift : request.requestedShift,
+        isShiftAssigned,
+      };
+    }),
+  );
+}
+
+/** Throws unless `employee` can take `shift` now. A request and its approval both check this. */
+async function assertShiftAssignable(
+  transaction: Database,
+  { business, now }: BusinessContext,
+  shift: ShiftRow,
+  employee: Employee,
+): Promise<void> {
+  if (!isShiftOpen(shift, now))
+    throw new ConflictError('shift_unavailable', 'Shift no longer available');
+
+  const date = toBusinessDate(shift.start, business.timezone);
+  if (!isEmployedOn(employee, date)) {
+    throw new ConflictError(
+      'employment_ended',
+      `The shift's date (${date}) is after employmentEndDate (${employee.employmentEndDate})`,
+    );
+  }
+
+  const overlapCount = await transaction.$count(
+    shifts,
+    and(
+      eq(shifts.employeeId, employee.id),
+      eq(shifts.status, 'rostered'),
+      gt(shifts.end, shift.start),
+      lt(shifts.start, shift.end),
+    ),
+  );
+  if (overlapCount > 0)
+    throw new ConflictError('shift_overlap', 'This shift overlaps one that is already rostered');
+}
+
+/** A repeat returns the request that is already pending. */
+export function requestShift(context: EmployeeContext, shiftId: string): Promise<ShiftRequest> {
+  const { business, employee, now } = context;
+  return runWithBusinessLock(context, async (transaction) => {
+    const shift = await loadShift(transaction, shiftId, eq(shifts.businessId, business.id));
+    await assertShiftAssignable(transaction, context, shift, employee);
+
+    const [pendingRequest] = await transaction
+      .select()
+      .from(shiftRequests)
+      .where(
+        and(
+          eq(shiftRequests.shiftId, shiftId),
+          eq(shiftRequests.employeeId, employee.id),
+          eq(shiftRequests.status, 'pending'),
+        ),
+      );
+    if (pendingRequest) return pendingRequest;
+
+    const request: ShiftRequestRow = {
+      id: randomUUID(),
+      shiftId,
+      employeeId: employee.id,
+      status: 'pending',
+      requestedShift: pick(shift, ['start', 'end', 'role', 'location']),
+      coveredEmployeeId: shift.employeeId,
+      createdAt: now.toISOString(),
+      isExported: false,
+    };
+    await transaction.insert(shiftRequests).values(request);
+    if (shift.status === 'available')
+      await transaction.update(shifts).set({ status: 'requested' }).where(eq(shifts.id, shiftId));
+    if (DECIDER_KINDS_BY_SOURCE[shift.source] === 'manager') {
+      await notifyManagers(transaction, context, request.id, {
+        title: 'New shift request',
+        body: `${formatFullName(employee)} asked for ${describeShiftTime(shift, business.timezone)}`,
+        target: { kind: 'posted_shifts' },
+      });
+    }
+    return request;
+  });
+}
+
+/** `saveShiftTransitions` approves the requester's request, declines the others, and notifies all. */
+async function assignShift(
+  transaction: Database,
+  context: BusinessContext,
+  { shift, requester }: LoadedShiftRequest,
+): Promise<void> {
+  const after: ShiftRow = {
+    ...shift,
+    employeeId: requester.id,
+    status: 'rostered',
+    isOfferedForCover: false,
+    coveredEmployeeIds: compact([...shift.coveredEmployeeIds, shift.employeeId]),
+    changedAt: context.now.toISOString(),
+    isExported: false,
+  };
+  await saveShiftTransitions(transaction, context, [{ before: shift, after }]);
+}
+
+/** Ends a pending request without approval. An unfilled shift is `available` after the last one. */
+async function closeShiftRequest(
+  transaction: Database,
+  { id, shiftId }: ShiftRequest,
+  status: 'declined' | 'withdrawn',
+): Promise<void> {
+  await transaction.update(shiftRequests).set({ status }).where(eq(shiftRequests.id, id));
+
+  const pendingCount = await transaction.$count(
+    shiftRequests,
+    and(eq(shiftRequests.shiftId, shiftId), eq(shiftRequests.status, 'pending')),
+  );
+  if (pendingCount === 0)
+    await transaction
+      .update(shifts)
+      .set({ status: 'available' })
+      .where(and(eq(shifts.id, shiftId), eq(shifts.status, 'requested')));
+}
+
+export const shiftRequestKind: RequestKind<LoadedShiftRequest> = {
+  name: 'shift_request',
+  notPendingErrorCode: 'request_not_pending',
+
+  async findRequest(transaction, id) {
+    const [row] = await transaction
+      .select({ request: shiftRequests, shift: shifts, requester: employees })
+      .from(shiftRequests)
+      .innerJoin(shifts, eq(shifts.id, shiftRequests.shiftId))
+      .innerJoin(employees, eq(employees.id, shiftRequests.employeeId))
+      .where(eq(shiftRequests.id, id));
+    return row && { ...row.request, shift: row.shift, requester: row.requester };
+  },
+
+  async assertDecidable(transaction, context, { shiftId, requester }, { status }) {
+    const shift = await loadShift(transaction, shiftId, buildShiftScopeCondition(context));
+    const deciderKind = DECIDER_KINDS_BY_SOURCE[shift.source];
+    if (context.caller.kind !== deciderKind)
+      throw new ConflictError('wrong_decider', `Only a ${deciderKind} decides shift ${shiftId}`);
+    if (status === 'approved') await assertShiftAssignable(transaction, context, shift, requester);
+  },
+
+  async applyOutcome(transaction, context, request, { status }) {
+    if (status === 'approved') await assignShift(transaction, context, request);
+    else await closeShiftRequest(transaction, request, status);
+    return { ...request, status };
+  },
+
+  describeDecision({ shift: { start, end }, ...request }, { business, now }) {
+    // assignShift has sent the notification of an approval.
+    if (request.status === 'approved' || end <= now.toISOString()) return null;
+    return buildRequestUpdateDraft([{ ...request, start, end }], business.timezone);
+  },
+};

@@ -1,0 +1,159 @@
+import { addHours } from 'date-fns/addHours';
+import { eq } from 'drizzle-orm';
+import { describe, expect, onTestFinished, vi } from 'vitest';
+
+import { createScratchDatabase } from '../../dev/harness/postgres';
+import { createDatabasePool } from '../src/data/database';
+import { employees } from '../src/models/employees';
+import { sessions } from '../src/models/sessions';
+import { runMaintenance } from '../src/services/maintenance/maintenanceService';
+import { pullBatch } from './support/exportRequests';
+import { it as apiTest, TEST_NOW } from './support/fixtures';
+import { listItems } from './support/listItems';
+import { sendMessage } from './support/messageRequests';
+import { listStoredNotifications } from './support/notifications';
+import { publishOfferedShift, requestShift, toUpcomingInstant } from './support/rosterRequests';
+import { buildTestApp } from './support/testApp';
+
+// Maintenance changes every business, so this file has its own database.
+const it = apiTest.extend({
+  databaseUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest reads dependencies from the pattern.
+    async ({}, use) => {
+      const scratchDatabase = await createScratchDatabase();
+      await use(scratchDatabase.url);
+      await scratchDatabase.drop();
+    },
+    { scope: 'file' },
+  ],
+});
+
+function runMaintenanceAt({ database }, instant) {
+  return runMaintenance({ database, now: new Date(instant) }, (error) => {
+    throw error;
+  });
+}
+
+function getInstantAfterDays(dayCount) {
+  return addHours(TEST_NOW, dayCount * 24);
+}
+
+describe('the expiry of an offer for cover', () => {
+  it.for([
+    ['08:59', 'pending'],
+    ['09:00', 'declined'],
+  ])(
+    'at %s leaves a request for a 09:00 shift %s',
+    async ([time, status], { api, employee, colleague }) => {
+      await requestShift(colleague, await publishOfferedShift(employee));
+
+      await runMaintenanceAt(api, toUpcomingInstant(time));
+
+      expect(await listItems(colleague, '/shift-requests')).toMatchObject([{ status }]);
+    },
+  );
+
+  it('notifies the owner once for concurrent runs', async ({ api, employee }) => {
+    const { start } = await publishOfferedShift(employee);
+
+    await Promise.all([runMaintenanceAt(api, start), runMaintenanceAt(api, start)]);
+
+    expect(await listStoredNotifications(api, employee, 'request_update')).toMatchObject([
+      { title: 'Shift not covered' },
+    ]);
+  });
+
+  it('does not notify the owner after the shift has ended', async ({ api, employee }) => {
+    const { end } = await publishOfferedShift(employee);
+
+    await runMaintenanceAt(api, end);
+
+    expect(await listStoredNotifications(api, employee, 'request_update')).toEqual([]);
+  });
+
+  it('exports the declined requests', async ({ api, connector, employee, colleague }) => {
+    const shift = await publishOfferedShift(employee);
+    await requestShift(colleague, shift);
+
+    await runMaintenanceAt(api, shift.start);
+
+    expect((await pullBatch(connector)).shiftRequests).toMatchObject([{ status: 'declined' }]);
+  });
+
+  it('is not caused by a read or an export', async ({ api, connector, manager, employee }) => {
+    api.setCurrentTime((await publishOfferedShift(employee)).start);
+
+    await listItems(employee, '/shift-requests');
+    await listItems(manager, '/posted-shifts');
+    await connector.post('/connector/requests/lookup', { ids: [] });
+    await pullBatch(connector);
+
+    expect(await listStoredNotifications(api, employee, 'request_update')).toEqual([]);
+  });
+});
+
+describe('the deletion of old rows', () => {
+  it.for([
+    [29, 1],
+    [30, 0],
+  ])(
+    'after %i days leaves %i notifications',
+    async ([dayCount, expectedCount], { api, manager, employee }) => {
+      await sendMessage(manager, employee);
+
+      await runMaintenanceAt(api, getInstantAfterDays(dayCount));
+
+      expect(await listStoredNotifications(api, employee, 'message')).toHaveLength(expectedCount);
+    },
+  );
+
+  it.for([
+    [49, 1],
+    [50, 0],
+  ])(
+    'after %i days leaves %i sessions that were renewed on day 20',
+    async ([dayCount, expectedCount], { api, employee }) => {
+      api.setCurrentTime(getInstantAfterDays(20));
+      await employee.post('/auth/renew');
+
+      await runMaintenanceAt(api, getInstantAfterDays(dayCount));
+
+      expect(await api.database.$count(sessions, eq(sessions.employeeId, employee.id))).toBe(
+        expectedCount,
+      );
+    },
+  );
+
+  it('clears the push token of an expired session', async ({ api, employee }) => {
+    await employee.put('/me/push-token', { pushToken: 'expired-phone' });
+
+    await runMaintenanceAt(api, getInstantAfterDays(30));
+
+    expect(await api.database.$count(employees, eq(employees.pushToken, 'expired-phone'))).toBe(0);
+  });
+});
+
+describe('the maintenance task', () => {
+  it('runs after 60 seconds, and finishes before the app closes', async ({ api, employee }) => {
+    api.setCurrentTime((await publishOfferedShift(employee)).start);
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => vi.useRealTimers());
+    const app = await buildTestApp(api, { isMaintenanceEnabled: true });
+    await app.ready();
+
+    vi.advanceTimersByTime(60_000);
+    await app.close();
+
+    expect(await listStoredNotifications(api, employee, 'request_update')).toHaveLength(1);
+  });
+
+  it('logs the error of each of its three steps', async ({ databaseUrl }) => {
+    const database = createDatabasePool(databaseUrl);
+    await database.$client.end();
+    const logError = vi.fn();
+
+    await runMaintenance({ database, now: new Date(TEST_NOW) }, logError);
+
+    expect(logError).toHaveBeenCalledTimes(3);
+  });
+});
