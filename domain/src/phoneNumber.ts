@@ -8,3 +8,10 @@ export function normalizePhoneNumber(text: string, countryCode: CountryCode): st
   });
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
+
+/** Formats an E.164 number as people in `countryCode` write it. */
+export function formatPhoneNumber(e164Number: string, countryCode: CountryCode): string {
+  const phoneNumber = parsePhoneNumberFromString(e164Number);
+  if (!phoneNumber) return e164Number;
+  return phoneNumber.format(phoneNumber.country === countryCode ? 'NATIONAL' : 'INTERNATIONAL');
+}

@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { sortBy } from 'es-toolkit/array';
 
-import { findShiftForPress } from './hours/shiftMatching';
+import { findShiftForClockEvent } from './hours/shiftMatching';
 import { type ClockedWorkPeriod, findOpenWorkPeriod, listWorkPeriods } from './hours/workPeriod';
 import type { ClockEvent } from './schemas/clockEvent';
 import type { ReminderSettings } from './schemas/reminder';
@@ -25,7 +25,7 @@ interface ReminderInput {
 /** A clock on has no `shiftId` when its shift was downloaded after the press. */
 function findWorkedShift(workPeriod: ClockedWorkPeriod, shifts: Shift[]): Shift | undefined {
   return workPeriod.shiftId === null
-    ? findShiftForPress(shifts, workPeriod.start)
+    ? findShiftForClockEvent(shifts, workPeriod.start)
     : shifts.find(({ id }) => id === workPeriod.shiftId);
 }
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { findShiftForPress } from '../src/hours/shiftMatching';
+import { findShiftForClockEvent } from '../src/hours/shiftMatching';
 import { toTestInstant } from './support/clockEventBuilders';
 
 const shifts = [
@@ -19,7 +19,7 @@ const shifts = [
   },
 ];
 
-describe('findShiftForPress', () => {
+describe('findShiftForClockEvent', () => {
   it.each([
     ['06:59', undefined],
     ['07:00', 'morning'],
@@ -27,6 +27,6 @@ describe('findShiftForPress', () => {
     ['12:30', 'afternoon'],
     ['20:00', undefined],
   ])('matches a press at %s to %s', (time, expectedShiftId) => {
-    expect(findShiftForPress(shifts, toTestInstant(time))?.id).toBe(expectedShiftId);
+    expect(findShiftForClockEvent(shifts, toTestInstant(time))?.id).toBe(expectedShiftId);
   });
 });

@@ -3,7 +3,7 @@ import { minBy } from 'es-toolkit/array';
 
 import type { Shift } from '../schemas/shift';
 
-const EARLY_PRESS_HOURS = 2;
+const MAX_HOURS_BEFORE_SHIFT = 2;
 
 type ShiftTimes = Pick<Shift, 'start' | 'end' | 'status'>;
 
@@ -18,12 +18,12 @@ export function findNextShift<Candidate extends ShiftTimes>(
   return minBy(unfinishedShifts, (shift) => Date.parse(shift.start));
 }
 
-/** Returns the rostered shift that contains `pressedAt`, or else one that starts within 2 hours. */
-export function findShiftForPress<Candidate extends ShiftTimes>(
+/** Returns the rostered shift that contains `eventAt`, or else one that starts within 2 hours. */
+export function findShiftForClockEvent<Candidate extends ShiftTimes>(
   shifts: Candidate[],
-  pressedAt: string,
+  eventAt: string,
 ): Candidate | undefined {
-  const shift = findNextShift(shifts, pressedAt);
-  const latestStart = addHours(pressedAt, EARLY_PRESS_HOURS).toISOString();
+  const shift = findNextShift(shifts, eventAt);
+  const latestStart = addHours(eventAt, MAX_HOURS_BEFORE_SHIFT).toISOString();
   return shift && shift.start <= latestStart ? shift : undefined;
 }

@@ -54,9 +54,9 @@ function describeChange(before: ShiftDetails, after: ShiftDetails, timezone: str
   return `${formatDay(before.start, timezone)} ${clauses.filter(Boolean).join(', and ')}`;
 }
 
-function describeLapse(updates: Update[]): string {
-  const hasLapse = updates.some((update) => update.offerOutcome === 'lapsed');
-  return hasLapse ? '. The change ended your offer for cover' : '';
+function describeOfferExpiry(updates: Update[]): string {
+  const hasExpiredOffer = updates.some((update) => update.offerOutcome === 'expired');
+  return hasExpiredOffer ? '. The change ended your offer for cover' : '';
 }
 
 function getUpdateKind({ before, after, offerOutcome }: Update): (typeof UPDATE_KINDS)[number] {
@@ -76,7 +76,7 @@ export function describeRosterUpdate(update: Update, timezone: string): Notifica
     return { title: 'Shift back on your roster', body: describeShiftTime(after, timezone) };
   return {
     title: 'Shift changed',
-    body: describeChange(before, after, timezone) + describeLapse([update]),
+    body: describeChange(before, after, timezone) + describeOfferExpiry([update]),
   };
 }
 
@@ -92,7 +92,7 @@ export function summarizeRosterUpdates(
   );
   return {
     title: 'Roster updated',
-    body: `${clauses.join(', ')}, from ${formatDay(firstStart, timezone)}${describeLapse(updates)}`,
+    body: `${clauses.join(', ')}, from ${formatDay(firstStart, timezone)}${describeOfferExpiry(updates)}`,
   };
 }
 

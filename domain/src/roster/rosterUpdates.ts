@@ -16,7 +16,7 @@ export interface RosterUpdate {
   before: ShiftSnapshot | null;
   after: ShiftSnapshot;
   /** Set when the update ended the employee's offer of the shift for cover. */
-  offerOutcome?: 'covered' | 'lapsed';
+  offerOutcome?: 'covered' | 'expired';
 }
 
 export function toShiftSnapshot(shift: Shift): ShiftSnapshot {
@@ -57,7 +57,7 @@ export function listRosterUpdates({ before, after }: ShiftTransition): RosterUpd
       shiftId: after.id,
       before: ownShift && toShiftSnapshot(ownShift),
       after: toShiftSnapshot(after),
-      offerOutcome: ownShift?.isOfferedForCover ? 'lapsed' : undefined,
+      offerOutcome: ownShift?.isOfferedForCover ? 'expired' : undefined,
     });
   }
   return updates.filter(isVisibleUpdate);

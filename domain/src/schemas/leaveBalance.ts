@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import {
   dateSchema,
+  decimalSchema,
   externalIdSchema,
   idSchema,
   MAX_PUBLISH_ROW_COUNT,
   textSchema,
 } from './common';
-import { decimalSchema } from './decimal';
 
 export const leaveBalanceSchema = z.object({
   employeeId: idSchema,

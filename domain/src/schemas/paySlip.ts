@@ -3,13 +3,13 @@ import { z } from 'zod';
 
 import {
   dateSchema,
+  decimalSchema,
   externalIdSchema,
   idSchema,
   instantSchema,
   MAX_PUBLISH_ROW_COUNT,
   textSchema,
 } from './common';
-import { decimalSchema } from './decimal';
 
 const MAX_LINE_COUNT = 500;
 

@@ -1,6 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { getDefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
-import { findShiftForPress } from '@shiftlark/domain/hours/shiftMatching';
+import { findShiftForClockEvent } from '@shiftlark/domain/hours/shiftMatching';
 import type { ClockEvent, PressKind } from '@shiftlark/domain/schemas/clockEvent';
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
 
@@ -82,7 +82,7 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
       kind,
       at,
       date: toBusinessDate(at, timezone),
-      shiftId: findShiftForPress(rosteredShifts, at)?.id ?? null,
+      shiftId: findShiftForClockEvent(rosteredShifts, at)?.id ?? null,
       capturedOffline: !isOnline.get(),
     };
     try {

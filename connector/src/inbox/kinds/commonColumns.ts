@@ -1,5 +1,4 @@
-import { externalIdSchema } from '@shiftlark/domain/schemas/common';
-import { decimalSchema } from '@shiftlark/domain/schemas/decimal';
+import { decimalSchema, externalIdSchema } from '@shiftlark/domain/schemas/common';
 
 import { CellError } from '../../values/CellError';
 import { parseDecimal } from '../../values/decimals';

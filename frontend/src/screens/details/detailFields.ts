@@ -1,4 +1,4 @@
-import { formatPhoneNumber } from '@shiftlark/domain/phoneNumberFormat';
+import { formatPhoneNumber } from '@shiftlark/domain/phoneNumber';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import type {
   DetailFieldName,
