@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 // One scene for each screen. `npm run screenshots` checks all the others.
 // The scenes of a group have one username and share a phone, because a new phone is slow to start.
 const SIGNED_OUT_SCENES = {
-  SignIn: 'sign-in-refused',
+  SignIn: 'sign-in-rejected',
   Activation: 'activation-invalid',
 };
 const MANAGER_SCENES = {

@@ -13,7 +13,7 @@ async function openAvailableShifts(phone) {
   await phone.getText('Available shifts (1)').click();
 }
 
-test('a claimed shift is pending, and no longer available to a colleague once approved', async ({
+test('a requested shift is pending, and no longer available to a colleague once approved', async ({
   business,
   connector,
   openPhone,

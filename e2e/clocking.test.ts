@@ -33,7 +33,7 @@ test('a break appears on the timesheet', async ({ employee, openPhone, setTime }
   await expect.poll(() => listTimesheets(employee)).toMatchObject([{ breakMinutes: 25 }]);
 });
 
-test('offline presses sync once after reconnecting', async ({ employee, openPhone }) => {
+test('offline clock events sync once after reconnecting', async ({ employee, openPhone }) => {
   const phone = await openPhone(employee);
   await phone.setOnline(false);
   await phone.pressButton('Clock on');
@@ -98,7 +98,7 @@ test('an offline cold start opens Home with the queue', async ({ employee, openP
   await expect(phone.getText('1 unsynced')).toBeVisible();
 });
 
-test('a database that lost a press gets it back when the app opens', async ({
+test('the app resends a clock event that the database has lost', async ({
   api,
   employee,
   openPhone,

@@ -33,7 +33,7 @@ test('requested leave is pending on the roster until the desktop system approves
   await expect(phone.getText('Annual leave')).toHaveCount(1);
 });
 
-test("an offered shift stays its owner's until a colleague's request is approved", async ({
+test("an offered shift stays assigned to its owner until a colleague's request is approved", async ({
   connector,
   employee,
   colleague,

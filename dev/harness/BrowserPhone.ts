@@ -1,7 +1,7 @@
 import type { Locator, Page, Request, ViewportSize } from '@playwright/test';
 import type { SignInInput } from '@shiftlark/domain/schemas/auth';
 
-/** A request that is pending for longer was stalled on purpose, to show a loading state. */
+/** A request that is pending for longer was stalled by a scene, to show a loading state. */
 const STALLED_REQUEST_AGE_MS = 2000;
 
 export interface Display {
@@ -25,7 +25,7 @@ export class BrowserPhone {
     page.on('requestfailed', (request) => this.requestStartTimes.delete(request));
   }
 
-  /** A cold start: stored data and the switches stay as they were. */
+  /** A cold start: stored data and the switches are preserved. */
   async launchApp(): Promise<void> {
     await this.page.goto(`${this.urls.webAppUrl}/?hidePanel&apiUrl=${this.urls.apiUrl}`);
   }
@@ -90,7 +90,7 @@ export class BrowserPhone {
     return this.setSwitch('isOnline', isOnline);
   }
 
-  /** `switchPath` names an ObservableValue of the DevEnvironment, such as `fakeLocation.permission`. */
+  /** `switchPath` is the path of an ObservableValue in DevEnvironment, such as `fakeLocation.permission`. */
   setSwitch(switchPath: string, value: unknown): Promise<void> {
     return this.page.evaluate(`devEnvironment.${switchPath}.set(${JSON.stringify(value)})`);
   }

@@ -30,7 +30,7 @@ export async function issueActivationCode(
   return activationCode;
 }
 
-/** Activates a published employee as they would themselves, with a code from the connector. */
+/** Activates a published employee through the API, with an activation code from the connector. */
 export async function activateEmployee(
   business: BusinessAccount,
   externalId: string,

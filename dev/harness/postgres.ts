@@ -42,9 +42,9 @@ function getDatabaseName(databaseUrl: string): string {
 function describeConnectionFailure(error: unknown, client: pg.Client): string {
   const host = `${client.host}:${client.port}`;
   // pg reports a missing password itself, as a SASL error.
-  const isLoginRefused = error instanceof pg.DatabaseError || String(error).includes('SASL');
-  return isLoginRefused
-    ? `PostgreSQL at ${host} refused the login of user "${client.user}".\n` +
+  const isLoginRejected = error instanceof pg.DatabaseError || String(error).includes('SASL');
+  return isLoginRejected
+    ? `PostgreSQL at ${host} rejected the login of user "${client.user}".\n` +
         `Put a user and password that it accepts in .env:\n${buildEnvironmentLine(host)}`
     : `PostgreSQL is unreachable at ${host}.\n` +
         `Start it, or put its address in .env:\n${buildEnvironmentLine('HOST:PORT')}`;
@@ -52,7 +52,7 @@ function describeConnectionFailure(error: unknown, client: pg.Client): string {
 
 async function runOnServer(
   databaseUrl: string,
-  work: (client: pg.Client) => Promise<unknown>,
+  callback: (client: pg.Client) => Promise<unknown>,
 ): Promise<void> {
   const client = new pg.Client({
     connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
@@ -62,7 +62,7 @@ async function runOnServer(
     await client.connect().catch((error: unknown) => {
       throw new SetupError(describeConnectionFailure(error, client));
     });
-    await work(client);
+    await callback(client);
   } finally {
     await client.end();
   }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { DEV_BUSINESS_CODE, DEV_CONNECTOR_KEY, DEV_PASSWORD, TEST_LOGINS } from '../testLogins';
 import { REPOSITORY_DIRECTORY } from './paths';
 
-/** Where `npm run bundle` writes. */
+/** The output directory of `npm run bundle`. */
 export const BUNDLE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'frontend/dist');
 export const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];

@@ -18,14 +18,14 @@ export interface SceneContext {
   phone: BrowserPhone;
   api: TestApi;
   connector: ApiClient;
-  /** Moves the clocks of the API and the phone. */
+  /** Sets the clocks of the API and the phone. */
   setTime: (instant: string) => Promise<void>;
 }
 
 /** One state of one screen, reached from the seed. Each file in dev/scenes exports `scenes`. */
 export interface Scene {
   name: string;
-  /** The employee number to sign in with. Without it the scene starts at the sign-in screen. */
+  /** The employee number to sign in with. If omitted, the scene starts signed out. */
   username?: string;
   prepare?: (context: SceneContext) => Promise<unknown>;
 }
@@ -66,11 +66,11 @@ async function createStoredSession(
   ];
 }
 
-/** Calls `work` with a new phone, signed in as `username`, and its own API and copy of the seed. */
+/** Calls `callback` with a new phone, signed in as `username`, and its own API and copy of the seed. */
 export async function runWithSceneContext(
   { browser, webAppUrl, seededDatabase }: SceneEnvironment,
   username: string | undefined,
-  work: (context: SceneContext) => Promise<void>,
+  callback: (context: SceneContext) => Promise<void>,
 ): Promise<void> {
   const database = await copyDatabase(seededDatabase);
   const api = await startTestApi(database.url);
@@ -89,7 +89,7 @@ export async function runWithSceneContext(
   try {
     await setTime(SCENE_TIME.toISOString());
     const phone = new BrowserPhone(await context.newPage(), { webAppUrl, apiUrl: api.url });
-    await work({ phone, api, connector: createApiClient(api.url, DEV_CONNECTOR_KEY), setTime });
+    await callback({ phone, api, connector: createApiClient(api.url, DEV_CONNECTOR_KEY), setTime });
   } finally {
     await context.close();
     await api.stop();
@@ -97,7 +97,7 @@ export async function runWithSceneContext(
   }
 }
 
-/** Starts the app and brings it to `scene`. */
+/** Launches the app and runs `scene.prepare`. */
 export async function openScene(context: SceneContext, scene: Scene): Promise<void> {
   const { phone } = context;
   await phone.launchApp();
@@ -105,7 +105,7 @@ export async function openScene(context: SceneContext, scene: Scene): Promise<vo
   await phone.waitUntilIdle();
 
   await scene.prepare?.(context);
-  // A finger leaves no hover state on the last control that it pressed.
+  // Clears the hover state, which a touch screen does not have.
   await phone.page.mouse.move(0, 0);
   await phone.waitUntilIdle();
 }

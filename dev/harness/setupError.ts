@@ -1,4 +1,4 @@
-/** A problem with the developer's machine. `message` names the cause and the line that fixes it. */
+/** A problem with the developer's machine. `message` states the cause and the fix. */
 export class SetupError extends Error {}
 
 /** Prints a SetupError without a stack trace and exits. Rethrows any other error. */

@@ -29,7 +29,7 @@ export async function createTestBusiness(
   return { id: businessId, code, apiUrl: api.url, connectorKey, connector };
 }
 
-/** Publishes one employee, named Priya Nair unless `fields` say otherwise. */
+/** Publishes one employee, named Priya Nair unless `fields` overrides the name. */
 export async function publishTestEmployee(
   business: BusinessAccount,
   fields: Partial<PublishedEmployee> & { externalId: string },

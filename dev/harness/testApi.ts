@@ -14,7 +14,7 @@ export interface RunningApi {
 export interface TestApi extends RunningApi {
   anonymous: ApiClient;
   getCurrentTime: () => Date;
-  /** Fixes the API's clock at `instant`. Until the first call it follows the system clock. */
+  /** Fixes the API's clock at `instant`. The default is the system clock. */
   setCurrentTime: (instant: string | Date) => void;
 }
 

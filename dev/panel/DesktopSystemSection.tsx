@@ -10,7 +10,7 @@ interface DesktopSystemSectionProps {
   actionsByLabel: Record<string, DesktopAction>;
 }
 
-/** Runs an action as the desktop system, then has the app fetch its data again. */
+/** Runs an action as the desktop system, then invalidates the app's queries. */
 export function DesktopSystemSection({
   services,
   topic,

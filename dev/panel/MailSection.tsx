@@ -16,7 +16,7 @@ function openPrintPreview(html = ''): void {
   previewWindow?.addEventListener('load', () => previewWindow.print());
 }
 
-/** Stands in for the phone's mail composer and share sheet. */
+/** Displays the fake mail composer and share sheet. */
 export function MailSection({ documents }: { documents: FakeDocuments }): ReactNode {
   const sheet = useObservableValue(documents.openedSheet);
   return (

@@ -9,13 +9,13 @@ import { PanelSection } from './PanelSection';
 import { ReminderSection } from './ReminderSection';
 import { SwitchSection } from './SwitchSection';
 
-interface FakeItem {
+interface FakeNotification {
   type: NotificationType;
   title: string;
   getTarget: (system: DesktopSystem) => NotificationTarget | Promise<NotificationTarget>;
 }
 
-const FAKE_ITEMS: FakeItem[] = [
+const FAKE_NOTIFICATIONS: FakeNotification[] = [
   {
     type: 'roster_change',
     title: 'Roster change',
@@ -44,7 +44,7 @@ const FAKE_ITEMS: FakeItem[] = [
 export function NotificationSections({ environment }: { environment: DevEnvironment }): ReactNode {
   const { services, fakePushService, fakeNotificationDisplay } = environment;
 
-  async function emitItem({ type, title, getTarget }: FakeItem): Promise<void> {
+  async function emitNotification({ type, title, getTarget }: FakeNotification): Promise<void> {
     const system = getDesktopSystem(services);
     await fakePushService.emitNotification({
       id: services.createId(),
@@ -58,7 +58,10 @@ export function NotificationSections({ environment }: { environment: DevEnvironm
     });
   }
 
-  const actions = FAKE_ITEMS.map((item) => ({ label: item.title, run: () => emitItem(item) }));
+  const actions = FAKE_NOTIFICATIONS.map((notification) => ({
+    label: notification.title,
+    run: () => emitNotification(notification),
+  }));
   return (
     <>
       <PanelSection title="Emit a fake notification" actions={actions} />
@@ -71,7 +74,7 @@ export function NotificationSections({ environment }: { environment: DevEnvironm
         <SwitchSection
           title="Notification permission"
           observable={fakeNotificationDisplay.permission}
-          valuesByLabel={{ Granted: 'granted', Refused: 'denied' }}
+          valuesByLabel={{ Granted: 'granted', Denied: 'denied' }}
         />
       )}
       {fakeNotificationDisplay && <ReminderSection display={fakeNotificationDisplay} />}

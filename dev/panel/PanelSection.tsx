@@ -6,7 +6,7 @@ const { colors } = darkTheme;
 
 interface PanelAction {
   label: string;
-  /** A string that it returns, or resolves with, is shown as the outcome. */
+  /** A string result of `run` is displayed as the outcome. */
   run: () => unknown;
   isSelected?: boolean;
 }

@@ -8,10 +8,10 @@ import { type ApiClient, createApiClient } from '../harness/apiClient';
 import { DEV_CONNECTOR_KEY } from '../testLogins';
 
 export interface DesktopSystem {
-  /** Ignores the network switch, as the payroll computer would. */
+  /** Ignores the network switch, which applies only to the phone. */
   connector: ApiClient;
   session: Session;
-  /** The signed-in employee, whom the panel's actions are about. */
+  /** The signed-in employee, the subject of the panel's actions. */
   profile: Profile;
 }
 

@@ -2,7 +2,7 @@ import { FAKE_POSITIONS } from '../fakes/fakePositions';
 import type { Scene, SceneContext } from '../harness/scenes';
 
 /** Presses a clock button at a Sydney time on the scenes' date. */
-async function pressAt(
+async function pressButtonAt(
   { phone, setTime }: SceneContext,
   time: string,
   buttonName: string,
@@ -21,7 +21,7 @@ export const scenes: Scene[] = [
     username: '1001',
     prepare: async (context) => {
       await context.phone.setOnline(false);
-      await pressAt(context, '13:15', 'Clock on');
+      await pressButtonAt(context, '13:15', 'Clock on');
       await context.setTime('2027-03-10T13:12:00+11:00');
       await context.phone.pressButton('Start break');
       await context.phone.getText(/That press may not count/).waitFor();
@@ -31,19 +31,19 @@ export const scenes: Scene[] = [
     name: 'home-on-shift-offline',
     username: '1001',
     prepare: async (context) => {
-      await pressAt(context, '08:58', 'Clock on');
+      await pressButtonAt(context, '08:58', 'Clock on');
       await context.phone.setOnline(false);
-      await pressAt(context, '12:30', 'Start break');
-      await pressAt(context, '13:00', 'End break');
+      await pressButtonAt(context, '12:30', 'Start break');
+      await pressButtonAt(context, '13:00', 'End break');
     },
   },
   {
     name: 'home-on-break-without-location',
     username: '1001',
     prepare: async (context) => {
-      await pressAt(context, '08:58', 'Clock on');
+      await pressButtonAt(context, '08:58', 'Clock on');
       await context.phone.setSwitch('fakeLocation.permission', 'denied');
-      await pressAt(context, '12:30', 'Start break');
+      await pressButtonAt(context, '12:30', 'Start break');
     },
   },
   {
@@ -61,11 +61,11 @@ export const scenes: Scene[] = [
     prepare: async (context) => {
       await context.phone.setOnline(false);
       await context.phone.setSwitch('fakeLocation.position', FAKE_POSITIONS['Off site']);
-      await pressAt(context, '08:58', 'Clock on');
-      await pressAt(context, '12:30', 'Start break');
-      await pressAt(context, '13:45', 'End break');
+      await pressButtonAt(context, '08:58', 'Clock on');
+      await pressButtonAt(context, '12:30', 'Start break');
+      await pressButtonAt(context, '13:45', 'End break');
       await context.phone.setSwitch('fakeLocation.permission', 'approximate');
-      await pressAt(context, '17:04', 'Clock off');
+      await pressButtonAt(context, '17:04', 'Clock off');
       await context.phone.getText(/Precise location is off/).waitFor();
     },
   },
@@ -74,8 +74,8 @@ export const scenes: Scene[] = [
     username: '1001',
     prepare: async (context) => {
       await context.phone.page.route('**/clock-events', (route) => route.abort());
-      await pressAt(context, '08:58', 'Clock on');
-      await pressAt(context, '17:04', 'Clock off');
+      await pressButtonAt(context, '08:58', 'Clock on');
+      await pressButtonAt(context, '17:04', 'Clock off');
       await context.setTime('2027-03-18T06:00:00+11:00');
       await context.phone.launchApp();
       await context.phone.getText('Rosters and pay may be outdated').waitFor();

@@ -16,7 +16,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'reminders-notifications-refused',
+    name: 'reminders-notifications-denied',
     username: '1001',
     prepare: async (context) => {
       await context.phone.setSwitch('fakeNotificationDisplay.permission', 'denied');

@@ -106,7 +106,7 @@ export const scenes: Scene[] = [
     pressButton(/Cancelled/),
   ),
   defineScene(
-    'roster-shift-gone',
+    'roster-shift-not-found',
     EMPLOYEE,
     replaceResponse(/\/shifts\/[\w-]+$/, 404, {
       code: 'not_found',

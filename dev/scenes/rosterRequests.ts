@@ -20,7 +20,7 @@ export const scenes: Scene[] = [
   defineRequestScene('leave-sent', openForm, selectOption('Annual leave'), sendRequest),
   defineRequestScene('leave-invalid', openForm, selectOption('Another type'), sendRequest),
   defineRequestScene(
-    'leave-refused',
+    'leave-rejected',
     openForm,
     selectOption('Annual leave'),
     pickValue('First day', '2027-04-01'),
@@ -36,7 +36,11 @@ export const scenes: Scene[] = [
   defineRequestScene('pending', openRequestWeek, pressButton(/Pending/)),
   defineRequestScene('declined', openRequestWeek, pressButton(/Declined/)),
 
-  defineRequestScene('cover-question', pressButton(/2:00 am Sat/), pressButton('Offer for cover')),
+  defineRequestScene(
+    'cover-confirmation',
+    pressButton(/2:00 am Sat/),
+    pressButton('Offer for cover'),
+  ),
   defineRequestScene('cover-offered', openRequestWeek, pressButton(/Offered for cover/)),
   defineRequestScene('cover-available', openAvailableShifts, pressButton(/Cover needed/)),
   defineRequestScene(

@@ -42,7 +42,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'settings-notifications-refused',
+    name: 'settings-notifications-denied',
     username: '1001',
     prepare: async ({ phone }) => {
       await phone.setSwitch('fakeNotificationDisplay.permission', 'denied');

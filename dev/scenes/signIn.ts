@@ -3,7 +3,7 @@ import type { Scene } from '../harness/scenes';
 export const scenes: Scene[] = [
   { name: 'sign-in' },
   {
-    name: 'sign-in-refused',
+    name: 'sign-in-rejected',
     prepare: async ({ phone }) => {
       await phone.fillField('Business code', 'HARBOUR');
       await phone.fillField('E-mail or employee number', 'priya@harbourcoffee.example');

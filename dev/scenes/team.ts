@@ -50,7 +50,7 @@ const openStaff: Step = ({ phone }) => phone.pressButton('Staff');
 const openStaffMember: Step = ({ phone }) => phone.pressButton(/^Priya Nair/);
 const issueCode: Step = ({ phone }) => phone.pressButton('Issue activation code');
 
-function serveTeam(items: TeamMember[]): Step {
+function mockTeamResponse(items: TeamMember[]): Step {
   return ({ phone }) =>
     phone.page.route('**/team/today', (route) =>
       route.fulfill({ json: { items, nextCursor: null } }),
@@ -74,8 +74,8 @@ export const scenes: Scene[] = [
     phone.page.getByRole('checkbox', { name: /not on/ }).click(),
   ),
   defineScene('team-today-no-match', MANAGER, openTeamToday, fillSearch('xyz')),
-  defineScene('team-today-large', MANAGER, serveTeam(buildLargeTeam()), openTeamToday),
-  defineScene('team-today-empty', MANAGER, serveTeam([]), openTeamToday),
+  defineScene('team-today-large', MANAGER, mockTeamResponse(buildLargeTeam()), openTeamToday),
+  defineScene('team-today-empty', MANAGER, mockTeamResponse([]), openTeamToday),
   defineScene('team-today-not-downloaded', MANAGER, disconnectPhone, openTeamToday),
   defineScene('staff', MANAGER, openStaff),
   defineScene('staff-no-match', MANAGER, openStaff, fillSearch('xyz'), ({ phone }) =>

@@ -33,7 +33,7 @@ const missClockOff: Step = async ({ phone, setTime }) => {
   await phone.getText('Did you forget to clock off?').waitFor();
 };
 
-const serveEmptyReviewList: Step = ({ phone }) =>
+const mockEmptyReviewList: Step = ({ phone }) =>
   phone.page.route('**/review-items', async (route) =>
     route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
   );
@@ -92,7 +92,7 @@ export const scenes: Scene[] = [
     disconnectPhone,
     sendNoBreakCorrection,
   ),
-  defineTimesheetScene('correction-refused', openCorrectionForm, async (context) => {
+  defineTimesheetScene('correction-rejected', openCorrectionForm, async (context) => {
     context.api.setCurrentTime('2027-03-08T12:00:00+11:00');
     await sendNoBreakCorrection(context);
     await context.phone.getText('Not sent').waitFor();
@@ -104,9 +104,9 @@ export const scenes: Scene[] = [
     openTimesheets,
     pressButton(/In progress/),
   ),
-  defineScene('home-missed-press', EMPLOYEE, missClockOff),
+  defineScene('home-missed-clock-off', EMPLOYEE, missClockOff),
   defineScene(
-    'correction-missed-press',
+    'correction-missed-clock-off',
     EMPLOYEE,
     missClockOff,
     pressButton('Enter the real times'),
@@ -121,7 +121,7 @@ export const scenes: Scene[] = [
     ({ phone }) => phone.getText(/in review/).scrollIntoViewIfNeeded(),
   ),
   defineReviewScene('review-list'),
-  defineScene('review-empty', MANAGER, serveEmptyReviewList, openReviewList),
+  defineScene('review-empty', MANAGER, mockEmptyReviewList, openReviewList),
   defineReviewScene('review-correction', pressButton(/Mia Rossi/)),
   defineReviewScene('review-decline', pressButtons(/Mia Rossi/, 'Decline', 'Decline correction')),
   defineReviewScene('review-flagged', pressButton(/Jun Lee/)),

@@ -1,8 +1,8 @@
 import { FAKE_POSITIONS } from '../fakes/fakePositions';
 import type { Scene, SceneContext } from '../harness/scenes';
 
-/** Leaves one synced press on site, then an imprecise one and one off site in the offline queue. */
-async function pressAtThreeDistances({ phone, setTime }: SceneContext): Promise<void> {
+/** Syncs an on-site clock event, then queues an uncertain and an off-site event offline. */
+async function recordEventsAtThreeDistances({ phone, setTime }: SceneContext): Promise<void> {
   await phone.pressButton('Clock on');
   await phone.getText('Sent').waitFor();
   await phone.setOnline(false);
@@ -22,7 +22,7 @@ async function pressAtThreeDistances({ phone, setTime }: SceneContext): Promise<
 }
 
 export const scenes: Scene[] = [
-  { name: 'work-site-home', username: '1001', prepare: pressAtThreeDistances },
+  { name: 'work-site-home', username: '1001', prepare: recordEventsAtThreeDistances },
   {
     name: 'work-site-review',
     username: '1003',

@@ -64,7 +64,7 @@ async function startDevelopment(): Promise<void> {
   await startApi(databaseUrl, apiPort);
   printInstructions(apiPort, expoPort);
 
-  // Expo owns the terminal, and so receives Ctrl-C. When it ends, the API ends with this process.
+  // Expo inherits the terminal and receives Ctrl-C. This process, with the API, exits when Expo does.
   const expoProcess = spawnExpo(['start', '--port', expoPort], 'inherit', {
     EXPO_PUBLIC_DEV_API_PORT: apiPort,
   });

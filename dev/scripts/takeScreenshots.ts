@@ -27,7 +27,7 @@ const DISPLAYS: Record<string, Display> = {
   '320.dark': { ...SMALL_DISPLAY, colorScheme: 'dark' },
   '430.dark': { ...LARGE_DISPLAY, colorScheme: 'dark' },
   '430.light': LARGE_DISPLAY,
-  // Twice as tall, to show about as much of the screen as the other pictures.
+  // Twice as tall, to show about as much of the screen as the other screenshots.
   '320.large-text': { ...SMALL_DISPLAY, viewport: { width: 320, height: 1136 }, fontScale: 2 },
 };
 

@@ -2,7 +2,7 @@ import type { BusinessAccount, EmployeeAccount } from '../harness/accounts';
 import type { TestApi } from '../harness/testApi';
 
 export interface SeedContext {
-  /** A step may move the API's clock back to date a record. It is reset before the next step. */
+  /** A step may set the API's clock to backdate a record. The clock is reset after each step. */
   api: TestApi;
   business: BusinessAccount;
   getAccount: (externalId: string) => EmployeeAccount;

@@ -45,7 +45,7 @@ function buildShift(
   };
 }
 
-/** Lays the staff's weekly patterns over the weeks around `today`, earliest date first. */
+/** Expands the weekly patterns of `STAFF` for the weeks around `today`, earliest date first. */
 export function listRegularShifts(today: string): RegularShift[] {
   const week = getWeekRange(today, 1);
   const dates = listDates({

@@ -95,7 +95,7 @@ async function seedCorrection(context: SeedContext, correction: SeedCorrection):
   );
 }
 
-/** A second phone sends a lone, earlier clock on for a day that is already complete. */
+/** Sends an unpaired `shift_on` before a closed work period, which the API rejects. */
 async function seedRejectedEvent(context: SeedContext): Promise<void> {
   const { start } = await getWorkedDay(context, {
     externalId: REJECTED_EVENT_EXTERNAL_ID,

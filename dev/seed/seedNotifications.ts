@@ -4,7 +4,7 @@ import { inArray } from 'drizzle-orm';
 import type { SeedContext } from './SeedContext';
 import { STAFF } from './staff';
 
-/** Acknowledges what the earlier steps caused, so that a first sign-in shows no notifications. */
+/** Acknowledges the notifications of the earlier steps, so that a first sign-in shows none. */
 export async function seedNotifications({ api, getAccount, now }: SeedContext): Promise<void> {
   const employeeIds = STAFF.map(({ employee }) => getAccount(employee.externalId).id);
   await api.database

@@ -43,7 +43,7 @@ interface PayHistory {
   yearToDate?: PayTotals;
 }
 
-/** Lists the clocked weeks whose pay date has come, earliest first. */
+/** Lists the clocked weeks with a pay date on or before `today`, earliest first. */
 function listPaidWeeks(today: string): DateRange[] {
   return range(-HISTORY_WEEK_COUNT, 0)
     .map((weekOffset) => getWeekRange(addCalendarDays(today, weekOffset * DAYS_PER_WEEK), 1))

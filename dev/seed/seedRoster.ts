@@ -16,7 +16,7 @@ import {
   SEED_TIMEZONE,
 } from './staff';
 
-/** Their regular shifts end by 17:00, so neither overlaps an evening shift on any day. */
+/** These employees' regular shifts end by 17:00, so they never overlap an evening shift. */
 const DAYTIME_EMPLOYEE_EXTERNAL_IDS = ['1005', '1011'];
 const NOTES_BY_ROLE: Record<string, string> = {
   Barista: 'Check the milk delivery against the order sheet before you sign for it.',
@@ -27,7 +27,7 @@ async function publishShifts({ business }: SeedContext, shifts: PublishedShift[]
   await requireSuccess(business.connector.put('/connector/shifts', { shifts }));
 }
 
-/** The employee's first shift after today was published two hours later, and moved since. */
+/** Publishes twice, so that the employee's first shift after `today` has an unacknowledged change. */
 async function seedRegularShifts(context: SeedContext): Promise<void> {
   const { api, now, today } = context;
   const shifts = listRegularShifts(today).map((shift) => ({
@@ -95,7 +95,7 @@ async function seedLeave({ business, today }: SeedContext): Promise<void> {
   await requireSuccess(business.connector.put('/connector/leave-blocks', { leaveBlocks }));
 }
 
-/** For the employee, the first clashes with an unavailable time, the second with a shift. */
+/** For the employee, the first shift clashes with an unavailable time, and the second with a shift. */
 async function seedAvailableShifts(context: SeedContext): Promise<void> {
   const { today } = context;
   const intervals = [
@@ -146,7 +146,7 @@ async function seedPostedShifts({ api, getAccount, now, today }: SeedContext): P
   }
 }
 
-/** The employee has no regular shift on a Sunday, so nothing overlaps this one. */
+/** The employee has no regular shift on a Sunday, so the requested shift has no overlap. */
 async function seedPendingRequest({ getAccount, today }: SeedContext): Promise<void> {
   const employee = getAccount(EMPLOYEE_EXTERNAL_ID);
   const sunday = getWeekdayDate(today, 1, 'Sun');

@@ -7,7 +7,7 @@ export const HISTORY_WEEK_COUNT = 8;
 export const EMPLOYEE_EXTERNAL_ID = '1001';
 export const COLLEAGUE_EXTERNAL_ID = '1002';
 export const MANAGER_EXTERNAL_ID = '1003';
-/** Has no regular shifts, so can cover any. */
+/** Has no regular shifts, so can cover any shift. */
 export const NEW_STARTER_EXTERNAL_ID = '1012';
 
 export const VENUE_POSITIONS = {

@@ -32,9 +32,9 @@ describe('createDatabaseIfMissing', () => {
     );
   });
 
-  it('reports a refused login', async ({ databaseUrl }) => {
+  it('reports a rejected login', async ({ databaseUrl }) => {
     await expect(createDatabaseIfMissing(buildUrl(databaseUrl, 'unknown_user'))).rejects.toThrow(
-      'refused the login of user "unknown_user"',
+      'rejected the login of user "unknown_user"',
     );
   });
 

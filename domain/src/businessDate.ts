@@ -14,7 +14,7 @@ export interface DateRange {
 
 export const DAYS_PER_WEEK = 7;
 
-/** Returns what clocks in `timezone` show at `instant`: a `yyyy-MM-dd` date and an `HH:mm` time. */
+/** Returns the local `yyyy-MM-dd` date and `HH:mm` time of `instant` in `timezone`. */
 export function toWallClock(
   instant: string | Date,
   timezone: string,
@@ -33,8 +33,8 @@ function getOffsetMs(instantMs: number, timezone: string): number {
 }
 
 /**
- * Returns each instant at which clocks in `timezone` show `time` on `date`, earliest first: none
- * when daylight saving skips that time, and two when it repeats it.
+ * Returns each instant whose local time in `timezone` is `time` on `date`, earliest first: none in
+ * a daylight saving gap, and two in an overlap.
  */
 export function listInstants(date: string, time: string, timezone: string): string[] {
   const wallClockMs = Date.parse(`${date}T${time}Z`);
@@ -48,8 +48,8 @@ export function listInstants(date: string, time: string, timezone: string): stri
 }
 
 /**
- * Returns the first instant at which clocks in `timezone` show `time` (`HH:mm`) on `date`. A time
- * that daylight saving skips is read with the offset from before the change.
+ * Returns the first instant whose local time in `timezone` is `time` (`HH:mm`) on `date`. A `time`
+ * in a daylight saving gap uses the offset from before the transition.
  */
 export function toInstant(date: string, time: string, timezone: string): string {
   const [firstInstant] = listInstants(date, time, timezone);

@@ -1,4 +1,4 @@
-/** `employmentEndDate` is the last business date of employment, or null while it continues. */
+/** `employmentEndDate` is the last business date of employment, or null for ongoing employment. */
 export function isEmployedOn(
   employee: { employmentEndDate: string | null },
   date: string,

@@ -22,7 +22,7 @@ interface ReminderInput {
   now: Date;
 }
 
-/** A clock on has no `shiftId` when its shift was downloaded after the press. */
+/** `shiftId` is null when the shift was downloaded after the `shift_on` was recorded. */
 function findWorkedShift(workPeriod: ClockedWorkPeriod, shifts: Shift[]): Shift | undefined {
   return workPeriod.shiftId === null
     ? findShiftForClockEvent(shifts, workPeriod.start)
@@ -74,8 +74,8 @@ function listLongBreakReminders({ clockEvents, settings }: ReminderInput): Remin
 }
 
 /**
- * Lists the reminders that apply at `now`, earliest first. One that is already due stays listed
- * while it is still true, because Android may deliver it late.
+ * Lists the reminders that apply at `now`, earliest first. The list includes reminders with a past
+ * `dueAt`, because Android can deliver a scheduled notification late.
  */
 export function listReminders(input: ReminderInput): Reminder[] {
   const shifts = input.shifts.filter((shift) => shift.status === 'rostered');

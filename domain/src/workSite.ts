@@ -16,7 +16,7 @@ export interface SiteDistance {
   workSite: WorkSite;
   /** From the site's centre. */
   distanceM: number;
-  /** `uncertain`: the position is outside the radius, but the phone may have been inside it. */
+  /** `uncertain`: `distanceM` exceeds `radiusM` by at most `accuracyM`, or `accuracyM` is null. */
   proximity: 'on_site' | 'uncertain' | 'off_site';
 }
 
@@ -27,8 +27,8 @@ export function measureSiteDistance(event: LocatedEvent): SiteDistance | null {
 
   const distanceM = Math.round(haversineDistance({ lat, lng }, workSite));
   if (distanceM <= workSite.radiusM) return { workSite, distanceM, proximity: 'on_site' };
-  const isWholeCircleOutside = accuracyM !== null && distanceM - accuracyM > workSite.radiusM;
-  return { workSite, distanceM, proximity: isWholeCircleOutside ? 'off_site' : 'uncertain' };
+  const isBeyondAccuracy = accuracyM !== null && distanceM - accuracyM > workSite.radiusM;
+  return { workSite, distanceM, proximity: isBeyondAccuracy ? 'off_site' : 'uncertain' };
 }
 
 export function isOffSite(event: LocatedEvent): boolean {
@@ -36,9 +36,9 @@ export function isOffSite(event: LocatedEvent): boolean {
 }
 
 /**
- * Returns the site that `event` is measured against: the nearest among the shifts of its work period
- * so far, so that neither a late clock off nor a move to a second venue reads as off site.
- * `relatedEvents` holds its `shift_on`.
+ * Returns the nearest work site among the shifts of the work period up to `event`, so that neither
+ * a late `shift_off` nor a move to a second site is flagged as off site. `relatedEvents` must include
+ * the work period's `shift_on`.
  */
 export function findWorkSite(
   event: ClockEvent,

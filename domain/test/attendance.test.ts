@@ -104,7 +104,7 @@ describe('calculateAttendance', () => {
     expect(calculateAttendanceAt('06:00', { rosteredShifts: [LAST_NIGHT_SHIFT] })).toBeNull();
   });
 
-  it('is null after leaving an overnight shift before midnight', () => {
+  it('is null after a shift_off before midnight in an overnight shift', () => {
     const clockEvents = buildWorkPeriod({ date: YESTERDAY, start: '22:00', end: '23:30' });
 
     expect(

@@ -14,7 +14,7 @@ describe('toBusinessDate', () => {
     ['2027-03-07T13:00:00Z', 'Australia/Sydney', '2027-03-08'],
     ['2027-03-08T07:59:00Z', 'America/Los_Angeles', '2027-03-07'],
     ['2027-03-07T18:15:00Z', 'Asia/Kathmandu', '2027-03-08'],
-  ])('dates %s in %s as %s', (instant, timezone, expectedDate) => {
+  ])('converts %s in %s to %s', (instant, timezone, expectedDate) => {
     expect(toBusinessDate(instant, timezone)).toBe(expectedDate);
   });
 });
@@ -53,7 +53,7 @@ describe.each(['America/Los_Angeles', 'Pacific/Kiritimati'])(
     it.each([
       ['a repeated time as its first occurrence', '2027-04-04', '2027-04-03T15:30:00.000Z'],
       ['a skipped time with the earlier offset', '2027-10-03', '2027-10-02T16:30:00.000Z'],
-    ])('reads %s', (_title, date, expectedInstant) => {
+    ])('resolves %s', (_title, date, expectedInstant) => {
       vi.stubEnv('TZ', deviceZone);
 
       expect(toInstant(date, '02:30', 'Australia/Sydney')).toBe(expectedInstant);

@@ -13,7 +13,7 @@ function calculateDay(clockEvents, ...corrections) {
 describe('calculateTimesheet with corrections', () => {
   const clockedEvents = buildWorkPeriod({ start: '09:00', end: '17:00', autoBreakMinutes: 30 });
 
-  it('replaces the work periods that an approved correction names', () => {
+  it('replaces the work periods that an approved correction references', () => {
     const correction = buildCorrection({
       times: [['18:00', '20:00', 15]],
       replacedEvents: clockedEvents,
@@ -26,7 +26,7 @@ describe('calculateTimesheet with corrections', () => {
   });
 
   it.each(['pending', 'declined', 'withdrawn'])(
-    'keeps the hours under a %s correction',
+    'keeps workedMinutes with a %s correction',
     (status) => {
       const correction = buildCorrection({ status, replacedEvents: clockedEvents });
 
@@ -34,7 +34,7 @@ describe('calculateTimesheet with corrections', () => {
     },
   );
 
-  it('counts nothing for a correction without work periods', () => {
+  it('returns 0 minutes for a correction without work periods', () => {
     const correction = buildCorrection({ times: [], replacedEvents: clockedEvents });
 
     expect(calculateDay(clockedEvents, correction)).toMatchObject({
@@ -49,7 +49,7 @@ describe('calculateTimesheet with corrections', () => {
     expect(calculateDay([], ...corrections).workedMinutes).toBe(60);
   });
 
-  it('does not bring back a work period that an earlier correction replaced', () => {
+  it('does not restore a work period that an earlier correction replaced', () => {
     const corrections = [
       buildCorrection({ times: [], replacedEvents: clockedEvents }),
       buildCorrection({ times: [['18:00', '19:00']] }),
@@ -58,7 +58,7 @@ describe('calculateTimesheet with corrections', () => {
     expect(calculateDay(clockedEvents, ...corrections).workedMinutes).toBe(60);
   });
 
-  it('adds an unnamed work period, without its default break', () => {
+  it('adds an unreferenced work period, without its default break', () => {
     const correction = buildCorrection({ times: [['17:00', '19:00']] });
 
     expect(calculateDay(clockedEvents, correction)).toMatchObject({
@@ -68,7 +68,7 @@ describe('calculateTimesheet with corrections', () => {
     });
   });
 
-  it('leaves out an unnamed work period that overlaps the correction', () => {
+  it('excludes an unreferenced work period that overlaps the correction', () => {
     const correction = buildCorrection({ times: [['16:59', '19:00']] });
 
     expect(calculateDay(clockedEvents, correction)).toMatchObject({
@@ -77,7 +77,7 @@ describe('calculateTimesheet with corrections', () => {
     });
   });
 
-  it("leaves out a work period that overlaps the previous date's correction", () => {
+  it("excludes a work period that overlaps the previous date's correction", () => {
     const correction = buildCorrection({ date: '2027-03-07', times: [['22:00', '10:00']] });
 
     expect(calculateDay(clockedEvents, correction)).toMatchObject({
@@ -86,7 +86,7 @@ describe('calculateTimesheet with corrections', () => {
     });
   });
 
-  it("deducts no default break from the 20 minutes that the next date's correction leaves", () => {
+  it("deducts no default break from the 20 minutes outside the next date's correction", () => {
     const events = [
       ...buildWorkPeriod({ start: '09:00', end: '09:20' }),
       ...buildWorkPeriod({ start: '23:55', end: '08:00', autoBreakMinutes: 30 }),
@@ -96,7 +96,7 @@ describe('calculateTimesheet with corrections', () => {
     expect(calculateDay(events, correction)).toMatchObject({ workedMinutes: 20, breakMinutes: 0 });
   });
 
-  it('reviews an overlap that arose after the events were confirmed', () => {
+  it('flags an overlap with a correction that was approved after reviewedAt', () => {
     const events = buildWorkPeriod({
       start: '09:00',
       end: '17:00',
@@ -161,7 +161,7 @@ describe('review reasons', () => {
       { start: '06:00', end: '23:00', hasClockSkew: true, reviewedAt: TEST_NOW },
       [],
     ],
-  ])('for %s', (_title, workPeriod, expectedReasons) => {
+  ])('match the expected list for %s', (_title, workPeriod, expectedReasons) => {
     expect(calculateDay(buildWorkPeriod(workPeriod)).reviewReasons).toEqual(expectedReasons);
   });
 

@@ -11,7 +11,7 @@ const ROSTERED_SHIFTS = [{ id: 'shift', ...buildInterval('07:00', '15:00') }];
 describe('suggestWorkPeriods', () => {
   it.each([
     {
-      title: 'states the deducted default break',
+      title: 'includes the deducted default break',
       workPeriods: [{ start: '09:00', end: '17:00', autoBreakMinutes: 45 }],
       expectedTimes: [['09:00', '17:00', 45]],
     },
@@ -43,7 +43,7 @@ describe('suggestWorkPeriods', () => {
       expectedTimes: [['07:00', '15:00', 30]],
     },
     {
-      title: 'takes a day without events from the roster',
+      title: 'uses the rostered shift for a day without events',
       expectedTimes: [['07:00', '15:00', 30]],
     },
     {

@@ -20,7 +20,7 @@ describe('findRejections', () => {
   it.each([
     { title: 'ends inside an accepted one', start: '07:00', end: '10:00' },
     { title: 'starts inside an accepted one', start: '16:00', end: '19:00' },
-    { title: 'lies inside an accepted one', start: '10:00', end: '11:00' },
+    { title: 'is inside an accepted one', start: '10:00', end: '11:00' },
     { title: 'contains an accepted one', start: '08:00', end: '18:00' },
   ])('rejects a work period that $title', ({ start, end }) => {
     const acceptedEvents = buildWorkPeriod({ start: '09:00', end: '17:00' });
@@ -44,7 +44,7 @@ describe('findRejections', () => {
     expect(reasons).toEqual([null, null]);
   });
 
-  it("rejects a shift_off that names another work period's shift_on", () => {
+  it("rejects a shift_off that references another work period's shift_on", () => {
     const acceptedEvents = buildWorkPeriod({ date: '2027-03-08', start: '09:00' });
     const [, shiftOff] = buildWorkPeriod({ date: '2027-03-09', start: '09:00', end: '17:00' });
 

@@ -11,7 +11,7 @@ function exportWorkPeriods(...workPeriods) {
 }
 
 describe('buildExportedWorkPeriods', () => {
-  it('drops seconds', () => {
+  it('truncates start and end to the minute', () => {
     expect(exportWorkPeriods({ start: '09:00:50', end: '17:00:10' })).toMatchObject([
       { start: '2027-03-07T22:00:00.000Z', end: '2027-03-08T06:00:00.000Z' },
     ]);
@@ -35,7 +35,7 @@ describe('buildExportedWorkPeriods', () => {
     ).toMatchObject([{ breakMinutes: 25 }, { breakMinutes: 5 }]);
   });
 
-  it('leaves a clocked break in its own work period', () => {
+  it('keeps a clocked break in its own work period', () => {
     expect(
       exportWorkPeriods(
         { start: '07:00', end: '13:00', autoBreakMinutes: 30 },

@@ -39,14 +39,14 @@ describe('newLeaveRequestSchema', () => {
 describe('createLeaveRequestFormSchema', () => {
   const schema = createLeaveRequestFormSchema('2027-03-10');
 
-  it('drops the times of a request for whole days', () => {
+  it('sets the times of an all-day request to null', () => {
     expect(schema.parse({ ...REQUEST, extent: 'allDay' })).toMatchObject({
       startTime: null,
       endTime: null,
     });
   });
 
-  it('refuses a start more than 90 days ago', () => {
+  it('rejects a start more than 90 days ago', () => {
     expect(listInvalidFields(schema, { ...REQUEST, start: '2026-12-09' })).toEqual(['start']);
   });
 });

@@ -48,11 +48,11 @@ describe('the shift_start reminder', () => {
     expect(listDueTimes({ time: '08:59' })).toEqual(['shift_start 08:00']);
   });
 
-  it('ends when the shift starts', () => {
+  it('is omitted once the shift starts', () => {
     expect(listDueTimes({ time: '09:00' })).toEqual([]);
   });
 
-  it('ends with an early clock on', () => {
+  it('is omitted after an early shift_on', () => {
     expect(listDueTimes({ time: '07:45', workPeriod: { start: '07:40' } })).toEqual([
       'clock_off 17:15',
     ]);
@@ -94,7 +94,7 @@ describe('the clock_off reminder', () => {
     expect(listDueTimes({ ...onShift, shifts: [] })).toEqual([]);
   });
 
-  it('ends with the clock off', () => {
+  it('is omitted after the shift_off', () => {
     expect(listDueTimes({ time: '17:01', workPeriod: { start: '09:00', end: '17:00' } })).toEqual(
       [],
     );
@@ -111,7 +111,7 @@ describe('the long_break reminder', () => {
     ]);
   });
 
-  it('ends with the break', () => {
+  it('is omitted after the break_off', () => {
     const workPeriod = { start: '09:00', breaks: [['12:00', '12:10']] };
 
     expect(listDueTimes({ time: '12:11', workPeriod })).toEqual(['clock_off 17:15']);
@@ -134,7 +134,7 @@ describe('listReminders', () => {
     expect(dueTimes).toEqual(expectedDueTimes);
   });
 
-  it('keeps the 60 earliest', () => {
+  it('returns only the 60 earliest reminders', () => {
     const dates = listDates({ from: '2027-04-01', to: '2027-06-30' }).reverse();
     const shifts = dates.map((date) => buildShift('09:00', '17:00', date));
 

@@ -29,13 +29,13 @@ describe('describeRosterUpdate', () => {
     ],
     ['Mon 8 March has updated notes', { notes: 'The safe code is 1234' }],
     ['You are no longer working Mon 8 March, 9:00 am – 5:00 pm', { isCancelled: true }],
-  ])('says "%s"', (expectedBody, changes) => {
+  ])('returns the body "%s"', (expectedBody, changes) => {
     const text = describeRosterUpdate({ before, after: { ...before, ...changes } }, TEST_TIMEZONE);
 
     expect(text.body).toBe(expectedBody);
   });
 
-  it('says that a restored shift is back', () => {
+  it('returns a distinct title for a restored shift', () => {
     const update = { before: { ...before, isCancelled: true }, after: before };
 
     expect(describeRosterUpdate(update, TEST_TIMEZONE).title).toBe('Shift back on your roster');

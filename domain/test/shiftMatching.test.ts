@@ -26,7 +26,7 @@ describe('findShiftForClockEvent', () => {
     ['11:59', 'morning'],
     ['12:30', 'afternoon'],
     ['20:00', undefined],
-  ])('matches a press at %s to %s', (time, expectedShiftId) => {
+  ])('matches a clock event at %s to %s', (time, expectedShiftId) => {
     expect(findShiftForClockEvent(shifts, toTestInstant(time))?.id).toBe(expectedShiftId);
   });
 });

@@ -22,7 +22,7 @@ describe('measureSiteDistance, with a radius of 100 m', () => {
     [131, 30, 'off_site'],
     [2000, 3000, 'uncertain'],
     [2000, null, 'uncertain'],
-  ])('rates %i m with accuracyM %s as %s', (distanceM, accuracyM, proximity) => {
+  ])('classifies %i m with accuracyM %s as %s', (distanceM, accuracyM, proximity) => {
     const event = { ...buildCoordinates(distanceM), accuracyM, workSite: TEST_WORK_SITE };
 
     expect(measureSiteDistance(event)).toMatchObject({ distanceM, proximity });
@@ -38,7 +38,7 @@ describe('measureSiteDistance, with a radius of 100 m', () => {
 describe('findWorkSite', () => {
   const morningShift = buildShift('09:00', '13:00');
 
-  it('uses the shift that an early clock on names', () => {
+  it('uses the shift that an early clock on references', () => {
     const event = buildClockEvent({ at: toTestInstant('08:30'), shiftId: morningShift.id });
 
     expect(findWorkSite(event, [], [morningShift])).toBe(TEST_WORK_SITE);
@@ -48,19 +48,19 @@ describe('findWorkSite', () => {
     expect(findClockOffSite([morningShift], 2000)).toBe(TEST_WORK_SITE);
   });
 
-  it('uses the first venue for a clock off there that names the next shift', () => {
+  it('uses the first site for a clock off at that site that references the next shift', () => {
     const nextShift = buildShift('14:00', '18:00', SECOND_WORK_SITE);
 
     expect(findClockOffSite([morningShift, nextShift], 0, nextShift.id)).toBe(TEST_WORK_SITE);
   });
 
-  it('uses the second venue after a move within one work period', () => {
+  it('uses the second site after a move within one work period', () => {
     const shifts = [buildShift('09:00', '11:00'), buildShift('11:00', '13:00', SECOND_WORK_SITE)];
 
     expect(findClockOffSite(shifts, 2000)).toBe(SECOND_WORK_SITE);
   });
 
-  it('returns null away from the first venue when the second has no site', () => {
+  it('returns null outside the first site when the second shift has no work site', () => {
     const shifts = [buildShift('09:00', '11:00'), buildShift('11:00', '13:00', null)];
 
     expect(findClockOffSite(shifts, 2000)).toBeNull();

@@ -24,7 +24,7 @@ export const test = baseTest.extend({
   },
   ...accountFixtures,
 
-  /** Signs `account` in on a new phone. Each has its own context: tabs cannot share SQLite. */
+  /** Signs `account` in on a new phone. Each phone has its own context: tabs cannot share SQLite. */
   openPhone: async ({ api, browser }, use) => {
     await use(async (account, contextOptions) => {
       const context = await browser.newContext(contextOptions);
@@ -39,7 +39,7 @@ export const test = baseTest.extend({
     await Promise.all(browser.contexts().map((context) => context.close()));
   },
 
-  /** Moves the clocks of the API and of every phone to a Sydney time. */
+  /** Sets the clocks of the API and of every phone to a Sydney time. */
   setTime: ({ api, browser }, use) =>
     use(async (time, date = TEST_DATE) => {
       const instant = toTestInstant(time, date);

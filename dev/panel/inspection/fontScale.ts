@@ -23,7 +23,7 @@ function buildScaledRule(element: HTMLElement, index: number, fontScale: number)
 
 /**
  * Emulates a phone's text size setting, which react-native-web ignores, and returns its setter.
- * Call it before the first render, so that its listener runs before the components' listeners.
+ * Must run before the first render, so that its Dimensions listener precedes the components'.
  */
 export function emulateFontScale(): (fontScale: number) => void {
   const styleElement = document.head.appendChild(document.createElement('style'));

@@ -31,19 +31,19 @@ export function listSmallTouchTargets(): string[] {
     );
 }
 
-/** Whether the text leaves its parent, or an ancestor that clips it and cannot scroll sideways. */
+/** Whether `element` overflows its parent, or a clipping ancestor that cannot scroll horizontally. */
 function isOverflowing(element: HTMLElement): boolean {
   const { marginLeft, paddingLeft, paddingRight, position } = getComputedStyle(element);
   const left = element.getBoundingClientRect().left + parseFloat(paddingLeft);
   const right = element.getBoundingClientRect().right - parseFloat(paddingRight);
-  const mayLeaveParent = position === 'absolute' || parseFloat(marginLeft) < 0;
+  const mayOverflowParent = position === 'absolute' || parseFloat(marginLeft) < 0;
   for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
     const { overflowX } = getComputedStyle(ancestor);
     if (overflowX === 'auto') return false;
     const bounds = ancestor.getBoundingClientRect();
     const isOutside = left < bounds.left - TOLERANCE_PX || right > bounds.right + TOLERANCE_PX;
     const isBoundary =
-      (ancestor === element.parentElement && !mayLeaveParent) || overflowX !== 'visible';
+      (ancestor === element.parentElement && !mayOverflowParent) || overflowX !== 'visible';
     if (isOutside && isBoundary) return true;
   }
   return false;

@@ -12,7 +12,7 @@ type Period = Pick<WorkPeriod, 'start' | 'end'>;
 interface AttendanceRecords {
   timesheets: Pick<TimesheetTotals, 'workPeriods' | 'clockOffOverdueAt'>[];
   rosteredShifts: Pick<Shift, 'start' | 'end'>[];
-  /** Accepted presses, in order. */
+  /** Accepted clock events, in time order, without `auto_break`. */
   clockEvents: TeamClockEvent[];
 }
 

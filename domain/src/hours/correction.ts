@@ -11,7 +11,7 @@ export type CorrectionEffect = Pick<
   'date' | 'status' | 'workPeriods' | 'replacedShiftOnEventIds' | 'decidedAt'
 >;
 
-/** Widens `range` by a date on each side, where overnight work can overlap it. */
+/** Extends `range` by one date at each end, to include overlapping overnight work periods. */
 export function includeAdjacentDates({ from, to }: DateRange): DateRange {
   return { from: addCalendarDays(from, -1), to: addCalendarDays(to, 1) };
 }
@@ -29,7 +29,7 @@ function listApprovedCorrections(
   );
 }
 
-/** Returns the last approved one of `corrections` (oldest first) for `date`: it replaces the rest. */
+/** Returns the last approved correction for `date`. `corrections` must be sorted oldest first. */
 export function findAppliedCorrection(
   corrections: CorrectionEffect[],
   date: string,
@@ -37,7 +37,7 @@ export function findAppliedCorrection(
   return listApprovedCorrections(corrections, date).at(-1);
 }
 
-/** A work period that any approved correction of `date` replaced stays replaced under a later one. */
+/** Combines all approved corrections of `date`, so a later correction restores no work period. */
 export function listReplacedShiftOnEventIds(
   corrections: CorrectionEffect[],
   date: string,

@@ -18,12 +18,12 @@ import {
   listWorkPeriods,
 } from './workPeriod';
 
-const TYPICAL_START_TIME = '09:00';
-const TYPICAL_SHIFT_HOURS = 8;
+const DEFAULT_START_TIME = '09:00';
+const DEFAULT_SHIFT_HOURS = 8;
 
 interface DraftInput {
   day: TimesheetDay;
-  /** The rejected events that the correction is to settle. */
+  /** The rejected events that the correction resolves. */
   rejectedEvents: ClockEvent[];
   /** The shifts of `day`. */
   shifts: RosteredShift[];
@@ -34,7 +34,7 @@ interface DraftInput {
 
 function suggestEnd(workPeriod: Pick<WorkPeriod, 'start'>, { shifts, now }: DraftInput): string {
   const shift = shifts.find(({ end }) => end > workPeriod.start);
-  return min([shift?.end ?? addHours(workPeriod.start, TYPICAL_SHIFT_HOURS), now]).toISOString();
+  return min([shift?.end ?? addHours(workPeriod.start, DEFAULT_SHIFT_HOURS), now]).toISOString();
 }
 
 /** Keeps a plausible clock off, and otherwise takes the end from the roster. */
@@ -45,17 +45,17 @@ function completeWorkPeriod(workPeriod: ClockedWorkPeriod, input: DraftInput): C
 }
 
 function mergeOverlaps(workPeriods: CorrectedWorkPeriod[]): CorrectedWorkPeriod[] {
-  const merged: CorrectedWorkPeriod[] = [];
+  const mergedPeriods: CorrectedWorkPeriod[] = [];
   for (const workPeriod of sortBy(workPeriods, ['start'])) {
-    const previous = merged.at(-1);
+    const previous = mergedPeriods.at(-1);
     if (previous && hasOverlap(previous, workPeriod)) {
       previous.end = max([previous.end, workPeriod.end]).toISOString();
       previous.breakMinutes = Math.max(previous.breakMinutes, workPeriod.breakMinutes);
     } else {
-      merged.push({ ...workPeriod });
+      mergedPeriods.push({ ...workPeriod });
     }
   }
-  return merged;
+  return mergedPeriods;
 }
 
 /** Lists the day's counted work periods as they would be if `rejectedEvents` had been accepted. */
@@ -79,13 +79,13 @@ function listRecordedWorkPeriods(input: DraftInput): CorrectedWorkPeriod[] {
 }
 
 function listRosteredWorkPeriods({ day, shifts, timezone }: DraftInput): CorrectedWorkPeriod[] {
-  const typicalStart = toInstant(day.date, TYPICAL_START_TIME, timezone);
-  const typicalEnd = addHours(typicalStart, TYPICAL_SHIFT_HOURS).toISOString();
-  const intervals = shifts.length > 0 ? shifts : [{ start: typicalStart, end: typicalEnd }];
+  const defaultStart = toInstant(day.date, DEFAULT_START_TIME, timezone);
+  const defaultEnd = addHours(defaultStart, DEFAULT_SHIFT_HOURS).toISOString();
+  const intervals = shifts.length > 0 ? shifts : [{ start: defaultStart, end: defaultEnd }];
   return intervals.map(({ start, end }) => ({ start, end, breakMinutes: 0 }));
 }
 
-/** A corrected date has no default break, so the draft states the one that the day has or would get. */
+/** A corrected date has no `auto_break`, so the draft includes the default break as `breakMinutes`. */
 function calculateDefaultBreakMinutes(
   workPeriods: CorrectedWorkPeriod[],
   { day, policy }: DraftInput,

@@ -46,7 +46,7 @@ export function findDefaultBreakExemption(
 
 /**
  * Builds the `auto_break` that is due after a new `shift_off` among one date's `clockEvents`.
- * Returns null when the date is exempt or already has one.
+ * Returns null when the date is exempt or already has an `auto_break`.
  */
 export function buildAutoBreakEvent(
   clockEvents: ClockEvent[],

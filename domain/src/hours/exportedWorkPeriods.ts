@@ -8,7 +8,7 @@ import { calculateElapsedMinutes, sumWorkedMinutes } from './workPeriod';
 
 export type ShiftLabelsById = Map<string | null, Pick<ShiftDetails, 'role' | 'location'>>;
 
-/** Adds `defaultBreakMinutes` to the longest work period, and what does not fit to the next. */
+/** Adds `defaultBreakMinutes` to the longest work period, and any remainder to the next longest. */
 function allocateDefaultBreak(
   workPeriods: ExportedWorkPeriod[],
   defaultBreakMinutes: number,
@@ -25,14 +25,15 @@ function allocateDefaultBreak(
 
 /**
  * Returns a closed timesheet's work periods without seconds and with the default break, so that a
- * system which imports times arrives at `workedMinutes` too.
+ * system which imports the times calculates the same `workedMinutes`.
  */
 export function buildExportedWorkPeriods(
   timesheet: Pick<TimesheetTotals, 'workPeriods' | 'workedMinutes'>,
   shiftLabelsById: ShiftLabelsById,
 ): ExportedWorkPeriod[] {
   const workPeriods = timesheet.workPeriods.map(({ start, end, breakMinutes, shiftId }) => {
-    if (end === null) throw new Error(`The work period with start ${start} is open`);
+    if (end === null)
+      throw new Error(`end must not be null in the work period with start (${start})`);
     const { role = null, location = null } = shiftLabelsById.get(shiftId) ?? {};
     return {
       start: truncateToMinute(start),

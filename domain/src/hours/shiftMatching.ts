@@ -7,7 +7,7 @@ const MAX_HOURS_BEFORE_SHIFT = 2;
 
 type ShiftTimes = Pick<Shift, 'start' | 'end' | 'status'>;
 
-/** Returns the rostered shift that is under way at `instant`, or else the next one to start. */
+/** Returns the rostered shift that contains `instant`, or else the next rostered shift. */
 export function findNextShift<Candidate extends ShiftTimes>(
   shifts: Candidate[],
   instant: string,

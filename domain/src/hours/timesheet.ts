@@ -20,7 +20,7 @@ import {
   sumWorkedMinutes,
 } from './workPeriod';
 
-/** What a timesheet depends on besides its events. Both lists may cover other dates too. */
+/** A timesheet's inputs other than clock events. Both lists may include other dates. */
 export interface TimesheetSources {
   /** Oldest first. */
   corrections: CorrectionEffect[];

@@ -10,10 +10,10 @@ import { calculateTimesheet, type TimesheetSources } from './timesheet';
 import { calculateTimesheetUpdates } from './timesheetUpdates';
 import { calculateRunningMinutes, findOpenWorkPeriod } from './workPeriod';
 
-/** One date as the phone shows it. */
+/** One date's timesheet, including the phone's unsynced clock events. */
 export interface TimesheetDay extends TimesheetTotals {
   date: string;
-  /** In order, rejected ones included. */
+  /** In time order, including rejected events. */
   clockEvents: ClockEvent[];
   /** Oldest first. */
   corrections: Correction[];
@@ -21,7 +21,7 @@ export interface TimesheetDay extends TimesheetTotals {
 }
 
 interface TimesheetDayInput extends TimesheetSources {
-  /** Fetched after `serverEvents`, so that they account for all of those. */
+  /** Fetched after `serverEvents`, so that the totals include every event in `serverEvents`. */
   serverTimesheets: Timesheet[];
   serverEvents: ClockEvent[];
   localEvents: ClockEvent[];
@@ -29,7 +29,7 @@ interface TimesheetDayInput extends TimesheetSources {
   policy: DefaultBreakPolicy;
 }
 
-/** Returns the server's timesheet for `date`, recalculated if the phone has events that it lacks. */
+/** Returns the server's timesheet for `date`, recalculated if `localEvents` has additional events. */
 export function buildTimesheetDay(date: string, input: TimesheetDayInput): TimesheetDay {
   const { corrections, shifts, policy } = input;
   const isOnDate = (record: { date: string }): boolean => record.date === date;
@@ -71,7 +71,7 @@ export function calculateLiveMinutes(day: TimesheetDay, now: Date): number {
   return day.workedMinutes + calculateRunningMinutes(openWorkPeriod, now);
 }
 
-/** Returns the totals that `day` has if `correction` is the one that applies. */
+/** Returns the totals that `day` has with `correction` applied. */
 export function previewCorrection(day: TimesheetDay, correction: CorrectionInput): TimesheetTotals {
   const { date, workPeriods, replacedShiftOnEventIds = [] } = correction;
   return calculateTimesheet(day.clockEvents, {

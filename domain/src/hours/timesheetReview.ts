@@ -17,7 +17,7 @@ export function findOverlappedCorrection(
   );
 }
 
-/** Lists what no manager has confirmed about a `workPeriod` that no correction replaces. */
+/** Lists the unresolved review reasons of a `workPeriod` that no correction replaces. */
 export function listWorkPeriodReviewReasons(
   workPeriod: ClockedWorkPeriod,
   appliedCorrections: CorrectionEffect[],
@@ -25,7 +25,7 @@ export function listWorkPeriodReviewReasons(
 ): ReviewReason[] {
   const { events, end } = workPeriod;
   const unreviewedEvents = events.filter((event) => !event.reviewedAt);
-  // A confirmation from before the correction was approved says nothing about the overlap.
+  // A `reviewedAt` before the correction's `decidedAt` does not resolve the overlap.
   const overlappedAt = findOverlappedCorrection(workPeriod, appliedCorrections)?.decidedAt;
   const hasUnreviewedOverlap =
     overlappedAt && events.some(({ reviewedAt }) => !reviewedAt || reviewedAt < overlappedAt);
@@ -37,7 +37,7 @@ export function listWorkPeriodReviewReasons(
   ]);
 }
 
-/** Adds the one reason that arises from time passing alone to the calculated `reviewReasons`. */
+/** Returns `reviewReasons`, plus `missing_clock_off` once `now` reaches `clockOffOverdueAt`. */
 export function listCurrentReviewReasons(totals: TimesheetTotals, now: Date): ReviewReason[] {
   return isClockOffMissing(totals, now)
     ? [...totals.reviewReasons, 'missing_clock_off']
@@ -48,7 +48,7 @@ export function isUnresolvedRejection(event: ClockEvent): boolean {
   return event.syncState === 'rejected' && !event.reviewedAt;
 }
 
-/** Lists everything about one date that awaits a manager, as the review list does. */
+/** Lists the same reasons for `day` as `GET /review-items` returns. */
 export function listReviewItemReasons(
   day: TimesheetTotals & { clockEvents: ClockEvent[] },
   now: Date,

@@ -9,7 +9,7 @@ import { calculateTimesheet, type TimesheetSources } from './timesheet';
 interface TimesheetUpdate {
   date: string;
   totals: TimesheetTotals;
-  /** The `auto_break` that the new events caused. `totals` includes it. */
+  /** The `auto_break` that `newEvents` caused, already counted in `totals`. */
   autoBreakEvent: ClockEvent | null;
 }
 
@@ -22,8 +22,8 @@ interface TimesheetUpdateInput extends TimesheetSources {
 }
 
 /**
- * Recalculates each date that `newEvents` touch. The server stores the result; the phone shows it
- * until the server's arrives, so the two cannot disagree.
+ * Recalculates the timesheet of each date in `newEvents`. The server and the offline phone both call
+ * this function, so their totals are equal.
  */
 export function calculateTimesheetUpdates(input: TimesheetUpdateInput): TimesheetUpdate[] {
   const { corrections, shifts } = input;

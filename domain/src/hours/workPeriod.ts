@@ -8,7 +8,7 @@ import type { WorkPeriod } from '../schemas/timesheet';
 
 type Interval = Pick<WorkPeriod, 'start' | 'end'>;
 
-/** A work period with the events that it is made of, in order. */
+/** A work period with its clock events, in time order. */
 export interface ClockedWorkPeriod extends WorkPeriod {
   shiftOnEventId: string;
   date: string;
@@ -39,8 +39,8 @@ function sumEndedBreakMinutes(events: ClockEvent[]): number {
 }
 
 /**
- * Groups `clockEvents` into work periods, earliest first. Rejected events are left out, as are
- * unsynced events that break their work period's state order, which the server will reject.
+ * Groups `clockEvents` into work periods, earliest first. Excludes rejected events, and unsynced
+ * events that are invalid state transitions, which the server will reject.
  */
 export function listWorkPeriods(clockEvents: ClockEvent[]): ClockedWorkPeriod[] {
   const sortedEvents = sortClockEvents(
@@ -78,7 +78,7 @@ export function findOpenWorkPeriod(clockEvents: ClockEvent[]): ClockedWorkPeriod
   return latestWorkPeriod?.end === null ? latestWorkPeriod : undefined;
 }
 
-/** Returns the minutes worked by `now` in an open work period. They stand still during a break. */
+/** Returns the minutes worked in `openWorkPeriod` up to `now`, excluding breaks. */
 export function calculateRunningMinutes(openWorkPeriod: ClockedWorkPeriod, now: Date): number {
   const lastEvent = openWorkPeriod.events.at(-1);
   const workedUntil = lastEvent?.kind === 'break_on' ? lastEvent.at : now.toISOString();
@@ -95,7 +95,7 @@ export function hasBreakEvent(workPeriod: ClockedWorkPeriod): boolean {
   return workPeriod.events.some((event) => event.kind === 'break_on');
 }
 
-/** Adds up the closed `workPeriods`, less their breaks. */
+/** Sums the minutes of the closed `workPeriods`, minus `breakMinutes`. */
 export function sumWorkedMinutes(workPeriods: (Interval & { breakMinutes: number })[]): number {
   return sumBy(
     workPeriods.filter((workPeriod) => workPeriod.end !== null),
@@ -107,7 +107,7 @@ function startsBeforeEnd({ start }: Interval, { end }: Interval): boolean {
   return end === null || calculateMinutesBetween(start, end) > 0;
 }
 
-/** Whether the intervals share a minute. An open one has no end. */
+/** Whether the intervals share a minute. A null `end` is unbounded. */
 export function hasOverlap(left: Interval, right: Interval): boolean {
   return startsBeforeEnd(left, right) && startsBeforeEnd(right, left);
 }

@@ -29,8 +29,8 @@ export function buildRosterDays(roster: Roster, range: DateRange, timezone: stri
 }
 
 /**
- * A pending request shows on each of its dates, and a declined one on its first. An approved one shows
- * as its leave block instead.
+ * A pending request is shown from `start` to `end`, and a declined request only on `start`. An approved
+ * request is shown as a leave block instead.
  */
 export function isRequestShownOnDate(request: LeaveRequest, date: string): boolean {
   if (request.status === 'pending') return isLeaveOnDate(request, date);

@@ -38,7 +38,7 @@ function isVisibleUpdate({ before, after }: RosterUpdate): boolean {
   return after.isCancelled ? wasRostered : !isEqual(before, after);
 }
 
-/** Lists whom a transition affects. An employee who loses the shift sees it as cancelled. */
+/** Lists one update per affected employee. The previous assignee gets a cancellation. */
 export function listRosterUpdates({ before, after }: ShiftTransition): RosterUpdate[] {
   const updates: RosterUpdate[] = [];
   if (before?.employeeId && before.employeeId !== after.employeeId) {

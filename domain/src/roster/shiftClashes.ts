@@ -8,20 +8,20 @@ import { type Interval, toInterval } from './shiftTimes';
 
 const MIDNIGHT = '00:00';
 
-/** Returns the part of `date` that `block` covers: all of it for a block without times. */
+/** Returns the part of `date` that `block` covers, or the whole date when its times are null. */
 export function getLeaveInterval(block: LeavePeriod, date: string, timezone: string): Interval {
   const times = { startTime: block.startTime ?? MIDNIGHT, endTime: block.endTime ?? MIDNIGHT };
   return toInterval({ date, ...times }, timezone);
 }
 
-/** Returns the first leave or unavailable block that overlaps `shift`, unless that is cancelled. */
+/** Returns the first leave or unavailable block that overlaps an uncancelled `shift`. */
 export function findClashingLeave<Block extends LeavePeriod>(
   shift: Shift,
   leaveBlocks: Block[],
   timezone: string,
 ): Block | undefined {
   if (shift.status === 'cancelled') return undefined;
-  // An overnight block of the date before can reach into the shift.
+  // An overnight block on the previous date can overlap `shift`.
   const dates = listDates({
     from: addCalendarDays(toBusinessDate(shift.start, timezone), -1),
     to: toBusinessDate(shift.end, timezone),
@@ -43,7 +43,7 @@ export function findClashingShift(interval: Interval, shifts: Shift[]): Shift | 
 /** Whether two periods share a date on which their times overlap. */
 export function areLeavePeriodsOverlapping(left: LeavePeriod, right: LeavePeriod): boolean {
   if (left.end < right.start || right.end < left.start) return false;
-  // The times repeat on every date, so one date in any zone decides.
+  // The times repeat on every date, so comparing one date in UTC is sufficient.
   return areIntervalsOverlapping(
     getLeaveInterval(left, left.start, 'UTC'),
     getLeaveInterval(right, left.start, 'UTC'),

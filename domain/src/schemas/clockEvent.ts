@@ -78,13 +78,13 @@ export const clockEventSchema = z.object({
   date: dateSchema,
   /** Set only for `auto_break`. */
   durationMinutes: z.int().nullable(),
-  /** Whether the phone's clock disagreed with the server's when the event was sent. */
+  /** Whether the batch's `deviceSentAt` was outside the tolerance of the server's time. */
   hasClockSkew: z.boolean(),
   syncState: z.enum(['local', 'synced', 'rejected']),
   rejectionReason: syncResultSchema.shape.rejectionReason,
-  /** Null for an event that the server recorded. Only the server's copy of an event has it. */
+  /** Null for an event that the server recorded. Undefined for a local event. */
   deviceId: z.string().nullish(),
-  /** When a manager confirmed, dismissed or corrected the event. Only the server's copy has it. */
+  /** When a manager confirmed, dismissed or corrected the event. Undefined for a local event. */
   reviewedAt: instantSchema.nullish(),
   /** The site that the position is measured against, as it was when the event arrived. */
   workSite: workSiteSchema.nullish(),

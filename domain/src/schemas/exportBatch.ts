@@ -7,7 +7,7 @@ import { leaveRequestSchema } from './leaveRequest';
 import { shiftDetailsSchema, shiftSchema } from './shift';
 import { shiftRequestSchema } from './shiftRequest';
 
-/** Names the employee of a record that goes to the desktop system. */
+/** Identifies the employee of a record that goes to the desktop system. */
 export const employeeReferenceSchema = z.object({
   employeeExternalId: z.string(),
   firstName: z.string(),

@@ -21,7 +21,7 @@ export const leaveBlockSchema = z.object({
   /** `start` and `end` are inclusive calendar dates, which belong to no time zone. */
   start: dateSchema,
   end: dateSchema,
-  /** Both null for whole days. Otherwise they apply to each date. */
+  /** Both null for whole days. Otherwise the times apply to each date. */
   startTime: timeOfDaySchema.nullable(),
   endTime: timeOfDaySchema.nullable(),
 });
@@ -50,7 +50,7 @@ export type PublishedLeaveBlock = z.infer<typeof publishedLeaveBlockSchema>;
 
 export const leaveBlocksPublishSchema = z.object({
   leaveBlocks: z.array(publishedLeaveBlockSchema).max(MAX_PUBLISH_ROW_COUNT),
-  // Strict, because leave has no location: ignoring `locations` would cancel more than was asked.
+  // Strict, because leave has no location: ignoring `locations` would cancel unintended blocks.
   replaceRange: dateRangeSchema.strict().optional(),
 });
 export type LeaveBlocksPublish = z.infer<typeof leaveBlocksPublishSchema>;

@@ -14,7 +14,7 @@ export const messageSchema = z.object({
   sender: employeeSchema.pick({ firstName: true, lastName: true }),
   body: z.string(),
   sentAt: instantSchema,
-  /** When the other side first read it. Any one manager reads for all of management. */
+  /** When a recipient first read the message. All managers share one `readAt`. */
   readAt: instantSchema.nullable(),
 });
 export type Message = z.infer<typeof messageSchema>;

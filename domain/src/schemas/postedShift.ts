@@ -48,7 +48,7 @@ export function createPostShiftFormSchema(
     }));
 }
 
-/** The client makes `id`, so a retry posts nothing twice. */
+/** The client generates `id`, so a retry is idempotent. */
 export const newPostedShiftSchema = postedShiftTextSchema
   .extend({ id: idSchema, start: instantSchema, end: instantSchema })
   .superRefine(checkEndIsAfterStart);
@@ -60,7 +60,7 @@ const postedShiftRequestSchema = shiftRequestSchema.extend({
 export type PostedShiftRequest = z.infer<typeof postedShiftRequestSchema>;
 
 export const postedShiftSchema = shiftSchema.extend({
-  /** The approved request of whoever has the shift, then the pending ones, oldest first. */
+  /** The assignee's approved request, then the pending requests, oldest first. */
   requests: z.array(postedShiftRequestSchema),
 });
 export type PostedShift = z.infer<typeof postedShiftSchema>;

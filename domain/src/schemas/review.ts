@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { dateSchema, idSchema } from './common';
 import { REVIEW_REASONS } from './timesheet';
 
-/** The last three are for a manager's attention, and do not hold a timesheet back from payroll. */
+/** Only `REVIEW_REASONS` block a timesheet's export. */
 const REVIEW_ITEM_REASONS = [
   ...REVIEW_REASONS,
   'rejected_event',
@@ -12,7 +12,7 @@ const REVIEW_ITEM_REASONS = [
 ] as const;
 export type ReviewItemReason = (typeof REVIEW_ITEM_REASONS)[number];
 
-/** One employee's date that awaits a manager. */
+/** One employee's date that is pending a manager's review. */
 export const reviewItemSchema = z.object({
   employeeId: idSchema,
   firstName: z.string(),
@@ -30,7 +30,7 @@ export const reviewDecisionSchema = z.object({
   date: dateSchema,
   /** Accepted events are confirmed; rejected ones are dismissed. */
   status: z.enum(['confirmed', 'dismissed']),
-  /** The events that the manager saw, so that one which arrives meanwhile stays in review. */
+  /** The events that were displayed, so that an event received later stays unreviewed. */
   clockEventIds: z.array(idSchema).min(1).max(2000),
 });
 export type ReviewDecision = z.infer<typeof reviewDecisionSchema>;

@@ -28,7 +28,7 @@ const shiftSnapshotSchema = shiftDetailsSchema.extend({ isCancelled: z.boolean()
 export type ShiftSnapshot = z.infer<typeof shiftSnapshotSchema>;
 
 const shiftChangeSchema = z.object({
-  /** Each further change replaces it, so an acknowledgement covers only what was on screen. */
+  /** Regenerated on each change, so an acknowledgement applies only to the displayed change. */
   id: idSchema,
   /** The values last acknowledged. Null when the shift was not on the employee's roster. */
   previous: shiftSnapshotSchema.nullable(),
@@ -41,9 +41,9 @@ export const shiftSchema = shiftDetailsSchema.extend({
   employeeId: idSchema.nullable(),
   changedAt: instantSchema.nullable(),
   status: z.enum(SHIFT_STATUSES),
-  /** The shift stays its employee's while colleagues can request it. See `isShiftOpen`. */
+  /** An offered shift keeps its `employeeId` and can be requested. See `isShiftOpen`. */
   isOfferedForCover: z.boolean().optional(),
-  /** True when the shift reads as cancelled because a colleague took it over from the caller. */
+  /** True when `status` is `cancelled` because the caller's cover offer reassigned the shift. */
   isCovered: z.boolean().optional(),
   unacknowledgedChange: shiftChangeSchema.optional(),
 });

@@ -4,7 +4,7 @@ import { clockEventSchema } from './clockEvent';
 import { dateSchema, instantSchema } from './common';
 import { staffMemberSchema } from './staff';
 
-/** In list order: first the people whom a manager may need to follow up. */
+/** In sort order: states that need a manager's attention come first. */
 export const ATTENDANCE_STATES = [
   'not_clocked_on',
   'missing_clock_off',
@@ -35,7 +35,7 @@ const attendanceSchema = z.object({
   end: instantSchema.nullable(),
   /** The date of the timesheet that `state` refers to. Before today for overnight work. */
   date: dateSchema,
-  /** In order: today's accepted events, and the earlier ones of an open work period. */
+  /** In order: today's accepted events, and the earlier events of an open work period. */
   clockEvents: z.array(teamClockEventSchema),
 });
 export type Attendance = z.infer<typeof attendanceSchema>;

@@ -4,7 +4,7 @@ import { dateSchema, idSchema, instantSchema } from './common';
 
 export const TIMESHEET_STATUSES = ['open', 'closed', 'exported'] as const;
 
-/** Why a timesheet is held back from payroll. */
+/** The reasons that block a timesheet's export. */
 export const REVIEW_REASONS = [
   'pending_correction',
   'clock_skew',
@@ -45,7 +45,7 @@ const timesheetTotalsSchema = z.object({
   workPeriods: z.array(workPeriodSchema),
   /** Never holds `missing_clock_off`, which applies from `clockOffOverdueAt`. */
   reviewReasons: z.array(z.enum(REVIEW_REASONS)),
-  /** When the open work period becomes a likely missed press. Null for a closed timesheet. */
+  /** When the open work period's `shift_off` becomes overdue. Null for a closed timesheet. */
   clockOffOverdueAt: instantSchema.nullable(),
 });
 export type TimesheetTotals = z.infer<typeof timesheetTotalsSchema>;

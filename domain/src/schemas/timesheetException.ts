@@ -15,7 +15,7 @@ export type ExceptionReason = z.infer<typeof exceptionReasonSchema>;
 export const timesheetExceptionSchema = employeeReferenceSchema.extend({
   date: dateSchema,
   reasons: z.array(exceptionReasonSchema),
-  /** Whether exports leave the date's timesheet out until the reasons are settled. */
+  /** Whether exports exclude the date's timesheet until `reasons` are resolved. */
   isHeldBack: z.boolean(),
 });
 export type TimesheetException = z.infer<typeof timesheetExceptionSchema>;

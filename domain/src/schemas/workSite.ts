@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_PUBLISH_ROW_COUNT, textSchema } from './common';
 import { MAX_SHIFT_LABEL_LENGTH } from './shift';
 
-/** Where a roster location is, and how far from that point still counts as being there. */
+/** The coordinates of a roster location, and the radius within which a position is on site. */
 export const workSiteSchema = z.object({
   location: textSchema.min(1).max(MAX_SHIFT_LABEL_LENGTH),
   lat: z.number().min(-90, 'is less than -90').max(90),
@@ -17,7 +17,7 @@ export type WorkSite = z.infer<typeof workSiteSchema>;
 
 export const publishedWorkSiteSchema = workSiteSchema
   .extend({ removed: z.boolean().optional() })
-  // Desktop systems export an unknown position as 0, 0, which would flag every press.
+  // Desktop systems export an unknown position as 0, 0, which would flag every clock event.
   .refine(({ lat, lng }) => lat !== 0 || lng !== 0, {
     path: ['lat'],
     error: 'must not be 0 when the longitude is also 0',

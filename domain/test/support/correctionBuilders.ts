@@ -29,7 +29,7 @@ export function buildCorrectionInput({
   };
 }
 
-/** Builds an approved correction that names the work periods of `replacedEvents`. */
+/** Builds an approved correction that references the work periods of `replacedEvents`. */
 export function buildCorrection({ replacedEvents = [], ...overrides } = {}) {
   return {
     employeeId: TEST_EMPLOYEE_ID,
