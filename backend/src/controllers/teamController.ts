@@ -1,5 +1,5 @@
 import { activationCodeSchema } from '@shiftlark/domain/schemas/auth';
-import { createPageSchema } from '@shiftlark/domain/schemas/common';
+import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
 import {
   staffMemberParamsSchema,
   staffMemberSchema,
@@ -18,9 +18,10 @@ export function registerTeamRoutes(api: Api): void {
     config: access.managers,
     schema: {
       summary: 'List everyone who is rostered or at work today, with their state and clock events',
+      querystring: pageQuerySchema,
       response: { 200: createPageSchema(teamMemberSchema) },
     },
-    handler: (request) => listTeamToday(request.employeeContext),
+    handler: (request) => listTeamToday(request.employeeContext, request.query),
   });
 
   api.get('/staff', {

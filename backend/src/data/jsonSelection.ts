@@ -1,9 +1,12 @@
-import { Column, is, type SQL, sql } from 'drizzle-orm';
+import { Column, is, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+
+import { type Database, definePreparedQuery } from './database';
 
 type Fields = Record<string, Column | SQL>;
 
-/** Writes an instant as the `instant` column type reads it. */
+
+/** Formats a timestamp as the `instant` column type does. */
 function toJsonValue(field: Column | SQL): SQL {
   return is(field, Column) && field.getSQLType() === 'timestamp with time zone'
     ? sql`to_char(${field} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
@@ -11,7 +14,7 @@ function toJsonValue(field: Column | SQL): SQL {
 }
 
 /**
- * Selects `fields` as one JSON value, for hot paths: pg and Drizzle pay per column to decode a row.
+ * Selects `fields` as one JSON value, for hot paths: decoding a row takes time per column.
  * Not for `numeric` columns, which JSON would turn into floats.
  */
 export function toJsonObject<Selection extends Fields>(
@@ -23,9 +26,24 @@ export function toJsonObject<Selection extends Fields>(
   return sql`json_build_object(${sql.join(entries, sql`, `)})`;
 }
 
-/** Aggregates the `toJsonObject` of every row. */
-export function toJsonArray<Selection extends Fields>(
-  fields: Selection,
-): SQL<SelectResultFields<Selection>[]> {
-  return sql`coalesce(json_agg(${toJsonObject(fields)}), '[]')`;
+/** Selects every `row` of `subquery` as one column, in order. */
+export function toJsonArray<Row>(subquery: SQLWrapper & PromiseLike<{ row: Row }[]>): SQL<Row[]> {
+  return sql`to_json(array${subquery})`;
+}
+
+/** Prepares one statement that returns several `toJsonArray` lists, to save a round trip for each. */
+export function defineListsQuery<Lists extends Record<string, SQL<unknown[]>>>(
+  name: string,
+  selectLists: (database: Database) => Lists,
+): (database: Database, values: Record<string, unknown>) => Promise<SelectResultFields<Lists>> {
+  const getQuery = definePreparedQuery((database) =>
+    database
+      .select<Record<string, SQL>>(selectLists(database))
+      .from(sql`(select) as single_row`)
+      .prepare(name),
+  );
+  return async (database, values) => {
+    const [lists] = await getQuery(database).execute(values);
+    return lists as SelectResultFields<Lists>;
+  };
 }

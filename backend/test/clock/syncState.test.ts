@@ -7,7 +7,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { chunk, countBy, range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
-import { insertClockEvents } from '../../src/services/clock/clockEventWrites';
+import { insertClockEvents } from '../../src/services/clock/clockEventService';
 import { listClockEvents, syncClockEvents } from '../support/clockRequests';
 import { it, TEST_NOW } from '../support/fixtures';
 import { holdEmployeeLock, holdLocks, waitUntilBlockedBy } from '../support/rowLocks';

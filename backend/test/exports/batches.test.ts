@@ -10,7 +10,7 @@ import { runPayDayExport } from '../../../dev/harness/payDayExport';
 import { runInTransaction } from '../../src/data/database';
 import { clockEvents } from '../../src/models/clockEvents';
 import { exportBatches } from '../../src/models/exportBatches';
-import { insertClockEvents } from '../../src/services/clock/clockEventWrites';
+import { insertClockEvents } from '../../src/services/clock/clockEventService';
 import { lockEmployee } from '../../src/services/locks';
 import { syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
 import {

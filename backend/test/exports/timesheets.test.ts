@@ -1,7 +1,9 @@
 import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
 import { describe, expect } from 'vitest';
 
-import { saveTimesheets } from '../../src/services/timesheets/timesheetWrites';
+import { eq } from 'drizzle-orm';
+import { clockEvents } from '../../src/models/clockEvents';
+import { recalculateTimesheets } from '../../src/services/timesheets/timesheetWrites';
 import { listTimesheets, syncWorkPeriod } from '../support/clockRequests';
 import { postCorrectionDecision, submitCorrection } from '../support/correctionRequests';
 import { acknowledgeBatch, exportRecords, PAY_DAY, pullBatch } from '../support/exportRequests';
@@ -133,7 +135,8 @@ describe('timesheets in a batch', () => {
     await syncWorkPeriod(employee);
     const [{ id }] = await exportTimesheets(connector);
 
-    await saveTimesheets(api.database, employee.id, [{ date: TEST_DATE, totals: null }]);
+    await api.database.delete(clockEvents).where(eq(clockEvents.employeeId, employee.id));
+    await recalculateTimesheets(api.database, { employeeId: employee.id, timezone: 'Australia/Sydney' }, [TEST_DATE]);
 
     expect(await exportTimesheets(connector)).toMatchObject([
       { id, revision: 2, workedMinutes: 0, deltaMinutes: -450, workPeriods: [] },

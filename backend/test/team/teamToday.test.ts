@@ -1,4 +1,5 @@
 import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
 import { publishTestEmployee } from '../../../dev/harness/testAccounts';
@@ -9,14 +10,14 @@ import { buildPublishedShift, publishShifts } from '../support/rosterRequests';
 
 const TODAY = '2027-03-10';
 const YESTERDAY = '2027-03-09';
+const TODAY_TIMES = { start: toTestInstant('17:00', TODAY), end: toTestInstant('21:00', TODAY) };
 
 function listTeam(manager) {
   return listItems(manager, '/team/today');
 }
 
 function publishTodayShift(connector, employee, overrides = {}) {
-  const times = { start: toTestInstant('17:00', TODAY), end: toTestInstant('21:00', TODAY) };
-  return publishShifts(connector, [buildPublishedShift(employee, { ...times, ...overrides })]);
+  return publishShifts(connector, [buildPublishedShift(employee, { ...TODAY_TIMES, ...overrides })]);
 }
 
 describe('GET /team/today', () => {
@@ -73,6 +74,18 @@ describe('GET /team/today', () => {
     expect(await listTeam(manager)).toMatchObject([
       { date: TODAY, clockEvents: [{ kind: 'shift_off' }, { kind: 'shift_on' }] },
     ]);
+  });
+
+  it('lists each of 501 rostered employees once, on two pages', async ({ manager, connector }) => {
+    const employees = range(501).map((index) => ({ externalId: `staff-${index}`, firstName: 'Sam', lastName: 'Lee' }));
+    await connector.put('/connector/employees', { employees });
+    await publishShifts(connector, employees.map((employee) => buildPublishedShift(employee, { ...TODAY_TIMES, externalId: employee.externalId })));
+
+    const { body: firstPage } = await manager.get('/team/today');
+    const { body: secondPage } = await manager.get(`/team/today?cursor=${firstPage.nextCursor}`);
+
+    const ids = [...firstPage.items, ...secondPage.items].map((member) => member.id);
+    expect([ids.length, new Set(ids).size, secondPage.nextCursor]).toEqual([501, 501, null]);
   });
 
   it('omits rejected events', async ({ manager, employee }) => {

@@ -11,7 +11,7 @@ interface BatchContext {
   acceptedEvents: ClockEvent[];
 }
 
-/** Gives each event of a `batch` of new events its business date, flags and sync result. */
+/** Sets the business date, flags and sync result of each event. `batch` holds only new events. */
 export function evaluateBatch(
   batch: ClockEventBatch,
   { employee, business, now, acceptedEvents }: BatchContext,
@@ -30,8 +30,8 @@ export function evaluateBatch(
   return batch.events.map((event) => {
     const shiftOnEvent = eventsById.get(event.shiftOnEventId) ?? event;
     return {
-      employeeId: employee.id,
       ...event,
+      employeeId: employee.id,
       date: toBusinessDate(shiftOnEvent.at, business.timezone),
       durationMinutes: null,
       hasClockSkew: hasClockSkew(batch.deviceSentAt, now),

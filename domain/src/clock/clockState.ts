@@ -27,7 +27,7 @@ export function sortClockEvents<Event extends SequencedEvent>(events: Event[]): 
   return [...events].sort(compareClockEvents);
 }
 
-/** Merges by id, in order. The server's copy of an event wins, because its sync result is final. */
+/** Merges by id, in order. `serverEvents` take precedence, because their sync results are final. */
 export function mergeClockEvents(
   serverEvents: ClockEvent[],
   localEvents: ClockEvent[],

@@ -1,6 +1,6 @@
 import type { ClockEvent } from '../schemas/clockEvent';
 
-/** Builds an event that no press recorded, in the work period of `previousEvent`. */
+/** Builds a server-recorded event in the work period of `previousEvent`. */
 export function buildServerEvent(
   previousEvent: ClockEvent,
   fields: Pick<ClockEvent, 'id' | 'kind' | 'sequenceNumber'> & Partial<ClockEvent>,

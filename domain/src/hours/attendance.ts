@@ -2,14 +2,15 @@ import { partition, sortBy } from 'es-toolkit/array';
 
 import { toBusinessDate } from '../businessDate';
 import type { Shift } from '../schemas/shift';
-import type { Attendance, TeamClockEvent } from '../schemas/team';
+import { formatFullName } from '../personName';
+import { type Attendance, ATTENDANCE_STATES, type TeamClockEvent, type TeamMember } from '../schemas/team';
 import type { TimesheetTotals, WorkPeriod } from '../schemas/timesheet';
 import { isClockOffMissing } from './missedPress';
 
 type Period = Pick<WorkPeriod, 'start' | 'end'>;
 
 /** One employee's records of yesterday and today, and of an open work period of any age. */
-interface AttendanceRecords {
+export interface AttendanceRecords {
   timesheets: Pick<TimesheetTotals, 'workPeriods' | 'clockOffOverdueAt'>[];
   rosteredShifts: Pick<Shift, 'start' | 'end'>[];
   /** Accepted clock events, in time order, without `auto_break`. */
@@ -66,4 +67,12 @@ export function calculateAttendance(
   return selection.state === 'on_shift' && lastEvent?.kind === 'break_on'
     ? { state: 'on_break', start: lastEvent.at, end, date, clockEvents }
     : { state: selection.state, start, end, date, clockEvents };
+}
+
+/** Orders by `state`, then by name. */
+export function compareTeamMembers(left: TeamMember, right: TeamMember): number {
+  return (
+    ATTENDANCE_STATES.indexOf(left.state) - ATTENDANCE_STATES.indexOf(right.state) ||
+    formatFullName(left).localeCompare(formatFullName(right))
+  );
 }

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy, uniq } from 'es-toolkit/array';
 
 import type { ClockEvent } from '../schemas/clockEvent';
 import type { TimesheetTotals } from '../schemas/timesheet';
@@ -13,7 +13,7 @@ interface TimesheetUpdate {
   autoBreakEvent: ClockEvent | null;
 }
 
-interface TimesheetUpdateInput extends TimesheetSources {
+interface AutoBreakInput extends Pick<TimesheetSources, 'corrections'> {
   /** The server's accepted events: at least all those on the dates of `newEvents`. */
   storedEvents: ClockEvent[];
   newEvents: ClockEvent[];
@@ -21,28 +21,25 @@ interface TimesheetUpdateInput extends TimesheetSources {
   createId: () => string;
 }
 
-/**
- * Recalculates the timesheet of each date in `newEvents`. The server and the offline phone both call
- * this function, so their totals are equal.
- */
-export function calculateTimesheetUpdates(input: TimesheetUpdateInput): TimesheetUpdate[] {
-  const { corrections, shifts } = input;
-  const storedEventsByDate = groupBy(input.storedEvents, (event) => event.date);
-  const newEventsByDate = groupBy(input.newEvents, (event) => event.date);
+/** Builds the `auto_break` of each uncorrected date on which `newEvents` has a `shift_off`. */
+export function listDueAutoBreakEvents(input: AutoBreakInput): ClockEvent[] {
+  const { storedEvents, newEvents, corrections, policy, createId } = input;
+  const eventsByDate = groupBy([...storedEvents, ...newEvents], (event) => event.date);
+  const shiftOffEvents = newEvents.filter((event) => event.kind === 'shift_off');
+  return uniq(shiftOffEvents.map((event) => event.date))
+    .filter((date) => !findAppliedCorrection(corrections, date))
+    .flatMap((date) => buildAutoBreakEvent(eventsByDate[date] ?? [], policy, createId()) ?? []);
+}
 
-  return Object.entries(newEventsByDate).map(([date, newEvents]) => {
-    const events = [...(storedEventsByDate[date] ?? []), ...newEvents];
-    const isAutoBreakDue =
-      newEvents.some((event) => event.kind === 'shift_off') &&
-      !findAppliedCorrection(corrections, date);
-    const autoBreakEvent = isAutoBreakDue
-      ? buildAutoBreakEvent(events, input.policy, input.createId())
-      : null;
-    const totals = calculateTimesheet(autoBreakEvent ? [...events, autoBreakEvent] : events, {
-      date,
-      corrections,
-      shifts,
-    });
-    return { date, totals, autoBreakEvent };
-  });
+/** Calculates the timesheet that the server will store for each date of `newEvents`. */
+export function calculateTimesheetUpdates(input: AutoBreakInput & TimesheetSources): TimesheetUpdate[] {
+  const { storedEvents, newEvents, corrections, shifts } = input;
+  const autoBreakEvents = listDueAutoBreakEvents(input);
+  const eventsByDate = groupBy([...storedEvents, ...newEvents, ...autoBreakEvents], (event) => event.date);
+
+  return uniq(newEvents.map((event) => event.date)).map((date) => ({
+    date,
+    totals: calculateTimesheet(eventsByDate[date] ?? [], { date, corrections, shifts }),
+    autoBreakEvent: autoBreakEvents.find((event) => event.date === date) ?? null,
+  }));
 }

@@ -2,7 +2,9 @@ import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clo
 import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
 import { and, between, eq, max, sql } from 'drizzle-orm';
 
-import { definePagedQuery, definePreparedQuery } from '../../data/database';
+import { selectJsonRows } from '../../data/bulkQueries';
+import { isOffSite } from '@shiftlark/domain/workSite';
+import { type Database, definePagedQuery, definePreparedQuery } from '../../data/database';
 import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
 import { getAccessibleEmployee } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
@@ -13,7 +15,7 @@ const clockEventKeyset = defineKeyset({
   schema: clockEventSchema.pick({ at: true, sequenceNumber: true, id: true }),
 });
 
-const isOwnEvent = eq(clockEvents.employeeId, sql.placeholder('employeeId'));
+const OWN_EVENT_CONDITION = eq(clockEvents.employeeId, sql.placeholder('employeeId'));
 
 const selectEventsInRange = definePagedQuery('select_clock_events', (database, cursor) =>
   database
@@ -21,7 +23,7 @@ const selectEventsInRange = definePagedQuery('select_clock_events', (database, c
     .from(clockEvents)
     .where(
       and(
-        isOwnEvent,
+        OWN_EVENT_CONDITION,
         between(clockEvents.date, sql.placeholder('from'), sql.placeholder('to')),
         clockEventKeyset.buildCursorCondition(cursor),
       ),
@@ -44,11 +46,11 @@ const selectLatestEvents = definePreparedQuery((database) => {
   const latestDate = database
     .select({ date: max(clockEvents.date) })
     .from(clockEvents)
-    .where(and(isOwnEvent, eq(clockEvents.syncState, 'synced')));
+    .where(and(OWN_EVENT_CONDITION, eq(clockEvents.syncState, 'synced')));
   return database
     .select()
     .from(clockEvents)
-    .where(and(isOwnEvent, eq(clockEvents.date, latestDate)))
+    .where(and(OWN_EVENT_CONDITION, eq(clockEvents.date, latestDate)))
     .orderBy(...clockEventKeyset.orderBy)
     .prepare('select_latest_clock_events');
 });
@@ -66,7 +68,7 @@ const selectRejectedEvents = definePreparedQuery((database) =>
   database
     .select()
     .from(clockEvents)
-    .where(and(isOwnEvent, isAwaitingManager(clockEvents), eq(clockEvents.syncState, 'rejected')))
+    .where(and(OWN_EVENT_CONDITION, isAwaitingManager(clockEvents), eq(clockEvents.syncState, 'rejected')))
     .orderBy(...clockEventKeyset.orderBy)
     .prepare('select_rejected_clock_events'),
 );
@@ -77,4 +79,25 @@ export async function listRejectedClockEvents({
 }: EmployeeContext): Promise<Page<ClockEvent>> {
   const items = await selectRejectedEvents(database).execute({ employeeId: employee.id });
   return { items, nextCursor: null };
+}
+
+const insertEventRows = definePreparedQuery((database) =>
+  database
+    .insert(clockEvents)
+    .select(selectJsonRows(clockEvents, sql.placeholder('rowsJson')))
+    .prepare('insert_clock_events'),
+);
+
+export async function insertClockEvents(
+  transaction: Database,
+  events: ClockEvent[],
+  receivedAt: Date,
+): Promise<void> {
+  const rows = events.map((event) => ({
+    ...event,
+    isOffSite: isOffSite(event),
+    receivedAt: receivedAt.toISOString(),
+    isExported: false,
+  }));
+  await insertEventRows(transaction).execute({ rowsJson: JSON.stringify(rows) });
 }

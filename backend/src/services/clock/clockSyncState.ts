@@ -1,159 +1,126 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import {
-  type ClockEvent,
-  type ClockEventBatch,
-  clockEventSchema,
-} from '@shiftlark/domain/schemas/clockEvent';
+import type { CorrectionEffect } from '@shiftlark/domain/hours/correction';
+import type { ClockEvent, ClockEventBatch } from '@shiftlark/domain/schemas/clockEvent';
 import type { ShiftWithWorkSite } from '@shiftlark/domain/workSite';
-import {
-  and,
-  between,
-  desc,
-  eq,
-  exists,
-  getTableColumns,
-  gt,
-  lt,
-  lte,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
-import { compact, mapValues, pick } from 'es-toolkit';
+import { and, between, desc, eq, gt, lt, lte, or, type SQL, sql } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 
-import { type Database, definePreparedQuery } from '../../data/database';
-import { toJsonArray } from '../../data/jsonSelection';
+import type { Database } from '../../data/database';
+import { defineListsQuery, toJsonArray, toJsonObject } from '../../data/jsonSelection';
 import { clockEvents } from '../../models/clockEvents';
 import { type ShiftRow, shifts } from '../../models/shifts';
-import { timesheetCorrections } from '../../models/timesheetCorrections';
 import { workSites } from '../../models/workSites';
 import type { EmployeeContext } from '../context';
-import { isWorkSiteOfShift, workSiteJson } from '../workSites/workSiteService';
+import {
+  ACCEPTED_EVENT_CONDITION,
+  selectCorrectionList,
+  selectEventList,
+} from '../timesheets/timesheetSources';
+import { SHIFT_WORK_SITE_CONDITION, WORK_SITE_JSON } from '../workSites/workSiteService';
 
-/** The stored rows that a batch is evaluated against. */
+/** The stored rows that a batch is evaluated against. Their count does not grow with history. */
 export interface SyncState {
-  /** `acceptedEvents`, and any employee's events that have an id of the batch. */
-  knownEvents: ClockEvent[];
-  /** The caller's, from the date of the event before the batch to the date of the event after it. */
-  acceptedEvents: ClockEvent[];
-  /** The caller's shifts that the batch or `knownEvents` name, or that start around the batch. */
+  /** The caller's accepted events around the batch, and any event whose id the batch contains. */
+  storedEvents: ClockEvent[];
   ownShifts: (ShiftWithWorkSite & Pick<ShiftRow, 'status'>)[];
-  /** Lets a sync far from any correction skip the query for them. */
-  latestCorrectionDate: string | null;
-  hasLastSyncedEvent: boolean;
+  corrections: CorrectionEffect[];
 }
 
-const employeeId = sql.placeholder('employeeId');
+const FIRST_AT = sql.placeholder('firstAt');
+const LAST_AT = sql.placeholder('lastAt');
+const FIRST_DATE = sql.placeholder('firstDate');
+const LAST_DATE = sql.placeholder('lastDate');
 
-function isAcceptedAroundBatch(database: Database): SQL | undefined {
-  const { at, date } = clockEvents;
-  const firstDate = sql.placeholder('firstDate');
-  const lastDate = sql.placeholder('lastDate');
-  const isAccepted = and(
-    eq(clockEvents.employeeId, employeeId),
-    eq(clockEvents.syncState, 'synced'),
-  );
-  const previousEventDate = database
-    .select({ date })
-    .from(clockEvents)
-    .where(and(isAccepted, lte(date, firstDate), lt(at, sql.placeholder('firstAt'))))
-    .orderBy(desc(date))
-    .limit(1);
-  const nextEventDate = database
-    .select({ date })
-    .from(clockEvents)
-    .where(and(isAccepted, gt(date, lastDate)))
-    .orderBy(date)
-    .limit(1);
-
-  const from = sql`coalesce(${previousEventDate}, ${firstDate})`;
-  const to = sql`coalesce(${nextEventDate}, ${lastDate})`;
-  return and(isAccepted, between(date, from, to));
-}
-
-/** The subquery hides the array's length, for which PostgreSQL would plan every execution anew. */
+/** With a bare array parameter, PostgreSQL would plan the prepared statement on every execution. */
 function selectIdArray(placeholderName: string): SQL {
   return sql`array(select unnest(${sql.placeholder(placeholderName)}::uuid[]))`;
 }
 
-const selectSyncState = definePreparedQuery((database) => {
-  const hasBatchId = sql`${clockEvents.id} = any(${selectIdArray('eventIds')})`;
-  const event = database.$with('event').as(
-    database
-      .select()
-      .from(clockEvents)
-      .where(or(hasBatchId, isAcceptedAroundBatch(database))),
-  );
-
-  const eventFields = mapValues(clockEventSchema.shape, (_schema, key) => event[key]);
-
-  const namedShiftIds = sql`${selectIdArray('shiftIds')} || array(select shift_id from ${event})`;
-  const isNamed = sql`${shifts.id} = any(${namedShiftIds})`;
-  // No event names the second of two shifts in a row when the clock off comes after its end.
-  const startsAroundBatch = between(
-    shifts.start,
-    sql`${sql.placeholder('firstAt')}::timestamptz - interval '16 hours'`,
-    sql.placeholder('lastAt'),
-  );
-  const ownShifts = database
-    .select({
-      rows: toJsonArray({
-        ...pick(getTableColumns(shifts), ['id', 'start', 'end', 'status']),
-        workSite: workSiteJson,
-      }),
-    })
-    .from(shifts)
-    .leftJoin(workSites, isWorkSiteOfShift)
-    .where(and(or(isNamed, startsAroundBatch), eq(shifts.employeeId, employeeId)));
-
-  const latestCorrectionDate = database
-    .select({ date: sql`max(${timesheetCorrections.date})` })
-    .from(timesheetCorrections)
-    .where(eq(timesheetCorrections.employeeId, employeeId));
-
-  const lastSyncedEvent = database
-    .select({ id: clockEvents.id })
+/** Selects the date of the accepted event before the batch, or else the batch's first date. */
+function selectPreviousEventDate(database: Database): SQL {
+  const { at, date } = clockEvents;
+  const previousEventDate = database
+    .select({ date })
     .from(clockEvents)
-    .where(eq(clockEvents.id, sql.placeholder('lastSyncedEventId')));
+    .where(and(ACCEPTED_EVENT_CONDITION, lte(date, FIRST_DATE), lt(at, FIRST_AT)))
+    .orderBy(desc(date))
+    .limit(1);
+  return sql`coalesce(${previousEventDate}, ${FIRST_DATE})`;
+}
 
-  return database
-    .with(event)
-    .select({
-      knownEvents: sql<ClockEvent[]>`${toJsonArray(eventFields)}`,
-      ownShifts: sql<SyncState['ownShifts']>`${ownShifts}`,
-      latestCorrectionDate: sql<string | null>`${latestCorrectionDate}`,
-      hasLastSyncedEvent: sql<boolean>`${exists(lastSyncedEvent)}`,
-    })
-    .from(event)
-    .prepare('select_clock_sync_state');
-});
+/** Selects the next date that has an accepted event, or else the batch's last date. */
+function selectNextEventDate(database: Database): SQL {
+  const { date } = clockEvents;
+  const nextEventDate = database
+    .select({ date })
+    .from(clockEvents)
+    .where(and(ACCEPTED_EVENT_CONDITION, gt(date, LAST_DATE)))
+    .orderBy(date)
+    .limit(1);
+  return sql`coalesce(${nextEventDate}, ${LAST_DATE})`;
+}
+
+function selectStoredEvents(database: Database): SQL<ClockEvent[]> {
+  const from = selectPreviousEventDate(database);
+  const to = selectNextEventDate(database);
+  return selectEventList(
+    database,
+    or(
+      and(ACCEPTED_EVENT_CONDITION, between(clockEvents.date, from, to)),
+      sql`${clockEvents.id} = any(${selectIdArray('eventIds')})`,
+    ),
+  );
+}
 
 /**
- * Takes one round trip, since round trips are most of a sync's cost. The amount read does not grow
- * with the employee's history. `events` must not be empty.
+ * Selects the caller's shifts that the batch or its `shift_on` events reference. Adds those that start
+ * around the batch, because no event references the second of two consecutive shifts.
  */
-export async function loadSyncState(
+function selectOwnShifts(database: Database): SQL<SyncState['ownShifts']> {
+  const { id, start, end, status } = shifts;
+  const clockedOnShiftIds = database
+    .select({ shiftId: clockEvents.shiftId })
+    .from(clockEvents)
+    .where(sql`${clockEvents.id} = any(${selectIdArray('shiftOnEventIds')})`);
+  return toJsonArray(
+    database
+      .select({ row: toJsonObject({ id, start, end, status, workSite: WORK_SITE_JSON }) })
+      .from(shifts)
+      .leftJoin(workSites, SHIFT_WORK_SITE_CONDITION)
+      .where(
+        and(
+          eq(shifts.employeeId, sql.placeholder('employeeId')),
+          or(
+            sql`${id} = any(${selectIdArray('shiftIds')} || array${clockedOnShiftIds})`,
+            between(start, sql`${FIRST_AT}::timestamptz - interval '16 hours'`, LAST_AT),
+          ),
+        ),
+      ),
+  );
+}
+
+const selectSyncState = defineListsQuery('select_clock_sync_state', (database) => ({
+  storedEvents: selectStoredEvents(database),
+  ownShifts: selectOwnShifts(database),
+  corrections: selectCorrectionList(database, selectPreviousEventDate(database), LAST_DATE),
+}));
+
+/** `events` must not be empty. */
+export function loadSyncState(
   database: Database,
   { employee, business }: EmployeeContext,
-  { events, lastSyncedEventId = null }: ClockEventBatch,
+  { events, lastSyncedEventId }: ClockEventBatch,
 ): Promise<SyncState> {
   const instants = events.map((event) => event.at).toSorted();
   const dates = instants.map((instant) => toBusinessDate(instant, business.timezone));
-  const [state] = await selectSyncState(database).execute({
+  return selectSyncState(database, {
     employeeId: employee.id,
-    eventIds: events.map((event) => event.id),
+    eventIds: compact([...events.map((event) => event.id), lastSyncedEventId]),
+    shiftOnEventIds: events.map((event) => event.shiftOnEventId),
     shiftIds: compact(events.map((event) => event.shiftId)),
-    lastSyncedEventId,
     firstAt: instants.at(0),
     lastAt: instants.at(-1),
     firstDate: dates.at(0),
     lastDate: dates.at(-1),
   });
-
-  if (!state) throw new Error('select_clock_sync_state is an aggregate and must return one row');
-
-  const acceptedEvents = state.knownEvents.filter(
-    (event) => event.employeeId === employee.id && event.syncState === 'synced',
-  );
-  return { acceptedEvents, ...state };
 }

@@ -22,13 +22,13 @@ import type { Database } from '../../data/database';
 import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
 import { getAccessibleEmployee } from '../access/managerScope';
-import { insertClockEvents } from '../clock/clockEventWrites';
+import { insertClockEvents } from '../clock/clockEventService';
 import type { EmployeeContext } from '../context';
 import { listErrorDetails } from '../errorDetails';
 import { ConflictError, InvalidInputError } from '../errors';
 import { lockEmployees, runWithEmployeeLock } from '../locks';
 import { findClockEvents, findCorrections } from '../timesheets/timesheetSources';
-import { recalculateTimesheets } from '../timesheets/timesheetWrites';
+import { recalculateTimesheetsAround } from '../timesheets/timesheetWrites';
 import { notifyManagers, recordDecision, type RequestKind } from './requestService';
 
 type EmployeeCorrectionInput = CorrectionInput & { employeeId: string };
@@ -109,7 +109,7 @@ export async function submitCorrection(
     if (employeeId !== employee.id)
       return recordDecision(transaction, context, correctionKind, request, { status: 'approved' });
 
-    await recalculateTimesheets(transaction, { employeeId, timezone }, input.date);
+    await recalculateTimesheetsAround(transaction, { employeeId, timezone }, input.date);
     await notifyManagers(transaction, context, request.id, {
       title: 'Correction to review',
       body: `${formatFullName(employee)} asked to correct ${formatNotificationDate(input.date)}.`,
@@ -186,7 +186,7 @@ export const correctionKind: RequestKind<Correction, EmployeeContext> = {
       await closeReplacedWorkPeriod(transaction, correction, now);
       await markEventsReviewed(transaction, correction);
     }
-    await recalculateTimesheets(transaction, { employeeId, timezone: business.timezone }, date);
+    await recalculateTimesheetsAround(transaction, { employeeId, timezone: business.timezone }, date);
     return correction;
   },
 

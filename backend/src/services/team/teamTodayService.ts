@@ -1,51 +1,140 @@
 import { addCalendarDays, toBusinessDate, toInstant } from '@shiftlark/domain/businessDate';
-import { calculateAttendance } from '@shiftlark/domain/hours/attendance';
-import { formatFullName } from '@shiftlark/domain/personName';
-import type { Page } from '@shiftlark/domain/schemas/common';
-import { ATTENDANCE_STATES, type TeamMember } from '@shiftlark/domain/schemas/team';
-import { groupBy, uniqBy } from 'es-toolkit';
+import {
+  type AttendanceRecords,
+  calculateAttendance,
+  compareTeamMembers,
+} from '@shiftlark/domain/hours/attendance';
+import { externalIdSchema, type Page, type PageQuery } from '@shiftlark/domain/schemas/common';
+import type { TeamMember } from '@shiftlark/domain/schemas/team';
+import { and, desc, eq, gte, inArray, lt, ne, or, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 
+import { toJsonArray, toJsonObject } from '../../data/jsonSelection';
+import { clockEvents } from '../../models/clockEvents';
+import { employees } from '../../models/employees';
+import { shifts } from '../../models/shifts';
+import { timesheets } from '../../models/timesheets';
+import { buildScopeCondition } from '../access/managerScope';
+import { buildCurrentEmployeeCondition } from '../accounts/currentEmployees';
 import type { BusinessContext } from '../context';
-import { listPresses, listRecentTimesheets, listTeamShifts } from './teamTodayQueries';
+import { defineKeyset } from '../pagination';
 
-function compareTeamMembers(left: TeamMember, right: TeamMember): number {
-  return (
-    ATTENDANCE_STATES.indexOf(left.state) - ATTENDANCE_STATES.indexOf(right.state) ||
-    formatFullName(left).localeCompare(formatFullName(right))
+const teamKeyset = defineKeyset({
+  columns: { externalId: employees.externalId },
+  schema: z.object({ externalId: externalIdSchema }),
+  pageSize: 500,
+});
+
+function getDateFromToday({ business, now }: BusinessContext, offsetDays: number): string {
+  return addCalendarDays(toBusinessDate(now, business.timezone), offsetDays);
+}
+
+function getStartOfDay(context: BusinessContext, offsetDays: number): string {
+  return toInstant(getDateFromToday(context, offsetDays), '00:00', context.business.timezone);
+}
+
+/**
+ * Matches an employee's timesheets since yesterday, and a current employee's older open one. Only the
+ * latest two are candidates, so the cost does not grow with history.
+ */
+function buildRecentTimesheetCondition(context: BusinessContext): SQL | undefined {
+  const latestIds = context.database
+    .select({ id: timesheets.id })
+    .from(timesheets)
+    .where(eq(timesheets.employeeId, employees.id))
+    .orderBy(desc(timesheets.date))
+    .limit(2);
+  return and(
+    inArray(timesheets.id, latestIds),
+    or(
+      gte(timesheets.date, getDateFromToday(context, -1)),
+      and(eq(timesheets.status, 'open'), buildCurrentEmployeeCondition(context)),
+    ),
   );
 }
 
-/** Lists everyone who is rostered or at work today, on one page: the map needs every event. */
-export async function listTeamToday(context: BusinessContext): Promise<Page<TeamMember>> {
-  const { timezone } = context.business;
-  const today = toBusinessDate(context.now, timezone);
-  const startOfToday = toInstant(today, '00:00', timezone);
-  const yesterday = addCalendarDays(today, -1);
-
-  const [timesheetRows, shiftRows] = await Promise.all([
-    listRecentTimesheets(context, yesterday),
-    listTeamShifts(context, { from: yesterday, to: today }),
-  ]);
-  const timesheetsWorkedToday = timesheetRows.filter(({ workPeriods }) =>
-    workPeriods.some(({ end }) => end === null || end >= startOfToday),
+function selectRecentTimesheets(context: BusinessContext): SQL<AttendanceRecords['timesheets']> {
+  const { workPeriods, clockOffOverdueAt } = timesheets;
+  return toJsonArray(
+    context.database
+      .select({ row: toJsonObject({ workPeriods, clockOffOverdueAt }) })
+      .from(timesheets)
+      .where(buildRecentTimesheetCondition(context)),
   );
-  const eventRows = await listPresses(context, timesheetsWorkedToday);
+}
 
-  const timesheetsByEmployeeId = groupBy(timesheetRows, (row) => row.employee.id);
-  const shiftsByEmployeeId = groupBy(shiftRows, (row) => row.employee.id);
-  const eventsByEmployeeId = groupBy(eventRows, (row) => row.employeeId);
-  const candidates = [...timesheetRows, ...shiftRows].map((row) => row.employee);
+/** Selects a current employee's shifts that start yesterday or today. */
+function selectRosteredShifts(context: BusinessContext): SQL<AttendanceRecords['rosteredShifts']> {
+  return toJsonArray(
+    context.database
+      .select({ row: toJsonObject({ start: shifts.start, end: shifts.end }) })
+      .from(shifts)
+      .where(
+        and(
+          eq(shifts.employeeId, employees.id),
+          gte(shifts.start, getStartOfDay(context, -1)),
+          lt(shifts.start, getStartOfDay(context, 1)),
+          eq(shifts.status, 'rostered'),
+          buildCurrentEmployeeCondition(context),
+        ),
+      ),
+  );
+}
 
-  const members = uniqBy(candidates, (employee) => employee.id).flatMap((employee) => {
-    const attendance = calculateAttendance(
-      {
-        timesheets: timesheetsByEmployeeId[employee.id] ?? [],
-        rosteredShifts: shiftsByEmployeeId[employee.id] ?? [],
-        clockEvents: eventsByEmployeeId[employee.id] ?? [],
+/** Selects an employee's accepted events of today and of an open timesheet, in order. */
+function selectClockEvents(context: BusinessContext): SQL<AttendanceRecords['clockEvents']> {
+  const { id, kind, at, date, lat, lng, accuracyM, workSite } = clockEvents;
+  return toJsonArray(
+    context.database
+      .select({ row: toJsonObject({ id, kind, at, date, lat, lng, accuracyM, workSite }) })
+      .from(timesheets)
+      .innerJoin(
+        clockEvents,
+        and(eq(clockEvents.employeeId, timesheets.employeeId), eq(date, timesheets.date)),
+      )
+      .where(
+        and(
+          buildRecentTimesheetCondition(context),
+          or(gte(at, getStartOfDay(context, 0)), eq(timesheets.status, 'open')),
+          eq(clockEvents.syncState, 'synced'),
+          ne(kind, 'auto_break'),
+        ),
+      )
+      .orderBy(at, clockEvents.sequenceNumber, id),
+  );
+}
+
+/**
+ * Lists who is rostered or at work today, out of one page of employees. A page can therefore have no
+ * `items` and still have a `nextCursor`.
+ */
+export async function listTeamToday(
+  context: BusinessContext,
+  { cursor }: PageQuery,
+): Promise<Page<TeamMember>> {
+  const rows = await context.database
+    .select({
+      id: employees.id, externalId: employees.externalId, firstName: employees.firstName, lastName: employees.lastName,
+      records: {
+        timesheets: selectRecentTimesheets(context),
+        rosteredShifts: selectRosteredShifts(context),
+        clockEvents: selectClockEvents(context),
       },
-      { now: context.now.toISOString(), startOfToday, timezone },
-    );
+    })
+    .from(employees)
+    .where(and(buildScopeCondition(context), teamKeyset.buildCursorCondition(cursor)))
+    .orderBy(...teamKeyset.orderBy)
+    .limit(teamKeyset.limit);
+  const { items, nextCursor } = teamKeyset.buildPage(rows);
+
+  const businessDay = {
+    now: context.now.toISOString(),
+    startOfToday: getStartOfDay(context, 0),
+    timezone: context.business.timezone,
+  };
+  const members = items.flatMap(({ records, ...employee }) => {
+    const attendance = calculateAttendance(records, businessDay);
     return attendance ? [{ ...employee, ...attendance }] : [];
   });
-  return { items: members.sort(compareTeamMembers), nextCursor: null };
+  return { items: members.sort(compareTeamMembers), nextCursor };
 }

@@ -25,7 +25,7 @@ import type { EmployeeContext, RequestContext } from '../context';
 import { ConflictError } from '../errors';
 import { runWithEmployeeLock } from '../locks';
 import { defineKeyset } from '../pagination';
-import { EMPTY_TOTALS, recalculateTimesheets } from './timesheetWrites';
+import { EMPTY_TOTALS, recalculateTimesheetsAround } from './timesheetWrites';
 
 interface EmployeeDate {
   employeeId: string;
@@ -155,7 +155,7 @@ export async function decideReviewItem(
         recordId,
       });
     }
-    await recalculateTimesheets(
+    await recalculateTimesheetsAround(
       transaction,
       { employeeId, timezone: context.business.timezone },
       date,

@@ -1,11 +1,14 @@
 import { type DateRange, toInstantRange } from '@shiftlark/domain/businessDate';
 import { includeAdjacentDates } from '@shiftlark/domain/hours/correction';
 import type { TimesheetSources } from '@shiftlark/domain/hours/timesheet';
+import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
 import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
-import { and, between, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, between, eq, gte, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
 import { type Database, definePreparedQuery } from '../../data/database';
+import { defineListsQuery, toJsonArray, toJsonObject } from '../../data/jsonSelection';
 import { type ClockEventRow, clockEvents } from '../../models/clockEvents';
 import { shifts } from '../../models/shifts';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
@@ -14,6 +17,21 @@ export interface TimesheetScope {
   employeeId: string;
   timezone: string;
 }
+
+const EMPLOYEE_ID = sql.placeholder('employeeId');
+const ROSTERED_SHIFT_COLUMNS = pick(shifts, ['id', 'start', 'end']);
+const ROSTERED_SHIFT_CONDITION = and(
+  eq(shifts.employeeId, EMPLOYEE_ID),
+  eq(shifts.status, 'rostered'),
+  gte(shifts.start, sql.placeholder('start')),
+  lt(shifts.start, sql.placeholder('end')),
+);
+
+/** Matches the accepted events of the `employeeId` placeholder. */
+export const ACCEPTED_EVENT_CONDITION = and(
+  eq(clockEvents.employeeId, EMPLOYEE_ID),
+  eq(clockEvents.syncState, 'synced'),
+);
 
 /** Includes rejected events. */
 export function findClockEvents(
@@ -33,7 +51,7 @@ const selectCorrections = definePreparedQuery((database) =>
     .from(timesheetCorrections)
     .where(
       and(
-        eq(timesheetCorrections.employeeId, sql.placeholder('employeeId')),
+        eq(timesheetCorrections.employeeId, EMPLOYEE_ID),
         between(timesheetCorrections.date, sql.placeholder('from'), sql.placeholder('to')),
       ),
     )
@@ -52,16 +70,9 @@ export function findCorrections(
 
 const selectRosteredShifts = definePreparedQuery((database) =>
   database
-    .select({ id: shifts.id, start: shifts.start, end: shifts.end })
+    .select(ROSTERED_SHIFT_COLUMNS)
     .from(shifts)
-    .where(
-      and(
-        eq(shifts.employeeId, sql.placeholder('employeeId')),
-        eq(shifts.status, 'rostered'),
-        gte(shifts.start, sql.placeholder('start')),
-        lt(shifts.start, sql.placeholder('end')),
-      ),
-    )
+    .where(ROSTERED_SHIFT_CONDITION)
     .orderBy(shifts.start)
     .prepare('select_rostered_shifts'),
 );
@@ -71,18 +82,61 @@ export function findRosteredShifts(
   { employeeId, timezone }: TimesheetScope,
   range: DateRange,
 ): Promise<RosteredShift[]> {
-  return selectRosteredShifts(database).execute({ employeeId, ...toInstantRange(range, timezone) });
+  return selectRosteredShifts(database).execute({ ...toInstantRange(range, timezone), employeeId });
 }
 
-/** Loads the corrections and shifts that the timesheets of `range` depend on. */
-export async function loadTimesheetSources(
+export function selectEventList(database: Database, condition?: SQL): SQL<ClockEvent[]> {
+  const row = toJsonObject(pick(clockEvents, clockEventSchema.keyof().options));
+  return toJsonArray(database.select({ row }).from(clockEvents).where(condition));
+}
+
+/** Selects the corrections of the `employeeId` placeholder between two dates, oldest first. */
+export function selectCorrectionList(
   database: Database,
-  scope: TimesheetScope,
+  from: SQLWrapper,
+  to: SQLWrapper,
+): SQL<TimesheetSources['corrections']> {
+  const { date, status, workPeriods, replacedShiftOnEventIds, decidedAt } = timesheetCorrections;
+  const row = toJsonObject({ date, status, workPeriods, replacedShiftOnEventIds, decidedAt });
+  return toJsonArray(
+    database
+      .select({ row })
+      .from(timesheetCorrections)
+      .where(and(eq(timesheetCorrections.employeeId, EMPLOYEE_ID), between(date, from, to)))
+      .orderBy(timesheetCorrections.sequenceNumber),
+  );
+}
+
+const selectTimesheetSources = defineListsQuery('select_timesheet_sources', (database) => ({
+  acceptedEvents: selectEventList(
+    database,
+    and(
+      ACCEPTED_EVENT_CONDITION,
+      between(clockEvents.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
+    ),
+  ),
+  corrections: selectCorrectionList(database, sql.placeholder('from'), sql.placeholder('to')),
+  shifts: toJsonArray(
+    database
+      .select({ row: toJsonObject(ROSTERED_SHIFT_COLUMNS) })
+      .from(shifts)
+      .where(ROSTERED_SHIFT_CONDITION)
+      .orderBy(shifts.start),
+  ),
+}));
+
+/** Loads the events of `range`, and the corrections and shifts of `range` and its adjacent dates. */
+export function loadTimesheetSources(
+  database: Database,
+  { employeeId, timezone }: TimesheetScope,
   range: DateRange,
-): Promise<TimesheetSources> {
-  const sourceRange = includeAdjacentDates(range);
-  return {
-    corrections: await findCorrections(database, scope.employeeId, sourceRange),
-    shifts: await findRosteredShifts(database, scope, sourceRange),
-  };
+): Promise<TimesheetSources & { acceptedEvents: ClockEvent[] }> {
+  const widenedRange = includeAdjacentDates(range);
+  return selectTimesheetSources(database, {
+    ...widenedRange,
+    ...toInstantRange(widenedRange, timezone),
+    firstDate: range.from,
+    lastDate: range.to,
+    employeeId,
+  });
 }

@@ -11,13 +11,13 @@ const { location, lat, lng, radiusM } = workSites;
 
 export const WORK_SITE_COLUMNS = { location, lat, lng, radiusM };
 
-export const isWorkSiteOfShift = and(
+export const SHIFT_WORK_SITE_CONDITION = and(
   eq(workSites.businessId, shifts.businessId),
   eq(workSites.locationKey, sql`lower(${shifts.location})`),
 );
 
 /** A left-joined work site as one column, which is null when no site matched. */
-export const workSiteJson = sql<WorkSite | null>`case when ${location} is not null then
+export const WORK_SITE_JSON = sql<WorkSite | null>`case when ${location} is not null then
   json_build_object('location', ${location}, 'lat', ${lat}, 'lng', ${lng}, 'radiusM', ${radiusM}) end`;
 
 /**
@@ -32,7 +32,7 @@ export async function listOwnWorkSites({
   const items = await database
     .selectDistinct(WORK_SITE_COLUMNS)
     .from(shifts)
-    .innerJoin(workSites, isWorkSiteOfShift)
+    .innerJoin(workSites, SHIFT_WORK_SITE_CONDITION)
     .where(
       and(
         eq(shifts.employeeId, employee.id),
