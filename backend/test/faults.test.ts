@@ -77,14 +77,14 @@ describe('while phones retry', () => {
     const apiProcess = await startApi(proxy.url);
     const employees = await Promise.all(range(6).map(() => createEmployee(apiProcess)));
     let resultCount = 0;
-    function cutConnectionsMidway() {
+    function destroyConnectionsMidway() {
       resultCount += 1;
-      if (resultCount % 10 === 0 && resultCount <= 50) proxy.cutConnections();
+      if (resultCount % 10 === 0 && resultCount <= 50) proxy.destroyConnections();
     }
 
     await Promise.all(
       employees.map((employee) =>
-        sendWeekWithRetries(() => employee, cutConnectionsMidway, signal),
+        sendWeekWithRetries(() => employee, destroyConnectionsMidway, signal),
       ),
     );
 

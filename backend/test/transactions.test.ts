@@ -1,7 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 
+import { createEmptyDatabase } from '../../dev/harness/postgres';
 import { createDatabasePool, runInTransaction } from '../src/data/database';
+import { migrateDatabase } from '../src/data/migrate';
 import { employees } from '../src/models/employees';
 import { it } from './support/fixtures';
 
@@ -30,5 +32,19 @@ describe('runInTransaction', () => {
     await expect(runInTransaction(database, work)).rejects.toThrow('transaction is aborted');
 
     expect(work).not.toHaveBeenCalled();
+  });
+});
+
+describe('migrateDatabase', () => {
+  it('rejects connections that share a server session, as behind a transaction pooler', async () => {
+    const emptyDatabase = await createEmptyDatabase();
+    onTestFinished(emptyDatabase.drop);
+    const url = new URL(emptyDatabase.url);
+    url.searchParams.set('options', '-c search_path=public,pg_catalog');
+    const database = createDatabasePool(url.href);
+    onTestFinished(() => database.$client.end());
+    await database.execute(sql`create function public.pg_backend_pid() returns integer return 1`);
+
+    await expect(migrateDatabase(database)).rejects.toThrow('a pooler in transaction mode');
   });
 });

@@ -1,5 +1,9 @@
 import { buildApp } from '@shiftlark/backend/app';
-import { createDatabasePool, type DatabasePool } from '@shiftlark/backend/data/database';
+import {
+  createDatabasePool,
+  DATABASE_TIMEOUTS,
+  type DatabasePool,
+} from '@shiftlark/backend/data/database';
 
 import { type ApiClient, createApiClient } from './apiClient';
 
@@ -19,10 +23,13 @@ export interface TestApi extends RunningApi {
 }
 
 /** Starts the real API in this process, on a free loopback port. */
-export async function startTestApi(databaseUrl: string): Promise<TestApi> {
+export async function startTestApi(
+  databaseUrl: string,
+  timeouts = DATABASE_TIMEOUTS,
+): Promise<TestApi> {
   let fixedTime: Date | undefined;
   const getCurrentTime = (): Date => fixedTime ?? new Date();
-  const database = createDatabasePool(databaseUrl);
+  const database = createDatabasePool(databaseUrl, timeouts);
   const app = await buildApp({
     database,
     jwtSecret: TEST_JWT_SECRET,

@@ -5,7 +5,6 @@ import { type Database, definePreparedQuery } from './database';
 
 type Fields = Record<string, Column | SQL>;
 
-
 /** Formats a timestamp as the `instant` column type does. */
 function toJsonValue(field: Column | SQL): SQL {
   return is(field, Column) && field.getSQLType() === 'timestamp with time zone'

@@ -1,7 +1,7 @@
 import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
+import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 
-import { eq } from 'drizzle-orm';
 import { clockEvents } from '../../src/models/clockEvents';
 import { recalculateTimesheets } from '../../src/services/timesheets/timesheetWrites';
 import { listTimesheets, syncWorkPeriod } from '../support/clockRequests';
@@ -136,7 +136,11 @@ describe('timesheets in a batch', () => {
     const [{ id }] = await exportTimesheets(connector);
 
     await api.database.delete(clockEvents).where(eq(clockEvents.employeeId, employee.id));
-    await recalculateTimesheets(api.database, { employeeId: employee.id, timezone: 'Australia/Sydney' }, [TEST_DATE]);
+    await recalculateTimesheets(
+      api.database,
+      { employeeId: employee.id, timezone: 'Australia/Sydney' },
+      [TEST_DATE],
+    );
 
     expect(await exportTimesheets(connector)).toMatchObject([
       { id, revision: 2, workedMinutes: 0, deltaMinutes: -450, workPeriods: [] },

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream';
 
 import { onTestFinished } from 'vitest';
 
-/** Starts a loopback TCP proxy to PostgreSQL, through which a test takes the database away. */
+/** Starts a loopback TCP proxy to PostgreSQL, with which a test simulates an outage. */
 export async function startDatabaseProxy(databaseUrl) {
   const { hostname, port } = new URL(databaseUrl);
   const clientSockets = new Set();
@@ -19,16 +19,20 @@ export async function startDatabaseProxy(databaseUrl) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void server.close());
 
-  function cutConnections() {
+  function destroyConnections() {
     for (const socket of clientSockets) socket.destroy();
   }
 
   return {
     url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${server.address().port}` }).href,
-    cutConnections,
+    destroyConnections,
+    /** Stops forwarding on the open connections without closing them. */
+    suspendConnections() {
+      for (const socket of clientSockets) socket.unpipe().resume();
+    },
     setAvailable(value) {
       isAvailable = value;
-      cutConnections();
+      destroyConnections();
     },
   };
 }

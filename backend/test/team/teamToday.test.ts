@@ -17,7 +17,9 @@ function listTeam(manager) {
 }
 
 function publishTodayShift(connector, employee, overrides = {}) {
-  return publishShifts(connector, [buildPublishedShift(employee, { ...TODAY_TIMES, ...overrides })]);
+  return publishShifts(connector, [
+    buildPublishedShift(employee, { ...TODAY_TIMES, ...overrides }),
+  ]);
 }
 
 describe('GET /team/today', () => {
@@ -77,9 +79,18 @@ describe('GET /team/today', () => {
   });
 
   it('lists each of 501 rostered employees once, on two pages', async ({ manager, connector }) => {
-    const employees = range(501).map((index) => ({ externalId: `staff-${index}`, firstName: 'Sam', lastName: 'Lee' }));
+    const employees = range(501).map((index) => ({
+      externalId: `staff-${index}`,
+      firstName: 'Sam',
+      lastName: 'Lee',
+    }));
     await connector.put('/connector/employees', { employees });
-    await publishShifts(connector, employees.map((employee) => buildPublishedShift(employee, { ...TODAY_TIMES, externalId: employee.externalId })));
+    await publishShifts(
+      connector,
+      employees.map((employee) =>
+        buildPublishedShift(employee, { ...TODAY_TIMES, externalId: employee.externalId }),
+      ),
+    );
 
     const { body: firstPage } = await manager.get('/team/today');
     const { body: secondPage } = await manager.get(`/team/today?cursor=${firstPage.nextCursor}`);

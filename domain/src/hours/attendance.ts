@@ -1,9 +1,14 @@
 import { partition, sortBy } from 'es-toolkit/array';
 
 import { toBusinessDate } from '../businessDate';
-import type { Shift } from '../schemas/shift';
 import { formatFullName } from '../personName';
-import { type Attendance, ATTENDANCE_STATES, type TeamClockEvent, type TeamMember } from '../schemas/team';
+import type { Shift } from '../schemas/shift';
+import {
+  type Attendance,
+  ATTENDANCE_STATES,
+  type TeamClockEvent,
+  type TeamMember,
+} from '../schemas/team';
 import type { TimesheetTotals, WorkPeriod } from '../schemas/timesheet';
 import { isClockOffMissing } from './missedPress';
 

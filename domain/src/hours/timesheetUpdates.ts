@@ -32,10 +32,15 @@ export function listDueAutoBreakEvents(input: AutoBreakInput): ClockEvent[] {
 }
 
 /** Calculates the timesheet that the server will store for each date of `newEvents`. */
-export function calculateTimesheetUpdates(input: AutoBreakInput & TimesheetSources): TimesheetUpdate[] {
+export function calculateTimesheetUpdates(
+  input: AutoBreakInput & TimesheetSources,
+): TimesheetUpdate[] {
   const { storedEvents, newEvents, corrections, shifts } = input;
   const autoBreakEvents = listDueAutoBreakEvents(input);
-  const eventsByDate = groupBy([...storedEvents, ...newEvents, ...autoBreakEvents], (event) => event.date);
+  const eventsByDate = groupBy(
+    [...storedEvents, ...newEvents, ...autoBreakEvents],
+    (event) => event.date,
+  );
 
   return uniq(newEvents.map((event) => event.date)).map((date) => ({
     date,

@@ -1,4 +1,5 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { compareTeamMembers } from '@shiftlark/domain/hours/attendance';
 import { type TeamMember, teamMemberSchema } from '@shiftlark/domain/schemas/team';
 import { type QueryObserverBaseResult, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -13,7 +14,11 @@ export function useTeamToday(): QueryObserverBaseResult<TeamMember[]> {
   const { today, timezone } = useBusinessTime();
   const query = useQuery({
     queryKey: queryKeys.teamToday,
-    queryFn: () => api.getAllItems('/team/today', teamMemberSchema),
+    queryFn: async () => {
+      // The API sorts only within a page.
+      const members = await api.getAllItems('/team/today', teamMemberSchema);
+      return members.sort(compareTeamMembers);
+    },
   });
   const { data, dataUpdatedAt, refetch } = query;
   const isFromEarlierDate =

@@ -196,6 +196,22 @@ describe('Team today', () => {
     expect(screen.getByText('Not downloaded yet')).toBeOnTheScreen();
   });
 
+  it('sorts the members of all pages by state, then name', async () => {
+    const phone = await renderSignedInApp({ role: 'manager' });
+    phone.server.setHandler('GET /team/today', ({ query }) =>
+      query.cursor ? buildPage(TEAM.slice(0, 2)) : { items: [NIGHT_WORKER], nextCursor: 'page-2' },
+    );
+
+    await pressButton('Team today');
+
+    const names = screen.getAllByText(/^(Tom Okafor|Jun Lee|Luca Ferraro)$/);
+    expect(names.map((name) => name.props.children)).toEqual([
+      'Tom Okafor',
+      'Jun Lee',
+      'Luca Ferraro',
+    ]);
+  });
+
   it('fetches the list again at midnight', async () => {
     const { server } = await openTeamToday();
     server.setItems('/team/today', []);

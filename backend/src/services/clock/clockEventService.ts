@@ -1,9 +1,9 @@
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
+import { isOffSite } from '@shiftlark/domain/workSite';
 import { and, between, eq, max, sql } from 'drizzle-orm';
 
 import { selectJsonRows } from '../../data/bulkQueries';
-import { isOffSite } from '@shiftlark/domain/workSite';
 import { type Database, definePagedQuery, definePreparedQuery } from '../../data/database';
 import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
 import { getAccessibleEmployee } from '../access/managerScope';
@@ -68,7 +68,13 @@ const selectRejectedEvents = definePreparedQuery((database) =>
   database
     .select()
     .from(clockEvents)
-    .where(and(OWN_EVENT_CONDITION, isAwaitingManager(clockEvents), eq(clockEvents.syncState, 'rejected')))
+    .where(
+      and(
+        OWN_EVENT_CONDITION,
+        isAwaitingManager(clockEvents),
+        eq(clockEvents.syncState, 'rejected'),
+      ),
+    )
     .orderBy(...clockEventKeyset.orderBy)
     .prepare('select_rejected_clock_events'),
 );

@@ -45,7 +45,10 @@ function buildNewEvents(
   const distinctEvents = uniqBy(batch.events, (event) => event.id);
   const events = differenceBy(distinctEvents, storedEvents, (event) => event.id);
   const acceptedEvents = filterAcceptedEvents(storedEvents, employee.id);
-  const evaluatedEvents = evaluateBatch({ ...batch, events }, { employee, business, now, acceptedEvents });
+  const evaluatedEvents = evaluateBatch(
+    { ...batch, events },
+    { employee, business, now, acceptedEvents },
+  );
 
   const relatedEvents = [...acceptedEvents, ...evaluatedEvents];
   const rosteredShifts = ownShifts.filter((shift) => shift.status === 'rostered');

@@ -114,7 +114,10 @@ export async function listTeamToday(
 ): Promise<Page<TeamMember>> {
   const rows = await context.database
     .select({
-      id: employees.id, externalId: employees.externalId, firstName: employees.firstName, lastName: employees.lastName,
+      id: employees.id,
+      externalId: employees.externalId,
+      firstName: employees.firstName,
+      lastName: employees.lastName,
       records: {
         timesheets: selectRecentTimesheets(context),
         rosteredShifts: selectRosteredShifts(context),

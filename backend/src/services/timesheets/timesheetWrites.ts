@@ -89,7 +89,10 @@ export async function recalculateTimesheets(
   const [from, to] = [dates.at(0), dates.at(-1)];
   if (!from || !to) return;
 
-  const { acceptedEvents, corrections, shifts } = await loadTimesheetSources(transaction, scope, { from, to });
+  const { acceptedEvents, corrections, shifts } = await loadTimesheetSources(transaction, scope, {
+    from,
+    to,
+  });
   const eventsByDate = groupBy(acceptedEvents, (event) => event.date);
   const correctedDates = corrections.filter(isActiveCorrection).map(({ date }) => date);
   const [workedDates, emptyDates] = partition(
