@@ -8,8 +8,6 @@ import { InvalidInputError } from '../services/errors';
 import { MAX_INVALID_VALUE_COUNT, PUBLISH_BODY_LIMIT_BYTES } from './limits';
 import { compileValidator, type ParseResult, parseValue } from './validation';
 
-const ROWS_PER_EVENT_LOOP_TURN = 100;
-
 interface PublishOptions {
   bodyLimit: number;
   validatorCompiler: FastifySchemaCompiler<unknown>;
@@ -29,7 +27,7 @@ async function parseRowByRow(
   const rows: unknown[] = [];
   for (const [index, row] of body[listName].entries()) {
     if (details.length >= MAX_INVALID_VALUE_COUNT) break;
-    if (index % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+    await setImmediate();
     const result = parseValue(rowSchema, row, [listName, index]);
     rows.push(result.value);
     details.push(...result.details.slice(0, MAX_INVALID_VALUE_COUNT - details.length));

@@ -186,7 +186,11 @@ export const correctionKind: RequestKind<Correction, EmployeeContext> = {
       await closeReplacedWorkPeriod(transaction, correction, now);
       await markEventsReviewed(transaction, correction);
     }
-    await recalculateTimesheetsAround(transaction, { employeeId, timezone: business.timezone }, date);
+    await recalculateTimesheetsAround(
+      transaction,
+      { employeeId, timezone: business.timezone },
+      date,
+    );
     return correction;
   },
 

@@ -14,7 +14,11 @@ import {
 } from '../../data/bulkQueries';
 import { type Database, definePreparedQuery } from '../../data/database';
 import { timesheetRevisions } from '../../models/timesheetRevisions';
-import { type TimesheetRow, timesheets } from '../../models/timesheets';
+import {
+  buildUnchangedHoursCondition,
+  type TimesheetRow,
+  timesheets,
+} from '../../models/timesheets';
 import { loadTimesheetSources, type TimesheetScope } from './timesheetSources';
 
 export const EMPTY_TOTALS: TimesheetTotals = {
@@ -27,9 +31,11 @@ export const EMPTY_TOTALS: TimesheetTotals = {
   clockOffOverdueAt: null,
 };
 
-const isExportedAndUnchanged = sql`${timesheets.status} = 'exported' and excluded.status = 'closed'
-  and (${timesheets.workedMinutes}, ${timesheets.breakMinutes}, ${timesheets.workPeriods})
-    = (excluded.worked_minutes, excluded.break_minutes, excluded.work_periods)`;
+const STILL_EXPORTED_CONDITION = and(
+  eq(timesheets.status, 'exported'),
+  sql`excluded.status = 'closed'`,
+  buildUnchangedHoursCondition(sql`excluded`),
+);
 
 const upsertTimesheets = definePreparedQuery((database) =>
   database
@@ -46,7 +52,7 @@ const upsertTimesheets = definePreparedQuery((database) =>
           'reviewReasons',
           'clockOffOverdueAt',
         ]),
-        status: sql`case when ${isExportedAndUnchanged} then 'exported' else excluded.status end`,
+        status: sql`case when ${STILL_EXPORTED_CONDITION} then 'exported' else excluded.status end`,
       },
     })
     .prepare('upsert_timesheets'),
