@@ -4,7 +4,7 @@ import { it } from './support/fixtures';
 import { buildTestApp } from './support/testApp';
 
 describe('the API', () => {
-  it('answers GET /health without a token', async ({ api }) => {
+  it('serves GET /health without a token', async ({ api }) => {
     expect(await api.anonymous.get('/health')).toMatchObject({ status: 200 });
   });
 
@@ -29,14 +29,14 @@ describe('the API', () => {
     });
   });
 
-  it('answers 404 for an unknown path', async ({ api }) => {
+  it('returns 404 for an unknown path', async ({ api }) => {
     expect(await api.anonymous.get('/unknown')).toMatchObject({
       status: 404,
       body: { code: 'not_found' },
     });
   });
 
-  it('answers 400 for malformed JSON', async ({ api }) => {
+  it('returns 400 for malformed JSON', async ({ api }) => {
     const response = await fetch(`${api.url}/auth/sign-in`, {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
@@ -46,15 +46,15 @@ describe('the API', () => {
     expect(response.status).toBe(400);
   });
 
-  it('answers 403 to a manager on a connector route', async ({ manager }) => {
+  it('returns 403 to a manager on a connector route', async ({ manager }) => {
     expect(await manager.get('/connector/employees')).toMatchObject({ status: 403 });
   });
 
-  it('answers 403 to a connector key on an app route', async ({ connector }) => {
+  it('returns 403 to a connector key on an app route', async ({ connector }) => {
     expect(await connector.get('/me')).toMatchObject({ status: 403 });
   });
 
-  it('admits nobody to a route that declares no roles', async ({ api, manager }) => {
+  it('rejects every caller of a route that declares no roles', async ({ api, manager }) => {
     const app = await buildTestApp(api);
     app.get('/undeclared', () => ({}));
 

@@ -26,7 +26,7 @@ describe('admin create-business', () => {
     });
   });
 
-  it('refuses a code that is in use', async ({ databaseUrl, business }) => {
+  it('rejects a code that is in use', async ({ databaseUrl, business }) => {
     const result = await runAdmin(
       databaseUrl,
       `create-business --name Cafe --code ${business.code} --timezone UTC`,
@@ -38,7 +38,7 @@ describe('admin create-business', () => {
     });
   });
 
-  it('refuses an unknown time zone', async ({ databaseUrl }) => {
+  it('rejects an unknown time zone', async ({ databaseUrl }) => {
     const result = await runAdmin(
       databaseUrl,
       'create-business --name Cafe --code CAFE02 --timezone Sydney',
@@ -62,7 +62,7 @@ describe('admin rotate-connector-key', () => {
 });
 
 describe('server', () => {
-  it('refuses to start with a short JWT_SECRET', async ({ databaseUrl }) => {
+  it('exits at start-up with a short JWT_SECRET', async ({ databaseUrl }) => {
     const result = await runScript('backend/src/server.ts', [], {
       DATABASE_URL: databaseUrl,
       JWT_SECRET: 'short',

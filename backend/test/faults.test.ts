@@ -13,7 +13,7 @@ import { startDatabaseProxy } from './support/databaseProxy';
 import { it } from './support/fixtures';
 import { waitUntilBlockedBy } from './support/rowLocks';
 
-// These processes run on the system clock, so their events lie in a week that is long past.
+// These processes run on the system clock, so their events must be in the past.
 const PAST_WEEK = { from: '2024-06-03', to: '2024-06-07' };
 const RETRY_DELAY_MS = 50;
 
@@ -27,7 +27,7 @@ async function createEmployee(apiProcess) {
   return createTestEmployee(await createTestBusiness(apiProcess), { defaultBreakMinutes: 30 });
 }
 
-/** Sends a week of presses one by one, each until it has a result, as a phone does. */
+/** Sends a week of clock events one at a time, and retries each until it returns 200. */
 async function sendWeekWithRetries(getClient, onResult, signal) {
   const events = listDates(PAST_WEEK).flatMap((date) =>
     buildWorkPeriod({ date, start: '09:00', end: '17:00' }),
@@ -69,7 +69,7 @@ describe('while phones retry', () => {
     for (const employee of employees) await expectWeekStoredOnce(createClient(employee));
   });
 
-  it('stores every event once when database connections are cut', async ({
+  it('stores every event once when database connections are destroyed', async ({
     databaseUrl,
     signal,
   }) => {
@@ -93,8 +93,8 @@ describe('while phones retry', () => {
   });
 });
 
-describe('while the database is away', () => {
-  it('answers 503, not 401, and recovers without a restart', async ({ databaseUrl }) => {
+describe('while the database is unreachable', () => {
+  it('returns 503, not 401, and recovers without a restart', async ({ databaseUrl }) => {
     const proxy = await startDatabaseProxy(databaseUrl);
     const employee = await createEmployee(await startApi(proxy.url));
     const fetchStatuses = async () => [
@@ -126,7 +126,7 @@ describe('two API processes', () => {
     expect(rowCount).toBe(migrationJournal.entries.length);
   });
 
-  it('both refuse a token that one revoked', async ({ databaseUrl }) => {
+  it('both reject a token that one revoked', async ({ databaseUrl }) => {
     const [firstApi, secondApi] = await startTwoApis(databaseUrl);
     const employee = await createEmployee(firstApi);
 

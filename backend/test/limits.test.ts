@@ -19,13 +19,13 @@ function repeatRequest(requestCount, sendRequest) {
 }
 
 describe('size limits', () => {
-  it('answers 413 to a body over 1 MiB', async ({ employee }) => {
+  it('returns 413 to a body over 1 MiB', async ({ employee }) => {
     const response = await employee.post('/clock-events', { deviceId: 'x'.repeat(1024 * 1024) });
 
     expect(response).toMatchObject({ status: 413, body: { code: 'too_large' } });
   });
 
-  it('refuses 20,001 rows without validating them', async ({ connector }) => {
+  it('rejects 20,001 rows without validating them', async ({ connector }) => {
     const response = await connector.put('/connector/employees', { employees: range(20_001) });
 
     expect(response.body.details).toEqual([
@@ -33,7 +33,7 @@ describe('size limits', () => {
     ]);
   });
 
-  it('refuses a body nested 11 levels deep', async ({ employee }) => {
+  it('rejects a body nested 11 levels deep', async ({ employee }) => {
     const response = await employee.post(
       '/clock-events',
       JSON.parse('['.repeat(11) + ']'.repeat(11)),
@@ -50,7 +50,7 @@ describe('size limits', () => {
     expect(response.status).toBe(200);
   });
 
-  it('names the row of an object with 20,001 fields', async ({ connector }) => {
+  it('reports the row of an object with 20,001 fields', async ({ connector }) => {
     const response = await connector.put('/connector/employees', {
       employees: [{}, { firstName: 'Priya', address: { ...range(20_001) } }],
     });
@@ -58,7 +58,7 @@ describe('size limits', () => {
     expect(response.body.message).toBe('employees[1].address: must have at most 20000 items');
   });
 
-  it('refuses a body of over 1,250,000 lists and objects', async ({ connector }) => {
+  it('rejects a body of over 1,250,000 lists and objects', async ({ connector }) => {
     const response = await connector.put('/connector/pay-runs/R1', {
       paySlips: Array(2500).fill({ lines: Array(500).fill({}) }),
     });
@@ -72,7 +72,7 @@ describe('size limits', () => {
     expect(response.status).toBe(200);
   });
 
-  it('answers 400 to an e-mail address of 20 MB', async ({ connector }) => {
+  it('returns 400 to an e-mail address of 20 MB', async ({ connector }) => {
     const response = await connector.put('/connector/employees', {
       employees: [{ externalId: '1', firstName: 'Priya', lastName: '', email: 'a.'.repeat(1e7) }],
     });
@@ -82,7 +82,7 @@ describe('size limits', () => {
 });
 
 describe('request rate', () => {
-  it('answers 429 with Retry-After to a token past its limit', async ({ employee }) => {
+  it('returns 429 with Retry-After to a token over its limit', async ({ employee }) => {
     await repeatRequest(20, () => employee.get('/me'));
 
     const response = await employee.get('/me');
@@ -97,7 +97,7 @@ describe('request rate', () => {
     expect(await colleague.get('/me')).toMatchObject({ status: 200 });
   });
 
-  it('answers 429 to a calendar token past its limit', async ({ api, employee }) => {
+  it('returns 429 to a calendar token over its limit', async ({ api, employee }) => {
     const { body } = await employee.post('/me/calendar-subscription');
     const fetchFeed = () => fetch(`${api.url}/calendars/${body.token}/roster.ics`);
     await repeatRequest(20, fetchFeed);
@@ -105,7 +105,7 @@ describe('request rate', () => {
     expect(await fetchFeed()).toMatchObject({ status: 429 });
   });
 
-  it('answers 429 to a connector key past its limit', async ({ connector }) => {
+  it('returns 429 to a connector key over its limit', async ({ connector }) => {
     await repeatRequest(20, () => connector.get('/connector/business'));
 
     expect(await connector.get('/connector/business')).toMatchObject({ status: 429 });

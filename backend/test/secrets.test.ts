@@ -84,7 +84,7 @@ async function sendPrivateValues(apiProcess) {
 }
 
 describe("the production process's log", () => {
-  it('holds no token, password, pay figure, message text or coordinates', async () => {
+  it('contains no token, password, pay figure, message text or coordinates', async () => {
     const apiProcess = await startIsolatedApi();
 
     const { statuses, privateValues } = await sendPrivateValues(apiProcess);
@@ -95,7 +95,7 @@ describe("the production process's log", () => {
     expect(privateValues.filter((value) => log.includes(value))).toEqual([]);
   });
 
-  it('names a failed query by its SQLSTATE, without its values', async () => {
+  it('identifies a failed query by its SQLSTATE, without its values', async () => {
     const apiProcess = await startIsolatedApi();
     await breakInserts(apiProcess, ['clock_events', 'messages', 'pay_slips']);
 
@@ -117,14 +117,14 @@ describe('the database', () => {
     return rows[0].row_text;
   }
 
-  it('holds a password only as an Argon2id hash', async ({ api, employee }) => {
+  it('stores a password only as an Argon2id hash', async ({ api, employee }) => {
     const rowText = await readRowText(api, 'credentials', 'employee_id', employee.id);
 
     expect(rowText).toContain('$argon2id$');
     expect(rowText).not.toContain(employee.credentials.password);
   });
 
-  it('holds an activation code only as a SHA-256 hash', async ({ api, business, employee }) => {
+  it('stores an activation code only as a SHA-256 hash', async ({ api, business, employee }) => {
     const activationCode = await issueActivationCode(business, employee.externalId);
     const normalizedCode = activationCode.replaceAll('-', '');
 
@@ -134,7 +134,7 @@ describe('the database', () => {
     expect(rowText.replaceAll('-', '')).not.toContain(normalizedCode);
   });
 
-  it('holds a connector key only as a SHA-256 hash', async ({ api, business }) => {
+  it('stores a connector key only as a SHA-256 hash', async ({ api, business }) => {
     const rowText = await readRowText(api, 'businesses', 'id', business.id);
 
     expect(rowText).toContain(hash('sha256', business.connectorKey));

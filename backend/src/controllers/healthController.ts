@@ -8,7 +8,7 @@ export function registerHealthRoutes(api: Api): void {
   api.get('/health', {
     config: access.anyone,
     schema: {
-      summary: 'Check that the database answers',
+      summary: 'Check that the database responds',
       response: { 200: z.object({ status: z.literal('ok') }) },
     },
     handler: (request) => checkHealth(request.context),

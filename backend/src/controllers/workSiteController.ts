@@ -9,8 +9,7 @@ import {
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { createPublishOptions } from '../http/publishOptions';
-import { publishWorkSites } from '../services/workSites/workSitePublishService';
-import { listOwnWorkSites } from '../services/workSites/workSiteService';
+import { publishWorkSites, listOwnWorkSites } from '../services/workSites/workSiteService';
 
 export function registerWorkSiteRoutes(api: Api): void {
   api.get('/work-sites', {

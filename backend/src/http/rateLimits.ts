@@ -10,7 +10,7 @@ type RateLimiter = ReturnType<FastifyInstance['createRateLimit']>;
 const CALENDAR_FEED_ROUTE = getCalendarFeedPath(':token');
 const CREDENTIAL_ROUTES = ['/auth/sign-in', '/auth/activate'];
 
-function refuseIfExceeded(limit: Awaited<ReturnType<RateLimiter>>, reply: FastifyReply): void {
+function enforceRateLimit(limit: Awaited<ReturnType<RateLimiter>>, reply: FastifyReply): void {
   if (limit.isAllowed || !limit.isExceeded) return;
   reply.header('retry-after', limit.ttlInSeconds);
   throw new ThrottledError(
@@ -18,7 +18,7 @@ function refuseIfExceeded(limit: Awaited<ReturnType<RateLimiter>>, reply: Fastif
   );
 }
 
-/** Counts in this process's memory. Register it after authorization, which identifies the caller. */
+/** Keeps its counters in memory. Call after `registerAuthorization`, which identifies the caller. */
 export async function registerRateLimits(app: FastifyInstance): Promise<void> {
   await app.register(fastifyRateLimit, { global: false, timeWindow: '1 minute' });
 
@@ -38,13 +38,13 @@ export async function registerRateLimits(app: FastifyInstance): Promise<void> {
 
   app.addHook('onRequest', async (request, reply) => {
     if (request.employeeContext) {
-      refuseIfExceeded(await countSessionRequest(request), reply);
+      enforceRateLimit(await countSessionRequest(request), reply);
     } else if (request.businessContext) {
-      refuseIfExceeded(await countConnectorRequest(request), reply);
+      enforceRateLimit(await countConnectorRequest(request), reply);
     } else if (request.routeOptions.url === CALENDAR_FEED_ROUTE) {
-      refuseIfExceeded(await countCalendarRequest(request), reply);
+      enforceRateLimit(await countCalendarRequest(request), reply);
     } else if (CREDENTIAL_ROUTES.includes(request.routeOptions.url ?? '')) {
-      refuseIfExceeded(await countAddressFailure(request, { increment: false }), reply);
+      enforceRateLimit(await countAddressFailure(request, { increment: false }), reply);
     }
   });
 

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-/** Logs one line per request. It names the route's pattern, because a URL can hold private values. */
+/** Logs one line per request, with the route pattern because a URL can contain private values. */
 export function registerRequestLog(app: FastifyInstance): void {
   app.addHook('onResponse', (request, reply, done) => {
     request.log.info({

@@ -2,8 +2,7 @@ import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
 import type { FastifySchemaCompiler } from 'fastify';
 import type { z } from 'zod';
 
-import { listErrorDetails } from '../services/errorDetails';
-import { InvalidInputError } from '../services/errors';
+import { listErrorDetails, InvalidInputError } from '../services/errors';
 
 export interface ParseResult {
   value?: unknown;
@@ -20,7 +19,7 @@ export function parseValue(
   return { value, details: error ? listErrorDetails(error, path) : [] };
 }
 
-/** Validates a request part with its zod schema. The 400 names each invalid field, row and value. */
+/** Validates a request part with its zod schema. A 400 reports each invalid field, row and value. */
 export const compileValidator: FastifySchemaCompiler<unknown> =
   ({ schema }) =>
   (data) => {

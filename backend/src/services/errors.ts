@@ -1,9 +1,12 @@
-import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
+import type { z } from 'zod';
+import { type ErrorDetail } from '@shiftlark/domain/schemas/error';
 import { toDotPath } from 'zod/v4/core';
 
 const MAX_SUMMARIZED_DETAIL_COUNT = 10;
+const MAX_QUOTED_VALUE_LENGTH = 100;
+const SECRET_FIELD_PATTERN = /password|activationCode|token/i;
 
-/** A refusal that is sent to the client as `{code, message, details}`. */
+/** An error that is sent to the client as `{code, message, details}`. */
 export class ApiError extends Error {
   constructor(
     readonly statusCode: number,
@@ -34,7 +37,7 @@ export class InvalidTokenError extends ApiError {
   }
 }
 
-/** The same for every cause, so that it does not reveal which accounts exist. */
+/** Identical for every cause, so that the response does not reveal which accounts exist. */
 export class InvalidCredentialsError extends ApiError {
   constructor() {
     super(401, 'invalid_credentials', 'Not linked to an employer yet');
@@ -47,14 +50,14 @@ export class ForbiddenError extends ApiError {
   }
 }
 
-/** Also answers for a row that exists but that the caller may not see. */
+/** Also thrown for a row that exists outside the caller's scope. */
 export class NotFoundError extends ApiError {
   constructor(recordName: string, id: string) {
     super(404, 'not_found', `${recordName} ${id} was not found`);
   }
 }
 
-/** Each refusal has its own `code`, which the app maps to the employee's words. */
+/** Each conflict has its own `code`, which the app maps to a message. */
 export class ConflictError extends ApiError {
   constructor(code: string, message: string) {
     super(409, code, message);
@@ -71,4 +74,22 @@ export class DatabaseUnavailableError extends ApiError {
   constructor() {
     super(503, 'database_unavailable', 'The database is unavailable; retry later');
   }
+}
+
+function getQuotableValue({ path, input }: z.core.$ZodIssue): ErrorDetail['value'] {
+  if (SECRET_FIELD_PATTERN.test(path.join('.'))) return undefined;
+  if (typeof input === 'string') return input.slice(0, MAX_QUOTED_VALUE_LENGTH);
+  return typeof input === 'number' || typeof input === 'boolean' ? input : undefined;
+}
+
+/** `parentPath` is the position in the request of the value that zod parsed. */
+export function listErrorDetails(
+  error: z.ZodError,
+  parentPath: ErrorDetail['path'] = [],
+): ErrorDetail[] {
+  return error.issues.map((issue) => ({
+    path: [...parentPath, ...issue.path.filter((key) => typeof key !== 'symbol')],
+    message: issue.message,
+    value: getQuotableValue(issue),
+  }));
 }

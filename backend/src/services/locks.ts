@@ -40,11 +40,6 @@ const selectEmployeeForUpdate = definePreparedQuery((database) =>
     .prepare('select_employee_for_update'),
 );
 
-/** Takes the lock of `runWithEmployeeLock` in an open transaction. */
-export async function lockEmployee(transaction: Database, employeeId: string): Promise<void> {
-  await selectEmployeeForUpdate(transaction).execute({ employeeId });
-}
-
 /** Takes the lock of `runWithEmployeeLock` for several employees, in id order to avoid a deadlock. */
 export async function lockEmployees(transaction: Database, employeeIds: string[]): Promise<void> {
   await transaction
@@ -66,7 +61,7 @@ export function runWithEmployeeLock<Result>(
 ): Promise<Result> {
   return getEmployeeLockQueue(business.id).runExclusive(() =>
     runInTransaction(database, async (transaction) => {
-      await lockEmployee(transaction, employeeId);
+      await selectEmployeeForUpdate(transaction).execute({ employeeId });
       return work(transaction);
     }),
   );

@@ -2,7 +2,6 @@ import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
 import type { PublishCounts } from '@shiftlark/domain/schemas/publish';
 import { eq } from 'drizzle-orm';
 import { isEqual, pickBy } from 'es-toolkit';
-
 import type { Database } from '../data/database';
 import { employees } from '../models/employees';
 import { InvalidInputError } from './errors';
@@ -74,4 +73,28 @@ export function findUnknownEmployees(
 /** Rejects the whole publish if `details` reports an invalid row. */
 export function assertValidRows(details: ErrorDetail[]): void {
   if (details.length > 0) throw new InvalidInputError(details);
+}
+
+interface PublishedList<Row> {
+  listName: string;
+  rows: Row[];
+  /** Identifies a row, in a list whose rows have no `externalId`. */
+  getKey: (row: Row) => string;
+}
+
+/** Adds `employeeId` to each row. Throws for a repeated key or an unknown employee. */
+export async function resolveEmployeeIds<Row extends { employeeExternalId: string }>(
+  transaction: Database,
+  businessId: string,
+  { listName, rows, getKey }: PublishedList<Row>,
+): Promise<(Row & { employeeId: string })[]> {
+  const employeeIds = await loadEmployeeIdsByExternalId(transaction, businessId);
+  assertValidRows([
+    ...findRepeatedRows(listName, rows, 'employeeExternalId', getKey),
+    ...findUnknownEmployees(listName, rows, employeeIds),
+  ]);
+  return rows.map((row) => ({
+    ...row,
+    employeeId: employeeIds.get(row.employeeExternalId) as string,
+  }));
 }

@@ -119,7 +119,7 @@ export const READ_ROWS = [
     visibleTo: ['owner', 'manager'],
   }),
 
-  buildManagerRow('GET /team/today'),
+  buildManagerRow('GET /team/today', { cursor: { externalId: '0' } }),
   buildManagerRow('GET /posted-shifts', { cursor: SHIFT_CURSOR }),
   buildManagerRow('GET /review-items', { cursor: { date: TEST_DATE, employeeId: CURSOR_ID } }),
   buildManagerRow('GET /review-items/count', { getMarker: () => '"itemCount":1' }),

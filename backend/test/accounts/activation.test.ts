@@ -50,13 +50,13 @@ describe('POST /auth/activate', () => {
     expect(responses.map((response) => response.status).sort()).toEqual([200, 401]);
   });
 
-  it('refuses a code after 7 days', async ({ api, activation }) => {
+  it('rejects a code after 7 days', async ({ api, activation }) => {
     api.setCurrentTime(addHours(TEST_NOW, 7 * 24));
 
     expect(await api.anonymous.post('/auth/activate', activation)).toMatchObject({ status: 401 });
   });
 
-  it('refuses a code that a newer one replaced', async ({
+  it('rejects a code that a newer one replaced', async ({
     api,
     business,
     employee,
@@ -67,7 +67,7 @@ describe('POST /auth/activate', () => {
     expect(await api.anonymous.post('/auth/activate', activation)).toMatchObject({ status: 401 });
   });
 
-  it('refuses a code that was issued before a promotion', async ({
+  it('rejects a code that was issued before a promotion', async ({
     api,
     business,
     employee,
@@ -78,7 +78,7 @@ describe('POST /auth/activate', () => {
     expect(await api.anonymous.post('/auth/activate', activation)).toMatchObject({ status: 401 });
   });
 
-  it("refuses another employee's code", async ({ api, colleague, activation }) => {
+  it("rejects another employee's code", async ({ api, colleague, activation }) => {
     const response = await api.anonymous.post('/auth/activate', {
       ...activation,
       username: colleague.externalId,
@@ -87,7 +87,7 @@ describe('POST /auth/activate', () => {
     expect(response.status).toBe(401);
   });
 
-  it('refuses a 7-character password without quoting it', async ({ api, activation }) => {
+  it('rejects a 7-character password without quoting it', async ({ api, activation }) => {
     const response = await api.anonymous.post('/auth/activate', {
       ...activation,
       password: '1234567',
@@ -106,7 +106,7 @@ describe('POST /connector/activation-codes', () => {
     ]);
   });
 
-  it("answers 404 for another business's employee", async ({ connector, otherBusinessManager }) => {
+  it("returns 404 for another business's employee", async ({ connector, otherBusinessManager }) => {
     const response = await connector.post('/connector/activation-codes', {
       employeeExternalId: otherBusinessManager.externalId,
     });

@@ -12,7 +12,7 @@ async function commitPasswordReset(client, employee) {
 }
 
 describe('a password reset that commits during', () => {
-  it('a sign-in with the old password refuses the sign-in', async ({ api, employee }) => {
+  it('a sign-in with the old password rejects the sign-in', async ({ api, employee }) => {
     const client = await holdEmployeeLock(api, employee);
     const pendingResponse = api.anonymous.post('/auth/sign-in', employee.credentials);
     await waitUntilBlockedBy(client);
@@ -22,7 +22,7 @@ describe('a password reset that commits during', () => {
     expect(await pendingResponse).toMatchObject({ status: 401 });
   });
 
-  it('a password change refuses the change', async ({ api, employee }) => {
+  it('a password change rejects the change', async ({ api, employee }) => {
     const client = await holdEmployeeLock(api, employee);
     const pendingResponse = employee.post('/auth/change-password', {
       currentPassword: employee.credentials.password,

@@ -78,7 +78,7 @@ describe('PUT /connector/employees', () => {
     ['bankLast4', '482'],
     ['defaultBreakMinutes', -5],
     ['externalId', '1001'],
-  ])('stores nothing and names the row when %s is %j', async ([field, value], { connector }) => {
+  ])('stores nothing and reports the row when %s is %j', async ([field, value], { connector }) => {
     const response = await putEmployees(connector, [
       buildEmployee(),
       buildEmployee({ externalId: '1002', [field]: value }),

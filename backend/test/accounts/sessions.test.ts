@@ -24,7 +24,7 @@ describe('tokens', () => {
     expect(await getProfile(api, renewal.body.token)).toMatchObject({ status: 200 });
   });
 
-  it('are refused with the signature of another token', async ({ api, employee, manager }) => {
+  it('are rejected with the signature of another token', async ({ api, employee, manager }) => {
     const [header, managerClaims] = manager.token.split('.');
     const employeeSignature = employee.token.split('.')[2];
 
@@ -39,7 +39,7 @@ describe('tokens', () => {
     expect(await employee.get('/me')).toMatchObject({ status: 401 });
   });
 
-  it("survive a sign-out on the employee's other phone", async ({ api, employee }) => {
+  it("stay valid after a sign-out on the employee's other phone", async ({ api, employee }) => {
     const secondSignIn = await api.anonymous.post('/auth/sign-in', employee.credentials);
 
     await employee.post('/auth/sign-out');
@@ -82,7 +82,7 @@ describe('POST /auth/change-password', () => {
     expect(await getProfile(api, response.body.token)).toMatchObject({ status: 200 });
   });
 
-  it('answers 400, not 401, to a wrong current password', async ({ employee }) => {
+  it('returns 400, not 401, to a wrong current password', async ({ employee }) => {
     const response = await employee.post('/auth/change-password', {
       currentPassword: 'wrong-password',
       newPassword: 'new-password',

@@ -71,7 +71,7 @@ describe('POST /auth/sign-in', () => {
     { username: 'unknown' },
     { username: 'NOT-ACTIVATED' },
     { password: 'wrong' },
-  ])('answers the same 401 for %j', async (overrides, { api, business, employee }) => {
+  ])('returns the same 401 for %j', async (overrides, { api, business, employee }) => {
     await publishTestEmployee(business, { externalId: 'NOT-ACTIVATED' });
 
     const response = await signIn(api, employee, overrides);
@@ -83,7 +83,7 @@ describe('POST /auth/sign-in', () => {
     });
   });
 
-  it('answers 400 naming the username when it contains NUL', async ({ api, employee }) => {
+  it('returns 400 for a username that contains NUL', async ({ api, employee }) => {
     const response = await signIn(api, employee, { username: 'a\0b' });
 
     expect(response).toMatchObject({ status: 400, body: { details: [{ path: ['username'] }] } });
@@ -91,13 +91,13 @@ describe('POST /auth/sign-in', () => {
 });
 
 describe('sign-in throttle', () => {
-  it('admits the right password after 9 failures', async ({ api, employee }) => {
+  it('accepts the correct password after 9 failures', async ({ api, employee }) => {
     await failSignIn(api, employee, 9);
 
     expect(await signIn(api, employee)).toMatchObject({ status: 200 });
   });
 
-  it('answers 429 to the right password after 10 failures', async ({ api, employee }) => {
+  it('returns 429 to the correct password after 10 failures', async ({ api, employee }) => {
     await failSignIn(api, employee, 10);
 
     expect(await signIn(api, employee)).toMatchObject({ status: 429 });
@@ -109,7 +109,7 @@ describe('sign-in throttle', () => {
     expect(await signIn(api, colleague)).toMatchObject({ status: 200 });
   });
 
-  it('ends after 15 minutes', async ({ api, employee }) => {
+  it('expires after 15 minutes', async ({ api, employee }) => {
     await failSignIn(api, employee, 10);
     api.setCurrentTime(addMinutes(TEST_NOW, 15));
 

@@ -27,11 +27,11 @@ function publishLeaveBlock(employee, overrides = {}) {
 }
 
 describe('a calendar subscription', () => {
-  it('is off by default', async ({ employee }) => {
+  it('is null by default', async ({ employee }) => {
     expect((await employee.get(SUBSCRIPTION_PATH)).body).toEqual({ subscription: null });
   });
 
-  it('is read back without its token', async ({ employee, subscription }) => {
+  it('is returned without its token', async ({ employee, subscription }) => {
     expect((await employee.get(SUBSCRIPTION_PATH)).body).toEqual({
       subscription: { id: subscription.id, createdAt: TEST_NOW },
     });
@@ -44,31 +44,31 @@ describe('a calendar subscription', () => {
     expect(storedJson).not.toContain(subscription.token);
   });
 
-  it('answers 404 once it is replaced', async ({ employee, feedUrl }) => {
+  it('returns 404 once it is replaced', async ({ employee, feedUrl }) => {
     await employee.post(SUBSCRIPTION_PATH);
 
     expect((await fetch(feedUrl)).status).toBe(404);
   });
 
-  it('answers 404 once it is revoked', async ({ employee, feedUrl }) => {
+  it('returns 404 once it is revoked', async ({ employee, feedUrl }) => {
     await employee.post(`${SUBSCRIPTION_PATH}/revoke`);
 
     expect((await fetch(feedUrl)).status).toBe(404);
   });
 
-  it('answers 404 after a password reset', async ({ business, employee, feedUrl }) => {
+  it('returns 404 after a password reset', async ({ business, employee, feedUrl }) => {
     await activateEmployee(business, employee.externalId, 'new-password');
 
     expect((await fetch(feedUrl)).status).toBe(404);
   });
 
-  it("outlasts another employee's revocation", async ({ manager, feedUrl }) => {
+  it("stays valid after another employee's revocation", async ({ manager, feedUrl }) => {
     await requireSuccess(manager.post(`${SUBSCRIPTION_PATH}/revoke`));
 
     expect((await fetch(feedUrl)).status).toBe(200);
   });
 
-  it('answers 404 to a session token in the path', async ({ api, employee }) => {
+  it('returns 404 to a session token in the path', async ({ api, employee }) => {
     expect(await api.anonymous.get(`/calendars/${employee.token}/roster.ics`)).toMatchObject({
       status: 404,
       body: { message: 'No calendar has this token' },
@@ -81,7 +81,7 @@ describe('a calendar subscription', () => {
     });
   });
 
-  it('keeps its token out of the log', async ({ api, subscription }) => {
+  it('does not log its token', async ({ api, subscription }) => {
     const logLines = [];
     const app = await buildTestApp(api, {
       logger: { level: 'trace', stream: { write: (line) => logLines.push(line) } },

@@ -99,14 +99,14 @@ describe('POST /clock-events: invalid input', () => {
     ['lat', 91],
     ['lng', null],
     ['accuracyM', -1],
-  ])('answers 400 naming %s for %j', async ([field, value], { employee }) => {
+  ])('returns 400 with the path %s for %j', async ([field, value], { employee }) => {
     const response = await postClockEvents(employee, [{ ...buildClockEvent(), [field]: value }]);
 
     expect(response.status).toBe(400);
     expect(response.body.message).toContain(`events[0].${field}`);
   });
 
-  it('answers 400 for 501 events', async ({ employee }) => {
+  it('returns 400 for 501 events', async ({ employee }) => {
     const response = await postClockEvents(employee, Array.from({ length: 501 }, buildClockEvent));
 
     expect(response).toMatchObject({ status: 400, body: { details: [{ path: ['events'] }] } });
@@ -146,11 +146,11 @@ describe.for(['/clock-events', '/timesheets'])('GET %s', (path) => {
     expect(response.body.items).toMatchObject([{ employeeId: employee.id }]);
   });
 
-  it('answers a colleague with 404', async ({ employee, colleague }) => {
+  it('returns 404 to a colleague', async ({ employee, colleague }) => {
     expect(await colleague.get(buildPath(employee))).toMatchObject({ status: 404 });
   });
 
-  it("answers another business's manager with 404", async ({ employee, otherBusinessManager }) => {
+  it("returns 404 to another business's manager", async ({ employee, otherBusinessManager }) => {
     expect(await otherBusinessManager.get(buildPath(employee))).toMatchObject({ status: 404 });
   });
 
@@ -160,7 +160,7 @@ describe.for(['/clock-events', '/timesheets'])('GET %s', (path) => {
     ['from', 'from=2027-02-30&to=2027-03-07'],
     ['from', 'to=2027-03-07'],
     ['cursor', 'from=2027-03-08&to=2027-03-08&cursor=e30'],
-  ])('answers 400 naming %s for %s', async ([field, query], { employee }) => {
+  ])('returns 400 with the path %s for %s', async ([field, query], { employee }) => {
     const response = await employee.get(`${path}?${query}`);
 
     expect(response).toMatchObject({ status: 400, body: { details: [{ path: [field] }] } });

@@ -80,7 +80,7 @@ describe('POST /clock-events: lastSyncedEventId', () => {
     expect(response.body.results).toMatchObject([{ syncState: 'synced' }]);
   });
 
-  it('answers 409 and stores nothing after an event that is not stored', async ({ employee }) => {
+  it('returns 409 and stores nothing after an event that is not stored', async ({ employee }) => {
     const [shiftOn, shiftOff] = buildWorkPeriod({ start: '09:00', end: '17:00' });
 
     const response = await postAfter(employee, shiftOn, shiftOff);

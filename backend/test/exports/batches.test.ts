@@ -11,7 +11,7 @@ import { runInTransaction } from '../../src/data/database';
 import { clockEvents } from '../../src/models/clockEvents';
 import { exportBatches } from '../../src/models/exportBatches';
 import { insertClockEvents } from '../../src/services/clock/clockEventService';
-import { lockEmployee } from '../../src/services/locks';
+import { lockEmployees } from '../../src/services/locks';
 import { syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
 import {
   acknowledgeBatch,
@@ -87,7 +87,7 @@ describe('POST /connector/exports', () => {
     colleague,
   }) => {
     await runInTransaction(api.database, async (transaction) => {
-      await lockEmployee(transaction, employee.id);
+      await lockEmployees(transaction, [employee.id]);
       await insertShiftOnEvents(transaction, employee, 1);
       await syncWorkPeriod(colleague);
       await exportRecords(connector, 'clockEvents');

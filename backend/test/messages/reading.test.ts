@@ -57,7 +57,7 @@ describe('GET /messages', () => {
     expect(response.body.items).toMatchObject([{ id }]);
   });
 
-  it("answers 404 for a colleague's thread", async ({ employee, colleague }) => {
+  it("returns 404 for a colleague's thread", async ({ employee, colleague }) => {
     const response = await colleague.get(`/messages?threadEmployeeId=${employee.id}`);
 
     expect(response.status).toBe(404);
@@ -154,13 +154,13 @@ describe('POST /messages/:id/read', () => {
     expect(await listMessages(employee)).toMatchObject([{ readAt: null }]);
   });
 
-  it("answers 404 for a colleague's message", async ({ employee, colleague }) => {
+  it("returns 404 for a colleague's message", async ({ employee, colleague }) => {
     const response = await markRead(colleague, await sendMessage(employee));
 
     expect(response.status).toBe(404);
   });
 
-  it("answers 404 for another business's message", async ({ employee, otherBusinessManager }) => {
+  it("returns 404 for another business's message", async ({ employee, otherBusinessManager }) => {
     const response = await markRead(otherBusinessManager, await sendMessage(employee));
 
     expect(response.status).toBe(404);

@@ -31,7 +31,7 @@ describe('POST /messages', () => {
     ['1,001 emoji', '😀'.repeat(1001)],
     ['only white space', ' \n '],
     ['a NUL character', 'a\0b'],
-  ])('refuses a body of %s', async ([, body], { employee }) => {
+  ])('rejects a body of %s', async ([, body], { employee }) => {
     const response = await postMessage(employee, { body });
 
     expect(response).toMatchObject({ status: 400, body: { details: [{ path: ['body'] }] } });
@@ -61,7 +61,7 @@ describe('POST /messages', () => {
     expect(messages.map((message) => message.sequenceNumber)).toEqual([3, 2, 1]);
   });
 
-  it("answers 409 for the id of another sender's message", async ({ employee, colleague }) => {
+  it("returns 409 for the id of another sender's message", async ({ employee, colleague }) => {
     const { id } = await sendMessage(employee);
 
     const response = await postMessage(colleague, { id });
@@ -69,13 +69,13 @@ describe('POST /messages', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
   });
 
-  it("answers 404 for a colleague's thread", async ({ employee, colleague }) => {
+  it("returns 404 for a colleague's thread", async ({ employee, colleague }) => {
     const response = await postMessage(colleague, { threadEmployeeId: employee.id });
 
     expect(response.status).toBe(404);
   });
 
-  it("answers 404 for another business's thread", async ({ employee, otherBusinessManager }) => {
+  it("returns 404 for another business's thread", async ({ employee, otherBusinessManager }) => {
     const response = await postMessage(otherBusinessManager, { threadEmployeeId: employee.id });
 
     expect(response.status).toBe(404);
@@ -83,7 +83,7 @@ describe('POST /messages', () => {
 });
 
 describe('message notifications', () => {
-  it('name the sender to a manager, without the text', async ({ api, employee, manager }) => {
+  it('include the sender’s name and omit the body', async ({ api, employee, manager }) => {
     await sendMessage(employee);
 
     expect(await listStoredNotifications(api, manager, 'message')).toMatchObject([
@@ -95,7 +95,7 @@ describe('message notifications', () => {
     ]);
   });
 
-  it('go only to the employee for a reply', async ({ api, business, employee, manager }) => {
+  it('are sent only to the employee for a reply', async ({ api, business, employee, manager }) => {
     const secondManager = await createTestEmployee(business, { role: 'manager' });
 
     await sendMessage(manager, employee);
@@ -104,7 +104,7 @@ describe('message notifications', () => {
     expect(await listStoredNotifications(api, secondManager, 'message')).toEqual([]);
   });
 
-  it("go only to the other managers for a manager's own thread", async ({
+  it("are sent only to the other managers for a manager's own thread", async ({
     api,
     business,
     manager,

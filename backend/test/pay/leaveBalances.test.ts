@@ -91,7 +91,7 @@ describe('GET /leave-balances', () => {
     expect(await listLeaveBalances(colleague)).toEqual([]);
   });
 
-  it("answers 404 for a colleague's employeeId", async ({ employee, colleague }) => {
+  it("returns 404 for a colleague's employeeId", async ({ employee, colleague }) => {
     const response = await colleague.get(`/leave-balances?employeeId=${employee.id}`);
 
     expect(response.status).toBe(404);

@@ -113,7 +113,7 @@ describe('publishing a pay run', () => {
 });
 
 describe('an invalid pay run', () => {
-  it('stores nothing and names the employee when a net is off by a cent', async ({
+  it('stores nothing and reports the employee when a net is off by a cent', async ({
     connector,
     employee,
     colleague,
@@ -133,7 +133,7 @@ describe('an invalid pay run', () => {
   });
 
   it.for([1980, '1,980.00', '1.98e3', 'NaN', '', null])(
-    'refuses the gross %j',
+    'rejects the gross %j',
     async (gross, { connector, employee }) => {
       const response = await connector.put(
         PAY_RUN_PATH,
@@ -161,7 +161,7 @@ describe('an invalid pay run', () => {
     expect(await listPaySlips(employee)).toEqual([]);
   });
 
-  it('refuses a repeated employee', async ({ connector, employee }) => {
+  it('rejects a repeated employee', async ({ connector, employee }) => {
     const paySlip = buildPublishedPaySlip(employee);
 
     const response = await connector.put(PAY_RUN_PATH, buildPayRun([paySlip, paySlip]));
@@ -171,7 +171,7 @@ describe('an invalid pay run', () => {
     ]);
   });
 
-  it('refuses a periodEnd before periodStart', async ({ connector }) => {
+  it('rejects a periodEnd before periodStart', async ({ connector }) => {
     const response = await connector.put(
       PAY_RUN_PATH,
       buildPayRun([], { periodEnd: '2027-02-14' }),

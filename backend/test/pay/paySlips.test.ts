@@ -50,7 +50,7 @@ describe('GET /payslips/:id', () => {
     });
   });
 
-  it('answers 404 for a voided slip', async ({ connector, employee, paySlip }) => {
+  it('returns 404 for a voided slip', async ({ connector, employee, paySlip }) => {
     await publishPayRun(connector, [buildPublishedPaySlip(employee, { voided: true })]);
 
     const response = await employee.get(`/payslips/${paySlip.id}`);
@@ -63,19 +63,19 @@ describe.for([
   ['the list', (paySlip) => `/payslips?employeeId=${paySlip.employeeId}`],
   ['one slip', (paySlip) => `/payslips/${paySlip.id}`],
 ])('access to %s', ([, buildPath]) => {
-  it('answers 404 to a colleague', async ({ colleague, paySlip }) => {
+  it('returns 404 to a colleague', async ({ colleague, paySlip }) => {
     const response = await colleague.get(buildPath(paySlip));
 
     expect(response.status).toBe(404);
   });
 
-  it("answers 404 to another business's manager", async ({ otherBusinessManager, paySlip }) => {
+  it("returns 404 to another business's manager", async ({ otherBusinessManager, paySlip }) => {
     const response = await otherBusinessManager.get(buildPath(paySlip));
 
     expect(response.status).toBe(404);
   });
 
-  it('answers 404 to a manager after their employmentEndDate', async ({
+  it('returns 404 to a manager after their employmentEndDate', async ({
     business,
     manager,
     paySlip,
@@ -90,7 +90,7 @@ describe.for([
     expect(response.status).toBe(404);
   });
 
-  it('answers 200 to the employee after their employmentEndDate', async ({
+  it('returns 200 to the employee after their employmentEndDate', async ({
     business,
     employee,
     paySlip,

@@ -21,7 +21,7 @@ export function listTimesheets(employee, from = TEST_DATE, to = from) {
   return listItems(employee, `/timesheets?from=${from}&to=${to}`);
 }
 
-/** Syncs a work period, 09:00 to 17:00 unless `overrides` say otherwise, and returns its events. */
+/** Syncs a work period, 09:00 to 17:00 unless `overrides` sets other times, and returns its events. */
 export async function syncWorkPeriod(employee, overrides = {}, deviceSentAt?) {
   const events = buildWorkPeriod({ start: '09:00', end: '17:00', ...overrides });
   await syncClockEvents(employee, events, deviceSentAt);

@@ -82,11 +82,11 @@ describe('GET /staff', () => {
     expect(await listFirstNames(otherBusinessManager, 'taufa')).toEqual([]);
   });
 
-  it.for(['search=%00', 'cursor=x'])('answers 400 to %s', async (query, { manager }) => {
+  it.for(['search=%00', 'cursor=x'])('returns 400 to %s', async (query, { manager }) => {
     expect(await manager.get(`/staff?${query}`)).toMatchObject({ status: 400 });
   });
 
-  it('answers 403 to an employee', async ({ employee }) => {
+  it('returns 403 to an employee', async ({ employee }) => {
     expect(await employee.get('/staff')).toMatchObject({ status: 403 });
   });
 });
@@ -105,11 +105,11 @@ describe('GET /staff/{id}', () => {
     });
   });
 
-  it("answers 404 to another business's manager", async ({ otherBusinessManager, employee }) => {
+  it("returns 404 to another business's manager", async ({ otherBusinessManager, employee }) => {
     expect(await otherBusinessManager.get(`/staff/${employee.id}`)).toMatchObject({ status: 404 });
   });
 
-  it('answers 403 to an employee', async ({ employee, colleague }) => {
+  it('returns 403 to an employee', async ({ employee, colleague }) => {
     expect(await employee.get(`/staff/${colleague.id}`)).toMatchObject({ status: 403 });
   });
 });
@@ -126,7 +126,7 @@ describe('POST /staff/{id}/activation-codes', () => {
     expect(response.status).toBe(200);
   });
 
-  it('writes an audit entry that names the manager', async ({
+  it('writes an audit entry that references the manager', async ({
     api,
     business,
     manager,
@@ -139,17 +139,17 @@ describe('POST /staff/{id}/activation-codes', () => {
     );
   });
 
-  it('answers 403 for a manager’s account', async ({ business, manager }) => {
+  it('returns 403 for a manager’s account', async ({ business, manager }) => {
     const otherManager = await createTestEmployee(business, { role: 'manager' });
 
     expect(await issueCode(manager, otherManager)).toMatchObject({ status: 403 });
   });
 
-  it("answers 404 to another business's manager", async ({ otherBusinessManager, employee }) => {
+  it("returns 404 to another business's manager", async ({ otherBusinessManager, employee }) => {
     expect(await issueCode(otherBusinessManager, employee)).toMatchObject({ status: 404 });
   });
 
-  it('answers 403 to an employee', async ({ employee }) => {
+  it('returns 403 to an employee', async ({ employee }) => {
     expect(await issueCode(employee, employee)).toMatchObject({ status: 403 });
   });
 });

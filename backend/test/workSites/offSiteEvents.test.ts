@@ -58,7 +58,7 @@ describe('the work site of a clock event', () => {
     expect(await listClockEvents(employee)).toMatchObject([{ workSite: null }]);
   });
 
-  it('is the second venue for a late clock off after two shifts in a row', async ({
+  it('is the second shift’s for a late shift_off after two consecutive shifts', async ({
     connector,
     employee,
   }) => {
@@ -123,7 +123,7 @@ describe('an off-site event', () => {
     expect(await listReviewItems(manager)).toEqual([]);
   });
 
-  it('is a payroll exception that holds no hours back', async ({ connector, employee }) => {
+  it('is a payroll exception that does not block the export', async ({ connector, employee }) => {
     await workRosteredShift(employee, OFF_SITE);
 
     const exceptions = await listItems(

@@ -34,7 +34,7 @@ describe('PUT /connector/work-sites', () => {
     ['lat', { lat: 91 }],
     ['lat', { lat: 0, lng: 0 }],
     ['radiusM', { radiusM: 9 }],
-  ])('answers 400 naming %s for %j', async ([field, change], { connector }) => {
+  ])('returns 400 with the path %s for %j', async ([field, change], { connector }) => {
     const workSites = [TEST_WORK_SITE, { ...SECOND_WORK_SITE, ...change }];
 
     const response = await connector.put('/connector/work-sites', { workSites });

@@ -3,15 +3,15 @@ import { addHours } from 'date-fns/addHours';
 import { and, eq } from 'drizzle-orm';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
-import { type Database, runInTransaction } from '../../data/database';
+import type { Database } from '../../data/database';
 import { credentials } from '../../models/credentials';
 import { employees } from '../../models/employees';
 import { writeAuditEntry } from '../auditLog';
 import { revokeCalendarSubscription } from '../calendar/subscriptionService';
 import type { BusinessContext, RequestContext } from '../context';
 import { InvalidCredentialsError, NotFoundError } from '../errors';
-import { lockEmployee } from '../locks';
-import { identifyAccount } from './accountLookup';
+import { runWithEmployeeLock } from '../locks';
+import { identifyAccount } from './credentialVerification';
 import { hashPassword } from './passwordService';
 import { generateActivationCode, hashActivationCode } from './secrets';
 import { createSession, revokeSessions } from './sessionService';
@@ -30,10 +30,10 @@ export async function issueActivationCode(
     activationCodeExpiresAt: expiresAt,
   };
 
-  await runInTransaction(context.database, async (transaction) => {
+  await runWithEmployeeLock(context, employeeId, async (transaction) => {
     await transaction
       .insert(credentials)
-      .values({ employeeId, ...codeColumns })
+      .values({ ...codeColumns, employeeId })
       .onConflictDoUpdate({ target: credentials.employeeId, set: codeColumns });
     await writeAuditEntry(transaction, context, {
       action: 'activation_code.issued',
@@ -74,7 +74,7 @@ export async function activateAccount(
 ): Promise<TokenClaims> {
   const now = context.now.toISOString();
   const codeHash = hashActivationCode(input.activationCode);
-  const { employee } = await identifyAccount(
+  const { business, employee } = await identifyAccount(
     context,
     input,
     ({ activationCodeHash, activationCodeExpiresAt }) =>
@@ -84,9 +84,8 @@ export async function activateAccount(
   );
   const passwordHash = await hashPassword(input.password);
 
-  return runInTransaction(context.database, async (transaction) => {
-    // Locks the employee before their credentials, as a publish does, so the two cannot deadlock.
-    await lockEmployee(transaction, employee.id);
+  // A publish also locks the employee before the credentials row, so the two cannot deadlock.
+  return runWithEmployeeLock({ ...context, business }, employee.id, async (transaction) => {
     // Matching the hash again lets only one of two concurrent requests redeem the code.
     const { rowCount } = await transaction
       .update(credentials)

@@ -81,7 +81,7 @@ function applyPublishedRow(
   storedRow: EmployeeRow | undefined,
 ): EmployeeRow {
   if (!storedRow)
-    return { id: randomUUID(), businessId, ...NEW_EMPLOYEE_DEFAULTS, ...row, lastPublished: row };
+    return { ...NEW_EMPLOYEE_DEFAULTS, ...row, id: randomUUID(), businessId, lastPublished: row };
   const changedFields = pickChangedFields(row, storedRow.lastPublished);
   return { ...storedRow, ...changedFields, lastPublished: { ...storedRow.lastPublished, ...row } };
 }

@@ -2,13 +2,12 @@ import * as argon2 from '@node-rs/argon2';
 import type { PasswordChangeInput, SignInInput, TokenClaims } from '@shiftlark/domain/schemas/auth';
 import { eq } from 'drizzle-orm';
 
-import { type Database, runInTransaction } from '../../data/database';
+import type { Database } from '../../data/database';
 import { credentials } from '../../models/credentials';
 import type { EmployeeContext, RequestContext } from '../context';
 import { InvalidCredentialsError, InvalidInputError } from '../errors';
-import { lockEmployee } from '../locks';
-import { type CredentialRow, identifyAccount } from './accountLookup';
-import { verifyWithThrottle } from './credentialThrottle';
+import { runWithEmployeeLock } from '../locks';
+import { type CredentialRow, identifyAccount, verifyWithThrottle } from './credentialVerification';
 import { createSession, revokeSessions } from './sessionService';
 
 export function hashPassword(password: string): Promise<string> {
@@ -34,23 +33,24 @@ async function findCredential(
 }
 
 /**
- * Locks the employee, and checks that no change or reset has replaced the password while Argon2 was
- * verifying it. Otherwise the old password would open a session that the reset did not revoke.
+ * Whether `passwordHash` is still stored after its Argon2 verification. Without this check under the
+ * employee's lock, the old password could create a session that a concurrent reset does not revoke.
  */
 async function isPasswordCurrent(
   transaction: Database,
   { employeeId, passwordHash }: CredentialRow,
 ): Promise<boolean> {
-  await lockEmployee(transaction, employeeId);
   const credential = await findCredential(transaction, employeeId);
   return credential?.passwordHash === passwordHash;
 }
 
 export async function signIn(context: RequestContext, input: SignInInput): Promise<TokenClaims> {
-  const { employee, credential } = await identifyAccount(context, input, ({ passwordHash }) =>
-    verifyPassword(passwordHash, input.password),
+  const { business, employee, credential } = await identifyAccount(
+    context,
+    input,
+    ({ passwordHash }) => verifyPassword(passwordHash, input.password),
   );
-  return runInTransaction(context.database, async (transaction) => {
+  return runWithEmployeeLock({ ...context, business }, employee.id, async (transaction) => {
     if (!(await isPasswordCurrent(transaction, credential))) throw new InvalidCredentialsError();
     return createSession(transaction, employee, context.now);
   });
@@ -77,7 +77,7 @@ export async function changePassword(
   if (!verifiedCredential) throw createWrongPasswordError();
 
   const passwordHash = await hashPassword(newPassword);
-  return runInTransaction(database, async (transaction) => {
+  return runWithEmployeeLock(context, employee.id, async (transaction) => {
     if (!(await isPasswordCurrent(transaction, verifiedCredential)))
       throw createWrongPasswordError();
     await transaction

@@ -79,11 +79,11 @@ export async function authenticateEmployee(
   const { employee, business } = session;
   const caller = buildEmployeeCaller(employee, business, context.now);
   return {
+    ...context,
     business,
     caller,
     employee: { ...employee, role: caller.kind },
     sessionId: claims.sid,
-    ...context,
   };
 }
 
@@ -93,16 +93,16 @@ export async function endSession({
   sessionId,
 }: Pick<EmployeeContext, 'database' | 'sessionId'> & { employee: { id: string } }): Promise<void> {
   await runInTransaction(database, async (transaction) => {
-    const isOwnSession = eq(sessions.id, sessionId);
+    const sessionCondition = eq(sessions.id, sessionId);
     const sessionPushToken = transaction
       .select({ pushToken: sessions.pushToken })
       .from(sessions)
-      .where(isOwnSession);
+      .where(sessionCondition);
     await transaction
       .update(employees)
       .set({ pushToken: null })
       .where(and(eq(employees.id, employee.id), eq(employees.pushToken, sessionPushToken)));
-    await transaction.delete(sessions).where(isOwnSession);
+    await transaction.delete(sessions).where(sessionCondition);
   });
 }
 

@@ -27,7 +27,7 @@ import { buildLeaveEvents, buildShiftEvent, type CalendarShift } from './calenda
 const PAST_DAY_COUNT = 60;
 const FUTURE_DAY_COUNT = 365;
 
-/** A shift that was reassigned reads as cancelled, with the values that the employee last saw. */
+/** Returns a reassigned shift as cancelled, with its values from before the reassignment. */
 async function selectShifts(
   database: Database,
   employeeId: string,
@@ -65,7 +65,7 @@ function selectLeaveBlocks(
   return database
     .select()
     .from(leaveBlocks)
-    .where(buildActiveLeaveCondition({ employeeId, ...range }))
+    .where(buildActiveLeaveCondition({ ...range, employeeId }))
     .orderBy(leaveBlocks.start);
 }
 

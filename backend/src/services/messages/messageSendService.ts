@@ -6,17 +6,17 @@ import type {
 } from '@shiftlark/domain/schemas/message';
 import { and, eq } from 'drizzle-orm';
 
-import { type Database, runInTransaction } from '../../data/database';
+import type { Database } from '../../data/database';
 import { type MessageRow, messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
 import { getAccessibleEmployee, listManagerIds } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
-import { lockEmployee } from '../locks';
+import { runWithEmployeeLock } from '../locks';
 import { createNotifications } from '../notifications/createNotifications';
 import { nextThreadRevision } from './messageQueries';
 
-/** Lists the other side of a thread. For a manager's own thread, that is the other managers. */
+/** A message in the caller's own thread goes to their managers, and any other to `threadEmployeeId`. */
 async function listRecipientIds(
   database: Database,
   context: EmployeeContext,
@@ -82,7 +82,7 @@ async function upsertThread(transaction: Database, message: MessageRow): Promise
     });
 }
 
-/** Returns what an earlier attempt of the same request stored. */
+/** Returns the message that an earlier attempt of the same request stored. */
 async function getRetriedMessage(
   transaction: Database,
   { id, senderId, threadEmployeeId }: MessageRow,
@@ -102,16 +102,15 @@ async function getRetriedMessage(
 }
 
 export async function sendMessage(context: EmployeeContext, input: MessageInput): Promise<Message> {
-  const { database, business, employee: sender, now } = context;
-  const threadEmployee = await getAccessibleEmployee(context, input.threadEmployeeId);
+  const { business, employee: sender, now } = context;
+  const { id: threadEmployeeId } = await getAccessibleEmployee(context, input.threadEmployeeId);
 
-  const storedMessage = await runInTransaction(database, async (transaction) => {
-    await lockEmployee(transaction, threadEmployee.id);
+  const row = await runWithEmployeeLock(context, threadEmployeeId, async (transaction) => {
     const message: MessageRow = {
       id: input.id,
       businessId: business.id,
-      threadEmployeeId: threadEmployee.id,
-      sequenceNumber: await getNextSequenceNumber(transaction, threadEmployee.id),
+      threadEmployeeId,
+      sequenceNumber: await getNextSequenceNumber(transaction, threadEmployeeId),
       senderId: sender.id,
       body: input.body,
       sentAt: now.toISOString(),
@@ -127,5 +126,5 @@ export async function sendMessage(context: EmployeeContext, input: MessageInput)
     await notifyRecipients(transaction, context, message);
     return message;
   });
-  return { ...storedMessage, sender: { firstName: sender.firstName, lastName: sender.lastName } };
+  return { ...row, sender: { firstName: sender.firstName, lastName: sender.lastName } };
 }

@@ -2,13 +2,12 @@ import type { Page } from '@shiftlark/domain/schemas/common';
 import { type Message, type MessageQuery, messageSchema } from '@shiftlark/domain/schemas/message';
 import { and, eq, lte } from 'drizzle-orm';
 
-import { runInTransaction } from '../../data/database';
 import { messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
 import { getAccessibleEmployee } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
-import { lockEmployee } from '../locks';
+import { runWithEmployeeLock } from '../locks';
 import { defineKeyset } from '../pagination';
 import {
   buildMessageScopeCondition,
@@ -57,8 +56,7 @@ export async function markMessagesRead(
   if (!lastMessage) throw new NotFoundError('Message', lastMessageId);
   const { threadEmployeeId, sequenceNumber } = lastMessage;
 
-  await runInTransaction(context.database, async (transaction) => {
-    await lockEmployee(transaction, threadEmployeeId);
+  await runWithEmployeeLock(context, threadEmployeeId, async (transaction) => {
     const { rowCount } = await transaction
       .update(messages)
       .set({ readAt: context.now.toISOString() })

@@ -35,20 +35,20 @@ export async function listMessageThreads(
   { cursor }: PageQuery,
 ): Promise<Page<MessageThread>> {
   const { database } = context;
-  const isInThread = eq(messages.threadEmployeeId, messageThreads.employeeId);
+  const threadCondition = eq(messages.threadEmployeeId, messageThreads.employeeId);
   const rows = await database
     .select({
       ...threadSortColumns,
       employee: { id: employees.id, firstName: employees.firstName, lastName: employees.lastName },
       lastMessage: messages,
       sender: senderColumns,
-      unreadCount: database.$count(messages, and(isInThread, buildUnreadCondition(context))),
+      unreadCount: database.$count(messages, and(threadCondition, buildUnreadCondition(context))),
     })
     .from(messageThreads)
     .innerJoin(employees, eq(employees.id, messageThreads.employeeId))
     .innerJoin(
       messages,
-      and(isInThread, eq(messages.sequenceNumber, messageThreads.lastSequenceNumber)),
+      and(threadCondition, eq(messages.sequenceNumber, messageThreads.lastSequenceNumber)),
     )
     .innerJoin(senders, eq(senders.id, messages.senderId))
     .where(
@@ -64,7 +64,7 @@ export async function listMessageThreads(
   );
 }
 
-// Prepared, because every open app polls it.
+// Prepared, because every open app polls the summary.
 const getSummaryQuery = memoize((kind: EmployeeCaller['kind']) =>
   definePreparedQuery((database) => {
     const context = {

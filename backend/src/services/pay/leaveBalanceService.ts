@@ -19,8 +19,7 @@ import { getAccessibleEmployee } from '../access/managerScope';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
-import { countOutcomes, type PublishOutcome } from '../publishing';
-import { resolveEmployeeIds } from './employeeRows';
+import { countOutcomes, type PublishOutcome, resolveEmployeeIds } from '../publishing';
 
 const leaveBalanceKeyset = defineKeyset({
   columns: { type: leaveBalances.type },

@@ -14,8 +14,7 @@ import { type PaySlipRow, paySlips } from '../../models/paySlips';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
 import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
-import { countOutcomes, type PublishOutcome } from '../publishing';
-import { resolveEmployeeIds } from './employeeRows';
+import { countOutcomes, type PublishOutcome, resolveEmployeeIds } from '../publishing';
 
 /** An older pay run may have been paid into an account that the employee has since replaced. */
 const MAX_CURRENT_PAY_RUN_AGE_DAYS = 7;
@@ -123,7 +122,7 @@ function buildNotification(row: PaySlipRow): NotificationDraft {
   };
 }
 
-/** Upserts the listed slips of one pay run. A slip that is not listed stays as it is. */
+/** Upserts the listed slips of one pay run. Unlisted slips are unchanged. */
 export function publishPayRun(
   context: BusinessContext,
   { dryRun, ...payRun }: PayRun & PublishQuery,

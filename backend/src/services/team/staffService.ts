@@ -45,11 +45,15 @@ export async function listStaff(
   context: EmployeeContext,
   { search, cursor }: StaffQuery,
 ): Promise<Page<StaffMember>> {
-  const isListed = search ? buildSearchCondition(search) : buildCurrentEmployeeCondition(context);
+  const staffCondition = search
+    ? buildSearchCondition(search)
+    : buildCurrentEmployeeCondition(context);
   const rows = await context.database
     .select({ ...getTableColumns(employees), sortName })
     .from(employees)
-    .where(and(buildScopeCondition(context), isListed, staffKeyset.buildCursorCondition(cursor)))
+    .where(
+      and(buildScopeCondition(context), staffCondition, staffKeyset.buildCursorCondition(cursor)),
+    )
     .orderBy(...staffKeyset.orderBy)
     .limit(staffKeyset.limit);
   return staffKeyset.buildPage(rows);

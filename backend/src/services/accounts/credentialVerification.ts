@@ -1,14 +1,63 @@
+import { subMinutes } from 'date-fns/subMinutes';
+import { and, eq, gt, lte, or, sql } from 'drizzle-orm';
+import { credentialFailures } from '../../models/credentialFailures';
+import { ThrottledError, InvalidCredentialsError } from '../errors';
 import type { AccountName } from '@shiftlark/domain/schemas/auth';
-import { and, eq, or, sql } from 'drizzle-orm';
-
 import type { Database } from '../../data/database';
 import { businesses } from '../../models/businesses';
 import { credentials } from '../../models/credentials';
 import { type EmployeeRow, employees } from '../../models/employees';
-import type { RequestContext } from '../context';
-import { InvalidCredentialsError } from '../errors';
-import { verifyWithThrottle } from './credentialThrottle';
+import { type RequestContext } from '../context';
 import { hashSecret } from './secrets';
+
+const MAX_FAILURE_COUNT = 10;
+const FAILURE_WINDOW_MINUTES = 15;
+
+function getWindowStart(now: Date): string {
+  return subMinutes(now, FAILURE_WINDOW_MINUTES).toISOString();
+}
+
+async function enforceFailureLimit(
+  { database, now }: RequestContext,
+  accountKey: string,
+): Promise<void> {
+  const failureCount = await database.$count(
+    credentialFailures,
+    and(
+      eq(credentialFailures.accountKey, accountKey),
+      gt(credentialFailures.failedAt, getWindowStart(now)),
+    ),
+  );
+  if (failureCount >= MAX_FAILURE_COUNT) {
+    throw new ThrottledError(
+      `The account has had ${MAX_FAILURE_COUNT} failed attempts within ${FAILURE_WINDOW_MINUTES} minutes`,
+    );
+  }
+}
+
+async function recordFailure({ database, now }: RequestContext, accountKey: string): Promise<void> {
+  await database.insert(credentialFailures).values({ accountKey, failedAt: now.toISOString() });
+  await database
+    .delete(credentialFailures)
+    .where(lte(credentialFailures.failedAt, getWindowStart(now)));
+}
+
+/**
+ * Runs `verify`, which returns undefined for a wrong secret. Failures count per account, not per
+ * address, so that a whole workplace behind one address can sign in.
+ */
+export async function verifyWithThrottle<Result>(
+  context: RequestContext,
+  accountKey: string,
+  verify: () => Promise<Result | undefined>,
+): Promise<Result | undefined> {
+  await enforceFailureLimit(context, accountKey);
+  const result = await verify();
+  // Concurrent guesses all pass the first check. The second withholds their results.
+  await enforceFailureLimit(context, accountKey);
+  if (result === undefined) await recordFailure(context, accountKey);
+  return result;
+}
 
 export type CredentialRow = typeof credentials.$inferSelect;
 
@@ -21,6 +70,7 @@ const NO_SECRETS: Secrets = {
 };
 
 interface Account {
+  business: { id: string };
   employee: EmployeeRow;
   credential: CredentialRow;
 }
@@ -31,7 +81,7 @@ function listAccounts(
   { businessCode, username }: AccountName,
 ): Promise<Account[]> {
   return database
-    .select({ employee: employees, credential: credentials })
+    .select({ business: { id: businesses.id }, employee: employees, credential: credentials })
     .from(employees)
     .innerJoin(businesses, eq(businesses.id, employees.businessId))
     .innerJoin(credentials, eq(credentials.employeeId, employees.id))
