@@ -9,7 +9,7 @@ import {
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { createPublishOptions } from '../http/publishOptions';
-import { publishWorkSites, listOwnWorkSites } from '../services/workSites/workSiteService';
+import { listOwnWorkSites, publishWorkSites } from '../services/workSites/workSiteService';
 
 export function registerWorkSiteRoutes(api: Api): void {
   api.get('/work-sites', {

@@ -1,8 +1,9 @@
 import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
-import { MAX_BODY_CONTAINER_COUNT, MAX_BODY_DEPTH } from './limits';
 import type { FastifyInstance } from 'fastify';
+
 import { InvalidInputError } from '../services/errors';
+import { MAX_BODY_CONTAINER_COUNT, MAX_BODY_DEPTH } from './limits';
 
 /** An unclosed array or object, with the index or name of its current item. */
 interface OpenContainer {

@@ -2,7 +2,7 @@ import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
 import type { FastifySchemaCompiler } from 'fastify';
 import type { z } from 'zod';
 
-import { listErrorDetails, InvalidInputError } from '../services/errors';
+import { InvalidInputError, listErrorDetails } from '../services/errors';
 
 export interface ParseResult {
   value?: unknown;

@@ -23,15 +23,17 @@ import { instant } from './columns';
 import { employees } from './employees';
 import { shifts } from './shifts';
 
-/** Matches a rejected or flagged event that no manager has settled. A partial index holds them. */
-export function isAwaitingManager(
+/** Matches a rejected or flagged event that no manager has reviewed. A partial index holds them. */
+export function buildPendingReviewCondition(
   table: Record<'reviewedAt' | 'syncState' | 'isLocationMocked' | 'isOffSite', SQLWrapper>,
 ): SQL {
   return sql`${table.reviewedAt} is null and (${table.syncState} = 'rejected' or ${table.isLocationMocked} or ${table.isOffSite})`;
 }
 
 /** Matches an accepted event that is in no export batch yet. A partial index holds them. */
-export function isAwaitingExport(table: Record<'isExported' | 'syncState', SQLWrapper>): SQL {
+export function buildPendingExportCondition(
+  table: Record<'isExported' | 'syncState', SQLWrapper>,
+): SQL {
   return sql`not ${table.isExported} and ${table.syncState} = 'synced'`;
 }
 
@@ -55,7 +57,7 @@ export const clockEvents = pgTable(
     accuracyM: doublePrecision(),
     /** A copy, so that moving or removing the site rewrites no history. */
     workSite: jsonb().$type<WorkSite>(),
-    /** Follows from the position and `workSite`. Stored for the index of `isAwaitingManager`. */
+    /** Follows from the position and `workSite`. Stored for the index of `buildPendingReviewCondition`. */
     isOffSite: boolean().notNull().default(false),
     capturedOffline: boolean().notNull(),
     isLocationMocked: boolean().notNull(),
@@ -74,8 +76,10 @@ export const clockEvents = pgTable(
     index().on(table.employeeId, table.date),
     index('clock_events_awaiting_manager_index')
       .on(table.employeeId, table.date)
-      .where(isAwaitingManager(table)),
-    index('clock_events_awaiting_export_index').on(table.employeeId).where(isAwaitingExport(table)),
+      .where(buildPendingReviewCondition(table)),
+    index('clock_events_awaiting_export_index')
+      .on(table.employeeId)
+      .where(buildPendingExportCondition(table)),
     // A second auto_break would deduct the default break twice.
     uniqueIndex('clock_events_auto_break_unique')
       .on(table.employeeId, table.date)

@@ -1,5 +1,5 @@
-import type { z } from 'zod';
 import { type ErrorDetail } from '@shiftlark/domain/schemas/error';
+import type { z } from 'zod';
 import { toDotPath } from 'zod/v4/core';
 
 const MAX_SUMMARIZED_DETAIL_COUNT = 10;

@@ -2,6 +2,7 @@ import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
 import type { PublishCounts } from '@shiftlark/domain/schemas/publish';
 import { eq } from 'drizzle-orm';
 import { isEqual, pickBy } from 'es-toolkit';
+
 import type { Database } from '../data/database';
 import { employees } from '../models/employees';
 import { InvalidInputError } from './errors';

@@ -1,13 +1,14 @@
+import type { AccountName } from '@shiftlark/domain/schemas/auth';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, gt, lte, or, sql } from 'drizzle-orm';
-import { credentialFailures } from '../../models/credentialFailures';
-import { ThrottledError, InvalidCredentialsError } from '../errors';
-import type { AccountName } from '@shiftlark/domain/schemas/auth';
+
 import type { Database } from '../../data/database';
 import { businesses } from '../../models/businesses';
+import { credentialFailures } from '../../models/credentialFailures';
 import { credentials } from '../../models/credentials';
 import { type EmployeeRow, employees } from '../../models/employees';
 import { type RequestContext } from '../context';
+import { InvalidCredentialsError, ThrottledError } from '../errors';
 import { hashSecret } from './secrets';
 
 const MAX_FAILURE_COUNT = 10;

@@ -17,11 +17,11 @@ import { type EmployeeRow, employees } from '../../models/employees';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
 import {
-  countOutcomes,
-  type PublishOutcome,
   assertValidRows,
+  countOutcomes,
   findRepeatedRows,
   pickChangedFields,
+  type PublishOutcome,
 } from '../publishing';
 import { revokeActivationCodes } from './activationService';
 import { revokeSessions } from './sessionService';

@@ -5,7 +5,7 @@ import { and, between, eq, max, sql } from 'drizzle-orm';
 
 import { selectJsonRows } from '../../data/bulkQueries';
 import { type Database, definePagedQuery, definePreparedQuery } from '../../data/database';
-import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
+import { buildPendingReviewCondition, clockEvents } from '../../models/clockEvents';
 import { getAccessibleEmployee } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
@@ -71,7 +71,7 @@ const selectRejectedEvents = definePreparedQuery((database) =>
     .where(
       and(
         OWN_EVENT_CONDITION,
-        isAwaitingManager(clockEvents),
+        buildPendingReviewCondition(clockEvents),
         eq(clockEvents.syncState, 'rejected'),
       ),
     )

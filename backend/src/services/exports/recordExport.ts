@@ -7,7 +7,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
-import { clockEvents, isAwaitingExport } from '../../models/clockEvents';
+import { buildPendingExportCondition, clockEvents } from '../../models/clockEvents';
 import { employees } from '../../models/employees';
 import { buildUnexportedShiftCondition, shifts } from '../../models/shifts';
 
@@ -50,7 +50,7 @@ export async function claimClockEvents(
 ): Promise<ExportedClockEvent[]> {
   const ids = await claimEmployeeRecords(transaction, businessId, {
     table: clockEvents,
-    isDue: isAwaitingExport(clockEvents),
+    isDue: buildPendingExportCondition(clockEvents),
     orderBy: clockEvents.at,
   });
   return transaction

@@ -19,12 +19,12 @@ import { uniq } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
-import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
+import { buildPendingReviewCondition, clockEvents } from '../../models/clockEvents';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
 import { getAccessibleEmployee } from '../access/managerScope';
 import { insertClockEvents } from '../clock/clockEventService';
 import type { EmployeeContext } from '../context';
-import { listErrorDetails, ConflictError, InvalidInputError } from '../errors';
+import { ConflictError, InvalidInputError, listErrorDetails } from '../errors';
 import { lockEmployees, runWithEmployeeLock } from '../locks';
 import { findClockEvents, findCorrections } from '../timesheets/timesheetSources';
 import { recalculateTimesheetsAround } from '../timesheets/timesheetWrites';
@@ -142,7 +142,7 @@ async function markEventsReviewed(transaction: Database, correction: Correction)
     .where(
       and(
         eq(clockEvents.employeeId, correction.employeeId),
-        isAwaitingManager(clockEvents),
+        buildPendingReviewCondition(clockEvents),
         or(
           and(isReplaced, isOnDate),
           // A wrong phone clock can put a rejected event on any date.

@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { detailChanges } from '../../models/detailChanges';
 import { employees } from '../../models/employees';
 import type { EmployeeContext } from '../context';
-import { listErrorDetails, ConflictError, InvalidInputError } from '../errors';
+import { ConflictError, InvalidInputError, listErrorDetails } from '../errors';
 import { defineKeyset } from '../pagination';
 import type { RequestKind } from './requestService';
 

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import {
   describeRosterUpdate,
@@ -147,8 +149,14 @@ export async function notifyShiftTransitions(
     ({ employeeId, shiftId }) => `${employeeId}/${shiftId}`,
   ).sort((left, right) => Date.parse(left.after.start) - Date.parse(right.after.start));
 
+  const rosterChangeDrafts: NotificationDraft[] = [];
+  for (const group of groupByEmployee(updates)) {
+    rosterChangeDrafts.push(buildRosterChangeDraft(group, timezone));
+    // Formatting 20,000 drafts without yielding would block other requests for over a second.
+    await setImmediate();
+  }
   await createNotifications(transaction, context.now, [
-    ...groupByEmployee(updates).map((group) => buildRosterChangeDraft(group, timezone)),
+    ...rosterChangeDrafts,
     ...groupByEmployee(requests).map((group) => buildRequestUpdateDraft(group, timezone)),
   ]);
   await notifyAvailableShifts(transaction, context, transitions);

@@ -10,7 +10,7 @@ import { and, countDistinct, eq, isNull, lt, max, ne, or, type SQL, sql } from '
 import { groupBy, uniq } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
-import { clockEvents, isAwaitingManager } from '../../models/clockEvents';
+import { buildPendingReviewCondition, clockEvents } from '../../models/clockEvents';
 import { employees } from '../../models/employees';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
 import { hasReviewReasons, type TimesheetRow, timesheets } from '../../models/timesheets';
@@ -50,7 +50,7 @@ export function selectReviewDates(now: Date): SQL {
   return sql`(
     select employee_id, date from ${timesheets} where ${hasReviewReasons(timesheets)}
     union all select employee_id, date from ${timesheets} where ${timesheets.clockOffOverdueAt} <= ${now.toISOString()}
-    union all select employee_id, date from ${clockEvents} where ${isAwaitingManager(clockEvents)}
+    union all select employee_id, date from ${clockEvents} where ${buildPendingReviewCondition(clockEvents)}
   ) as review`;
 }
 
@@ -65,7 +65,7 @@ export async function addReviewReasons<Row extends EmployeeDate>(
       and(
         buildAnyOfCondition(clockEvents.employeeId, uniq(rows.map((row) => row.employeeId))),
         buildAnyOfCondition(clockEvents.date, uniq(rows.map((row) => row.date))),
-        isAwaitingManager(clockEvents),
+        buildPendingReviewCondition(clockEvents),
       ),
     );
   const eventsByKey = groupBy(events, ({ employeeId, date }) => `${employeeId}/${date}`);

@@ -1,3 +1,4 @@
+import type { Page } from '@shiftlark/domain/schemas/common';
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
 import {
@@ -5,26 +6,26 @@ import {
   type WorkSite,
   type WorkSitesPublish,
 } from '@shiftlark/domain/schemas/workSite';
-import { and, eq, sql, gt } from 'drizzle-orm';
+import { subHours } from 'date-fns/subHours';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { zipWith } from 'es-toolkit';
+
 import {
   buildAnyOfCondition,
   buildUpsertAssignments,
   selectJsonRows,
 } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
+import { shifts } from '../../models/shifts';
+import { workSites } from '../../models/workSites';
 import { type BusinessContext, type EmployeeContext } from '../context';
 import { runWithBusinessLock } from '../locks';
 import {
-  countOutcomes,
-  type PublishOutcome,
   assertValidRows,
+  countOutcomes,
   findRepeatedRows,
+  type PublishOutcome,
 } from '../publishing';
-import type { Page } from '@shiftlark/domain/schemas/common';
-import { subHours } from 'date-fns/subHours';
-import { shifts } from '../../models/shifts';
-import { workSites } from '../../models/workSites';
 
 const { location, lat, lng, radiusM } = workSites;
 
