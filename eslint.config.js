@@ -20,20 +20,13 @@ const BARREL_MODULES = {
   regex: '^(date-fns|es-toolkit|@expo-google-fonts/nunito)$',
   message: 'Import the subpath: Metro bundles everything that a barrel module exports.',
 };
-// Paper draws these components' icons with an icon package instead of App's icon setting. None is
-// installed, because Paper would then bundle its whole 1.3 MB font.
-const PAPER_ICON_COMPONENTS = {
-  regex: '^react-native-paper$',
-  importNames: ['Checkbox', 'Chip', 'DataTable', 'List', 'RadioButton', 'Searchbar'],
-  message: 'Its built-in icons would not draw. Build the control with components/layouts/Icon.',
-};
 const REACT = { regex: '^react$', message: 'Services must not depend on React.' };
 const NODE_MODULES = { regex: '^node:', message: 'domain/ does no I/O.' };
 const OTHER_WORKSPACES = {
   regex: '^@shiftlark/(?!domain/)',
   message: 'Workspaces share code only through domain/.',
 };
-const APP_PATTERNS = [NATIVE_MODULES, BARREL_MODULES, PAPER_ICON_COMPONENTS];
+const APP_PATTERNS = [NATIVE_MODULES, BARREL_MODULES];
 
 function buildLayerPattern(...layers) {
   return {

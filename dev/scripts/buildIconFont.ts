@@ -1,5 +1,5 @@
-// Subsets Material Design Icons to the icons whose names are string literals in frontend/src.
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+// Subsets Material Design Icons to the icons that frontend/assets/fonts/iconNames.json lists.
+import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -7,37 +7,33 @@ import subsetFont from 'subset-font';
 
 import { REPOSITORY_DIRECTORY } from '../harness/paths';
 
-const SOURCE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'frontend/src');
-const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'frontend/assets/fonts');
-const QUOTED_NAME_PATTERN = /(?<=['"])[a-z0-9-]+(?=['"])/g;
-const GLYPH_RULE_PATTERN = /\.mdi-([a-z0-9-]+)::before \{\s+content: "\\(\w+)"/g;
+const FONT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'frontend/assets/fonts');
 
 function readIconPackageFile(filePath: string): Buffer {
   return readFileSync(createRequire(import.meta.url).resolve(`@mdi/font/${filePath}`));
 }
 
-function listQuotedNames(): string[] {
-  return readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: 'utf8' })
-    .filter((filePath) => /\.tsx?$/.test(filePath))
-    .map((filePath) => readFileSync(path.join(SOURCE_DIRECTORY, filePath), 'utf8'))
-    .flatMap((source) => source.match(QUOTED_NAME_PATTERN) ?? []);
+function findGlyph(stylesheet: string, iconName: string): string {
+  const rulePattern = new RegExp(`\\.mdi-${iconName}::before \\{\\s+content: "\\\\(\\w+)"`);
+  const hexCodePoint = rulePattern.exec(stylesheet)?.[1];
+  if (!hexCodePoint) throw new Error(`iconName "${iconName}" is not in Material Design Icons`);
+  return String.fromCodePoint(Number.parseInt(hexCodePoint, 16));
 }
 
-const quotedNames = new Set(listQuotedNames());
+const iconNamesJson = readFileSync(path.join(FONT_DIRECTORY, 'iconNames.json'), 'utf8');
+const iconNames = Object.values(JSON.parse(iconNamesJson) as Record<string, string[]>).flat();
 const stylesheet = readIconPackageFile('css/materialdesignicons.css').toString();
-const glyphsByName: Record<string, string> = {};
-for (const [, name = '', hexCodePoint = ''] of stylesheet.matchAll(GLYPH_RULE_PATTERN)) {
-  if (quotedNames.has(name))
-    glyphsByName[name] = String.fromCodePoint(Number.parseInt(hexCodePoint, 16));
-}
+const glyphsByName = Object.fromEntries(
+  iconNames.toSorted().map((iconName) => [iconName, findGlyph(stylesheet, iconName)]),
+);
 
 const font = await subsetFont(
   readIconPackageFile('fonts/materialdesignicons-webfont.ttf'),
   Object.values(glyphsByName).join(''),
   { targetFormat: 'sfnt' },
 );
-writeFileSync(path.join(OUTPUT_DIRECTORY, 'icons.ttf'), font);
+writeFileSync(path.join(FONT_DIRECTORY, 'icons.ttf'), font);
 writeFileSync(
-  path.join(OUTPUT_DIRECTORY, 'iconGlyphs.json'),
+  path.join(FONT_DIRECTORY, 'iconGlyphs.json'),
   `${JSON.stringify(glyphsByName, null, 2)}\n`,
 );
