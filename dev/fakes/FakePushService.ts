@@ -13,8 +13,8 @@ export class FakePushService {
   readonly canRegister = new ObservableValue(true);
   private handler: NotificationHandler | undefined;
 
-  createChannel: PushChannelFactory = (session) => {
-    const channel = new PollingPushChannel(session, POLL_INTERVAL_MS);
+  createChannel: PushChannelFactory = (dependencies) => {
+    const channel = new PollingPushChannel(dependencies, POLL_INTERVAL_MS);
     return {
       register: () =>
         this.canRegister.get()

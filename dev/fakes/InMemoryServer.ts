@@ -23,7 +23,7 @@ type RouteHandler = (request: FakeRequest) => unknown;
 
 const PUBLIC_ROUTES = ['POST /auth/sign-in', 'POST /auth/activate'];
 
-export function buildRefusal(status: number, code: string): FakeResponse {
+export function buildErrorResponse(status: number, code: string): FakeResponse {
   return new FakeResponse(status, { code, message: code });
 }
 
@@ -90,13 +90,13 @@ export class InMemoryServer {
       PUBLIC_ROUTES.includes(request.route) || this.profilesByToken.has(request.token ?? '');
     return isAuthorized
       ? this.getHandler(request.route)(request)
-      : buildRefusal(401, 'invalid_token');
+      : buildErrorResponse(401, 'invalid_token');
   }
 
   private getHandler(route: string): RouteHandler {
     const defaultResponse = route.startsWith('GET ')
       ? buildPage([])
-      : buildRefusal(404, 'not_found');
+      : buildErrorResponse(404, 'not_found');
     return this.handlers.get(route) ?? (() => defaultResponse);
   }
 }

@@ -3,7 +3,7 @@ import type { Profile } from '@shiftlark/domain/schemas/employee';
 
 import { DEV_PASSWORD } from '../testLogins';
 import {
-  buildRefusal,
+  buildErrorResponse,
   type FakeRequest,
   FakeResponse,
   type InMemoryServer,
@@ -35,7 +35,7 @@ export function addAccountRoutes(server: InMemoryServer, profiles: Profile[]): v
     );
     return profile && password === DEV_PASSWORD
       ? issueFakeToken(server, profile)
-      : buildRefusal(401, 'invalid_credentials');
+      : buildErrorResponse(401, 'invalid_credentials');
   }
 
   server.setHandler('POST /auth/sign-in', signIn);

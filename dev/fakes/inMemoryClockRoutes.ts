@@ -19,8 +19,8 @@ import { dateRangeSchema } from '@shiftlark/domain/schemas/common';
 import { differenceBy, groupBy, intersectionBy } from 'es-toolkit/array';
 
 import {
+  buildErrorResponse,
   buildPage,
-  buildRefusal,
   type FakeRequest,
   type FakeResponse,
   type InMemoryServer,
@@ -46,7 +46,7 @@ export function addClockRoutes(server: InMemoryServer, clockEvents: ClockEvent[]
     const employee = server.getCaller(request);
     const batch = clockEventBatchSchema.parse(request.body);
     if (batch.lastSyncedEventId && !clockEvents.some(({ id }) => id === batch.lastSyncedEventId))
-      return buildRefusal(409, MISSING_EVENTS_ERROR_CODE);
+      return buildErrorResponse(409, MISSING_EVENTS_ERROR_CODE);
     const acceptedEvents = listEmployeeEvents(request).filter(isAccepted);
     const newEvents = evaluateBatch(
       { ...batch, events: differenceBy(batch.events, clockEvents, (event) => event.id) },

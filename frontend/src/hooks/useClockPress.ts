@@ -38,7 +38,7 @@ const PRESS_WARNING_MESSAGES: Record<PressWarning, string> = {
 };
 
 /** `dayTotals` are those of the event's date. Only a clock off reports them. */
-function describePress(event: ClockEvent, dayTotals: TimesheetTotals): string {
+function describeClockEvent(event: ClockEvent, dayTotals: TimesheetTotals): string {
   const confirmation = `${CLOCK_EVENT_APPEARANCES[event.kind].label}.`;
   if (event.kind !== 'shift_off') return confirmation;
   const breakText = dayTotals.breakMinutes > 0 ? `, ${describeBreak(dayTotals)}` : '';
@@ -49,7 +49,7 @@ function describePress(event: ClockEvent, dayTotals: TimesheetTotals): string {
 export function useClockPress({ isConfirmationShown = true } = {}): (
   kind: PressKind,
 ) => Promise<void> {
-  const session = useSession();
+  const { clockQueue, queryClient, reportError, services, syncEngine } = useSession();
   const profile = useProfile();
   const { timezone, currentWeek } = useBusinessTime();
   const rosteredShifts = useRosteredShifts();
@@ -57,11 +57,11 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
   const shiftsWithWorkSites = useShiftsWithWorkSites();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
-  const { device, getCurrentTime, isOnline } = session.services;
+  const { device, getCurrentTime, isOnline } = services;
 
   function showConfirmationToast({ event, dayTotals, siteDistance, warning }: RecordedPress): void {
     const distanceText = siteDistance ? ` ${describeSiteDistance(siteDistance)}.` : '';
-    const message = describePress(event, dayTotals) + distanceText;
+    const message = describeClockEvent(event, dayTotals) + distanceText;
     if (warning === 'out_of_order') {
       // This press does not change the state, so it must not read as confirmed.
       showToast({ tone: 'warning', message: PRESS_WARNING_MESSAGES[warning] });
@@ -86,7 +86,8 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
       capturedOffline: !isOnline.get(),
     };
     try {
-      const recordedPress = await recordPress(session, press, {
+      const dependencies = { clockQueue, queryClient, reportError, services, syncEngine };
+      const recordedPress = await recordPress(dependencies, press, {
         policy: getDefaultBreakPolicy(profile, profile.business),
         corrections: records?.corrections ?? [],
         rosteredShifts: shiftsWithWorkSites,
@@ -94,7 +95,7 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
       });
       if (recordedPress && isConfirmationShown) showConfirmationToast(recordedPress);
     } catch (error) {
-      session.reportError(error);
+      reportError(error);
       showToast({ tone: 'error', message: PRESS_NOT_SAVED_MESSAGE });
     }
   };

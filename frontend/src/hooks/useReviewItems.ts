@@ -11,11 +11,11 @@ import { z } from 'zod';
 
 import { useSession } from '../contexts/SessionContext';
 import { TIMESHEET_ERROR_MESSAGES } from '../formatting/timesheets';
-import { useAppNavigation } from '../navigation/routes';
 import { cacheCorrection } from '../services/clock/timesheetRecords';
 import { buildPagedQueryOptions } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import { type AppMutation, useAppMutation } from './useAppMutation';
+import { useAppNavigation } from './useAppNavigation';
 import { useProfile } from './useProfile';
 
 export function useReviewItems(): UseInfiniteQueryResult<ReviewItem[]> {

@@ -9,8 +9,8 @@ import { ListRow } from '../components/lists/ListRow';
 import { RowGroup } from '../components/lists/RowGroup';
 import { radius, spacing, useAppTheme } from '../constants/theme';
 import { useSignOut } from '../hooks/useAccount';
+import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useProfile } from '../hooks/useProfile';
-import { useAppNavigation } from './routes';
 
 export function AccountMenu(): ReactNode {
   const { brand } = useAppTheme();

@@ -7,29 +7,13 @@ import { useNotificationDelivery } from '../hooks/useNotifications';
 import { useReminderSchedule } from '../hooks/useReminders';
 import { useSyncTriggers } from '../hooks/useSync';
 import { AppHeader } from './AppHeader';
-import { DETAILS_SCREENS } from './detailsScreens';
-import { MESSAGES_SCREENS } from './messagesScreens';
-import { PAY_SCREENS } from './payScreens';
-import { ROSTER_SCREENS } from './rosterScreens';
 import type { StackParamList } from './routes';
-import { SETTINGS_SCREENS } from './settingsScreens';
+import { STACK_SCREENS } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
-import { TEAM_SCREENS } from './teamScreens';
-import { TIMESHEETS_SCREENS } from './timesheetsScreens';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useNotificationTaps } from './useNotificationTaps';
 
 const Stack = createNativeStackNavigator<StackParamList>();
-
-const SCREENS = [
-  ...ROSTER_SCREENS,
-  ...TIMESHEETS_SCREENS,
-  ...PAY_SCREENS,
-  ...MESSAGES_SCREENS,
-  ...TEAM_SCREENS,
-  ...DETAILS_SCREENS,
-  ...SETTINGS_SCREENS,
-];
 
 /** A component of its own, so that a clock press or a roster download re-renders no navigator. */
 function ReminderSchedule(): ReactNode {
@@ -68,7 +52,7 @@ export function SignedInNavigator(): ReactNode {
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-        {SCREENS.map(({ name, title, component }) => (
+        {STACK_SCREENS.map(({ name, title, component }) => (
           <Stack.Screen
             key={name}
             name={name}

@@ -1,19 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
-import type {
-  NativeStackNavigationProp,
-  NativeStackScreenProps,
-} from '@react-navigation/native-stack';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { AccountName } from '@shiftlark/domain/schemas/auth';
-import type { ComponentType } from 'react';
-
-import type { DetailsParamList } from './detailsScreens';
-import type { MessagesParamList } from './messagesScreens';
-import type { PayParamList } from './payScreens';
-import type { RosterParamList } from './rosterScreens';
-import type { SettingsParamList } from './settingsScreens';
-import type { TeamParamList } from './teamScreens';
-import type { TimesheetsParamList } from './timesheetsScreens';
+import type { DetailChange } from '@shiftlark/domain/schemas/detailChange';
 
 export type SignedOutParamList = {
   SignIn: { businessCode: string; wasRevoked: boolean };
@@ -30,13 +20,44 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
-} & RosterParamList &
-  TimesheetsParamList &
-  PayParamList &
-  MessagesParamList &
-  TeamParamList &
-  DetailsParamList &
-  SettingsParamList;
+
+  ShiftDetail: { shiftId: string };
+  /** `date` is the day of the block that was tapped. */
+  LeaveDetail: { leaveBlockId: string; date: string };
+  /** `date` is the form's initial first and last day. */
+  RequestLeave: { date: string };
+  LeaveRequest: { requestId: string };
+  AvailableShift: { shiftId: string };
+  PostedShifts: undefined;
+  PostShift: undefined;
+
+  /** With `employeeId`, a manager's view of that employee. Without it, the employee's own. */
+  TimesheetDetail: { date: string; employeeId?: string };
+  Correction: { date: string; employeeId?: string };
+  EmployeeTimesheets: { employeeId: string };
+  ReviewList: undefined;
+
+  PaySlip: { paySlipId: string };
+  ClockedHours: DateRange;
+  LeaveBalances: undefined;
+
+  /** Without `threadEmployeeId`, the employee's own thread. `draft` prefills the compose box. */
+  MessageThread: { threadEmployeeId?: string; draft?: string };
+  NewMessage: undefined;
+
+  TeamToday: undefined;
+  Staff: undefined;
+  StaffMember: { employeeId: string };
+
+  MyDetails: undefined;
+  /** The form starts from `rejectedFields`, so that the employee corrects them without retyping. */
+  EditDetails: { rejectedFields?: DetailChange['fields'] };
+
+  Settings: undefined;
+  ChangePassword: undefined;
+  Reminders: undefined;
+  Calendar: undefined;
+};
 
 export type SignedOutScreenProps<Name extends keyof SignedOutParamList> = NativeStackScreenProps<
   SignedOutParamList,
@@ -50,16 +71,3 @@ export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenPro
   TabParamList,
   Name
 >;
-
-/** A screen whose title depends on its data replaces `title` with `useScreenTitle`. */
-export type StackScreenDefinition = {
-  [Name in keyof StackParamList]: {
-    name: Name;
-    title: string;
-    component: ComponentType<StackScreenProps<Name>>;
-  };
-}[keyof StackParamList];
-
-export function useAppNavigation(): NativeStackNavigationProp<StackParamList> {
-  return useNavigation();
-}

@@ -1,118 +1,114 @@
-import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
 
-import { ApiResponseError } from './api/apiErrors';
-import type { Session } from './session/Session';
+import type { ApiClient } from './api/ApiClient';
+import { ApiResponseError, UnsupportedResponseError } from './api/apiErrors';
+import type { LocalDatabase } from './LocalDatabase';
+import type { Services, SqlValue } from './Services';
 
-/** The statuses with which the API would refuse the same request again. */
 const NON_RETRYABLE_STATUS_CODES = [400, 403, 404, 409, 413];
-/** Marks a request that the API may have stored: it has left the phone and has no response yet. */
-const UNANSWERED_KEY_PREFIX = 'unansweredRequest/';
 
 export interface QueuedRequest<Body> {
   body: Body;
   queuedAt: string;
-  /** The API's error code, once it has refused the request. A refused request is not sent again. */
+  /** Set when the API has rejected the request. A rejected request is not sent again. */
   errorCode: string | null;
 }
 
-/** One employee's unsent POST requests to `url`, in SQLite. The API keys on `id`, so retries are safe. */
-export class RequestQueue<Body extends { id: string }> {
-  /** Keeps `cancelRequest` and `startAttempt` from interleaving. */
-  private readonly mutex = new Mutex();
+interface RequestQueueDependencies {
+  api: ApiClient;
+  database: LocalDatabase;
+  employeeId: string;
+  services: Pick<Services, 'getCurrentTime' | 'isOnline'>;
+}
 
+function isNonRetryableError(error: unknown): error is ApiResponseError {
+  return error instanceof ApiResponseError && NON_RETRYABLE_STATUS_CODES.includes(error.status);
+}
+
+/**
+ * One employee's unsent POST requests to `url`, in SQLite. The API keys on `id`, so retries are safe.
+ * `is_in_flight` marks a request that the API may have stored: it was sent, and has no response yet.
+ */
+export class RequestQueue<Body extends { id: string }> {
   constructor(
-    private readonly session: Session,
     private readonly url: string,
+    private readonly dependencies: RequestQueueDependencies,
   ) {}
 
-  /** Replaces a queued request with the same id, which clears its refusal. */
+  /** Replaces a queued request with the same id. That clears `error_code` and keeps `is_in_flight`. */
   async addRequest(body: Body): Promise<void> {
-    const { database, employeeId, services } = this.session;
+    const { database, employeeId, services } = this.dependencies;
+    const queuedAt = services.getCurrentTime().toISOString();
     await database.query(
-      `insert or replace into queued_requests (id, employee_id, url, body_json, queued_at)
-       values (?, ?, ?, ?, ?)`,
-      [
-        body.id,
-        employeeId,
-        this.url,
-        JSON.stringify(body),
-        services.getCurrentTime().toISOString(),
-      ],
+      `insert or replace into queued_requests (id, employee_id, url, body_json, queued_at, is_in_flight)
+       values (?1, ?2, ?3, ?4, ?5, exists (select 1 from queued_requests where id = ?1 and is_in_flight))`,
+      [body.id, employeeId, this.url, JSON.stringify(body), queuedAt],
     );
   }
 
   /** Oldest first. */
   async listRequests(): Promise<QueuedRequest<Body>[]> {
-    const rows = await this.session.database.query<QueuedRequest<string>>(
-      `select body_json as body, queued_at as queuedAt, refusal_code as errorCode
+    const rows = await this.dependencies.database.query<QueuedRequest<string>>(
+      `select body_json as body, queued_at as queuedAt, error_code as errorCode
        from queued_requests where employee_id = ? and url = ? order by sequence_number`,
-      [this.session.employeeId, this.url],
+      [this.dependencies.employeeId, this.url],
     );
     return rows.map((row) => ({ ...row, body: JSON.parse(row.body) as Body }));
   }
 
-  /** The bodies that have not been refused, oldest first. */
+  /** The bodies that have no `errorCode`, oldest first. */
   async listPendingBodies(): Promise<Body[]> {
     const requests = await this.listRequests();
     return requests.filter(({ errorCode }) => errorCode === null).map(({ body }) => body);
   }
 
   /** Resolves with whether the request was still queued. */
-  async removeRequest(id: string): Promise<boolean> {
-    const deletedRows = await this.session.database.query(
-      'delete from queued_requests where id = ? returning id',
-      [id],
-    );
-    await this.session.services.storage.removeItem(UNANSWERED_KEY_PREFIX + id);
-    return deletedRows.length > 0;
+  removeRequest(id: string): Promise<boolean> {
+    return this.changeRow('delete from queued_requests where id = ?', [id]);
   }
 
   /** Removes the request only if the API cannot have stored it, and resolves with whether it did. */
   cancelRequest(id: string): Promise<boolean> {
-    const { storage } = this.session.services;
-    return this.mutex.runExclusive(async () => {
-      const isUnanswered = (await storage.getItem(UNANSWERED_KEY_PREFIX + id)) !== null;
-      return isUnanswered ? false : this.removeRequest(id);
-    });
+    return this.changeRow('delete from queued_requests where id = ? and not is_in_flight', [id]);
   }
 
   /**
-   * Sends a queued request, removes it and returns the response. Returns null for a cancelled
-   * request, and after recording a final refusal. Any other failure rejects and leaves it queued.
+   * Sends a queued request, removes it and returns the response. Returns null for a cancelled request,
+   * an unsupported response or a non-retryable error. Any other error rejects and leaves it queued.
    */
   async sendRequest<Response>(
     body: Body,
     responseSchema: z.ZodType<Response>,
   ): Promise<Response | null> {
-    if (!(await this.startAttempt(body.id))) return null;
+    const { api, services } = this.dependencies;
+    const isQueued = await this.changeRow(
+      'update queued_requests set is_in_flight = is_in_flight or ? where id = ?',
+      [Number(services.isOnline.get()), body.id],
+    );
+    if (!isQueued) return null;
 
     try {
-      const response = await this.session.api.post(this.url, responseSchema, body);
+      const response = await api.post(this.url, responseSchema, body);
       await this.removeRequest(body.id);
       return response;
     } catch (error) {
-      if (!(error instanceof ApiResponseError && NON_RETRYABLE_STATUS_CODES.includes(error.status)))
-        throw error;
-      await this.session.database.query(
-        'update queued_requests set refusal_code = ? where id = ?',
-        [error.code, body.id],
-      );
-      await this.session.services.storage.removeItem(UNANSWERED_KEY_PREFIX + body.id);
+      if (error instanceof UnsupportedResponseError) await this.removeRequest(body.id);
+      else if (isNonRetryableError(error)) await this.saveErrorCode(body.id, error.code);
+      else throw error;
       return null;
     }
   }
 
-  /** Marks the request as unanswered, unless offline. Resolves with whether it is still queued. */
-  private startAttempt(id: string): Promise<boolean> {
-    const { database, services } = this.session;
-    return this.mutex.runExclusive(async () => {
-      const rows = await database.query('select id from queued_requests where id = ?', [id]);
-      if (rows.length === 0) return false;
+  private async saveErrorCode(id: string, errorCode: string): Promise<void> {
+    await this.changeRow(
+      'update queued_requests set error_code = ?, is_in_flight = 0 where id = ?',
+      [errorCode, id],
+    );
+  }
 
-      if (services.isOnline.get())
-        await services.storage.setItem(UNANSWERED_KEY_PREFIX + id, 'true');
-      return true;
-    });
+  /** Resolves with whether `statement` matched a row. */
+  private async changeRow(statement: string, parameters: SqlValue[]): Promise<boolean> {
+    const rows = await this.dependencies.database.query(`${statement} returning id`, parameters);
+    return rows.length > 0;
   }
 }

@@ -1,7 +1,7 @@
 import type { Position } from '@shiftlark/domain/schemas/clockEvent';
-import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { ApiConnection } from './api/ApiClient';
 import type { CrashReporter } from './crashReports';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { NotificationDisplay } from './notifications/NotificationDisplay';
@@ -56,9 +56,7 @@ export interface Device {
 }
 
 /** Everything device-bound. The entry point builds it; policy sits above these interfaces. */
-export interface Services {
-  apiUrl: string;
-  httpAdapter: AxiosAdapter;
+export interface Services extends ApiConnection {
   openDatabase: () => Promise<SqlConnection>;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;

@@ -8,6 +8,7 @@ export async function runBackgroundSync(services: Services): Promise<boolean> {
   const session = sessionManager.getSession();
   if (!session) return true;
   const isQueueSent = await session.synchronizeRecords();
-  await session.reminderScheduler.updateScheduleFromServer();
+  const { timezone } = session.initialProfile.business;
+  await session.reminderScheduler.updateScheduleFromServer(timezone);
   return isQueueSent;
 }

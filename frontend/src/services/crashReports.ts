@@ -1,4 +1,4 @@
-import { ApiResponseError, ConnectionError } from './api/apiErrors';
+import { ApiResponseError, ConnectionError, UnsupportedResponseError } from './api/apiErrors';
 
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
 const STACK_FRAME_PATTERN = /^\s+at /;
@@ -29,9 +29,11 @@ export function sanitizeError(error: unknown): Error {
   return sanitizedError;
 }
 
-/** Reports `error`, unless it is a lost connection or a refusal that the API means to give. */
+/** Reports `error`, unless it is a lost connection, a newer API's response or a status other than 500. */
 export function reportUnexpectedError(crashReporter: CrashReporter, error: unknown): void {
   const isExpected =
-    error instanceof ConnectionError || (error instanceof ApiResponseError && error.status !== 500);
+    error instanceof UnsupportedResponseError ||
+    error instanceof ConnectionError ||
+    (error instanceof ApiResponseError && error.status !== 500);
   if (!isExpected) crashReporter.recordError(sanitizeError(error));
 }

@@ -32,4 +32,9 @@ export const LOCAL_MIGRATIONS = [
      queued_at text not null,
      refusal_code text
    );`,
+
+  // Release 1.0.0 stored the in-flight flag outside SQLite, so each of its pending requests gets it.
+  `alter table queued_requests rename column refusal_code to error_code;
+   alter table queued_requests add column is_in_flight integer not null default 0;
+   update queued_requests set is_in_flight = 1 where error_code is null;`,
 ];

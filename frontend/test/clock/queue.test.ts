@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildRefusal, FakeResponse } from '../../../dev/fakes/InMemoryServer';
+import { buildErrorResponse, FakeResponse } from '../../../dev/fakes/InMemoryServer';
 import {
   advanceTime,
   flushPendingWork,
@@ -143,8 +143,8 @@ describe('syncing the queue', () => {
   it.each([
     ["a captive portal's 200", '<html>Accept our terms</html>'],
     ["a proxy's 401", new FakeResponse(401, '<html>Log in</html>')],
-    ['a 429', buildRefusal(429, 'throttled')],
-    ['a 503', buildRefusal(503, 'database_unavailable')],
+    ['a 429', buildErrorResponse(429, 'throttled')],
+    ['a 503', buildErrorResponse(503, 'database_unavailable')],
   ])('retries after %s', async (_title, response) => {
     const phone = await renderSignedInApp();
     phone.server.interceptOnce('POST /clock-events', () => response);
@@ -177,7 +177,9 @@ describe('syncing the queue', () => {
 
   it('backs off while the server keeps failing', async () => {
     const phone = await renderSignedInApp();
-    phone.server.setHandler('POST /clock-events', () => buildRefusal(503, 'database_unavailable'));
+    phone.server.setHandler('POST /clock-events', () =>
+      buildErrorResponse(503, 'database_unavailable'),
+    );
     await pressButton('Clock on');
 
     await advanceTime(30_000);
@@ -190,7 +192,7 @@ describe('syncing the queue', () => {
     const phone = await renderSignedInApp();
     await setValue(phone.services.isForeground, false);
     phone.server.interceptOnce('POST /clock-events', () =>
-      buildRefusal(503, 'database_unavailable'),
+      buildErrorResponse(503, 'database_unavailable'),
     );
     await pressButton('Clock on');
 

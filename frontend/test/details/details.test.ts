@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { TEST_EMPLOYEE_ID, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { screen } from '@testing-library/react-native';
 
-import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import {
   fillField,
   getButton,
@@ -132,7 +132,9 @@ describe('the edit form', () => {
 
   it('explains that another change is pending', async () => {
     const { server } = await renderEditForm();
-    server.setHandler('POST /detail-changes', () => buildRefusal(409, 'detail_change_pending'));
+    server.setHandler('POST /detail-changes', () =>
+      buildErrorResponse(409, 'detail_change_pending'),
+    );
     await fillField('Last name', 'Shah');
 
     await pressButton('Save');

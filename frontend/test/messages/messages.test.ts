@@ -2,7 +2,7 @@ import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import { buildPage, buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import { buildErrorResponse, buildPage } from '../../../dev/fakes/InMemoryServer';
 import {
   advanceTime,
   fillField,
@@ -75,7 +75,7 @@ describe('sending a message', () => {
 
   it('keeps it on screen when the next fetch fails', async () => {
     const { server } = await renderOwnThread();
-    server.setHandler('GET /messages', () => buildRefusal(503, 'database_unavailable'));
+    server.setHandler('GET /messages', () => buildErrorResponse(503, 'database_unavailable'));
 
     await sendMessage();
 
@@ -108,7 +108,7 @@ describe('sending a message', () => {
 
   it('is not blocked by a refused one', async () => {
     const { server, serverMessages } = await renderOwnThread();
-    server.interceptOnce('POST /messages', () => buildRefusal(404, 'not_found'));
+    server.interceptOnce('POST /messages', () => buildErrorResponse(404, 'not_found'));
     await sendMessage('First');
 
     await sendMessage('Second');

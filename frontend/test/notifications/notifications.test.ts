@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
 import { act, screen } from '@testing-library/react-native';
 
-import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import { runBackgroundSync } from '../../src/services/backgroundSync';
 import { ObservableValue } from '../../src/services/ObservableValue';
 import { getSessionManager } from '../../src/services/session/SessionManager';
@@ -78,7 +78,9 @@ describe('delivery', () => {
 
   it('shows a notification once when its acknowledgement fails before a restart', async () => {
     const phone = await renderSignedInApp();
-    phone.server.interceptOnce('POST /notifications/ack', () => buildRefusal(503, 'unavailable'));
+    phone.server.interceptOnce('POST /notifications/ack', () =>
+      buildErrorResponse(503, 'unavailable'),
+    );
     await deliverNotification(phone);
 
     await restartApp(phone);
@@ -128,7 +130,7 @@ describe('delivery', () => {
 
   it('skips notifications until a failed registration is retried', async () => {
     const phone = await createSignedInPhone();
-    phone.server.interceptOnce('PUT /me/push-token', () => buildRefusal(503, 'unavailable'));
+    phone.server.interceptOnce('PUT /me/push-token', () => buildErrorResponse(503, 'unavailable'));
     await renderApp(phone);
     await deliverNotification(phone);
     expect(listShownTitles(phone)).toEqual([]);

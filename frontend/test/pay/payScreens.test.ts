@@ -1,7 +1,7 @@
 import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPage, buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import { buildErrorResponse, buildPage } from '../../../dev/fakes/InMemoryServer';
 import {
   advanceTime,
   flushPendingWork,
@@ -162,7 +162,7 @@ describe('a pay slip', () => {
     const paySlip = buildPaySlip();
     const { server } = await renderPayTab(paySlip);
     server.setItems('/payslips', []);
-    server.setHandler(`GET /payslips/${paySlip.id}`, () => buildRefusal(404, 'not_found'));
+    server.setHandler(`GET /payslips/${paySlip.id}`, () => buildErrorResponse(404, 'not_found'));
 
     await pressButton(PAY_PERIOD);
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import {
   fillField,
   getButton,
@@ -56,7 +56,7 @@ describe('available shifts', () => {
   it('removes a shift that was filled', async () => {
     const { server } = await renderAvailableShifts();
     setRoster(server, { availableShifts: [] });
-    server.setHandler('POST /shift-requests', () => buildRefusal(409, 'shift_unavailable'));
+    server.setHandler('POST /shift-requests', () => buildErrorResponse(409, 'shift_unavailable'));
 
     await pressButton(REQUEST_BUTTON);
 
@@ -148,7 +148,7 @@ describe('posted shifts', () => {
       { ...shift, requests: [{ ...request, employee }] },
     ]);
     server.setHandler(`POST /shift-requests/${request.id}/decision`, () =>
-      buildRefusal(409, 'shift_overlap'),
+      buildErrorResponse(409, 'shift_overlap'),
     );
 
     await pressButton('Approve Tom Okafor');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import { getButton, pressButton, setValue } from '../support/actions';
 import { renderRoster } from '../support/rosterPhone';
 import { buildChangedShift, buildLeaveBlock, buildShiftOn, setRoster } from '../support/shifts';
@@ -60,7 +60,7 @@ describe('shift detail', () => {
   it('says when the shift has gone', async () => {
     const shift = buildShiftOn('2027-03-11');
     const { server } = await renderRoster({ shifts: [shift] });
-    server.setHandler(`GET /shifts/${shift.id}`, () => buildRefusal(404, 'not_found'));
+    server.setHandler(`GET /shifts/${shift.id}`, () => buildErrorResponse(404, 'not_found'));
 
     await pressButton(/9:00 am – 5:00 pm/);
 

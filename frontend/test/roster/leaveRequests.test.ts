@@ -1,7 +1,7 @@
 import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
 import { screen } from '@testing-library/react-native';
 
-import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import { fillField, pickValue, pressButton, pressElement } from '../support/actions';
 import { renderRoster } from '../support/rosterPhone';
 import { buildLeaveRequest, buildShiftOn } from '../support/shifts';
@@ -68,7 +68,7 @@ describe('the request form', () => {
 
   it('retries with the same id and values', async () => {
     const server = await openForm();
-    server.interceptOnce(ROUTE, () => buildRefusal(503, 'database_unavailable'));
+    server.interceptOnce(ROUTE, () => buildErrorResponse(503, 'database_unavailable'));
     await selectOption(/Another type/);
     await fillField('Type of leave', 'Unpaid leave');
 

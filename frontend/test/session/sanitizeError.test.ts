@@ -15,9 +15,7 @@ describe('sanitizeError', () => {
     const route = 'GET /payslips/0b9f1c52-7a5e-4c0e-9d53-2f1f6f0f8a11';
     const error = new ApiResponseError(route, 500, { code: 'internal_error', message: '' });
 
-    expect(sanitizeError(error).message).toBe(
-      'GET /payslips/{id} was refused with 500 internal_error',
-    );
+    expect(sanitizeError(error).message).toBe('GET /payslips/{id} returned 500 internal_error');
   });
 
   it('drops a thrown value that is not an error', () => {

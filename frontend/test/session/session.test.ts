@@ -235,7 +235,7 @@ describe('a failed pay request', () => {
     await openTab('Pay');
 
     const reportText = inspect(services.crashReporter.errors, { depth: null, showHidden: true });
-    expect(reportText).toContain('GET /payslips was refused with 500 internal_error');
+    expect(reportText).toContain('GET /payslips returned 500 internal_error');
     expect(reportText).not.toContain('1696.00');
     expect(reportText).not.toContain(server.listRequests('GET /payslips')[0].token);
   });

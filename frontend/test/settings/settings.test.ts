@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { issueFakeToken } from '../../../dev/fakes/inMemoryAccountRoutes';
-import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import {
   advanceTime,
   fillField,
@@ -78,7 +78,7 @@ describe('notification settings', () => {
 
   it('says when registration failed', async () => {
     const phone = await createSignedInPhone();
-    phone.server.setHandler('PUT /me/push-token', () => buildRefusal(503, 'unavailable'));
+    phone.server.setHandler('PUT /me/push-token', () => buildErrorResponse(503, 'unavailable'));
     await renderApp(phone);
 
     await selectAccountMenuItem('Settings');
@@ -121,7 +121,7 @@ describe('Sync now', () => {
 
   it('says when a clock event could not be sent', async () => {
     const { server } = await renderSignedInApp();
-    server.setHandler('POST /clock-events', () => buildRefusal(503, 'unavailable'));
+    server.setHandler('POST /clock-events', () => buildErrorResponse(503, 'unavailable'));
     await pressButton('Clock on');
     await selectAccountMenuItem('Settings');
 
@@ -155,7 +155,7 @@ describe('the account', () => {
 
   it('shows a wrong current password beside its field', async () => {
     const { server } = await renderSettings();
-    server.setHandler('POST /auth/change-password', () => buildRefusal(400, 'invalid_input'));
+    server.setHandler('POST /auth/change-password', () => buildErrorResponse(400, 'invalid_input'));
 
     await submitPasswordChange();
 

@@ -1,6 +1,8 @@
 import { addCalendarDays, listDates } from '@shiftlark/domain/businessDate';
 import { screen } from '@testing-library/react-native';
 
+import { createFakeSqlConnection } from '../../../dev/fakes/fakeSqlConnection';
+import { LocalDatabase } from '../../src/services/LocalDatabase';
 import { LOCAL_MIGRATIONS } from '../../src/services/localMigrations';
 import { QUERY_CACHE_KEY } from '../../src/services/queryCache';
 import { queryKeys } from '../../src/services/queryKeys';
@@ -58,6 +60,36 @@ describe('the persisted cache after a year of use', () => {
     await openTab(tabName);
 
     expect(screen.getByText('10:00 am – 4:00 pm')).toBeOnTheScreen();
+  });
+});
+
+describe('a query that PERSISTED_QUERY_KEYS does not list', () => {
+  it('is not written to storage', async () => {
+    const { services } = await renderSignedInApp();
+    const { queryClient } = getSessionManager(services).getSession();
+
+    queryClient.setQueryData(['unlisted'], 'unlisted data');
+    await waitForCacheWrite();
+
+    expect(await services.storage.getItem(QUERY_CACHE_KEY)).not.toContain('unlisted data');
+  });
+});
+
+describe('the is_in_flight migration', () => {
+  it('sets the flag on pending requests only', async () => {
+    const connection = await createFakeSqlConnection();
+    await connection.execute(`${LOCAL_MIGRATIONS[0]}
+      pragma user_version = 1;
+      insert into queued_requests (id, employee_id, url, body_json, queued_at, refusal_code)
+      values ('1', '', '', '', '', null), ('2', '', '', '', '', 'not_found');`);
+    const database = new LocalDatabase(async () => connection);
+
+    const rows = await database.query('select error_code, is_in_flight from queued_requests', []);
+
+    expect(rows).toEqual([
+      { error_code: null, is_in_flight: 1 },
+      { error_code: 'not_found', is_in_flight: 0 },
+    ]);
   });
 });
 

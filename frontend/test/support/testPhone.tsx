@@ -46,7 +46,7 @@ export async function createTestPhone(profileOverrides = {}) {
     location: new FakeLocation(),
     device: new FakeDevice('Australia/Sydney'),
     documents: new FakeDocuments(),
-    createPushChannel: (session) => new PollingPushChannel(session, POLL_INTERVAL_MS),
+    createPushChannel: (dependencies) => new PollingPushChannel(dependencies, POLL_INTERVAL_MS),
     notificationDisplay: new FakeNotificationDisplay(),
     crashReporter: new FakeCrashReporter(),
     DateTimePicker: FakeDateTimePicker,

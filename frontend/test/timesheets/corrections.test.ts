@@ -3,7 +3,7 @@ import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correc
 import { screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit/promise';
 
-import { buildRefusal } from '../../../dev/fakes/InMemoryServer';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import {
   advanceTime,
   fillField,
@@ -140,7 +140,7 @@ describe('the correction queue', () => {
 
   it('keeps a refused correction for editing', async () => {
     const { corrections, server } = await openForm();
-    server.interceptOnce(ROUTE, () => buildRefusal(409, 'correction_overlap'));
+    server.interceptOnce(ROUTE, () => buildErrorResponse(409, 'correction_overlap'));
     await submitWithoutBreak();
 
     await pressButton('Edit and send again');
@@ -167,7 +167,7 @@ describe('a withdrawal', () => {
 
   it('discards a refused correction offline', async () => {
     const { server, services } = await openForm();
-    server.interceptOnce(ROUTE, () => buildRefusal(409, 'correction_overlap'));
+    server.interceptOnce(ROUTE, () => buildErrorResponse(409, 'correction_overlap'));
     await submitWithoutBreak();
     await setValue(services.isOnline, false);
 
@@ -213,7 +213,7 @@ describe('a withdrawal', () => {
 
   it('applies to a correction whose response was lost', async () => {
     const { corrections, server } = await openForm();
-    server.setHandler('GET /timesheet-corrections', () => buildRefusal(503, 'unavailable'));
+    server.setHandler('GET /timesheet-corrections', () => buildErrorResponse(503, 'unavailable'));
     dropNextResponse(server, ROUTE);
     await submitWithoutBreak();
 
@@ -225,7 +225,9 @@ describe('a withdrawal', () => {
   it('reports a failure offline when a response was lost before a restart', async () => {
     const phone = await openForm();
     await waitForCacheWrite();
-    phone.server.setHandler('GET /timesheet-corrections', () => buildRefusal(503, 'unavailable'));
+    phone.server.setHandler('GET /timesheet-corrections', () =>
+      buildErrorResponse(503, 'unavailable'),
+    );
     dropNextResponse(phone.server, ROUTE);
     await submitWithoutBreak();
     await setValue(phone.services.isOnline, false);

@@ -2,7 +2,7 @@ import { buildWorkPeriod, TEST_DATE } from '@shiftlark/domain/testing/clockEvent
 import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { screen } from '@testing-library/react-native';
 
-import { buildRefusal, FakeResponse } from '../../../dev/fakes/InMemoryServer';
+import { buildErrorResponse, FakeResponse } from '../../../dev/fakes/InMemoryServer';
 import { fillField, getButton, openTab, pressButton, setTime, setValue } from '../support/actions';
 import { COLLEAGUE_PROFILE } from '../support/profiles';
 import { buildShift } from '../support/shifts';
@@ -150,7 +150,7 @@ describe("a manager's review", () => {
 
   it('says so when another manager decided first', async () => {
     const { server, route } = await openPendingCorrection();
-    server.setHandler(route, () => buildRefusal(409, 'correction_not_pending'));
+    server.setHandler(route, () => buildErrorResponse(409, 'correction_not_pending'));
 
     await pressButton('Approve');
 

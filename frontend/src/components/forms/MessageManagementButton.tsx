@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ActionButton } from './ActionButton';
 
 /** Opens the employee's own thread with `draft`, which says what the message is about. */

@@ -1,15 +1,23 @@
 import type { ReactNode } from 'react';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useSession } from '../../contexts/SessionContext';
+import { useObservableValue } from '../../hooks/useObservableValue';
 import { useProfileQuery } from '../../hooks/useProfile';
 import { Banner } from './Banner';
 
 const CONNECTOR_OFFLINE_THRESHOLD_MS = 24 * 60 * 60 * 1000;
 
-/** Compares with the time of the fetch, so that an offline phone shows no false warning. */
+/** Compares `connectorLastSeen` with the fetch time, so an offline phone shows no false warning. */
 export function OutdatedDataBanner(): ReactNode {
   const { data: profile, dataUpdatedAt } = useProfileQuery();
   const { formatDateTime } = useBusinessTime();
+  const isAppOutdated = useObservableValue(useSession().api.isAppOutdated);
+  if (isAppOutdated) {
+    const message = 'This version can’t show everything that your employer has sent.';
+    return <Banner tone="warning" icon="update" title="Update Shiftlark" message={message} />;
+  }
+
   const { connectorLastSeen } = profile.business;
   if (
     !connectorLastSeen ||

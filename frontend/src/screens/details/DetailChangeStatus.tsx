@@ -11,8 +11,8 @@ import { Card } from '../../components/layouts/Card';
 import { ValueChange } from '../../components/lists/ValueChange';
 import { type Tone, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProfile } from '../../hooks/useProfile';
-import { useAppNavigation } from '../../navigation/routes';
 import { DETAIL_LABELS, EMPTY_DETAIL_TEXT, formatDetailFields } from './detailFields';
 
 /** How long a decision stays on screen, unless a newer change replaces it. */

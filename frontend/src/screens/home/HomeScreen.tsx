@@ -5,7 +5,7 @@ import { Screen } from '../../components/layouts/Screen';
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
 import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { ClockCard } from './ClockCard';
-import { MissedPressQuestion } from './MissedPressQuestion';
+import { MissedPressPrompt } from './MissedPressPrompt';
 import { NextShift } from './NextShift';
 import { OverdueEventsBanner } from './OverdueEventsBanner';
 import { RejectedCorrections } from './RejectedCorrections';
@@ -24,7 +24,7 @@ export function HomeScreen(): ReactNode {
       {!isLargeText && <SyncStatusBanner />}
       <ClockCard />
       {isLargeText && <SyncStatusBanner />}
-      <MissedPressQuestion />
+      <MissedPressPrompt />
       <OverdueEventsBanner />
       <RejectedEvents />
       <RejectedCorrections />

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/forms/ActionButton';
 import { formatDate } from '../../formatting/dates';
 import { describeCorrectionError } from '../../formatting/timesheets';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useQueuedCorrections } from '../../hooks/useCorrections';
-import { useAppNavigation } from '../../navigation/routes';
 import { PromptCard } from './PromptCard';
 
 /** A queued correction can be refused long after its form has closed, so Home reports it. */

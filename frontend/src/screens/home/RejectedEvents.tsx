@@ -4,16 +4,16 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/forms/ActionButton';
 import { CLOCK_EVENT_APPEARANCES, REJECTION_EXPLANATIONS } from '../../constants/clockAppearance';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { type RejectedEvent, useRejectedEvents } from '../../hooks/useClockEvents';
 import { type EmployeeDay, useTimesheetDay } from '../../hooks/useTimesheets';
-import { useAppNavigation } from '../../navigation/routes';
 import { PromptCard } from './PromptCard';
 
 /**
- * The server stops listing an event that an approval settles, so a stored event that is still listed
- * arrived after any approval, and only a new correction answers it.
+ * The server stops listing an event that an approval resolves, so a stored event that is still listed
+ * arrived after any approval, and only a new correction resolves it.
  */
-function isAnswered(event: RejectedEvent, day: EmployeeDay): boolean {
+function isCorrected(event: RejectedEvent, day: EmployeeDay): boolean {
   const isStored = event.rejectionReason !== 'id_conflict';
   const corrections = day.corrections.filter(
     ({ status }) => status === 'pending' || (status === 'approved' && !isStored),
@@ -27,15 +27,16 @@ function RejectedEventCard({ event }: { event: RejectedEvent }): ReactNode {
   const navigation = useAppNavigation();
   const { formatDateTime } = useBusinessTime();
   const { day } = useTimesheetDay(event.correctionDate);
-  if (isAnswered(event, day) || !event.rejectionReason) return null;
+  if (isCorrected(event, day)) return null;
 
-  const pressText = `${CLOCK_EVENT_APPEARANCES[event.kind].label}: ${formatDateTime(event.at)}.`;
+  const eventText = `${CLOCK_EVENT_APPEARANCES[event.kind].label}: ${formatDateTime(event.at)}.`;
+  const explanation = event.rejectionReason && REJECTION_EXPLANATIONS[event.rejectionReason];
   return (
     <PromptCard
       tone="error"
       icon="alert-circle-outline"
       title="A clock time was not counted"
-      message={`${pressText} ${REJECTION_EXPLANATIONS[event.rejectionReason]}`}
+      message={explanation ? `${eventText} ${explanation}` : eventText}
     >
       <ActionButton
         tone="error"

@@ -5,10 +5,10 @@ import { StatusChip } from '../../components/layouts/StatusChip';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { formatCount } from '../../formatting/counts';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePostedShiftRequestCount } from '../../hooks/usePostedShifts';
 import { useProfile } from '../../hooks/useProfile';
 import { useReviewItemCount } from '../../hooks/useReviewItems';
-import { useAppNavigation } from '../../navigation/routes';
 
 function ManagerTools(): ReactNode {
   const navigation = useAppNavigation();

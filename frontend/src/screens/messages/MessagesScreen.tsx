@@ -6,10 +6,10 @@ import { Banner } from '../../components/layouts/Banner';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { ListScreen } from '../../components/lists/ListScreen';
 import { formatCount } from '../../formatting/counts';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMessageThreads } from '../../hooks/useMessages';
 import { useProfile } from '../../hooks/useProfile';
 import { useUnsentMessages } from '../../hooks/useUnsentMessages';
-import { useAppNavigation } from '../../navigation/routes';
 import { ThreadCard } from './ThreadCard';
 
 function UnsentMessagesBanner({

@@ -15,7 +15,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { fontFamilies, spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useSession } from '../../contexts/SessionContext';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatMessageDate, OWN_THREAD_TITLE } from './messageLabels';
 
 function formatPreview(

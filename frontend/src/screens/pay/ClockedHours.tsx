@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { formatDecimalHours } from '../../formatting/durations';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePayPeriodTimesheets } from '../../hooks/useTimesheets';
-import { useAppNavigation } from '../../navigation/routes';
 
 function describeWorkedMinutes(workedMinutes: number): string {
   return workedMinutes === 0 ? 'No hours clocked' : `${formatDecimalHours(workedMinutes)} clocked`;

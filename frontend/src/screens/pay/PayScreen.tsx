@@ -7,8 +7,8 @@ import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { ListScreen } from '../../components/lists/ListScreen';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePaySlips } from '../../hooks/usePaySlips';
-import { useAppNavigation } from '../../navigation/routes';
 import { NetPayCard } from './NetPayCard';
 import { PaySlipCard } from './PaySlipCard';
 

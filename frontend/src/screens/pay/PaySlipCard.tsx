@@ -10,8 +10,8 @@ import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatPayDate, formatPayPeriod } from '../../formatting/paySlips';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMoneyFormatter } from '../../hooks/usePaySlips';
-import { useAppNavigation } from '../../navigation/routes';
 
 export function PaySlipCard({ paySlip }: { paySlip: PaySlip }): ReactNode {
   const navigation = useAppNavigation();

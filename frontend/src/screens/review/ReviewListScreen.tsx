@@ -14,8 +14,8 @@ import { ListScreen } from '../../components/lists/ListScreen';
 import { REVIEW_REASON_APPEARANCES } from '../../constants/reviewAppearance';
 import { spacing, useAppTheme } from '../../constants/theme';
 import { formatDate } from '../../formatting/dates';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useReviewItems } from '../../hooks/useReviewItems';
-import { useAppNavigation } from '../../navigation/routes';
 
 function ReviewItemCard({ item }: { item: ReviewItem }): ReactNode {
   const navigation = useAppNavigation();

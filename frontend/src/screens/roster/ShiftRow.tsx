@@ -13,8 +13,8 @@ import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
 import { describeLeaveClash, getChangeLabel, joinParts } from '../../formatting/roster';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useAppNavigation } from '../../navigation/routes';
 import { IconLabel } from './IconLabel';
 
 function ShiftStatus({ shift }: { shift: Shift }): ReactNode {

@@ -1,12 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { View } from 'react-native';
 
 import { ActionButton } from '../../components/forms/ActionButton';
-import { Icon } from '../../components/layouts/Icon';
+import { RadioRow } from '../../components/forms/RadioRow';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { AppDialog } from '../../components/modals/AppDialog';
-import { MIN_TOUCH_TARGET, spacing, useAppTheme } from '../../constants/theme';
 
 interface DurationRowProps {
   title: string;
@@ -19,7 +17,6 @@ interface DurationRowProps {
 /** A row that shows one of `minuteOptions`, and opens a dialog to choose another. */
 export function DurationRow(props: DurationRowProps): ReactNode {
   const { title, minutes, minuteOptions, formatOption, onChange } = props;
-  const { colors } = useAppTheme();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const closeDialog = (): void => setIsDialogOpen(false);
 
@@ -44,22 +41,12 @@ export function DurationRow(props: DurationRowProps): ReactNode {
         >
           <View role="radiogroup" aria-label={title}>
             {minuteOptions.map((option) => (
-              <TouchableRipple
+              <RadioRow
                 key={option}
-                role="radio"
-                aria-checked={option === minutes}
-                onPress={() => selectOption(option)}
-              >
-                <View style={styles.option}>
-                  <Icon
-                    name={option === minutes ? 'radiobox-marked' : 'radiobox-blank'}
-                    color={option === minutes ? colors.primary : colors.onSurfaceVariant}
-                  />
-                  <Text variant="bodyLarge" style={styles.label}>
-                    {formatOption(option)}
-                  </Text>
-                </View>
-              </TouchableRipple>
+                title={formatOption(option)}
+                isSelected={option === minutes}
+                onSelect={() => selectOption(option)}
+              />
             ))}
           </View>
         </AppDialog>
@@ -67,13 +54,3 @@ export function DurationRow(props: DurationRowProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: MIN_TOUCH_TARGET,
-  },
-  label: { flexShrink: 1 },
-});

@@ -13,7 +13,7 @@ import { SiteDistanceCaption } from '../../components/maps/SiteDistanceCaption';
 import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
 import { spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 function SelectedEventRow({
   member,

@@ -11,7 +11,7 @@ import { StatusChip } from '../../components/layouts/StatusChip';
 import { ListRow } from '../../components/lists/ListRow';
 import { useAppTheme } from '../../constants/theme';
 import { type BusinessTime, useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ATTENDANCE_APPEARANCES } from './attendanceAppearance';
 
 /** Formats as "9:00 am", "10:00 pm yesterday" or "Mon 8 Mar, 9:00 am". */

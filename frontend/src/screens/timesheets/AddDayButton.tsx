@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ActionButton } from '../../components/forms/ActionButton';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 /** Asks for a date, then opens its correction form. */
 export function AddDayButton({

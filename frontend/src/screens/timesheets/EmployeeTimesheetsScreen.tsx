@@ -1,7 +1,7 @@
 import { formatFullName } from '@shiftlark/domain/personName';
 import { type ReactNode, useState } from 'react';
 
-import { useScreenTitle } from '../../hooks/useScreenTitle';
+import { useScreenTitle } from '../../hooks/useAppNavigation';
 import { useTimesheetOwner } from '../../hooks/useTimesheets';
 import type { StackScreenProps } from '../../navigation/routes';
 import { TimesheetWeek } from './TimesheetWeek';

@@ -1,23 +1,32 @@
 import { createPageSchema, type Page } from '@shiftlark/domain/schemas/common';
 import { errorResponseSchema } from '@shiftlark/domain/schemas/error';
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
-import type { Services } from '../Services';
-import { ApiResponseError, ConnectionError } from './apiErrors';
+import { ObservableValue } from '../ObservableValue';
+import { ApiResponseError, ConnectionError, UnsupportedResponseError } from './apiErrors';
+import { hasOnlyEnumIssues, removeUnknownEnumValues } from './unknownEnumValues';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+export interface ApiConnection {
+  apiUrl: string;
+  httpAdapter: AxiosAdapter;
+}
+
 interface Authorization {
   getToken: () => string;
-  /** Called when the API answers 401 to the current token. */
+  /** Called when the API returns 401 for the current token. */
   onUnauthorized?: () => void;
 }
 
-/** Checks every response against a schema, so a captive portal's page never passes for data. */
+/** Validates every response against a schema, so a captive portal's page is never used as data. */
 export class ApiClient {
+  /** True after any response with an enum value that this app version does not define. */
+  readonly isAppOutdated = new ObservableValue(false);
+
   constructor(
-    private readonly services: Pick<Services, 'apiUrl' | 'httpAdapter'>,
+    private readonly connection: ApiConnection,
     private readonly authorization?: Authorization,
   ) {}
 
@@ -61,13 +70,23 @@ export class ApiClient {
     if (status < 300) {
       const body = schema.safeParse(status === 204 ? undefined : data);
       if (body.success) return body.data;
+      if (hasOnlyEnumIssues(body.error)) return this.parseNewerBody(route, data as object, schema);
     }
 
-    const refusal = errorResponseSchema.safeParse(data);
-    if (!refusal.success) throw new ConnectionError(`${route} got an unexpected ${status} body`);
+    const errorBody = errorResponseSchema.safeParse(data);
+    if (!errorBody.success) throw new ConnectionError(`${route} got an unexpected ${status} body`);
     if (status === 401 && token === this.authorization?.getToken())
       this.authorization?.onUnauthorized?.();
-    throw new ApiResponseError(route, status, refusal.data);
+    throw new ApiResponseError(route, status, errorBody.data);
+  }
+
+  private parseNewerBody<Body>(route: string, data: object, schema: z.ZodType<Body>): Body {
+    this.isAppOutdated.set(true);
+    removeUnknownEnumValues(data, schema);
+    const body = schema.safeParse(data);
+    if (!body.success)
+      throw new UnsupportedResponseError(`${route} returned an unknown enum value`);
+    return body.data;
   }
 
   /** Aborts at a fixed deadline, because iOS applies axios's `timeout` only to idle time. */
@@ -80,8 +99,8 @@ export class ApiClient {
     try {
       return await axios.request({
         ...config,
-        baseURL: this.services.apiUrl,
-        adapter: this.services.httpAdapter,
+        baseURL: this.connection.apiUrl,
+        adapter: this.connection.httpAdapter,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
         signal: abortController.signal,
         validateStatus: null,

@@ -3,10 +3,13 @@ import type { ErrorDetail, ErrorResponse } from '@shiftlark/domain/schemas/error
 // These errors replace axios's, which hold the bearer token and the request body. Their messages
 // hold no values from the request or the response, so they are safe in a crash report.
 
-/** The API did not answer, or something else did. The request may still have taken effect. */
+/** No response arrived, or it was not the API's. The request may still have taken effect. */
 export class ConnectionError extends Error {}
 
-/** The API answered with one of its own errors. */
+/** The request succeeded, but its response depends on an enum value from a newer API. */
+export class UnsupportedResponseError extends Error {}
+
+/** The API returned an error response. */
 export class ApiResponseError extends Error {
   readonly code: string;
   readonly details: ErrorDetail[];
@@ -16,7 +19,7 @@ export class ApiResponseError extends Error {
     readonly status: number,
     response: ErrorResponse,
   ) {
-    super(`${route} was refused with ${status} ${response.code}`);
+    super(`${route} returned ${status} ${response.code}`);
     this.code = response.code;
     this.details = response.details ?? [];
   }

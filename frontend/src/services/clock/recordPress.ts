@@ -9,12 +9,14 @@ import {
   type ShiftWithWorkSite,
   type SiteDistance,
 } from '@shiftlark/domain/workSite';
+import type { QueryClient } from '@tanstack/react-query';
 import { unionBy } from 'es-toolkit/array';
 
 import { queryKeys } from '../queryKeys';
-import type { Session } from '../session/Session';
+import type { Services } from '../Services';
+import type { SyncEngine } from '../SyncEngine';
 import { capturePosition, type LocationWarning } from './capturePosition';
-import type { Press } from './ClockQueue';
+import type { ClockQueue, Press } from './ClockQueue';
 
 export type PressWarning = LocationWarning | 'out_of_order';
 
@@ -27,6 +29,14 @@ export interface RecordedPress {
   warning: PressWarning | null;
 }
 
+interface PressDependencies {
+  clockQueue: ClockQueue;
+  queryClient: QueryClient;
+  syncEngine: SyncEngine;
+  services: Pick<Services, 'device' | 'isForeground' | 'location'>;
+  reportError: (error: unknown) => void;
+}
+
 interface PressOptions {
   policy: DefaultBreakPolicy;
   corrections: Correction[];
@@ -34,45 +44,45 @@ interface PressOptions {
   explainPermission: () => Promise<unknown>;
 }
 
-function getCachedEvents({ queryClient }: Session, queryKey: readonly string[]): ClockEvent[] {
+function getCachedEvents(queryClient: QueryClient, queryKey: readonly string[]): ClockEvent[] {
   return queryClient.getQueryData<ClockEvent[]>(queryKey) ?? [];
 }
 
 /** Shows `committedEvents` without reading the whole queue again, and returns all local events. */
-function cacheLocalEvents(session: Session, committedEvents: ClockEvent[]): ClockEvent[] {
-  const cachedEvents = getCachedEvents(session, queryKeys.localEvents);
+function cacheLocalEvents(queryClient: QueryClient, committedEvents: ClockEvent[]): ClockEvent[] {
+  const cachedEvents = getCachedEvents(queryClient, queryKeys.localEvents);
   const localEvents = unionBy(committedEvents, cachedEvents, (event) => event.id).sort(
     (left, right) => left.sequenceNumber - right.sequenceNumber,
   );
-  session.queryClient.setQueryData(queryKeys.localEvents, localEvents);
+  queryClient.setQueryData(queryKeys.localEvents, localEvents);
   return localEvents;
 }
 
 /** Attaches the position to `savedEvents`, which releases them for sync. Never rejects. */
-async function locatePress(
-  session: Session,
+async function locateEvents(
+  { clockQueue, queryClient, services, reportError }: PressDependencies,
   savedEvents: ClockEvent[],
   options: { pressedAt: Date; explainPermission: () => Promise<unknown> },
 ): Promise<LocationWarning | null> {
-  const { location, isForeground } = session.services;
+  const { location, isForeground } = services;
   const { fix, warning } = await capturePosition({ ...options, location, isForeground });
   try {
-    cacheLocalEvents(session, await session.clockQueue.attachPosition(savedEvents, fix));
+    cacheLocalEvents(queryClient, await clockQueue.attachPosition(savedEvents, fix));
     return warning;
   } catch (error) {
-    session.reportError(error);
+    reportError(error);
     return 'unavailable';
   }
 }
 
-function measurePress(
-  session: Session,
+function measureEventDistance(
+  queryClient: QueryClient,
   eventId: string,
   rosteredShifts: ShiftWithWorkSite[],
 ): SiteDistance | null {
   const events = [
-    ...getCachedEvents(session, queryKeys.localEvents),
-    ...getCachedEvents(session, queryKeys.latestEvents),
+    ...getCachedEvents(queryClient, queryKeys.localEvents),
+    ...getCachedEvents(queryClient, queryKeys.latestEvents),
   ];
   const event = events.find(({ id }) => id === eventId);
   if (!event) return null;
@@ -84,22 +94,23 @@ function measurePress(
  * a sync. Resolves with null for an invalid press. Rejects only when the press was not saved.
  */
 export async function recordPress(
-  session: Session,
+  dependencies: PressDependencies,
   press: Press,
   { policy, corrections, rosteredShifts, explainPermission }: PressOptions,
 ): Promise<RecordedPress | null> {
-  const serverEvents = getCachedEvents(session, queryKeys.latestEvents);
-  const savedEvents = await session.clockQueue.savePress(press, serverEvents);
+  const { clockQueue, queryClient, services, syncEngine } = dependencies;
+  const serverEvents = getCachedEvents(queryClient, queryKeys.latestEvents);
+  const savedEvents = await clockQueue.savePress(press, serverEvents);
   const event = savedEvents.at(-1);
   if (!event) return null;
-  session.services.device.playHaptic();
-  const localEvents = cacheLocalEvents(session, savedEvents);
+  services.device.playHaptic();
+  const localEvents = cacheLocalEvents(queryClient, savedEvents);
 
-  const locationWarning = await locatePress(session, savedEvents, {
+  const locationWarning = await locateEvents(dependencies, savedEvents, {
     pressedAt: new Date(press.at),
     explainPermission,
   });
-  void session.syncEngine.requestSync();
+  void syncEngine.requestSync();
 
   const dayTotals = buildTimesheetDay(event.date, {
     serverTimesheets: [],
@@ -115,7 +126,7 @@ export async function recordPress(
   return {
     event,
     dayTotals,
-    siteDistance: measurePress(session, event.id, rosteredShifts),
+    siteDistance: measureEventDistance(queryClient, event.id, rosteredShifts),
     warning: isOutOfOrder ? 'out_of_order' : locationWarning,
   };
 }

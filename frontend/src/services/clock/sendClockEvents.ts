@@ -8,37 +8,53 @@ import {
   syncResponseSchema,
   type SyncResult,
 } from '@shiftlark/domain/schemas/clockEvent';
+import type { QueryClient } from '@tanstack/react-query';
 import { difference, keyBy } from 'es-toolkit/array';
 
+import type { ApiClient } from '../api/ApiClient';
 import { ApiResponseError } from '../api/apiErrors';
 import { queryKeys } from '../queryKeys';
-import type { Session } from '../session/Session';
+import type { Services } from '../Services';
+import type { SessionStorage } from '../session/SessionStorage';
+import type { ClockQueue } from './ClockQueue';
 
-/** Puts new rejections on Home at once, even if the refetch that follows fails. */
-function cacheRejectedEvents(session: Session, batch: ClockEvent[], results: SyncResult[]): void {
+interface ClockSyncDependencies {
+  api: ApiClient;
+  clockQueue: ClockQueue;
+  queryClient: QueryClient;
+  services: Pick<Services, 'getCurrentTime'>;
+  storage: Pick<SessionStorage, 'getDeviceId'>;
+}
+
+/** Caches new rejections, so that Home shows them even if the refetch fails. */
+function cacheRejectedEvents(
+  queryClient: QueryClient,
+  batch: ClockEvent[],
+  results: SyncResult[],
+): void {
   const resultsById = keyBy(results, (result) => result.id);
   const rejectedEvents = batch
     .map((event) => ({ ...event, ...resultsById[event.id] }))
     .filter((event) => event.syncState === 'rejected');
-  session.queryClient.setQueryData<ClockEvent[]>(queryKeys.rejectedEvents, (cachedEvents = []) =>
+  queryClient.setQueryData<ClockEvent[]>(queryKeys.rejectedEvents, (cachedEvents = []) =>
     mergeClockEvents(cachedEvents, rejectedEvents),
   );
 }
 
 async function sendBatch(
-  session: Session,
+  { api, clockQueue, queryClient, services, storage }: ClockSyncDependencies,
   batch: ClockEvent[],
   lastSyncedEventId: string | undefined,
 ): Promise<void> {
-  const { results } = await session.api.post('/clock-events', syncResponseSchema, {
-    deviceId: await session.storage.getDeviceId(),
-    deviceSentAt: session.services.getCurrentTime().toISOString(),
+  const { results } = await api.post('/clock-events', syncResponseSchema, {
+    deviceId: await storage.getDeviceId(),
+    deviceSentAt: services.getCurrentTime().toISOString(),
     lastSyncedEventId,
     events: batch.map((event) => clockEventInputSchema.parse(event)),
   });
-  await session.clockQueue.saveSyncResults(results);
-  cacheRejectedEvents(session, batch, results);
-  void session.queryClient.invalidateQueries({ queryKey: queryKeys.clock });
+  await clockQueue.saveSyncResults(results);
+  cacheRejectedEvents(queryClient, batch, results);
+  void queryClient.invalidateQueries({ queryKey: queryKeys.clock });
 }
 
 function isMissingEventsError(error: unknown): boolean {
@@ -49,14 +65,14 @@ function isMissingEventsError(error: unknown): boolean {
  * Sends the queued events in time order. Rejects at the first batch that gets no results. Work periods
  * that the server has lost join the queue, latest first, until it has the one before them.
  */
-export async function sendClockEvents(session: Session): Promise<void> {
-  const { clockQueue } = session;
+export async function sendClockEvents(dependencies: ClockSyncDependencies): Promise<void> {
+  const { clockQueue } = dependencies;
   let unsentEvents = await clockQueue.listSendableEvents();
   while (unsentEvents.length > 0) {
     const batch = selectSyncBatch(unsentEvents, MAX_BATCH_EVENT_COUNT);
     const lastSyncedEvent = await clockQueue.findLastSyncedEvent();
     try {
-      await sendBatch(session, batch, lastSyncedEvent?.id);
+      await sendBatch(dependencies, batch, lastSyncedEvent?.id);
       unsentEvents = difference(unsentEvents, batch);
     } catch (error) {
       if (!lastSyncedEvent || !isMissingEventsError(error)) throw error;

@@ -28,7 +28,7 @@ export function createNativeServices(apiUrl: string, crashReporter: CrashReporte
     location: nativeLocation,
     device: nativeDevice,
     documents: nativeDocuments,
-    createPushChannel: (session) => new PollingPushChannel(session, POLL_INTERVAL_MS),
+    createPushChannel: (dependencies) => new PollingPushChannel(dependencies, POLL_INTERVAL_MS),
     notificationDisplay: createNotificationDisplay(),
     crashReporter,
     DateTimePicker: NativeDateTimePicker,

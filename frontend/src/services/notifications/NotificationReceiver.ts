@@ -2,24 +2,33 @@ import {
   MAX_NOTIFICATION_BATCH_COUNT,
   type Notification,
 } from '@shiftlark/domain/schemas/notification';
+import type { QueryClient } from '@tanstack/react-query';
 
 import { ObservableValue } from '../ObservableValue';
-import type { Session } from '../session/Session';
+import type { Services } from '../Services';
+import type { SessionStorage } from '../session/SessionStorage';
 import type { PushChannel } from './PushChannel';
 
 /** Only an unacknowledged batch is delivered again, so older ids need not be kept. */
 const MAX_STORED_ID_COUNT = 2 * MAX_NOTIFICATION_BATCH_COUNT;
 
+interface ReceiverDependencies {
+  queryClient: QueryClient;
+  services: Pick<Services, 'isForeground' | 'notificationDisplay'>;
+  storage: SessionStorage;
+  reportError: (error: unknown) => void;
+}
+
 /** Shows each of one session's notifications once, and refreshes the data that they are about. */
 export class NotificationReceiver {
   readonly registrationStatus = new ObservableValue<'pending' | 'registered' | 'failed'>('pending');
-  private readonly channel: PushChannel;
   private stopDelivery: (() => void) | undefined;
   private isStopped = false;
 
-  constructor(private readonly session: Session) {
-    this.channel = session.services.createPushChannel(session);
-  }
+  constructor(
+    private readonly channel: PushChannel,
+    private readonly dependencies: ReceiverDependencies,
+  ) {}
 
   /** Starts delivery if it succeeds. Never rejects: the outcome is in `registrationStatus`. */
   async register(): Promise<void> {
@@ -29,7 +38,7 @@ export class NotificationReceiver {
       this.stopDelivery ??= this.channel.onReceive((batch) => this.receiveBatch(batch));
       this.registrationStatus.set('registered');
     } catch (error) {
-      this.session.reportError(error);
+      this.dependencies.reportError(error);
       this.registrationStatus.set('failed');
     }
   }
@@ -37,7 +46,7 @@ export class NotificationReceiver {
   /** Receives what is waiting, registering first if necessary. Never rejects. */
   async receivePending(): Promise<void> {
     if (this.registrationStatus.get() !== 'registered') await this.register();
-    if (this.stopDelivery) await this.channel.deliverPending().catch(this.session.reportError);
+    if (this.stopDelivery) await this.channel.deliverPending().catch(this.dependencies.reportError);
   }
 
   stop(): void {
@@ -46,7 +55,7 @@ export class NotificationReceiver {
   }
 
   private async receiveBatch(batch: Notification[]): Promise<void> {
-    const { queryClient, services, storage } = this.session;
+    const { queryClient, services, storage } = this.dependencies;
     const receivedIds = await storage.loadReceivedNotificationIds();
     const newNotifications = batch.filter(({ id }) => !receivedIds.includes(id));
     if (newNotifications.length === 0) return;
@@ -64,7 +73,7 @@ export class NotificationReceiver {
   }
 
   private async showIfPermitted(notification: Notification): Promise<void> {
-    const { notificationDisplay } = this.session.services;
+    const { notificationDisplay } = this.dependencies.services;
     const isPermitted = (await notificationDisplay.getPermission()) === 'granted';
     if (isPermitted && !this.isStopped) await notificationDisplay.showNotification(notification);
   }

@@ -1,8 +1,7 @@
 import { notificationSchema } from '@shiftlark/domain/schemas/notification';
 import { z } from 'zod';
 
-import type { Session } from '../session/Session';
-import type { NotificationHandler, PushChannel } from './PushChannel';
+import type { NotificationHandler, PushChannel, PushChannelDependencies } from './PushChannel';
 
 /** A newer API may send a `type` or a `target` that this version does not know. */
 const receivedNotificationSchema = notificationSchema.extend({
@@ -16,21 +15,21 @@ export class PollingPushChannel implements PushChannel {
   private currentDelivery: Promise<void> | undefined;
 
   constructor(
-    private readonly session: Session,
+    private readonly dependencies: PushChannelDependencies,
     private readonly pollIntervalMs: number,
   ) {}
 
   async register(): Promise<string> {
-    const pushToken = await this.session.storage.getDeviceId();
-    await this.session.api.put('/me/push-token', z.undefined(), { pushToken });
+    const pushToken = await this.dependencies.storage.getDeviceId();
+    await this.dependencies.api.put('/me/push-token', z.undefined(), { pushToken });
     return pushToken;
   }
 
   onReceive(handler: NotificationHandler): () => void {
-    const { isForeground, isOnline } = this.session.services;
+    const { isForeground, isOnline } = this.dependencies.services;
     const pollIfActive = (): void => {
       if (isForeground.get() && isOnline.get())
-        this.deliverPending().catch(this.session.reportError);
+        this.deliverPending().catch(this.dependencies.reportError);
     };
 
     this.handler = handler;
@@ -56,7 +55,7 @@ export class PollingPushChannel implements PushChannel {
   }
 
   private async deliverBatch(): Promise<void> {
-    const { api } = this.session;
+    const { api } = this.dependencies;
     const { items } = await api.getPage('/notifications', receivedNotificationSchema);
     if (items.length === 0 || !this.handler) return;
     await this.handler(items);

@@ -1,6 +1,7 @@
 import type { Notification } from '@shiftlark/domain/schemas/notification';
 
-import type { Session } from '../session/Session';
+import type { ApiClient } from '../api/ApiClient';
+import type { ReadonlyObservableValue } from '../ObservableValue';
 
 /** A channel may deliver a notification more than once. */
 export type NotificationHandler = (notifications: Notification[]) => Promise<void>;
@@ -15,4 +16,11 @@ export interface PushChannel {
   deliverPending: () => Promise<void>;
 }
 
-export type PushChannelFactory = (session: Session) => PushChannel;
+export interface PushChannelDependencies {
+  api: ApiClient;
+  services: Record<'isForeground' | 'isOnline', ReadonlyObservableValue<boolean>>;
+  storage: { getDeviceId: () => Promise<string> };
+  reportError: (error: unknown) => void;
+}
+
+export type PushChannelFactory = (dependencies: PushChannelDependencies) => PushChannel;

@@ -8,9 +8,11 @@ import { difference, differenceWith } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { createTimeFormatters } from '../../formatting/times';
+import type { ApiClient } from '../api/ApiClient';
+import type { ClockQueue } from '../clock/ClockQueue';
 import { selectDisplayZone } from '../displayZone';
-import type { Session } from '../session/Session';
-import type { ShiftDownload } from '../session/SessionStorage';
+import type { Services } from '../Services';
+import type { SessionStorage, ShiftDownload } from '../session/SessionStorage';
 import type { ScheduledNotification } from './NotificationDisplay';
 import { buildReminderContent } from './reminderNotifications';
 
@@ -23,6 +25,15 @@ interface ReminderSources {
   timezone: string;
 }
 
+interface SchedulerDependencies {
+  api: ApiClient;
+  clockQueue: ClockQueue;
+  employeeId: string;
+  services: Pick<Services, 'device' | 'getCurrentTime' | 'notificationDisplay'>;
+  storage: SessionStorage;
+  reportError: (error: unknown) => void;
+}
+
 /** Keeps the system's scheduled notifications equal to one session's reminders. */
 export class ReminderScheduler {
   private readonly mutex = new Mutex();
@@ -30,7 +41,7 @@ export class ReminderScheduler {
   private scheduledNotifications: ScheduledNotification[] = [];
   private isStopped = false;
 
-  constructor(private readonly session: Session) {}
+  constructor(private readonly dependencies: SchedulerDependencies) {}
 
   /** Needs no connection. Never rejects. */
   updateSchedule(sources: ReminderSources): Promise<void> {
@@ -38,15 +49,14 @@ export class ReminderScheduler {
       .runExclusive(async () => {
         if (!this.isStopped) await this.applySchedule(await this.buildNotifications(sources));
       })
-      .catch(this.session.reportError);
+      .catch(this.dependencies.reportError);
   }
 
   /** For the background task, which has no query cache. A failure leaves the schedule as it is. */
-  async updateScheduleFromServer(): Promise<void> {
-    const { api, clockQueue, initialProfile, services, storage } = this.session;
+  async updateScheduleFromServer(businessZone: string): Promise<void> {
+    const { api, clockQueue, services, storage } = this.dependencies;
     try {
       const now = services.getCurrentTime();
-      const businessZone = initialProfile.business.timezone;
       const { timezone } = selectDisplayZone(businessZone, services.device.getTimezone(), now);
       const today = toBusinessDate(now, timezone);
       const [shifts, serverEvents] = await Promise.all([
@@ -62,7 +72,7 @@ export class ReminderScheduler {
       const clockEvents = mergeClockEvents(serverEvents, await clockQueue.listEvents());
       await this.updateSchedule({ shiftDownload, clockEvents, timezone });
     } catch (error) {
-      this.session.reportError(error);
+      this.dependencies.reportError(error);
     }
   }
 
@@ -75,7 +85,7 @@ export class ReminderScheduler {
   }
 
   private async buildNotifications(sources: ReminderSources): Promise<ScheduledNotification[]> {
-    const { employeeId, services, storage } = this.session;
+    const { employeeId, services, storage } = this.dependencies;
     const { shiftDownload, clockEvents, timezone } = sources;
     // After an offline launch, the cached roster can be older than the background task's.
     const backgroundDownload = (await storage.loadBackgroundShifts()) ?? shiftDownload;
@@ -101,7 +111,7 @@ export class ReminderScheduler {
   }
 
   private async applySchedule(notifications: ScheduledNotification[]): Promise<void> {
-    const { notificationDisplay, getCurrentTime } = this.session.services;
+    const { notificationDisplay, getCurrentTime } = this.dependencies.services;
     const obsoleteIds = difference(
       await notificationDisplay.listScheduledIds(),
       notifications.map(({ id }) => id),

@@ -9,15 +9,16 @@ import { jwtDecode } from 'jwt-decode';
 
 import { ApiClient } from '../api/ApiClient';
 import { ClockQueue } from '../clock/ClockQueue';
+import { sendClockEvents } from '../clock/sendClockEvents';
+import { sendCorrections } from '../clock/sendCorrections';
 import { reportUnexpectedError } from '../crashReports';
 import type { LocalDatabase } from '../LocalDatabase';
-import type { MessageRequest } from '../messages/sendMessages';
+import { type MessageRequest, sendMessages } from '../messages/sendMessages';
 import { NotificationReceiver } from '../notifications/NotificationReceiver';
 import { ReminderScheduler } from '../notifications/ReminderScheduler';
 import { createPersistOptions, type PersistOptions } from '../queryCache';
 import { createQueryClient } from '../queryClient';
 import { RequestQueue } from '../RequestQueue';
-import { sendQueuedRecords } from '../sendQueuedRecords';
 import type { Services } from '../Services';
 import { SyncEngine } from '../SyncEngine';
 import type { SessionStorage, StoredSession } from './SessionStorage';
@@ -43,15 +44,15 @@ export class Session {
   readonly initialProfile: Profile;
   readonly api: ApiClient;
   readonly clockQueue: ClockQueue;
+  readonly correctionQueue: RequestQueue<CorrectionInput>;
+  readonly messageQueue: RequestQueue<MessageRequest>;
   readonly persistOptions: PersistOptions;
   readonly notificationReceiver: NotificationReceiver;
   readonly reminderScheduler: ReminderScheduler;
   readonly reportError = (error: unknown): void =>
     reportUnexpectedError(this.services.crashReporter, error);
   readonly queryClient = createQueryClient(this.reportError);
-  readonly correctionQueue = new RequestQueue<CorrectionInput>(this, '/timesheet-corrections');
-  readonly messageQueue = new RequestQueue<MessageRequest>(this, '/messages');
-  readonly syncEngine = new SyncEngine(() => sendQueuedRecords(this), this.reportError);
+  readonly syncEngine = new SyncEngine(() => this.sendQueuedRecords(), this.reportError);
   private token: string;
   private isClosed = false;
   private isChangingPassword = false;
@@ -72,8 +73,14 @@ export class Session {
     });
     this.clockQueue = new ClockQueue(database, profile.id, services.createId);
     this.persistOptions = createPersistOptions(services.storage, profile.id, () => this.isOpen);
-    this.notificationReceiver = new NotificationReceiver(this);
-    this.reminderScheduler = new ReminderScheduler(this);
+
+    const { api, clockQueue, employeeId, queryClient, reportError } = this;
+    const dependencies = { api, database, employeeId, queryClient, reportError, services, storage };
+    const pushChannel = services.createPushChannel(dependencies);
+    this.correctionQueue = new RequestQueue('/timesheet-corrections', dependencies);
+    this.messageQueue = new RequestQueue('/messages', dependencies);
+    this.notificationReceiver = new NotificationReceiver(pushChannel, dependencies);
+    this.reminderScheduler = new ReminderScheduler({ ...dependencies, clockQueue });
   }
 
   /** False after sign-out. Work that outlasts its session checks this before it stores anything. */
@@ -120,6 +127,14 @@ export class Session {
     this.syncEngine.stop();
     this.notificationReceiver.stop();
     this.reminderScheduler.stop();
+  }
+
+  /** Clock events are sent first, because corrections reference them. */
+  private async sendQueuedRecords(): Promise<void> {
+    const { api, clockQueue, queryClient, services, storage } = this;
+    await sendClockEvents({ api, clockQueue, queryClient, services, storage });
+    await sendCorrections(this.correctionQueue, clockQueue, queryClient);
+    await sendMessages(this.messageQueue, queryClient);
   }
 
   private async replaceToken(token: string): Promise<void> {

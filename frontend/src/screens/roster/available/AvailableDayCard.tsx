@@ -10,7 +10,7 @@ import { spacing } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../../formatting/durations';
 import { joinParts } from '../../../formatting/roster';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { AvailableShift } from '../../../services/roster/fetchAvailableShifts';
 import { IconLabel } from '../IconLabel';
 import { listShiftNotices } from './availableShiftNotices';

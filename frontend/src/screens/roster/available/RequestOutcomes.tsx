@@ -10,7 +10,7 @@ import type { Tone } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
 import { joinParts } from '../../../formatting/roster';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { AvailableShifts } from '../../../services/roster/fetchAvailableShifts';
 
 /** More would push the available shifts off the screen. */

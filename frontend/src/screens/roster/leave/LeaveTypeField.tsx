@@ -2,31 +2,15 @@ import type { LeaveRequestFields, LeaveRequestForm } from '@shiftlark/domain/sch
 import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { FieldMessage } from '../../../components/forms/FieldMessage';
+import { RadioRow } from '../../../components/forms/RadioRow';
 import { TextField } from '../../../components/forms/TextField';
 import { Skeleton } from '../../../components/layouts/Skeleton';
-import { DetailRow } from '../../../components/lists/DetailRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { formatDate } from '../../../formatting/dates';
 import { formatHours } from '../../../formatting/decimals';
 import { useLeaveBalances } from '../../../hooks/useLeave';
-
-interface TypeOptionProps {
-  title: string;
-  subtitle?: string;
-  isSelected: boolean;
-  onSelect: () => void;
-}
-
-function TypeOption({ isSelected, onSelect, ...rowProps }: TypeOptionProps): ReactNode {
-  return (
-    <TouchableRipple role="radio" aria-checked={isSelected} onPress={onSelect}>
-      <DetailRow {...rowProps} icon={isSelected ? 'radiobox-marked' : 'radiobox-blank'} />
-    </TouchableRipple>
-  );
-}
 
 /** Offers each type that has a balance, and a text field for any other, such as unpaid leave. */
 export function LeaveTypeField({
@@ -67,7 +51,7 @@ export function LeaveTypeField({
       <View role="radiogroup" aria-label="Leave types">
         <RowGroup>
           {balances.map(({ type, hours, asOf }) => (
-            <TypeOption
+            <RadioRow
               key={type}
               title={type}
               subtitle={`${formatHours(hours)} as of ${formatDate(asOf, 'dayMonthYear')}`}
@@ -75,7 +59,7 @@ export function LeaveTypeField({
               onSelect={() => selectBalanceType(type)}
             />
           ))}
-          <TypeOption title="Another type" isSelected={isOtherType} onSelect={selectOtherType} />
+          <RadioRow title="Another type" isSelected={isOtherType} onSelect={selectOtherType} />
         </RowGroup>
         {!isOtherType && <FieldMessage error={fieldState.error?.message} />}
       </View>

@@ -12,7 +12,7 @@ import {
   getLeaveTitle,
   joinParts,
 } from '../../../formatting/roster';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { IconLabel } from '../IconLabel';
 import { LEAVE_APPEARANCES } from '../leaveAppearance';
 import { REQUEST_APPEARANCES } from '../requestAppearance';

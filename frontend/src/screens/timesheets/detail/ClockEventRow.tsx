@@ -2,8 +2,7 @@ import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Avatar, Text, TouchableRipple } from 'react-native-paper';
 
 import { Caption } from '../../../components/layouts/Caption';
 import { StatusChip } from '../../../components/layouts/StatusChip';
@@ -47,7 +46,7 @@ export function ClockEventRow({
   isSelected,
   onPress,
 }: ClockEventRowProps): ReactNode {
-  const { colors, tones } = useAppTheme();
+  const { colors, fonts, tones } = useAppTheme();
   const { timezone, formatTime } = useBusinessTime();
   const { label, tone } = CLOCK_EVENT_APPEARANCES[event.kind];
   const pressDate = toBusinessDate(event.at, timezone);
@@ -63,15 +62,14 @@ export function ClockEventRow({
     >
       <ListRow
         leading={
-          <View style={[styles.badge, { backgroundColor: tones[tone].main }]}>
-            <Text
-              variant="labelMedium"
-              allowFontScaling={false}
-              style={{ color: tones[tone].onMain }}
-            >
-              {pinNumber}
-            </Text>
-          </View>
+          <Avatar.Text
+            label={String(pinNumber)}
+            size={BADGE_DIAMETER}
+            color={tones[tone].onMain}
+            maxFontSizeMultiplier={1}
+            labelStyle={fonts.labelMedium}
+            style={{ backgroundColor: tones[tone].main }}
+          />
         }
         title={
           <Text variant="bodyMedium">
@@ -89,13 +87,3 @@ export function ClockEventRow({
     </TouchableRipple>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: BADGE_DIAMETER,
-    height: BADGE_DIAMETER,
-    borderRadius: BADGE_DIAMETER / 2,
-  },
-});

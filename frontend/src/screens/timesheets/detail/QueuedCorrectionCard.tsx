@@ -5,8 +5,8 @@ import { ActionButton } from '../../../components/forms/ActionButton';
 import { FormError } from '../../../components/forms/FormError';
 import { Caption } from '../../../components/layouts/Caption';
 import { describeCorrectionError } from '../../../formatting/timesheets';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { EmployeeDay } from '../../../hooks/useTimesheets';
-import { useAppNavigation } from '../../../navigation/routes';
 import { CorrectionCard } from './CorrectionCard';
 import { WithdrawButton } from './WithdrawButton';
 

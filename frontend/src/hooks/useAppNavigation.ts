@@ -1,6 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useLayoutEffect } from 'react';
 
-import { useAppNavigation } from '../navigation/routes';
+import type { StackParamList } from '../navigation/routes';
+
+export function useAppNavigation(): NativeStackNavigationProp<StackParamList> {
+  return useNavigation();
+}
 
 /** Sets the app bar's title. While `title` is undefined, the screen's default title stays. */
 export function useScreenTitle(title: string | undefined): void {

@@ -3,11 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { ActionButton } from '../../components/forms/ActionButton';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMissedPress } from '../../hooks/useClockEvents';
-import { useAppNavigation } from '../../navigation/routes';
 import { PromptCard } from './PromptCard';
 
-export function MissedPressQuestion(): ReactNode {
+export function MissedPressPrompt(): ReactNode {
   const navigation = useAppNavigation();
   const { formatTime } = useBusinessTime();
   const missedPress = useMissedPress();
@@ -18,7 +18,7 @@ export function MissedPressQuestion(): ReactNode {
   const key = `${workPeriod.shiftOnEventId}/${kind}`;
   if (key === dismissedKey) return null;
 
-  const { dismissLabel, ...question } =
+  const { dismissLabel, ...prompt } =
     kind === 'long_break'
       ? {
           title: 'Did you forget to end your break?',
@@ -33,7 +33,7 @@ export function MissedPressQuestion(): ReactNode {
         };
 
   return (
-    <PromptCard tone="warning" icon="clock-alert-outline" {...question}>
+    <PromptCard tone="warning" icon="clock-alert-outline" {...prompt}>
       <ActionButton
         tone="warning"
         label="Enter the real times"

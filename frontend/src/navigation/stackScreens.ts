@@ -1,0 +1,65 @@
+import type { ComponentType } from 'react';
+
+import { EditDetailsScreen } from '../screens/details/EditDetailsScreen';
+import { MyDetailsScreen } from '../screens/details/MyDetailsScreen';
+import { MessageThreadScreen } from '../screens/messages/MessageThreadScreen';
+import { NewMessageScreen } from '../screens/messages/NewMessageScreen';
+import { ClockedHoursScreen } from '../screens/pay/ClockedHoursScreen';
+import { LeaveBalancesScreen } from '../screens/pay/LeaveBalancesScreen';
+import { PaySlipScreen } from '../screens/pay/PaySlipScreen';
+import { ReviewListScreen } from '../screens/review/ReviewListScreen';
+import { AvailableShiftScreen } from '../screens/roster/available/AvailableShiftScreen';
+import { LeaveDetailScreen } from '../screens/roster/detail/LeaveDetailScreen';
+import { ShiftDetailScreen } from '../screens/roster/detail/ShiftDetailScreen';
+import { LeaveRequestScreen } from '../screens/roster/leave/LeaveRequestScreen';
+import { RequestLeaveScreen } from '../screens/roster/leave/RequestLeaveScreen';
+import { PostedShiftsScreen } from '../screens/roster/posted/PostedShiftsScreen';
+import { PostShiftScreen } from '../screens/roster/posted/PostShiftScreen';
+import { CalendarScreen } from '../screens/settings/calendar/CalendarScreen';
+import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
+import { RemindersScreen } from '../screens/settings/RemindersScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StaffMemberScreen } from '../screens/team/StaffMemberScreen';
+import { StaffScreen } from '../screens/team/StaffScreen';
+import { TeamTodayScreen } from '../screens/team/TeamTodayScreen';
+import { CorrectionScreen } from '../screens/timesheets/correction/CorrectionScreen';
+import { TimesheetDetailScreen } from '../screens/timesheets/detail/TimesheetDetailScreen';
+import { EmployeeTimesheetsScreen } from '../screens/timesheets/EmployeeTimesheetsScreen';
+import type { StackParamList, StackScreenProps } from './routes';
+
+/** A screen whose title depends on its data replaces `title` with `useScreenTitle`. */
+type StackScreenDefinition = {
+  [Name in keyof StackParamList]: {
+    name: Name;
+    title: string;
+    component: ComponentType<StackScreenProps<Name>>;
+  };
+}[keyof StackParamList];
+
+export const STACK_SCREENS: StackScreenDefinition[] = [
+  { name: 'ShiftDetail', title: 'Shift', component: ShiftDetailScreen },
+  { name: 'LeaveDetail', title: 'Leave', component: LeaveDetailScreen },
+  { name: 'RequestLeave', title: 'Request time off', component: RequestLeaveScreen },
+  { name: 'LeaveRequest', title: 'Your request', component: LeaveRequestScreen },
+  { name: 'AvailableShift', title: 'Available shift', component: AvailableShiftScreen },
+  { name: 'PostedShifts', title: 'Posted shifts', component: PostedShiftsScreen },
+  { name: 'PostShift', title: 'Post a shift', component: PostShiftScreen },
+  { name: 'TimesheetDetail', title: 'Timesheet', component: TimesheetDetailScreen },
+  { name: 'Correction', title: 'Correct times', component: CorrectionScreen },
+  { name: 'EmployeeTimesheets', title: 'Timesheets', component: EmployeeTimesheetsScreen },
+  { name: 'ReviewList', title: 'To review', component: ReviewListScreen },
+  { name: 'PaySlip', title: 'Pay slip', component: PaySlipScreen },
+  { name: 'ClockedHours', title: 'Clocked hours', component: ClockedHoursScreen },
+  { name: 'LeaveBalances', title: 'Leave balances', component: LeaveBalancesScreen },
+  { name: 'MessageThread', title: 'Messages', component: MessageThreadScreen },
+  { name: 'NewMessage', title: 'New message', component: NewMessageScreen },
+  { name: 'TeamToday', title: 'Team today', component: TeamTodayScreen },
+  { name: 'Staff', title: 'Staff', component: StaffScreen },
+  { name: 'StaffMember', title: 'Staff member', component: StaffMemberScreen },
+  { name: 'MyDetails', title: 'My details', component: MyDetailsScreen },
+  { name: 'EditDetails', title: 'Edit details', component: EditDetailsScreen },
+  { name: 'Settings', title: 'Settings', component: SettingsScreen },
+  { name: 'ChangePassword', title: 'Change password', component: ChangePasswordScreen },
+  { name: 'Reminders', title: 'Reminders', component: RemindersScreen },
+  { name: 'Calendar', title: 'Calendar link', component: CalendarScreen },
+];
