@@ -5,10 +5,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
 import { useSession } from '../contexts/SessionContext';
 import { queryKeys } from '../services/queryKeys';
-import {
-  type AvailableShifts,
-  fetchAvailableShifts,
-} from '../services/roster/fetchAvailableShifts';
+import { type AvailableShifts, fetchAvailableShifts } from '../services/rosterDownloads';
 import { type AppMutation, useAppMutation } from './useAppMutation';
 import { useCurrentTime } from './useCurrentTime';
 

@@ -3,10 +3,11 @@ import { findMissedPress, type MissedPress } from '@shiftlark/domain/hours/misse
 import { type ClockedWorkPeriod, findOpenWorkPeriod } from '@shiftlark/domain/hours/workPeriod';
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
 import { useSession } from '../contexts/SessionContext';
-import { fetchLatestClockEvents } from '../services/clock/fetchLatestClockEvents';
+import { fetchLatestClockEvents } from '../services/clock/clockSync';
 import { LOCAL_QUERY_OPTIONS } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import { useCurrentTime } from './useCurrentTime';
@@ -37,26 +38,11 @@ function useLatestClockEvents(): UseQueryResult<ClockEvent[]> {
 
 const NO_EVENTS: ClockEvent[] = [];
 
-const mergesByLocalEvents = new WeakMap<
-  ClockEvent[],
-  { serverEvents: ClockEvent[]; mergedEvents: ClockEvent[] }
->();
-
-/** Memoized across components, unlike `useMemo`: a press renders six that need the same merge. */
-function getMergedEvents(serverEvents: ClockEvent[], localEvents: ClockEvent[]): ClockEvent[] {
-  const cachedMerge = mergesByLocalEvents.get(localEvents);
-  if (cachedMerge?.serverEvents === serverEvents) return cachedMerge.mergedEvents;
-
-  const mergedEvents = mergeClockEvents(serverEvents, localEvents);
-  mergesByLocalEvents.set(localEvents, { serverEvents, mergedEvents });
-  return mergedEvents;
-}
-
 /** This phone's events merged with the server's latest, in order. The clock state derives from them. */
 export function useRecentClockEvents(): ClockEvent[] {
   const { data: serverEvents = NO_EVENTS } = useLatestClockEvents();
   const { data: localEvents = NO_EVENTS } = useLocalClockEvents();
-  return getMergedEvents(serverEvents, localEvents);
+  return useMemo(() => mergeClockEvents(serverEvents, localEvents), [serverEvents, localEvents]);
 }
 
 export interface RejectedEvent extends ClockEvent {

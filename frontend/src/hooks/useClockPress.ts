@@ -4,7 +4,7 @@ import { findShiftForClockEvent } from '@shiftlark/domain/hours/shiftMatching';
 import type { ClockEvent, PressKind } from '@shiftlark/domain/schemas/clockEvent';
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
 
-import { CLOCK_EVENT_APPEARANCES } from '../constants/clockAppearance';
+import { CLOCK_EVENT_APPEARANCES } from '../constants/appearances';
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
 import { useConfirmation } from '../contexts/ConfirmationContext';
 import { useSession } from '../contexts/SessionContext';

@@ -19,7 +19,7 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 
 import { useSession } from '../contexts/SessionContext';
-import { dropOlderPages } from '../services/messages/threadCache';
+import { dropOlderPages } from '../services/messageSync';
 import { buildPagedQueryOptions } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import { useObservableValue } from './useObservableValue';

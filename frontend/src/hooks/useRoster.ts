@@ -12,7 +12,7 @@ import { useMemo } from 'react';
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
 import { useSession } from '../contexts/SessionContext';
 import { queryKeys } from '../services/queryKeys';
-import { type DownloadedRoster, fetchRoster } from '../services/roster/fetchRoster';
+import { type DownloadedRoster, fetchRoster } from '../services/rosterDownloads';
 import { type AppMutation, useAppMutation } from './useAppMutation';
 
 const WEEKS_BACK = 2;

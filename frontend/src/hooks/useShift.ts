@@ -4,7 +4,7 @@ import { maxBy } from 'es-toolkit/array';
 
 import { useSession } from '../contexts/SessionContext';
 import { queryKeys } from '../services/queryKeys';
-import type { DownloadedRoster } from '../services/roster/fetchRoster';
+import type { DownloadedRoster } from '../services/rosterDownloads';
 import { type AppMutation, useAppMutation } from './useAppMutation';
 
 interface CachedShift {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useSession } from '../contexts/SessionContext';
 import { useToast } from '../contexts/ToastContext';
-import type { MessageRequest } from '../services/messages/sendMessages';
+import type { MessageRequest } from '../services/messageSync';
 import { LOCAL_QUERY_OPTIONS } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 

@@ -1,11 +1,9 @@
-import { formatFullName } from '@shiftlark/domain/personName';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Menu, Modal, Portal } from 'react-native-paper';
 
 import { IconAction } from '../components/forms/IconAction';
-import { Avatar } from '../components/layouts/Avatar';
-import { ListRow } from '../components/lists/ListRow';
+import { PersonRow } from '../components/lists/PersonRow';
 import { RowGroup } from '../components/lists/RowGroup';
 import { radius, spacing, useAppTheme } from '../constants/theme';
 import { useSignOut } from '../hooks/useAccount';
@@ -46,11 +44,7 @@ export function AccountMenu(): ReactNode {
             contentContainerStyle={styles.menu}
           >
             <RowGroup>
-              <ListRow
-                leading={<Avatar person={profile} />}
-                title={formatFullName(profile)}
-                subtitle={profile.business.name}
-              />
+              <PersonRow person={profile} subtitle={profile.business.name} />
               <View role="menu">
                 {items.map(({ title, icon, select }) => (
                   <Menu.Item

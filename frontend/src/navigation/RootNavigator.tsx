@@ -1,3 +1,5 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
@@ -6,11 +8,27 @@ import { BusinessTimeProvider } from '../contexts/BusinessTimeContext';
 import { ConfirmationProvider } from '../contexts/ConfirmationContext';
 import { SessionContext } from '../contexts/SessionContext';
 import { ToastProvider } from '../contexts/ToastContext';
+import { ActivationScreen } from '../screens/signIn/ActivationScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { StorageErrorScreen } from '../screens/signIn/StorageErrorScreen';
 import type { Session } from '../services/session/Session';
 import type { SessionState } from '../services/session/SessionManager';
+import type { SignedOutParamList } from './routes';
 import { SignedInNavigator } from './SignedInNavigator';
-import { SignedOutNavigator } from './SignedOutNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<SignedOutParamList>();
+
+function SignedOutNavigator(signInParams: SignedOutParamList['SignIn']): ReactNode {
+  return (
+    <NavigationContainer theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={{ headerShown: false, title: 'Shiftlark' }}>
+        <Stack.Screen name="SignIn" component={SignInScreen} initialParams={signInParams} />
+        <Stack.Screen name="Activation" component={ActivationScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
 
 /** Toasts and dialogs are inside the session, so that none outlasts a sign-out. */
 function SignedInApp({ session }: { session: Session }): ReactNode {

@@ -24,7 +24,7 @@ import { StaffScreen } from '../screens/team/StaffScreen';
 import { TeamTodayScreen } from '../screens/team/TeamTodayScreen';
 import { CorrectionScreen } from '../screens/timesheets/correction/CorrectionScreen';
 import { TimesheetDetailScreen } from '../screens/timesheets/detail/TimesheetDetailScreen';
-import { EmployeeTimesheetsScreen } from '../screens/timesheets/EmployeeTimesheetsScreen';
+import { EmployeeTimesheetsScreen } from '../screens/timesheets/TimesheetsScreen';
 import type { StackParamList, StackScreenProps } from './routes';
 
 /** A screen whose title depends on its data replaces `title` with `useScreenTitle`. */

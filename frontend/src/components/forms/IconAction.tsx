@@ -4,7 +4,6 @@ import { IconButton } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { MIN_TOUCH_TARGET, useAppTheme } from '../../constants/theme';
-import { Icon } from '../layouts/Icon';
 
 interface IconActionProps {
   icon: IconName;
@@ -25,7 +24,7 @@ export function IconAction({
   const { colors } = useAppTheme();
   return (
     <IconButton
-      icon={(iconProps) => <Icon name={icon} {...iconProps} />}
+      icon={icon}
       iconColor={color ?? colors.onSurface}
       size={26}
       accessibilityLabel={label}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import {
   type Control,
   type FieldPathByValue,
@@ -10,8 +10,8 @@ import { Text, TouchableRipple } from 'react-native-paper';
 
 import { radius, spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { useServices } from '../../contexts/ServicesContext';
 import { formatDate } from '../../formatting/dates';
+import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import type { DateTimePickerProps } from '../../services/DateTimePicker';
 import { Caption } from '../layouts/Caption';
 import { Icon } from '../layouts/Icon';
@@ -32,28 +32,22 @@ export function PickerField<Values extends FieldValues, Output>({
   control,
   name,
   label,
-  ...pickerProps
+  ...props
 }: PickerFieldProps<Values, Output>): ReactNode {
-  const { DateTimePicker } = useServices();
   const { formatTimeOfDay } = useBusinessTime();
   const { colors } = useAppTheme();
   const {
-    field: { value, onChange },
+    field: { value, onChange: onPick },
     fieldState,
   } = useController({ control, name });
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const isDate = pickerProps.mode === 'date';
+  const isDate = props.mode === 'date';
   const valueText = isDate ? formatDate(value, 'long') : formatTimeOfDay(value);
-
-  function closePicker(pickedValue: string | null): void {
-    setIsPickerOpen(false);
-    if (pickedValue !== null) onChange(pickedValue);
-  }
+  const [picker, showPicker] = useDateTimePicker({ ...props, title: label, value, onPick });
 
   function openPicker(): void {
     Keyboard.dismiss();
-    setIsPickerOpen(true);
+    showPicker();
   }
 
   return (
@@ -83,9 +77,7 @@ export function PickerField<Values extends FieldValues, Output>({
         </>
       </TouchableRipple>
       <FieldMessage error={fieldState.error?.message} />
-      {isPickerOpen && (
-        <DateTimePicker {...pickerProps} title={label} value={value} onClose={closePicker} />
-      )}
+      {picker}
     </View>
   );
 }

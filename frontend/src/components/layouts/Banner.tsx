@@ -4,7 +4,9 @@ import { Text } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { MIN_TOUCH_TARGET, radius, spacing, type Tone, useAppTheme } from '../../constants/theme';
+import { ActionButton, type ActionButtonProps } from '../forms/ActionButton';
 import { Icon } from './Icon';
+import { Row } from './Row';
 
 /** When less than this is left for the text, at normal font size, `trailing` moves below it. */
 const MIN_TEXT_WIDTH = 110;
@@ -14,15 +16,18 @@ interface BannerProps {
   icon: IconName;
   title?: string;
   message: string;
-  /** A chip, or a text button with a short label. */
-  trailing?: ReactNode;
+  /** A text button with a short label. */
+  action?: ActionButtonProps;
+  /** Shown if there is no `action`. */
+  chip?: ReactNode;
 }
 
-export function Banner({ tone, icon, title, message, trailing }: BannerProps): ReactNode {
+export function Banner({ tone, icon, title, message, action, chip }: BannerProps): ReactNode {
   const { main, container } = useAppTheme().tones[tone];
   const { fontScale } = useWindowDimensions();
+  const trailing = action ? <ActionButton mode="text" {...action} /> : chip;
   return (
-    <View
+    <Row
       role={tone === 'error' ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: container }]}
@@ -41,15 +46,12 @@ export function Banner({ tone, icon, title, message, trailing }: BannerProps): R
         </View>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.md,
     borderRadius: radius.card,

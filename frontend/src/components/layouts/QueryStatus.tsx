@@ -21,16 +21,18 @@ export interface QueryState extends Pick<
  * Goes above a query's content. Shows a skeleton while it first loads, an error when that fails,
  * the age of the cached data when a refetch fails, and otherwise nothing.
  */
-export function QueryStatus({
-  query,
-  skeletonCardCount,
-  isCompact = false,
-}: {
+interface QueryStatusProps {
   query: QueryState;
   skeletonCardCount?: number;
   /** For one section of a screen, whose error must not push the other sections out of view. */
   isCompact?: boolean;
-}): ReactNode {
+}
+
+export function QueryStatus({
+  query,
+  skeletonCardCount,
+  isCompact = false,
+}: QueryStatusProps): ReactNode {
   const { formatDateTime } = useBusinessTime();
   const { data, error, dataUpdatedAt, isFetching } = query;
   if (!error) return data === undefined ? <Skeleton cardCount={skeletonCardCount} /> : null;
@@ -57,7 +59,7 @@ export function QueryStatus({
           ? title
           : `Last updated: ${formatDateTime(new Date(dataUpdatedAt).toISOString())}`
       }
-      trailing={<ActionButton {...retryProps} mode="text" />}
+      action={retryProps}
     />
   );
 }

@@ -2,16 +2,19 @@ import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 
 import { usePullToRefresh } from '../../hooks/useSync';
+import { type QueryState, QueryStatus } from './QueryStatus';
 import { useScreenContentStyle } from './useScreenContentStyle';
 
 interface ScreenProps {
   children?: ReactNode;
+  /** Its `QueryStatus` is rendered above `children`. */
+  query?: QueryState;
   /** A `CreateButton`. It floats over the content, which scrolls clear of it. */
   createButton?: ReactNode;
 }
 
 /** A scrolling screen of cards that refreshes on pull. See also `ListScreen` and `FormScreen`. */
-export function Screen({ children, createButton }: ScreenProps): ReactNode {
+export function Screen({ children, query, createButton }: ScreenProps): ReactNode {
   const contentStyle = useScreenContentStyle({ hasCreateButton: Boolean(createButton) });
   const refreshProps = usePullToRefresh();
   return (
@@ -20,6 +23,7 @@ export function Screen({ children, createButton }: ScreenProps): ReactNode {
         contentContainerStyle={contentStyle}
         refreshControl={<RefreshControl {...refreshProps} />}
       >
+        {query && <QueryStatus query={query} />}
         {children}
       </ScrollView>
       {createButton}

@@ -1,12 +1,12 @@
 import { addCalendarDays, type DateRange, isDateInRange } from '@shiftlark/domain/businessDate';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
 import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { useServices } from '../../contexts/ServicesContext';
 import { formatDateRange } from '../../formatting/dates';
+import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import { ActionButton } from '../forms/ActionButton';
 import { IconAction } from '../forms/IconAction';
 import { Caption } from './Caption';
@@ -30,18 +30,18 @@ export function WeekSwitcher({
   maxDate,
   caption,
 }: WeekSwitcherProps): ReactNode {
-  const { DateTimePicker } = useServices();
   const { today } = useBusinessTime();
   const { colors } = useAppTheme();
   const isLargeText = useIsLargeText();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isCurrentWeek = isDateInRange(today, week);
   const title = formatDateRange(week, today);
-
-  function closePicker(date: string | null): void {
-    setIsPickerOpen(false);
-    if (date) onSelectDate(date);
-  }
+  const [picker, openPicker] = useDateTimePicker({
+    mode: 'date',
+    title: 'Go to a date',
+    value: isCurrentWeek ? today : week.from,
+    maxDate,
+    onPick: onSelectDate,
+  });
 
   const todayButton = !isCurrentWeek && (
     <ActionButton
@@ -67,7 +67,7 @@ export function WeekSwitcher({
           role="button"
           aria-label={`Week: ${caption ? `${title}, ${caption}` : title}`}
           accessibilityHint="Opens a calendar"
-          onPress={() => setIsPickerOpen(true)}
+          onPress={openPicker}
           style={styles.titleButton}
         >
           <>
@@ -95,15 +95,7 @@ export function WeekSwitcher({
         />
       </View>
       {isLargeText && todayButton}
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="date"
-          title="Go to a date"
-          value={isCurrentWeek ? today : week.from}
-          maxDate={maxDate}
-          onClose={closePicker}
-        />
-      )}
+      {picker}
     </View>
   );
 }

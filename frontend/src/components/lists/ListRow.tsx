@@ -4,6 +4,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import { Caption } from '../layouts/Caption';
+import { Row } from '../layouts/Row';
 
 /** When less than this is left for the text, at normal font size, `trailing` moves below it. */
 const MIN_TEXT_WIDTH = 126;
@@ -30,7 +31,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const content = (
-    <View style={styles.row}>
+    <Row gap={spacing.md} style={styles.row}>
       {leading}
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
@@ -40,7 +41,7 @@ export function ListRow({
         {trailing}
       </View>
       {accessory}
-    </View>
+    </Row>
   );
   return onPress ? (
     <TouchableRipple role="button" onPress={onPress}>
@@ -52,14 +53,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  row: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   body: {
     flex: 1,
     flexDirection: 'row',

@@ -1,24 +1,28 @@
-import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
 import { spacing } from '../../constants/theme';
 import { Card } from '../layouts/Card';
+import { SectionTitle } from '../layouts/SectionTitle';
 
-/** A card of rows with dividers between them. */
-export function RowGroup({ children }: PropsWithChildren): ReactNode {
-  return (
-    <Card isPadded={false}>
-      {Children.map(Children.toArray(children), (row, index) => (
-        <Fragment>
-          {index > 0 && <Divider style={styles.divider} />}
-          {row}
-        </Fragment>
-      ))}
-    </Card>
-  );
+/** Renders a divider between each two of `children`. */
+export function DividedRows({ children }: PropsWithChildren): ReactNode {
+  return Children.map(Children.toArray(children), (row, index) => (
+    <>
+      {index > 0 && <Divider style={{ marginHorizontal: spacing.md }} />}
+      {row}
+    </>
+  ));
 }
 
-const styles = StyleSheet.create({
-  divider: { marginHorizontal: spacing.md },
-});
+/** A card of rows, under an optional section title. */
+export function RowGroup({ title, children }: PropsWithChildren<{ title?: string }>): ReactNode {
+  return (
+    <>
+      {title !== undefined && <SectionTitle>{title}</SectionTitle>}
+      <Card isPadded={false}>
+        <DividedRows>{children}</DividedRows>
+      </Card>
+    </>
+  );
+}

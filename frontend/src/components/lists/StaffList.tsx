@@ -1,4 +1,3 @@
-import { formatFullName } from '@shiftlark/domain/personName';
 import type { StaffMember } from '@shiftlark/domain/schemas/staff';
 import { type ReactNode, useState } from 'react';
 
@@ -6,26 +5,24 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { describeStaffMember, getAccountStatus } from '../../formatting/staff';
 import { useStaff } from '../../hooks/useStaff';
 import { SearchField } from '../forms/SearchField';
-import { Avatar } from '../layouts/Avatar';
-import { Card } from '../layouts/Card';
 import { EmptyState } from '../layouts/EmptyState';
 import { KeyboardAvoidingScreen } from '../layouts/KeyboardAvoidingScreen';
 import { StatusChip } from '../layouts/StatusChip';
-import { ListRow } from './ListRow';
 import { ListScreen } from './ListScreen';
+import { PersonRow } from './PersonRow';
+import { RowGroup } from './RowGroup';
 
 function StaffRow({ member, onPress }: { member: StaffMember; onPress: () => void }): ReactNode {
   const accountStatus = getAccountStatus(member, useBusinessTime().today);
   return (
-    <Card isPadded={false}>
-      <ListRow
-        leading={<Avatar person={member} />}
-        title={formatFullName(member)}
+    <RowGroup>
+      <PersonRow
+        person={member}
         subtitle={describeStaffMember(member)}
         trailing={accountStatus && <StatusChip {...accountStatus} />}
         onPress={onPress}
       />
-    </Card>
+    </RowGroup>
   );
 }
 

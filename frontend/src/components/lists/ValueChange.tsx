@@ -5,17 +5,26 @@ import { Text } from 'react-native-paper';
 import { spacing, useAppTheme } from '../../constants/theme';
 import { Caption } from '../layouts/Caption';
 import { Icon } from '../layouts/Icon';
+import { Row } from '../layouts/Row';
 
-/** One field's old and new values. */
-export function ValueChange({
-  label,
-  before,
-  after,
-}: {
+interface ValueChangeProps {
   label: string;
   before: string;
   after: string;
-}): ReactNode {
+}
+
+/** Lists the labels whose formatted value differs between `before` and `after`. */
+export function listValueChanges<Value>(
+  before: Value,
+  after: Value,
+  formattersByLabel: Record<string, (value: Value) => string>,
+): ValueChangeProps[] {
+  return Object.entries(formattersByLabel)
+    .map(([label, format]) => ({ label, before: format(before), after: format(after) }))
+    .filter((change) => change.before !== change.after);
+}
+
+export function ValueChange({ label, before, after }: ValueChangeProps): ReactNode {
   const { colors } = useAppTheme();
   return (
     <View accessible role="group" aria-label={`${label}: from ${before} to ${after}`}>
@@ -24,12 +33,12 @@ export function ValueChange({
         <Text variant="bodyMedium" style={[styles.value, styles.before]}>
           {before}
         </Text>
-        <View style={[styles.value, styles.after]}>
+        <Row style={styles.value}>
           <Icon name="arrow-right" size={16} color={colors.onSurface} />
           <Text variant="titleSmall" style={styles.afterText}>
             {after}
           </Text>
-        </View>
+        </Row>
       </View>
     </View>
   );
@@ -39,6 +48,5 @@ const styles = StyleSheet.create({
   values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   value: { maxWidth: '100%' },
   before: { textDecorationLine: 'line-through' },
-  after: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   afterText: { flexShrink: 1 },
 });

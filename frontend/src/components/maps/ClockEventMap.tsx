@@ -1,11 +1,31 @@
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
+import type { LocatedEvent } from '@shiftlark/domain/workSite';
+import { compact, uniq } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
+import { CLOCK_EVENT_APPEARANCES, WORK_SITE_TONE } from '../../constants/appearances';
+import { spacing, useAppTheme } from '../../constants/theme';
+import { Caption } from '../layouts/Caption';
+import { Row } from '../layouts/Row';
 import { buildClockEventPins } from './clockEventPins';
 import { FittedPinMap } from './FittedPinMap';
 import { MapNotice } from './MapNotice';
-import { WorkSiteLegend } from './WorkSiteLegend';
+import { getAreaColors } from './mapShapes';
+
+/** Names the site circles on a map of `clockEvents`. */
+function WorkSiteLegend({ clockEvents }: { clockEvents: LocatedEvent[] }): ReactNode {
+  const { fillColor, strokeColor } = getAreaColors(useAppTheme(), WORK_SITE_TONE);
+  const locations = uniq(compact(clockEvents.map((event) => event.workSite?.location)));
+  if (locations.length === 0) return null;
+
+  return (
+    <Row style={styles.legend}>
+      <View style={[styles.swatch, { backgroundColor: fillColor, borderColor: strokeColor }]} />
+      <Caption style={styles.label}>{`Work site: ${locations.join(', ')}`}</Caption>
+    </Row>
+  );
+}
 
 interface ClockEventMapProps {
   /** In order. A pin's number is its event's index + 1, so an event with no position leaves a gap. */
@@ -39,3 +59,9 @@ export function ClockEventMap({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  swatch: { width: 14, height: 14, borderRadius: 7, borderWidth: 1 },
+  label: { flex: 1 },
+});

@@ -2,7 +2,7 @@ import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { WorkSite } from '@shiftlark/domain/schemas/workSite';
 import { compact, uniqBy } from 'es-toolkit/array';
 
-import { CLOCK_EVENT_APPEARANCES, WORK_SITE_TONE } from '../../constants/clockAppearance';
+import { CLOCK_EVENT_APPEARANCES, WORK_SITE_TONE } from '../../constants/appearances';
 import type { MapMarker } from '../../services/PinMap';
 import type { MapArea } from './mapShapes';
 

@@ -10,7 +10,6 @@ import { Caption } from '../../components/layouts/Caption';
 import { Card } from '../../components/layouts/Card';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
-import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
@@ -22,15 +21,13 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { DetailChangeStatus } from './DetailChangeStatus';
 import { DETAIL_LABELS, EMPTY_DETAIL_TEXT, formatDetailFields } from './detailFields';
 
-function ValueRow({
-  icon,
-  label,
-  value,
-}: {
+interface ValueRowProps {
   icon: IconName;
   label: string;
   value: string | null;
-}): ReactNode {
+}
+
+function ValueRow({ icon, label, value }: ValueRowProps): ReactNode {
   const { colors } = useAppTheme();
   const color = value ? colors.onSurface : colors.onSurfaceVariant;
   return (
@@ -60,7 +57,7 @@ export function MyDetailsScreen({ navigation }: StackScreenProps<'MyDetails'>): 
           tone="neutral"
           icon="cloud-off-outline"
           message="Couldn’t check for recent changes."
-          trailing={<ActionButton mode="text" label="Retry" onPress={changeQuery.refetch} />}
+          action={{ label: 'Retry', onPress: changeQuery.refetch }}
         />
       )}
       <Card style={styles.profileCard}>
@@ -85,21 +82,18 @@ export function MyDetailsScreen({ navigation }: StackScreenProps<'MyDetails'>): 
       </Card>
       {changeQuery.data && <DetailChangeStatus change={changeQuery.data} />}
 
-      <SectionTitle>Contact</SectionTitle>
-      <RowGroup>
+      <RowGroup title="Contact">
         <ValueRow icon="phone-outline" label={DETAIL_LABELS.phone} value={texts.phone} />
         <ValueRow icon="email-outline" label={DETAIL_LABELS.email} value={texts.email} />
         <ValueRow icon="home-outline" label={DETAIL_LABELS.address} value={texts.address} />
       </RowGroup>
 
-      <SectionTitle>Emergency contact</SectionTitle>
-      <RowGroup>
+      <RowGroup title="Emergency contact">
         <ValueRow icon="account-heart-outline" label="Name" value={texts.emergencyName} />
         <ValueRow icon="phone-outline" label={DETAIL_LABELS.phone} value={texts.emergencyPhone} />
       </RowGroup>
 
-      <SectionTitle>Bank</SectionTitle>
-      <RowGroup>
+      <RowGroup title="Bank">
         <ValueRow
           icon="bank-outline"
           label="Account"

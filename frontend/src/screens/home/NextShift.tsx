@@ -20,14 +20,16 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRosterWindow } from '../../hooks/useRoster';
 import { ShiftRow } from '../roster/ShiftRow';
 
+interface NextShiftCardProps {
+  shift: Shift;
+  leaveBlocks: LeaveBlock[];
+}
+
 // Memoized, because most presses leave the next shift as it was.
 const NextShiftCard = memo(function NextShiftCard({
   shift,
   leaveBlocks,
-}: {
-  shift: Shift;
-  leaveBlocks: LeaveBlock[];
-}): ReactNode {
+}: NextShiftCardProps): ReactNode {
   const { timezone, today } = useBusinessTime();
   const date = toBusinessDate(shift.start, timezone);
   // The card's weekday and day number identify a date only within the coming week.

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Card } from '../../components/layouts/Card';
 import { Icon } from '../../components/layouts/Icon';
+import { Row } from '../../components/layouts/Row';
 import type { IconName } from '../../constants/icons';
-import { spacing, type Tone, useAppTheme } from '../../constants/theme';
+import { type Tone, useAppTheme } from '../../constants/theme';
 
 interface PromptCardProps extends PropsWithChildren {
   tone: Tone;
@@ -19,24 +19,14 @@ export function PromptCard({ tone, icon, title, message, children }: PromptCardP
   const color = useAppTheme().tones[tone].main;
   return (
     <Card tone={tone}>
-      <View style={styles.heading}>
+      <Row>
         <Icon name={icon} color={color} />
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant="titleSmall"
-          style={[styles.title, { color }]}
-        >
+        <Text role="heading" aria-live="polite" variant="titleSmall" style={{ flex: 1, color }}>
           {title}
         </Text>
-      </View>
+      </Row>
       <Text variant="bodyMedium">{message}</Text>
       {children}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
-});

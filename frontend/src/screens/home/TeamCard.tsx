@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
@@ -16,41 +15,36 @@ function ManagerTools(): ReactNode {
   const requestCount = usePostedShiftRequestCount();
 
   return (
-    <>
-      <SectionTitle>Team</SectionTitle>
-      <RowGroup>
-        <DetailRow
-          icon="clipboard-check-outline"
-          title="To review"
-          trailing={
-            reviewItemCount > 0 && (
-              <StatusChip tone="warning" label={`${reviewItemCount} waiting`} />
-            )
-          }
-          onPress={() => navigation.navigate('ReviewList')}
-        />
-        <DetailRow
-          icon="map-marker-radius-outline"
-          title="Team today"
-          onPress={() => navigation.navigate('TeamToday')}
-        />
-        <DetailRow
-          icon="calendar-plus"
-          title="Posted shifts"
-          trailing={
-            requestCount > 0 && (
-              <StatusChip tone="warning" label={formatCount(requestCount, 'request')} />
-            )
-          }
-          onPress={() => navigation.navigate('PostedShifts')}
-        />
-        <DetailRow
-          icon="account-group-outline"
-          title="Staff"
-          onPress={() => navigation.navigate('Staff')}
-        />
-      </RowGroup>
-    </>
+    <RowGroup title="Team">
+      <DetailRow
+        icon="clipboard-check-outline"
+        title="To review"
+        trailing={
+          reviewItemCount > 0 && <StatusChip tone="warning" label={`${reviewItemCount} waiting`} />
+        }
+        onPress={() => navigation.navigate('ReviewList')}
+      />
+      <DetailRow
+        icon="map-marker-radius-outline"
+        title="Team today"
+        onPress={() => navigation.navigate('TeamToday')}
+      />
+      <DetailRow
+        icon="calendar-plus"
+        title="Posted shifts"
+        trailing={
+          requestCount > 0 && (
+            <StatusChip tone="warning" label={formatCount(requestCount, 'request')} />
+          )
+        }
+        onPress={() => navigation.navigate('PostedShifts')}
+      />
+      <DetailRow
+        icon="account-group-outline"
+        title="Staff"
+        onPress={() => navigation.navigate('Staff')}
+      />
+    </RowGroup>
   );
 }
 

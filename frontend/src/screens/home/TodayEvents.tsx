@@ -2,18 +2,17 @@ import { toInstant } from '@shiftlark/domain/businessDate';
 import { isServerEvent } from '@shiftlark/domain/clock/serverEvent';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import { memo, type ReactNode, useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Caption } from '../../components/layouts/Caption';
 import { Icon } from '../../components/layouts/Icon';
 import { IconCircle } from '../../components/layouts/IconCircle';
-import { SectionTitle } from '../../components/layouts/SectionTitle';
+import { Row } from '../../components/layouts/Row';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { SiteDistanceCaption } from '../../components/maps/SiteDistanceCaption';
-import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
+import { CLOCK_EVENT_APPEARANCES } from '../../constants/appearances';
 import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useRecentClockEvents } from '../../hooks/useClockEvents';
@@ -25,10 +24,10 @@ function SyncStateLabel({ syncState }: Pick<ClockEvent, 'syncState'>): ReactNode
 
   const isSynced = syncState === 'synced';
   return (
-    <View style={styles.syncState}>
+    <Row gap={2}>
       <Icon name={isSynced ? 'check' : 'cellphone'} size={14} color={colors.onSurfaceVariant} />
       <Caption>{isSynced ? 'Sent' : 'Saved on phone'}</Caption>
-    </View>
+    </Row>
   );
 }
 
@@ -57,19 +56,18 @@ const EventList = memo(function EventList({
 }): ReactNode {
   const { today, timezone } = useBusinessTime();
   const startOfToday = toInstant(today, '00:00', timezone);
-  const presses = recentEvents.filter((event) => event.at >= startOfToday && !isServerEvent(event));
-  const events = useEventsWithWorkSites(presses, recentEvents);
+  const phoneEvents = recentEvents.filter(
+    (event) => event.at >= startOfToday && !isServerEvent(event),
+  );
+  const events = useEventsWithWorkSites(phoneEvents, recentEvents);
   if (events.length === 0) return null;
 
   return (
-    <>
-      <SectionTitle>Today</SectionTitle>
-      <RowGroup>
-        {events.map((event) => (
-          <EventRow key={event.id} event={event} />
-        ))}
-      </RowGroup>
-    </>
+    <RowGroup title="Today">
+      {events.map((event) => (
+        <EventRow key={event.id} event={event} />
+      ))}
+    </RowGroup>
   );
 });
 
@@ -77,7 +75,3 @@ const EventList = memo(function EventList({
 export function TodayEvents(): ReactNode {
   return <EventList recentEvents={useDeferredValue(useRecentClockEvents())} />;
 }
-
-const styles = StyleSheet.create({
-  syncState: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-});

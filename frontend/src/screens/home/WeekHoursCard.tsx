@@ -17,16 +17,18 @@ import { useRosteredShifts } from '../../hooks/useRoster';
 import { useTimesheetWeek } from '../../hooks/useTimesheets';
 import { describeDaysInReview } from '../timesheets/dayStatus';
 
+interface WeekProgressProps {
+  workedMinutes: number;
+  rosteredMinutes: number;
+  reviewNotice: string | null;
+}
+
 // Memoized, because a press rarely changes either total.
 const WeekProgress = memo(function WeekProgress({
   workedMinutes,
   rosteredMinutes,
   reviewNotice,
-}: {
-  workedMinutes: number;
-  rosteredMinutes: number;
-  reviewNotice: string | null;
-}): ReactNode {
+}: WeekProgressProps): ReactNode {
   const comparison =
     rosteredMinutes > 0 ? `of ${formatDuration(rosteredMinutes)} rostered` : 'worked';
 

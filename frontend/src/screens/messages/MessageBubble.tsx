@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Card } from '../../components/layouts/Card';
 import { Icon } from '../../components/layouts/Icon';
+import { Row } from '../../components/layouts/Row';
 import type { IconName } from '../../constants/icons';
 import { radius, spacing, type Tone, useAppTheme } from '../../constants/theme';
 
@@ -45,12 +46,12 @@ export function MessageBubble({
       <Text selectable variant="bodyLarge">
         {body}
       </Text>
-      <View style={styles.footnote}>
+      <Row gap={spacing.xs} style={styles.footnote}>
         <Text variant="labelSmall" style={[styles.footnoteText, { color: footnoteColor }]}>
           {footnote.text}
         </Text>
         {footnote.icon && <Icon name={footnote.icon} size={15} color={footnoteColor} />}
-      </View>
+      </Row>
     </Card>
   );
 }
@@ -65,11 +66,6 @@ const styles = StyleSheet.create({
   },
   incoming: { alignSelf: 'flex-start', borderBottomLeftRadius: spacing.xs },
   outgoing: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs },
-  footnote: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-  },
+  footnote: { justifyContent: 'flex-end' },
   footnoteText: { flexShrink: 1 },
 });

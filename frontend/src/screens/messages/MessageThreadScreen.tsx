@@ -1,7 +1,9 @@
 import { formatFullName } from '@shiftlark/domain/personName';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useRef } from 'react';
 import { type FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../components/layouts/Banner';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { KeyboardAvoidingScreen } from '../../components/layouts/KeyboardAvoidingScreen';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
@@ -10,27 +12,53 @@ import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useScreenTitle } from '../../hooks/useAppNavigation';
-import { useReadMarks, useThreadMessages } from '../../hooks/useMessages';
+import { useHasNoRecipient, useReadMarks, useThreadMessages } from '../../hooks/useMessages';
+import { useProfile } from '../../hooks/useProfile';
 import { useStaffMember } from '../../hooks/useStaff';
 import { useUnsentMessages } from '../../hooks/useUnsentMessages';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ComposeBox } from './ComposeBox';
 import { OWN_THREAD_TITLE } from './messageLabels';
 import { MessageList } from './MessageList';
-import { ThreadBanners } from './ThreadBanners';
 import { buildThreadRows, type ThreadRow } from './threadRows';
+
+const NO_RECIPIENT_MESSAGES = {
+  manager: 'You’re the only manager, so nobody else will see this for now.',
+  employee: 'Your employer has no manager on Shiftlark yet, so nobody will see this for now.',
+};
 
 const OWN_THREAD_HINT =
   'Ask about a shift, your pay or anything else. Only you and management can see it.';
 const STAFF_THREAD_HINT = 'Only this person and your fellow managers can see what you write here.';
 
-function Thread({
-  threadEmployeeId,
-  draft,
-}: {
+interface ThreadBannersProps {
+  threadEmployeeId: string;
+  query: UseInfiniteQueryResult;
+}
+
+/** Fixed above the messages, because the top of a long thread is out of sight. */
+function ThreadBanners({ threadEmployeeId, query }: ThreadBannersProps): ReactNode {
+  const { role } = useProfile();
+  const hasNoRecipient = useHasNoRecipient(threadEmployeeId);
+  const isOutdated = query.isError && query.data !== undefined;
+  if (!hasNoRecipient && !isOutdated) return null;
+
+  return (
+    <View style={styles.banners}>
+      {hasNoRecipient && (
+        <Banner tone="warning" icon="account-off-outline" message={NO_RECIPIENT_MESSAGES[role]} />
+      )}
+      {isOutdated && <QueryStatus query={query} />}
+    </View>
+  );
+}
+
+interface ThreadProps {
   threadEmployeeId: string;
   draft?: string;
-}): ReactNode {
+}
+
+function Thread({ threadEmployeeId, draft }: ThreadProps): ReactNode {
   const isOwnThread = threadEmployeeId === useSession().employeeId;
   const { data: staffMember } = useStaffMember(isOwnThread ? undefined : threadEmployeeId);
   const staffTitle = staffMember ? formatFullName(staffMember) : 'Messages';
@@ -85,6 +113,7 @@ export function MessageThreadScreen({ route }: StackScreenProps<'MessageThread'>
 }
 
 const styles = StyleSheet.create({
+  banners: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   screen: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   emptyContent: { padding: spacing.lg },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { ActionButton } from '../../components/forms/ActionButton';
 import { CreateButton } from '../../components/forms/CreateButton';
 import { Banner } from '../../components/layouts/Banner';
 import { EmptyState } from '../../components/layouts/EmptyState';
@@ -9,30 +8,22 @@ import { formatCount } from '../../formatting/counts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMessageThreads } from '../../hooks/useMessages';
 import { useProfile } from '../../hooks/useProfile';
-import { useUnsentMessages } from '../../hooks/useUnsentMessages';
+import { type UnsentMessage, useUnsentMessages } from '../../hooks/useUnsentMessages';
 import { ThreadCard } from './ThreadCard';
 
-function UnsentMessagesBanner({
-  messageCount,
-  threadEmployeeId,
-}: {
-  messageCount: number;
-  threadEmployeeId: string;
-}): ReactNode {
+function UnsentMessagesBanner({ messages }: { messages: UnsentMessage[] }): ReactNode {
   const navigation = useAppNavigation();
+  const threadEmployeeId = messages[0]?.threadEmployeeId;
   return (
     <Banner
       tone="warning"
       icon="message-alert-outline"
-      message={`${formatCount(messageCount, 'message')} not sent yet`}
-      trailing={
-        <ActionButton
-          mode="text"
-          tone="warning"
-          label="View"
-          onPress={() => navigation.navigate('MessageThread', { threadEmployeeId })}
-        />
-      }
+      message={`${formatCount(messages.length, 'message')} not sent yet`}
+      action={{
+        tone: 'warning',
+        label: 'View',
+        onPress: () => navigation.navigate('MessageThread', { threadEmployeeId }),
+      }}
     />
   );
 }
@@ -54,14 +45,7 @@ export function MessagesScreen(): ReactNode {
       items={threadsQuery.data}
       getKey={(thread) => thread.employee.id}
       renderItem={(thread) => <ThreadCard thread={thread} />}
-      header={
-        failedMessages[0] && (
-          <UnsentMessagesBanner
-            messageCount={failedMessages.length}
-            threadEmployeeId={failedMessages[0].threadEmployeeId}
-          />
-        )
-      }
+      header={failedMessages.length > 0 && <UnsentMessagesBanner messages={failedMessages} />}
       emptyState={
         <EmptyState
           icon="message-outline"

@@ -7,11 +7,11 @@ import { Text } from 'react-native-paper';
 
 import { Avatar } from '../../components/layouts/Avatar';
 import { Caption } from '../../components/layouts/Caption';
-import { Card } from '../../components/layouts/Card';
 import { IconCircle } from '../../components/layouts/IconCircle';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { ListRow } from '../../components/lists/ListRow';
+import { RowGroup } from '../../components/lists/RowGroup';
 import { fontFamilies, spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useSession } from '../../contexts/SessionContext';
@@ -43,7 +43,7 @@ export function ThreadCard({ thread }: { thread: MessageThread }): ReactNode {
   };
 
   return (
-    <Card isPadded={false}>
+    <RowGroup>
       <ListRow
         leading={
           isOwnThread ? (
@@ -78,7 +78,7 @@ export function ThreadCard({ thread }: { thread: MessageThread }): ReactNode {
         }
         onPress={() => navigation.navigate('MessageThread', { threadEmployeeId: employee.id })}
       />
-    </Card>
+    </RowGroup>
   );
 }
 

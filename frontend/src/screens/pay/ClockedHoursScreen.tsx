@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Caption } from '../../components/layouts/Caption';
 import { EmptyState } from '../../components/layouts/EmptyState';
-import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
 import { SummaryCard } from '../../components/layouts/SummaryCard';
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
@@ -27,8 +26,7 @@ export function ClockedHoursScreen({
   const clockedDays = days.filter(hasRecords);
 
   return (
-    <Screen>
-      <QueryStatus query={query} />
+    <Screen query={query}>
       {isDownloaded && clockedDays.length === 0 && (
         <EmptyState
           icon="clipboard-text-clock-outline"

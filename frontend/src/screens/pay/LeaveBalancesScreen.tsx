@@ -1,7 +1,7 @@
 import { isNegativeDecimal, negateDecimal } from '@shiftlark/domain/decimal';
 import type { LeaveBalance } from '@shiftlark/domain/schemas/leaveBalance';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Banner } from '../../components/layouts/Banner';
@@ -9,7 +9,7 @@ import { Caption } from '../../components/layouts/Caption';
 import { Card } from '../../components/layouts/Card';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { IconCircle } from '../../components/layouts/IconCircle';
-import { QueryStatus } from '../../components/layouts/QueryStatus';
+import { Row } from '../../components/layouts/Row';
 import { Screen } from '../../components/layouts/Screen';
 import { spacing } from '../../constants/theme';
 import { formatDate } from '../../formatting/dates';
@@ -20,14 +20,14 @@ function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactNode {
   const { type, hours, asOf } = balance;
   return (
     <Card accessible>
-      <View style={styles.row}>
-        <View style={styles.text}>
+      <Row gap={spacing.md}>
+        <View style={{ flex: 1 }}>
           <Text variant="bodyMedium">{type}</Text>
           <Text variant="headlineSmall">{formatHours(hours)}</Text>
           <Caption>As of {formatDate(asOf, 'dayMonthYear')}</Caption>
         </View>
         <IconCircle icon="calendar-clock-outline" tone="leave" size={44} />
-      </View>
+      </Row>
       {isNegativeDecimal(hours) && (
         <Banner
           tone="warning"
@@ -42,8 +42,7 @@ function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactNode {
 export function LeaveBalancesScreen(): ReactNode {
   const query = useLeaveBalances();
   return (
-    <Screen>
-      <QueryStatus query={query} />
+    <Screen query={query}>
       {query.data?.map((balance) => (
         <LeaveBalanceCard key={balance.type} balance={balance} />
       ))}
@@ -58,8 +57,3 @@ export function LeaveBalancesScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
-});

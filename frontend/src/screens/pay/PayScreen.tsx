@@ -1,16 +1,45 @@
 import type { PaySlip } from '@shiftlark/domain/schemas/paySlip';
+import { upperFirst } from 'es-toolkit/string';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { OutdatedDataBanner } from '../../components/layouts/OutdatedDataBanner';
 import { SectionTitle } from '../../components/layouts/SectionTitle';
+import { StatusChip } from '../../components/layouts/StatusChip';
+import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { ListScreen } from '../../components/lists/ListScreen';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatPayDate, formatPayPeriod } from '../../formatting/paySlips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePaySlips } from '../../hooks/usePaySlips';
+import { useMoneyFormatter, usePaySlips } from '../../hooks/usePaySlips';
 import { NetPayCard } from './NetPayCard';
-import { PaySlipCard } from './PaySlipCard';
+
+function PaySlipCard({ paySlip }: { paySlip: PaySlip }): ReactNode {
+  const navigation = useAppNavigation();
+  const { today } = useBusinessTime();
+  const formatMoney = useMoneyFormatter();
+  const isLargeText = useIsLargeText();
+  return (
+    <RowGroup>
+      <DetailRow
+        icon="file-document-outline"
+        title={formatPayPeriod(paySlip, today)}
+        subtitle={upperFirst(formatPayDate(paySlip, today))}
+        trailing={
+          <View style={isLargeText ? styles.belowTitle : styles.besideTitle}>
+            <Text variant="titleSmall">{formatMoney(paySlip.net)}</Text>
+            {paySlip.amendedAt !== null && <StatusChip tone="warning" label="Amended" />}
+          </View>
+        }
+        onPress={() => navigation.navigate('PaySlip', { paySlipId: paySlip.id })}
+      />
+    </RowGroup>
+  );
+}
 
 function PayHeader({ latestPaySlip }: { latestPaySlip: PaySlip | undefined }): ReactNode {
   const navigation = useAppNavigation();
@@ -49,3 +78,8 @@ export function PayScreen(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  besideTitle: { alignItems: 'flex-end' },
+  belowTitle: { alignItems: 'flex-start' },
+});

@@ -3,7 +3,6 @@ import type { PaySlipLine } from '@shiftlark/domain/schemas/paySlip';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
-import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { AmountRow } from '../../components/lists/AmountRow';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
@@ -54,19 +53,16 @@ export function Earnings({ lines }: { lines: PaySlipLine[] }): ReactNode {
   const formatMoney = useMoneyFormatter();
   if (lines.length === 0) return null;
   return (
-    <>
-      <SectionTitle>Earnings</SectionTitle>
-      <RowGroup>
-        {lines.map((line, index) => (
-          <AmountRow
-            key={index}
-            label={line.label}
-            detail={describeUnitsAndRate(line, formatMoney)}
-            amount={formatMoney(line.amount)}
-          />
-        ))}
-      </RowGroup>
-    </>
+    <RowGroup title="Earnings">
+      {lines.map((line, index) => (
+        <AmountRow
+          key={index}
+          label={line.label}
+          detail={describeUnitsAndRate(line, formatMoney)}
+          amount={formatMoney(line.amount)}
+        />
+      ))}
+    </RowGroup>
   );
 }
 
@@ -74,21 +70,18 @@ export function PaySummary({ sections }: { sections: PaySlipSections }): ReactNo
   const formatMoney = useMoneyFormatter();
   const { gross, tax, deductions, net } = sections;
   return (
-    <>
-      <SectionTitle>Summary</SectionTitle>
-      <RowGroup>
-        <AmountRow label={gross.label} amount={formatMoney(gross.amount)} />
-        {[tax, deductions].map((section) => (
-          <AmountRow
-            key={section.label}
-            label={section.label}
-            detail={describeLines(section, formatMoney)}
-            amount={formatMoney(negateDecimal(section.amount))}
-          />
-        ))}
-        <AmountRow isTotal label={net.label} amount={formatMoney(net.amount)} />
-      </RowGroup>
-    </>
+    <RowGroup title="Summary">
+      <AmountRow label={gross.label} amount={formatMoney(gross.amount)} />
+      {[tax, deductions].map((section) => (
+        <AmountRow
+          key={section.label}
+          label={section.label}
+          detail={describeLines(section, formatMoney)}
+          amount={formatMoney(negateDecimal(section.amount))}
+        />
+      ))}
+      <AmountRow isTotal label={net.label} amount={formatMoney(net.amount)} />
+    </RowGroup>
   );
 }
 
@@ -112,18 +105,15 @@ export function YearToDate({ sections }: { sections: PaySlipSections }): ReactNo
   const rows = Object.values(sections).flatMap(listYearToDateRows);
   if (rows.length === 0) return null;
   return (
-    <>
-      <SectionTitle>Year to date</SectionTitle>
-      <RowGroup>
-        {rows.map((row, index) => (
-          <AmountRow
-            key={index}
-            label={row.label}
-            detail={describeLines(row, formatMoney)}
-            amount={formatMoney(row.amount)}
-          />
-        ))}
-      </RowGroup>
-    </>
+    <RowGroup title="Year to date">
+      {rows.map((row, index) => (
+        <AmountRow
+          key={index}
+          label={row.label}
+          detail={describeLines(row, formatMoney)}
+          amount={formatMoney(row.amount)}
+        />
+      ))}
+    </RowGroup>
   );
 }

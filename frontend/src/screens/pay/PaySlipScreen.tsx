@@ -6,16 +6,40 @@ import { MessageManagementButton } from '../../components/forms/MessageManagemen
 import { Banner } from '../../components/layouts/Banner';
 import { Caption } from '../../components/layouts/Caption';
 import { EmptyState } from '../../components/layouts/EmptyState';
-import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
+import { DetailRow } from '../../components/lists/DetailRow';
+import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatDecimalHours } from '../../formatting/durations';
 import { buildPaySlipSections, formatPayPeriod, formatTaxNumber } from '../../formatting/paySlips';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEmailPaySlip, usePaySlip } from '../../hooks/usePaySlips';
 import { useProfile } from '../../hooks/useProfile';
+import { usePayPeriodTimesheets } from '../../hooks/useTimesheets';
 import type { StackScreenProps } from '../../navigation/routes';
-import { ClockedHours } from './ClockedHours';
 import { NetPayCard } from './NetPayCard';
 import { Earnings, PaySummary, Retirement, YearToDate } from './PaySlipFigures';
+
+function describeWorkedMinutes(workedMinutes: number): string {
+  return workedMinutes === 0 ? 'No hours clocked' : `${formatDecimalHours(workedMinutes)} clocked`;
+}
+
+/** States the hours without comparing them: leave and allowances also make paid units differ. */
+function ClockedHours({ paySlip }: { paySlip: PaySlip }): ReactNode {
+  const navigation = useAppNavigation();
+  const period = { from: paySlip.periodStart, to: paySlip.periodEnd };
+  const { query, workedMinutes } = usePayPeriodTimesheets(period);
+  return (
+    <RowGroup>
+      <DetailRow
+        icon="clipboard-text-clock-outline"
+        title={query.data === undefined ? 'Clocked hours' : describeWorkedMinutes(workedMinutes)}
+        subtitle="See this period’s timesheets"
+        onPress={() => navigation.navigate('ClockedHours', period)}
+      />
+    </RowGroup>
+  );
+}
 
 function PaySlipContent({ paySlip }: { paySlip: PaySlip }): ReactNode {
   const { business } = useProfile();
@@ -57,8 +81,7 @@ function PaySlipContent({ paySlip }: { paySlip: PaySlip }): ReactNode {
 export function PaySlipScreen({ route }: StackScreenProps<'PaySlip'>): ReactNode {
   const query = usePaySlip(route.params.paySlipId);
   return (
-    <Screen>
-      <QueryStatus query={query} />
+    <Screen query={query}>
       {query.data && <PaySlipContent paySlip={query.data} />}
       {query.data === null && (
         <EmptyState

@@ -1,9 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { correctionDecisionSchema, MAX_REASON_LENGTH } from '@shiftlark/domain/schemas/correction';
 import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
 
 import { ActionButton } from '../../components/forms/ActionButton';
 import { FieldRow } from '../../components/forms/FieldRow';
+import { FormError } from '../../components/forms/FormError';
+import { TextField } from '../../components/forms/TextField';
+import { AppDialog } from '../../components/modals/AppDialog';
 import { useDecideCorrection } from '../../hooks/useReviewItems';
-import { DeclineDialog } from './DeclineDialog';
+
+interface DeclineDialogProps {
+  correctionId: string;
+  onClose: () => void;
+}
+
+/** A decision removes the pending correction's card, and this dialog with it. */
+function DeclineDialog({ correctionId, onClose }: DeclineDialogProps): ReactNode {
+  const { mutate, isPending, errorMessage } = useDecideCorrection(correctionId, 'declined');
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(correctionDecisionSchema.required()),
+    defaultValues: { status: 'declined' as const, reason: '' },
+  });
+  const submitForm = handleSubmit((decision) => mutate(decision));
+
+  return (
+    <AppDialog
+      title="Decline this correction?"
+      onDismiss={onClose}
+      actions={
+        <>
+          <ActionButton mode="text" label="Cancel" onPress={onClose} />
+          <ActionButton
+            tone="error"
+            label="Decline"
+            accessibilityLabel="Decline correction"
+            isLoading={isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason"
+        hint="The employee sees this."
+        maxLength={MAX_REASON_LENGTH}
+        multiline
+      />
+      <FormError message={errorMessage} />
+    </AppDialog>
+  );
+}
 
 export function DecisionButtons({ correctionId }: { correctionId: string }): ReactNode {
   const { mutate, isPending } = useDecideCorrection(correctionId, 'approved');

@@ -26,14 +26,13 @@ const DISMISSAL_CONFIRMATION = {
   cancelLabel: 'Cancel',
 } as const;
 
-/** A manager's ways to settle a day without changing its hours. */
-export function ReviewActions({
-  day,
-  employeeId,
-}: {
+interface ReviewActionsProps {
   day: EmployeeDay;
   employeeId: string;
-}): ReactNode {
+}
+
+/** A manager's ways to settle a day without changing its hours. */
+export function ReviewActions({ day, employeeId }: ReviewActionsProps): ReactNode {
   const reasons = listReviewItemReasons(day, useCurrentTime());
   const confirmation = useDecideReviewItem({ employeeId, date: day.date, status: 'confirmed' });
   const dismissal = useDecideReviewItem({ employeeId, date: day.date, status: 'dismissed' });

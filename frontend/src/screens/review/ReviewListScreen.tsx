@@ -1,17 +1,15 @@
-import { formatFullName } from '@shiftlark/domain/personName';
 import type { ReviewItem } from '@shiftlark/domain/schemas/review';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../components/layouts/Avatar';
 import { Caption } from '../../components/layouts/Caption';
-import { Card } from '../../components/layouts/Card';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { Icon } from '../../components/layouts/Icon';
 import { StatusChip } from '../../components/layouts/StatusChip';
-import { ListRow } from '../../components/lists/ListRow';
 import { ListScreen } from '../../components/lists/ListScreen';
-import { REVIEW_REASON_APPEARANCES } from '../../constants/reviewAppearance';
+import { PersonRow } from '../../components/lists/PersonRow';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { REVIEW_REASON_APPEARANCES } from '../../constants/appearances';
 import { spacing, useAppTheme } from '../../constants/theme';
 import { formatDate } from '../../formatting/dates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -22,10 +20,9 @@ function ReviewItemCard({ item }: { item: ReviewItem }): ReactNode {
   const { colors } = useAppTheme();
   const { date, employeeId, reasons } = item;
   return (
-    <Card isPadded={false}>
-      <ListRow
-        leading={<Avatar person={item} />}
-        title={formatFullName(item)}
+    <RowGroup>
+      <PersonRow
+        person={item}
         subtitle={
           <>
             <Caption>{formatDate(date, 'long')}</Caption>
@@ -40,7 +37,7 @@ function ReviewItemCard({ item }: { item: ReviewItem }): ReactNode {
         accessory={<Icon name="chevron-right" color={colors.onSurfaceVariant} />}
         onPress={() => navigation.navigate('TimesheetDetail', { date, employeeId })}
       />
-    </Card>
+    </RowGroup>
   );
 }
 

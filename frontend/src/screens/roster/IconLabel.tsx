@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Icon } from '../../components/layouts/Icon';
+import { Row } from '../../components/layouts/Row';
 import type { IconName } from '../../constants/icons';
 import { spacing, type Tone, useAppTheme } from '../../constants/theme';
 
@@ -21,16 +21,11 @@ export function IconLabel({
 }: IconLabelProps): ReactNode {
   const color = useAppTheme().tones[tone].main;
   return (
-    <View style={styles.row}>
+    <Row gap={spacing.xs} style={{ minHeight: 22 }}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant={variant} style={[styles.label, { color }]}>
+      <Text variant={variant} style={{ flexShrink: 1, color }}>
         {label}
       </Text>
-    </View>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 22 },
-  label: { flexShrink: 1 },
-});

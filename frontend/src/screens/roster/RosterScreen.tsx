@@ -2,10 +2,30 @@ import type { ReactNode } from 'react';
 
 import { OutdatedDataBanner } from '../../components/layouts/OutdatedDataBanner';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useAvailableShifts } from '../../hooks/useAvailableShifts';
 import type { TabScreenProps } from '../../navigation/routes';
 import { AvailableShiftList } from './available/AvailableShiftList';
-import { RosterSegments } from './RosterSegments';
+import { Segments } from './Segments';
 import { RosterWeek } from './week/RosterWeek';
+
+type Segment = 'roster' | 'available';
+
+interface RosterSegmentsProps {
+  value: Segment;
+  onChange: (value: Segment) => void;
+}
+
+function RosterSegments({ value, onChange }: RosterSegmentsProps): ReactNode {
+  const shiftCount = useAvailableShifts().data?.shifts.length;
+  const segments: [Segment, string][] = [
+    ['roster', 'My roster'],
+    ['available', shiftCount ? `Available shifts (${shiftCount})` : 'Available shifts'],
+  ];
+
+  return (
+    <Segments accessibilityLabel="Show" segments={segments} value={value} onChange={onChange} />
+  );
+}
 
 /** The route's params are the screen's only state, so a notification tap can set any of it. */
 export function RosterScreen({ navigation, route }: TabScreenProps<'Roster'>): ReactNode {

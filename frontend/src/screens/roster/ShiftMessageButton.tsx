@@ -8,13 +8,12 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
 import { getLeaveNoun } from '../../formatting/roster';
 
-export function ShiftMessageButton({
-  shift,
-  clashingLeave,
-}: {
+interface ShiftMessageButtonProps {
   shift: Shift;
   clashingLeave?: LeaveBlock;
-}): ReactNode {
+}
+
+export function ShiftMessageButton({ shift, clashingLeave }: ShiftMessageButtonProps): ReactNode {
   const { timezone, formatTimeRange } = useBusinessTime();
   const date = formatDate(toBusinessDate(shift.start, timezone), 'long');
   const subject = `shift on ${date} (${formatTimeRange(shift.start, shift.end)})`;

@@ -34,14 +34,13 @@ function CoverOfferLabel({ shift }: { shift: Shift }): ReactNode {
   );
 }
 
-/** One of the employee's own shifts, for a `DayCard`. It opens the shift's detail. */
-export function ShiftRow({
-  shift,
-  clashingLeave,
-}: {
+interface ShiftRowProps {
   shift: Shift;
   clashingLeave?: LeaveBlock;
-}): ReactNode {
+}
+
+/** One of the employee's own shifts, for a `DayCard`. It opens the shift's detail. */
+export function ShiftRow({ shift, clashingLeave }: ShiftRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { colors } = useAppTheme();
   const { formatTimeRange } = useBusinessTime();

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { ActionButton } from '../../components/forms/ActionButton';
 import { Banner } from '../../components/layouts/Banner';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
@@ -17,9 +16,7 @@ export function NotificationPermissionBanner(): ReactNode {
       icon="bell-off-outline"
       title="Notifications are off"
       message="Allow them in your phone’s settings."
-      trailing={
-        <ActionButton mode="text" tone="warning" label="Turn on" onPress={device.openSettings} />
-      }
+      action={{ tone: 'warning', label: 'Turn on', onPress: device.openSettings }}
     />
   );
 }

@@ -1,19 +1,72 @@
 import { CLOCK_OFF_DELAY_MINUTES } from '@shiftlark/domain/reminders';
 import type { ReminderKind, ReminderSettings } from '@shiftlark/domain/schemas/reminder';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
+import { ActionButton } from '../../components/forms/ActionButton';
+import { RadioRow } from '../../components/forms/RadioRow';
 import { Caption } from '../../components/layouts/Caption';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
+import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { AppDialog } from '../../components/modals/AppDialog';
 import { formatDuration } from '../../formatting/durations';
 import { useReminderSettings, useSaveReminderSettings } from '../../hooks/useReminders';
-import { DurationRow } from './DurationRow';
 import { NotificationPermissionBanner } from './NotificationStatusBanner';
 import { SwitchRow } from './SwitchRow';
 
 const LEAD_MINUTE_OPTIONS = [15, 30, 60, 120, 180];
 const BREAK_MINUTE_OPTIONS = [15, 20, 30, 45, 60];
+
+interface DurationRowProps {
+  title: string;
+  minutes: number;
+  minuteOptions: number[];
+  formatOption: (minutes: number) => string;
+  onChange: (minutes: number) => void;
+}
+
+/** A row that shows one of `minuteOptions`, and opens a dialog to choose another. */
+function DurationRow(props: DurationRowProps): ReactNode {
+  const { title, minutes, minuteOptions, formatOption, onChange } = props;
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const closeDialog = (): void => setIsDialogOpen(false);
+
+  function selectOption(option: number): void {
+    closeDialog();
+    onChange(option);
+  }
+
+  return (
+    <>
+      <DetailRow
+        icon="clock-outline"
+        title={title}
+        subtitle={formatOption(minutes)}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && (
+        <AppDialog
+          title={title}
+          onDismiss={closeDialog}
+          actions={<ActionButton mode="text" label="Cancel" onPress={closeDialog} />}
+        >
+          <View role="radiogroup" aria-label={title}>
+            {minuteOptions.map((option) => (
+              <RadioRow
+                key={option}
+                title={formatOption(option)}
+                isSelected={option === minutes}
+                onSelect={() => selectOption(option)}
+              />
+            ))}
+          </View>
+        </AppDialog>
+      )}
+    </>
+  );
+}
 
 function ReminderRows({ savedSettings }: { savedSettings: ReminderSettings }): ReactNode {
   const { mutate: saveSettings, isPending, variables } = useSaveReminderSettings();

@@ -1,23 +1,56 @@
-import { formatFullName } from '@shiftlark/domain/personName';
+import {
+  NOTIFICATION_TYPES,
+  type NotificationToggle,
+} from '@shiftlark/domain/schemas/notification';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/forms/ActionButton';
-import { Avatar } from '../../components/layouts/Avatar';
 import { Caption } from '../../components/layouts/Caption';
+import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
 import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { DetailRow } from '../../components/lists/DetailRow';
-import { ListRow } from '../../components/lists/ListRow';
+import { PersonRow } from '../../components/lists/PersonRow';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { NOTIFICATION_TYPE_APPEARANCES } from '../../constants/notificationTypes';
 import { spacing } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSignOut } from '../../hooks/useAccount';
+import { useNotificationSettings, useToggleNotification } from '../../hooks/useNotifications';
 import { useProfile } from '../../hooks/useProfile';
 import type { StackScreenProps } from '../../navigation/routes';
 import { NotificationStatusBanner } from './NotificationStatusBanner';
-import { NotificationToggles } from './NotificationToggles';
+import { SwitchRow } from './SwitchRow';
 import { SyncCard } from './SyncCard';
+
+function ToggleRow({ type, isEnabled }: NotificationToggle): ReactNode {
+  const toggle = useToggleNotification(type);
+  const isOn = toggle.isPending ? toggle.variables : isEnabled;
+  return (
+    <SwitchRow {...NOTIFICATION_TYPE_APPEARANCES[type]} isOn={isOn} onChange={toggle.mutate} />
+  );
+}
+
+function NotificationToggles(): ReactNode {
+  const settingsQuery = useNotificationSettings();
+  const settings = settingsQuery.data;
+  return (
+    <>
+      <QueryStatus query={settingsQuery} skeletonCardCount={4} isCompact />
+      {settings && (
+        <>
+          <RowGroup>
+            {NOTIFICATION_TYPES.map((type) => (
+              <ToggleRow key={type} type={type} isEnabled={settings[type]} />
+            ))}
+          </RowGroup>
+          <Caption>With the app closed, they can take 15 minutes or more.</Caption>
+        </>
+      )}
+    </>
+  );
+}
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactNode {
   const { device } = useServices();
@@ -27,11 +60,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
   return (
     <Screen>
       <RowGroup>
-        <ListRow
-          leading={<Avatar person={profile} />}
-          title={formatFullName(profile)}
-          subtitle={profile.business.name}
-        />
+        <PersonRow person={profile} subtitle={profile.business.name} />
         <DetailRow
           icon="lock-outline"
           title="Change password"
@@ -39,8 +68,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         />
       </RowGroup>
 
-      <SectionTitle>Your shifts</SectionTitle>
-      <RowGroup>
+      <RowGroup title="Your shifts">
         <DetailRow
           icon="alarm"
           title="Reminders"
@@ -62,8 +90,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       <SectionTitle>Sync</SectionTitle>
       <SyncCard />
 
-      <SectionTitle>Privacy</SectionTitle>
-      <RowGroup>
+      <RowGroup title="Privacy">
         <DetailRow
           icon="map-marker-radius-outline"
           title="Your location"

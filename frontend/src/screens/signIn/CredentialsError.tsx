@@ -5,14 +5,13 @@ import { describeError, getErrorCode } from '../../formatting/errors';
 
 const THROTTLED_MESSAGE = 'Too many wrong tries. Wait 15 minutes, then try again.';
 
-/** `hint` says which fields to check: the server does not reveal which one was wrong. */
-export function CredentialsError({
-  error,
-  hint,
-}: {
+interface CredentialsErrorProps {
   error: Error | undefined;
   hint: string;
-}): ReactNode {
+}
+
+/** `hint` says which fields to check: the server does not reveal which one was wrong. */
+export function CredentialsError({ error, hint }: CredentialsErrorProps): ReactNode {
   if (!error) return null;
   if (getErrorCode(error) === 'invalid_credentials') {
     return <FormError title="Not linked to an employer yet" message={hint} />;

@@ -10,7 +10,7 @@ import { FittedPinMap } from '../../components/maps/FittedPinMap';
 import { MapNotice } from '../../components/maps/MapNotice';
 import { MAP_HEIGHT } from '../../components/maps/pinLayout';
 import { SiteDistanceCaption } from '../../components/maps/SiteDistanceCaption';
-import { CLOCK_EVENT_APPEARANCES } from '../../constants/clockAppearance';
+import { CLOCK_EVENT_APPEARANCES } from '../../constants/appearances';
 import { spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

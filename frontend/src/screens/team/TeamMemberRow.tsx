@@ -1,14 +1,12 @@
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
-import { formatFullName } from '@shiftlark/domain/personName';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
 import { isOffSite } from '@shiftlark/domain/workSite';
 import { memo, type ReactNode } from 'react';
 
-import { Avatar } from '../../components/layouts/Avatar';
 import { Caption } from '../../components/layouts/Caption';
-import { Card } from '../../components/layouts/Card';
 import { StatusChip } from '../../components/layouts/StatusChip';
-import { ListRow } from '../../components/lists/ListRow';
+import { PersonRow } from '../../components/lists/PersonRow';
+import { RowGroup } from '../../components/lists/RowGroup';
 import { useAppTheme } from '../../constants/theme';
 import { type BusinessTime, useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -41,10 +39,9 @@ export const TeamMemberRow = memo(function TeamMemberRow({
   const warningColor = useAppTheme().tones.warning.main;
   const { label, tone } = ATTENDANCE_APPEARANCES[member.state];
   return (
-    <Card isPadded={false}>
-      <ListRow
-        leading={<Avatar person={member} />}
-        title={formatFullName(member)}
+    <RowGroup>
+      <PersonRow
+        person={member}
         subtitle={
           <>
             <Caption>{describeTimes(member, businessTime)}</Caption>
@@ -58,6 +55,6 @@ export const TeamMemberRow = memo(function TeamMemberRow({
           navigation.navigate('TimesheetDetail', { employeeId: member.id, date: member.date })
         }
       />
-    </Card>
+    </RowGroup>
   );
 });

@@ -1,6 +1,6 @@
 import type { AttendanceState } from '@shiftlark/domain/schemas/team';
 
-import { CLOCK_STATE_APPEARANCES } from '../../constants/clockAppearance';
+import { CLOCK_STATE_APPEARANCES } from '../../constants/appearances';
 import type { Tone } from '../../constants/theme';
 
 interface AttendanceAppearance {

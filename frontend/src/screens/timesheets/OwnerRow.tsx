@@ -6,14 +6,12 @@ import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import type { TimesheetOwner } from '../../hooks/useTimesheets';
 
-/** Tells a manager whose hours are on the screen. */
-export function OwnerRow({
-  owner: { name },
-  accessory,
-}: {
+interface OwnerRowProps {
   owner: TimesheetOwner;
   accessory?: ReactNode;
-}): ReactNode {
+}
+
+export function OwnerRow({ owner: { name }, accessory }: OwnerRowProps): ReactNode {
   if (!name) return null;
   return (
     <RowGroup>

@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 
 import { Caption } from '../../components/layouts/Caption';
 import { Icon } from '../../components/layouts/Icon';
+import { Row } from '../../components/layouts/Row';
 import { SplitRow } from '../../components/layouts/SplitRow';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { useIsLargeText } from '../../components/layouts/useIsLargeText';
@@ -20,12 +21,12 @@ import { describeProblem, getDayStatus, hasRecords } from './dayStatus';
 function FixLabel(): ReactNode {
   const color = useAppTheme().colors.error;
   return (
-    <View style={styles.fix}>
+    <Row gap={0}>
       <Text variant="titleSmall" style={{ color }}>
         Fix
       </Text>
       <Icon name="chevron-right" size={18} color={color} />
-    </View>
+    </Row>
   );
 }
 
@@ -86,5 +87,4 @@ export function TimesheetDayCard({ day, now, onPress }: TimesheetDayCardProps): 
 const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, marginBottom: 2 },
   times: { flex: 1 },
-  fix: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -3,6 +3,7 @@ import { calculateLiveMinutes, type TimesheetDay } from '@shiftlark/domain/hours
 import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 
+import { ActionButton } from '../../components/forms/ActionButton';
 import { Caption } from '../../components/layouts/Caption';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
@@ -14,9 +15,9 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDecimalHours, formatDuration } from '../../formatting/durations';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import { useProfile } from '../../hooks/useProfile';
 import { useTimesheetWeek } from '../../hooks/useTimesheets';
-import { AddDayButton } from './AddDayButton';
 import { hasRecords } from './dayStatus';
 import { TimesheetDayCard } from './TimesheetDayCard';
 
@@ -59,6 +60,13 @@ export function TimesheetWeek({
         hasRecords(day) || (isDownloaded && day.shifts.some(({ end }) => end < now.toISOString())),
     );
   const hasDays = days.length > 0;
+  const [picker, openPicker] = useDateTimePicker({
+    mode: 'date',
+    title: 'Which day is missing?',
+    value: week.to < today ? week.to : today,
+    maxDate: today,
+    onPick: (date) => navigation.navigate('Correction', { date, employeeId }),
+  });
 
   return (
     <Screen>
@@ -85,7 +93,8 @@ export function TimesheetWeek({
           message="Each day with a clock on appears here, with its hours and breaks."
         />
       )}
-      <AddDayButton initialDate={week.to < today ? week.to : today} employeeId={employeeId} />
+      <ActionButton mode="text" icon="plus" label="Add a missing day" onPress={openPicker} />
+      {picker}
     </Screen>
   );
 }

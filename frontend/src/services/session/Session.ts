@@ -9,11 +9,11 @@ import { jwtDecode } from 'jwt-decode';
 
 import { ApiClient } from '../api/ApiClient';
 import { ClockQueue } from '../clock/ClockQueue';
-import { sendClockEvents } from '../clock/sendClockEvents';
+import { sendClockEvents } from '../clock/clockSync';
 import { sendCorrections } from '../clock/sendCorrections';
 import { reportUnexpectedError } from '../crashReports';
 import type { LocalDatabase } from '../LocalDatabase';
-import { type MessageRequest, sendMessages } from '../messages/sendMessages';
+import { type MessageRequest, sendMessages } from '../messageSync';
 import { NotificationReceiver } from '../notifications/NotificationReceiver';
 import { ReminderScheduler } from '../notifications/ReminderScheduler';
 import { createPersistOptions, type PersistOptions } from '../queryCache';

@@ -3,14 +3,12 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '../../../components/forms/ActionButton';
 import { Banner } from '../../../components/layouts/Banner';
 import { EmptyState } from '../../../components/layouts/EmptyState';
-import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAvailableShifts } from '../../../hooks/useAvailableShifts';
 import type { StackScreenProps } from '../../../navigation/routes';
-import type { AvailableShifts } from '../../../services/roster/fetchAvailableShifts';
-import { ShiftFields } from '../ShiftFields';
-import { ShiftSummary } from '../ShiftSummary';
+import type { AvailableShifts } from '../../../services/rosterDownloads';
+import { ShiftFields, ShiftSummary } from '../ShiftOverview';
 import { listShiftNotices } from './availableShiftNotices';
 import { ShiftRequestButton } from './ShiftRequestButton';
 
@@ -63,8 +61,7 @@ function AvailableShiftDetail({
 export function AvailableShiftScreen({ route }: StackScreenProps<'AvailableShift'>): ReactNode {
   const query = useAvailableShifts();
   return (
-    <Screen>
-      <QueryStatus query={query} />
+    <Screen query={query}>
       {query.data && <AvailableShiftDetail {...query.data} shiftId={route.params.shiftId} />}
     </Screen>
   );

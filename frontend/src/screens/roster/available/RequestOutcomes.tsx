@@ -2,24 +2,19 @@ import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { OwnShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
 import type { ReactNode } from 'react';
 
-import { SectionTitle } from '../../../components/layouts/SectionTitle';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip, type StatusChipProps } from '../../../components/layouts/StatusChip';
 import { ListRow } from '../../../components/lists/ListRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
-import type { Tone } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
 import { joinParts } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import type { AvailableShifts } from '../../../services/roster/fetchAvailableShifts';
+import type { AvailableShifts } from '../../../services/rosterDownloads';
 
 /** More would push the available shifts off the screen. */
 const MAX_OUTCOME_COUNT = 3;
 
-function getOutcomeChip({ status, isShiftAssigned }: OwnShiftRequest): {
-  label: string;
-  tone: Tone;
-} {
+function getOutcomeChip({ status, isShiftAssigned }: OwnShiftRequest): StatusChipProps {
   if (isShiftAssigned) return { label: 'Approved', tone: 'success' };
   if (status === 'approved') return { label: 'Cancelled', tone: 'neutral' };
   // A request is still pending here when its shift started without a decision.
@@ -51,13 +46,10 @@ export function RequestOutcomes({ shifts, latestRequests }: AvailableShifts): Re
   if (requests.length === 0) return null;
 
   return (
-    <>
-      <SectionTitle>Your latest requests</SectionTitle>
-      <RowGroup>
-        {requests.map((request) => (
-          <OutcomeRow key={request.id} request={request} />
-        ))}
-      </RowGroup>
-    </>
+    <RowGroup title="Your latest requests">
+      {requests.map((request) => (
+        <OutcomeRow key={request.id} request={request} />
+      ))}
+    </RowGroup>
   );
 }

@@ -6,15 +6,14 @@ import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { describeLeaveClash } from '../../../formatting/roster';
 import { useRequestShift } from '../../../hooks/useAvailableShifts';
 import { useWithdrawRequest } from '../../../hooks/useRoster';
-import type { AvailableShift } from '../../../services/roster/fetchAvailableShifts';
+import type { AvailableShift } from '../../../services/rosterDownloads';
 
-function WithdrawButton({
-  requestId,
-  shiftName,
-}: {
+interface WithdrawButtonProps {
   requestId: string;
   shiftName: string;
-}): ReactNode {
+}
+
+function WithdrawButton({ requestId, shiftName }: WithdrawButtonProps): ReactNode {
   const withdrawal = useWithdrawRequest('/shift-requests', requestId);
   return (
     <ActionButton

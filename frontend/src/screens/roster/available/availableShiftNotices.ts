@@ -1,7 +1,7 @@
 import type { IconName } from '../../../constants/icons';
 import type { Tone } from '../../../constants/theme';
 import { describeLeaveClash } from '../../../formatting/roster';
-import type { AvailableShift } from '../../../services/roster/fetchAvailableShifts';
+import type { AvailableShift } from '../../../services/rosterDownloads';
 import { REQUEST_APPEARANCES } from '../requestAppearance';
 
 interface Notice {

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 
 import { MessageManagementButton } from '../../../components/forms/MessageManagementButton';
 import { EmptyState } from '../../../components/layouts/EmptyState';
-import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { SectionTitle } from '../../../components/layouts/SectionTitle';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
@@ -18,8 +17,7 @@ import { useScreenTitle } from '../../../hooks/useAppNavigation';
 import { useProfile } from '../../../hooks/useProfile';
 import { useRosterWeek } from '../../../hooks/useRoster';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { LeaveFields } from '../leave/LeaveFields';
-import { LeaveSummary } from '../leave/LeaveSummary';
+import { LeaveFields, LeaveSummary } from '../leave/LeaveOverview';
 import { ShiftRow } from '../ShiftRow';
 
 function LeaveDetail({ block, shifts }: { block: LeaveBlock; shifts: Shift[] }): ReactNode {
@@ -52,8 +50,7 @@ export function LeaveDetailScreen({ route }: StackScreenProps<'LeaveDetail'>): R
   useScreenTitle(block?.kind === 'unavailable' ? 'Unavailable time' : undefined);
 
   return (
-    <Screen>
-      <QueryStatus query={query} />
+    <Screen query={query}>
       {query.data && block && <LeaveDetail block={block} shifts={query.data.shifts} />}
       {query.data && !block && (
         <EmptyState

@@ -7,20 +7,14 @@ import { ActionButton } from '../../../components/forms/ActionButton';
 import { Caption } from '../../../components/layouts/Caption';
 import { Card } from '../../../components/layouts/Card';
 import { SplitRow } from '../../../components/layouts/SplitRow';
-import { ValueChange } from '../../../components/lists/ValueChange';
+import { listValueChanges, ValueChange } from '../../../components/lists/ValueChange';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
 import { getChangeLabel } from '../../../formatting/roster';
 import { useAcknowledgeChange } from '../../../hooks/useShift';
 import { IconLabel } from '../IconLabel';
 
-function ChangedFields({
-  before,
-  after,
-}: {
-  before: ShiftDetails;
-  after: ShiftDetails;
-}): ReactNode {
+function ChangedFields({ before, after }: Record<'before' | 'after', ShiftDetails>): ReactNode {
   const { timezone, formatTime } = useBusinessTime();
 
   function formatFinish({ start, end }: ShiftDetails): string {
@@ -29,31 +23,22 @@ function ChangedFields({
     return isSameDate ? formatTime(end) : `${formatTime(end)} ${formatDate(endDate, 'weekday')}`;
   }
 
-  const formattersByLabel: Record<string, (shift: ShiftDetails) => string> = {
+  return listValueChanges(before, after, {
     Date: ({ start }) => formatDate(toBusinessDate(start, timezone), 'short'),
     Start: ({ start }) => formatTime(start),
     Finish: formatFinish,
     Role: ({ role }) => role || 'None',
     Location: ({ location }) => location || 'None',
     Notes: ({ notes }) => notes || 'None',
-  };
-  return Object.entries(formattersByLabel)
-    .map(([label, formatField]) => ({
-      label,
-      before: formatField(before),
-      after: formatField(after),
-    }))
-    .filter((field) => field.before !== field.after)
-    .map((field) => <ValueChange key={field.label} {...field} />);
+  }).map((field) => <ValueChange key={field.label} {...field} />);
 }
 
-export function ShiftChangeCard({
-  shift,
-  change,
-}: {
+interface ShiftChangeCardProps {
   shift: Shift;
   change: ShiftChange;
-}): ReactNode {
+}
+
+export function ShiftChangeCard({ shift, change }: ShiftChangeCardProps): ReactNode {
   const { formatDateTime } = useBusinessTime();
   const acknowledgement = useAcknowledgeChange(shift.id, change.id);
   const label = getChangeLabel(shift);

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { ActionButton } from '../../../components/forms/ActionButton';
 import { Banner } from '../../../components/layouts/Banner';
 import { EmptyState } from '../../../components/layouts/EmptyState';
-import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { getErrorCode } from '../../../formatting/errors';
@@ -16,11 +15,9 @@ import { useProfile } from '../../../hooks/useProfile';
 import { useRosterWeek } from '../../../hooks/useRoster';
 import { useShift } from '../../../hooks/useShift';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { ShiftFields } from '../ShiftFields';
 import { ShiftMessageButton } from '../ShiftMessageButton';
-import { ShiftSummary } from '../ShiftSummary';
-import { CoverOfferCard } from './CoverOfferCard';
-import { OfferCoverButton } from './OfferCoverButton';
+import { ShiftFields, ShiftSummary } from '../ShiftOverview';
+import { CoverOfferCard, OfferCoverButton } from './CoverOffer';
 import { ShiftChangeCard } from './ShiftChangeCard';
 
 function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
@@ -75,10 +72,5 @@ export function ShiftDetailScreen({
       </Screen>
     );
   }
-  return (
-    <Screen>
-      <QueryStatus query={query} />
-      {query.data && <ShiftDetail shift={query.data} />}
-    </Screen>
-  );
+  return <Screen query={query}>{query.data && <ShiftDetail shift={query.data} />}</Screen>;
 }

@@ -6,7 +6,6 @@ import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { MessageManagementButton } from '../../../components/forms/MessageManagementButton';
 import { Card } from '../../../components/layouts/Card';
 import { EmptyState } from '../../../components/layouts/EmptyState';
-import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDateRange } from '../../../formatting/dates';
@@ -17,8 +16,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { IconLabel } from '../IconLabel';
 import { REQUEST_APPEARANCES } from '../requestAppearance';
 import { AffectedShifts } from './AffectedShifts';
-import { LeaveFields } from './LeaveFields';
-import { LeaveSummary } from './LeaveSummary';
+import { LeaveFields, LeaveSummary } from './LeaveOverview';
 
 const MESSAGES_BY_STATUS: Record<LeaveRequest['status'], string> = {
   pending: 'Your employer hasn’t decided yet.',
@@ -77,8 +75,7 @@ export function LeaveRequestScreen({ route }: StackScreenProps<'LeaveRequest'>):
   const query = useLeaveRequests();
   const request = query.data?.find(({ id }) => id === route.params.requestId);
   return (
-    <Screen>
-      <QueryStatus query={query} />
+    <Screen query={query}>
       {request && <LeaveRequestDetail request={request} />}
       {query.data && !request && (
         <EmptyState

@@ -1,24 +1,75 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { formatFullName } from '@shiftlark/domain/personName';
 import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
-import type { PostedShift } from '@shiftlark/domain/schemas/postedShift';
+import type { PostedShift, PostedShiftRequest } from '@shiftlark/domain/schemas/postedShift';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { ActionButton } from '../../../components/forms/ActionButton';
 import { ConfirmButton } from '../../../components/forms/ConfirmButton';
+import { FieldRow } from '../../../components/forms/FieldRow';
 import { Caption } from '../../../components/layouts/Caption';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip, type StatusChipProps } from '../../../components/layouts/StatusChip';
 import { ListRow } from '../../../components/lists/ListRow';
+import { PersonRow } from '../../../components/lists/PersonRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
-import type { Tone } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatCount } from '../../../formatting/counts';
 import { formatDate } from '../../../formatting/dates';
 import { joinParts } from '../../../formatting/roster';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useCancelPostedShift } from '../../../hooks/usePostedShifts';
-import { PostedRequestRow } from './PostedRequestRow';
+import { useCancelPostedShift, useDecideShiftRequest } from '../../../hooks/usePostedShifts';
 
-function getStatusChip(shift: PostedShift, isOpen: boolean): { label: string; tone: Tone } {
+interface PostedRequestRowProps {
+  request: PostedShiftRequest;
+  isDecidable: boolean;
+}
+
+function PostedRequestRow({ request, isDecidable }: PostedRequestRowProps): ReactNode {
+  const { formatDateTime } = useBusinessTime();
+  const approval = useDecideShiftRequest(request, 'approved');
+  const decline = useDecideShiftRequest(request, 'declined');
+  const name = formatFullName(request.employee);
+
+  return (
+    <>
+      <PersonRow
+        person={request.employee}
+        subtitle={
+          request.status === 'approved'
+            ? 'Working this shift'
+            : `Requested: ${formatDateTime(request.createdAt)}`
+        }
+      />
+      {isDecidable && request.status === 'pending' && (
+        <View style={styles.actions}>
+          <FieldRow>
+            <ActionButton
+              mode="outlined"
+              tone="error"
+              label="Decline"
+              accessibilityLabel={`Decline ${name}`}
+              isLoading={decline.isPending}
+              isDisabled={approval.isPending}
+              onPress={decline.mutate}
+            />
+            <ActionButton
+              label="Approve"
+              accessibilityLabel={`Approve ${name}`}
+              isLoading={approval.isPending}
+              isDisabled={decline.isPending}
+              onPress={approval.mutate}
+            />
+          </FieldRow>
+        </View>
+      )}
+    </>
+  );
+}
+
+function getStatusChip(shift: PostedShift, isOpen: boolean): StatusChipProps {
   if (shift.isOfferedForCover && isOpen) return { label: 'Cover needed', tone: 'warning' };
   if (shift.status === 'rostered') return { label: 'Filled', tone: 'success' };
   if (!isOpen) return { label: 'Not filled', tone: 'neutral' };
@@ -74,3 +125,7 @@ export function PostedShiftCard({ shift }: { shift: PostedShift }): ReactNode {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

@@ -1,20 +1,88 @@
+import { countDays } from '@shiftlark/domain/businessDate';
 import type { RosterDay } from '@shiftlark/domain/roster/rosterDays';
 import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import { StatusChip } from '../../../components/layouts/StatusChip';
 import { DayCard } from '../../../components/lists/DayCard';
-import { ListRow } from '../../../components/lists/ListRow';
+import { ListRow, type ListRowProps } from '../../../components/lists/ListRow';
+import { DividedRows } from '../../../components/lists/RowGroup';
+import type { IconName } from '../../../constants/icons';
 import { spacing, type Tone, useAppTheme } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { LEAVE_APPEARANCES } from '../leaveAppearance';
+import {
+  formatLeaveTimes,
+  getLeaveReason,
+  getLeaveTitle,
+  joinParts,
+} from '../../../formatting/roster';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { IconLabel } from '../IconLabel';
+import { REQUEST_APPEARANCES } from '../requestAppearance';
 import { ShiftMessageButton } from '../ShiftMessageButton';
 import { ShiftRow } from '../ShiftRow';
-import { LeaveRequestRow, LeaveRow } from './LeaveRow';
+
+const LEAVE_APPEARANCES: Record<LeaveBlock['kind'], { icon: IconName; tone: Tone }> = {
+  leave: { icon: 'beach', tone: 'leave' },
+  unavailable: { icon: 'calendar-remove-outline', tone: 'neutral' },
+};
+
+interface LeaveDayRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
+  block: LeaveBlock;
+  date: string;
+}
+
+function LeaveDayRow({ block, date, ...rowProps }: LeaveDayRowProps): ReactNode {
+  const { formatTimeOfDay } = useBusinessTime();
+  const dayCount = countDays({ from: block.start, to: block.end });
+  const dayNumber = countDays({ from: block.start, to: date });
+  const extent = joinParts(
+    formatLeaveTimes(block, formatTimeOfDay),
+    dayCount > 1 && `Day ${dayNumber} of ${dayCount}`,
+  );
+
+  return (
+    <ListRow
+      title={
+        <IconLabel
+          {...LEAVE_APPEARANCES[block.kind]}
+          variant="titleSmall"
+          label={getLeaveTitle(block)}
+        />
+      }
+      subtitle={joinParts(extent || 'All day', getLeaveReason(block))}
+      {...rowProps}
+    />
+  );
+}
+
+function LeaveRow({ block, date }: { block: LeaveBlock; date: string }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <LeaveDayRow
+      block={block}
+      date={date}
+      onPress={() => navigation.navigate('LeaveDetail', { leaveBlockId: block.id, date })}
+    />
+  );
+}
+
+function LeaveRequestRow({ request, date }: { request: LeaveRequest; date: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const { tone, title } = REQUEST_APPEARANCES[request.status];
+  return (
+    <LeaveDayRow
+      block={request}
+      date={date}
+      trailing={<StatusChip tone={tone} label={title} />}
+      onPress={() => navigation.navigate('LeaveRequest', { requestId: request.id })}
+    />
+  );
+}
 
 interface RosterDayCardProps {
   day: RosterDay & { leaveRequests: LeaveRequest[] };
@@ -60,12 +128,7 @@ export function RosterDayCard({ day, allLeaveBlocks }: RosterDayCardProps): Reac
   return (
     <DayCard date={day.date} tone={clash ? 'error' : getLeaveTone(day)}>
       {rows.length === 0 && <NoShiftRow isToday={day.date === today} />}
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider style={styles.divider} />}
-          {row}
-        </Fragment>
-      ))}
+      <DividedRows>{rows}</DividedRows>
       {clash && day.date >= today && (
         <View style={styles.action}>
           <ShiftMessageButton {...clash} />
@@ -76,6 +139,5 @@ export function RosterDayCard({ day, allLeaveBlocks }: RosterDayCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  divider: { marginHorizontal: spacing.md },
   action: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

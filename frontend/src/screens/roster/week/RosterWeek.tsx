@@ -1,23 +1,63 @@
-import { addCalendarDays, getWeekRange } from '@shiftlark/domain/businessDate';
+import {
+  addCalendarDays,
+  type DateRange,
+  getWeekRange,
+  isDateInRange,
+  toBusinessDate,
+} from '@shiftlark/domain/businessDate';
 import { sumRosteredMinutes } from '@shiftlark/domain/hours/rosteredMinutes';
 import { buildRosterDays, isRequestShownOnDate } from '@shiftlark/domain/roster/rosterDays';
 import type { ReactNode } from 'react';
 
 import { CreateButton } from '../../../components/forms/CreateButton';
+import { Banner } from '../../../components/layouts/Banner';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { WeekSwitcher } from '../../../components/layouts/WeekSwitcher';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
+import { formatDate } from '../../../formatting/dates';
 import { formatDuration } from '../../../formatting/durations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLeaveRequests } from '../../../hooks/useLeave';
 import { useProfile } from '../../../hooks/useProfile';
-import { useRosterWeek } from '../../../hooks/useRoster';
-import { OtherWeekChanges } from './OtherWeekChanges';
+import { useChangedShifts, useRosterWeek } from '../../../hooks/useRoster';
 import { RosterDayCard } from './RosterDayCard';
 import { WeekSwipeArea } from './WeekSwipeArea';
+
+interface OtherWeekChangesProps {
+  week: DateRange;
+  onSelectDate: (date: string) => void;
+}
+
+/** Leads to the unacknowledged changes outside `week`. Repeated presses visit each of their weeks. */
+function OtherWeekChanges({ week, onSelectDate }: OtherWeekChangesProps): ReactNode {
+  const { timezone } = useBusinessTime();
+  const dates = useChangedShifts()
+    .map((shift) => toBusinessDate(shift.start, timezone))
+    .filter((date) => !isDateInRange(date, week));
+  const nextDate = dates.find((date) => date > week.to) ?? dates[0];
+  if (nextDate === undefined) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      icon="swap-horizontal"
+      message={
+        dates.length === 1
+          ? `1 change on ${formatDate(nextDate, 'short')}`
+          : `${dates.length} changes in other weeks`
+      }
+      action={{
+        tone: 'warning',
+        label: 'Show',
+        accessibilityLabel: `Show the change on ${formatDate(nextDate, 'long')}`,
+        onPress: () => onSelectDate(nextDate),
+      }}
+    />
+  );
+}
 
 interface RosterWeekProps {
   header: ReactNode;

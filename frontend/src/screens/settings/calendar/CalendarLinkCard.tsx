@@ -51,13 +51,12 @@ function FeedUrlCard({ feedUrl }: { feedUrl: string }): ReactNode {
   );
 }
 
-export function CalendarLinkCard({
-  subscriptionId,
-  createdAt,
-}: {
+interface CalendarLinkCardProps {
   subscriptionId: string;
   createdAt: string;
-}): ReactNode {
+}
+
+export function CalendarLinkCard({ subscriptionId, createdAt }: CalendarLinkCardProps): ReactNode {
   const { formatDateTime } = useBusinessTime();
   const feedUrlQuery = useCalendarFeedUrl(subscriptionId);
   return (

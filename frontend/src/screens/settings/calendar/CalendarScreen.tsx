@@ -1,17 +1,61 @@
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../../components/forms/ActionButton';
+import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { Caption } from '../../../components/layouts/Caption';
 import { Card } from '../../../components/layouts/Card';
 import { EmptyState } from '../../../components/layouts/EmptyState';
-import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import {
   useCalendarStatus,
   useIssueCalendarSubscription,
+  useRevokeCalendarSubscription,
 } from '../../../hooks/useCalendarSubscription';
-import { CalendarLinkActions } from './CalendarLinkActions';
 import { CalendarLinkCard } from './CalendarLinkCard';
+
+const REPLACEMENT_CONFIRMATION = {
+  icon: 'sync',
+  title: 'Get a new link?',
+  message: 'The old link stops working. Remove it from your calendar and add the new one.',
+  confirmLabel: 'Replace link',
+  cancelLabel: 'Cancel',
+} as const;
+
+const REVOCATION_CONFIRMATION = {
+  icon: 'calendar-remove-outline',
+  title: 'Turn off your calendar link?',
+  message: 'Your calendar stops updating. To clear the shifts it shows, remove the link there.',
+  confirmLabel: 'Turn off',
+  cancelLabel: 'Cancel',
+} as const;
+
+function CalendarLinkActions(): ReactNode {
+  const issueMutation = useIssueCalendarSubscription();
+  const revokeMutation = useRevokeCalendarSubscription();
+  return (
+    <>
+      <ConfirmButton
+        mode="outlined"
+        icon="sync"
+        label="Get a new link"
+        isLoading={issueMutation.isPending}
+        isDisabled={revokeMutation.isPending}
+        confirmation={REPLACEMENT_CONFIRMATION}
+        onPress={issueMutation.mutate}
+      />
+      <ConfirmButton
+        mode="outlined"
+        tone="error"
+        icon="calendar-remove-outline"
+        label="Turn off calendar link"
+        isLoading={revokeMutation.isPending}
+        isDisabled={issueMutation.isPending}
+        confirmation={REVOCATION_CONFIRMATION}
+        onPress={revokeMutation.mutate}
+      />
+    </>
+  );
+}
 
 function CalendarOffCard(): ReactNode {
   const issueMutation = useIssueCalendarSubscription();
@@ -37,8 +81,7 @@ export function CalendarScreen(): ReactNode {
   const query = useCalendarStatus();
   const subscription = query.data?.subscription;
   return (
-    <Screen>
-      <QueryStatus query={query} />
+    <Screen query={query}>
       {subscription === null && <CalendarOffCard />}
       {subscription && (
         <>

@@ -12,8 +12,11 @@ import { FormError } from '../../../components/forms/FormError';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
 import { Banner } from '../../../components/layouts/Banner';
+import { IconCircle } from '../../../components/layouts/IconCircle';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
+import { ListRow } from '../../../components/lists/ListRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
+import type { IconName } from '../../../constants/icons';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { useClockPress } from '../../../hooks/useClockPress';
 import { useSubmitCorrection } from '../../../hooks/useCorrections';
@@ -23,11 +26,21 @@ import type { EmployeeDay, TimesheetOwner } from '../../../hooks/useTimesheets';
 import { OwnerRow } from '../OwnerRow';
 import { EMPLOYEE_FORM_LABELS, MANAGER_FORM_LABELS } from './formLabels';
 import { createFormSchema, toFormValues, type WorkPeriodValues } from './formValues';
-import { ShortcutRow } from './ShortcutRow';
 import { TotalPreview } from './TotalPreview';
 import { WorkPeriodFields } from './WorkPeriodFields';
 
 const FIRST_WORK_PERIOD = { start: '09:00', end: '17:00', breakMinutes: '0' };
+
+interface ShortcutRowProps {
+  icon: IconName;
+  title: string;
+  onPress: () => void;
+}
+
+/** It edits the form in place, so unlike a `DetailRow` it has no chevron. */
+function ShortcutRow({ icon, title, onPress }: ShortcutRowProps): ReactNode {
+  return <ListRow leading={<IconCircle icon={icon} size={32} />} title={title} onPress={onPress} />;
+}
 
 interface CorrectionFormProps {
   day: EmployeeDay;

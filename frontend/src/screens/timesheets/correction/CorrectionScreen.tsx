@@ -2,7 +2,6 @@ import type { DefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
 import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../../components/layouts/EmptyState';
-import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { useMissedPress } from '../../../hooks/useClockEvents';
@@ -72,9 +71,5 @@ export function CorrectionScreen({ route }: StackScreenProps<'Correction'>): Rea
 
   if (isDayReady && owner.policy)
     return <CorrectionContent day={day} owner={owner} policy={owner.policy} />;
-  return (
-    <Screen>
-      <QueryStatus query={isDayReady ? owner.query : query} />
-    </Screen>
-  );
+  return <Screen query={isDayReady ? owner.query : query} />;
 }

@@ -6,16 +6,15 @@ import { Text } from 'react-native-paper';
 import { Caption } from '../../../components/layouts/Caption';
 import { Card } from '../../../components/layouts/Card';
 import { SplitRow } from '../../../components/layouts/SplitRow';
-import { StatusChip } from '../../../components/layouts/StatusChip';
-import { ValueChange } from '../../../components/lists/ValueChange';
-import type { Tone } from '../../../constants/theme';
+import { StatusChip, type StatusChipProps } from '../../../components/layouts/StatusChip';
+import { listValueChanges, ValueChange } from '../../../components/lists/ValueChange';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../../formatting/durations';
 import { describeBreak, formatWorkPeriod } from '../../../formatting/timesheets';
 
 interface CorrectionCardProps extends PropsWithChildren {
   title: string;
-  status: { label: string; tone: Tone };
+  status: StatusChipProps;
   before: TimesheetTotals;
   after: TimesheetTotals;
   reason: string;
@@ -34,19 +33,12 @@ export function CorrectionCard({
   children,
 }: CorrectionCardProps): ReactNode {
   const formatters = useBusinessTime();
-  const valueFormatters: Record<string, (totals: TimesheetTotals) => string> = {
+  const changes = listValueChanges(before, after, {
     Times: ({ workPeriods }) =>
       workPeriods.map((period) => formatWorkPeriod(period, formatters)).join(', ') || 'No hours',
     Break: describeBreak,
     Worked: ({ workedMinutes }) => formatDuration(workedMinutes),
-  };
-  const changes = Object.entries(valueFormatters)
-    .map(([label, formatValue]) => ({
-      label,
-      before: formatValue(before),
-      after: formatValue(after),
-    }))
-    .filter((change) => change.before !== change.after);
+  });
 
   return (
     <Card>

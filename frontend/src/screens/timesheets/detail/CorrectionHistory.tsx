@@ -9,14 +9,11 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../../components/layouts/Banner';
 import { Caption } from '../../../components/layouts/Caption';
 import { SectionTitle } from '../../../components/layouts/SectionTitle';
-import type { Tone } from '../../../constants/theme';
+import type { StatusChipProps } from '../../../components/layouts/StatusChip';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { CorrectionCard } from './CorrectionCard';
 
-function getDecisionStatus(
-  day: TimesheetDay,
-  correction: Correction,
-): { label: string; tone: Tone } {
+function getDecisionStatus(day: TimesheetDay, correction: Correction): StatusChipProps {
   if (correction.status === 'declined') return { label: 'Declined', tone: 'error' };
   return correction === findAppliedCorrection(day.corrections, day.date)
     ? { label: 'Approved', tone: 'success' }
@@ -31,14 +28,13 @@ function calculateClockedTotals({ clockEvents, date }: TimesheetDay): TimesheetT
   return calculateTimesheet(clockedEvents, { date, corrections: [], shifts: [] });
 }
 
-/** Compares a correction with the times as they were clocked, and names the manager who decided. */
-export function DecidedCorrection({
-  day,
-  correction,
-}: {
+interface DecidedCorrectionProps {
   day: TimesheetDay;
   correction: Correction;
-}): ReactNode {
+}
+
+/** Compares a correction with the times as they were clocked, and names the manager who decided. */
+export function DecidedCorrection({ day, correction }: DecidedCorrectionProps): ReactNode {
   const { formatDateTime } = useBusinessTime();
   const { decidedAt, decidedByName, decisionReason } = correction;
   if (!decidedAt) return null;

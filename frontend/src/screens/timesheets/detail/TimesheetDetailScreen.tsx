@@ -1,25 +1,66 @@
+import { listReviewItemReasons } from '@shiftlark/domain/hours/timesheetReview';
 import type { ReactNode } from 'react';
 
+import { ActionButton } from '../../../components/forms/ActionButton';
 import { IconAction } from '../../../components/forms/IconAction';
+import { Banner } from '../../../components/layouts/Banner';
 import { Caption } from '../../../components/layouts/Caption';
 import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
+import { REVIEW_REASON_APPEARANCES } from '../../../constants/appearances';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
 import { useScreenTitle } from '../../../hooks/useAppNavigation';
+import { useMissedPress } from '../../../hooks/useClockEvents';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useTimesheetDay, useTimesheetOwner } from '../../../hooks/useTimesheets';
+import { type EmployeeDay, useTimesheetDay, useTimesheetOwner } from '../../../hooks/useTimesheets';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ReviewActions } from '../../review/ReviewActions';
 import { describeProblem, hasRecords } from '../dayStatus';
 import { OwnerRow } from '../OwnerRow';
 import { ClockTimes } from './ClockTimes';
-import { CorrectionButton } from './CorrectionButton';
 import { CorrectionHistory, DecidedCorrection } from './CorrectionHistory';
 import { HoursBreakdown } from './HoursBreakdown';
-import { PendingCorrection } from './PendingCorrection';
-import { QueuedCorrectionCard } from './QueuedCorrectionCard';
-import { ReviewNotices } from './ReviewNotices';
+import { PendingCorrection, QueuedCorrectionCard } from './UndecidedCorrections';
+
+/** Says why the day awaits a manager. A pending correction answers for the day, with its own card. */
+function ReviewNotices({ day, isReviewer }: { day: EmployeeDay; isReviewer: boolean }): ReactNode {
+  const now = useCurrentTime();
+  if (day.hasPendingCorrection) return null;
+
+  return listReviewItemReasons(day, now).map((reason) => {
+    const { label, icon, tone, explanation } = REVIEW_REASON_APPEARANCES[reason];
+    const nextStep = !isReviewer && tone === 'warning' ? ' A manager will check it.' : '';
+    return (
+      <Banner key={reason} tone={tone} icon={icon} title={label} message={explanation + nextStep} />
+    );
+  });
+}
+
+interface CorrectionButtonProps {
+  day: EmployeeDay;
+  isOwnDay: boolean;
+  onPress: () => void;
+}
+
+/** Offers the correction form only for a day that can be corrected now. */
+function CorrectionButton({ day, isOwnDay, onPress }: CorrectionButtonProps): ReactNode {
+  const { today } = useBusinessTime();
+  const missedPress = useMissedPress();
+  if (day.hasPendingCorrection || day.queuedCorrection || day.date > today) return null;
+  if (isOwnDay && day.status === 'open' && !missedPress)
+    return <Caption isCentered>You can correct this day after you clock off.</Caption>;
+
+  return (
+    <ActionButton
+      mode="outlined"
+      icon="pencil-outline"
+      label={isOwnDay ? 'Request a correction' : 'Correct these times'}
+      onPress={onPress}
+    />
+  );
+}
 
 export function TimesheetDetailScreen({
   navigation,
@@ -34,11 +75,7 @@ export function TimesheetDetailScreen({
   useScreenTitle(formatDate(date, 'long'));
 
   if (!query.data && !hasRecords(day)) {
-    return (
-      <Screen>
-        <QueryStatus query={query} />
-      </Screen>
-    );
+    return <Screen query={query} />;
   }
 
   const messageButton = (

@@ -1,9 +1,12 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import type { Shift } from '@shiftlark/domain/schemas/shift';
+import type { Shift, ShiftDetails } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
+import { Text } from 'react-native-paper';
 
 import { SummaryCard } from '../../components/layouts/SummaryCard';
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
+import { DetailRow } from '../../components/lists/DetailRow';
+import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
 import { describeDayOffset, describeShiftLength, joinParts } from '../../formatting/roster';
@@ -25,5 +28,31 @@ export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
       />
       <TimezoneNotice />
     </>
+  );
+}
+
+export function ShiftFields({
+  shift: { role, location, notes },
+}: {
+  shift: ShiftDetails;
+}): ReactNode {
+  return (
+    <RowGroup>
+      {role !== '' && <DetailRow icon="badge-account-outline" title={role} subtitle="Role" />}
+      {location !== '' && (
+        <DetailRow icon="map-marker-outline" title={location} subtitle="Location" />
+      )}
+      {notes !== '' && (
+        <DetailRow
+          icon="note-text-outline"
+          title={
+            <Text selectable variant="bodyMedium">
+              {notes}
+            </Text>
+          }
+          subtitle="Notes"
+        />
+      )}
+    </RowGroup>
   );
 }

@@ -1,11 +1,26 @@
+import { countDays } from '@shiftlark/domain/businessDate';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { ReactNode } from 'react';
 
+import { SummaryCard } from '../../../components/layouts/SummaryCard';
 import { DetailRow } from '../../../components/lists/DetailRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatDate } from '../../../formatting/dates';
-import { formatLeaveTimes, getLeaveReason } from '../../../formatting/roster';
+import { formatCount } from '../../../formatting/counts';
+import { formatDate, formatDateRange } from '../../../formatting/dates';
+import { formatLeaveTimes, getLeaveReason, getLeaveTitle } from '../../../formatting/roster';
+
+export function LeaveSummary({ block }: { block: LeaveBlock }): ReactNode {
+  const { today } = useBusinessTime();
+  const range = { from: block.start, to: block.end };
+  return (
+    <SummaryCard
+      label={getLeaveTitle(block)}
+      value={formatDateRange(range, today)}
+      caption={block.startTime === null ? formatCount(countDays(range), 'day') : 'Part of the day'}
+    />
+  );
+}
 
 export function LeaveFields({ block, note = '' }: { block: LeaveBlock; note?: string }): ReactNode {
   const { formatTimeOfDay } = useBusinessTime();

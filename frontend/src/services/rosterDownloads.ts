@@ -1,6 +1,7 @@
-import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { addCalendarDays, type DateRange, toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { Roster } from '@shiftlark/domain/roster/rosterDays';
 import { findClashingLeave, findClashingShift } from '@shiftlark/domain/roster/shiftClashes';
-import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import { type LeaveBlock, leaveBlockSchema } from '@shiftlark/domain/schemas/leaveBlock';
 import { type Shift, shiftSchema } from '@shiftlark/domain/schemas/shift';
 import {
   type OwnShiftRequest,
@@ -8,10 +9,24 @@ import {
 } from '@shiftlark/domain/schemas/shiftRequest';
 import { uniqBy } from 'es-toolkit/array';
 
-import type { ApiClient } from '../api/ApiClient';
-import { fetchRoster } from './fetchRoster';
+import type { ApiClient } from './api/ApiClient';
 
 const DAYS_AHEAD = 365;
+
+export interface DownloadedRoster extends Roster {
+  /** Outside these dates the roster is unknown, not empty. */
+  range: DateRange;
+}
+
+export async function fetchRoster(api: ApiClient, range: DateRange): Promise<DownloadedRoster> {
+  // Overnight shifts and unavailable times clash across the edges of the range.
+  const paddedRange = { from: addCalendarDays(range.from, -1), to: addCalendarDays(range.to, 1) };
+  const [shifts, leaveBlocks] = await Promise.all([
+    api.getAllItems('/shifts', shiftSchema, paddedRange),
+    api.getAllItems('/leave-blocks', leaveBlockSchema, paddedRange),
+  ]);
+  return { range, shifts, leaveBlocks };
+}
 
 export interface AvailableShift extends Shift {
   latestRequest?: OwnShiftRequest;

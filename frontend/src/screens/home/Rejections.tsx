@@ -2,10 +2,13 @@ import { uniqBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../components/forms/ActionButton';
-import { CLOCK_EVENT_APPEARANCES, REJECTION_EXPLANATIONS } from '../../constants/clockAppearance';
+import { CLOCK_EVENT_APPEARANCES, REJECTION_EXPLANATIONS } from '../../constants/appearances';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatDate } from '../../formatting/dates';
+import { describeCorrectionError } from '../../formatting/timesheets';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { type RejectedEvent, useRejectedEvents } from '../../hooks/useClockEvents';
+import { useQueuedCorrections } from '../../hooks/useCorrections';
 import { type EmployeeDay, useTimesheetDay } from '../../hooks/useTimesheets';
 import { PromptCard } from './PromptCard';
 
@@ -52,4 +55,27 @@ export function RejectedEvents(): ReactNode {
   return uniqBy(useRejectedEvents(), (event) => event.shiftOnEventId).map((event) => (
     <RejectedEventCard key={event.id} event={event} />
   ));
+}
+
+/** A queued correction can be refused long after its form has closed, so Home reports it. */
+export function RejectedCorrections(): ReactNode {
+  const navigation = useAppNavigation();
+  return useQueuedCorrections().map(
+    ({ body: { id, date }, errorCode }) =>
+      errorCode !== null && (
+        <PromptCard
+          key={id}
+          tone="error"
+          icon="pencil-off-outline"
+          title={`Your correction for ${formatDate(date, 'short')} was not sent`}
+          message={describeCorrectionError(errorCode)}
+        >
+          <ActionButton
+            tone="error"
+            label="Open that day"
+            onPress={() => navigation.navigate('TimesheetDetail', { date })}
+          />
+        </PromptCard>
+      ),
+  );
 }

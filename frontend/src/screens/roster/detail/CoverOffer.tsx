@@ -3,8 +3,17 @@ import { Text } from 'react-native-paper';
 
 import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { Card } from '../../../components/layouts/Card';
-import { useWithdrawCoverOffer } from '../../../hooks/useShift';
+import { useOfferCover, useWithdrawCoverOffer } from '../../../hooks/useShift';
 import { IconLabel } from '../IconLabel';
+
+const OFFER_CONFIRMATION = {
+  icon: 'account-switch-outline',
+  title: 'Offer this shift for cover?',
+  message:
+    'Your team can request it, without seeing your name or its notes. It stays your shift until a request is approved.',
+  confirmLabel: 'Offer shift',
+  cancelLabel: 'Cancel',
+} as const;
 
 const WITHDRAWAL_CONFIRMATION = {
   icon: 'account-switch-outline',
@@ -13,6 +22,20 @@ const WITHDRAWAL_CONFIRMATION = {
   confirmLabel: 'Withdraw',
   cancelLabel: 'Keep offer',
 } as const;
+
+export function OfferCoverButton({ shiftId }: { shiftId: string }): ReactNode {
+  const offer = useOfferCover(shiftId);
+  return (
+    <ConfirmButton
+      mode="outlined"
+      icon="account-switch-outline"
+      label="Offer for cover"
+      isLoading={offer.isPending}
+      confirmation={OFFER_CONFIRMATION}
+      onPress={offer.mutate}
+    />
+  );
+}
 
 export function CoverOfferCard({ shiftId }: { shiftId: string }): ReactNode {
   const withdrawal = useWithdrawCoverOffer(shiftId);

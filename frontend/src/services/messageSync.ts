@@ -1,8 +1,9 @@
 import type { Page } from '@shiftlark/domain/schemas/common';
-import type { Message } from '@shiftlark/domain/schemas/message';
+import { type Message, type MessageInput, messageSchema } from '@shiftlark/domain/schemas/message';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
-import { queryKeys } from '../queryKeys';
+import { queryKeys } from './queryKeys';
+import type { RequestQueue } from './RequestQueue';
 
 type ThreadData = InfiniteData<Page<Message>>;
 
@@ -30,4 +31,21 @@ export function dropOlderPages(queryClient: QueryClient, threadEmployeeId: strin
     (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
     { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
   );
+}
+
+export type MessageRequest = Required<MessageInput>;
+
+/** Sends the queued messages in order, and rejects at the first that gets no response. */
+export async function sendMessages(
+  messageQueue: RequestQueue<MessageRequest>,
+  queryClient: QueryClient,
+): Promise<void> {
+  for (const body of await messageQueue.listPendingBodies()) {
+    const message = await messageQueue.sendRequest(body, messageSchema);
+    if (message) {
+      cacheSentMessage(queryClient, message);
+      void queryClient.invalidateQueries({ queryKey: queryKeys.messageThreads });
+    }
+    await queryClient.invalidateQueries({ queryKey: queryKeys.queuedMessages });
+  }
 }
