@@ -34,7 +34,7 @@ export const REJECTION_EXPLANATIONS: Record<RejectionReason, string> = {
   id_conflict: 'It could not be stored under your name.',
 };
 
-/** Short, and worded to suit a manager too. */
+/** Shown to both employees and managers. */
 export const REJECTION_LABELS: Record<RejectionReason, string> = {
   future_timestamp: 'Dated in the future',
   invalid_order: 'Did not fit the other times',
@@ -42,7 +42,7 @@ export const REJECTION_LABELS: Record<RejectionReason, string> = {
   id_conflict: 'Could not be stored',
 };
 
-/** Worded to suit both the employee and their manager. */
+/** Shown to both employees and managers. */
 export const REVIEW_REASON_APPEARANCES: Record<
   ReviewItemReason,
   Appearance & { explanation: string }

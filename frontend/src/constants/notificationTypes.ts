@@ -2,7 +2,7 @@ import type { NotificationType } from '@shiftlark/domain/schemas/notification';
 
 import type { IconName } from './icons';
 
-/** How each type reads in Settings, and as a channel in Android's own settings. */
+/** Each type's labels, for Settings and for its Android notification channel. */
 export const NOTIFICATION_TYPE_APPEARANCES: Record<
   NotificationType,
   { name: string; description: string; icon: IconName }

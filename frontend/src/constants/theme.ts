@@ -36,7 +36,7 @@ export interface AppTheme extends MD3Theme {
   brand: { background: string; text: string };
   onSolid: string;
   cardShadow: string;
-  /** A break's map pin. The light warning tone is too close to red to tell pins apart. */
+  /** A break's map pin. The light warning tone is too similar to the error tone for a pin. */
   warningPin: string;
 }
 

@@ -29,7 +29,7 @@ export function describeShiftLength(shift: Interval, timezone: string): string {
   );
 }
 
-/** Names what happened to a shift that is cancelled or has an unacknowledged change. */
+/** The label for a shift that is cancelled or has an unacknowledged change. */
 export function getChangeLabel({
   status,
   isCovered,

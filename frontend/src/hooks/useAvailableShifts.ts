@@ -9,7 +9,7 @@ import { type AvailableShifts, fetchAvailableShifts } from '../services/rosterDo
 import { type AppMutation, useAppMutation } from './useAppMutation';
 import { useCurrentTime } from './useCurrentTime';
 
-/** A cached shift leaves the list when it starts, with or without a connection. */
+/** `select` excludes shifts that have started, so the cached list stays correct offline. */
 export function useAvailableShifts(): UseQueryResult<AvailableShifts> {
   const { api } = useSession();
   const { today, timezone } = useBusinessTime();

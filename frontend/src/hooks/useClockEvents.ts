@@ -38,7 +38,7 @@ function useLatestClockEvents(): UseQueryResult<ClockEvent[]> {
 
 const NO_EVENTS: ClockEvent[] = [];
 
-/** This phone's events merged with the server's latest, in order. The clock state derives from them. */
+/** This phone's events merged with the server's latest, in order. The source of the clock state. */
 export function useRecentClockEvents(): ClockEvent[] {
   const { data: serverEvents = NO_EVENTS } = useLatestClockEvents();
   const { data: localEvents = NO_EVENTS } = useLocalClockEvents();
@@ -50,7 +50,7 @@ export interface RejectedEvent extends ClockEvent {
   correctionDate: string;
 }
 
-/** The signed-in employee's rejected events that no manager has settled, in order. */
+/** The signed-in employee's rejected events that no manager has reviewed, in order. */
 export function useRejectedEvents(): RejectedEvent[] {
   const { api } = useSession();
   const { today } = useBusinessTime();
@@ -68,7 +68,7 @@ export function useRejectedEvents(): RejectedEvent[] {
   }));
 }
 
-/** The signed-in employee's open work period, while it looks like a missed press. */
+/** The signed-in employee's open work period, if a clock event is probably missing. */
 export function useMissedPress(): { kind: MissedPress; workPeriod: ClockedWorkPeriod } | null {
   const now = useCurrentTime();
   const rosteredShifts = useRosteredShifts();

@@ -37,7 +37,7 @@ const PRESS_WARNING_MESSAGES: Record<PressWarning, string> = {
     'That press may not count: it is earlier than your last one. Turn on automatic time on this phone.',
 };
 
-/** `dayTotals` are those of the event's date. Only a clock off reports them. */
+/** `dayTotals` are the totals of `event.date`, and are included only for `shift_off`. */
 function describeClockEvent(event: ClockEvent, dayTotals: TimesheetTotals): string {
   const confirmation = `${CLOCK_EVENT_APPEARANCES[event.kind].label}.`;
   if (event.kind !== 'shift_off') return confirmation;
@@ -45,7 +45,7 @@ function describeClockEvent(event: ClockEvent, dayTotals: TimesheetTotals): stri
   return `${confirmation} ${formatDuration(dayTotals.workedMinutes)} worked${breakText}.`;
 }
 
-/** Returns the handler of the clock buttons. It reports the outcome in a toast and never rejects. */
+/** Returns the handler of the clock buttons. The handler shows a toast and never rejects. */
 export function useClockPress({ isConfirmationShown = true } = {}): (
   kind: PressKind,
 ) => Promise<void> {
@@ -63,7 +63,7 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
     const distanceText = siteDistance ? ` ${describeSiteDistance(siteDistance)}.` : '';
     const message = describeClockEvent(event, dayTotals) + distanceText;
     if (warning === 'out_of_order') {
-      // This press does not change the state, so it must not read as confirmed.
+      // An out-of-order event does not change the clock state, so `message` is omitted.
       showToast({ tone: 'warning', message: PRESS_WARNING_MESSAGES[warning] });
     } else if (warning) {
       showToast({

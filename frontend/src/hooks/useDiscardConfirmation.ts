@@ -12,8 +12,8 @@ const DISCARD_CONFIRMATION = {
 } as const;
 
 /**
- * Asks before a back press or gesture leaves a form that `hasUnsavedInput`. Returns the function that
- * closes the form after a save, without asking.
+ * Requests confirmation of back navigation while `hasUnsavedInput`. Returns the function that
+ * closes the form after a save, without confirmation.
  */
 export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
   const navigation = useNavigation();

@@ -59,7 +59,7 @@ async function requestPermissionOnce(display: NotificationDisplay): Promise<void
   if ((await display.getPermission()) === 'undetermined') await display.requestPermission();
 }
 
-/** Asks for the notification permission, and registers for notifications until that succeeds. */
+/** Requests the notification permission, and retries registration until it succeeds. */
 export function useNotificationDelivery(): void {
   const { notificationReceiver, queryClient, reportError, services } = useSession();
   const isRegistered = useObservableValue(notificationReceiver.registrationStatus) === 'registered';

@@ -36,13 +36,13 @@ export function useReminderSchedule(): void {
   const { data: roster, dataUpdatedAt } = useRosterWindow();
   const isQueueLoaded = useLocalClockEvents().data !== undefined;
   const recentEvents = useRecentClockEvents();
-  // Deferred, so that Home shows a press before the reminders are recalculated.
+  // Deferred, so that Home shows a new clock event before the reminders are recalculated.
   const clockEvents = useDeferredValue(isQueueLoaded ? recentEvents : undefined);
   const { data: settings } = useReminderSettings();
   const { data: permission } = useNotificationPermission();
 
   useEffect(() => {
-    // The scheduler reads `settings` and `permission` itself. Here they only trigger it.
+    // `settings` and `permission` only trigger this effect: `updateSchedule` loads both.
     if (!clockEvents || !settings || !permission) return;
     void reminderScheduler.updateSchedule({
       shiftDownload: { shifts: roster?.shifts ?? [], downloadedAtMs: dataUpdatedAt },

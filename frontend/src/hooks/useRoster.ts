@@ -25,7 +25,7 @@ function getWindowRange(currentWeek: DateRange): DateRange {
   };
 }
 
-/** The weeks around today, kept for offline use. The key holds no date, so the cache outlasts midnight. */
+/** The weeks around today, kept for offline use. The key has no date, so it is valid after midnight. */
 export function useRosterWindow(): UseQueryResult<DownloadedRoster> {
   const { api } = useSession();
   const { currentWeek } = useBusinessTime();
@@ -44,7 +44,7 @@ export function useRosteredShifts(): Shift[] {
   );
 }
 
-/** A roster that covers `range`: the window around today if it does, or else the range's own download. */
+/** Returns the window query if the window covers `range`, otherwise a query for `range` alone. */
 function useRoster(
   range: DateRange,
   downloadOptions: UseQueryOptions<DownloadedRoster>,

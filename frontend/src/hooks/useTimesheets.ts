@@ -38,7 +38,7 @@ export function useTimesheetRecords(
 export interface EmployeeDay extends TimesheetDay {
   shifts: RosteredShift[];
   queuedCorrection: QueuedCorrection | undefined;
-  /** Whether a correction is on its way to a manager or awaits their decision. */
+  /** Whether a correction is queued without an error, or has status `pending`. */
   hasPendingCorrection: boolean;
 }
 
@@ -71,7 +71,7 @@ export function useTimesheetWeek(week: DateRange, employeeId?: string): Timeshee
     shifts = rosteredShifts,
   } = query.data ?? {};
 
-  /** A clock on that falls across midnight from its shift takes the shift to its own date. */
+  /** The date of the shift's `shift_on` event, which differs from `start`'s across midnight. */
   function getShiftDate({ id, start }: RosteredShift): string {
     const shiftOnEvent = [...clockEvents, ...localEvents].find(
       ({ kind, shiftId }) => kind === 'shift_on' && shiftId === id,

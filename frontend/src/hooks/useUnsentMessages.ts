@@ -37,10 +37,10 @@ export function useUnsentMessages(): UnsentMessage[] {
 }
 
 interface MessageActions {
-  /** Resolves once the message is saved on the phone. Sending goes on in the background. */
+  /** Resolves once the message is saved on the phone. Sending continues in the background. */
   sendMessage: (threadEmployeeId: string, body: string) => Promise<void>;
   retryMessage: (message: UnsentMessage) => Promise<void>;
-  /** Warns in a toast when the API has the message, or may have it. */
+  /** Warns in a toast if the API may have stored the message. */
   deleteMessage: (message: UnsentMessage) => Promise<void>;
 }
 
@@ -66,7 +66,7 @@ export function useMessageActions(): MessageActions {
     sendMessage: (threadEmployeeId, body) =>
       queueAndSend({ id: services.createId(), threadEmployeeId, body }),
     async retryMessage(message) {
-      // Queueing again clears a refusal, but also moves the message behind the others.
+      // Queueing again clears `errorCode`, but also moves the message to the end of the queue.
       if (message.status === 'rejected') await queueAndSend(message);
       else sendQueue();
     },
@@ -87,8 +87,8 @@ function appendPrefill(savedText: string, prefill: string): string {
 }
 
 /**
- * The text of one thread's compose box. The query cache holds it, so it outlasts the screen and a
- * restart, and goes at sign-out. `prefill` is kept only once the text has been edited.
+ * The text of one thread's compose box. Stored in the query cache, which persists across a
+ * restart and is cleared at sign-out. `prefill` is stored only after an edit.
  */
 export function useMessageDraft(
   threadEmployeeId: string,

@@ -14,7 +14,7 @@ function attachWorkSite(shift: Shift, workSites: WorkSite[]): ShiftWithWorkSite 
   return { ...shift, workSite };
 }
 
-/** The employee's rostered shifts with their sites. Both are cached, so a press is measured offline too. */
+/** The employee's rostered shifts with work sites. Both are persisted, so distances work offline. */
 export function useShiftsWithWorkSites(): ShiftWithWorkSite[] {
   const { api } = useSession();
   const rosteredShifts = useRosteredShifts();
@@ -25,7 +25,7 @@ export function useShiftsWithWorkSites(): ShiftWithWorkSite[] {
   return rosteredShifts.map((shift) => attachWorkSite(shift, workSites));
 }
 
-/** Gives this phone's copies of events their site. `relatedEvents` holds each one's `shift_on`. */
+/** Sets `workSite` on local events. `relatedEvents` must include each event's `shift_on`. */
 export function useEventsWithWorkSites(
   clockEvents: ClockEvent[],
   relatedEvents = clockEvents,

@@ -30,7 +30,7 @@ function SignedOutNavigator(signInParams: SignedOutParamList['SignIn']): ReactNo
   );
 }
 
-/** Toasts and dialogs are inside the session, so that none outlasts a sign-out. */
+/** Toasts and dialogs are inside the session, so that sign-out unmounts them. */
 function SignedInApp({ session }: { session: Session }): ReactNode {
   return (
     <SessionContext value={session}>

@@ -15,7 +15,7 @@ import { useNotificationTaps } from './useNotificationTaps';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-/** A component of its own, so that a clock press or a roster download re-renders no navigator. */
+/** A component of its own, so that a clock event or a roster download re-renders no navigator. */
 function ReminderSchedule(): ReactNode {
   useReminderSchedule();
   return null;

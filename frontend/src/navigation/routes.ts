@@ -50,7 +50,7 @@ export type StackParamList = {
   StaffMember: { employeeId: string };
 
   MyDetails: undefined;
-  /** The form starts from `rejectedFields`, so that the employee corrects them without retyping. */
+  /** `rejectedFields` override the profile as the form's initial values. */
   EditDetails: { rejectedFields?: DetailChange['fields'] };
 
   Settings: undefined;

@@ -15,7 +15,7 @@ async function wrapInTransaction<Result>(
     await connection.execute('commit');
     return result;
   } catch (error) {
-    // After a full disk SQLite has already rolled back, and refuses a second rollback.
+    // After a full disk SQLite has already rolled back, and a second rollback throws.
     await connection.execute('rollback').catch(() => undefined);
     throw error;
   }

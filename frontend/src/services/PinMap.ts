@@ -46,11 +46,11 @@ export interface MapLine {
   color: string;
 }
 
-/** The device's map draws exactly what it is given: circles, then lines, then markers. */
+/** The device's map does no layout. The z-order is `circles`, then `lines`, then `markers`. */
 export interface PinMapProps {
   size: MapSize;
   camera: MapCamera;
-  /** Called when the map comes to rest, with the view that it then shows. */
+  /** Called with the resulting camera when a gesture or an animation ends. */
   onCameraChange: (camera: MapCamera) => void;
   circles: MapCircle[];
   lines: MapLine[];

@@ -36,7 +36,7 @@ export interface LocationFix extends Position {
 
 export interface LocationProvider {
   getPermission: () => Promise<LocationPermission>;
-  /** Asks for foreground access. The system shows no prompt once it has been refused for good. */
+  /** Requests foreground access. The system shows no prompt after a permanent denial. */
   requestPermission: () => Promise<LocationPermission>;
   /** Returns the function that stops watching. */
   watchPosition: (onFix: (fix: LocationFix) => void, onError: () => void) => () => void;
@@ -55,7 +55,7 @@ export interface Device {
   shareText: (text: string) => Promise<void>;
 }
 
-/** Everything device-bound. The entry point builds it; policy sits above these interfaces. */
+/** The device adapters, which the entry point injects. Adapters contain no business rules. */
 export interface Services extends ApiConnection {
   openDatabase: () => Promise<SqlConnection>;
   secureStorage: KeyValueStorage;

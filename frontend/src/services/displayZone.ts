@@ -2,7 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 
 export interface DisplayZone {
   timezone: string;
-  /** Names the zone of displayed times when they differ from the phone's or the business's. */
+  /** Set when `timezone` differs from the phone's zone or from the business's. */
   timezoneNotice: string | null;
 }
 

@@ -1,6 +1,6 @@
 /**
  * The SQLite schema. `PRAGMA user_version` holds the number of scripts applied. Phones keep unsent
- * presses across updates, so append a script and never edit a released one.
+ * clock events across updates, so append a script and never edit a released one.
  */
 export const LOCAL_MIGRATIONS = [
   `create table clock_events (

@@ -9,7 +9,7 @@ type ThreadData = InfiniteData<Page<Message>>;
 
 const EMPTY_THREAD: ThreadData = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
 
-/** Keeps a message on screen once it has left the queue, even if the next fetch fails. */
+/** Adds `message` to its cached thread, so a failed refetch does not hide a dequeued message. */
 export function cacheSentMessage(queryClient: QueryClient, message: Message): void {
   const queryKey = [...queryKeys.messageThreads, message.threadEmployeeId];
   const { pages, pageParams } = queryClient.getQueryData<ThreadData>(queryKey) ?? EMPTY_THREAD;

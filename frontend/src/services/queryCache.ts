@@ -51,7 +51,7 @@ function isPersisted(query: Query): boolean {
   return Object.values(PERSISTED_QUERY_KEYS).some((queryKey) => matchQuery({ queryKey }, query));
 }
 
-/** A press changes only a local query, and must not wait for the whole cache to be serialized. */
+/** A clock event changes only a local query, and must not wait for the whole cache to be serialized. */
 function skipUnchangedWrites(persister: Persister): Persister {
   let persistedRevision: string | undefined;
   return {
@@ -73,7 +73,7 @@ export function createPersistOptions(
   employeeId: string,
   isSessionOpen: () => boolean,
 ): PersistOptions {
-  // A dehydrated query no longer says whether a mounted screen observes it.
+  // A dehydrated query has no `isActive` method.
   const isActiveByHash = new Map<string, boolean>();
   return {
     persister: skipUnchangedWrites(

@@ -9,7 +9,7 @@ import {
 
 /** Each navigation refetches the stale queries of every mounted screen, hidden tabs included. */
 const NAVIGATION_STALE_TIME_MS = 60_000;
-/** A screen that opens refetches only its own queries, so it can afford fresher data. */
+/** A screen that opens refetches only its own queries, so its stale time is shorter. */
 const MOUNT_STALE_TIME_MS = 10_000;
 
 /** The options of a query over SQLite, which is its own persistent copy. */

@@ -26,7 +26,7 @@ describe('the clock card', () => {
     expect(enabledNames).toEqual(expectedNames);
   });
 
-  it('plays a haptic for a press', async () => {
+  it('plays a haptic when a clock event is saved', async () => {
     const { services } = await renderSignedInApp();
 
     await pressButton('Clock on');
@@ -43,7 +43,7 @@ describe('the clock card', () => {
     expect(screen.getByText('4 h 12 min')).toBeOnTheScreen();
   });
 
-  it('says what was counted at an offline clock off', async () => {
+  it('shows the worked time after an offline clock off', async () => {
     const { services } = await renderSignedInApp();
     await setValue(services.isOnline, false);
     await pressButton('Clock on');
@@ -66,7 +66,7 @@ describe('the clock card', () => {
     expect(phone.serverClockEvents[1]).toMatchObject({ kind: 'shift_off', syncState: 'synced' });
   });
 
-  it('links a press to the rostered shift', async () => {
+  it('sets shiftId to the rostered shift', async () => {
     const phone = await createSignedInPhone();
     const shift = buildShift({ start: toTestInstant('10:00') });
     phone.server.setItems('/shifts', [shift]);
@@ -79,7 +79,7 @@ describe('the clock card', () => {
 });
 
 describe('Home', () => {
-  it('shows the next shift in the business zone and names that zone', async () => {
+  it('shows the next shift in the business zone, with a zone notice', async () => {
     const phone = await createSignedInPhone();
     phone.services.device.timezone = 'Australia/Perth';
     phone.server.setItems('/shifts', [buildShift()]);

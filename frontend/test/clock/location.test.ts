@@ -13,8 +13,8 @@ function buildLastKnownFix(ageMinutes) {
   };
 }
 
-describe('the position of a press', () => {
-  it('is explained before the first system prompt, with the press already saved', async () => {
+describe('the position of a clock event', () => {
+  it('is explained before the first system prompt, with the event already saved', async () => {
     const { services } = await renderSignedInApp();
     await setValue(services.location.permission, 'undetermined');
 
@@ -36,7 +36,7 @@ describe('the position of a press', () => {
     ]);
   });
 
-  it('is null when the fix arrives hours after the press', async () => {
+  it('is null when the fix arrives hours after the event', async () => {
     const phone = await renderSignedInApp();
     await setValue(phone.services.location.permission, 'undetermined');
     await pressButton('Clock on');

@@ -18,7 +18,7 @@ function listServerKinds(phone) {
   return phone.serverClockEvents.map((event) => event.kind);
 }
 
-describe('saving a press', () => {
+describe('saving a clock event', () => {
   it('records one event for a double tap', async () => {
     const phone = await renderSignedInApp();
     const clockOnButton = getButton('Clock on');
@@ -43,7 +43,7 @@ describe('saving a press', () => {
     expect(phone.serverClockEvents).toEqual([]);
   });
 
-  it('keeps a second press made while the first waits for GPS', async () => {
+  it('saves a second event while the first waits for GPS', async () => {
     const phone = await renderSignedInApp();
     await setValue(phone.services.location.hasSignal, false);
     await pressButton('Clock on');
@@ -79,7 +79,7 @@ describe('saving a press', () => {
     expect(shiftOff).toMatchObject({ kind: 'shift_off', syncState: 'synced', lat: -33.8587 });
   });
 
-  it('sends a crash report when SQLite refuses the write', async () => {
+  it('sends a crash report when the SQLite write fails', async () => {
     const { services, sqlConnection } = await renderSignedInApp();
     await sqlConnection.execute('pragma query_only = true');
 
@@ -88,7 +88,7 @@ describe('saving a press', () => {
     expect(services.crashReporter.errors).toHaveLength(1);
   });
 
-  it('says that the press was not saved when SQLite refuses the write', async () => {
+  it('shows an error toast when the SQLite write fails', async () => {
     const phone = await renderSignedInApp();
     await phone.sqlConnection.execute('pragma query_only = true');
 
@@ -165,7 +165,7 @@ describe('syncing the queue', () => {
     expect(phone.server.listRequests('POST /clock-events')).toHaveLength(1);
   });
 
-  it('abandons a request after 15 s and sends again', async () => {
+  it('aborts a request after 15 s and retries', async () => {
     const phone = await renderSignedInApp();
     phone.server.interceptOnce('POST /clock-events', () => new Promise(() => {}));
     await pressButton('Clock on');
@@ -241,7 +241,7 @@ describe('a shared phone', () => {
     expect(phone.serverClockEvents).toEqual([]);
   });
 
-  it('sends them when the first employee signs in again', async () => {
+  it('sends queued events when their employee signs in again', async () => {
     const phone = await signOutWithQueuedEvent();
 
     await submitSignIn({ username: '1001' });

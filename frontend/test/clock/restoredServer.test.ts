@@ -7,7 +7,7 @@ import {
 import { pressButton, selectAccountMenuItem, submitSignIn } from '../support/actions';
 import { renderSignedInApp, restartApp } from '../support/testPhone';
 
-describe('a server that was restored from a backup', () => {
+describe('sync after a server restore from backup', () => {
   async function pressEachMinute(buttonNames) {
     for (const name of buttonNames) {
       await pressButton(name);
@@ -15,7 +15,7 @@ describe('a server that was restored from a backup', () => {
     }
   }
 
-  it('gets a lost clock on back with the clock off', async () => {
+  it('resends a missing shift_on with the shift_off', async () => {
     const phone = await renderSignedInApp();
     await pressEachMinute(['Clock on']);
     phone.serverClockEvents.length = 0;
@@ -28,7 +28,7 @@ describe('a server that was restored from a backup', () => {
     ]);
   });
 
-  it('gets every lost press back when the app next opens', async () => {
+  it('resends every missing clock event at the next launch', async () => {
     const phone = await renderSignedInApp();
     await pressEachMinute(['Clock on', 'Clock off', 'Clock on', 'Clock off']);
     const expectedIds = phone.serverClockEvents.map((event) => event.id);
@@ -41,7 +41,7 @@ describe('a server that was restored from a backup', () => {
     );
   });
 
-  it('gets a lost press back although it holds a later, rejected one', async () => {
+  it('resends a missing event when the server has a later rejected event', async () => {
     const phone = await renderSignedInApp();
     await pressEachMinute(['Clock on']);
     phone.serverClockEvents[0] = buildClockEvent({
@@ -56,7 +56,7 @@ describe('a server that was restored from a backup', () => {
     expect(phone.serverClockEvents.at(-1)).toMatchObject({ kind: 'shift_on', syncState: 'synced' });
   });
 
-  it('gets nothing again when the backup held every press', async () => {
+  it('resends nothing when the backup has every clock event', async () => {
     const phone = await renderSignedInApp();
     await pressEachMinute(['Clock on', 'Clock off']);
 
@@ -71,7 +71,7 @@ describe('lastSyncedEventId', () => {
     return server.listRequests('POST /clock-events')[1].body.lastSyncedEventId;
   }
 
-  it('does not name a rejected event', async () => {
+  it('does not reference a rejected event', async () => {
     const phone = await renderSignedInApp();
     phone.server.interceptOnce('POST /clock-events', (passThrough) => {
       passThrough();

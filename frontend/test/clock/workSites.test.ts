@@ -25,7 +25,7 @@ describe('the distance from the work site', () => {
     [400, 2000, 'About 400 m from Harbour St'],
     [2400, 12, 'Off site, 2.4 km from Harbour St'],
   ])(
-    'of a press at %i m with accuracyM %i reads "%s"',
+    'of a clock event at %i m with accuracyM %i is "%s"',
     async (distanceM, accuracyM, expectedText) => {
       const { services } = await renderRosteredApp();
       await setValue(services.location.position, { ...buildCoordinates(distanceM), accuracyM });
@@ -36,7 +36,7 @@ describe('the distance from the work site', () => {
     },
   );
 
-  it('is in the confirmation of a press', async () => {
+  it('is in the confirmation toast of a clock event', async () => {
     await renderRosteredApp();
 
     await pressButton('Clock on');
@@ -44,7 +44,7 @@ describe('the distance from the work site', () => {
     expect(screen.getByText('Clocked on. At Harbour St.')).toBeOnTheScreen();
   });
 
-  it('shows for a press after an offline restart', async () => {
+  it('is shown for a clock event after an offline restart', async () => {
     const phone = await renderRosteredApp();
     await restartOffline(phone);
 
@@ -61,7 +61,7 @@ describe('the distance from the work site', () => {
 });
 
 describe('the timesheet map', () => {
-  it('draws the site of two presses once', async () => {
+  it('draws the work site of two clock events once', async () => {
     await renderRosteredApp();
     await pressButton('Clock on');
     await setTime('17:10');

@@ -119,7 +119,7 @@ describe('the edit form', () => {
     expect(listPostedFields(server)).toEqual([{ lastName: 'Shah' }]);
   });
 
-  it('keeps what was typed when the save fails', async () => {
+  it('keeps the input when the save fails', async () => {
     const { services } = await renderEditForm();
     await fillField('Last name', 'Shah');
     await setValue(services.isOnline, false);

@@ -41,7 +41,7 @@ async function sendMessage(body = 'Running late') {
 }
 
 describe('sending a message', () => {
-  it('shows it as sending before the server answers', async () => {
+  it('shows the sending status until the server responds', async () => {
     const { server } = await renderOwnThread();
     server.interceptOnce('POST /messages', () => new Promise(() => undefined));
 
@@ -51,7 +51,7 @@ describe('sending a message', () => {
     expect(screen.getByText('Sending…')).toBeOnTheScreen();
   });
 
-  it('sends one for a double tap', async () => {
+  it('sends one message for a double tap', async () => {
     const { serverMessages } = await renderOwnThread();
     await fillField('Message', 'Running late');
 
@@ -61,7 +61,7 @@ describe('sending a message', () => {
     expect(serverMessages).toHaveLength(1);
   });
 
-  it('does not double it when Retry follows a lost response', async () => {
+  it('creates no duplicate when Retry follows a lost response', async () => {
     const { server, serverMessages } = await renderOwnThread();
     dropNextResponse(server, 'POST /messages');
     await sendMessage();
@@ -73,7 +73,7 @@ describe('sending a message', () => {
     expect(screen.getByText('9:00 am · Sent')).toBeOnTheScreen();
   });
 
-  it('keeps it on screen when the next fetch fails', async () => {
+  it('shows the sent message when the refetch fails', async () => {
     const { server } = await renderOwnThread();
     server.setHandler('GET /messages', () => buildErrorResponse(503, 'database_unavailable'));
 
@@ -82,7 +82,7 @@ describe('sending a message', () => {
     expect(screen.getByText('9:00 am · Sent')).toBeOnTheScreen();
   });
 
-  it('keeps an unsent one across a restart', async () => {
+  it('keeps an unsent message across a restart', async () => {
     const phone = await renderOwnThread();
     await setValue(phone.services.isOnline, false);
     await sendMessage();
@@ -95,7 +95,7 @@ describe('sending a message', () => {
     expect(getButton('Retry sending')).toBeOnTheScreen();
   });
 
-  it('sends queued ones in order on reconnecting', async () => {
+  it('sends queued messages in order on reconnecting', async () => {
     const { services, serverMessages } = await renderOwnThread();
     await setValue(services.isOnline, false);
     await sendMessage('First');
@@ -106,7 +106,7 @@ describe('sending a message', () => {
     expect(serverMessages).toMatchObject([{ body: 'Second' }, { body: 'First' }]);
   });
 
-  it('is not blocked by a refused one', async () => {
+  it('is not blocked by a rejected message', async () => {
     const { server, serverMessages } = await renderOwnThread();
     server.interceptOnce('POST /messages', () => buildErrorResponse(404, 'not_found'));
     await sendMessage('First');
@@ -131,7 +131,7 @@ describe('deleting an unsent message', () => {
     await pressButton('Delete message');
   }
 
-  it('stops one that was queued offline, without a warning', async () => {
+  it('cancels a message that was queued offline, without a warning', async () => {
     const { services, serverMessages } = await queueMessageOffline();
 
     await deleteMessage();
@@ -190,7 +190,7 @@ describe('the compose box', () => {
     expect(getButton('Send')).toBeDisabled();
   });
 
-  it('adds what the message is about below text typed earlier', async () => {
+  it('appends the prefill to a saved draft', async () => {
     const { server } = await renderOwnThread();
     const paySlip = buildPaySlip();
     server.setItems('/payslips', [paySlip]);
@@ -220,7 +220,7 @@ describe('the compose box', () => {
 });
 
 describe('receiving a message', () => {
-  it('adds it to the open thread without a notification', async () => {
+  it('updates the open thread without a notification', async () => {
     const { serverMessages } = await renderOwnThread();
 
     serverMessages.unshift(buildMessage());
@@ -238,7 +238,7 @@ describe('receiving a message', () => {
     expect(screen.getByLabelText('Messages, 1 new')).toBeOnTheScreen();
   });
 
-  it('marks it as read in the open thread', async () => {
+  it('marks the message as read in the open thread', async () => {
     const message = buildMessage();
 
     const { server } = await renderOwnThread([message]);
@@ -246,7 +246,7 @@ describe('receiving a message', () => {
     expect(server.listRequests(`POST /messages/${message.id}/read`)).toHaveLength(1);
   });
 
-  it('does not mark it as read in the background', async () => {
+  it('does not mark the message as read in the background', async () => {
     const { server, serverMessages, services } = await renderOwnThread();
     const message = buildMessage();
     await setValue(services.isOnline, false);
@@ -305,7 +305,7 @@ describe('a thread', () => {
     expect(screen.getByText('Grace Chen')).toBeOnTheScreen();
   });
 
-  it('warns when no manager would receive it', async () => {
+  it('warns when recipientCount is 0', async () => {
     const { server } = await renderAppWithMessages();
     server.setHandler('GET /messages/recipient-count', () => ({ recipientCount: 0 }));
 

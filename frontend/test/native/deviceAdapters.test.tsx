@@ -105,7 +105,7 @@ describe('observeConnection', () => {
     [null, true],
     [false, false],
   ])(
-    'reads isConnected %s as %s, whatever isInternetReachable says',
+    'reads isConnected %s as %s, and ignores isInternetReachable',
     (isConnected, expectedIsOnline) => {
       const isOnline = observeConnection();
       const [notifyListener] = NetInfo.addEventListener.mock.lastCall;

@@ -155,7 +155,7 @@ describe('camera', () => {
     expect(mockAnimateToRegion.mock.calls).toEqual([[initialRegion, 250]]);
   });
 
-  it('stays where a gesture left it when a pin is selected', async () => {
+  it('keeps the region from a gesture when a pin is selected', async () => {
     await renderReadyMap();
     mockAnimateToRegion.mockClear();
 

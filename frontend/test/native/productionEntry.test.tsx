@@ -180,7 +180,7 @@ describe('the notification display', () => {
     expect(secondListener).not.toHaveBeenCalled();
   });
 
-  it('passes on only the taps whose data is valid', () => {
+  it('forwards only the taps whose data is valid', () => {
     const listener = jest.fn();
     createNotificationDisplay().onTap(listener);
     const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;

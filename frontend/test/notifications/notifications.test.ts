@@ -108,7 +108,7 @@ describe('delivery', () => {
     expect(listShownTitles(phone)).toEqual(['Details updated']);
   });
 
-  it('refreshes the screen without a banner when the permission is refused', async () => {
+  it('refetches without a banner when the permission is denied', async () => {
     const phone = await renderSignedInApp();
     phone.services.notificationDisplay.permission.set('denied');
     phone.profile.firstName = 'Pri';
@@ -119,7 +119,7 @@ describe('delivery', () => {
     expect(listShownTitles(phone)).toEqual([]);
   });
 
-  it('asks for the permission once signed in', async () => {
+  it('requests the permission after sign-in', async () => {
     const phone = await createSignedInPhone();
     phone.services.notificationDisplay.permission.set('undetermined');
 

@@ -66,7 +66,7 @@ async function moveShiftInBackground(phone) {
 }
 
 describe('scheduled reminders', () => {
-  it('follow offline clock presses', async () => {
+  it('are updated by offline clock events', async () => {
     const phone = await renderRosteredApp(buildShiftOn(TEST_DATE));
     await restartOffline(phone);
 
@@ -80,7 +80,7 @@ describe('scheduled reminders', () => {
     ]);
   });
 
-  it('follow a roster change in the background task', async () => {
+  it('are updated by a roster change in the background task', async () => {
     const phone = await renderRosteredApp();
 
     await moveShiftInBackground(phone);
@@ -88,7 +88,7 @@ describe('scheduled reminders', () => {
     expect(listSchedule(phone)).toEqual(['15:00 Your shift starts soon']);
   });
 
-  it('are set by the background task when the phone does not know the business zone', async () => {
+  it('are set by the background task when the business zone is unsupported', async () => {
     const phone = await createSignedInPhone({ business: { timezone: 'Unknown/Zone' } });
     setRoster(phone.server, { shifts: [AFTERNOON_SHIFT] });
 
@@ -107,7 +107,7 @@ describe('scheduled reminders', () => {
     expect(listSchedule(phone)).toEqual(['15:00 Your shift starts soon']);
   });
 
-  it('keep one that the system delivers late', async () => {
+  it('keep a reminder that the system delivers late', async () => {
     const phone = await renderRosteredApp();
 
     await setTime('13:05');
@@ -116,7 +116,7 @@ describe('scheduled reminders', () => {
     expect(listSchedule(phone)).toEqual(['13:00 Your shift starts soon']);
   });
 
-  it('do not repeat one that was delivered', async () => {
+  it('do not repeat a delivered reminder', async () => {
     const phone = await renderRosteredApp();
     await setTime('13:05');
     phone.services.notificationDisplay.deliverDueNotifications();

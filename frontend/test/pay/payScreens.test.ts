@@ -115,7 +115,7 @@ describe('a pay slip', () => {
     expect(screen.getByText('−$120.00')).toBeVisible();
   });
 
-  it('names each deduction', async () => {
+  it('shows the label of each deduction', async () => {
     const lines = [
       { category: 'deduction', label: 'Union fees', amount: '12.50' },
       { category: 'deduction', label: 'Uniform', amount: '7.50' },
@@ -288,13 +288,13 @@ describe('Leave balances', () => {
 });
 
 describe('clocked hours on a pay slip', () => {
-  it('says when the period has none', async () => {
+  it('shows "No hours clocked" for a period without timesheets', async () => {
     await renderPaySlip();
 
     expect(screen.getByText('No hours clocked')).toBeOnTheScreen();
   });
 
-  it('states no figure until the timesheets are downloaded', async () => {
+  it('shows no total until the timesheets are downloaded', async () => {
     const phone = await renderPayTab();
     await setValue(phone.services.isOnline, false);
 

@@ -79,7 +79,7 @@ describe('available shifts', () => {
     expect(getButton(REQUEST_BUTTON)).toBeDisabled();
   });
 
-  it('asks before requesting a shift during leave', async () => {
+  it('requires confirmation to request a shift during leave', async () => {
     const { server } = await renderAvailableShifts({
       leaveBlocks: [buildLeaveBlock('2027-03-11')],
     });
@@ -131,7 +131,7 @@ describe('posted shifts', () => {
     expect(secondRequest.body).toEqual(firstRequest.body);
   });
 
-  it('refuses a start that has passed', async () => {
+  it('rejects a start in the past', async () => {
     const { server } = await renderPostedShifts();
     await fillPostForm();
     await pickValue('Date', '2027-03-08');

@@ -57,7 +57,7 @@ describe('shift detail', () => {
     expect(screen.getByText('Milk delivery at 7:15')).toBeOnTheScreen();
   });
 
-  it('says when the shift has gone', async () => {
+  it('shows the empty state after a 404', async () => {
     const shift = buildShiftOn('2027-03-11');
     const { server } = await renderRoster({ shifts: [shift] });
     server.setHandler(`GET /shifts/${shift.id}`, () => buildErrorResponse(404, 'not_found'));

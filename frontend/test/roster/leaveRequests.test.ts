@@ -28,7 +28,7 @@ async function openForm(roster = {}) {
 }
 
 describe('the request form', () => {
-  it('lists only the shifts that a part of the day touches', async () => {
+  it('lists only the shifts that overlap a part-day period', async () => {
     await openForm({
       shifts: [
         buildShiftOn('2027-03-09', '07:00', '10:00'),
@@ -56,7 +56,7 @@ describe('the request form', () => {
     expect(screen.getByText('Pending')).toBeOnTheScreen();
   });
 
-  it('asks for the type of leave and keeps the note', async () => {
+  it('requires the leave type and keeps the note', async () => {
     await openForm();
     await fillField('Note (optional)', 'Wedding');
 

@@ -93,7 +93,7 @@ describe('the week list', () => {
     expect(screen.getAllByText('Annual leave')).toHaveLength(4);
   });
 
-  it('leaves a cancelled shift out of the hours', async () => {
+  it('excludes a cancelled shift from the hours', async () => {
     const cancelledShift = { ...buildShiftOn('2027-03-10'), status: 'cancelled' };
 
     await renderRoster({ shifts: [buildShiftOn('2027-03-09'), cancelledShift] });
@@ -140,7 +140,7 @@ describe('changing the week', () => {
     expect(screen.getByText('8 – 14 March')).toBeOnTheScreen();
   });
 
-  it('leads to a change in another week', async () => {
+  it('links to a change in another week', async () => {
     await renderRoster({ shifts: [buildChangedShift('2027-03-25')] });
 
     await pressButton('Show the change on Thursday 25 March');
@@ -181,7 +181,7 @@ describe('an offline cold start', () => {
     expect(screen.getByText('Last updated: Today, 9:00 am')).toBeOnTheScreen();
   });
 
-  it('does not call a week empty that was never downloaded', async () => {
+  it('shows no empty state for a week that was never downloaded', async () => {
     await restartOffline(await renderRoster());
     // A week later, 26 April is within six weeks of today but still beyond the download.
     await setTime('09:00', '2027-03-15');

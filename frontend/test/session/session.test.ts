@@ -44,7 +44,7 @@ describe('sign-in', () => {
     expect(screen.getByText('Hi, Priya')).toBeOnTheScreen();
   });
 
-  it('stops a business code of 5 characters in the form', async () => {
+  it('rejects a business code of 5 characters in the form', async () => {
     const { server } = await renderSignedOutApp();
 
     await submitSignIn({ businessCode: 'SHORT' });
@@ -53,7 +53,7 @@ describe('sign-in', () => {
     expect(server.listRequests('POST /auth/sign-in')).toEqual([]);
   });
 
-  it('reports a refusal', async () => {
+  it('shows an error for invalid credentials', async () => {
     await renderSignedOutApp();
 
     await submitSignIn({ password: 'wrong-password' });
@@ -272,7 +272,7 @@ describe('a screen that fails to render', () => {
     expect(services.crashReporter.errors.map(({ message }) => message)).toEqual(['RangeError']);
   });
 
-  it('offers a way back to Home', async () => {
+  it('has a button that opens Home', async () => {
     await openFailingScreen();
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 

@@ -76,7 +76,7 @@ describe('notification settings', () => {
     expect(screen.getByText(/^Not saved\. Can’t reach Shiftlark/)).toBeOnTheScreen();
   });
 
-  it('says when registration failed', async () => {
+  it('shows a banner when registration fails', async () => {
     const phone = await createSignedInPhone();
     phone.server.setHandler('PUT /me/push-token', () => buildErrorResponse(503, 'unavailable'));
     await renderApp(phone);
@@ -86,7 +86,7 @@ describe('notification settings', () => {
     expect(screen.getByText('Notifications aren’t connected')).toBeOnTheScreen();
   });
 
-  it("says when the permission was refused in the phone's settings", async () => {
+  it("shows a banner when the permission is denied in the phone's settings", async () => {
     const { services } = await renderSettings();
     await setValue(services.isForeground, false);
     services.notificationDisplay.permission.set('denied');
@@ -119,7 +119,7 @@ describe('Sync now', () => {
     expect(screen.getByText('Last synced: Today, 9:00 am')).toBeOnTheScreen();
   });
 
-  it('says when a clock event could not be sent', async () => {
+  it('shows a warning when a clock event could not be sent', async () => {
     const { server } = await renderSignedInApp();
     server.setHandler('POST /clock-events', () => buildErrorResponse(503, 'unavailable'));
     await pressButton('Clock on');
@@ -143,7 +143,7 @@ describe('the account', () => {
     expect(getButton('Clock on')).toBeOnTheScreen();
   });
 
-  it('stays signed in when a poll is refused during a password change', async () => {
+  it('stays signed in when a poll returns 401 during a password change', async () => {
     const phone = await renderSettings();
     acceptPasswordChange(phone, POLL_INTERVAL_MS + 1000);
 
@@ -162,7 +162,7 @@ describe('the account', () => {
     expect(screen.getByText('That isn’t your current password')).toBeOnTheScreen();
   });
 
-  it('refuses a new password of 7 characters', async () => {
+  it('rejects a new password of 7 characters', async () => {
     await renderSettings();
 
     await submitPasswordChange('1234567');

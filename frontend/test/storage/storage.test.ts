@@ -40,7 +40,7 @@ describe('the persisted cache after a year of use', () => {
     expect(byteCount).toBeLessThan(1_000_000);
   });
 
-  it('is not rewritten by an offline press', async () => {
+  it('is not rewritten by an offline clock event', async () => {
     const phone = await renderAppWithYearOfHistory();
     await openTab('Home');
     await setValue(phone.services.isOnline, false);

@@ -104,7 +104,7 @@ describe('the correction form', () => {
   it.each([
     ['480', 'The break must be shorter than the shift'],
     ['1,5', 'Enter whole minutes, or 0 for no break'],
-  ])('stops a break of %s and keeps the input', async (text, expectedMessage) => {
+  ])('rejects a break of %s and keeps the input', async (text, expectedMessage) => {
     const { corrections } = await openForm();
     await fillField('Break in minutes', text);
 
@@ -115,7 +115,7 @@ describe('the correction form', () => {
     expect(corrections).toEqual([]);
   });
 
-  it('tells someone who is still working to clock off first', async () => {
+  it('is blocked while the work period is open', async () => {
     await renderNextMorning({ date: '2027-03-09', start: '07:00' });
     await openTab('Timesheets');
 
@@ -138,7 +138,7 @@ describe('the correction queue', () => {
     expect(phone.corrections).toHaveLength(1);
   });
 
-  it('keeps a refused correction for editing', async () => {
+  it('keeps a rejected correction for editing', async () => {
     const { corrections, server } = await openForm();
     server.interceptOnce(ROUTE, () => buildErrorResponse(409, 'correction_overlap'));
     await submitWithoutBreak();
@@ -165,7 +165,7 @@ describe('a withdrawal', () => {
     expect(phone.corrections).toEqual([]);
   });
 
-  it('discards a refused correction offline', async () => {
+  it('discards a rejected correction offline', async () => {
     const { server, services } = await openForm();
     server.interceptOnce(ROUTE, () => buildErrorResponse(409, 'correction_overlap'));
     await submitWithoutBreak();
@@ -240,8 +240,8 @@ describe('a withdrawal', () => {
   });
 });
 
-describe('a likely missed press', () => {
-  it('is asked about once a break has run for over an hour', async () => {
+describe('a probably missing clock event', () => {
+  it('shows the prompt after a break of over an hour', async () => {
     await renderNextMorning({ date: '2027-03-09', start: '06:00', breaks: [['08:30']] });
 
     await setTime('09:31', '2027-03-09');
@@ -249,7 +249,7 @@ describe('a likely missed press', () => {
     expect(screen.getByText('Did you forget to end your break?')).toBeOnTheScreen();
   });
 
-  it('is not asked about again after "I’m still working"', async () => {
+  it('hides the prompt after "I’m still working"', async () => {
     await renderNextMorning({ start: '18:00' });
 
     await pressButton('I’m still working');
@@ -257,7 +257,7 @@ describe('a likely missed press', () => {
     expect(screen.queryByText('Did you forget to clock off?')).not.toBeOnTheScreen();
   });
 
-  it('holds the correction until its clock off has a position and has synced', async () => {
+  it('sends the correction only after its shift_off has a position and has synced', async () => {
     const { corrections, serverClockEvents, services } = await renderNextMorning({
       start: '09:00',
     });
@@ -306,7 +306,7 @@ describe('a rejected event', () => {
     expect(screen.getByText('A clock time was not counted')).toBeOnTheScreen();
   });
 
-  it('leaves Home once a correction names it', async () => {
+  it('is removed from Home once a correction references its work period', async () => {
     await renderNextMorning(REJECTED_WORK_PERIOD);
 
     await correctRejectedEvent();

@@ -29,7 +29,7 @@ describe('a timesheet', () => {
     expect(getButton('2. Clocked off')).toBeSelected();
   });
 
-  it('says so when no event has a position', async () => {
+  it('shows a notice when no event has a position', async () => {
     await openDay({ workPeriod: { ...MORNING, lat: null, lng: null } });
 
     expect(screen.getByText('No locations recorded')).toBeOnTheScreen();
@@ -148,7 +148,7 @@ describe("a manager's review", () => {
     ]);
   });
 
-  it('says so when another manager decided first', async () => {
+  it('shows an error when another manager decided first', async () => {
     const { server, route } = await openPendingCorrection();
     server.setHandler(route, () => buildErrorResponse(409, 'correction_not_pending'));
 
@@ -169,7 +169,7 @@ describe("a manager's review", () => {
     ]);
   });
 
-  it('dismisses rejected events after a question', async () => {
+  it('dismisses rejected events after confirmation', async () => {
     const { server } = await openReviewItem({
       syncState: 'rejected',
       rejectionReason: 'invalid_order',

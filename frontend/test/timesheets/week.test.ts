@@ -64,7 +64,7 @@ describe('the Timesheets tab', () => {
     expect(screen.getByText('No clock off yet')).toBeOnTheScreen();
   });
 
-  it('does not call a week empty that was never downloaded', async () => {
+  it('shows no empty state for a week that was never downloaded', async () => {
     const { services } = await renderSignedInApp();
     await setValue(services.isOnline, false);
     await openTab('Timesheets');

@@ -25,7 +25,7 @@ export interface ActionButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
-  /** For a `label` that is ambiguous without the row around it. */
+  /** For a `label` that is ambiguous without the enclosing row. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -45,7 +45,7 @@ function getButtonColors(
   return { color: main, backgroundColor: mode === 'tonal' ? container : undefined };
 }
 
-/** Unlike Paper's Button, which truncates its label, this one wraps it at large text sizes. */
+/** Wraps `label` at large text sizes, where Paper's Button truncates. */
 export function ActionButton(props: ActionButtonProps): ReactNode {
   const {
     label,
@@ -56,7 +56,7 @@ export function ActionButton(props: ActionButtonProps): ReactNode {
     isLoading = false,
   } = props;
   const theme = useAppTheme();
-  // Large text needs the width that the icon and the padding would take.
+  // With large text, the icon and the padding are omitted to widen the label.
   const isLargeText = useIsLargeText();
   const { color, backgroundColor } = getButtonColors(theme, { mode, tone, isDisabled });
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing, useAppTheme } from '../../constants/theme';
 import { Caption } from '../layouts/Caption';
 
-/** The line under a field: its error if it has one, otherwise its hint. */
+/** The line under a field: `error` if defined, otherwise `hint`. */
 export function FieldMessage({ error, hint }: { error?: string; hint?: string }): ReactNode {
   const { colors } = useAppTheme();
   if (error !== undefined) {

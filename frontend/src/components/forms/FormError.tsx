@@ -7,7 +7,7 @@ interface FormErrorProps {
   message?: string | null;
 }
 
-/** Why a submit failed. Goes above the submit button, and shows nothing without a `message`. */
+/** A submit error, for above the submit button. Renders nothing if `message` is empty. */
 export function FormError({ title, message }: FormErrorProps): ReactNode {
   return message ? (
     <Banner tone="error" icon="alert-circle-outline" title={title} message={message} />

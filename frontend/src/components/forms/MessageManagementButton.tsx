@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ActionButton } from './ActionButton';
 
-/** Opens the employee's own thread with `draft`, which says what the message is about. */
+/** Opens the employee's own thread with `draft` in the compose box. */
 export function MessageManagementButton({ draft }: { draft: string }): ReactNode {
   const navigation = useAppNavigation();
   return (

@@ -8,7 +8,7 @@ import { ActionButton, type ActionButtonProps } from '../forms/ActionButton';
 import { Icon } from './Icon';
 import { Row } from './Row';
 
-/** When less than this is left for the text, at normal font size, `trailing` moves below it. */
+/** Below this text width, at fontScale 1, `trailing` wraps to the next line. */
 const MIN_TEXT_WIDTH = 110;
 
 interface BannerProps {

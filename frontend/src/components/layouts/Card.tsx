@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, spacing, type Tone, useAppTheme } from '../../constants/theme';
 
 interface CardProps extends ViewProps {
-  /** Tints the card. Without it the card has the surface colour. */
+  /** The background tint. Defaults to the surface colour. */
   tone?: Tone;
   /** False for content that reaches the edges, such as rows. */
   isPadded?: boolean;

@@ -18,7 +18,7 @@ export interface QueryState extends Pick<
 }
 
 /**
- * Goes above a query's content. Shows a skeleton while it first loads, an error when that fails,
+ * Render above `query`'s content. Shows a skeleton during the first fetch, that fetch's error,
  * the age of the cached data when a refetch fails, and otherwise nothing.
  */
 interface QueryStatusProps {

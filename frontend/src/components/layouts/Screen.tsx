@@ -9,7 +9,7 @@ interface ScreenProps {
   children?: ReactNode;
   /** Its `QueryStatus` is rendered above `children`. */
   query?: QueryState;
-  /** A `CreateButton`. It floats over the content, which scrolls clear of it. */
+  /** A `CreateButton`. The content gets bottom padding of the button's height. */
   createButton?: ReactNode;
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 
-/** Puts its children at opposite ends of a line, and wraps when they do not fit. */
+/** Aligns `children` to opposite ends of a line, and wraps on overflow. */
 export function SplitRow({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.row}>{children}</View>;
 }

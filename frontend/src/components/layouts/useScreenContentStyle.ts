@@ -12,13 +12,13 @@ export function useHasTabBar(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;
 }
 
-/** The height of the home indicator, or 0 where the tab bar already clears it. */
+/** The height of the home indicator, or 0 on a screen with a tab bar. */
 export function useBottomInset(): number {
   const insets = useSafeAreaInsets();
   return useHasTabBar() ? 0 : insets.bottom;
 }
 
-/** The content container of a scrolling screen. Its end scrolls clear of whatever floats over it. */
+/** The content container of a scrolling screen. `paddingBottom` includes the overlays' heights. */
 export function useScreenContentStyle({ hasCreateButton = false } = {}): ViewStyle {
   const bottomInset = useBottomInset();
   return {

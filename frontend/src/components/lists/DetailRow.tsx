@@ -5,7 +5,7 @@ import { useAppTheme } from '../../constants/theme';
 import { Icon } from '../layouts/Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
-/** A row with a leading icon. With `onPress` and nothing trailing, it ends in a chevron. */
+/** A row with a leading icon. Renders a chevron if `onPress` is set and `trailing` is not. */
 export function DetailRow({
   icon,
   ...rowProps

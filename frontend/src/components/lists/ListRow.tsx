@@ -6,7 +6,7 @@ import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import { Caption } from '../layouts/Caption';
 import { Row } from '../layouts/Row';
 
-/** When less than this is left for the text, at normal font size, `trailing` moves below it. */
+/** Below this text width, at fontScale 1, `trailing` wraps to the next line. */
 const MIN_TEXT_WIDTH = 126;
 
 export interface ListRowProps {
@@ -16,7 +16,7 @@ export interface ListRowProps {
   subtitle?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** A chevron or a switch. Unlike `trailing`, it never moves below the text. */
+  /** A chevron or a switch. Unlike `trailing`, `accessory` never wraps. */
   accessory?: ReactNode;
   onPress?: () => void;
 }

@@ -19,7 +19,7 @@ interface ListScreenProps<Item> {
   renderItem: (item: Item) => ReactElement;
   header?: ReactNode;
   emptyState: ReactElement;
-  /** A `CreateButton`. It floats over the list, which scrolls clear of it. */
+  /** A `CreateButton`. The list gets bottom padding of the button's height. */
   createButton?: ReactNode;
 }
 

@@ -13,7 +13,7 @@ import { FittedPinMap } from './FittedPinMap';
 import { MapNotice } from './MapNotice';
 import { getAreaColors } from './mapShapes';
 
-/** Names the site circles on a map of `clockEvents`. */
+/** The legend for the work site circles on a map of `clockEvents`. */
 function WorkSiteLegend({ clockEvents }: { clockEvents: LocatedEvent[] }): ReactNode {
   const { fillColor, strokeColor } = getAreaColors(useAppTheme(), WORK_SITE_TONE);
   const locations = uniq(compact(clockEvents.map((event) => event.workSite?.location)));

@@ -12,7 +12,7 @@ interface MapNoticeProps {
   minHeight?: number;
 }
 
-/** Says why no map is shown. */
+/** Replaces a map that cannot be rendered. */
 export function MapNotice({ title, message, minHeight }: MapNoticeProps): ReactNode {
   const { colors } = useAppTheme();
   return (

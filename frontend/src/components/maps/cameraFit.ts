@@ -83,7 +83,7 @@ export function zoomCameraTo(center: Coordinate, { scale }: MapCamera): MapCamer
   return { center, scale: Math.min(scale * ZOOM_IN_FACTOR, maxScale) };
 }
 
-/** Compares with a tolerance, because a device's map settles near a camera, not exactly on it. */
+/** Compares with a tolerance, because a native map only approximates the requested camera. */
 export function isSameView(left: MapCamera, right: MapCamera): boolean {
   return (
     calculateDistance(toPoint(left.center, right), { x: 0, y: 0 }) <= SAME_VIEW_MAX_OFFSET &&

@@ -10,7 +10,7 @@ export interface ConfirmationContent {
   title: string;
   message: string;
   confirmLabel: string;
-  /** Without it the dialog has one button. */
+  /** If undefined, the dialog has one button. */
   cancelLabel?: string;
 }
 

@@ -11,7 +11,7 @@ import {
   useAppTheme,
 } from '../../constants/theme';
 
-/** A toast floats over the screen, so it must stay short. */
+/** Limits the toast's height, because the toast overlays the screen. */
 const MAX_FONT_SCALE = 1.3;
 
 export interface ToastContent {

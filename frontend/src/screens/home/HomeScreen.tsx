@@ -13,7 +13,7 @@ import { TeamCard } from './TeamCard';
 import { TodayEvents } from './TodayEvents';
 import { WeekHoursCard } from './WeekHoursCard';
 
-/** Whatever comes and goes sits below the clock card, so its buttons never move under a thumb. */
+/** Conditional content is below `ClockCard`, so that the clock buttons have a fixed position. */
 export function HomeScreen(): ReactNode {
   // With large text the banner's height depends on its message.
   const isLargeText = useIsLargeText();

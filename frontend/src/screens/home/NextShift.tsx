@@ -25,7 +25,7 @@ interface NextShiftCardProps {
   leaveBlocks: LeaveBlock[];
 }
 
-// Memoized, because most presses leave the next shift as it was.
+// Memoized, because most clock events do not change the next shift.
 const NextShiftCard = memo(function NextShiftCard({
   shift,
   leaveBlocks,

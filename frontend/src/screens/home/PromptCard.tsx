@@ -14,7 +14,7 @@ interface PromptCardProps extends PropsWithChildren {
   message: string;
 }
 
-/** Something about the employee's hours that needs an answer. `children` are its buttons. */
+/** A problem with the employee's hours that requires an action. `children` are the buttons. */
 export function PromptCard({ tone, icon, title, message, children }: PromptCardProps): ReactNode {
   const color = useAppTheme().tones[tone].main;
   return (

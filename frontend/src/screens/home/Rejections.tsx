@@ -57,7 +57,7 @@ export function RejectedEvents(): ReactNode {
   ));
 }
 
-/** A queued correction can be refused long after its form has closed, so Home reports it. */
+/** Shown on Home, because the API can reject a queued correction after its form has closed. */
 export function RejectedCorrections(): ReactNode {
   const navigation = useAppNavigation();
   return useQueuedCorrections().map(

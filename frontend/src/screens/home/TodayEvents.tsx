@@ -31,7 +31,7 @@ function SyncStateLabel({ syncState }: Pick<ClockEvent, 'syncState'>): ReactNode
   );
 }
 
-// Memoized, so that a press renders its own row and not the whole day's.
+// Memoized, so that a new clock event renders only its own row.
 const EventRow = memo(function EventRow({ event }: { event: ClockEvent }): ReactNode {
   const { formatTime } = useBusinessTime();
   const { label, icon, tone } = CLOCK_EVENT_APPEARANCES[event.kind];
@@ -71,7 +71,7 @@ const EventList = memo(function EventList({
   );
 });
 
-/** Deferred, so that the clock card shows a press before this list renders it. */
+/** Deferred, so that the clock card shows a new clock event before this list re-renders. */
 export function TodayEvents(): ReactNode {
   return <EventList recentEvents={useDeferredValue(useRecentClockEvents())} />;
 }

@@ -23,7 +23,7 @@ interface WeekProgressProps {
   reviewNotice: string | null;
 }
 
-// Memoized, because a press rarely changes either total.
+// Memoized, because a clock event rarely changes either total.
 const WeekProgress = memo(function WeekProgress({
   workedMinutes,
   rosteredMinutes,

@@ -104,7 +104,7 @@ export function MessageThreadScreen({ route }: StackScreenProps<'MessageThread'>
   const { employeeId } = useSession();
   const paddingBottom = useBottomInset();
   const { threadEmployeeId = employeeId, draft } = route.params;
-  // A notification can switch this screen to another thread. The key keeps typed text out of it.
+  // A notification can switch this screen to another thread. `key` resets the compose box.
   return (
     <View style={[styles.screen, { paddingBottom }]}>
       <Thread key={threadEmployeeId} threadEmployeeId={threadEmployeeId} draft={draft} />

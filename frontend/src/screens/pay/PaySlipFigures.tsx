@@ -26,7 +26,7 @@ function describeUnitsAndRate(
   return rate ? `Rate: ${formatMoney(rate)}` : undefined;
 }
 
-/** Names each line of a total. A single line that equals the total does not repeat its amount. */
+/** Formats the `lines` of a total. A single line that equals the total does not repeat its amount. */
 function describeLines(
   { amount, lines = [] }: ItemizedAmount,
   formatMoney: MoneyFormatter,

@@ -24,7 +24,7 @@ function describeWorkedMinutes(workedMinutes: number): string {
   return workedMinutes === 0 ? 'No hours clocked' : `${formatDecimalHours(workedMinutes)} clocked`;
 }
 
-/** States the hours without comparing them: leave and allowances also make paid units differ. */
+/** Does not compare clocked hours with paid units, which include leave and allowances. */
 function ClockedHours({ paySlip }: { paySlip: PaySlip }): ReactNode {
   const navigation = useAppNavigation();
   const period = { from: paySlip.periodStart, to: paySlip.periodEnd };

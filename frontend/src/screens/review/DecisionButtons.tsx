@@ -15,7 +15,7 @@ interface DeclineDialogProps {
   onClose: () => void;
 }
 
-/** A decision removes the pending correction's card, and this dialog with it. */
+/** Does not close itself on success: a decision unmounts the parent card. */
 function DeclineDialog({ correctionId, onClose }: DeclineDialogProps): ReactNode {
   const { mutate, isPending, errorMessage } = useDecideCorrection(correctionId, 'declined');
   const { control, handleSubmit } = useForm({

@@ -31,7 +31,7 @@ interface ReviewActionsProps {
   employeeId: string;
 }
 
-/** A manager's ways to settle a day without changing its hours. */
+/** The decisions that mark `day` as reviewed without changing its hours. */
 export function ReviewActions({ day, employeeId }: ReviewActionsProps): ReactNode {
   const reasons = listReviewItemReasons(day, useCurrentTime());
   const confirmation = useDecideReviewItem({ employeeId, date: day.date, status: 'confirmed' });

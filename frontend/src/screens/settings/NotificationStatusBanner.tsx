@@ -21,7 +21,7 @@ export function NotificationPermissionBanner(): ReactNode {
   );
 }
 
-/** Says why this phone shows no notifications, if it does not. */
+/** Renders a banner if the permission is not granted or registration failed. */
 export function NotificationStatusBanner(): ReactNode {
   const { notificationReceiver } = useSession();
   const registrationStatus = useObservableValue(notificationReceiver.registrationStatus);

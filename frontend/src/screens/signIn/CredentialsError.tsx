@@ -10,7 +10,7 @@ interface CredentialsErrorProps {
   hint: string;
 }
 
-/** `hint` says which fields to check: the server does not reveal which one was wrong. */
+/** `hint` lists the fields to check, because the API does not identify the invalid field. */
 export function CredentialsError({ error, hint }: CredentialsErrorProps): ReactNode {
   if (!error) return null;
   if (getErrorCode(error) === 'invalid_credentials') {

@@ -42,7 +42,7 @@ function SelectedEventRow({
   );
 }
 
-/** Every clock event of `members`, under their initials. Pressing a pin says whose it is. */
+/** Every clock event of `members`, labelled with initials. The selected pin's event is shown below. */
 export const TeamMap = memo(function TeamMap({ members }: { members: TeamMember[] }): ReactNode {
   const { colors } = useAppTheme();
   const [selectedEventId, setSelectedEventId] = useState<string | null>(null);

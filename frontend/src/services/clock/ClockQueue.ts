@@ -49,7 +49,7 @@ function toClockEvent(row: EventRow): ClockEvent {
 
 /** One employee's clock events on this phone. An event stays queued until it has a sync result. */
 export class ClockQueue {
-  // In memory on purpose: after an app kill nothing is awaited, and the event syncs with no position.
+  // Not persisted: after an app kill the set is empty, and the event syncs with no position.
   private readonly idsAwaitingPosition = new Set<string>();
 
   constructor(
@@ -113,7 +113,7 @@ export class ClockQueue {
     return rows.map(toClockEvent);
   }
 
-  /** Lists the queued events that were pressed before the first one still awaiting its position. */
+  /** Lists the queued events that precede the first event in `idsAwaitingPosition`. */
   async listSendableEvents(): Promise<ClockEvent[]> {
     const rows = await this.database.query<EventRow>(
       `select ${EVENT_COLUMNS} from clock_events

@@ -18,7 +18,7 @@ interface CaptureOptions extends Pick<Services, 'location' | 'isForeground'> {
   explainPermission: () => Promise<unknown>;
 }
 
-/** Also refuses a fix from long after the press, which arrives when the app resumes elsewhere. */
+/** Also rejects a fix from long after `pressedAt`, which arrives when the app resumes elsewhere. */
 function isUsableFix(fix: LocationFix, pressedAt: Date): boolean {
   const ageMs = Math.abs(pressedAt.getTime() - fix.timestamp);
   return ageMs < MAX_FIX_AGE_MS && positionSchema.safeParse(fix).success;
@@ -44,7 +44,7 @@ async function waitForFix({
   let unsubscribe: (() => void) | undefined;
   const fix = await new Promise<LocationFix | null>((resolve) => {
     timeoutTimer = setTimeout(() => resolve(null), LOCATION_TIMEOUT_MS);
-    // In the background the system pauses the watch and the timer, which would hold the press back.
+    // In the background the system pauses the watch and the timer, which would block the sync.
     unsubscribe = isForeground.subscribe((value) => {
       if (!value) resolve(null);
     });
@@ -69,7 +69,7 @@ async function findLastKnownFix({
   return fix && isUsableFix(fix, pressedAt) ? fix : null;
 }
 
-/** Waits 10 s for a fix, then takes a recent last known position, then gives up. Never rejects. */
+/** Waits 10 s for a fix, then falls back to a recent last known position. Never rejects. */
 export async function capturePosition(options: CaptureOptions): Promise<PositionCapture> {
   try {
     const permission = await obtainPermission(options);

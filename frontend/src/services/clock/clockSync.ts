@@ -22,7 +22,7 @@ import type { ClockQueue } from './ClockQueue';
 
 /**
  * Fetches the server's latest work period. If that precedes an event that the server has accepted from
- * this phone, the server was restored from a backup, and a sync starts to give it back what it lost.
+ * this phone, the server was restored from a backup, and a sync resends the missing events.
  */
 export async function fetchLatestClockEvents(
   api: ApiClient,
@@ -85,7 +85,7 @@ function isMissingEventsError(error: unknown): boolean {
 
 /**
  * Sends the queued events in time order. Rejects at the first batch that gets no results. Work periods
- * that the server has lost join the queue, latest first, until it has the one before them.
+ * that the server lacks are queued again, latest first, until it has `lastSyncedEventId`.
  */
 export async function sendClockEvents(dependencies: ClockSyncDependencies): Promise<void> {
   const { clockQueue } = dependencies;

@@ -45,7 +45,7 @@ function StreetMap({
   const shownCameraRef = useRef<MapCamera>(null);
   const [isMapReady, setIsMapReady] = useState(false);
   const [hasLayout, setHasLayout] = useState(false);
-  // Until then Android drops camera commands, and may report a default zoom.
+  // Android ignores camera commands, and may report a default zoom, before onMapReady and onLayout.
   const isCameraReady = isMapReady && hasLayout;
 
   useEffect(() => {

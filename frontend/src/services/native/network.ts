@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { ObservableValue, type ReadonlyObservableValue } from '../ObservableValue';
 
 export function observeConnection(): ReadonlyObservableValue<boolean> {
-  // Stops iOS from polling a Google address. It discards listeners, so it must come first.
+  // Stops iOS from polling a Google address. `configure` discards existing listeners.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   const isOnline = new ObservableValue(true);

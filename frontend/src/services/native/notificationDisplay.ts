@@ -23,7 +23,7 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldSetBadge: false,
 };
 
-/** Android 13 reports 'denied' before it has ever asked, so only `canAskAgain` tells them apart. */
+/** Android 13 reports 'denied' before the first request, so `canAskAgain` identifies 'undetermined'. */
 function toPermission({
   status,
   granted,

@@ -8,7 +8,7 @@ import type { SqlConnection, SqlValue } from '../Services';
 
 export async function openSqliteConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('shiftlark.db');
-  // With synchronous = full, a committed press survives a power loss.
+  // With synchronous = full, a committed clock event survives a power loss.
   await database.execAsync('pragma journal_mode = wal; pragma synchronous = full;');
 
   // Reusing a statement saves two native calls per query. The app has a fixed set of SQL texts.

@@ -46,7 +46,7 @@ export class PollingPushChannel implements PushChannel {
     };
   }
 
-  /** Calls during one delivery share it, so that polls do not pile up on a slow connection. */
+  /** Concurrent calls share one promise, so that polls do not accumulate on a slow connection. */
   deliverPending(): Promise<void> {
     this.currentDelivery ??= this.deliverBatch().finally(() => {
       this.currentDelivery = undefined;

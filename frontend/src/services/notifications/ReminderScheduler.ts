@@ -121,13 +121,13 @@ export class ReminderScheduler {
       this.scheduledNotifications,
       isEqual,
     );
-    // Unless this call completes, the next one schedules them all.
+    // If this call does not complete, the next call schedules every notification.
     this.scheduledNotifications = [];
 
     for (const id of obsoleteIds) await notificationDisplay.cancelScheduled(id);
     if ((await notificationDisplay.getPermission()) !== 'granted') return;
     for (const notification of changedNotifications) {
-      // One that is already due has been shown, or is with the system and late.
+      // A notification with a past `dueAt` was shown, or the system has delayed its delivery.
       if (notification.dueAt > getCurrentTime().toISOString())
         await notificationDisplay.scheduleNotification(notification);
     }

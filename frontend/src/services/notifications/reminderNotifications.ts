@@ -6,7 +6,7 @@ import type { ScheduledNotification } from './NotificationDisplay';
 
 type ReminderContent = Pick<ScheduledNotification, 'id' | 'title' | 'body' | 'target'>;
 
-/** The text names clock times, never "in an hour", so it stays true when it is delivered late. */
+/** The text has absolute times, never "in an hour", because delivery can be late. */
 export function buildReminderContent(
   reminder: Reminder,
   { formatTime, formatTimeRange }: TimeFormatters,

@@ -55,7 +55,7 @@ function renderTable(paySlip: PaySlip, profile: Profile): string {
   const sections = buildPaySlipSections(paySlip, business.countryCode);
   const { gross, tax, deductions, net, retirement } = sections;
   const columns = selectColumns([...paySlip.lines, ...Object.values(sections)], business);
-  // A table footer repeats on each page, so that a page on its own still names its pay slip.
+  // A table footer repeats on each page, so that a page on its own still identifies the pay slip.
   const footer = [
     business.name,
     formatFullName(profile),

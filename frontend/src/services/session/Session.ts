@@ -34,7 +34,7 @@ interface SessionOptions extends StoredSession {
 
 /**
  * Everything that belongs to one sign-in. Each has its own token, cache and view of the queue, so
- * work that outlasts a sign-out cannot reach the next employee on a shared phone.
+ * work that ends after sign-out cannot affect the next employee on a shared phone.
  */
 export class Session {
   readonly services: Services;
@@ -83,7 +83,7 @@ export class Session {
     this.reminderScheduler = new ReminderScheduler({ ...dependencies, clockQueue });
   }
 
-  /** False after sign-out. Work that outlasts its session checks this before it stores anything. */
+  /** False after sign-out. Asynchronous work checks `isOpen` before each write to storage. */
   get isOpen(): boolean {
     return !this.isClosed;
   }

@@ -49,7 +49,7 @@ export class SessionManager {
   /** Awaits no request and ignores the token's expiry, so that clocking always works offline. */
   restoreSession(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      // The screens and each background run call this. Once settled, the state is newer than storage.
+      // `App` and each background task call this. After the first call, `state` is newer than storage.
       const { status } = this.state.get();
       if (status === 'signed_in' || status === 'signed_out') return;
       try {

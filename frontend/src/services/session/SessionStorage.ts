@@ -98,7 +98,7 @@ export class SessionStorage {
     return this.services.storage.setItem(RECEIVED_NOTIFICATION_IDS_KEY, ids.join(','));
   }
 
-  /** Stored for each employee, so that on a shared phone their choices outlast a sign-out. */
+  /** Stored for each employee, and kept after sign-out, for shared phones. */
   async loadReminderSettings(employeeId: string): Promise<ReminderSettings> {
     const json = await this.services.storage.getItem(REMINDER_SETTINGS_KEY_PREFIX + employeeId);
     return parseStoredJson(reminderSettingsSchema, json) ?? DEFAULT_REMINDER_SETTINGS;

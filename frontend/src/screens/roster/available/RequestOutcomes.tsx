@@ -11,7 +11,7 @@ import { joinParts } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { AvailableShifts } from '../../../services/rosterDownloads';
 
-/** More would push the available shifts off the screen. */
+/** Keeps the first available shifts in the viewport. */
 const MAX_OUTCOME_COUNT = 3;
 
 function getOutcomeChip({ status, isShiftAssigned }: OwnShiftRequest): StatusChipProps {
@@ -37,7 +37,7 @@ function OutcomeRow({ request }: { request: OwnShiftRequest }): ReactNode {
   );
 }
 
-/** What became of the employee's latest requests for shifts that have left the list. */
+/** The outcomes of `latestRequests` whose shift is not in `shifts`. */
 export function RequestOutcomes({ shifts, latestRequests }: AvailableShifts): ReactNode {
   const listedShiftIds = new Set(shifts.map((shift) => shift.id));
   const requests = latestRequests

@@ -35,7 +35,7 @@ const OVERLAP_NOTICE: Notice = {
   message: 'You can’t request a shift while you are rostered on.',
 };
 
-/** Lists the state of the employee's request, and any clash that they should know of first. */
+/** Lists the notices for a cover offer, the request's status and any clash. */
 export function listShiftNotices({
   isOfferedForCover,
   latestRequest,

@@ -86,11 +86,11 @@ function LeaveRequestRow({ request, date }: { request: LeaveRequest; date: strin
 
 interface RosterDayCardProps {
   day: RosterDay & { leaveRequests: LeaveRequest[] };
-  /** Not only the day's own: an overnight shift can clash with the next day's. */
+  /** Includes other dates, because an overnight shift can clash with the next day's block. */
   allLeaveBlocks: LeaveBlock[];
 }
 
-/** A day takes the colour of its leave only when it has no shift to work. */
+/** The tone of the day's first leave block, or undefined if the day has a rostered shift. */
 function getLeaveTone({ shifts, leaveBlocks: [block] }: RosterDay): Tone | undefined {
   const isWorkingDay = shifts.some((shift) => shift.status === 'rostered');
   return block && !isWorkingDay ? LEAVE_APPEARANCES[block.kind].tone : undefined;

@@ -31,7 +31,7 @@ interface OtherWeekChangesProps {
   onSelectDate: (date: string) => void;
 }
 
-/** Leads to the unacknowledged changes outside `week`. Repeated presses visit each of their weeks. */
+/** Links to the unacknowledged changes outside `week`. The button cycles through their weeks. */
 function OtherWeekChanges({ week, onSelectDate }: OtherWeekChangesProps): ReactNode {
   const { timezone } = useBusinessTime();
   const dates = useChangedShifts()

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-/** A drag is a swipe if it goes this far sideways first, and a scroll if it goes this far vertically. */
+/** The drag distance that activates a swipe (horizontal) or a scroll (vertical). */
 const DIRECTION_THRESHOLD = 16;
 const MIN_SWIPE_DISTANCE = 60;
 

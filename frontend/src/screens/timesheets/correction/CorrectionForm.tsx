@@ -37,7 +37,7 @@ interface ShortcutRowProps {
   onPress: () => void;
 }
 
-/** It edits the form in place, so unlike a `DetailRow` it has no chevron. */
+/** Has no chevron, unlike `DetailRow`, because `onPress` edits the form and does not navigate. */
 function ShortcutRow({ icon, title, onPress }: ShortcutRowProps): ReactNode {
   return <ListRow leading={<IconCircle icon={icon} size={32} />} title={title} onPress={onPress} />;
 }

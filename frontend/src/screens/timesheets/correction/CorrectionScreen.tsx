@@ -45,7 +45,7 @@ function CorrectionContent({ day, owner, policy }: CorrectionContentProps): Reac
   const missedPress = useMissedPress();
   const draft = useCorrectionDraft(day, owner, policy);
 
-  // Decided once, so that a refetch cannot take away a form that holds input.
+  // Computed once, so that a refetch cannot unmount a form with unsaved input.
   const [notice] = useState(() => {
     if (day.date > today) return BLOCKING_NOTICES.future;
     if (day.hasPendingCorrection) return BLOCKING_NOTICES.pending;

@@ -51,7 +51,7 @@ export function toWorkPeriods(
   }));
 }
 
-/** Lays the fields over `draft` and applies the API's schema, whose paths are the fields' names. */
+/** Merges the fields into `draft` and applies the API's schema, whose paths are the fields' names. */
 export function createFormSchema(
   draft: CorrectionInput,
   clock: { timezone: string; now: Date },

@@ -12,7 +12,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { EmployeeDay, TimesheetOwner } from '../../../hooks/useTimesheets';
 
 /**
- * The correction that a form starts with: the refused one, if `day` has one. It is built once, so it
+ * The form's initial correction: `day.queuedCorrection`, if defined. Computed once, so the draft
  * replaces only the work periods that were known when the form opened.
  */
 export function useCorrectionDraft(

@@ -22,7 +22,7 @@ interface CorrectionCardProps extends PropsWithChildren {
   isDeclined?: boolean;
 }
 
-/** What one correction changes. `children` say what became of it, or hold its buttons. */
+/** The differences between `before` and `after`. `children` are the outcome or the buttons. */
 export function CorrectionCard({
   title,
   status,

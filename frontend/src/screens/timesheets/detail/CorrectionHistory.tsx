@@ -20,7 +20,7 @@ function getDecisionStatus(day: TimesheetDay, correction: Correction): StatusChi
     : { label: 'Replaced', tone: 'neutral' };
 }
 
-/** Leaves out the clock off that the server adds when it applies a correction to an open work period. */
+/** Excludes the `shift_off` that the server inserts when a correction closes an open work period. */
 function calculateClockedTotals({ clockEvents, date }: TimesheetDay): TimesheetTotals {
   const clockedEvents = clockEvents.filter(
     (event) => event.kind === 'auto_break' || !isServerEvent(event),
@@ -33,7 +33,7 @@ interface DecidedCorrectionProps {
   correction: Correction;
 }
 
-/** Compares a correction with the times as they were clocked, and names the manager who decided. */
+/** Compares `correction` with the clocked times, and shows `decidedByName`. */
 export function DecidedCorrection({ day, correction }: DecidedCorrectionProps): ReactNode {
   const { formatDateTime } = useBusinessTime();
   const { decidedAt, decidedByName, decisionReason } = correction;

@@ -19,7 +19,7 @@ import { formatWorkPeriod } from '../../../formatting/timesheets';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { EmployeeDay } from '../../../hooks/useTimesheets';
 
-/** Says why the default break was or was not deducted from `day`. */
+/** Returns the reason that the default break was or was not deducted from `day`. */
 function explainDefaultBreak(day: TimesheetDay, policy: DefaultBreakPolicy): string {
   if (day.isDefaultBreak) return 'Deducted because no break was clocked.';
   if (findAppliedCorrection(day.corrections, day.date)) return 'As given in the correction.';

@@ -24,7 +24,7 @@ import { CorrectionHistory, DecidedCorrection } from './CorrectionHistory';
 import { HoursBreakdown } from './HoursBreakdown';
 import { PendingCorrection, QueuedCorrectionCard } from './UndecidedCorrections';
 
-/** Says why the day awaits a manager. A pending correction answers for the day, with its own card. */
+/** One banner for each review reason of `day`. A pending correction's card replaces the banners. */
 function ReviewNotices({ day, isReviewer }: { day: EmployeeDay; isReviewer: boolean }): ReactNode {
   const now = useCurrentTime();
   if (day.hasPendingCorrection) return null;
