@@ -8,7 +8,12 @@ const PACKAGES_SHIPPED_UNTRANSPILED = [
 ];
 
 /** These import nothing from React Native, so one preset is enough. */
-const PLATFORM_INDEPENDENT_TESTS = ['pinLayout', 'paySlipDocument', 'sanitizeError', 'unknownEnumValues'];
+const PLATFORM_INDEPENDENT_TESTS = [
+  'pinLayout',
+  'paySlipDocument',
+  'sanitizeError',
+  'unknownEnumValues',
+];
 
 function defineProject(platform, testPathIgnorePatterns = []) {
   return {
