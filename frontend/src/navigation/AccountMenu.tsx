@@ -21,10 +21,10 @@ export function AccountMenu(): ReactNode {
     {
       title: 'My details',
       icon: 'account-outline',
-      select: () => navigation.navigate('MyDetails'),
+      onSelect: () => navigation.navigate('MyDetails'),
     },
-    { title: 'Settings', icon: 'cog-outline', select: () => navigation.navigate('Settings') },
-    { title: 'Sign out', icon: 'logout', select: () => void signOut() },
+    { title: 'Settings', icon: 'cog-outline', onSelect: () => navigation.navigate('Settings') },
+    { title: 'Sign out', icon: 'logout', onSelect: () => void signOut() },
   ];
 
   return (
@@ -46,14 +46,14 @@ export function AccountMenu(): ReactNode {
             <RowGroup>
               <PersonRow person={profile} subtitle={profile.business.name} />
               <View role="menu">
-                {items.map(({ title, icon, select }) => (
+                {items.map(({ title, icon, onSelect }) => (
                   <Menu.Item
                     key={title}
                     title={title}
                     leadingIcon={icon}
                     onPress={() => {
                       setIsOpen(false);
-                      select();
+                      onSelect();
                     }}
                   />
                 ))}

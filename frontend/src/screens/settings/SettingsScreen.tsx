@@ -3,7 +3,6 @@ import {
   type NotificationToggle,
 } from '@shiftlark/domain/schemas/notification';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/forms/ActionButton';
 import { Caption } from '../../components/layouts/Caption';
@@ -104,13 +103,9 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         icon="logout"
         label="Sign out"
         onPress={signOut}
-        style={styles.signOutButton}
+        style={{ marginTop: spacing.sm }}
       />
       <Caption isCentered>Shiftlark version {device.appVersion}</Caption>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  signOutButton: { marginTop: spacing.sm },
-});

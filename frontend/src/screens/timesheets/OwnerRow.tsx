@@ -1,8 +1,6 @@
-import { formatFullName } from '@shiftlark/domain/personName';
 import type { ReactNode } from 'react';
 
-import { Avatar } from '../../components/layouts/Avatar';
-import { ListRow } from '../../components/lists/ListRow';
+import { PersonRow } from '../../components/lists/PersonRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import type { TimesheetOwner } from '../../hooks/useTimesheets';
 
@@ -15,11 +13,7 @@ export function OwnerRow({ owner: { name }, accessory }: OwnerRowProps): ReactNo
   if (!name) return null;
   return (
     <RowGroup>
-      <ListRow
-        accessory={accessory}
-        leading={<Avatar person={name} size={32} />}
-        title={formatFullName(name)}
-      />
+      <PersonRow person={name} accessory={accessory} />
     </RowGroup>
   );
 }

@@ -26,7 +26,7 @@ function WithdrawButton({ requestId, shiftName }: WithdrawButtonProps): ReactNod
   );
 }
 
-/** Request, or Withdraw while a request is pending. */
+/** Renders Withdraw while `latestRequest` is pending, otherwise Request. */
 export function ShiftRequestButton({ shift }: { shift: AvailableShift }): ReactNode {
   const { latestRequest, clashingShift, clashingLeave } = shift;
   const shiftName = useBusinessTime().formatDateTime(shift.start);

@@ -9,7 +9,7 @@ import { Text } from 'react-native-paper';
 
 import { StatusChip } from '../../../components/layouts/StatusChip';
 import { DayCard } from '../../../components/lists/DayCard';
-import { ListRow, type ListRowProps } from '../../../components/lists/ListRow';
+import { ListRow } from '../../../components/lists/ListRow';
 import { DividedRows } from '../../../components/lists/RowGroup';
 import type { IconName } from '../../../constants/icons';
 import { spacing, type Tone, useAppTheme } from '../../../constants/theme';
@@ -31,12 +31,8 @@ const LEAVE_APPEARANCES: Record<LeaveBlock['kind'], { icon: IconName; tone: Tone
   unavailable: { icon: 'calendar-remove-outline', tone: 'neutral' },
 };
 
-interface LeaveDayRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
-  block: LeaveBlock;
-  date: string;
-}
-
-function LeaveDayRow({ block, date, ...rowProps }: LeaveDayRowProps): ReactNode {
+function LeaveRow({ block, date }: { block: LeaveBlock | LeaveRequest; date: string }): ReactNode {
+  const navigation = useAppNavigation();
   const { formatTimeOfDay } = useBusinessTime();
   const dayCount = countDays({ from: block.start, to: block.end });
   const dayNumber = countDays({ from: block.start, to: date });
@@ -44,6 +40,12 @@ function LeaveDayRow({ block, date, ...rowProps }: LeaveDayRowProps): ReactNode 
     formatLeaveTimes(block, formatTimeOfDay),
     dayCount > 1 && `Day ${dayNumber} of ${dayCount}`,
   );
+  const requestAppearance = 'status' in block && REQUEST_APPEARANCES[block.status];
+
+  function openDetail(): void {
+    if (requestAppearance) navigation.navigate('LeaveRequest', { requestId: block.id });
+    else navigation.navigate('LeaveDetail', { leaveBlockId: block.id, date });
+  }
 
   return (
     <ListRow
@@ -55,31 +57,12 @@ function LeaveDayRow({ block, date, ...rowProps }: LeaveDayRowProps): ReactNode 
         />
       }
       subtitle={joinParts(extent || 'All day', getLeaveReason(block))}
-      {...rowProps}
-    />
-  );
-}
-
-function LeaveRow({ block, date }: { block: LeaveBlock; date: string }): ReactNode {
-  const navigation = useAppNavigation();
-  return (
-    <LeaveDayRow
-      block={block}
-      date={date}
-      onPress={() => navigation.navigate('LeaveDetail', { leaveBlockId: block.id, date })}
-    />
-  );
-}
-
-function LeaveRequestRow({ request, date }: { request: LeaveRequest; date: string }): ReactNode {
-  const navigation = useAppNavigation();
-  const { tone, title } = REQUEST_APPEARANCES[request.status];
-  return (
-    <LeaveDayRow
-      block={request}
-      date={date}
-      trailing={<StatusChip tone={tone} label={title} />}
-      onPress={() => navigation.navigate('LeaveRequest', { requestId: request.id })}
+      trailing={
+        requestAppearance && (
+          <StatusChip tone={requestAppearance.tone} label={requestAppearance.title} />
+        )
+      }
+      onPress={openDetail}
     />
   );
 }
@@ -117,11 +100,9 @@ export function RosterDayCard({ day, allLeaveBlocks }: RosterDayCardProps): Reac
     clashingLeave: findClashingLeave(shift, allLeaveBlocks, timezone),
   }));
   const clash = shiftItems.find((item) => item.clashingLeave);
+  const leaveItems = [...day.leaveBlocks, ...day.leaveRequests];
   const rows = [
-    ...day.leaveBlocks.map((block) => <LeaveRow key={block.id} block={block} date={day.date} />),
-    ...day.leaveRequests.map((request) => (
-      <LeaveRequestRow key={request.id} request={request} date={day.date} />
-    )),
+    ...leaveItems.map((block) => <LeaveRow key={block.id} block={block} date={day.date} />),
     ...shiftItems.map((item) => <ShiftRow key={item.shift.id} {...item} />),
   ];
 
