@@ -4,6 +4,7 @@ import { IconButton } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { MIN_TOUCH_TARGET, useAppTheme } from '../../constants/theme';
+import { Icon } from '../layouts/Icon';
 
 interface IconActionProps {
   icon: IconName;
@@ -24,7 +25,7 @@ export function IconAction({
   const { colors } = useAppTheme();
   return (
     <IconButton
-      icon={icon}
+      icon={(iconProps) => <Icon name={icon} {...iconProps} />}
       iconColor={color ?? colors.onSurface}
       size={26}
       accessibilityLabel={label}
