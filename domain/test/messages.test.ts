@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { isIncomingMessage } from '../src/messageDirection';
-import { countMessageCharacters } from '../src/messageLength';
+import { countMessageCharacters, isIncomingMessage } from '../src/schemas/message';
 
 describe('countMessageCharacters', () => {
   it.each([

@@ -2,9 +2,8 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { isEmployedOn } from '@shiftlark/domain/employment';
 import { activationCodeSchema } from '@shiftlark/domain/schemas/auth';
-import type { Employee } from '@shiftlark/domain/schemas/employee';
+import { type Employee, isEmployedOn } from '@shiftlark/domain/schemas/employee';
 
 import { listEmployees } from '../api/employees';
 import type { DirectoryOptions } from '../directory/layout';

@@ -1,9 +1,9 @@
 import { addSeconds } from 'date-fns/addSeconds';
 
 import { toBusinessDate } from '../businessDate';
-import { isEmployedOn } from '../employment';
 import { collectWorkPeriodEvents } from '../hours/workPeriod';
 import type { RejectionReason } from '../schemas/clockEvent';
+import { isEmployedOn } from '../schemas/employee';
 import { canFollow, compareClockEvents, type SequencedEvent, sortClockEvents } from './clockState';
 
 const CLOCK_TOLERANCE_SECONDS = 300;

@@ -1,6 +1,14 @@
 import { groupBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
-import { type DateRange, isDateInRange, listDates, toBusinessDate } from '../businessDate';
+import {
+  type DateRange,
+  isDateInRange,
+  listDates,
+  toBusinessDate,
+  toInstantRange,
+} from '../businessDate';
+import { calculateElapsedMinutes } from '../hours/workPeriod';
 import type { LeaveBlock, LeavePeriod } from '../schemas/leaveBlock';
 import type { LeaveRequest } from '../schemas/leaveRequest';
 import type { Shift } from '../schemas/shift';
@@ -35,4 +43,13 @@ export function buildRosterDays(roster: Roster, range: DateRange, timezone: stri
 export function isRequestShownOnDate(request: LeaveRequest, date: string): boolean {
   if (request.status === 'pending') return isLeaveOnDate(request, date);
   return request.status === 'declined' && request.start === date;
+}
+
+/** Sums the minutes of the rostered shifts that start on a business date in `range`. */
+export function sumRosteredMinutes(shifts: Shift[], range: DateRange, timezone: string): number {
+  const { start, end } = toInstantRange(range, timezone);
+  const rosteredShifts = shifts.filter(
+    (shift) => shift.status === 'rostered' && start <= shift.start && shift.start < end,
+  );
+  return sumBy(rosteredShifts, calculateElapsedMinutes);
 }

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object';
 import type { CountryCode } from 'libphonenumber-js/min';
 import { z } from 'zod';
 
@@ -77,3 +78,20 @@ export const detailChangeDecisionSchema = requestDecisionSchema.extend({
   status: z.enum(['accepted', 'rejected']),
 });
 export type DetailChangeDecision = z.infer<typeof detailChangeDecisionSchema>;
+
+/** Returns the new and old values of the fields that differ, or null when none does. Null equals empty. */
+export function findDetailDifference(
+  currentFields: DetailFields,
+  proposedFields: Partial<DetailFields>,
+): Pick<DetailChange, 'fields' | 'previousFields'> | null {
+  const changedNames = DETAIL_FIELD_NAMES.filter(
+    (name) =>
+      proposedFields[name] !== undefined &&
+      (proposedFields[name] ?? '') !== (currentFields[name] ?? ''),
+  );
+  if (changedNames.length === 0) return null;
+  return {
+    fields: pick(proposedFields, changedNames),
+    previousFields: pick(currentFields, changedNames),
+  };
+}

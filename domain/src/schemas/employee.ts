@@ -32,6 +32,11 @@ export const employeeSchema = z.object({
 });
 export type Employee = z.infer<typeof employeeSchema>;
 
+/** `employmentEndDate` is the last business date of employment, or null for ongoing employment. */
+export function isEmployedOn(employee: Pick<Employee, 'employmentEndDate'>, date: string): boolean {
+  return employee.employmentEndDate === null || date <= employee.employmentEndDate;
+}
+
 /** The response of `GET /me`. `authSubject` is the `sub` claim of the employee's tokens. */
 export const profileSchema = employeeSchema.extend({
   authSubject: z.string(),

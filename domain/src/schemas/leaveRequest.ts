@@ -55,11 +55,11 @@ const leaveRequestFieldsSchema = z
   });
 export type LeaveRequestFields = z.infer<typeof leaveRequestFieldsSchema>;
 
-/** The client makes `id`, so a retry requests nothing twice. */
+/** The client generates `id`, so a retry is idempotent. */
 export const newLeaveRequestSchema = leaveRequestFieldsSchema.safeExtend({ id: idSchema });
 export type NewLeaveRequest = z.infer<typeof newLeaveRequestSchema>;
 
-/** The form keeps its times while they are hidden. */
+/** The form keeps `startTime` and `endTime` while `extent` is `allDay`. */
 export interface LeaveRequestForm extends LeaveRequestFields {
   startTime: string;
   endTime: string;

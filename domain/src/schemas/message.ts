@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { countMessageCharacters, MAX_MESSAGE_LENGTH } from '../messageLength';
 import { idSchema, instantSchema, pageQuerySchema, textSchema } from './common';
 import { employeeSchema } from './employee';
 
@@ -18,6 +17,28 @@ export const messageSchema = z.object({
   readAt: instantSchema.nullable(),
 });
 export type Message = z.infer<typeof messageSchema>;
+
+/**
+ * Whether `message` was sent to the side of its thread that `viewerId` is on. A thread has two sides:
+ * its employee, and management. A manager is the employee in their own thread.
+ */
+export function isIncomingMessage(
+  { senderId, threadEmployeeId }: Pick<Message, 'senderId' | 'threadEmployeeId'>,
+  viewerId: string,
+): boolean {
+  const isFromEmployee = senderId === threadEmployeeId;
+  return viewerId === threadEmployeeId ? !isFromEmployee : isFromEmployee;
+}
+
+export const MAX_MESSAGE_LENGTH = 1000;
+
+/**
+ * Counts the Unicode code points of the trimmed `body`, so that "😀" is 1 and not 2. Graphemes are
+ * not an option: Hermes has no Intl.Segmenter, and the phone must count as the server does.
+ */
+export function countMessageCharacters(body: string): number {
+  return Array.from(body.trim()).length;
+}
 
 export const messageBodySchema = textSchema
   .min(1, 'must not be empty')

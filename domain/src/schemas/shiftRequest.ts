@@ -8,9 +8,9 @@ export const shiftRequestSchema = requestSchema.extend({ shiftId: idSchema });
 export type ShiftRequest = z.infer<typeof shiftRequestSchema>;
 
 export const ownShiftRequestSchema = shiftRequestSchema.extend({
-  /** As it was when requested, unless the caller has it: by now it may be a colleague's. */
+  /** The shift at `createdAt`, or its current values if `isShiftAssigned`. */
   shift: shiftDetailsSchema.omit({ notes: true }),
-  /** Whether the caller has the shift now: an approved one can be cancelled or reassigned later. */
+  /** Whether the shift is assigned to the caller. It can be cancelled or reassigned after approval. */
   isShiftAssigned: z.boolean(),
 });
 export type OwnShiftRequest = z.infer<typeof ownShiftRequestSchema>;

@@ -1,4 +1,4 @@
-import { isEmployedOn } from '@shiftlark/domain/employment';
+import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
 import type { StaffMember } from '@shiftlark/domain/schemas/staff';
 
 import type { Tone } from '../constants/theme';

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { isIncomingMessage } from '@shiftlark/domain/messageDirection';
 import {
+  isIncomingMessage,
   type Message,
   messageRecipientCountSchema,
   messageSchema,

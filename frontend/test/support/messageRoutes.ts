@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { isIncomingMessage } from '@shiftlark/domain/messageDirection';
-import { messageInputSchema } from '@shiftlark/domain/schemas/message';
+import { isIncomingMessage, messageInputSchema } from '@shiftlark/domain/schemas/message';
 import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
 
 import { buildPage } from '../../../dev/fakes/InMemoryServer';

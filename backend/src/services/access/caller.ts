@@ -1,7 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { isEmployedOn } from '@shiftlark/domain/employment';
 import type { Business } from '@shiftlark/domain/schemas/business';
-import type { Employee } from '@shiftlark/domain/schemas/employee';
+import { type Employee, isEmployedOn } from '@shiftlark/domain/schemas/employee';
 
 export interface EmployeeCaller {
   kind: 'employee' | 'manager';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
-import { formatNotificationDate } from '@shiftlark/domain/notificationDate';
+import { formatNotificationDate } from '@shiftlark/domain/notificationText';
 import { isSamePaySlipContent } from '@shiftlark/domain/paySlipComparison';
 import type { PayRunPublish } from '@shiftlark/domain/schemas/paySlip';
 import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';

@@ -6,7 +6,7 @@ import {
   listAppliedCorrectionsAround,
 } from '@shiftlark/domain/hours/correction';
 import { hasOverlap } from '@shiftlark/domain/hours/workPeriod';
-import { formatNotificationDate } from '@shiftlark/domain/notificationDate';
+import { formatNotificationDate } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
 import {

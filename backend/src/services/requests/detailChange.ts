@@ -1,4 +1,3 @@
-import { findDetailDifference } from '@shiftlark/domain/detailDifference';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import {
@@ -6,6 +5,7 @@ import {
   type DetailChange,
   type DetailChangeInput,
   type DetailFields,
+  findDetailDifference,
 } from '@shiftlark/domain/schemas/detailChange';
 import { and, eq } from 'drizzle-orm';
 import { mapValues } from 'es-toolkit';

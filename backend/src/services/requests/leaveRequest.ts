@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { isEmployedOn } from '@shiftlark/domain/employment';
-import { describeLeaveDecision } from '@shiftlark/domain/roster/rosterNotificationText';
+import { describeLeaveDecision } from '@shiftlark/domain/notificationText';
 import { areLeavePeriodsOverlapping } from '@shiftlark/domain/roster/shiftClashes';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
+import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
 import {
   getEarliestLeaveDate,
   type LeaveRequest,

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { isEmployedOn } from '@shiftlark/domain/employment';
+import { describeShiftTime } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
-import { describeShiftTime } from '@shiftlark/domain/roster/rosterNotificationText';
 import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
-import type { Employee } from '@shiftlark/domain/schemas/employee';
+import { type Employee, isEmployedOn } from '@shiftlark/domain/schemas/employee';
 import {
   type OwnShiftRequest,
   type ShiftRequest,

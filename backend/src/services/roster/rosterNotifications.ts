@@ -5,7 +5,7 @@ import {
   describeRosterUpdate,
   describeShiftTime,
   summarizeRosterUpdates,
-} from '@shiftlark/domain/roster/rosterNotificationText';
+} from '@shiftlark/domain/notificationText';
 import {
   listRosterUpdates,
   type RosterUpdate,

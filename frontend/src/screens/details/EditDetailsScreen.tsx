@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { findDetailDifference } from '@shiftlark/domain/detailDifference';
-import { createDetailTextsSchema } from '@shiftlark/domain/schemas/detailChange';
+import {
+  createDetailTextsSchema,
+  findDetailDifference,
+} from '@shiftlark/domain/schemas/detailChange';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 

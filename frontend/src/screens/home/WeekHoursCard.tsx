@@ -1,6 +1,6 @@
 import { listDates } from '@shiftlark/domain/businessDate';
-import { sumRosteredMinutes } from '@shiftlark/domain/hours/rosteredMinutes';
 import { calculateLiveMinutes } from '@shiftlark/domain/hours/timesheetDays';
+import { sumRosteredMinutes } from '@shiftlark/domain/roster/rosterDays';
 import { sumBy } from 'es-toolkit/math';
 import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,8 @@
-import { countMessageCharacters, MAX_MESSAGE_LENGTH } from '@shiftlark/domain/messageLength';
-import { messageBodySchema } from '@shiftlark/domain/schemas/message';
+import {
+  countMessageCharacters,
+  MAX_MESSAGE_LENGTH,
+  messageBodySchema,
+} from '@shiftlark/domain/schemas/message';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from 'react-native-paper';

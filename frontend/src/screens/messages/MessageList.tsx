@@ -1,6 +1,5 @@
-import { isIncomingMessage } from '@shiftlark/domain/messageDirection';
 import { formatFullName } from '@shiftlark/domain/personName';
-import type { Message } from '@shiftlark/domain/schemas/message';
+import { isIncomingMessage, type Message } from '@shiftlark/domain/schemas/message';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';

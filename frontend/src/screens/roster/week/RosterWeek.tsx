@@ -5,8 +5,11 @@ import {
   isDateInRange,
   toBusinessDate,
 } from '@shiftlark/domain/businessDate';
-import { sumRosteredMinutes } from '@shiftlark/domain/hours/rosteredMinutes';
-import { buildRosterDays, isRequestShownOnDate } from '@shiftlark/domain/roster/rosterDays';
+import {
+  buildRosterDays,
+  isRequestShownOnDate,
+  sumRosteredMinutes,
+} from '@shiftlark/domain/roster/rosterDays';
 import type { ReactNode } from 'react';
 
 import { CreateButton } from '../../../components/forms/CreateButton';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { describeRosterUpdate, summarizeRosterUpdates } from '../src/roster/rosterNotificationText';
+import { describeRosterUpdate, summarizeRosterUpdates } from '../src/notificationText';
 import { TEST_TIMEZONE, toTestInstant } from './support/clockEventBuilders';
 
 const before = {

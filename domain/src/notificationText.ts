@@ -1,19 +1,24 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { countBy, uniq } from 'es-toolkit/array';
 
-import { toBusinessDate } from '../businessDate';
-import { formatNotificationDate } from '../notificationDate';
-import type { LeaveRequest } from '../schemas/leaveRequest';
-import type { Notification } from '../schemas/notification';
-import type { ShiftDetails } from '../schemas/shift';
-import type { RosterUpdate } from './rosterUpdates';
-import type { Interval } from './shiftTimes';
+import { toBusinessDate } from './businessDate';
+import type { RosterUpdate } from './roster/rosterUpdates';
+import type { Interval } from './roster/shiftTimes';
+import type { LeaveRequest } from './schemas/leaveRequest';
+import type { Notification } from './schemas/notification';
+import type { ShiftDetails } from './schemas/shift';
 
 type NotificationText = Pick<Notification, 'title' | 'body'>;
 type Update = Pick<RosterUpdate, 'before' | 'after' | 'offerOutcome'>;
 
 const UPDATE_KINDS = ['added', 'changed', 'covered', 'cancelled'] as const;
+
+/** Formats a `yyyy-MM-dd` date as "Thu 11 March". */
+export function formatNotificationDate(date: string): string {
+  return format(parseISO(date), 'EEE d MMMM');
+}
 
 function formatDay(instant: string, timezone: string): string {
   return formatNotificationDate(toBusinessDate(instant, timezone));
