@@ -81,4 +81,17 @@ export const scenes: Scene[] = [
       await context.phone.getText('Rosters and pay may be outdated').waitFor();
     },
   },
+  {
+    name: 'home-update-notice',
+    username: '1001',
+    prepare: async ({ phone }) => {
+      await phone.page.route('**/me', async (route) => {
+        const response = await route.fetch();
+        const profile = (await response.json()) as object;
+        await route.fulfill({ response, json: { ...profile, role: 'supervisor' } });
+      });
+      await phone.launchApp();
+      await phone.getText('Update Shiftlark').waitFor();
+    },
+  },
 ];
