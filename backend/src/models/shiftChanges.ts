@@ -4,7 +4,7 @@ import { index, jsonb, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { employees } from './employees';
 import { shifts } from './shifts';
 
-/** The changes that await "Got it". Acknowledging one deletes its row. */
+/** Unacknowledged changes. An acknowledgement deletes the row. */
 export const shiftChanges = pgTable(
   'shift_changes',
   {
@@ -19,7 +19,7 @@ export const shiftChanges = pgTable(
     previous: jsonb().$type<ShiftSnapshot>(),
   },
   (table) => [
-    // However often a shift changes, an employee has one before-and-after for it.
+    // Successive changes to a shift share one row per employee.
     uniqueIndex('shift_changes_employee_unique').on(table.shiftId, table.employeeId),
     index().on(table.employeeId),
   ],

@@ -20,7 +20,7 @@ export const shiftRequests = pgTable(
     coveredEmployeeId: uuid().references(() => employees.id),
   },
   (table) => [
-    // A double tap or a retry must not store a second pending request.
+    // A concurrent call or a retry must not store a second pending request.
     uniqueIndex('shift_requests_pending_unique')
       .on(table.shiftId, table.employeeId)
       .where(sql`${table.status} = 'pending'`),

@@ -35,7 +35,7 @@ export const shifts = pgTable(
     coveredEmployeeIds: uuid().array().notNull().default([]),
     /** The desktop system's last values. A publish applies only the fields that differ from them. */
     lastPublished: jsonb().$type<PublishedShift>(),
-    /** Only posted shifts are exported. Every write of one clears it, except an offer for cover. */
+    /** Applies only while `source` is `app`. Every write but an offer for cover sets it to false. */
     isExported: boolean().notNull().default(false),
   },
   (table) => [

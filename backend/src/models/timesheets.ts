@@ -21,7 +21,7 @@ import { instant } from './columns';
 import { employees } from './employees';
 
 /** A timesheet needs review when this matches, or when its `clockOffOverdueAt` has come. */
-export function hasReviewReasons(table: { reviewReasons: SQLWrapper }): SQL {
+export function buildReviewReasonsCondition(table: { reviewReasons: SQLWrapper }): SQL {
   return sql`${table.reviewReasons} <> '{}'`;
 }
 
@@ -46,7 +46,7 @@ export const timesheets = pgTable(
     uniqueIndex('timesheets_date_unique').on(table.employeeId, table.date),
     index('timesheets_review_index')
       .on(table.employeeId, table.date)
-      .where(hasReviewReasons(table)),
+      .where(buildReviewReasonsCondition(table)),
     index('timesheets_overdue_index')
       .on(table.clockOffOverdueAt)
       .where(sql`${table.clockOffOverdueAt} is not null`),
@@ -61,7 +61,7 @@ export type TimesheetRow = typeof timesheets.$inferSelect;
 
 /** Matches a timesheet whose hours an export may include: it is not open and needs no review. */
 export function buildReadyForPayrollCondition(): SQL {
-  return sql`not (${timesheets.status} = 'open' or ${hasReviewReasons(timesheets)})`;
+  return sql`not (${timesheets.status} = 'open' or ${buildReviewReasonsCondition(timesheets)})`;
 }
 
 /** Matches a timesheet whose exported values equal those of `otherRow`, a table or its alias. */

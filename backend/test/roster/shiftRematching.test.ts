@@ -13,6 +13,7 @@ import {
   publishOfferedShift,
   publishShifts,
   publishUpcomingShift,
+  requestShift,
   toUpcomingInstant,
   UPCOMING_DATE,
 } from '../support/rosterRequests';
@@ -140,6 +141,26 @@ describe('a filled posted shift that is published as available, and then with it
 
     expect(await listUpcomingShifts(employee)).toMatchObject([{ id, status: 'rostered' }]);
     expect(await listAvailableShifts(manager)).toEqual([]);
+  });
+
+  it('exports the declined request for the published duplicate', async ({
+    connector,
+    manager,
+    employee,
+    colleague,
+  }) => {
+    await postFilledShift(manager, employee);
+    await requestShift(colleague, await publishAvailableShift(colleague));
+
+    await publishUpcomingShift(connector, employee);
+
+    expect(await exportRecords(connector, 'shiftRequests')).toContainEqual(
+      expect.objectContaining({
+        employeeId: colleague.id,
+        shiftExternalId: 'S1',
+        status: 'declined',
+      }),
+    );
   });
 
   it('exports no cancellation', async ({ connector, manager, employee }) => {

@@ -1,15 +1,15 @@
 // The only module that decides which records a caller may see, which requests a manager may decide,
 // and which managers are notified. Other services do not filter a manager's rows by business or role.
 
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { and, eq, ne, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, ne, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
-import { buildCurrentEmployeeCondition } from '../accounts/currentEmployees';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { ApiError, NotFoundError } from '../errors';
 import type { Caller } from './caller';
@@ -39,6 +39,15 @@ export function buildScopeCondition(
 /** Matches the shifts that a manager or the connector may manage. */
 export function buildShiftScopeCondition({ business }: ScopeContext): SQL {
   return eq(shifts.businessId, business.id);
+}
+
+/** Matches the business's employees whose employment has not ended. */
+export function buildCurrentEmployeeCondition({ business, now }: BusinessContext): SQL | undefined {
+  const today = toBusinessDate(now, business.timezone);
+  return and(
+    eq(employees.businessId, business.id),
+    or(isNull(employees.employmentEndDate), gte(employees.employmentEndDate, today)),
+  );
 }
 
 /** Matches the employees who are notified when `shift` becomes available. */

@@ -21,7 +21,7 @@ import { hashSecret } from '../accounts/secrets';
 import type { RequestContext } from '../context';
 import { ApiError } from '../errors';
 import { buildActiveLeaveCondition } from '../roster/leaveBlockService';
-import { isWithinInterval } from '../roster/shiftQueries';
+import { buildIntervalCondition } from '../roster/shiftQueries';
 import { buildLeaveEvents, buildShiftEvent, type CalendarShift } from './calendarEvents';
 
 const PAST_DAY_COUNT = 60;
@@ -36,7 +36,7 @@ async function selectShifts(
   const ownRows = await database
     .select()
     .from(shifts)
-    .where(and(eq(shifts.employeeId, employeeId), isWithinInterval(shifts.start, interval)))
+    .where(and(eq(shifts.employeeId, employeeId), buildIntervalCondition(shifts.start, interval)))
     .orderBy(shifts.start);
   const reassignedRows = await database
     .select()
@@ -44,7 +44,7 @@ async function selectShifts(
     .where(
       and(
         eq(reassignedShifts.employeeId, employeeId),
-        isWithinInterval(reassignedShifts.start, interval),
+        buildIntervalCondition(reassignedShifts.start, interval),
       ),
     );
   return [

@@ -55,7 +55,7 @@ async function createBatch(
   return batch;
 }
 
-/** Returns the unacknowledged batch whatever `options` say, else a new one, or null if nothing is new. */
+/** Returns the unacknowledged batch, ignoring `options`; else a new batch, or null if no record is due. */
 export async function getOrCreateBatch(
   context: BusinessContext,
   options: ExportOptions,
@@ -70,14 +70,17 @@ export async function getOrCreateBatch(
   });
 }
 
-/** The batch is marked last, so a call that is interrupted is completed by its retry. */
+/** Sets `acknowledgedAt` last, so a retry completes an interrupted call. */
 export async function acknowledgeBatch(context: BusinessContext, batchId: string): Promise<void> {
   const { database, business, now } = context;
-  const isBatch = and(eq(exportBatches.id, batchId), eq(exportBatches.businessId, business.id));
+  const batchCondition = and(
+    eq(exportBatches.id, batchId),
+    eq(exportBatches.businessId, business.id),
+  );
   const [batch] = await database
     .select({ acknowledgedAt: exportBatches.acknowledgedAt })
     .from(exportBatches)
-    .where(isBatch);
+    .where(batchCondition);
   if (!batch) throw new NotFoundError('Export batch', batchId);
   if (batch.acknowledgedAt) return;
 
@@ -90,5 +93,5 @@ export async function acknowledgeBatch(context: BusinessContext, batchId: string
   await database
     .update(exportBatches)
     .set({ acknowledgedAt: now.toISOString(), content: null })
-    .where(isBatch);
+    .where(batchCondition);
 }

@@ -23,20 +23,24 @@ export const EMPLOYEE_REFERENCE_COLUMNS = {
 type EmployeeRecordTable = PgTable & Record<'id' | 'employeeId' | 'isExported', PgColumn>;
 
 /**
- * Sets `isExported` on the business's first rows that match `isDue`, and returns their ids. Unlike a
+ * Sets `isExported` on the business's first rows that match `dueCondition`, and returns their ids. Unlike a
  * time or sequence cursor, the flag cannot skip a row whose transaction commits late. A locked
  * row waits for the next batch, so a batch cannot deadlock with the transaction that holds it.
  */
 export async function claimEmployeeRecords(
   transaction: Database,
   businessId: string,
-  { table, isDue, orderBy }: { table: EmployeeRecordTable; isDue: SQL; orderBy: PgColumn },
+  {
+    table,
+    dueCondition,
+    orderBy,
+  }: { table: EmployeeRecordTable; dueCondition: SQL; orderBy: PgColumn },
 ): Promise<string[]> {
   const { rows } = await transaction.execute<{ id: string }>(sql`
     update ${table} set is_exported = true
     where id = any(array(
       select ${table.id} from ${table} join ${employees} on ${employees.id} = ${table.employeeId}
-      where ${employees.businessId} = ${businessId} and ${isDue}
+      where ${employees.businessId} = ${businessId} and ${dueCondition}
       order by ${orderBy} limit ${MAX_BATCH_RECORD_COUNT}
       for no key update of ${table} skip locked
     ))
@@ -50,7 +54,7 @@ export async function claimClockEvents(
 ): Promise<ExportedClockEvent[]> {
   const ids = await claimEmployeeRecords(transaction, businessId, {
     table: clockEvents,
-    isDue: buildPendingExportCondition(clockEvents),
+    dueCondition: buildPendingExportCondition(clockEvents),
     orderBy: clockEvents.at,
   });
   return transaction

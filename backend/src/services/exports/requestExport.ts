@@ -20,13 +20,13 @@ async function selectRequests(
   businessId: string,
   ids: string[],
 ): Promise<ExportedRequests> {
-  const isInBusiness = eq(employees.businessId, businessId);
+  const businessCondition = eq(employees.businessId, businessId);
   return {
     detailChanges: await database
       .select({ ...getTableColumns(detailChanges), ...EMPLOYEE_REFERENCE_COLUMNS })
       .from(detailChanges)
       .innerJoin(employees, eq(employees.id, detailChanges.employeeId))
-      .where(and(isInBusiness, buildAnyOfCondition(detailChanges.id, ids)))
+      .where(and(businessCondition, buildAnyOfCondition(detailChanges.id, ids)))
       .orderBy(detailChanges.sequenceNumber),
     shiftRequests: await database
       .select({
@@ -51,14 +51,18 @@ async function selectRequests(
       .innerJoin(shifts, eq(shifts.id, shiftRequests.shiftId))
       .leftJoin(coveredEmployees, eq(coveredEmployees.id, shiftRequests.coveredEmployeeId))
       .where(
-        and(isInBusiness, buildAnyOfCondition(shiftRequests.id, ids), eq(shifts.source, 'desktop')),
+        and(
+          businessCondition,
+          buildAnyOfCondition(shiftRequests.id, ids),
+          eq(shifts.source, 'desktop'),
+        ),
       )
       .orderBy(shiftRequests.createdAt),
     leaveRequests: await database
       .select({ ...getTableColumns(leaveRequests), ...EMPLOYEE_REFERENCE_COLUMNS })
       .from(leaveRequests)
       .innerJoin(employees, eq(employees.id, leaveRequests.employeeId))
-      .where(and(isInBusiness, buildAnyOfCondition(leaveRequests.id, ids)))
+      .where(and(businessCondition, buildAnyOfCondition(leaveRequests.id, ids)))
       .orderBy(leaveRequests.createdAt, leaveRequests.start),
   };
 }
@@ -69,7 +73,7 @@ export async function claimRequests(
 ): Promise<ExportedRequests> {
   const ids: string[] = [];
   for (const table of [detailChanges, shiftRequests, leaveRequests]) {
-    const selection = { table, isDue: not(table.isExported), orderBy: table.createdAt };
+    const selection = { table, dueCondition: not(table.isExported), orderBy: table.createdAt };
     ids.push(...(await claimEmployeeRecords(transaction, businessId, selection)));
   }
   return selectRequests(transaction, businessId, ids);

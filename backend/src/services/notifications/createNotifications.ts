@@ -12,7 +12,7 @@ import { type NotificationRow, notifications } from '../../models/notifications'
 export type NotificationDraft = Omit<Notification, 'id' | 'sentAt'>;
 export type NotificationContent = Pick<Notification, 'title' | 'body' | 'target'>;
 
-/** Stores the `drafts` whose recipient has enabled their `type`. Call it in the transaction that causes them. */
+/** Stores each of `drafts` unless its recipient has disabled its `type`. */
 export async function createNotifications(
   transaction: Database,
   now: Date,
@@ -50,10 +50,10 @@ export async function broadcastNotification(
   recipientCondition: SQL,
   { type, refId, target, title, body }: Omit<NotificationDraft, 'employeeId'>,
 ): Promise<void> {
-  const isEnabled = not(arrayContains(employees.disabledNotificationTypes, [type]));
+  const enabledCondition = not(arrayContains(employees.disabledNotificationTypes, [type]));
   await transaction.execute(sql`
     insert into ${notifications} (id, employee_id, type, ref_id, target, title, body, sent_at)
     select gen_random_uuid(), ${employees.id}, ${type}, ${refId}, ${JSON.stringify(target)},
       ${title}, ${body}, ${now.toISOString()}
-    from ${employees} where ${and(recipientCondition, isEnabled)}`);
+    from ${employees} where ${and(recipientCondition, enabledCondition)}`);
 }

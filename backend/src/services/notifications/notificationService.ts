@@ -16,7 +16,7 @@ import { notifications } from '../../models/notifications';
 import { sessions } from '../../models/sessions';
 import type { EmployeeContext } from '../context';
 
-/** Older notifications are never delivered, so that a new phone does not get weeks of them. */
+/** Limits the backlog that is delivered to a new phone. */
 const NOTIFICATION_LIFETIME_HOURS = 72;
 
 const selectPendingNotifications = definePreparedQuery((database) =>

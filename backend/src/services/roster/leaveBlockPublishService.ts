@@ -51,8 +51,8 @@ function loadAffectedBlocks(
   { leaveBlocks: rows, replaceRange }: LeaveBlocksPublish,
 ): Promise<LeaveBlockRow[]> {
   const externalIds = rows.map((row) => row.externalId);
-  const isListed = buildAnyOfCondition(leaveBlocks.externalId, externalIds);
-  const isReplaced =
+  const listedCondition = buildAnyOfCondition(leaveBlocks.externalId, externalIds);
+  const replacedCondition =
     replaceRange &&
     and(
       between(leaveBlocks.start, replaceRange.from, replaceRange.to),
@@ -62,7 +62,7 @@ function loadAffectedBlocks(
   return transaction
     .select()
     .from(leaveBlocks)
-    .where(and(eq(leaveBlocks.businessId, businessId), or(isListed, isReplaced)));
+    .where(and(eq(leaveBlocks.businessId, businessId), or(listedCondition, replacedCondition)));
 }
 
 async function saveTransitions(
@@ -108,7 +108,7 @@ export function publishLeaveBlocks(
       businessId,
       listChangedBlocks(matchableTransitions),
     );
-    // A new row continues the approved block, whose id is its calendar UID. A stored row replaces it.
+    // A new row inherits the approved block's id, which is a calendar UID. A stored row replaces the block.
     const listedTransitions = rowTransitions.map(({ row, before, after }) =>
       before
         ? { before, after }

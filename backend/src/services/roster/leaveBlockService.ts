@@ -12,7 +12,7 @@ const leaveBlockKeyset = defineKeyset({
   schema: leaveBlockSchema.pick({ start: true, id: true }),
 });
 
-/** Matches an employee's blocks that are not cancelled and that touch the range. */
+/** Matches an employee's blocks that are not cancelled and that overlap `from` to `to`. */
 export function buildActiveLeaveCondition({
   employeeId,
   from,
@@ -44,7 +44,7 @@ const selectLeaveBlocks = definePagedQuery('select_leave_blocks', (database, cur
     .limit(leaveBlockKeyset.limit),
 );
 
-/** Lists the caller's leave and unavailable blocks that touch the range. */
+/** Lists the caller's leave and unavailable blocks that overlap `from` to `to`. */
 export async function listLeaveBlocks(
   { database, employee }: EmployeeContext,
   { from, to, cursor }: DateRangeQuery,

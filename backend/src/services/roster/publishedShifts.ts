@@ -35,7 +35,7 @@ function isListedEmployeeStale(
 
 /**
  * Applies a published `row` to the stored shift `before`. `replaceRange` cancels a shift without
- * touching `lastPublished`, so listing that shift again restores it.
+ * changing `lastPublished`, so listing that shift again restores it.
  */
 export function applyPublishedShift(
   { business, now }: BusinessContext,

@@ -14,7 +14,7 @@ import { type ReassignedShiftRow, reassignedShifts } from '../../models/reassign
 import { type ShiftChangeRow, shiftChanges } from '../../models/shiftChanges';
 import { shifts } from '../../models/shifts';
 
-/** Keeps a copy for each employee who lost a shift, and drops the copy of one who got theirs back. */
+/** Inserts a `reassignedShifts` row for each previous `employeeId`, and deletes the new `employeeId`'s. */
 export async function recordReassignments(
   transaction: Database,
   savedTransitions: ShiftTransition[],
@@ -57,8 +57,8 @@ function buildChangeKey(change: Pick<ShiftChangeRow, 'shiftId' | 'employeeId'>):
 }
 
 /**
- * Stores what each affected employee has to acknowledge. A further change keeps the values that they
- * last acknowledged, and a change back to those values leaves nothing to acknowledge.
+ * Stores one `shiftChanges` row per affected employee. A further change keeps the row's `previous`,
+ * and a change that restores `previous` deletes the row.
  */
 export async function recordShiftChanges(
   transaction: Database,

@@ -19,7 +19,7 @@ import {
 } from '../publishing';
 import { applyPublishedShift, determineShiftOutcome } from './publishedShifts';
 import { matchShiftsByNaturalKey } from './shiftMatching';
-import { isWithinInterval } from './shiftQueries';
+import { buildIntervalCondition } from './shiftQueries';
 import { rematchApprovedShifts, saveRematchedShifts } from './shiftRematching';
 import { buildShiftCancellation, saveShiftTransitions } from './shiftTransitions';
 
@@ -61,7 +61,7 @@ async function loadUnlistedShifts(
     .where(
       and(
         eq(shifts.businessId, business.id),
-        isWithinInterval(shifts.start, toInstantRange(replaceRange, business.timezone)),
+        buildIntervalCondition(shifts.start, toInstantRange(replaceRange, business.timezone)),
         replaceRange.locations && buildLocationCondition(replaceRange.locations),
         ne(shifts.status, 'cancelled'),
         eq(shifts.source, 'desktop'),

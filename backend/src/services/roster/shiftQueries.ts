@@ -15,7 +15,7 @@ export const shiftKeyset = defineKeyset({
   schema: shiftCursorSchema,
 });
 
-export function isWithinInterval(
+export function buildIntervalCondition(
   column: PgColumn,
   { start, end }: Record<keyof Interval, string | Placeholder>,
 ): SQL | undefined {

@@ -12,7 +12,7 @@ import { shifts } from '../../models/shifts';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
 import { defineKeyset } from '../pagination';
-import { isWithinInterval, shiftCursorSchema, shiftKeyset } from './shiftQueries';
+import { buildIntervalCondition, shiftCursorSchema, shiftKeyset } from './shiftQueries';
 
 const ownShiftKeyset = defineKeyset({
   columns: { start: sql`coalesce(${reassignedShifts.start}, ${shifts.start})`, id: shifts.id },
@@ -26,7 +26,7 @@ type OwnShiftQuery = (
   parameters: PageQuery & Partial<Interval & { shiftId: string }>,
 ) => Promise<Page<Shift>>;
 
-/** Selects from the shifts on the caller's roster. One that was reassigned reads as cancelled. */
+/** Selects from the shifts on the caller's roster. A reassigned shift is returned as cancelled. */
 function defineOwnShiftQuery(
   name: string,
   buildCondition: (database: Database) => SQL,
@@ -78,14 +78,14 @@ const selectShiftsInInterval = defineOwnShiftQuery('select_own_shifts', (databas
     database
       .select({ id: shifts.id })
       .from(shifts)
-      .where(and(eq(shifts.employeeId, callerId), isWithinInterval(shifts.start, interval))),
+      .where(and(eq(shifts.employeeId, callerId), buildIntervalCondition(shifts.start, interval))),
     database
       .select({ id: reassignedShifts.shiftId })
       .from(reassignedShifts)
       .where(
         and(
           eq(reassignedShifts.employeeId, callerId),
-          isWithinInterval(reassignedShifts.start, interval),
+          buildIntervalCondition(reassignedShifts.start, interval),
         ),
       ),
   );
@@ -100,7 +100,7 @@ const selectShiftById = defineOwnShiftQuery('select_own_shift', () =>
   eq(shifts.id, sql.placeholder('shiftId')),
 );
 
-/** To colleagues, a shift that is offered for cover reads as an unfilled one without notes. */
+/** Hides the `employeeId` and `notes` of a shift that is offered for cover. */
 function redactOfferedShift(shift: Shift): Shift {
   if (!shift.isOfferedForCover) return shift;
   return { ...shift, employeeId: null, notes: '', changedAt: null, status: 'available' };
@@ -112,7 +112,7 @@ async function selectAvailableShifts(
   interval: Interval,
   cursor?: string,
 ): Promise<Page<Shift>> {
-  const isWithinEmployment = employmentEndDate
+  const employmentCondition = employmentEndDate
     ? lt(shifts.start, toInstant(addCalendarDays(employmentEndDate, 1), '00:00', business.timezone))
     : undefined;
   const rows = await database
@@ -127,8 +127,8 @@ async function selectAvailableShifts(
         ),
         ne(shifts.status, 'cancelled'),
         gt(shifts.start, now.toISOString()),
-        isWithinEmployment,
-        isWithinInterval(shifts.start, interval),
+        employmentCondition,
+        buildIntervalCondition(shifts.start, interval),
         shiftKeyset.buildCursorCondition(cursor),
       ),
     )
@@ -158,7 +158,7 @@ export async function getShift(context: EmployeeContext, shiftId: string): Promi
   return shift;
 }
 
-/** Does nothing when the shift has changed again since `changeId`, so no change goes unseen. */
+/** Does nothing if a later change has replaced `changeId`. */
 export async function acknowledgeShiftChange(
   context: EmployeeContext,
   shiftId: string,

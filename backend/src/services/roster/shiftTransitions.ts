@@ -54,13 +54,13 @@ function decidePendingRequests(
   transaction: Database,
   shiftIds: string[],
 ): Promise<DecidedRequest[]> {
-  const isAssigned = and(
+  const assignedCondition = and(
     eq(shifts.status, 'rostered'),
     eq(shifts.employeeId, shiftRequests.employeeId),
   );
   return transaction
     .update(shiftRequests)
-    .set({ status: sql`case when ${isAssigned} then 'approved' else 'declined' end` })
+    .set({ status: sql`case when ${assignedCondition} then 'approved' else 'declined' end` })
     .from(shifts)
     .where(
       and(
@@ -92,7 +92,7 @@ async function flagRequestsForExport(
 }
 
 /**
- * Writes shifts with all that follows from the write: changes to acknowledge, decided requests and
+ * Writes shifts and the side effects of each write: unacknowledged changes, decided requests and
  * notifications. The number of queries does not depend on the number of `transitions`.
  */
 export async function saveShiftTransitions(

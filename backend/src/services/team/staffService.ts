@@ -6,9 +6,12 @@ import { and, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { employees } from '../../models/employees';
-import { buildScopeCondition, getAccessibleEmployee } from '../access/managerScope';
+import {
+  buildCurrentEmployeeCondition,
+  buildScopeCondition,
+  getAccessibleEmployee,
+} from '../access/managerScope';
 import { issueActivationCode } from '../accounts/activationService';
-import { buildCurrentEmployeeCondition } from '../accounts/currentEmployees';
 import type { EmployeeContext } from '../context';
 import { ForbiddenError } from '../errors';
 import { defineKeyset } from '../pagination';

@@ -14,8 +14,7 @@ import { clockEvents } from '../../models/clockEvents';
 import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
 import { timesheets } from '../../models/timesheets';
-import { buildScopeCondition } from '../access/managerScope';
-import { buildCurrentEmployeeCondition } from '../accounts/currentEmployees';
+import { buildCurrentEmployeeCondition, buildScopeCondition } from '../access/managerScope';
 import type { BusinessContext } from '../context';
 import { defineKeyset } from '../pagination';
 

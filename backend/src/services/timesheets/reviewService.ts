@@ -13,7 +13,11 @@ import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { buildPendingReviewCondition, clockEvents } from '../../models/clockEvents';
 import { employees } from '../../models/employees';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
-import { hasReviewReasons, type TimesheetRow, timesheets } from '../../models/timesheets';
+import {
+  buildReviewReasonsCondition,
+  type TimesheetRow,
+  timesheets,
+} from '../../models/timesheets';
 import {
   assertCanDecideFor,
   buildScopeCondition,
@@ -48,7 +52,7 @@ const reviewItemKeyset = defineKeyset({
  */
 export function selectReviewDates(now: Date): SQL {
   return sql`(
-    select employee_id, date from ${timesheets} where ${hasReviewReasons(timesheets)}
+    select employee_id, date from ${timesheets} where ${buildReviewReasonsCondition(timesheets)}
     union all select employee_id, date from ${timesheets} where ${timesheets.clockOffOverdueAt} <= ${now.toISOString()}
     union all select employee_id, date from ${clockEvents} where ${buildPendingReviewCondition(clockEvents)}
   ) as review`;
