@@ -13,6 +13,14 @@ export const scenes: Scene[] = [
   { name: 'details', username: '1001', prepare: openMyDetails },
   { name: 'details-rejected', username: '1002', prepare: openMyDetails },
   { name: 'details-pending', username: '1004', prepare: openMyDetails },
+  {
+    name: 'details-withdrawal',
+    username: '1004',
+    prepare: async (context) => {
+      await openMyDetails(context);
+      await context.phone.pressButton('Withdraw change');
+    },
+  },
   { name: 'details-accepted', username: '1005', prepare: openMyDetails },
   {
     name: 'details-offline',

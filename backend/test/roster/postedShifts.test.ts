@@ -94,15 +94,18 @@ describe('a request for a posted shift', () => {
   });
 });
 
-describe("a manager's approval of their own shift request", () => {
-  it('is rejected when the business has another manager', async ({ business, manager }) => {
-    await createTestEmployee(business, { role: 'manager' });
-    const request = await requestShift(manager, await postShift(manager));
+describe("a manager's decision on their own shift request", () => {
+  it.for(['approved', 'declined'])(
+    'returns 403 for %s when the business has another manager',
+    async (status, { business, manager }) => {
+      await createTestEmployee(business, { role: 'manager' });
+      const request = await requestShift(manager, await postShift(manager));
 
-    const response = await sendManagerDecision(manager, request, 'approved');
+      const response = await sendManagerDecision(manager, request, status);
 
-    expect(response).toMatchObject({ status: 403, body: { code: 'own_request' } });
-  });
+      expect(response).toMatchObject({ status: 403, body: { code: 'own_request' } });
+    },
+  );
 
   it('succeeds for the only manager', async ({ manager }) => {
     const request = await requestShift(manager, await postShift(manager));

@@ -34,3 +34,13 @@ export function useRequestDetailChange(): AppMutation<DetailChange['fields']> {
     },
   });
 }
+
+export function useWithdrawDetailChange(id: string): AppMutation {
+  const { api } = useSession();
+  return useAppMutation({
+    mutationFn: () => api.post(`/detail-changes/${id}/withdrawal`, detailChangeSchema),
+    invalidatedKey: queryKeys.latestDetailChange,
+    successMessage: 'Change withdrawn.',
+    errorMessages: { already_decided: 'Not withdrawn: your employer has already decided.' },
+  });
+}

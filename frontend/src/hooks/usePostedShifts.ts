@@ -77,7 +77,7 @@ export function useDecideShiftRequest(
       shift_overlap: `${firstName} already has a shift at that time.`,
       employment_ended: `This shift is after ${firstName}’s last day.`,
       request_not_pending: 'This request has been withdrawn or already decided.',
-      own_request: 'Another manager has to approve your own request.',
+      own_request: 'Another manager has to decide your own request.',
       wrong_decider: 'This shift is now in your rostering system. Decide it there.',
     },
   });

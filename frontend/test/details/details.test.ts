@@ -71,6 +71,22 @@ describe('My details', () => {
     expect(getButton('Edit details')).toBeDisabled();
   });
 
+  it('enables editing after a pending change is withdrawn', async () => {
+    const change = buildDetailChange();
+    const withdrawnChange = { ...change, status: 'withdrawn' };
+    const { server } = await renderMyDetails([change]);
+    server.setHandler(`POST /detail-changes/${change.id}/withdrawal`, () => {
+      server.setItems('/detail-changes', [withdrawnChange]);
+      return withdrawnChange;
+    });
+
+    await pressButton('Withdraw change');
+    await pressButton('Withdraw');
+
+    expect(screen.queryByText('Change pending')).not.toBeOnTheScreen();
+    expect(getButton('Edit details')).toBeEnabled();
+  });
+
   it('shows the reason for a rejection', async () => {
     await renderMyDetails([buildDetailChange(REJECTION)]);
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { ActionButton } from '../../components/forms/ActionButton';
+import { ConfirmButton } from '../../components/forms/ConfirmButton';
 import { Banner } from '../../components/layouts/Banner';
 import { Caption } from '../../components/layouts/Caption';
 import { Card } from '../../components/layouts/Card';
@@ -12,11 +13,20 @@ import { ValueChange } from '../../components/lists/ValueChange';
 import { type Tone, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useWithdrawDetailChange } from '../../hooks/useDetailChanges';
 import { useProfile } from '../../hooks/useProfile';
 import { DETAIL_LABELS, EMPTY_DETAIL_TEXT, formatDetailFields } from './detailFields';
 
 /** How long a decision stays on screen, unless a newer change replaces it. */
 const DECISION_DISPLAY_DAYS = { accepted: 7, rejected: 60 };
+
+const WITHDRAWAL_CONFIRMATION = {
+  icon: 'pencil-outline',
+  title: 'Withdraw this change?',
+  message: 'Your details stay as they are, and you can edit them again.',
+  confirmLabel: 'Withdraw',
+  cancelLabel: 'Keep change',
+} as const;
 
 interface ChangeCardProps {
   change: DetailChange;
@@ -55,6 +65,7 @@ function ChangeCard({ change, tone, title, message, children }: ChangeCardProps)
 export function DetailChangeStatus({ change }: { change: DetailChange }): ReactNode {
   const navigation = useAppNavigation();
   const { formatDateTime, timezone, today } = useBusinessTime();
+  const withdrawal = useWithdrawDetailChange(change.id);
   const { status, reason, fields, createdAt, decidedAt } = change;
 
   if (status === 'withdrawn') return null;
@@ -64,9 +75,17 @@ export function DetailChangeStatus({ change }: { change: DetailChange }): ReactN
         change={change}
         tone="warning"
         title="Change pending"
-        message="Waiting for your employer to accept it. You can edit again after they decide."
+        message="Waiting for your employer to accept it. To edit again before then, withdraw it."
       >
         <Caption>Sent: {formatDateTime(createdAt)}</Caption>
+        <ConfirmButton
+          mode="outlined"
+          tone="warning"
+          label="Withdraw change"
+          isLoading={withdrawal.isPending}
+          confirmation={WITHDRAWAL_CONFIRMATION}
+          onPress={withdrawal.mutate}
+        />
       </ChangeCard>
     );
   }
