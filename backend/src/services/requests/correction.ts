@@ -130,12 +130,12 @@ async function closeReplacedWorkPeriod(
 
 /** Sets `reviewedAt` on the rejected and flagged events that `correction` resolves. */
 async function markEventsReviewed(transaction: Database, correction: Correction): Promise<void> {
-  const isReplaced = buildAnyOfCondition(
+  const replacedCondition = buildAnyOfCondition(
     clockEvents.shiftOnEventId,
     correction.replacedShiftOnEventIds,
   );
-  const isOnDate = eq(clockEvents.date, correction.date);
-  const isRejected = eq(clockEvents.syncState, 'rejected');
+  const dateCondition = eq(clockEvents.date, correction.date);
+  const rejectedCondition = eq(clockEvents.syncState, 'rejected');
   await transaction
     .update(clockEvents)
     .set({ reviewedAt: correction.decidedAt })
@@ -144,10 +144,10 @@ async function markEventsReviewed(transaction: Database, correction: Correction)
         eq(clockEvents.employeeId, correction.employeeId),
         buildPendingReviewCondition(clockEvents),
         or(
-          and(isReplaced, isOnDate),
+          and(replacedCondition, dateCondition),
           // A wrong phone clock can put a rejected event on any date.
-          and(isReplaced, isRejected),
-          and(isOnDate, isRejected, lte(clockEvents.receivedAt, correction.createdAt)),
+          and(replacedCondition, rejectedCondition),
+          and(dateCondition, rejectedCondition, lte(clockEvents.receivedAt, correction.createdAt)),
         ),
       ),
     );
