@@ -9,7 +9,7 @@ import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schem
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { createPublishOptions } from '../http/publishOptions';
+import { createPublishOptions } from '../http/validation';
 import { publishEmployees } from '../services/accounts/employeePublishService';
 import { getProfile, listEmployees } from '../services/accounts/employeeService';
 

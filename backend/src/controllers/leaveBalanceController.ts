@@ -8,7 +8,7 @@ import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schem
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { createPublishOptions } from '../http/publishOptions';
+import { createPublishOptions } from '../http/validation';
 import { listLeaveBalances, publishLeaveBalances } from '../services/pay/leaveBalanceService';
 
 export function registerLeaveBalanceRoutes(api: Api): void {

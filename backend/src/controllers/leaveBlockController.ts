@@ -8,7 +8,7 @@ import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schem
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { createPublishOptions } from '../http/publishOptions';
+import { createPublishOptions } from '../http/validation';
 import { publishLeaveBlocks } from '../services/roster/leaveBlockPublishService';
 import { listLeaveBlocks } from '../services/roster/leaveBlockService';
 

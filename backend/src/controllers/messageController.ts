@@ -12,8 +12,12 @@ import { z } from 'zod';
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { countOwnThreadRecipients, sendMessage } from '../services/messages/messageSendService';
-import { listMessages, markMessagesRead } from '../services/messages/messageService';
-import { getMessageSummary, listMessageThreads } from '../services/messages/messageThreadService';
+import {
+  getMessageSummary,
+  listMessages,
+  listMessageThreads,
+  markMessagesRead,
+} from '../services/messages/messageService';
 
 export function registerMessageRoutes(api: Api): void {
   api.get('/messages', {

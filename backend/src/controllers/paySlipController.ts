@@ -14,7 +14,7 @@ import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { createPublishOptions } from '../http/publishOptions';
+import { createPublishOptions } from '../http/validation';
 import { publishPayRun } from '../services/pay/payRunPublishService';
 import { getPaySlip, listPaySlips } from '../services/pay/paySlipService';
 

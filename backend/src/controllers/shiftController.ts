@@ -11,7 +11,7 @@ import {
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { createPublishOptions } from '../http/publishOptions';
+import { createPublishOptions } from '../http/validation';
 import { setCoverOffer } from '../services/roster/coverOfferService';
 import { publishShifts } from '../services/roster/shiftPublishService';
 import {

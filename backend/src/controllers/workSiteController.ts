@@ -8,7 +8,7 @@ import {
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { createPublishOptions } from '../http/publishOptions';
+import { createPublishOptions } from '../http/validation';
 import { listOwnWorkSites, publishWorkSites } from '../services/workSites/workSiteService';
 
 export function registerWorkSiteRoutes(api: Api): void {

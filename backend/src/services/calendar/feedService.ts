@@ -1,14 +1,17 @@
 import {
   addCalendarDays,
   type DateRange,
+  listDates,
   toBusinessDate,
   toInstantRange,
 } from '@shiftlark/domain/businessDate';
+import { getLeaveInterval } from '@shiftlark/domain/roster/shiftClashes';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
-import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import { type LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { Shift, ShiftDetails } from '@shiftlark/domain/schemas/shift';
 import { secondsInHour } from 'date-fns/constants';
 import { and, eq } from 'drizzle-orm';
-import { escape, ICalCalendar } from 'ical-generator';
+import { escape, ICalCalendar, type ICalEventData, ICalEventStatus } from 'ical-generator';
 
 import type { Database } from '../../data/database';
 import { businesses } from '../../models/businesses';
@@ -22,7 +25,50 @@ import type { RequestContext } from '../context';
 import { ApiError } from '../errors';
 import { buildActiveLeaveCondition } from '../roster/leaveBlockService';
 import { buildIntervalCondition } from '../roster/shiftQueries';
-import { buildLeaveEvents, buildShiftEvent, type CalendarShift } from './calendarEvents';
+
+type CalendarShift = ShiftDetails & Pick<Shift, 'id' | 'status' | 'changedAt'>;
+
+/** The shift's id is the UID, so a calendar moves a changed shift instead of adding another. */
+function buildShiftEvent(shift: CalendarShift, businessName: string): ICalEventData {
+  const isCancelled = shift.status === 'cancelled';
+  const summary = `${shift.role || 'Shift'} at ${businessName}`;
+  return {
+    id: shift.id,
+    // UTC instants need no time zone definition, and stay right across a daylight saving change.
+    start: new Date(shift.start),
+    end: new Date(shift.end),
+    // Some calendars ignore STATUS.
+    summary: isCancelled ? `Cancelled: ${summary}` : summary,
+    status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    location: shift.location || null,
+    description: shift.notes || null,
+    lastModified: shift.changedAt,
+  };
+}
+
+function formatLeaveSummary({ kind, type }: LeaveBlock): string {
+  if (kind === 'leave') return type || 'Leave';
+  return type ? `Unavailable: ${type}` : 'Unavailable';
+}
+
+/** Whole days are one event. A block with times is one event for each of its dates in `range`. */
+function buildLeaveEvents(block: LeaveBlock, range: DateRange, timezone: string): ICalEventData[] {
+  const summary = formatLeaveSummary(block);
+  if (block.startTime === null && block.endTime === null) {
+    // `block.end` is inclusive and DTEND is exclusive.
+    const end = new Date(addCalendarDays(block.end, 1));
+    return [{ id: block.id, summary, allDay: true, start: new Date(block.start), end }];
+  }
+
+  const dates = listDates({
+    from: block.start > range.from ? block.start : range.from,
+    to: block.end < range.to ? block.end : range.to,
+  });
+  return dates.map((date) => {
+    const { start, end } = getLeaveInterval(block, date, timezone);
+    return { id: `${block.id}-${date}`, summary, start: new Date(start), end: new Date(end) };
+  });
+}
 
 const PAST_DAY_COUNT = 60;
 const FUTURE_DAY_COUNT = 365;

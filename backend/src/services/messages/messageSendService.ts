@@ -14,7 +14,7 @@ import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { runWithEmployeeLock } from '../locks';
 import { createNotifications } from '../notifications/createNotifications';
-import { nextThreadRevision } from './messageQueries';
+import { nextThreadRevision } from './messageService';
 
 /** A message in the caller's own thread goes to their managers, and any other to `threadEmployeeId`. */
 async function listRecipientIds(
