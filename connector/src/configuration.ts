@@ -5,20 +5,22 @@ import { businessUpdateSchema } from '@shiftlark/domain/schemas/business';
 import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
 
+import { writeJsonFile } from './directory/stateFile';
 import { ConnectorError } from './errors';
-import { FILE_KINDS } from './inbox/fileKinds';
-import { normalizeHeader } from './table/headerRow';
-import { DATE_ORDERS } from './values/dates';
+import { getColumnNames } from './inbox/FileFormat';
+import { FILE_KINDS, FILE_NAME_RULE, findFileKind } from './inbox/fileKinds';
+import {
+  type ColumnLayout,
+  columnLayoutSchema,
+  dateOrderSchema,
+  encodingSchema,
+} from './layouts/ColumnLayout';
+import { normalizeHeader } from './layouts/matchColumns';
 
-function isEncodingLabel(label: string): boolean {
-  const [error] = attempt(() => new TextDecoder(label));
-  return error === null;
-}
-
-function isColumnHeader(text: string): boolean {
-  return FILE_KINDS.flatMap((kind) => Object.values(kind.columns)).some(
-    ({ header }) => normalizeHeader(header) === normalizeHeader(text),
-  );
+function isColumnHeader(text: string, kinds = FILE_KINDS): boolean {
+  return kinds
+    .flatMap((kind) => Object.values(getColumnNames(kind)))
+    .some(({ header }) => normalizeHeader(header) === normalizeHeader(text));
 }
 
 /** Maps source headers to column headers. A pair may be written in either order. */
@@ -35,36 +37,65 @@ const columnMapSchema = z.record(z.string(), z.string()).transform((pairs, conte
   return columnMap;
 });
 
+const layoutsSchema = z
+  .record(z.string().toLowerCase(), columnLayoutSchema)
+  .superRefine((layouts, context) => {
+    for (const [name, { columns = {} }] of Object.entries(layouts)) {
+      const kind = findFileKind(name);
+      if (!kind) {
+        context.addIssue({ code: 'custom', path: [name], message: FILE_NAME_RULE });
+        continue;
+      }
+      for (const header of Object.keys(columns).filter((key) => !isColumnHeader(key, [kind]))) {
+        const message = `"${header}" is not one of Shiftlark's ${kind.prefix} columns. Put Shiftlark's name first, then yours`;
+        context.addIssue({ code: 'custom', path: [name, 'columns'], message });
+      }
+    }
+  });
+
 const configurationSchema = z.strictObject({
-  encoding: z
-    .string()
-    .refine(isEncodingLabel, 'must be an encoding such as utf-8, windows-1252 or utf-16le')
-    .default('utf-8'),
-  dateOrder: z.string().toUpperCase().pipe(z.enum(DATE_ORDERS, 'must be DMY or MDY')).optional(),
+  encoding: encodingSchema.default('utf-8'),
+  dateOrder: dateOrderSchema.optional(),
   columnMap: columnMapSchema.prefault({}),
+  layouts: layoutsSchema.default({}),
   business: businessUpdateSchema.default({}),
 });
 export type Configuration = z.output<typeof configurationSchema>;
 
 export const INITIAL_CONFIGURATION: z.input<typeof configurationSchema> = {
   encoding: 'utf-8',
-  columnMap: {},
+  layouts: {},
   business: {},
 };
 
-/** Reads connector.json. Without the file, every setting has its default. */
-export async function readConfiguration(path: string): Promise<Configuration> {
+async function readConfigurationJson(path: string): Promise<unknown> {
   // TextDecoder drops the byte order mark that Notepad can write.
   const text = existsSync(path) ? new TextDecoder().decode(await readFile(path)) : '{}';
   const [syntaxError, json] = attempt<unknown, SyntaxError>(() => JSON.parse(text));
-  if (syntaxError) {
-    throw new ConnectorError(
-      `connector.json cannot be read. Check its commas and quotation marks (${syntaxError.message}).`,
-    );
-  }
+  if (!syntaxError) return json;
+  throw new ConnectorError(
+    `connector.json cannot be read. Check its commas and quotation marks (${syntaxError.message}).`,
+  );
+}
 
+function parseConfiguration(json: unknown): Configuration {
   const result = configurationSchema.safeParse(json);
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => [...issue.path, issue.message].join(': '));
   throw new ConnectorError(['connector.json needs fixing.', ...lines].join('\n  '));
+}
+
+/** Reads connector.json. Without the file, every setting has its default. */
+export async function readConfiguration(path: string): Promise<Configuration> {
+  return parseConfiguration(await readConfigurationJson(path));
+}
+
+/** Replaces the layout `name` in connector.json, and keeps every other setting as it is written. */
+export async function saveLayout(path: string, name: string, layout: ColumnLayout): Promise<void> {
+  const storedJson = z
+    .looseObject({ layouts: z.looseObject({}).optional() })
+    .parse(await readConfigurationJson(path));
+  const json = { ...storedJson, layouts: { ...storedJson.layouts, [name]: layout } };
+  parseConfiguration(json);
+  await writeJsonFile(path, json);
 }

@@ -1,5 +1,7 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
 
+const MAX_QUOTED_TEXT_LENGTH = 80;
+
 export function formatNumber(value: number): string {
   return value.toLocaleString('en');
 }
@@ -20,4 +22,16 @@ export function formatDate(date: string): string {
 
 export function formatDateRange({ from, to }: DateRange): string {
   return `${formatDate(from)} to ${formatDate(to)}`;
+}
+
+/** Replaces the items after the first `maxCount` with one that counts them. */
+export function truncateList(items: string[], maxCount: number): string[] {
+  if (items.length <= maxCount) return items;
+  return [...items.slice(0, maxCount), `and ${formatNumber(items.length - maxCount)} more`];
+}
+
+export function quoteText(text: string): string {
+  const isTooLong = text.length > MAX_QUOTED_TEXT_LENGTH;
+  // JSON escapes line breaks and the control characters that a terminal would interpret.
+  return JSON.stringify(isTooLong ? `${text.slice(0, MAX_QUOTED_TEXT_LENGTH)}...` : text);
 }

@@ -1,8 +1,9 @@
-import { Command, CommanderError } from 'commander';
+import { Command, CommanderError, type OptionValues } from 'commander';
 
 import { runExport } from './commands/export';
 import { runInit } from './commands/init';
 import { runInvite } from './commands/invite';
+import { runAnswer, runQuestions } from './commands/questions';
 import { runSync } from './commands/sync';
 import { describeFailure } from './errors';
 import type { ExitCode, Host } from './Host';
@@ -18,16 +19,17 @@ export async function runProgram(commandArguments: string[], host: Host): Promis
       writeErr: (text) => host.printStatus(text.trimEnd()),
     });
 
-  function addCommand<Options>(
+  function addCommand<Options extends OptionValues>(
     name: string,
-    runCommand: (host: Host, options: Options) => Promise<ExitCode>,
+    runCommand: (host: Host, options: Options, operands: string[]) => Promise<ExitCode>,
   ): Command {
-    return program
+    const command: Command = program
       .command(name)
       .option('--directory <folder>', 'the folder that holds the inbox and the outbox', '.')
-      .action(async (options: Options) => {
-        exitCode = await runCommand(host, options);
+      .action(async () => {
+        exitCode = await runCommand(host, command.opts<Options>(), command.args);
       });
+    return command;
   }
 
   addCommand('init', runInit).description(
@@ -42,6 +44,15 @@ export async function runProgram(commandArguments: string[], host: Host): Promis
     .option('--dry-run', 'only report what would be added, changed and cancelled')
     .option('--allow-mass-cancel', 'accept a file that cancels most shifts or leave in its dates')
     .option('--amend-pay-slips', 'accept a file without a Pay run ID that changes published slips');
+
+  addCommand('questions', runQuestions).description(
+    'Lists the questions that need an answer, and the answers that are remembered',
+  );
+
+  addCommand('answer', runAnswer)
+    .description('Answers a question, then publishes the files that were waiting for it')
+    .argument('<question>', 'the id that is shown with the question')
+    .argument('<answer...>', 'such as yes or no');
 
   addCommand('export', runExport)
     .description('Pay day: writes the hours that payroll has not had yet, and lists the exceptions')

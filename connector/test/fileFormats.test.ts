@@ -121,16 +121,13 @@ describe('connector.json', () => {
     ]);
   });
 
-  it.for([{ dateOrder: 'MDY' }, { business: { countryCode: 'US' } }])(
-    'reads the month first with %j',
-    async (settings, { computer, connector }) => {
-      computer.writeConfiguration(settings);
+  it('sets the date order', async ({ computer, connector }) => {
+    computer.writeConfiguration({ dateOrder: 'MDY' });
 
-      await computer.syncFile('employees.csv', [`${EMPLOYEES_HEADER},End date`, '1,Jo,Li,8/3/27']);
+    await computer.syncFile('employees.csv', [`${EMPLOYEES_HEADER},End date`, '1,Jo,Li,8/3/27']);
 
-      expect(await listEmployees(connector)).toMatchObject([{ employmentEndDate: '2027-08-03' }]);
-    },
-  );
+    expect(await listEmployees(connector)).toMatchObject([{ employmentEndDate: '2027-08-03' }]);
+  });
 
   it('updates the business', async ({ computer, connector }) => {
     computer.writeConfiguration({ business: { defaultBreakThresholdMinutes: 300 } });

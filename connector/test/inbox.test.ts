@@ -15,8 +15,8 @@ const LOCKED_FILE_ERROR = Object.assign(new Error('resource busy or locked'), { 
 
 const INVALID_FILE = [...EMPLOYEES_FILE, '1002,,Okafor'];
 
-function copySamples(computer) {
-  cpSync(join(DEV_DIRECTORY, 'samples'), computer.getPath('inbox'), { recursive: true });
+function copySamples(computer, directory = 'samples') {
+  cpSync(join(DEV_DIRECTORY, directory), computer.getPath('inbox'), { recursive: true });
 }
 
 describe('sync', () => {
@@ -34,6 +34,26 @@ describe('sync', () => {
         'payslips.csv: 2 pay slips added, 0 changed, 0 cancelled, 0 unchanged.',
       ],
     });
+  });
+
+  it('publishes the samples of other shapes', async ({ computer }) => {
+    copySamples(computer);
+    await computer.runCommand(['sync']);
+    copySamples(computer, 'samples/other-shapes');
+
+    const { resultLines } = await computer.runCommand(['sync']);
+
+    expect(
+      resultLines
+        .join('\n')
+        .match(/^\S+: \d+ .*? added/gm)
+        .sort(),
+    ).toEqual([
+      'employees-myob.txt: 2 employees added',
+      'payslips-register.csv: 2 pay slips added',
+      'roster-deputy.csv: 2 shifts added',
+      'roster-grid-2027-03-22-2027-03-28.csv: 15 shifts added',
+    ]);
   });
 
   it('publishes the oldest file of a kind first', async ({ computer, connector }) => {

@@ -36,6 +36,20 @@ describe('server failures', () => {
     });
   });
 
+  it.for([
+    ['ENOTFOUND', 'its name was not found'],
+    ['ECONNREFUSED', 'it refused the connection'],
+    ['UND_ERR_CONNECT_TIMEOUT', 'it did not reply in time'],
+    ['CERT_HAS_EXPIRED', 'its security certificate was not accepted'],
+  ])('reports the cause of %s', async ([code, expectedText], { computer }) => {
+    const cause = Object.assign(new Error(), { code });
+    vi.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('fetch failed', { cause }));
+
+    const { statusLines } = await computer.runCommand(['sync']);
+
+    expect(statusLines).toEqual([expect.stringContaining(`could not be reached: ${expectedText}`)]);
+  });
+
   it.for(['SHIFTLARK_API_URL', 'SHIFTLARK_CONNECTOR_KEY'])(
     'reports a missing %s',
     async (name, { computer }) => {
@@ -94,22 +108,45 @@ describe('directory lock', () => {
   });
 });
 
-describe('sync --watch', () => {
-  it('publishes a new file only once it has stopped growing', async ({ computer, connector }) => {
-    const sleep = createSleepSequence(
-      () => computer.writeFile('inbox/employees.csv', [EMPLOYEES_HEADER, '1001,Priya,Na']),
-      () => appendFileSync(computer.getPath('inbox/employees.csv'), 'ir'),
-      doNothing,
-      doNothing,
-    );
+describe('a file that is still being written', () => {
+  function startWriting(computer) {
+    computer.writeFile('inbox/employees.csv', EMPLOYEES_HEADER);
+    const appendText = (text) => appendFileSync(computer.getPath('inbox/employees.csv'), text);
+    appendText('\n1001,Priya,Na');
+    return appendText;
+  }
 
-    const { resultLines } = await computer.runCommand(['sync', '--watch'], { sleep });
+  it('is read in the same run once it has stopped growing', async ({ computer, connector }) => {
+    const appendText = startWriting(computer);
+    const sleep = createSleepSequence(() => appendText('ir'), doNothing);
+
+    await computer.runCommand(['sync'], { sleep });
+
+    expect(await listEmployees(connector)).toMatchObject([{ lastName: 'Nair' }]);
+  });
+
+  it('stays in the inbox if it keeps growing', async ({ computer }) => {
+    const appendText = startWriting(computer);
+
+    const { resultLines } = await computer.runCommand(['sync'], {
+      sleep: async () => appendText('a'),
+    });
 
     expect(resultLines).toEqual([
       'employees.csv: left in the inbox for next time, because it is still being saved.',
-      'employees.csv: 1 employee added, 0 changed, 0 cancelled, 0 unchanged.',
     ]);
-    expect(await listEmployees(connector)).toMatchObject([{ lastName: 'Nair' }]);
+  });
+});
+
+describe('sync --watch', () => {
+  it('publishes a file that arrives later', async ({ computer }) => {
+    const sleep = createSleepSequence(() =>
+      computer.writeFile('inbox/employees.csv', EMPLOYEES_FILE),
+    );
+
+    await computer.runCommand(['sync', '--watch'], { sleep });
+
+    expect(computer.listFiles('processed')).toEqual(['employees.csv']);
   });
 
   it('keeps trying while the server is unreachable', async ({ computer }) => {

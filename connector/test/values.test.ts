@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { formatCsv } from '../src/table/formatCsv';
 import { getCountryDateOrder, parseDate } from '../src/values/dates';
-import { inferDecimalMark, parseDecimal } from '../src/values/decimals';
+import { inferDecimalMark, parseDecimal, parseHours } from '../src/values/decimals';
+import { normalizeName, splitFullName } from '../src/values/names';
 import { parseEndTime, parseTime } from '../src/values/times';
 
 describe('parseDate', () => {
@@ -41,8 +43,10 @@ describe('parseDate', () => {
     expect(() => parseDate(text, { dateOrder: 'DMY' })).toThrow(expectedMessage);
   });
 
-  it('rejects a numeric date when the order is unknown', () => {
-    expect(() => parseDate('8/3/2027', { dateOrder: null })).toThrow('needs "dateOrder"');
+  it('uses askDateOrder for an ambiguous date when dateOrder is null', () => {
+    expect(parseDate('8/3/2027', { dateOrder: null, askDateOrder: () => 'MDY' })).toBe(
+      '2027-08-03',
+    );
   });
 });
 
@@ -117,5 +121,41 @@ describe('inferDecimalMark', () => {
     [['7.6', '7,6'], null],
   ])('maps %j to %s', (texts, expectedMark) => {
     expect(inferDecimalMark(texts)).toBe(expectedMark);
+  });
+});
+
+describe('parseHours', () => {
+  it.each([
+    ['7:20', '7.3333'],
+    ['-0:30', '-0.5'],
+    ['152:00:00', '152'],
+  ])('reads %s as %s', (text, expectedHours) => {
+    expect(parseHours(text, { decimalMark: '.' })).toBe(expectedHours);
+  });
+});
+
+describe('splitFullName', () => {
+  it.each([
+    ['Mary Jane Watson', 'Mary Jane', 'Watson'],
+    ['Anna van der Berg', 'Anna', 'van der Berg'],
+    ['Sukarno', 'Sukarno', ''],
+  ])('splits %s', (fullName, firstName, lastName) => {
+    expect(splitFullName(fullName)).toEqual({ firstName, lastName });
+  });
+});
+
+describe('normalizeName', () => {
+  it.each([
+    ['O’BRIEN, Zoë', 'zoe obrien'],
+    ["Zoe  O'Brien", 'zoe obrien'],
+    ['Thảo Đặng', 'thao dang'],
+  ])('maps %s to %s', (fullName, expectedName) => {
+    expect(normalizeName(fullName)).toBe(expectedName);
+  });
+});
+
+describe('formatCsv', () => {
+  it('quotes a cell that contains a semicolon', () => {
+    expect(formatCsv([['Bar;=1+1', 'Quay']])).toBe('\ufeff"Bar;=1+1",Quay\r\n');
   });
 });

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 
 import { ConnectorError, TemporaryError } from '../errors';
 import type { ApiSettings } from './apiSettings';
+import { describeConnectionFailure } from './connectionFailure';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 /** For requests that can carry, or make the server write, 20,000 rows. */
@@ -78,7 +79,7 @@ export class ApiClient {
       return { status: response.status, text: await response.text() };
     } catch (cause) {
       throw new TemporaryError(
-        `The Shiftlark server at ${apiUrl} could not be reached, so check the address and your connection, then try again.`,
+        `The Shiftlark server at ${apiUrl} could not be reached: ${describeConnectionFailure(cause)}.`,
         { cause },
       );
     }

@@ -1,20 +1,46 @@
 import type { DirectoryOptions } from '../directory/layout';
 import { describeFailure, isLockedFileError, TemporaryError } from '../errors';
 import type { ExitCode, Host } from '../Host';
-import type { InboxOptions } from '../inbox/FileKind';
+import { isUnresolved } from '../inbox/FileResult';
+import { AMEND_PAY_SLIPS_TOPIC } from '../inbox/kinds/paySlips';
+import { MASS_CANCEL_TOPIC } from '../inbox/massCancel';
 import { processInbox } from '../inbox/processInbox';
+import { UnresolvedFiles } from '../inbox/UnresolvedFiles';
 import { processOutbox } from '../outbox/processOutbox';
-import { runInSession } from '../session';
+import { runInSession, type Session } from '../session';
+import { printFileResults } from './printResults';
 
 const WATCH_INTERVAL_MS = 30_000;
 
-type SyncOptions = DirectoryOptions & InboxOptions;
+interface SyncOptions extends DirectoryOptions {
+  watch?: boolean;
+  dryRun?: boolean;
+  allowMassCancel?: boolean;
+  amendPaySlips?: boolean;
+}
+
+async function printIdleStatus({ host, paths }: Session): Promise<void> {
+  host.printResult(`There are no files in ${paths.inbox}`);
+  const files = (await UnresolvedFiles.load(paths)).listFiles();
+  for (const { storedName } of files.filter(({ status }) => status !== 'failed')) {
+    host.printResult(`${storedName} is still waiting for an answer. Run questions to see it.`);
+  }
+}
 
 function runPass(host: Host, options: SyncOptions): Promise<ExitCode> {
   return runInSession(host, options, async (session) => {
-    const { failedFileCount } = await processInbox(session, options);
+    const results = processInbox(session, {
+      isDryRun: options.dryRun,
+      reportProgress: host.printStatus,
+      answersByTopic: {
+        [MASS_CANCEL_TOPIC]: options.allowMassCancel ? 'yes' : undefined,
+        [AMEND_PAY_SLIPS_TOPIC]: options.amendPaySlips ? 'yes' : undefined,
+      },
+    });
+    const statuses = await printFileResults(host, results);
+    if (statuses.length === 0 && !options.watch) await printIdleStatus(session);
     if (!options.dryRun) await processOutbox(session, {});
-    return failedFileCount > 0 ? 1 : 0;
+    return statuses.some(isUnresolved) ? 1 : 0;
   });
 }
 

@@ -18,6 +18,10 @@ export interface Paths {
   /** Holds the last delivered revision of each timesheet. Created when first needed. */
   ledger: string;
   configurationFile: string;
+  /** Holds open questions and remembered answers. Created when first needed. */
+  questionsFile: string;
+  /** Lists the files in `failed` that still need attention. Created when first needed. */
+  unresolvedFilesFile: string;
 }
 
 /** Creates whichever of the connector's directories are missing, and returns absolute paths. */
@@ -36,5 +40,7 @@ export async function createDirectories(host: Host, options: DirectoryOptions): 
     staging: join(root, '.staging'),
     ledger: join(root, 'ledger'),
     configurationFile: join(root, 'connector.json'),
+    questionsFile: join(root, 'questions.json'),
+    unresolvedFilesFile: join(root, '.unresolved-files.json'),
   };
 }

@@ -1,3 +1,4 @@
+import { formatList } from '../formatting';
 import type { FileKind } from './FileKind';
 import { balancesFile } from './kinds/balances';
 import { employeesFile } from './kinds/employees';
@@ -17,3 +18,12 @@ export const FILE_KINDS: FileKind[] = [
   paySlipsFile,
   requestsFile,
 ];
+
+export const FILE_NAME_RULE = `must start with ${formatList(
+  FILE_KINDS.map(({ prefix }) => prefix),
+  'disjunction',
+)}`;
+
+export function findFileKind(fileName: string): FileKind | undefined {
+  return FILE_KINDS.find(({ prefix }) => fileName.toLowerCase().startsWith(prefix));
+}

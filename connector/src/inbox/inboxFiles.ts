@@ -1,69 +1,66 @@
 import { readdirSync, statSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { sortBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 
-import { FileError } from '../table/FileError';
-import { ERROR_REPORT_SUFFIX } from './errorReport';
+import type { Host } from '../Host';
 import type { FileKind } from './FileKind';
-import { FILE_KINDS } from './fileKinds';
+import { findFileKind } from './fileKinds';
+import { REPORT_SUFFIX } from './fileReport';
 
-const MAX_FILE_SIZE_MB = 20;
-const BYTES_PER_MB = 1024 * 1024;
+/** A file is read only once it has been unchanged for this long. */
+const STABILITY_DELAY_MS = 5000;
+const MAX_STABILITY_CHECK_COUNT = 12;
 
 /** Hidden, system, lock and partially downloaded files. */
 const IGNORED_NAME_PATTERN = /^[.~]|^(thumbs\.db|desktop\.ini)$|\.(tmp|part|crdownload)$/i;
-const WORKBOOK_NAME_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
 
 export interface InboxFile {
   name: string;
   path: string;
   /** Undefined when the name has no known prefix. */
   kind: FileKind | undefined;
+  /** See `FileSource.encoding`. */
+  encoding?: string;
   size: number;
   mtimeMs: number;
 }
 
-/** Lists the files in processing order: by kind, then oldest first. */
-export function listInboxFiles(inboxDirectory: string): InboxFile[] {
-  const files = readdirSync(inboxDirectory)
-    .filter((name) => !IGNORED_NAME_PATTERN.test(name) && !name.endsWith(ERROR_REPORT_SUFFIX))
-    .flatMap((name) => {
-      const path = join(inboxDirectory, name);
-      const stats = statSync(path, { throwIfNoEntry: false });
-      if (!stats?.isFile()) return [];
-      const kind = FILE_KINDS.find(({ prefix }) => name.toLowerCase().startsWith(prefix));
-      return { name, path, kind, size: stats.size, mtimeMs: stats.mtimeMs };
-    });
-  const getKindIndex = ({ kind }: InboxFile): number =>
-    kind ? FILE_KINDS.indexOf(kind) : FILE_KINDS.length;
-  return sortBy(files, [getKindIndex, 'mtimeMs', 'name']);
+/** Returns undefined unless `file.path` is a file. */
+export function statFile(file: Omit<InboxFile, 'size' | 'mtimeMs'>): InboxFile | undefined {
+  const stats = statSync(file.path, { throwIfNoEntry: false });
+  return stats?.isFile() ? { ...file, size: stats.size, mtimeMs: stats.mtimeMs } : undefined;
 }
 
 export function hasChangedSinceListing(file: InboxFile): boolean {
-  const stats = statSync(file.path, { throwIfNoEntry: false });
-  return stats?.size !== file.size || stats.mtimeMs !== file.mtimeMs;
+  return !isEqual(statFile(file), file);
 }
 
-export async function readFileText(file: InboxFile, configuredEncoding: string): Promise<string> {
-  if (WORKBOOK_NAME_PATTERN.test(file.name)) {
-    throw new FileError('This is a workbook. Open it, choose Save As, and save it as "CSV UTF-8"');
-  }
-  if (file.size > MAX_FILE_SIZE_MB * BYTES_PER_MB) {
-    throw new FileError(`The file is over ${MAX_FILE_SIZE_MB} MB. Split it into smaller files`);
-  }
-
-  const bytes = await readFile(file.path);
-  const decoder = new TextDecoder(file.kind?.encoding ?? configuredEncoding, { fatal: true });
-  try {
-    // Without `stream`, Node 20 decodes windows-1252 as Latin-1, which loses the ’ of O’Brien.
-    return decoder.decode(bytes, { stream: true }) + decoder.decode();
-  } catch {
-    const message = `The file is not ${decoder.encoding} text. Save it as "CSV UTF-8"`;
-    if (file.kind?.encoding) throw new FileError(message);
-    throw new FileError(
-      `${message}, or set "encoding" in connector.json to the one that your program uses, such as windows-1252 or utf-16le`,
+function listFiles(directory: string): InboxFile[] {
+  const files = readdirSync(directory)
+    .filter((name) => !IGNORED_NAME_PATTERN.test(name) && !name.endsWith(REPORT_SUFFIX))
+    .flatMap(
+      (name) => statFile({ name, path: join(directory, name), kind: findFileKind(name) }) ?? [],
     );
+  return sortBy(files, ['mtimeMs', 'name']);
+}
+
+/**
+ * Lists the files of `directory`, oldest first, once none is being written. If one keeps changing,
+ * its entry is outdated, so `hasChangedSinceListing` is true for it.
+ */
+export async function listStableFiles(
+  directory: string,
+  sleep: Host['sleep'],
+): Promise<InboxFile[]> {
+  for (let checkCount = 1; ; checkCount += 1) {
+    const files = listFiles(directory);
+    // A network drive with a fast clock gives a negative age.
+    const ageMs = Math.max(Date.now() - (files.at(-1)?.mtimeMs ?? 0), 0);
+    if (ageMs >= STABILITY_DELAY_MS) return files;
+    await sleep(STABILITY_DELAY_MS - ageMs);
+    if (isEqual(listFiles(directory), files) || checkCount === MAX_STABILITY_CHECK_COUNT)
+      return files;
   }
 }

@@ -1,84 +1,128 @@
-import { rename, writeFile } from 'node:fs/promises';
+import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 
 import { findUnusedPath } from '../directory/unusedPath';
 import { isLockedFileError } from '../errors';
-import { formatCount, formatList } from '../formatting';
-import { type Diagnostic, FileError } from '../table/FileError';
-import { ERROR_REPORT_SUFFIX, formatErrorReport } from './errorReport';
-import type { InboxContext } from './FileKind';
-import { FILE_KINDS } from './fileKinds';
-import { hasChangedSinceListing, type InboxFile, readFileText } from './inboxFiles';
+import { FileError } from '../table/Diagnostics';
+import type { FileContext } from './FileKind';
+import { FILE_NAME_RULE } from './fileKinds';
+import { formatFileReport, REPORT_SUFFIX } from './fileReport';
+import { createFileResult, type FileResult, isUnresolved } from './FileResult';
+import { checkFileMetadata } from './FileSource';
+import { createFailedResult, importFile, SUPERSEDED_SUMMARY } from './importFile';
+import { createFileContext, type Inbox } from './Inbox';
+import { hasChangedSinceListing, type InboxFile } from './inboxFiles';
+import type { UnresolvedFile } from './UnresolvedFiles';
 
-export interface FileOutcome {
-  /** A deferred file stays in the inbox for the next pass. */
-  status: 'published' | 'failed' | 'deferred';
-  summary: string;
-  diagnostics: Diagnostic[];
+export interface QueuedFile extends InboxFile {
+  /** Set for a file in `failed` that is being retried. */
+  unresolvedFile?: UnresolvedFile;
 }
 
 class FileChangedError extends Error {}
 
-export function deferFile(reason: string): FileOutcome {
+export function createDeferredResult({ name }: InboxFile, reason: string): FileResult {
   const summary = `left in the inbox for next time, because ${reason}.`;
-  return { status: 'deferred', summary, diagnostics: [] };
+  return createFileResult({ fileName: name, status: 'deferred', summary });
 }
 
 function requireUnchanged(file: InboxFile): void {
   if (hasChangedSinceListing(file)) throw new FileChangedError();
 }
 
-async function moveFile(file: InboxFile, directory: string): Promise<string> {
+async function importQueuedFile(file: QueuedFile, context: FileContext): Promise<FileResult> {
+  const { name, kind, encoding, unresolvedFile } = file;
+  try {
+    requireUnchanged(file);
+    if (!kind) throw new FileError(`The file's name ${FILE_NAME_RULE}`);
+    checkFileMetadata(name, file.size, kind);
+    const bytes = await readFile(file.path);
+    requireUnchanged(file);
+    const newerRecordKeys = new Set(unresolvedFile?.newerRecordKeys);
+    return await importFile({ name, kind, bytes, encoding }, context, newerRecordKeys);
+  } catch (error) {
+    if (error instanceof FileError) return createFailedResult(name, error, context.isDryRun);
+    throw error;
+  }
+}
+
+async function saveReport(filePath: string, result: FileResult): Promise<FileResult> {
+  const reportPath = filePath + REPORT_SUFFIX;
+  await writeFile(reportPath, formatFileReport(result));
+  return { ...result, reportPath };
+}
+
+async function closeSupersededFile(file: UnresolvedFile, { paths }: Inbox): Promise<FileResult> {
+  const result = createFileResult({
+    fileName: join(basename(paths.failed), file.storedName),
+    status: 'skipped',
+    summary: SUPERSEDED_SUMMARY,
+  });
+  await saveReport(join(paths.failed, file.storedName), result);
+  return result;
+}
+
+function getDestinationPath(file: QueuedFile, { status }: FileResult, { paths }: Inbox): string {
+  if (!isUnresolved(status)) return findUnusedPath(paths.processed, file.name);
+  return file.unresolvedFile ? file.path : findUnusedPath(paths.failed, file.name);
+}
+
+/** Records `result` before moving the file, so that an interruption repeats the file. */
+async function archiveFile(
+  file: QueuedFile,
+  result: FileResult,
+  inbox: Inbox,
+): Promise<[FileResult, ...FileResult[]]> {
+  const destinationPath = getDestinationPath(file, result, inbox);
+  const supersededFiles = await inbox.unresolvedFiles.recordResult(
+    result,
+    { storedName: basename(destinationPath), prefix: file.kind?.prefix, encoding: file.encoding },
+    file.unresolvedFile,
+  );
   // An unread export may have replaced `file.path` since the listing.
   requireUnchanged(file);
-  const destinationPath = findUnusedPath(directory, file.name);
   await rename(file.path, destinationPath);
-  return destinationPath;
-}
+  if (file.unresolvedFile) await rm(file.path + REPORT_SUFFIX, { force: true });
 
-async function publishFile(file: InboxFile, context: InboxContext): Promise<FileOutcome> {
-  if (!file.kind) {
-    const prefixes = FILE_KINDS.map((kind) => kind.prefix);
-    throw new FileError(`The file's name must start with ${formatList(prefixes, 'disjunction')}`);
-  }
-  const text = await readFileText(file, context.configuration.encoding);
-  requireUnchanged(file);
-
-  const { summary, notes } = await file.kind.publishText(text, { ...context, fileName: file.name });
-  if (!context.options.dryRun) await moveFile(file, context.paths.processed);
-  return { status: 'published', summary, diagnostics: notes };
-}
-
-async function rejectFile(
-  file: InboxFile,
-  { diagnostics }: FileError,
-  { options, paths }: InboxContext,
-): Promise<FileOutcome> {
-  const errorCount = formatCount(diagnostics.length, 'error');
-  if (options.dryRun) {
-    return { status: 'failed', summary: `${errorCount}, would not be published.`, diagnostics };
-  }
-  const reportPath = (await moveFile(file, paths.failed)) + ERROR_REPORT_SUFFIX;
-  await writeFile(reportPath, formatErrorReport(file.name, diagnostics));
-  const summary = `${errorCount}, nothing published. See ${reportPath}`;
-  return { status: 'failed', summary, diagnostics };
+  const supersededResults = await Promise.all(
+    supersededFiles
+      .filter(({ status }) => status !== 'failed')
+      .map((supersededFile) => closeSupersededFile(supersededFile, inbox)),
+  );
+  const savedResult = isUnresolved(result.status)
+    ? await saveReport(destinationPath, result)
+    : result;
+  return [savedResult, ...supersededResults];
 }
 
 /**
- * Publishes one file and moves it out of the inbox. A file that was published but could not be
- * moved is published again on the next pass, which changes nothing.
+ * Publishes one file and moves it to `processed` or `failed`. Returns its result, followed by one
+ * for each waiting file that it supersedes. A file that was published but could not be moved is
+ * published again on the next pass, which changes nothing.
  */
-export async function processFile(file: InboxFile, context: InboxContext): Promise<FileOutcome> {
+export async function processFile(
+  file: QueuedFile,
+  inbox: Inbox,
+): Promise<[FileResult, ...FileResult[]]> {
+  const { questionStore } = inbox;
+  const answersByTopic = file.unresolvedFile ? {} : inbox.answersByTopic;
+  const context = createFileContext({ ...inbox, answersByTopic }, file.name);
   try {
-    requireUnchanged(file);
-    return await publishFile(file, context).catch((error: unknown) => {
-      if (error instanceof FileError) return rejectFile(file, error, context);
-      throw error;
-    });
-  } catch (error) {
-    if (error instanceof FileChangedError) return deferFile('it is still being saved');
-    if (isLockedFileError(error)) {
-      return deferFile('it is open in another program or you do not have permission to move it');
+    const result = await importQueuedFile(file, context);
+    if (result.questions.length > 0) await questionStore.saveOpenQuestions(context.questionnaire);
+    if (inbox.isDryRun) return [result];
+
+    const results = await archiveFile(file, result, inbox);
+    if (result.questions.length === 0) {
+      await questionStore.discardSingleUseAnswers(context.questionnaire);
     }
-    throw error;
+    return results;
+  } catch (error) {
+    if (error instanceof FileChangedError) {
+      return [createDeferredResult(file, 'it is still being saved')];
+    }
+    if (!isLockedFileError(error)) throw error;
+    const reason = 'it is open in another program or you do not have permission to move it';
+    return [createDeferredResult(file, reason)];
   }
 }

@@ -1,22 +1,35 @@
-import { listEmployees } from '../api/employees';
-import { formatNumber } from '../formatting';
+import { join } from 'node:path';
+
+import { sortBy } from 'es-toolkit/array';
+
 import type { Session } from '../session';
-import { EmployeeNumbers } from '../values/EmployeeNumbers';
-import { formatDiagnostics } from './errorReport';
-import type { InboxContext, InboxOptions } from './FileKind';
-import { type InboxFile, listInboxFiles } from './inboxFiles';
+import { FILE_KINDS, findFileKind } from './fileKinds';
+import type { FileResult } from './FileResult';
+import { type Inbox, type InboxOptions, loadEmployees, openInbox } from './Inbox';
+import { type InboxFile, listStableFiles, statFile } from './inboxFiles';
 import { employeesFile } from './kinds/employees';
-import { deferFile, type FileOutcome, processFile } from './processFile';
+import { createDeferredResult, processFile, type QueuedFile } from './processFile';
 
-/** With `--watch`, a file is read only if it stays unchanged for this long. */
-const STABILITY_DELAY_MS = 5000;
-const MAX_PRINTED_ERROR_COUNT = 10;
-
-async function loadEmployeeNumbers({ api }: Session): Promise<EmployeeNumbers> {
-  const externalIds = (await listEmployees(api)).map((employee) => employee.externalId);
-  const employeeNumbers = new EmployeeNumbers();
-  employeeNumbers.addNumbers(externalIds, { isPublished: true });
-  return employeeNumbers;
+/** Lists the waiting files that an answer, or an employees file in `newFiles`, may unblock. */
+function listRetriedFiles(inbox: Inbox, newFiles: InboxFile[]): QueuedFile[] {
+  const { paths, questionStore, unresolvedFiles } = inbox;
+  const waitingFiles = unresolvedFiles.listFiles().flatMap((unresolvedFile) => {
+    const { fileName: name, storedName, prefix = '', encoding, status } = unresolvedFile;
+    const path = join(paths.failed, storedName);
+    const file = statFile({ name, path, kind: findFileKind(prefix), encoding });
+    return file && status !== 'failed' ? { ...file, unresolvedFile } : [];
+  });
+  const answeredFiles = waitingFiles.filter(({ unresolvedFile }) =>
+    unresolvedFile.questionIds.some((id) => !questionStore.isOpen(id)),
+  );
+  const mayAddEmployees = [...answeredFiles, ...newFiles].some(
+    ({ kind }) => kind === employeesFile,
+  );
+  return waitingFiles.filter(
+    (file) =>
+      answeredFiles.includes(file) ||
+      (mayAddEmployees && file.kind !== employeesFile && file.unresolvedFile.status === 'partial'),
+  );
 }
 
 /** An older file must not overwrite a newer one later, and any file may reference a new employee. */
@@ -24,44 +37,43 @@ function isPrerequisite(earlierFile: InboxFile, file: InboxFile): boolean {
   return earlierFile.kind === file.kind || earlierFile.kind === employeesFile;
 }
 
-function printOutcome(
-  { host, options }: InboxContext,
-  file: InboxFile,
-  outcome: FileOutcome,
-): void {
-  const lines = formatDiagnostics(outcome.diagnostics);
-  const hasReport = outcome.status === 'failed' && !options.dryRun;
-  const printedLines = hasReport ? lines.slice(0, MAX_PRINTED_ERROR_COUNT) : lines;
-  const omittedCount = lines.length - printedLines.length;
-
-  host.printResult(`${file.name}: ${outcome.summary}`);
-  for (const line of printedLines) host.printResult(`  ${line}`);
-  if (omittedCount > 0) host.printResult(`  The report lists ${formatNumber(omittedCount)} more.`);
+function getKindIndex({ kind }: InboxFile): number {
+  return kind ? FILE_KINDS.indexOf(kind) : FILE_KINDS.length;
 }
 
-/** Publishes each file in the inbox and prints its outcome. */
-export async function processInbox(
+/** Processes the waiting files that can be retried and `newFiles`: by kind, then oldest first. */
+export async function* processFiles(
   session: Session,
+  newFiles: InboxFile[],
   options: InboxOptions,
-): Promise<{ failedFileCount: number }> {
-  const files = listInboxFiles(session.paths.inbox);
-  if (files.length === 0) {
-    if (!options.watch) session.host.printResult(`There are no files in ${session.paths.inbox}`);
-    return { failedFileCount: 0 };
-  }
-  if (options.watch) await session.host.sleep(STABILITY_DELAY_MS);
+): AsyncGenerator<FileResult> {
+  const inbox = await openInbox(session, options);
+  const { questionStore, unresolvedFiles } = inbox;
+  const files = sortBy([...listRetriedFiles(inbox, newFiles), ...newFiles], [getKindIndex]);
+  if (files.length > 0) await loadEmployees(inbox);
 
-  const context = { ...session, options, employeeNumbers: await loadEmployeeNumbers(session) };
   const deferredFiles: InboxFile[] = [];
-  let failedFileCount = 0;
   for (const file of files) {
     const prerequisite = deferredFiles.find((deferredFile) => isPrerequisite(deferredFile, file));
-    const outcome = prerequisite
-      ? deferFile(`${prerequisite.name} has to go first`)
-      : await processFile(file, context);
-    printOutcome(context, file, outcome);
-    if (outcome.status === 'deferred') deferredFiles.push(file);
-    if (outcome.status === 'failed') failedFileCount += 1;
+    const results = prerequisite
+      ? [createDeferredResult(file, `${prerequisite.name} has to go first`)]
+      : await processFile(file, inbox);
+    if (results[0]?.status === 'deferred') deferredFiles.push(file);
+    yield* results;
   }
-  return { failedFileCount };
+
+  if (inbox.isDryRun) return;
+  await questionStore.discardQuestions(
+    unresolvedFiles.initialQuestionIds,
+    unresolvedFiles.listQuestionIds(),
+  );
+}
+
+/** Makes one pass over the inbox, and yields each file's result as soon as it is known. */
+export async function* processInbox(
+  session: Session,
+  options: InboxOptions,
+): AsyncGenerator<FileResult> {
+  const files = await listStableFiles(session.paths.inbox, session.host.sleep);
+  yield* processFiles(session, files, options);
 }

@@ -4,10 +4,9 @@ import { partition } from 'es-toolkit/array';
 
 import { ApiResponseError } from '../api/ApiClient';
 import { formatCount, formatNumber } from '../formatting';
-import { type Diagnostic, FileError } from '../table/FileError';
-import type { Table } from '../table/Table';
-import type { TextRow } from '../table/textRows';
-import type { FileContext } from './FileKind';
+import { type Diagnostic, FileError } from '../table/Diagnostics';
+import type { TextRow } from '../table/TextTable';
+import type { FileContext, PublishResult } from './FileKind';
 
 const MIN_RECORD_COUNT_FOR_PROGRESS = 1000;
 
@@ -21,15 +20,12 @@ export interface SourceRecord<Fields extends object = object> {
 
 /** A file as one `PUT` request. */
 export interface Publication {
-  table: Pick<Table<unknown>, 'describeCell'>;
   /** The user-facing noun for one record. */
   recordNoun: string;
   path: string;
   listName: string;
   records: SourceRecord[];
   otherFields?: object;
-  /** Receives the dry-run counts before publishing. Throws a FileError to reject the file. */
-  checkCounts?: (counts: PublishCounts) => void;
 }
 
 /** Maps a path such as `['paySlips', 3, 'lines', 0, 'label']` to its row, column and value. */
@@ -38,14 +34,14 @@ function locateErrorDetail({ path, message }: ErrorDetail, publication: Publicat
   const fieldName = path.findLast((key) => typeof key === 'string') ?? publication.listName;
   const record = publication.records[recordIndex];
   const row = record?.nestedRows?.[nestedIndex] ?? record?.row;
-  const diagnostic = row && publication.table.describeCell(row, fieldName, message);
-  if (diagnostic?.cell) return diagnostic;
-  return { ...diagnostic, message: `The Shiftlark server refused "${fieldName}": ${message}` };
+  const { rowNumber, cells } = row ?? {};
+  if (cells?.[fieldName]) return { rowNumber, cell: cells[fieldName], message };
+  return { rowNumber, message: `The Shiftlark server refused "${fieldName}": ${message}` };
 }
 
 async function sendPublication(
   publication: Publication,
-  { api, employeeNumbers, fileName, host }: FileContext,
+  { api, employees, fileName, reportProgress }: FileContext,
   dryRun: boolean,
 ): Promise<PublishCounts> {
   const { path, listName, otherFields, recordNoun } = publication;
@@ -53,12 +49,11 @@ async function sendPublication(
   // records can only be additions.
   const [records, newEmployeeRecords] = partition(
     publication.records,
-    ({ fields }) =>
-      !fields.employeeExternalId || employeeNumbers.isPublished(fields.employeeExternalId),
+    ({ fields }) => !fields.employeeExternalId || employees.isPublished(fields.employeeExternalId),
   );
   if (records.length >= MIN_RECORD_COUNT_FOR_PROGRESS) {
     const activity = dryRun ? 'Checking' : 'Publishing';
-    host.printStatus(`${activity} ${formatCount(records.length, recordNoun)} from ${fileName}...`);
+    reportProgress(`${activity} ${formatCount(records.length, recordNoun)} from ${fileName}...`);
   }
 
   try {
@@ -85,17 +80,19 @@ function formatCounts(counts: PublishCounts, recordNoun: string, isDryRun: boole
   ].join(', ');
 }
 
-/** Publishes the records, unless this is a dry run, and returns the file's summary. */
+/** Returns what publishing would do, and changes nothing. */
+export function previewRecords(
+  publication: Publication,
+  context: FileContext,
+): Promise<PublishCounts> {
+  return sendPublication(publication, context, true);
+}
+
+/** Publishes the records, unless this is a dry run. */
 export async function publishRecords(
   publication: Publication,
   context: FileContext,
-): Promise<string> {
-  const { checkCounts, recordNoun } = publication;
-  if (context.options.dryRun) {
-    const counts = await sendPublication(publication, context, true);
-    checkCounts?.(counts);
-    return formatCounts(counts, recordNoun, true);
-  }
-  if (checkCounts) checkCounts(await sendPublication(publication, context, true));
-  return formatCounts(await sendPublication(publication, context, false), recordNoun, false);
+): Promise<PublishResult> {
+  const counts = await sendPublication(publication, context, context.isDryRun);
+  return { summary: formatCounts(counts, publication.recordNoun, context.isDryRun) };
 }

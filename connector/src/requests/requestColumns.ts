@@ -28,6 +28,7 @@ export const REQUEST_COLUMNS = {
   isApproved: { header: 'Decision', emptyValue: null, parse: parseYesOrNo },
   reason: {
     header: 'Reason',
+    isRemark: true,
     isOptional: true,
     emptyValue: undefined,
     schema: decisionReasonSchema,

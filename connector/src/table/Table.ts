@@ -1,6 +1,11 @@
-import { type Diagnostic, FileError } from './FileError';
-import type { HeaderRow } from './headerRow';
-import type { TextRow } from './textRows';
+import { hash } from 'node:crypto';
+
+import { UnansweredQuestionError } from '../questions/Question';
+import type { ReadContext } from './columns';
+import { FileError } from './Diagnostics';
+import type { TextRow } from './TextTable';
+
+const CONTENT_HASH_LENGTH = 12;
 
 export interface Row<Values> extends TextRow {
   values: Values;
@@ -20,60 +25,58 @@ export function groupRows<Values>(rows: Row<Values>[], key: Key<Values>): RowGro
   return [...groups.values()];
 }
 
-/** A parsed file. It collects errors instead of throwing, so that one report lists them all. */
+/** A parsed file, with the checks that apply across its rows. */
 export class Table<Values> {
-  /** Diagnostics that do not reject the file. */
-  readonly notes: Diagnostic[] = [];
   private readonly repeatedRows = new Set<TextRow>();
 
   /** A row's `values` lack the key of each cell that could not be read. */
   constructor(
-    private readonly header: HeaderRow,
+    private readonly columnKeys: string[],
     private readonly rows: Row<Partial<Values>>[],
-    private readonly errors: Diagnostic[],
+    private readonly context: Pick<ReadContext, 'diagnostics' | 'questionnaire'>,
   ) {}
 
   hasColumn(key: Key<Values>): boolean {
-    return this.header.keys.includes(key);
+    return this.columnKeys.includes(key);
   }
 
   /** Returns a view of some rows, which adds its errors to this table. */
   filterRows(predicate: (values: Partial<Values>) => boolean): Table<Values> {
     const rows = this.rows.filter((row) => predicate(row.values));
-    return new Table(this.header, rows, this.errors);
+    return new Table(this.columnKeys, rows, this.context);
   }
 
-  /** Returns the rows whose cells for `keys` were read, whatever is wrong with their other cells. */
+  /** Returns the unskipped rows whose cells for `keys` were read, even if other cells are invalid. */
   selectRows<Selected extends Key<Values>>(
     ...keys: Selected[]
   ): Row<Partial<Values> & Pick<Values, Selected>>[] {
-    return this.rows.filter((row): row is Row<Partial<Values> & Pick<Values, Selected>> =>
-      keys.every((key) => key in row.values),
+    return this.rows.filter(
+      (row): row is Row<Partial<Values> & Pick<Values, Selected>> =>
+        !row.isSkipped && keys.every((key) => key in row.values),
     );
   }
 
-  getCellText(row: TextRow, key: string): string {
-    return row.cells[this.header.keys.indexOf(key)] ?? '';
+  /** Returns the distinct values of a column, including those of skipped rows. */
+  listDistinctValues<Selected extends Key<Values>>(key: Selected): NonNullable<Values[Selected]>[] {
+    return [...new Set(this.rows.flatMap(({ values }) => values[key] ?? []))];
   }
 
-  /** Describes the whole row when the file has no column for `key`. */
-  describeCell(row: TextRow, key: string, message: string): Diagnostic {
-    const { rowNumber } = row;
-    const header = this.header.cells[this.header.keys.indexOf(key)];
-    if (header === undefined) return { rowNumber, message };
-    return { rowNumber, cell: { header, text: this.getCellText(row, key) }, message };
+  /** Ignores the order of rows, and whether they are skipped. */
+  getContentHash(): string {
+    const lines = this.rows.map(({ texts }) => JSON.stringify(texts)).sort();
+    return hash('sha256', lines.join()).slice(0, CONTENT_HASH_LENGTH);
   }
 
   addNote(row: TextRow, key: Key<Values>, message: string): void {
-    this.notes.push(this.describeCell(row, key, message));
+    this.context.diagnostics.addNote(row, key, message);
   }
 
   addError(row: TextRow, key: Key<Values>, message: string): void {
-    this.errors.push(this.describeCell(row, key, message));
+    this.context.diagnostics.addError(row, key, message);
   }
 
   addFileError(message: string): void {
-    this.errors.push({ message });
+    this.context.diagnostics.errors.push({ message });
   }
 
   /**
@@ -95,9 +98,12 @@ export class Table<Values> {
     }
   }
 
-  /** Returns every row, or throws a FileError with every error so far. */
+  /** Returns the rows to publish. Throws if the file has an error, or an open question blocks it. */
   requireValidRows(): Row<Values>[] {
-    if (this.errors.length > 0) throw new FileError(this.errors);
-    return this.rows as Row<Values>[];
+    const { diagnostics, questionnaire } = this.context;
+    if (diagnostics.errors.length > 0) throw new FileError(diagnostics.errors);
+    const question = questionnaire.findBlockingQuestion();
+    if (question) throw new UnansweredQuestionError(question);
+    return this.selectRows() as Row<Values>[];
   }
 }

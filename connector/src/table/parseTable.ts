@@ -1,70 +1,61 @@
 import { memoize } from 'es-toolkit/function';
 import { attempt } from 'es-toolkit/util';
 
-import { formatCount, formatList, formatNumber } from '../formatting';
+import { UnansweredQuestionError } from '../questions/Question';
 import { CellError } from '../values/CellError';
 import { type DecimalMark, inferDecimalMark } from '../values/decimals';
-import { type CellContext, type Columns, parseCell, type RowValues } from './columns';
-import { FileError } from './FileError';
-import { checkHeaderRow, findHeaderRow, type HeaderRow } from './headerRow';
+import { type Column, type Columns, parseCell, type ReadContext, type RowValues } from './columns';
 import { type Row, Table } from './Table';
-import { splitRows, type TextRow } from './textRows';
+import { getCellText, type TextTable } from './TextTable';
 
-export interface TableFormat<Definitions extends Columns> {
-  columns: Definitions;
-  maxRowCount: number;
-}
+type ParsedRow = Row<Record<string, unknown>>;
 
-interface TableContext extends Omit<CellContext, 'decimalMark'> {
-  columnMap: Map<string, string>;
-}
-
-function findDecimalMark(header: HeaderRow, rows: TextRow[], columns: Columns): DecimalMark | null {
-  if (header.delimiter === ',') return '.';
-  const decimalTexts = header.keys.flatMap((key, index) =>
-    key && columns[key]?.isDecimal ? rows.map(({ cells }) => cells[index] ?? '') : [],
+function findDecimalMark({ rows }: TextTable, columns: Columns): DecimalMark | null {
+  const decimalTexts = Object.entries(columns).flatMap(([key, { isDecimal }]) =>
+    isDecimal ? rows.map((row) => getCellText(row, key)) : [],
   );
   return inferDecimalMark(decimalTexts);
 }
 
-/** Reads delimited text as `columns` define it. Errors in rows are collected in the result. */
-export function parseTable<Definitions extends Columns>(
-  text: string,
-  { columns, maxRowCount }: TableFormat<Definitions>,
-  context: TableContext,
-): Table<RowValues<Definitions>> {
-  const header = findHeaderRow(text, columns, context.columnMap);
-  const { rows: textRows, errors } = splitRows(text, header, columns);
-  if (textRows.length > maxRowCount) {
-    throw new FileError(
-      `The file has ${formatCount(textRows.length, 'row')}, and the limit is ${formatNumber(maxRowCount)}. Split it into smaller files`,
-    );
-  }
-
-  const rows = textRows.map((row): Row<Record<string, unknown>> => ({ ...row, values: {} }));
-  const table = new Table(header, rows, [...checkHeaderRow(header, columns), ...errors]);
-  const cellContext = { ...context, decimalMark: findDecimalMark(header, rows, columns) };
-  for (const [key, column] of Object.entries(columns)) {
-    const index = header.keys.indexOf(key);
-    if (index === -1 && !column.isOptional) continue;
-    // Errors are memoized too: slow parsing would keep the directory lock from being refreshed.
-    const parseText = memoize((cellText: string) =>
-      attempt<unknown, Error>(() =>
-        index === -1 ? undefined : parseCell(column, cellText, cellContext),
-      ),
-    );
-    for (const row of rows) {
-      const [error, value] = parseText(row.cells[index] ?? '');
-      if (!error) row.values[key] = value;
-      else if (error instanceof CellError) table.addError(row, key, error.message);
-      else throw error;
+function parseColumn(rows: ParsedRow[], key: string, column: Column, context: ReadContext): void {
+  // Errors are memoized too: slow parsing would keep the directory lock from being refreshed.
+  const parseText = memoize((text: string) =>
+    attempt<unknown, Error>(() => parseCell(column, text, context)),
+  );
+  for (const row of rows) {
+    const [error, value] = parseText(getCellText(row, key));
+    if (!error) {
+      row.values[key] = value;
+    } else if (error instanceof UnansweredQuestionError) {
+      error.question.rowNumbers.push(row.rowNumber);
+    } else if (!(error instanceof CellError)) {
+      throw error;
+    } else if (row.isSkipped) {
+      continue;
+    } else if (column.isLenient) {
+      row.values[key] = undefined;
+      context.diagnostics.addNote(row, key, `${error.message}. This field was left as it is`);
+    } else {
+      context.diagnostics.addError(row, key, error.message);
     }
   }
+}
 
-  // A misspelled optional column would otherwise go unnoticed.
-  const extraHeaders = header.cells.filter((cell, index) => cell && !header.keys[index]);
-  if (extraHeaders.length > 0) {
-    table.notes.push({ message: `Columns not used: ${formatList(extraHeaders, 'conjunction')}` });
+/** Parses each cell as `columns` define it. Errors are added to `context.diagnostics`. */
+export function parseTable<Definitions extends Columns>(
+  textTable: TextTable,
+  columns: Definitions,
+  context: ReadContext,
+): Table<RowValues<Definitions>> {
+  const rows = textTable.rows.map((row): ParsedRow => ({ ...row, values: {} }));
+  const decimalMark = context.decimalMark ?? findDecimalMark(textTable, columns);
+  for (const [key, column] of Object.entries(columns)) {
+    if (textTable.indexesByKey.has(key)) {
+      parseColumn(rows, key, column, { ...context, decimalMark });
+    } else if (column.isOptional) {
+      for (const row of rows) row.values[key] = undefined;
+    }
   }
+  const table = new Table([...textTable.indexesByKey.keys()], rows, context);
   return table as Table<RowValues<Definitions>>;
 }

@@ -10,13 +10,15 @@ export function parseYesOrNo(text: string): boolean {
   throw new CellError('must be yes or no');
 }
 
-/** `choices` are in lower case. */
+/** `choices` are in lower case. `advice` follows the error for any other text. */
 export function createChoiceParser<Choice extends string>(
   choices: readonly Choice[],
+  advice?: string,
 ): (text: string) => Choice {
   return (text) => {
     const choice = choices.find((candidate) => candidate === text.toLowerCase());
-    if (!choice) throw new CellError(`must be ${formatList(choices, 'disjunction')}`);
-    return choice;
+    if (choice) return choice;
+    const message = `must be ${formatList(choices, 'disjunction')}`;
+    throw new CellError(advice ? `${message}. ${advice}` : message);
   };
 }

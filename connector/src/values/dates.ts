@@ -7,6 +7,13 @@ import { CellError } from './CellError';
 export const DATE_ORDERS = ['DMY', 'MDY'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+export interface DateContext {
+  /** Null when neither the settings nor the business's country determine it. */
+  dateOrder: DateOrder | null;
+  /** Called while `dateOrder` is null, for a `text` that is one of two `dates`. */
+  askDateOrder: (text: string, dates: Record<DateOrder, string>) => DateOrder;
+}
+
 export const PLACEHOLDER_DATE_MESSAGE =
   'is too far in the past or the future. If there is no date, leave the cell empty';
 
@@ -15,7 +22,7 @@ const MONTH_NAMES =
     ' ',
   );
 
-const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[\s,.]+/;
+const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[\s,.-]+/;
 /** Spreadsheets and databases append midnight to a date that has no time. */
 const MIDNIGHT_SUFFIX = /[\st](0?0:00(:00(\.0+)?)?|12:00(:00)?\s?am)$/;
 const ORDINAL_SUFFIX = /(?<=\d)(st|nd|rd|th)\b/;
@@ -52,18 +59,19 @@ function matchDate(words: string, pattern: RegExp): string | undefined {
   return z.iso.date().safeParse(date).data;
 }
 
-function parseNumericDate(words: string, dateOrder: DateOrder | null): string | undefined {
+function parseNumericDate(text: string, words: string, context: DateContext): string | undefined {
   const dates = {
     DMY: matchDate(words, PATTERNS_BY_DATE_ORDER.DMY),
     MDY: matchDate(words, PATTERNS_BY_DATE_ORDER.MDY),
   };
-  if (!dates.DMY && !dates.MDY) return undefined;
+  const { DMY, MDY } = dates;
+  const { dateOrder } = context;
   if (dateOrder === null) {
-    throw new CellError(
-      'needs "dateOrder" in connector.json: "DMY" if the day comes first, "MDY" if the month does',
-    );
+    return DMY && MDY && DMY !== MDY
+      ? dates[context.askDateOrder(text, { DMY, MDY })]
+      : (DMY ?? MDY);
   }
-  if (dates[dateOrder]) return dates[dateOrder];
+  if (dates[dateOrder] || !(DMY ?? MDY)) return dates[dateOrder];
 
   const [firstPart, otherOrder] = dateOrder === 'DMY' ? ['day', 'MDY'] : ['month', 'DMY'];
   throw new CellError(
@@ -71,17 +79,21 @@ function parseNumericDate(words: string, dateOrder: DateOrder | null): string | 
   );
 }
 
+export function getWeekdayName(date: string): string {
+  return new Date(date).toLocaleDateString('en', { weekday: 'long', timeZone: 'UTC' });
+}
+
 /** A day of the week that does not match shows a mistyped date, or the other date order. */
 function checkWeekday(text: string, date: string): void {
   const [, writtenWeekday] = WEEKDAY_PREFIX.exec(text.toLowerCase()) ?? [];
   if (!writtenWeekday) return;
-  const weekday = new Date(date).toLocaleDateString('en', { weekday: 'long', timeZone: 'UTC' });
+  const weekday = getWeekdayName(date);
   if (!weekday.toLowerCase().startsWith(writtenWeekday))
     throw new CellError(`has the wrong day of the week: ${formatDate(date)} is a ${weekday}`);
 }
 
 /** Returns `yyyy-MM-dd`. A two-digit year is in the 2000s. */
-export function parseDate(text: string, { dateOrder }: { dateOrder: DateOrder | null }): string {
+export function parseDate(text: string, context: DateContext): string {
   const words = text
     .toLowerCase()
     .replace(WEEKDAY_PREFIX, '')
@@ -94,7 +106,7 @@ export function parseDate(text: string, { dateOrder }: { dateOrder: DateOrder | 
     throw new CellError('is not a date. Write it like 2027-03-08 or 8 Mar 2027');
   }
 
-  const date = pattern ? matchDate(words, pattern) : parseNumericDate(words, dateOrder);
+  const date = pattern ? matchDate(words, pattern) : parseNumericDate(text, words, context);
   if (!date) throw new CellError('is not a day on the calendar');
   if (!dateSchema.safeParse(date).success) throw new CellError(PLACEHOLDER_DATE_MESSAGE);
   checkWeekday(text, date);

@@ -1,3 +1,6 @@
+import { minutesInHour } from 'date-fns/constants';
+import { round } from 'es-toolkit/math';
+
 import { CellError } from './CellError';
 
 const DECIMAL_MARKS = ['.', ','] as const;
@@ -5,6 +8,8 @@ export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
 const CURRENCY_SYMBOL = /[A-Z]{0,3}\p{Sc}/u;
 const NEGATIVE_PATTERN = /^[-−](.*)$|^(.*)-$|^\((.*)\)$/;
+const DURATION_PATTERN = /^(?<sign>-?)(?<hours>\d{1,6}):(?<minutes>[0-5]\d)(:00)?$/;
+const HOURS_DECIMAL_PLACES = 4;
 const MAGNITUDE_PATTERNS = {
   '.': /^(?<whole>\d*|[1-9]\d{0,2}([,'’\s]\d{3})+)(\.(?<fraction>\d+))?$/,
   ',': /^(?<whole>\d*|[1-9]\d{0,2}([.'’\s]\d{3})+)(,(?<fraction>\d+))?$/,
@@ -50,4 +55,15 @@ export function parseDecimal(
     );
   }
   return value;
+}
+
+/** Returns decimal hours. Also reads hours and minutes: `7:30` is 7.5. */
+export function parseHours(text: string, context: { decimalMark: DecimalMark | null }): string {
+  const { sign, hours, minutes } = DURATION_PATTERN.exec(text)?.groups ?? {};
+  if (hours === undefined) {
+    if (!text.includes(':')) return parseDecimal(text, context);
+    throw new CellError('is not a number of hours. Write seven and a half as 7.5 or 7:30');
+  }
+  const magnitude = round(Number(hours) + Number(minutes) / minutesInHour, HOURS_DECIMAL_PLACES);
+  return String(sign ? -magnitude : magnitude);
 }

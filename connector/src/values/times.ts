@@ -47,7 +47,8 @@ export function allowUtcOffset(parse: (text: string) => string): (text: string) 
 }
 
 /** Returns the clock that a valid time is written in. `5:00` could be 5 pm without its "pm". */
-export function getClockFormat(text: string): ClockFormat {
+export function getClockFormat(text: string): ClockFormat | undefined {
+  if (text === '') return undefined;
   if (EITHER_CLOCK_PATTERN.test(text)) return 'either';
   return TWELVE_HOUR_PATTERN.test(text) ? '12-hour' : '24-hour';
 }

@@ -1,4 +1,12 @@
-import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  utimesSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
@@ -6,6 +14,7 @@ import { it as apiTest, TEST_NOW } from '../../../backend/test/support/fixtures'
 import { runScript } from '../../../dev/harness/runScript';
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { runProgram } from '../../src/program';
+import { runInSession } from '../../src/session';
 
 /** A connector directory. `runCommand` runs in this process, and `runProcess` in its own. */
 function createConnectorFixture(business, directory) {
@@ -13,23 +22,29 @@ function createConnectorFixture(business, directory) {
     SHIFTLARK_API_URL: business.apiUrl,
     SHIFTLARK_CONNECTOR_KEY: business.connectorKey,
   };
+  const host = {
+    environment,
+    workingDirectory: directory,
+    getCurrentTime: () => new Date(TEST_NOW),
+    sleep: async () => {},
+  };
   const getPath = (relativePath) => join(directory, relativePath);
 
-  /** `content` is text, bytes or an array of lines. */
+  /** `content` is text, bytes or an array of lines. The file is too old for `sync` to wait. */
   function writeFile(relativePath, content) {
     mkdirSync(dirname(getPath(relativePath)), { recursive: true });
     writeFileSync(getPath(relativePath), Array.isArray(content) ? content.join('\n') : content);
+    const savedAt = new Date(Date.now() - 60_000);
+    utimesSync(getPath(relativePath), savedAt, savedAt);
   }
 
   async function runCommand(commandArguments, hostOverrides = {}) {
     const resultLines = [];
     const statusLines = [];
     const exitCode = await runProgram(commandArguments, {
-      workingDirectory: directory,
+      ...host,
       printResult: (line) => resultLines.push(line.trim()),
       printStatus: (line) => statusLines.push(line),
-      getCurrentTime: () => new Date(TEST_NOW),
-      sleep: async () => {},
       ...hostOverrides,
       environment: { ...environment, ...hostOverrides.environment },
     });
@@ -59,6 +74,7 @@ function createConnectorFixture(business, directory) {
     writeFile,
     runCommand,
     runProcess,
+    runInSession: (task) => runInSession(host, { directory }, task),
     syncFile,
     writeConfiguration: (settings) => writeFile('connector.json', JSON.stringify(settings)),
     readFile: (relativePath) => readFileSync(getPath(relativePath), 'utf8'),

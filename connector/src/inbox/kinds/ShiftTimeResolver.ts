@@ -6,11 +6,13 @@ import { splitUtcOffset } from '../../values/times';
 import type { RosterValues } from './rosterColumns';
 
 type TimeKey = 'start' | 'end';
-type ShiftTimes = Pick<RosterValues, 'date' | TimeKey>;
+type ShiftTimes = Pick<RosterValues, 'date' | 'endDate' | TimeKey>;
 
 function getDate(times: ShiftTimes, key: TimeKey): string {
+  if (key === 'start') return times.date;
+  if (times.endDate && times.endDate > times.date) return times.endDate;
   const isOvernight = splitUtcOffset(times.end).time <= splitUtcOffset(times.start).time;
-  return key === 'end' && isOvernight ? addCalendarDays(times.date, 1) : times.date;
+  return isOvernight ? addCalendarDays(times.date, 1) : times.date;
 }
 
 /** Turns a roster's wall-clock times into instants. */
@@ -22,7 +24,7 @@ export class ShiftTimeResolver {
 
   /** Adds an error for each time that never happens, and a note for each that happens twice. */
   checkTimes(table: Table<RosterValues>): void {
-    for (const row of table.selectRows('date', 'start', 'end')) {
+    for (const row of table.selectRows('date', 'endDate', 'start', 'end')) {
       for (const key of ['start', 'end'] as const) {
         const instantCount = this.listCandidates(row.values, key).length;
         if (instantCount === 1) continue;

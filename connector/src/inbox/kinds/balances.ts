@@ -1,34 +1,62 @@
+import { addCalendarDays } from '@shiftlark/domain/businessDate';
 import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import {
   type PublishedLeaveBalance,
   publishedLeaveBalanceSchema,
 } from '@shiftlark/domain/schemas/leaveBalance';
 
-import type { Columns, RowValues } from '../../table/columns';
+import { formatDate } from '../../formatting';
+import type { Columns, ReadContext, RowValues } from '../../table/columns';
 import type { Table } from '../../table/Table';
+import { CellError } from '../../values/CellError';
 import { parseDate } from '../../values/dates';
-import { defineFileKind, type FileContext } from '../FileKind';
+import { parseHours } from '../../values/decimals';
+import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
 import { publishRecords, type SourceRecord } from '../publishing';
-import { DECIMAL, EMPLOYEE_NUMBER } from './commonColumns';
+import { createEmployeeLookup } from '../reshapes/employeeNames';
+import { DECIMAL, EMPLOYEE_NUMBER, PERSON_COLUMNS } from './commonColumns';
+
+/** Payroll can date a balance at the end of the current pay period. */
+const MAX_DAYS_AHEAD = 31;
+
+function parseAsOfDate(text: string, context: ReadContext): string {
+  const date = parseDate(text, context);
+  if (date <= addCalendarDays(context.today, MAX_DAYS_AHEAD)) return date;
+  throw new CellError(
+    `is ${formatDate(date)}, and a balance cannot be dated over a month ahead. Check the year, and the order of the day and the month`,
+  );
+}
 
 const COLUMNS = {
   employeeExternalId: EMPLOYEE_NUMBER,
-  type: { header: 'Type', schema: publishedLeaveBalanceSchema.shape.type },
-  hours: { header: 'Hours', ...DECIMAL },
-  asOf: { header: 'As of', parse: parseDate },
+  type: {
+    header: 'Type',
+    synonyms: ['Leave type'],
+    schema: publishedLeaveBalanceSchema.shape.type,
+  },
+  hours: {
+    header: 'Hours',
+    synonyms: ['Balance hours', 'Hours available', 'Available hours'],
+    ...DECIMAL,
+    parse: parseHours,
+  },
+  asOf: {
+    header: 'As of',
+    synonyms: ['As at', 'As of date', 'Balance date'],
+    parse: parseAsOfDate,
+  },
 } as const satisfies Columns;
 
 function publishBalances(
   table: Table<RowValues<typeof COLUMNS>>,
   context: FileContext,
-): Promise<string> {
+): Promise<PublishResult> {
   table.checkUnique('type', 'employeeExternalId');
   const records = table
     .requireValidRows()
     .map((row): SourceRecord<PublishedLeaveBalance> => ({ row, fields: row.values }));
   return publishRecords(
     {
-      table,
       records,
       recordNoun: 'leave balance',
       path: '/connector/leave-balances',
@@ -41,6 +69,9 @@ function publishBalances(
 export const balancesFile = defineFileKind({
   prefix: 'balances',
   columns: COLUMNS,
+  alternativeColumns: PERSON_COLUMNS,
+  reshapes: [createEmployeeLookup()],
   maxRowCount: MAX_PUBLISH_ROW_COUNT,
+  listRecordKeys: (table) => table.listDistinctValues('employeeExternalId'),
   publishTable: publishBalances,
 });

@@ -2,7 +2,7 @@ import { decimalSchema, externalIdSchema } from '@shiftlark/domain/schemas/commo
 
 import { CellError } from '../../values/CellError';
 import { parseDecimal } from '../../values/decimals';
-import { parseEmployeeNumber } from '../../values/EmployeeNumbers';
+import { parseEmployeeNumber } from '../../values/EmployeeDirectory';
 
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 const LEADING_ZEROS_PATTERN = /^0+(?=\d+$)/;
@@ -18,7 +18,36 @@ function parseExternalId(text: string): string {
   );
 }
 
-export const EMPLOYEE_NUMBER = { header: 'Employee number', parse: parseEmployeeNumber } as const;
+export const EMPLOYEE_NUMBER = {
+  header: 'Employee number',
+  synonyms: [
+    ...['Employee', 'Emp', 'Staff'].flatMap((owner) =>
+      ['ID', 'no', 'number', 'code', '#'].map((noun) => `${owner} ${noun}`),
+    ),
+    'Payroll number',
+    'Card ID',
+  ],
+  parse: parseEmployeeNumber,
+} as const;
+
+/** These identify an employee in a row that has no Employee number. */
+export const PERSON_COLUMNS = {
+  fullName: {
+    header: 'Name',
+    synonyms: [
+      'Full name',
+      'Employee',
+      'Employee name',
+      'Staff',
+      'Staff name',
+      'Staff member',
+      'Team member',
+    ],
+  },
+  firstName: { header: 'First name', synonyms: ['Given name', 'Given names', 'Forename'] },
+  lastName: { header: 'Last name', synonyms: ['Surname', 'Family name'] },
+  email: { header: 'Email', synonyms: ['Email address'] },
+} as const;
 
 export const OPTIONAL_ID = {
   isOptional: true,

@@ -1,118 +1,29 @@
-import type { DateRange } from '@shiftlark/domain/businessDate';
-import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
-import {
-  LEAVE_BLOCK_KINDS,
-  leaveBlocksPublishSchema,
-  type PublishedLeaveBlock,
-} from '@shiftlark/domain/schemas/leaveBlock';
+import type { PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 
-import { formatDateRange } from '../../formatting';
-import type { Columns, RowValues } from '../../table/columns';
-import { FileError } from '../../table/FileError';
-import type { Table } from '../../table/Table';
-import { createChoiceParser, parseYesOrNo } from '../../values/choices';
-import { parseDate } from '../../values/dates';
-import { parseEndTime, parseTime } from '../../values/times';
 import { deriveExternalId } from '../derivedIds';
-import { defineFileKind, type FileContext } from '../FileKind';
+import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
+import { replaceRecords } from '../massCancel';
 import { publishRecords, type SourceRecord } from '../publishing';
-import { createMassCancelCheck, parseFileNameRange } from '../replaceRange';
-import { checkAmbiguousTimes } from './ambiguousTimes';
-import { EMPLOYEE_NUMBER, OPTIONAL_ID } from './commonColumns';
+import { IDENTITY_KEYS, type Leave, LEAVE_FORMAT, listLeaveKeys, readLeave } from './leaveRecords';
 
-const RECORD_NOUN = 'leave record';
-
-const { shape } = leaveBlocksPublishSchema.shape.leaveBlocks.element;
-
-const COLUMNS = {
-  externalId: { header: 'Leave ID', ...OPTIONAL_ID },
-  employeeExternalId: EMPLOYEE_NUMBER,
-  kind: { header: 'Kind', parse: createChoiceParser(LEAVE_BLOCK_KINDS) },
-  type: { header: 'Type', emptyValue: '', schema: shape.type },
-  start: { header: 'Start date', parse: parseDate },
-  end: { header: 'End date', parse: parseDate },
-  startTime: { header: 'Start time', isOptional: true, emptyValue: null, parse: parseTime },
-  endTime: { header: 'End time', isOptional: true, emptyValue: null, parse: parseEndTime },
-  cancelled: { header: 'Cancelled', isOptional: true, emptyValue: false, parse: parseYesOrNo },
-} as const satisfies Columns;
-
-/** The natural key of a row that has no Leave ID. */
-const IDENTITY_KEYS = ['employeeExternalId', 'kind', 'type', 'start', 'startTime'] as const;
-
-type LeaveTable = Table<RowValues<typeof COLUMNS>>;
-
-function checkDatesAndTimes(table: LeaveTable): void {
-  for (const row of table.selectRows('start', 'end')) {
-    if (row.values.end < row.values.start) table.addError(row, 'end', 'is before the Start date');
-  }
-  for (const row of table.selectRows('startTime', 'endTime')) {
-    const { startTime, endTime } = row.values;
-    if (startTime && !endTime) table.addError(row, 'startTime', 'needs an End time');
-    if (endTime && !startTime) table.addError(row, 'endTime', 'needs a Start time');
-  }
-}
-
-/** Only a replaced range can remove the old dates of moved leave that has no Leave ID. */
-function checkRowsWithoutId(table: LeaveTable, range: DateRange | undefined): void {
-  if (!range && !table.hasColumn('externalId')) {
-    table.addFileError(
-      'Leave that moves to other dates would show twice. Add a Leave ID column, or put the dates that the file covers in its name, like leave-2027-03-01-2027-06-30.csv',
-    );
-    return;
-  }
-  for (const row of table.selectRows('externalId')) {
-    const { externalId, start, end } = row.values;
-    if (externalId) continue;
-    if (!range) {
-      table.addError(row, 'externalId', "must be filled in, unless the file's name has two dates");
-    } else if (start && end && (end < range.from || start > range.to)) {
-      const message = `is outside the dates in the file's name, ${formatDateRange(range)}`;
-      table.addError(row, 'start', message);
-    }
-  }
-}
-
-/** "Leave balances.csv" has this kind's prefix, and its missing columns would not explain that. */
-function rejectBalancesFile(table: LeaveTable, fileName: string): void {
-  if (/balance/i.test(fileName) && !table.hasColumn('start')) {
-    throw new FileError(
-      'A file whose name starts with leave holds dates of leave. If this one holds leave balances, start its name with balances',
-    );
-  }
-}
-
-function publishLeave(table: LeaveTable, context: FileContext): Promise<string> {
-  rejectBalancesFile(table, context.fileName);
-  const range = parseFileNameRange(context.fileName, table);
-  table.checkUnique('externalId');
-  table.checkUnique(...IDENTITY_KEYS, 'externalId');
-  checkDatesAndTimes(table);
-  checkAmbiguousTimes(table, 'startTime', 'endTime');
-  checkRowsWithoutId(table, range);
-
-  const records = table.requireValidRows().map((row): SourceRecord<PublishedLeaveBlock> => {
+function publishLeave({ rows, range }: Leave, context: FileContext): Promise<PublishResult> {
+  const records = rows.map((row): SourceRecord<PublishedLeaveBlock> => {
     const { values } = row;
     const externalId =
       values.externalId ?? deriveExternalId(IDENTITY_KEYS.map((key) => values[key]));
     return { row, fields: { ...values, externalId } };
   });
-  return publishRecords(
-    {
-      table,
-      records,
-      recordNoun: RECORD_NOUN,
-      path: '/connector/leave-blocks',
-      listName: 'leaveBlocks',
-      otherFields: { replaceRange: range },
-      checkCounts: createMassCancelCheck(range, RECORD_NOUN, context.options),
-    },
-    context,
-  );
+  const publication = {
+    records,
+    recordNoun: 'leave record',
+    path: '/connector/leave-blocks',
+    listName: 'leaveBlocks',
+  };
+  return range ? replaceRecords(publication, range, context) : publishRecords(publication, context);
 }
 
 export const leaveFile = defineFileKind({
-  prefix: 'leave',
-  columns: COLUMNS,
-  maxRowCount: MAX_PUBLISH_ROW_COUNT,
-  publishTable: publishLeave,
+  ...LEAVE_FORMAT,
+  listRecordKeys: listLeaveKeys,
+  publishTable: (table, context) => publishLeave(readLeave(table, context.fileName), context),
 });

@@ -11,8 +11,8 @@ import {
 } from '../../requests/requestColumns';
 import { type EmployeeRequest, listRequests } from '../../requests/requestKinds';
 import type { Table } from '../../table/Table';
-import type { TextRow } from '../../table/textRows';
-import { defineFileKind, type FileContext } from '../FileKind';
+import type { TextRow } from '../../table/TextTable';
+import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
 
 const SKIP_REASONS_BY_ERROR_CODE: Record<string, string> = {
   shift_unavailable: 'the shift has been filled or cancelled, or has started',
@@ -73,13 +73,13 @@ function checkOneApprovalPerShift(decisions: Decision[], table: Table<RequestVal
 /** Returns why the decision was skipped, or null when it applies. */
 async function sendDecision(
   { request, isApproved, reason }: Decision,
-  { api, options }: FileContext,
+  { api, isDryRun }: FileContext,
 ): Promise<string | null> {
   const { path, approvedStatus, declinedStatus } = request.kind;
   const status = isApproved ? approvedStatus : declinedStatus;
   if (request.status === status) return null;
   if (request.status !== 'pending') return `the request was already ${request.status}`;
-  if (options.dryRun) return null;
+  if (isDryRun) return null;
 
   try {
     await api.sendRequest('POST', `${path}/${request.id}/decision`, z.object({}), {
@@ -98,7 +98,7 @@ async function sendDecision(
 async function publishDecisions(
   table: Table<RequestValues>,
   context: FileContext,
-): Promise<string> {
+): Promise<PublishResult> {
   table.checkUnique('id');
   const decisions = await readDecisions(table, context);
   checkOneApprovalPerShift(decisions, table);
@@ -114,11 +114,12 @@ async function publishDecisions(
       table.addNote(decision.row, 'isApproved', message);
     }
   }
-  return [
-    `${formatCount(sentCount, 'decision')} ${context.options.dryRun ? 'would be sent' : 'sent'}`,
+  const summary = [
+    `${formatCount(sentCount, 'decision')} ${context.isDryRun ? 'would be sent' : 'sent'}`,
     `${formatNumber(decisions.length - sentCount)} skipped`,
     `${formatNumber(rows.length - decisions.length)} left undecided.`,
   ].join(', ');
+  return { summary };
 }
 
 export const requestsFile = defineFileKind({
@@ -126,5 +127,6 @@ export const requestsFile = defineFileKind({
   encoding: 'utf-8',
   columns: REQUEST_COLUMNS,
   maxRowCount: MAX_PUBLISH_ROW_COUNT,
+  listRecordKeys: (table) => table.listDistinctValues('id'),
   publishTable: publishDecisions,
 });

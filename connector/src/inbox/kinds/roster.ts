@@ -1,40 +1,17 @@
-import { type DateRange, isDateInRange } from '@shiftlark/domain/businessDate';
-import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
-import { groupBy, sortBy, uniq } from 'es-toolkit/array';
+import { groupBy, sortBy } from 'es-toolkit/array';
 
-import { formatDateRange } from '../../formatting';
-import type { Row, Table } from '../../table/Table';
 import { deriveExternalId } from '../derivedIds';
-import { defineFileKind, type FileContext } from '../FileKind';
-import { publishRecords, type SourceRecord } from '../publishing';
-import { checkRangeLength, createMassCancelCheck, parseFileNameRange } from '../replaceRange';
-import { checkAmbiguousTimes } from './ambiguousTimes';
-import { ROSTER_COLUMNS, type RosterValues } from './rosterColumns';
-import { ShiftTimeResolver } from './ShiftTimeResolver';
-
-const RECORD_NOUN = 'shift';
-
-type RosterRow = Row<RosterValues>;
-
-/** Returns the range in the file's name, or else the one from its first to its last date. */
-function determineRange(table: Table<RosterValues>, fileName: string): DateRange | undefined {
-  const rows = table.selectRows('date');
-  const fileNameRange = parseFileNameRange(fileName, table);
-  if (fileNameRange) {
-    const message = `is outside the dates in the file's name, ${formatDateRange(fileNameRange)}`;
-    for (const row of rows) {
-      if (!isDateInRange(row.values.date, fileNameRange)) table.addError(row, 'date', message);
-    }
-    return fileNameRange;
-  }
-
-  const dates = rows.map(({ values }) => values.date).sort();
-  const [from, to] = [dates.at(0), dates.at(-1)];
-  if (!from || !to) return undefined;
-  checkRangeLength({ from, to }, table);
-  return { from, to };
-}
+import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
+import { replaceRecords } from '../massCancel';
+import type { SourceRecord } from '../publishing';
+import {
+  listRosterKeys,
+  readRoster,
+  type Roster,
+  ROSTER_FORMAT,
+  type ShiftRecord,
+} from './rosterRecords';
 
 /**
  * A shift without a Shift ID is identified by its employee (its role, if it is available), date,
@@ -42,56 +19,44 @@ function determineRange(table: Table<RosterValues>, fileName: string): DateRange
  * a changed shift. The id includes the group size, so adding or removing a shift changes every id
  * in the group, and the server matches those shifts by time instead of by a shifted index.
  */
-function assignExternalIds(rows: RosterRow[]): { row: RosterRow; externalId: string }[] {
-  const sortedRows = sortBy(rows, [({ values }) => values.start, ({ values }) => values.end]);
-  const groups = groupBy(sortedRows, ({ values }) => {
-    const { externalId, employeeExternalId, role, date, location } = values;
-    return deriveExternalId([externalId, employeeExternalId ?? { role }, date, location]);
+function assignExternalIds(records: ShiftRecord[]): SourceRecord<PublishedShift>[] {
+  const sortedRecords = sortBy(records, [
+    ({ row }) => row.values.start,
+    ({ row }) => row.values.end,
+  ]);
+  const groups = groupBy(sortedRecords, ({ row, fields }) => {
+    const { externalId, employeeExternalId, role, location } = fields;
+    return deriveExternalId([
+      externalId,
+      employeeExternalId ?? { role },
+      row.values.date,
+      location,
+    ]);
   });
   return Object.entries(groups).flatMap(([groupId, group]) =>
-    group.map((row, index) => ({
-      row,
-      externalId: row.values.externalId ?? `${groupId}-${index + 1}of${group.length}`,
-    })),
+    group.map(({ row, fields }, index) => {
+      const { externalId = `${groupId}-${index + 1}of${group.length}` } = fields;
+      return { row, fields: { ...fields, externalId } };
+    }),
   );
 }
 
-async function publishRoster(table: Table<RosterValues>, context: FileContext): Promise<string> {
-  const timeResolver = new ShiftTimeResolver(context.business.timezone);
-  const range = determineRange(table, context.fileName);
-  table.checkUnique('externalId');
-  table.checkUnique('employeeExternalId', 'date', 'start', 'end');
-  checkAmbiguousTimes(table, 'start', 'end');
-  timeResolver.checkTimes(table);
-  const rows = table.requireValidRows();
-  if (rows.length === 0) return 'no shifts in the file, so nothing changes.';
-
-  const records = assignExternalIds(rows).map(
-    ({ row, externalId }): SourceRecord<PublishedShift> => {
-      const { employeeExternalId, role, location, notes } = row.values;
-      const start = timeResolver.getInstant(row.values, 'start');
-      const end = timeResolver.getInstant(row.values, 'end');
-      return { row, fields: { externalId, employeeExternalId, start, end, role, location, notes } };
-    },
-  );
-  const locations = uniq(rows.map(({ values }) => values.location));
-  return publishRecords(
-    {
-      table,
-      records,
-      recordNoun: RECORD_NOUN,
-      path: '/connector/shifts',
-      listName: 'shifts',
-      otherFields: { replaceRange: { ...range, locations } },
-      checkCounts: createMassCancelCheck(range, RECORD_NOUN, context.options),
-    },
+async function publishRoster(
+  roster: Roster | undefined,
+  context: FileContext,
+): Promise<PublishResult> {
+  if (!roster) return { summary: 'no shifts in the file, so nothing changes.' };
+  const records = assignExternalIds(roster.records);
+  const replaceRange = { ...roster.range, locations: roster.locations };
+  return replaceRecords(
+    { records, recordNoun: 'shift', path: '/connector/shifts', listName: 'shifts' },
+    replaceRange,
     context,
   );
 }
 
 export const rosterFile = defineFileKind({
-  prefix: 'roster',
-  columns: ROSTER_COLUMNS,
-  maxRowCount: MAX_PUBLISH_ROW_COUNT,
-  publishTable: publishRoster,
+  ...ROSTER_FORMAT,
+  listRecordKeys: listRosterKeys,
+  publishTable: (table, context) => publishRoster(readRoster(table, context), context),
 });

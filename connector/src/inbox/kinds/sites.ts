@@ -2,22 +2,22 @@ import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import { type PublishedWorkSite, workSiteSchema } from '@shiftlark/domain/schemas/workSite';
 import { round } from 'es-toolkit/math';
 
-import type { CellContext, Columns, RowValues } from '../../table/columns';
+import type { Columns, ReadContext, RowValues } from '../../table/columns';
 import type { Table } from '../../table/Table';
 import { CellError } from '../../values/CellError';
 import { parseYesOrNo } from '../../values/choices';
 import { parseDecimal } from '../../values/decimals';
-import { defineFileKind, type FileContext } from '../FileKind';
+import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
 import { publishRecords, type SourceRecord } from '../publishing';
 
 const COMPASS_NOTATION_PATTERN = /°|^[NSEW]\s*\d|\d\s*[NSEW]$/i;
 
-function parseNumber(text: string, context: CellContext): number {
+function parseNumber(text: string, context: ReadContext): number {
   return Number(parseDecimal(text, context));
 }
 
 /** The generic number error would invite deleting the S of 33.8587° S, which flips the sign. */
-function parseCoordinate(text: string, context: CellContext): number {
+function parseCoordinate(text: string, context: ReadContext): number {
   if (!COMPASS_NOTATION_PATTERN.test(text)) return parseNumber(text, context);
   throw new CellError('must be only a number, with a minus sign for south or west, like -33.8587');
 }
@@ -25,10 +25,32 @@ function parseCoordinate(text: string, context: CellContext): number {
 const { shape } = workSiteSchema;
 
 const COLUMNS = {
-  location: { header: 'Location', schema: shape.location },
-  lat: { header: 'Latitude', isDecimal: true, parse: parseCoordinate, schema: shape.lat },
-  lng: { header: 'Longitude', isDecimal: true, parse: parseCoordinate, schema: shape.lng },
-  radiusM: { header: 'Radius metres', isDecimal: true, parse: parseNumber, schema: shape.radiusM },
+  location: {
+    header: 'Location',
+    synonyms: ['Site', 'Site name', 'Venue', 'Name'],
+    schema: shape.location,
+  },
+  lat: {
+    header: 'Latitude',
+    synonyms: ['Lat'],
+    isDecimal: true,
+    parse: parseCoordinate,
+    schema: shape.lat,
+  },
+  lng: {
+    header: 'Longitude',
+    synonyms: ['Lng', 'Lon', 'Long'],
+    isDecimal: true,
+    parse: parseCoordinate,
+    schema: shape.lng,
+  },
+  radiusM: {
+    header: 'Radius metres',
+    synonyms: ['Radius meters', 'Radius (m)'],
+    isDecimal: true,
+    parse: parseNumber,
+    schema: shape.radiusM,
+  },
   removed: { header: 'Removed', isOptional: true, emptyValue: false, parse: parseYesOrNo },
 } as const satisfies Columns;
 
@@ -47,7 +69,7 @@ function checkPrecision(table: SitesTable): void {
   }
 }
 
-function publishSites(table: SitesTable, context: FileContext): Promise<string> {
+function publishSites(table: SitesTable, context: FileContext): Promise<PublishResult> {
   table.checkUnique('location');
   checkPrecision(table);
   const records = table
@@ -55,7 +77,6 @@ function publishSites(table: SitesTable, context: FileContext): Promise<string> 
     .map((row): SourceRecord<PublishedWorkSite> => ({ row, fields: row.values }));
   return publishRecords(
     {
-      table,
       records,
       recordNoun: 'work site',
       path: '/connector/work-sites',
@@ -69,5 +90,7 @@ export const sitesFile = defineFileKind({
   prefix: 'sites',
   columns: COLUMNS,
   maxRowCount: MAX_PUBLISH_ROW_COUNT,
+  listRecordKeys: (table) =>
+    table.listDistinctValues('location').map((location) => location.toLowerCase()),
   publishTable: publishSites,
 });

@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs';
+import { readFile, rename, writeFile } from 'node:fs/promises';
+
+import { attempt } from 'es-toolkit/util';
+import type { z } from 'zod';
+
+import { ConnectorError } from '../errors';
+
+/** Reads a JSON array that the connector wrote. A missing file is an empty array. */
+export async function readStateFile<Item>(
+  path: string,
+  itemSchema: z.ZodType<Item>,
+): Promise<Item[]> {
+  if (!existsSync(path)) return [];
+  const text = await readFile(path, 'utf8');
+  const [, items] = attempt(() => itemSchema.array().parse(JSON.parse(text)));
+  if (!items)
+    throw new ConnectorError(`${path} is damaged. Restore it from a backup, or delete it.`);
+  return items;
+}
+
+/** Replaces the file at `path` atomically. */
+export async function writeJsonFile(path: string, value: unknown): Promise<void> {
+  await writeFile(`${path}.tmp`, `${JSON.stringify(value, null, 2)}\n`, { flush: true });
+  await rename(`${path}.tmp`, path);
+}

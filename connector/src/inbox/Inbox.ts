@@ -1,0 +1,50 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { noop } from 'es-toolkit/function';
+
+import { listEmployees } from '../api/employees';
+import type { Paths } from '../directory/layout';
+import { QuestionStore } from '../questions/QuestionStore';
+import type { Session } from '../session';
+import { Diagnostics } from '../table/Diagnostics';
+import { EmployeeDirectory } from '../values/EmployeeDirectory';
+import type { FileContext } from './FileKind';
+import { UnresolvedFiles } from './UnresolvedFiles';
+
+export interface InboxOptions {
+  isDryRun?: boolean;
+  /** Answers for the files in the inbox. They never apply to a file that was already waiting. */
+  answersByTopic?: Partial<Record<string, string>>;
+  reportProgress?: (message: string) => void;
+}
+
+/** The state that the files of one pass share. */
+export interface Inbox extends Omit<FileContext, 'fileName' | 'diagnostics' | 'questionnaire'> {
+  paths: Paths;
+  answersByTopic?: InboxOptions['answersByTopic'];
+  questionStore: QuestionStore;
+  unresolvedFiles: UnresolvedFiles;
+}
+
+/** Call `loadEmployees` before reading a file. */
+export async function openInbox(session: Session, options: InboxOptions): Promise<Inbox> {
+  const { answersByTopic, isDryRun = false, reportProgress = noop } = options;
+  return {
+    ...session,
+    answersByTopic,
+    isDryRun,
+    reportProgress,
+    today: toBusinessDate(session.host.getCurrentTime(), session.business.timezone),
+    employees: new EmployeeDirectory(),
+    questionStore: await QuestionStore.load(session),
+    unresolvedFiles: await UnresolvedFiles.load(session.paths),
+  };
+}
+
+export async function loadEmployees({ api, employees }: Inbox): Promise<void> {
+  employees.addEmployees(await listEmployees(api), { isPublished: true });
+}
+
+export function createFileContext(inbox: Inbox, fileName: string): FileContext {
+  const questionnaire = inbox.questionStore.createQuestionnaire(inbox.answersByTopic);
+  return { ...inbox, fileName, questionnaire, diagnostics: new Diagnostics() };
+}

@@ -1,0 +1,74 @@
+import { expect } from 'vitest';
+
+import { listItems } from '../../backend/test/support/listItems';
+import { itWithEmployee as it } from './support/fixtures';
+
+const HEADER = 'Employee number;Type;Hours;As of';
+
+it('reads a decimal comma that another value proves', async ({ computer, numberedEmployee }) => {
+  await computer.syncFile('balances.csv', [
+    HEADER,
+    '1001;Annual;86,125;7/3/27',
+    '1001;Sick;(7,6);7/3/27',
+  ]);
+
+  const { body } = await numberedEmployee.get('/leave-balances');
+  expect(body.items).toMatchObject([
+    { type: 'Annual', hours: '86.125', asOf: '2027-03-07' },
+    { type: 'Sick', hours: '-7.6' },
+  ]);
+});
+
+it.for([';', '\t'])(
+  'rejects a comma that could separate thousands, with the delimiter %j',
+  async (delimiter, { computer }) => {
+    const content = `${HEADER}\n1001;Annual;1,125;7/3/27`.replaceAll(';', delimiter);
+
+    const { details } = await computer.syncFile('balances.csv', content);
+
+    expect(details).toEqual([expect.stringContaining('"1,125" could mean 1125 or 1.125')]);
+  },
+);
+
+it('rejects two balances of one type', async ({ computer }) => {
+  const { details } = await computer.syncFile('balances.csv', [
+    HEADER,
+    '1001;Annual;1;7/3/27',
+    '1001;Annual;2;7/3/27',
+  ]);
+
+  expect(details).toEqual(['Row 3, Type: "Annual" repeats row 2.']);
+});
+
+it('reads hours and minutes', async ({ computer, numberedEmployee }) => {
+  await computer.syncFile('balances.csv', [HEADER, '1001;Annual;07:30;7/3/27']);
+
+  expect(await listItems(numberedEmployee, '/leave-balances')).toMatchObject([{ hours: '7.5' }]);
+});
+
+it('rejects a balance that is dated months ahead', async ({ computer }) => {
+  const { details } = await computer.syncFile('balances.csv', [HEADER, '1001;Annual;1;3/7/2027']);
+
+  expect(details).toEqual([
+    expect.stringContaining('is 3 Jul 2027, and a balance cannot be dated over a month ahead'),
+  ]);
+});
+
+it.for([
+  { columnMap: { Entitlement: 'Type' } },
+  { layouts: { balances: { columns: { Type: 'Entitlement' } } } },
+])(
+  "prefers the mapping %j to the file's own Type column",
+  async (settings, { computer, numberedEmployee }) => {
+    computer.writeConfiguration(settings);
+
+    await computer.syncFile('balances.csv', [
+      `${HEADER};Entitlement`,
+      '1001;Hourly;1;7/3/27;Annual',
+    ]);
+
+    expect(await listItems(numberedEmployee, '/leave-balances')).toMatchObject([
+      { type: 'Annual' },
+    ]);
+  },
+);

@@ -1,0 +1,85 @@
+import { describe, expect } from 'vitest';
+
+import { itWithEmployee as it } from './support/fixtures';
+import { buildPayFile, listPaySlips } from './support/payFiles';
+import { answerQuestion } from './support/questions';
+
+describe('a register', () => {
+  it('becomes one slip for each row', async ({ computer, numberedEmployee }) => {
+    await computer.syncFile('payslips.csv', buildPayFile(['300.00,20.00,280.00'], 'Gross,Tax,Net'));
+
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([
+      { gross: '300.00', tax: '20.00', net: '280.00' },
+    ]);
+  });
+
+  it('has optional Deductions and Super columns', async ({ computer, numberedEmployee }) => {
+    await computer.syncFile(
+      'payslips.csv',
+      buildPayFile(['300,20,10,36,270'], 'Gross pay,PAYG,Deductions,Super,Net pay'),
+    );
+
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([
+      { deductions: '10.00', retirement: '36.00' },
+    ]);
+  });
+
+  it('gets a line for each joined column that is not zero', async ({
+    computer,
+    numberedEmployee,
+  }) => {
+    computer.writeConfiguration({
+      layouts: { payslips: { columns: { Gross: ['Base', 'Tips', 'Bonus'] } } },
+    });
+
+    await computer.syncFile(
+      'payslips.csv',
+      buildPayFile(['300,0.00,50,350'], 'Base,Tips,Bonus,Net'),
+    );
+
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([
+      { gross: '350.00', lines: [{ label: 'Base' }, { label: 'Bonus' }] },
+    ]);
+  });
+
+  it('reports a wrong net under its own header', async ({ computer }) => {
+    const { details } = await computer.syncFile(
+      'payslips.csv',
+      buildPayFile(['300,20,270'], 'Gross,Tax,Net pay'),
+    );
+
+    expect(details).toEqual([expect.stringContaining('Row 2, Net pay: "270" is not the net pay')]);
+  });
+});
+
+describe('categories', () => {
+  it('are read from their common names', async ({ computer, numberedEmployee }) => {
+    const lines = ['Wages,300', 'PAYG,20', 'Superannuation,36', 'Net pay,280'];
+
+    await computer.syncFile('payslips.csv', buildPayFile(lines, 'Category,Amount'));
+
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([
+      { gross: '300.00', tax: '20.00', retirement: '36.00' },
+    ]);
+  });
+
+  it('are asked about when unknown', async ({ computer, numberedEmployee }) => {
+    await computer.syncFile(
+      'payslips.csv',
+      buildPayFile(['Wages,300', 'Union,10', 'Net,290'], 'Category,Amount'),
+    );
+
+    await answerQuestion(computer, 'deduction');
+
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([{ deductions: '10.00' }]);
+  });
+});
+
+it('skips and mentions a row of totals', async ({ computer }) => {
+  const lines = [...buildPayFile(['earning,Wages,300', 'net,,300']), 'Total,,,,,,600.00'];
+
+  expect(await computer.syncFile('payslips.csv', lines)).toMatchObject({
+    exitCode: 0,
+    details: ['Row 4: Skipped, because "Total" starts a total or footer.'],
+  });
+});
