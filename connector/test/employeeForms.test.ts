@@ -119,7 +119,7 @@ it('lists an invalid phone number, keeps the stored one, and publishes every row
 });
 
 describe('a last row that is not an employee', () => {
-  it.for(['Printed by,Admin,', 'Total,1,', 'Page 1 of 1'])(
+  it.for(['Printed by,Admin,', 'Total,1,', '1,Total,', 'Page 1 of 1'])(
     'is skipped: %s',
     async (row, { computer }) => {
       const result = await computer.syncFile('employees.csv', [...EMPLOYEES_FILE, row]);

@@ -80,6 +80,6 @@ it('skips and mentions a row of totals', async ({ computer }) => {
 
   expect(await computer.syncFile('payslips.csv', lines)).toMatchObject({
     exitCode: 0,
-    details: ['Row 4: Skipped, because "Total" starts a total or footer.'],
+    details: ['Row 4: Skipped, because "Total" marks a total or footer.'],
   });
 });

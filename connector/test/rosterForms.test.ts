@@ -125,7 +125,7 @@ describe('rows that are not shifts', () => {
 
     expect(result).toMatchObject({
       exitCode: 0,
-      details: ['Row 3: Skipped, because "Total" starts a total or footer.'],
+      details: ['Row 3: Skipped, because "Total" marks a total or footer.'],
     });
   });
 });

@@ -13,7 +13,7 @@ import {
 const ID_HASH_LENGTH = 8;
 
 function getQuestionId({ topic, subject }: QuestionKey): string {
-  return `${topic}-${hash('sha256', JSON.stringify(subject)).slice(0, ID_HASH_LENGTH)}`;
+  return `${topic}-${hash('sha256', JSON.stringify(subject).normalize()).slice(0, ID_HASH_LENGTH)}`;
 }
 
 /** Resolves the questions of one file or export from stored answers, and collects the open ones. */

@@ -1,6 +1,7 @@
 import { orderBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
+import { quoteText } from '../formatting';
 import type { DecimalMark } from '../values/decimals';
 import { parseDelimitedText } from './delimitedText';
 import type { Diagnostics } from './Diagnostics';
@@ -8,12 +9,12 @@ import type { Diagnostics } from './Diagnostics';
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROW_COUNT = 50;
 
-/** The first value of a row that a report adds below its data. */
-const FOOTER_PATTERNS = [
-  /^(grand |sub[- ]?|report )?totals?( (for .+|hours|cost|pay|employees|staff|records|rows))?[:\s\d.,]*$/i,
-  /^(printed|generated|exported|created|prepared) (by|on|at)\b/i,
-  /^(page \d+( of \d+)?|end of report|\d+ (employees|records|rows))$/i,
-];
+const TOTAL_LABEL_PATTERN =
+  /^(grand |sub[- ]?|report )?totals?( (for .+|hours|cost|pay|employees|staff|records|rows))?[:\s\d.,]*$/i;
+const AMOUNT_PATTERN = /^[-(\p{Sc}]*[\d\s.,]+[)\p{Sc}]*$/u;
+const FOOTER_PATTERN =
+  /^(printed|generated|exported|created|prepared) (by|on|at)\b|^(page \d+( of \d+)?|end of report|\d+ (employees|records|rows))$/i;
+const MAX_FOOTER_VALUE_COUNT = 3;
 
 export interface SheetRow {
   rowNumber: number;
@@ -53,6 +54,16 @@ function findHeaderRow(
   return headerRow ?? { delimiter: ',', rowNumber: 1, texts: [] };
 }
 
+/** Returns the label of a row of totals, or of a footer that a report adds below its data. */
+function findFooterLabel(texts: string[]): string | undefined {
+  const values = texts.filter(Boolean);
+  const [firstValue = ''] = values;
+  if (TOTAL_LABEL_PATTERN.test(firstValue)) return firstValue;
+  if (FOOTER_PATTERN.test(firstValue) && values.length <= MAX_FOOTER_VALUE_COUNT) return firstValue;
+  const [label = '', ...otherLabels] = values.filter((value) => !AMOUNT_PATTERN.test(value));
+  return otherLabels.length === 0 && TOTAL_LABEL_PATTERN.test(label) ? label : undefined;
+}
+
 /** Splits `text` into headers and data rows. A row with ambiguous cell boundaries is an error. */
 export function readSheet(
   text: string,
@@ -82,12 +93,12 @@ export function readSheet(
 
   const rows: SheetRow[] = [];
   for (const { rowNumber, texts } of dataRows) {
-    const firstValue = texts.find(Boolean) ?? '';
+    const footerLabel = findFooterLabel(texts);
     const surplusTexts = texts.slice(headers.length);
-    if (FOOTER_PATTERNS.some((pattern) => pattern.test(firstValue))) {
+    if (footerLabel) {
       notes.push({
         rowNumber,
-        message: `Skipped, because "${firstValue}" starts a total or footer`,
+        message: `Skipped, because ${quoteText(footerLabel)} marks a total or footer`,
       });
     } else if (surplusTexts.some((surplusText) => surplusText || hasRowOfHeaderLength)) {
       errors.push({

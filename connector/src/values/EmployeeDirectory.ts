@@ -6,6 +6,9 @@ import { isUndefined } from 'es-toolkit/predicate';
 import { CellError } from './CellError';
 import { normalizeName } from './names';
 
+/** 1001 as a spreadsheet may format it: 1,001 or 1001.00 or 1.001E+03. */
+const FORMATTED_NUMBER_PATTERN = /^([1-9]\d{0,2}([,. ]\d{3})+|[\d,]+\.0+|[\d.,]+E\+\d+)$/i;
+
 export type KnownEmployee = Pick<
   PublishedEmployee,
   'externalId' | 'firstName' | 'lastName' | 'role' | 'email' | 'employmentEndDate'
@@ -108,6 +111,11 @@ export class EmployeeDirectory {
   }
 }
 
+export function rejectFormattedNumber(text: string): void {
+  if (!FORMATTED_NUMBER_PATTERN.test(text)) return;
+  throw new CellError('looks like an amount. Format the column as text and save the file again');
+}
+
 export function parseEmployeeNumber(
   text: string,
   { employees }: { employees: EmployeeDirectory },
@@ -115,6 +123,7 @@ export function parseEmployeeNumber(
   const employeeNumber = employees.findNumber(text);
   if (employeeNumber !== undefined) return employeeNumber;
 
+  rejectFormattedNumber(text);
   const [similarNumber] = employees.listSimilarNumbers(text);
   const advice = similarNumber
     ? `If you mean ${similarNumber}, write it exactly so`

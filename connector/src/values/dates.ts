@@ -25,6 +25,7 @@ const MONTH_NAMES =
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[\s,.-]+/;
 /** Spreadsheets and databases append midnight to a date that has no time. */
 const MIDNIGHT_SUFFIX = /[\st](0?0:00(:00(\.0+)?)?|12:00(:00)?\s?am)$/;
+const SERIAL_DATE_PATTERN = /^[45]\d{4}$/;
 const ORDINAL_SUFFIX = /(?<=\d)(st|nd|rd|th)\b/;
 
 const UNAMBIGUOUS_PATTERNS = [
@@ -94,6 +95,11 @@ function checkWeekday(text: string, date: string): void {
 
 /** Returns `yyyy-MM-dd`. A two-digit year is in the 2000s. */
 export function parseDate(text: string, context: DateContext): string {
+  if (SERIAL_DATE_PATTERN.test(text)) {
+    throw new CellError(
+      "is not a date, but a spreadsheet's number for one. Format the column as dates",
+    );
+  }
   const words = text
     .toLowerCase()
     .replace(WEEKDAY_PREFIX, '')

@@ -5,10 +5,9 @@ import type { Columns, ReadContext, RowValues } from '../../table/columns';
 import { CellError } from '../../values/CellError';
 import { createChoiceParser, parseYesOrNo } from '../../values/choices';
 import { parseDate, PLACEHOLDER_DATE_MESSAGE } from '../../values/dates';
+import { rejectFormattedNumber } from '../../values/EmployeeDirectory';
 import { EMPLOYEE_NUMBER, PERSON_COLUMNS } from './commonColumns';
 
-/** 1001 as a spreadsheet may format it: 1,001 or 1001.00 or 1.001E+03. */
-const FORMATTED_NUMBER_PATTERN = /^([1-9]\d{0,2}([,. ]\d{3})+|[\d,]+\.0+|[\d.,]+E\+\d+)$/i;
 /** Digits, which may be grouped or masked. */
 const ACCOUNT_NUMBER_PATTERN = /^[\d\s*x•-]*\d$/i;
 /** Sentinel values for a null date: the Unix epoch, and 1/1/1900 with a two-digit year. */
@@ -17,9 +16,7 @@ const PLACEHOLDER_DATES = ['1970-01-01', '2000-01-01'];
 function parseNewOrKnownNumber(text: string, { employees }: ReadContext): string {
   const knownNumber = employees.findNumber(text);
   if (knownNumber) return knownNumber;
-  if (FORMATTED_NUMBER_PATTERN.test(text)) {
-    throw new CellError('looks like an amount. Format the column as text and save the file again');
-  }
+  rejectFormattedNumber(text);
   return text;
 }
 
