@@ -14,6 +14,8 @@ export interface TextTable {
   /** For each column that the table has, the indexes of the `headers` that supply it. */
   indexesByKey: ReadonlyMap<string, number[]>;
   rows: TextRow[];
+  /** Applies the layout's `values` for the column `key`, for a reshape that makes its cells. */
+  mapValue: (key: string, text: string) => string;
 }
 
 export function getCellText(row: TextRow, key: string): string {
