@@ -124,6 +124,18 @@ describe('a cell that is not a range of times', () => {
     ]);
   });
 
+  it("is read through the layout's values for Shift", async ({ computer, numberedEmployee }) => {
+    computer.writeConfiguration({
+      layouts: { roster: { columns: { Shift: { values: { E: '7am-3pm' } } } } },
+    });
+
+    await computer.syncFile('roster.csv', [HEADER, 'Priya Nair,E,,']);
+
+    expect(await listShiftTimes(numberedEmployee)).toEqual([
+      '2027-03-15 07:00 to 2027-03-15 15:00',
+    ]);
+  });
+
   it('has the remembered meaning in the next file', async ({ computer, numberedEmployee }) => {
     await computer.syncFile('roster.csv', [HEADER, 'Priya Nair,7-3,,']);
     await answerQuestion(computer, '07:00-15:00');

@@ -97,7 +97,7 @@ export function unpivotRosterGrid(source: TextTable, context: ReadContext): Text
       date = parseDayHeader(header, date, getFirstDate, context);
       const dateCell = { header, text: date };
       for (const row of section.rows) {
-        const shiftCell = { header, text: row.texts[index] ?? '' };
+        const shiftCell = { header, text: table.mapValue('shift', row.texts[index] ?? '') };
         rows.push(setCells(row, { date: dateCell, endDate: undefined, shift: shiftCell }));
       }
     }
