@@ -1,5 +1,10 @@
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
-import type { PublishCounts } from '@shiftlark/domain/schemas/publish';
+import type {
+  PublishCounts,
+  PublishQuery,
+  PublishResponse,
+  RecordChange,
+} from '@shiftlark/domain/schemas/publish';
 import { eq } from 'drizzle-orm';
 import { isEqual, pickBy } from 'es-toolkit';
 
@@ -7,12 +12,29 @@ import type { Database } from '../data/database';
 import { employees } from '../models/employees';
 import { InvalidInputError } from './errors';
 
-export type PublishOutcome = 'added' | 'changed' | 'unchanged' | 'cancelled';
+export type PublishOutcome = RecordChange['outcome'] | 'unchanged';
 
 export function countOutcomes(outcomes: PublishOutcome[]): PublishCounts {
   const counts = { addedCount: 0, changedCount: 0, unchangedCount: 0, cancelledCount: 0 };
   for (const outcome of outcomes) counts[`${outcome}Count`] += 1;
   return counts;
+}
+
+/** Counts `items` by outcome. A dry run also lists each one that is not unchanged. */
+export function buildPublishResponse<Item extends { outcome: PublishOutcome }>(
+  items: Item[],
+  query: PublishQuery,
+  describeChange: (item: Item) => Omit<RecordChange, 'outcome'>,
+): PublishResponse {
+  const counts = countOutcomes(items.map((item) => item.outcome));
+  if (!query.dryRun) return counts;
+  const changes = items.flatMap<RecordChange>((item) => {
+    const { outcome } = item;
+    if (outcome === 'unchanged' || outcome !== (query.outcome ?? outcome)) return [];
+    const change = describeChange(item);
+    return { ...change, outcome, after: outcome === 'cancelled' ? null : change.after };
+  });
+  return { ...counts, changes };
 }
 
 /**
