@@ -9,6 +9,10 @@ export const credentials = pgTable('credentials', {
     .primaryKey()
     .references(() => employees.id),
   passwordHash: text(),
+  /** The `requestId` of the activation or password change that set `passwordHash`. */
+  passwordRequestId: uuid(),
   activationCodeHash: text(),
   activationCodeExpiresAt: instant(),
+  /** The manager who issued the code. Null when the connector did. */
+  activationCodeIssuerId: uuid().references(() => employees.id),
 });

@@ -66,8 +66,10 @@ type Secrets = Omit<CredentialRow, 'employeeId'>;
 
 const NO_SECRETS: Secrets = {
   passwordHash: null,
+  passwordRequestId: null,
   activationCodeHash: null,
   activationCodeExpiresAt: null,
+  activationCodeIssuerId: null,
 };
 
 interface Account {

@@ -43,6 +43,8 @@ const NEW_EMPLOYEE_DEFAULTS = {
   bankLast4: null,
   defaultBreakMinutes: null,
   employmentEndDate: null,
+  releasedExternalId: null,
+  isSuspended: false,
   activatedAt: null,
   pushToken: null,
   disabledNotificationTypes: [],
@@ -81,7 +83,14 @@ function applyPublishedRow(
   storedRow: EmployeeRow | undefined,
 ): EmployeeRow {
   if (!storedRow)
-    return { ...NEW_EMPLOYEE_DEFAULTS, ...row, id: randomUUID(), businessId, lastPublished: row };
+    return {
+      ...NEW_EMPLOYEE_DEFAULTS,
+      ...row,
+      id: randomUUID(),
+      businessId,
+      ledgerKey: row.externalId,
+      lastPublished: row,
+    };
   const changedFields = pickChangedFields(row, storedRow.lastPublished);
   return { ...storedRow, ...changedFields, lastPublished: { ...storedRow.lastPublished, ...row } };
 }
