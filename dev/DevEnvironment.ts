@@ -5,6 +5,8 @@ import type { FakeLocation } from './fakes/FakeLocation';
 import type { FakeNotificationDisplay } from './fakes/FakeNotificationDisplay';
 import type { FakePushService } from './fakes/FakePushService';
 
+export const DEV_PRIVACY_POLICY_URL = 'https://shiftlark.example/privacy';
+
 /** The app's services, and the switches that the dev panel operates. */
 export interface DevEnvironment {
   services: Services;

@@ -5,7 +5,7 @@ import { openSqliteConnection } from '@shiftlark/frontend/src/services/native/sq
 import { ObservableValue } from '@shiftlark/frontend/src/services/ObservableValue';
 import axios from 'axios';
 
-import { buildDevApiUrl, type DevEnvironment } from './DevEnvironment';
+import { buildDevApiUrl, DEV_PRIVACY_POLICY_URL, type DevEnvironment } from './DevEnvironment';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeDevice } from './fakes/FakeDevice';
 import { FakeDocuments } from './fakes/FakeDocuments';
@@ -47,6 +47,7 @@ export const environment: DevEnvironment = {
   services: {
     apiUrl: pageUrl.searchParams.get('apiUrl') ?? buildDevApiUrl(pageUrl.hostname),
     ...createFakeNetwork(axios.getAdapter('xhr'), isOnline),
+    privacyPolicyUrl: DEV_PRIVACY_POLICY_URL,
     openDatabase: openSqliteConnection,
     secureStorage: AsyncStorage,
     storage: AsyncStorage,

@@ -4,12 +4,16 @@ import { createNativeServices } from '@shiftlark/frontend/src/services/native/na
 import { ObservableValue } from '@shiftlark/frontend/src/services/ObservableValue';
 import Constants from 'expo-constants';
 
-import { buildDevApiUrl, type DevEnvironment } from './DevEnvironment';
+import { buildDevApiUrl, DEV_PRIVACY_POLICY_URL, type DevEnvironment } from './DevEnvironment';
 import { createFakeNetwork } from './fakes/fakeNetwork';
 import { FakePushService } from './fakes/FakePushService';
 
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-const nativeServices = createNativeServices(buildDevApiUrl(hostname), DISABLED_CRASH_REPORTER);
+const nativeServices = createNativeServices({
+  apiUrl: buildDevApiUrl(hostname),
+  crashReporter: DISABLED_CRASH_REPORTER,
+  privacyPolicyUrl: DEV_PRIVACY_POLICY_URL,
+});
 
 const isOnline = new ObservableValue(nativeServices.isOnline.get());
 nativeServices.isOnline.subscribe(isOnline.set);

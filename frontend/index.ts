@@ -13,7 +13,8 @@ const crashReporter = startCrashlytics();
 const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
 if (typeof apiUrl !== 'string') throw new Error('EXPO_PUBLIC_API_URL must be set at build time');
 
-const services = createNativeServices(apiUrl, crashReporter);
+const privacyPolicyUrl = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
+const services = createNativeServices({ apiUrl, crashReporter, privacyPolicyUrl });
 
 scheduleBackgroundSync(services);
 void SplashScreen.preventAutoHideAsync();

@@ -13,7 +13,7 @@ import { useMemo } from 'react';
 import { useSession } from '../contexts/SessionContext';
 import { createMoneyFormatter, type MoneyFormatter } from '../formatting/decimals';
 import { getErrorCode } from '../formatting/errors';
-import { emailPaySlip } from '../services/pay/emailPaySlip';
+import { type SendMethod, sendPaySlip } from '../services/pay/sendPaySlip';
 import { buildPagedQueryOptions } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import { type AppMutation, useAppMutation } from './useAppMutation';
@@ -62,12 +62,12 @@ export function usePaySlip(paySlipId: string): UseQueryResult<PaySlip | null> {
 }
 
 /** Has no `successMessage`, because Android reports a cancelled e-mail as sent. */
-export function useEmailPaySlip(paySlip: PaySlip): AppMutation {
+export function useSendPaySlip(paySlip: PaySlip): AppMutation<SendMethod> {
   const session = useSession();
   const profile = useProfile();
   return useAppMutation({
-    mutationFn: () =>
-      emailPaySlip(session.services.documents, paySlip, profile, () => session.isOpen),
+    mutationFn: (method) =>
+      sendPaySlip(method, session.services.documents, paySlip, profile, () => session.isOpen),
     errorMessages: {
       unknown:
         'Couldn’t attach this pay slip. Check that your phone has free space, then try again.',

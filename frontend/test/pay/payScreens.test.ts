@@ -209,6 +209,14 @@ describe('E-mail', () => {
     expect(services.documents.openedSheet.get()).toMatchObject({ kind: 'share' });
   });
 
+  it('has Share beside it, which opens the share sheet despite a mail account', async () => {
+    const { services } = await renderPaySlip();
+
+    await pressButton('Share');
+
+    expect(services.documents.openedSheet.get()).toMatchObject({ kind: 'share' });
+  });
+
   it('is disabled while the PDF prints', async () => {
     delayPrinting(await renderPaySlip());
 

@@ -2,6 +2,7 @@ import type { PaySlip } from '@shiftlark/domain/schemas/paySlip';
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../components/forms/ActionButton';
+import { FieldRow } from '../../components/forms/FieldRow';
 import { MessageManagementButton } from '../../components/forms/MessageManagementButton';
 import { Banner } from '../../components/layouts/Banner';
 import { Caption } from '../../components/layouts/Caption';
@@ -13,12 +14,17 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDecimalHours } from '../../formatting/durations';
 import { buildPaySlipSections, formatPayPeriod, formatTaxNumber } from '../../formatting/paySlips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useEmailPaySlip, usePaySlip } from '../../hooks/usePaySlips';
+import { usePaySlip, useSendPaySlip } from '../../hooks/usePaySlips';
 import { useProfile } from '../../hooks/useProfile';
 import { usePayPeriodTimesheets } from '../../hooks/useTimesheets';
 import type { StackScreenProps } from '../../navigation/routes';
 import { NetPayCard } from './NetPayCard';
 import { Earnings, PaySummary, Retirement, YearToDate } from './PaySlipFigures';
+
+const SEND_BUTTONS = [
+  { method: 'email', mode: 'contained', icon: 'email-outline', label: 'E-mail' },
+  { method: 'share', mode: 'outlined', icon: 'share-variant-outline', label: 'Share' },
+] as const;
 
 function describeWorkedMinutes(workedMinutes: number): string {
   return workedMinutes === 0 ? 'No hours clocked' : `${formatDecimalHours(workedMinutes)} clocked`;
@@ -41,10 +47,26 @@ function ClockedHours({ paySlip }: { paySlip: PaySlip }): ReactNode {
   );
 }
 
+function SendButtons({ paySlip }: { paySlip: PaySlip }): ReactNode {
+  const { mutate, isPending, variables: lastMethod } = useSendPaySlip(paySlip);
+  return (
+    <FieldRow>
+      {SEND_BUTTONS.map(({ method, ...buttonProps }) => (
+        <ActionButton
+          key={method}
+          {...buttonProps}
+          isLoading={isPending && method === lastMethod}
+          isDisabled={isPending && method !== lastMethod}
+          onPress={() => mutate(method)}
+        />
+      ))}
+    </FieldRow>
+  );
+}
+
 function PaySlipContent({ paySlip }: { paySlip: PaySlip }): ReactNode {
   const { business } = useProfile();
   const { today, formatDateTime } = useBusinessTime();
-  const emailMutation = useEmailPaySlip(paySlip);
   const sections = buildPaySlipSections(paySlip, business.countryCode);
   const taxNumber = formatTaxNumber(business);
 
@@ -63,12 +85,7 @@ function PaySlipContent({ paySlip }: { paySlip: PaySlip }): ReactNode {
       <ClockedHours paySlip={paySlip} />
       <PaySummary sections={sections} />
       <Retirement section={sections.retirement} />
-      <ActionButton
-        icon="email-outline"
-        label="E-mail"
-        isLoading={emailMutation.isPending}
-        onPress={emailMutation.mutate}
-      />
+      <SendButtons paySlip={paySlip} />
       <YearToDate sections={sections} />
       <MessageManagementButton
         draft={`About my pay slip for ${formatPayPeriod(paySlip, today)}: `}

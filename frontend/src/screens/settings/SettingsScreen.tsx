@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../components/forms/ActionButton';
+import { PrivacyPolicyButton } from '../../components/forms/PrivacyPolicyButton';
 import { Caption } from '../../components/layouts/Caption';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
@@ -96,6 +97,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
           subtitle="Recorded only when you clock on, clock off, or start or end a break. You and your employer can see those places. Shiftlark never follows you in between."
         />
       </RowGroup>
+      <PrivacyPolicyButton />
 
       <ActionButton
         mode="outlined"

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PrivacyPolicyButton } from '../../components/forms/PrivacyPolicyButton';
 import { Card } from '../../components/layouts/Card';
 import { IconCircle } from '../../components/layouts/IconCircle';
 import { KeyboardAvoidingScreen } from '../../components/layouts/KeyboardAvoidingScreen';
@@ -41,6 +42,9 @@ export function SignInLayout({ title, children }: PropsWithChildren<{ title: str
           </View>
           {children}
         </Card>
+        <View style={styles.footer}>
+          <PrivacyPolicyButton />
+        </View>
       </ScrollView>
     </KeyboardAvoidingScreen>
   );
@@ -66,5 +70,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   cardHeading: { alignItems: 'center', gap: spacing.sm },
+  footer: { alignSelf: 'center', marginTop: spacing.sm, paddingHorizontal: spacing.lg },
   centered: { textAlign: 'center' },
 });

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 
-import type { CrashReporter } from '../crashReports';
 import { PollingPushChannel } from '../notifications/PollingPushChannel';
 import type { Services } from '../Services';
 import { observeForeground } from './appState';
@@ -18,9 +17,11 @@ import { openSqliteConnection } from './sqlite';
 
 const POLL_INTERVAL_MS = 10_000;
 
-export function createNativeServices(apiUrl: string, crashReporter: CrashReporter): Services {
+type EntryServices = Pick<Services, 'apiUrl' | 'crashReporter' | 'privacyPolicyUrl'>;
+
+export function createNativeServices(entryServices: EntryServices): Services {
   return {
-    apiUrl,
+    ...entryServices,
     httpAdapter: axios.getAdapter('xhr'),
     openDatabase: openSqliteConnection,
     secureStorage: nativeSecureStorage,
@@ -30,7 +31,6 @@ export function createNativeServices(apiUrl: string, crashReporter: CrashReporte
     documents: nativeDocuments,
     createPushChannel: (dependencies) => new PollingPushChannel(dependencies, POLL_INTERVAL_MS),
     notificationDisplay: createNotificationDisplay(),
-    crashReporter,
     DateTimePicker: NativeDateTimePicker,
     PinMap: NativePinMap,
     isOnline: observeConnection(),

@@ -7,6 +7,8 @@ import { formatFullPayPeriod } from '../../formatting/paySlips';
 import type { DocumentService, MailDraft } from './DocumentService';
 import { buildPaySlipHtml } from './paySlipHtml';
 
+export type SendMethod = 'email' | 'share';
+
 /** Keeps only ASCII letters and digits, which every file system and mail client accepts. */
 function buildFileName(paySlip: PaySlip, profile: Profile): string {
   const baseName = deburr(`Pay slip ${formatFullName(profile)} ${paySlip.periodEnd}`);
@@ -22,14 +24,15 @@ function buildMailDraft(paySlip: PaySlip, profile: Profile, attachmentUri: strin
   };
 }
 
-/** Opens the mail composer with the slip as a PDF, or the share sheet without a mail account. */
-export async function emailPaySlip(
+/** Opens the mail composer or the share sheet with the slip as a PDF. Without a mail account, shares. */
+export async function sendPaySlip(
+  method: SendMethod,
   documents: DocumentService,
   paySlip: PaySlip,
   profile: Profile,
   isSessionOpen: () => boolean,
 ): Promise<void> {
-  const canComposeMail = await documents.canComposeMail();
+  const canComposeMail = method === 'email' && (await documents.canComposeMail());
   const html = buildPaySlipHtml(paySlip, profile);
   const fileUri = await documents.createPdf(html, buildFileName(paySlip, profile));
 
