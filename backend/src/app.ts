@@ -1,5 +1,6 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
+import { SERVER_TIME_HEADER } from '@shiftlark/domain/schemas/clockEvent';
 import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
@@ -59,14 +60,17 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   });
 
   // Any origin may call: credentials travel in the bearer header, never in a cookie.
-  await app.register(fastifyCors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  await app.register(fastifyCors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER],
+  });
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     threshold: COMPRESSION_THRESHOLD_BYTES,
     globalDecompression: false,
   });
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(SECURITY_HEADERS);
+    reply.headers(SECURITY_HEADERS).header(SERVER_TIME_HEADER, getCurrentTime().toISOString());
     done();
   });
 

@@ -1,6 +1,6 @@
 import { isDateInRange } from '@shiftlark/domain/businessDate';
 import { evaluateBatch } from '@shiftlark/domain/clock/batchEvaluation';
-import { getDefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import { getHoursPolicy } from '@shiftlark/domain/hours/policy';
 import { calculateTimesheet } from '@shiftlark/domain/hours/timesheet';
 import {
   isUnresolvedRejection,
@@ -50,14 +50,20 @@ export function addClockRoutes(server: InMemoryServer, clockEvents: ClockEvent[]
     const acceptedEvents = listEmployeeEvents(request).filter(isAccepted);
     const newEvents = evaluateBatch(
       { ...batch, events: differenceBy(batch.events, clockEvents, (event) => event.id) },
-      { employee, business: employee.business, now: new Date(), acceptedEvents },
+      {
+        employee,
+        business: employee.business,
+        now: new Date(),
+        acceptedEvents,
+        rosteredShifts: [],
+      },
     );
     const updates = calculateTimesheetUpdates({
       storedEvents: acceptedEvents,
       newEvents: newEvents.filter(isAccepted),
       corrections: [],
       shifts: [],
-      policy: getDefaultBreakPolicy(employee, employee.business),
+      policy: getHoursPolicy(employee, employee.business),
       createId: () => crypto.randomUUID(),
     });
     clockEvents.push(...newEvents, ...updates.flatMap((update) => update.autoBreakEvent ?? []));
@@ -77,12 +83,14 @@ export function addClockRoutes(server: InMemoryServer, clockEvents: ClockEvent[]
     buildPage(listEmployeeEvents(request).filter(isUnresolvedRejection)),
   );
   server.setHandler('GET /timesheets', (request) => {
+    const caller = server.getCaller(request);
+    const policy = getHoursPolicy(caller, caller.business);
     const eventsByDate = groupBy(
       listEventsInRange(request).filter(isAccepted),
       (event) => event.date,
     );
     const timesheets = Object.entries(eventsByDate).map(([date, events]) => {
-      const totals = calculateTimesheet(events, { date, corrections: [], shifts: [] });
+      const totals = calculateTimesheet(events, { date, corrections: [], shifts: [], policy });
       const needsReview = listCurrentReviewReasons(totals, new Date()).length > 0;
       return {
         id: crypto.randomUUID(),

@@ -40,6 +40,8 @@ function buildLargeTeam(): TeamMember[] {
       start: event.at,
       end: null,
       date: event.date,
+      rosteredShifts: [],
+      finishedWorkPeriods: [],
       clockEvents: isOnBreak ? [event, breakEvent] : [event],
     };
   });

@@ -89,3 +89,7 @@ export function getWeekRange(date: string, weekStartsOn: number): DateRange {
   const from = addCalendarDays(date, -dayIndex);
   return { from, to: addCalendarDays(from, DAYS_PER_WEEK - 1) };
 }
+
+export function isSameOrAdjacentDate(left: string, right: string): boolean {
+  return Math.abs(Date.parse(left) - Date.parse(right)) <= millisecondsInDay;
+}

@@ -1,8 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { sortBy } from 'es-toolkit/array';
 
-import { findShiftForClockEvent } from './hours/shiftMatching';
-import { type ClockedWorkPeriod, findOpenWorkPeriod, listWorkPeriods } from './hours/workPeriod';
+import { findFinalShift, findShiftForClockEvent, isContinuedBy } from './hours/shiftMatching';
+import { findOpenWorkPeriod, listWorkPeriods } from './hours/workPeriod';
 import type { ClockEvent } from './schemas/clockEvent';
 import type { ReminderSettings } from './schemas/reminder';
 import type { Shift } from './schemas/shift';
@@ -22,22 +22,6 @@ interface ReminderInput {
   now: Date;
 }
 
-/** `shiftId` is null when the shift was downloaded after the `shift_on` was recorded. */
-function findWorkedShift(workPeriod: ClockedWorkPeriod, shifts: Shift[]): Shift | undefined {
-  return workPeriod.shiftId === null
-    ? findShiftForClockEvent(shifts, workPeriod.start)
-    : shifts.find(({ id }) => id === workPeriod.shiftId);
-}
-
-function isContinuedBy(shift: Shift, nextShift: Shift): boolean {
-  return shift.start < nextShift.start && nextShift.start <= shift.end && shift.end < nextShift.end;
-}
-
-function findLastConsecutiveShift(shift: Shift, shifts: Shift[]): Shift {
-  const nextShift = shifts.find((candidate) => isContinuedBy(shift, candidate));
-  return nextShift ? findLastConsecutiveShift(nextShift, shifts) : shift;
-}
-
 function listShiftStartReminders({
   shifts,
   clockEvents,
@@ -45,7 +29,7 @@ function listShiftStartReminders({
   now,
 }: ReminderInput): Reminder[] {
   const workedShifts = listWorkPeriods(clockEvents).map((period) =>
-    findWorkedShift(period, shifts),
+    findShiftForClockEvent(shifts, period.start),
   );
   return shifts
     .filter((shift) => shift.start > now.toISOString() && !workedShifts.includes(shift))
@@ -57,11 +41,10 @@ function listShiftStartReminders({
     }));
 }
 
-function listClockOffReminders({ shifts, clockEvents }: ReminderInput): Reminder[] {
+function listClockOffReminders({ shifts, clockEvents, now }: ReminderInput): Reminder[] {
   const workPeriod = findOpenWorkPeriod(clockEvents);
-  const workedShift = workPeriod && findWorkedShift(workPeriod, shifts);
-  if (!workedShift) return [];
-  const shift = findLastConsecutiveShift(workedShift, shifts);
+  const shift = workPeriod && findFinalShift(workPeriod, shifts, now);
+  if (!shift) return [];
   const dueAt = addMinutes(shift.end, CLOCK_OFF_DELAY_MINUTES).toISOString();
   return [{ kind: 'clock_off', dueAt, shift }];
 }

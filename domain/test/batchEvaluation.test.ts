@@ -14,6 +14,7 @@ describe('evaluateBatch', () => {
         business: { timezone: 'Australia/Sydney' },
         now: new Date(TEST_NOW),
         acceptedEvents: [],
+        rosteredShifts: [],
       },
     );
 

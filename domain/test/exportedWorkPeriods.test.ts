@@ -2,11 +2,16 @@ import { describe, expect, it } from 'vitest';
 
 import { buildExportedWorkPeriods } from '../src/hours/exportedWorkPeriods';
 import { calculateTimesheet } from '../src/hours/timesheet';
-import { buildWorkPeriod, TEST_DATE } from './support/clockEventBuilders';
+import { buildWorkPeriod, TEST_DATE, TEST_POLICY } from './support/clockEventBuilders';
 
 function exportWorkPeriods(...workPeriods) {
   const events = workPeriods.flatMap(buildWorkPeriod);
-  const totals = calculateTimesheet(events, { date: TEST_DATE, corrections: [], shifts: [] });
+  const totals = calculateTimesheet(events, {
+    date: TEST_DATE,
+    corrections: [],
+    shifts: [],
+    policy: TEST_POLICY,
+  });
   return buildExportedWorkPeriods(totals, new Map());
 }
 
@@ -33,6 +38,30 @@ describe('buildExportedWorkPeriods', () => {
         { start: '14:00', end: '14:20', autoBreakMinutes: 30 },
       ),
     ).toMatchObject([{ breakMinutes: 25 }, { breakMinutes: 5 }]);
+  });
+
+  it('lists the times of unpaid breaks only', () => {
+    const breaks = [
+      ['10:00', '10:10'],
+      ['12:00:40', '12:30:10'],
+    ];
+
+    const [workPeriod] = exportWorkPeriods({
+      start: '09:00',
+      end: '17:00',
+      breaks,
+      maxPaidBreakMinutes: 10,
+    });
+
+    expect(workPeriod.breaks).toEqual([
+      { start: '2027-03-08T01:00:00.000Z', end: '2027-03-08T01:30:00.000Z' },
+    ]);
+  });
+
+  it('lists no times for a default break', () => {
+    expect(exportWorkPeriods({ start: '09:00', end: '17:00', autoBreakMinutes: 30 })).toMatchObject(
+      [{ breakMinutes: 30, breaks: [] }],
+    );
   });
 
   it('keeps a clocked break in its own work period', () => {

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { findShiftForClockEvent } from '../src/hours/shiftMatching';
-import { toTestInstant } from './support/clockEventBuilders';
+import {
+  findMatchingShift,
+  findShiftForClockEvent,
+  getWorkPeriodDate,
+} from '../src/hours/shiftMatching';
+import { TEST_TIMEZONE, toTestInstant } from './support/clockEventBuilders';
+import { buildInterval } from './support/correctionBuilders';
 
 const shifts = [
   {
@@ -28,5 +33,27 @@ describe('findShiftForClockEvent', () => {
     ['20:00', undefined],
   ])('matches a clock event at %s to %s', (time, expectedShiftId) => {
     expect(findShiftForClockEvent(shifts, toTestInstant(time))?.id).toBe(expectedShiftId);
+  });
+});
+
+describe('getWorkPeriodDate', () => {
+  const nightShifts = [
+    buildInterval('23:00', '07:00', '2027-03-07'),
+    buildInterval('00:00', '08:00', '2027-03-09'),
+  ];
+
+  it.each([
+    ['00:10', '2027-03-07'],
+    ['07:00', '2027-03-08'],
+    ['21:59', '2027-03-08'],
+    ['22:00', '2027-03-09'],
+  ])('puts a clock on at %s on 8 March on %s', (time, expectedDate) => {
+    expect(getWorkPeriodDate(toTestInstant(time), nightShifts, TEST_TIMEZONE)).toBe(expectedDate);
+  });
+});
+
+describe('findMatchingShift', () => {
+  it('returns the shift that shares the most minutes', () => {
+    expect(findMatchingShift(buildInterval('09:00', '14:00'), shifts).id).toBe('morning');
   });
 });

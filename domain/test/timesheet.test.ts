@@ -1,9 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateTimesheet } from '../src/hours/timesheet';
-import { buildWorkPeriod, TEST_DATE, toTestInstant } from './support/clockEventBuilders';
+import {
+  buildWorkPeriod,
+  TEST_DATE,
+  TEST_POLICY,
+  toTestInstant,
+} from './support/clockEventBuilders';
 
-const NO_SOURCES = { date: TEST_DATE, corrections: [], shifts: [] };
+const NO_SOURCES = { date: TEST_DATE, corrections: [], shifts: [], policy: TEST_POLICY };
 
 describe('calculateTimesheet', () => {
   it('replaces a stored auto_break with a real break in a later work period', () => {
@@ -38,6 +43,27 @@ describe('calculateTimesheet', () => {
 
     expect(timesheet.workedMinutes).toBe(240);
   });
+
+  it.each([
+    ['10:10', 450],
+    ['10:11', 439],
+  ])(
+    'with 10 paid minutes, counts a day with a break from 10:00 to %s as %i minutes',
+    (breakEnd, expectedMinutes) => {
+      const breaks = [
+        ['10:00', breakEnd],
+        ['12:00', '12:30'],
+      ];
+      const clockEvents = buildWorkPeriod({
+        start: '09:00',
+        end: '17:00',
+        breaks,
+        maxPaidBreakMinutes: 10,
+      });
+
+      expect(calculateTimesheet(clockEvents, NO_SOURCES).workedMinutes).toBe(expectedMinutes);
+    },
+  );
 
   it('ignores rejected events', () => {
     const clockEvents = buildWorkPeriod({ start: '09:00', end: '17:00', syncState: 'rejected' });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { calculateTimesheetUpdates } from '../src/hours/timesheetUpdates';
-import { buildWorkPeriod } from './support/clockEventBuilders';
+import { buildWorkPeriod, TEST_POLICY } from './support/clockEventBuilders';
 import { buildCorrection } from './support/correctionBuilders';
 
 function calculateUpdates(newEvents, { storedEvents = [], corrections = [], ...policy } = {}) {
@@ -12,7 +12,7 @@ function calculateUpdates(newEvents, { storedEvents = [], corrections = [], ...p
     newEvents,
     corrections,
     shifts: [],
-    policy: { defaultBreakMinutes: 30, defaultBreakThresholdMinutes: 0, ...policy },
+    policy: { ...TEST_POLICY, ...policy },
     createId: randomUUID,
   });
 }

@@ -1,5 +1,7 @@
 import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
 import {
+  recountInputSchema,
+  recountSchema,
   reviewDecisionSchema,
   reviewItemCountSchema,
   reviewItemSchema,
@@ -8,6 +10,7 @@ import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
+import { previewRecount, recountClockEvents } from '../services/clock/recountService';
 import {
   countReviewItems,
   decideReviewItem,
@@ -29,6 +32,26 @@ export function registerReviewRoutes(api: Api): void {
     config: access.managers,
     schema: { summary: 'Count the review items', response: { 200: reviewItemCountSchema } },
     handler: (request) => countReviewItems(request.employeeContext),
+  });
+
+  api.get('/review-items/recount', {
+    config: access.managers,
+    schema: {
+      summary: 'List the dates whose rejected events a recount would accept',
+      querystring: recountInputSchema,
+      response: { 200: recountSchema },
+    },
+    handler: (request) => previewRecount(request.employeeContext, request.query.employeeId),
+  });
+
+  api.post('/review-items/recount', {
+    config: access.managers,
+    schema: {
+      summary: "Accept an employee's work periods that were rejected as out of order",
+      body: recountInputSchema,
+      response: { 200: recountSchema },
+    },
+    handler: (request) => recountClockEvents(request.employeeContext, request.body.employeeId),
   });
 
   api.post('/review-items/decision', {

@@ -1,4 +1,4 @@
-import type { Business } from '@shiftlark/domain/schemas/business';
+import { type Business, DEFAULT_HOURS_SETTINGS } from '@shiftlark/domain/schemas/business';
 import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
@@ -14,6 +14,11 @@ export const businesses = pgTable('businesses', {
   countryCode: text().$type<Business['countryCode']>().notNull().default('AU'),
   weekStartsOn: integer().notNull().default(1),
   defaultBreakThresholdMinutes: integer().notNull().default(0),
+  maxPaidBreakMinutes: integer().notNull().default(DEFAULT_HOURS_SETTINGS.maxPaidBreakMinutes),
+  maxMinutesOutsideRoster: integer()
+    .notNull()
+    .default(DEFAULT_HOURS_SETTINGS.maxMinutesOutsideRoster),
+  maxUnrosteredMinutes: integer().notNull().default(DEFAULT_HOURS_SETTINGS.maxUnrosteredMinutes),
   connectorKeyHash: text().notNull().unique('businesses_connector_key_hash_unique'),
   connectorLastSeen: instant(),
 });

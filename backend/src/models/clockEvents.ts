@@ -62,6 +62,9 @@ export const clockEvents = pgTable(
     capturedOffline: boolean().notNull(),
     isLocationMocked: boolean().notNull(),
     hasClockSkew: boolean().notNull(),
+    isManualEntry: boolean().notNull().default(false),
+    /** A copy of the business's setting, so that a change to it rewrites no history. */
+    maxPaidBreakMinutes: integer().notNull().default(0),
     durationMinutes: integer(),
     syncState: text().$type<ClockEvent['syncState']>().notNull(),
     rejectionReason: text({ enum: REJECTION_REASONS }),

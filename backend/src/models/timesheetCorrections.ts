@@ -1,4 +1,4 @@
-import type { CorrectedWorkPeriod } from '@shiftlark/domain/schemas/correction';
+import type { CorrectedWorkPeriod, Correction } from '@shiftlark/domain/schemas/correction';
 import { sql } from 'drizzle-orm';
 import { bigint, date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
@@ -14,6 +14,7 @@ export const timesheetCorrections = pgTable(
     sequenceNumber: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     date: date().notNull(),
     workPeriods: jsonb().$type<CorrectedWorkPeriod[]>().notNull(),
+    correctedStart: jsonb().$type<Correction['correctedStart']>(),
     reason: text().notNull(),
     replacedShiftOnEventIds: uuid().array().notNull(),
     createdById: uuid()

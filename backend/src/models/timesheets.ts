@@ -64,8 +64,15 @@ export function buildReadyForPayrollCondition(): SQL {
   return sql`not (${timesheets.status} = 'open' or ${buildReviewReasonsCondition(timesheets)})`;
 }
 
-/** Matches a timesheet whose exported values equal those of `otherRow`, a table or its alias. */
+/** Selects what the hours of `row` consist of. Matched shifts are left out: they follow the roster. */
+function selectHours(row: SQLWrapper): SQL {
+  const workPeriodFields = ['shiftOnEventId', 'start', 'end', 'breakMinutes'].map(
+    (field) => sql`jsonb_path_query_array(${row}.work_periods, ${sql.raw(`'$[*].${field}'`)})`,
+  );
+  return sql`(${row}.worked_minutes, ${row}.break_minutes, ${sql.join(workPeriodFields, sql`, `)})`;
+}
+
+/** Matches a timesheet whose hours equal those of `otherRow`, a table or its alias. */
 export function buildUnchangedHoursCondition(otherRow: SQLWrapper): SQL {
-  return sql`(${timesheets.workedMinutes}, ${timesheets.breakMinutes}, ${timesheets.workPeriods})
-    = (${otherRow}.worked_minutes, ${otherRow}.break_minutes, ${otherRow}.work_periods)`;
+  return sql`${selectHours(timesheets)} = ${selectHours(otherRow)}`;
 }

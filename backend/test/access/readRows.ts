@@ -123,6 +123,11 @@ export const READ_ROWS = [
   buildManagerRow('GET /posted-shifts', { cursor: SHIFT_CURSOR }),
   buildManagerRow('GET /review-items', { cursor: { date: TEST_DATE, employeeId: CURSOR_ID } }),
   buildManagerRow('GET /review-items/count', { getMarker: () => '"itemCount":1' }),
+  buildManagerRow('GET /review-items/recount', {
+    statuses: OWN_MANAGER,
+    buildRequest: ({ owner }) => ({ query: { employeeId: owner.id } }),
+    getMarker: () => '"dates"',
+  }),
   buildManagerRow('GET /staff', { cursor: { sortName: 'priya nair', id: CURSOR_ID } }),
   buildManagerRow('GET /staff', { buildRequest: () => ({ query: { search: 'priya' } }) }),
   buildManagerRow('GET /staff/:id', {

@@ -114,6 +114,11 @@ export const WRITE_ROWS = [
     buildRequest: ({ correction }) => ({ params: { id: correction.id } }),
   },
   {
+    route: 'POST /review-items/recount',
+    statuses: OWN_MANAGER,
+    buildRequest: ({ owner }) => ({ body: { employeeId: owner.id } }),
+  },
+  {
     route: 'POST /review-items/decision',
     statuses: expectNoContent(OWN_MANAGER),
     buildRequest: ({ owner, clockEvents }) => ({

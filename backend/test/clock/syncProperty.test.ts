@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addCalendarDays } from '@shiftlark/domain/businessDate';
 import { selectSyncBatch } from '@shiftlark/domain/clock/syncBatch';
 import { calculateTimesheetUpdates } from '@shiftlark/domain/hours/timesheetUpdates';
-import { buildWorkPeriod } from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildWorkPeriod, TEST_POLICY } from '@shiftlark/domain/testing/clockEventBuilders';
 import { chunk, difference } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect } from 'vitest';
@@ -79,7 +79,7 @@ it("stores the phone's totals for any valid days, batch sizes and retries", asyn
         shifts: [],
         storedEvents: [],
         newEvents: events,
-        policy: { defaultBreakMinutes, defaultBreakThresholdMinutes: 0 },
+        policy: { ...TEST_POLICY, defaultBreakMinutes },
         createId: randomUUID,
       }).map(({ date, totals }) => ({ date, ...totals }));
 

@@ -17,8 +17,8 @@ const WORK_PERIOD = { ...buildInterval('09:00', '17:00'), breakMinutes: 0 };
 describe('POST /timesheet-corrections', () => {
   it.for([
     [
-      'a start on another date',
-      { date: '2027-03-07', workPeriods: [WORK_PERIOD] },
+      'a start two dates later',
+      { date: '2027-03-06', workPeriods: [WORK_PERIOD] },
       'workPeriods.0.start',
     ],
     [

@@ -14,13 +14,17 @@ const REASON_TEXTS: Record<ExceptionReason, string> = {
   clock_skew: "The phone's clock was wrong",
   correction_overlap: 'Clocked times overlap a correction',
   long_work_period: 'Clocked on for unusually long',
-  late_clock_off: 'Clocked off long after the rostered end',
-  long_break: 'A long break ran until clock off',
+  outside_roster: 'Worked well outside the rostered times',
+  roster_gap_worked: 'Stayed clocked on between two shifts',
+  long_break: 'A break was unusually long',
+  short_break: 'A very short break replaced the default break',
   missing_clock_off: 'Probably forgot to clock off',
   rejected_event: 'A clock on, break or clock off was not accepted',
   mocked_location: 'The phone reported a simulated location',
   off_site: 'Clocked away from the work site',
   not_clocked: 'Rostered but not clocked',
+  on_leave: 'Rostered, but on leave',
+  unrostered: 'Worked without a rostered shift',
 };
 
 function describeReasons({ reasons }: TimesheetException): string {

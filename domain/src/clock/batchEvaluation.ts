@@ -1,7 +1,9 @@
-import { toBusinessDate } from '../businessDate';
+import { isSameOrAdjacentDate, toBusinessDate } from '../businessDate';
+import { getWorkPeriodDate } from '../hours/shiftMatching';
 import type { Business } from '../schemas/business';
 import type { ClockEvent, ClockEventBatch } from '../schemas/clockEvent';
 import type { Employee } from '../schemas/employee';
+import type { RosteredShift } from '../schemas/timesheet';
 import { findRejections, hasClockSkew } from './eventRejection';
 
 interface BatchContext {
@@ -9,12 +11,24 @@ interface BatchContext {
   business: Business;
   now: Date;
   acceptedEvents: ClockEvent[];
+  rosteredShifts: RosteredShift[];
+}
+
+/** Keeps the `date` that the phone fixed, so that a resend gets it whatever the roster says by then. */
+function resolveDate(
+  { at, date }: { at: string; date?: string },
+  rosteredShifts: RosteredShift[],
+  timezone: string,
+): string {
+  return date && isSameOrAdjacentDate(date, toBusinessDate(at, timezone))
+    ? date
+    : getWorkPeriodDate(at, rosteredShifts, timezone);
 }
 
 /** Sets the business date, flags and sync result of each event. `batch` holds only new events. */
 export function evaluateBatch(
   batch: ClockEventBatch,
-  { employee, business, now, acceptedEvents }: BatchContext,
+  { employee, business, now, acceptedEvents, rosteredShifts }: BatchContext,
 ): ClockEvent[] {
   const eventsById = new Map(
     [...acceptedEvents, ...batch.events].map((event) => [event.id, event]),
@@ -32,9 +46,10 @@ export function evaluateBatch(
     return {
       ...event,
       employeeId: employee.id,
-      date: toBusinessDate(shiftOnEvent.at, business.timezone),
+      date: resolveDate(shiftOnEvent, rosteredShifts, business.timezone),
       durationMinutes: null,
-      hasClockSkew: hasClockSkew(batch.deviceSentAt, now),
+      hasClockSkew: event.hasClockSkew === true || hasClockSkew(batch.deviceSentAt, now),
+      maxPaidBreakMinutes: business.maxPaidBreakMinutes,
       syncState: rejections.has(event.id) ? 'rejected' : 'synced',
       rejectionReason: rejections.get(event.id) ?? null,
     };

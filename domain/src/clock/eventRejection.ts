@@ -8,17 +8,25 @@ import { canFollow, compareClockEvents, type SequencedEvent, sortClockEvents } f
 
 const CLOCK_TOLERANCE_SECONDS = 300;
 
-interface RejectionInput {
-  /** The accepted events, from at least the one before `newEvents` to the one after them. */
-  acceptedEvents: SequencedEvent[];
-  newEvents: SequencedEvent[];
+export interface RejectionRules {
   now: Date;
   timezone: string;
   employmentEndDate: string | null;
 }
 
+interface RejectionInput extends RejectionRules {
+  /** The accepted events, from at least the one before `newEvents` to the one after them. */
+  acceptedEvents: SequencedEvent[];
+  newEvents: SequencedEvent[];
+}
+
 export function hasClockSkew(deviceSentAt: string, now: Date): boolean {
   return Math.abs(Date.parse(deviceSentAt) - now.getTime()) > CLOCK_TOLERANCE_SECONDS * 1000;
+}
+
+/** Whether `pressedAt` is further before a time that the phone has seen than the tolerance allows. */
+export function isBehindServerTime(pressedAt: string, serverTime: string): boolean {
+  return Date.parse(serverTime) - Date.parse(pressedAt) > CLOCK_TOLERANCE_SECONDS * 1000;
 }
 
 function findTimeRejection(event: SequencedEvent, input: RejectionInput): RejectionReason | null {

@@ -2,23 +2,26 @@ import { partition, sortBy } from 'es-toolkit/array';
 
 import { toBusinessDate } from '../businessDate';
 import { formatFullName } from '../personName';
-import type { Shift } from '../schemas/shift';
+import type { Interval } from '../roster/shiftTimes';
+import type { LeavePeriod } from '../schemas/leaveBlock';
 import {
   type Attendance,
   ATTENDANCE_STATES,
   type TeamClockEvent,
   type TeamMember,
 } from '../schemas/team';
-import type { TimesheetTotals, WorkPeriod } from '../schemas/timesheet';
-import { isClockOffMissing } from './missedPress';
+import type { Timesheet } from '../schemas/timesheet';
+import { isCoveredByLeave } from './shiftLeave';
+import { isClockOffOverdue } from './timesheetReview';
 
-type Period = Pick<WorkPeriod, 'start' | 'end'>;
+type Status = Pick<Attendance, 'state' | 'start' | 'end' | 'date'>;
 
-/** One employee's records of yesterday and today, and of an open work period of any age. */
+/** One employee's records since yesterday, and those of an open work period of any age. */
 export interface AttendanceRecords {
-  timesheets: Pick<TimesheetTotals, 'workPeriods' | 'clockOffOverdueAt'>[];
-  rosteredShifts: Pick<Shift, 'start' | 'end'>[];
-  /** Accepted clock events, in time order, without `auto_break`. */
+  timesheets: Pick<Timesheet, 'date' | 'workPeriods' | 'reviewReasons' | 'clockOffOverdueAt'>[];
+  rosteredShifts: Interval[];
+  leavePeriods: LeavePeriod[];
+  /** Accepted presses, in time order. */
   clockEvents: TeamClockEvent[];
 }
 
@@ -28,30 +31,64 @@ interface BusinessDay {
   timezone: string;
 }
 
-function selectPeriod(
-  { timesheets, rosteredShifts }: AttendanceRecords,
-  { now, startOfToday }: BusinessDay,
-): { state: Attendance['state']; period: Period } | null {
-  const workPeriods = timesheets.flatMap((timesheet) => timesheet.workPeriods);
-  const lastWorkPeriod = sortBy(workPeriods, ['start']).at(-1);
-  const openWorkPeriod = workPeriods.find((workPeriod) => workPeriod.end === null);
-  if (openWorkPeriod) {
-    const isOverdue = timesheets.some((timesheet) => isClockOffMissing(timesheet, new Date(now)));
-    return { state: isOverdue ? 'missing_clock_off' : 'on_shift', period: openWorkPeriod };
-  }
+/** Returns the status of the latest work period, whatever its date. */
+function findWorkStatus(records: AttendanceRecords, { now }: BusinessDay): Status | undefined {
+  const lastEvent = records.clockEvents.at(-1);
+  const statuses = records.timesheets.flatMap((timesheet) =>
+    timesheet.workPeriods.map(({ start, end }): Status => {
+      const times = { start, end, date: timesheet.date };
+      if (end !== null) return { ...times, state: 'finished' };
+      if (!timesheet.clockOffOverdueAt || isClockOffOverdue(timesheet, new Date(now)))
+        return { ...times, state: 'missing_clock_off' };
+      return { ...times, state: 'on_shift' };
+    }),
+  );
+  const status = sortBy(statuses, ['start']).at(-1);
+  return status?.state === 'on_shift' && lastEvent?.kind === 'break_on'
+    ? { ...status, state: 'on_break', start: lastEvent.at }
+    : status;
+}
 
-  const lastClockOff = lastWorkPeriod?.end;
-  const unworkedShifts = sortBy(rosteredShifts, ['start'])
-    .filter((shift) => shift.start >= startOfToday || shift.end > now)
-    .filter((shift) => !lastClockOff || shift.start >= lastClockOff);
-  const [startedShifts, [nextShift]] = partition(unworkedShifts, (shift) => shift.start <= now);
-  const dueShift = startedShifts.at(-1);
+function getUnworkedShiftStatus(
+  shift: Interval,
+  { timesheets, leavePeriods }: AttendanceRecords,
+  { now, timezone }: BusinessDay,
+): Status {
+  const times = { ...shift, date: toBusinessDate(shift.start, timezone) };
+  const hasStarted = shift.start <= now;
+  const dueInterval = hasStarted && now < shift.end ? { start: shift.start, end: now } : shift;
+  if (isCoveredByLeave(dueInterval, leavePeriods, timezone)) return { ...times, state: 'on_leave' };
 
-  if (dueShift) return { state: 'not_clocked_on', period: dueShift };
-  if (nextShift) return { state: 'rostered_later', period: nextShift };
-  if (lastClockOff && lastClockOff >= startOfToday)
-    return { state: 'finished', period: lastWorkPeriod };
-  return null;
+  // Only an approved correction leaves a timesheet with neither work nor a review reason.
+  const timesheet = timesheets.find(({ date }) => date === times.date);
+  if (timesheet?.workPeriods.length === 0 && timesheet.reviewReasons.length === 0)
+    return { ...times, state: 'not_worked' };
+  return { ...times, state: hasStarted ? 'not_clocked_on' : 'rostered_later' };
+}
+
+/** Returns the status of an employee who is clocked off: a due shift, else the next, else the last work. */
+function findOffStatus(
+  workStatus: Status | undefined,
+  records: AttendanceRecords,
+  day: BusinessDay,
+): Status | undefined {
+  const lastWorkedAt = workStatus?.end ?? workStatus?.start ?? '';
+  const todayWorkStatus = lastWorkedAt >= day.startOfToday ? workStatus : undefined;
+  if (todayWorkStatus?.state === 'missing_clock_off') return todayWorkStatus;
+
+  const shiftStatuses = records.rosteredShifts
+    .filter((shift) => shift.start >= lastWorkedAt)
+    .map((shift) => getUnworkedShiftStatus(shift, records, day));
+  const [dueStatuses, otherStatuses] = partition(
+    shiftStatuses,
+    ({ state }) => state === 'not_clocked_on',
+  );
+  return (
+    dueStatuses.at(-1) ??
+    otherStatuses.find(({ state }) => state === 'rostered_later') ??
+    todayWorkStatus ??
+    otherStatuses[0]
+  );
 }
 
 /** Returns null for an employee who is neither rostered nor at work at any time today. */
@@ -59,19 +96,26 @@ export function calculateAttendance(
   records: AttendanceRecords,
   day: BusinessDay,
 ): Attendance | null {
-  const selection = selectPeriod(records, day);
-  if (!selection) return null;
-
-  const { start, end } = selection.period;
-  const date = toBusinessDate(start, day.timezone);
-  const isOpen = end === null;
-  const clockEvents = records.clockEvents.filter(
-    (event) => event.at >= day.startOfToday || (isOpen && event.at >= start),
+  const { now, startOfToday } = day;
+  const rosteredShifts = sortBy(records.rosteredShifts, ['start']).filter(
+    (shift) => shift.start >= startOfToday || shift.end > now,
   );
-  const lastEvent = clockEvents.at(-1);
-  return selection.state === 'on_shift' && lastEvent?.kind === 'break_on'
-    ? { state: 'on_break', start: lastEvent.at, end, date, clockEvents }
-    : { state: selection.state, start, end, date, clockEvents };
+  const openTimesheets = records.timesheets.filter((timesheet) => timesheet.clockOffOverdueAt);
+  const status =
+    findWorkStatus({ ...records, timesheets: openTimesheets }, day) ??
+    findOffStatus(findWorkStatus(records, day), { ...records, rosteredShifts }, day);
+  if (!status) return null;
+
+  const workPeriods = records.timesheets.flatMap((timesheet) => timesheet.workPeriods);
+  const openStart = openTimesheets[0]?.workPeriods.at(-1)?.start ?? startOfToday;
+  return {
+    ...status,
+    rosteredShifts,
+    finishedWorkPeriods: sortBy(workPeriods, ['start']).flatMap(({ start, end }) =>
+      end !== null && end >= startOfToday ? { start, end } : [],
+    ),
+    clockEvents: records.clockEvents.filter(({ at }) => at >= startOfToday || at >= openStart),
+  };
 }
 
 /** Orders by `state`, then by name. */

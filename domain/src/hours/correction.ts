@@ -1,14 +1,13 @@
 import { addCalendarDays, type DateRange, listDates } from '../businessDate';
-import { getStateAfter, listKindsForPress } from '../clock/clockState';
-import { buildServerEvent } from '../clock/serverEvent';
+import { buildManualClockOff } from '../clock/serverEvent';
 import type { ClockEvent } from '../schemas/clockEvent';
-import type { Correction } from '../schemas/correction';
+import type { CorrectedStart, Correction } from '../schemas/correction';
 import { findOpenWorkPeriod } from './workPeriod';
 
 /** The fields of a correction that a timesheet depends on. */
 export type CorrectionEffect = Pick<
   Correction,
-  'date' | 'status' | 'workPeriods' | 'replacedShiftOnEventIds' | 'decidedAt'
+  'date' | 'status' | 'workPeriods' | 'replacedShiftOnEventIds' | 'correctedStart' | 'decidedAt'
 >;
 
 /** Extends `range` by one date at each end, to include overlapping overnight work periods. */
@@ -20,12 +19,14 @@ export function isActiveCorrection({ status }: CorrectionEffect): boolean {
   return status === 'pending' || status === 'approved';
 }
 
+/** Lists the approved corrections that replace work periods of `date`. */
 function listApprovedCorrections(
   corrections: CorrectionEffect[],
   date: string,
 ): CorrectionEffect[] {
   return corrections.filter(
-    (correction) => correction.date === date && correction.status === 'approved',
+    (correction) =>
+      correction.date === date && correction.status === 'approved' && !correction.correctedStart,
   );
 }
 
@@ -58,6 +59,32 @@ export function listAppliedCorrectionsAround(
   );
 }
 
+/** Whether the work period of `shiftOnEventId` is among `clockEvents`, with no other event before `at`. */
+export function canMoveStart(
+  clockEvents: ClockEvent[],
+  { shiftOnEventId, at }: CorrectedStart,
+): boolean {
+  const events = clockEvents.filter(
+    (event) => event.shiftOnEventId === shiftOnEventId && event.syncState !== 'rejected',
+  );
+  return events.length > 0 && events.every((event) => event.kind === 'shift_on' || event.at > at);
+}
+
+/** Returns `clockEvents` with each `shift_on` at its last approved `correctedStart`. */
+export function applyCorrectedStarts(
+  clockEvents: ClockEvent[],
+  corrections: CorrectionEffect[],
+): ClockEvent[] {
+  const startsById = new Map(
+    corrections.flatMap(({ status, correctedStart }) =>
+      status === 'approved' && correctedStart && canMoveStart(clockEvents, correctedStart)
+        ? [[correctedStart.shiftOnEventId, correctedStart.at]]
+        : [],
+    ),
+  );
+  return clockEvents.map((event) => ({ ...event, at: startsById.get(event.id) ?? event.at }));
+}
+
 /**
  * Builds the events that close the open work period among `clockEvents`, if `correction` replaces it:
  * at the corrected end, or at the work period's last event when that is later.
@@ -71,16 +98,5 @@ export function buildClosingEvents(
   if (!lastEvent || !correction.replacedShiftOnEventIds.includes(lastEvent.shiftOnEventId))
     return [];
 
-  const at = correction.workPeriods.reduce(
-    (latest, { end }) => (end > latest ? end : latest),
-    lastEvent.at,
-  );
-  return listKindsForPress(getStateAfter(lastEvent), 'shift_off').map((kind, index) =>
-    buildServerEvent(lastEvent, {
-      id: createId(),
-      kind,
-      at,
-      sequenceNumber: lastEvent.sequenceNumber + index + 1,
-    }),
-  );
+  return buildManualClockOff(lastEvent, correction.workPeriods, createId);
 }

@@ -1,15 +1,20 @@
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
-import { sortBy } from 'es-toolkit/array';
+import { groupBy, sortBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
-import { toInstant } from '../businessDate';
+import { toBusinessDate, toInstant } from '../businessDate';
+import { sortClockEvents } from '../clock/clockState';
+import { isPressed } from '../clock/serverEvent';
 import type { ClockEvent } from '../schemas/clockEvent';
 import type { CorrectedWorkPeriod } from '../schemas/correction';
-import type { RosteredShift, WorkPeriod } from '../schemas/timesheet';
-import { type DefaultBreakPolicy, findDurationExemption } from './defaultBreak';
-import { findMissedPress } from './missedPress';
+import type { RosteredShift } from '../schemas/timesheet';
+import { allocateDefaultBreak, findDurationExemption } from './defaultBreak';
+import { sumSharedMinutes } from './intervals';
+import { listMissedPressReasons } from './missedPress';
+import type { HoursPolicy } from './policy';
+import { findFinalShift } from './shiftMatching';
 import type { TimesheetDay } from './timesheetDays';
 import {
   calculateElapsedMinutes,
@@ -20,32 +25,85 @@ import {
 
 const DEFAULT_START_TIME = '09:00';
 const DEFAULT_SHIFT_HOURS = 8;
+/** A press this long after a corrected end is other work, and an earlier one is a late clock off. */
+const MIN_HOURS_TO_OTHER_WORK = 8;
+/** A longer day is more often a missed clock off or a typing error than real work. */
+export const MAX_PLAUSIBLE_MINUTES = 14 * 60;
 
 interface DraftInput {
   day: TimesheetDay;
-  /** The rejected events that the correction resolves. */
-  rejectedEvents: ClockEvent[];
+  /** The events of `day.date` that count nowhere: rejected, or cut off from an earlier date. */
+  uncountedEvents: ClockEvent[];
   /** The shifts of `day`. */
   shifts: RosteredShift[];
-  policy: DefaultBreakPolicy;
+  policy: HoursPolicy;
   timezone: string;
   now: Date;
 }
 
-function suggestEnd(workPeriod: Pick<WorkPeriod, 'start'>, { shifts, now }: DraftInput): string {
-  const shift = shifts.find(({ end }) => end > workPeriod.start);
-  return min([shift?.end ?? addHours(workPeriod.start, DEFAULT_SHIFT_HOURS), now]).toISOString();
+type DraftPeriod = CorrectedWorkPeriod & { hasClockedBreak?: boolean };
+
+/**
+ * Lists the presses among one date's `clockEvents` that its ended `workPeriods` leave to a later
+ * date. Each has that later `date`.
+ */
+export function listCutOffEvents(
+  clockEvents: ClockEvent[],
+  workPeriods: { end: string | null }[],
+  timezone: string,
+): ClockEvent[] {
+  const ends = workPeriods.flatMap(({ end }) => end ?? []);
+  if (ends.length === 0 || ends.length < workPeriods.length) return [];
+  const cutOffAt = addHours(max(ends), MIN_HOURS_TO_OTHER_WORK).toISOString();
+  return clockEvents.flatMap((event) => {
+    const date = toBusinessDate(event.at, timezone);
+    const hasRealTime = isPressed(event) && event.rejectionReason !== 'future_timestamp';
+    return hasRealTime && event.at > cutOffAt && date > event.date ? { ...event, date } : [];
+  });
+}
+
+/** Adds a `shift_on` to one work period's `events` if they lack it: at the last known start. */
+function addMissingShiftOn(events: ClockEvent[], { day, shifts }: DraftInput): ClockEvent[] {
+  const [firstEvent] = sortClockEvents(events);
+  if (!firstEvent || events.some(({ kind }) => kind === 'shift_on')) return events;
+  const startedPeriods = [...shifts, ...day.workPeriods].filter(
+    ({ start }) => start < firstEvent.at,
+  );
+  const at = startedPeriods.at(-1)?.start ?? firstEvent.at;
+  const id = firstEvent.shiftOnEventId;
+  return [{ ...firstEvent, id, kind: 'shift_on', at, sequenceNumber: -1 }, ...events];
 }
 
 /** Keeps a plausible clock off, and otherwise takes the end from the roster. */
-function completeWorkPeriod(workPeriod: ClockedWorkPeriod, input: DraftInput): CorrectedWorkPeriod {
-  const { start, end, breakMinutes } = workPeriod;
-  const isPlausible = end && findMissedPress(workPeriod, end, []) !== 'long_work_period';
-  return { start, end: isPlausible ? end : suggestEnd(workPeriod, input), breakMinutes };
+function suggestEnd(workPeriod: ClockedWorkPeriod, input: DraftInput): string {
+  const { start, end, events } = workPeriod;
+  const isPlausible =
+    end &&
+    (calculateElapsedMinutes(workPeriod) <= MAX_PLAUSIBLE_MINUTES ||
+      events.every((event) => event.reviewedAt) ||
+      listMissedPressReasons(workPeriod, end, input).length === 0);
+  if (isPlausible) return end;
+
+  const dayEnd = addHours(start, MAX_PLAUSIBLE_MINUTES / 60).toISOString();
+  const sameDayPeriod = { ...workPeriod, events: events.filter(({ at }) => at < dayEnd) };
+  const shift = findFinalShift(sameDayPeriod, input.shifts, input.now);
+  return min([shift?.end ?? addHours(start, DEFAULT_SHIFT_HOURS), input.now]).toISOString();
 }
 
-function mergeOverlaps(workPeriods: CorrectedWorkPeriod[]): CorrectedWorkPeriod[] {
-  const mergedPeriods: CorrectedWorkPeriod[] = [];
+function completeWorkPeriod(workPeriod: ClockedWorkPeriod, input: DraftInput): DraftPeriod {
+  // The counted work period has the corrected start, if there is one.
+  const { start } =
+    input.day.workPeriods.find((counted) => counted.shiftOnEventId === workPeriod.shiftOnEventId) ??
+    workPeriod;
+  const end = suggestEnd(workPeriod, input);
+  const breaks = workPeriod.breaks.filter((clockedBreak) => clockedBreak.end <= end);
+  const unpaidBreaks = breaks.filter(({ isPaid }) => !isPaid);
+  const breakMinutes = sumSharedMinutes(unpaidBreaks, { start, end });
+  return { start, end, breakMinutes, hasClockedBreak: breaks.length > 0 };
+}
+
+function mergeOverlaps(workPeriods: DraftPeriod[]): DraftPeriod[] {
+  const mergedPeriods: DraftPeriod[] = [];
   for (const workPeriod of sortBy(workPeriods, ['start'])) {
     const previous = mergedPeriods.at(-1);
     if (previous && hasOverlap(previous, workPeriod)) {
@@ -58,27 +116,29 @@ function mergeOverlaps(workPeriods: CorrectedWorkPeriod[]): CorrectedWorkPeriod[
   return mergedPeriods;
 }
 
-/** Lists the day's counted work periods as they would be if `rejectedEvents` had been accepted. */
-function listRecordedWorkPeriods(input: DraftInput): CorrectedWorkPeriod[] {
-  const { day, rejectedEvents } = input;
+/** Lists the day's counted work periods as they would be if `uncountedEvents` counted too. */
+function listRecordedWorkPeriods(input: DraftInput): DraftPeriod[] {
+  const { day, uncountedEvents } = input;
   const countedIds = day.workPeriods.map((workPeriod) => workPeriod.shiftOnEventId);
-  const clockedPeriods = listWorkPeriods([
+  const events = [
     ...day.clockEvents.filter((event) => countedIds.includes(event.shiftOnEventId)),
-    ...rejectedEvents
+    ...uncountedEvents
       .filter((event) => event.date === day.date)
       .map((event): ClockEvent => ({ ...event, syncState: 'local' })),
-  ]);
+  ];
+  const clockedPeriods = Object.values(groupBy(events, (event) => event.shiftOnEventId))
+    .flatMap((periodEvents) => listWorkPeriods(addMissingShiftOn(periodEvents, input)))
+    .map((workPeriod) => completeWorkPeriod(workPeriod, input));
   const correctedPeriods = day.workPeriods.flatMap(
     ({ shiftOnEventId, start, end, breakMinutes }) =>
       shiftOnEventId === null && end ? [{ start, end, breakMinutes }] : [],
   );
-  return mergeOverlaps([
-    ...correctedPeriods,
-    ...clockedPeriods.map((workPeriod) => completeWorkPeriod(workPeriod, input)),
-  ]);
+  const workPeriods = mergeOverlaps([...correctedPeriods, ...clockedPeriods]);
+  const nonEmptyPeriods = workPeriods.filter((period) => calculateElapsedMinutes(period) > 0);
+  return nonEmptyPeriods.length > 0 ? nonEmptyPeriods : workPeriods.slice(0, 1);
 }
 
-function listRosteredWorkPeriods({ day, shifts, timezone }: DraftInput): CorrectedWorkPeriod[] {
+function listRosteredWorkPeriods({ day, shifts, timezone }: DraftInput): DraftPeriod[] {
   const defaultStart = toInstant(day.date, DEFAULT_START_TIME, timezone);
   const defaultEnd = addHours(defaultStart, DEFAULT_SHIFT_HOURS).toISOString();
   const intervals = shifts.length > 0 ? shifts : [{ start: defaultStart, end: defaultEnd }];
@@ -87,11 +147,12 @@ function listRosteredWorkPeriods({ day, shifts, timezone }: DraftInput): Correct
 
 /** A corrected date has no `auto_break`, so the draft includes the default break as `breakMinutes`. */
 function calculateDefaultBreakMinutes(
-  workPeriods: CorrectedWorkPeriod[],
+  workPeriods: DraftPeriod[],
   { day, policy }: DraftInput,
 ): number {
-  if (workPeriods.some((workPeriod) => workPeriod.breakMinutes > 0)) return 0;
-  if (day.status !== 'open' && day.workPeriods.length > 0) return day.breakMinutes;
+  if (workPeriods.some((period) => period.breakMinutes > 0 || period.hasClockedBreak)) return 0;
+  const isDayComplete = day.workedMinutes > 0 && day.workPeriods.every(({ end }) => end !== null);
+  if (isDayComplete && (day.isDefaultBreak || day.breakMinutes === 0)) return day.breakMinutes;
   const exemption = findDurationExemption(sumBy(workPeriods, calculateElapsedMinutes), policy);
   return exemption ? 0 : (policy.defaultBreakMinutes ?? 0);
 }
@@ -100,8 +161,8 @@ function calculateDefaultBreakMinutes(
 export function suggestWorkPeriods(input: DraftInput): CorrectedWorkPeriod[] {
   const recordedPeriods = listRecordedWorkPeriods(input);
   const workPeriods = recordedPeriods.length > 0 ? recordedPeriods : listRosteredWorkPeriods(input);
-  const breakMinutes = calculateDefaultBreakMinutes(workPeriods, input);
-  return workPeriods.map((workPeriod, index) =>
-    index === 0 && breakMinutes > 0 ? { ...workPeriod, breakMinutes } : workPeriod,
+  return allocateDefaultBreak(
+    workPeriods.map(({ start, end, breakMinutes }) => ({ start, end, breakMinutes })),
+    calculateDefaultBreakMinutes(workPeriods, input),
   );
 }

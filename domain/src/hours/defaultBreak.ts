@@ -1,32 +1,24 @@
+import { orderBy, sortBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import { buildServerEvent } from '../clock/serverEvent';
-import type { Business } from '../schemas/business';
 import type { ClockEvent } from '../schemas/clockEvent';
-import type { Employee } from '../schemas/employee';
-import { calculateElapsedMinutes, hasBreakEvent, listWorkPeriods } from './workPeriod';
-
-export interface DefaultBreakPolicy {
-  defaultBreakMinutes: number | null;
-  defaultBreakThresholdMinutes: number;
-}
-
-export function getDefaultBreakPolicy(
-  employee: Pick<Employee, 'defaultBreakMinutes'>,
-  business: Business,
-): DefaultBreakPolicy {
-  return {
-    defaultBreakMinutes: employee.defaultBreakMinutes,
-    defaultBreakThresholdMinutes: business.defaultBreakThresholdMinutes,
-  };
-}
+import type { CorrectedWorkPeriod } from '../schemas/correction';
+import type { HoursPolicy } from './policy';
+import {
+  calculateElapsedMinutes,
+  type ClockedWorkPeriod,
+  hasBreakEvent,
+  listWorkPeriods,
+  sumWorkedMinutes,
+} from './workPeriod';
 
 type DefaultBreakExemption = 'break_taken' | 'not_set' | 'below_threshold' | 'too_short';
 
 /** Returns why `policy` deducts nothing from `elapsedMinutes` without a break, or null. */
 export function findDurationExemption(
   elapsedMinutes: number,
-  policy: DefaultBreakPolicy,
+  policy: HoursPolicy,
 ): DefaultBreakExemption | null {
   if (!policy.defaultBreakMinutes) return 'not_set';
   if (elapsedMinutes < policy.defaultBreakThresholdMinutes) return 'below_threshold';
@@ -37,7 +29,7 @@ export function findDurationExemption(
 /** Returns why `policy` deducts nothing from one date's `clockEvents`, or null when it applies. */
 export function findDefaultBreakExemption(
   clockEvents: ClockEvent[],
-  policy: DefaultBreakPolicy,
+  policy: HoursPolicy,
 ): DefaultBreakExemption | null {
   const workPeriods = listWorkPeriods(clockEvents);
   if (workPeriods.some(hasBreakEvent)) return 'break_taken';
@@ -50,12 +42,12 @@ export function findDefaultBreakExemption(
  */
 export function buildAutoBreakEvent(
   clockEvents: ClockEvent[],
-  policy: DefaultBreakPolicy,
+  policy: HoursPolicy,
   id: string,
 ): ClockEvent | null {
   const shiftOffEvent = listWorkPeriods(clockEvents)
     .flatMap((workPeriod) => workPeriod.events)
-    .filter((event) => event.kind === 'shift_off')
+    .filter((event) => event.kind === 'shift_off' && !event.isManualEntry)
     .at(-1);
   const hasAutoBreak = clockEvents.some((event) => event.kind === 'auto_break');
   if (!shiftOffEvent || hasAutoBreak || findDefaultBreakExemption(clockEvents, policy)) return null;
@@ -66,4 +58,31 @@ export function buildAutoBreakEvent(
     sequenceNumber: shiftOffEvent.sequenceNumber + 1,
     durationMinutes: policy.defaultBreakMinutes,
   });
+}
+
+/** Returns the minutes that the `auto_break` among `clockEvents` deducts from `countedPeriods`. */
+export function calculateAutoBreakMinutes(
+  clockEvents: ClockEvent[],
+  countedPeriods: ClockedWorkPeriod[],
+): number {
+  // Any real break replaces the auto_break, even one in a later work period.
+  if (countedPeriods.some(hasBreakEvent)) return 0;
+  const minutes = clockEvents.find((event) => event.kind === 'auto_break')?.durationMinutes ?? 0;
+  // An adjacent date's correction can exclude the work period that the auto_break was recorded for.
+  return sumWorkedMinutes(countedPeriods) > minutes ? minutes : 0;
+}
+
+/** Adds `defaultBreakMinutes` to the longest work period, and any remainder to the next longest. */
+export function allocateDefaultBreak<Period extends CorrectedWorkPeriod>(
+  workPeriods: Period[],
+  defaultBreakMinutes: number,
+): Period[] {
+  const allocatedPeriods: Period[] = [];
+  let remainingMinutes = defaultBreakMinutes;
+  for (const workPeriod of orderBy(workPeriods, [calculateElapsedMinutes], ['desc'])) {
+    const addedMinutes = Math.min(remainingMinutes, sumWorkedMinutes([workPeriod]));
+    allocatedPeriods.push({ ...workPeriod, breakMinutes: workPeriod.breakMinutes + addedMinutes });
+    remainingMinutes -= addedMinutes;
+  }
+  return sortBy(allocatedPeriods, ['start']);
 }

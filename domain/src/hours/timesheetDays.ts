@@ -1,12 +1,15 @@
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy, takeWhile } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 
 import { mergeClockEvents } from '../clock/clockState';
+import { DEFAULT_HOURS_SETTINGS } from '../schemas/business';
 import type { ClockEvent } from '../schemas/clockEvent';
 import type { Correction, CorrectionInput } from '../schemas/correction';
 import type { Timesheet, TimesheetTotals } from '../schemas/timesheet';
-import type { DefaultBreakPolicy } from './defaultBreak';
-import { isClockOffMissing } from './missedPress';
+import type { CorrectionEffect } from './correction';
+import { applyPaidBreakSetting } from './policy';
 import { calculateTimesheet, type TimesheetSources } from './timesheet';
+import { isClockOffOverdue } from './timesheetReview';
 import { calculateTimesheetUpdates } from './timesheetUpdates';
 import { calculateRunningMinutes, findOpenWorkPeriod } from './workPeriod';
 
@@ -26,7 +29,6 @@ interface TimesheetDayInput extends TimesheetSources {
   serverEvents: ClockEvent[];
   localEvents: ClockEvent[];
   corrections: Correction[];
-  policy: DefaultBreakPolicy;
 }
 
 /** Returns the server's timesheet for `date`, recalculated if `localEvents` has additional events. */
@@ -35,7 +37,7 @@ export function buildTimesheetDay(date: string, input: TimesheetDayInput): Times
   const isOnDate = (record: { date: string }): boolean => record.date === date;
   const serverEvents = input.serverEvents.filter(isOnDate);
   const unfetchedEvents = differenceBy(
-    input.localEvents.filter(isOnDate),
+    applyPaidBreakSetting(input.localEvents.filter(isOnDate), policy),
     input.serverEvents,
     (event) => event.id,
   );
@@ -51,7 +53,7 @@ export function buildTimesheetDay(date: string, input: TimesheetDayInput): Times
   const totals =
     update?.totals ??
     input.serverTimesheets.find(isOnDate) ??
-    calculateTimesheet(serverEvents, { date, corrections, shifts });
+    calculateTimesheet(serverEvents, { date, corrections, shifts, policy });
 
   const clockEvents = mergeClockEvents(serverEvents, unfetchedEvents);
   return {
@@ -66,19 +68,38 @@ export function buildTimesheetDay(date: string, input: TimesheetDayInput): Times
 /** Returns the day's worked minutes plus those of a counted work period that is still running. */
 export function calculateLiveMinutes(day: TimesheetDay, now: Date): number {
   const openWorkPeriod = findOpenWorkPeriod(day.clockEvents);
-  const isCounted = day.workPeriods.some((workPeriod) => workPeriod.end === null);
-  if (!openWorkPeriod || !isCounted || isClockOffMissing(day, now)) return day.workedMinutes;
-  return day.workedMinutes + calculateRunningMinutes(openWorkPeriod, now);
+  const countedPeriod = day.workPeriods.find(
+    ({ shiftOnEventId }) => shiftOnEventId === openWorkPeriod?.shiftOnEventId,
+  );
+  if (!openWorkPeriod || countedPeriod?.end !== null || isClockOffOverdue(day, now))
+    return day.workedMinutes;
+  // `countedPeriod` has the corrected start, if there is one.
+  return (
+    day.workedMinutes +
+    calculateRunningMinutes({ ...openWorkPeriod, start: countedPeriod.start }, now)
+  );
 }
 
-/** Returns the totals that `day` has with `correction` applied. */
-export function previewCorrection(day: TimesheetDay, correction: CorrectionInput): TimesheetTotals {
-  const { date, workPeriods, replacedShiftOnEventIds = [] } = correction;
-  return calculateTimesheet(day.clockEvents, {
-    date,
-    corrections: [
-      { date, workPeriods, replacedShiftOnEventIds, status: 'approved', decidedAt: null },
-    ],
-    shifts: [],
-  });
+/** The totals that depend on neither the roster nor the settings. */
+export type Hours = Pick<
+  TimesheetTotals,
+  'workedMinutes' | 'breakMinutes' | 'isDefaultBreak' | 'workPeriods'
+>;
+
+export function calculateHours(
+  { date, clockEvents }: Pick<TimesheetDay, 'date' | 'clockEvents'>,
+  corrections: CorrectionEffect[],
+): Hours {
+  const policy = { ...DEFAULT_HOURS_SETTINGS, defaultBreakMinutes: null };
+  const totals = calculateTimesheet(clockEvents, { date, corrections, shifts: [], policy });
+  return pick(totals, ['workedMinutes', 'breakMinutes', 'isDefaultBreak', 'workPeriods']);
+}
+
+/** Returns the hours that `day` has with `correction` approved, after the corrections before it. */
+export function previewCorrection(day: TimesheetDay, correction: CorrectionInput): Hours {
+  const earlierCorrections = takeWhile(day.corrections, ({ id }) => id !== correction.id);
+  return calculateHours(day, [
+    ...earlierCorrections,
+    { replacedShiftOnEventIds: [], ...correction, status: 'approved', decidedAt: null },
+  ]);
 }

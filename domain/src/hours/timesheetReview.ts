@@ -1,17 +1,24 @@
-import { compact } from 'es-toolkit/array';
+import { compact, union } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
 import type { ClockEvent } from '../schemas/clockEvent';
 import type { ReviewItem } from '../schemas/review';
-import type { ReviewReason, RosteredShift, TimesheetTotals } from '../schemas/timesheet';
+import type { ReviewReason, TimesheetTotals } from '../schemas/timesheet';
 import { isOffSite } from '../workSite';
 import type { CorrectionEffect } from './correction';
-import { findMissedPress, isClockOffMissing } from './missedPress';
-import { type ClockedWorkPeriod, hasOverlap } from './workPeriod';
+import { findDurationExemption } from './defaultBreak';
+import { sumMinutes } from './intervals';
+import { listMissedPressReasons, type RosterRules } from './missedPress';
+import type { HoursPolicy } from './policy';
+import { calculateElapsedMinutes, type ClockedWorkPeriod, hasOverlap, isOpen } from './workPeriod';
+
+const MIN_TOTAL_BREAK_MINUTES = 5;
 
 export function findOverlappedCorrection(
   workPeriod: ClockedWorkPeriod,
   appliedCorrections: CorrectionEffect[],
 ): CorrectionEffect | undefined {
+  if (workPeriod.end === null && !isOpen(workPeriod)) return undefined;
   return appliedCorrections.find((correction) =>
     correction.workPeriods.some((corrected) => hasOverlap(corrected, workPeriod)),
   );
@@ -21,9 +28,11 @@ export function findOverlappedCorrection(
 export function listWorkPeriodReviewReasons(
   workPeriod: ClockedWorkPeriod,
   appliedCorrections: CorrectionEffect[],
-  shifts: RosteredShift[],
+  rules: RosterRules,
 ): ReviewReason[] {
   const { events, end } = workPeriod;
+  if (end === null && !isOpen(workPeriod)) return ['missing_clock_off'];
+
   const unreviewedEvents = events.filter((event) => !event.reviewedAt);
   // A `reviewedAt` before the correction's `decidedAt` does not resolve the overlap.
   const overlappedAt = findOverlappedCorrection(workPeriod, appliedCorrections)?.decidedAt;
@@ -33,14 +42,35 @@ export function listWorkPeriodReviewReasons(
   return compact([
     unreviewedEvents.some((event) => event.hasClockSkew) ? 'clock_skew' : null,
     hasUnreviewedOverlap ? 'correction_overlap' : null,
-    end && unreviewedEvents.length > 0 ? findMissedPress(workPeriod, end, shifts) : null,
+    ...(end && unreviewedEvents.length > 0 ? listMissedPressReasons(workPeriod, end, rules) : []),
   ]);
+}
+
+/** Whether the clocked breaks of one date's `workPeriods` are too short to replace its default break. */
+export function hasUnreviewedShortBreak(
+  workPeriods: ClockedWorkPeriod[],
+  policy: HoursPolicy,
+): boolean {
+  const breaks = workPeriods.flatMap((workPeriod) => workPeriod.breaks);
+  return (
+    breaks.length > 0 &&
+    sumMinutes(breaks) < MIN_TOTAL_BREAK_MINUTES &&
+    !findDurationExemption(sumBy(workPeriods, calculateElapsedMinutes), policy) &&
+    workPeriods.some(({ events }) => events.some((event) => !event.reviewedAt))
+  );
+}
+
+export function isClockOffOverdue(
+  { clockOffOverdueAt }: Pick<TimesheetTotals, 'clockOffOverdueAt'>,
+  now: Date,
+): boolean {
+  return clockOffOverdueAt !== null && clockOffOverdueAt <= now.toISOString();
 }
 
 /** Returns `reviewReasons`, plus `missing_clock_off` once `now` reaches `clockOffOverdueAt`. */
 export function listCurrentReviewReasons(totals: TimesheetTotals, now: Date): ReviewReason[] {
-  return isClockOffMissing(totals, now)
-    ? [...totals.reviewReasons, 'missing_clock_off']
+  return isClockOffOverdue(totals, now)
+    ? union(totals.reviewReasons, ['missing_clock_off'])
     : totals.reviewReasons;
 }
 

@@ -2,8 +2,8 @@ import { groupBy, uniq } from 'es-toolkit/array';
 
 import type { ClockEvent } from '../schemas/clockEvent';
 import type { TimesheetTotals } from '../schemas/timesheet';
-import { findAppliedCorrection } from './correction';
-import { buildAutoBreakEvent, type DefaultBreakPolicy } from './defaultBreak';
+import { applyCorrectedStarts, findAppliedCorrection } from './correction';
+import { buildAutoBreakEvent } from './defaultBreak';
 import { calculateTimesheet, type TimesheetSources } from './timesheet';
 
 interface TimesheetUpdate {
@@ -13,18 +13,20 @@ interface TimesheetUpdate {
   autoBreakEvent: ClockEvent | null;
 }
 
-interface AutoBreakInput extends Pick<TimesheetSources, 'corrections'> {
+interface AutoBreakInput extends Pick<TimesheetSources, 'corrections' | 'policy'> {
   /** The server's accepted events: at least all those on the dates of `newEvents`. */
   storedEvents: ClockEvent[];
   newEvents: ClockEvent[];
-  policy: DefaultBreakPolicy;
   createId: () => string;
 }
 
 /** Builds the `auto_break` of each uncorrected date on which `newEvents` has a `shift_off`. */
 export function listDueAutoBreakEvents(input: AutoBreakInput): ClockEvent[] {
   const { storedEvents, newEvents, corrections, policy, createId } = input;
-  const eventsByDate = groupBy([...storedEvents, ...newEvents], (event) => event.date);
+  const eventsByDate = groupBy(
+    applyCorrectedStarts([...storedEvents, ...newEvents], corrections),
+    (event) => event.date,
+  );
   const shiftOffEvents = newEvents.filter((event) => event.kind === 'shift_off');
   return uniq(shiftOffEvents.map((event) => event.date))
     .filter((date) => !findAppliedCorrection(corrections, date))
@@ -35,7 +37,7 @@ export function listDueAutoBreakEvents(input: AutoBreakInput): ClockEvent[] {
 export function calculateTimesheetUpdates(
   input: AutoBreakInput & TimesheetSources,
 ): TimesheetUpdate[] {
-  const { storedEvents, newEvents, corrections, shifts } = input;
+  const { storedEvents, newEvents } = input;
   const autoBreakEvents = listDueAutoBreakEvents(input);
   const eventsByDate = groupBy(
     [...storedEvents, ...newEvents, ...autoBreakEvents],
@@ -44,7 +46,7 @@ export function calculateTimesheetUpdates(
 
   return uniq(newEvents.map((event) => event.date)).map((date) => ({
     date,
-    totals: calculateTimesheet(eventsByDate[date] ?? [], { date, corrections, shifts }),
+    totals: calculateTimesheet(eventsByDate[date] ?? [], { ...input, date }),
     autoBreakEvent: autoBreakEvents.find((event) => event.date === date) ?? null,
   }));
 }

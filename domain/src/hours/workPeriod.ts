@@ -4,13 +4,15 @@ import { sumBy } from 'es-toolkit/math';
 import { canFollow, type SequencedEvent, sortClockEvents } from '../clock/clockState';
 import { calculateMinutesBetween } from '../duration';
 import type { ClockEvent } from '../schemas/clockEvent';
-import type { WorkPeriod } from '../schemas/timesheet';
+import type { ClockedBreak, WorkPeriod } from '../schemas/timesheet';
+import { sumMinutes } from './intervals';
 
 type Interval = Pick<WorkPeriod, 'start' | 'end'>;
 
 /** A work period with its clock events, in time order. */
-export interface ClockedWorkPeriod extends WorkPeriod {
+export interface ClockedWorkPeriod extends Omit<WorkPeriod, 'shiftId'> {
   shiftOnEventId: string;
+  breaks: ClockedBreak[];
   date: string;
   events: ClockEvent[];
 }
@@ -27,15 +29,15 @@ export function collectWorkPeriodEvents<Event extends SequencedEvent>(
   return events;
 }
 
-function sumEndedBreakMinutes(events: ClockEvent[]): number {
-  let breakMinutes = 0;
-  for (const [index, event] of events.entries()) {
-    const nextEvent = events[index + 1];
-    if (event.kind === 'break_on' && nextEvent) {
-      breakMinutes += calculateMinutesBetween(event.at, nextEvent.at);
-    }
-  }
-  return breakMinutes;
+function listEndedBreaks(events: ClockEvent[]): ClockedBreak[] {
+  return events.flatMap(({ kind, at: start }, index) => {
+    const breakOffEvent = events[index + 1];
+    if (kind !== 'break_on' || !breakOffEvent || breakOffEvent.isManualEntry) return [];
+    const { at: end, maxPaidBreakMinutes = 0 } = breakOffEvent;
+    const isPaid =
+      maxPaidBreakMinutes > 0 && calculateMinutesBetween(start, end) <= maxPaidBreakMinutes;
+    return { start, end, isPaid };
+  });
 }
 
 /**
@@ -55,16 +57,27 @@ export function listWorkPeriods(clockEvents: ClockEvent[]): ClockedWorkPeriod[] 
         shiftOnEvent,
         eventsByShiftOnId[shiftOnEvent.id] ?? [],
       );
+      const breaks = listEndedBreaks(events);
       return {
         shiftOnEventId: shiftOnEvent.id,
-        shiftId: shiftOnEvent.shiftId,
         date: shiftOnEvent.date,
         start: shiftOnEvent.at,
-        end: events.find((event) => event.kind === 'shift_off')?.at ?? null,
-        breakMinutes: sumEndedBreakMinutes(events),
+        end: events.find((event) => event.kind === 'shift_off' && !event.isManualEntry)?.at ?? null,
+        breakMinutes: sumMinutes(breaks.filter(({ isPaid }) => !isPaid)),
+        breaks,
         events,
       };
     });
+}
+
+/** Whether the employee is still clocked on. After a manual clock off, they are not and `end` is null. */
+export function isOpen({ events }: ClockedWorkPeriod): boolean {
+  return events.at(-1)?.kind !== 'shift_off';
+}
+
+export function findOpenBreakStart({ events }: ClockedWorkPeriod): string | undefined {
+  const lastEvent = events.at(-1);
+  return lastEvent?.kind === 'break_on' ? lastEvent.at : undefined;
 }
 
 /** Returns the latest work period if it is still open. */
@@ -75,13 +88,12 @@ export function findOpenWorkPeriod(clockEvents: ClockEvent[]): ClockedWorkPeriod
   const latestWorkPeriod = listWorkPeriods(
     clockEvents.filter((event) => event.shiftOnEventId === latestShiftOnEvent?.id),
   ).at(-1);
-  return latestWorkPeriod?.end === null ? latestWorkPeriod : undefined;
+  return latestWorkPeriod && isOpen(latestWorkPeriod) ? latestWorkPeriod : undefined;
 }
 
 /** Returns the minutes worked in `openWorkPeriod` up to `now`, excluding breaks. */
 export function calculateRunningMinutes(openWorkPeriod: ClockedWorkPeriod, now: Date): number {
-  const lastEvent = openWorkPeriod.events.at(-1);
-  const workedUntil = lastEvent?.kind === 'break_on' ? lastEvent.at : now.toISOString();
+  const workedUntil = findOpenBreakStart(openWorkPeriod) ?? now.toISOString();
   const elapsedMinutes = calculateMinutesBetween(openWorkPeriod.start, workedUntil);
   return Math.max(0, elapsedMinutes - openWorkPeriod.breakMinutes);
 }
@@ -110,4 +122,10 @@ function startsBeforeEnd({ start }: Interval, { end }: Interval): boolean {
 /** Whether the intervals share a minute. A null `end` is unbounded. */
 export function hasOverlap(left: Interval, right: Interval): boolean {
   return startsBeforeEnd(left, right) && startsBeforeEnd(right, left);
+}
+
+export function sumPaidBreakMinutes(workPeriods: WorkPeriod[]): number {
+  return sumMinutes(
+    workPeriods.flatMap(({ breaks = [] }) => breaks).filter(({ isPaid }) => isPaid),
+  );
 }

@@ -8,6 +8,9 @@ export const MAX_BATCH_EVENT_COUNT = 500;
 /** The error code for a batch whose `lastSyncedEventId` the server does not have. */
 export const MISSING_EVENTS_ERROR_CODE = 'synced_events_missing';
 
+/** The response header that holds the API's time, which a phone checks its own clock against. */
+export const SERVER_TIME_HEADER = 'server-time';
+
 /** The kinds that a button press records. Only the server records `auto_break`. */
 export const PRESS_KINDS = ['shift_on', 'break_on', 'break_off', 'shift_off'] as const;
 export type PressKind = (typeof PRESS_KINDS)[number];
@@ -34,6 +37,8 @@ export const clockEventInputSchema = z
     id: idSchema,
     kind: z.enum(PRESS_KINDS),
     at: instantSchema,
+    /** The work period's business date, as the phone fixed it at clock on. */
+    date: dateSchema.optional(),
     sequenceNumber: z.int().min(0).max(1e15),
     shiftOnEventId: idSchema,
     shiftId: idSchema.nullable().default(null),
@@ -42,6 +47,10 @@ export const clockEventInputSchema = z
     accuracyM: positionSchema.shape.accuracyM.default(null),
     capturedOffline: z.boolean().default(false),
     isLocationMocked: z.boolean().default(false),
+    /** Whether the phone's clock was outside the tolerance, at the press or at its sync. */
+    hasClockSkew: z.boolean().optional(),
+    /** Marks a clock off that nobody pressed. It ends the work period, but only a correction times it. */
+    isManualEntry: z.boolean().optional(),
   })
   .refine((event) => (event.lat === null) === (event.lng === null), {
     path: ['lng'],
@@ -74,12 +83,13 @@ export const clockEventSchema = z.object({
   /** Has no maximum, because an event that the server records follows the phone's last. */
   sequenceNumber: z.int(),
   employeeId: idSchema,
-  /** The business date of the work period's `shift_on`. */
+  /** The work period's business date: that of its `shift_on`, or an adjacent one. */
   date: dateSchema,
   /** Set only for `auto_break`. */
   durationMinutes: z.int().nullable(),
-  /** Whether the batch's `deviceSentAt` was outside the tolerance of the server's time. */
   hasClockSkew: z.boolean(),
+  /** The business's setting when the event arrived. Undefined for a local event. */
+  maxPaidBreakMinutes: z.int().optional(),
   syncState: z.enum(['local', 'synced', 'rejected']),
   rejectionReason: syncResultSchema.shape.rejectionReason,
   /** Null for an event that the server recorded. Undefined for a local event. */

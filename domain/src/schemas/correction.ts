@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { addCalendarDays, toBusinessDate } from '../businessDate';
+import { isSameOrAdjacentDate, toBusinessDate } from '../businessDate';
 import { calculateElapsedMinutes, hasOverlap } from '../hours/workPeriod';
 import { MAX_BREAK_MINUTES } from './business';
 import { createLimitedTextSchema, dateSchema, idSchema, instantSchema } from './common';
@@ -21,6 +21,9 @@ const correctedWorkPeriodSchema = z.object({
 });
 export type CorrectedWorkPeriod = z.infer<typeof correctedWorkPeriodSchema>;
 
+const correctedStartSchema = z.object({ shiftOnEventId: idSchema, at: instantSchema });
+export type CorrectedStart = z.infer<typeof correctedStartSchema>;
+
 /** The shape of a request. `createCorrectionInputSchema` adds the rules that depend on the time. */
 export const correctionInputSchema = z.object({
   id: idSchema,
@@ -30,6 +33,13 @@ export const correctionInputSchema = z.object({
   reason: reasonSchema.min(1, REASON_MESSAGE),
   /** Defaults to every work period that the server holds for `date`. */
   replacedShiftOnEventIds: z.array(idSchema).max(500).optional(),
+  /** Moves one work period's start and replaces nothing, so `workPeriods` must be empty. */
+  correctedStart: correctedStartSchema.nullish(),
+  /**
+   * The date's clock events and corrections that the author saw. A manager's correction conflicts with
+   * any other. An employee's correction withdraws a pending one that is listed.
+   */
+  seenRecordIds: z.array(idSchema).max(2000).optional(),
   /** A manager's correction for another employee applies at once. */
   employeeId: idSchema.optional(),
 });
@@ -48,12 +58,13 @@ function findWorkPeriodIssue(
   const { start, end, breakMinutes } = workPeriod;
   const elapsedMinutes = calculateElapsedMinutes(workPeriod);
 
-  if (toBusinessDate(start, timezone) !== date)
+  const startDate = toBusinessDate(start, timezone);
+  if (!isSameOrAdjacentDate(startDate, date))
     return { field: 'start', message: 'Start on the day that you are correcting' };
   if (start > now.toISOString()) return { field: 'start', message: 'This time is still to come' };
   if (elapsedMinutes <= 0) return { field: 'end', message: 'Finish after you start' };
   if (end > now.toISOString()) return { field: 'end', message: 'This time is still to come' };
-  if (toBusinessDate(end, timezone) > addCalendarDays(date, 1))
+  if (!isSameOrAdjacentDate(toBusinessDate(end, timezone), startDate))
     return { field: 'end', message: 'Finish on the same day or the next' };
   if (breakMinutes >= elapsedMinutes)
     return { field: 'breakMinutes', message: 'The break must be shorter than the shift' };
@@ -66,18 +77,29 @@ function findWorkPeriodIssue(
 export function createCorrectionInputSchema(
   clock: BusinessClock,
 ): z.ZodType<CorrectionInput, CorrectionInput> {
-  return correctionInputSchema.superRefine(({ date, workPeriods }, context) => {
-    if (date > toBusinessDate(clock.now, clock.timezone))
-      context.addIssue({ code: 'custom', path: ['date'], message: 'This day is still to come' });
+  return correctionInputSchema.superRefine(({ date, workPeriods, correctedStart }, context) => {
+    const addIssue = (path: PropertyKey[], message: string): void =>
+      context.addIssue({ code: 'custom', path, message });
+
+    // A work period that is clocked on before midnight can belong to tomorrow.
+    if (!correctedStart && date > toBusinessDate(clock.now, clock.timezone))
+      addIssue(['date'], 'This day is still to come');
+    if (correctedStart && correctedStart.at > clock.now.toISOString())
+      addIssue(['correctedStart'], 'This time is still to come');
+    if (
+      correctedStart &&
+      !isSameOrAdjacentDate(toBusinessDate(correctedStart.at, clock.timezone), date)
+    )
+      addIssue(['correctedStart'], 'Start on the day that you are correcting');
+    if (correctedStart && workPeriods.length > 0)
+      addIssue(['workPeriods'], 'must be empty when correctedStart is set');
 
     for (const [index, workPeriod] of workPeriods.entries()) {
       const issue = findWorkPeriodIssue(workPeriod, workPeriods.slice(0, index), {
         ...clock,
         date,
       });
-      if (!issue) continue;
-      const path = ['workPeriods', index, issue.field];
-      context.addIssue({ code: 'custom', path, message: issue.message });
+      if (issue) addIssue(['workPeriods', index, issue.field], issue.message);
     }
   });
 }
@@ -90,12 +112,15 @@ export const correctionDecisionSchema = requestDecisionSchema
   });
 export type CorrectionDecision = z.infer<typeof correctionDecisionSchema>;
 
-export const correctionSchema = correctionInputSchema.required().extend({
-  ...requestSchema.shape,
-  /** Differs from `employeeId` when a manager entered the correction. */
-  createdById: idSchema,
-  decidedAt: instantSchema.nullable(),
-  decidedByName: z.string().nullable(),
-  decisionReason: z.string().nullable(),
-});
+export const correctionSchema = correctionInputSchema
+  .omit({ seenRecordIds: true })
+  .required({ replacedShiftOnEventIds: true })
+  .extend({
+    ...requestSchema.shape,
+    /** Differs from `employeeId` when a manager entered the correction. */
+    createdById: idSchema,
+    decidedAt: instantSchema.nullable(),
+    decidedByName: z.string().nullable(),
+    decisionReason: z.string().nullable(),
+  });
 export type Correction = z.infer<typeof correctionSchema>;

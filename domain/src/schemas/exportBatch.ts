@@ -16,7 +16,13 @@ export const employeeReferenceSchema = z.object({
 export type EmployeeReference = z.infer<typeof employeeReferenceSchema>;
 
 const exportedClockEventSchema = clockEventSchema
-  .omit({ syncState: true, rejectionReason: true, deviceId: true, reviewedAt: true })
+  .omit({
+    syncState: true,
+    rejectionReason: true,
+    deviceId: true,
+    reviewedAt: true,
+    maxPaidBreakMinutes: true,
+  })
   .extend(employeeReferenceSchema.shape);
 export type ExportedClockEvent = z.infer<typeof exportedClockEventSchema>;
 
@@ -25,6 +31,8 @@ const exportedWorkPeriodSchema = z.object({
   end: instantSchema,
   /** Includes this work period's share of the default break. */
   breakMinutes: z.int(),
+  /** The clocked unpaid breaks. A default or corrected break has no times. */
+  breaks: z.array(z.object({ start: instantSchema, end: instantSchema })).default([]),
   /** Null, like `location`, for work outside a rostered shift. */
   role: z.string().nullable(),
   location: z.string().nullable(),

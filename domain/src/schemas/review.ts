@@ -22,7 +22,11 @@ export const reviewItemSchema = z.object({
 });
 export type ReviewItem = z.infer<typeof reviewItemSchema>;
 
-export const reviewItemCountSchema = z.object({ itemCount: z.int() });
+export const reviewItemCountSchema = z.object({
+  itemCount: z.int(),
+  /** True when no other manager can review the caller's hours. */
+  canReviewOwnHours: z.boolean(),
+});
 export type ReviewItemCount = z.infer<typeof reviewItemCountSchema>;
 
 export const reviewDecisionSchema = z.object({
@@ -34,3 +38,9 @@ export const reviewDecisionSchema = z.object({
   clockEventIds: z.array(idSchema).min(1).max(2000),
 });
 export type ReviewDecision = z.infer<typeof reviewDecisionSchema>;
+
+export const recountInputSchema = z.object({ employeeId: idSchema });
+
+/** The dates whose rejected events a recount accepts, earliest first. */
+export const recountSchema = z.object({ dates: z.array(dateSchema) });
+export type Recount = z.infer<typeof recountSchema>;

@@ -12,6 +12,8 @@ export const ATTENDANCE_STATES = [
   'on_break',
   'rostered_later',
   'finished',
+  'on_leave',
+  'not_worked',
 ] as const;
 export type AttendanceState = (typeof ATTENDANCE_STATES)[number];
 
@@ -27,6 +29,8 @@ const teamClockEventSchema = clockEventSchema.pick({
 });
 export type TeamClockEvent = z.infer<typeof teamClockEventSchema>;
 
+const intervalSchema = z.object({ start: instantSchema, end: instantSchema });
+
 const attendanceSchema = z.object({
   state: z.enum(ATTENDANCE_STATES),
   /** The start of the work period, break or rostered shift that `state` refers to. */
@@ -35,6 +39,9 @@ const attendanceSchema = z.object({
   end: instantSchema.nullable(),
   /** The date of the timesheet that `state` refers to. Before today for overnight work. */
   date: dateSchema,
+  /** Today's shifts and today's ended work periods, earliest first. */
+  rosteredShifts: z.array(intervalSchema),
+  finishedWorkPeriods: z.array(intervalSchema),
   /** In order: today's accepted events, and the earlier events of an open work period. */
   clockEvents: z.array(teamClockEventSchema),
 });

@@ -8,6 +8,8 @@ const exceptionReasonSchema = z.enum([
   'open',
   ...reviewItemSchema.shape.reasons.element.options,
   'not_clocked',
+  'on_leave',
+  'unrostered',
 ]);
 export type ExceptionReason = z.infer<typeof exceptionReasonSchema>;
 

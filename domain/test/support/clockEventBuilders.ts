@@ -10,6 +10,15 @@ export const TEST_DATE = '2027-03-08';
 /** Wednesday 10 March 2027, 18:00 in Sydney: the API's time at the start of each backend test. */
 export const TEST_NOW = '2027-03-10T07:00:00.000Z';
 
+/** A new business's settings, for an employee with a default break of 30 minutes. */
+export const TEST_POLICY = {
+  defaultBreakMinutes: 30,
+  defaultBreakThresholdMinutes: 0,
+  maxPaidBreakMinutes: 0,
+  maxMinutesOutsideRoster: 120,
+  maxUnrosteredMinutes: 600,
+};
+
 let lastSequenceNumber = 0;
 
 /** Returns the instant of a Sydney wall-clock `time` on `date`. */

@@ -67,28 +67,40 @@ export const REVIEW_REASON_APPEARANCES: Record<
       'A clock time could not be accepted. If it was real work, the day needs correcting.',
   },
   long_work_period: {
-    label: 'Over 14 hours',
+    label: 'Long unrostered shift',
     icon: 'timer-sand',
     tone: 'warning',
-    explanation: 'A shift this long usually means a forgotten clock off.',
+    explanation: 'A shift this long with nothing rostered often means a forgotten clock off.',
   },
-  late_clock_off: {
-    label: 'Late clock off',
+  outside_roster: {
+    label: 'Outside the roster',
     icon: 'clock-alert-outline',
     tone: 'warning',
-    explanation: 'The clock off was over 3 hours after the rostered finish.',
+    explanation: 'The clocked times go well beyond the rostered ones.',
+  },
+  roster_gap_worked: {
+    label: 'Worked between shifts',
+    icon: 'clock-alert-outline',
+    tone: 'warning',
+    explanation: 'Over an hour was clocked in the gap between two rostered shifts.',
   },
   long_break: {
-    label: 'Long last break',
+    label: 'Long break',
     icon: 'coffee-outline',
     tone: 'warning',
-    explanation: 'A break of over an hour ran until clock off.',
+    explanation: 'A break this long often means that it was not ended on time.',
+  },
+  short_break: {
+    label: 'Very short break',
+    icon: 'coffee-outline',
+    tone: 'warning',
+    explanation: 'Under 5 minutes of break was clocked, so no default break is deducted.',
   },
   clock_skew: {
     label: 'Phone clock wrong',
     icon: 'cellphone-information',
     tone: 'warning',
-    explanation: 'The phone’s clock was over 5 minutes out when these times were sent.',
+    explanation: 'The phone’s clock was over 5 minutes out when these times were clocked or sent.',
   },
   mocked_location: {
     label: 'Simulated location',

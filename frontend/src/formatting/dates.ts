@@ -19,6 +19,12 @@ export function formatDate(date: string, style: keyof typeof DATE_PATTERNS): str
   return format(parseISO(date), DATE_PATTERNS[style]);
 }
 
+/** Formats as `formatDate` does, with the year when it is not that of `today`. */
+export function formatDateWithYear(date: string, style: 'short' | 'long', today: string): string {
+  const year = formatDate(date, 'year');
+  return formatDate(date, style) + (year === formatDate(today, 'year') ? '' : ` ${year}`);
+}
+
 /** Formats as "8 – 14 March" or "29 Mar – 4 Apr", with the year when it is not that of `today`. */
 export function formatDateRange({ from, to }: DateRange, today: string): string {
   const year = formatDate(to, 'year');

@@ -1,6 +1,4 @@
 import { mergeClockEvents } from '@shiftlark/domain/clock/clockState';
-import { findMissedPress, type MissedPress } from '@shiftlark/domain/hours/missedPress';
-import { type ClockedWorkPeriod, findOpenWorkPeriod } from '@shiftlark/domain/hours/workPeriod';
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -10,8 +8,6 @@ import { useSession } from '../contexts/SessionContext';
 import { fetchLatestClockEvents } from '../services/clock/clockSync';
 import { LOCAL_QUERY_OPTIONS } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
-import { useCurrentTime } from './useCurrentTime';
-import { useRosteredShifts } from './useRoster';
 
 export function useLocalClockEvents(): UseQueryResult<ClockEvent[]> {
   const { clockQueue } = useSession();
@@ -66,15 +62,4 @@ export function useRejectedEvents(): RejectedEvent[] {
     ...event,
     correctionDate: event.date < today ? event.date : today,
   }));
-}
-
-/** The signed-in employee's open work period, if a clock event is probably missing. */
-export function useMissedPress(): { kind: MissedPress; workPeriod: ClockedWorkPeriod } | null {
-  const now = useCurrentTime();
-  const rosteredShifts = useRosteredShifts();
-  const workPeriod = findOpenWorkPeriod(useRecentClockEvents());
-  if (!workPeriod) return null;
-
-  const kind = findMissedPress(workPeriod, now.toISOString(), rosteredShifts);
-  return kind && { kind, workPeriod };
 }

@@ -1,6 +1,5 @@
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { getDefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
-import { findShiftForClockEvent } from '@shiftlark/domain/hours/shiftMatching';
+import { getHoursPolicy } from '@shiftlark/domain/hours/policy';
+import { findShiftForClockEvent, getWorkPeriodDate } from '@shiftlark/domain/hours/shiftMatching';
 import type { ClockEvent, PressKind } from '@shiftlark/domain/schemas/clockEvent';
 import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
 
@@ -46,9 +45,7 @@ function describeClockEvent(event: ClockEvent, dayTotals: TimesheetTotals): stri
 }
 
 /** Returns the handler of the clock buttons. The handler shows a toast and never rejects. */
-export function useClockPress({ isConfirmationShown = true } = {}): (
-  kind: PressKind,
-) => Promise<void> {
+export function useClockPress(): (kind: PressKind) => Promise<void> {
   const { clockQueue, queryClient, reportError, services, syncEngine } = useSession();
   const profile = useProfile();
   const { timezone, currentWeek } = useBusinessTime();
@@ -81,19 +78,19 @@ export function useClockPress({ isConfirmationShown = true } = {}): (
     const press = {
       kind,
       at,
-      date: toBusinessDate(at, timezone),
+      date: getWorkPeriodDate(at, rosteredShifts, timezone),
       shiftId: findShiftForClockEvent(rosteredShifts, at)?.id ?? null,
       capturedOffline: !isOnline.get(),
     };
     try {
       const dependencies = { clockQueue, queryClient, reportError, services, syncEngine };
       const recordedPress = await recordPress(dependencies, press, {
-        policy: getDefaultBreakPolicy(profile, profile.business),
+        policy: getHoursPolicy(profile, profile.business),
         corrections: records?.corrections ?? [],
         rosteredShifts: shiftsWithWorkSites,
         explainPermission: () => requestConfirmation(LOCATION_EXPLANATION),
       });
-      if (recordedPress && isConfirmationShown) showConfirmationToast(recordedPress);
+      if (recordedPress) showConfirmationToast(recordedPress);
     } catch (error) {
       reportError(error);
       showToast({ tone: 'error', message: PRESS_NOT_SAVED_MESSAGE });

@@ -1,9 +1,12 @@
 import { type CorrectionInput, correctionSchema } from '@shiftlark/domain/schemas/correction';
 import { useQuery } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate';
+import { useRef } from 'react';
 
 import { useSession } from '../contexts/SessionContext';
 import { TIMESHEET_ERROR_MESSAGES } from '../formatting/timesheets';
 import { ConnectionError } from '../services/api/apiErrors';
+import { saveManualClockOff } from '../services/clock/manualClockOff';
 import { cacheCorrection } from '../services/clock/timesheetRecords';
 import { LOCAL_QUERY_OPTIONS } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
@@ -25,17 +28,25 @@ export function useQueuedCorrections(): QueuedCorrection[] {
 
 /** A manager's correction for another employee applies at once, so it is sent and never queued. */
 export function useSubmitCorrection(isOwnCorrection: boolean): AppMutation<CorrectionInput> {
-  const { api, correctionQueue, queryClient, services, syncEngine } = useSession();
+  const { api, clockQueue, correctionQueue, queryClient, services, syncEngine } = useSession();
+  const lastAttempt = useRef<{ id: string; input: CorrectionInput }>(null);
 
   async function queueCorrection(input: CorrectionInput): Promise<void> {
     await correctionQueue.addRequest(input);
+    await saveManualClockOff(clockQueue, input, {
+      serverEvents: queryClient.getQueryData(queryKeys.latestEvents) ?? [],
+      capturedOffline: !services.isOnline.get(),
+    });
     await queryClient.invalidateQueries({ queryKey: queryKeys.queuedCorrections });
+    await queryClient.invalidateQueries({ queryKey: queryKeys.localEvents });
     void syncEngine.requestSync();
   }
 
   async function sendCorrection(input: CorrectionInput): Promise<void> {
-    // Each attempt has a new id, or the API would treat an edit after a lost response as a retry.
-    const body = { ...input, id: services.createId() };
+    // An edit after a lost response needs a new id, or the API would treat it as a retry.
+    if (!lastAttempt.current || !isEqual(lastAttempt.current.input, input))
+      lastAttempt.current = { id: services.createId(), input };
+    const body = { ...input, id: lastAttempt.current.id };
     cacheCorrection(queryClient, await api.post('/timesheet-corrections', correctionSchema, body));
   }
 

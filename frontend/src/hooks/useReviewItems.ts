@@ -1,8 +1,10 @@
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import { type CorrectionDecision, correctionSchema } from '@shiftlark/domain/schemas/correction';
 import {
+  recountSchema,
   type ReviewDecision,
   type ReviewItem,
+  type ReviewItemCount,
   reviewItemCountSchema,
   reviewItemSchema,
 } from '@shiftlark/domain/schemas/review';
@@ -27,8 +29,8 @@ export function useReviewItems(): UseInfiniteQueryResult<ReviewItem[]> {
   );
 }
 
-/** 0 for an employee, and until the first download. */
-export function useReviewItemCount(): number {
+/** Undefined for an employee, and until the first download. */
+function useReviewSummary(): ReviewItemCount | undefined {
   const { api } = useSession();
   const { role } = useProfile();
   const { data } = useQuery({
@@ -36,7 +38,15 @@ export function useReviewItemCount(): number {
     queryFn: () => api.get('/review-items/count', reviewItemCountSchema),
     enabled: role === 'manager',
   });
-  return data?.itemCount ?? 0;
+  return data;
+}
+
+export function useReviewItemCount(): number {
+  return useReviewSummary()?.itemCount ?? 0;
+}
+
+export function useCanReviewOwnHours(): boolean {
+  return useReviewSummary()?.canReviewOwnHours ?? false;
 }
 
 /** A successful decision navigates back to the review list, if the screen was opened from it. */
@@ -76,4 +86,22 @@ export function useDecideCorrection(
     const url = `/timesheet-corrections/${correctionId}/decision`;
     cacheCorrection(queryClient, await api.post(url, correctionSchema, { status, reason }));
   }, `Correction ${status}.`);
+}
+
+/** The dates whose rejected events a recount would accept. Empty until the first download. */
+export function useRecountableDates(employeeId: string): string[] {
+  const { api } = useSession();
+  const { data } = useQuery({
+    queryKey: [...queryKeys.recount, employeeId],
+    queryFn: () => api.get('/review-items/recount', recountSchema, { employeeId }),
+  });
+  return data?.dates ?? [];
+}
+
+export function useRecountClockEvents(employeeId: string): AppMutation {
+  const { api } = useSession();
+  return useDecision(
+    () => api.post('/review-items/recount', recountSchema, { employeeId }),
+    'Times counted.',
+  );
 }

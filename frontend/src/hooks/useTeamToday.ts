@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { compareTeamMembers } from '@shiftlark/domain/hours/attendance';
 import { type TeamMember, teamMemberSchema } from '@shiftlark/domain/schemas/team';
@@ -7,6 +8,8 @@ import { useEffect } from 'react';
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
 import { useSession } from '../contexts/SessionContext';
 import { queryKeys } from '../services/queryKeys';
+
+const REFRESH_INTERVAL_MS = 30_000;
 
 /** A list that was cached on an earlier date counts as not downloaded. */
 export function useTeamToday(): QueryObserverBaseResult<TeamMember[]> {
@@ -19,6 +22,7 @@ export function useTeamToday(): QueryObserverBaseResult<TeamMember[]> {
       const members = await api.getAllItems('/team/today', teamMemberSchema);
       return members.sort(compareTeamMembers);
     },
+    refetchInterval: useIsFocused() && REFRESH_INTERVAL_MS,
   });
   const { data, dataUpdatedAt, refetch } = query;
   const isFromEarlierDate =

@@ -4,12 +4,17 @@ import {
   listDates,
   toBusinessDate,
 } from '@shiftlark/domain/businessDate';
+import { listCutOffEvents } from '@shiftlark/domain/hours/correctionDraft';
+import { getHoursPolicy, type HoursPolicy } from '@shiftlark/domain/hours/policy';
 import {
-  type DefaultBreakPolicy,
-  getDefaultBreakPolicy,
-} from '@shiftlark/domain/hours/defaultBreak';
-import { buildTimesheetDay, type TimesheetDay } from '@shiftlark/domain/hours/timesheetDays';
+  buildTimesheetDay,
+  type Hours,
+  previewCorrection,
+  type TimesheetDay,
+} from '@shiftlark/domain/hours/timesheetDays';
 import type { PersonName } from '@shiftlark/domain/personName';
+import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
+import type { CorrectionInput } from '@shiftlark/domain/schemas/correction';
 import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit/math';
@@ -38,8 +43,14 @@ export function useTimesheetRecords(
 export interface EmployeeDay extends TimesheetDay {
   shifts: RosteredShift[];
   queuedCorrection: QueuedCorrection | undefined;
-  /** Whether a correction is queued without an error, or has status `pending`. */
-  hasPendingCorrection: boolean;
+  /** The latest correction that is queued without an error, or has status `pending`. */
+  pendingCorrection: CorrectionInput | undefined;
+  /** Whether the totals are those of `pendingCorrection`, because the day has no clock off. */
+  hasPendingTimes: boolean;
+  /** The hours without `pendingCorrection`. */
+  countedHours: Hours;
+  /** The day's presses that belong to a later date, each with that `date`. */
+  cutOffEvents: ClockEvent[];
 }
 
 interface TimesheetWeek {
@@ -70,6 +81,7 @@ export function useTimesheetWeek(week: DateRange, employeeId?: string): Timeshee
     corrections = [],
     shifts = rosteredShifts,
   } = query.data ?? {};
+  const policy = getHoursPolicy(profile, profile.business);
 
   /** The date of the shift's `shift_on` event, which differs from `start`'s across midnight. */
   function getShiftDate({ id, start }: RosteredShift): string {
@@ -86,18 +98,27 @@ export function useTimesheetWeek(week: DateRange, employeeId?: string): Timeshee
       localEvents,
       corrections,
       shifts,
-      policy: getDefaultBreakPolicy(profile, profile.business),
+      policy,
     });
-    const queuedCorrection = queuedCorrections.find(
-      ({ body }) => body.date === date && !corrections.some(({ id }) => id === body.id),
-    );
+    const queuedCorrection = queuedCorrections
+      .filter(({ body }) => body.date === date && !corrections.some(({ id }) => id === body.id))
+      .at(-1);
+    const pendingCorrection =
+      queuedCorrection?.errorCode === null
+        ? queuedCorrection.body
+        : day.corrections.find(({ status }) => status === 'pending');
+    const expectedHours = pendingCorrection ? previewCorrection(day, pendingCorrection) : day;
+    const hasPendingTimes =
+      pendingCorrection !== undefined && day.reviewReasons.includes('missing_clock_off');
     return {
       ...day,
+      ...(hasPendingTimes && expectedHours),
       shifts: shifts.filter((shift) => getShiftDate(shift) === date),
       queuedCorrection,
-      hasPendingCorrection:
-        queuedCorrection?.errorCode === null ||
-        day.corrections.some(({ status }) => status === 'pending'),
+      pendingCorrection,
+      hasPendingTimes,
+      countedHours: day,
+      cutOffEvents: listCutOffEvents(day.clockEvents, expectedHours.workPeriods, timezone),
     };
   }
 
@@ -108,10 +129,10 @@ export function useTimesheetWeek(week: DateRange, employeeId?: string): Timeshee
 export function useTimesheetDay(
   date: string,
   employeeId?: string,
-): { query: TimesheetWeek['query']; day: EmployeeDay } {
+): TimesheetWeek & { day: EmployeeDay } {
   const week = getWeekRange(date, useProfile().business.weekStartsOn);
   const { query, getDay } = useTimesheetWeek(week, employeeId);
-  return { query, day: getDay(date) };
+  return { query, getDay, day: getDay(date) };
 }
 
 interface PayPeriodTimesheets {
@@ -140,7 +161,8 @@ export interface TimesheetOwner {
   query: UseQueryResult;
   /** Undefined, like `policy`, until that download ends. */
   name: PersonName | undefined;
-  policy: DefaultBreakPolicy | undefined;
+  policy: HoursPolicy | undefined;
+  employmentEndDate: string | null;
 }
 
 /** The employee whose timesheets a screen shows: by default, the signed-in one. */
@@ -150,6 +172,13 @@ export function useTimesheetOwner(employeeId?: string): TimesheetOwner {
   const isSelf = id === profile.id;
   const query = useStaffMember(isSelf ? undefined : id);
   const employee = isSelf ? profile : query.data;
-  const policy = employee && getDefaultBreakPolicy(employee, profile.business);
-  return { id, isSelf, query, name: employee, policy };
+  const policy = employee && getHoursPolicy(employee, profile.business);
+  return {
+    id,
+    isSelf,
+    query,
+    name: employee,
+    policy,
+    employmentEndDate: employee?.employmentEndDate ?? null,
+  };
 }

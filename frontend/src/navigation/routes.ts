@@ -33,7 +33,8 @@ export type StackParamList = {
 
   /** With `employeeId`, a manager's view of that employee. Without it, the employee's own. */
   TimesheetDetail: { date: string; employeeId?: string };
-  Correction: { date: string; employeeId?: string };
+  /** `sourceDate` is the date that holds presses of `date`. It defaults to the date before. */
+  Correction: { date: string; employeeId?: string; sourceDate?: string };
   EmployeeTimesheets: { employeeId: string };
   ReviewList: undefined;
 

@@ -37,4 +37,8 @@ export const LOCAL_MIGRATIONS = [
   `alter table queued_requests rename column refusal_code to error_code;
    alter table queued_requests add column is_in_flight integer not null default 0;
    update queued_requests set is_in_flight = 1 where error_code is null;`,
+
+  `alter table clock_events add column has_clock_skew integer not null default 0;
+   alter table clock_events add column is_manual_entry integer not null default 0;
+   create table server_time (id integer primary key check (id = 1), last_seen text not null);`,
 ];

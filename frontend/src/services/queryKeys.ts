@@ -9,7 +9,7 @@ export const PERSISTED_QUERY_KEYS = {
   timesheets: ['clock', 'timesheets'],
   reviewItems: ['clock', 'reviewItems'],
   reviewItemCount: ['clock', 'reviewItemCount'],
-  teamToday: ['clock', 'teamToday'],
+  teamToday: ['clock', 'attendance'],
   rosterWindow: ['roster', 'downloads', 'window'],
   rosterWeek: ['roster', 'downloads', 'week'],
   changedShifts: ['roster', 'changedShifts'],
@@ -43,6 +43,7 @@ export const queryKeys = {
   // Fetched, and kept in memory only.
   shift: ['roster', 'shift'],
   rosterRange: ['roster', 'downloads', 'range'],
+  recount: ['clock', 'recount'],
   staffSearch: ['staff', 'search'],
 
   // Groups of the queries above.

@@ -38,6 +38,8 @@ function buildTeamMember(firstName, lastName, overrides = {}) {
     start: toTestInstant('07:00'),
     end: null,
     date: TEST_DATE,
+    rosteredShifts: [],
+    finishedWorkPeriods: [],
     clockEvents: buildWorkPeriod({ start: '07:00' }),
     ...overrides,
   };
@@ -108,7 +110,10 @@ describe('the Team card', () => {
 
   it('shows a manager the number of review items', async () => {
     const phone = await createSignedInPhone({ role: 'manager' });
-    phone.server.setHandler('GET /review-items/count', () => ({ itemCount: 3 }));
+    phone.server.setHandler('GET /review-items/count', () => ({
+      itemCount: 3,
+      canReviewOwnHours: false,
+    }));
 
     await renderApp(phone);
 
@@ -177,7 +182,8 @@ describe('Team today', () => {
 
     expect(server.listRequests('GET /clock-events').at(-1).query).toMatchObject({
       employeeId: NIGHT_WORKER.id,
-      to: '2027-03-07',
+      from: '2027-02-28',
+      to: '2027-03-08',
     });
   });
 

@@ -77,7 +77,7 @@ describe('a timesheet', () => {
   it("compares a correction with the presses, without the server's clock off", async () => {
     const phone = await createSignedInPhone();
     const [shiftOn, shiftOff] = buildWorkPeriod(MORNING);
-    phone.serverClockEvents.push(shiftOn, { ...shiftOff, deviceId: null });
+    phone.serverClockEvents.push(shiftOn, { ...shiftOff, deviceId: null, isManualEntry: true });
     phone.server.setItems('/timesheet-corrections', [
       buildCorrection({ times: [['04:00', '08:00', 30]], replacedEvents: [shiftOn] }),
     ]);
@@ -191,8 +191,9 @@ describe("a manager's review", () => {
 
   it('suggests the reason for a missed clock off', async () => {
     await openReviewItem({ end: undefined });
-
     await pressButton('Correct these times');
+
+    await pressButton(/Has finished work/);
 
     expect(screen.getByDisplayValue('Missed clock off')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
 import { isOffSite } from '@shiftlark/domain/workSite';
-import { and, between, eq, max, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gte, max, sql } from 'drizzle-orm';
 
 import { selectJsonRows } from '../../data/bulkQueries';
 import { type Database, definePagedQuery, definePreparedQuery } from '../../data/database';
@@ -43,10 +43,18 @@ export async function listClockEvents(
 }
 
 const selectLatestEvents = definePreparedQuery((database) => {
-  const latestDate = database
+  const isAccepted = and(OWN_EVENT_CONDITION, eq(clockEvents.syncState, 'synced'));
+  const maxDate = database
     .select({ date: max(clockEvents.date) })
     .from(clockEvents)
-    .where(and(OWN_EVENT_CONDITION, eq(clockEvents.syncState, 'synced')));
+    .where(isAccepted);
+  // After a roster change, the latest work period can have an earlier date than the one before it.
+  const latestDate = database
+    .select({ date: clockEvents.date })
+    .from(clockEvents)
+    .where(and(isAccepted, gte(clockEvents.date, sql`${maxDate} - 2`)))
+    .orderBy(desc(clockEvents.at), desc(clockEvents.date))
+    .limit(1);
   return database
     .select()
     .from(clockEvents)
@@ -79,12 +87,18 @@ const selectRejectedEvents = definePreparedQuery((database) =>
     .prepare('select_rejected_clock_events'),
 );
 
+export function findUnresolvedRejections(
+  database: Database,
+  employeeId: string,
+): Promise<ClockEvent[]> {
+  return selectRejectedEvents(database).execute({ employeeId });
+}
+
 export async function listRejectedClockEvents({
   database,
   employee,
 }: EmployeeContext): Promise<Page<ClockEvent>> {
-  const items = await selectRejectedEvents(database).execute({ employeeId: employee.id });
-  return { items, nextCursor: null };
+  return { items: await findUnresolvedRejections(database, employee.id), nextCursor: null };
 }
 
 const insertEventRows = definePreparedQuery((database) =>
@@ -100,6 +114,8 @@ export async function insertClockEvents(
   receivedAt: Date,
 ): Promise<void> {
   const rows = events.map((event) => ({
+    isManualEntry: false,
+    maxPaidBreakMinutes: 0,
     ...event,
     isOffSite: isOffSite(event),
     receivedAt: receivedAt.toISOString(),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { evaluateBatch } from '@shiftlark/domain/clock/batchEvaluation';
-import { getDefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import { getHoursPolicy } from '@shiftlark/domain/hours/policy';
 import { listDueAutoBreakEvents } from '@shiftlark/domain/hours/timesheetUpdates';
 import {
   type ClockEvent,
@@ -45,13 +45,13 @@ function buildNewEvents(
   const distinctEvents = uniqBy(batch.events, (event) => event.id);
   const events = differenceBy(distinctEvents, storedEvents, (event) => event.id);
   const acceptedEvents = filterAcceptedEvents(storedEvents, employee.id);
+  const rosteredShifts = ownShifts.filter((shift) => shift.status === 'rostered');
   const evaluatedEvents = evaluateBatch(
     { ...batch, events },
-    { employee, business, now, acceptedEvents },
+    { employee, business, now, acceptedEvents, rosteredShifts },
   );
 
   const relatedEvents = [...acceptedEvents, ...evaluatedEvents];
-  const rosteredShifts = ownShifts.filter((shift) => shift.status === 'rostered');
   return evaluatedEvents.map((event) => ({
     ...event,
     deviceId: batch.deviceId,
@@ -88,16 +88,12 @@ export async function syncClockEvents(
       storedEvents: filterAcceptedEvents(state.storedEvents, employee.id),
       newEvents: newAcceptedEvents,
       corrections: state.corrections,
-      policy: getDefaultBreakPolicy(employee, business),
+      policy: getHoursPolicy(employee, business),
       createId: randomUUID,
     });
 
     await insertClockEvents(transaction, [...newEvents, ...autoBreakEvents], now);
-    await recalculateTimesheets(
-      transaction,
-      { employeeId: employee.id, timezone: business.timezone },
-      newAcceptedEvents.map((event) => event.date),
-    );
+    await recalculateTimesheets(transaction, business.timezone, newAcceptedEvents);
 
     const eventsById = keyBy([...state.storedEvents, ...newEvents], (event) => event.id);
     return {

@@ -1,9 +1,9 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import type { CorrectionEffect } from '@shiftlark/domain/hours/correction';
-import type { ClockEvent, ClockEventBatch } from '@shiftlark/domain/schemas/clockEvent';
+import { type CorrectionEffect, includeAdjacentDates } from '@shiftlark/domain/hours/correction';
+import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { ShiftWithWorkSite } from '@shiftlark/domain/workSite';
 import { and, between, desc, eq, gt, lt, lte, or, type SQL, sql } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
 import { defineListsQuery, toJsonArray, toJsonObject } from '../../data/jsonSelection';
@@ -13,6 +13,7 @@ import { workSites } from '../../models/workSites';
 import type { EmployeeContext } from '../context';
 import {
   ACCEPTED_EVENT_CONDITION,
+  buildShiftOverlapCondition,
   selectCorrectionList,
   selectEventList,
 } from '../timesheets/timesheetSources';
@@ -30,13 +31,15 @@ const FIRST_AT = sql.placeholder('firstAt');
 const LAST_AT = sql.placeholder('lastAt');
 const FIRST_DATE = sql.placeholder('firstDate');
 const LAST_DATE = sql.placeholder('lastDate');
+/** Each work period's date is within a day of its start, so two dates are at most this far out of order. */
+const DATE_ORDER_TOLERANCE = sql`2`;
 
 /** With a bare array parameter, PostgreSQL would plan the prepared statement on every execution. */
 function selectIdArray(placeholderName: string): SQL {
   return sql`array(select unnest(${sql.placeholder(placeholderName)}::uuid[]))`;
 }
 
-/** Selects the date of the accepted event before the batch, or else the batch's first date. */
+/** Selects a date that is not after that of the batch, or of the accepted event before it. */
 function selectPreviousEventDate(database: Database): SQL {
   const { at, date } = clockEvents;
   const previousEventDate = database
@@ -45,10 +48,10 @@ function selectPreviousEventDate(database: Database): SQL {
     .where(and(ACCEPTED_EVENT_CONDITION, lte(date, FIRST_DATE), lt(at, FIRST_AT)))
     .orderBy(desc(date))
     .limit(1);
-  return sql`coalesce(${previousEventDate}, ${FIRST_DATE})`;
+  return sql`coalesce(${previousEventDate}, ${FIRST_DATE}) - ${DATE_ORDER_TOLERANCE}`;
 }
 
-/** Selects the next date that has an accepted event, or else the batch's last date. */
+/** Selects a date that is not before that of the batch, or of the accepted event after it. */
 function selectNextEventDate(database: Database): SQL {
   const { date } = clockEvents;
   const nextEventDate = database
@@ -57,7 +60,7 @@ function selectNextEventDate(database: Database): SQL {
     .where(and(ACCEPTED_EVENT_CONDITION, gt(date, LAST_DATE)))
     .orderBy(date)
     .limit(1);
-  return sql`coalesce(${nextEventDate}, ${LAST_DATE})`;
+  return sql`coalesce(${nextEventDate}, ${LAST_DATE}) + ${DATE_ORDER_TOLERANCE}`;
 }
 
 function selectStoredEvents(database: Database): SQL<ClockEvent[]> {
@@ -73,8 +76,8 @@ function selectStoredEvents(database: Database): SQL<ClockEvent[]> {
 }
 
 /**
- * Selects the caller's shifts that the batch or its `shift_on` events reference. Adds those that start
- * around the batch, because no event references the second of two consecutive shifts.
+ * Selects the caller's shifts that the batch or its `shift_on` events reference. Adds those around
+ * the batch, because a phone's roster can be out of date.
  */
 function selectOwnShifts(database: Database): SQL<SyncState['ownShifts']> {
   const { id, start, end, status } = shifts;
@@ -92,7 +95,10 @@ function selectOwnShifts(database: Database): SQL<SyncState['ownShifts']> {
           eq(shifts.employeeId, sql.placeholder('employeeId')),
           or(
             sql`${id} = any(${selectIdArray('shiftIds')} || array${clockedOnShiftIds})`,
-            between(start, sql`${FIRST_AT}::timestamptz - interval '16 hours'`, LAST_AT),
+            buildShiftOverlapCondition(
+              sql`(${FIRST_AT}::timestamptz - interval '16 hours')`,
+              sql`(${LAST_AT}::timestamptz + interval '16 hours')`,
+            ),
           ),
         ),
       ),
@@ -102,17 +108,29 @@ function selectOwnShifts(database: Database): SQL<SyncState['ownShifts']> {
 const selectSyncState = defineListsQuery('select_clock_sync_state', (database) => ({
   storedEvents: selectStoredEvents(database),
   ownShifts: selectOwnShifts(database),
-  corrections: selectCorrectionList(database, selectPreviousEventDate(database), LAST_DATE),
+  corrections: selectCorrectionList(
+    database,
+    sql.placeholder('employeeId'),
+    selectPreviousEventDate(database),
+    LAST_DATE,
+  ),
 }));
 
 /** `events` must not be empty. */
 export function loadSyncState(
   database: Database,
-  { employee, business }: EmployeeContext,
-  { events, lastSyncedEventId }: ClockEventBatch,
+  { employee, business }: Pick<EmployeeContext, 'employee' | 'business'>,
+  {
+    events,
+    lastSyncedEventId,
+  }: {
+    events: Pick<ClockEvent, 'id' | 'at' | 'shiftOnEventId' | 'shiftId'>[];
+    lastSyncedEventId?: string | null;
+  },
 ): Promise<SyncState> {
   const instants = events.map((event) => event.at).toSorted();
   const dates = instants.map((instant) => toBusinessDate(instant, business.timezone));
+  const ranges = uniq(dates).map((date) => includeAdjacentDates({ from: date, to: date }));
   return selectSyncState(database, {
     employeeId: employee.id,
     eventIds: compact([...events.map((event) => event.id), lastSyncedEventId]),
@@ -120,7 +138,7 @@ export function loadSyncState(
     shiftIds: compact(events.map((event) => event.shiftId)),
     firstAt: instants.at(0),
     lastAt: instants.at(-1),
-    firstDate: dates.at(0),
-    lastDate: dates.at(-1),
+    firstDate: ranges.at(0)?.from,
+    lastDate: ranges.at(-1)?.to,
   });
 }

@@ -1,4 +1,6 @@
 import { type DateRange, listDates, toInstantRange } from '@shiftlark/domain/businessDate';
+import { isCoveredByLeave } from '@shiftlark/domain/hours/shiftLeave';
+import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import {
   type DateRangeQuery,
   dateSchema,
@@ -10,15 +12,19 @@ import type {
   TimesheetException,
 } from '@shiftlark/domain/schemas/timesheetException';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
+import { toJsonObject } from '../../data/jsonSelection';
 import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
 import { buildReadyForPayrollCondition, timesheets } from '../../models/timesheets';
 import type { BusinessContext } from '../context';
 import { defineKeyset } from '../pagination';
+import { selectLeavePeriods } from '../timesheets/leavePeriods';
 import { addReviewReasons, selectReviewDates } from '../timesheets/reviewService';
+import { buildShiftOverlapCondition } from '../timesheets/timesheetSources';
 import { EMPLOYEE_REFERENCE_COLUMNS } from './recordExport';
 
 const exceptionDate = sql<string>`exception.date`;
@@ -29,18 +35,24 @@ const exceptionKeyset = defineKeyset({
   pageSize: 5000,
 });
 
-/**
- * Selects the rostered shifts that have started and that no work period references or overlaps. An
- * approved correction resolves its date, because it can also record that the employee did not work.
- */
-function selectUnclockedShifts({ business, now }: BusinessContext, range: DateRange): SQL {
+/** Selects `day(date, start, end)`: each date of `range` with its instants. */
+function selectDays({ business }: BusinessContext, range: DateRange): SQL {
   const days = listDates(range).map((date) => ({
     date,
     ...toInstantRange({ from: date, to: date }, business.timezone),
   }));
+  return sql`jsonb_to_recordset(${JSON.stringify(days)}) as day(date date, start timestamptz, "end" timestamptz)`;
+}
+
+/**
+ * Selects the rostered shifts that have started and that no work period references or overlaps. An
+ * approved correction resolves its date, because it can also record that the employee did not work.
+ */
+function selectUnclockedShifts(context: BusinessContext, range: DateRange): SQL {
+  const { business, now } = context;
   return sql`
-    select ${shifts.employeeId}, day.date
-    from jsonb_to_recordset(${JSON.stringify(days)}) as day(date date, start timestamptz, "end" timestamptz)
+    select ${shifts.employeeId}, day.date, ${toJsonObject({ start: shifts.start, end: shifts.end })} as shift
+    from ${selectDays(context, range)}
     join ${shifts} on ${shifts.start} >= day.start and ${shifts.start} < day."end"
     where ${shifts.businessId} = ${business.id} and ${shifts.status} = 'rostered'
       and ${shifts.start} between ${toInstantRange(range, business.timezone).start} and ${now.toISOString()}
@@ -50,7 +62,7 @@ function selectUnclockedShifts({ business, now }: BusinessContext, range: DateRa
         where ${timesheets.employeeId} = ${shifts.employeeId}
           and ${timesheets.date} between day.date - 1 and day.date + 1
           and (work_period."shiftId" = ${shifts.id}
-            or (work_period.start < ${shifts.end} and ${shifts.start} <= coalesce(work_period."end", work_period.start)))
+            or (work_period.start < ${shifts.end} and ${shifts.start} <= coalesce(work_period."end", ${timesheets.clockOffOverdueAt}, work_period.start)))
       )
       and not exists (
         select from ${timesheetCorrections}
@@ -59,16 +71,44 @@ function selectUnclockedShifts({ business, now }: BusinessContext, range: DateRa
       )`;
 }
 
-/** Selects `exception(employee_id, date, is_unclocked)`: a row for each date with any reason. */
-export function selectExceptionDates(context: BusinessContext, range: DateRange): SQL {
+/** Selects the dates with ended work that overlaps no shift, on which the business has a roster. */
+function selectUnrosteredDates(context: BusinessContext, range: DateRange): SQL {
+  const businessId = context.business.id;
+  return sql`
+    select ${timesheets.employeeId}, ${timesheets.date}
+    from ${employees} join ${timesheets} on ${timesheets.employeeId} = ${employees.id},
+      jsonb_to_recordset(${timesheets.workPeriods}) as work_period("shiftId" uuid, start timestamptz, "end" timestamptz)
+    where ${employees.businessId} = ${businessId}
+      and ${timesheets.date} between ${range.from} and ${range.to}
+      and work_period."shiftId" is null and work_period."end" >= work_period.start + interval '1 minute'
+      and ${timesheets.date} = any(array(
+        select day.date from ${selectDays(context, range)}, lateral (
+          select from ${shifts}
+          where ${shifts.businessId} = ${businessId} and ${shifts.status} = 'rostered'
+            and ${shifts.start} >= day.start and ${shifts.start} < day."end"
+          limit 1
+        ) as rostered_shift
+      ))
+      and not exists (
+        select from ${shifts}
+        where ${shifts.employeeId} = ${timesheets.employeeId} and ${shifts.status} = 'rostered'
+          and ${buildShiftOverlapCondition(sql`work_period.start`, sql`work_period."end"`)}
+      )`;
+}
+
+/** Selects `exception(employee_id, date, unclocked_shifts, is_unrostered)`: each date with a reason. */
+function selectExceptionDates(context: BusinessContext, range: DateRange): SQL {
   return sql`(
-    select employee_id, date, bool_or(is_unclocked) as is_unclocked
+    select employee_id, date, bool_or(is_unrostered) as is_unrostered,
+      coalesce(json_agg(shift) filter (where shift is not null), '[]') as unclocked_shifts
     from (
-      select employee_id, date, true as is_unclocked from (${selectUnclockedShifts(context, range)}) as shift
+      select employee_id, date, shift, false as is_unrostered from (${selectUnclockedShifts(context, range)}) as unclocked
       union all
-      select employee_id, date, false from ${timesheets} where not ${buildReadyForPayrollCondition()}
+      select employee_id, date, null, true from (${selectUnrosteredDates(context, range)}) as unrostered
       union all
-      select employee_id, date, false from ${selectReviewDates(context.now)}
+      select employee_id, date, null, false from ${timesheets} where not ${buildReadyForPayrollCondition()}
+      union all
+      select employee_id, date, null, false from ${selectReviewDates(context.now)}
     ) as finding
     where date between ${range.from} and ${range.to}
     group by employee_id, date
@@ -85,7 +125,9 @@ export async function listTimesheetExceptions(
       ...EMPLOYEE_REFERENCE_COLUMNS,
       employeeId: employees.id,
       date: exceptionDate,
-      isUnclocked: sql<boolean>`exception.is_unclocked`,
+      unclockedShifts: sql<Interval[]>`exception.unclocked_shifts`,
+      leavePeriods: selectLeavePeriods(database, { from: exceptionDate, to: exceptionDate }),
+      isUnrostered: sql<boolean>`exception.is_unrostered`,
       isHeldBack: sql<boolean>`(${buildReadyForPayrollCondition()}) is false`,
       timesheet: timesheets,
     })
@@ -108,8 +150,12 @@ export async function listTimesheetExceptions(
     (await addReviewReasons(context, rows)).map((row) => {
       const reasons: ExceptionReason[] = [...row.reasons];
       if (row.timesheet?.status === 'open') reasons.unshift('open');
-      if (row.isUnclocked) reasons.push('not_clocked');
-      return { ...row, reasons };
+      for (const shift of row.unclockedShifts) {
+        const isOnLeave = isCoveredByLeave(shift, row.leavePeriods, business.timezone);
+        reasons.push(isOnLeave ? 'on_leave' : 'not_clocked');
+      }
+      if (row.isUnrostered) reasons.push('unrostered');
+      return { ...row, reasons: uniq(reasons) };
     }),
   );
 }

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ExportBatch, ExportOptions } from '@shiftlark/domain/schemas/exportBatch';
+import {
+  type ExportBatch,
+  exportBatchSchema,
+  type ExportOptions,
+} from '@shiftlark/domain/schemas/exportBatch';
 import { and, eq, isNull } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
@@ -66,7 +70,10 @@ export async function getOrCreateBatch(
       .select({ content: exportBatches.content })
       .from(exportBatches)
       .where(and(eq(exportBatches.businessId, business.id), isNull(exportBatches.acknowledgedAt)));
-    return unacknowledgedBatch?.content ?? createBatch(transaction, context, options);
+    // Parsing gives a batch that an earlier release stored the defaults of newer fields.
+    return unacknowledgedBatch
+      ? exportBatchSchema.parse(unacknowledgedBatch.content)
+      : createBatch(transaction, context, options);
   });
 }
 

@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  buildClosingEvents,
-  includeAdjacentDates,
-  listAppliedCorrectionsAround,
-} from '@shiftlark/domain/hours/correction';
-import { hasOverlap } from '@shiftlark/domain/hours/workPeriod';
+import { buildClosingEvents } from '@shiftlark/domain/hours/correction';
+import { listDueAutoBreakEvents } from '@shiftlark/domain/hours/timesheetUpdates';
 import { formatNotificationDate } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
@@ -26,8 +22,9 @@ import { insertClockEvents } from '../clock/clockEventService';
 import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError, listErrorDetails } from '../errors';
 import { lockEmployees, runWithEmployeeLock } from '../locks';
-import { findClockEvents, findCorrections } from '../timesheets/timesheetSources';
+import { findCorrections, loadTimesheetSources } from '../timesheets/timesheetSources';
 import { recalculateTimesheetsAround } from '../timesheets/timesheetWrites';
+import { assertAllRecordsSeen, assertTimesFit, loadCorrectionRecords } from './correctionConflicts';
 import { notifyManagers, recordDecision, type RequestKind } from './requestService';
 
 type EmployeeCorrectionInput = CorrectionInput & { employeeId: string };
@@ -40,26 +37,18 @@ export async function listCorrections(
   return { items: await findCorrections(context.database, employee.id, query), nextCursor: null };
 }
 
-async function assertNoConflict(
+/** Withdraws the date's pending correction if `input` is its author's replacement for it. */
+async function withdrawPendingCorrection(
   transaction: Database,
-  { employeeId, date, workPeriods }: EmployeeCorrectionInput,
+  context: EmployeeContext,
+  { employeeId, date, seenRecordIds }: EmployeeCorrectionInput,
+  pendingCorrections: Correction[],
 ): Promise<void> {
-  const range = includeAdjacentDates({ from: date, to: date });
-  const corrections = await findCorrections(transaction, employeeId, range);
-  const pendingCorrections = corrections.filter(({ status }) => status === 'pending');
-  if (pendingCorrections.some((other) => other.date === date))
+  const pending = pendingCorrections.find((other) => other.date === date);
+  if (!pending) return;
+  if (employeeId !== context.employee.id || !seenRecordIds?.includes(pending.id))
     throw new ConflictError('correction_pending', `A correction for ${date} is already pending`);
-
-  const adjacentWorkPeriods = [
-    ...pendingCorrections,
-    ...listAppliedCorrectionsAround(corrections, date),
-  ]
-    .filter((other) => other.date !== date)
-    .flatMap((other) => other.workPeriods);
-  if (adjacentWorkPeriods.some((other) => workPeriods.some((own) => hasOverlap(own, other)))) {
-    const message = `workPeriods overlap a correction for the date before or after ${date}`;
-    throw new ConflictError('correction_overlap', message);
-  }
+  await correctionKind.applyOutcome(transaction, context, pending, { status: 'withdrawn' });
 }
 
 async function insertPendingCorrection(
@@ -67,17 +56,22 @@ async function insertPendingCorrection(
   context: EmployeeContext,
   input: EmployeeCorrectionInput,
 ): Promise<Correction> {
-  const events = await findClockEvents(transaction, input.employeeId, {
-    from: input.date,
-    to: input.date,
-  });
+  const records = await loadCorrectionRecords(transaction, input);
+  const pendingCorrections = records.corrections.filter(({ status }) => status === 'pending');
+  await withdrawPendingCorrection(transaction, context, input, pendingCorrections);
+  if (input.employeeId !== context.employee.id) assertAllRecordsSeen(input, records);
+  assertTimesFit(input, records, { pendingCorrections, timezone: context.business.timezone });
+
   const [correction] = await transaction
     .insert(timesheetCorrections)
     .values({
       ...input,
-      replacedShiftOnEventIds: uniq(
-        input.replacedShiftOnEventIds ?? events.map((event) => event.shiftOnEventId),
-      ),
+      replacedShiftOnEventIds: input.correctedStart
+        ? []
+        : uniq(
+            input.replacedShiftOnEventIds ??
+              records.clockEvents.map((event) => event.shiftOnEventId),
+          ),
       status: 'pending',
       createdById: context.employee.id,
       createdAt: context.now.toISOString(),
@@ -103,12 +97,11 @@ export async function submitCorrection(
     const storedCorrection = await correctionKind.findRequest(transaction, input.id);
     if (storedCorrection?.employeeId === employeeId) return storedCorrection;
 
-    await assertNoConflict(transaction, { ...input, employeeId });
     const request = await insertPendingCorrection(transaction, context, { ...input, employeeId });
     if (employeeId !== employee.id)
       return recordDecision(transaction, context, correctionKind, request, { status: 'approved' });
 
-    await recalculateTimesheetsAround(transaction, { employeeId, timezone }, input.date);
+    await recalculateTimesheetsAround(transaction, timezone, request);
     await notifyManagers(transaction, context, request.id, {
       title: 'Correction to review',
       body: `${formatFullName(employee)} asked to correct ${formatNotificationDate(input.date)}.`,
@@ -118,14 +111,26 @@ export async function submitCorrection(
   });
 }
 
-async function closeReplacedWorkPeriod(
+/** Stores the clock off of a replaced open work period, or the default break that an earlier start makes due. */
+async function insertResultingEvents(
   transaction: Database,
+  { business, now }: EmployeeContext,
   correction: Correction,
-  now: Date,
 ): Promise<void> {
-  const { employeeId, date } = correction;
-  const events = await findClockEvents(transaction, employeeId, { from: date, to: date });
-  await insertClockEvents(transaction, buildClosingEvents(events, correction, randomUUID), now);
+  const { employeeId, date, correctedStart } = correction;
+  const ranges = [{ employeeId, from: date, to: date }];
+  const events = (await loadTimesheetSources(transaction, business.timezone, ranges)).flatMap(
+    ({ acceptedEvents, ...sources }) =>
+      correctedStart
+        ? listDueAutoBreakEvents({
+            ...sources,
+            storedEvents: [],
+            newEvents: acceptedEvents,
+            createId: randomUUID,
+          })
+        : buildClosingEvents(acceptedEvents, correction, randomUUID),
+  );
+  await insertClockEvents(transaction, events, now);
 }
 
 /** Sets `reviewedAt` on the rejected and flagged events that `correction` resolves. */
@@ -166,8 +171,10 @@ export const correctionKind: RequestKind<Correction, EmployeeContext> = {
     return request;
   },
 
-  async applyOutcome(transaction, { business, employee, now }, request, { status, reason }) {
-    const { id, employeeId, date } = request;
+  async applyOutcome(transaction, context, request, { status, reason }) {
+    const { employee, now } = context;
+    const { timezone } = context.business;
+    const { id, employeeId } = request;
     const decision = {
       decidedAt: now.toISOString(),
       decidedByName: formatFullName(employee),
@@ -182,14 +189,12 @@ export const correctionKind: RequestKind<Correction, EmployeeContext> = {
       .set(changes)
       .where(eq(timesheetCorrections.id, id));
     if (status === 'approved') {
-      await closeReplacedWorkPeriod(transaction, correction, now);
-      await markEventsReviewed(transaction, correction);
+      const records = await loadCorrectionRecords(transaction, correction);
+      assertTimesFit(correction, records, { pendingCorrections: [], timezone });
+      await insertResultingEvents(transaction, context, correction);
+      if (!correction.correctedStart) await markEventsReviewed(transaction, correction);
     }
-    await recalculateTimesheetsAround(
-      transaction,
-      { employeeId, timezone: business.timezone },
-      date,
-    );
+    await recalculateTimesheetsAround(transaction, timezone, correction);
     return correction;
   },
 

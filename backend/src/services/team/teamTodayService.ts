@@ -6,7 +6,7 @@ import {
 } from '@shiftlark/domain/hours/attendance';
 import { externalIdSchema, type Page, type PageQuery } from '@shiftlark/domain/schemas/common';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
-import { and, desc, eq, gte, inArray, lt, ne, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lt, ne, not, or, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { toJsonArray, toJsonObject } from '../../data/jsonSelection';
@@ -17,6 +17,7 @@ import { timesheets } from '../../models/timesheets';
 import { buildCurrentEmployeeCondition, buildScopeCondition } from '../access/managerScope';
 import type { BusinessContext } from '../context';
 import { defineKeyset } from '../pagination';
+import { selectLeavePeriods } from '../timesheets/leavePeriods';
 
 const teamKeyset = defineKeyset({
   columns: { externalId: employees.externalId },
@@ -34,7 +35,7 @@ function getStartOfDay(context: BusinessContext, offsetDays: number): string {
 
 /**
  * Matches an employee's timesheets since yesterday, and a current employee's older open one. Only the
- * latest two are candidates, so the cost does not grow with history.
+ * latest three are candidates, so the cost does not grow with history.
  */
 function buildRecentTimesheetCondition(context: BusinessContext): SQL | undefined {
   const latestIds = context.database
@@ -42,7 +43,7 @@ function buildRecentTimesheetCondition(context: BusinessContext): SQL | undefine
     .from(timesheets)
     .where(eq(timesheets.employeeId, employees.id))
     .orderBy(desc(timesheets.date))
-    .limit(2);
+    .limit(3);
   return and(
     inArray(timesheets.id, latestIds),
     or(
@@ -53,10 +54,10 @@ function buildRecentTimesheetCondition(context: BusinessContext): SQL | undefine
 }
 
 function selectRecentTimesheets(context: BusinessContext): SQL<AttendanceRecords['timesheets']> {
-  const { workPeriods, clockOffOverdueAt } = timesheets;
+  const { date, workPeriods, reviewReasons, clockOffOverdueAt } = timesheets;
   return toJsonArray(
     context.database
-      .select({ row: toJsonObject({ workPeriods, clockOffOverdueAt }) })
+      .select({ row: toJsonObject({ date, workPeriods, reviewReasons, clockOffOverdueAt }) })
       .from(timesheets)
       .where(buildRecentTimesheetCondition(context)),
   );
@@ -80,7 +81,7 @@ function selectRosteredShifts(context: BusinessContext): SQL<AttendanceRecords['
   );
 }
 
-/** Selects an employee's accepted events of today and of an open timesheet, in order. */
+/** Selects an employee's accepted presses of today and of an open timesheet, in order. */
 function selectClockEvents(context: BusinessContext): SQL<AttendanceRecords['clockEvents']> {
   const { id, kind, at, date, lat, lng, accuracyM, workSite } = clockEvents;
   return toJsonArray(
@@ -97,6 +98,7 @@ function selectClockEvents(context: BusinessContext): SQL<AttendanceRecords['clo
           or(gte(at, getStartOfDay(context, 0)), eq(timesheets.status, 'open')),
           eq(clockEvents.syncState, 'synced'),
           ne(kind, 'auto_break'),
+          not(clockEvents.isManualEntry),
         ),
       )
       .orderBy(at, clockEvents.sequenceNumber, id),
@@ -120,6 +122,10 @@ export async function listTeamToday(
       records: {
         timesheets: selectRecentTimesheets(context),
         rosteredShifts: selectRosteredShifts(context),
+        leavePeriods: selectLeavePeriods(context.database, {
+          from: getDateFromToday(context, -1),
+          to: getDateFromToday(context, 0),
+        }),
         clockEvents: selectClockEvents(context),
       },
     })

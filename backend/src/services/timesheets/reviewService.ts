@@ -80,10 +80,13 @@ export async function addReviewReasons<Row extends EmployeeDate>(
   });
 }
 
-async function buildReviewableCondition(context: EmployeeContext): Promise<SQL | undefined> {
+async function getReviewScope(
+  context: EmployeeContext,
+): Promise<{ canReviewOwnHours: boolean; condition: SQL | undefined }> {
   const { database, employee } = context;
   const canReviewOwnHours = await canDecideFor(database, context, employee.id);
-  return and(buildScopeCondition(context), ne(employees.id, employee.id).if(!canReviewOwnHours));
+  const isOtherEmployee = ne(employees.id, employee.id).if(!canReviewOwnHours);
+  return { canReviewOwnHours, condition: and(buildScopeCondition(context), isOtherEmployee) };
 }
 
 /** Oldest date first, which is the order of payroll's deadlines. */
@@ -91,6 +94,7 @@ export async function listReviewItems(
   context: EmployeeContext,
   { cursor }: PageQuery,
 ): Promise<Page<ReviewItem>> {
+  const { condition } = await getReviewScope(context);
   const rows = await context.database
     .selectDistinctOn([reviewDate, employees.id], {
       employeeId: employees.id,
@@ -105,21 +109,20 @@ export async function listReviewItems(
       timesheets,
       and(eq(timesheets.employeeId, employees.id), eq(timesheets.date, reviewDate)),
     )
-    .where(
-      and(await buildReviewableCondition(context), reviewItemKeyset.buildCursorCondition(cursor)),
-    )
+    .where(and(condition, reviewItemKeyset.buildCursorCondition(cursor)))
     .orderBy(...reviewItemKeyset.orderBy)
     .limit(reviewItemKeyset.limit);
   return reviewItemKeyset.buildPage(await addReviewReasons(context, rows));
 }
 
 export async function countReviewItems(context: EmployeeContext): Promise<ReviewItemCount> {
+  const { canReviewOwnHours, condition } = await getReviewScope(context);
   const [row] = await context.database
     .select({ itemCount: countDistinct(sql`(${reviewDate}, ${employees.id})`) })
     .from(selectReviewDates(context.now))
     .innerJoin(employees, eq(employees.id, reviewEmployeeId))
-    .where(await buildReviewableCondition(context));
-  return { itemCount: row?.itemCount ?? 0 };
+    .where(condition);
+  return { itemCount: row?.itemCount ?? 0, canReviewOwnHours };
 }
 
 /** Confirms accepted events, or dismisses rejected ones. No hours change. */
@@ -159,10 +162,6 @@ export async function decideReviewItem(
         recordId,
       });
     }
-    await recalculateTimesheetsAround(
-      transaction,
-      { employeeId, timezone: context.business.timezone },
-      date,
-    );
+    await recalculateTimesheetsAround(transaction, context.business.timezone, { employeeId, date });
   });
 }

@@ -1,3 +1,5 @@
+import { toInstantRange } from '@shiftlark/domain/businessDate';
+import { isCoveredByLeave } from '@shiftlark/domain/hours/shiftLeave';
 import { listCurrentReviewReasons } from '@shiftlark/domain/hours/timesheetReview';
 import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
 import {
@@ -8,11 +10,13 @@ import {
 import { and, between, eq, sql } from 'drizzle-orm';
 
 import { definePagedQuery } from '../../data/database';
+import { employees } from '../../models/employees';
 import { timesheets } from '../../models/timesheets';
 import { getAccessibleEmployee } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
-import { findRosteredShifts } from './timesheetSources';
+import { selectLeavePeriods } from './leavePeriods';
+import { selectRosteredShiftList } from './timesheetSources';
 
 const timesheetKeyset = defineKeyset({
   columns: { date: timesheets.date },
@@ -54,6 +58,20 @@ export async function listRosteredShifts(
   query: EmployeeRangeQuery,
 ): Promise<Page<RosteredShift>> {
   const employee = await getAccessibleEmployee(context, query.employeeId);
-  const scope = { employeeId: employee.id, timezone: context.business.timezone };
-  return { items: await findRosteredShifts(context.database, scope, query), nextCursor: null };
+  const { database } = context;
+  const { timezone } = context.business;
+  const rosters = await database
+    .select({
+      shifts: selectRosteredShiftList(database, employees.id, toInstantRange(query, timezone)),
+      leavePeriods: selectLeavePeriods(database, query),
+    })
+    .from(employees)
+    .where(eq(employees.id, employee.id));
+  const items = rosters.flatMap(({ shifts, leavePeriods }) =>
+    shifts.map((shift) => ({
+      ...shift,
+      isOnLeave: isCoveredByLeave(shift, leavePeriods, timezone),
+    })),
+  );
+  return { items, nextCursor: null };
 }

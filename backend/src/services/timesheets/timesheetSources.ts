@@ -1,37 +1,45 @@
-import { type DateRange, toInstantRange } from '@shiftlark/domain/businessDate';
+import { addCalendarDays, type DateRange, toInstantRange } from '@shiftlark/domain/businessDate';
 import { includeAdjacentDates } from '@shiftlark/domain/hours/correction';
 import type { TimesheetSources } from '@shiftlark/domain/hours/timesheet';
+import { hoursSettingsSchema } from '@shiftlark/domain/schemas/business';
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
 import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
-import { and, between, eq, gte, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import { type Database, definePreparedQuery } from '../../data/database';
-import { defineListsQuery, toJsonArray, toJsonObject } from '../../data/jsonSelection';
+import { toJsonArray, toJsonObject } from '../../data/jsonSelection';
+import { businesses } from '../../models/businesses';
 import { type ClockEventRow, clockEvents } from '../../models/clockEvents';
+import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
 
-export interface TimesheetScope {
+export interface TimesheetKey {
   employeeId: string;
-  timezone: string;
+  date: string;
 }
 
+/** The longest shift, or run of consecutive shifts, that a work period is compared with. */
+const MAX_WORK_PERIOD_DAYS = 7;
+
 const EMPLOYEE_ID = sql.placeholder('employeeId');
-const ROSTERED_SHIFT_COLUMNS = pick(shifts, ['id', 'start', 'end']);
-const ROSTERED_SHIFT_CONDITION = and(
-  eq(shifts.employeeId, EMPLOYEE_ID),
-  eq(shifts.status, 'rostered'),
-  gte(shifts.start, sql.placeholder('start')),
-  lt(shifts.start, sql.placeholder('end')),
-);
 
 /** Matches the accepted events of the `employeeId` placeholder. */
 export const ACCEPTED_EVENT_CONDITION = and(
   eq(clockEvents.employeeId, EMPLOYEE_ID),
   eq(clockEvents.syncState, 'synced'),
 );
+
+/** Matches a shift that overlaps `start` to `end`. The lower bound keeps history out of the index scan. */
+export function buildShiftOverlapCondition(
+  start: string | SQLWrapper,
+  end: string | SQLWrapper,
+): SQL {
+  const earliestStart = sql`${start}::timestamptz - ${sql.raw(`interval '${MAX_WORK_PERIOD_DAYS} days'`)}`;
+  return sql`(${shifts.start} >= ${earliestStart} and ${shifts.start} < ${end} and ${shifts.end} > ${start})`;
+}
 
 /** Includes rejected events. */
 export function findClockEvents(
@@ -68,21 +76,25 @@ export function findCorrections(
   return selectCorrections(database).execute({ employeeId, from, to });
 }
 
-const selectRosteredShifts = definePreparedQuery((database) =>
-  database
-    .select(ROSTERED_SHIFT_COLUMNS)
-    .from(shifts)
-    .where(ROSTERED_SHIFT_CONDITION)
-    .orderBy(shifts.start)
-    .prepare('select_rostered_shifts'),
-);
-
-export function findRosteredShifts(
+/** Selects the rostered shifts of `employeeId` that overlap `start` to `end`, earliest first. */
+export function selectRosteredShiftList(
   database: Database,
-  { employeeId, timezone }: TimesheetScope,
-  range: DateRange,
-): Promise<RosteredShift[]> {
-  return selectRosteredShifts(database).execute({ ...toInstantRange(range, timezone), employeeId });
+  employeeId: SQLWrapper,
+  { start, end }: Record<'start' | 'end', string | SQLWrapper>,
+): SQL<RosteredShift[]> {
+  return toJsonArray(
+    database
+      .select({ row: toJsonObject({ id: shifts.id, start: shifts.start, end: shifts.end }) })
+      .from(shifts)
+      .where(
+        and(
+          eq(shifts.employeeId, employeeId),
+          eq(shifts.status, 'rostered'),
+          buildShiftOverlapCondition(start, end),
+        ),
+      )
+      .orderBy(shifts.start),
+  );
 }
 
 export function selectEventList(database: Database, condition?: SQL): SQL<ClockEvent[]> {
@@ -90,53 +102,89 @@ export function selectEventList(database: Database, condition?: SQL): SQL<ClockE
   return toJsonArray(database.select({ row }).from(clockEvents).where(condition));
 }
 
-/** Selects the corrections of the `employeeId` placeholder between two dates, oldest first. */
+/** Selects the corrections of `employeeId` between two dates, oldest first. */
 export function selectCorrectionList(
   database: Database,
+  employeeId: SQLWrapper,
   from: SQLWrapper,
   to: SQLWrapper,
 ): SQL<TimesheetSources['corrections']> {
-  const { date, status, workPeriods, replacedShiftOnEventIds, decidedAt } = timesheetCorrections;
-  const row = toJsonObject({ date, status, workPeriods, replacedShiftOnEventIds, decidedAt });
+  const columns = pick(timesheetCorrections, [
+    'date',
+    'status',
+    'workPeriods',
+    'replacedShiftOnEventIds',
+    'correctedStart',
+    'decidedAt',
+  ]);
+  const row = toJsonObject(columns);
   return toJsonArray(
     database
       .select({ row })
       .from(timesheetCorrections)
-      .where(and(eq(timesheetCorrections.employeeId, EMPLOYEE_ID), between(date, from, to)))
+      .where(
+        and(
+          eq(timesheetCorrections.employeeId, employeeId),
+          between(timesheetCorrections.date, from, to),
+        ),
+      )
       .orderBy(timesheetCorrections.sequenceNumber),
   );
 }
 
-const selectTimesheetSources = defineListsQuery('select_timesheet_sources', (database) => ({
-  acceptedEvents: selectEventList(
-    database,
-    and(
-      ACCEPTED_EVENT_CONDITION,
-      between(clockEvents.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
-    ),
-  ),
-  corrections: selectCorrectionList(database, sql.placeholder('from'), sql.placeholder('to')),
-  shifts: toJsonArray(
-    database
-      .select({ row: toJsonObject(ROSTERED_SHIFT_COLUMNS) })
-      .from(shifts)
-      .where(ROSTERED_SHIFT_CONDITION)
-      .orderBy(shifts.start),
-  ),
-}));
+function selectPolicy(database: Database, employeeId: SQL): SQL<TimesheetSources['policy']> {
+  const settings = pick(businesses, hoursSettingsSchema.keyof().options);
+  return sql`${database
+    .select({
+      policy: toJsonObject({ ...settings, defaultBreakMinutes: employees.defaultBreakMinutes }),
+    })
+    .from(employees)
+    .innerJoin(businesses, eq(businesses.id, employees.businessId))
+    .where(eq(employees.id, employeeId))}`;
+}
 
-/** Loads the events of `range`, and the corrections and shifts of `range` and its adjacent dates. */
+const selectTimesheetSources = definePreparedQuery((database) => {
+  const employeeId = sql<string>`scope."employeeId"`;
+  const [from, to] = [sql`scope."from"`, sql`scope."to"`];
+  return database
+    .select({
+      employeeId,
+      acceptedEvents: selectEventList(
+        database,
+        and(
+          eq(clockEvents.employeeId, employeeId),
+          eq(clockEvents.syncState, 'synced'),
+          between(clockEvents.date, from, to),
+        ),
+      ),
+      corrections: selectCorrectionList(database, employeeId, sql`${from} - 1`, sql`${to} + 1`),
+      shifts: selectRosteredShiftList(database, employeeId, {
+        start: sql`scope.start`,
+        end: sql`scope."end"`,
+      }),
+      policy: selectPolicy(database, employeeId),
+    })
+    .from(
+      sql`jsonb_to_recordset(${sql.placeholder('scopesJson')})
+        as scope("employeeId" uuid, "from" date, "to" date, start timestamptz, "end" timestamptz)`,
+    )
+    .prepare('select_timesheet_sources');
+});
+
+export interface EmployeeSources extends TimesheetSources {
+  employeeId: string;
+  acceptedEvents: ClockEvent[];
+}
+
+/** Loads, in one statement, everything that the timesheets of each employee's date range depend on. */
 export function loadTimesheetSources(
   database: Database,
-  { employeeId, timezone }: TimesheetScope,
-  range: DateRange,
-): Promise<TimesheetSources & { acceptedEvents: ClockEvent[] }> {
-  const widenedRange = includeAdjacentDates(range);
-  return selectTimesheetSources(database, {
-    ...widenedRange,
-    ...toInstantRange(widenedRange, timezone),
-    firstDate: range.from,
-    lastDate: range.to,
-    employeeId,
+  timezone: string,
+  ranges: (DateRange & { employeeId: string })[],
+): Promise<EmployeeSources[]> {
+  const scopes = ranges.map((range) => {
+    const rosterRange = { ...range, to: addCalendarDays(range.to, MAX_WORK_PERIOD_DAYS) };
+    return { ...range, ...toInstantRange(includeAdjacentDates(rosterRange), timezone) };
   });
+  return selectTimesheetSources(database).execute({ scopesJson: JSON.stringify(scopes) });
 }

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { listDates } from '@shiftlark/domain/businessDate';
 import { includeAdjacentDates, isActiveCorrection } from '@shiftlark/domain/hours/correction';
 import { calculateTimesheet } from '@shiftlark/domain/hours/timesheet';
-import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
+import { MISSED_PRESS_REASONS, type TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
 import { and, eq, notExists, sql } from 'drizzle-orm';
-import { groupBy, partition, uniq } from 'es-toolkit';
+import { groupBy, mapValues, partition, uniq } from 'es-toolkit';
 
 import {
   buildAnyOfCondition,
@@ -19,7 +19,7 @@ import {
   type TimesheetRow,
   timesheets,
 } from '../../models/timesheets';
-import { loadTimesheetSources, type TimesheetScope } from './timesheetSources';
+import { type EmployeeSources, loadTimesheetSources, type TimesheetKey } from './timesheetSources';
 
 export const EMPTY_TOTALS: TimesheetTotals = {
   workedMinutes: 0,
@@ -37,6 +37,11 @@ const STILL_EXPORTED_CONDITION = and(
   buildUnchangedHoursCondition(sql`excluded`),
 );
 
+// Hours that payroll has are not judged again by a later roster or setting.
+const REASONS_OF_EXPORTED_HOURS = sql`array(
+  select reason from unnest(excluded.review_reasons) as reason
+  where reason <> all(${sql.param(MISSED_PRESS_REASONS)}))`;
+
 const upsertTimesheets = definePreparedQuery((database) =>
   database
     .insert(timesheets)
@@ -48,10 +53,10 @@ const upsertTimesheets = definePreparedQuery((database) =>
           'workedMinutes',
           'breakMinutes',
           'isDefaultBreak',
-          'workPeriods',
-          'reviewReasons',
           'clockOffOverdueAt',
         ]),
+        workPeriods: sql`case when ${STILL_EXPORTED_CONDITION} then ${timesheets.workPeriods} else excluded.work_periods end`,
+        reviewReasons: sql`case when ${STILL_EXPORTED_CONDITION} then ${REASONS_OF_EXPORTED_HOURS} else excluded.review_reasons end`,
         status: sql`case when ${STILL_EXPORTED_CONDITION} then 'exported' else excluded.status end`,
       },
     })
@@ -81,24 +86,13 @@ async function deleteUnexportedTimesheets(
   return remainingRows.map((row) => row.date);
 }
 
-/**
- * The only writer of a timesheet's totals. A date has a timesheet while it has an accepted event, or a
- * pending or approved correction. `transaction` must hold the employee's lock.
- */
-export async function recalculateTimesheets(
+/** Calculates the timesheets of `dates`, and deletes those that no longer have a source. */
+async function prepareRows(
   transaction: Database,
-  scope: TimesheetScope,
-  changedDates: string[],
-): Promise<void> {
-  const { employeeId } = scope;
-  const dates = uniq(changedDates).toSorted();
-  const [from, to] = [dates.at(0), dates.at(-1)];
-  if (!from || !to) return;
-
-  const { acceptedEvents, corrections, shifts } = await loadTimesheetSources(transaction, scope, {
-    from,
-    to,
-  });
+  sources: EmployeeSources,
+  dates: string[],
+): Promise<TimesheetRow[]> {
+  const { employeeId, acceptedEvents, corrections } = sources;
   const eventsByDate = groupBy(acceptedEvents, (event) => event.date);
   const correctedDates = corrections.filter(isActiveCorrection).map(({ date }) => date);
   const [workedDates, emptyDates] = partition(
@@ -108,21 +102,48 @@ export async function recalculateTimesheets(
 
   // An exported timesheet stays, with zero totals, so that the next export reverses its hours.
   const exportedEmptyDates = await deleteUnexportedTimesheets(transaction, employeeId, emptyDates);
-  const rows = [...workedDates, ...exportedEmptyDates].map((date): TimesheetRow => ({
-    ...calculateTimesheet(eventsByDate[date] ?? [], { date, corrections, shifts }),
+  return [...workedDates, ...exportedEmptyDates].map((date) => ({
+    ...calculateTimesheet(eventsByDate[date] ?? [], { ...sources, date }),
     id: randomUUID(),
     employeeId,
     date,
   }));
+}
+
+/**
+ * The only writer of a timesheet's totals. A date has a timesheet while it has an accepted event, or a
+ * pending or approved correction. `transaction` must hold the lock of each employee in `keys`.
+ */
+export async function recalculateTimesheets(
+  transaction: Database,
+  timezone: string,
+  keys: TimesheetKey[],
+): Promise<void> {
+  if (keys.length === 0) return;
+  const datesByEmployeeId = mapValues(
+    groupBy(keys, (key) => key.employeeId),
+    (employeeKeys) => uniq(employeeKeys.map((key) => key.date)).toSorted(),
+  );
+  const ranges = Object.entries(datesByEmployeeId).flatMap(([employeeId, dates]) => {
+    const [from, to] = [dates.at(0), dates.at(-1)];
+    return from && to ? { employeeId, from, to } : [];
+  });
+
+  const rows: TimesheetRow[] = [];
+  for (const sources of await loadTimesheetSources(transaction, timezone, ranges))
+    rows.push(
+      ...(await prepareRows(transaction, sources, datesByEmployeeId[sources.employeeId] ?? [])),
+    );
   await upsertTimesheets(transaction).execute({ rowsJson: JSON.stringify(rows) });
 }
 
 /** Recalculates `date` and its adjacent dates, whose work periods a correction can overlap. */
 export function recalculateTimesheetsAround(
   transaction: Database,
-  scope: TimesheetScope,
-  date: string,
+  timezone: string,
+  { employeeId, date }: TimesheetKey,
 ): Promise<void> {
   const dates = listDates(includeAdjacentDates({ from: date, to: date }));
-  return recalculateTimesheets(transaction, scope, dates);
+  const keys = dates.map((nearbyDate) => ({ employeeId, date: nearbyDate }));
+  return recalculateTimesheets(transaction, timezone, keys);
 }

@@ -3,7 +3,6 @@ import {
   getStateAfter,
   listKindsForPress,
 } from '@shiftlark/domain/clock/clockState';
-import { findOpenWorkPeriod } from '@shiftlark/domain/hours/workPeriod';
 import type { PressKind } from '@shiftlark/domain/schemas/clockEvent';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,8 +13,9 @@ import { Skeleton } from '../../components/layouts/Skeleton';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { CLOCK_EVENT_APPEARANCES, CLOCK_STATE_APPEARANCES } from '../../constants/appearances';
 import { radius, spacing } from '../../constants/theme';
-import { useLocalClockEvents, useRecentClockEvents } from '../../hooks/useClockEvents';
+import { useLocalClockEvents } from '../../hooks/useClockEvents';
 import { useClockPress } from '../../hooks/useClockPress';
+import { useOpenWorkPeriod } from '../../hooks/useOpenWorkPeriod';
 import { LiveTime } from './LiveTime';
 
 const BUTTONS: { kind: PressKind; label: string; mode: ActionButtonProps['mode'] }[] = [
@@ -47,7 +47,7 @@ function ClockButtons({ state }: { state: ClockState }): ReactNode {
 
 export function ClockCard(): ReactNode {
   const isQueueLoading = useLocalClockEvents().isPending;
-  const openWorkPeriod = findOpenWorkPeriod(useRecentClockEvents());
+  const openWorkPeriod = useOpenWorkPeriod();
   const state = getStateAfter(openWorkPeriod?.events.at(-1));
   if (isQueueLoading) return <Skeleton />;
 

@@ -1,4 +1,6 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { calculateMinutesBetween } from '@shiftlark/domain/duration';
+import { findFinalShift } from '@shiftlark/domain/hours/shiftMatching';
 import {
   calculateRunningMinutes,
   type ClockedWorkPeriod,
@@ -43,7 +45,7 @@ export function LiveTime({
   openWorkPeriod: ClockedWorkPeriod | undefined;
 }): ReactNode {
   const now = useCurrentTime();
-  const { today, formatTime } = useBusinessTime();
+  const { today, timezone, formatTime } = useBusinessTime();
   const shifts = useRosteredShifts();
   if (!openWorkPeriod)
     return <Figure value={formatTime(now.toISOString())} caption={formatDate(today, 'long')} />;
@@ -60,14 +62,14 @@ export function LiveTime({
     );
   }
 
-  const shift = shifts.find(({ id }) => id === openWorkPeriod.shiftId);
-  const startDate =
-    openWorkPeriod.date === today ? '' : ` ${formatDate(openWorkPeriod.date, 'weekday')}`;
+  const shift = findFinalShift(openWorkPeriod, shifts, now);
+  const startDate = toBusinessDate(openWorkPeriod.start, timezone);
+  const weekday = startDate === today ? '' : ` ${formatDate(startDate, 'weekday')}`;
   const rosteredEnd = shift ? ` · rostered to ${formatTime(shift.end)}` : '';
   return (
     <Figure
       value={workedDuration}
-      caption={`since ${formatTime(openWorkPeriod.start)}${startDate}${rosteredEnd}`}
+      caption={`since ${formatTime(openWorkPeriod.start)}${weekday}${rosteredEnd}`}
     />
   );
 }

@@ -1,15 +1,17 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { findOpenBreakStart } from '@shiftlark/domain/hours/workPeriod';
 import { type ReactNode, useState } from 'react';
 
 import { ActionButton } from '../../components/forms/ActionButton';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMissedPress } from '../../hooks/useClockEvents';
+import { useMissedPress } from '../../hooks/useOpenWorkPeriod';
 import { PromptCard } from './PromptCard';
 
 export function MissedPressPrompt(): ReactNode {
   const navigation = useAppNavigation();
-  const { formatTime } = useBusinessTime();
+  const { formatTime, timezone } = useBusinessTime();
   const missedPress = useMissedPress();
   const [dismissedKey, setDismissedKey] = useState<string>();
   if (!missedPress) return null;
@@ -18,17 +20,17 @@ export function MissedPressPrompt(): ReactNode {
   const key = `${workPeriod.shiftOnEventId}/${kind}`;
   if (key === dismissedKey) return null;
 
+  const isOnBreak = findOpenBreakStart(workPeriod) !== undefined;
   const { dismissLabel, ...prompt } =
-    kind === 'long_break'
+    kind === 'break_off'
       ? {
           title: 'Did you forget to end your break?',
-          message:
-            'If you have finished work, enter the real times. If not, end the break now and correct it after you clock off.',
-          dismissLabel: 'I’m still on my break',
+          message: `If you have finished work, enter the real times. If not, ${isOnBreak ? 'end the break now and ' : ''}correct it after you clock off.`,
+          dismissLabel: isOnBreak ? 'I’m still on my break' : 'I’m still working',
         }
       : {
           title: 'Did you forget to clock off?',
-          message: `You have been clocked on since ${formatTime(workPeriod.start)} on ${formatDate(workPeriod.date, 'long')}.`,
+          message: `You have been clocked on since ${formatTime(workPeriod.start)} on ${formatDate(toBusinessDate(workPeriod.start, timezone), 'long')}.`,
           dismissLabel: 'I’m still working',
         };
 

@@ -1,8 +1,10 @@
 import { countDays, DAYS_PER_WEEK, toBusinessDate } from '@shiftlark/domain/businessDate';
-import { findNextShift } from '@shiftlark/domain/hours/shiftMatching';
+import { findNextShift, listStartedShifts } from '@shiftlark/domain/hours/shiftMatching';
+import { listWorkPeriods } from '@shiftlark/domain/hours/workPeriod';
 import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { difference } from 'es-toolkit/array';
 import { memo, type ReactNode } from 'react';
 
 import { Caption } from '../../components/layouts/Caption';
@@ -51,9 +53,8 @@ export function NextShift(): ReactNode {
   const now = useCurrentTime();
   const query = useRosterWindow();
   const { shifts = [], leaveBlocks = [] } = query.data ?? {};
-  const shiftOnEvents = useRecentClockEvents().filter((event) => event.kind === 'shift_on');
-  const startedShiftIds = new Set(shiftOnEvents.map((event) => event.shiftId));
-  const unstartedShifts = shifts.filter(({ id }) => !startedShiftIds.has(id));
+  const workPeriods = listWorkPeriods(useRecentClockEvents());
+  const unstartedShifts = difference(shifts, listStartedShifts(workPeriods, shifts, now));
   const shift = findNextShift(unstartedShifts, now.toISOString());
 
   return (

@@ -29,7 +29,9 @@ function isCorrected(event: RejectedEvent, day: EmployeeDay): boolean {
 function RejectedEventCard({ event }: { event: RejectedEvent }): ReactNode {
   const navigation = useAppNavigation();
   const { formatDateTime } = useBusinessTime();
-  const { day } = useTimesheetDay(event.correctionDate);
+  const { day: sourceDay } = useTimesheetDay(event.correctionDate);
+  const cutOffEvent = sourceDay.cutOffEvents.find(({ id }) => id === event.id);
+  const { day } = useTimesheetDay(cutOffEvent?.date ?? sourceDay.date);
   if (isCorrected(event, day)) return null;
 
   const eventText = `${CLOCK_EVENT_APPEARANCES[event.kind].label}: ${formatDateTime(event.at)}.`;
@@ -44,7 +46,12 @@ function RejectedEventCard({ event }: { event: RejectedEvent }): ReactNode {
       <ActionButton
         tone="error"
         label="Request a correction"
-        onPress={() => navigation.navigate('Correction', { date: day.date })}
+        onPress={() =>
+          navigation.navigate('Correction', {
+            date: day.date,
+            sourceDate: cutOffEvent && sourceDay.date,
+          })
+        }
       />
     </PromptCard>
   );

@@ -1,5 +1,5 @@
 import { toInstant } from '@shiftlark/domain/businessDate';
-import { isServerEvent } from '@shiftlark/domain/clock/serverEvent';
+import { isPressed } from '@shiftlark/domain/clock/serverEvent';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import { memo, type ReactNode, useDeferredValue } from 'react';
 import { Text } from 'react-native-paper';
@@ -56,9 +56,7 @@ const EventList = memo(function EventList({
 }): ReactNode {
   const { today, timezone } = useBusinessTime();
   const startOfToday = toInstant(today, '00:00', timezone);
-  const phoneEvents = recentEvents.filter(
-    (event) => event.at >= startOfToday && !isServerEvent(event),
-  );
+  const phoneEvents = recentEvents.filter((event) => event.at >= startOfToday && isPressed(event));
   const events = useEventsWithWorkSites(phoneEvents, recentEvents);
   if (events.length === 0) return null;
 

@@ -54,7 +54,12 @@ function DeclineDialog({ correctionId, onClose }: DeclineDialogProps): ReactNode
   );
 }
 
-export function DecisionButtons({ correctionId }: { correctionId: string }): ReactNode {
+interface DecisionButtonsProps {
+  correctionId: string;
+  canApprove: boolean;
+}
+
+export function DecisionButtons({ correctionId, canApprove }: DecisionButtonsProps): ReactNode {
   const { mutate, isPending } = useDecideCorrection(correctionId, 'approved');
   const [isDeclining, setIsDeclining] = useState(false);
 
@@ -68,7 +73,12 @@ export function DecisionButtons({ correctionId }: { correctionId: string }): Rea
           isDisabled={isPending}
           onPress={() => setIsDeclining(true)}
         />
-        <ActionButton label="Approve" isLoading={isPending} onPress={() => mutate({})} />
+        <ActionButton
+          label="Approve"
+          isDisabled={!canApprove}
+          isLoading={isPending}
+          onPress={() => mutate({})}
+        />
       </FieldRow>
       {isDeclining && (
         <DeclineDialog correctionId={correctionId} onClose={() => setIsDeclining(false)} />

@@ -1,6 +1,8 @@
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
 import { isOffSite } from '@shiftlark/domain/workSite';
+import { uniq } from 'es-toolkit/array';
 import { memo, type ReactNode } from 'react';
 
 import { Caption } from '../../components/layouts/Caption';
@@ -22,11 +24,22 @@ function formatStart(start: string, businessTime: BusinessTime): string {
     : formatDateTime(start);
 }
 
-function describeTimes({ state, start, end }: TeamMember, businessTime: BusinessTime): string {
-  const { formatTime } = businessTime;
-  const startText = formatStart(start, businessTime);
-  if (end === null) return `Since ${startText}`;
-  return state === 'finished' ? `${startText} – ${formatTime(end)}` : `Rostered ${startText}`;
+/** Lists today's work periods, then the unworked shift or the remaining parts of a split shift. */
+function describeTimes(member: TeamMember, businessTime: BusinessTime): string[] {
+  const { state, start, end, finishedWorkPeriods, rosteredShifts } = member;
+  const formatInterval = (interval: Interval): string =>
+    `${formatStart(interval.start, businessTime)} – ${businessTime.formatTime(interval.end)}`;
+
+  const lines = finishedWorkPeriods.map(formatInterval);
+  if (end === null) lines.push(`Since ${formatStart(start, businessTime)}`);
+  if (rosteredShifts.length > 1) {
+    const lastWorkedAt = finishedWorkPeriods.at(-1)?.end ?? '';
+    const remainingShifts = rosteredShifts.filter((shift) => shift.start >= lastWorkedAt);
+    lines.push(...remainingShifts.map((shift) => `Rostered ${formatInterval(shift)}`));
+  } else if (end !== null && state !== 'finished') {
+    lines.push(`Rostered ${formatStart(start, businessTime)}`);
+  }
+  return uniq(lines);
 }
 
 export const TeamMemberRow = memo(function TeamMemberRow({
@@ -44,7 +57,9 @@ export const TeamMemberRow = memo(function TeamMemberRow({
         person={member}
         subtitle={
           <>
-            <Caption>{describeTimes(member, businessTime)}</Caption>
+            {describeTimes(member, businessTime).map((line) => (
+              <Caption key={line}>{line}</Caption>
+            ))}
             {member.clockEvents.some(isOffSite) && (
               <Caption style={{ color: warningColor }}>Clocked away from site</Caption>
             )}

@@ -1,5 +1,6 @@
 import type { AttendanceState } from '@shiftlark/domain/schemas/team';
 import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +11,8 @@ import { KeyboardAvoidingScreen } from '../../components/layouts/KeyboardAvoidin
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
 import { ListScreen } from '../../components/lists/ListScreen';
 import { spacing } from '../../constants/theme';
+import { formatDuration } from '../../formatting/durations';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useTeamToday } from '../../hooks/useTeamToday';
 import { StateCounts } from './StateCounts';
@@ -30,6 +33,12 @@ const NO_MATCH_STATE = (
     message="Clear the filters to see everyone who is on today."
   />
 );
+
+function UpdateAge({ updatedAtMs }: { updatedAtMs: number }): ReactNode {
+  const ageMinutes = differenceInMinutes(useCurrentTime(), updatedAtMs);
+  const age = ageMinutes > 0 ? `${formatDuration(ageMinutes)} ago` : 'just now';
+  return <Caption isCentered>{`Updated ${age}`}</Caption>;
+}
 
 export function TeamTodayScreen(): ReactNode {
   const teamQuery = useTeamToday();
@@ -60,6 +69,7 @@ export function TeamTodayScreen(): ReactNode {
         />
         <SearchField label="Filter by employee" value={searchText} onChange={setSearchText} />
       </View>
+      <UpdateAge updatedAtMs={teamQuery.dataUpdatedAt} />
       {matchingMembers.some((member) => member.state === 'not_clocked_on') && (
         <Caption isCentered>A phone with no signal sends its times later.</Caption>
       )}

@@ -1,3 +1,4 @@
+import { findAppliedCorrection } from '@shiftlark/domain/hours/correction';
 import { calculateLiveMinutes } from '@shiftlark/domain/hours/timesheetDays';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -39,8 +40,9 @@ interface TimesheetDayCardProps {
 export function TimesheetDayCard({ day, now, onPress }: TimesheetDayCardProps): ReactNode {
   const formatters = useBusinessTime();
   const isLargeText = useIsLargeText();
+  const noWorkText = findAppliedCorrection(day.corrections, day.date) ? 'Did not work' : 'No hours';
   const times =
-    day.workPeriods.map((period) => formatWorkPeriod(period, formatters)).join('\n') || 'No hours';
+    day.workPeriods.map((period) => formatWorkPeriod(period, formatters)).join('\n') || noWorkText;
   const problem = describeProblem(day, now);
   const status = getDayStatus(day);
 
@@ -56,7 +58,11 @@ export function TimesheetDayCard({ day, now, onPress }: TimesheetDayCardProps): 
     const rosteredTimes = day.shifts.map((shift) => formatWorkPeriod(shift, formatters)).join(', ');
     return (
       <DayCard date={day.date} tone="neutral">
-        <ListRow title="Not clocked" subtitle={`Rostered ${rosteredTimes}`} onPress={onPress} />
+        <ListRow
+          title={day.shifts.every((shift) => shift.isOnLeave) ? 'On leave' : 'Not clocked'}
+          subtitle={`Rostered ${rosteredTimes}`}
+          onPress={onPress}
+        />
       </DayCard>
     );
   }

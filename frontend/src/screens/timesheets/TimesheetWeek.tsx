@@ -1,5 +1,7 @@
 import { getWeekRange, listDates } from '@shiftlark/domain/businessDate';
 import { calculateLiveMinutes, type TimesheetDay } from '@shiftlark/domain/hours/timesheetDays';
+import { hasOverlap } from '@shiftlark/domain/hours/workPeriod';
+import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
 import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 
@@ -53,12 +55,14 @@ export function TimesheetWeek({
   const week = getWeekRange(selectedDate ?? today, business.weekStartsOn);
   const { query, getDay } = useTimesheetWeek(week, employeeId);
   const isDownloaded = query.data !== undefined;
-  const days = listDates(week)
-    .map(getDay)
-    .filter(
-      (day) =>
-        hasRecords(day) || (isDownloaded && day.shifts.some(({ end }) => end < now.toISOString())),
-    );
+  const weekDays = listDates(week).map(getDay);
+  const workPeriods = query.data?.timesheets.flatMap((timesheet) => timesheet.workPeriods) ?? [];
+  const isUnworked = (shift: RosteredShift): boolean =>
+    shift.end < now.toISOString() &&
+    !workPeriods.some((period) => period.end && hasOverlap(period, shift));
+  const days = weekDays.filter(
+    (day) => hasRecords(day) || (isDownloaded && day.shifts.some(isUnworked)),
+  );
   const hasDays = days.length > 0;
   const [picker, openPicker] = useDateTimePicker({
     mode: 'date',

@@ -1,5 +1,8 @@
-import { isClockOffMissing } from '@shiftlark/domain/hours/missedPress';
-import { isUnresolvedRejection } from '@shiftlark/domain/hours/timesheetReview';
+import {
+  isUnresolvedRejection,
+  listCurrentReviewReasons,
+} from '@shiftlark/domain/hours/timesheetReview';
+import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 
 import type { Tone } from '../../constants/theme';
 import { formatCount } from '../../formatting/counts';
@@ -17,14 +20,22 @@ export function hasRecords(day: EmployeeDay): boolean {
 /** Returns what is wrong with a day that nobody has asked to correct yet, or null. */
 export function describeProblem(day: EmployeeDay, now: Date): string | null {
   if (day.queuedCorrection?.errorCode) return 'Correction not sent';
-  if (day.hasPendingCorrection) return null;
-  if (isClockOffMissing(day, now)) return 'No clock off yet';
+  if (day.pendingCorrection) return null;
+  if (listCurrentReviewReasons(day, now).includes('missing_clock_off')) return 'No clock off yet';
   if (day.clockEvents.some(isUnresolvedRejection)) return 'A time was not counted';
   return null;
 }
 
+/** Whether an earlier date's `cutOffEvents` suggest work on `day` that it has no record of. */
+export function lacksCutOffWork(day: EmployeeDay, cutOffEvents: ClockEvent[]): boolean {
+  if (day.corrections.length > 0 || day.queuedCorrection) return false;
+  // A clock off alone, on a day with its own clock on, only ended the forgotten work period.
+  const hasBreak = cutOffEvents.some(({ date, kind }) => date === day.date && kind === 'break_on');
+  return hasBreak || day.workPeriods.length === 0;
+}
+
 function isInReview(day: EmployeeDay): boolean {
-  return day.hasPendingCorrection || day.reviewReasons.length > 0;
+  return day.pendingCorrection !== undefined || day.reviewReasons.length > 0;
 }
 
 /** Explains a total of `days` that a manager may still change, or returns null. */
@@ -39,10 +50,22 @@ export function getDayStatus(day: EmployeeDay): { label: string; tone: Tone } | 
   const lastDecision = day.corrections.filter(({ decidedAt }) => decidedAt).at(-1)?.status;
   if (day.hasUnsyncedEvents || day.queuedCorrection)
     return { label: 'Not synced', tone: 'neutral' };
+  if (day.hasPendingTimes) return { label: 'Pending', tone: 'warning' };
   if (isInReview(day)) return { label: 'In review', tone: 'warning' };
   if (day.status === 'exported') return { label: 'Sent to payroll', tone: 'success' };
   if (day.status === 'open') return { label: 'In progress', tone: 'success' };
   if (lastDecision === 'approved') return { label: 'Corrected', tone: 'primary' };
   if (lastDecision === 'declined') return { label: 'Declined', tone: 'error' };
   return null;
+}
+
+/** Returns why `day` cannot be corrected, or null. An employee who is clocked on can always give times. */
+export function findCorrectionBlocker(
+  day: EmployeeDay,
+  isOwnDay: boolean,
+  today: string,
+): 'future' | 'pending' | null {
+  const isOpen = day.status === 'open';
+  if (day.date > today && !isOpen) return 'future';
+  return day.pendingCorrection && !(isOwnDay && isOpen) ? 'pending' : null;
 }

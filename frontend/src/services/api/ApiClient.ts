@@ -1,4 +1,6 @@
-import { createPageSchema, type Page } from '@shiftlark/domain/schemas/common';
+import { truncateToMinute } from '@shiftlark/domain/duration';
+import { SERVER_TIME_HEADER } from '@shiftlark/domain/schemas/clockEvent';
+import { createPageSchema, instantSchema, type Page } from '@shiftlark/domain/schemas/common';
 import { errorResponseSchema } from '@shiftlark/domain/schemas/error';
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
@@ -24,6 +26,8 @@ interface Authorization {
 export class ApiClient {
   /** True after any response with an enum value that this app version does not define. */
   readonly isAppOutdated = new ObservableValue(false);
+  /** The minute of the API's last response, by the API's clock. */
+  readonly serverTime = new ObservableValue<string | null>(null);
 
   constructor(
     private readonly connection: ApiConnection,
@@ -63,9 +67,11 @@ export class ApiClient {
   private async request<Body>(config: AxiosRequestConfig, schema: z.ZodType<Body>): Promise<Body> {
     const route = `${config.method} ${config.url}`;
     const token = this.authorization?.getToken();
-    const { status, data } = await this.sendRequest(config, token).catch(() => {
+    const { status, data, headers } = await this.sendRequest(config, token).catch(() => {
       throw new ConnectionError(`${route} got no response`);
     });
+    const { data: serverTime } = instantSchema.safeParse(headers[SERVER_TIME_HEADER]);
+    if (serverTime) this.serverTime.set(truncateToMinute(serverTime));
 
     if (status < 300) {
       const body = schema.safeParse(status === 204 ? undefined : data);

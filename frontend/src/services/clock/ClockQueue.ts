@@ -3,6 +3,7 @@ import {
   listKindsForPress,
   mergeClockEvents,
 } from '@shiftlark/domain/clock/clockState';
+import { isBehindServerTime } from '@shiftlark/domain/clock/eventRejection';
 import { findOpenWorkPeriod } from '@shiftlark/domain/hours/workPeriod';
 import type { ClockEvent, PressKind, SyncResult } from '@shiftlark/domain/schemas/clockEvent';
 import { takeWhile } from 'es-toolkit/array';
@@ -17,6 +18,7 @@ const EVENT_COLUMNS = `
   id, employee_id as employeeId, kind, at, date, sequence_number as sequenceNumber,
   shift_on_event_id as shiftOnEventId, shift_id as shiftId, lat, lng, accuracy_m as accuracyM,
   captured_offline as capturedOffline, is_location_mocked as isLocationMocked,
+  has_clock_skew as hasClockSkew, is_manual_entry as isManualEntry,
   sync_state as syncState, rejection_reason as rejectionReason`;
 
 const NEW_EVENT_DEFAULTS = {
@@ -27,14 +29,16 @@ const NEW_EVENT_DEFAULTS = {
   syncState: 'local',
   rejectionReason: null,
   durationMinutes: null,
-  hasClockSkew: false,
+  isManualEntry: false,
 } as const;
 
-type BooleanColumn = 'capturedOffline' | 'isLocationMocked';
-type EventRow = Omit<ClockEvent, BooleanColumn | 'durationMinutes' | 'hasClockSkew'> &
-  Record<BooleanColumn, 0 | 1>;
+type BooleanColumn = 'capturedOffline' | 'isLocationMocked' | 'hasClockSkew' | 'isManualEntry';
+type EventRow = Omit<ClockEvent, BooleanColumn | 'durationMinutes'> & Record<BooleanColumn, 0 | 1>;
 
-export interface Press extends Pick<ClockEvent, 'at' | 'date' | 'shiftId' | 'capturedOffline'> {
+export interface Press extends Pick<
+  ClockEvent,
+  'at' | 'date' | 'shiftId' | 'capturedOffline' | 'isManualEntry'
+> {
   kind: PressKind;
 }
 
@@ -44,7 +48,16 @@ function toClockEvent(row: EventRow): ClockEvent {
     ...row,
     capturedOffline: row.capturedOffline === 1,
     isLocationMocked: row.isLocationMocked === 1,
+    hasClockSkew: row.hasClockSkew === 1,
+    isManualEntry: row.isManualEntry === 1,
   };
+}
+
+async function isClockBehind(connection: SqlConnection, pressedAt: string): Promise<boolean> {
+  const rows = await connection.query<{ lastSeen: string }>(
+    'select last_seen as lastSeen from server_time',
+  );
+  return rows.some(({ lastSeen }) => isBehindServerTime(pressedAt, lastSeen));
 }
 
 /** One employee's clock events on this phone. An event stays queued until it has a sync result. */
@@ -60,21 +73,30 @@ export class ClockQueue {
 
   /**
    * Saves the events of `press` and returns them, or none when the press is invalid. The state check
-   * shares their transaction, so a double tap saves once. Call `attachPosition` next.
+   * shares their transaction, so a double tap saves once. Call `attachPosition` next, except for a
+   * manual entry, which has no position.
    */
   savePress(press: Press, serverEvents: ClockEvent[]): Promise<ClockEvent[]> {
     return this.database.runInTransaction(async (connection) => {
       const localEvents = await this.listLatestWorkPeriodEvents(connection);
       const openWorkPeriod = findOpenWorkPeriod(mergeClockEvents(serverEvents, localEvents));
       const kinds = listKindsForPress(getStateAfter(openWorkPeriod?.events.at(-1)), press.kind);
+      const hasClockSkew = !press.isManualEntry && (await isClockBehind(connection, press.at));
 
       const savedEvents: ClockEvent[] = [];
       for (const kind of kinds) {
         const id = this.createId();
         const { date, shiftOnEventId } = openWorkPeriod ?? { date: press.date, shiftOnEventId: id };
-        this.idsAwaitingPosition.add(id);
+        if (!press.isManualEntry) this.idsAwaitingPosition.add(id);
         savedEvents.push(
-          await this.insertEvent(connection, { ...press, id, kind, date, shiftOnEventId }),
+          await this.insertEvent(connection, {
+            ...press,
+            id,
+            kind,
+            date,
+            shiftOnEventId,
+            hasClockSkew,
+          }),
         );
       }
       return savedEvents;
@@ -98,6 +120,11 @@ export class ClockQueue {
     } finally {
       for (const id of ids) this.idsAwaitingPosition.delete(id);
     }
+  }
+
+  /** Stores the time that later presses are checked against, across restarts and sign-ins. */
+  async saveServerTime(serverTime: string): Promise<void> {
+    await this.database.query('insert or replace into server_time values (1, ?)', [serverTime]);
   }
 
   /** Lists every queued or rejected event, and the recent synced ones. */
@@ -154,15 +181,17 @@ export class ClockQueue {
   /** Builds the event itself, because reading the row back would delay the press by two native calls. */
   private async insertEvent(
     connection: SqlConnection,
-    fields: Press & Pick<ClockEvent, 'id' | 'shiftOnEventId'>,
+    fields: Press & Pick<ClockEvent, 'id' | 'shiftOnEventId' | 'hasClockSkew'>,
   ): Promise<ClockEvent> {
     const { employeeId } = this;
-    const { id, kind, at, date, shiftOnEventId, shiftId, capturedOffline } = fields;
+    const { id, kind, at, date, shiftOnEventId, shiftId } = fields;
+    const flags = [fields.capturedOffline, fields.hasClockSkew, fields.isManualEntry ?? false];
     const sequenceNumber = await connection.insert(
       `insert into clock_events
-         (id, employee_id, kind, at, date, shift_on_event_id, shift_id, captured_offline)
-       values (?, ?, ?, ?, ?, ?, ?, ?)`,
-      [id, employeeId, kind, at, date, shiftOnEventId, shiftId, Number(capturedOffline)],
+         (id, employee_id, kind, at, date, shift_on_event_id, shift_id,
+          captured_offline, has_clock_skew, is_manual_entry)
+       values (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      [id, employeeId, kind, at, date, shiftOnEventId, shiftId, ...flags.map(Number)],
     );
     return { ...NEW_EVENT_DEFAULTS, ...fields, employeeId, sequenceNumber };
   }

@@ -1,4 +1,4 @@
-import type { DefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import type { HoursPolicy } from '@shiftlark/domain/hours/policy';
 import { buildTimesheetDay } from '@shiftlark/domain/hours/timesheetDays';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
@@ -38,7 +38,7 @@ interface PressDependencies {
 }
 
 interface PressOptions {
-  policy: DefaultBreakPolicy;
+  policy: HoursPolicy;
   corrections: Correction[];
   rosteredShifts: ShiftWithWorkSite[];
   explainPermission: () => Promise<unknown>;

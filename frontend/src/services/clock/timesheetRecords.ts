@@ -1,9 +1,9 @@
 import { type DateRange, isDateInRange } from '@shiftlark/domain/businessDate';
 import { includeAdjacentDates } from '@shiftlark/domain/hours/correction';
-import type { TimesheetSources } from '@shiftlark/domain/hours/timesheet';
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import { type Correction, correctionSchema } from '@shiftlark/domain/schemas/correction';
 import {
+  type RosteredShift,
   rosteredShiftSchema,
   type Timesheet,
   timesheetSchema,
@@ -13,11 +13,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api/ApiClient';
 import { queryKeys } from '../queryKeys';
 
-/** What the server holds about one employee's dates in `range`. */
-export interface TimesheetRecords extends TimesheetSources {
+/** What the server holds about one employee's dates in `range`, and the date on each side. */
+export interface TimesheetRecords {
   range: DateRange;
   clockEvents: ClockEvent[];
   corrections: Correction[];
+  shifts: RosteredShift[];
   timesheets: Timesheet[];
 }
 
@@ -26,12 +27,11 @@ export async function fetchTimesheetRecords(
   employeeId: string,
   range: DateRange,
 ): Promise<TimesheetRecords> {
-  const params = { ...range, employeeId };
-  const sourceParams = { ...includeAdjacentDates(range), employeeId };
+  const params = { ...includeAdjacentDates(range), employeeId };
   const [clockEvents, corrections, shifts] = await Promise.all([
     api.getAllItems('/clock-events', clockEventSchema, params),
-    api.getAllItems('/timesheet-corrections', correctionSchema, sourceParams),
-    api.getAllItems('/timesheets/rostered-shifts', rosteredShiftSchema, sourceParams),
+    api.getAllItems('/timesheet-corrections', correctionSchema, params),
+    api.getAllItems('/timesheets/rostered-shifts', rosteredShiftSchema, params),
   ]);
   // Fetched last, so that they account for every fetched event and correction.
   const timesheets = await api.getAllItems('/timesheets', timesheetSchema, params);
@@ -43,7 +43,8 @@ export function cacheCorrection(queryClient: QueryClient, correction: Correction
   queryClient.setQueriesData<TimesheetRecords>(
     { queryKey: [...queryKeys.timesheets, correction.employeeId] },
     (records) => {
-      if (!records || !isDateInRange(correction.date, records.range)) return undefined;
+      if (!records || !isDateInRange(correction.date, includeAdjacentDates(records.range)))
+        return undefined;
       const otherCorrections = records.corrections.filter(({ id }) => id !== correction.id);
       return { ...records, corrections: [...otherCorrections, correction] };
     },

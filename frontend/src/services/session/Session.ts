@@ -81,6 +81,9 @@ export class Session {
     this.messageQueue = new RequestQueue('/messages', dependencies);
     this.notificationReceiver = new NotificationReceiver(pushChannel, dependencies);
     this.reminderScheduler = new ReminderScheduler({ ...dependencies, clockQueue });
+    api.serverTime.subscribe((serverTime) => {
+      if (serverTime) clockQueue.saveServerTime(serverTime).catch(reportError);
+    });
   }
 
   /** False after sign-out. Asynchronous work checks `isOpen` before each write to storage. */

@@ -4,6 +4,7 @@ import {
   MAX_CORRECTED_WORK_PERIOD_COUNT,
   MAX_REASON_LENGTH,
 } from '@shiftlark/domain/schemas/correction';
+import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
 import type { ReactNode } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 
@@ -12,64 +13,46 @@ import { FormError } from '../../../components/forms/FormError';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
 import { Banner } from '../../../components/layouts/Banner';
-import { IconCircle } from '../../../components/layouts/IconCircle';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
-import { ListRow } from '../../../components/lists/ListRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
-import type { IconName } from '../../../constants/icons';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { useClockPress } from '../../../hooks/useClockPress';
-import { useSubmitCorrection } from '../../../hooks/useCorrections';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import type { EmployeeDay, TimesheetOwner } from '../../../hooks/useTimesheets';
 import { OwnerRow } from '../OwnerRow';
 import { EMPLOYEE_FORM_LABELS, MANAGER_FORM_LABELS } from './formLabels';
-import { createFormSchema, toFormValues, type WorkPeriodValues } from './formValues';
+import { createFormSchema, toFormValues, toWorkPeriods, type WorkPeriodValues } from './formValues';
+import { ShortcutRow } from './ShortcutRow';
 import { TotalPreview } from './TotalPreview';
+import { useCorrectionSubmission } from './useCorrectionSubmission';
 import { WorkPeriodFields } from './WorkPeriodFields';
 
 const FIRST_WORK_PERIOD = { start: '09:00', end: '17:00', breakMinutes: '0' };
-
-interface ShortcutRowProps {
-  icon: IconName;
-  title: string;
-  onPress: () => void;
-}
-
-/** Has no chevron, unlike `DetailRow`, because `onPress` edits the form and does not navigate. */
-function ShortcutRow({ icon, title, onPress }: ShortcutRowProps): ReactNode {
-  return <ListRow leading={<IconCircle icon={icon} size={32} />} title={title} onPress={onPress} />;
-}
 
 interface CorrectionFormProps {
   day: EmployeeDay;
   owner: TimesheetOwner;
   draft: CorrectionInput;
+  /** Set while the employee is clocked on. */
+  onSwitchForm?: () => void;
 }
 
-export function CorrectionForm({ day, owner, draft }: CorrectionFormProps): ReactNode {
+export function CorrectionForm({
+  day,
+  owner,
+  draft,
+  onSwitchForm,
+}: CorrectionFormProps): ReactNode {
   const labels = owner.isSelf ? EMPLOYEE_FORM_LABELS : MANAGER_FORM_LABELS;
   const { timezone } = useBusinessTime();
   const now = useCurrentTime();
-  const handlePress = useClockPress({ isConfirmationShown: false });
-  const submission = useSubmitCorrection(owner.isSelf);
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createFormSchema(draft, { timezone, now })),
     defaultValues: toFormValues(draft, timezone),
   });
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'workPeriods' });
   const workPeriods = useWatch({ control, name: 'workPeriods' });
-  const closeForm = useDiscardConfirmation(formState.isDirty);
-
-  const submitForm = handleSubmit((correction) =>
-    submission.mutate(correction, {
-      onSuccess: () => {
-        if (owner.isSelf && day.status === 'open') void handlePress('shift_off');
-        closeForm();
-      },
-    }),
-  );
+  const submission = useCorrectionSubmission(day, owner, formState.isDirty);
+  const enteredPeriods = toWorkPeriods(workPeriods, day.date, timezone);
 
   function addWorkPeriod(): void {
     const lastEnd = workPeriods.at(-1)?.end;
@@ -96,13 +79,25 @@ export function CorrectionForm({ day, owner, draft }: CorrectionFormProps): Reac
   return (
     <FormScreen>
       {!owner.isSelf && <OwnerRow owner={owner} />}
-      <TotalPreview date={day.date} workPeriods={workPeriods} countedMinutes={day.workedMinutes} />
+      {!isEmployedOn(owner, day.date) && (
+        <Banner
+          tone="warning"
+          icon="calendar-remove-outline"
+          message={labels.employmentEndNotice}
+        />
+      )}
+      <TotalPreview
+        date={day.date}
+        workPeriods={enteredPeriods}
+        countedMinutes={day.workedMinutes}
+      />
       {fields.map((field, index) => (
         <WorkPeriodFields
           key={field.id}
           control={control}
           index={index}
           date={day.date}
+          workPeriod={enteredPeriods[index]}
           onRemove={fields.length > 1 ? () => remove(index) : undefined}
         />
       ))}
@@ -129,6 +124,13 @@ export function CorrectionForm({ day, owner, draft }: CorrectionFormProps): Reac
             onPress={() => applyShortcut(labels.noWorkLabel, [])}
           />
         )}
+        {onSwitchForm && (
+          <ShortcutRow
+            icon="clock-outline"
+            title={labels.stillWorkingLabel}
+            onPress={onSwitchForm}
+          />
+        )}
       </RowGroup>
       <TextField
         control={control}
@@ -146,7 +148,7 @@ export function CorrectionForm({ day, owner, draft }: CorrectionFormProps): Reac
       <ActionButton
         label={labels.submitLabel}
         isLoading={submission.isPending}
-        onPress={submitForm}
+        onPress={handleSubmit(submission.submitCorrection)}
       />
     </FormScreen>
   );

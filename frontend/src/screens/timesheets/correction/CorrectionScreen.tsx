@@ -1,20 +1,18 @@
-import type { DefaultBreakPolicy } from '@shiftlark/domain/hours/defaultBreak';
+import { addCalendarDays } from '@shiftlark/domain/businessDate';
+import { isClockOffOverdue } from '@shiftlark/domain/hours/timesheetReview';
 import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { useMissedPress } from '../../../hooks/useClockEvents';
-import {
-  type EmployeeDay,
-  type TimesheetOwner,
-  useTimesheetDay,
-  useTimesheetOwner,
-} from '../../../hooks/useTimesheets';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useMissedPress } from '../../../hooks/useOpenWorkPeriod';
+import { useTimesheetDay, useTimesheetOwner } from '../../../hooks/useTimesheets';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { hasRecords } from '../dayStatus';
+import { findCorrectionBlocker, hasRecords } from '../dayStatus';
 import { CorrectionForm } from './CorrectionForm';
-import { useCorrectionDraft } from './useCorrectionDraft';
+import { StartCorrectionForm } from './StartCorrectionForm';
+import { type DraftSources, useCorrectionDrafts } from './useCorrectionDrafts';
 
 const BLOCKING_NOTICES = {
   future: {
@@ -27,49 +25,55 @@ const BLOCKING_NOTICES = {
     title: 'A correction is already waiting',
     message: 'It has to be approved, declined or withdrawn before this day can be corrected again.',
   },
-  working: {
-    icon: 'clock-outline',
-    title: 'You are still clocked on',
-    message: 'Carry on with your shift, and correct this day after you clock off.',
-  },
 } as const;
 
-interface CorrectionContentProps {
-  day: EmployeeDay;
-  owner: TimesheetOwner;
-  policy: DefaultBreakPolicy;
-}
-
-function CorrectionContent({ day, owner, policy }: CorrectionContentProps): ReactNode {
+function CorrectionContent(sources: DraftSources): ReactNode {
+  const { day, owner } = sources;
   const { today } = useBusinessTime();
+  const now = useCurrentTime();
   const missedPress = useMissedPress();
-  const draft = useCorrectionDraft(day, owner, policy);
+  const { dayDraft, startDraft } = useCorrectionDrafts(sources);
+  // Both are computed once, so that a refetch cannot unmount a form with unsaved input.
+  const [blocker] = useState(findCorrectionBlocker(day, owner.isSelf, today));
+  const [hasFinished, setHasFinished] = useState(
+    owner.isSelf ? missedPress !== null : isClockOffOverdue(day, now),
+  );
+  const switchForm = (): void => setHasFinished(!hasFinished);
 
-  // Computed once, so that a refetch cannot unmount a form with unsaved input.
-  const [notice] = useState(() => {
-    if (day.date > today) return BLOCKING_NOTICES.future;
-    if (day.hasPendingCorrection) return BLOCKING_NOTICES.pending;
-    if (owner.isSelf && day.status === 'open' && !missedPress) return BLOCKING_NOTICES.working;
-    return null;
-  });
-
-  if (!notice) return <CorrectionForm day={day} owner={owner} draft={draft} />;
+  if (blocker) {
+    return (
+      <Screen>
+        <EmptyState {...BLOCKING_NOTICES[blocker]} />
+      </Screen>
+    );
+  }
+  if (startDraft && !hasFinished)
+    return (
+      <StartCorrectionForm day={day} owner={owner} draft={startDraft} onSwitchForm={switchForm} />
+    );
   return (
-    <Screen>
-      <EmptyState {...notice} />
-    </Screen>
+    <CorrectionForm
+      day={day}
+      owner={owner}
+      draft={dayDraft}
+      onSwitchForm={startDraft && switchForm}
+    />
   );
 }
 
 export function CorrectionScreen({ route }: StackScreenProps<'Correction'>): ReactNode {
-  const { date, employeeId } = route.params;
+  const { date, employeeId, sourceDate } = route.params;
   const owner = useTimesheetOwner(employeeId);
   const { query, day } = useTimesheetDay(date, employeeId);
+  const sourceWeek = useTimesheetDay(sourceDate ?? date, employeeId);
+  const sourceDay = sourceWeek.getDay(sourceDate ?? addCalendarDays(date, -1));
   // Without a download, an employee corrects the day from what is on their phone.
   const isDayReady =
     query.data !== undefined || (owner.isSelf && (query.isFetched || hasRecords(day)));
 
   if (isDayReady && owner.policy)
-    return <CorrectionContent day={day} owner={owner} policy={owner.policy} />;
+    return (
+      <CorrectionContent day={day} sourceDay={sourceDay} owner={owner} policy={owner.policy} />
+    );
   return <Screen query={isDayReady ? owner.query : query} />;
 }

@@ -1,11 +1,11 @@
 import { sumWorkedMinutes } from '@shiftlark/domain/hours/workPeriod';
+import type { CorrectedWorkPeriod } from '@shiftlark/domain/schemas/correction';
 import type { ReactNode } from 'react';
 
 import { SummaryCard } from '../../../components/layouts/SummaryCard';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatDate } from '../../../formatting/dates';
+import { formatDateWithYear } from '../../../formatting/dates';
 import { formatDuration } from '../../../formatting/durations';
-import { toWorkPeriods, type WorkPeriodValues } from './formValues';
 
 function describeDifference(minutes: number): string {
   if (minutes === 0) return 'No change to the total';
@@ -14,17 +14,17 @@ function describeDifference(minutes: number): string {
 
 interface TotalPreviewProps {
   date: string;
-  workPeriods: WorkPeriodValues[];
+  workPeriods: CorrectedWorkPeriod[];
   countedMinutes: number;
 }
 
 export function TotalPreview({ date, workPeriods, countedMinutes }: TotalPreviewProps): ReactNode {
-  const { timezone } = useBusinessTime();
-  const minutes = sumWorkedMinutes(toWorkPeriods(workPeriods, date, timezone));
+  const { today } = useBusinessTime();
+  const minutes = sumWorkedMinutes(workPeriods);
   const isPossible = Number.isInteger(minutes) && minutes >= 0;
   return (
     <SummaryCard
-      label={`New total for ${formatDate(date, 'short')}`}
+      label={`New total for ${formatDateWithYear(date, 'short', today)}`}
       value={isPossible ? formatDuration(minutes) : '–'}
       caption={
         isPossible ? describeDifference(minutes - countedMinutes) : 'Check the times and the break'

@@ -1,6 +1,6 @@
-import { addCalendarDays } from '@shiftlark/domain/businessDate';
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { Text } from 'react-native-paper';
 
 import { FieldRow } from '../../../components/forms/FieldRow';
@@ -11,13 +11,25 @@ import { Caption } from '../../../components/layouts/Caption';
 import { Card } from '../../../components/layouts/Card';
 import { SplitRow } from '../../../components/layouts/SplitRow';
 import { spacing } from '../../../constants/theme';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
-import { type CorrectionControl, isOvernight } from './formValues';
+import type { CorrectionControl } from './formValues';
+
+/** Returns a caption for a `workPeriod` that starts or ends on another day than `date`, or null. */
+function describeOtherDay(workPeriod: Interval, date: string, timezone: string): string | null {
+  const startDate = toBusinessDate(workPeriod.start, timezone);
+  const endDate = toBusinessDate(workPeriod.end, timezone);
+  if (startDate < date) return `Starts the day before, ${formatDate(startDate, 'long')}`;
+  if (startDate > date) return `Starts the next day, ${formatDate(startDate, 'long')}`;
+  return endDate > date ? `Finishes the next day, ${formatDate(endDate, 'long')}` : null;
+}
 
 interface WorkPeriodFieldsProps {
   control: CorrectionControl;
   index: number;
   date: string;
+  /** The instants that the fields stand for. */
+  workPeriod: Interval | undefined;
   /** Set when the day has several work periods. */
   onRemove?: () => void;
 }
@@ -26,10 +38,12 @@ export function WorkPeriodFields({
   control,
   index,
   date,
+  workPeriod,
   onRemove,
 }: WorkPeriodFieldsProps): ReactNode {
   const name = `workPeriods.${index}` as const;
-  const [start, end] = useWatch({ control, name: [`${name}.start`, `${name}.end`] });
+  const { timezone } = useBusinessTime();
+  const otherDayCaption = workPeriod && describeOtherDay(workPeriod, date, timezone);
 
   return (
     <Card style={{ padding: spacing.md, gap: spacing.md }}>
@@ -43,9 +57,7 @@ export function WorkPeriodFields({
         <PickerField control={control} name={`${name}.start`} label="Start" mode="time" />
         <PickerField control={control} name={`${name}.end`} label="Finish" mode="time" />
       </FieldRow>
-      {isOvernight({ start, end }) && (
-        <Caption>{`Finishes the next day, ${formatDate(addCalendarDays(date, 1), 'long')}`}</Caption>
-      )}
+      {otherDayCaption ? <Caption>{otherDayCaption}</Caption> : null}
       <TextField
         control={control}
         name={`${name}.breakMinutes`}

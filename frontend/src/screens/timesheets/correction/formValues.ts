@@ -1,5 +1,11 @@
-import { addCalendarDays, toInstant, toWallClock } from '@shiftlark/domain/businessDate';
+import { toWallClock } from '@shiftlark/domain/businessDate';
 import {
+  type EnteredTimes,
+  resolveEnteredStart,
+  resolveEnteredTimes,
+} from '@shiftlark/domain/hours/correctionTimes';
+import {
+  type CorrectedStart,
   type CorrectedWorkPeriod,
   type CorrectionInput,
   createCorrectionInputSchema,
@@ -7,10 +13,9 @@ import {
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-/** A work period as its fields hold it. The times are `HH:mm`. */
-export interface WorkPeriodValues {
-  start: string;
-  end: string;
+export type StartDraft = CorrectionInput & { correctedStart: CorrectedStart };
+
+export interface WorkPeriodValues extends EnteredTimes {
   breakMinutes: string;
 }
 
@@ -20,10 +25,6 @@ export interface CorrectionValues {
 }
 
 export type CorrectionControl = Control<CorrectionValues, unknown, CorrectionInput>;
-
-export function isOvernight({ start, end }: Pick<WorkPeriodValues, 'start' | 'end'>): boolean {
-  return end < start;
-}
 
 export function toFormValues(
   { workPeriods, reason }: CorrectionInput,
@@ -35,6 +36,7 @@ export function toFormValues(
       start: toWallClock(start, timezone).time,
       end: toWallClock(end, timezone).time,
       breakMinutes: String(breakMinutes),
+      suggested: { start, end },
     })),
   };
 }
@@ -44,10 +46,10 @@ export function toWorkPeriods(
   date: string,
   timezone: string,
 ): CorrectedWorkPeriod[] {
-  return values.map((value) => ({
-    start: toInstant(date, value.start, timezone),
-    end: toInstant(isOvernight(value) ? addCalendarDays(date, 1) : date, value.end, timezone),
-    breakMinutes: Number(value.breakMinutes),
+  return resolveEnteredTimes(values, date, timezone).map(({ start, end, breakMinutes }) => ({
+    start,
+    end,
+    breakMinutes: Number(breakMinutes),
   }));
 }
 
@@ -62,5 +64,19 @@ export function createFormSchema(
       reason,
       workPeriods: toWorkPeriods(workPeriods, draft.date, clock.timezone),
     }))
+    .pipe(createCorrectionInputSchema(clock));
+}
+
+/** Like `createFormSchema`, for the form whose `correctedStart` field holds an `HH:mm` time. */
+export function createStartFormSchema(
+  draft: StartDraft,
+  clock: { timezone: string; now: Date },
+): z.ZodType<CorrectionInput, { correctedStart: string; reason: string }> {
+  return z
+    .transform((values: { correctedStart: string; reason: string }): CorrectionInput => {
+      const anchors = [draft.correctedStart.at];
+      const at = resolveEnteredStart(values.correctedStart, anchors, draft.date, clock.timezone);
+      return { ...draft, reason: values.reason, correctedStart: { ...draft.correctedStart, at } };
+    })
     .pipe(createCorrectionInputSchema(clock));
 }

@@ -1,5 +1,5 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { isServerEvent } from '@shiftlark/domain/clock/serverEvent';
+import { isPressed } from '@shiftlark/domain/clock/serverEvent';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import { compact } from 'es-toolkit/array';
 import { type ReactNode, useState } from 'react';
@@ -94,7 +94,7 @@ function ClockEventRow({ event, pinNumber, isSelected, onPress }: ClockEventRowP
 /** The clock events that a phone recorded, on the map and as a list. */
 export function ClockTimes({ clockEvents }: { clockEvents: ClockEvent[] }): ReactNode {
   const [selectedEventId, setSelectedEventId] = useState<string>();
-  const phoneEvents = useEventsWithWorkSites(clockEvents.filter((event) => !isServerEvent(event)));
+  const phoneEvents = useEventsWithWorkSites(clockEvents.filter(isPressed));
   if (phoneEvents.length === 0) return null;
 
   return (

@@ -1,4 +1,4 @@
-import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
+import type { Hours } from '@shiftlark/domain/hours/timesheetDays';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -15,8 +15,8 @@ import { describeBreak, formatWorkPeriod } from '../../../formatting/timesheets'
 interface CorrectionCardProps extends PropsWithChildren {
   title: string;
   status: StatusChipProps;
-  before: TimesheetTotals;
-  after: TimesheetTotals;
+  before: Hours;
+  after: Hours;
   reason: string;
   /** The original values still stand, so they are not struck out. */
   isDeclined?: boolean;

@@ -1,9 +1,10 @@
-import { isServerEvent } from '@shiftlark/domain/clock/serverEvent';
 import { findAppliedCorrection } from '@shiftlark/domain/hours/correction';
-import { calculateTimesheet } from '@shiftlark/domain/hours/timesheet';
-import { previewCorrection, type TimesheetDay } from '@shiftlark/domain/hours/timesheetDays';
+import {
+  calculateHours,
+  previewCorrection,
+  type TimesheetDay,
+} from '@shiftlark/domain/hours/timesheetDays';
 import type { Correction } from '@shiftlark/domain/schemas/correction';
-import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/layouts/Banner';
@@ -15,17 +16,12 @@ import { CorrectionCard } from './CorrectionCard';
 
 function getDecisionStatus(day: TimesheetDay, correction: Correction): StatusChipProps {
   if (correction.status === 'declined') return { label: 'Declined', tone: 'error' };
-  return correction === findAppliedCorrection(day.corrections, day.date)
+  const isApplied = correction.correctedStart
+    ? day.workPeriods.some(({ start }) => start === correction.correctedStart?.at)
+    : correction === findAppliedCorrection(day.corrections, day.date);
+  return isApplied
     ? { label: 'Approved', tone: 'success' }
     : { label: 'Replaced', tone: 'neutral' };
-}
-
-/** Excludes the `shift_off` that the server inserts when a correction closes an open work period. */
-function calculateClockedTotals({ clockEvents, date }: TimesheetDay): TimesheetTotals {
-  const clockedEvents = clockEvents.filter(
-    (event) => event.kind === 'auto_break' || !isServerEvent(event),
-  );
-  return calculateTimesheet(clockedEvents, { date, corrections: [], shifts: [] });
 }
 
 interface DecidedCorrectionProps {
@@ -47,7 +43,7 @@ export function DecidedCorrection({ day, correction }: DecidedCorrectionProps): 
     <CorrectionCard
       title={isRequested ? 'Correction' : 'Manager’s correction'}
       status={status}
-      before={calculateClockedTotals(day)}
+      before={calculateHours(day, [])}
       after={previewCorrection(day, correction)}
       reason={correction.reason}
       isDeclined={isDeclined}

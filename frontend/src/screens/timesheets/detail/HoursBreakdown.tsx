@@ -1,11 +1,9 @@
 import { findAppliedCorrection } from '@shiftlark/domain/hours/correction';
-import {
-  type DefaultBreakPolicy,
-  findDefaultBreakExemption,
-} from '@shiftlark/domain/hours/defaultBreak';
-import { isClockOffMissing } from '@shiftlark/domain/hours/missedPress';
-import { calculateLiveMinutes, type TimesheetDay } from '@shiftlark/domain/hours/timesheetDays';
-import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
+import { findDefaultBreakExemption } from '@shiftlark/domain/hours/defaultBreak';
+import type { HoursPolicy } from '@shiftlark/domain/hours/policy';
+import { calculateLiveMinutes } from '@shiftlark/domain/hours/timesheetDays';
+import { isClockOffOverdue } from '@shiftlark/domain/hours/timesheetReview';
+import { calculateElapsedMinutes, sumPaidBreakMinutes } from '@shiftlark/domain/hours/workPeriod';
 import type { WorkPeriod } from '@shiftlark/domain/schemas/timesheet';
 import { compact } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
@@ -20,9 +18,10 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { EmployeeDay } from '../../../hooks/useTimesheets';
 
 /** Returns the reason that the default break was or was not deducted from `day`. */
-function explainDefaultBreak(day: TimesheetDay, policy: DefaultBreakPolicy): string {
+function explainDefaultBreak(day: EmployeeDay, policy: HoursPolicy): string {
   if (day.isDefaultBreak) return 'Deducted because no break was clocked.';
-  if (findAppliedCorrection(day.corrections, day.date)) return 'As given in the correction.';
+  if (day.hasPendingTimes || findAppliedCorrection(day.corrections, day.date))
+    return 'As given in the correction.';
 
   const exemption = findDefaultBreakExemption(day.clockEvents, policy);
   if (exemption === 'break_taken') return 'No default break, because a break was clocked.';
@@ -39,9 +38,14 @@ function explainDefaultBreak(day: TimesheetDay, policy: DefaultBreakPolicy): str
   return 'No default break applied on this day.';
 }
 
+function describeTotal(day: EmployeeDay): string | undefined {
+  if (day.hasPendingTimes) return 'Pending approval';
+  return day.status === 'exported' ? 'Sent to payroll' : undefined;
+}
+
 interface HoursBreakdownProps {
   day: EmployeeDay;
-  policy: DefaultBreakPolicy | undefined;
+  policy: HoursPolicy | undefined;
 }
 
 /** The day's sum: elapsed time, less breaks, equals worked. */
@@ -51,12 +55,13 @@ export function HoursBreakdown({ day, policy }: HoursBreakdownProps): ReactNode 
   const workedMinutes = calculateLiveMinutes(day, now);
 
   function calculateCountedMinutes(workPeriod: WorkPeriod): number {
-    if (workPeriod.end !== null || isClockOffMissing(day, now))
+    if (workPeriod.end !== null || day.status !== 'open' || isClockOffOverdue(day, now))
       return calculateElapsedMinutes(workPeriod);
     return workedMinutes - day.workedMinutes + workPeriod.breakMinutes;
   }
 
   const deductedMinutes = sumBy(day.workPeriods, calculateCountedMinutes) - workedMinutes;
+  const paidBreakMinutes = sumPaidBreakMinutes(day.workPeriods);
   const rosteredTimes = day.shifts.map((shift) => formatWorkPeriod(shift, formatters)).join(', ');
   const rosterText = rosteredTimes ? `Rostered ${rosteredTimes}` : undefined;
 
@@ -64,8 +69,10 @@ export function HoursBreakdown({ day, policy }: HoursBreakdownProps): ReactNode 
     <RowGroup>
       {day.workPeriods.map((workPeriod, index) => {
         const notes = compact([
-          workPeriod.shiftOnEventId === null && 'Corrected times',
-          workPeriod.end === null && 'Still clocked on',
+          workPeriod.shiftOnEventId === null &&
+            (day.hasPendingTimes ? 'Requested times' : 'Corrected times'),
+          workPeriod.end === null &&
+            (day.status === 'open' ? 'Still clocked on' : 'Needs a finish time'),
           index === day.workPeriods.length - 1 && rosterText,
         ]);
         return (
@@ -86,10 +93,17 @@ export function HoursBreakdown({ day, policy }: HoursBreakdownProps): ReactNode 
       ) : (
         <AmountRow label="No times for this day" detail={rosterText} amount="" />
       )}
+      {paidBreakMinutes > 0 && (
+        <AmountRow
+          label="Paid breaks"
+          detail={`${formatDuration(paidBreakMinutes)}, counted as time worked.`}
+          amount="Paid"
+        />
+      )}
       <AmountRow
         isTotal
         label="Worked"
-        detail={day.status === 'exported' ? 'Sent to payroll' : undefined}
+        detail={describeTotal(day)}
         amount={formatDuration(workedMinutes)}
       />
     </RowGroup>

@@ -10,24 +10,25 @@ import { Screen } from '../../../components/layouts/Screen';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { REVIEW_REASON_APPEARANCES } from '../../../constants/appearances';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatDate } from '../../../formatting/dates';
+import { formatDateWithYear } from '../../../formatting/dates';
 import { useScreenTitle } from '../../../hooks/useAppNavigation';
-import { useMissedPress } from '../../../hooks/useClockEvents';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useCanReviewOwnHours } from '../../../hooks/useReviewItems';
 import { type EmployeeDay, useTimesheetDay, useTimesheetOwner } from '../../../hooks/useTimesheets';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ReviewActions } from '../../review/ReviewActions';
-import { describeProblem, hasRecords } from '../dayStatus';
+import { describeProblem, findCorrectionBlocker, hasRecords } from '../dayStatus';
 import { OwnerRow } from '../OwnerRow';
 import { ClockTimes } from './ClockTimes';
 import { CorrectionHistory, DecidedCorrection } from './CorrectionHistory';
+import { CutOffNotices } from './CutOffNotices';
 import { HoursBreakdown } from './HoursBreakdown';
 import { PendingCorrection, QueuedCorrectionCard } from './UndecidedCorrections';
 
 /** One banner for each review reason of `day`. A pending correction's card replaces the banners. */
 function ReviewNotices({ day, isReviewer }: { day: EmployeeDay; isReviewer: boolean }): ReactNode {
   const now = useCurrentTime();
-  if (day.hasPendingCorrection) return null;
+  if (day.pendingCorrection) return null;
 
   return listReviewItemReasons(day, now).map((reason) => {
     const { label, icon, tone, explanation } = REVIEW_REASON_APPEARANCES[reason];
@@ -47,10 +48,7 @@ interface CorrectionButtonProps {
 /** Offers the correction form only for a day that can be corrected now. */
 function CorrectionButton({ day, isOwnDay, onPress }: CorrectionButtonProps): ReactNode {
   const { today } = useBusinessTime();
-  const missedPress = useMissedPress();
-  if (day.hasPendingCorrection || day.queuedCorrection || day.date > today) return null;
-  if (isOwnDay && day.status === 'open' && !missedPress)
-    return <Caption isCentered>You can correct this day after you clock off.</Caption>;
+  if (findCorrectionBlocker(day, isOwnDay, today) || day.queuedCorrection?.errorCode) return null;
 
   return (
     <ActionButton
@@ -67,12 +65,13 @@ export function TimesheetDetailScreen({
   route,
 }: StackScreenProps<'TimesheetDetail'>): ReactNode {
   const { date, employeeId } = route.params;
-  const isReviewer = employeeId !== undefined;
   const now = useCurrentTime();
   const owner = useTimesheetOwner(employeeId);
+  const canReviewOwnHours = useCanReviewOwnHours();
+  const isReviewer = employeeId !== undefined && (!owner.isSelf || canReviewOwnHours);
   const { query, day } = useTimesheetDay(date, employeeId);
   const latestCorrection = day.corrections.at(-1);
-  useScreenTitle(formatDate(date, 'long'));
+  useScreenTitle(formatDateWithYear(date, 'long', useBusinessTime().today));
 
   if (!query.data && !hasRecords(day)) {
     return <Screen query={query} />;
@@ -100,16 +99,17 @@ export function TimesheetDetailScreen({
 
   return (
     // The key returns the screen to its top, where a new correction appears.
-    <Screen key={String(day.hasPendingCorrection)}>
+    <Screen key={day.pendingCorrection?.id}>
       {query.data && <QueryStatus query={query} />}
       {!query.data && query.error && (
         <Caption isCentered>Showing only the times that are on this phone</Caption>
       )}
       {isReviewer && <OwnerRow owner={owner} accessory={!owner.isSelf && messageButton} />}
-      <QueuedCorrectionCard day={day} />
-      <PendingCorrection day={day} isReviewer={isReviewer} />
+      <QueuedCorrectionCard day={day} employeeId={owner.id} />
+      <PendingCorrection day={day} employeeId={owner.id} isReviewer={isReviewer} />
       {latestCorrection && <DecidedCorrection day={day} correction={latestCorrection} />}
       <ReviewNotices day={day} isReviewer={isReviewer} />
+      <CutOffNotices sourceDay={day} employeeId={employeeId} />
       {hasProblem && actions}
       <ClockTimes clockEvents={day.clockEvents} />
       <HoursBreakdown day={day} policy={owner.policy} />

@@ -9,6 +9,7 @@ import { REVIEW_REASON_APPEARANCES } from '../../../constants/appearances';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { describeCorrectionError } from '../../../formatting/timesheets';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCorrectionOverlap } from '../../../hooks/useCorrectionOverlap';
 import { useWithdrawCorrection } from '../../../hooks/useCorrections';
 import type { EmployeeDay } from '../../../hooks/useTimesheets';
 import { DecisionButtons } from '../../review/DecisionButtons';
@@ -35,8 +36,14 @@ function WithdrawButton({ id, isQueued }: { id: string; isQueued: boolean }): Re
   );
 }
 
-export function QueuedCorrectionCard({ day }: { day: EmployeeDay }): ReactNode {
+interface QueuedCorrectionProps {
+  day: EmployeeDay;
+  employeeId: string;
+}
+
+export function QueuedCorrectionCard({ day, employeeId }: QueuedCorrectionProps): ReactNode {
   const navigation = useAppNavigation();
+  const describeOverlap = useCorrectionOverlap(day.date, employeeId, 'submission');
   if (!day.queuedCorrection) return null;
   const { body, errorCode } = day.queuedCorrection;
 
@@ -48,16 +55,16 @@ export function QueuedCorrectionCard({ day }: { day: EmployeeDay }): ReactNode {
           ? { label: 'Not sent', tone: 'error' }
           : { label: 'Saved on phone', tone: 'neutral' }
       }
-      before={day}
+      before={day.countedHours}
       after={previewCorrection(day, body)}
       reason={body.reason}
     >
       {errorCode ? (
-        <FormError message={describeCorrectionError(errorCode)} />
+        <FormError message={describeOverlap(body) ?? describeCorrectionError(errorCode)} />
       ) : (
         <Caption>It goes to your manager as soon as this phone is online.</Caption>
       )}
-      {!day.hasPendingCorrection && (
+      {!day.pendingCorrection && (
         <ActionButton
           label="Edit and send again"
           onPress={() => navigation.navigate('Correction', { date: day.date })}
@@ -68,29 +75,35 @@ export function QueuedCorrectionCard({ day }: { day: EmployeeDay }): ReactNode {
   );
 }
 
-interface PendingCorrectionProps {
-  day: EmployeeDay;
+interface PendingCorrectionProps extends QueuedCorrectionProps {
   isReviewer: boolean;
 }
 
-export function PendingCorrection({ day, isReviewer }: PendingCorrectionProps): ReactNode {
+export function PendingCorrection({
+  day,
+  employeeId,
+  isReviewer,
+}: PendingCorrectionProps): ReactNode {
   const { formatDateTime } = useBusinessTime();
   const correction = day.corrections.find(({ status }) => status === 'pending');
+  const describeOverlap = useCorrectionOverlap(day.date, employeeId, 'approval');
   if (!correction) return null;
 
+  const overlapMessage = isReviewer ? describeOverlap(correction) : null;
   const sentText = `Sent: ${formatDateTime(correction.createdAt)}`;
   const { explanation } = REVIEW_REASON_APPEARANCES.pending_correction;
   return (
     <CorrectionCard
       title="Correction"
       status={{ label: 'Pending', tone: 'warning' }}
-      before={day}
+      before={day.countedHours}
       after={previewCorrection(day, correction)}
       reason={correction.reason}
     >
       <Caption>{isReviewer ? sentText : `${sentText}. ${explanation}`}</Caption>
+      <FormError message={overlapMessage} />
       {isReviewer ? (
-        <DecisionButtons correctionId={correction.id} />
+        <DecisionButtons correctionId={correction.id} canApprove={overlapMessage === null} />
       ) : (
         <WithdrawButton id={correction.id} isQueued={false} />
       )}
