@@ -21,10 +21,10 @@ export interface Session {
   business: Business;
 }
 
-async function applyBusinessSettings(
+export async function applyBusinessSettings(
   api: ApiClient,
   settings: BusinessUpdate,
-  isDryRun: boolean,
+  isDryRun = false,
 ): Promise<Business> {
   const storedBusiness = await api.sendRequest('GET', '/connector/business', businessSchema);
   const business = { ...storedBusiness, ...settings };
@@ -38,7 +38,7 @@ export async function runInSession<Result>(
   options: DirectoryOptions & { dryRun?: boolean },
   task: (session: Session) => Promise<Result>,
 ): Promise<Result> {
-  const api = new ApiClient(readApiSettings(host.environment));
+  const api = new ApiClient(await readApiSettings(host, options));
   const paths = await createDirectories(host, options);
   const releaseLock = await lockDirectory(host, paths.root);
   try {
@@ -49,4 +49,13 @@ export async function runInSession<Result>(
   } finally {
     await releaseLock();
   }
+}
+
+/** Takes no lock, so the caller must not write to the directory. */
+export async function openUnlockedSession(host: Host, options: DirectoryOptions): Promise<Session> {
+  const api = new ApiClient(await readApiSettings(host, options));
+  const paths = await createDirectories(host, options);
+  const configuration = await readConfiguration(paths.configurationFile);
+  const business = await applyBusinessSettings(api, configuration.business, true);
+  return { host, paths, configuration, api, business };
 }

@@ -86,7 +86,7 @@ export class ApiClient {
   }
 
   private createError(status: number, json: unknown): ConnectorError {
-    const { apiUrl } = this.settings;
+    const { apiUrl, labels } = this.settings;
     const response = errorResponseSchema.safeParse(json).data;
     if (status >= 500 || status === 429 || response?.code === 'concurrent_write') {
       return new TemporaryError(
@@ -102,12 +102,12 @@ export class ApiClient {
     }
     if (!response) {
       return new TemporaryError(
-        `${apiUrl} did not answer as a Shiftlark server does, so check SHIFTLARK_API_URL and your connection.`,
+        `${apiUrl} did not answer as a Shiftlark server does, so check ${labels.apiUrl} and your connection.`,
       );
     }
     if (status === 401 || status === 403) {
       return new ConnectorError(
-        'The Shiftlark server did not accept the connector key, so check SHIFTLARK_CONNECTOR_KEY.',
+        `The Shiftlark server did not accept the connector key, so check ${labels.connectorKey}.`,
       );
     }
     return new ApiResponseError(response);
