@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 
+import { createTestBusiness } from '../../dev/harness/testAccounts';
 import { EMPLOYEES_HEADER, listEmployees } from './support/employeeFiles';
 import { itWithEmployee as it } from './support/fixtures';
 import { answerQuestion } from './support/questions';
@@ -89,6 +90,17 @@ describe('a configured layout', () => {
       statusLines: [expect.stringContaining(expectedError)],
     });
   });
+});
+
+it('reads the month first for a new business in America/New_York', async ({ api, computer }) => {
+  const { connector, connectorKey } = await createTestBusiness(api, {
+    timezone: 'America/New_York',
+  });
+  computer.writeFile('inbox/employees.csv', [`${EMPLOYEES_HEADER},End date`, '1,Jo,Li,5/1/2027']);
+
+  await computer.runCommand(['sync'], { environment: { SHIFTLARK_CONNECTOR_KEY: connectorKey } });
+
+  expect(await listEmployees(connector)).toMatchObject([{ employmentEndDate: '2027-05-01' }]);
 });
 
 describe("a country whose date order differs from the time zone's", () => {

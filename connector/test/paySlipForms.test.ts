@@ -75,6 +75,25 @@ describe('categories', () => {
   });
 });
 
+it.for(['280', '325'])(
+  'keeps a reimbursement out of the totals when the net row is %s',
+  async (net, { computer, numberedEmployee }) => {
+    await computer.syncFile(
+      'payslips.csv',
+      buildPayFile(['earning,Wages,300', 'tax,PAYG,20', 'reimbursement,Parking,45', `net,,${net}`]),
+    );
+
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([
+      {
+        gross: '300.00',
+        net: '280.00',
+        lines: [{ label: 'Wages' }, { label: 'PAYG' }],
+        reimbursements: [{ label: 'Parking', amount: '45' }],
+      },
+    ]);
+  },
+);
+
 it('skips and mentions a row of totals', async ({ computer }) => {
   const lines = [...buildPayFile(['earning,Wages,300', 'net,,300']), 'Total,,,,,,600.00'];
 

@@ -135,6 +135,21 @@ describe('a second file with the same dates', () => {
     expect(await listPaySlips(numberedEmployee)).toHaveLength(2);
   });
 
+  it('amends a voided slip', async ({ computer, numberedEmployee }) => {
+    const file = addColumn(buildPayFile(LINES), 'Pay run ID', 'R1');
+    await computer.syncFile('payslips.csv', file);
+    await computer.syncFile('payslips.csv', addColumn(file, 'Voided', 'yes'));
+
+    await computer.syncFile(
+      'payslips.csv',
+      addColumn(buildPayFile(AMENDED_LINES), 'Pay run ID', 'R1'),
+    );
+
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([
+      { net: '1000.00', amendedAt: expect.any(String) },
+    ]);
+  });
+
   it('voids a slip', async ({ computer }) => {
     const file = addColumn(buildPayFile(LINES), 'Pay run ID', 'R1');
     await computer.syncFile('payslips.csv', file);

@@ -15,3 +15,8 @@ export function findTimezoneCountry(
   const currency = CURRENCIES_BY_COUNTRY_CODE[countryCode];
   return currency && isSupportedCountry(countryCode) ? { countryCode, currency } : undefined;
 }
+
+/** Returns the country's main language, such as `sv`. Hermes has no `Intl.Locale` to run this. */
+export function getCountryLanguage(countryCode: string): string {
+  return new Intl.Locale('und', { region: countryCode }).maximize().language;
+}

@@ -14,3 +14,11 @@ it.each([
 
   expect(matchesStaffSearch(employee, search)).toBe(expectedResult);
 });
+
+it.each([
+  ['dang', 'Đặng'],
+  ['sorensen', 'Sørensen'],
+  ['weiss', 'Weiß'],
+])('matchesStaffSearch of "%s" finds %s', (search, lastName) => {
+  expect(matchesStaffSearch({ firstName: 'An', lastName, externalId: '1' }, search)).toBe(true);
+});

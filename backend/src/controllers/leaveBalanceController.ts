@@ -4,12 +4,13 @@ import {
   leaveBalancesPublishSchema,
   publishedLeaveBalanceSchema,
 } from '@shiftlark/domain/schemas/leaveBalance';
-import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
+import { publishQuerySchema, publishResponseSchema } from '@shiftlark/domain/schemas/publish';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { createPublishOptions } from '../http/validation';
-import { listLeaveBalances, publishLeaveBalances } from '../services/pay/leaveBalanceService';
+import { publishLeaveBalances } from '../services/pay/leaveBalancePublishService';
+import { listLeaveBalances } from '../services/pay/leaveBalanceService';
 
 export function registerLeaveBalanceRoutes(api: Api): void {
   api.get('/leave-balances', {
@@ -29,7 +30,7 @@ export function registerLeaveBalanceRoutes(api: Api): void {
       summary: 'Publish leave balances',
       querystring: publishQuerySchema,
       body: leaveBalancesPublishSchema,
-      response: { 200: publishCountsSchema },
+      response: { 200: publishResponseSchema },
     },
     handler: (request) =>
       publishLeaveBalances(request.businessContext, { ...request.body, ...request.query }),

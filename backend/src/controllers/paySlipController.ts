@@ -9,7 +9,7 @@ import {
   paySlipSchema,
   publishedPaySlipSchema,
 } from '@shiftlark/domain/schemas/paySlip';
-import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
+import { publishQuerySchema, publishResponseSchema } from '@shiftlark/domain/schemas/publish';
 import { z } from 'zod';
 
 import type { Api } from '../http/api';
@@ -47,13 +47,16 @@ export function registerPaySlipRoutes(api: Api): void {
       params: z.object({ externalId: externalIdSchema }),
       querystring: publishQuerySchema,
       body: payRunPublishSchema,
-      response: { 200: publishCountsSchema },
+      response: { 200: publishResponseSchema },
     },
     handler: (request) =>
-      publishPayRun(request.businessContext, {
-        ...request.body,
-        ...request.params,
-        ...request.query,
-      }),
+      publishPayRun(
+        request.businessContext,
+        {
+          ...request.body,
+          ...request.params,
+        },
+        request.query,
+      ),
   });
 }

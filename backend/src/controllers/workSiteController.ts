@@ -1,5 +1,5 @@
 import { createPageSchema } from '@shiftlark/domain/schemas/common';
-import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
+import { publishQuerySchema, publishResponseSchema } from '@shiftlark/domain/schemas/publish';
 import {
   publishedWorkSiteSchema,
   workSiteSchema,
@@ -28,7 +28,7 @@ export function registerWorkSiteRoutes(api: Api): void {
       summary: 'Publish work sites',
       querystring: publishQuerySchema,
       body: workSitesPublishSchema,
-      response: { 200: publishCountsSchema },
+      response: { 200: publishResponseSchema },
     },
     handler: (request) =>
       publishWorkSites(request.businessContext, { ...request.body, ...request.query }),

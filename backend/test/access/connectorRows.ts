@@ -1,6 +1,7 @@
 import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
 import { TEST_WORK_SITE } from '@shiftlark/domain/testing/workSites';
 
+import { FILE_PROBLEM } from '../support/fileProblems';
 import {
   buildPayRun,
   buildPublishedLeaveBalance,
@@ -10,6 +11,7 @@ import { buildUpcomingShift, UPCOMING_DATE } from '../support/rosterRequests';
 import {
   ANY_CONNECTOR,
   ANY_EMPLOYEE,
+  ANY_MANAGER,
   expectNoContent,
   OWN_CONNECTOR,
   OWN_PUBLISHER,
@@ -55,6 +57,17 @@ export const CONNECTOR_ROWS = [
         defaultBreakThresholdMinutes: 300,
       },
     }),
+  },
+  {
+    route: 'PUT /connector/file-problems/:sourceId',
+    statuses: expectNoContent(ANY_CONNECTOR),
+    buildRequest: () => ({ params: { sourceId: 'laptop' }, body: { problems: [FILE_PROBLEM] } }),
+  },
+  {
+    route: 'GET /file-problems',
+    statuses: ANY_MANAGER,
+    visibleTo: ['manager'],
+    getMarker: () => FILE_PROBLEM.fileName,
   },
   {
     route: 'GET /connector/employees',

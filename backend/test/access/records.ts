@@ -6,6 +6,7 @@ import { createTestBusiness, createTestEmployee } from '../../../dev/harness/tes
 import { syncClockEvents } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { pullBatch } from '../support/exportRequests';
+import { FILE_PROBLEM, reportFileProblems } from '../support/fileProblems';
 import { requestLeave } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { sendMessage } from '../support/messageRequests';
@@ -100,6 +101,7 @@ async function createPayRecords({ owner, connector }) {
 /** Gives `callers.owner` a record of every kind. The other employees get none. */
 export async function createRecords(callers) {
   const { owner, manager, connector } = callers;
+  await reportFileProblems(connector, [FILE_PROBLEM]);
   return {
     owner,
     ...(await createRosterRecords(callers)),

@@ -253,6 +253,21 @@ describe('republishing a pay run', () => {
     expect(await listPaySlips(employee)).toMatchObject([{ yearToDate: { gross: '33660.00' } }]);
   });
 
+  it('lists an amended slip in a dry run', async ({ connector, employee }) => {
+    await publishPayRun(connector, [buildPublishedPaySlip(employee)]);
+    const payRun = buildPayRun([buildPublishedPaySlip(employee, AMENDED_TOTALS)]);
+
+    const { body } = await connector.put(`${PAY_RUN_PATH}?dryRun=true`, payRun);
+
+    expect(body.changes).toMatchObject([
+      {
+        before: { net: '1696.00' },
+        after: { net: '1700.00' },
+        notifiedEmployeeExternalIds: [employee.externalId],
+      },
+    ]);
+  });
+
   it('removes a slip with voided true', async ({ connector, employee }) => {
     await publishPayRun(connector, [buildPublishedPaySlip(employee)]);
 

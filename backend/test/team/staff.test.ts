@@ -14,6 +14,7 @@ const FORMER_EMPLOYEE = {
 const SEARCHED_EMPLOYEES = [
   { externalId: 'X-1042', firstName: 'Zoë', lastName: "O'Brien" },
   { externalId: 'X_7', firstName: '하나', lastName: '김' },
+  { externalId: 'X-8', firstName: 'Thảo', lastName: 'Đặng' },
   FORMER_EMPLOYEE,
 ];
 
@@ -41,6 +42,26 @@ describe('GET /staff', () => {
     expect(await listFirstNames(manager)).toEqual(['aisha', 'Grace', 'Tom']);
   });
 
+  it.for([
+    ['AU', ['Åsa', 'Élodie', 'Grace', 'Zoe']],
+    ['SE', ['Élodie', 'Grace', 'Zoe', 'Åsa']],
+  ])(
+    'sorts by the alphabet of %s',
+    async ([countryCode, expectedNames], { manager, connector }) => {
+      await connector.patch('/connector/business', { countryCode });
+      await publishEmployees(
+        connector,
+        ['Zoe', 'Åsa', 'Élodie'].map((firstName) => ({
+          externalId: firstName,
+          firstName,
+          lastName: '',
+        })),
+      );
+
+      expect(await listFirstNames(manager)).toEqual(expectedNames);
+    },
+  );
+
   it('lists each of 60 employees with one name once over two pages', async ({
     manager,
     connector,
@@ -66,6 +87,8 @@ describe('GET /staff', () => {
     ['zoe o’brien', ['Zoë']],
     ['x-104', ['Zoë']],
     ['김', ['하나']],
+    ['dang', ['Thảo']],
+    ['ĐẶNG', ['Thảo']],
     ['taufa', ['Ben']],
     ['_', ['하나']],
     ['%', []],

@@ -22,6 +22,20 @@ describe('PUT /connector/work-sites', () => {
     expect(counts).toMatchObject(expectedCounts);
   });
 
+  it('lists a changed site in a dry run', async ({ connector }) => {
+    await publishWorkSites(connector, [TEST_WORK_SITE]);
+
+    const { changes } = await publishWorkSites(
+      connector,
+      [{ ...TEST_WORK_SITE, radiusM: 999 }],
+      '?dryRun=true',
+    );
+
+    expect(changes).toMatchObject([
+      { outcome: 'changed', before: TEST_WORK_SITE, after: { radiusM: 999 } },
+    ]);
+  });
+
   it('stores nothing in a dry run', async ({ connector }) => {
     await publishWorkSites(connector, [TEST_WORK_SITE], '?dryRun=true');
 

@@ -1,15 +1,13 @@
+import { FILE_PROBLEM_STATUSES, type FileProblem } from '@shiftlark/domain/schemas/fileProblem';
+
 import type { Question } from '../questions/Question';
 import type { Diagnostic } from '../table/Diagnostics';
-
-/** `partial` is published except for the rows of its open questions. `waiting` has changed nothing. */
-export const UNRESOLVED_STATUSES = ['failed', 'waiting', 'partial'] as const;
-type UnresolvedStatus = (typeof UNRESOLVED_STATUSES)[number];
 
 /** What happened to a file, or in a dry run what would. */
 export interface FileResult {
   fileName: string;
   /** A `deferred` file stays in the inbox for the next pass. */
-  status: 'published' | 'skipped' | 'deferred' | UnresolvedStatus;
+  status: 'published' | 'skipped' | 'deferred' | FileProblem['status'];
   /** Follows the file's name in its line of output. */
   summary: string;
   /** In row order, as `notes` are. */
@@ -28,6 +26,6 @@ export function createFileResult(
   return { errors: [], notes: [], questions: [], recordKeys: [], ...fields };
 }
 
-export function isUnresolved(status: FileResult['status']): status is UnresolvedStatus {
-  return UNRESOLVED_STATUSES.some((unresolvedStatus) => unresolvedStatus === status);
+export function isUnresolved(status: FileResult['status']): status is FileProblem['status'] {
+  return FILE_PROBLEM_STATUSES.some((unresolvedStatus) => unresolvedStatus === status);
 }

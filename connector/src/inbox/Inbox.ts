@@ -19,6 +19,7 @@ export interface InboxOptions {
 
 /** The state that the files of one pass share. */
 export interface Inbox extends Omit<FileContext, 'fileName' | 'diagnostics' | 'questionnaire'> {
+  host: Session['host'];
   paths: Paths;
   answersByTopic?: InboxOptions['answersByTopic'];
   questionStore: QuestionStore;

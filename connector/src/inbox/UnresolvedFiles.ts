@@ -1,21 +1,20 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { type FileProblem, fileProblemSchema } from '@shiftlark/domain/schemas/fileProblem';
 import { partition, union } from 'es-toolkit/array';
 import { z } from 'zod';
 
 import type { Paths } from '../directory/layout';
 import { readStateFile, writeJsonFile } from '../directory/stateFile';
-import { type FileResult, isUnresolved, UNRESOLVED_STATUSES } from './FileResult';
+import { formatCount, quoteText } from '../formatting';
+import { type FileResult, isUnresolved } from './FileResult';
 
-const unresolvedFileSchema = z.object({
-  /** The name in the inbox. */
-  fileName: z.string(),
-  /** The name in `failed`. */
+const unresolvedFileSchema = fileProblemSchema.extend({
+  /** The name in `failed`. `fileName` is the one that it had in the inbox. */
   storedName: z.string(),
   prefix: z.string().optional(),
   encoding: z.string().optional(),
-  status: z.enum(UNRESOLVED_STATUSES),
   questionIds: z.array(z.string()),
   recordKeys: z.array(z.string()),
   /** The record keys that newer files of the kind have published. */
@@ -23,7 +22,18 @@ const unresolvedFileSchema = z.object({
 });
 export type UnresolvedFile = z.infer<typeof unresolvedFileSchema>;
 
-type FileIdentity = Pick<UnresolvedFile, 'storedName' | 'prefix' | 'encoding'>;
+type FileDetails = Pick<UnresolvedFile, 'storedName' | 'prefix' | 'encoding' | 'occurredAt'>;
+
+/** Omits cell values, which can be amounts or account numbers. */
+function describeProblem({ errors, questions }: FileResult): FileProblem['description'] {
+  const [firstError] = errors;
+  if (!firstError) return `${formatCount(questions.length, 'question')} to answer`;
+  const count = formatCount(errors.length, 'error');
+  const { rowNumber, cell } = firstError;
+  if (rowNumber === undefined) return count;
+  const column = cell ? ` under ${quoteText(cell.header)}` : '';
+  return `${count}, ${errors.length > 1 ? 'the first ' : ''}in row ${rowNumber}${column}`;
+}
 
 function hasPublishedRecords({ status }: FileResult): boolean {
   return status === 'published' || status === 'partial';
@@ -80,13 +90,13 @@ export class UnresolvedFiles {
    */
   async recordResult(
     result: FileResult,
-    identity: FileIdentity,
+    details: FileDetails,
     retriedFile?: UnresolvedFile,
   ): Promise<UnresolvedFile[]> {
     const { fileName, status, recordKeys } = result;
     const index = retriedFile ? this.files.indexOf(retriedFile) : this.files.length;
     const isSameKind = ({ prefix }: UnresolvedFile): boolean =>
-      !prefix || prefix === identity.prefix;
+      !prefix || prefix === details.prefix;
     const [supersededFiles, files] = partition(
       this.files.slice(0, index),
       (file) => isSameKind(file) && isSupersededBy(file, result),
@@ -99,7 +109,15 @@ export class UnresolvedFiles {
     if (isUnresolved(status)) {
       const questionIds = result.questions.map(({ id }) => id);
       const newerRecordKeys = retriedFile?.newerRecordKeys ?? [];
-      files.push({ ...identity, fileName, status, questionIds, recordKeys, newerRecordKeys });
+      files.push({
+        ...details,
+        fileName,
+        status,
+        description: describeProblem(result),
+        questionIds,
+        recordKeys,
+        newerRecordKeys,
+      });
     }
     await this.replaceFiles([...files, ...this.files.slice(index + 1)]);
     return supersededFiles;

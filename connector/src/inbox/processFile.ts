@@ -76,7 +76,12 @@ async function archiveFile(
   const destinationPath = getDestinationPath(file, result, inbox);
   const supersededFiles = await inbox.unresolvedFiles.recordResult(
     result,
-    { storedName: basename(destinationPath), prefix: file.kind?.prefix, encoding: file.encoding },
+    {
+      storedName: basename(destinationPath),
+      prefix: file.kind?.prefix,
+      encoding: file.encoding,
+      occurredAt: inbox.host.getCurrentTime().toISOString(),
+    },
     file.unresolvedFile,
   );
   // An unread export may have replaced `file.path` since the listing.

@@ -9,6 +9,7 @@ import { type Inbox, type InboxOptions, loadEmployees, openInbox } from './Inbox
 import { type InboxFile, listStableFiles, statFile } from './inboxFiles';
 import { employeesFile } from './kinds/employees';
 import { createDeferredResult, processFile, type QueuedFile } from './processFile';
+import { reportFileProblems } from './reportFileProblems';
 
 /** Lists the waiting files that an answer, or an employees file in `newFiles`, may unblock. */
 function listRetriedFiles(inbox: Inbox, newFiles: InboxFile[]): QueuedFile[] {
@@ -67,6 +68,7 @@ export async function* processFiles(
     unresolvedFiles.initialQuestionIds,
     unresolvedFiles.listQuestionIds(),
   );
+  await reportFileProblems(inbox);
 }
 
 /** Makes one pass over the inbox, and yields each file's result as soon as it is known. */

@@ -1,3 +1,4 @@
+import { getCountryLanguage } from '@shiftlark/domain/country';
 import { dateSchema } from '@shiftlark/domain/schemas/common';
 import { z } from 'zod';
 
@@ -41,7 +42,7 @@ const PATTERNS_BY_DATE_ORDER = {
 
 /** Returns null for a country that writes the year first, where 8/3/2027 is ambiguous. */
 export function getCountryDateOrder(countryCode: string): DateOrder | null {
-  const { language } = new Intl.Locale('und', { region: countryCode }).maximize();
+  const language = getCountryLanguage(countryCode);
   const [firstPart] = new Intl.DateTimeFormat([`${language}-${countryCode}`, 'en-CA'])
     .formatToParts(0)
     .filter((part) => part.type !== 'literal');

@@ -1,5 +1,5 @@
 import { formatFullName, type PersonName } from '@shiftlark/domain/personName';
-import { deburr } from 'es-toolkit/string';
+import { normalizeSearchText } from '@shiftlark/domain/staffSearch';
 
 const LAST_NAME_FIRST_PATTERN = /^(?<lastName>[^,]+),(?<firstName>.+)$/;
 /** The last name is the last word, with any particles before it, as in van der Berg. */
@@ -15,9 +15,7 @@ export function splitFullName(fullName: string): PersonName {
 
 /** Ignores letter case, accents, apostrophes, other punctuation and `Last, First` order. */
 export function normalizeName(fullName: string): string {
-  return deburr(formatFullName(splitFullName(fullName)))
-    .toLowerCase()
-    .replaceAll(/['‘’ʼʻ`´]/g, '')
+  return normalizeSearchText(formatFullName(splitFullName(fullName)))
     .replaceAll(/[\s\p{P}]+/gu, ' ')
     .trim();
 }

@@ -118,10 +118,12 @@ export function calculateAttendance(
   };
 }
 
-/** Orders by `state`, then by name. */
-export function compareTeamMembers(left: TeamMember, right: TeamMember): number {
-  return (
-    ATTENDANCE_STATES.indexOf(left.state) - ATTENDANCE_STATES.indexOf(right.state) ||
-    formatFullName(left).localeCompare(formatFullName(right))
+/** Returns a copy of `members` ordered by `state`, then by name in the alphabet of `language`. */
+export function sortTeamMembers(members: TeamMember[], language: string | undefined): TeamMember[] {
+  const collator = new Intl.Collator(language);
+  return [...members].sort(
+    (left, right) =>
+      ATTENDANCE_STATES.indexOf(left.state) - ATTENDANCE_STATES.indexOf(right.state) ||
+      collator.compare(formatFullName(left), formatFullName(right)),
   );
 }

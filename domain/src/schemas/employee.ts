@@ -41,6 +41,8 @@ export function isEmployedOn(employee: Pick<Employee, 'employmentEndDate'>, date
 export const profileSchema = employeeSchema.extend({
   authSubject: z.string(),
   business: businessSchema,
+  /** The main language of the business's country, which determines the order of names. */
+  language: z.string().optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

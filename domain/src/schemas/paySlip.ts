@@ -14,7 +14,9 @@ import {
 const MAX_LINE_COUNT = 500;
 
 const paySlipLineSchema = z.object({
-  category: z.enum(['earning', 'tax', 'deduction', 'retirement']).default('earning'),
+  category: z
+    .enum(['earning', 'tax', 'deduction', 'retirement', 'reimbursement'])
+    .default('earning'),
   /** The label of a `retirement` line is the name of the fund. */
   label: textSchema.min(1).max(200),
   units: decimalSchema.nullable().default(null),
@@ -49,6 +51,8 @@ export const paySlipSchema = z.object({
   ...payRunDatesSchema.shape,
   ...payTotalsSchema.shape,
   lines: z.array(paySlipLineSchema),
+  /** The published `reimbursement` lines, which are paid on top of `net` and are not in `lines`. */
+  reimbursements: z.array(paySlipLineSchema).optional(),
   /** Holds only the totals that the desktop system published. */
   yearToDate: payTotalsSchema.partial(),
   /** The employee's account at the time of payment, or null when that is not known. */

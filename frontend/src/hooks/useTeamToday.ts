@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { compareTeamMembers } from '@shiftlark/domain/hours/attendance';
+import { sortTeamMembers } from '@shiftlark/domain/hours/attendance';
 import { type TeamMember, teamMemberSchema } from '@shiftlark/domain/schemas/team';
 import { type QueryObserverBaseResult, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -8,19 +8,21 @@ import { useEffect } from 'react';
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
 import { useSession } from '../contexts/SessionContext';
 import { queryKeys } from '../services/queryKeys';
+import { useProfile } from './useProfile';
 
 const REFRESH_INTERVAL_MS = 30_000;
 
 /** A list that was cached on an earlier date counts as not downloaded. */
 export function useTeamToday(): QueryObserverBaseResult<TeamMember[]> {
   const { api } = useSession();
+  const { language } = useProfile();
   const { today, timezone } = useBusinessTime();
   const query = useQuery({
     queryKey: queryKeys.teamToday,
     queryFn: async () => {
       // The API sorts only within a page.
       const members = await api.getAllItems('/team/today', teamMemberSchema);
-      return members.sort(compareTeamMembers);
+      return sortTeamMembers(members, language);
     },
     refetchInterval: useIsFocused() && REFRESH_INTERVAL_MS,
   });

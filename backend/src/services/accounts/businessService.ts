@@ -1,3 +1,4 @@
+import { findTimezoneCountry } from '@shiftlark/domain/country';
 import type { Business, BusinessUpdate, NewBusiness } from '@shiftlark/domain/schemas/business';
 import { eq } from 'drizzle-orm';
 
@@ -21,7 +22,11 @@ export async function createBusiness(
   const connectorKey = generateConnectorKey();
   const [business] = await database
     .insert(businesses)
-    .values({ ...newBusiness, connectorKeyHash: hashSecret(connectorKey) })
+    .values({
+      ...findTimezoneCountry(newBusiness.timezone),
+      ...newBusiness,
+      connectorKeyHash: hashSecret(connectorKey),
+    })
     .onConflictDoNothing({ target: businesses.code })
     .returning();
   if (!business)

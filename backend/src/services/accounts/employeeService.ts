@@ -1,3 +1,4 @@
+import { getCountryLanguage } from '@shiftlark/domain/country';
 import { externalIdSchema, type Page, type PageQuery } from '@shiftlark/domain/schemas/common';
 import type { Employee, Profile } from '@shiftlark/domain/schemas/employee';
 import { and, eq } from 'drizzle-orm';
@@ -13,7 +14,12 @@ const employeeKeyset = defineKeyset({
 });
 
 export function getProfile({ employee, business }: EmployeeContext): Profile {
-  return { ...employee, authSubject: employee.id, business };
+  return {
+    ...employee,
+    authSubject: employee.id,
+    business,
+    language: getCountryLanguage(business.countryCode),
+  };
 }
 
 export async function listEmployees(

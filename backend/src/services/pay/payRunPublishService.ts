@@ -4,8 +4,13 @@ import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate'
 import { formatNotificationDate } from '@shiftlark/domain/notificationText';
 import { isSamePaySlipContent } from '@shiftlark/domain/paySlipComparison';
 import type { PayRunPublish } from '@shiftlark/domain/schemas/paySlip';
-import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
+import type {
+  PublishQuery,
+  PublishResponse,
+  RecordChange,
+} from '@shiftlark/domain/schemas/publish';
 import { and, eq } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
 import { buildUpsertAssignments, selectJsonRows } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
@@ -14,12 +19,12 @@ import { type PaySlipRow, paySlips } from '../../models/paySlips';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
 import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
-import { countOutcomes, type PublishOutcome, resolveEmployeeIds } from '../publishing';
+import { buildPublishResponse, type PublishOutcome, resolveEmployeeIds } from '../publishing';
 
 /** An older pay run may have been paid into an account that the employee has since replaced. */
 const MAX_CURRENT_PAY_RUN_AGE_DAYS = 7;
 
-const AMENDABLE_COLUMNS = [
+const SUMMARY_COLUMNS = [
   'periodStart',
   'periodEnd',
   'payDate',
@@ -28,6 +33,9 @@ const AMENDABLE_COLUMNS = [
   'deductions',
   'net',
   'retirement',
+] as const;
+const AMENDABLE_COLUMNS = [
+  ...SUMMARY_COLUMNS,
   'lines',
   'yearToDate',
   'amendedAt',
@@ -37,7 +45,10 @@ const AMENDABLE_COLUMNS = [
 type PayRun = PayRunPublish & { externalId: string };
 
 interface PaySlipChange {
+  rowIndex: number;
+  employeeExternalId: string;
   row: PaySlipRow;
+  storedRow: PaySlipRow | undefined;
   outcome: PublishOutcome;
 }
 
@@ -94,21 +105,35 @@ async function planChanges(
     dates.payDate,
   );
 
-  return resolvedSlips.map(({ voided, yearToDate, ...slip }) => {
+  return resolvedSlips.map(({ voided, yearToDate, ...slip }, rowIndex) => {
     const storedRow = storedRows.get(slip.employeeId);
+    const content = { ...slip, ...dates, yearToDate: yearToDate ?? storedRow?.yearToDate ?? {} };
+    // A repeat of the voided content stays voided, and different content amends the slip.
+    const repeatsVoidedSlip =
+      storedRow?.isVoided === true && isSamePaySlipContent(content, storedRow);
     const row: PaySlipRow = {
-      ...slip,
-      ...dates,
+      ...content,
       id: storedRow?.id ?? randomUUID(),
       businessId: business.id,
       payRunExternalId: externalId,
-      yearToDate: yearToDate ?? storedRow?.yearToDate ?? {},
       bankLast4: bankLast4ByEmployeeId.get(slip.employeeId) ?? null,
       amendedAt: storedRow ? now.toISOString() : null,
-      isVoided: voided ?? storedRow?.isVoided ?? false,
+      isVoided: voided ?? repeatsVoidedSlip,
     };
-    return { row, outcome: determineOutcome(row, storedRow) };
+    const outcome = determineOutcome(row, storedRow);
+    return { rowIndex, employeeExternalId: slip.employeeExternalId, row, storedRow, outcome };
   });
+}
+
+function describeChange(change: PaySlipChange): Omit<RecordChange, 'outcome'> {
+  const { rowIndex, employeeExternalId, row, storedRow } = change;
+  return {
+    rowIndex,
+    employeeExternalId,
+    before: storedRow ? pick(storedRow, SUMMARY_COLUMNS) : null,
+    after: pick(row, SUMMARY_COLUMNS),
+    notifiedEmployeeExternalIds: row.isVoided ? [] : [employeeExternalId],
+  };
 }
 
 function buildNotification(row: PaySlipRow): NotificationDraft {
@@ -125,12 +150,13 @@ function buildNotification(row: PaySlipRow): NotificationDraft {
 /** Upserts the listed slips of one pay run. Unlisted slips are unchanged. */
 export function publishPayRun(
   context: BusinessContext,
-  { dryRun, ...payRun }: PayRun & PublishQuery,
-): Promise<PublishCounts> {
+  payRun: PayRun,
+  query: PublishQuery,
+): Promise<PublishResponse> {
   return runWithBusinessLock(context, async (transaction) => {
     const changes = await planChanges(transaction, context, payRun);
 
-    if (!dryRun) {
+    if (!query.dryRun) {
       const rows = changes.filter(({ outcome }) => outcome !== 'unchanged').map(({ row }) => row);
       await transaction
         .insert(paySlips)
@@ -142,6 +168,6 @@ export function publishPayRun(
       const drafts = rows.filter((row) => !row.isVoided).map(buildNotification);
       await createNotifications(transaction, context.now, drafts);
     }
-    return countOutcomes(changes.map(({ outcome }) => outcome));
+    return buildPublishResponse(changes, query, describeChange);
   });
 }

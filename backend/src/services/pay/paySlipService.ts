@@ -1,8 +1,9 @@
 import type { EmployeePageQuery, Page } from '@shiftlark/domain/schemas/common';
 import { type PaySlip, paySlipSchema } from '@shiftlark/domain/schemas/paySlip';
 import { and, eq, not } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 
-import { paySlips } from '../../models/paySlips';
+import { type PaySlipRow, paySlips } from '../../models/paySlips';
 import { buildScopeCondition, getAccessibleEmployee } from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
@@ -15,6 +16,11 @@ const paySlipKeyset = defineKeyset({
   direction: 'descending',
   pageSize: 30,
 });
+
+function toPaySlip(row: PaySlipRow): PaySlip {
+  const [reimbursements, lines] = partition(row.lines, (line) => line.category === 'reimbursement');
+  return { ...row, lines, reimbursements };
+}
 
 async function auditManagerRead(
   context: EmployeeContext,
@@ -47,7 +53,7 @@ export async function listPaySlips(
     .orderBy(...paySlipKeyset.orderBy)
     .limit(paySlipKeyset.limit);
   await auditManagerRead(context, employee.id);
-  return paySlipKeyset.buildPage(rows);
+  return paySlipKeyset.buildPage(rows.map(toPaySlip));
 }
 
 /** A voided slip is not found. */
@@ -61,5 +67,5 @@ export async function getPaySlip(context: EmployeeContext, id: string): Promise<
   if (!row) throw new NotFoundError('Pay slip', id);
 
   await auditManagerRead(context, row.employeeId, row.id);
-  return row;
+  return toPaySlip(row);
 }

@@ -1,10 +1,16 @@
+import { getCountryLanguage } from '@shiftlark/domain/country';
 import type { ActivationCode } from '@shiftlark/domain/schemas/auth';
 import { idSchema, type Page, textSchema } from '@shiftlark/domain/schemas/common';
 import type { StaffMember, StaffQuery } from '@shiftlark/domain/schemas/staff';
-import { IGNORED_SEARCH_CHARACTERS, splitSearchWords } from '@shiftlark/domain/staffSearch';
+import {
+  IGNORED_SEARCH_CHARACTERS,
+  SEARCH_REPLACEMENTS,
+  splitSearchWords,
+} from '@shiftlark/domain/staffSearch';
 import { and, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { loadCollateClause } from '../../data/collation';
 import { employees } from '../../models/employees';
 import {
   buildCurrentEmployeeCondition,
@@ -18,16 +24,13 @@ import { defineKeyset } from '../pagination';
 
 const STAFF_PAGE_SIZE = 50;
 
-const sortName = sql<string>`lower(trim(${employees.firstName} || ' ' || ${employees.lastName}))`;
+const FULL_NAME = sql`trim(${employees.firstName} || ' ' || ${employees.lastName})`;
 
-const staffKeyset = defineKeyset({
-  columns: { sortName, id: employees.id },
-  schema: z.object({ sortName: textSchema, id: idSchema }),
-  pageSize: STAFF_PAGE_SIZE,
-});
-
-function normalizeSearchText(text: SQL | string): SQL {
-  return sql`regexp_replace(normalize(${text}, NFD), ${IGNORED_SEARCH_CHARACTERS.source}, '', 'g')`;
+function normalizeSearchText(text: SQL | string, collateClause: SQL): SQL {
+  return Object.entries(SEARCH_REPLACEMENTS).reduce(
+    (result, [letter, replacement]) => sql`replace(${result}, ${letter}, ${replacement})`,
+    sql`regexp_replace(normalize(lower((${text})::text ${collateClause}), NFD), ${IGNORED_SEARCH_CHARACTERS.source}, '', 'g')`,
+  );
 }
 
 function escapeLikeWildcards(text: string): string {
@@ -35,11 +38,16 @@ function escapeLikeWildcards(text: string): string {
 }
 
 /** The SQL form of `matchesStaffSearch`. */
-function buildSearchCondition(search: string): SQL | undefined {
-  const searchedText = normalizeSearchText(sql`${sortName} || ' ' || ${employees.externalId}`);
+function buildSearchCondition(search: string, collateClause: SQL): SQL | undefined {
+  const searchedText = normalizeSearchText(
+    sql`${FULL_NAME} || ' ' || ${employees.externalId}`,
+    collateClause,
+  );
   const patterns = splitSearchWords(search).map((word) => `%${escapeLikeWildcards(word)}%`);
   return and(
-    ...patterns.map((pattern) => sql`${searchedText} ilike ${normalizeSearchText(pattern)}`),
+    ...patterns.map(
+      (pattern) => sql`${searchedText} like ${normalizeSearchText(pattern, collateClause)}`,
+    ),
   );
 }
 
@@ -48,8 +56,16 @@ export async function listStaff(
   context: EmployeeContext,
   { search, cursor }: StaffQuery,
 ): Promise<Page<StaffMember>> {
+  const language = getCountryLanguage(context.business.countryCode);
+  const collateClause = await loadCollateClause(context.database, language);
+  const sortName = sql<string>`lower(${FULL_NAME} ${collateClause})`;
+  const staffKeyset = defineKeyset({
+    columns: { sortName, id: employees.id },
+    schema: z.object({ sortName: textSchema, id: idSchema }),
+    pageSize: STAFF_PAGE_SIZE,
+  });
   const staffCondition = search
-    ? buildSearchCondition(search)
+    ? buildSearchCondition(search, collateClause)
     : buildCurrentEmployeeCondition(context);
   const rows = await context.database
     .select({ ...getTableColumns(employees), sortName })

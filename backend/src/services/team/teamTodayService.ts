@@ -1,8 +1,9 @@
 import { addCalendarDays, toBusinessDate, toInstant } from '@shiftlark/domain/businessDate';
+import { getCountryLanguage } from '@shiftlark/domain/country';
 import {
   type AttendanceRecords,
   calculateAttendance,
-  compareTeamMembers,
+  sortTeamMembers,
 } from '@shiftlark/domain/hours/attendance';
 import { externalIdSchema, type Page, type PageQuery } from '@shiftlark/domain/schemas/common';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
@@ -144,5 +145,8 @@ export async function listTeamToday(
     const attendance = calculateAttendance(records, businessDay);
     return attendance ? [{ ...employee, ...attendance }] : [];
   });
-  return { items: members.sort(compareTeamMembers), nextCursor };
+  return {
+    items: sortTeamMembers(members, getCountryLanguage(context.business.countryCode)),
+    nextCursor,
+  };
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
-import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
+import type { PublishQuery, PublishResponse } from '@shiftlark/domain/schemas/publish';
 import {
   type PublishedWorkSite,
   type WorkSite,
@@ -8,7 +8,7 @@ import {
 } from '@shiftlark/domain/schemas/workSite';
 import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { zipWith } from 'es-toolkit';
+import { pick, zipWith } from 'es-toolkit';
 
 import {
   buildAnyOfCondition,
@@ -22,7 +22,7 @@ import { type BusinessContext, type EmployeeContext } from '../context';
 import { runWithBusinessLock } from '../locks';
 import {
   assertValidRows,
-  countOutcomes,
+  buildPublishResponse,
   findRepeatedRows,
   type PublishOutcome,
 } from '../publishing';
@@ -131,15 +131,24 @@ async function saveWorkSites(
 export function publishWorkSites(
   context: BusinessContext,
   input: WorkSitesPublish & PublishQuery,
-): Promise<PublishCounts> {
+): Promise<PublishResponse> {
   const { business } = context;
   return runWithBusinessLock(context, async (transaction) => {
     const rows = await addLocationKeys(transaction, input.workSites);
     assertValidRows(findRepeatedLocations(rows));
 
     const storedSites = await loadSitesByKey(transaction, business.id);
-    const outcomes = rows.map((row) => determineOutcome(row, storedSites.get(row.locationKey)));
+    const changes = rows.map((row, rowIndex) => {
+      const storedSite = storedSites.get(row.locationKey);
+      return { row, rowIndex, storedSite, outcome: determineOutcome(row, storedSite) };
+    });
     if (!input.dryRun) await saveWorkSites(transaction, business.id, rows);
-    return countOutcomes(outcomes);
+    return buildPublishResponse(changes, input, ({ row, rowIndex, storedSite }) => ({
+      rowIndex,
+      employeeExternalId: null,
+      before: storedSite ?? null,
+      after: pick(row, PUBLISHED_FIELDS),
+      notifiedEmployeeExternalIds: [],
+    }));
   });
 }

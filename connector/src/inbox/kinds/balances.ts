@@ -1,6 +1,6 @@
-import { addCalendarDays } from '@shiftlark/domain/businessDate';
 import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import {
+  isPlausibleBalanceDate,
   type PublishedLeaveBalance,
   publishedLeaveBalanceSchema,
 } from '@shiftlark/domain/schemas/leaveBalance';
@@ -9,6 +9,7 @@ import { formatDate } from '../../formatting';
 import type { Columns, ReadContext, RowValues } from '../../table/columns';
 import type { Table } from '../../table/Table';
 import { CellError } from '../../values/CellError';
+import { parseYesOrNo } from '../../values/choices';
 import { parseDate } from '../../values/dates';
 import { parseHours } from '../../values/decimals';
 import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
@@ -16,12 +17,9 @@ import { publishRecords, type SourceRecord } from '../publishing';
 import { createEmployeeLookup } from '../reshapes/employeeNames';
 import { DECIMAL, EMPLOYEE_NUMBER, PERSON_COLUMNS } from './commonColumns';
 
-/** Payroll can date a balance at the end of the current pay period. */
-const MAX_DAYS_AHEAD = 31;
-
 function parseAsOfDate(text: string, context: ReadContext): string {
   const date = parseDate(text, context);
-  if (date <= addCalendarDays(context.today, MAX_DAYS_AHEAD)) return date;
+  if (isPlausibleBalanceDate(date, context.today)) return date;
   throw new CellError(
     `is ${formatDate(date)}, and a balance cannot be dated over a month ahead. Check the year, and the order of the day and the month`,
   );
@@ -45,6 +43,7 @@ const COLUMNS = {
     synonyms: ['As at', 'As of date', 'Balance date'],
     parse: parseAsOfDate,
   },
+  removed: { header: 'Removed', isOptional: true, emptyValue: false, parse: parseYesOrNo },
 } as const satisfies Columns;
 
 function publishBalances(

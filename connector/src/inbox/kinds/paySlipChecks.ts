@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit/array';
 
 import { groupRows, type RowGroup, type Table } from '../../table/Table';
 import type { PayLineValues } from './paySlipColumns';
-import { calculateTotals } from './paySlipTotals';
+import { calculateTotals, sumAmounts } from './paySlipTotals';
 
 const PAY_RUN_KEYS = ['externalId', 'periodStart', 'periodEnd', 'payDate'] as const;
 
@@ -53,8 +53,11 @@ function checkNet(table: PayTable, rows: SlipRows): void {
     table.addError(rows[0], 'employeeExternalId', 'has no row with the Category net');
     return;
   }
-  const { gross, tax, deductions, net } = calculateTotals(rows.map((row) => row.values));
-  if (!isSameDecimal(netRow.values.amount, net)) {
+  const lines = rows.map((row) => row.values);
+  const { gross, tax, deductions, net } = calculateTotals(lines);
+  // Some programs call the whole bank payment net pay.
+  const payment = sumAmounts(lines, 'reimbursement').plus(net);
+  if (!isSameDecimal(netRow.values.amount, net) && !payment.eq(netRow.values.amount)) {
     table.addError(
       netRow,
       'amount',

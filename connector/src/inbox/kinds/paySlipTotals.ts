@@ -11,21 +11,25 @@ function formatAmount(amount: Big): string {
   return amount.toFixed(isWholeCents ? MIN_DECIMAL_PLACES : undefined);
 }
 
-/** Sums one employee's `lines`. The net row must equal the returned `net`. */
-export function calculateTotals(lines: Partial<PayLineValues>[]): PayTotals {
-  const sumCategory = (category: PayLineValues['category']): Big =>
-    lines
-      .filter((line) => line.category === category)
-      .reduce((sum, { amount = 0 }) => sum.plus(amount), Big(0));
+export function sumAmounts(
+  lines: Partial<PayLineValues>[],
+  category: PayLineValues['category'],
+): Big {
+  return lines
+    .filter((line) => line.category === category)
+    .reduce((sum, { amount = 0 }) => sum.plus(amount), Big(0));
+}
 
-  const gross = sumCategory('earning');
-  const tax = sumCategory('tax');
-  const deductions = sumCategory('deduction');
+/** Sums one employee's `lines`. Reimbursements are in none of the totals. */
+export function calculateTotals(lines: Partial<PayLineValues>[]): PayTotals {
+  const gross = sumAmounts(lines, 'earning');
+  const tax = sumAmounts(lines, 'tax');
+  const deductions = sumAmounts(lines, 'deduction');
   return {
     gross: formatAmount(gross),
     tax: formatAmount(tax),
     deductions: formatAmount(deductions),
-    retirement: formatAmount(sumCategory('retirement')),
+    retirement: formatAmount(sumAmounts(lines, 'retirement')),
     net: formatAmount(gross.minus(tax).minus(deductions)),
   };
 }
