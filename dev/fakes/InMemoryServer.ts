@@ -20,6 +20,7 @@ export class FakeResponse {
 
 /** Returns the response body. Throwing simulates a connection that drops before the response. */
 type RouteHandler = (request: FakeRequest) => unknown;
+type Interceptor = (passThrough: () => unknown) => unknown;
 
 const PUBLIC_ROUTES = ['POST /auth/sign-in', 'POST /auth/activate'];
 
@@ -39,6 +40,7 @@ export class InMemoryServer {
   readonly profilesByToken = new Map<string, Profile>();
   private readonly requests: FakeRequest[] = [];
   private readonly handlers = new Map<string, RouteHandler>();
+  private readonly interceptors = new Map<string, Interceptor>();
 
   setHandler(route: string, handler: RouteHandler): void {
     this.handlers.set(route, handler);
@@ -49,12 +51,14 @@ export class InMemoryServer {
   }
 
   /** Handles the next request to `route`. Calling `passThrough` runs the regular handler. */
-  interceptOnce(route: string, interceptor: (passThrough: () => unknown) => unknown): void {
-    const regularHandler = this.getHandler(route);
-    this.setHandler(route, (request) => {
-      this.setHandler(route, regularHandler);
-      return interceptor(() => regularHandler(request));
-    });
+  interceptOnce(route: string, interceptor: Interceptor): void {
+    this.interceptors.set(route, interceptor);
+  }
+
+  /** The items that the list at `path` serves to `request`, for a route that combines several lists. */
+  readItems<Item>(path: string, request: FakeRequest): Item[] {
+    const response = this.getHandler(`GET ${path}`)(request) as Partial<Page<Item>>;
+    return response.items ?? [];
   }
 
   listRequests(route: string): FakeRequest[] {
@@ -88,9 +92,12 @@ export class InMemoryServer {
 
     const isAuthorized =
       PUBLIC_ROUTES.includes(request.route) || this.profilesByToken.has(request.token ?? '');
-    return isAuthorized
-      ? this.getHandler(request.route)(request)
-      : buildErrorResponse(401, 'invalid_token');
+    if (!isAuthorized) return buildErrorResponse(401, 'invalid_token');
+
+    const passThrough = (): unknown => this.getHandler(request.route)(request);
+    const interceptor = this.interceptors.get(request.route);
+    this.interceptors.delete(request.route);
+    return interceptor ? interceptor(passThrough) : passThrough();
   }
 
   private getHandler(route: string): RouteHandler {

@@ -15,7 +15,6 @@ import {
   type SyncResponse,
   syncResponseSchema,
 } from '@shiftlark/domain/schemas/clockEvent';
-import { dateRangeSchema } from '@shiftlark/domain/schemas/common';
 import { differenceBy, groupBy, intersectionBy } from 'es-toolkit/array';
 
 import {
@@ -38,8 +37,8 @@ export function addClockRoutes(server: InMemoryServer, clockEvents: ClockEvent[]
   }
 
   function listEventsInRange(request: FakeRequest): ClockEvent[] {
-    const range = dateRangeSchema.parse(request.query);
-    return listEmployeeEvents(request).filter((event) => isDateInRange(event.date, range));
+    const { from = '', to = '' } = request.query;
+    return listEmployeeEvents(request).filter((event) => isDateInRange(event.date, { from, to }));
   }
 
   function syncEvents(request: FakeRequest): SyncResponse | FakeResponse {
@@ -93,7 +92,7 @@ export function addClockRoutes(server: InMemoryServer, clockEvents: ClockEvent[]
       const totals = calculateTimesheet(events, { date, corrections: [], shifts: [], policy });
       const needsReview = listCurrentReviewReasons(totals, new Date()).length > 0;
       return {
-        id: crypto.randomUUID(),
+        id: events[0]?.id,
         employeeId: events[0]?.employeeId,
         date,
         needsReview,
@@ -102,4 +101,10 @@ export function addClockRoutes(server: InMemoryServer, clockEvents: ClockEvent[]
     });
     return buildPage(timesheets);
   });
+  server.setHandler('GET /timesheet-records', (request) => ({
+    clockEvents: server.readItems('/clock-events', request),
+    corrections: server.readItems('/timesheet-corrections', request),
+    shifts: server.readItems('/timesheets/rostered-shifts', request),
+    timesheets: server.readItems('/timesheets', request),
+  }));
 }

@@ -79,6 +79,16 @@ export function listDates(range: DateRange): string[] {
   return Array.from({ length: countDays(range) }, (_, index) => addCalendarDays(range.from, index));
 }
 
+/** Splits `range` into consecutive ranges of at most `maxDayCount` days. */
+export function splitDateRange(range: DateRange, maxDayCount: number): DateRange[] {
+  if (countDays(range) <= maxDayCount) return [range];
+  const nextDate = addCalendarDays(range.from, maxDayCount);
+  return [
+    { from: range.from, to: addCalendarDays(nextDate, -1) },
+    ...splitDateRange({ from: nextDate, to: range.to }, maxDayCount),
+  ];
+}
+
 export function isDateInRange(date: string, range: DateRange): boolean {
   return range.from <= date && date <= range.to;
 }

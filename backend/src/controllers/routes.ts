@@ -20,6 +20,7 @@ import { registerShiftRoutes } from './shiftController';
 import { registerShiftRequestRoutes } from './shiftRequestController';
 import { registerTeamRoutes } from './teamController';
 import { registerTimesheetRoutes } from './timesheetController';
+import { registerUpdateRoutes } from './updateController';
 import { registerWorkSiteRoutes } from './workSiteController';
 
 export function registerRoutes(api: Api): void {
@@ -44,5 +45,6 @@ export function registerRoutes(api: Api): void {
   registerShiftRequestRoutes(api);
   registerTeamRoutes(api);
   registerTimesheetRoutes(api);
+  registerUpdateRoutes(api);
   registerWorkSiteRoutes(api);
 }

@@ -58,3 +58,12 @@ export function defineKeyset<Key extends string>(options: KeysetOptions<Key>): K
     },
   };
 }
+
+/** Follows `nextCursor` to the end. For a list that its query bounds, such as a date range. */
+export async function listAllItems<Item>(
+  listPage: (cursor?: string) => Promise<Page<Item>>,
+  cursor?: string,
+): Promise<Item[]> {
+  const { items, nextCursor } = await listPage(cursor);
+  return nextCursor === null ? items : [...items, ...(await listAllItems(listPage, nextCursor))];
+}

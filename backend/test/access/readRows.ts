@@ -48,6 +48,7 @@ export const READ_ROWS = [
 
   buildOwnRow('GET /me'),
   buildOwnRow('GET /me/notification-settings', { visibleTo: [] }),
+  buildOwnRow('GET /me/updates'),
   buildOwnRow('GET /notifications'),
   buildOwnRow('GET /detail-changes', { cursor: { sequenceNumber: 1 } }),
 
@@ -62,6 +63,7 @@ export const READ_ROWS = [
     query: RANGE,
     getMarker: ({ changedShift }) => changedShift.id,
   }),
+  ...buildWidenableRows('GET /timesheet-records', { query: RANGE }),
   ...buildWidenableRows('GET /timesheet-corrections', { query: RANGE }),
 
   buildOwnRow('GET /shifts', { query: RANGE, cursor: SHIFT_CURSOR }),

@@ -14,7 +14,7 @@ import { describeBreak } from '../formatting/timesheets';
 import { type PressWarning, type RecordedPress, recordPress } from '../services/clock/recordPress';
 import { useProfile } from './useProfile';
 import { useRosteredShifts } from './useRoster';
-import { useTimesheetRecords } from './useTimesheets';
+import { useTimesheetRecords } from './useTimesheetRecords';
 import { useShiftsWithWorkSites } from './useWorkSites';
 
 const LOCATION_EXPLANATION = {

@@ -3,13 +3,10 @@ import {
   isIncomingMessage,
   type Message,
   messageRecipientCountSchema,
-  messageSchema,
-  type MessageSummary,
-  messageSummarySchema,
   type MessageThread,
-  messageThreadSchema,
 } from '@shiftlark/domain/schemas/message';
 import {
+  skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -19,42 +16,28 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 
 import { useSession } from '../contexts/SessionContext';
-import { dropOlderPages } from '../services/messageSync';
+import {
+  buildThreadQueryOptions,
+  downloadThreadPage,
+  dropOlderPages,
+} from '../services/messageSync';
 import { buildPagedQueryOptions } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import { useObservableValue } from './useObservableValue';
+import { useUpdatePolling } from './useUpdatePolling';
 
-const UNREAD_COUNT_POLL_INTERVAL_MS = 10_000;
 const OPEN_THREAD_POLL_INTERVAL_MS = 3000;
 
-/** Polls in the foreground, so that messages and read marks arrive with notifications turned off. */
-function useMessageSummary(pollIntervalMs: number): MessageSummary | undefined {
-  const { api, queryClient } = useSession();
-  return useQuery({
-    queryKey: queryKeys.messageSummary,
-    queryFn: async () => {
-      const summary = await api.get('/messages/summary', messageSummarySchema);
-      const previousSummary = queryClient.getQueryData<MessageSummary>(queryKeys.messageSummary);
-      const hasChanged = summary.revision !== previousSummary?.revision;
-      void queryClient.invalidateQueries({
-        queryKey: queryKeys.messageThreads,
-        predicate: (query) => hasChanged || query.state.status === 'error',
-      });
-      return summary;
-    },
-    refetchInterval: pollIntervalMs,
-  }).data;
-}
-
+/** Each poll sets the count. */
 export function useUnreadMessageCount(): number {
-  return useMessageSummary(UNREAD_COUNT_POLL_INTERVAL_MS)?.unreadCount ?? 0;
+  return useQuery<number>({ queryKey: queryKeys.unreadMessageCount, queryFn: skipToken }).data ?? 0;
 }
 
 export function useMessageThreads(): UseInfiniteQueryResult<MessageThread[]> {
-  const { api } = useSession();
+  const session = useSession();
   return useInfiniteQuery(
     buildPagedQueryOptions([...queryKeys.messageThreads, 'list'], (cursor) =>
-      api.getPage('/message-threads', messageThreadSchema, { cursor }),
+      downloadThreadPage(session, cursor),
     ),
   );
 }
@@ -62,15 +45,13 @@ export function useMessageThreads(): UseInfiniteQueryResult<MessageThread[]> {
 /** The messages that the server holds, newest first. They stay current while the thread is open. */
 export function useThreadMessages(threadEmployeeId: string): UseInfiniteQueryResult<Message[]> {
   const { api, queryClient } = useSession();
-  useMessageSummary(OPEN_THREAD_POLL_INTERVAL_MS);
+  useUpdatePolling(OPEN_THREAD_POLL_INTERVAL_MS);
   useEffect(() => {
     return () => dropOlderPages(queryClient, threadEmployeeId);
   }, [queryClient, threadEmployeeId]);
 
   return useInfiniteQuery({
-    ...buildPagedQueryOptions([...queryKeys.messageThreads, threadEmployeeId], (cursor) =>
-      api.getPage('/messages', messageSchema, { threadEmployeeId, cursor }),
-    ),
+    ...buildThreadQueryOptions(api, threadEmployeeId),
     refetchOnMount: 'always',
   });
 }
@@ -92,12 +73,12 @@ export function useReadMarks({
   data: messages,
   dataUpdatedAt,
 }: UseInfiniteQueryResult<Message[]>): void {
-  const { api, employeeId, queryClient, services } = useSession();
+  const { api, employeeId, services, updatePoller } = useSession();
   const isFocused = useIsFocused();
   const isForeground = useObservableValue(services.isForeground);
   const { mutate: markRead } = useMutation({
     mutationFn: (messageId: string) => api.post(`/messages/${messageId}/read`, z.undefined()),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.messageSummary }),
+    onSuccess: () => updatePoller.pollIfActive(),
   });
 
   const newestUnreadId = messages?.find(

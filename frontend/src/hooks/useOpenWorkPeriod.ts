@@ -9,7 +9,7 @@ import { useRecentClockEvents } from './useClockEvents';
 import { useCurrentTime } from './useCurrentTime';
 import { useProfile } from './useProfile';
 import { useRosteredShifts } from './useRoster';
-import { useTimesheetRecords } from './useTimesheets';
+import { useTimesheetRecords } from './useTimesheetRecords';
 
 /** The signed-in employee's open work period, with its corrected start and its paid breaks. */
 export function useOpenWorkPeriod(): ClockedWorkPeriod | undefined {

@@ -1,8 +1,5 @@
-import type { Page } from '@shiftlark/domain/schemas/common';
 import { type PaySlip, paySlipSchema } from '@shiftlark/domain/schemas/paySlip';
 import {
-  type InfiniteData,
-  type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -19,46 +16,39 @@ import { queryKeys } from '../services/queryKeys';
 import { type AppMutation, useAppMutation } from './useAppMutation';
 import { useProfile } from './useProfile';
 
-/** Without this, a slip that the list shows as amended would open offline with its old figures. */
-function updateOpenedPaySlips(queryClient: QueryClient, paySlips: PaySlip[]): void {
-  for (const paySlip of paySlips) {
-    const queryKey = [...queryKeys.paySlip, paySlip.id];
-    if (queryClient.getQueryState(queryKey)) queryClient.setQueryData(queryKey, paySlip);
-  }
-}
-
 /** The employee's own pay slips, newest first. */
 export function usePaySlips(): UseInfiniteQueryResult<PaySlip[]> {
-  const { api, queryClient } = useSession();
+  const { api } = useSession();
   return useInfiniteQuery(
-    buildPagedQueryOptions(queryKeys.paySlips, async (cursor) => {
-      const page = await api.getPage('/payslips', paySlipSchema, { cursor });
-      updateOpenedPaySlips(queryClient, page.items);
-      return page;
-    }),
+    buildPagedQueryOptions(queryKeys.paySlips, (cursor) =>
+      api.getPage('/payslips', paySlipSchema, { cursor }),
+    ),
   );
 }
 
-/** Starts from the list's copy, so a listed slip opens offline. `data` is null for a voided slip. */
-export function usePaySlip(paySlipId: string): UseQueryResult<PaySlip | null> {
-  const { api, queryClient } = useSession();
-  const listState = queryClient.getQueryState<InfiniteData<Page<PaySlip>>>(queryKeys.paySlips);
+function handleNotFound(error: Error): null {
+  if (getErrorCode(error) !== 'not_found') throw error;
+  return null;
+}
 
-  function handleNotFound(error: Error): null {
-    if (getErrorCode(error) !== 'not_found') throw error;
-    void queryClient.invalidateQueries({ queryKey: queryKeys.paySlips });
-    return null;
-  }
-
-  return useQuery({
-    queryKey: [...queryKeys.paySlip, paySlipId],
+/** Reads the list's copy, and fetches only a slip that the list lacks. `paySlip` is null once voided. */
+export function usePaySlip(paySlipId: string): {
+  query: UseQueryResult | UseInfiniteQueryResult;
+  paySlip: PaySlip | null | undefined;
+} {
+  const { api } = useSession();
+  const listQuery = usePaySlips();
+  const listedSlip = listQuery.data?.find(({ id }) => id === paySlipId);
+  const unlistedQuery = useQuery({
+    // `isListed` discards this copy once the list has the slip, so it cannot return after a void.
+    queryKey: [...queryKeys.unlistedPaySlip, paySlipId, { isListed: listedSlip !== undefined }],
     queryFn: () => api.get(`/payslips/${paySlipId}`, paySlipSchema).catch(handleNotFound),
-    initialData: () =>
-      listState?.data?.pages.flatMap((page) => page.items).find(({ id }) => id === paySlipId),
-    initialDataUpdatedAt: listState?.dataUpdatedAt,
-    // A void sends no notification, so nothing else would invalidate the slip.
-    refetchOnMount: 'always',
+    enabled: !listedSlip,
+    gcTime: 0,
   });
+  return listedSlip
+    ? { query: listQuery, paySlip: listedSlip }
+    : { query: unlistedQuery, paySlip: unlistedQuery.data };
 }
 
 /** Has no `successMessage`, because Android reports a cancelled e-mail as sent. */

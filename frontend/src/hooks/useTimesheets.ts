@@ -16,29 +16,18 @@ import type { PersonName } from '@shiftlark/domain/personName';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { CorrectionInput } from '@shiftlark/domain/schemas/correction';
 import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit/math';
 
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
 import { useSession } from '../contexts/SessionContext';
-import { fetchTimesheetRecords, type TimesheetRecords } from '../services/clock/timesheetRecords';
-import { queryKeys } from '../services/queryKeys';
+import { findDownloadedRange, type TimesheetRecords } from '../services/clock/timesheetRecords';
 import { useRecentClockEvents } from './useClockEvents';
 import { type QueuedCorrection, useQueuedCorrections } from './useCorrections';
 import { useProfile } from './useProfile';
 import { useRosteredShifts } from './useRoster';
 import { useStaffMember } from './useStaff';
-
-export function useTimesheetRecords(
-  employeeId: string,
-  range: DateRange,
-): UseQueryResult<TimesheetRecords> {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: [...queryKeys.timesheets, employeeId, range],
-    queryFn: () => fetchTimesheetRecords(api, employeeId, range),
-  });
-}
+import { useTimesheetRecords } from './useTimesheetRecords';
 
 export interface EmployeeDay extends TimesheetDay {
   shifts: RosteredShift[];
@@ -125,13 +114,15 @@ export function useTimesheetWeek(week: DateRange, employeeId?: string): Timeshee
   return { query, getDay };
 }
 
-/** Reads the week of `date`, so that a day opens offline once its week has been listed. */
+/** Reads a download that has `date`, so that any listed day opens offline, or else its week. */
 export function useTimesheetDay(
   date: string,
   employeeId?: string,
 ): TimesheetWeek & { day: EmployeeDay } {
   const week = getWeekRange(date, useProfile().business.weekStartsOn);
-  const { query, getDay } = useTimesheetWeek(week, employeeId);
+  const { employeeId: ownId, queryClient } = useSession();
+  const range = findDownloadedRange(queryClient, employeeId ?? ownId, date) ?? week;
+  const { query, getDay } = useTimesheetWeek(range, employeeId);
   return { query, getDay, day: getDay(date) };
 }
 

@@ -1,9 +1,11 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { useIsRestoring } from '@tanstack/react-query';
 import { type ComponentType, type ReactNode, useState } from 'react';
 
+import { useSession } from '../contexts/SessionContext';
 import { useNotificationDelivery } from '../hooks/useNotifications';
+import { useOfflineRecords } from '../hooks/useOfflineRecords';
 import { useReminderSchedule } from '../hooks/useReminders';
 import { useSyncTriggers } from '../hooks/useSync';
 import { AppHeader } from './AppHeader';
@@ -15,14 +17,15 @@ import { useNotificationTaps } from './useNotificationTaps';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-/** A component of its own, so that a clock event or a roster download re-renders no navigator. */
-function ReminderSchedule(): ReactNode {
+/** A component of its own, so that a clock event or a download re-renders no navigator. */
+function BackgroundQueries(): ReactNode {
+  useOfflineRecords();
   useReminderSchedule();
   return null;
 }
 
 export function SignedInNavigator(): ReactNode {
-  const queryClient = useQueryClient();
+  const { queryClient, updatePoller } = useSession();
   const navigationTheme = useNavigationTheme();
   const isCacheRestoring = useIsRestoring();
   const navigationRef = useNavigationContainerRef<StackParamList>();
@@ -33,8 +36,10 @@ export function SignedInNavigator(): ReactNode {
   if (isCacheRestoring) return null;
 
   // Screens stay mounted when they lose focus, so returning to one does not refetch by itself.
-  const refetchStaleQueries = (): void =>
+  function refetchStaleQueries(): void {
+    updatePoller.pollIfActive();
     void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+  }
 
   return (
     <NavigationContainer
@@ -43,7 +48,7 @@ export function SignedInNavigator(): ReactNode {
       theme={navigationTheme}
       onStateChange={refetchStaleQueries}
     >
-      <ReminderSchedule />
+      <BackgroundQueries />
       <Stack.Navigator
         screenOptions={{
           header: ({ navigation, options, route }) => (

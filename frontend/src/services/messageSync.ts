@@ -1,13 +1,63 @@
 import type { Page } from '@shiftlark/domain/schemas/common';
-import { type Message, type MessageInput, messageSchema } from '@shiftlark/domain/schemas/message';
+import {
+  type Message,
+  type MessageInput,
+  messageSchema,
+  type MessageThread,
+  messageThreadSchema,
+} from '@shiftlark/domain/schemas/message';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate';
 
+import type { ApiClient } from './api/ApiClient';
+import { buildPagedQueryOptions, type PagedQueryOptions } from './queryClient';
 import { queryKeys } from './queryKeys';
 import type { RequestQueue } from './RequestQueue';
 
 type ThreadData = InfiniteData<Page<Message>>;
 
 const EMPTY_THREAD: ThreadData = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
+
+export function buildThreadQueryOptions(
+  api: ApiClient,
+  threadEmployeeId: string,
+): PagedQueryOptions<Message> {
+  return buildPagedQueryOptions([...queryKeys.messageThreads, threadEmployeeId], (cursor) =>
+    api.getPage('/messages', messageSchema, { threadEmployeeId, cursor }),
+  );
+}
+
+/**
+ * Fetches a page of the thread list, and then each of its threads that is the employee's own, unread
+ * or cached. A thread's failure fails the page, so that the list shows no message that its thread lacks.
+ */
+export async function downloadThreadPage(
+  {
+    api,
+    employeeId,
+    queryClient,
+  }: { api: ApiClient; employeeId: string; queryClient: QueryClient },
+  cursor: string | null,
+): Promise<Page<MessageThread>> {
+  function needsDownload({ employee, lastMessage, unreadCount }: MessageThread): boolean {
+    const data = queryClient.getQueryData<ThreadData>([...queryKeys.messageThreads, employee.id]);
+    if (!data) return employee.id === employeeId || unreadCount > 0;
+    return !isEqual(data.pages[0]?.items[0], lastMessage);
+  }
+
+  const page = await api.getPage('/message-threads', messageThreadSchema, { cursor });
+  await Promise.all(
+    page.items
+      .filter(needsDownload)
+      .map(({ employee }) =>
+        queryClient.fetchInfiniteQuery({
+          ...buildThreadQueryOptions(api, employee.id),
+          staleTime: 0,
+        }),
+      ),
+  );
+  return page;
+}
 
 /** Adds `message` to its cached thread, so a failed refetch does not hide a dequeued message. */
 export function cacheSentMessage(queryClient: QueryClient, message: Message): void {

@@ -7,11 +7,12 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { orderBy } from 'es-toolkit/array';
 
+import { isOfflineQuery } from './offline/offlineQueries';
 import { PERSISTED_QUERY_KEYS } from './queryKeys';
 import type { KeyValueStorage } from './Services';
 
 export const QUERY_CACHE_KEY = 'queryCache';
-/** Increment when a query's data changes shape. The cache holds only what can be fetched again. */
+/** Increment when a query's data changes shape. That also discards message drafts. */
 const CACHE_FORMAT_VERSION = 1;
 /** The cache is one AsyncStorage row, and Android cannot read a row of more than about 2 MB. */
 const MAX_CACHE_BYTES = 900_000;
@@ -19,14 +20,18 @@ const MAX_CACHE_BYTES = 900_000;
 export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 
 /**
- * Keeps the data that fits `MAX_CACHE_BYTES`, and no errors. The queries of mounted screens come
- * first, so browsing history cannot evict Home's; the most recently fetched follow.
+ * Keeps the data that fits `MAX_CACHE_BYTES`, and no errors. Mounted queries come first, so browsing
+ * history cannot evict Home's; offline queries follow, and then the most recently fetched.
  */
 function serializeCache(client: PersistedClient, isActiveByHash: Map<string, boolean>): string {
   const queriesByPriority = orderBy(
     client.clientState.queries,
-    [(query) => isActiveByHash.get(query.queryHash), (query) => query.state.dataUpdatedAt],
-    ['desc', 'desc'],
+    [
+      (query) => isActiveByHash.get(query.queryHash),
+      isOfflineQuery,
+      (query) => query.state.dataUpdatedAt,
+    ],
+    ['desc', 'desc', 'desc'],
   );
 
   const queries = [];
@@ -37,7 +42,8 @@ function serializeCache(client: PersistedClient, isActiveByHash: Map<string, boo
       status: 'success',
       error: null,
       fetchFailureReason: null,
-      isInvalidated: true,
+      // After a restart, its revision decides whether an offline query is downloaded again.
+      isInvalidated: !isOfflineQuery(query),
     };
     const byteCount = new TextEncoder().encode(JSON.stringify({ ...query, state })).length;
     if (byteCount > remainingBytes) continue;

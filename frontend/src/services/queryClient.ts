@@ -36,12 +36,19 @@ export function createQueryClient(onError: (error: Error) => void): QueryClient 
 }
 
 type Cursor = Page<unknown>['nextCursor'];
+export type PagedQueryOptions<Item> = UseInfiniteQueryOptions<
+  Page<Item>,
+  Error,
+  Item[],
+  QueryKey,
+  Cursor
+>;
 
 /** The options of an infinite query over a paged route. Its data is the items of every fetched page. */
 export function buildPagedQueryOptions<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
-): UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, Cursor> {
+): PagedQueryOptions<Item> {
   return {
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),

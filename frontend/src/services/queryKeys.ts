@@ -1,12 +1,14 @@
 /** The queries that are saved for offline use. Their data must be plain JSON. */
 export const PERSISTED_QUERY_KEYS = {
   profile: ['profile'],
+  downloadedRevisions: ['downloadedRevisions'],
   latestDetailChange: ['details', 'latestChange'],
   notificationSettings: ['notificationSettings'],
   calendarStatus: ['calendar', 'status'],
   latestEvents: ['clock', 'latestEvents'],
   rejectedEvents: ['clock', 'rejectedEvents'],
   timesheets: ['clock', 'timesheets'],
+  recentTimesheets: ['clock', 'timesheets', 'recent'],
   reviewItems: ['clock', 'reviewItems'],
   reviewItemCount: ['clock', 'reviewItemCount'],
   teamToday: ['clock', 'attendance'],
@@ -18,9 +20,8 @@ export const PERSISTED_QUERY_KEYS = {
   leaveRequests: ['roster', 'leaveRequests'],
   workSites: ['roster', 'workSites'],
   paySlips: ['paySlips'],
-  paySlip: ['paySlip'],
   leaveBalances: ['leaveBalances'],
-  messageSummary: ['messages', 'summary'],
+  unreadMessageCount: ['messages', 'unreadCount'],
   messageRecipientCount: ['messages', 'recipientCount'],
   messageThreads: ['messages', 'threads'],
   messageDraft: ['messages', 'draft'],
@@ -44,6 +45,7 @@ export const queryKeys = {
   shift: ['roster', 'shift'],
   rosterRange: ['roster', 'downloads', 'range'],
   recount: ['clock', 'recount'],
+  unlistedPaySlip: ['unlistedPaySlip'],
   staffSearch: ['staff', 'search'],
 
   // Groups of the queries above.

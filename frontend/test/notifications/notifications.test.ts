@@ -224,7 +224,7 @@ describe('on a shared phone', () => {
   it('drops a poll response that arrives after sign-out', async () => {
     const phone = await renderSignedInApp();
     phone.server.interceptOnce(
-      'GET /notifications',
+      'GET /me/updates',
       (passThrough) => new Promise((resolve) => setTimeout(resolve, 5000, passThrough())),
     );
     await deliverNotification(phone);

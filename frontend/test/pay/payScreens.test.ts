@@ -303,10 +303,12 @@ describe('clocked hours on a pay slip', () => {
   });
 
   it('shows no total until the timesheets are downloaded', async () => {
-    const phone = await renderPayTab();
+    const phone = await renderPayTab(
+      buildPaySlip({ periodStart: '2026-12-07', periodEnd: '2026-12-20' }),
+    );
     await setValue(phone.services.isOnline, false);
 
-    await pressButton(PAY_PERIOD);
+    await pressButton(/7 – 20 December/);
 
     expect(screen.getByText('Clocked hours')).toBeOnTheScreen();
     expect(screen.queryByText(/hours clocked/)).toBeNull();

@@ -227,12 +227,13 @@ describe('sign-out', () => {
 
 describe('a failed pay request', () => {
   it('is reported with no figure and no token', async () => {
-    const { server, services } = await renderSignedInApp();
+    const phone = await createSignedInPhone();
+    const { server, services } = phone;
     const details = [{ path: ['net'], message: 'is wrong', value: '1696.00' }];
     const body = { code: 'internal_error', message: 'net 1696.00', details };
     server.setHandler('GET /payslips', () => new FakeResponse(500, body));
 
-    await openTab('Pay');
+    await renderApp(phone);
 
     const reportText = inspect(services.crashReporter.errors, { depth: null, showHidden: true });
     expect(reportText).toContain('GET /payslips returned 500 internal_error');

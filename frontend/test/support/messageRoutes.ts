@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { isIncomingMessage, messageInputSchema } from '@shiftlark/domain/schemas/message';
+import { messageInputSchema } from '@shiftlark/domain/schemas/message';
 import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
 
 import { buildPage } from '../../../dev/fakes/InMemoryServer';
@@ -29,12 +29,6 @@ export function addMessageRoutes(server, messages) {
   server.setHandler('GET /messages', ({ query }) =>
     buildPage(messages.filter((message) => message.threadEmployeeId === query.threadEmployeeId)),
   );
-  server.setHandler('GET /messages/summary', () => ({
-    revision: messages.length,
-    unreadCount: messages.filter(
-      (message) => !message.readAt && isIncomingMessage(message, TEST_EMPLOYEE_ID),
-    ).length,
-  }));
   server.setHandler('POST /messages', ({ body }) => {
     const message = buildMessage({ ...messageInputSchema.parse(body), senderId: TEST_EMPLOYEE_ID });
     if (!messages.some(({ id }) => id === message.id)) messages.unshift(message);

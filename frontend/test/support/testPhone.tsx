@@ -16,6 +16,7 @@ import { addAccountRoutes } from '../../../dev/fakes/inMemoryAccountRoutes';
 import { addClockRoutes } from '../../../dev/fakes/inMemoryClockRoutes';
 import { addNotificationRoutes } from '../../../dev/fakes/inMemoryNotificationRoutes';
 import { InMemoryServer } from '../../../dev/fakes/InMemoryServer';
+import { addUpdateRoutes } from '../../../dev/fakes/inMemoryUpdateRoutes';
 import { DEV_PASSWORD } from '../../../dev/testLogins';
 import { App } from '../../src/App';
 import { PollingPushChannel } from '../../src/services/notifications/PollingPushChannel';
@@ -35,6 +36,7 @@ export async function createTestPhone(profileOverrides = {}) {
   addAccountRoutes(server, [profile, COLLEAGUE_PROFILE]);
   addClockRoutes(server, serverClockEvents);
   addNotificationRoutes(server, pendingNotifications);
+  addUpdateRoutes(server);
 
   const sqlConnection = await createFakeSqlConnection();
   const services = {

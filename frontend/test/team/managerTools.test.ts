@@ -180,7 +180,7 @@ describe('Team today', () => {
 
     await pressButton(/Since 10:00 pm yesterday/);
 
-    expect(server.listRequests('GET /clock-events').at(-1).query).toMatchObject({
+    expect(server.listRequests('GET /timesheet-records').at(-1).query).toMatchObject({
       employeeId: NIGHT_WORKER.id,
       from: '2027-02-28',
       to: '2027-03-08',
@@ -287,7 +287,7 @@ describe('Staff', () => {
   });
 
   it.each([
-    ['View timesheets', 'GET /timesheets', 'employeeId'],
+    ['View timesheets', 'GET /timesheet-records', 'employeeId'],
     ['Send a message', 'GET /messages', 'threadEmployeeId'],
   ])('"%s" requests %s for the employee', async (buttonName, route, parameterName) => {
     const { server } = await openStaffMember();

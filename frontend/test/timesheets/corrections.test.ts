@@ -222,7 +222,7 @@ describe('a withdrawal', () => {
 
   it('applies to a correction whose response was lost', async () => {
     const { corrections, server } = await openForm();
-    server.setHandler('GET /timesheet-corrections', () => buildErrorResponse(503, 'unavailable'));
+    server.setHandler('GET /timesheet-records', () => buildErrorResponse(503, 'unavailable'));
     dropNextResponse(server, ROUTE);
     await submitWithoutBreak();
 
@@ -234,7 +234,7 @@ describe('a withdrawal', () => {
   it('reports a failure offline when a response was lost before a restart', async () => {
     const phone = await openForm();
     await waitForCacheWrite();
-    phone.server.setHandler('GET /timesheet-corrections', () =>
+    phone.server.setHandler('GET /timesheet-records', () =>
       buildErrorResponse(503, 'unavailable'),
     );
     dropNextResponse(phone.server, ROUTE);

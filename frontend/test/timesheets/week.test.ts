@@ -69,7 +69,7 @@ describe('the Timesheets tab', () => {
     await setValue(services.isOnline, false);
     await openTab('Timesheets');
 
-    await pressButton('Previous week');
+    for (let weekCount = 0; weekCount < 5; weekCount += 1) await pressButton('Previous week');
 
     expect(screen.getByText('Not downloaded yet')).toBeOnTheScreen();
     expect(screen.queryByText('No timesheets this week')).not.toBeOnTheScreen();
@@ -80,7 +80,7 @@ describe('the Timesheets tab', () => {
     phone.serverClockEvents.push(...buildWorkPeriod({ start: '05:00', end: '08:00' }));
     await renderApp(phone);
     await waitForCacheWrite();
-    phone.server.setHandler('GET /timesheets', () => new Promise(() => {}));
+    phone.server.setHandler('GET /me/updates', () => new Promise(() => {}));
     await restartApp(phone);
     await openTab('Timesheets');
 

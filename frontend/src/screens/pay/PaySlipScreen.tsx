@@ -96,11 +96,11 @@ function PaySlipContent({ paySlip }: { paySlip: PaySlip }): ReactNode {
 }
 
 export function PaySlipScreen({ route }: StackScreenProps<'PaySlip'>): ReactNode {
-  const query = usePaySlip(route.params.paySlipId);
+  const { query, paySlip } = usePaySlip(route.params.paySlipId);
   return (
     <Screen query={query}>
-      {query.data && <PaySlipContent paySlip={query.data} />}
-      {query.data === null && (
+      {paySlip && <PaySlipContent paySlip={paySlip} />}
+      {paySlip === null && (
         <EmptyState
           icon="file-cancel-outline"
           tone="neutral"

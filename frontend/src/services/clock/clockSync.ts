@@ -14,6 +14,8 @@ import { difference, keyBy } from 'es-toolkit/array';
 
 import type { ApiClient } from '../api/ApiClient';
 import { ApiResponseError } from '../api/apiErrors';
+import { invalidateUnpolledQueries } from '../offline/offlineQueries';
+import type { UpdatePoller } from '../offline/UpdatePoller';
 import { queryKeys } from '../queryKeys';
 import type { Services } from '../Services';
 import type { SessionStorage } from '../session/SessionStorage';
@@ -46,6 +48,7 @@ interface ClockSyncDependencies {
   queryClient: QueryClient;
   services: Pick<Services, 'getCurrentTime'>;
   storage: Pick<SessionStorage, 'getDeviceId'>;
+  updatePoller: UpdatePoller;
 }
 
 /** Caches new rejections, so that Home shows them even if the refetch fails. */
@@ -64,7 +67,7 @@ function cacheRejectedEvents(
 }
 
 async function sendBatch(
-  { api, clockQueue, queryClient, services, storage }: ClockSyncDependencies,
+  { api, clockQueue, queryClient, services, storage, updatePoller }: ClockSyncDependencies,
   batch: ClockEvent[],
   lastSyncedEventId: string | undefined,
 ): Promise<void> {
@@ -76,7 +79,8 @@ async function sendBatch(
   });
   await clockQueue.saveSyncResults(results);
   cacheRejectedEvents(queryClient, batch, results);
-  void queryClient.invalidateQueries({ queryKey: queryKeys.clock });
+  invalidateUnpolledQueries(queryClient, { queryKey: queryKeys.clock });
+  updatePoller.pollIfActive();
 }
 
 function isMissingEventsError(error: unknown): boolean {

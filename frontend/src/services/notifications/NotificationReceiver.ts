@@ -5,6 +5,7 @@ import {
 import type { QueryClient } from '@tanstack/react-query';
 
 import { ObservableValue } from '../ObservableValue';
+import { invalidateUnpolledQueries } from '../offline/offlineQueries';
 import type { Services } from '../Services';
 import type { SessionStorage } from '../session/SessionStorage';
 import type { PushChannel } from './PushChannel';
@@ -60,9 +61,8 @@ export class NotificationReceiver {
     const newNotifications = batch.filter(({ id }) => !receivedIds.includes(id));
     if (newNotifications.length === 0) return;
 
-    // A screen that refetched in the background would mark its messages as read unseen.
     const refetchType = services.isForeground.get() ? 'active' : 'none';
-    void queryClient.invalidateQueries({ refetchType });
+    invalidateUnpolledQueries(queryClient, { refetchType });
 
     for (const notification of newNotifications) {
       await this.showIfPermitted(notification);

@@ -1,17 +1,10 @@
-import { notificationSchema } from '@shiftlark/domain/schemas/notification';
+import type { Updates } from '@shiftlark/domain/schemas/updates';
 import { z } from 'zod';
 
 import type { NotificationHandler, PushChannel, PushChannelDependencies } from './PushChannel';
 
-/** A newer API may send a `type` or a `target` that this version does not know. */
-const receivedNotificationSchema = notificationSchema.extend({
-  type: notificationSchema.shape.type.catch('request_update'),
-  target: notificationSchema.shape.target.catch({ kind: 'home' }),
-});
-
-/** A push channel over the app's own API. It polls while the app is in the foreground and online. */
+/** A push channel over the app's own API. Its notifications arrive in the responses of `updatePoller`. */
 export class PollingPushChannel implements PushChannel {
-  private handler: NotificationHandler | undefined;
   private currentDelivery: Promise<void> | undefined;
 
   constructor(
@@ -26,39 +19,29 @@ export class PollingPushChannel implements PushChannel {
   }
 
   onReceive(handler: NotificationHandler): () => void {
-    const { isForeground, isOnline } = this.dependencies.services;
-    const pollIfActive = (): void => {
-      if (isForeground.get() && isOnline.get())
-        this.deliverPending().catch(this.dependencies.reportError);
-    };
-
-    this.handler = handler;
-    const pollTimer = setInterval(pollIfActive, this.pollIntervalMs);
-    const unsubscribeFromForeground = isForeground.subscribe(pollIfActive);
-    const unsubscribeFromOnline = isOnline.subscribe(pollIfActive);
-    pollIfActive();
-
-    return () => {
-      this.handler = undefined;
-      clearInterval(pollTimer);
-      unsubscribeFromForeground();
-      unsubscribeFromOnline();
-    };
+    const { updatePoller, reportError } = this.dependencies;
+    // A response that arrives during a delivery is skipped. The next one repeats its notifications.
+    return updatePoller.subscribe((updates) => {
+      this.currentDelivery ??= this.deliverBatch(updates, handler)
+        .catch(reportError)
+        .finally(() => {
+          this.currentDelivery = undefined;
+        });
+    }, this.pollIntervalMs);
   }
 
-  /** Concurrent calls share one promise, so that polls do not accumulate on a slow connection. */
-  deliverPending(): Promise<void> {
-    this.currentDelivery ??= this.deliverBatch().finally(() => {
-      this.currentDelivery = undefined;
-    });
-    return this.currentDelivery;
+  async deliverPending(): Promise<void> {
+    await this.dependencies.updatePoller.fetchUpdates();
+    await this.currentDelivery;
   }
 
-  private async deliverBatch(): Promise<void> {
-    const { api } = this.dependencies;
-    const { items } = await api.getPage('/notifications', receivedNotificationSchema);
-    if (items.length === 0 || !this.handler) return;
-    await this.handler(items);
-    await api.post('/notifications/ack', z.undefined(), { ids: items.map(({ id }) => id) });
+  private async deliverBatch(
+    { notifications }: Updates,
+    handler: NotificationHandler,
+  ): Promise<void> {
+    if (notifications.length === 0) return;
+    await handler(notifications);
+    const ids = notifications.map(({ id }) => id);
+    await this.dependencies.api.post('/notifications/ack', z.undefined(), { ids });
   }
 }

@@ -1,7 +1,7 @@
 import type { Notification } from '@shiftlark/domain/schemas/notification';
 
 import type { ApiClient } from '../api/ApiClient';
-import type { ReadonlyObservableValue } from '../ObservableValue';
+import type { UpdatePoller } from '../offline/UpdatePoller';
 
 /** A channel may deliver a notification more than once. */
 export type NotificationHandler = (notifications: Notification[]) => Promise<void>;
@@ -18,7 +18,7 @@ export interface PushChannel {
 
 export interface PushChannelDependencies {
   api: ApiClient;
-  services: Record<'isForeground' | 'isOnline', ReadonlyObservableValue<boolean>>;
+  updatePoller: UpdatePoller;
   storage: { getDeviceId: () => Promise<string> };
   reportError: (error: unknown) => void;
 }

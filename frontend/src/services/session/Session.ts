@@ -16,6 +16,8 @@ import type { LocalDatabase } from '../LocalDatabase';
 import { type MessageRequest, sendMessages } from '../messageSync';
 import { NotificationReceiver } from '../notifications/NotificationReceiver';
 import { ReminderScheduler } from '../notifications/ReminderScheduler';
+import { registerOfflineQueries } from '../offline/offlineQueries';
+import { UpdatePoller } from '../offline/UpdatePoller';
 import { createPersistOptions, type PersistOptions } from '../queryCache';
 import { createQueryClient } from '../queryClient';
 import { RequestQueue } from '../RequestQueue';
@@ -47,6 +49,7 @@ export class Session {
   readonly correctionQueue: RequestQueue<CorrectionInput>;
   readonly messageQueue: RequestQueue<MessageRequest>;
   readonly persistOptions: PersistOptions;
+  readonly updatePoller: UpdatePoller;
   readonly notificationReceiver: NotificationReceiver;
   readonly reminderScheduler: ReminderScheduler;
   readonly reportError = (error: unknown): void =>
@@ -76,7 +79,10 @@ export class Session {
 
     const { api, clockQueue, employeeId, queryClient, reportError } = this;
     const dependencies = { api, database, employeeId, queryClient, reportError, services, storage };
-    const pushChannel = services.createPushChannel(dependencies);
+    const updatePoller = new UpdatePoller(dependencies);
+    const pushChannel = services.createPushChannel({ ...dependencies, updatePoller });
+    registerOfflineQueries(queryClient, updatePoller);
+    this.updatePoller = updatePoller;
     this.correctionQueue = new RequestQueue('/timesheet-corrections', dependencies);
     this.messageQueue = new RequestQueue('/messages', dependencies);
     this.notificationReceiver = new NotificationReceiver(pushChannel, dependencies);
@@ -134,8 +140,8 @@ export class Session {
 
   /** Clock events are sent first, because corrections reference them. */
   private async sendQueuedRecords(): Promise<void> {
-    const { api, clockQueue, queryClient, services, storage } = this;
-    await sendClockEvents({ api, clockQueue, queryClient, services, storage });
+    const { api, clockQueue, queryClient, services, storage, updatePoller } = this;
+    await sendClockEvents({ api, clockQueue, queryClient, services, storage, updatePoller });
     await sendCorrections(this.correctionQueue, clockQueue, queryClient);
     await sendMessages(this.messageQueue, queryClient);
   }
