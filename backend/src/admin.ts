@@ -2,13 +2,14 @@ import { newBusinessSchema } from '@shiftlark/domain/schemas/business';
 import { Command } from 'commander';
 
 import { exitWithFailure } from './commandFailure';
-import { createDatabasePool, type Database } from './data/database';
+import { createDatabasePool, type DatabasePool } from './data/database';
 import { migrateDatabase } from './data/migrate';
 import { createBusiness, rotateConnectorKey } from './services/accounts/businessService';
+import { revokeAllAccess } from './services/accounts/revocationService';
 import { databaseSettingsSchema } from './settings';
 
 /** Migrates the database, runs `task` on it and prints the result as JSON. */
-async function runDatabaseTask(task: (database: Database) => Promise<object>): Promise<void> {
+async function runDatabaseTask(task: (database: DatabasePool) => Promise<object>): Promise<void> {
   const database = createDatabasePool(databaseSettingsSchema.parse(process.env).DATABASE_URL);
   await migrateDatabase(database);
   console.log(JSON.stringify(await task(database)));
@@ -36,5 +37,12 @@ program
     const { code } = newBusinessSchema.pick({ code: true }).parse(options);
     return runDatabaseTask((database) => rotateConnectorKey(database, code));
   });
+
+program
+  .command('revoke-access')
+  .description(
+    'After a restore: revokes every session, activation code, calendar link and connector key, and prints the new keys',
+  )
+  .action(() => runDatabaseTask(revokeAllAccess));
 
 await program.parseAsync().catch(exitWithFailure);

@@ -1,9 +1,12 @@
-import { describe, expect, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { createApiClient } from '../../dev/harness/apiClient';
 import { createEmptyDatabase } from '../../dev/harness/postgres';
 import { runScript } from '../../dev/harness/runScript';
+import { accountFixtures } from './support/accountFixtures';
 import { it } from './support/fixtures';
+import { release1Fixtures } from './support/release1';
+import { issueSecrets } from './support/secrets';
 
 function runAdmin(databaseUrl, commandLine) {
   return runScript('backend/src/admin.ts', commandLine.split(' '), { DATABASE_URL: databaseUrl });
@@ -57,6 +60,34 @@ describe('admin rotate-connector-key', () => {
 
     const newConnector = createApiClient(api.url, JSON.parse(result.stdout).connectorKey);
     expect(await newConnector.get('/connector/business')).toMatchObject({ status: 200 });
+    expect(await business.connector.get('/connector/business')).toMatchObject({ status: 401 });
+  });
+});
+
+describe('admin revoke-access', () => {
+  const itWithOwnDatabase = test.extend({
+    ...release1Fixtures,
+    ...accountFixtures,
+  });
+
+  itWithOwnDatabase(
+    'revokes tokens, calendar links and activation codes',
+    async ({ scratchDatabase, employee }) => {
+      const getStatuses = await issueSecrets(employee);
+
+      await runAdmin(scratchDatabase.url, 'revoke-access');
+
+      expect(await getStatuses()).toEqual({ token: 401, calendarLink: 404, activationCode: 401 });
+    },
+  );
+
+  itWithOwnDatabase('replaces the connector key', async ({ api, scratchDatabase, business }) => {
+    const result = await runAdmin(scratchDatabase.url, 'revoke-access');
+
+    const { connectorKey } = JSON.parse(result.stdout).find(({ code }) => code === business.code);
+    expect(await createApiClient(api.url, connectorKey).get('/connector/business')).toMatchObject({
+      status: 200,
+    });
     expect(await business.connector.get('/connector/business')).toMatchObject({ status: 401 });
   });
 });

@@ -34,7 +34,7 @@ export async function publishTestEmployee(
   business: BusinessAccount,
   fields: Partial<PublishedEmployee> & { externalId: string },
 ): Promise<void> {
-  const employees = [{ firstName: 'Priya', lastName: 'Nair', ...fields }];
+  const employees = [{ firstName: 'Priya', lastName: 'Nair', identity: 'same_person', ...fields }];
   await requireSuccess(business.connector.put('/connector/employees', { employees }));
 }
 

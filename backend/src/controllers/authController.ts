@@ -12,10 +12,8 @@ import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import {
-  activateAccount,
-  issueActivationCodeByExternalId,
-} from '../services/accounts/activationService';
+import { activateAccount, issueActivationCode } from '../services/accounts/activationService';
+import { getEmployeeId } from '../services/accounts/employeeService';
 import { changePassword, signIn } from '../services/accounts/passwordService';
 import { endSession, renewSession } from '../services/accounts/sessionService';
 
@@ -29,13 +27,15 @@ export function registerAuthRoutes(api: Api): void {
       body: activationSchema,
       response: { 200: tokenResponseSchema },
     },
-    handler: async (request) => signToken(await activateAccount(request.context, request.body)),
+    handler: async ({ context, isAddressThrottled, body }) =>
+      signToken(await activateAccount({ ...context, isAddressThrottled }, body)),
   });
 
   api.post('/auth/sign-in', {
     config: access.anyone,
     schema: { summary: 'Sign in', body: signInSchema, response: { 200: tokenResponseSchema } },
-    handler: async (request) => signToken(await signIn(request.context, request.body)),
+    handler: async ({ context, isAddressThrottled, body }) =>
+      signToken(await signIn({ ...context, isAddressThrottled }, body)),
   });
 
   api.post('/auth/renew', {
@@ -44,13 +44,14 @@ export function registerAuthRoutes(api: Api): void {
       summary: 'Get a token that lasts another 30 days',
       response: { 200: tokenResponseSchema },
     },
-    handler: async (request) => signToken(await renewSession(request.employeeContext)),
+    handler: async ({ employeeContext }) =>
+      signToken(await renewSession(employeeContext.database, employeeContext)),
   });
 
   api.post('/auth/change-password', {
     config: access.employees,
     schema: {
-      summary: 'Change the password, revoke all tokens and get a new one',
+      summary: 'Change the password, revoke other tokens and get a new one',
       body: passwordChangeSchema,
       response: { 200: tokenResponseSchema },
     },
@@ -74,7 +75,9 @@ export function registerAuthRoutes(api: Api): void {
       body: activationCodeRequestSchema,
       response: { 200: activationCodeSchema },
     },
-    handler: (request) =>
-      issueActivationCodeByExternalId(request.businessContext, request.body.employeeExternalId),
+    handler: async ({ businessContext, body }) => {
+      const employeeId = await getEmployeeId(businessContext, body.employeeExternalId);
+      return issueActivationCode(businessContext, employeeId);
+    },
   });
 }

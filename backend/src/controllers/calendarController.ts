@@ -11,7 +11,7 @@ import { buildCalendarFeed } from '../services/calendar/feedService';
 import {
   getCalendarStatus,
   issueCalendarSubscription,
-  revokeCalendarSubscription,
+  revokeCalendarSubscriptions,
 } from '../services/calendar/subscriptionService';
 
 export function registerCalendarRoutes(api: Api): void {
@@ -40,7 +40,7 @@ export function registerCalendarRoutes(api: Api): void {
       response: { 204: z.undefined() },
     },
     handler: async ({ employeeContext: { database, employee } }, reply) => {
-      await revokeCalendarSubscription(database, employee.id);
+      await revokeCalendarSubscriptions(database, [employee.id]);
       return reply.code(204).send();
     },
   });

@@ -5,7 +5,7 @@ import {
   profileSchema,
   publishedEmployeeSchema,
 } from '@shiftlark/domain/schemas/employee';
-import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
+import { publishQuerySchema, publishResponseSchema } from '@shiftlark/domain/schemas/publish';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
@@ -37,7 +37,7 @@ export function registerEmployeeRoutes(api: Api): void {
       summary: 'Publish employees',
       querystring: publishQuerySchema,
       body: employeesPublishSchema,
-      response: { 200: publishCountsSchema },
+      response: { 200: publishResponseSchema },
     },
     handler: (request) =>
       publishEmployees(request.businessContext, { ...request.body, ...request.query }),

@@ -16,6 +16,7 @@ import { registerNotificationRoutes } from './notificationController';
 import { registerPaySlipRoutes } from './paySlipController';
 import { registerPostedShiftRoutes } from './postedShiftController';
 import { registerReviewRoutes } from './reviewController';
+import { registerRevocationRoutes } from './revocationController';
 import { registerShiftRoutes } from './shiftController';
 import { registerShiftRequestRoutes } from './shiftRequestController';
 import { registerTeamRoutes } from './teamController';
@@ -41,6 +42,7 @@ export function registerRoutes(api: Api): void {
   registerPaySlipRoutes(api);
   registerPostedShiftRoutes(api);
   registerReviewRoutes(api);
+  registerRevocationRoutes(api);
   registerShiftRoutes(api);
   registerShiftRequestRoutes(api);
   registerTeamRoutes(api);

@@ -18,5 +18,5 @@ export const MAX_REQUESTS_PER_MINUTE = {
   connector: 30_000,
   calendar: 1200,
 };
-/** Wrong passwords and activation codes from one address. Each account has its own, lower limit. */
+/** Wrong passwords and activation codes from one address. Above this, each account allows it fewer tries. */
 export const MAX_ADDRESS_FAILURES_PER_MINUTE = 600;

@@ -7,6 +7,13 @@ import { MAX_ADDRESS_FAILURES_PER_MINUTE, MAX_REQUESTS_PER_MINUTE } from './limi
 
 type RateLimiter = ReturnType<FastifyInstance['createRateLimit']>;
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** On a credential route, whether the address is over `MAX_ADDRESS_FAILURES_PER_MINUTE`. */
+    isAddressThrottled: boolean;
+  }
+}
+
 const CALENDAR_FEED_ROUTE = getCalendarFeedPath(':token');
 const CREDENTIAL_ROUTES = ['/auth/sign-in', '/auth/activate'];
 
@@ -36,6 +43,7 @@ export async function registerRateLimits(app: FastifyInstance): Promise<void> {
   });
   const countAddressFailure = app.createRateLimit({ max: MAX_ADDRESS_FAILURES_PER_MINUTE });
 
+  app.decorateRequest('isAddressThrottled', false);
   app.addHook('onRequest', async (request, reply) => {
     if (request.employeeContext) {
       enforceRateLimit(await countSessionRequest(request), reply);
@@ -44,7 +52,8 @@ export async function registerRateLimits(app: FastifyInstance): Promise<void> {
     } else if (request.routeOptions.url === CALENDAR_FEED_ROUTE) {
       enforceRateLimit(await countCalendarRequest(request), reply);
     } else if (CREDENTIAL_ROUTES.includes(request.routeOptions.url ?? '')) {
-      enforceRateLimit(await countAddressFailure(request, { increment: false }), reply);
+      const limit = await countAddressFailure(request, { increment: false });
+      request.isAddressThrottled = !limit.isAllowed && limit.isExceeded;
     }
   });
 

@@ -44,6 +44,13 @@ export class InvalidCredentialsError extends ApiError {
   }
 }
 
+/** Thrown only after the password is verified, so it reveals nothing to anyone else. */
+export class SuspendedAccountError extends ApiError {
+  constructor() {
+    super(401, 'account_suspended', 'The account is suspended');
+  }
+}
+
 export class ForbiddenError extends ApiError {
   constructor(message: string) {
     super(403, 'forbidden', message);

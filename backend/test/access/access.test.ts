@@ -4,11 +4,10 @@ import { mapValues, pickBy, uniq, without } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
 import { buildTestApp } from '../support/testApp';
-import { ANYONE } from './expectedStatuses';
+import { CALLER_NAMES } from './expectedStatuses';
 import { it } from './fixtures';
 import { ROUTE_TABLE } from './routeTable';
 
-const CALLER_NAMES = Object.keys(ANYONE);
 // Fastify derives HEAD from GET, with the same access rule. OPTIONS is the CORS preflight.
 const DERIVED_ROUTE_PATTERN = /^(HEAD|OPTIONS) /;
 

@@ -33,6 +33,8 @@ const EMPLOYEE_FIELDS = {
   bankLast4: '4821',
   defaultBreakMinutes: 45,
   employmentEndDate: '2027-12-31',
+  isSuspended: false,
+  identity: 'same_person',
 };
 
 export const CONNECTOR_ROWS = [
@@ -82,7 +84,15 @@ export const CONNECTOR_ROWS = [
     getMarker: () => '"changedCount":1',
     buildRequest: ({ owner }) => ({
       query: PUBLISH_QUERY,
-      body: { employees: [{ ...EMPLOYEE_FIELDS, externalId: owner.externalId }] },
+      body: {
+        employees: [
+          {
+            ...EMPLOYEE_FIELDS,
+            externalId: owner.externalId,
+            previousExternalId: owner.externalId,
+          },
+        ],
+      },
     }),
   },
   {

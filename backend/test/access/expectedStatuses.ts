@@ -12,6 +12,8 @@ export const ANYONE = {
   otherConnector: 200,
 };
 
+export const CALLER_NAMES = [...Object.keys(ANYONE), 'suspended', 'departed'];
+
 export const ANY_EMPLOYEE = { ...ANYONE, anonymous: 401, connector: 403, otherConnector: 403 };
 export const OWN_BUSINESS = { ...ANY_EMPLOYEE, otherManager: 404 };
 export const OWNER_OR_MANAGER = { ...OWN_BUSINESS, colleague: 404 };

@@ -5,6 +5,7 @@ import {
   ANY_EMPLOYEE,
   ANY_MANAGER,
   ANYONE,
+  CALLER_NAMES,
   OWN_MANAGER,
   OWNER_ONLY,
   OWNER_OR_MANAGER,
@@ -91,7 +92,7 @@ export const READ_ROWS = [
     route: 'GET /calendars/:token/roster.ics',
     // The token in the path is the only credential.
     statuses: ANYONE,
-    visibleTo: Object.keys(ANYONE),
+    visibleTo: CALLER_NAMES,
     getMarker: ({ changedShift }) => changedShift.id,
     buildRequest: ({ calendarSubscription }) => ({ params: { token: calendarSubscription.token } }),
   },
@@ -113,7 +114,7 @@ export const READ_ROWS = [
   }),
   buildOwnRow('GET /messages/summary', { getMarker: () => '"unreadCount":1' }),
   buildOwnRow('GET /messages/recipient-count', {
-    visibleTo: ['owner', 'colleague'],
+    visibleTo: ['owner', 'colleague', 'departed'],
     getMarker: () => '"recipientCount":1',
   }),
   buildOwnRow('GET /message-threads', {

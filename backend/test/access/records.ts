@@ -2,7 +2,11 @@ import { buildWorkPeriod, TEST_DATE } from '@shiftlark/domain/testing/clockEvent
 
 import { issueActivationCode } from '../../../dev/harness/accounts';
 import { requireSuccess } from '../../../dev/harness/apiClient';
-import { createTestBusiness, createTestEmployee } from '../../../dev/harness/testAccounts';
+import {
+  createTestBusiness,
+  createTestEmployee,
+  publishTestEmployee,
+} from '../../../dev/harness/testAccounts';
 import { syncClockEvents } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { pullBatch } from '../support/exportRequests';
@@ -46,6 +50,8 @@ export function buildPublishedLeaveBlock(employee, overrides = {}) {
 export async function createCallers(api) {
   const business = await createTestBusiness(api);
   const otherBusiness = await createTestBusiness(api);
+  const suspended = await createTestEmployee(business, { role: 'manager' });
+  await publishTestEmployee(business, { externalId: suspended.externalId, isSuspended: true });
   return {
     anonymous: api.anonymous,
     owner: await createTestEmployee(business, { defaultBreakMinutes: 30 }),
@@ -54,6 +60,8 @@ export async function createCallers(api) {
     otherManager: await createTestEmployee(otherBusiness, { role: 'manager' }),
     connector: { ...business.connector, token: business.connectorKey },
     otherConnector: { ...otherBusiness.connector, token: otherBusiness.connectorKey },
+    suspended,
+    departed: await createTestEmployee(business, { role: 'manager', employmentEndDate: TEST_DATE }),
   };
 }
 

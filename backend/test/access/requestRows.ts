@@ -5,7 +5,7 @@ import { ANY_EMPLOYEE, OWN_BUSINESS, OWN_CONNECTOR, OWNER_ONLY } from './expecte
 export const REQUEST_ROWS = [
   {
     route: 'POST /leave-requests',
-    statuses: ANY_EMPLOYEE,
+    statuses: { ...ANY_EMPLOYEE, departed: 409 },
     visibleTo: ['owner'],
     buildRequest: () => ({ body: buildLeaveRequest({ ...PART_DAY, note: 'Exam week' }) }),
   },
@@ -47,7 +47,7 @@ export const REQUEST_ROWS = [
   {
     route: 'POST /shift-requests',
     // The owner still has the shift.
-    statuses: { ...OWN_BUSINESS, owner: 409 },
+    statuses: { ...OWN_BUSINESS, owner: 409, departed: 409 },
     visibleTo: [],
     buildRequest: ({ offeredShift }) => ({ body: { shiftId: offeredShift.id } }),
   },

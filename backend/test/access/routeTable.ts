@@ -1,3 +1,4 @@
+import { ACCOUNT_ROWS } from './accountRows';
 import { CONNECTOR_ROWS } from './connectorRows';
 import { READ_ROWS } from './readRows';
 import { REQUEST_ROWS } from './requestRows';
@@ -18,9 +19,16 @@ interface RouteRow {
   getMarker?: (records) => string;
 }
 
+/** Unless a row says otherwise, a suspended manager counts as anonymous, and a departed one as a colleague. */
+function addFormerManagerStatuses({ statuses, ...row }: RouteRow): RouteRow {
+  const { suspended = statuses.anonymous, departed = statuses.colleague } = statuses;
+  return { ...row, statuses: { ...statuses, suspended, departed } };
+}
+
 export const ROUTE_TABLE: RouteRow[] = [
+  ...ACCOUNT_ROWS,
   ...READ_ROWS,
   ...WRITE_ROWS,
   ...CONNECTOR_ROWS,
   ...REQUEST_ROWS,
-];
+].map(addFormerManagerStatuses);

@@ -40,7 +40,7 @@ export const WRITE_ROWS = [
     route: 'POST /auth/activate',
     statuses: ANYONE,
     buildRequest: ({ owner, activationCode }) => ({
-      body: { ...owner.credentials, activationCode },
+      body: { ...owner.credentials, activationCode, requestId: randomUUID() },
     }),
   },
   {
@@ -53,7 +53,11 @@ export const WRITE_ROWS = [
     route: 'POST /auth/change-password',
     statuses: ANY_EMPLOYEE,
     buildRequest: ({ owner }) => ({
-      body: { currentPassword: owner.credentials.password, newPassword: 'another-password' },
+      body: {
+        currentPassword: owner.credentials.password,
+        newPassword: 'another-password',
+        requestId: randomUUID(),
+      },
     }),
   },
   { route: 'POST /auth/sign-out', statuses: expectNoContent(ANY_EMPLOYEE) },
@@ -141,7 +145,7 @@ export const WRITE_ROWS = [
   },
   {
     route: 'POST /shift-requests',
-    statuses: OWN_BUSINESS,
+    statuses: { ...OWN_BUSINESS, departed: 409 },
     visibleTo: ['owner'],
     buildRequest: ({ availableShift }) => ({ body: { shiftId: availableShift.id } }),
   },

@@ -70,6 +70,7 @@ describe('lock order', () => {
       externalId,
       firstName: 'Pia',
       lastName: 'Nair',
+      identity: 'same_person',
     }));
     const pendingResponse = connector.put('/connector/employees', { employees });
     await waitUntilBlockedBy(client);

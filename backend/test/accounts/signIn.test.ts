@@ -1,6 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect } from 'vitest';
 
+import { issueActivationCode } from '../../../dev/harness/accounts';
 import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { it, TEST_NOW } from '../support/fixtures';
 
@@ -107,6 +108,29 @@ describe('sign-in throttle', () => {
     await failSignIn(api, employee, 10);
 
     expect(await signIn(api, colleague)).toMatchObject({ status: 200 });
+  });
+
+  it('does not block an activation code', async ({ api, business, employee }) => {
+    await failSignIn(api, employee, 10);
+    const activationCode = await issueActivationCode(business, employee.externalId);
+
+    const response = await api.anonymous.post('/auth/activate', {
+      ...employee.credentials,
+      activationCode,
+    });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('does not block a password change', async ({ api, employee }) => {
+    await failSignIn(api, employee, 10);
+
+    const response = await employee.post('/auth/change-password', {
+      currentPassword: employee.credentials.password,
+      newPassword: 'new-password',
+    });
+
+    expect(response.status).toBe(200);
   });
 
   it('expires after 15 minutes', async ({ api, employee }) => {

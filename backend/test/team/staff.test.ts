@@ -119,6 +119,7 @@ describe('GET /staff/{id}', () => {
     expect(await requireSuccess(manager.get(`/staff/${employee.id}`))).toEqual({
       id: employee.id,
       externalId: employee.externalId,
+      isSuspended: false,
       role: 'employee',
       firstName: 'Priya',
       lastName: 'Nair',

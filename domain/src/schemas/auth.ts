@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { businessCodeSchema } from './business';
-import { externalIdSchema, instantSchema, textSchema } from './common';
+import { externalIdSchema, idSchema, instantSchema, textSchema } from './common';
 import type { EmployeeRole } from './employee';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -15,6 +15,9 @@ const newPasswordSchema = passwordSchema.min(
   MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters`,
 );
+
+/** An idempotency key: a repeat of the request that set the password succeeds, and changes nothing. */
+const requestIdSchema = idSchema.optional();
 
 const accountNameSchema = z.object({
   businessCode: businessCodeSchema,
@@ -32,12 +35,14 @@ export const activationSchema = accountNameSchema.extend({
     .min(1, 'Enter the code from your employer')
     .max(50, 'That is too long for an activation code'),
   password: newPasswordSchema,
+  requestId: requestIdSchema,
 });
 export type ActivationInput = z.infer<typeof activationSchema>;
 
 export const passwordChangeSchema = z.object({
   currentPassword: currentPasswordSchema,
   newPassword: newPasswordSchema,
+  requestId: requestIdSchema,
 });
 export type PasswordChangeInput = z.infer<typeof passwordChangeSchema>;
 

@@ -28,6 +28,7 @@ export const employeeSchema = z.object({
   bankLast4: z.string().nullable(),
   defaultBreakMinutes: z.int().nullable(),
   employmentEndDate: dateSchema.nullable(),
+  isSuspended: z.boolean().default(false),
   activatedAt: instantSchema.nullable(),
 });
 export type Employee = z.infer<typeof employeeSchema>;
@@ -74,6 +75,11 @@ export const publishedEmployeeSchema = z.object({
     .nullish(),
   defaultBreakMinutes: z.int().min(0).max(MAX_BREAK_MINUTES).nullish(),
   employmentEndDate: dateSchema.nullish(),
+  isSuspended: z.boolean().optional(),
+  /** Renumbers the account that has this `externalId`. */
+  previousExternalId: externalIdSchema.nullish(),
+  /** Required when the account that the row matches seems to be another person's. */
+  identity: z.enum(['same_person', 'new_person']).optional(),
 });
 export type PublishedEmployee = z.infer<typeof publishedEmployeeSchema>;
 
@@ -81,3 +87,7 @@ export const employeesPublishSchema = z.object({
   employees: z.array(publishedEmployeeSchema).max(MAX_PUBLISH_ROW_COUNT),
 });
 export type EmployeesPublish = z.infer<typeof employeesPublishSchema>;
+
+export const employeeParamsSchema = z.object({ externalId: externalIdSchema });
+
+export const suspensionSchema = z.object({ isSuspended: z.boolean() });

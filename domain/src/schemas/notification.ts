@@ -26,6 +26,9 @@ const notificationTargetSchema = z.discriminatedUnion('kind', [
 ]);
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
+/** The targets that only a manager can open. */
+export const MANAGER_TARGET_KINDS: NotificationTarget['kind'][] = ['posted_shifts', 'review_list'];
+
 export const notificationSchema = z.object({
   id: idSchema,
   employeeId: idSchema,

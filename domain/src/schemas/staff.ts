@@ -14,6 +14,7 @@ export const staffMemberSchema = employeeSchema.pick({
   lastName: true,
   defaultBreakMinutes: true,
   employmentEndDate: true,
+  isSuspended: true,
   activatedAt: true,
 });
 export type StaffMember = z.infer<typeof staffMemberSchema>;

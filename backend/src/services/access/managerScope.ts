@@ -4,7 +4,7 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { and, eq, gte, isNull, ne, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, ne, not, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../data/database';
@@ -50,9 +50,14 @@ export function buildCurrentEmployeeCondition({ business, now }: BusinessContext
   );
 }
 
+/** Matches the current employees who can sign in. */
+function buildActiveEmployeeCondition(context: BusinessContext): SQL | undefined {
+  return and(buildCurrentEmployeeCondition(context), not(employees.isSuspended));
+}
+
 /** Matches the employees who are notified when `shift` becomes available. */
 export function buildShiftAudienceCondition(context: BusinessContext, shift: Shift): SQL {
-  return sql`${buildCurrentEmployeeCondition(context)} and ${employees.id} is distinct from ${shift.employeeId}`;
+  return sql`${buildActiveEmployeeCondition(context)} and ${employees.id} is distinct from ${shift.employeeId}`;
 }
 
 export async function findAccessibleEmployee(
@@ -78,7 +83,7 @@ export async function getAccessibleEmployee(
   return employee;
 }
 
-/** Lists the current managers who may see `employeeId`, excluding `employeeId`. */
+/** Lists the active managers who may see `employeeId`, excluding `employeeId`. */
 export async function listManagerIds(
   database: Database,
   context: BusinessContext,
@@ -89,7 +94,7 @@ export async function listManagerIds(
     .from(employees)
     .where(
       and(
-        buildCurrentEmployeeCondition(context),
+        buildActiveEmployeeCondition(context),
         eq(employees.role, 'manager'),
         ne(employees.id, employeeId),
       ),

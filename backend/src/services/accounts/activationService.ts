@@ -1,36 +1,67 @@
+import { formatFullName } from '@shiftlark/domain/personName';
 import type { ActivationCode, ActivationInput, TokenClaims } from '@shiftlark/domain/schemas/auth';
+import type { Employee } from '@shiftlark/domain/schemas/employee';
 import { addHours } from 'date-fns/addHours';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { credentials } from '../../models/credentials';
 import { employees } from '../../models/employees';
+import { buildEmployeeCaller } from '../access/caller';
+import { findAccessibleEmployee, listManagerIds } from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
-import { revokeCalendarSubscription } from '../calendar/subscriptionService';
-import type { BusinessContext, RequestContext } from '../context';
-import { InvalidCredentialsError, NotFoundError } from '../errors';
+import { revokeCalendarSubscriptions } from '../calendar/subscriptionService';
+import type { BusinessContext } from '../context';
+import { ConflictError, InvalidCredentialsError } from '../errors';
 import { runWithEmployeeLock } from '../locks';
-import { identifyAccount } from './credentialVerification';
-import { hashPassword } from './passwordService';
+import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
+import type { AttemptContext } from './credentialThrottle';
+import {
+  type Account,
+  findCredential,
+  identifyAccount,
+  type Secrets,
+} from './credentialVerification';
+import { savePassword } from './credentialWrites';
+import { completeSignIn, hashPassword, isRepeatedRequest } from './passwordService';
 import { generateActivationCode, hashActivationCode } from './secrets';
 import { createSession, revokeSessions } from './sessionService';
 
 const ACTIVATION_CODE_LIFETIME_HOURS = 7 * 24;
 
-/** Replaces any earlier code. The current password keeps working until the new code is used. */
+function buildCodeNotification(employeeId: string, issuer: Employee): NotificationDraft {
+  return {
+    employeeId,
+    type: 'message',
+    refId: issuer.id,
+    target: { kind: 'home' },
+    title: 'A code can reset your password',
+    body: `${formatFullName(issuer)} issued an activation code for you. If you didn’t ask for one, change your password to cancel it.`,
+  };
+}
+
+/**
+ * Replaces any earlier code. The current password keeps working until the new code is used. `issuer`
+ * is the calling manager, or undefined for the connector.
+ */
 export async function issueActivationCode(
   context: BusinessContext,
   employeeId: string,
+  issuer?: Employee,
 ): Promise<ActivationCode> {
   const activationCode = generateActivationCode();
   const expiresAt = addHours(context.now, ACTIVATION_CODE_LIFETIME_HOURS).toISOString();
   const codeColumns = {
     activationCodeHash: hashActivationCode(activationCode),
     activationCodeExpiresAt: expiresAt,
+    activationCodeIssuerId: issuer?.id ?? null,
   };
 
   await runWithEmployeeLock(context, employeeId, async (transaction) => {
+    const employee = await findAccessibleEmployee(transaction, context, employeeId);
+    if (employee?.isSuspended)
+      throw new ConflictError('account_suspended', `Employee ${employee.externalId} is suspended`);
+
     await transaction
       .insert(credentials)
       .values({ ...codeColumns, employeeId })
@@ -39,68 +70,66 @@ export async function issueActivationCode(
       action: 'activation_code.issued',
       subjectEmployeeId: employeeId,
     });
+    if (issuer && employee?.activatedAt)
+      await createNotifications(transaction, context.now, [
+        buildCodeNotification(employeeId, issuer),
+      ]);
   });
   return { activationCode, expiresAt };
 }
 
-export async function issueActivationCodeByExternalId(
-  context: BusinessContext,
-  externalId: string,
-): Promise<ActivationCode> {
-  const [employee] = await context.database
-    .select({ id: employees.id })
-    .from(employees)
-    .where(
-      and(eq(employees.businessId, context.business.id), eq(employees.externalId, externalId)),
-    );
-  if (!employee) throw new NotFoundError('Employee', externalId);
-  return issueActivationCode(context, employee.id);
-}
-
-export async function revokeActivationCodes(
+/** A manager's code is valid only while that manager could issue it again. */
+async function isIssuerAuthorized(
   transaction: Database,
-  employeeIds: string[],
-): Promise<void> {
-  await transaction
-    .update(credentials)
-    .set({ activationCodeHash: null, activationCodeExpiresAt: null })
-    .where(buildAnyOfCondition(credentials.employeeId, employeeIds));
+  context: AttemptContext,
+  { business, employee, credential }: Account,
+): Promise<boolean> {
+  if (credential.activationCodeIssuerId === null) return true;
+  const caller = buildEmployeeCaller(employee, business, context.now);
+  const managerIds = await listManagerIds(
+    transaction,
+    { ...context, business, caller },
+    employee.id,
+  );
+  return managerIds.includes(credential.activationCodeIssuerId);
 }
 
-/** Redeems an activation code, for a first password or a reset. Revokes the employee's sessions. */
+/**
+ * Redeems an activation code, for a first password or a reset, and revokes the employee's sessions.
+ * A repeated request must have the password that it set, so it is no more than a sign-in.
+ */
 export async function activateAccount(
-  context: RequestContext,
-  input: ActivationInput,
+  context: AttemptContext,
+  { activationCode, password, requestId, ...accountName }: ActivationInput,
 ): Promise<TokenClaims> {
   const now = context.now.toISOString();
-  const codeHash = hashActivationCode(input.activationCode);
-  const { business, employee } = await identifyAccount(
+  const codeHash = hashActivationCode(activationCode);
+  const hasValidCode = ({ activationCodeHash, activationCodeExpiresAt }: Secrets = {}): boolean =>
+    activationCodeHash === codeHash && now < (activationCodeExpiresAt ?? now);
+
+  const account = await identifyAccount(
     context,
-    input,
-    ({ activationCodeHash, activationCodeExpiresAt }) =>
-      activationCodeHash === codeHash &&
-      activationCodeExpiresAt !== null &&
-      now < activationCodeExpiresAt,
+    { action: 'activation', accountName },
+    (secrets) => hasValidCode(secrets) || isRepeatedRequest(secrets, requestId, password),
   );
-  const passwordHash = await hashPassword(input.password);
+  if (!hasValidCode(account.credential)) return completeSignIn(context, account);
 
-  // A publish also locks the employee before the credentials row, so the two cannot deadlock.
+  const { business, employee } = account;
+  const passwordHash = await hashPassword(password);
+  // Every write of a credentials row holds this lock, so only one request can redeem the code.
   return runWithEmployeeLock({ ...context, business }, employee.id, async (transaction) => {
-    // Matching the hash again lets only one of two concurrent requests redeem the code.
-    const { rowCount } = await transaction
-      .update(credentials)
-      .set({ passwordHash, activationCodeHash: null, activationCodeExpiresAt: null })
-      .where(
-        and(eq(credentials.employeeId, employee.id), eq(credentials.activationCodeHash, codeHash)),
-      );
-    if (rowCount === 0) throw new InvalidCredentialsError();
+    const isRedeemable =
+      hasValidCode(await findCredential(transaction, employee.id)) &&
+      (await isIssuerAuthorized(transaction, context, account));
+    if (!isRedeemable) throw new InvalidCredentialsError();
 
+    await savePassword(transaction, employee.id, { passwordHash, requestId });
     await transaction
       .update(employees)
       .set({ activatedAt: employee.activatedAt ?? now })
       .where(eq(employees.id, employee.id));
     await revokeSessions(transaction, [employee.id]);
-    await revokeCalendarSubscription(transaction, employee.id);
+    await revokeCalendarSubscriptions(transaction, [employee.id]);
     return createSession(transaction, employee, context.now);
   });
 }

@@ -9,7 +9,7 @@ import type { BusinessContext, RequestContext } from '../context';
 import { ConflictError, NotFoundError } from '../errors';
 import { generateConnectorKey, hashSecret } from './secrets';
 
-interface ConnectorCredentials {
+export interface ConnectorCredentials {
   businessId: string;
   code: string;
   connectorKey: string;

@@ -1,125 +1,109 @@
 import type { AccountName } from '@shiftlark/domain/schemas/auth';
-import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, gt, lte, or, sql } from 'drizzle-orm';
+import type { Business } from '@shiftlark/domain/schemas/business';
+import { and, eq, or, sql } from 'drizzle-orm';
+import { delay } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
 import { businesses } from '../../models/businesses';
-import { credentialFailures } from '../../models/credentialFailures';
 import { credentials } from '../../models/credentials';
 import { type EmployeeRow, employees } from '../../models/employees';
-import { type RequestContext } from '../context';
-import { InvalidCredentialsError, ThrottledError } from '../errors';
+import { InvalidCredentialsError } from '../errors';
+import {
+  type Attempt,
+  type AttemptContext,
+  createFailureLimitError,
+  verifyWithThrottle,
+} from './credentialThrottle';
 import { hashSecret } from './secrets';
 
-const MAX_FAILURE_COUNT = 10;
-const FAILURE_WINDOW_MINUTES = 15;
-
-function getWindowStart(now: Date): string {
-  return subMinutes(now, FAILURE_WINDOW_MINUTES).toISOString();
-}
-
-async function enforceFailureLimit(
-  { database, now }: RequestContext,
-  accountKey: string,
-): Promise<void> {
-  const failureCount = await database.$count(
-    credentialFailures,
-    and(
-      eq(credentialFailures.accountKey, accountKey),
-      gt(credentialFailures.failedAt, getWindowStart(now)),
-    ),
-  );
-  if (failureCount >= MAX_FAILURE_COUNT) {
-    throw new ThrottledError(
-      `The account has had ${MAX_FAILURE_COUNT} failed attempts within ${FAILURE_WINDOW_MINUTES} minutes`,
-    );
-  }
-}
-
-async function recordFailure({ database, now }: RequestContext, accountKey: string): Promise<void> {
-  await database.insert(credentialFailures).values({ accountKey, failedAt: now.toISOString() });
-  await database
-    .delete(credentialFailures)
-    .where(lte(credentialFailures.failedAt, getWindowStart(now)));
-}
-
-/**
- * Runs `verify`, which returns undefined for a wrong secret. Failures count per account, not per
- * address, so that a whole workplace behind one address can sign in.
- */
-export async function verifyWithThrottle<Result>(
-  context: RequestContext,
-  accountKey: string,
-  verify: () => Promise<Result | undefined>,
-): Promise<Result | undefined> {
-  await enforceFailureLimit(context, accountKey);
-  const result = await verify();
-  // Concurrent guesses all pass the first check. The second withholds their results.
-  await enforceFailureLimit(context, accountKey);
-  if (result === undefined) await recordFailure(context, accountKey);
-  return result;
-}
+/** Longer than an Argon2 run, so that the duration does not reveal which names skip it. */
+const THROTTLED_ATTEMPT_DURATION_MS = 500;
 
 export type CredentialRow = typeof credentials.$inferSelect;
 
-type Secrets = Omit<CredentialRow, 'employeeId'>;
+/** Empty for an unknown account. */
+export type Secrets = Partial<CredentialRow>;
 
-const NO_SECRETS: Secrets = {
-  passwordHash: null,
-  passwordRequestId: null,
-  activationCodeHash: null,
-  activationCodeExpiresAt: null,
-  activationCodeIssuerId: null,
-};
+type SecretMatcher = (secrets: Secrets) => boolean | Promise<boolean>;
 
-interface Account {
-  business: { id: string };
+export interface Account {
+  business: Business;
   employee: EmployeeRow;
   credential: CredentialRow;
 }
 
-/** Returns several accounts when relatives share an e-mail address. */
+export async function findCredential(
+  database: Database,
+  employeeId: string,
+): Promise<CredentialRow | undefined> {
+  const [credential] = await database
+    .select()
+    .from(credentials)
+    .where(eq(credentials.employeeId, employeeId));
+  return credential;
+}
+
+/** Returns several accounts when relatives share an e-mail address, or a number has been reused. */
 function listAccounts(
   database: Database,
   { businessCode, username }: AccountName,
 ): Promise<Account[]> {
+  const usernameColumns = [employees.externalId, employees.releasedExternalId, employees.email];
   return database
-    .select({ business: { id: businesses.id }, employee: employees, credential: credentials })
+    .select({ business: businesses, employee: employees, credential: credentials })
     .from(employees)
     .innerJoin(businesses, eq(businesses.id, employees.businessId))
     .innerJoin(credentials, eq(credentials.employeeId, employees.id))
     .where(
       and(
         eq(businesses.code, businessCode),
-        or(
-          sql`lower(${employees.externalId}) = lower(${username})`,
-          sql`lower(${employees.email}) = lower(${username})`,
-        ),
+        or(...usernameColumns.map((column) => sql`lower(${column}) = lower(${username})`)),
       ),
     )
     .orderBy(employees.id);
 }
 
+async function findMatchingAccount(
+  accounts: Account[],
+  isMatch: SecretMatcher,
+): Promise<Account | undefined> {
+  // The result is always false. The call makes an unknown name take as long as a known one.
+  if (accounts.length === 0) await isMatch({});
+  for (const account of accounts) {
+    if (await isMatch(account.credential)) return account;
+  }
+  return undefined;
+}
+
 /** Returns the account with `accountName` whose secrets pass `isMatch`. Failures are throttled. */
 export async function identifyAccount(
-  context: RequestContext,
-  accountName: AccountName,
-  isMatch: (secrets: Secrets) => boolean | Promise<boolean>,
+  context: AttemptContext,
+  { action, accountName }: { action: Attempt['action']; accountName: AccountName },
+  isMatch: SecretMatcher,
 ): Promise<Account> {
   const accounts = await listAccounts(context.database, accountName);
   // An unknown name is throttled too, so that a 429 does not reveal that an account exists.
-  const accountKey =
+  const accountId =
     accounts[0]?.employee.id ??
     hashSecret(`${accountName.businessCode}/${accountName.username.toLowerCase()}`);
+  const verifyAccounts = (): Promise<Account | undefined> =>
+    verifyWithThrottle(context, { action, accountId }, () =>
+      findMatchingAccount(accounts, isMatch),
+    );
 
-  const matchedAccount = await verifyWithThrottle(context, accountKey, async () => {
-    // The result is always false. The call makes an unknown name take as long as a known one.
-    if (accounts.length === 0) await isMatch(NO_SECRETS);
-    for (const account of accounts) {
-      if (await isMatch(account.credential)) return account;
-    }
-    return undefined;
-  });
-  if (!matchedAccount) throw new InvalidCredentialsError();
-  return matchedAccount;
+  if (!context.isAddressThrottled) {
+    const account = await verifyAccounts();
+    if (!account) throw new InvalidCredentialsError();
+    return account;
+  }
+
+  const minimumDuration = delay(THROTTLED_ATTEMPT_DURATION_MS);
+  try {
+    // Unknown names are unlimited in number, so a throttled address gets no Argon2 run for one.
+    const account = accounts.length > 0 && (await verifyAccounts());
+    if (!account) throw createFailureLimitError();
+    return account;
+  } finally {
+    await minimumDuration;
+  }
 }

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { normalizePhoneNumber } from '@shiftlark/domain/phoneNumber';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import {
@@ -8,53 +7,31 @@ import {
   publishedEmployeeSchema,
 } from '@shiftlark/domain/schemas/employee';
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
-import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
-import { eq } from 'drizzle-orm';
-import { isEqual } from 'es-toolkit';
+import type { PublishQuery, PublishResponse } from '@shiftlark/domain/schemas/publish';
+import { eq, sql } from 'drizzle-orm';
+import { isEqual, pick, without } from 'es-toolkit';
 
-import { buildUpsertAssignments, selectJsonRows } from '../../data/bulkQueries';
+import {
+  buildAnyOfCondition,
+  buildUpsertAssignments,
+  selectJsonRows,
+} from '../../data/bulkQueries';
+import type { Database } from '../../data/database';
 import { type EmployeeRow, employees } from '../../models/employees';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
-import {
-  assertValidRows,
-  countOutcomes,
-  findRepeatedRows,
-  pickChangedFields,
-  type PublishOutcome,
-} from '../publishing';
-import { revokeActivationCodes } from './activationService';
+import { assertValidRows, buildPublishResponse, findRepeatedRows } from '../publishing';
+import { revokeActivationCodes } from './credentialWrites';
+import { type EmployeeChange, planEmployeeChanges } from './employeePublishPlan';
+import { revokeAccess } from './revocationService';
 import { revokeSessions } from './sessionService';
 
 const PHONE_FIELDS = ['phone', 'emergencyPhone'] as const;
+const PUBLISHED_COLUMNS = publishedEmployeeSchema
+  .omit({ identity: true, previousExternalId: true })
+  .keyof().options;
 // Assigning the key column externalId would take a lock that blocks foreign key checks on the row.
-const UPDATED_COLUMNS = [
-  ...publishedEmployeeSchema.omit({ externalId: true }).keyof().options,
-  'lastPublished',
-] as const;
-
-const NEW_EMPLOYEE_DEFAULTS = {
-  role: 'employee',
-  email: null,
-  phone: null,
-  address: null,
-  emergencyName: null,
-  emergencyPhone: null,
-  bankLast4: null,
-  defaultBreakMinutes: null,
-  employmentEndDate: null,
-  releasedExternalId: null,
-  isSuspended: false,
-  activatedAt: null,
-  pushToken: null,
-  disabledNotificationTypes: [],
-} satisfies Partial<EmployeeRow>;
-
-interface PublishPlan {
-  rowsToSave: EmployeeRow[];
-  outcomes: PublishOutcome[];
-  roleChangeIds: string[];
-}
+const UPDATED_COLUMNS = [...without(PUBLISHED_COLUMNS, 'externalId'), 'lastPublished'] as const;
 
 function normalizePhoneNumbers(
   rows: PublishedEmployee[],
@@ -77,54 +54,57 @@ function normalizePhoneNumbers(
   return { normalizedRows, phoneErrors };
 }
 
-function applyPublishedRow(
-  businessId: string,
-  row: PublishedEmployee,
-  storedRow: EmployeeRow | undefined,
-): EmployeeRow {
-  if (!storedRow)
-    return {
-      ...NEW_EMPLOYEE_DEFAULTS,
-      ...row,
-      id: randomUUID(),
-      businessId,
-      ledgerKey: row.externalId,
-      lastPublished: row,
-    };
-  const changedFields = pickChangedFields(row, storedRow.lastPublished);
-  return { ...storedRow, ...changedFields, lastPublished: { ...storedRow.lastPublished, ...row } };
+async function upsertEmployees(
+  transaction: Database,
+  rows: EmployeeRow[],
+  updatedColumns: readonly (keyof EmployeeRow)[],
+): Promise<void> {
+  await transaction
+    .insert(employees)
+    .select(selectJsonRows(employees, JSON.stringify(rows)))
+    .onConflictDoUpdate({
+      target: employees.id,
+      set: buildUpsertAssignments(employees, updatedColumns),
+    });
 }
 
-function determineOutcome(newRow: EmployeeRow, storedRow: EmployeeRow | undefined): PublishOutcome {
-  if (!storedRow) return 'added';
-  return isEqual({ ...newRow, lastPublished: storedRow.lastPublished }, storedRow)
-    ? 'unchanged'
-    : 'changed';
+/** Lists the stored employees whose `column` changes, with their new values. */
+function listChangedRows(changes: EmployeeChange[], column: keyof EmployeeRow): EmployeeRow[] {
+  return changes.flatMap(({ before, after }) =>
+    before && before[column] !== after[column] ? after : [],
+  );
 }
 
-function planPublish(
-  businessId: string,
-  rows: PublishedEmployee[],
-  storedRows: EmployeeRow[],
-): PublishPlan {
-  const storedRowsByExternalId = new Map(storedRows.map((row) => [row.externalId, row]));
-  const plan: PublishPlan = { rowsToSave: [], outcomes: [], roleChangeIds: [] };
+function listIds(rows: EmployeeRow[]): string[] {
+  return rows.map((row) => row.id);
+}
 
-  for (const row of rows) {
-    const storedRow = storedRowsByExternalId.get(row.externalId);
-    const newRow = applyPublishedRow(businessId, row, storedRow);
-    plan.outcomes.push(determineOutcome(newRow, storedRow));
-    if (!isEqual(newRow, storedRow)) plan.rowsToSave.push(newRow);
-    if (storedRow && newRow.role !== storedRow.role) plan.roleChangeIds.push(storedRow.id);
-  }
-  return plan;
+async function saveChanges(transaction: Database, changes: EmployeeChange[]): Promise<void> {
+  // PostgreSQL checks uniqueness row by row, so every old externalId is vacated first.
+  const renumberedRows = listChangedRows(changes, 'externalId');
+  await transaction
+    .update(employees)
+    .set({ externalId: sql`${employees.id}` })
+    .where(buildAnyOfCondition(employees.id, listIds(renumberedRows)));
+  await upsertEmployees(transaction, renumberedRows, ['externalId', 'releasedExternalId']);
+
+  const rows = changes.flatMap(({ before, after }) => (isEqual(before, after) ? [] : after));
+  await upsertEmployees(transaction, rows, UPDATED_COLUMNS);
+
+  const roleChangeIds = listIds(listChangedRows(changes, 'role'));
+  await revokeSessions(transaction, roleChangeIds);
+  // A manager may have issued the code, and must not get into a new manager's account with it.
+  await revokeActivationCodes(transaction, roleChangeIds);
+
+  const suspendedRows = listChangedRows(changes, 'isSuspended').filter((row) => row.isSuspended);
+  await revokeAccess(transaction, listIds(suspendedRows));
 }
 
 export async function publishEmployees(
   context: BusinessContext,
   input: EmployeesPublish & PublishQuery,
-): Promise<PublishCounts> {
-  const { business } = context;
+): Promise<PublishResponse> {
+  const { business, now } = context;
   const { normalizedRows, phoneErrors } = normalizePhoneNumbers(input.employees, business);
   assertValidRows([
     ...findRepeatedRows('employees', input.employees, 'externalId'),
@@ -136,24 +116,18 @@ export async function publishEmployees(
       .select()
       .from(employees)
       .where(eq(employees.businessId, business.id));
-    const { rowsToSave, outcomes, roleChangeIds } = planPublish(
-      business.id,
-      normalizedRows,
-      storedRows,
-    );
+    const changes = planEmployeeChanges(normalizedRows, storedRows, {
+      businessId: business.id,
+      today: toBusinessDate(now, business.timezone),
+    });
 
-    if (!input.dryRun) {
-      await transaction
-        .insert(employees)
-        .select(selectJsonRows(employees, JSON.stringify(rowsToSave)))
-        .onConflictDoUpdate({
-          target: employees.id,
-          set: buildUpsertAssignments(employees, UPDATED_COLUMNS),
-        });
-      await revokeSessions(transaction, roleChangeIds);
-      // A manager may have issued the code, and must not get into a new manager's account with it.
-      await revokeActivationCodes(transaction, roleChangeIds);
-    }
-    return countOutcomes(outcomes);
+    if (!input.dryRun) await saveChanges(transaction, changes);
+    return buildPublishResponse(changes, input, ({ rowIndex, before, after }) => ({
+      rowIndex,
+      employeeExternalId: after.externalId,
+      before: before ? pick(before, PUBLISHED_COLUMNS) : null,
+      after: pick(after, PUBLISHED_COLUMNS),
+      notifiedEmployeeExternalIds: [],
+    }));
   });
 }

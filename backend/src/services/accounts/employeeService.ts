@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { employees } from '../../models/employees';
 import type { BusinessContext, EmployeeContext } from '../context';
+import { NotFoundError } from '../errors';
 import { defineKeyset } from '../pagination';
 
 const employeeKeyset = defineKeyset({
@@ -33,4 +34,16 @@ export async function listEmployees(
     .orderBy(...employeeKeyset.orderBy)
     .limit(employeeKeyset.limit);
   return employeeKeyset.buildPage(rows);
+}
+
+export async function getEmployeeId(
+  { database, business }: BusinessContext,
+  externalId: string,
+): Promise<string> {
+  const [employee] = await database
+    .select({ id: employees.id })
+    .from(employees)
+    .where(and(eq(employees.businessId, business.id), eq(employees.externalId, externalId)));
+  if (!employee) throw new NotFoundError('Employee', externalId);
+  return employee.id;
 }

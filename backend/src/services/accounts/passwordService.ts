@@ -1,35 +1,40 @@
 import * as argon2 from '@node-rs/argon2';
 import type { PasswordChangeInput, SignInInput, TokenClaims } from '@shiftlark/domain/schemas/auth';
-import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../data/database';
-import { credentials } from '../../models/credentials';
-import type { EmployeeContext, RequestContext } from '../context';
+import type { EmployeeContext } from '../context';
 import { InvalidCredentialsError, InvalidInputError } from '../errors';
 import { runWithEmployeeLock } from '../locks';
-import { type CredentialRow, identifyAccount, verifyWithThrottle } from './credentialVerification';
-import { createSession, revokeSessions } from './sessionService';
+import { type AttemptContext, verifyWithThrottle } from './credentialThrottle';
+import {
+  type Account,
+  type CredentialRow,
+  findCredential,
+  identifyAccount,
+  type Secrets,
+} from './credentialVerification';
+import { savePassword } from './credentialWrites';
+import { createSession, renewSession, revokeSessions } from './sessionService';
 
 export function hashPassword(password: string): Promise<string> {
   return argon2.hash(password);
 }
 
 /** Costs one Argon2 run even without a `passwordHash`, so that the duration reveals nothing. */
-async function verifyPassword(passwordHash: string | null, password: string): Promise<boolean> {
-  if (passwordHash !== null) return argon2.verify(passwordHash, password);
+async function verifyPassword({ passwordHash }: Secrets, password: string): Promise<boolean> {
+  if (passwordHash) return argon2.verify(passwordHash, password);
   await hashPassword(password);
   return false;
 }
 
-async function findCredential(
-  database: Database,
-  employeeId: string,
-): Promise<CredentialRow | undefined> {
-  const [credential] = await database
-    .select()
-    .from(credentials)
-    .where(eq(credentials.employeeId, employeeId));
-  return credential;
+/** Whether the request `requestId` has already set `password`, and only its response was lost. */
+export async function isRepeatedRequest(
+  secrets: Secrets,
+  requestId: string | undefined,
+  password: string,
+): Promise<boolean> {
+  if (requestId === undefined || requestId !== secrets.passwordRequestId) return false;
+  return verifyPassword(secrets, password);
 }
 
 /**
@@ -44,16 +49,24 @@ async function isPasswordCurrent(
   return credential?.passwordHash === passwordHash;
 }
 
-export async function signIn(context: RequestContext, input: SignInInput): Promise<TokenClaims> {
-  const { business, employee, credential } = await identifyAccount(
-    context,
-    input,
-    ({ passwordHash }) => verifyPassword(passwordHash, input.password),
-  );
+/** Creates a session for an account whose password has been verified. */
+export function completeSignIn(
+  context: AttemptContext,
+  { business, employee, credential }: Account,
+): Promise<TokenClaims> {
   return runWithEmployeeLock({ ...context, business }, employee.id, async (transaction) => {
     if (!(await isPasswordCurrent(transaction, credential))) throw new InvalidCredentialsError();
     return createSession(transaction, employee, context.now);
   });
+}
+
+export async function signIn(context: AttemptContext, input: SignInInput): Promise<TokenClaims> {
+  const account = await identifyAccount(
+    context,
+    { action: 'sign_in', accountName: input },
+    (secrets) => verifyPassword(secrets, input.password),
+  );
+  return completeSignIn(context, account);
 }
 
 function createWrongPasswordError(): InvalidInputError {
@@ -62,29 +75,33 @@ function createWrongPasswordError(): InvalidInputError {
   ]);
 }
 
-/** Revokes every session of the caller, and returns the claims of a new one. */
+/**
+ * Revokes the caller's activation code and sessions, and returns the claims of a new token. With a
+ * `requestId`, the calling session remains, so that it can repeat the request after a lost response.
+ */
 export async function changePassword(
   context: EmployeeContext,
-  { currentPassword, newPassword }: PasswordChangeInput,
+  { currentPassword, newPassword, requestId }: PasswordChangeInput,
 ): Promise<TokenClaims> {
-  const { database, employee, now } = context;
+  const { database, employee, sessionId, now } = context;
+  const credential = await findCredential(database, employee.id);
+  if (!credential) throw createWrongPasswordError();
 
-  const verifiedCredential = await verifyWithThrottle(context, employee.id, async () => {
-    const credential = await findCredential(database, employee.id);
-    const isMatch = await verifyPassword(credential?.passwordHash ?? null, currentPassword);
-    return isMatch ? credential : undefined;
+  const attempt = { action: 'password_change', accountId: employee.id } as const;
+  const result = await verifyWithThrottle(context, attempt, async () => {
+    if (await isRepeatedRequest(credential, requestId, newPassword)) return 'repeated';
+    return (await verifyPassword(credential, currentPassword)) ? 'verified' : undefined;
   });
-  if (!verifiedCredential) throw createWrongPasswordError();
+  if (!result) throw createWrongPasswordError();
+  if (result === 'repeated') return renewSession(database, context);
 
   const passwordHash = await hashPassword(newPassword);
   return runWithEmployeeLock(context, employee.id, async (transaction) => {
-    if (!(await isPasswordCurrent(transaction, verifiedCredential)))
-      throw createWrongPasswordError();
-    await transaction
-      .update(credentials)
-      .set({ passwordHash })
-      .where(eq(credentials.employeeId, employee.id));
-    await revokeSessions(transaction, [employee.id]);
-    return createSession(transaction, employee, now);
+    if (!(await isPasswordCurrent(transaction, credential))) throw createWrongPasswordError();
+    await savePassword(transaction, employee.id, { passwordHash, requestId });
+    await revokeSessions(transaction, [employee.id], requestId && sessionId);
+    return requestId
+      ? renewSession(transaction, context)
+      : createSession(transaction, employee, now);
   });
 }

@@ -4,7 +4,7 @@ import type { TokenClaims } from '@shiftlark/domain/schemas/auth';
 import { businessSchema } from '@shiftlark/domain/schemas/business';
 import { type Employee, employeeSchema } from '@shiftlark/domain/schemas/employee';
 import { getUnixTime } from 'date-fns/getUnixTime';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
@@ -15,6 +15,7 @@ import { employees } from '../../models/employees';
 import { sessions } from '../../models/sessions';
 import { buildEmployeeCaller } from '../access/caller';
 import type { EmployeeContext, RequestContext } from '../context';
+import { SuspendedAccountError } from '../errors';
 
 export const TOKEN_LIFETIME_SECONDS = 30 * 24 * 60 * 60;
 
@@ -46,21 +47,29 @@ export function buildTokenClaims({
   };
 }
 
+/** `transaction` must hold the employee's lock, so that no session outlives a concurrent suspension. */
 export async function createSession(
-  database: Database,
+  transaction: Database,
   employee: Employee,
   now: Date,
 ): Promise<TokenClaims> {
+  const suspendedCondition = and(eq(employees.id, employee.id), employees.isSuspended);
+  if ((await transaction.$count(employees, suspendedCondition)) > 0)
+    throw new SuspendedAccountError();
+
   const sessionId = randomUUID();
   const createdAt = now.toISOString();
-  await database
+  await transaction
     .insert(sessions)
     .values({ id: sessionId, employeeId: employee.id, createdAt, renewedAt: createdAt });
   return buildTokenClaims({ employee, sessionId, now });
 }
 
-export async function renewSession(context: EmployeeContext): Promise<TokenClaims> {
-  await context.database
+export async function renewSession(
+  database: Database,
+  context: EmployeeContext,
+): Promise<TokenClaims> {
+  await database
     .update(sessions)
     .set({ renewedAt: context.now.toISOString() })
     .where(eq(sessions.id, context.sessionId));
@@ -106,10 +115,21 @@ export async function endSession({
   });
 }
 
-export async function revokeSessions(transaction: Database, employeeIds: string[]): Promise<void> {
+export async function revokeSessions(
+  transaction: Database,
+  employeeIds: string[],
+  keptSessionId?: string,
+): Promise<void> {
   await transaction
     .update(employees)
     .set({ pushToken: null })
     .where(buildAnyOfCondition(employees.id, employeeIds));
-  await transaction.delete(sessions).where(buildAnyOfCondition(sessions.employeeId, employeeIds));
+  await transaction
+    .delete(sessions)
+    .where(
+      and(
+        buildAnyOfCondition(sessions.employeeId, employeeIds),
+        keptSessionId ? ne(sessions.id, keptSessionId) : undefined,
+      ),
+    );
 }

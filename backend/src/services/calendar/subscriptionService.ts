@@ -6,6 +6,7 @@ import type {
 } from '@shiftlark/domain/schemas/calendarSubscription';
 import { eq } from 'drizzle-orm';
 
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { calendarSubscriptions } from '../../models/calendarSubscriptions';
 import { hashSecret } from '../accounts/secrets';
@@ -40,11 +41,11 @@ export async function issueCalendarSubscription({
   return { ...subscription, token };
 }
 
-export async function revokeCalendarSubscription(
+export async function revokeCalendarSubscriptions(
   database: Database,
-  employeeId: string,
+  employeeIds: string[],
 ): Promise<void> {
   await database
     .delete(calendarSubscriptions)
-    .where(eq(calendarSubscriptions.employeeId, employeeId));
+    .where(buildAnyOfCondition(calendarSubscriptions.employeeId, employeeIds));
 }

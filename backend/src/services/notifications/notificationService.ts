@@ -1,5 +1,6 @@
 import type { Page } from '@shiftlark/domain/schemas/common';
 import {
+  MANAGER_TARGET_KINDS,
   MAX_NOTIFICATION_BATCH_COUNT,
   type Notification,
   NOTIFICATION_TYPES,
@@ -7,7 +8,7 @@ import {
   type NotificationToggle,
 } from '@shiftlark/domain/schemas/notification';
 import { subHours } from 'date-fns/subHours';
-import { and, eq, gte, isNull, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { definePreparedQuery, runInTransaction } from '../../data/database';
@@ -19,6 +20,15 @@ import type { EmployeeContext } from '../context';
 /** Limits the backlog that is delivered to a new phone. */
 const NOTIFICATION_LIFETIME_HOURS = 72;
 
+/** Matches the notifications that were not sent to their recipient as a manager. */
+function buildPersonalCondition(): SQL | undefined {
+  const threadEmployeeId = sql`(${notifications.target} ->> 'threadEmployeeId')::uuid`;
+  return and(
+    notInArray(sql`${notifications.target} ->> 'kind'`, MANAGER_TARGET_KINDS),
+    or(isNull(threadEmployeeId), eq(threadEmployeeId, notifications.employeeId)),
+  );
+}
+
 const selectPendingNotifications = definePreparedQuery((database) =>
   database
     .select()
@@ -28,6 +38,7 @@ const selectPendingNotifications = definePreparedQuery((database) =>
         eq(notifications.employeeId, sql.placeholder('employeeId')),
         isNull(notifications.acknowledgedAt),
         gte(notifications.sentAt, sql.placeholder('minSentAt')),
+        or(sql`${sql.placeholder('isManager')}`, buildPersonalCondition()),
       ),
     )
     .orderBy(notifications.sentAt)
@@ -53,6 +64,7 @@ export async function listPendingNotifications({
 }: EmployeeContext): Promise<Page<Notification>> {
   const items = await selectPendingNotifications(database).execute({
     employeeId: employee.id,
+    isManager: employee.role === 'manager',
     minSentAt: subHours(now, NOTIFICATION_LIFETIME_HOURS).toISOString(),
   });
   return { items, nextCursor: null };

@@ -1,6 +1,7 @@
 import { getCountryLanguage } from '@shiftlark/domain/country';
 import type { ActivationCode } from '@shiftlark/domain/schemas/auth';
 import { idSchema, type Page, textSchema } from '@shiftlark/domain/schemas/common';
+import type { Employee } from '@shiftlark/domain/schemas/employee';
 import type { StaffMember, StaffQuery } from '@shiftlark/domain/schemas/staff';
 import {
   IGNORED_SEARCH_CHARACTERS,
@@ -18,6 +19,7 @@ import {
   getAccessibleEmployee,
 } from '../access/managerScope';
 import { issueActivationCode } from '../accounts/activationService';
+import { setSuspension, signOutEverywhere } from '../accounts/revocationService';
 import type { EmployeeContext } from '../context';
 import { ForbiddenError } from '../errors';
 import { defineKeyset } from '../pagination';
@@ -78,13 +80,37 @@ export async function listStaff(
   return staffKeyset.buildPage(rows);
 }
 
-/** A code resets the password, so one for a manager would let the caller act as that manager. */
+/** A manager must not take over another manager's account with a code, or lock it by suspension. */
+async function getNonManager(context: EmployeeContext, employeeId: string): Promise<Employee> {
+  const employee = await getAccessibleEmployee(context, employeeId);
+  if (employee.role === 'manager')
+    throw new ForbiddenError(
+      `Employee ${employeeId} is a manager, whose access only the connector may change`,
+    );
+  return employee;
+}
+
 export async function issueStaffActivationCode(
   context: EmployeeContext,
   employeeId: string,
 ): Promise<ActivationCode> {
+  const employee = await getNonManager(context, employeeId);
+  return issueActivationCode(context, employee.id, context.employee);
+}
+
+export async function setStaffSuspension(
+  context: EmployeeContext,
+  employeeId: string,
+  isSuspended: boolean,
+): Promise<void> {
+  const employee = await getNonManager(context, employeeId);
+  await setSuspension(context, employee.id, isSuspended);
+}
+
+export async function signOutStaffMember(
+  context: EmployeeContext,
+  employeeId: string,
+): Promise<void> {
   const employee = await getAccessibleEmployee(context, employeeId);
-  if (employee.role === 'manager')
-    throw new ForbiddenError('Only the connector may issue an activation code for a manager');
-  return issueActivationCode(context, employee.id);
+  await signOutEverywhere(context, employee.id);
 }
