@@ -18,6 +18,7 @@ const AMENDED_PAY = calculateSamplePay([
   buildAmountLine('earning', 'Overpayment recovered', '-120.00'),
   buildAmountLine('deduction', 'Union fees', '10.00'),
   buildAmountLine('deduction', 'Uniform', '35.50'),
+  buildAmountLine('reimbursement', 'Parking', '45.00'),
 ]);
 
 function republishLatestSlip({ connector }: SceneContext, changes: object): Promise<unknown> {
@@ -54,6 +55,7 @@ const openUnclockedSlip: Step = ({ phone }) => phone.pressButton(/^2 – 8 Novem
 const openLeaveBalances: Step = ({ phone }) => phone.pressButton('Leave balances');
 const openClockedHours: Step = ({ phone }) => phone.pressButton(/See this period’s timesheets/);
 const scrollToEnd: Step = ({ phone }) => phone.getText(/ABN/).scrollIntoViewIfNeeded();
+const scrollToTotalPaid: Step = ({ phone }) => phone.getText('Total paid').scrollIntoViewIfNeeded();
 
 export const scenes: Scene[] = [
   defineScene('pay', EMPLOYEE, openPayTab),
@@ -64,6 +66,14 @@ export const scenes: Scene[] = [
   defineScene('pay-slip', EMPLOYEE, openPayTab, openLatestSlip),
   defineScene('pay-slip-year-to-date', EMPLOYEE, openPayTab, openLatestSlip, scrollToEnd),
   defineScene('pay-slip-amended', EMPLOYEE, amendLatestSlip, openPayTab, openLatestSlip),
+  defineScene(
+    'pay-slip-reimbursements',
+    EMPLOYEE,
+    amendLatestSlip,
+    openPayTab,
+    openLatestSlip,
+    scrollToTotalPaid,
+  ),
   defineScene(
     'pay-slip-offline',
     EMPLOYEE,

@@ -46,6 +46,7 @@ export function calculateSamplePay(inputLines: PaySlipLine[]): SamplePay {
       ...earningLines,
       buildAmountLine('tax', 'PAYG withholding', tax),
       ...deductionLines,
+      ...inputLines.filter((line) => line.category === 'reimbursement'),
       buildAmountLine('retirement', 'Banksia Super Fund', retirement),
     ],
   };

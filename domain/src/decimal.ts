@@ -12,3 +12,7 @@ export function isNegativeDecimal(decimal: string): boolean {
 export function negateDecimal(decimal: string): string {
   return Big(decimal).neg().toFixed();
 }
+
+export function sumDecimals(decimals: string[]): string {
+  return decimals.reduce((sum, decimal) => sum.plus(decimal), Big(0)).toFixed();
+}

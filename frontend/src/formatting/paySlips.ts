@@ -1,3 +1,4 @@
+import { sumDecimals } from '@shiftlark/domain/decimal';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import type { PaySlip, PaySlipLine, PayTotals } from '@shiftlark/domain/schemas/paySlip';
 
@@ -15,7 +16,7 @@ export interface PaySlipSection {
   lines: PaySlipLine[];
 }
 
-export type PaySlipSections = Record<keyof PayTotals, PaySlipSection>;
+export type PaySlipSections = Record<keyof PayTotals | 'reimbursements', PaySlipSection>;
 
 export function buildPaySlipSections(paySlip: PaySlip, countryCode: CountryCode): PaySlipSections {
   const buildSection = (
@@ -29,13 +30,27 @@ export function buildPaySlipSections(paySlip: PaySlip, countryCode: CountryCode)
     lines: paySlip.lines.filter((line) => line.category === category),
   });
   const retirementLabel = RETIREMENT_LABELS[countryCode] ?? 'Pension';
+  const { reimbursements = [] } = paySlip;
   return {
     gross: buildSection('Gross pay', 'gross', 'earning'),
     tax: buildSection('Tax', 'tax', 'tax'),
     deductions: buildSection('Deductions', 'deductions', 'deduction'),
     net: buildSection('Net pay', 'net'),
     retirement: buildSection(retirementLabel, 'retirement', 'retirement'),
+    reimbursements: {
+      label: 'Reimbursements',
+      amount: sumDecimals(reimbursements.map((line) => line.amount)),
+      yearToDate: null,
+      lines: reimbursements,
+    },
   };
+}
+
+export function calculateTotalPaid({
+  net,
+  reimbursements,
+}: PaySlipSections): Pick<PaySlipLine, 'label' | 'amount'> {
+  return { label: 'Total paid', amount: sumDecimals([net.amount, reimbursements.amount]) };
 }
 
 /** Formats as "15 – 28 February". */

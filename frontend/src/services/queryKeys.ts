@@ -27,6 +27,7 @@ export const PERSISTED_QUERY_KEYS = {
   messageDraft: ['messages', 'draft'],
   staffList: ['staff', 'list'],
   staffMember: ['staff', 'member'],
+  fileProblems: ['fileProblems'],
 } as const;
 
 /** Key prefixes. A query appends its parameters. */

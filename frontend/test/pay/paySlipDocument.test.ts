@@ -31,6 +31,16 @@ describe('formatHours', () => {
 });
 
 describe('buildPaySlipHtml', () => {
+  it('lists reimbursements after net pay, with the total paid', () => {
+    const paySlip = buildPaySlip({
+      reimbursements: [{ category: 'reimbursement', label: 'Parking', amount: '45' }],
+    });
+
+    expect(buildPaySlipHtml(paySlip, buildProfile())).toMatch(
+      /Net pay.*\$1,696\.00.*paid on top.*Parking.*\$45\.00.*Total paid.*\$1,741\.00/s,
+    );
+  });
+
   it.each([
     'Harbour Coffee Co',
     'ABN 12 345 678 901',

@@ -5,6 +5,7 @@ import { Screen } from '../../components/layouts/Screen';
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
 import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { ClockCard } from './ClockCard';
+import { FileProblemsBanner } from './FileProblemsBanner';
 import { MissedPressPrompt } from './MissedPressPrompt';
 import { NextShift } from './NextShift';
 import { RejectedCorrections, RejectedEvents } from './Rejections';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactNode {
       <RejectedEvents />
       <RejectedCorrections />
       <OutdatedDataBanner />
+      <FileProblemsBanner />
       <TimezoneNotice />
       <TeamCard />
       <NextShift />

@@ -7,7 +7,11 @@ import { AmountRow } from '../../components/lists/AmountRow';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { formatDecimal, type MoneyFormatter } from '../../formatting/decimals';
-import type { PaySlipSection, PaySlipSections } from '../../formatting/paySlips';
+import {
+  calculateTotalPaid,
+  type PaySlipSection,
+  type PaySlipSections,
+} from '../../formatting/paySlips';
 import { useMoneyFormatter } from '../../hooks/usePaySlips';
 
 type LabelledAmount = Pick<PaySlipLine, 'label' | 'amount'>;
@@ -49,21 +53,21 @@ function listYearToDateRows(section: PaySlipSection): ItemizedAmount[] {
   return section.yearToDate ? [{ label: section.label, amount: section.yearToDate, lines }] : lines;
 }
 
+function renderLines(lines: PaySlipLine[], formatMoney: MoneyFormatter): ReactNode[] {
+  return lines.map((line, index) => (
+    <AmountRow
+      key={index}
+      label={line.label}
+      detail={describeUnitsAndRate(line, formatMoney)}
+      amount={formatMoney(line.amount)}
+    />
+  ));
+}
+
 export function Earnings({ lines }: { lines: PaySlipLine[] }): ReactNode {
   const formatMoney = useMoneyFormatter();
   if (lines.length === 0) return null;
-  return (
-    <RowGroup title="Earnings">
-      {lines.map((line, index) => (
-        <AmountRow
-          key={index}
-          label={line.label}
-          detail={describeUnitsAndRate(line, formatMoney)}
-          amount={formatMoney(line.amount)}
-        />
-      ))}
-    </RowGroup>
-  );
+  return <RowGroup title="Earnings">{renderLines(lines, formatMoney)}</RowGroup>;
 }
 
 export function PaySummary({ sections }: { sections: PaySlipSections }): ReactNode {
@@ -81,6 +85,24 @@ export function PaySummary({ sections }: { sections: PaySlipSections }): ReactNo
         />
       ))}
       <AmountRow isTotal label={net.label} amount={formatMoney(net.amount)} />
+    </RowGroup>
+  );
+}
+
+export function Reimbursements({ sections }: { sections: PaySlipSections }): ReactNode {
+  const formatMoney = useMoneyFormatter();
+  const { label, lines } = sections.reimbursements;
+  if (lines.length === 0) return null;
+  const totalPaid = calculateTotalPaid(sections);
+  return (
+    <RowGroup title={`${label}, paid on top`}>
+      {renderLines(lines, formatMoney)}
+      <AmountRow
+        isTotal
+        label={totalPaid.label}
+        detail="Including net pay"
+        amount={formatMoney(totalPaid.amount)}
+      />
     </RowGroup>
   );
 }

@@ -19,7 +19,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { usePayPeriodTimesheets } from '../../hooks/useTimesheets';
 import type { StackScreenProps } from '../../navigation/routes';
 import { NetPayCard } from './NetPayCard';
-import { Earnings, PaySummary, Retirement, YearToDate } from './PaySlipFigures';
+import { Earnings, PaySummary, Reimbursements, Retirement, YearToDate } from './PaySlipFigures';
 
 const SEND_BUTTONS = [
   { method: 'email', mode: 'contained', icon: 'email-outline', label: 'E-mail' },
@@ -84,6 +84,7 @@ function PaySlipContent({ paySlip }: { paySlip: PaySlip }): ReactNode {
       <Earnings lines={sections.gross.lines} />
       <ClockedHours paySlip={paySlip} />
       <PaySummary sections={sections} />
+      <Reimbursements sections={sections} />
       <Retirement section={sections.retirement} />
       <SendButtons paySlip={paySlip} />
       <YearToDate sections={sections} />

@@ -8,9 +8,11 @@ import { formatDate } from '../../formatting/dates';
 import { createMoneyFormatter, formatDecimal } from '../../formatting/decimals';
 import {
   buildPaySlipSections,
+  calculateTotalPaid,
   formatFullPayPeriod,
   formatTaxNumber,
   type PaySlipSection,
+  type PaySlipSections,
 } from '../../formatting/paySlips';
 import { PAY_SLIP_STYLES } from './paySlipStyles';
 
@@ -50,11 +52,23 @@ function renderSection(columns: Column[], heading: string, section: PaySlipSecti
     ${renderRow(columns, section, 'total')}`;
 }
 
+function renderReimbursements(columns: Column[], sections: PaySlipSections): string {
+  const { reimbursements } = sections;
+  if (reimbursements.lines.length === 0) return '';
+  const heading = `${reimbursements.label}, paid on top`;
+  return `
+    ${renderSection(columns, heading, { ...reimbursements, label: 'Total reimbursements' })}
+    ${renderRow(columns, calculateTotalPaid(sections), 'net')}`;
+}
+
 function renderTable(paySlip: PaySlip, profile: Profile): string {
   const { business } = profile;
   const sections = buildPaySlipSections(paySlip, business.countryCode);
   const { gross, tax, deductions, net, retirement } = sections;
-  const columns = selectColumns([...paySlip.lines, ...Object.values(sections)], business);
+  const columns = selectColumns(
+    Object.values(sections).flatMap((section) => [section, ...section.lines]),
+    business,
+  );
   // A table footer repeats on each page, so that a page on its own still identifies the pay slip.
   const footer = [
     business.name,
@@ -71,6 +85,7 @@ function renderTable(paySlip: PaySlip, profile: Profile): string {
         ${renderSection(columns, tax.label, { ...tax, label: 'Total tax' })}
         ${renderSection(columns, deductions.label, { ...deductions, label: 'Total deductions' })}
         ${renderRow(columns, net, 'net')}
+        ${renderReimbursements(columns, sections)}
         ${renderSection(columns, retirement.label, { ...retirement, label: 'Total employer contributions' })}
       </tbody>
       <tfoot><tr><td colspan="${columns.length}">${escape(footer)}</td></tr></tfoot>
