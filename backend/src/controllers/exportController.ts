@@ -1,18 +1,28 @@
-import { createPageSchema, dateRangeQuerySchema } from '@shiftlark/domain/schemas/common';
 import {
+  createPageSchema,
+  dateRangeQuerySchema,
+  dateRangeSchema,
+} from '@shiftlark/domain/schemas/common';
+import {
+  consumerReplacementSchema,
   exportBatchSchema,
+  exportConsumerSchema,
   exportedRequestsSchema,
   exportOptionsSchema,
   requestLookupSchema,
 } from '@shiftlark/domain/schemas/exportBatch';
+import { batchPreviewSchema, employeeRosterSchema } from '@shiftlark/domain/schemas/exportPreview';
 import { timesheetExceptionSchema } from '@shiftlark/domain/schemas/timesheetException';
 import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
+import { replaceConsumer } from '../services/exports/consumerService';
 import { listTimesheetExceptions } from '../services/exports/exceptionService';
 import { acknowledgeBatch, getOrCreateBatch } from '../services/exports/exportBatchService';
+import { previewBatch } from '../services/exports/previewService';
 import { findRequests } from '../services/exports/requestExport';
+import { listRosteredHours } from '../services/exports/rosteredHoursService';
 
 export function registerExportRoutes(api: Api): void {
   api.post('/connector/exports', {
@@ -39,6 +49,36 @@ export function registerExportRoutes(api: Api): void {
       await acknowledgeBatch(request.businessContext, request.params.id);
       return reply.code(204).send();
     },
+  });
+
+  api.put('/connector/export-consumer', {
+    config: access.connector,
+    schema: {
+      summary: "Replace the one consumer that receives the business's export batches",
+      body: exportConsumerSchema,
+      response: { 200: consumerReplacementSchema },
+    },
+    handler: (request) => replaceConsumer(request.businessContext, request.body),
+  });
+
+  api.get('/connector/export-preview', {
+    config: access.connector,
+    schema: {
+      summary: 'Read the timesheets that an export of a pay period would hold',
+      querystring: dateRangeSchema,
+      response: { 200: batchPreviewSchema },
+    },
+    handler: (request) => previewBatch(request.businessContext, request.query),
+  });
+
+  api.get('/connector/rostered-hours', {
+    config: access.connector,
+    schema: {
+      summary: "List each employee's rostered minutes and leave in a pay period",
+      querystring: dateRangeQuerySchema,
+      response: { 200: createPageSchema(employeeRosterSchema) },
+    },
+    handler: (request) => listRosteredHours(request.businessContext, request.query),
   });
 
   api.get('/connector/timesheet-exceptions', {

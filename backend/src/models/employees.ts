@@ -41,6 +41,7 @@ export const employees = pgTable(
     emergencyPhone: text(),
     bankLast4: text(),
     defaultBreakMinutes: integer(),
+    payGroup: text(),
     employmentEndDate: date(),
     isSuspended: boolean().notNull().default(false),
     activatedAt: instant(),

@@ -1,5 +1,5 @@
 import type { ExportBatch } from '@shiftlark/domain/schemas/exportBatch';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { json, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { businesses } from './businesses';
@@ -24,3 +24,7 @@ export const exportBatches = pgTable(
       .where(sql`${table.acknowledgedAt} is null`),
   ],
 );
+
+export function buildUnacknowledgedCondition(businessId: string): SQL {
+  return sql`${exportBatches.businessId} = ${businessId} and ${exportBatches.acknowledgedAt} is null`;
+}

@@ -19,6 +19,7 @@ import {
 import { buildPublishedLeaveBlock } from './records';
 
 const RANGE = { from: TEST_DATE, to: UPCOMING_DATE };
+const CONSUMER = { id: 'payroll-1', name: 'Payroll computer' };
 const PUBLISH_QUERY = { dryRun: false };
 
 const EMPLOYEE_FIELDS = {
@@ -32,6 +33,7 @@ const EMPLOYEE_FIELDS = {
   emergencyPhone: '0412 345 679',
   bankLast4: '4821',
   defaultBreakMinutes: 45,
+  payGroup: 'Casual',
   employmentEndDate: '2027-12-31',
   isSuspended: false,
   identity: 'same_person',
@@ -171,7 +173,29 @@ export const CONNECTOR_ROWS = [
     // The other business has nothing to export.
     statuses: { ...ANY_CONNECTOR, otherConnector: 204 },
     visibleTo: ['connector'],
-    buildRequest: () => ({ body: { timesheetEndDate: TEST_DATE } }),
+    buildRequest: () => ({
+      body: { timesheetEndDate: TEST_DATE, payPeriodStart: TEST_DATE, consumer: CONSUMER },
+    }),
+  },
+  {
+    route: 'PUT /connector/export-consumer',
+    statuses: ANY_CONNECTOR,
+    buildRequest: () => ({ body: CONSUMER }),
+  },
+  {
+    route: 'GET /connector/export-preview',
+    statuses: ANY_CONNECTOR,
+    visibleTo: ['connector'],
+    getMarker: ({ exportBatch }) => exportBatch.id,
+    buildRequest: () => ({ query: RANGE }),
+  },
+  {
+    route: 'GET /connector/rostered-hours',
+    statuses: ANY_CONNECTOR,
+    visibleTo: ['connector'],
+    getMarker: ({ owner }) => owner.externalId,
+    cursor: { employeeExternalId: 'E1' },
+    buildRequest: () => ({ query: RANGE }),
   },
   {
     route: 'POST /connector/exports/:id/ack',

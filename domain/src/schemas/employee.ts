@@ -27,6 +27,7 @@ export const employeeSchema = z.object({
   emergencyPhone: z.string().nullable(),
   bankLast4: z.string().nullable(),
   defaultBreakMinutes: z.int().nullable(),
+  payGroup: z.string().nullish(),
   employmentEndDate: dateSchema.nullable(),
   isSuspended: z.boolean().default(false),
   activatedAt: instantSchema.nullable(),
@@ -74,6 +75,7 @@ export const publishedEmployeeSchema = z.object({
     .regex(/^\d{4}$/, 'must be 4 digits')
     .nullish(),
   defaultBreakMinutes: z.int().min(0).max(MAX_BREAK_MINUTES).nullish(),
+  payGroup: textSchema.min(1).max(100).nullish(),
   employmentEndDate: dateSchema.nullish(),
   isSuspended: z.boolean().optional(),
   /** Renumbers the account that has this `externalId`. */

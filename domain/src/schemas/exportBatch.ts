@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
 import { clockEventSchema } from './clockEvent';
-import { dateSchema, idSchema, instantSchema, MAX_PUBLISH_ROW_COUNT } from './common';
+import {
+  dateSchema,
+  externalIdSchema,
+  idSchema,
+  instantSchema,
+  MAX_PUBLISH_ROW_COUNT,
+  textSchema,
+} from './common';
 import { detailChangeSchema } from './detailChange';
 import { leaveRequestSchema } from './leaveRequest';
 import { shiftDetailsSchema, shiftSchema } from './shift';
@@ -41,6 +48,9 @@ export type ExportedWorkPeriod = z.infer<typeof exportedWorkPeriodSchema>;
 
 export const exportedTimesheetSchema = employeeReferenceSchema.extend({
   id: idSchema,
+  /** Identifies the employee across a change of number. A batch that release 1 stored lacks it. */
+  ledgerKey: z.string().optional(),
+  payGroup: z.string().nullable().default(null),
   date: dateSchema,
   /** 1 for the first export. */
   revision: z.int(),
@@ -49,6 +59,8 @@ export const exportedTimesheetSchema = employeeReferenceSchema.extend({
   isDefaultBreak: z.boolean(),
   /** The change in `workedMinutes` since the previous revision. */
   deltaMinutes: z.int(),
+  /** When a correction of the date was last approved. */
+  correctedAt: instantSchema.nullable().default(null),
   workPeriods: z.array(exportedWorkPeriodSchema),
 });
 export type ExportedTimesheet = z.infer<typeof exportedTimesheetSchema>;
@@ -92,6 +104,8 @@ export const exportBatchSchema = z.object({
   createdAt: instantSchema,
   /** Whether a list reached its size limit, so that records may be waiting for the next batch. */
   hasMore: z.boolean(),
+  /** Null unless the batch was requested with a `payPeriodStart`. */
+  payPeriod: z.object({ from: dateSchema, to: dateSchema }).nullable().default(null),
   clockEvents: z.array(exportedClockEventSchema),
   timesheets: z.array(exportedTimesheetSchema),
   ...exportedRequestsSchema.shape,
@@ -99,5 +113,24 @@ export const exportBatchSchema = z.object({
 });
 export type ExportBatch = z.infer<typeof exportBatchSchema>;
 
-export const exportOptionsSchema = z.object({ timesheetEndDate: dateSchema.nullish() });
+/** A receiver of batches. `name` is shown to the user of any other receiver. */
+export const exportConsumerSchema = z.object({
+  id: externalIdSchema,
+  name: textSchema.min(1).max(1000),
+});
+export type ExportConsumer = z.infer<typeof exportConsumerSchema>;
+
+export const consumerReplacementSchema = z.object({
+  previousConsumer: exportConsumerSchema.nullable(),
+  unacknowledgedBatchId: idSchema.nullable(),
+});
+export type ConsumerReplacement = z.infer<typeof consumerReplacementSchema>;
+
+export const exportOptionsSchema = z.object({
+  timesheetEndDate: dateSchema.nullish(),
+  payPeriodStart: dateSchema.optional(),
+  /** From a preview. No batch is made unless its timesheets have this hash. */
+  timesheetsHash: z.hash('sha256').optional(),
+  consumer: exportConsumerSchema.optional(),
+});
 export type ExportOptions = z.infer<typeof exportOptionsSchema>;

@@ -10,6 +10,7 @@ const exceptionReasonSchema = z.enum([
   'not_clocked',
   'on_leave',
   'unrostered',
+  'number_reused',
 ]);
 export type ExceptionReason = z.infer<typeof exceptionReasonSchema>;
 

@@ -20,6 +20,7 @@ const NEW_EMPLOYEE_DEFAULTS = {
   emergencyPhone: null,
   bankLast4: null,
   defaultBreakMinutes: null,
+  payGroup: null,
   employmentEndDate: null,
   releasedExternalId: null,
   isSuspended: false,

@@ -29,6 +29,11 @@ import { EMPLOYEE_REFERENCE_COLUMNS } from './recordExport';
 
 const exceptionDate = sql<string>`exception.date`;
 
+/** Matches an unexported timesheet of an employee whose number has gone to another person. */
+const reusedNumberCondition = sql<boolean>`(
+  ${employees.releasedExternalId} is not null and ${timesheets.status} <> 'exported'
+) is true`;
+
 const exceptionKeyset = defineKeyset({
   columns: { date: exceptionDate, employeeExternalId: employees.externalId },
   schema: z.object({ date: dateSchema, employeeExternalId: externalIdSchema }),
@@ -96,8 +101,18 @@ function selectUnrosteredDates(context: BusinessContext, range: DateRange): SQL 
       )`;
 }
 
+/** Includes dates before `range`, because no other list shows these unpaid hours. */
+function selectReusedNumberDates({ business }: BusinessContext, range: DateRange): SQL {
+  return sql`
+    select ${timesheets.employeeId}, ${timesheets.date}
+    from ${employees} join ${timesheets} on ${timesheets.employeeId} = ${employees.id}
+    where ${employees.businessId} = ${business.id} and ${reusedNumberCondition}
+      and ${timesheets.date} <= ${range.to}`;
+}
+
 /** Selects `exception(employee_id, date, unclocked_shifts, is_unrostered)`: each date with a reason. */
 function selectExceptionDates(context: BusinessContext, range: DateRange): SQL {
+  const rangeCondition = sql`date between ${range.from} and ${range.to}`;
   return sql`(
     select employee_id, date, bool_or(is_unrostered) as is_unrostered,
       coalesce(json_agg(shift) filter (where shift is not null), '[]') as unclocked_shifts
@@ -106,11 +121,12 @@ function selectExceptionDates(context: BusinessContext, range: DateRange): SQL {
       union all
       select employee_id, date, null, true from (${selectUnrosteredDates(context, range)}) as unrostered
       union all
-      select employee_id, date, null, false from ${timesheets} where not ${buildReadyForPayrollCondition()}
+      select employee_id, date, null, false from ${timesheets} where not ${buildReadyForPayrollCondition()} and ${rangeCondition}
       union all
-      select employee_id, date, null, false from ${selectReviewDates(context.now)}
+      select employee_id, date, null, false from ${selectReviewDates(context.now)} where ${rangeCondition}
+      union all
+      select employee_id, date, null, false from (${selectReusedNumberDates(context, range)}) as reused
     ) as finding
-    where date between ${range.from} and ${range.to}
     group by employee_id, date
   ) as exception`;
 }
@@ -128,7 +144,8 @@ export async function listTimesheetExceptions(
       unclockedShifts: sql<Interval[]>`exception.unclocked_shifts`,
       leavePeriods: selectLeavePeriods(database, { from: exceptionDate, to: exceptionDate }),
       isUnrostered: sql<boolean>`exception.is_unrostered`,
-      isHeldBack: sql<boolean>`(${buildReadyForPayrollCondition()}) is false`,
+      isNumberReused: reusedNumberCondition,
+      isHeldBack: sql<boolean>`(${buildReadyForPayrollCondition()}) is false or ${reusedNumberCondition}`,
       timesheet: timesheets,
     })
     .from(selectExceptionDates(context, query))
@@ -155,6 +172,7 @@ export async function listTimesheetExceptions(
         reasons.push(isOnLeave ? 'on_leave' : 'not_clocked');
       }
       if (row.isUnrostered) reasons.push('unrostered');
+      if (row.isNumberReused) reasons.push('number_reused');
       return { ...row, reasons: uniq(reasons) };
     }),
   );

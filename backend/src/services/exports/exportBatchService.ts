@@ -5,19 +5,21 @@ import {
   exportBatchSchema,
   type ExportOptions,
 } from '@shiftlark/domain/schemas/exportBatch';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
-import { exportBatches } from '../../models/exportBatches';
+import { buildUnacknowledgedCondition, exportBatches } from '../../models/exportBatches';
 import type { BusinessContext } from '../context';
-import { NotFoundError } from '../errors';
+import { ConflictError, NotFoundError } from '../errors';
 import { runWithBusinessLock } from '../locks';
+import { claimConsumer } from './consumerService';
 import { claimClockEvents, claimPostedShifts, MAX_BATCH_RECORD_COUNT } from './recordExport';
 import { claimRequests } from './requestExport';
 import {
   buildTimesheetRecords,
   findDueTimesheets,
+  hashTimesheets,
   listBatchEmployeeIds,
   markUnchangedTimesheets,
   MAX_BATCH_TIMESHEET_COUNT,
@@ -30,11 +32,19 @@ const EMPLOYEES_PER_TRANSACTION = 100;
 async function createBatch(
   transaction: Database,
   { business: { id: businessId }, now }: BusinessContext,
-  { timesheetEndDate }: ExportOptions,
+  { timesheetEndDate, payPeriodStart, timesheetsHash }: ExportOptions,
 ): Promise<ExportBatch | null> {
   const dueTimesheets = timesheetEndDate
     ? await findDueTimesheets(transaction, businessId, timesheetEndDate)
     : [];
+  const timesheets = await buildTimesheetRecords(transaction, dueTimesheets);
+  if (timesheetsHash && timesheetsHash !== hashTimesheets(timesheets)) {
+    throw new ConflictError(
+      'timesheets_changed',
+      `The due timesheets do not match timesheetsHash (${timesheetsHash})`,
+    );
+  }
+
   const claimedLists = {
     clockEvents: await claimClockEvents(transaction, businessId),
     postedShifts: await claimPostedShifts(transaction, businessId),
@@ -51,12 +61,26 @@ async function createBatch(
     hasMore:
       maxListLength === MAX_BATCH_RECORD_COUNT ||
       dueTimesheets.length === MAX_BATCH_TIMESHEET_COUNT,
-    timesheets: await buildTimesheetRecords(transaction, dueTimesheets),
+    payPeriod:
+      payPeriodStart && timesheetEndDate ? { from: payPeriodStart, to: timesheetEndDate } : null,
+    timesheets,
     ...claimedLists,
   };
   await transaction.insert(exportBatches).values({ id, businessId, createdAt, content: batch });
   await saveRevisions(transaction, id, dueTimesheets);
   return batch;
+}
+
+export async function findUnacknowledgedBatch(
+  database: Database,
+  businessId: string,
+): Promise<ExportBatch | null> {
+  const [batch] = await database
+    .select({ content: exportBatches.content })
+    .from(exportBatches)
+    .where(buildUnacknowledgedCondition(businessId));
+  // Parsing gives a batch that an earlier release stored the defaults of newer fields.
+  return batch ? exportBatchSchema.parse(batch.content) : null;
 }
 
 /** Returns the unacknowledged batch, ignoring `options`; else a new batch, or null if no record is due. */
@@ -66,14 +90,9 @@ export async function getOrCreateBatch(
 ): Promise<ExportBatch | null> {
   const { business } = context;
   return runWithBusinessLock(context, async (transaction) => {
-    const [unacknowledgedBatch] = await transaction
-      .select({ content: exportBatches.content })
-      .from(exportBatches)
-      .where(and(eq(exportBatches.businessId, business.id), isNull(exportBatches.acknowledgedAt)));
-    // Parsing gives a batch that an earlier release stored the defaults of newer fields.
-    return unacknowledgedBatch
-      ? exportBatchSchema.parse(unacknowledgedBatch.content)
-      : createBatch(transaction, context, options);
+    if (options.consumer) await claimConsumer(transaction, business.id, options.consumer);
+    const unacknowledgedBatch = await findUnacknowledgedBatch(transaction, business.id);
+    return unacknowledgedBatch ?? createBatch(transaction, context, options);
   });
 }
 

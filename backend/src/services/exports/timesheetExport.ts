@@ -1,9 +1,11 @@
+import { hash } from 'node:crypto';
+
 import {
   buildExportedWorkPeriods,
   type ShiftLabelsById,
 } from '@shiftlark/domain/hours/exportedWorkPeriods';
-import type { EmployeeReference, ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
-import { and, desc, eq, getTableColumns, isNull, lte, ne, sql } from 'drizzle-orm';
+import type { ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
+import { and, eq, getTableColumns, isNull, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { compact, pick } from 'es-toolkit';
 
 import { buildAnyOfCondition, selectJsonRows } from '../../data/bulkQueries';
@@ -11,6 +13,7 @@ import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
 import { exportBatches } from '../../models/exportBatches';
 import { shifts } from '../../models/shifts';
+import { timesheetCorrections } from '../../models/timesheetCorrections';
 import { type TimesheetRevisionRow, timesheetRevisions } from '../../models/timesheetRevisions';
 import {
   buildReadyForPayrollCondition,
@@ -24,57 +27,79 @@ import { EMPLOYEE_REFERENCE_COLUMNS } from './recordExport';
 /** A month for 2,000 employees fits, so that a pay day is one set of files. */
 export const MAX_BATCH_TIMESHEET_COUNT = 50_000;
 
-type DueTimesheet = TimesheetRow & EmployeeReference & { revision: number; deltaMinutes: number };
+/** A timesheet with the values of its latest revision if it is exported, and else of its next one. */
+type TimesheetRevision = TimesheetRow & Omit<ExportedTimesheet, 'workPeriods'>;
+
+export function findTimesheetRevisions(
+  database: Database,
+  businessId: string,
+  condition: SQL | undefined,
+): Promise<TimesheetRevision[]> {
+  const previousRevision = sql`(
+    select revision, worked_minutes from ${timesheetRevisions}
+    where timesheet_id = ${timesheets.id}
+    order by revision desc offset (${timesheets.status} = 'exported')::int limit 1
+  ) as previous`;
+  const correctedAt = sql`(
+    select max(decided_at) from ${timesheetCorrections} as correction
+    where correction.employee_id = ${timesheets.employeeId}
+      and correction.date = ${timesheets.date} and correction.status = 'approved'
+  )`;
+  return (
+    database
+      .select({
+        ...getTableColumns(timesheets),
+        ...EMPLOYEE_REFERENCE_COLUMNS,
+        ledgerKey: employees.ledgerKey,
+        payGroup: employees.payGroup,
+        revision: sql<number>`coalesce(previous.revision, 0) + 1`,
+        deltaMinutes: sql<number>`${timesheets.workedMinutes} - coalesce(previous.worked_minutes, 0)`,
+        correctedAt: correctedAt.mapWith(timesheetCorrections.decidedAt),
+      })
+      .from(timesheets)
+      .innerJoin(employees, eq(employees.id, timesheets.employeeId))
+      .leftJoinLateral(previousRevision, sql`true`)
+      // A released number belongs to another person, who would be paid for these hours.
+      .where(
+        and(eq(employees.businessId, businessId), isNull(employees.releasedExternalId), condition),
+      )
+      .orderBy(employees.externalId, timesheets.date)
+      .limit(MAX_BATCH_TIMESHEET_COUNT)
+  );
+}
 
 /** Takes no employee lock: `markUnchangedTimesheets` detects a change made after this read. */
 export function findDueTimesheets(
-  transaction: Database,
+  database: Database,
   businessId: string,
   endDate: string,
-): Promise<DueTimesheet[]> {
-  const previous = transaction
-    .select({
-      revision: timesheetRevisions.revision,
-      workedMinutes: timesheetRevisions.workedMinutes,
-    })
-    .from(timesheetRevisions)
-    .where(eq(timesheetRevisions.timesheetId, timesheets.id))
-    .orderBy(desc(timesheetRevisions.revision))
-    .limit(1)
-    .as('previous');
-  return transaction
-    .select({
-      ...getTableColumns(timesheets),
-      ...EMPLOYEE_REFERENCE_COLUMNS,
-      revision: sql<number>`coalesce(previous.revision, 0) + 1`,
-      deltaMinutes: sql<number>`${timesheets.workedMinutes} - coalesce(previous.worked_minutes, 0)`,
-    })
-    .from(timesheets)
-    .innerJoin(employees, eq(employees.id, timesheets.employeeId))
-    .leftJoinLateral(previous, sql`true`)
-    .where(
-      and(
-        eq(employees.businessId, businessId),
-        ne(timesheets.status, 'exported'),
-        lte(timesheets.date, endDate),
-        buildReadyForPayrollCondition(),
-      ),
-    )
-    .orderBy(employees.externalId, timesheets.date)
-    .limit(MAX_BATCH_TIMESHEET_COUNT);
+): Promise<TimesheetRevision[]> {
+  return findTimesheetRevisions(
+    database,
+    businessId,
+    and(
+      ne(timesheets.status, 'exported'),
+      lte(timesheets.date, endDate),
+      buildReadyForPayrollCondition(),
+    ),
+  );
+}
+
+export function hashTimesheets(records: ExportedTimesheet[]): string {
+  return hash('sha256', JSON.stringify(records));
 }
 
 export async function buildTimesheetRecords(
-  transaction: Database,
-  dueTimesheets: DueTimesheet[],
+  database: Database,
+  rows: TimesheetRevision[],
 ): Promise<ExportedTimesheet[]> {
-  const workPeriods = dueTimesheets.flatMap((timesheet) => timesheet.workPeriods);
-  const workedShifts = await transaction
+  const workPeriods = rows.flatMap((timesheet) => timesheet.workPeriods);
+  const workedShifts = await database
     .select({ id: shifts.id, role: shifts.role, location: shifts.location })
     .from(shifts)
     .where(buildAnyOfCondition(shifts.id, compact(workPeriods.map(({ shiftId }) => shiftId))));
   const shiftLabelsById: ShiftLabelsById = new Map(workedShifts.map((shift) => [shift.id, shift]));
-  return dueTimesheets.map((timesheet) => ({
+  return rows.map((timesheet) => ({
     ...timesheet,
     workPeriods: buildExportedWorkPeriods(timesheet, shiftLabelsById),
   }));
@@ -83,7 +108,7 @@ export async function buildTimesheetRecords(
 export async function saveRevisions(
   transaction: Database,
   batchId: string,
-  dueTimesheets: DueTimesheet[],
+  dueTimesheets: TimesheetRevision[],
 ): Promise<void> {
   const rows = dueTimesheets.map((timesheet): TimesheetRevisionRow => ({
     ...pick(timesheet, ['revision', 'workedMinutes', 'breakMinutes', 'workPeriods']),
