@@ -1,10 +1,9 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 
 import { businessUpdateSchema } from '@shiftlark/domain/schemas/business';
-import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
 
+import { readSettingsFile } from './directory/settingsFile';
 import { writeJsonFile } from './directory/stateFile';
 import { ConnectorError } from './errors';
 import { getColumnNames } from './inbox/FileFormat';
@@ -16,6 +15,7 @@ import {
   encodingSchema,
 } from './layouts/ColumnLayout';
 import { normalizeHeader } from './layouts/matchColumns';
+import { layoutSettingsSchema } from './payroll/layoutSettings';
 
 function isColumnHeader(text: string, kinds = FILE_KINDS): boolean {
   return kinds
@@ -58,6 +58,7 @@ const configurationSchema = z.strictObject({
   dateOrder: dateOrderSchema.optional(),
   columnMap: columnMapSchema.prefault({}),
   layouts: layoutsSchema.default({}),
+  payroll: layoutSettingsSchema.prefault({}),
   business: businessUpdateSchema.default({}),
 });
 export type Configuration = z.output<typeof configurationSchema>;
@@ -69,13 +70,7 @@ export const INITIAL_CONFIGURATION: z.input<typeof configurationSchema> = {
 };
 
 async function readConfigurationJson(path: string): Promise<unknown> {
-  // TextDecoder drops the byte order mark that Notepad can write.
-  const text = existsSync(path) ? new TextDecoder().decode(await readFile(path)) : '{}';
-  const [syntaxError, json] = attempt<unknown, SyntaxError>(() => JSON.parse(text));
-  if (!syntaxError) return json;
-  throw new ConnectorError(
-    `connector.json cannot be read. Check its commas and quotation marks (${syntaxError.message}).`,
-  );
+  return existsSync(path) ? readSettingsFile(path) : {};
 }
 
 function parseConfiguration(json: unknown): Configuration {

@@ -1,12 +1,15 @@
-import { Command, CommanderError, type OptionValues } from 'commander';
+import { Command, CommanderError, Option, type OptionValues } from 'commander';
 
 import { runExport } from './commands/export';
+import { runCopyExport, runListExports } from './commands/exportHistory';
 import { runInit } from './commands/init';
 import { runInvite } from './commands/invite';
 import { runAnswer, runQuestions } from './commands/questions';
+import { runReceiveExports } from './commands/receiveExports';
 import { runSync } from './commands/sync';
 import { describeFailure } from './errors';
 import type { ExitCode, Host } from './Host';
+import { LAYOUT_NAMES } from './payroll/layoutSettings';
 
 /** Runs one command line and returns its exit code. */
 export async function runProgram(commandArguments: string[], host: Host): Promise<number> {
@@ -58,7 +61,18 @@ export async function runProgram(commandArguments: string[], host: Host): Promis
     .description('Pay day: writes the hours that payroll has not had yet, and lists the exceptions')
     .requiredOption('--from <date>', 'the first day of the pay period, such as 2027-03-08')
     .requiredOption('--to <date>', 'the last day of the pay period')
-    .option('--dry-run', 'only list the exceptions');
+    .option('--dry-run', 'only show the hours, leave and exceptions');
+
+  addCommand('exports', runListExports).description('Lists earlier exports, with their ids');
+
+  addCommand('copy-export', runCopyExport)
+    .description('Writes an earlier export again, into the copies folder')
+    .requiredOption('--id <id>', 'the id that exports shows')
+    .addOption(new Option('--layout <layout>', 'another payroll layout').choices(LAYOUT_NAMES));
+
+  addCommand('receive-exports', runReceiveExports).description(
+    'Makes this the one folder that receives hours and requests, in place of another',
+  );
 
   addCommand('invite', runInvite)
     .description('Writes a printable page of activation codes for everyone who has not activated')

@@ -1,4 +1,4 @@
-import { cpSync, utimesSync } from 'node:fs';
+import { cpSync, readFileSync, utimesSync } from 'node:fs';
 import { readFile, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -14,6 +14,14 @@ vi.mock('node:fs/promises', { spy: true });
 const LOCKED_FILE_ERROR = Object.assign(new Error('resource busy or locked'), { code: 'EBUSY' });
 
 const INVALID_FILE = [...EMPLOYEES_FILE, '1002,,Okafor'];
+
+function failNextRead(fileName) {
+  vi.mocked(readFile).mockImplementation(async (path, options) => {
+    if (!path.endsWith(fileName)) return readFileSync(path, options);
+    vi.mocked(readFile).mockReset();
+    throw LOCKED_FILE_ERROR;
+  });
+}
 
 function copySamples(computer, directory = 'samples') {
   cpSync(join(DEV_DIRECTORY, directory), computer.getPath('inbox'), { recursive: true });
@@ -152,10 +160,10 @@ describe('sync --dry-run', () => {
 
 describe('a file that another program is using', () => {
   it.for([
-    ['read', readFile],
-    ['moved', rename],
-  ])('is retried on the next pass when it cannot be %s', async ([, operation], { computer }) => {
-    vi.mocked(operation).mockRejectedValueOnce(LOCKED_FILE_ERROR);
+    ['read', () => failNextRead('employees.csv')],
+    ['moved', () => vi.mocked(rename).mockRejectedValueOnce(LOCKED_FILE_ERROR)],
+  ])('is retried on the next pass when it cannot be %s', async ([, lockFile], { computer }) => {
+    lockFile();
 
     const firstPass = await computer.syncFile('employees.csv', EMPLOYEES_FILE);
     await computer.runCommand(['sync']);
@@ -169,7 +177,7 @@ describe('a file that another program is using', () => {
 
   it('blocks the files that may depend on the locked file', async ({ computer }) => {
     copySamples(computer);
-    vi.mocked(readFile).mockRejectedValueOnce(LOCKED_FILE_ERROR);
+    failNextRead('employees.csv');
 
     const { resultLines } = await computer.runCommand(['sync']);
 

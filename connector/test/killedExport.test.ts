@@ -1,54 +1,76 @@
 import { utimesSync } from 'node:fs';
 
-import { expect } from 'vitest';
-
 import { listTimesheets, syncWorkPeriod } from '../../backend/test/support/clockRequests';
+import { submitCorrection } from '../../backend/test/support/correctionRequests';
 import { it } from './support/fixtures';
-import { EXPORT_ARGUMENTS, importOutbox } from './support/outbox';
+import { EXPORT_ARGUMENTS, importOutbox, writePayRules } from './support/outbox';
+import { ORDINARY } from './support/payroll';
+
+const FILES = [
+  'timesheets',
+  'work periods',
+  'pay lines',
+  'pay adjustments',
+  'the layout',
+  'clock events',
+  "the ledger's first date",
+  "the ledger's second date",
+  "the ledger's index",
+  "the export's rows",
+  "the export's summary",
+];
 
 const STEPS = [
+  'writing the consumer id',
+  'renaming the consumer id',
   'pulling the batch',
-  'staging timesheets',
-  'staging work periods',
-  'staging clock events',
-  'writing the marker',
-  'renaming timesheets',
-  'renaming work periods',
-  'renaming clock events',
-  'writing the ledger',
-  'renaming the ledger',
+  ...FILES.map((file) => `staging ${file}`),
+  'writing the manifest',
+  'renaming the manifest',
+  ...FILES.map((file) => `renaming ${file}`),
   'acknowledging',
-  'removing the marker',
-  'pulling nothing',
-  'staging exceptions',
+  'removing the manifest',
+  'writing exceptions',
   'renaming exceptions',
 ];
 
-function runExportUntilStep(computer, stepNumber) {
+/** Exports one date in the pay period and one before it, with rules and a layout. */
+async function runExportUntilStep(computer, employee, stepNumber) {
+  await syncWorkPeriod(employee, { date: '2027-03-07' });
+  await syncWorkPeriod(employee);
+  writePayRules(computer, { categories: [ORDINARY] });
+  computer.writeConfiguration({ payroll: { layout: 'myob' } });
   return computer.runProcess(EXPORT_ARGUMENTS, {
     NODE_OPTIONS: '--import tsx --import ./connector/test/support/killAfterStep.ts',
     KILL_AFTER_STEP: String(stepNumber),
   });
 }
 
-it.for(STEPS)(
-  'delivers every record once when killed after %s',
-  async (step, { computer, employee }) => {
-    await syncWorkPeriod(employee);
-    expect(await runExportUntilStep(computer, STEPS.indexOf(step) + 1)).toMatchObject({
-      exitCode: null,
-    });
-    const firstImport = importOutbox(computer);
+it.concurrent.for(STEPS)(
+  'delivers every record, and a later correction, once when killed after %s',
+  async (step, { computer, employee, manager, expect }) => {
+    const { exitCode } = await runExportUntilStep(computer, employee, STEPS.indexOf(step) + 1);
+    const imports = [importOutbox(computer)];
     // Makes the killed run's lock stale without waiting.
     utimesSync(computer.getPath('.connector.lock'), 0, 0);
 
     await computer.runCommand(EXPORT_ARGUMENTS);
+    imports.push(importOutbox(computer));
+    await submitCorrection(manager, { employeeId: employee.id });
+    await computer.runCommand(EXPORT_ARGUMENTS);
+    imports.push(importOutbox(computer));
 
-    const imports = [firstImport, importOutbox(computer)];
     const listRows = (prefix) => imports.flatMap((rowsByPrefix) => rowsByPrefix[prefix] ?? []);
-    expect(listRows('timesheets')).toMatchObject([{ Hours: '7.5000' }]);
-    expect(listRows('work-periods')).toHaveLength(1);
-    expect(listRows('clock-events')).toHaveLength(3);
+    expect(exitCode).toBeNull();
+    expect(listRows('timesheets').map((row) => row.Hours)).toEqual(['7.5000', '7.5000', '0.5000']);
+    expect(listRows('work-periods')).toHaveLength(2);
+    expect(listRows('pay-lines')).toMatchObject([{ Hours: '7.5000' }]);
+    expect(listRows('myob')).toMatchObject([{ Units: '7.50' }]);
+    expect(listRows('pay-adjustments')).toMatchObject([
+      { Date: '2027-03-07', Category: 'Ordinary', Hours: '7.5000' },
+      { Date: '2027-03-08', Category: 'Ordinary', Hours: '0.5000' },
+    ]);
+    expect(listRows('clock-events')).toHaveLength(6);
     expect(await listTimesheets(employee)).toMatchObject([{ status: 'exported' }]);
   },
 );
@@ -56,8 +78,9 @@ it.for(STEPS)(
 it('exits normally when the kill step is past the last of STEPS', async ({
   computer,
   employee,
+  expect,
 }) => {
-  await syncWorkPeriod(employee);
+  const { exitCode } = await runExportUntilStep(computer, employee, STEPS.length + 1);
 
-  expect(await runExportUntilStep(computer, STEPS.length + 1)).toMatchObject({ exitCode: 0 });
+  expect(exitCode).toBe(0);
 });

@@ -1,20 +1,16 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import { dateRangeSchema, dateSchema, MAX_DATE_RANGE_DAYS } from '@shiftlark/domain/schemas/common';
-import {
-  type TimesheetException,
-  timesheetExceptionSchema,
-} from '@shiftlark/domain/schemas/timesheetException';
-import { sumBy } from 'es-toolkit/math';
 
-import type { DirectoryOptions } from '../directory/layout';
+import { assertInitializedDirectory, type DirectoryOptions } from '../directory/layout';
 import { ConnectorError } from '../errors';
-import { formatCount, formatDate, formatDateRange } from '../formatting';
+import { formatDate } from '../formatting';
 import type { ExitCode, Host } from '../Host';
-import { formatHours } from '../outbox/cellFormats';
-import { moveStagedFiles, stageFiles } from '../outbox/deliverBatch';
-import { buildExceptionFile, describeException } from '../outbox/exceptions';
-import { processOutbox } from '../outbox/processOutbox';
+import { exportPayPeriod } from '../payDay/exportPayPeriod';
+import { previewExport } from '../payDay/previewExport';
+import { formatQuestion } from '../questions/formatQuestion';
 import { runInSession, type Session } from '../session';
+import { formatDelivery, formatExceptions, formatWrittenFile } from './formatDelivery';
+import { formatPreview } from './formatPreview';
 
 interface ExportCommandOptions extends DirectoryOptions, DateRange {
   dryRun?: boolean;
@@ -34,59 +30,54 @@ function parsePayPeriod({ from, to }: DateRange): DateRange {
   return { from, to };
 }
 
-async function exportTimesheets(session: Session, { from, to }: DateRange): Promise<void> {
-  const { printResult, printStatus } = session.host;
-  printStatus(`Collecting the hours up to ${formatDate(to)}...`);
-  const timesheets = await processOutbox(session, { timesheetEndDate: to });
-  if (timesheets.length === 0) {
-    printResult(`There are no new hours up to ${formatDate(to)}. Hours are exported only once.`);
-    return;
-  }
-
-  const hours = formatHours(sumBy(timesheets, (timesheet) => timesheet.deltaMinutes));
-  printResult(`Exported ${hours} hours in ${formatCount(timesheets.length, 'timesheet')}.`);
-  const lateCount = timesheets.filter(({ date, revision }) => date < from || revision > 1).length;
-  if (lateCount > 0) {
-    printResult(
-      `That includes ${formatCount(lateCount, 'day')} from before ${formatDate(from)} or changed since an earlier export.`,
-    );
-  }
+function assertNoProblems(problems: string[]): void {
+  if (problems.length === 0) return;
+  throw new ConnectorError(
+    ['No new hours can be exported until these are fixed.', ...problems].join('\n  '),
+  );
 }
 
-async function reportExceptions(
-  { api, host }: Session,
-  period: DateRange,
-): Promise<TimesheetException[]> {
-  const exceptions = await api.listItems(
-    '/connector/timesheet-exceptions',
-    timesheetExceptionSchema,
-    { ...period },
-  );
-  host.printResult(
-    `${formatDateRange(period)} has ${formatCount(exceptions.length, 'exception')}.`,
-  );
-  for (const exception of exceptions) host.printResult(`  ${describeException(exception)}`);
-  if (exceptions.some((exception) => exception.isHeldBack)) {
-    host.printResult(
-      'A day that is held back goes in the first export after it is settled in the app.',
+async function printPreview(session: Session, period: DateRange): Promise<ExitCode> {
+  const preview = await previewExport(session, period);
+  session.host.printResult('This is a dry run: no hours are exported.');
+  for (const line of formatPreview(preview, period)) session.host.printResult(line);
+  assertNoProblems(preview.problems);
+  return 0;
+}
+
+async function exportAndPrint(session: Session, period: DateRange): Promise<ExitCode> {
+  const { printResult, printStatus } = session.host;
+  printStatus(`Collecting the hours up to ${formatDate(period.to)}...`);
+  const result = await exportPayPeriod(session, period);
+
+  const lines = result.deliveries.flatMap(formatDelivery);
+  if (result.status === 'exported') {
+    if (!result.deliveries.some((delivery) => delivery.summary)) {
+      lines.push(
+        `There are no new hours up to ${formatDate(period.to)}. Hours are exported only once.`,
+      );
+    }
+    lines.push(
+      ...formatExceptions(result.exceptions, period),
+      formatWrittenFile(result.exceptionFile),
     );
   }
-  return exceptions;
+  for (const line of [
+    ...lines,
+    ...result.questions.flatMap((question) => formatQuestion(question)),
+  ]) {
+    printResult(line);
+  }
+
+  if (result.status === 'invalid') assertNoProblems(result.problems);
+  if (result.status === 'unanswered') printStatus('No hours were exported.');
+  return result.status === 'exported' ? 0 : 1;
 }
 
 export function runExport(host: Host, options: ExportCommandOptions): Promise<ExitCode> {
   const period = parsePayPeriod(options);
-  return runInSession<ExitCode>(host, options, async (session) => {
-    if (options.dryRun) {
-      host.printResult('This is a dry run: no hours are exported.');
-      await reportExceptions(session, period);
-      return 0;
-    }
-
-    await exportTimesheets(session, period);
-    const files = [buildExceptionFile(await reportExceptions(session, period))];
-    await stageFiles(session.paths.staging, files);
-    await moveStagedFiles(session, session.paths.staging, files, `${period.from}-${period.to}`);
-    return 0;
-  });
+  assertInitializedDirectory(host, options);
+  return runInSession(host, options, (session) =>
+    options.dryRun ? printPreview(session, period) : exportAndPrint(session, period),
+  );
 }

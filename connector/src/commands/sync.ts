@@ -6,8 +6,10 @@ import { AMEND_PAY_SLIPS_TOPIC } from '../inbox/kinds/paySlips';
 import { MASS_CANCEL_TOPIC } from '../inbox/massCancel';
 import { processInbox } from '../inbox/processInbox';
 import { UnresolvedFiles } from '../inbox/UnresolvedFiles';
+import { OtherConsumerError } from '../outbox/exportConsumer';
 import { processOutbox } from '../outbox/processOutbox';
 import { runInSession, type Session } from '../session';
+import { formatDelivery } from './formatDelivery';
 import { printFileResults } from './printResults';
 
 const WATCH_INTERVAL_MS = 30_000;
@@ -27,6 +29,17 @@ async function printIdleStatus({ host, paths }: Session): Promise<void> {
   }
 }
 
+async function deliverAndPrint(session: Session): Promise<void> {
+  try {
+    const deliveries = await processOutbox(session);
+    for (const line of deliveries.flatMap(formatDelivery)) session.host.printResult(line);
+  } catch (error) {
+    // A directory that receives no batches can still publish.
+    if (!(error instanceof OtherConsumerError)) throw error;
+    session.host.printStatus(error.message);
+  }
+}
+
 function runPass(host: Host, options: SyncOptions): Promise<ExitCode> {
   return runInSession(host, options, async (session) => {
     const results = processInbox(session, {
@@ -39,7 +52,7 @@ function runPass(host: Host, options: SyncOptions): Promise<ExitCode> {
     });
     const statuses = await printFileResults(host, results);
     if (statuses.length === 0 && !options.watch) await printIdleStatus(session);
-    if (!options.dryRun) await processOutbox(session, {});
+    if (!options.dryRun) await deliverAndPrint(session);
     return statuses.some(isUnresolved) ? 1 : 0;
   });
 }

@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 
 import { attempt } from 'es-toolkit/util';
 import type { z } from 'zod';
 
 import { ConnectorError } from '../errors';
+import { writeFileAtomically } from './atomicFiles';
 
 /** Reads a JSON array that the connector wrote. A missing file is an empty array. */
 export async function readStateFile<Item>(
@@ -20,7 +21,6 @@ export async function readStateFile<Item>(
 }
 
 /** Replaces the file at `path` atomically. */
-export async function writeJsonFile(path: string, value: unknown): Promise<void> {
-  await writeFile(`${path}.tmp`, `${JSON.stringify(value, null, 2)}\n`, { flush: true });
-  await rename(`${path}.tmp`, path);
+export function writeJsonFile(path: string, value: unknown): Promise<void> {
+  return writeFileAtomically(path, `${JSON.stringify(value, null, 2)}\n`);
 }

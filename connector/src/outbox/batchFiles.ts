@@ -12,7 +12,6 @@ import { REQUEST_COLUMNS } from '../requests/requestColumns';
 import { listRequests } from '../requests/requestKinds';
 import { formatYesOrNo, formatZonedDateTime, formatZonedTime } from './cellFormats';
 import { EMPLOYEE_COLUMNS, formatRows, type OutboxFile } from './OutboxFile';
-import { buildTimesheetFiles } from './timesheetFiles';
 
 const EVENT_LABELS: Record<ExportedClockEvent['kind'], string> = {
   shift_on: 'Clock on',
@@ -83,15 +82,14 @@ function buildClockEventFile(events: ExportedClockEvent[], timezone: string): Ou
   };
 }
 
-/** Omits each file whose `rowCount` is 0. */
-export function buildBatchFiles(batch: ExportBatch, business: Business): OutboxFile[] {
+/** Builds a file for each list of `batch` that has rows, except its timesheets. */
+export function buildRecordFiles(batch: ExportBatch, business: Business): OutboxFile[] {
   const { timezone } = business;
   const [cancelledShifts, activeShifts] = partition(
     batch.postedShifts,
     ({ status }) => status === 'cancelled',
   );
   return [
-    ...buildTimesheetFiles(batch.timesheets, timezone),
     buildRequestFile(batch, business),
     buildShiftFile('posted-shifts', activeShifts, timezone),
     buildShiftFile('cancelled-shifts', cancelledShifts, timezone),

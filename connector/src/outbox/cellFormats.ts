@@ -1,4 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
+import { formatFullName } from '@shiftlark/domain/personName';
+import type { EmployeeReference } from '@shiftlark/domain/schemas/exportBatch';
 import { addMinutes } from 'date-fns/addMinutes';
 import { minutesInHour } from 'date-fns/constants';
 
@@ -32,4 +34,9 @@ export function formatZonedDateTime(instant: string, timezone: string): string {
 export function formatZonedTime(instant: string, timezone: string): string {
   const { time, offset } = toZonedParts(instant, timezone);
   return time.slice(0, 5) + offset;
+}
+
+/** Such as `Priya Nair (1001)`. */
+export function formatEmployee(employee: EmployeeReference): string {
+  return `${formatFullName(employee)} (${employee.employeeExternalId})`;
 }

@@ -1,79 +1,67 @@
-import { existsSync } from 'node:fs';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join, relative } from 'node:path';
+import { join, relative } from 'node:path';
 
-import type { ExportBatch, ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
-import { z } from 'zod';
-
-import { formatCount } from '../formatting';
 import type { Session } from '../session';
-import { buildBatchFiles } from './batchFiles';
-import { toZonedParts } from './cellFormats';
-import type { OutboxFile } from './OutboxFile';
-import { reconcileTimesheets, recordTimesheets } from './timesheetLedger';
+import { buildExportRecordFiles, summarizeExport } from './exportRecords';
+import { acknowledgeBatch } from './exportRequests';
+import { buildHoursFiles, getImportPrefix } from './hoursFiles';
+import { buildFileName, type OutboxFile } from './OutboxFile';
+import type { HoursPlan } from './planHours';
+import {
+  type Delivery,
+  isStagedByRelease1,
+  type Manifest,
+  moveStagedFiles,
+  removeStaging,
+  stageDelivery,
+} from './staging';
 
-const MARKER_FILE_NAME = 'complete';
-
-function getStagedPath(stagingDirectory: string, file: OutboxFile): string {
-  return join(stagingDirectory, `${file.prefix}.tmp`);
+export async function finishDelivery(session: Session, manifest: Manifest): Promise<Delivery> {
+  await moveStagedFiles(session, manifest);
+  await acknowledgeBatch(session, manifest.delivery.batchId);
+  await removeStaging(session, manifest);
+  return manifest.delivery;
 }
 
-export async function stageFiles(stagingDirectory: string, files: OutboxFile[]): Promise<void> {
-  await mkdir(stagingDirectory, { recursive: true });
-  for (const file of files) {
-    await writeFile(getStagedPath(stagingDirectory, file), file.text, { flush: true });
-  }
-}
-
-/** Renames those of `files` that are still staged to `<prefix>-<nameSuffix>.csv` in the outbox. */
-export async function moveStagedFiles(
-  { host, paths }: Session,
-  stagingDirectory: string,
-  files: OutboxFile[],
-  nameSuffix: string,
-): Promise<void> {
-  for (const file of files) {
-    const stagedPath = getStagedPath(stagingDirectory, file);
-    if (!existsSync(stagedPath)) continue;
-    const path = join(paths.outbox, file.subdirectory ?? '', `${file.prefix}-${nameSuffix}.csv`);
-    await mkdir(dirname(path), { recursive: true });
-    await rename(stagedPath, path);
-    host.printResult(`${relative(paths.root, path)}: ${formatCount(file.rowCount, file.rowNoun)}.`);
-  }
-}
-
-/**
- * Writes each file of `batch` to the outbox exactly once, at whichever step an earlier run was killed.
- * The marker is written after every file is staged and before any is renamed. While the marker exists,
- * a file missing from staging counts as delivered. Returns the reconciled timesheets.
- */
+/** Writes the files and ledger changes of `plan`, and `recordFiles`, as one delivery. */
 export async function deliverBatch(
   session: Session,
-  batch: ExportBatch,
-): Promise<ExportedTimesheet[]> {
-  const { api, business, host, paths } = session;
-  const timesheets = await reconcileTimesheets(session, batch.timesheets);
-  const duplicateCount = batch.timesheets.length - timesheets.length;
-  if (duplicateCount > 0) {
-    host.printResult(
-      `Left out ${formatCount(duplicateCount, 'timesheet')} that an earlier export held.`,
-    );
-  }
+  batch: { id: string; createdAt: string },
+  plan: HoursPlan | null,
+  recordFiles: OutboxFile[],
+): Promise<Delivery> {
+  const { paths, business } = session;
+  const hoursFiles = plan
+    ? buildHoursFiles(plan, getImportPrefix(plan.settings), plan.settings, business.timezone)
+    : [];
+  const outboxFiles = [...hoursFiles, ...recordFiles].map((file) => {
+    const fileName = buildFileName(file, batch, business.timezone);
+    return { ...file, path: join(paths.outbox, file.subdirectory ?? '', fileName) };
+  });
+  const summary = plan && plan.timesheets.length > 0 ? summarizeExport(batch, plan) : null;
+  const ledgerFiles = [
+    ...(plan?.ledger.listChangedFiles() ?? []),
+    ...(plan && summary ? buildExportRecordFiles(session, summary, plan) : []),
+  ];
 
-  const files = buildBatchFiles({ ...batch, timesheets }, business);
-  const stagingDirectory = join(paths.staging, batch.id);
-  const markerPath = join(stagingDirectory, MARKER_FILE_NAME);
-  if (!existsSync(markerPath)) {
-    await stageFiles(stagingDirectory, files);
-    await writeFile(markerPath, '', { flush: true });
-  }
-
-  const { date, time } = toZonedParts(batch.createdAt, business.timezone);
-  const nameSuffix = `${date}-${time.replaceAll(':', '')}-${batch.id}`;
-  await moveStagedFiles(session, stagingDirectory, files, nameSuffix);
-  await recordTimesheets(session, timesheets);
-
-  await api.sendRequest('POST', `/connector/exports/${batch.id}/ack`, z.undefined(), {});
-  await rm(stagingDirectory, { recursive: true });
-  return timesheets;
+  const delivery: Delivery = {
+    batchId: batch.id,
+    files: outboxFiles.map(({ prefix, path, rowNoun, rowCount }) => ({
+      prefix,
+      path: relative(paths.root, path),
+      rowNoun,
+      rowCount,
+    })),
+    duplicateCount: plan?.duplicateCount ?? 0,
+    summary,
+  };
+  const isStaged = isStagedByRelease1(session, batch.id);
+  const manifest = await stageDelivery(session, delivery, [
+    ...outboxFiles.map(({ prefix, path, content }) => ({
+      stagedName: `${prefix}.tmp`,
+      path,
+      content: isStaged ? null : content,
+    })),
+    ...ledgerFiles.map((file, index) => ({ ...file, stagedName: `ledger-${index}.tmp` })),
+  ]);
+  return finishDelivery(session, manifest);
 }

@@ -1,32 +1,61 @@
-import {
-  exportBatchSchema,
-  type ExportedTimesheet,
-  type ExportOptions,
-} from '@shiftlark/domain/schemas/exportBatch';
+import type { DateRange } from '@shiftlark/domain/businessDate';
+import type { ExportBatch } from '@shiftlark/domain/schemas/exportBatch';
 
+import { DEFAULT_PAYROLL_SETTINGS, readPayrollSettings } from '../payroll/payrollSettings';
 import type { Session } from '../session';
-import { deliverBatch } from './deliverBatch';
+import { buildRecordFiles } from './batchFiles';
+import { deliverBatch, finishDelivery } from './deliverBatch';
+import { fetchBatchPreview, pullBatch } from './exportRequests';
+import { type HoursPlan, planHours } from './planHours';
+import { type Delivery, isStagedByRelease1, listManifests } from './staging';
 
-const responseSchema = exportBatchSchema.optional();
+/**
+ * Plans the hours of a batch that an interrupted export requested, or returns null if it has none.
+ * `fallbackPeriod` applies to a batch that was requested without a pay period.
+ */
+export async function planInterruptedBatch(
+  session: Session,
+  batch: Pick<ExportBatch, 'id' | 'createdAt' | 'payPeriod' | 'timesheets'>,
+  fallbackPeriod?: DateRange,
+): Promise<HoursPlan | null> {
+  const dates = batch.timesheets.map((timesheet) => timesheet.date).sort();
+  const [from, to] = [dates.at(0), dates.at(-1)];
+  if (!from || !to) return null;
+  const period = batch.payPeriod ?? fallbackPeriod ?? { from, to };
 
-/** Delivers every pending export batch, and returns the delivered timesheets. */
+  const { earlierTimesheets } = await fetchBatchPreview(session, { from: to, to });
+  // Files that release 1 staged have no categories, and pay every difference from the ledger.
+  const isRelease1 = isStagedByRelease1(session, batch.id);
+  const settings = isRelease1 ? DEFAULT_PAYROLL_SETTINGS : await readPayrollSettings(session);
+  const options = { period, settings, isConfirmed: () => isRelease1 };
+  return planHours(session, { ...batch, earlierTimesheets }, options);
+}
+
+/**
+ * Finishes interrupted deliveries, and delivers every new record except timesheets. Throws an
+ * `OtherConsumerError` if another directory receives the batches.
+ */
 export async function processOutbox(
   session: Session,
-  options: ExportOptions,
-): Promise<ExportedTimesheet[]> {
-  const timesheetLists: ExportedTimesheet[][] = [];
-  for (let batchIndex = 0; ; batchIndex += 1) {
-    const batch = await session.api.sendRequest(
-      'POST',
-      '/connector/exports',
-      responseSchema,
-      options,
-    );
-    if (!batch) break;
-    timesheetLists.push(await deliverBatch(session, batch));
-    // The first batch may be one that an earlier run left, made without `options`. Waiting for an
-    // empty response instead might never end while employees are clocking.
-    if (batchIndex > 0 && !batch.hasMore) break;
+  fallbackPeriod?: DateRange,
+): Promise<Delivery[]> {
+  // The request comes first, so that a replaced directory leaves its staged files alone.
+  let batch = await pullBatch(session);
+  const deliveries: Delivery[] = [];
+  for (const manifest of await listManifests(session)) {
+    deliveries.push(await finishDelivery(session, manifest));
   }
-  return timesheetLists.flat();
+
+  const finishedIds = deliveries.map((delivery) => delivery.batchId);
+  for (let batchIndex = 0; batch; batchIndex += 1) {
+    if (!finishedIds.includes(batch.id)) {
+      const plan = await planInterruptedBatch(session, batch, fallbackPeriod);
+      const recordFiles = buildRecordFiles(batch, session.business);
+      deliveries.push(await deliverBatch(session, batch, plan, recordFiles));
+    }
+    // The first batch may be an old one. Waiting for an empty response instead might never end while
+    // employees are clocking.
+    batch = batchIndex === 0 || batch.hasMore ? await pullBatch(session) : undefined;
+  }
+  return deliveries;
 }

@@ -82,12 +82,17 @@ function createConnectorFixture(business, directory) {
   };
 }
 
+async function provideConnectorFixture({ business }, use) {
+  const directory = mkdtempSync(join(tmpdir(), 'shiftlark-connector-'));
+  const fixture = createConnectorFixture(business, directory);
+  fixture.writeConfiguration({});
+  await use(fixture);
+  rmSync(directory, { recursive: true });
+}
+
 export const it = apiTest.extend({
-  computer: async ({ business }, use) => {
-    const directory = mkdtempSync(join(tmpdir(), 'shiftlark-connector-'));
-    await use(createConnectorFixture(business, directory));
-    rmSync(directory, { recursive: true });
-  },
+  computer: provideConnectorFixture,
+  otherComputer: provideConnectorFixture,
 });
 
 /** For files that refer to employee 1001, whether or not the test uses the account. */

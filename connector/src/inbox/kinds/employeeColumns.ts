@@ -107,6 +107,7 @@ export const EMPLOYEE_COLUMNS = {
     parse: parseMinutes,
     schema: shape.defaultBreakMinutes,
   },
+  payGroup: { header: 'Pay group', ...CLEARABLE, schema: shape.payGroup },
   employmentEndDate: {
     header: 'End date',
     synonyms: ['Termination date', 'Leaving date'],

@@ -1,0 +1,74 @@
+import type { ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
+import { uniq } from 'es-toolkit/array';
+
+import {
+  calculatePayAmounts,
+  listOvertimeWeeks,
+  type WorkDay,
+} from '../payroll/calculatePayAmounts';
+import type { PayCalendar } from '../payroll/payCalendar';
+import { type PayAmount, subtractAmounts } from '../payroll/payLine';
+import type { RuleTable } from '../payroll/ruleTable';
+import type { Ledger, LedgerEntry } from './Ledger';
+import type { TimesheetChange } from './reconcileTimesheets';
+
+interface EmployeeLedger {
+  ledger: Ledger;
+  calendar: PayCalendar;
+  employee: ExportedTimesheet;
+  /** Counts a date that was delivered without categories toward overtime. */
+  currentTable: RuleTable;
+}
+
+function toWorkDay(
+  { ledger, currentTable }: EmployeeLedger,
+  entry: LedgerEntry | undefined,
+  date: string,
+): WorkDay {
+  const ruleTable = (entry && ledger.findRuleTable(entry)) ?? currentTable;
+  return { date, workPeriods: entry?.workPeriods ?? [], ruleTable };
+}
+
+/** Returns the dates of `days`, and every other date that shares an overtime week with one of them. */
+function expandToWeeks(scope: EmployeeLedger, days: WorkDay[]): WorkDay[] {
+  const { ledger, calendar, employee } = scope;
+  const dates = days.map((day) => day.date);
+  const weeks = uniq(days.flatMap((day) => listOvertimeWeeks(day, calendar)));
+  return uniq([...dates, ...weeks.flatMap((week) => calendar.listDatesAroundWeek(week))])
+    .sort()
+    .map((date) => toWorkDay(scope, ledger.findEntry(employee, date), date))
+    .filter(
+      (day) =>
+        dates.includes(day.date) ||
+        listOvertimeWeeks(day, calendar).some((week) => weeks.includes(week)),
+    );
+}
+
+/**
+ * Recalculates the weeks of one employee's `changes`, which the ledger already holds. Updates each
+ * entry that has categories, and returns the differences from its previous amounts by date.
+ */
+export function recalculateWeeks(
+  scope: EmployeeLedger,
+  changes: TimesheetChange[],
+): Map<string, PayAmount[]> {
+  const { ledger, calendar, employee } = scope;
+  const changedDays = changes.flatMap(({ timesheet: { date }, previousEntry }) =>
+    [previousEntry, ledger.findEntry(employee, date)].map((entry) => toWorkDay(scope, entry, date)),
+  );
+  const affectedDays = expandToWeeks(scope, changedDays);
+  // An affected night shift can run into another week, whose work its amounts depend on too.
+  const amountsByDate = calculatePayAmounts(expandToWeeks(scope, affectedDays), calendar);
+
+  const differencesByDate = new Map<string, PayAmount[]>();
+  for (const { date } of affectedDays) {
+    const entry = ledger.findEntry(employee, date);
+    if (!entry?.pay) continue;
+    const amounts = amountsByDate.get(date) ?? [];
+    const differences = subtractAmounts(amounts, entry.pay.amounts);
+    if (differences.length === 0) continue;
+    ledger.saveEntry({ ...entry, pay: { ...entry.pay, amounts } }, date);
+    differencesByDate.set(date, differences);
+  }
+  return differencesByDate;
+}

@@ -1,0 +1,78 @@
+import { join, relative } from 'node:path';
+
+import { uniq } from 'es-toolkit/array';
+
+import { writeFileAtomically } from '../directory/atomicFiles';
+import { ConnectorError } from '../errors';
+import { type ExportSummary, listExports, readExportRows } from '../outbox/exportRecords';
+import { buildHoursFiles, type HoursRows, type ImportPrefix } from '../outbox/hoursFiles';
+import { buildFileName, type OutboxFile } from '../outbox/OutboxFile';
+import type { WrittenFile } from '../outbox/staging';
+import { fitToLayout } from '../payroll/layouts/fitToLayout';
+import { LAYOUTS } from '../payroll/layouts/layouts';
+import { isLayoutName, type LayoutName } from '../payroll/layoutSettings';
+import { assertRequiredSettings } from '../payroll/payrollSettings';
+import type { Session } from '../session';
+
+/** `idPrefix` is the start of exactly one export's id. */
+export async function getExport(session: Session, idPrefix: string): Promise<ExportSummary> {
+  const [summary, ...otherMatches] = (await listExports(session)).filter(({ id }) =>
+    id.startsWith(idPrefix.toLowerCase()),
+  );
+  if (!summary || otherMatches.length > 0) {
+    throw new ConnectorError(
+      `${idPrefix} is not the id of one export from this folder. Run exports to list them.`,
+    );
+  }
+  return summary;
+}
+
+function fitRowsToLayout(session: Session, rows: HoursRows, layoutName: LayoutName): HoursRows {
+  const layout = LAYOUTS[layoutName];
+  const settings = { ...session.configuration.payroll, layout: layoutName };
+  assertRequiredSettings(settings);
+  if (layout.needsCategories && rows.payLines.some((line) => line.category === null)) {
+    throw new ConnectorError(
+      `That export was made without pay-rules.json, so it lacks the categories of the ${layout.label} layout.`,
+    );
+  }
+
+  const { timezone } = session.business;
+  const { payLines, adjustments, problems } = fitToLayout(layout, { ...rows, settings, timezone });
+  if (problems.length > 0) throw new ConnectorError(uniq(problems).join('\n'));
+  return { ...rows, payLines, adjustments: [...rows.adjustments, ...adjustments] };
+}
+
+/**
+ * Builds the files of an earlier export from its recorded rows, and writes nothing. The file to import
+ * is the one whose `prefix` is `importPrefix`.
+ */
+export function rebuildExportFiles(
+  session: Session,
+  summary: ExportSummary,
+  importPrefix: ImportPrefix = summary.importPrefix,
+): (OutboxFile & { name: string })[] {
+  const { business, configuration } = session;
+  const recordedRows = readExportRows(session, summary);
+  const rows = isLayoutName(importPrefix)
+    ? fitRowsToLayout(session, recordedRows, importPrefix)
+    : recordedRows;
+  return buildHoursFiles(rows, importPrefix, configuration.payroll, business.timezone).map(
+    (file) => ({ ...file, name: buildFileName(file, summary, business.timezone) }),
+  );
+}
+
+/** Writes outside the outbox, so that a copy is never mistaken for new hours. */
+export async function writeExportCopy(
+  session: Session,
+  summary: ExportSummary,
+  importPrefix?: ImportPrefix,
+): Promise<WrittenFile[]> {
+  const writtenFiles: WrittenFile[] = [];
+  for (const { name, content, ...file } of rebuildExportFiles(session, summary, importPrefix)) {
+    const path = join(session.paths.copies, `COPY-${name}`);
+    await writeFileAtomically(path, content);
+    writtenFiles.push({ ...file, path: relative(session.paths.root, path) });
+  }
+  return writtenFiles;
+}

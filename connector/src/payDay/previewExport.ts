@@ -1,0 +1,110 @@
+import type { DateRange } from '@shiftlark/domain/businessDate';
+import { type BatchPreview, employeeRosterSchema } from '@shiftlark/domain/schemas/exportPreview';
+import { sumBy } from 'es-toolkit/math';
+
+import { readExportRows } from '../outbox/exportRecords';
+import { fetchBatchPreview } from '../outbox/exportRequests';
+import { getImportPrefix, type HoursRows, type ImportPrefix } from '../outbox/hoursFiles';
+import { planHours } from '../outbox/planHours';
+import { planInterruptedBatch } from '../outbox/processOutbox';
+import { listManifests, listStagedPaths } from '../outbox/staging';
+import { type PayAdjustment, type PayAmount, sumByCategory } from '../payroll/payLine';
+import type { Questionnaire } from '../questions/Questionnaire';
+import { QuestionStore } from '../questions/QuestionStore';
+import type { Session } from '../session';
+import { buildEmployeePreviews, type EmployeePreview } from './employeePreviews';
+import { listExceptions, type PayDayException } from './exceptions';
+import { confirmHolidays, listOpenConflicts } from './exportQuestions';
+import { getFingerprint, readPlanOptions } from './planExport';
+
+export interface ExportPreview {
+  /** For `exportPayPeriod`. */
+  fingerprint: string;
+  /** Whether the hours are those of an interrupted export, which has to finish before newer ones show. */
+  isInterrupted: boolean;
+  /** Whether more timesheets are due than fit in one batch, and so in this preview. */
+  hasMore: boolean;
+  importPrefix: ImportPrefix;
+  /** Includes the adjustments. */
+  minutes: number;
+  timesheetCount: number;
+  /** The sums of the file to import. */
+  categoryTotals: PayAmount[];
+  adjustments: PayAdjustment[];
+  employees: EmployeePreview[];
+  exceptions: PayDayException[];
+  /** User-facing errors. An export is rejected while there are any. */
+  problems: string[];
+  /** Has the open questions. Pass it to `QuestionStore.saveOpenQuestions` before saving an answer. */
+  questionnaire: Questionnaire;
+}
+
+async function findInterruptedRows(
+  session: Session,
+  { unacknowledgedBatch, timesheets }: BatchPreview,
+  period: DateRange,
+): Promise<HoursRows | null> {
+  for (const manifest of await listManifests(session)) {
+    if (!manifest.delivery.summary) continue;
+    const stagedPaths = listStagedPaths(session, manifest);
+    return readExportRows(
+      session,
+      manifest.delivery.summary,
+      (path) => stagedPaths.get(path) ?? path,
+    );
+  }
+  if (!unacknowledgedBatch?.hasTimesheets) return null;
+  return planInterruptedBatch(session, { ...unacknowledgedBatch, timesheets }, period);
+}
+
+/** A timesheets file holds late and changed hours too, so it leaves nothing to enter by hand. */
+function selectImportedRows(
+  { timesheets, payLines, adjustments }: HoursRows,
+  importPrefix: ImportPrefix,
+): HoursRows {
+  if (importPrefix !== 'timesheets') return { timesheets, payLines, adjustments };
+  return { timesheets, payLines: [...payLines, ...adjustments], adjustments: [] };
+}
+
+/** Calculates what `exportPayPeriod` would write. Changes nothing, here or on the server. */
+export async function previewExport(session: Session, period: DateRange): Promise<ExportPreview> {
+  const questionnaire = (await QuestionStore.load(session)).createQuestionnaire();
+  const options = await readPlanOptions(session, period, questionnaire);
+  const { payRules } = options.settings;
+  confirmHolidays(questionnaire, payRules, period);
+
+  const batchPreview = await fetchBatchPreview(session, period);
+  const plan = await planHours(session, batchPreview, options);
+  const interruptedRows = await findInterruptedRows(session, batchPreview, period);
+  const importPrefix = getImportPrefix(options.settings);
+  const rows = selectImportedRows(interruptedRows ?? plan, importPrefix);
+  const conflicts = listOpenConflicts(questionnaire, plan.ledger.listConflicts());
+  const exceptions = await listExceptions(session, period, conflicts);
+  const rosters = await session.api.listItems('/connector/rostered-hours', employeeRosterSchema, {
+    from: period.from,
+    to: period.to,
+  });
+
+  return {
+    fingerprint: getFingerprint(plan),
+    isInterrupted: interruptedRows !== null,
+    hasMore: batchPreview.hasMore,
+    importPrefix,
+    minutes: sumBy(rows.timesheets, (timesheet) => timesheet.deltaMinutes),
+    timesheetCount: rows.timesheets.length,
+    categoryTotals: sumByCategory(rows.payLines),
+    adjustments: rows.adjustments,
+    employees: buildEmployeePreviews({
+      ...rows,
+      period,
+      weekStartsOn: session.business.weekStartsOn,
+      payRules,
+      earlierTimesheets: batchPreview.earlierTimesheets,
+      rosters,
+      exceptions,
+    }),
+    exceptions,
+    problems: interruptedRows ? [] : plan.problems,
+    questionnaire,
+  };
+}

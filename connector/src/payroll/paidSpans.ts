@@ -1,0 +1,71 @@
+import { tzOffset } from '@date-fns/tz';
+import type { ExportedWorkPeriod } from '@shiftlark/domain/schemas/exportBatch';
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+import { sumBy } from 'es-toolkit/math';
+
+import { type Weekday, WEEKDAYS } from './ruleTable';
+
+/** Half-open, in minutes since the epoch. */
+interface MinuteRange {
+  start: number;
+  end: number;
+}
+
+/** Consecutive paid minutes on one calendar date and at one UTC offset. */
+export interface PaidSpan {
+  /** In minutes since the epoch. */
+  start: number;
+  minuteCount: number;
+  calendarDate: string;
+  weekday: Weekday;
+  /** The local time of `start`. */
+  minuteOfDay: number;
+}
+
+function toMinuteRange({ start, end }: { start: string; end: string }): MinuteRange {
+  return {
+    start: Math.floor(Date.parse(start) / millisecondsInMinute),
+    end: Math.floor(Date.parse(end) / millisecondsInMinute),
+  };
+}
+
+/** A default or corrected break has no times, so it is placed in the middle of `workPeriod`. */
+function listBreakRanges(workPeriod: ExportedWorkPeriod): MinuteRange[] {
+  const { breakMinutes } = workPeriod;
+  const clockedRanges = workPeriod.breaks.map(toMinuteRange);
+  if (sumBy(clockedRanges, ({ start, end }) => end - start) === breakMinutes) return clockedRanges;
+
+  const { start, end } = toMinuteRange(workPeriod);
+  const breakStart = Math.floor((start + end - breakMinutes) / 2);
+  return [{ start: breakStart, end: breakStart + breakMinutes }];
+}
+
+function getOffsetMinutes(epochMinute: number, timezone: string): number {
+  return tzOffset(timezone, new Date(epochMinute * millisecondsInMinute));
+}
+
+function splitIntoSpans({ start, end }: MinuteRange, timezone: string): PaidSpan[] {
+  if (start >= end) return [];
+  const offsetMinutes = getOffsetMinutes(start, timezone);
+  const wallClock = new Date((start + offsetMinutes) * millisecondsInMinute);
+  const calendarDate = wallClock.toISOString().slice(0, 10);
+  const weekday = WEEKDAYS[wallClock.getUTCDay()] as Weekday;
+  const minuteOfDay = (wallClock.getTime() - Date.parse(calendarDate)) / millisecondsInMinute;
+
+  let minuteCount = Math.min(end - start, minutesInDay - minuteOfDay);
+  // Shortens a span in which daylight saving starts or ends.
+  while (getOffsetMinutes(start + minuteCount - 1, timezone) !== offsetMinutes) minuteCount -= 1;
+  return [
+    { start, minuteCount, calendarDate, weekday, minuteOfDay },
+    ...splitIntoSpans({ start: start + minuteCount, end }, timezone),
+  ];
+}
+
+/** Returns the minutes of `workPeriod` without its unpaid breaks, in time order. */
+export function listPaidSpans(workPeriod: ExportedWorkPeriod, timezone: string): PaidSpan[] {
+  const { start, end } = toMinuteRange(workPeriod);
+  const breakRanges = listBreakRanges(workPeriod);
+  return [start, ...breakRanges.map((range) => range.end)].flatMap((paidStart, index) =>
+    splitIntoSpans({ start: paidStart, end: breakRanges[index]?.start ?? end }, timezone),
+  );
+}

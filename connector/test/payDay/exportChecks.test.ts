@@ -1,0 +1,108 @@
+import { describe, expect } from 'vitest';
+
+import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
+import { PAY_DAY, pullBatch } from '../../../backend/test/support/exportRequests';
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { it } from '../support/fixtures';
+import { EXPORT_ARGUMENTS, interruptExport, runAndImport, writePayRules } from '../support/outbox';
+import { ORDINARY, OVERTIME } from '../support/payroll';
+import { answerQuestion } from '../support/questions';
+
+const UNFIT_EMPLOYEES = [
+  [{ payGroup: 'Apprentice' }, 'the pay group "Apprentice", which pay-rules.json does not have'],
+  [{ lastName: 'Đặng' }, 'the MYOB file cannot hold the last name "Đặng"'],
+];
+
+async function arrangeMyobPayDay(business, computer, employeeOverrides = {}) {
+  const employee = await createTestEmployee(business, { externalId: '1001', ...employeeOverrides });
+  await syncWorkPeriod(employee);
+  writePayRules(computer, { categories: [ORDINARY] });
+  computer.writeConfiguration({ payroll: { layout: 'myob' } });
+}
+
+describe('before a batch is made', () => {
+  it('rejects a wrong rule table', async ({ business, computer, connector }) => {
+    await arrangeMyobPayDay(business, computer);
+    writePayRules(computer, { categories: [OVERTIME, ORDINARY] });
+
+    const { exitCode, statusLines } = await computer.runCommand(EXPORT_ARGUMENTS);
+
+    expect([exitCode, statusLines.at(-1)]).toEqual([1, expect.stringContaining('("Overtime")')]);
+    expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
+  });
+
+  it.for(UNFIT_EMPLOYEES)(
+    'rejects an employee with %j',
+    async ([overrides, expectedText], { business, computer, connector }) => {
+      await arrangeMyobPayDay(business, computer, overrides);
+
+      const { exitCode, statusLines } = await computer.runCommand(EXPORT_ARGUMENTS);
+
+      expect([exitCode, statusLines.at(-1)]).toEqual([1, expect.stringContaining(expectedText)]);
+      expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
+    },
+  );
+});
+
+describe("holidays that lack the pay period's year", () => {
+  const OLD_RULES = { holidays: ['2026-12-25'], categories: [ORDINARY] };
+
+  it('block the export with a question', async ({ computer, connector, employee }) => {
+    await syncWorkPeriod(employee);
+    writePayRules(computer, OLD_RULES);
+
+    const { exitCode, resultLines } = await computer.runCommand(EXPORT_ARGUMENTS);
+
+    expect([exitCode, resultLines[0]]).toEqual([1, expect.stringContaining('none in 2027')]);
+    expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
+  });
+
+  it('are accepted after the answer yes', async ({ computer, employee }) => {
+    await syncWorkPeriod(employee);
+    writePayRules(computer, OLD_RULES);
+    await computer.runCommand(EXPORT_ARGUMENTS);
+
+    await answerQuestion(computer, 'yes');
+
+    expect(await runAndImport(computer)).toMatchObject({ 'pay-lines': [{ Hours: '7.5000' }] });
+  });
+});
+
+describe('a batch that exists', () => {
+  it.for(UNFIT_EMPLOYEES)(
+    'has adjustments for an employee with %j',
+    async ([overrides, expectedText], { business, computer, connector }) => {
+      await arrangeMyobPayDay(business, computer, overrides);
+      await pullBatch(connector, PAY_DAY);
+
+      const outbox = await runAndImport(computer);
+
+      expect(outbox['pay-adjustments']).toMatchObject([
+        { Hours: '8.0000', Reason: expect.stringContaining(expectedText) },
+      ]);
+      expect(outbox).not.toHaveProperty('myob');
+    },
+  );
+
+  it('keeps its pay period when sync delivers it', async ({ computer, connector, employee }) => {
+    await syncWorkPeriod(employee, { date: '2027-03-07' });
+    writePayRules(computer, { categories: [ORDINARY] });
+    await pullBatch(connector, { ...PAY_DAY, payPeriodStart: '2027-03-08' });
+
+    expect(await runAndImport(computer, ['sync'])).toMatchObject({
+      'pay-adjustments': [{ Date: '2027-03-07' }],
+    });
+  });
+
+  it('keeps its staged files when the rules and layout change', async ({ business, computer }) => {
+    await arrangeMyobPayDay(business, computer);
+    await interruptExport(computer);
+    writePayRules(computer, { categories: [{ name: 'Renamed' }] });
+    computer.writeConfiguration({ payroll: { layout: 'totals' } });
+
+    const outbox = await runAndImport(computer);
+
+    expect(outbox.myob).toMatchObject([{ 'Payroll Category': 'Ordinary', Units: '8.00' }]);
+    expect(outbox).not.toHaveProperty('totals');
+  });
+});

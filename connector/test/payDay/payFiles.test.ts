@@ -1,0 +1,195 @@
+import { rmSync } from 'node:fs';
+
+import { describe, expect } from 'vitest';
+
+import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
+import { submitCorrection } from '../../../backend/test/support/correctionRequests';
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { it } from '../support/fixtures';
+import { EXPORT_ARGUMENTS, runAndImport, writePayRules } from '../support/outbox';
+import { ORDINARY, OVERTIME } from '../support/payroll';
+
+const WEEKLY_RULES = { weeklyOvertimeHours: 10, categories: [OVERTIME, ORDINARY] };
+
+function listAmounts(rows) {
+  return rows.map((row) => [row.Date, row.Category, row.Hours]);
+}
+
+function shortenFirstDay(manager, employee) {
+  return submitCorrection(manager, { employeeId: employee.id, times: [['09:00', '16:00', 30]] });
+}
+
+describe('pay-lines', () => {
+  it('has the documented columns, and excludes a clocked break at its times', async ({
+    business,
+    computer,
+  }) => {
+    const employee = await createTestEmployee(business, { externalId: '1001' });
+    await syncWorkPeriod(employee, { start: '15:00', end: '22:00', breaks: [['21:00', '21:30']] });
+    const evening = { name: 'Evening', from: '19:00', to: '24:00', unitsName: 'Loading' };
+    writePayRules(computer, { categories: [evening, ORDINARY] });
+
+    await computer.runCommand(EXPORT_ARGUMENTS);
+
+    const fileName = computer.listFiles('outbox').find((name) => name.startsWith('pay-lines'));
+    expect(computer.readFile(`outbox/${fileName}`).trim().split('\r\n')).toEqual([
+      'Employee number,Last name,First name,Date,Category,Location,Hours,Units',
+      '1001,Nair,Priya,2027-03-08,Ordinary,,4.0000,',
+      '1001,Nair,Priya,2027-03-08,Evening,,2.5000,',
+      '1001,Nair,Priya,2027-03-08,Loading,,,3',
+    ]);
+  });
+
+  it('uses the Pay group of the employees file', async ({ computer, employee }) => {
+    await computer.syncFile('employees.csv', [
+      'Employee number,First name,Last name,Pay group',
+      `${employee.externalId},Priya,Nair,Casual`,
+    ]);
+    await syncWorkPeriod(employee);
+    const groups = {
+      default: { categories: [ORDINARY] },
+      casual: { categories: [{ name: 'C1' }] },
+    };
+    computer.writeFile('pay-rules.json', JSON.stringify({ groups }));
+
+    expect(await runAndImport(computer)).toMatchObject({ 'pay-lines': [{ Category: 'C1' }] });
+  });
+
+  it('counts hours delivered before the rules existed toward overtime', async ({
+    computer,
+    employee,
+  }) => {
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+    writePayRules(computer, WEEKLY_RULES);
+    await syncWorkPeriod(employee, { date: '2027-03-09' });
+
+    const outbox = await runAndImport(computer);
+
+    expect(listAmounts(outbox['pay-lines'])).toEqual([
+      ['2027-03-09', 'Ordinary', '2.5000'],
+      ['2027-03-09', 'Overtime', '5.0000'],
+    ]);
+    expect(outbox).not.toHaveProperty('pay-adjustments');
+  });
+
+  it("counts an earlier pay period's hours toward overtime after the ledger is lost", async ({
+    computer,
+    employee,
+  }) => {
+    writePayRules(computer, WEEKLY_RULES);
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+    rmSync(computer.getPath('ledger'), { recursive: true });
+    await syncWorkPeriod(employee, { date: '2027-03-09' });
+
+    const outbox = await runAndImport(computer, ['export', '--from=2027-03-09', '--to=2027-03-09']);
+
+    expect(listAmounts(outbox['pay-lines'])).toContainEqual(['2027-03-09', 'Overtime', '5.0000']);
+  });
+});
+
+describe('pay-adjustments', () => {
+  it('holds a first-time date before the pay period', async ({ computer, employee }) => {
+    writePayRules(computer, WEEKLY_RULES);
+    await syncWorkPeriod(employee, { date: '2027-03-07' });
+
+    const outbox = await runAndImport(computer);
+
+    expect(outbox['pay-adjustments']).toMatchObject([
+      { Category: 'Ordinary', Hours: '7.5000', Reason: 'Worked before this pay period.' },
+    ]);
+    expect(outbox).not.toHaveProperty('pay-lines');
+  });
+
+  it('moves a later date out of overtime when an earlier one is shortened', async ({
+    computer,
+    employee,
+    manager,
+  }) => {
+    writePayRules(computer, WEEKLY_RULES);
+    await syncWorkPeriod(employee);
+    await syncWorkPeriod(employee, { date: '2027-03-09' });
+    await runAndImport(computer);
+
+    await shortenFirstDay(manager, employee);
+
+    expect(listAmounts((await runAndImport(computer))['pay-adjustments'])).toEqual([
+      ['2027-03-08', 'Ordinary', '-1.0000'],
+      ['2027-03-09', 'Ordinary', '1.0000'],
+      ['2027-03-09', 'Overtime', '-1.0000'],
+    ]);
+  });
+
+  it('writes fewer units as a negative number', async ({ computer, employee, manager }) => {
+    writePayRules(computer, { categories: [{ ...ORDINARY, unitsName: 'Loading' }] });
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+
+    await shortenFirstDay(manager, employee);
+
+    expect((await runAndImport(computer))['pay-adjustments'].at(-1).Units).toBe('-1');
+  });
+
+  it('sorts a changed date by the rules that it was delivered with', async ({
+    computer,
+    employee,
+    manager,
+  }) => {
+    writePayRules(computer, WEEKLY_RULES);
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+    writePayRules(computer, { categories: [{ name: 'Renamed' }] });
+
+    await shortenFirstDay(manager, employee);
+
+    expect(listAmounts((await runAndImport(computer))['pay-adjustments'])).toEqual([
+      ['2027-03-08', 'Ordinary', '-1.0000'],
+    ]);
+  });
+
+  it('has no category for a changed date that was delivered without rules', async ({
+    computer,
+    employee,
+    manager,
+  }) => {
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+    writePayRules(computer, WEEKLY_RULES);
+
+    await shortenFirstDay(manager, employee);
+
+    expect(listAmounts((await runAndImport(computer))['pay-adjustments'])).toEqual([
+      ['2027-03-08', '', '-1.0000'],
+    ]);
+  });
+});
+
+describe('a layout', () => {
+  it('is printed as the one file to import', async ({ computer, employee }) => {
+    writePayRules(computer, WEEKLY_RULES);
+    computer.writeConfiguration({ payroll: { layout: 'MYOB' } });
+    await syncWorkPeriod(employee);
+
+    const { resultLines } = await computer.runCommand(EXPORT_ARGUMENTS);
+
+    expect(resultLines).toContainEqual(expect.stringMatching(/^Import only outbox.myob-.*\.txt$/));
+  });
+
+  it('of times needs no rules, and leaves changes to the adjustments', async ({
+    computer,
+    employee,
+    manager,
+  }) => {
+    computer.writeConfiguration({ payroll: { layout: 'times' } });
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+    await shortenFirstDay(manager, employee);
+    await syncWorkPeriod(employee, { date: '2027-03-09' });
+
+    expect(await runAndImport(computer)).toMatchObject({
+      times: [{ Date: '2027-03-09' }],
+      'pay-adjustments': [{ Date: '2027-03-08', Hours: '-1.0000' }],
+    });
+  });
+});

@@ -1,0 +1,145 @@
+import { readdirSync } from 'node:fs';
+
+import { describe, expect } from 'vitest';
+
+import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
+import { submitCorrection } from '../../../backend/test/support/correctionRequests';
+import { PAY_DAY, pullBatch } from '../../../backend/test/support/exportRequests';
+import { exportPayPeriod } from '../../src/payDay/exportPayPeriod';
+import { previewExport } from '../../src/payDay/previewExport';
+import { it, itWithEmployee } from '../support/fixtures';
+import { EXPORT_ARGUMENTS, interruptExport, runAndImport, writePayRules } from '../support/outbox';
+import { ORDINARY, OVERTIME } from '../support/payroll';
+
+const PREVIEW_ARGUMENTS = [...EXPORT_ARGUMENTS, '--dry-run'];
+const PERIOD = { from: '2027-03-08', to: '2027-03-09' };
+const WEEKLY_RULES = { weeklyOvertimeHours: 6, categories: [OVERTIME, ORDINARY] };
+
+describe('export --dry-run', () => {
+  itWithEmployee(
+    "prints each employee's roster, categories, leave and excluded days",
+    async ({ computer, numberedEmployee }) => {
+      await computer.syncFile('roster.csv', [
+        'Employee number,Date,Start,End,Role,Location',
+        '1001,2027-03-08,09:00,16:30,Barista,Quay',
+      ]);
+      await computer.syncFile('leave.csv', [
+        'Leave ID,Employee number,Kind,Type,Start date,End date',
+        'L1,1001,leave,Annual leave,2027-03-09,2027-03-10',
+      ]);
+      await syncWorkPeriod(numberedEmployee);
+      await submitCorrection(numberedEmployee, { date: '2027-03-09' });
+      writePayRules(computer, WEEKLY_RULES);
+
+      const { resultLines } = await computer.runCommand(PREVIEW_ARGUMENTS);
+
+      expect(resultLines.slice(1, 9)).toEqual([
+        'Priya Nair (1001)',
+        'Rostered: 7.5000 hours',
+        'Ordinary: 6.0000 hours',
+        'Overtime: 2.0000 hours',
+        'Annual leave: 9 Mar 2027 to 10 Mar 2027',
+        'Check 8 Mar 2027 to 14 Mar 2027: its leave is not counted toward weekly overtime.',
+        'Held back: 9 Mar 2027',
+        'The export would write 8.0000 hours in 1 timesheet.',
+      ]);
+    },
+  );
+
+  it('prints an adjustment as its difference from the ledger', async ({
+    computer,
+    employee,
+    manager,
+  }) => {
+    writePayRules(computer, WEEKLY_RULES);
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+    await submitCorrection(manager, { employeeId: employee.id });
+
+    const { resultLines } = await computer.runCommand(PREVIEW_ARGUMENTS);
+
+    expect(resultLines).toContain(
+      'Adjustment for 8 Mar 2027, Overtime: 0.5000 hours. Changed after it was exported.',
+    );
+  });
+
+  it('writes no file and makes no batch', async ({ computer, connector, employee }) => {
+    writePayRules(computer, { ...WEEKLY_RULES, holidays: ['2026-12-25'] });
+    await syncWorkPeriod(employee);
+
+    await computer.runCommand(PREVIEW_ARGUMENTS);
+
+    const entries = readdirSync(computer.directory, { recursive: true, withFileTypes: true });
+    const fileNames = entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+    expect(fileNames.sort()).toEqual(['connector.json', 'pay-rules.json']);
+    expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
+  });
+
+  it('exits with 1 for a value that the layout cannot hold', async ({ computer, employee }) => {
+    writePayRules(computer, { categories: [{ name: 'x'.repeat(32) }] });
+    computer.writeConfiguration({ payroll: { layout: 'myob' } });
+    await syncWorkPeriod(employee);
+
+    expect(await computer.runCommand(PREVIEW_ARGUMENTS)).toMatchObject({
+      exitCode: 1,
+      statusLines: [expect.stringContaining('longer than 31 characters')],
+    });
+  });
+
+  it.for([
+    ['before staging', (_computer, connector) => pullBatch(connector, PAY_DAY)],
+    ['after staging', (computer) => interruptExport(computer)],
+  ])(
+    'prints the hours of an export that was interrupted %s',
+    async ([, interrupt], { computer, connector, employee }) => {
+      await syncWorkPeriod(employee);
+      await interrupt(computer, connector);
+
+      const { resultLines } = await computer.runCommand(PREVIEW_ARGUMENTS);
+
+      expect(resultLines[1]).toContain('interrupted');
+      expect(resultLines).toContain('The export would write 7.5000 hours in 1 timesheet.');
+    },
+  );
+});
+
+describe("exportPayPeriod with a preview's fingerprint", () => {
+  async function previewAndExport(computer, makeChange) {
+    const { fingerprint } = await computer.runInSession((session) =>
+      previewExport(session, PERIOD),
+    );
+    await makeChange();
+    return computer.runInSession((session) => exportPayPeriod(session, PERIOD, fingerprint));
+  }
+
+  it('exports when only hours after the period have changed', async ({ computer, employee }) => {
+    await syncWorkPeriod(employee);
+
+    const result = await previewAndExport(computer, () =>
+      syncWorkPeriod(employee, { date: '2027-03-10' }),
+    );
+
+    expect(result).toMatchObject({
+      status: 'exported',
+      deliveries: [{ summary: { minutes: 450 } }],
+    });
+  });
+
+  it('delivers nothing when the hours have changed', async ({ computer, employee }) => {
+    await syncWorkPeriod(employee);
+
+    const result = await previewAndExport(computer, () =>
+      syncWorkPeriod(employee, { date: '2027-03-09' }),
+    );
+
+    expect(result).toMatchObject({ status: 'changed', deliveries: [] });
+  });
+
+  it('delivers nothing when the rules have changed', async ({ computer, employee }) => {
+    await syncWorkPeriod(employee);
+
+    const result = await previewAndExport(computer, () => writePayRules(computer, WEEKLY_RULES));
+
+    expect(result).toMatchObject({ status: 'changed', deliveries: [] });
+  });
+});
