@@ -41,7 +41,7 @@ const ACCOUNT_SCENES = {
   EditDetails: 'details-edit-invalid',
   Settings: 'settings',
   ChangePassword: 'settings-change-password',
-  Reminders: 'reminders',
+  Reminders: 'reminders-android-14',
   Calendar: 'calendar-on',
 };
 const SIGNED_IN_SCENES = { ...MANAGER_SCENES, ...SHIFT_SCENES, ...ACCOUNT_SCENES };

@@ -9,11 +9,17 @@ import type {
 import { FAKE_POSITIONS } from './fakePositions';
 
 export class FakeLocation implements LocationProvider {
+  readonly isSwitchOn = new ObservableValue(true);
   readonly permission = new ObservableValue<LocationPermission>('precise');
   /** While false, a watch reports nothing. */
   readonly hasSignal = new ObservableValue(true);
   readonly position = new ObservableValue<Position>(FAKE_POSITIONS['Harbour St']);
   lastKnownFix: LocationFix | null = null;
+
+  isServiceEnabled = (): Promise<boolean> => Promise.resolve(this.isSwitchOn.get());
+
+  /** Simulates an employee who turns the switch on. */
+  openServiceSettings = (): void => this.isSwitchOn.set(true);
 
   getPermission = (): Promise<LocationPermission> => Promise.resolve(this.permission.get());
 

@@ -10,6 +10,7 @@ import { sortBy } from 'es-toolkit/array';
 
 export class FakeNotificationDisplay implements NotificationDisplay {
   readonly permission = new ObservableValue<NotificationPermission>('granted');
+  readonly isAndroid14 = new ObservableValue(false);
   /** The system's notification list, newest first. */
   readonly notifications = new ObservableValue<NotificationContent[]>([]);
   /** Earliest first. */
@@ -34,6 +35,10 @@ export class FakeNotificationDisplay implements NotificationDisplay {
     this.scheduledNotifications.set(sortBy([...others, notification], ['dueAt']));
     return Promise.resolve();
   };
+
+  needsExactAlarmAccess = (): boolean => this.isAndroid14.get();
+
+  openExactAlarmSettings = (): void => undefined;
 
   listScheduledIds = (): Promise<string[]> =>
     Promise.resolve(this.scheduledNotifications.get().map(({ id }) => id));

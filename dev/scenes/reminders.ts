@@ -16,6 +16,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'reminders-android-14',
+    username: '1001',
+    prepare: async (context) => {
+      await context.phone.setSwitch('fakeNotificationDisplay.isAndroid14', true);
+      await openReminders(context);
+    },
+  },
+  {
     name: 'reminders-notifications-denied',
     username: '1001',
     prepare: async (context) => {

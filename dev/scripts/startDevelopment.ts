@@ -44,7 +44,7 @@ function printInstructions(apiPort: string, expoPort: string): void {
   );
   console.log(`
   Browser        http://localhost:${expoPort}
-  Phone          scan the QR code below with Expo Go
+  Phone          scan the QR code below with Expo Go (for an iPhone, see the README first)
   API            http://localhost:${apiPort}
   Connector key  ${DEV_CONNECTOR_KEY}
 

@@ -29,6 +29,7 @@ const PRESS_NOT_SAVED_MESSAGE =
   'That press was not saved. Free up some space on this phone and press again.';
 
 const PRESS_WARNING_MESSAGES: Record<PressWarning, string> = {
+  disabled: 'Location is off on this phone.',
   denied: 'No location: access is off.',
   unavailable: 'No location could be found.',
   approximate: 'Precise location is off.',
@@ -66,7 +67,7 @@ export function useClockPress(): (kind: PressKind) => Promise<void> {
       showToast({
         tone: 'warning',
         message: `${message} ${PRESS_WARNING_MESSAGES[warning]}`,
-        action: { label: 'Settings', onPress: device.openSettings },
+        action: { label: 'Settings', onPress: warning === 'disabled' ? services.location.openServiceSettings : device.openSettings },
       });
     } else {
       showToast({ tone: 'success', message });

@@ -9,9 +9,10 @@ import { z } from 'zod';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
-import type { NotificationDisplay } from '../services/notifications/NotificationDisplay';
+import type { NotificationDisplay, NotificationPermission } from '../services/notifications/NotificationDisplay';
 import { LOCAL_QUERY_OPTIONS } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
+import type { SessionStorage } from '../services/session/SessionStorage';
 import { type AppMutation, useAppMutation } from './useAppMutation';
 import { useObservableValue } from './useObservableValue';
 import { useIsOnline } from './useSync';
@@ -55,21 +56,37 @@ export function useNotificationPermission(): UseQueryResult<NotificationPermissi
   });
 }
 
-async function requestPermissionOnce(display: NotificationDisplay): Promise<void> {
-  if ((await display.getPermission()) === 'undetermined') await display.requestPermission();
+/** Shows the system's prompt while it is available, and otherwise opens the phone's settings. */
+export function useEnableNotifications(): AppMutation {
+  const { device, notificationDisplay } = useServices();
+  return useAppMutation({
+    mutationFn: async () => {
+      if ((await notificationDisplay.getPermission()) === 'denied') device.openSettings();
+      else await notificationDisplay.requestPermission();
+    },
+    invalidatedKey: queryKeys.notificationPermission,
+  });
+}
+
+/** The request is stored, because Android's permission is still 'undetermined' after one denial. */
+async function requestPermissionOnce(display: NotificationDisplay, storage: SessionStorage): Promise<void> {
+  if ((await display.getPermission()) !== 'undetermined') return;
+  if (await storage.hasRequestedNotifications()) return;
+  await display.requestPermission();
+  await storage.markNotificationsRequested();
 }
 
 /** Requests the notification permission, and retries registration until it succeeds. */
 export function useNotificationDelivery(): void {
-  const { notificationReceiver, queryClient, reportError, services } = useSession();
+  const { notificationReceiver, queryClient, reportError, services, storage } = useSession();
   const isRegistered = useObservableValue(notificationReceiver.registrationStatus) === 'registered';
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    requestPermissionOnce(services.notificationDisplay)
+    requestPermissionOnce(services.notificationDisplay, storage)
       .then(() => queryClient.invalidateQueries({ queryKey: queryKeys.notificationPermission }))
       .catch(reportError);
-  }, [queryClient, reportError, services]);
+  }, [queryClient, reportError, services, storage]);
 
   useEffect(() => {
     if (isRegistered) return;

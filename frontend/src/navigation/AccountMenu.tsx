@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Menu, Modal, Portal } from 'react-native-paper';
+import { Menu, Modal } from 'react-native-paper';
 
 import { IconAction } from '../components/forms/IconAction';
 import { PersonRow } from '../components/lists/PersonRow';
 import { RowGroup } from '../components/lists/RowGroup';
+import { ModalPortal } from '../components/modals/ModalPortal';
 import { radius, spacing, useAppTheme } from '../constants/theme';
 import { useSignOut } from '../hooks/useAccount';
 import { useAppNavigation } from '../hooks/useAppNavigation';
@@ -36,7 +37,7 @@ export function AccountMenu(): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Portal>
+        <ModalPortal>
           <Modal
             visible
             onDismiss={() => setIsOpen(false)}
@@ -60,7 +61,7 @@ export function AccountMenu(): ReactNode {
               </View>
             </RowGroup>
           </Modal>
-        </Portal>
+        </ModalPortal>
       )}
     </>
   );

@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { ModalHost } from '../components/modals/ModalPortal';
 import { BusinessTimeProvider } from '../contexts/BusinessTimeContext';
 import { ConfirmationProvider } from '../contexts/ConfirmationContext';
 import { SessionContext } from '../contexts/SessionContext';
@@ -40,11 +40,11 @@ function SignedInApp({ session }: { session: Session }): ReactNode {
       >
         <BusinessTimeProvider>
           <ToastProvider>
-            <Portal.Host>
+            <ModalHost>
               <ConfirmationProvider>
                 <SignedInNavigator />
               </ConfirmationProvider>
-            </Portal.Host>
+            </ModalHost>
           </ToastProvider>
         </BusinessTimeProvider>
       </PersistQueryClientProvider>

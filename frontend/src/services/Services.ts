@@ -35,6 +35,9 @@ export interface LocationFix extends Position {
 }
 
 export interface LocationProvider {
+  /** Whether the system's Location switch, which applies to every app, is on. */
+  isServiceEnabled: () => Promise<boolean>;
+  openServiceSettings: () => void;
   getPermission: () => Promise<LocationPermission>;
   /** Requests foreground access. The system shows no prompt after a permanent denial. */
   requestPermission: () => Promise<LocationPermission>;

@@ -6,7 +6,7 @@ import {
 } from '@shiftlark/domain/testing/workSites';
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, setTime, setValue } from '../support/actions';
+import { advanceTime, openTab, pressButton, setTime, setValue } from '../support/actions';
 import { buildShift } from '../support/shifts';
 import { createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
 
@@ -31,6 +31,7 @@ describe('the distance from the work site', () => {
       await setValue(services.location.position, { ...buildCoordinates(distanceM), accuracyM });
 
       await pressButton('Clock on');
+      await advanceTime(10_000);
 
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },

@@ -16,6 +16,7 @@ import {
   setValue,
   submitSignIn,
 } from '../support/actions';
+import { buildNotification } from '../support/notifications';
 import {
   createSignedInPhone,
   createTestPhone,
@@ -24,20 +25,6 @@ import {
   renderSignedInApp,
   restartApp,
 } from '../support/testPhone';
-
-function buildNotification(overrides = {}) {
-  return {
-    id: randomUUID(),
-    employeeId: TEST_EMPLOYEE_ID,
-    type: 'request_update',
-    refId: randomUUID(),
-    target: { kind: 'my_details' },
-    title: 'Details updated',
-    body: 'Your employer accepted your change.',
-    sentAt: new Date().toISOString(),
-    ...overrides,
-  };
-}
 
 function listShownTitles(phone) {
   return phone.services.notificationDisplay.notifications.get().map(({ title }) => title);

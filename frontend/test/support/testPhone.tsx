@@ -27,8 +27,8 @@ import { buildProfile, COLLEAGUE_PROFILE } from './profiles';
 
 export const POLL_INTERVAL_MS = 10_000;
 
-/** Creates a signed-out phone and its server. `profileOverrides` change the employee or business. */
-export async function createTestPhone(profileOverrides = {}) {
+/** `profileOverrides` change the employee or business. */
+export function createTestServer(profileOverrides) {
   const profile = buildProfile(profileOverrides);
   const server = new InMemoryServer();
   const serverClockEvents = [];
@@ -37,11 +37,16 @@ export async function createTestPhone(profileOverrides = {}) {
   addClockRoutes(server, serverClockEvents);
   addNotificationRoutes(server, pendingNotifications);
   addUpdateRoutes(server);
+  return { profile, server, serverClockEvents, pendingNotifications };
+}
 
+/** Creates a signed-out phone and its server. */
+export async function createTestPhone(profileOverrides = {}) {
+  const testServer = createTestServer(profileOverrides);
   const sqlConnection = await createFakeSqlConnection();
   const services = {
     apiUrl: 'http://127.0.0.1',
-    ...createFakeNetwork(server.httpAdapter, new ObservableValue(true)),
+    ...createFakeNetwork(testServer.server.httpAdapter, new ObservableValue(true)),
     openDatabase: async () => sqlConnection,
     secureStorage: new FakeStorage(),
     storage: new FakeStorage(),
@@ -57,7 +62,7 @@ export async function createTestPhone(profileOverrides = {}) {
     createId: randomUUID,
     getCurrentTime: () => new Date(),
   };
-  return { profile, server, serverClockEvents, pendingNotifications, services, sqlConnection };
+  return { ...testServer, services, sqlConnection };
 }
 
 /** Creates a phone that holds a session from an earlier sign-in. */
@@ -79,13 +84,17 @@ export async function renderApp(phone) {
   await flushPendingWork();
 }
 
-/** Kills the app, timers included, and starts it again. */
-export async function restartApp(phone) {
+/** Unmounts the app and clears its timers. */
+export function killApp() {
   screen.unmount();
   // clearAllTimers also resets the fake clock.
   const now = Date.now();
   jest.clearAllTimers();
   jest.setSystemTime(now);
+}
+
+export async function restartApp(phone) {
+  killApp();
   await renderApp(phone);
 }
 

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
 import {
   buildWorkPeriod,
-  TEST_DATE,
   toTestInstant,
 } from '@shiftlark/domain/testing/clockEventBuilders';
 import { act, screen } from '@testing-library/react-native';
@@ -21,29 +20,13 @@ import {
   waitForCacheWrite,
 } from '../support/actions';
 import { buildProfile, COLLEAGUE_PROFILE } from '../support/profiles';
+import { buildTeamMember } from '../support/teamMembers';
 import {
   createSignedInPhone,
   renderApp,
   renderSignedInApp,
   restartOffline,
 } from '../support/testPhone';
-
-function buildTeamMember(firstName, lastName, overrides = {}) {
-  return {
-    id: randomUUID(),
-    externalId: '2000',
-    firstName,
-    lastName,
-    state: 'on_shift',
-    start: toTestInstant('07:00'),
-    end: null,
-    date: TEST_DATE,
-    rosteredShifts: [],
-    finishedWorkPeriods: [],
-    clockEvents: buildWorkPeriod({ start: '07:00' }),
-    ...overrides,
-  };
-}
 
 const NIGHT_WORKER = buildTeamMember('Luca', 'Ferraro', {
   start: toTestInstant('22:00', '2027-03-07'),

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal, Text } from 'react-native-paper';
+import { Modal, Text } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
 import { radius, spacing, useAppTheme } from '../../constants/theme';
 import { IconCircle } from '../layouts/IconCircle';
+import { ModalPortal } from './ModalPortal';
 
 interface AppDialogProps {
   icon?: IconName;
@@ -25,7 +26,7 @@ export function AppDialog({
 }: AppDialogProps): ReactNode {
   const backgroundColor = useAppTheme().colors.surface;
   return (
-    <Portal>
+    <ModalPortal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           <Modal
@@ -49,7 +50,7 @@ export function AppDialog({
           </Modal>
         </View>
       </KeyboardAvoidingView>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/layouts/Banner';
-import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
-import { useNotificationPermission } from '../../hooks/useNotifications';
+import { useEnableNotifications, useNotificationPermission } from '../../hooks/useNotifications';
 import { useObservableValue } from '../../hooks/useObservableValue';
 
 export function NotificationPermissionBanner(): ReactNode {
-  const { device } = useServices();
+  const { mutate: enableNotifications } = useEnableNotifications();
   const { data: permission = 'granted' } = useNotificationPermission();
   if (permission === 'granted') return null;
   return (
@@ -16,7 +15,7 @@ export function NotificationPermissionBanner(): ReactNode {
       icon="bell-off-outline"
       title="Notifications are off"
       message="Allow them in your phone’s settings."
-      action={{ tone: 'warning', label: 'Turn on', onPress: device.openSettings }}
+      action={{ tone: 'warning', label: 'Turn on', onPress: enableNotifications }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { CLOCK_OFF_DELAY_MINUTES } from '@shiftlark/domain/reminders';
 import type { ReminderKind, ReminderSettings } from '@shiftlark/domain/schemas/reminder';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '../../components/forms/ActionButton';
@@ -11,6 +11,8 @@ import { Screen } from '../../components/layouts/Screen';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { AppDialog } from '../../components/modals/AppDialog';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSession } from '../../contexts/SessionContext';
 import { formatDuration } from '../../formatting/durations';
 import { useReminderSettings, useSaveReminderSettings } from '../../hooks/useReminders';
 import { NotificationPermissionBanner } from './NotificationStatusBanner';
@@ -130,11 +132,37 @@ function ReminderRows({ savedSettings }: { savedSettings: ReminderSettings }): R
   );
 }
 
+/** Opens the exact alarm setting, and reschedules the reminders on each return to the app. */
+function ExactAlarmRow(): ReactNode {
+  const { reminderScheduler, services } = useSession();
+
+  useEffect(
+    () =>
+      services.isForeground.subscribe((isForeground) => {
+        if (isForeground) void reminderScheduler.rescheduleAll();
+      }),
+    [reminderScheduler, services],
+  );
+
+  return (
+    <RowGroup>
+      <DetailRow
+        icon="cog-outline"
+        title="Get reminders on time"
+        subtitle="They can be an hour late unless Shiftlark is allowed under Alarms & reminders."
+        onPress={services.notificationDisplay.openExactAlarmSettings}
+      />
+    </RowGroup>
+  );
+}
+
 export function RemindersScreen(): ReactNode {
+  const { notificationDisplay } = useServices();
   const query = useReminderSettings();
   return (
     <Screen>
       <NotificationPermissionBanner />
+      {notificationDisplay.needsExactAlarmAccess() && <ExactAlarmRow />}
       <QueryStatus query={query} />
       {query.data && <ReminderRows savedSettings={query.data} />}
     </Screen>

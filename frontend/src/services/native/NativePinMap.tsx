@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import MapView, { Circle, Marker, Polyline, type Region } from 'react-native-maps';
 
@@ -32,14 +32,32 @@ function toCamera({ latitude, longitude, longitudeDelta }: Region, { width }: Ma
   return { center: { latitude, longitude }, scale: width / longitudeSpan };
 }
 
-function StreetMap({
-  size,
-  camera,
-  onCameraChange,
-  circles,
-  lines,
-  markers,
-}: PinMapProps): ReactNode {
+function renderFeatures({ circles, lines, markers }: Pick<PinMapProps, 'circles' | 'lines' | 'markers'>): ReactElement[] {
+  return [
+    ...circles.map(({ id, radiusM, ...circleProps }) => (
+      <Circle key={id} {...circleProps} radius={radiusM} strokeWidth={1} />
+    )),
+    ...lines.map(({ id, start, end, color }) => (
+      <Polyline key={id} coordinates={[start, end]} strokeColor={color} strokeWidth={1.5} />
+    )),
+    ...markers.map((marker) => (
+      // Android draws the view into a bitmap, so a marker whose appearance changes is mounted again.
+      <Marker
+        key={`${marker.id}/${marker.label}/${marker.isSelected}`}
+        coordinate={marker.coordinate}
+        anchor={CENTER_ANCHOR}
+        zIndex={marker.isSelected ? 1 : 0}
+        accessible
+        accessibilityLabel={marker.accessibilityLabel}
+        onPress={marker.onPress}
+      >
+        <MarkerBadge marker={marker} />
+      </Marker>
+    )),
+  ];
+}
+
+function StreetMap({ size, camera, onCameraChange, ...shapes }: PinMapProps): ReactNode {
   const { dark } = useAppTheme();
   const mapRef = useRef<MapView>(null);
   const shownCameraRef = useRef<MapCamera>(null);
@@ -60,6 +78,11 @@ function StreetMap({
     onCameraChange(shownCameraRef.current);
   }
 
+  const features = renderFeatures(shapes);
+  // On Android, a child inserted mid-list overwrites the library's record of the child at that index,
+  // which then stays on the map. A new key removes every child before it appends the new list.
+  const featureListKey = Platform.OS === 'android' ? features.map(({ key }) => key).join() : null;
+
   return (
     <MapView
       ref={mapRef}
@@ -74,26 +97,7 @@ function StreetMap({
       onLayout={() => setHasLayout(true)}
       onRegionChangeComplete={reportRegion}
     >
-      {circles.map(({ id, radiusM, ...circleProps }) => (
-        <Circle key={id} {...circleProps} radius={radiusM} strokeWidth={1} />
-      ))}
-      {lines.map(({ id, start, end, color }) => (
-        <Polyline key={id} coordinates={[start, end]} strokeColor={color} strokeWidth={1.5} />
-      ))}
-      {markers.map((marker) => (
-        // Android draws the view into a bitmap, so a marker whose appearance changes is mounted again.
-        <Marker
-          key={`${marker.id}/${marker.label}/${marker.isSelected}`}
-          coordinate={marker.coordinate}
-          anchor={CENTER_ANCHOR}
-          zIndex={marker.isSelected ? 1 : 0}
-          accessible
-          accessibilityLabel={marker.accessibilityLabel}
-          onPress={marker.onPress}
-        >
-          <MarkerBadge marker={marker} />
-        </Marker>
-      ))}
+      <Fragment key={featureListKey}>{features}</Fragment>
     </MapView>
   );
 }

@@ -5,6 +5,11 @@ import { Linking, Share } from 'react-native';
 
 import type { Device } from '../Services';
 
+/** Opens the Android settings page of `intentAction`. Without that page, as on iOS, opens the app's. */
+export function openSystemSettings(intentAction: string): void {
+  Linking.sendIntent(intentAction).catch(() => Linking.openSettings());
+}
+
 export const nativeDevice: Device = {
   appVersion: Constants.expoConfig?.version ?? '',
   getTimezone: () => getCalendars()[0].timeZone ?? 'UTC',

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 
 import type { LocationFix, LocationPermission, LocationProvider } from '../Services';
+import { openSystemSettings } from './device';
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
@@ -29,6 +30,8 @@ function toFix({ coords, mocked, timestamp }: Location.LocationObject): Location
 }
 
 export const nativeLocation: LocationProvider = {
+  isServiceEnabled: () => Location.hasServicesEnabledAsync(),
+  openServiceSettings: () => openSystemSettings('android.settings.LOCATION_SOURCE_SETTINGS'),
   getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
 

@@ -20,6 +20,7 @@ const POLL_INTERVAL_MS = 10_000;
 type EntryServices = Pick<Services, 'apiUrl' | 'crashReporter' | 'privacyPolicyUrl'>;
 
 export function createNativeServices(entryServices: EntryServices): Services {
+  const isForeground = observeForeground();
   return {
     ...entryServices,
     httpAdapter: axios.getAdapter('xhr'),
@@ -33,8 +34,8 @@ export function createNativeServices(entryServices: EntryServices): Services {
     notificationDisplay: createNotificationDisplay(),
     DateTimePicker: NativeDateTimePicker,
     PinMap: NativePinMap,
-    isOnline: observeConnection(),
-    isForeground: observeForeground(),
+    isOnline: observeConnection(isForeground),
+    isForeground,
     createId: randomUUID,
     getCurrentTime: () => new Date(),
   };

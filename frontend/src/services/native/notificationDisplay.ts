@@ -10,10 +10,12 @@ import type {
   NotificationTap,
   ScheduledNotification,
 } from '../notifications/NotificationDisplay';
+import { openSystemSettings } from './device';
 
 const tapSchema = notificationSchema.pick({ employeeId: true, target: true });
 
 const REMINDER_CHANNEL_ID = 'reminder';
+const ANDROID_14_API_LEVEL = 34;
 
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
@@ -33,14 +35,19 @@ function toPermission({
   return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
-/** Creates one Android channel per type. Creating one again keeps the user's changes to it. */
-async function createChannels(): Promise<void> {
+/** Creating an Android channel again keeps the user's changes to it. */
+async function createChannel(
+  channelId: string,
+  { name, description }: { name: string; description: string },
+): Promise<void> {
   if (Platform.OS !== 'android') return;
-  for (const type of NOTIFICATION_TYPES) {
-    const { name, description } = NOTIFICATION_TYPE_APPEARANCES[type];
-    const importance = Notifications.AndroidImportance.HIGH;
-    await Notifications.setNotificationChannelAsync(type, { name, description, importance });
-  }
+  const channel = { name, description, importance: Notifications.AndroidImportance.HIGH };
+  // Expo Go can reject this call. The library replaces a missing channel with its fallback channel.
+  await Notifications.setNotificationChannelAsync(channelId, channel).catch(() => undefined);
+}
+
+async function createChannels(): Promise<void> {
+  for (const type of NOTIFICATION_TYPES) await createChannel(type, NOTIFICATION_TYPE_APPEARANCES[type]);
 }
 
 function toContentInput({
@@ -53,13 +60,10 @@ function toContentInput({
 }
 
 async function scheduleNotification(notification: ScheduledNotification): Promise<void> {
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
-      name: 'Reminders',
-      description: 'Shifts, breaks and clocking off',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
+  await createChannel(REMINDER_CHANNEL_ID, {
+    name: 'Reminders',
+    description: 'Shifts, breaks and clocking off',
+  });
   await Notifications.scheduleNotificationAsync({
     identifier: notification.id,
     content: toContentInput(notification),
@@ -108,6 +112,8 @@ export function createNotificationDisplay(): NotificationDisplay {
       });
     },
     scheduleNotification,
+    needsExactAlarmAccess: () => Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL,
+    openExactAlarmSettings: () => openSystemSettings('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
     listScheduledIds: async () => {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.map(({ identifier }) => identifier);

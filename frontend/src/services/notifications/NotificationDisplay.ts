@@ -17,6 +17,9 @@ export interface NotificationDisplay {
   showNotification: (notification: Notification) => Promise<void>;
   /** Replaces a scheduled notification that has the same id. */
   scheduleNotification: (notification: ScheduledNotification) => Promise<void>;
+  /** Whether the system denies exact alarms by default. The current grant cannot be read. */
+  needsExactAlarmAccess: () => boolean;
+  openExactAlarmSettings: () => void;
   listScheduledIds: () => Promise<string[]>;
   cancelScheduled: (id: string) => Promise<void>;
   cancelAllScheduled: () => Promise<void>;

@@ -56,7 +56,7 @@ export class NotificationReceiver {
   }
 
   private async receiveBatch(batch: Notification[]): Promise<void> {
-    const { queryClient, services, storage } = this.dependencies;
+    const { queryClient, reportError, services, storage } = this.dependencies;
     const receivedIds = await storage.loadReceivedNotificationIds();
     const newNotifications = batch.filter(({ id }) => !receivedIds.includes(id));
     if (newNotifications.length === 0) return;
@@ -65,7 +65,8 @@ export class NotificationReceiver {
     invalidateUnpolledQueries(queryClient, { refetchType });
 
     for (const notification of newNotifications) {
-      await this.showIfPermitted(notification);
+      // A rejection would leave the batch unacknowledged, and block every later notification.
+      await this.showIfPermitted(notification).catch(reportError);
       if (this.isStopped) return;
       receivedIds.push(notification.id);
       await storage.saveReceivedNotificationIds(receivedIds.slice(-MAX_STORED_ID_COUNT));

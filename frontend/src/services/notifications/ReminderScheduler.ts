@@ -76,6 +76,15 @@ export class ReminderScheduler {
     }
   }
 
+  /** Android makes an alarm exact only if that is allowed when it is scheduled. Never rejects. */
+  rescheduleAll(): Promise<void> {
+    return this.mutex
+      .runExclusive(async () => {
+        if (!this.isStopped) await this.scheduleNotifications(this.scheduledNotifications);
+      })
+      .catch(this.dependencies.reportError);
+  }
+
   stop(): void {
     this.isStopped = true;
   }
@@ -111,7 +120,7 @@ export class ReminderScheduler {
   }
 
   private async applySchedule(notifications: ScheduledNotification[]): Promise<void> {
-    const { notificationDisplay, getCurrentTime } = this.dependencies.services;
+    const { notificationDisplay } = this.dependencies.services;
     const obsoleteIds = difference(
       await notificationDisplay.listScheduledIds(),
       notifications.map(({ id }) => id),
@@ -126,11 +135,16 @@ export class ReminderScheduler {
 
     for (const id of obsoleteIds) await notificationDisplay.cancelScheduled(id);
     if ((await notificationDisplay.getPermission()) !== 'granted') return;
-    for (const notification of changedNotifications) {
+    await this.scheduleNotifications(changedNotifications);
+    this.scheduledNotifications = notifications;
+  }
+
+  private async scheduleNotifications(notifications: ScheduledNotification[]): Promise<void> {
+    const { notificationDisplay, getCurrentTime } = this.dependencies.services;
+    for (const notification of notifications) {
       // A notification with a past `dueAt` was shown, or the system has delayed its delivery.
       if (notification.dueAt > getCurrentTime().toISOString())
         await notificationDisplay.scheduleNotification(notification);
     }
-    this.scheduledNotifications = notifications;
   }
 }

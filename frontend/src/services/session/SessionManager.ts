@@ -64,6 +64,16 @@ export class SessionManager {
     });
   }
 
+  /** Leads from `storage_unreadable` to `signed_out`. The queue is in SQLite, and is kept. */
+  async discardUnreadableSession(): Promise<void> {
+    await this.mutex
+      .runExclusive(async () => {
+        if (this.state.get().status === 'storage_unreadable') await this.storage.clearUnreadableSession();
+      })
+      .catch((error) => reportUnexpectedError(this.services.crashReporter, error));
+    await this.restoreSession();
+  }
+
   signIn(input: SignInInput): Promise<void> {
     return this.startSession('/auth/sign-in', input);
   }
@@ -80,7 +90,9 @@ export class SessionManager {
     session.api.post('/auth/sign-out', z.undefined()).catch(() => undefined);
   }
 
+  /** Ends the current session, if there is one, only after the API has accepted `credentials`. */
   private async startSession(url: string, credentials: object): Promise<void> {
+    const previousSession = this.getSession();
     const { token } = await new ApiClient(this.services).post(
       url,
       tokenResponseSchema,
@@ -90,6 +102,7 @@ export class SessionManager {
       '/me',
       profileSchema,
     );
+    if (this.getSession() === previousSession) await this.signOut();
     await this.mutex.runExclusive(async () => {
       // A form submitted twice must not leave a second session running after sign-out.
       if (this.getSession()) return;

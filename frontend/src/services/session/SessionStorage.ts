@@ -20,6 +20,7 @@ const PROFILE_KEY = 'profile';
 const DEVICE_ID_KEY = 'deviceId';
 const BUSINESS_CODE_KEY = 'businessCode';
 const RECEIVED_NOTIFICATION_IDS_KEY = 'receivedNotificationIds';
+const NOTIFICATIONS_REQUESTED_KEY = 'hasRequestedNotifications';
 const REMINDER_SETTINGS_KEY_PREFIX = 'reminderSettings/';
 const BACKGROUND_SHIFTS_KEY = 'backgroundShifts';
 const CALENDAR_SUBSCRIPTION_KEY = 'calendarSubscription';
@@ -87,6 +88,20 @@ export class SessionStorage {
       notificationDisplay.cancelAllScheduled(),
       notificationDisplay.dismissAll(),
     ]).finally(() => documents.deleteAllFiles());
+  }
+
+  /** Also deletes the device id if it is unreadable, because every sync needs one. */
+  async clearUnreadableSession(): Promise<void> {
+    await this.clearSession();
+    await this.getDeviceId().catch(() => this.services.secureStorage.removeItem(DEVICE_ID_KEY));
+  }
+
+  async hasRequestedNotifications(): Promise<boolean> {
+    return (await this.services.storage.getItem(NOTIFICATIONS_REQUESTED_KEY)) !== null;
+  }
+
+  markNotificationsRequested(): Promise<void> {
+    return this.services.storage.setItem(NOTIFICATIONS_REQUESTED_KEY, 'true');
   }
 
   async loadReceivedNotificationIds(): Promise<string[]> {

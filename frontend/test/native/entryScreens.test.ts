@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillField, pressButton, selectAccountMenuItem } from '../support/actions';
+import { createProductionPhone, launchAndSignIn, launchApp, launchSignedInApp, relaunchApp, setAppState } from '../support/productionPhone';
+import { buildTeamMember } from '../support/teamMembers';
+
+describe('the privacy policy', () => {
+  it('opens from the sign-in screen', async () => {
+    const phone = await createProductionPhone();
+    await launchApp(phone);
+
+    await pressButton('Privacy policy');
+
+    expect(phone.linking.openURL).toHaveBeenCalledWith('http://127.0.0.1/privacy');
+  });
+
+  it('opens from Settings', async () => {
+    const phone = await launchSignedInApp();
+    await selectAccountMenuItem('Settings');
+
+    await pressButton('Privacy policy');
+
+    expect(phone.linking.openURL).toHaveBeenCalledWith('http://127.0.0.1/privacy');
+  });
+
+  it('shows its address on a phone with no browser', async () => {
+    const phone = await createProductionPhone();
+    await launchApp(phone);
+    phone.linking.openURL.mockRejectedValue(new Error('No activity handles url'));
+
+    await pressButton('Privacy policy');
+
+    expect(screen.getByText(/Read it at http:\/\/127.0.0.1\/privacy/)).toBeOnTheScreen();
+  });
+});
+
+describe('the offline banner', () => {
+  it('clears on returning to an app that got no event for the reconnection', async () => {
+    const phone = await launchSignedInApp();
+    phone.netInfo.isConnected = false;
+    await relaunchApp(phone);
+    await setAppState(phone, 'background');
+    phone.netInfo.isConnected = true;
+    expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+
+    await setAppState(phone, 'active');
+
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+  });
+});
+
+describe('the team map', () => {
+  it('draws only the pins that match the last of several filters', async () => {
+    const phone = await createProductionPhone({ role: 'manager' });
+    phone.server.setItems('/team/today', [buildTeamMember('Jun', 'Lee'), buildTeamMember('Tom', 'Okafor')]);
+    await launchAndSignIn(phone);
+    await pressButton('Team today');
+
+    for (const filter of ['tom', '', 'jun']) await fillField('Filter by employee', filter);
+
+    expect(phone.maps.listDrawnPins()).toEqual(['Clocked on: Jun Lee']);
+  });
+});
+
+describe('for a screen reader, the screen behind', () => {
+  async function openReminderDialog() {
+    await launchSignedInApp();
+    await selectAccountMenuItem('Settings');
+    await pressButton(/Reminders/);
+    await pressButton(/before it starts/);
+  }
+
+  it('a dialog is hidden', async () => {
+    await openReminderDialog();
+
+    expect(screen.queryByText('Long break')).toBeNull();
+  });
+
+  it('a dialog returns when that closes', async () => {
+    await openReminderDialog();
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Long break')).toBeOnTheScreen();
+  });
+
+  it('the account menu is hidden', async () => {
+    await launchSignedInApp();
+
+    await pressButton('Account menu');
+
+    expect(screen.queryByText('Hi, Priya')).toBeNull();
+  });
+});
