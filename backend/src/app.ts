@@ -34,7 +34,7 @@ const COMPRESSION_THRESHOLD_BYTES = 8192;
 const SECURITY_HEADERS = {
   // Phones keep an HTTP disk cache, which would outlive a sign-out.
   'cache-control': 'no-store',
-  // The API serves no pages, so a browser may neither run nor frame a response.
+  // A browser may neither run nor frame a response. The activation page sets its own policy.
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
   'strict-transport-security': 'max-age=31536000; includeSubDomains',
   'x-content-type-options': 'nosniff',

@@ -1,3 +1,4 @@
+import { ObservableValue } from '@shiftlark/frontend/src/services/ObservableValue';
 import type { Device } from '@shiftlark/frontend/src/services/Services';
 
 export class FakeDevice implements Device {
@@ -8,6 +9,7 @@ export class FakeDevice implements Device {
   canOpenUrl = true;
   readonly openedUrls: string[] = [];
   readonly sharedTexts: string[] = [];
+  readonly incomingUrl = new ObservableValue('');
 
   constructor(public timezone: string) {}
 
@@ -28,6 +30,8 @@ export class FakeDevice implements Device {
     this.openedUrls.push(url);
     return Promise.resolve();
   };
+
+  onIncomingUrl = this.incomingUrl.subscribe;
 
   shareText = (text: string): Promise<void> => {
     this.sharedTexts.push(text);

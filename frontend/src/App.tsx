@@ -14,6 +14,7 @@ import iconFont from '../assets/fonts/icons.ttf';
 import { Icon } from './components/layouts/Icon';
 import { ICON_FONT_FAMILY, type IconName } from './constants/icons';
 import { darkTheme, fontFamilies, lightTheme } from './constants/theme';
+import { ActivationLinkProvider } from './contexts/ActivationLinkContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { useObservableValue } from './hooks/useObservableValue';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -57,11 +58,12 @@ export function App({ services }: { services: Services }): ReactNode {
         <ServicesContext value={services}>
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <StatusBar style="light" />
+<ActivationLinkProvider>
             <ErrorBoundary
               onError={(error) => reportUnexpectedError(services.crashReporter, error)}
             >
               <RootNavigator sessionState={sessionState} />
-            </ErrorBoundary>
+            </ErrorBoundary></ActivationLinkProvider>
           </PaperProvider>
         </ServicesContext>
       </SafeAreaProvider>

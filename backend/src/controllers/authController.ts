@@ -1,3 +1,4 @@
+import { ACTIVATION_PAGE_PATH } from '@shiftlark/domain/activationLink';
 import {
   activationCodeRequestSchema,
   activationCodeSchema,
@@ -10,6 +11,7 @@ import {
 } from '@shiftlark/domain/schemas/auth';
 import { z } from 'zod';
 
+import { ACTIVATION_PAGE_HEADERS, ACTIVATION_PAGE_HTML } from '../http/activationPage';
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { activateAccount, issueActivationCode } from '../services/accounts/activationService';
@@ -36,6 +38,16 @@ export function registerAuthRoutes(api: Api): void {
     schema: { summary: 'Sign in', body: signInSchema, response: { 200: tokenResponseSchema } },
     handler: async ({ context, isAddressThrottled, body }) =>
       signToken(await signIn({ ...context, isAddressThrottled }, body)),
+  });
+
+  api.get(ACTIVATION_PAGE_PATH, {
+    config: access.anyone,
+    schema: {
+      summary: 'Get the page that opens an invitation link in the app',
+      produces: ['text/html'],
+      response: { 200: z.string() },
+    },
+    handler: async (_request, reply) => reply.headers(ACTIVATION_PAGE_HEADERS).send(ACTIVATION_PAGE_HTML),
   });
 
   api.post('/auth/renew', {

@@ -45,6 +45,7 @@ function buildManagerRow(route, fields = {}) {
 
 export const READ_ROWS = [
   { route: 'GET /health', statuses: ANYONE, visibleTo: [] },
+  { route: 'GET /activate', statuses: ANYONE, visibleTo: [] },
   { route: 'GET /openapi.json', statuses: ANYONE, visibleTo: [] },
 
   buildOwnRow('GET /me'),

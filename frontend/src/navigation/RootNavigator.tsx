@@ -1,9 +1,10 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ModalHost } from '../components/modals/ModalPortal';
+import { useActivationLinks } from '../contexts/ActivationLinkContext';
 import { BusinessTimeProvider } from '../contexts/BusinessTimeContext';
 import { ConfirmationProvider } from '../contexts/ConfirmationContext';
 import { SessionContext } from '../contexts/SessionContext';
@@ -20,8 +21,12 @@ import { useNavigationTheme } from './useNavigationTheme';
 const Stack = createNativeStackNavigator<SignedOutParamList>();
 
 function SignedOutNavigator(signInParams: SignedOutParamList['SignIn']): ReactNode {
+  const navigationRef = useNavigationContainerRef<SignedOutParamList>();
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
+  useActivationLinks(navigationRef, isNavigationReady);
+
   return (
-    <NavigationContainer theme={useNavigationTheme()}>
+    <NavigationContainer ref={navigationRef} onReady={() => setIsNavigationReady(true)} theme={useNavigationTheme()}>
       <Stack.Navigator screenOptions={{ headerShown: false, title: 'Shiftlark' }}>
         <Stack.Screen name="SignIn" component={SignInScreen} initialParams={signInParams} />
         <Stack.Screen name="Activation" component={ActivationScreen} />
@@ -66,6 +71,6 @@ export function RootNavigator({ sessionState }: { sessionState: SessionState }):
         />
       );
     case 'signed_in':
-      return <SignedInApp key={sessionState.session.employeeId} session={sessionState.session} />;
+      return <SignedInApp key={sessionState.sessionKey} session={sessionState.session} />;
   }
 }

@@ -3,19 +3,21 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring } from '@tanstack/react-query';
 import { type ComponentType, type ReactNode, useState } from 'react';
 
+import { useActivationLinks } from '../contexts/ActivationLinkContext';
 import { useSession } from '../contexts/SessionContext';
 import { useNotificationDelivery } from '../hooks/useNotifications';
 import { useOfflineRecords } from '../hooks/useOfflineRecords';
 import { useReminderSchedule } from '../hooks/useReminders';
 import { useSyncTriggers } from '../hooks/useSync';
+import { ActivationScreen } from '../screens/signIn/ActivationScreen';
 import { AppHeader } from './AppHeader';
-import type { StackParamList } from './routes';
+import type { SignedOutParamList, StackParamList } from './routes';
 import { STACK_SCREENS } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useNotificationTaps } from './useNotificationTaps';
 
-const Stack = createNativeStackNavigator<StackParamList>();
+const Stack = createNativeStackNavigator<StackParamList & Pick<SignedOutParamList, 'Activation'>>();
 
 /** A component of its own, so that a clock event or a download re-renders no navigator. */
 function BackgroundQueries(): ReactNode {
@@ -33,6 +35,7 @@ export function SignedInNavigator(): ReactNode {
   useSyncTriggers();
   useNotificationDelivery();
   useNotificationTaps(navigationRef, isNavigationReady);
+  useActivationLinks(navigationRef, isNavigationReady);
   if (isCacheRestoring) return null;
 
   // Screens stay mounted when they lose focus, so returning to one does not refetch by itself.
@@ -57,6 +60,7 @@ export function SignedInNavigator(): ReactNode {
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+        <Stack.Screen name="Activation" component={ActivationScreen} options={{ headerShown: false }} />
         {STACK_SCREENS.map(({ name, title, component }) => (
           <Stack.Screen
             key={name}

@@ -7,7 +7,7 @@ import type { DetailChange } from '@shiftlark/domain/schemas/detailChange';
 
 export type SignedOutParamList = {
   SignIn: { businessCode: string; wasRevoked: boolean };
-  Activation: AccountName;
+  Activation: AccountName & { activationCode?: string };
 };
 
 export type TabParamList = {

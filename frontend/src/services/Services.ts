@@ -54,6 +54,11 @@ export interface Device {
   openSettings: () => void;
   /** Rejects when no installed app handles `url`. */
   openUrl: (url: string) => Promise<void>;
+  /**
+   * Calls `listener` with each URL that opens the app, starting with the one that launched it, if any.
+   * Returns the function that unsubscribes.
+   */
+  onIncomingUrl: (listener: (url: string) => void) => () => void;
   /** Opens the system's share sheet. */
   shareText: (text: string) => Promise<void>;
 }

@@ -236,6 +236,8 @@ describe('Staff', () => {
     await pressButton('Share');
 
     expect(phone.services.device.sharedTexts[0].split('\n').slice(1)).toEqual([
+      'http://127.0.0.1/activate#businessCode=HARBOUR&username=1002&activationCode=K7MQ-2XWD-9HTB',
+      'Or enter these in the app, under “First time, or forgot your password?”',
       'Activation code: K7MQ-2XWD-9HTB',
       'Business code: HARBOUR',
       'Employee number: 1002',

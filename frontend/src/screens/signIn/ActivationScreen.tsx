@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { formatFullName } from '@shiftlark/domain/personName';
 import { activationSchema, MIN_PASSWORD_LENGTH } from '@shiftlark/domain/schemas/auth';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,6 +7,7 @@ import { useForm } from 'react-hook-form';
 import { ActionButton } from '../../components/forms/ActionButton';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { TextField } from '../../components/forms/TextField';
+import { Banner } from '../../components/layouts/Banner';
 import { Caption } from '../../components/layouts/Caption';
 import { useSessionManager } from '../../hooks/useAccount';
 import type { SignedOutScreenProps } from '../../navigation/routes';
@@ -13,15 +15,17 @@ import { BUSINESS_CODE_FIELD, USERNAME_FIELD } from './accountFields';
 import { CredentialsError } from './CredentialsError';
 import { SignInLayout } from './SignInLayout';
 
+/** An activation link opens this screen over a session too. That ends only if activation succeeds. */
 export function ActivationScreen({
   navigation,
   route,
 }: SignedOutScreenProps<'Activation'>): ReactNode {
   const sessionManager = useSessionManager();
+  const signedInProfile = sessionManager.getSession()?.initialProfile;
   const [submitError, setSubmitError] = useState<Error>();
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(activationSchema),
-    defaultValues: { ...route.params, activationCode: '', password: '' },
+    defaultValues: { activationCode: '', ...route.params, password: '' },
   });
   const submitForm = handleSubmit((input) =>
     sessionManager.activateAccount(input).catch(setSubmitError),
@@ -30,8 +34,18 @@ export function ActivationScreen({
   return (
     <SignInLayout title="Set your password">
       <Caption isCentered>
-        Ask your manager or payroll for an activation code. It works once, within 7 days.
+        {route.params.activationCode
+          ? 'These details are from your invitation. Choose a password to finish.'
+          : 'Ask your manager or payroll for an activation code. It works once, within 7 days.'}
       </Caption>
+      {signedInProfile && (
+        <Banner
+          tone="warning"
+          icon="account-switch-outline"
+          title={`${formatFullName(signedInProfile)} is signed in`}
+          message="Saving switches this phone to the account below."
+        />
+      )}
       <TextField
         {...BUSINESS_CODE_FIELD}
         control={control}
@@ -72,7 +86,7 @@ export function ActivationScreen({
         isLoading={formState.isSubmitting}
         onPress={submitForm}
       />
-      <ActionButton mode="text" label="Back to sign in" onPress={() => navigation.goBack()} />
+      <ActionButton mode="text" label={signedInProfile ? 'Cancel' : 'Back to sign in'} onPress={() => navigation.goBack()} />
     </SignInLayout>
   );
 }

@@ -1,3 +1,4 @@
+import { buildActivationLink } from '@shiftlark/domain/activationLink';
 import type { ActivationCode } from '@shiftlark/domain/schemas/auth';
 import type { StaffMember } from '@shiftlark/domain/schemas/staff';
 import type { ReactNode } from 'react';
@@ -26,7 +27,7 @@ function ActivationCodeCard({
   expiresAt,
 }: ActivationCode & { member: StaffMember }): ReactNode {
   const { colors } = useAppTheme();
-  const { device } = useServices();
+  const { apiUrl, device } = useServices();
   const { business } = useProfile();
   const { formatDateTime } = useBusinessTime();
   const showToast = useToast();
@@ -37,8 +38,11 @@ function ActivationCodeCard({
   ];
 
   async function shareCode(): Promise<void> {
+    const linkFields = { businessCode: business.code, username: member.externalId, activationCode };
     const message = [
-      `Hi ${member.firstName}, to set your password for ${business.name}, open Shiftlark and tap ${ACTIVATION_BUTTON_NAME}`,
+      `Hi ${member.firstName}, get Shiftlark from the App Store or Google Play. Then open this link to set your password for ${business.name}:`,
+      buildActivationLink(apiUrl, linkFields),
+      `Or enter these in the app, under ${ACTIVATION_BUTTON_NAME}`,
       `Activation code: ${activationCode}`,
       ...details.map(({ label, value }) => `${label}: ${value}`),
     ].join('\n');

@@ -19,6 +19,11 @@ export const nativeDevice: Device = {
   openUrl: async (url) => {
     await Linking.openURL(url);
   },
+  onIncomingUrl: (listener) => {
+    void Linking.getInitialURL().then((url) => url && listener(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
   shareText: async (message) => {
     await Share.share({ message });
   },

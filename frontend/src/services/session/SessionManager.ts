@@ -27,7 +27,8 @@ export type SessionState =
   | { status: 'restoring' }
   | { status: 'storage_unreadable' }
   | SignedOutState
-  | { status: 'signed_in'; session: Session };
+  /** `sessionKey` differs between two sessions of one employee. */
+  | { status: 'signed_in'; session: Session; sessionKey: string };
 
 /** Starts and ends sessions. Ending one clears the token and the cache, and keeps the queue. */
 export class SessionManager {
@@ -119,7 +120,7 @@ export class SessionManager {
       database: this.database,
       onUnauthorized: () => void this.endSession(session, { wasRevoked: true }),
     });
-    this.state.set({ status: 'signed_in', session });
+    this.state.set({ status: 'signed_in', session, sessionKey: this.services.createId() });
   }
 
   private endSession(session: Session, { wasRevoked }: { wasRevoked: boolean }): Promise<void> {
