@@ -14,7 +14,10 @@ describe('the production Info.plist, after every config plugin', () => {
     const { stdout } = await promisify(execFile)(
       process.execPath,
       [EXPO_CLI_PATH, 'config', '--type', 'introspect', '--json'],
-      { cwd: path.join(REPOSITORY_DIRECTORY, 'frontend'), env: buildExpoEnvironment({ EXPO_OFFLINE: '1' }) },
+      {
+        cwd: path.join(REPOSITORY_DIRECTORY, 'frontend'),
+        env: buildExpoEnvironment({ EXPO_OFFLINE: '1' }),
+      },
     );
     infoPlist = JSON.parse(stdout).ios.infoPlist;
   }, 60_000);

@@ -22,5 +22,7 @@ export function buildActivationLink(apiUrl: string, fields: ActivationLinkFields
 export function parseAppActivationUrl(url: string): ActivationLinkFields | null {
   const [baseUrl, query] = url.split('?');
   if (baseUrl !== APP_ACTIVATION_URL) return null;
-  return activationLinkSchema.safeParse(Object.fromEntries(new URLSearchParams(query))).data ?? null;
+  return (
+    activationLinkSchema.safeParse(Object.fromEntries(new URLSearchParams(query))).data ?? null
+  );
 }

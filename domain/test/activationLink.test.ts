@@ -6,9 +6,12 @@ const FIELDS = { businessCode: 'HARBOUR', username: 'A&B #7?', activationCode: '
 const QUERY = 'businessCode=HARBOUR&username=A%26B+%237%3F&activationCode=K7MQ-2XWD-9HTB';
 
 describe('buildActivationLink', () => {
-  it.each(['https://api.example', 'https://api.example/'])('encodes the fields in a fragment under %s', (apiUrl) => {
-    expect(buildActivationLink(apiUrl, FIELDS)).toBe(`https://api.example/activate#${QUERY}`);
-  });
+  it.each(['https://api.example', 'https://api.example/'])(
+    'encodes the fields in a fragment under %s',
+    (apiUrl) => {
+      expect(buildActivationLink(apiUrl, FIELDS)).toBe(`https://api.example/activate#${QUERY}`);
+    },
+  );
 });
 
 describe('parseAppActivationUrl', () => {

@@ -58,12 +58,13 @@ export function App({ services }: { services: Services }): ReactNode {
         <ServicesContext value={services}>
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <StatusBar style="light" />
-<ActivationLinkProvider>
-            <ErrorBoundary
-              onError={(error) => reportUnexpectedError(services.crashReporter, error)}
-            >
-              <RootNavigator sessionState={sessionState} />
-            </ErrorBoundary></ActivationLinkProvider>
+            <ActivationLinkProvider>
+              <ErrorBoundary
+                onError={(error) => reportUnexpectedError(services.crashReporter, error)}
+              >
+                <RootNavigator sessionState={sessionState} />
+              </ErrorBoundary>
+            </ActivationLinkProvider>
           </PaperProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -47,7 +47,8 @@ export function registerAuthRoutes(api: Api): void {
       produces: ['text/html'],
       response: { 200: z.string() },
     },
-    handler: async (_request, reply) => reply.headers(ACTIVATION_PAGE_HEADERS).send(ACTIVATION_PAGE_HTML),
+    handler: async (_request, reply) =>
+      reply.headers(ACTIVATION_PAGE_HEADERS).send(ACTIVATION_PAGE_HTML),
   });
 
   api.post('/auth/renew', {

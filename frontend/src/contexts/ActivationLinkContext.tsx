@@ -6,7 +6,9 @@ import { ObservableValue } from '../services/ObservableValue';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
-const ActivationLinkContext = createContext<ObservableValue<ActivationLinkFields | null> | null>(null);
+const ActivationLinkContext = createContext<ObservableValue<ActivationLinkFields | null> | null>(
+  null,
+);
 
 /**
  * Holds an incoming activation link until a navigator opens it. A navigator cannot subscribe by itself:

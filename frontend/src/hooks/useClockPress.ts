@@ -67,7 +67,11 @@ export function useClockPress(): (kind: PressKind) => Promise<void> {
       showToast({
         tone: 'warning',
         message: `${message} ${PRESS_WARNING_MESSAGES[warning]}`,
-        action: { label: 'Settings', onPress: warning === 'disabled' ? services.location.openServiceSettings : device.openSettings },
+        action: {
+          label: 'Settings',
+          onPress:
+            warning === 'disabled' ? services.location.openServiceSettings : device.openSettings,
+        },
       });
     } else {
       showToast({ tone: 'success', message });

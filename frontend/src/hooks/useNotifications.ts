@@ -9,7 +9,10 @@ import { z } from 'zod';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
-import type { NotificationDisplay, NotificationPermission } from '../services/notifications/NotificationDisplay';
+import type {
+  NotificationDisplay,
+  NotificationPermission,
+} from '../services/notifications/NotificationDisplay';
 import { LOCAL_QUERY_OPTIONS } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import type { SessionStorage } from '../services/session/SessionStorage';
@@ -69,7 +72,10 @@ export function useEnableNotifications(): AppMutation {
 }
 
 /** The request is stored, because Android's permission is still 'undetermined' after one denial. */
-async function requestPermissionOnce(display: NotificationDisplay, storage: SessionStorage): Promise<void> {
+async function requestPermissionOnce(
+  display: NotificationDisplay,
+  storage: SessionStorage,
+): Promise<void> {
   if ((await display.getPermission()) !== 'undetermined') return;
   if (await storage.hasRequestedNotifications()) return;
   await display.requestPermission();

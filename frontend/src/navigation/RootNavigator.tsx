@@ -26,7 +26,11 @@ function SignedOutNavigator(signInParams: SignedOutParamList['SignIn']): ReactNo
   useActivationLinks(navigationRef, isNavigationReady);
 
   return (
-    <NavigationContainer ref={navigationRef} onReady={() => setIsNavigationReady(true)} theme={useNavigationTheme()}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsNavigationReady(true)}
+      theme={useNavigationTheme()}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, title: 'Shiftlark' }}>
         <Stack.Screen name="SignIn" component={SignInScreen} initialParams={signInParams} />
         <Stack.Screen name="Activation" component={ActivationScreen} />

@@ -60,7 +60,11 @@ export function SignedInNavigator(): ReactNode {
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-        <Stack.Screen name="Activation" component={ActivationScreen} options={{ headerShown: false }} />
+        <Stack.Screen
+          name="Activation"
+          component={ActivationScreen}
+          options={{ headerShown: false }}
+        />
         {STACK_SCREENS.map(({ name, title, component }) => (
           <Stack.Screen
             key={name}

@@ -41,4 +41,6 @@ export const LOCAL_MIGRATIONS = [
   `alter table clock_events add column has_clock_skew integer not null default 0;
    alter table clock_events add column is_manual_entry integer not null default 0;
    create table server_time (id integer primary key check (id = 1), last_seen text not null);`,
+
+  `alter table clock_events add column synced_at text;`,
 ];

@@ -160,15 +160,17 @@ describe('NativeDateTimePicker', () => {
 
   function buildPicker(props) {
     return (
-      <PaperProvider theme={lightTheme}><ModalHost>
-        <NativeDateTimePicker
-          title="Start"
-          mode="time"
-          value="09:00"
-          onClose={jest.fn()}
-          {...props}
-        />
-      </ModalHost></PaperProvider>
+      <PaperProvider theme={lightTheme}>
+        <ModalHost>
+          <NativeDateTimePicker
+            title="Start"
+            mode="time"
+            value="09:00"
+            onClose={jest.fn()}
+            {...props}
+          />
+        </ModalHost>
+      </PaperProvider>
     );
   }
 

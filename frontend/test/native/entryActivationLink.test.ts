@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import { DEV_PASSWORD } from '../../../dev/testLogins';
 import { fillField, pressButton } from '../support/actions';
-import { createProductionPhone, launchApp, launchSignedInApp, mountRootComponent, openLink } from '../support/productionPhone';
+import {
+  createProductionPhone,
+  launchApp,
+  launchSignedInApp,
+  mountRootComponent,
+  openLink,
+} from '../support/productionPhone';
 
 const TOM_URL = 'shiftlark://activate?businessCode=HARBOUR&username=1002&activationCode=K7MQ-2XWD';
 const TOM_FIELD_VALUES = ['HARBOUR', '1002', 'K7MQ-2XWD'];
@@ -68,7 +74,9 @@ describe('an activation link in a signed-in app', () => {
 
   it('keeps the session when its code is rejected', async () => {
     const phone = await launchSignedInApp();
-    phone.server.setHandler('POST /auth/activate', () => buildErrorResponse(401, 'invalid_credentials'));
+    phone.server.setHandler('POST /auth/activate', () =>
+      buildErrorResponse(401, 'invalid_credentials'),
+    );
     await openLink(phone, TOM_URL);
     await submitPassword();
 

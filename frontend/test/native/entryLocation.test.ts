@@ -21,13 +21,21 @@ async function clockOnWithPositions(positions) {
 
 describe('the position of a clock event', () => {
   it('is the first fresh and accurate fix, sent without waiting for the timeout', async () => {
-    const phone = await clockOnWithPositions([STALE_POSITION, COARSE_POSITION, { latitude: -33.3, accuracy: 5 }]);
+    const phone = await clockOnWithPositions([
+      STALE_POSITION,
+      COARSE_POSITION,
+      { latitude: -33.3, accuracy: 5 },
+    ]);
 
     expect(phone.serverClockEvents).toMatchObject([{ lat: -33.3, accuracyM: 5 }]);
   });
 
   it('is the best fix after 10 s when none is both fresh and accurate', async () => {
-    const phone = await clockOnWithPositions([STALE_POSITION, { latitude: -33.3, accuracy: 120 }, COARSE_POSITION]);
+    const phone = await clockOnWithPositions([
+      STALE_POSITION,
+      { latitude: -33.3, accuracy: 120 },
+      COARSE_POSITION,
+    ]);
 
     await advanceTime(7000);
 

@@ -4,7 +4,13 @@ import { Platform } from 'react-native';
 
 import { advanceTime, pressButton, selectAccountMenuItem } from '../support/actions';
 import { buildNotification } from '../support/notifications';
-import { createProductionPhone, launchAndSignIn, launchSignedInApp, relaunchApp, setAppState } from '../support/productionPhone';
+import {
+  createProductionPhone,
+  launchAndSignIn,
+  launchSignedInApp,
+  relaunchApp,
+  setAppState,
+} from '../support/productionPhone';
 import { buildShiftOn, setRoster } from '../support/shifts';
 import { POLL_INTERVAL_MS } from '../support/testPhone';
 
@@ -33,7 +39,9 @@ describe('notification display', () => {
 
   it('does not block acknowledgement when it fails', async () => {
     const phone = await launchSignedInApp();
-    phone.notifications.scheduleNotificationAsync.mockRejectedValue(new Error('Failed to schedule'));
+    phone.notifications.scheduleNotificationAsync.mockRejectedValue(
+      new Error('Failed to schedule'),
+    );
     phone.pendingNotifications.push(buildNotification());
 
     await advanceTime(POLL_INTERVAL_MS);
@@ -83,7 +91,9 @@ describe('exact alarm access', () => {
 
     await pressButton(/Get reminders on time/);
 
-    expect(linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+    expect(linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+    );
   });
 
   it('applies to existing reminders on returning to the app', async () => {

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pressButton, selectAccountMenuItem } from '../support/actions';
-import { createProductionPhone, launchAndSignIn, launchApp, launchSignedInApp, relaunchApp, setAppState } from '../support/productionPhone';
+import {
+  createProductionPhone,
+  launchAndSignIn,
+  launchApp,
+  launchSignedInApp,
+  relaunchApp,
+  setAppState,
+} from '../support/productionPhone';
 import { buildTeamMember } from '../support/teamMembers';
 
 describe('the privacy policy', () => {
@@ -52,7 +59,10 @@ describe('the offline banner', () => {
 describe('the team map', () => {
   it('draws only the pins that match the last of several filters', async () => {
     const phone = await createProductionPhone({ role: 'manager' });
-    phone.server.setItems('/team/today', [buildTeamMember('Jun', 'Lee'), buildTeamMember('Tom', 'Okafor')]);
+    phone.server.setItems('/team/today', [
+      buildTeamMember('Jun', 'Lee'),
+      buildTeamMember('Tom', 'Okafor'),
+    ]);
     await launchAndSignIn(phone);
     await pressButton('Team today');
 

@@ -14,7 +14,8 @@ export function createMapsMock(platform) {
 
   function applyCommit() {
     for (const [index, child] of [...mountedChildren.entries()].reverse()) {
-      if (!committedChildren.includes(child)) drawnFeatures.delete(nativeFeatures.splice(index, 1)[0]);
+      if (!committedChildren.includes(child))
+        drawnFeatures.delete(nativeFeatures.splice(index, 1)[0]);
     }
     for (const [index, child] of committedChildren.entries()) {
       if (mountedChildren.includes(child)) continue;

@@ -44,7 +44,10 @@ function mockLibraries(phone) {
     '@react-native-firebase/app': { getApps: () => [] },
     '@react-native-firebase/crashlytics': {},
     'expo-background-task': { registerTaskAsync: async () => undefined },
-    'expo-constants': { expoConfig: { extra: { hasAndroidMapsKey: true } }, ExecutionEnvironment: {} },
+    'expo-constants': {
+      expoConfig: { extra: { hasAndroidMapsKey: true } },
+      ExecutionEnvironment: {},
+    },
     'expo-crypto': { randomUUID },
     'expo-localization': { getCalendars: () => [{ timeZone: 'Australia/Sydney' }] },
     'expo-location': phone.location,
@@ -81,7 +84,10 @@ export async function launchApp(phone) {
   mockLibraries(phone);
   process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
   process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = 'http://127.0.0.1/privacy';
-  const registerComponent = jest.spyOn(jest.requireActual('react-native').AppRegistry, 'registerComponent');
+  const registerComponent = jest.spyOn(
+    jest.requireActual('react-native').AppRegistry,
+    'registerComponent',
+  );
   jest.requireActual('../../index');
   const [, getRootComponent] = registerComponent.mock.lastCall;
   phone.RootComponent = getRootComponent();

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildWorkPeriod, TEST_DATE, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import {
+  buildWorkPeriod,
+  TEST_DATE,
+  toTestInstant,
+} from '@shiftlark/domain/testing/clockEventBuilders';
 
 export function buildTeamMember(firstName, lastName, overrides = {}) {
   return {
@@ -18,4 +22,3 @@ export function buildTeamMember(firstName, lastName, overrides = {}) {
     ...overrides,
   };
 }
-

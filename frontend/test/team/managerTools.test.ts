@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
-import {
-  buildWorkPeriod,
-  toTestInstant,
-} from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 

@@ -86,7 +86,11 @@ export function ActivationScreen({
         isLoading={formState.isSubmitting}
         onPress={submitForm}
       />
-      <ActionButton mode="text" label={signedInProfile ? 'Cancel' : 'Back to sign in'} onPress={() => navigation.goBack()} />
+      <ActionButton
+        mode="text"
+        label={signedInProfile ? 'Cancel' : 'Back to sign in'}
+        onPress={() => navigation.goBack()}
+      />
     </SignInLayout>
   );
 }

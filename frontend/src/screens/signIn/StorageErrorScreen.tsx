@@ -14,7 +14,11 @@ export function StorageErrorScreen(): ReactNode {
         This phone did not let Shiftlark read your sign-in. Your clock times are safe.
       </Caption>
       <ActionButton label="Try again" onPress={() => sessionManager.restoreSession()} />
-      <ActionButton mode="outlined" label="Sign in again" onPress={() => sessionManager.discardUnreadableSession()} />
+      <ActionButton
+        mode="outlined"
+        label="Sign in again"
+        onPress={() => sessionManager.discardUnreadableSession()}
+      />
       <Caption isCentered>Signing in again needs signal and your password.</Caption>
     </SignInLayout>
   );

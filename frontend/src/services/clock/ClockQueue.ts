@@ -13,6 +13,8 @@ import type { LocationFix, SqlConnection } from '../Services';
 
 /** Synced events are listed for this many days, because the server's copies may not be fetched yet. */
 const RECENT_DAY_COUNT = 35;
+/** Synced events are kept for this many days, to resend to a server that was restored from a backup. */
+const RETENTION_DAY_COUNT = 90;
 
 const EVENT_COLUMNS = `
   id, employee_id as employeeId, kind, at, date, sequence_number as sequenceNumber,
@@ -122,9 +124,10 @@ export class ClockQueue {
     }
   }
 
-  /** Stores the time that later presses are checked against, across restarts and sign-ins. */
+  /** Stores the time that later presses are checked against, and deletes the events that it expires. */
   async saveServerTime(serverTime: string): Promise<void> {
     await this.database.query('insert or replace into server_time values (1, ?)', [serverTime]);
+    await this.deleteExpiredEvents(serverTime);
   }
 
   /** Lists every queued or rejected event, and the recent synced ones. */
@@ -154,7 +157,8 @@ export class ClockQueue {
     await this.database.query(
       `update clock_events
        set sync_state = result.value ->> 'syncState',
-           rejection_reason = result.value ->> 'rejectionReason'
+           rejection_reason = result.value ->> 'rejectionReason',
+           synced_at = (select last_seen from server_time)
        from json_each(?) as result where clock_events.id = result.value ->> 'id'`,
       [JSON.stringify(results)],
     );
@@ -175,6 +179,20 @@ export class ClockQueue {
       `update clock_events set sync_state = 'local'
        where employee_id = ? and sync_state = 'synced' and shift_on_event_id = ?`,
       [this.employeeId, shiftOnEventId],
+    );
+  }
+
+  /**
+   * Deletes every employee's work periods that were synced over `RETENTION_DAY_COUNT` days before
+   * `serverTime`. Only whole work periods are deleted, because a part of one could not be resent.
+   */
+  private async deleteExpiredEvents(serverTime: string): Promise<void> {
+    await this.database.query(
+      `delete from clock_events where sync_state = 'synced' and shift_on_event_id in (
+         select shift_on_event_id from clock_events group by shift_on_event_id
+         having sum(sync_state = 'local') = 0
+           and max(coalesce(synced_at, at)) < date(?, '-${RETENTION_DAY_COUNT} days'))`,
+      [serverTime],
     );
   }
 

@@ -32,7 +32,11 @@ function toCamera({ latitude, longitude, longitudeDelta }: Region, { width }: Ma
   return { center: { latitude, longitude }, scale: width / longitudeSpan };
 }
 
-function renderFeatures({ circles, lines, markers }: Pick<PinMapProps, 'circles' | 'lines' | 'markers'>): ReactElement[] {
+function renderFeatures({
+  circles,
+  lines,
+  markers,
+}: Pick<PinMapProps, 'circles' | 'lines' | 'markers'>): ReactElement[] {
   return [
     ...circles.map(({ id, radiusM, ...circleProps }) => (
       <Circle key={id} {...circleProps} radius={radiusM} strokeWidth={1} />

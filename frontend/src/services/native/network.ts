@@ -2,7 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 
 import { ObservableValue, type ReadonlyObservableValue } from '../ObservableValue';
 
-export function observeConnection(isForeground: ReadonlyObservableValue<boolean>): ReadonlyObservableValue<boolean> {
+export function observeConnection(
+  isForeground: ReadonlyObservableValue<boolean>,
+): ReadonlyObservableValue<boolean> {
   // Stops iOS from polling a Google address. `configure` discards existing listeners.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 

@@ -47,7 +47,8 @@ async function createChannel(
 }
 
 async function createChannels(): Promise<void> {
-  for (const type of NOTIFICATION_TYPES) await createChannel(type, NOTIFICATION_TYPE_APPEARANCES[type]);
+  for (const type of NOTIFICATION_TYPES)
+    await createChannel(type, NOTIFICATION_TYPE_APPEARANCES[type]);
 }
 
 function toContentInput({
@@ -112,8 +113,10 @@ export function createNotificationDisplay(): NotificationDisplay {
       });
     },
     scheduleNotification,
-    needsExactAlarmAccess: () => Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL,
-    openExactAlarmSettings: () => openSystemSettings('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+    needsExactAlarmAccess: () =>
+      Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL,
+    openExactAlarmSettings: () =>
+      openSystemSettings('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
     listScheduledIds: async () => {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.map(({ identifier }) => identifier);

@@ -9,7 +9,9 @@ import type { SqlConnection, SqlValue } from '../Services';
 export async function openSqliteConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('shiftlark.db');
   // A committed clock event must survive a power loss. Only fullfsync flushes an iPhone's disk cache.
-  await database.execAsync('pragma journal_mode = wal; pragma synchronous = full; pragma fullfsync = on;');
+  await database.execAsync(
+    'pragma journal_mode = wal; pragma synchronous = full; pragma fullfsync = on;',
+  );
 
   // Reusing a statement saves two native calls per query. The app has a fixed set of SQL texts.
   const statementsBySql = new Map<string, SQLiteStatement>();

@@ -69,7 +69,8 @@ export class SessionManager {
   async discardUnreadableSession(): Promise<void> {
     await this.mutex
       .runExclusive(async () => {
-        if (this.state.get().status === 'storage_unreadable') await this.storage.clearUnreadableSession();
+        if (this.state.get().status === 'storage_unreadable')
+          await this.storage.clearUnreadableSession();
       })
       .catch((error) => reportUnexpectedError(this.services.crashReporter, error));
     await this.restoreSession();
