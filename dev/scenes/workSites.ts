@@ -13,6 +13,8 @@ async function recordEventsAtThreeDistances({ phone, setTime }: SceneContext): P
     accuracyM: 450,
   });
   await phone.pressButton('Start break');
+  // A coarse fix is kept only when the wait for a better one times out.
+  await phone.page.clock.fastForward(10_000);
   await phone.getText(/^About \d+\sm/).waitFor();
 
   await setTime('2027-03-10T14:00:00+11:00');
