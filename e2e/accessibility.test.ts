@@ -24,6 +24,7 @@ const MANAGER_SCENES = {
 const SHIFT_SCENES = {
   Roster: 'roster-week',
   Timesheets: 'timesheets',
+  RosterChanges: 'roster-changes',
   ShiftDetail: 'roster-shift-changed',
   LeaveDetail: 'roster-unavailable',
   RequestLeave: 'roster-request-leave-form',

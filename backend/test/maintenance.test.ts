@@ -12,7 +12,12 @@ import { it as apiTest, TEST_NOW } from './support/fixtures';
 import { listItems } from './support/listItems';
 import { sendMessage } from './support/messageRequests';
 import { listStoredNotifications } from './support/notifications';
-import { publishOfferedShift, requestShift, toUpcomingInstant } from './support/rosterRequests';
+import {
+  publishOfferedShift,
+  publishUpcomingShift,
+  requestShift,
+  toUpcomingInstant,
+} from './support/rosterRequests';
 import { buildTestApp } from './support/testApp';
 
 // Maintenance changes every business, so this file has its own database.
@@ -94,6 +99,20 @@ describe('the expiry of an offer for cover', () => {
 
 describe('the deletion of old rows', () => {
   it.for([
+    ['16:59', 1],
+    ['17:00', 0],
+  ])(
+    'at %s leaves %i marks on a new shift that ends at 17:00',
+    async ([time, expectedCount], { api, connector, employee }) => {
+      await publishUpcomingShift(connector, employee);
+
+      await runMaintenanceAt(api, toUpcomingInstant(time));
+
+      expect(await listItems(employee, '/changed-shifts')).toHaveLength(expectedCount);
+    },
+  );
+
+  it.for([
     [29, 1],
     [30, 0],
   ])(
@@ -147,13 +166,13 @@ describe('the maintenance task', () => {
     expect(await listStoredNotifications(api, employee, 'request_update')).toHaveLength(1);
   });
 
-  it('logs the error of each of its three steps', async ({ databaseUrl }) => {
+  it('logs the error of each of its four steps', async ({ databaseUrl }) => {
     const database = createDatabasePool(databaseUrl);
     await database.$client.end();
     const logError = vi.fn();
 
     await runMaintenance({ database, now: new Date(TEST_NOW) }, logError);
 
-    expect(logError).toHaveBeenCalledTimes(3);
+    expect(logError).toHaveBeenCalledTimes(4);
   });
 });

@@ -88,12 +88,12 @@ describe('unreadable files', () => {
   });
 
   it("refuses a file over the API's row limit", async ({ computer }) => {
-    const content = EMPLOYEES_HEADER + '\n1,Jo,Li'.repeat(20_001);
+    const content = EMPLOYEES_HEADER + '\n1,Jo,Li'.repeat(30_001);
 
     const { details } = await computer.syncFile('employees.csv', content);
 
     expect(details).toEqual([
-      'The file has 20,001 rows, and the limit is 20,000. Split it into smaller files.',
+      'The file has 30,001 rows, and the limit is 30,000. Split it into smaller files.',
     ]);
   });
 });

@@ -30,7 +30,7 @@ describe('a question about the whole file', () => {
     expect(await syncPartialRoster(computer)).toMatchObject({
       exitCode: 1,
       details: expect.arrayContaining([
-        'The file would cancel 8 of the 10 shifts from 1 Mar 2027 to 31 Mar 2027. Is it complete?',
+        'The file would cancel 8 of the 10 shifts at Quay from 1 Mar 2027 to 31 Mar 2027. Is it complete?',
         expect.stringMatching(/^Yes, cancel them: run answer mass-cancel-\w{8} yes$/),
       ]),
     });

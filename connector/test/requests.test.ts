@@ -56,6 +56,17 @@ describe('a requests file in the outbox', () => {
     ]);
   });
 
+  it('describes clashes with leave', async ({ computer, employee }) => {
+    await requestShift(employee, await publishAvailableShift(employee));
+    await requestLeave(employee, { start: '2027-03-11', end: '2027-03-11' });
+
+    await computer.runCommand(['sync']);
+
+    expect(importOutbox(computer).requests[0].Details).toBe(
+      '11 Mar 2027 09:00 to 17:00, Barista, Harbour St. Clashes with a request for Annual leave, 11 Mar 2027',
+    );
+  });
+
   it('includes the owner of a covered shift', async ({ computer, employee, colleague }) => {
     await requestShift(colleague, await publishOfferedShift(employee));
 

@@ -15,7 +15,7 @@ const PATHS_BY_RECORD_SET: Record<RecordSet, string[]> = {
     '/timesheet-corrections',
     '/timesheets/rostered-shifts',
   ],
-  roster: ['/shifts', '/changed-shifts', '/leave-blocks'],
+  roster: ['/shifts', '/changed-shifts', '/leave-blocks', '/changed-leave-blocks'],
   leaveRequests: ['/leave-requests'],
   workSites: ['/work-sites'],
   paySlips: ['/payslips'],

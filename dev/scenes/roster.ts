@@ -1,5 +1,7 @@
 import type { Page } from '@shiftlark/domain/schemas/common';
+import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
 
+import { requireSuccess } from '../harness/apiClient';
 import { editShift, openAvailableShifts, openRoster, publishShifts } from '../harness/rosterSteps';
 import type { Scene } from '../harness/scenes';
 import {
@@ -18,16 +20,17 @@ import { toSeedInterval } from '../seed/regularShifts';
 const stallRosterRequests: Step = ({ phone }) => phone.page.route(/\/shifts\?/, () => undefined);
 const waitForCacheWrite: Step = ({ phone }) => phone.page.waitForTimeout(1500);
 
-/** Fills the seed's available shift for which the employee has a pending request. */
-function fillRequestedShift(employeeExternalId: string): Step {
+/** Edits the seed's available shift for which the employee has a pending request. */
+function editRequestedShift(changes: Partial<PublishedShift>): Step {
   const interval = toSeedInterval('2027-03-21', '08:00', '14:00');
   const externalId = `available-${interval.start}`;
   return publishShifts({
     ...interval,
     externalId,
-    employeeExternalId,
+    employeeExternalId: null,
     role: 'Floor',
     location: 'The Wharf',
+    ...changes,
   });
 }
 
@@ -43,6 +46,25 @@ const cancelFridayShift = editShift('2027-03-12', { cancelled: true });
 const openNextWeek = pressButton('Next week');
 const openAnnualLeaveWeek = pickValue('Week', '2027-04-06');
 const openPostedShifts = pressButton(/Posted shifts/);
+
+const publishRosterChanges: Step = async (context) => {
+  const fields = { employeeExternalId: EMPLOYEE, role: 'Floor', location: 'Airport' };
+  await publishShifts(
+    { ...fields, ...toSeedInterval('2027-03-12', '16:00', '21:00') },
+    { ...fields, ...toSeedInterval('2027-04-12', '09:00', '17:00') },
+  )(context);
+  const block = {
+    externalId: 'Annual leave-2027-04-05',
+    employeeExternalId: EMPLOYEE,
+    kind: 'leave',
+    type: 'Annual leave',
+    start: '2027-04-05',
+    end: '2027-04-07',
+  };
+  await requireSuccess(context.connector.put('/connector/leave-blocks', { leaveBlocks: [block] }));
+};
+const changedRosterSteps = [publishRosterChanges, restartApp, openRoster];
+const openRosterChanges = pressButton('Show roster changes');
 
 export const scenes: Scene[] = [
   defineScene(
@@ -86,6 +108,30 @@ export const scenes: Scene[] = [
     disconnectPhone,
     openRoster,
     pickValue('Week', '2026-12-02'),
+  ),
+
+  defineScene('roster-week-double-booked', EMPLOYEE, ...changedRosterSteps),
+  defineScene(
+    'roster-week-overnight',
+    EMPLOYEE,
+    ({ setTime }) => setTime('2027-03-13T01:00:00+11:00'),
+    restartApp,
+    openRoster,
+  ),
+  defineScene('roster-changes', EMPLOYEE, ...changedRosterSteps, openRosterChanges),
+  defineScene(
+    'roster-changes-leave',
+    EMPLOYEE,
+    ...changedRosterSteps,
+    openRosterChanges,
+    pressButton(/Annual leave/),
+  ),
+  defineScene(
+    'roster-changes-empty',
+    EMPLOYEE,
+    openRoster,
+    openRosterChanges,
+    pressButton('Got it'),
   ),
 
   defineScene('roster-shift-changed', EMPLOYEE, openRoster, pressButton(/Changed/)),
@@ -136,9 +182,22 @@ export const scenes: Scene[] = [
   defineScene(
     'roster-available-approved',
     EMPLOYEE,
-    fillRequestedShift(EMPLOYEE),
+    editRequestedShift({ employeeExternalId: EMPLOYEE }),
     openRoster,
     openAvailableShifts,
+  ),
+  defineScene(
+    'roster-available-ended',
+    EMPLOYEE,
+    editRequestedShift({ role: 'Bar' }),
+    ({ phone }) => phone.tapNotification('Shift request ended'),
+  ),
+  defineScene(
+    'roster-available-withdraw',
+    EMPLOYEE,
+    openRoster,
+    openAvailableShifts,
+    pressButton(/^Withdraw: /),
   ),
   defineScene(
     'roster-available-empty',

@@ -20,11 +20,10 @@ export const scenes: Scene[] = [
   defineRequestScene('leave-sent', openForm, selectOption('Annual leave'), sendRequest),
   defineRequestScene('leave-invalid', openForm, selectOption('Another type'), sendRequest),
   defineRequestScene(
-    'leave-rejected',
+    'leave-overlap',
     openForm,
     selectOption('Annual leave'),
     pickValue('First day', '2027-04-01'),
-    sendRequest,
   ),
   defineRequestScene(
     'unavailable-form',

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { leaveBlocks as leaveBlockTable } from '@shiftlark/backend/models/leaveBlocks';
+import { shiftChanges } from '@shiftlark/backend/models/shiftChanges';
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { PublishedShift, Shift } from '@shiftlark/domain/schemas/shift';
 import { addHours } from 'date-fns/addHours';
+import { inArray } from 'drizzle-orm';
 
 import { requireSuccess } from '../harness/apiClient';
 import { getWeekdayDate, listRegularShifts, toSeedInterval } from './regularShifts';
@@ -14,6 +17,7 @@ import {
   EMPLOYEE_EXTERNAL_ID,
   MANAGER_EXTERNAL_ID,
   SEED_TIMEZONE,
+  STAFF,
 } from './staff';
 
 /** These employees' regular shifts end by 17:00, so they never overlap an evening shift. */
@@ -25,6 +29,18 @@ const NOTES_BY_ROLE: Record<string, string> = {
 
 async function publishShifts({ business }: SeedContext, shifts: PublishedShift[]): Promise<void> {
   await requireSuccess(business.connector.put('/connector/shifts', { shifts }));
+}
+
+async function acknowledgeAllChanges({
+  api: { database },
+  getAccount,
+}: SeedContext): Promise<void> {
+  const employeeIds = STAFF.map(({ employee }) => getAccount(employee.externalId).id);
+  await database.delete(shiftChanges).where(inArray(shiftChanges.employeeId, employeeIds));
+  await database
+    .update(leaveBlockTable)
+    .set({ unacknowledgedChange: null })
+    .where(inArray(leaveBlockTable.employeeId, employeeIds));
 }
 
 /** Publishes twice, so that the employee's first shift after `today` has an unacknowledged change. */
@@ -51,6 +67,7 @@ async function seedRegularShifts(context: SeedContext): Promise<void> {
 
   api.setCurrentTime(addHours(now, -96));
   await publishShifts(context, originalShifts);
+  await acknowledgeAllChanges(context);
   api.setCurrentTime(addHours(now, -21));
   await publishShifts(context, shifts);
 }
@@ -90,6 +107,12 @@ async function seedLeave({ business, today }: SeedContext): Promise<void> {
     buildBlock('leave', 'Annual leave', getWeekdayDate(today, 0, 'Sun'), {
       employeeExternalId: COLLEAGUE_EXTERNAL_ID,
       end: getWeekdayDate(today, 1, 'Mon'),
+    }),
+    // Clashes with this employee's request for the posted evening shift.
+    buildBlock('unavailable', 'Netball', addCalendarDays(today, 3), {
+      employeeExternalId: '1011',
+      startTime: '18:00',
+      endTime: '20:00',
     }),
   ];
   await requireSuccess(business.connector.put('/connector/leave-blocks', { leaveBlocks }));
@@ -157,8 +180,8 @@ async function seedPendingRequest({ getAccount, today }: SeedContext): Promise<v
 }
 
 export async function seedRoster(context: SeedContext): Promise<void> {
-  await seedRegularShifts(context);
   await seedLeave(context);
+  await seedRegularShifts(context);
   await seedAvailableShifts(context);
   await seedPostedShifts(context);
   await seedPendingRequest(context);

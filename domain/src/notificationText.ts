@@ -6,9 +6,10 @@ import { countBy, uniq } from 'es-toolkit/array';
 import { toBusinessDate } from './businessDate';
 import type { RosterUpdate } from './roster/rosterUpdates';
 import type { Interval } from './roster/shiftTimes';
-import type { LeaveRequest } from './schemas/leaveRequest';
+import type { LeaveDetails } from './schemas/leaveBlock';
 import type { Notification } from './schemas/notification';
 import type { ShiftDetails } from './schemas/shift';
+import type { RequestEndReason, ShiftRequest } from './schemas/shiftRequest';
 
 type NotificationText = Pick<Notification, 'title' | 'body'>;
 type Update = Pick<RosterUpdate, 'before' | 'after' | 'offerOutcome'>;
@@ -101,15 +102,36 @@ export function summarizeRosterUpdates(
   };
 }
 
-/** Omits the type, note and reason, which can be medical and would show on a locked screen. */
-export function describeLeaveDecision({
-  kind,
+export const REQUEST_END_REASON_TEXTS: Record<RequestEndReason, string> = {
+  shift_filled: 'It went to someone else',
+  shift_cancelled: 'The shift was cancelled',
+  shift_changed: 'The shift changed after you asked for it',
+  shift_overlap: 'You have another shift at that time',
+  offer_ended: 'It no longer needs cover',
+};
+
+/** A request that ended because of its shift was not declined by anyone. */
+export function getRequestOutcome({
   status,
-  start,
-  end,
-}: LeaveRequest): NotificationText {
+  endReason,
+}: Pick<ShiftRequest, 'status' | 'endReason'>): ShiftRequest['status'] | 'ended' {
+  return endReason && endReason !== 'shift_filled' ? 'ended' : status;
+}
+
+export function describeRequestOutcome(request: ShiftRequest & Interval, timezone: string): string {
+  const time = describeShiftTime(request, timezone);
+  if (request.status === 'approved') return `You are working ${time}`;
+  if (!request.endReason) return `You didn’t get ${time}`;
+  return `${time}: ${REQUEST_END_REASON_TEXTS[request.endReason]}`;
+}
+
+/** Omits the type, note and reason, which can be medical and would show on a locked screen. */
+export function describeLeaveOutcome(
+  { kind, start, end }: Pick<LeaveDetails, 'kind' | 'start' | 'end'>,
+  outcome: string,
+): NotificationText {
   return {
-    title: `${kind === 'leave' ? 'Leave' : 'Unavailable time'} ${status}`,
+    title: `${kind === 'leave' ? 'Leave' : 'Unavailable time'} ${outcome}`,
     body: uniq([start, end]).map(formatNotificationDate).join(' – '),
   };
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { areLeavePeriodsOverlapping } from '../src/roster/leavePeriods';
 import { isRequestShownOnDate } from '../src/roster/rosterDays';
-import { areLeavePeriodsOverlapping } from '../src/roster/shiftClashes';
 import { createLeaveRequestFormSchema, newLeaveRequestSchema } from '../src/schemas/leaveRequest';
 
 const REQUEST = {

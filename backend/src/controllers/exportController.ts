@@ -17,6 +17,7 @@ import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
+import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
 import { replaceConsumer } from '../services/exports/consumerService';
 import { listTimesheetExceptions } from '../services/exports/exceptionService';
 import { acknowledgeBatch, getOrCreateBatch } from '../services/exports/exportBatchService';
@@ -93,6 +94,7 @@ export function registerExportRoutes(api: Api): void {
 
   api.post('/connector/requests/lookup', {
     config: access.connector,
+    bodyLimit: PUBLISH_BODY_LIMIT_BYTES,
     schema: {
       summary: 'Read requests of any kind by id, as they are now',
       body: requestLookupSchema,

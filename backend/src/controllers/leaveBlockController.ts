@@ -1,16 +1,21 @@
-import { createPageSchema, dateRangeQuerySchema } from '@shiftlark/domain/schemas/common';
 import {
+  createPageSchema,
+  dateRangeQuerySchema,
+  pageQuerySchema,
+} from '@shiftlark/domain/schemas/common';
+import {
+  changedLeaveBlockSchema,
   leaveBlockSchema,
   leaveBlocksPublishSchema,
   publishedLeaveBlockSchema,
 } from '@shiftlark/domain/schemas/leaveBlock';
-import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
+import { publishQuerySchema, publishResponseSchema } from '@shiftlark/domain/schemas/publish';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { createPublishOptions } from '../http/validation';
 import { publishLeaveBlocks } from '../services/roster/leaveBlockPublishService';
-import { listLeaveBlocks } from '../services/roster/leaveBlockService';
+import { listChangedLeaveBlocks, listLeaveBlocks } from '../services/roster/leaveBlockService';
 
 export function registerLeaveBlockRoutes(api: Api): void {
   api.get('/leave-blocks', {
@@ -23,6 +28,16 @@ export function registerLeaveBlockRoutes(api: Api): void {
     handler: (request) => listLeaveBlocks(request.employeeContext, request.query),
   });
 
+  api.get('/changed-leave-blocks', {
+    config: access.employees,
+    schema: {
+      summary: "List the caller's leave that has a change to acknowledge",
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(changedLeaveBlockSchema) },
+    },
+    handler: (request) => listChangedLeaveBlocks(request.employeeContext, request.query),
+  });
+
   api.put('/connector/leave-blocks', {
     config: access.connector,
     ...createPublishOptions('leaveBlocks', publishedLeaveBlockSchema),
@@ -30,7 +45,7 @@ export function registerLeaveBlockRoutes(api: Api): void {
       summary: 'Publish leave and unavailable times',
       querystring: publishQuerySchema,
       body: leaveBlocksPublishSchema,
-      response: { 200: publishCountsSchema },
+      response: { 200: publishResponseSchema },
     },
     handler: (request) =>
       publishLeaveBlocks(request.businessContext, { ...request.body, ...request.query }),

@@ -1,25 +1,27 @@
 import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
-import { publishCountsSchema, publishQuerySchema } from '@shiftlark/domain/schemas/publish';
+import { publishQuerySchema } from '@shiftlark/domain/schemas/publish';
 import {
   publishedShiftSchema,
+  rosterAcknowledgementSchema,
   shiftAcknowledgementSchema,
   shiftParamsSchema,
   shiftQuerySchema,
   shiftSchema,
+  shiftsPublishResponseSchema,
   shiftsPublishSchema,
 } from '@shiftlark/domain/schemas/shift';
+import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { createPublishOptions } from '../http/validation';
+import {
+  acknowledgeChanges,
+  acknowledgeShiftChange,
+} from '../services/roster/acknowledgementService';
 import { setCoverOffer } from '../services/roster/coverOfferService';
 import { publishShifts } from '../services/roster/shiftPublishService';
-import {
-  acknowledgeShiftChange,
-  getShift,
-  listChangedShifts,
-  listShifts,
-} from '../services/roster/shiftService';
+import { getShift, listChangedShifts, listShifts } from '../services/roster/shiftService';
 
 export function registerShiftRoutes(api: Api): void {
   api.get('/shifts', {
@@ -64,6 +66,19 @@ export function registerShiftRoutes(api: Api): void {
       acknowledgeShiftChange(request.employeeContext, request.params.id, request.body.changeId),
   });
 
+  api.post('/roster-changes/acknowledgement', {
+    config: access.employees,
+    schema: {
+      summary: 'Acknowledge changes to shifts and leave',
+      body: rosterAcknowledgementSchema,
+      response: { 204: z.undefined() },
+    },
+    handler: async (request, reply) => {
+      await acknowledgeChanges(request.employeeContext, request.body.changeIds);
+      return reply.code(204).send();
+    },
+  });
+
   api.post('/shifts/:id/cover-offer', {
     config: access.employees,
     schema: {
@@ -78,7 +93,7 @@ export function registerShiftRoutes(api: Api): void {
   api.post('/shifts/:id/cover-offer/withdrawal', {
     config: access.employees,
     schema: {
-      summary: 'Withdraw an offer for cover, and decline its pending requests',
+      summary: 'Withdraw an offer for cover, and end its pending requests',
       params: shiftParamsSchema,
       response: { 200: shiftSchema },
     },
@@ -93,7 +108,7 @@ export function registerShiftRoutes(api: Api): void {
       summary: 'Publish shifts',
       querystring: publishQuerySchema,
       body: shiftsPublishSchema,
-      response: { 200: publishCountsSchema },
+      response: { 200: shiftsPublishResponseSchema },
     },
     handler: (request) =>
       publishShifts(request.businessContext, { ...request.body, ...request.query }),

@@ -1,7 +1,7 @@
 const BYTES_PER_MEBIBYTE = 1024 * 1024;
 
 export const DEFAULT_BODY_LIMIT_BYTES = BYTES_PER_MEBIBYTE;
-/** For the connector's `PUT` routes. */
+/** For the connector's routes that take a file's rows. */
 export const PUBLISH_BODY_LIMIT_BYTES = 32 * BYTES_PER_MEBIBYTE;
 
 export const MAX_BODY_DEPTH = 10;

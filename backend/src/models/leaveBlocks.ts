@@ -1,11 +1,13 @@
-import type { PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { LeaveChange } from '@shiftlark/domain/schemas/leaveBlock';
+import { isNotNull } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { businesses } from './businesses';
-import { sourceColumns } from './columns';
+import { rosterRecordColumns } from './columns';
 import { employees } from './employees';
 import { leaveColumns, leaveRequests } from './leaveRequests';
 
+/** `StoredLeaveBlock` describes the columns. */
 export const leaveBlocks = pgTable(
   'leave_blocks',
   {
@@ -13,8 +15,7 @@ export const leaveBlocks = pgTable(
     businessId: uuid()
       .notNull()
       .references(() => businesses.id),
-    ...sourceColumns,
-    /** The request whose approval created the block. */
+    ...rosterRecordColumns,
     requestId: uuid().references(() => leaveRequests.id),
     externalId: text(),
     employeeId: uuid()
@@ -22,14 +23,16 @@ export const leaveBlocks = pgTable(
       .references(() => employees.id),
     ...leaveColumns,
     isCancelled: boolean().notNull(),
-    /** The desktop system's last values. `replaceRange` cancels a block without changing them. */
-    lastPublished: jsonb().$type<PublishedLeaveBlock>(),
+    unacknowledgedChange: jsonb().$type<LeaveChange>(),
   },
   (table) => [
     // The desktop system identifies a leave block by externalId alone.
     uniqueIndex('leave_blocks_external_id_unique').on(table.businessId, table.externalId),
     index().on(table.employeeId, table.end),
     index().on(table.businessId, table.start),
+    index('leave_blocks_changed_index')
+      .on(table.employeeId)
+      .where(isNotNull(table.unacknowledgedChange)),
   ],
 );
 

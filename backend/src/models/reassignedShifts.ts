@@ -1,4 +1,4 @@
-import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
 import { employees } from './employees';
@@ -21,6 +21,8 @@ export const reassignedShifts = pgTable(
     notes: text().notNull(),
     changedAt: instant().notNull(),
     isCovered: boolean().notNull().default(false),
+    /** The shift's `revision` after the reassignment. */
+    revision: integer().notNull().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.shiftId, table.employeeId] }),

@@ -1,6 +1,7 @@
 import type { ShiftSnapshot } from '@shiftlark/domain/schemas/shift';
 import { index, jsonb, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
+import { instant } from './columns';
 import { employees } from './employees';
 import { shifts } from './shifts';
 
@@ -15,13 +16,16 @@ export const shiftChanges = pgTable(
     employeeId: uuid()
       .notNull()
       .references(() => employees.id),
-    /** The values last acknowledged. Null when the shift was not on the employee's roster. */
+    /** The values to compare with. Null when the shift was not on the employee's roster. */
     previous: jsonb().$type<ShiftSnapshot>(),
+    /** For an addition, the shift's `end`. Maintenance deletes the row then. */
+    expiresAt: instant(),
   },
   (table) => [
     // Successive changes to a shift share one row per employee.
     uniqueIndex('shift_changes_employee_unique').on(table.shiftId, table.employeeId),
     index().on(table.employeeId),
+    index().on(table.expiresAt),
   ],
 );
 

@@ -1,6 +1,6 @@
-import type { OwnShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
+import { type OwnShiftRequest, REQUEST_END_REASONS } from '@shiftlark/domain/schemas/shiftRequest';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { employees } from './employees';
 import { exportFlagColumns, requestColumns } from './requestColumns';
@@ -18,6 +18,7 @@ export const shiftRequests = pgTable(
     requestedShift: jsonb().$type<OwnShiftRequest['shift']>().notNull(),
     /** The employee who offered the shift for cover. Only exports include it. */
     coveredEmployeeId: uuid().references(() => employees.id),
+    endReason: text({ enum: REQUEST_END_REASONS }),
   },
   (table) => [
     // A concurrent call or a retry must not store a second pending request.

@@ -1,9 +1,10 @@
-import { type PublishedShift, SHIFT_STATUSES } from '@shiftlark/domain/schemas/shift';
+import type { StoredShift } from '@shiftlark/domain/roster/storedShift';
+import { SHIFT_STATUSES } from '@shiftlark/domain/schemas/shift';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { businesses } from './businesses';
-import { instant, sourceColumns } from './columns';
+import { instant, rosterRecordColumns } from './columns';
 import { employees } from './employees';
 
 /** Matches a posted shift whose current values are in no export batch. A partial index holds them. */
@@ -13,6 +14,7 @@ export function buildUnexportedShiftCondition(
   return sql`${table.source} = 'app' and not ${table.isExported}`;
 }
 
+/** `StoredShift` describes the columns. */
 export const shifts = pgTable(
   'shifts',
   {
@@ -20,7 +22,7 @@ export const shifts = pgTable(
     businessId: uuid()
       .notNull()
       .references(() => businesses.id),
-    ...sourceColumns,
+    ...rosterRecordColumns,
     externalId: text(),
     employeeId: uuid().references(() => employees.id),
     start: instant().notNull(),
@@ -31,10 +33,7 @@ export const shifts = pgTable(
     changedAt: instant(),
     status: text({ enum: SHIFT_STATUSES }).notNull(),
     isOfferedForCover: boolean().notNull().default(false),
-    /** The former owners by approved cover, since a publish last listed `employeeId`. */
-    coveredEmployeeIds: uuid().array().notNull().default([]),
-    /** The desktop system's last values. A publish applies only the fields that differ from them. */
-    lastPublished: jsonb().$type<PublishedShift>(),
+    formerEmployeeIds: jsonb().$type<StoredShift['formerEmployeeIds']>().notNull().default([]),
     /** Applies only while `source` is `app`. Every write but an offer for cover sets it to false. */
     isExported: boolean().notNull().default(false),
   },

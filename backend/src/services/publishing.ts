@@ -60,16 +60,20 @@ export async function loadEmployeeIdsByExternalId(
 }
 
 /** Reports `fieldName` of each row that has the key of an earlier row. The default key is that field. */
-export function findRepeatedRows<FieldName extends string, Row extends Record<FieldName, string>>(
+export function findRepeatedRows<
+  FieldName extends string,
+  Row extends Partial<Record<FieldName, string>>,
+>(
   listName: string,
   rows: Row[],
   fieldName: FieldName,
-  getKey: (row: Row) => string = (row) => row[fieldName],
+  getKey: (row: Row) => string | undefined = (row) => row[fieldName],
 ): ErrorDetail[] {
   const firstIndexes = new Map<string, number>();
   const details: ErrorDetail[] = [];
   for (const [index, row] of rows.entries()) {
     const key = getKey(row);
+    if (key === undefined) continue;
     const firstIndex = firstIndexes.get(key);
     if (firstIndex === undefined) {
       firstIndexes.set(key, index);
@@ -119,5 +123,25 @@ export async function resolveEmployeeIds<Row extends { employeeExternalId: strin
   return rows.map((row) => ({
     ...row,
     employeeId: employeeIds.get(row.employeeExternalId) as string,
+  }));
+}
+
+/** Like `resolveEmployeeIds`, for shifts and leave: `externalId` is the key, where a row has one. */
+export async function resolveRosterRows<
+  Row extends { externalId?: string; employeeExternalId: string | null },
+>(
+  transaction: Database,
+  businessId: string,
+  listName: string,
+  rows: Row[],
+): Promise<(Row & { employeeId: Row['employeeExternalId'] })[]> {
+  const employeeIds = await loadEmployeeIdsByExternalId(transaction, businessId);
+  assertValidRows([
+    ...findRepeatedRows(listName, rows, 'externalId'),
+    ...findUnknownEmployees(listName, rows, employeeIds),
+  ]);
+  return rows.map((row) => ({
+    ...row,
+    employeeId: employeeIds.get(row.employeeExternalId ?? '') ?? null,
   }));
 }

@@ -82,6 +82,7 @@ export const READ_ROWS = [
     buildRequest: ({ changedShift }) => ({ params: { id: changedShift.id } }),
   },
   buildOwnRow('GET /changed-shifts', { cursor: SHIFT_CURSOR }),
+  buildOwnRow('GET /changed-leave-blocks', { cursor: { start: TEST_DATE, id: CURSOR_ID } }),
   buildOwnRow('GET /shift-requests', { cursor: { createdAt: TEST_NOW, id: CURSOR_ID } }),
   buildOwnRow('GET /leave-requests', { cursor: { start: TEST_DATE, id: CURSOR_ID } }),
   buildOwnRow('GET /leave-blocks', { query: RANGE, cursor: { start: TEST_DATE, id: CURSOR_ID } }),

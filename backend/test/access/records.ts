@@ -11,7 +11,7 @@ import { syncClockEvents } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { pullBatch } from '../support/exportRequests';
 import { FILE_PROBLEM, reportFileProblems } from '../support/fileProblems';
-import { requestLeave } from '../support/leaveRequests';
+import { buildLeaveBlock, requestLeave } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { sendMessage } from '../support/messageRequests';
 import {
@@ -73,7 +73,12 @@ async function createRosterRecords({ owner, manager, connector }) {
   const [availableShift] = await listAvailableShifts(owner);
   const postedShift = await postShift(manager);
   await requireSuccess(
-    connector.put('/connector/leave-blocks', { leaveBlocks: [buildPublishedLeaveBlock(owner)] }),
+    connector.put('/connector/leave-blocks', {
+      leaveBlocks: [
+        buildPublishedLeaveBlock(owner),
+        buildLeaveBlock(owner, { externalId: 'L9', type: 'Study' }),
+      ],
+    }),
   );
   return {
     changedShift,

@@ -136,6 +136,13 @@ export const WRITE_ROWS = [
   },
 
   {
+    route: 'POST /roster-changes/acknowledgement',
+    statuses: expectNoContent(ANY_EMPLOYEE),
+    buildRequest: ({ changedShift }) => ({
+      body: { changeIds: [changedShift.unacknowledgedChange.id] },
+    }),
+  },
+  {
     route: 'POST /shifts/:id/acknowledgement',
     statuses: OWNER_ONLY,
     buildRequest: ({ changedShift }) => ({

@@ -223,3 +223,32 @@ describe('the calendar feed', () => {
     expect(await fetchCalendarEvents(feedUrl)).toEqual([]);
   });
 });
+
+describe('SEQUENCE', () => {
+  async function fetchSequences(feedUrl) {
+    return (await (await fetch(feedUrl)).text()).match(/^SEQUENCE:\d+/gm);
+  }
+
+  it('counts the changes to a shift, and no repeated publish', async ({
+    connector,
+    employee,
+    colleague,
+    feedUrl,
+  }) => {
+    await publishUpcomingShift(connector, employee);
+
+    await publishUpcomingShift(connector, employee, { role: 'Floor' });
+    await publishUpcomingShift(connector, employee, { role: 'Floor' });
+    await publishUpcomingShift(connector, colleague);
+
+    expect(await fetchSequences(feedUrl)).toEqual(['SEQUENCE:2']);
+  });
+
+  it('counts the changes to leave', async ({ employee, feedUrl }) => {
+    await publishLeaveBlock(employee);
+
+    await publishLeaveBlock(employee, { end: '2027-04-05' });
+
+    expect(await fetchSequences(feedUrl)).toEqual(['SEQUENCE:1']);
+  });
+});

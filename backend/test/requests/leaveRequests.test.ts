@@ -55,6 +55,40 @@ describe('POST /leave-requests', () => {
   });
 
   it.for([
+    ['Annual leave', 409],
+    ['Sick leave', 200],
+  ])(
+    'for %s during approved annual leave returns %i',
+    async ([type, expectedStatus], { connector, employee }) => {
+      await sendLeaveDecision(connector, await requestLeave(employee), 'approved');
+
+      const response = await employee.post(
+        '/leave-requests',
+        buildLeaveRequest({ type, start: '2027-04-02' }),
+      );
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+
+  it('rejects a time within the pending night of the previous date', async ({ employee }) => {
+    await requestLeave(employee, { ...PART_DAY, startTime: '22:00', endTime: '06:00' });
+    const morning = {
+      start: '2027-04-03',
+      end: '2027-04-03',
+      startTime: '02:00',
+      endTime: '04:00',
+    };
+
+    const response = await employee.post(
+      '/leave-requests',
+      buildLeaveRequest({ ...PART_DAY, ...morning }),
+    );
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'leave_overlap' } });
+  });
+
+  it.for([
     ['2026-12-10', 200],
     ['2026-12-09', 400],
   ])('for a start backdated to %s returns %i', async ([start, expectedStatus], { employee }) => {

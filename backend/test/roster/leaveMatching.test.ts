@@ -72,7 +72,9 @@ describe('an approved block', () => {
   });
 
   it('is replaced by a stored block that moves onto its dates', async ({ connector, employee }) => {
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee, { end: '2027-03-30' })]);
+    await putLeaveBlocks(connector, [
+      buildLeaveBlock(employee, { start: '2027-03-29', end: '2027-03-29' }),
+    ]);
     await createApprovedBlock(employee);
 
     await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
@@ -85,7 +87,7 @@ describe('an approved block', () => {
     employee,
   }) => {
     await putLeaveBlocks(connector, [buildLeaveBlock(employee, PART_DAY)]);
-    await createApprovedBlock(employee, { ...PART_DAY, startTime: '12:10' });
+    await createApprovedBlock(employee, { ...PART_DAY, type: 'Exam', startTime: '12:10' });
 
     await putLeaveBlocks(connector, [
       buildLeaveBlock(employee, { ...PART_DAY, cancelled: true }),
@@ -97,7 +99,7 @@ describe('an approved block', () => {
 
   it.for([
     ['kind', { kind: 'leave' }],
-    ['end', { end: '2027-04-01' }],
+    ['type and end', { type: 'Exam', end: '2027-04-01' }],
     ['part of the day', { startTime: '08:00', endTime: '10:00' }],
   ])(
     'is not matched by a block with another %s',
@@ -122,10 +124,14 @@ describe('an approved block', () => {
     expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
 
-  it('is not created when it has already been published', async ({ connector, employee }) => {
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
+  it('is not created when part of it has already been published', async ({
+    connector,
+    employee,
+  }) => {
+    const request = await requestLeave(employee);
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee, { end: '2027-03-31' })]);
 
-    await createApprovedBlock(employee);
+    await sendLeaveDecision(connector, request, 'approved');
 
     expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
@@ -136,6 +142,17 @@ describe('a pending request', () => {
     await requestLeave(employee);
 
     await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
+
+    expect(await listLeaveRequests(employee)).toMatchObject([{ status: 'approved' }]);
+  });
+
+  it('is approved by publishing it in parts', async ({ connector, employee }) => {
+    await requestLeave(employee);
+
+    await putLeaveBlocks(connector, [
+      buildLeaveBlock(employee, { end: '2027-03-31' }),
+      buildLeaveBlock(employee, { externalId: 'L2', start: '2027-04-01' }),
+    ]);
 
     expect(await listLeaveRequests(employee)).toMatchObject([{ status: 'approved' }]);
   });

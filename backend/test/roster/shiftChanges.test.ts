@@ -5,9 +5,12 @@ import { it, TEST_NOW } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import {
   acknowledgeChange,
+  buildPublishedShift,
   listShifts,
   listUpcomingShifts,
+  publishShifts,
   publishUpcomingShift,
+  toUpcomingInstant,
 } from '../support/rosterRequests';
 
 beforeEach(async ({ connector, employee }) => {
@@ -18,11 +21,53 @@ function listChangedShifts(employee) {
   return listItems(employee, '/changed-shifts');
 }
 
-describe('a changed shift', () => {
-  it('does not exist after a first publish', async ({ employee }) => {
-    expect(await listChangedShifts(employee)).toEqual([]);
+describe('a new shift', () => {
+  it('is marked as added', async ({ employee }) => {
+    expect(await listChangedShifts(employee)).toMatchObject([
+      { unacknowledgedChange: { previous: null } },
+    ]);
   });
 
+  it('is not marked when it has already ended', async ({ connector, colleague }) => {
+    await publishShifts(connector, [buildPublishedShift(colleague, { externalId: 'S2' })]);
+
+    expect(await listChangedShifts(colleague)).toEqual([]);
+  });
+
+  it('shows its first times when it changes before an acknowledgement', async ({
+    connector,
+    employee,
+  }) => {
+    await publishUpcomingShift(connector, employee, { start: toUpcomingInstant('07:00') });
+
+    expect(await listChangedShifts(employee)).toMatchObject([
+      { unacknowledgedChange: { previous: { start: '2027-03-10T22:00:00.000Z' } } },
+    ]);
+  });
+});
+
+describe('POST /roster-changes/acknowledgement', () => {
+  it.for([
+    ['employee', 0],
+    ['colleague', 2],
+  ])(
+    'from the %s leaves %i changes',
+    async ([callerName, expectedCount], { connector, employee, colleague }) => {
+      await publishUpcomingShift(connector, employee, { externalId: 'S2' });
+      const changeIds = (await listChangedShifts(employee)).map(
+        (shift) => shift.unacknowledgedChange.id,
+      );
+
+      await { employee, colleague }[callerName].post('/roster-changes/acknowledgement', {
+        changeIds,
+      });
+
+      expect(await listChangedShifts(employee)).toHaveLength(expectedCount);
+    },
+  );
+});
+
+describe('a changed shift', () => {
   it('keeps the acknowledged values through two changes', async ({ connector, employee }) => {
     await publishUpcomingShift(connector, employee, { role: 'Floor' });
 

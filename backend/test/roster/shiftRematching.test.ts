@@ -143,21 +143,23 @@ describe('a filled posted shift that is published as available, and then with it
     expect(await listAvailableShifts(manager)).toEqual([]);
   });
 
-  it('exports the declined request for the published duplicate', async ({
+  it('exports the ended request for a published shift that it supersedes', async ({
     connector,
     manager,
     employee,
     colleague,
   }) => {
     await postFilledShift(manager, employee);
-    await requestShift(colleague, await publishAvailableShift(colleague));
+    await publishUpcomingShift(connector, null, { role: 'Floor' });
+    const [shift] = await listAvailableShifts(colleague);
+    await requestShift(colleague, shift);
 
     await publishUpcomingShift(connector, employee);
 
     expect(await exportRecords(connector, 'shiftRequests')).toContainEqual(
       expect.objectContaining({
         employeeId: colleague.id,
-        shiftExternalId: 'S1',
+        shiftExternalId: shift.id,
         status: 'declined',
       }),
     );

@@ -8,7 +8,7 @@ import type { ApiSettings } from './apiSettings';
 import { describeConnectionFailure } from './connectionFailure';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-/** For requests that can carry, or make the server write, 20,000 rows. */
+/** For requests that can carry, or make the server write, 30,000 rows. */
 const WRITE_TIMEOUT_MS = 120_000;
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH';

@@ -1,11 +1,24 @@
-import { formatNumber } from '../formatting';
+import { uniq } from 'es-toolkit/array';
+
+import { formatCount, formatNumber } from '../formatting';
 import type { Host } from '../Host';
+import { type FileChange, formatChange } from '../inbox/fileChanges';
 import { formatDiagnostic } from '../inbox/fileReport';
 import type { FileResult } from '../inbox/FileResult';
 import { formatQuestion } from '../questions/formatQuestion';
 
 /** For a file whose report lists them all. */
 const MAX_PRINTED_ITEM_COUNT = 10;
+
+function formatChanges(changes: FileChange[]): string[] {
+  const notifiedCount = uniq(
+    changes.flatMap((change) => change.notifiedEmployeeExternalIds),
+  ).length;
+  const lines = changes.map(formatChange);
+  return notifiedCount === 0
+    ? lines
+    : [...lines, `${formatCount(notifiedCount, 'employee')} would be notified.`];
+}
 
 function printFileResult(host: Host, result: FileResult): void {
   const { fileName, summary, errors, notes, questions, reportPath } = result;
@@ -20,7 +33,7 @@ function printFileResult(host: Host, result: FileResult): void {
   }
 
   host.printResult(`${fileName}: ${summary}${reportPath ? ` See ${reportPath}` : ''}`);
-  for (const line of lines) host.printResult(`  ${line}`);
+  for (const line of [...formatChanges(result.changes), ...lines]) host.printResult(`  ${line}`);
 }
 
 /** Prints each result as it arrives, and returns their statuses. */

@@ -7,6 +7,7 @@ import type { Columns, RowValues } from '../table/columns';
 import type { Diagnostics } from '../table/Diagnostics';
 import type { Table } from '../table/Table';
 import type { EmployeeDirectory } from '../values/EmployeeDirectory';
+import type { FileChange } from './fileChanges';
 import type { FileFormat } from './FileFormat';
 
 /** The state that previewing and publishing one file needs. */
@@ -29,6 +30,7 @@ export interface PublishResult {
   summary: string;
   /** An answer or a newer file ruled out publishing. */
   isSkipped?: boolean;
+  changes?: FileChange[];
 }
 
 export interface FileKind<Definitions extends Columns = Columns> extends FileFormat<Definitions> {

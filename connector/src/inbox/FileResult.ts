@@ -2,6 +2,7 @@ import { FILE_PROBLEM_STATUSES, type FileProblem } from '@shiftlark/domain/schem
 
 import type { Question } from '../questions/Question';
 import type { Diagnostic } from '../table/Diagnostics';
+import type { FileChange } from './fileChanges';
 
 /** What happened to a file, or in a dry run what would. */
 export interface FileResult {
@@ -14,6 +15,8 @@ export interface FileResult {
   errors: Diagnostic[];
   notes: Diagnostic[];
   questions: Question[];
+  /** Listed only by a dry run. */
+  changes: FileChange[];
   /** See `FileKind.listRecordKeys`. */
   recordKeys: string[];
   /** Set when the file is in `failed`. */
@@ -23,7 +26,7 @@ export interface FileResult {
 export function createFileResult(
   fields: Pick<FileResult, 'fileName' | 'status' | 'summary'> & Partial<FileResult>,
 ): FileResult {
-  return { errors: [], notes: [], questions: [], recordKeys: [], ...fields };
+  return { errors: [], notes: [], questions: [], changes: [], recordKeys: [], ...fields };
 }
 
 export function isUnresolved(status: FileResult['status']): status is FileProblem['status'] {

@@ -38,11 +38,16 @@ export async function importFile(
   const { name: fileName, kind } = source;
   const { diagnostics, questionnaire } = context;
   let recordKeys: string[] = [];
-  const buildResult = (status: FileResult['status'], summary: string): FileResult =>
+  const buildResult = (
+    status: FileResult['status'],
+    summary: string,
+    changes: FileResult['changes'] = [],
+  ): FileResult =>
     createFileResult({
       fileName,
       status,
       summary,
+      changes,
       recordKeys,
       notes: sortDiagnostics(diagnostics.notes),
       questions: status === 'skipped' ? [] : questionnaire.listOpenQuestions(),
@@ -57,10 +62,15 @@ export async function importFile(
       return buildResult('skipped', SUPERSEDED_SUMMARY);
     }
 
-    const { summary, isSkipped } = await kind.publishTable(table, context);
+    const { summary, isSkipped, changes } = await kind.publishTable(table, context);
     if (isSkipped) return buildResult('skipped', summary);
-    if (questionnaire.listOpenQuestions().length === 0) return buildResult('published', summary);
-    return buildResult('partial', `${summary} The other rows wait on ${countQuestions()}.`);
+    if (questionnaire.listOpenQuestions().length === 0)
+      return buildResult('published', summary, changes);
+    return buildResult(
+      'partial',
+      `${summary} The other rows wait on ${countQuestions()}.`,
+      changes,
+    );
   } catch (error) {
     if (error instanceof UnansweredQuestionError) {
       return buildResult('waiting', `${countQuestions()} to answer, nothing published yet.`);

@@ -1,47 +1,54 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
 
 import { formatCount, formatDateRange, formatNumber } from '../formatting';
-import type { FileContext, PublishResult } from './FileKind';
-import { previewRecords, type Publication, publishRecords } from './publishing';
+import { type FileChange, formatChangeParts } from './fileChanges';
+import type { FileContext } from './FileKind';
 
 export const MASS_CANCEL_TOPIC = 'mass-cancel';
 
 const MAX_ROUTINE_CANCELLATION_COUNT = 5;
 
-/**
- * Publishes the records, and cancels the stored ones in `replaceRange` that they omit. It asks
- * first if that is most of them, which a partial export would cause.
- */
-export async function replaceRecords(
-  publication: Publication,
-  replaceRange: DateRange,
-  context: FileContext,
-): Promise<PublishResult> {
-  const { diagnostics, questionnaire } = context;
-  // The stored record of an excluded row would count as omitted.
-  if (questionnaire.listOpenQuestions().length > 0) {
-    diagnostics.notes.push({ message: 'Nothing is cancelled until every question is answered' });
-    return publishRecords(publication, context);
-  }
+export interface Cancellation {
+  recordNoun: string;
+  range: DateRange;
+  location?: string;
+  cancelledRecords: FileChange[];
+  storedCount: number;
+  /** By default, an answer applies again only to the same dates and counts. */
+  subject?: unknown;
+}
 
-  const replacement = { ...publication, otherFields: { replaceRange } };
-  const { cancelledCount, changedCount, unchangedCount } = await previewRecords(
-    replacement,
-    context,
-  );
-  const storedCount = cancelledCount + changedCount + unchangedCount;
-  if (cancelledCount <= MAX_ROUTINE_CANCELLATION_COUNT || cancelledCount <= storedCount / 2) {
-    return publishRecords(replacement, context);
-  }
+/** False while a question excludes a row, whose stored record would count as omitted. */
+export function checkFileCanCancel({ diagnostics, questionnaire }: FileContext): boolean {
+  if (questionnaire.listOpenQuestions().length === 0) return true;
+  diagnostics.notes.push({ message: 'Nothing is cancelled until every question is answered' });
+  return false;
+}
 
+/** Whether a file omits most of the stored records, as a partial export would. */
+export function isMassCancellation({ cancelledRecords, storedCount }: Cancellation): boolean {
+  return cancelledRecords.length > Math.max(MAX_ROUTINE_CANCELLATION_COUNT, storedCount / 2);
+}
+
+/** Returns whether `cancellation` may go ahead. It asks about a mass cancellation. */
+export function confirmCancellation(
+  cancellation: Cancellation,
+  { questionnaire }: FileContext,
+): boolean {
+  if (!isMassCancellation(cancellation)) return true;
+
+  const { recordNoun, range, location, cancelledRecords, storedCount, subject } = cancellation;
+  const countText = `${formatNumber(cancelledRecords.length)} of the ${formatCount(storedCount, recordNoun)}`;
+  const text = `The file would cancel ${countText}${location ? ` at ${location}` : ''} from ${formatDateRange(range)}. Is it complete?`;
   const answer = questionnaire.requireAnswer({
     topic: MASS_CANCEL_TOPIC,
-    subject: [publication.path, replaceRange, cancelledCount, storedCount],
-    text: `The file would cancel ${formatNumber(cancelledCount)} of the ${formatCount(storedCount, publication.recordNoun)} from ${formatDateRange(replaceRange)}. Is it complete?`,
+    subject: subject ?? text,
+    text,
+    records: cancelledRecords.map(formatChangeParts),
     choices: [
       { value: 'yes', label: 'Yes, cancel them', isSingleUse: true },
       { value: 'no', label: 'No, publish its rows and keep the others' },
     ],
   });
-  return publishRecords(answer === 'yes' ? replacement : publication, context);
+  return answer === 'yes';
 }

@@ -1,11 +1,15 @@
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
-import { type PublishCounts, publishCountsSchema } from '@shiftlark/domain/schemas/publish';
+import type { PublishCounts, PublishQuery, RecordChange } from '@shiftlark/domain/schemas/publish';
+import { type RosterLocation, shiftsPublishResponseSchema } from '@shiftlark/domain/schemas/shift';
 import { partition } from 'es-toolkit/array';
+import { pickBy } from 'es-toolkit/object';
+import { isPrimitive } from 'es-toolkit/predicate';
 
 import { ApiResponseError } from '../api/ApiClient';
 import { formatCount, formatNumber } from '../formatting';
 import { type Diagnostic, FileError } from '../table/Diagnostics';
 import type { TextRow } from '../table/TextTable';
+import { describeChange, type FileChange, type ValuesDescriber } from './fileChanges';
 import type { FileContext, PublishResult } from './FileKind';
 
 const MIN_RECORD_COUNT_FOR_PROGRESS = 1000;
@@ -26,6 +30,15 @@ export interface Publication {
   listName: string;
   records: SourceRecord[];
   otherFields?: object;
+  describeValues?: ValuesDescriber;
+}
+
+/** The API's response, in terms of the file's rows. */
+export interface PublicationOutcome extends PublishCounts {
+  changes: (FileChange & Pick<RecordChange, 'before' | 'after' | 'employeeExternalId'>)[];
+  warnings: Diagnostic[];
+  /** Only a dry run of a roster has any. */
+  storedLocations: RosterLocation[];
 }
 
 /** Maps a path such as `['paySlips', 3, 'lines', 0, 'label']` to its row, column and value. */
@@ -39,11 +52,22 @@ function locateErrorDetail({ path, message }: ErrorDetail, publication: Publicat
   return { rowNumber, message: `The Shiftlark server refused "${fieldName}": ${message}` };
 }
 
+function buildAddition({ fields }: SourceRecord, rowIndex: number): RecordChange {
+  return {
+    outcome: 'added',
+    rowIndex,
+    employeeExternalId: fields.employeeExternalId ?? null,
+    before: null,
+    after: pickBy(fields, (value) => value !== undefined && isPrimitive(value)),
+    notifiedEmployeeExternalIds: [],
+  };
+}
+
 async function sendPublication(
   publication: Publication,
   { api, employees, fileName, reportProgress }: FileContext,
-  dryRun: boolean,
-): Promise<PublishCounts> {
+  { dryRun, outcome }: PublishQuery,
+): Promise<PublicationOutcome> {
   const { path, listName, otherFields, recordNoun } = publication;
   // After a dry run of an employees file, the server does not know its new employees. Their
   // records can only be additions.
@@ -57,11 +81,31 @@ async function sendPublication(
   }
 
   try {
-    const counts = await api.sendRequest('PUT', `${path}?dryRun=${dryRun}`, publishCountsSchema, {
+    const url = `${path}?dryRun=${dryRun}${outcome ? `&outcome=${outcome}` : ''}`;
+    // The response for shifts has every field that another kind's has.
+    const response = await api.sendRequest('PUT', url, shiftsPublishResponseSchema, {
       ...otherFields,
       [listName]: records.map((record) => record.fields),
     });
-    return { ...counts, addedCount: counts.addedCount + newEmployeeRecords.length };
+    const { changes = [], warnings = [], storedLocations = [] } = response;
+    const rowNumbers = [...records, ...newEmployeeRecords].map(({ row }) => row.rowNumber);
+    const additions = newEmployeeRecords.map((record, index) =>
+      buildAddition(record, records.length + index),
+    );
+    return {
+      ...response,
+      addedCount: response.addedCount + additions.length,
+      changes: [...changes, ...(outcome ? [] : additions)].map((change) => ({
+        ...change,
+        ...describeChange(change, employees, publication.describeValues),
+        rowNumber: rowNumbers[change.rowIndex ?? -1],
+      })),
+      warnings: warnings.map(({ rowIndex, message }) => ({
+        rowNumber: rowNumbers[rowIndex],
+        message,
+      })),
+      storedLocations,
+    };
   } catch (error) {
     if (!(error instanceof ApiResponseError)) throw error;
     const diagnostics = error.response.details?.map((detail) =>
@@ -80,12 +124,13 @@ function formatCounts(counts: PublishCounts, recordNoun: string, isDryRun: boole
   ].join(', ');
 }
 
-/** Returns what publishing would do, and changes nothing. */
+/** Returns what publishing would do, and changes nothing. `outcome` limits the listed changes. */
 export function previewRecords(
   publication: Publication,
   context: FileContext,
-): Promise<PublishCounts> {
-  return sendPublication(publication, context, true);
+  outcome?: 'changed' | 'cancelled',
+): Promise<PublicationOutcome> {
+  return sendPublication(publication, context, { dryRun: true, outcome });
 }
 
 /** Publishes the records, unless this is a dry run. */
@@ -93,6 +138,11 @@ export async function publishRecords(
   publication: Publication,
   context: FileContext,
 ): Promise<PublishResult> {
-  const counts = await sendPublication(publication, context, context.isDryRun);
-  return { summary: formatCounts(counts, publication.recordNoun, context.isDryRun) };
+  const { isDryRun, diagnostics } = context;
+  const outcome = await sendPublication(publication, context, { dryRun: isDryRun });
+  diagnostics.notes.push(...outcome.warnings);
+  return {
+    summary: formatCounts(outcome, publication.recordNoun, isDryRun),
+    changes: outcome.changes,
+  };
 }

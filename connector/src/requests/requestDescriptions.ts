@@ -7,9 +7,10 @@ import type {
   ExportedLeaveRequest,
   ExportedShiftRequest,
 } from '@shiftlark/domain/schemas/exportBatch';
+import type { LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
 import { compact, uniq } from 'es-toolkit/array';
 
-import { formatDate } from '../formatting';
+import { formatCount, formatDate } from '../formatting';
 
 const DETAIL_LABELS: Record<DetailFieldName, string> = {
   firstName: 'First name',
@@ -30,26 +31,43 @@ export function describeDetailChange({ fields, previousFields }: ExportedDetailC
     .join('; ');
 }
 
-export function describeShiftRequest(
-  { shift, coveredEmployee }: ExportedShiftRequest,
-  { timezone }: Business,
-): string {
+function describeShift(shift: ExportedShiftRequest['shift'], timezone: string): string {
   const start = toWallClock(shift.start, timezone);
   const end = toWallClock(shift.end, timezone);
   const endText = end.date === start.date ? end.time : `${formatDate(end.date)} ${end.time}`;
   const times = `${formatDate(start.date)} ${start.time} to ${endText}`;
-  const description = compact([times, shift.role, shift.location]).join(', ');
-  if (!coveredEmployee) return description;
-  return `Cover for ${formatFullName(coveredEmployee)} (${coveredEmployee.employeeExternalId}): ${description}`;
+  return compact([times, shift.role, shift.location]).join(', ');
 }
 
-export function describeLeaveRequest(request: ExportedLeaveRequest): string {
-  const { kind, type, start, end, startTime, endTime, note } = request;
-  const description = compact([
+function describeLeave({ kind, type, start, end, startTime, endTime }: LeaveDetails): string {
+  return compact([
     kind === 'unavailable' && 'Unavailable',
     type,
     uniq([start, end]).map(formatDate).join(' to '),
     startTime && `${startTime} to ${endTime}`,
   ]).join(', ');
-  return note ? `${description}. Note: ${note}` : description;
+}
+
+export function describeShiftRequest(
+  { shift, coveredEmployee, clashingLeave = [] }: ExportedShiftRequest,
+  { timezone }: Business,
+): string {
+  const description = [
+    describeShift(shift, timezone),
+    ...clashingLeave.map(
+      (leave) => `Clashes with ${leave.isPending ? 'a request for ' : ''}${describeLeave(leave)}`,
+    ),
+  ].join('. ');
+  if (!coveredEmployee) return description;
+  return `Cover for ${formatFullName(coveredEmployee)} (${coveredEmployee.employeeExternalId}): ${description}`;
+}
+
+export function describeLeaveRequest(request: ExportedLeaveRequest): string {
+  const { note, clashingShifts = [] } = request;
+  return compact([
+    describeLeave(request),
+    clashingShifts.length > 0 &&
+      `Clashes with ${formatCount(clashingShifts.length, 'rostered shift')}`,
+    note && `Note: ${note}`,
+  ]).join('. ');
 }

@@ -5,6 +5,7 @@ import {
   REQUEST_LIST_NAMES,
   type RequestListName,
 } from '@shiftlark/domain/schemas/exportBatch';
+import type { RequestEndReason } from '@shiftlark/domain/schemas/shiftRequest';
 
 import {
   describeDetailChange,
@@ -19,6 +20,7 @@ interface RequestRecord extends EmployeeReference {
   createdAt: string;
   /** Of the requests for one shift, only one can be approved. */
   shiftId?: string;
+  endReason?: RequestEndReason | null;
 }
 
 type RecordsByListName = { [Name in RequestListName]: ExportedRequests[Name][number] };

@@ -1,6 +1,8 @@
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { Shift, ShiftSnapshot } from '../schemas/shift';
+import type { ShiftRequest } from '../schemas/shiftRequest';
+import { areTimesOverlapping, hasSameTimes } from './shiftTimes';
 
 /** One shift before and after a write. `before` is undefined for a new shift. */
 export interface ShiftTransition<Row extends Shift = Shift> {
@@ -22,6 +24,11 @@ export interface RosterUpdate {
 export function toShiftSnapshot(shift: Shift): ShiftSnapshot {
   const { start, end, role, location, notes, status } = shift;
   return { start, end, role, location, notes, isCancelled: status === 'cancelled' };
+}
+
+/** Equal for shifts with the same role and location, in any letter case. */
+export function getJobKey({ role, location }: Pick<Shift, 'role' | 'location'>): string {
+  return `${role}\n${location}`.toLowerCase();
 }
 
 /** Whether the transition gives a shift that was offered for cover to a colleague. */
@@ -61,4 +68,22 @@ export function listRosterUpdates({ before, after }: ShiftTransition): RosterUpd
     });
   }
   return updates.filter(isVisibleUpdate);
+}
+
+/** Returns how a transition decides the pending request of `employeeId`, or null if it does not. */
+export function decideRequestByTransition(
+  { before, after }: ShiftTransition,
+  employeeId: string,
+): Pick<ShiftRequest, 'status' | 'endReason'> | null {
+  if (!before) return null;
+  if (after.status === 'cancelled') return { status: 'declined', endReason: 'shift_cancelled' };
+  if (after.employeeId === employeeId && areTimesOverlapping(before, after))
+    return { status: 'approved', endReason: null };
+  if (!hasSameTimes(before, after) || getJobKey(before) !== getJobKey(after))
+    return { status: 'declined', endReason: 'shift_changed' };
+  if (after.employeeId && after.employeeId !== before.employeeId)
+    return { status: 'declined', endReason: 'shift_filled' };
+  if (before.isOfferedForCover && !after.isOfferedForCover)
+    return { status: 'declined', endReason: 'offer_ended' };
+  return null;
 }

@@ -1,10 +1,9 @@
-import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
-
-import { addCalendarDays, listDates, toBusinessDate } from '../businessDate';
+import { addCalendarDays, type DateRange, listDates, toBusinessDate } from '../businessDate';
+import { isEmployedOn } from '../schemas/employee';
 import type { LeavePeriod } from '../schemas/leaveBlock';
 import type { Shift } from '../schemas/shift';
 import { isLeaveOnDate } from './rosterDays';
-import { type Interval, toInterval } from './shiftTimes';
+import { areTimesOverlapping, type Interval, toInterval } from './shiftTimes';
 
 const MIDNIGHT = '00:00';
 
@@ -14,6 +13,28 @@ export function getLeaveInterval(block: LeavePeriod, date: string, timezone: str
   return toInterval({ date, ...times }, timezone);
 }
 
+/** Returns the interval of `block` on each of its dates in `range`. */
+export function listLeaveIntervals(
+  block: LeavePeriod,
+  range: DateRange,
+  timezone: string,
+): Interval[] {
+  return listDates(range)
+    .filter((date) => isLeaveOnDate(block, date))
+    .map((date) => getLeaveInterval(block, date, timezone));
+}
+
+export function isLeaveDuringShift(block: LeavePeriod, shift: Interval, timezone: string): boolean {
+  // An overnight block on the previous date can overlap `shift`.
+  const range = {
+    from: addCalendarDays(toBusinessDate(shift.start, timezone), -1),
+    to: toBusinessDate(shift.end, timezone),
+  };
+  return listLeaveIntervals(block, range, timezone).some((interval) =>
+    areTimesOverlapping(interval, shift),
+  );
+}
+
 /** Returns the first leave or unavailable block that overlaps an uncancelled `shift`. */
 export function findClashingLeave<Block extends LeavePeriod>(
   shift: Shift,
@@ -21,31 +42,30 @@ export function findClashingLeave<Block extends LeavePeriod>(
   timezone: string,
 ): Block | undefined {
   if (shift.status === 'cancelled') return undefined;
-  // An overnight block on the previous date can overlap `shift`.
-  const dates = listDates({
-    from: addCalendarDays(toBusinessDate(shift.start, timezone), -1),
-    to: toBusinessDate(shift.end, timezone),
-  });
-  return leaveBlocks.find((block) =>
-    dates
-      .filter((date) => isLeaveOnDate(block, date))
-      .some((date) => areIntervalsOverlapping(shift, getLeaveInterval(block, date, timezone))),
-  );
+  return leaveBlocks.find((block) => isLeaveDuringShift(block, shift, timezone));
 }
 
 /** Returns the first rostered shift that overlaps `interval`. Back-to-back shifts do not. */
 export function findClashingShift(interval: Interval, shifts: Shift[]): Shift | undefined {
   return shifts.find(
-    (shift) => shift.status === 'rostered' && areIntervalsOverlapping(interval, shift),
+    (shift) => shift.status === 'rostered' && areTimesOverlapping(interval, shift),
   );
 }
 
-/** Whether two periods share a date on which their times overlap. */
-export function areLeavePeriodsOverlapping(left: LeavePeriod, right: LeavePeriod): boolean {
-  if (left.end < right.start || right.end < left.start) return false;
-  // The times repeat on every date, so comparing one date in UTC is sufficient.
-  return areIntervalsOverlapping(
-    getLeaveInterval(left, left.start, 'UTC'),
-    getLeaveInterval(right, left.start, 'UTC'),
-  );
+export type RosterClash =
+  { code: 'shift_overlap'; otherShift: Shift } | { code: 'employment_ended' };
+
+/** Returns why the employee of a rostered `shift` cannot work it. `ownShifts` may include `shift`. */
+export function findRosterClash(
+  shift: Shift,
+  ownShifts: Shift[],
+  employee: { employmentEndDate: string | null },
+  timezone: string,
+): RosterClash | undefined {
+  if (shift.status !== 'rostered') return undefined;
+  if (employee.employmentEndDate && !isEmployedOn(employee, toBusinessDate(shift.start, timezone)))
+    return { code: 'employment_ended' };
+  const otherShifts = ownShifts.filter(({ id }) => id !== shift.id);
+  const otherShift = findClashingShift(shift, otherShifts);
+  return otherShift && { code: 'shift_overlap', otherShift };
 }

@@ -4,6 +4,15 @@ import type { Shift } from '../schemas/shift';
 /** The half-open interval `[start, end)`. */
 export type Interval = Pick<Shift, 'start' | 'end'>;
 
+export function hasSameTimes(left: Interval, right: Interval): boolean {
+  return left.start === right.start && left.end === right.end;
+}
+
+/** Touching ends do not overlap. */
+export function areTimesOverlapping(left: Interval, right: Interval): boolean {
+  return left.start < right.end && right.start < left.end;
+}
+
 /** Converts wall-clock times to instants. An `endTime` at or before `startTime` is on the next date. */
 export function toInterval(
   { date, startTime, endTime }: { date: string; startTime: string; endTime: string },

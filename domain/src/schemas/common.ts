@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { countDays } from '../businessDate';
 
 export const MAX_DATE_RANGE_DAYS = 400;
-export const MAX_PUBLISH_ROW_COUNT = 20_000;
+export const MAX_PUBLISH_ROW_COUNT = 30_000;
 
 // 1969 allows for a phone whose clock was reset to the epoch in a zone west of UTC.
 const MIN_YEAR = 1969;

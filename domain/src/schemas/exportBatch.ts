@@ -12,7 +12,7 @@ import {
 import { detailChangeSchema } from './detailChange';
 import { leaveRequestSchema } from './leaveRequest';
 import { shiftDetailsSchema, shiftSchema } from './shift';
-import { shiftRequestSchema } from './shiftRequest';
+import { clashingLeaveSchema, shiftRequestSchema } from './shiftRequest';
 
 /** Identifies the employee of a record that goes to the desktop system. */
 export const employeeReferenceSchema = z.object({
@@ -70,14 +70,20 @@ export type ExportedDetailChange = z.infer<typeof exportedDetailChangeSchema>;
 
 const exportedShiftRequestSchema = shiftRequestSchema.extend({
   ...employeeReferenceSchema.shape,
+  /** `shiftId`, for a shift that was published without an `externalId`. */
   shiftExternalId: z.string(),
   shift: shiftDetailsSchema.omit({ notes: true }),
   /** The employee who offered the shift for cover. Null for an unfilled shift. */
   coveredEmployee: employeeReferenceSchema.nullable(),
+  clashingLeave: z.array(clashingLeaveSchema).optional(),
 });
 export type ExportedShiftRequest = z.infer<typeof exportedShiftRequestSchema>;
 
-const exportedLeaveRequestSchema = leaveRequestSchema.extend(employeeReferenceSchema.shape);
+const exportedLeaveRequestSchema = leaveRequestSchema.extend({
+  ...employeeReferenceSchema.shape,
+  /** The employee's rostered shifts during a pending request. */
+  clashingShifts: z.array(shiftDetailsSchema.omit({ notes: true })).optional(),
+});
 export type ExportedLeaveRequest = z.infer<typeof exportedLeaveRequestSchema>;
 
 const exportedPostedShiftSchema = shiftDetailsSchema.extend({

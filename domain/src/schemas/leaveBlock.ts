@@ -13,9 +13,7 @@ import {
 export const LEAVE_BLOCK_KINDS = ['leave', 'unavailable'] as const;
 export const MAX_LEAVE_TYPE_LENGTH = 200;
 
-export const leaveBlockSchema = z.object({
-  id: idSchema,
-  employeeId: idSchema,
+export const leaveDetailsSchema = z.object({
   kind: z.enum(LEAVE_BLOCK_KINDS),
   type: z.string(),
   /** `start` and `end` are inclusive calendar dates, which belong to no time zone. */
@@ -25,12 +23,30 @@ export const leaveBlockSchema = z.object({
   startTime: timeOfDaySchema.nullable(),
   endTime: timeOfDaySchema.nullable(),
 });
+export type LeaveDetails = z.infer<typeof leaveDetailsSchema>;
+export type LeavePeriod = Omit<LeaveDetails, 'kind' | 'type'>;
+export const LEAVE_DETAIL_NAMES = leaveDetailsSchema.keyof().options;
+
+export const leaveBlockSchema = leaveDetailsSchema.extend({ id: idSchema, employeeId: idSchema });
 export type LeaveBlock = z.infer<typeof leaveBlockSchema>;
-export type LeavePeriod = Pick<LeaveBlock, 'start' | 'end' | 'startTime' | 'endTime'>;
+
+const leaveChangeSchema = z.object({
+  /** Regenerated on each change, so an acknowledgement applies only to the displayed change. */
+  id: idSchema,
+  /** The values to compare with. Null when the block was not on the employee's roster. */
+  previous: leaveDetailsSchema.nullable(),
+});
+export type LeaveChange = z.infer<typeof leaveChangeSchema>;
+
+export const changedLeaveBlockSchema = leaveBlockSchema.extend({
+  isCancelled: z.boolean(),
+  unacknowledgedChange: leaveChangeSchema,
+});
+export type ChangedLeaveBlock = z.infer<typeof changedLeaveBlockSchema>;
 
 export const publishedLeaveBlockSchema = z
   .object({
-    externalId: externalIdSchema,
+    externalId: externalIdSchema.optional(),
     employeeExternalId: externalIdSchema,
     kind: z.enum(LEAVE_BLOCK_KINDS),
     type: textSchema.max(MAX_LEAVE_TYPE_LENGTH),

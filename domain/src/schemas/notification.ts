@@ -15,8 +15,9 @@ export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 const notificationTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('home') }),
   z.object({ kind: z.literal('shift'), shiftId: idSchema }),
-  z.object({ kind: z.literal('roster'), date: dateSchema }),
-  z.object({ kind: z.literal('available_shifts') }),
+  // An app that does not know a `view` opens the screen of its `kind`.
+  z.object({ kind: z.literal('roster'), date: dateSchema, view: z.literal('changes').optional() }),
+  z.object({ kind: z.literal('available_shifts'), view: z.literal('requests').optional() }),
   z.object({ kind: z.literal('posted_shifts') }),
   z.object({ kind: z.literal('timesheet'), date: dateSchema }),
   z.object({ kind: z.literal('review_list') }),

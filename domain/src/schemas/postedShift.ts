@@ -15,7 +15,7 @@ import {
   type ShiftDetails,
   shiftSchema,
 } from './shift';
-import { shiftRequestSchema } from './shiftRequest';
+import { clashingLeaveSchema, shiftRequestSchema } from './shiftRequest';
 
 /** The fields that the manager's form and the API share. */
 const postedShiftTextSchema = z.object({
@@ -40,6 +40,10 @@ export function createPostShiftFormSchema(
       path: ['startTime'],
       error: 'This time has already passed',
     })
+    .refine(({ startTime, endTime }) => startTime !== endTime, {
+      path: ['endTime'],
+      error: 'Choose two different times',
+    })
     .transform(({ role, location, notes, ...times }) => ({
       ...toInterval(times, timezone),
       role,
@@ -56,6 +60,7 @@ export type NewPostedShift = z.infer<typeof newPostedShiftSchema>;
 
 const postedShiftRequestSchema = shiftRequestSchema.extend({
   employee: z.object({ firstName: z.string(), lastName: z.string() }),
+  clashingLeave: z.array(clashingLeaveSchema).optional(),
 });
 export type PostedShiftRequest = z.infer<typeof postedShiftRequestSchema>;
 

@@ -9,10 +9,12 @@ import {
   MAX_PUBLISH_ROW_COUNT,
   textSchema,
 } from './common';
+import { publishResponseSchema } from './publish';
 
 export const SHIFT_STATUSES = ['rostered', 'available', 'requested', 'cancelled'] as const;
 export const MAX_SHIFT_LABEL_LENGTH = 200;
 export const MAX_SHIFT_NOTES_LENGTH = 2000;
+const MAX_ACKNOWLEDGED_CHANGE_COUNT = 2000;
 
 export const shiftDetailsSchema = z.object({
   start: instantSchema,
@@ -30,7 +32,7 @@ export type ShiftSnapshot = z.infer<typeof shiftSnapshotSchema>;
 const shiftChangeSchema = z.object({
   /** Regenerated on each change, so an acknowledgement applies only to the displayed change. */
   id: idSchema,
-  /** The values last acknowledged. Null when the shift was not on the employee's roster. */
+  /** The values to compare with. Null when the shift was not on the employee's roster. */
   previous: shiftSnapshotSchema.nullable(),
 });
 export type ShiftChange = z.infer<typeof shiftChangeSchema>;
@@ -58,6 +60,11 @@ export type ShiftQuery = z.infer<typeof shiftQuerySchema>;
 
 export const shiftAcknowledgementSchema = z.object({ changeId: idSchema });
 
+/** `changeIds` are the ids of changes to shifts or to leave blocks. */
+export const rosterAcknowledgementSchema = z.object({
+  changeIds: z.array(idSchema).max(MAX_ACKNOWLEDGED_CHANGE_COUNT),
+});
+
 export function checkEndIsAfterStart(
   { start, end }: Pick<ShiftDetails, 'start' | 'end'>,
   context: z.RefinementCtx,
@@ -70,7 +77,7 @@ export function checkEndIsAfterStart(
 
 export const publishedShiftSchema = z
   .object({
-    externalId: externalIdSchema,
+    externalId: externalIdSchema.optional(),
     employeeExternalId: externalIdSchema.nullable(),
     start: instantSchema,
     end: instantSchema,
@@ -79,7 +86,11 @@ export const publishedShiftSchema = z
     notes: textSchema.max(MAX_SHIFT_NOTES_LENGTH).optional(),
     cancelled: z.boolean().optional(),
   })
-  .superRefine(checkEndIsAfterStart);
+  .superRefine(checkEndIsAfterStart)
+  .refine(({ externalId, cancelled }) => externalId !== undefined || !cancelled, {
+    path: ['externalId'],
+    error: 'is required when cancelled is true',
+  });
 export type PublishedShift = z.infer<typeof publishedShiftSchema>;
 
 export const shiftsPublishSchema = z.object({
@@ -96,3 +107,17 @@ export const shiftsPublishSchema = z.object({
     .optional(),
 });
 export type ShiftsPublish = z.infer<typeof shiftsPublishSchema>;
+
+const rosterLocationSchema = z.object({
+  location: z.string(),
+  shiftCount: z.int(),
+  /** Whether its last publish also replaced another of this request's `replaceRange.locations`. */
+  wasPublishedTogether: z.boolean(),
+});
+export type RosterLocation = z.infer<typeof rosterLocationSchema>;
+
+export const shiftsPublishResponseSchema = publishResponseSchema.extend({
+  /** In a dry run, every location that has published shifts on the dates of `replaceRange`. */
+  storedLocations: z.array(rosterLocationSchema).optional(),
+});
+export type ShiftsPublishResponse = z.infer<typeof shiftsPublishResponseSchema>;

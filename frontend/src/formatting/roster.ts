@@ -1,7 +1,10 @@
 import { countDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
+import type { Roster } from '@shiftlark/domain/roster/rosterDays';
+import { findClashingLeave, findRosterClash } from '@shiftlark/domain/roster/shiftClashes';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
-import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { Profile } from '@shiftlark/domain/schemas/employee';
+import type { ChangedLeaveBlock, LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 
 import { formatDate } from './dates';
@@ -41,19 +44,27 @@ export function getChangeLabel({
   return previous && !previous.isCancelled ? 'Changed' : 'Added';
 }
 
-export function getLeaveTitle({ kind, type }: LeaveBlock): string {
+export function getLeaveChangeLabel({
+  isCancelled,
+  unacknowledgedChange,
+}: ChangedLeaveBlock): 'Cancelled' | 'Changed' | 'Added' {
+  if (isCancelled) return 'Cancelled';
+  return unacknowledgedChange.previous ? 'Changed' : 'Added';
+}
+
+export function getLeaveTitle({ kind, type }: LeaveDetails): string {
   return kind === 'leave' ? type || 'Leave' : 'Unavailable';
 }
 
 /** The reason for an unavailable time, unless it is empty or repeats the title. */
-export function getLeaveReason(block: LeaveBlock): string | null {
+export function getLeaveReason(block: LeaveDetails): string | null {
   const isTitle = block.type.toLowerCase() === getLeaveTitle(block).toLowerCase();
   return isTitle ? null : block.type || null;
 }
 
 /** Formats as "1:00 pm – 6:00 pm". Returns null for a block of whole days. */
 export function formatLeaveTimes(
-  { startTime, endTime }: LeaveBlock,
+  { startTime, endTime }: LeaveDetails,
   formatTimeOfDay: (time: string) => string,
 ): string | null {
   if (startTime === null || endTime === null) return null;
@@ -61,10 +72,31 @@ export function formatLeaveTimes(
   return endTime <= startTime ? `${range} next day` : range;
 }
 
-export function getLeaveNoun({ kind }: LeaveBlock): string {
+export function getLeaveNoun({ kind }: LeaveDetails): string {
   return kind === 'leave' ? 'leave' : 'unavailable time';
 }
 
-export function describeLeaveClash(block: LeaveBlock): string {
+export function describeLeaveClash(block: LeaveDetails): string {
   return `Clashes with your ${getLeaveNoun(block)}`;
+}
+
+export interface ShiftClashText {
+  label: string;
+  /** Completes "My shift on Monday…" in a message to management. */
+  predicate: string;
+}
+
+export function describeShiftClash(
+  shift: Shift,
+  { shifts, leaveBlocks }: Roster,
+  profile: Profile,
+  timezone: string,
+): ShiftClashText | undefined {
+  const rosterClash = findRosterClash(shift, shifts, profile, timezone);
+  if (rosterClash?.code === 'employment_ended')
+    return { label: 'After your last day', predicate: 'is after my last day' };
+  const block = findClashingLeave(shift, leaveBlocks, timezone);
+  const noun = rosterClash ? 'other shift' : block && getLeaveNoun(block);
+  if (!noun) return undefined;
+  return { label: `Clashes with your ${noun}`, predicate: `clashes with my ${noun}` };
 }

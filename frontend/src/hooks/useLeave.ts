@@ -8,7 +8,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '../contexts/SessionContext';
 import { queryKeys } from '../services/queryKeys';
-import { type AppMutation, useAppMutation, useRecordId } from './useAppMutation';
+import { type AppMutation, useAppMutation } from './useAppMutation';
 
 export function useLeaveBalances(): UseQueryResult<LeaveBalance[]> {
   const { api } = useSession();
@@ -26,9 +26,8 @@ export function useLeaveRequests(): UseQueryResult<LeaveRequest[]> {
   });
 }
 
-export function useRequestLeave(): AppMutation<LeaveRequestFields, LeaveRequest> {
+export function useRequestLeave(id: string): AppMutation<LeaveRequestFields, LeaveRequest> {
   const { api } = useSession();
-  const id = useRecordId();
   return useAppMutation({
     isForm: true,
     mutationFn: (fields) => api.post('/leave-requests', leaveRequestSchema, { ...fields, id }),
@@ -37,7 +36,7 @@ export function useRequestLeave(): AppMutation<LeaveRequestFields, LeaveRequest>
     errorMessages: {
       invalid_input: 'Check the first and last day.',
       leave_overlap:
-        'You already have a pending request for some of this time. Withdraw it first, or choose other days.',
+        'You already have leave or a pending request for some of this time. Choose other days.',
       employment_ended: 'These days run past your last day of employment.',
       id_conflict:
         'Your first try was sent, without these changes. Withdraw it from your roster, then request again.',

@@ -5,7 +5,7 @@ import {
   isDateInRange,
 } from '@shiftlark/domain/businessDate';
 import { requestSchema } from '@shiftlark/domain/schemas/request';
-import { type Shift, shiftSchema } from '@shiftlark/domain/schemas/shift';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -71,16 +71,6 @@ export function useRosterWeek(week: DateRange): UseQueryResult<DownloadedRoster>
 /** For an arbitrary range, whose download is not kept. */
 export function useRosterRange(range: DateRange): UseQueryResult<DownloadedRoster> {
   return useRoster(range, { queryKey: [...queryKeys.rosterRange, range], gcTime: 0 });
-}
-
-/** The shifts of any date that have an unacknowledged change, earliest first. */
-export function useChangedShifts(): Shift[] {
-  const { api } = useSession();
-  const { data = [] } = useQuery({
-    queryKey: queryKeys.changedShifts,
-    queryFn: () => api.getAllItems('/changed-shifts', shiftSchema),
-  });
-  return data;
 }
 
 export function useWithdrawRequest(

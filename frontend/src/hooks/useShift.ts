@@ -42,14 +42,6 @@ export function useShift(shiftId: string): UseQueryResult<Shift> {
   });
 }
 
-export function useAcknowledgeChange(shiftId: string, changeId: string): AppMutation {
-  const { api } = useSession();
-  return useAppMutation({
-    mutationFn: () => api.post(`/shifts/${shiftId}/acknowledgement`, shiftSchema, { changeId }),
-    invalidatedKey: queryKeys.roster,
-  });
-}
-
 export function useOfferCover(shiftId: string): AppMutation {
   const { api } = useSession();
   return useAppMutation({

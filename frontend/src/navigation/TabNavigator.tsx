@@ -12,7 +12,7 @@ import type { IconName } from '../constants/icons';
 import { radius, spacing, TAB_BAR_HEIGHT, useAppTheme } from '../constants/theme';
 import { useUnreadMessageCount } from '../hooks/useMessages';
 import { useProfile } from '../hooks/useProfile';
-import { useChangedShifts } from '../hooks/useRoster';
+import { useRosterChangeCount } from '../hooks/useRosterChanges';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { PayScreen } from '../screens/pay/PayScreen';
@@ -74,7 +74,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   const { firstName } = useProfile();
-  const rosterChangeCount = useChangedShifts().length;
+  const rosterChangeCount = useRosterChangeCount();
   const unreadMessageCount = useUnreadMessageCount();
   const insets = useSafeAreaInsets();
 

@@ -12,7 +12,8 @@ export type SignedOutParamList = {
 
 export type TabParamList = {
   Home: undefined;
-  Roster: { segment?: 'roster' | 'available'; date?: string } | undefined;
+  Roster:
+    { segment?: 'roster' | 'available'; date?: string; showsAllRequests?: boolean } | undefined;
   Timesheets: { date?: string } | undefined;
   Pay: undefined;
   Messages: undefined;
@@ -21,6 +22,7 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
 
+  RosterChanges: undefined;
   ShiftDetail: { shiftId: string };
   /** `date` is the day of the block that was tapped. */
   LeaveDetail: { leaveBlockId: string; date: string };

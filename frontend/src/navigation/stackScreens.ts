@@ -9,6 +9,7 @@ import { LeaveBalancesScreen } from '../screens/pay/LeaveBalancesScreen';
 import { PaySlipScreen } from '../screens/pay/PaySlipScreen';
 import { ReviewListScreen } from '../screens/review/ReviewListScreen';
 import { AvailableShiftScreen } from '../screens/roster/available/AvailableShiftScreen';
+import { RosterChangesScreen } from '../screens/roster/changes/RosterChangesScreen';
 import { LeaveDetailScreen } from '../screens/roster/detail/LeaveDetailScreen';
 import { ShiftDetailScreen } from '../screens/roster/detail/ShiftDetailScreen';
 import { LeaveRequestScreen } from '../screens/roster/leave/LeaveRequestScreen';
@@ -37,6 +38,7 @@ type StackScreenDefinition = {
 }[keyof StackParamList];
 
 export const STACK_SCREENS: StackScreenDefinition[] = [
+  { name: 'RosterChanges', title: 'Roster changes', component: RosterChangesScreen },
   { name: 'ShiftDetail', title: 'Shift', component: ShiftDetailScreen },
   { name: 'LeaveDetail', title: 'Leave', component: LeaveDetailScreen },
   { name: 'RequestLeave', title: 'Request time off', component: RequestLeaveScreen },

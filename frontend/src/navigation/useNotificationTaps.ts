@@ -17,12 +17,18 @@ function getTargetRoute(target: NotificationTarget): StackRoute {
     case 'shift':
       return { name: 'ShiftDetail', params: { shiftId: target.shiftId } };
     case 'roster':
+      if (target.view === 'changes') return { name: 'RosterChanges' };
       return {
         name: 'Tabs',
         params: { screen: 'Roster', params: { segment: 'roster', date: target.date } },
       };
-    case 'available_shifts':
-      return { name: 'Tabs', params: { screen: 'Roster', params: { segment: 'available' } } };
+    case 'available_shifts': {
+      const params = {
+        segment: 'available',
+        showsAllRequests: target.view === 'requests',
+      } as const;
+      return { name: 'Tabs', params: { screen: 'Roster', params } };
+    }
     case 'posted_shifts':
       return { name: 'PostedShifts' };
     case 'timesheet':

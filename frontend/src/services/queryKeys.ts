@@ -15,6 +15,7 @@ export const PERSISTED_QUERY_KEYS = {
   rosterWindow: ['roster', 'downloads', 'window'],
   rosterWeek: ['roster', 'downloads', 'week'],
   changedShifts: ['roster', 'changedShifts'],
+  changedLeave: ['roster', 'changedLeave'],
   availableShifts: ['roster', 'availableShifts'],
   postedShifts: ['roster', 'postedShifts'],
   leaveRequests: ['roster', 'leaveRequests'],

@@ -48,9 +48,19 @@ describe('available shifts', () => {
     });
 
     await pressButton('Withdraw: Thu 11 Mar, 9:00 am');
+    await pressButton('Yes, withdraw');
 
     expect(getButton(REQUEST_BUTTON)).toBeEnabled();
     expect(screen.queryByText('Pending')).not.toBeOnTheScreen();
+  });
+
+  it('requires confirmation to withdraw', async () => {
+    const { server } = await renderAvailableShifts({ requests: [request] });
+
+    await pressButton('Withdraw: Thu 11 Mar, 9:00 am');
+
+    expect(getButton('Keep request')).toBeOnTheScreen();
+    expect(server.listRequests(`POST /shift-requests/${request.id}/withdrawal`)).toEqual([]);
   });
 
   it('removes a shift that was filled', async () => {
@@ -94,6 +104,7 @@ describe('available shifts', () => {
     ['Approved', { status: 'approved', isShiftAssigned: true }],
     ['Cancelled', { status: 'approved', isShiftAssigned: false }],
     ['Declined', { status: 'declined' }],
+    ['Request ended', { status: 'declined', endReason: 'shift_cancelled' }],
   ])('shows the outcome %s', async (expectedLabel, fields) => {
     await renderAvailableShifts({
       availableShifts: [],
@@ -140,6 +151,37 @@ describe('posted shifts', () => {
 
     expect(screen.getByText('This time has already passed')).toBeOnTheScreen();
     expect(server.listRequests('POST /posted-shifts')).toEqual([]);
+  });
+
+  it('clears the error of a past start when the date is corrected', async () => {
+    await renderPostedShifts();
+    await fillPostForm();
+    await pickValue('Date', '2027-03-08');
+    await pressButton('Post shift');
+
+    await pickValue('Date', '2027-03-10');
+
+    expect(screen.queryByText('This time has already passed')).not.toBeOnTheScreen();
+  });
+
+  it('rejects an equal start and finish', async () => {
+    await renderPostedShifts();
+    await fillPostForm();
+    await pickValue('Finish', '09:00');
+
+    await pressButton('Post shift');
+
+    expect(screen.getByText('Choose two different times')).toBeOnTheScreen();
+  });
+
+  it('requires confirmation to approve an employee who is on leave', async () => {
+    const employee = { firstName: 'Tom', lastName: 'Okafor' };
+    const clashingLeave = [buildLeaveBlock('2027-03-11', { isPending: false })];
+    await renderPostedShifts([{ ...shift, requests: [{ ...request, employee, clashingLeave }] }]);
+
+    await pressButton('Approve Tom Okafor');
+
+    expect(screen.getByText('On leave · 11 March.')).toBeOnTheScreen();
   });
 
   it('explains an approval that overlaps another shift', async () => {

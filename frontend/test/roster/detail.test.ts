@@ -19,11 +19,11 @@ describe('shift detail', () => {
   it("lowers the tab's count when a change is acknowledged", async () => {
     const shifts = [buildChangedShift('2027-03-11'), buildChangedShift('2027-03-25')];
     const { unacknowledgedChange, ...acknowledgedShift } = shifts[0];
-    const route = `POST /shifts/${acknowledgedShift.id}/acknowledgement`;
+    const route = 'POST /roster-changes/acknowledgement';
     const { server } = await renderRoster({ shifts });
     server.setHandler(route, () => {
       setRoster(server, { shifts: [acknowledgedShift, shifts[1]] });
-      return acknowledgedShift;
+      return {};
     });
     await pressButton(/Changed/);
 
@@ -31,7 +31,7 @@ describe('shift detail', () => {
     await pressButton('Back');
 
     expect(server.listRequests(route)).toMatchObject([
-      { body: { changeId: unacknowledgedChange.id } },
+      { body: { changeIds: [unacknowledgedChange.id] } },
     ]);
     expect(screen.getByLabelText('Roster, 1 new')).toBeOnTheScreen();
     expect(screen.queryByText('Changed')).not.toBeOnTheScreen();

@@ -2,9 +2,9 @@ import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
 import { screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { fillField, pickValue, pressButton, pressElement } from '../support/actions';
+import { fillField, getButton, pickValue, pressButton, pressElement } from '../support/actions';
 import { renderRoster } from '../support/rosterPhone';
-import { buildLeaveRequest, buildShiftOn } from '../support/shifts';
+import { buildLeaveBlock, buildLeaveRequest, buildShiftOn } from '../support/shifts';
 
 const ROUTE = 'POST /leave-requests';
 
@@ -54,6 +54,46 @@ describe('the request form', () => {
       { body: { type: 'Annual leave', start: '2027-06-07', end: '2027-06-07', startTime: null } },
     ]);
     expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('shows the number of days, and another year', async () => {
+    await openForm();
+
+    await pickValue('Last day', '2028-01-03');
+
+    expect(getButton('Last day: Monday 3 January 2028')).toBeOnTheScreen();
+    expect(screen.getByText('Length: 301 days')).toBeOnTheScreen();
+  });
+
+  it('stays one day long when First day is corrected to an earlier year', async () => {
+    await openForm();
+    await pickValue('First day', '2028-06-07');
+
+    await pickValue('First day', '2027-06-07');
+
+    expect(getButton('Last day: Monday 7 June')).toBeOnTheScreen();
+  });
+
+  it('explains an overlap with approved leave before sending', async () => {
+    await openForm({ leaveBlocks: [buildLeaveBlock('2027-03-09', { end: '2027-03-12' })] });
+
+    await selectOption(/Annual leave/);
+
+    expect(screen.getByText(/^You already have Annual leave for 9 – 12 March/)).toBeOnTheScreen();
+    expect(getButton('Send request')).toBeDisabled();
+  });
+
+  it('clears the error of equal times when the other time is corrected', async () => {
+    await openForm();
+    await selectOption('Unavailable');
+    await selectOption('Part of the day');
+    await pickValue('From', '17:00');
+    await pressButton('Send request');
+    const error = screen.getByText('Choose two different times');
+
+    await pickValue('From', '13:00');
+
+    expect(error).not.toBeOnTheScreen();
   });
 
   it('requires the leave type and keeps the note', async () => {

@@ -12,7 +12,13 @@ import {
   setTime,
 } from '../support/actions';
 import { renderRoster } from '../support/rosterPhone';
-import { buildChangedShift, buildLeaveBlock, buildShiftOn, setRoster } from '../support/shifts';
+import {
+  buildChangedShift,
+  buildLeaveBlock,
+  buildShiftOn,
+  buildShiftRequest,
+  setRoster,
+} from '../support/shifts';
 import { createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
 
 function getDay(date) {
@@ -116,6 +122,40 @@ describe('the week list', () => {
     expect(screen.getByText('Clashes with your unavailable time')).toBeOnTheScreen();
     expect(getButton('Message management')).toBeOnTheScreen();
   });
+
+  it('marks two shifts at once as a clash', async () => {
+    await renderRoster({
+      shifts: [buildShiftOn('2027-03-09'), buildShiftOn('2027-03-09', '16:00', '22:00')],
+    });
+
+    expect(getDay('2027-03-09').getAllByText('Clashes with your other shift')).toHaveLength(2);
+  });
+
+  it('marks a shift after employmentEndDate', async () => {
+    await renderRoster(
+      { shifts: [buildShiftOn('2027-03-10')] },
+      { employmentEndDate: '2027-03-09' },
+    );
+
+    expect(getDay('2027-03-10').getByText('After your last day')).toBeOnTheScreen();
+  });
+
+  it("shows last week's overnight shift while it is in progress", async () => {
+    await renderRoster({ shifts: [buildShiftOn('2027-03-14', '22:00', '06:00')] });
+
+    await setTime('01:00', '2027-03-15');
+
+    expect(getDay('2027-03-15').getByText('Until 6:00 am')).toBeOnTheScreen();
+  });
+
+  it('shows cancelled leave until it is acknowledged', async () => {
+    const block = buildLeaveBlock('2027-03-09');
+    const unacknowledgedChange = { id: block.id, previous: block };
+
+    await renderRoster({ leaveBlocks: [{ ...block, isCancelled: true, unacknowledgedChange }] });
+
+    expect(getDay('2027-03-09').getByText('Cancelled')).toBeOnTheScreen();
+  });
 });
 
 describe('changing the week', () => {
@@ -143,7 +183,7 @@ describe('changing the week', () => {
   it('links to a change in another week', async () => {
     await renderRoster({ shifts: [buildChangedShift('2027-03-25')] });
 
-    await pressButton('Show the change on Thursday 25 March');
+    await pressButton('Show roster changes');
 
     expect(getDay('2027-03-25').getByText('Changed')).toBeOnTheScreen();
   });
@@ -156,6 +196,28 @@ describe('a notification tap', () => {
     await tapNotification(phone, { kind: 'available_shifts' });
 
     expect(screen.getByText('No available shifts')).toBeOnTheScreen();
+  });
+
+  it('opens every added shift, whatever its week', async () => {
+    const shifts = ['2027-03-11', '2027-03-18', '2027-06-03']
+      .map((date) => buildShiftOn(date))
+      .map((shift) => ({ ...shift, unacknowledgedChange: { id: shift.id, previous: null } }));
+    const phone = await renderRoster({ shifts });
+
+    await tapNotification(phone, { kind: 'roster', date: '2027-03-11', view: 'changes' });
+
+    expect(screen.getAllByText('Added')).toHaveLength(3);
+  });
+
+  it('opens every declined request', async () => {
+    const requests = ['11', '12', '13', '14'].map((day) =>
+      buildShiftRequest(buildShiftOn(`2027-03-${day}`), { status: 'declined' }),
+    );
+    const phone = await renderRoster({ requests });
+
+    await tapNotification(phone, { kind: 'available_shifts', view: 'requests' });
+
+    expect(screen.getAllByText('Declined')).toHaveLength(4);
   });
 
   it('opens its week again after the employee has moved to another', async () => {

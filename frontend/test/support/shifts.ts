@@ -85,7 +85,14 @@ export function setRoster(
     '/changed-shifts',
     shifts.filter((shift) => shift.unacknowledgedChange),
   );
-  server.setItems('/leave-blocks', leaveBlocks);
+  server.setItems(
+    '/leave-blocks',
+    leaveBlocks.filter((block) => !block.isCancelled),
+  );
+  server.setItems(
+    '/changed-leave-blocks',
+    leaveBlocks.filter((block) => block.unacknowledgedChange),
+  );
   server.setItems('/leave-requests', leaveRequests);
   server.setItems('/shift-requests', requests);
   for (const shift of shifts) server.setHandler(`GET /shifts/${shift.id}`, () => shift);

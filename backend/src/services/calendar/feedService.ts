@@ -7,8 +7,7 @@ import {
 } from '@shiftlark/domain/businessDate';
 import { getLeaveInterval } from '@shiftlark/domain/roster/shiftClashes';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
-import { type LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
-import type { Shift, ShiftDetails } from '@shiftlark/domain/schemas/shift';
+import type { ShiftDetails } from '@shiftlark/domain/schemas/shift';
 import { secondsInHour } from 'date-fns/constants';
 import { and, eq } from 'drizzle-orm';
 import { escape, ICalCalendar, type ICalEventData, ICalEventStatus } from 'ical-generator';
@@ -17,16 +16,16 @@ import type { Database } from '../../data/database';
 import { businesses } from '../../models/businesses';
 import { calendarSubscriptions } from '../../models/calendarSubscriptions';
 import { employees } from '../../models/employees';
-import { leaveBlocks } from '../../models/leaveBlocks';
+import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
 import { reassignedShifts } from '../../models/reassignedShifts';
-import { shifts } from '../../models/shifts';
+import { type ShiftRow, shifts } from '../../models/shifts';
 import { hashSecret } from '../accounts/secrets';
 import type { RequestContext } from '../context';
 import { ApiError } from '../errors';
 import { buildActiveLeaveCondition } from '../roster/leaveBlockService';
 import { buildIntervalCondition } from '../roster/shiftQueries';
 
-type CalendarShift = ShiftDetails & Pick<Shift, 'id' | 'status' | 'changedAt'>;
+type CalendarShift = ShiftDetails & Pick<ShiftRow, 'id' | 'status' | 'changedAt' | 'revision'>;
 
 /** The shift's id is the UID, so a calendar moves a changed shift instead of adding another. */
 function buildShiftEvent(shift: CalendarShift, businessName: string): ICalEventData {
@@ -34,6 +33,7 @@ function buildShiftEvent(shift: CalendarShift, businessName: string): ICalEventD
   const summary = `${shift.role || 'Shift'} at ${businessName}`;
   return {
     id: shift.id,
+    sequence: shift.revision,
     // UTC instants need no time zone definition, and stay right across a daylight saving change.
     start: new Date(shift.start),
     end: new Date(shift.end),
@@ -46,18 +46,22 @@ function buildShiftEvent(shift: CalendarShift, businessName: string): ICalEventD
   };
 }
 
-function formatLeaveSummary({ kind, type }: LeaveBlock): string {
+function formatLeaveSummary({ kind, type }: LeaveBlockRow): string {
   if (kind === 'leave') return type || 'Leave';
   return type ? `Unavailable: ${type}` : 'Unavailable';
 }
 
 /** Whole days are one event. A block with times is one event for each of its dates in `range`. */
-function buildLeaveEvents(block: LeaveBlock, range: DateRange, timezone: string): ICalEventData[] {
-  const summary = formatLeaveSummary(block);
+function buildLeaveEvents(
+  block: LeaveBlockRow,
+  range: DateRange,
+  timezone: string,
+): ICalEventData[] {
+  const fields = { summary: formatLeaveSummary(block), sequence: block.revision };
   if (block.startTime === null && block.endTime === null) {
     // `block.end` is inclusive and DTEND is exclusive.
     const end = new Date(addCalendarDays(block.end, 1));
-    return [{ id: block.id, summary, allDay: true, start: new Date(block.start), end }];
+    return [{ ...fields, id: block.id, allDay: true, start: new Date(block.start), end }];
   }
 
   const dates = listDates({
@@ -66,7 +70,7 @@ function buildLeaveEvents(block: LeaveBlock, range: DateRange, timezone: string)
   });
   return dates.map((date) => {
     const { start, end } = getLeaveInterval(block, date, timezone);
-    return { id: `${block.id}-${date}`, summary, start: new Date(start), end: new Date(end) };
+    return { ...fields, id: `${block.id}-${date}`, start: new Date(start), end: new Date(end) };
   });
 }
 
@@ -107,7 +111,7 @@ function selectLeaveBlocks(
   database: Database,
   employeeId: string,
   range: DateRange,
-): Promise<LeaveBlock[]> {
+): Promise<LeaveBlockRow[]> {
   return database
     .select()
     .from(leaveBlocks)

@@ -31,9 +31,10 @@ const EMPLOYEES_PER_TRANSACTION = 100;
 
 async function createBatch(
   transaction: Database,
-  { business: { id: businessId }, now }: BusinessContext,
+  { business, now }: BusinessContext,
   { timesheetEndDate, payPeriodStart, timesheetsHash }: ExportOptions,
 ): Promise<ExportBatch | null> {
+  const businessId = business.id;
   const dueTimesheets = timesheetEndDate
     ? await findDueTimesheets(transaction, businessId, timesheetEndDate)
     : [];
@@ -48,7 +49,7 @@ async function createBatch(
   const claimedLists = {
     clockEvents: await claimClockEvents(transaction, businessId),
     postedShifts: await claimPostedShifts(transaction, businessId),
-    ...(await claimRequests(transaction, businessId)),
+    ...(await claimRequests(transaction, business)),
   };
   const maxListLength = Math.max(...Object.values(claimedLists).map((list) => list.length));
   if (maxListLength === 0 && dueTimesheets.length === 0) return null;

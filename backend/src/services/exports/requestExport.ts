@@ -10,6 +10,7 @@ import { leaveRequests } from '../../models/leaveRequests';
 import { shiftRequests } from '../../models/shiftRequests';
 import { shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
+import { addClashingLeave, addClashingShifts } from '../roster/requestClashes';
 import { claimEmployeeRecords, EMPLOYEE_REFERENCE_COLUMNS } from './recordExport';
 
 const coveredEmployees = alias(employees, 'covered_employees');
@@ -32,8 +33,7 @@ async function selectRequests(
       .select({
         ...getTableColumns(shiftRequests),
         ...EMPLOYEE_REFERENCE_COLUMNS,
-        // externalId is null after rematchApprovedShifts has moved it to a posted shift.
-        shiftExternalId: sql<string>`coalesce(${shifts.externalId}, ${shifts.lastPublished} ->> 'externalId')`,
+        shiftExternalId: sql<string>`coalesce(${shifts.externalId}, ${shifts.id}::text)`,
         shift: {
           start: shifts.start,
           end: shifts.end,
@@ -67,18 +67,31 @@ async function selectRequests(
   };
 }
 
+async function loadRequests(
+  database: Database,
+  { id, timezone }: BusinessContext['business'],
+  ids: string[],
+): Promise<ExportedRequests> {
+  const requests = await selectRequests(database, id, ids);
+  return {
+    ...requests,
+    shiftRequests: await addClashingLeave(database, timezone, requests.shiftRequests),
+    leaveRequests: await addClashingShifts(database, timezone, requests.leaveRequests),
+  };
+}
+
 export async function claimRequests(
   transaction: Database,
-  businessId: string,
+  business: BusinessContext['business'],
 ): Promise<ExportedRequests> {
   const ids: string[] = [];
   for (const table of [detailChanges, shiftRequests, leaveRequests]) {
     const selection = { table, dueCondition: not(table.isExported), orderBy: table.createdAt };
-    ids.push(...(await claimEmployeeRecords(transaction, businessId, selection)));
+    ids.push(...(await claimEmployeeRecords(transaction, business.id, selection)));
   }
-  return selectRequests(transaction, businessId, ids);
+  return loadRequests(transaction, business, ids);
 }
 
 export function findRequests(context: BusinessContext, ids: string[]): Promise<ExportedRequests> {
-  return selectRequests(context.database, context.business.id, ids);
+  return loadRequests(context.database, context.business, ids);
 }

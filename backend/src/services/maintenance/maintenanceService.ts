@@ -10,6 +10,7 @@ import { MAINTENANCE_CALLER } from '../access/caller';
 import { endSession, TOKEN_LIFETIME_SECONDS } from '../accounts/sessionService';
 import type { RequestContext } from '../context';
 import { buildExpiredOfferCondition, expireCoverOffers } from '../roster/coverOfferService';
+import { deleteExpiredShiftChanges } from '../roster/shiftChangeRecords';
 
 const MAINTENANCE_INTERVAL_MS = 60_000;
 const NOTIFICATION_RETENTION_HOURS = 30 * 24;
@@ -56,6 +57,7 @@ async function deleteExpiredSessions({ database, now }: RequestContext): Promise
  */
 export async function runMaintenance(context: RequestContext, logError: LogError): Promise<void> {
   await expireAllCoverOffers(context, logError).catch(logError);
+  await deleteExpiredShiftChanges(context.database, context.now).catch(logError);
   await deleteOldNotifications(context).catch(logError);
   await deleteExpiredSessions(context).catch(logError);
 }

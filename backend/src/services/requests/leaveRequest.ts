@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { describeLeaveDecision } from '@shiftlark/domain/notificationText';
-import { areLeavePeriodsOverlapping } from '@shiftlark/domain/roster/shiftClashes';
+import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { describeLeaveOutcome } from '@shiftlark/domain/notificationText';
+import {
+  findLeaveOverlap,
+  isRequestGranted,
+  isSameLeave,
+} from '@shiftlark/domain/roster/leavePeriods';
+import { createLeaveBlock } from '@shiftlark/domain/roster/storedLeaveBlock';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
+import { LEAVE_DETAIL_NAMES, type LeavePeriod } from '@shiftlark/domain/schemas/leaveBlock';
 import {
   getEarliestLeaveDate,
   type LeaveRequest,
@@ -12,18 +18,18 @@ import {
   type NewLeaveRequest,
 } from '@shiftlark/domain/schemas/leaveRequest';
 import { and, eq, gte } from 'drizzle-orm';
-import { groupBy, isEqual, pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 
-import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
 import { leaveRequests } from '../../models/leaveRequests';
-import type { BusinessContext, EmployeeContext } from '../context';
+import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError } from '../errors';
 import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
-import { isRequestGrantedBy } from '../roster/leaveMatching';
-import { recordDecision, type RequestKind } from './requestService';
+import { buildActiveLeaveCondition } from '../roster/leaveBlockService';
+import { loadPendingLeaveRequests } from '../roster/requestClashes';
+import type { RequestKind } from './requestService';
 
 const requestKeyset = defineKeyset({
   columns: { start: leaveRequests.start, id: leaveRequests.id },
@@ -50,19 +56,17 @@ export async function listLeaveRequests(
   return requestKeyset.buildPage(rows);
 }
 
-function loadPendingLeaveRequests(
+/** Includes the adjacent dates, which an overnight period reaches. */
+function loadNearbyBlocks(
   transaction: Database,
-  employeeIds: string[],
-): Promise<LeaveRequest[]> {
+  employeeId: string,
+  { start, end }: LeavePeriod,
+): Promise<LeaveBlockRow[]> {
+  const range = { from: addCalendarDays(start, -1), to: addCalendarDays(end, 1) };
   return transaction
     .select()
-    .from(leaveRequests)
-    .where(
-      and(
-        buildAnyOfCondition(leaveRequests.employeeId, employeeIds),
-        eq(leaveRequests.status, 'pending'),
-      ),
-    );
+    .from(leaveBlocks)
+    .where(buildActiveLeaveCondition({ ...range, employeeId }));
 }
 
 async function assertLeaveRequestable(
@@ -82,11 +86,15 @@ async function assertLeaveRequestable(
       `end (${input.end}) is after employmentEndDate (${employee.employmentEndDate})`,
     );
   }
-  const overlappingRequest = (await loadPendingLeaveRequests(transaction, [employee.id])).find(
-    (request) => request.kind === input.kind && areLeavePeriodsOverlapping(request, input),
+  const overlap = findLeaveOverlap(
+    input,
+    await loadPendingLeaveRequests(transaction, [employee.id]),
+    await loadNearbyBlocks(transaction, employee.id, input),
   );
-  if (overlappingRequest)
-    throw new ConflictError('leave_overlap', `Overlaps pending request ${overlappingRequest.id}`);
+  if (overlap) {
+    const recordName = 'status' in overlap ? 'pending request' : 'leave block';
+    throw new ConflictError('leave_overlap', `Overlaps ${recordName} ${overlap.id}`);
+  }
 }
 
 /** A repeat of `input` returns the stored request, whatever its status. */
@@ -121,26 +129,21 @@ async function createApprovedBlock(
   businessId: string,
   request: LeaveRequest,
 ): Promise<void> {
-  const storedBlocks = await transaction
-    .select()
-    .from(leaveBlocks)
-    .where(
-      and(
-        eq(leaveBlocks.employeeId, request.employeeId),
-        eq(leaveBlocks.end, request.end),
-        eq(leaveBlocks.isCancelled, false),
-      ),
-    );
-  if (storedBlocks.some((block) => isRequestGrantedBy(request, block))) return;
+  const blocks = await loadNearbyBlocks(transaction, request.employeeId, request);
+  const isPublished = blocks.some(
+    (block) => block.source === 'desktop' && isSameLeave(block, request),
+  );
+  if (isPublished || isRequestGranted(request, blocks)) return;
 
-  await transaction.insert(leaveBlocks).values({
-    ...pick(request, ['employeeId', 'kind', 'type', 'start', 'end', 'startTime', 'endTime']),
-    id: randomUUID(),
-    businessId,
-    source: 'app',
-    requestId: request.id,
-    isCancelled: false,
-  });
+  await transaction.insert(leaveBlocks).values(
+    createLeaveBlock({
+      ...pick(request, ['employeeId', ...LEAVE_DETAIL_NAMES]),
+      id: randomUUID(),
+      businessId,
+      source: 'app',
+      requestId: request.id,
+    }),
+  );
 }
 
 export const leaveRequestKind: RequestKind<LeaveRequest> = {
@@ -163,24 +166,7 @@ export const leaveRequestKind: RequestKind<LeaveRequest> = {
   },
 
   describeDecision: (request) => ({
-    ...describeLeaveDecision(request),
+    ...describeLeaveOutcome(request, request.status),
     target: { kind: 'roster', date: request.start },
   }),
 };
-
-/** Approves the pending requests that `publishedBlocks` grant, which would otherwise show twice. */
-export async function approveGrantedRequests(
-  transaction: Database,
-  context: BusinessContext,
-  publishedBlocks: LeaveBlockRow[],
-): Promise<void> {
-  const blocksByEmployeeId = groupBy(
-    publishedBlocks.filter((block) => !block.isCancelled),
-    (block) => block.employeeId,
-  );
-  const requests = await loadPendingLeaveRequests(transaction, Object.keys(blocksByEmployeeId));
-  for (const request of requests) {
-    if (blocksByEmployeeId[request.employeeId]?.some((block) => isRequestGrantedBy(request, block)))
-      await recordDecision(transaction, context, leaveRequestKind, request, { status: 'approved' });
-  }
-}

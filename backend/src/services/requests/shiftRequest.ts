@@ -4,6 +4,7 @@ import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { describeShiftTime } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
 import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
+import { assignShift } from '@shiftlark/domain/roster/storedShift';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import { type Employee, isEmployedOn } from '@shiftlark/domain/schemas/employee';
 import {
@@ -12,7 +13,7 @@ import {
   shiftRequestSchema,
 } from '@shiftlark/domain/schemas/shiftRequest';
 import { and, eq, gt, lt } from 'drizzle-orm';
-import { compact, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
@@ -23,6 +24,7 @@ import type { BusinessContext, EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
+import { refreshRequestedStatus } from '../roster/pendingShiftRequests';
 import { buildRequestUpdateDraft } from '../roster/rosterNotifications';
 import { loadShift } from '../roster/shiftQueries';
 import { saveShiftTransitions } from '../roster/shiftTransitions';
@@ -126,11 +128,11 @@ export function requestShift(context: EmployeeContext, shiftId: string): Promise
       requestedShift: pick(shift, ['start', 'end', 'role', 'location']),
       coveredEmployeeId: shift.employeeId,
       createdAt: now.toISOString(),
+      endReason: null,
       isExported: false,
     };
     await transaction.insert(shiftRequests).values(request);
-    if (shift.status === 'available')
-      await transaction.update(shifts).set({ status: 'requested' }).where(eq(shifts.id, shiftId));
+    await refreshRequestedStatus(transaction, [shiftId]);
     if (DECIDER_KINDS_BY_SOURCE[shift.source] === 'manager') {
       await notifyManagers(transaction, context, request.id, {
         title: 'New shift request',
@@ -140,43 +142,6 @@ export function requestShift(context: EmployeeContext, shiftId: string): Promise
     }
     return request;
   });
-}
-
-/** `saveShiftTransitions` approves the requester's request, declines the others, and notifies all. */
-async function assignShift(
-  transaction: Database,
-  context: BusinessContext,
-  { shift, requester }: LoadedShiftRequest,
-): Promise<void> {
-  const after: ShiftRow = {
-    ...shift,
-    employeeId: requester.id,
-    status: 'rostered',
-    isOfferedForCover: false,
-    coveredEmployeeIds: compact([...shift.coveredEmployeeIds, shift.employeeId]),
-    changedAt: context.now.toISOString(),
-    isExported: false,
-  };
-  await saveShiftTransitions(transaction, context, [{ before: shift, after }]);
-}
-
-/** Ends a pending request without approval. An unfilled shift is `available` after the last one. */
-async function closeShiftRequest(
-  transaction: Database,
-  { id, shiftId }: ShiftRequest,
-  status: 'declined' | 'withdrawn',
-): Promise<void> {
-  await transaction.update(shiftRequests).set({ status }).where(eq(shiftRequests.id, id));
-
-  const pendingCount = await transaction.$count(
-    shiftRequests,
-    and(eq(shiftRequests.shiftId, shiftId), eq(shiftRequests.status, 'pending')),
-  );
-  if (pendingCount === 0)
-    await transaction
-      .update(shifts)
-      .set({ status: 'available' })
-      .where(and(eq(shifts.id, shiftId), eq(shifts.status, 'requested')));
 }
 
 export const shiftRequestKind: RequestKind<LoadedShiftRequest> = {
@@ -202,13 +167,21 @@ export const shiftRequestKind: RequestKind<LoadedShiftRequest> = {
   },
 
   async applyOutcome(transaction, context, request, { status }) {
-    if (status === 'approved') await assignShift(transaction, context, request);
-    else await closeShiftRequest(transaction, request, status);
+    const { id, shift, employeeId } = request;
+    if (status === 'approved') {
+      // This approves `request`, ends the competing ones, and notifies their employees.
+      await saveShiftTransitions(transaction, context, [
+        assignShift(shift, employeeId, context.now),
+      ]);
+    } else {
+      await transaction.update(shiftRequests).set({ status }).where(eq(shiftRequests.id, id));
+      await refreshRequestedStatus(transaction, [shift.id]);
+    }
     return { ...request, status };
   },
 
   describeDecision({ shift: { start, end }, ...request }, { business, now }) {
-    // assignShift has sent the notification of an approval.
+    // applyOutcome has sent the notification of an approval.
     if (request.status === 'approved' || end <= now.toISOString()) return null;
     return buildRequestUpdateDraft([{ ...request, start, end }], business.timezone);
   },

@@ -1,6 +1,22 @@
-import type { DateRangeQuery, Page } from '@shiftlark/domain/schemas/common';
-import { type LeaveBlock, leaveBlockSchema } from '@shiftlark/domain/schemas/leaveBlock';
-import { and, eq, gte, lte, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { DateRangeQuery, Page, PageQuery } from '@shiftlark/domain/schemas/common';
+import {
+  type ChangedLeaveBlock,
+  type LeaveBlock,
+  leaveBlockSchema,
+  type LeaveChange,
+} from '@shiftlark/domain/schemas/leaveBlock';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gte,
+  isNotNull,
+  lte,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { definePagedQuery } from '../../data/database';
 import { leaveBlocks } from '../../models/leaveBlocks';
@@ -51,4 +67,35 @@ export async function listLeaveBlocks(
 ): Promise<Page<LeaveBlock>> {
   const query = selectLeaveBlocks(database, cursor);
   return leaveBlockKeyset.buildPage(await query.execute({ employeeId: employee.id, from, to }));
+}
+
+const selectChangedBlocks = definePagedQuery('select_changed_leave_blocks', (database, cursor) => {
+  const previousEnd = sql`(${leaveBlocks.unacknowledgedChange} #>> '{previous,end}')::date`;
+  return database
+    .select({
+      ...getTableColumns(leaveBlocks),
+      unacknowledgedChange: sql<LeaveChange>`${leaveBlocks.unacknowledgedChange}`,
+    })
+    .from(leaveBlocks)
+    .where(
+      and(
+        eq(leaveBlocks.employeeId, sql.placeholder('employeeId')),
+        isNotNull(leaveBlocks.unacknowledgedChange),
+        gte(sql`greatest(${leaveBlocks.end}, ${previousEnd})`, sql.placeholder('today')),
+        leaveBlockKeyset.buildCursorCondition(cursor),
+      ),
+    )
+    .orderBy(...leaveBlockKeyset.orderBy)
+    .limit(leaveBlockKeyset.limit);
+});
+
+/** Lists the caller's blocks that have an unacknowledged change to today or a later date. */
+export async function listChangedLeaveBlocks(
+  { database, business, employee, now }: EmployeeContext,
+  { cursor }: PageQuery,
+): Promise<Page<ChangedLeaveBlock>> {
+  const parameters = { employeeId: employee.id, today: toBusinessDate(now, business.timezone) };
+  return leaveBlockKeyset.buildPage(
+    await selectChangedBlocks(database, cursor).execute(parameters),
+  );
 }

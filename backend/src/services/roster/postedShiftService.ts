@@ -1,5 +1,6 @@
 import { toShiftSnapshot } from '@shiftlark/domain/roster/rosterUpdates';
 import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
+import { createAvailableShift, updateShift } from '@shiftlark/domain/roster/storedShift';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import type {
   NewPostedShift,
@@ -19,8 +20,9 @@ import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError } from '../errors';
 import { runWithBusinessLock } from '../locks';
+import { addClashingLeave } from './requestClashes';
 import { loadShift, shiftKeyset } from './shiftQueries';
-import { buildShiftCancellation, saveShiftTransitions } from './shiftTransitions';
+import { saveShiftTransitions } from './shiftTransitions';
 
 /** Drops the approvals that a later cover has superseded. */
 function selectCurrentRequests(
@@ -58,6 +60,7 @@ export async function listPostedShifts(
   const requests = await database
     .select({
       ...getTableColumns(shiftRequests),
+      shift: shiftRequests.requestedShift,
       employee: { firstName: employees.firstName, lastName: employees.lastName },
     })
     .from(shiftRequests)
@@ -69,7 +72,10 @@ export async function listPostedShifts(
       ),
     )
     .orderBy(shiftRequests.createdAt, shiftRequests.id);
-  const requestsByShiftId = groupBy(requests, (request) => request.shiftId);
+  const requestsByShiftId = groupBy(
+    await addClashingLeave(database, context.business.timezone, requests),
+    (request) => request.shiftId,
+  );
 
   return shiftKeyset.buildPage(
     rows.map((shift) => ({
@@ -88,19 +94,7 @@ function isRepeatedPost(storedShift: ShiftRow, shift: ShiftRow): boolean {
 }
 
 export function postShift(context: EmployeeContext, input: NewPostedShift): Promise<Shift> {
-  const shift: ShiftRow = {
-    ...input,
-    businessId: context.business.id,
-    source: 'app',
-    externalId: null,
-    employeeId: null,
-    changedAt: null,
-    status: 'available',
-    isOfferedForCover: false,
-    coveredEmployeeIds: [],
-    lastPublished: null,
-    isExported: false,
-  };
+  const shift = createAvailableShift({ ...input, businessId: context.business.id, source: 'app' });
   return runWithBusinessLock(context, async (transaction) => {
     const [storedShift] = await transaction.select().from(shifts).where(eq(shifts.id, shift.id));
     if (storedShift && isRepeatedPost(storedShift, shift)) return storedShift;
@@ -125,7 +119,7 @@ export function cancelPostedShift(context: EmployeeContext, shiftId: string): Pr
       throw new ConflictError('wrong_decider', `Shift ${shiftId} belongs to the desktop system`);
     if (shift.status === 'cancelled') return shift;
 
-    const cancellation = buildShiftCancellation(shift, context.now);
+    const cancellation = updateShift(shift, { status: 'cancelled' }, context.now);
     await saveShiftTransitions(transaction, context, [cancellation]);
     await writeAuditEntry(transaction, context, {
       action: 'posted_shift.cancelled',

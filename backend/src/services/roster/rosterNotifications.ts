@@ -2,8 +2,10 @@ import { setImmediate } from 'node:timers/promises';
 
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import {
+  describeRequestOutcome,
   describeRosterUpdate,
   describeShiftTime,
+  getRequestOutcome,
   summarizeRosterUpdates,
 } from '@shiftlark/domain/notificationText';
 import {
@@ -11,9 +13,8 @@ import {
   type RosterUpdate,
   type ShiftTransition,
 } from '@shiftlark/domain/roster/rosterUpdates';
-import { type Interval, isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
+import { areTimesOverlapping, isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import type { ShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
 import { differenceBy, groupBy, sortBy } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
@@ -24,9 +25,7 @@ import {
   createNotifications,
   type NotificationDraft,
 } from '../notifications/createNotifications';
-
-/** A request that was just approved or declined, with its shift's times. */
-export type DecidedRequest = ShiftRequest & Interval;
+import type { TimedRequest } from './pendingShiftRequests';
 
 type NonEmptyArray<Item> = [Item, ...Item[]];
 
@@ -53,29 +52,30 @@ function buildRosterChangeDraft(
   return {
     ...draft,
     ...summarizeRosterUpdates(updates, after.start, timezone),
-    target: { kind: 'roster', date: toBusinessDate(after.start, timezone) },
+    target: { kind: 'roster', date: toBusinessDate(after.start, timezone), view: 'changes' },
   };
 }
 
 /** `requests` are one employee's. */
 export function buildRequestUpdateDraft(
-  requests: NonEmptyArray<DecidedRequest>,
+  requests: NonEmptyArray<TimedRequest>,
   timezone: string,
 ): NotificationDraft {
-  const [{ id, employeeId, shiftId, status }] = requests;
+  const [request] = requests;
+  const { id, employeeId, shiftId, status } = request;
   const isSingle = requests.length === 1;
-  const sentences = requests.map((request) => {
-    const outcome = request.status === 'approved' ? 'You are working' : 'You didn’t get';
-    return `${outcome} ${describeShiftTime(request, timezone)}`;
-  });
   return {
     employeeId,
     type: 'request_update',
     refId: id,
-    title: isSingle ? `Shift request ${status}` : `${requests.length} shift requests decided`,
-    body: sentences.join('. '),
+    title: isSingle
+      ? `Shift request ${getRequestOutcome(request)}`
+      : `${requests.length} shift requests updated`,
+    body: requests.map((item) => describeRequestOutcome(item, timezone)).join('. '),
     target:
-      isSingle && status === 'approved' ? { kind: 'shift', shiftId } : { kind: 'available_shifts' },
+      isSingle && status === 'approved'
+        ? { kind: 'shift', shiftId }
+        : { kind: 'available_shifts', view: 'requests' },
   };
 }
 
@@ -94,10 +94,21 @@ export function buildUncoveredShiftDraft(
   };
 }
 
-/** An offered shift whose `employeeId` changes counts as newly open, because its requests were declined. */
+/** An open shift that moves to another employee or another part of the day is newly open. */
 function isNewlyOpen({ before, after }: ShiftTransition, now: Date): boolean {
-  const wasOpen = before?.employeeId === after.employeeId && isShiftOpen(before, now);
+  const wasOpen =
+    before?.employeeId === after.employeeId &&
+    isShiftOpen(before, now) &&
+    areTimesOverlapping(before, after);
   return isShiftOpen(after, now) && !wasOpen;
+}
+
+/** Earliest first. The `available_shift` notification describes the first. */
+export function listOpenedShifts(transitions: ShiftTransition[], now: Date): Shift[] {
+  const openedShifts = transitions
+    .filter((transition) => isNewlyOpen(transition, now))
+    .map(({ after }) => after);
+  return sortBy(openedShifts, ['start']);
 }
 
 async function notifyAvailableShifts(
@@ -106,10 +117,8 @@ async function notifyAvailableShifts(
   transitions: ShiftTransition[],
 ): Promise<void> {
   const { now, business } = context;
-  const openedShifts = transitions
-    .filter((transition) => isNewlyOpen(transition, now))
-    .map(({ after }) => after);
-  const [firstShift] = sortBy(openedShifts, ['start']);
+  const openedShifts = listOpenedShifts(transitions, now);
+  const [firstShift] = openedShifts;
   if (!firstShift) return;
 
   const { id, role, location } = firstShift;
@@ -128,8 +137,11 @@ async function notifyAvailableShifts(
   });
 }
 
-function isForEndedShift({ before, after }: RosterUpdate, now: string): boolean {
-  return after.end <= now && (before === null || before.end <= now);
+/** Omits the updates of a shift that has ended both before and after `transition`. */
+export function listNotifiedUpdates(transition: ShiftTransition, now: string): RosterUpdate[] {
+  return listRosterUpdates(transition).filter(
+    ({ before, after }) => after.end > now || (before !== null && before.end > now),
+  );
 }
 
 /** Sends each employee at most one notification of each type, and none for a shift that has ended. */
@@ -137,15 +149,15 @@ export async function notifyShiftTransitions(
   transaction: Database,
   context: BusinessContext,
   transitions: ShiftTransition[],
-  decidedRequests: DecidedRequest[],
+  decidedRequests: TimedRequest[],
 ): Promise<void> {
   const { timezone } = context.business;
   const now = context.now.toISOString();
   const requests = decidedRequests.filter((request) => request.end > now);
   // An approval's request_update replaces the roster_change for the same employee and shift.
   const updates = differenceBy(
-    transitions.flatMap(listRosterUpdates).filter((update) => !isForEndedShift(update, now)),
-    requests,
+    transitions.flatMap((transition) => listNotifiedUpdates(transition, now)),
+    requests.filter((request) => request.status === 'approved'),
     ({ employeeId, shiftId }) => `${employeeId}/${shiftId}`,
   ).sort((left, right) => Date.parse(left.after.start) - Date.parse(right.after.start));
 

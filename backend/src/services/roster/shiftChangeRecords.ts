@@ -5,19 +5,19 @@ import {
   listRosterUpdates,
   type ShiftTransition,
 } from '@shiftlark/domain/roster/rosterUpdates';
-import { and, eq, exists } from 'drizzle-orm';
+import { and, eq, exists, inArray, lte } from 'drizzle-orm';
 import { isEqual, keyBy, pick } from 'es-toolkit';
 
 import { buildAnyOfCondition, selectJsonRows } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { type ReassignedShiftRow, reassignedShifts } from '../../models/reassignedShifts';
 import { type ShiftChangeRow, shiftChanges } from '../../models/shiftChanges';
-import { shifts } from '../../models/shifts';
+import { type ShiftRow, shifts } from '../../models/shifts';
 
 /** Inserts a `reassignedShifts` row for each previous `employeeId`, and deletes the new `employeeId`'s. */
 export async function recordReassignments(
   transaction: Database,
-  savedTransitions: ShiftTransition[],
+  savedTransitions: ShiftTransition<ShiftRow>[],
   now: Date,
 ): Promise<void> {
   const reassignments = savedTransitions.filter(
@@ -44,6 +44,7 @@ export async function recordReassignments(
       shiftId: before.id,
       employeeId: before.employeeId,
       changedAt: now.toISOString(),
+      revision: after.revision,
       isCovered: isCoverTransition({ before, after }),
     };
   });
@@ -57,12 +58,13 @@ function buildChangeKey(change: Pick<ShiftChangeRow, 'shiftId' | 'employeeId'>):
 }
 
 /**
- * Stores one `shiftChanges` row per affected employee. A further change keeps the row's `previous`,
- * and a change that restores `previous` deletes the row.
+ * Stores one `shiftChanges` row per affected employee. A further change keeps the row's non-null
+ * `previous`, and a change that restores `previous` deletes the row.
  */
 export async function recordShiftChanges(
   transaction: Database,
   transitions: ShiftTransition[],
+  now: Date,
 ): Promise<void> {
   const updates = transitions.flatMap(listRosterUpdates);
   const shiftIds = updates.map((update) => update.shiftId);
@@ -79,9 +81,19 @@ export async function recordShiftChanges(
 
   const rows = updates.flatMap<ShiftChangeRow>((update) => {
     const { shiftId, employeeId, before, after } = update;
-    const storedChange = storedChanges[buildChangeKey(update)];
-    const previous = storedChange ? storedChange.previous : before;
-    return isEqual(previous, after) ? [] : { id: randomUUID(), shiftId, employeeId, previous };
+    const previous = storedChanges[buildChangeKey(update)]?.previous ?? before;
+    const expiresAt = previous ? null : after.end;
+    if (isEqual(previous, after) || (expiresAt && expiresAt <= now.toISOString())) return [];
+    return { id: randomUUID(), shiftId, employeeId, previous, expiresAt };
   });
   await transaction.insert(shiftChanges).select(selectJsonRows(shiftChanges, JSON.stringify(rows)));
+}
+
+export async function deleteExpiredShiftChanges(database: Database, now: Date): Promise<void> {
+  const ids = database
+    .select({ id: shiftChanges.id })
+    .from(shiftChanges)
+    .where(lte(shiftChanges.expiresAt, now.toISOString()))
+    .for('update', { skipLocked: true });
+  await database.delete(shiftChanges).where(inArray(shiftChanges.id, ids));
 }

@@ -1,143 +1,114 @@
+import { randomUUID } from 'node:crypto';
+
 import { toInstantRange } from '@shiftlark/domain/businessDate';
-import type { ShiftTransition } from '@shiftlark/domain/roster/rosterUpdates';
-import type { PublishCounts, PublishQuery } from '@shiftlark/domain/schemas/publish';
-import type { PublishedShift, ShiftsPublish } from '@shiftlark/domain/schemas/shift';
-import { and, eq, ne, not, type SQL, sql } from 'drizzle-orm';
-import { difference, differenceBy, isEqual, uniq } from 'es-toolkit';
+import type { ListedShift } from '@shiftlark/domain/roster/matchShifts';
+import { reconcileShifts } from '@shiftlark/domain/roster/reconcileShifts';
+import type { PublishQuery } from '@shiftlark/domain/schemas/publish';
+import type { ShiftsPublish, ShiftsPublishResponse } from '@shiftlark/domain/schemas/shift';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { compact, isEqual, uniq } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
-import {
-  assertValidRows,
-  countOutcomes,
-  findRepeatedRows,
-  findUnknownEmployees,
-  loadEmployeeIdsByExternalId,
-} from '../publishing';
-import { applyPublishedShift, determineShiftOutcome } from './publishedShifts';
-import { matchShiftsByNaturalKey } from './shiftMatching';
+import { resolveRosterRows } from '../publishing';
+import { loadPendingRequests } from './pendingShiftRequests';
+import { recordReplacedLocations } from './rosterLocations';
+import { buildShiftsResponse } from './shiftPublishResponse';
 import { buildIntervalCondition } from './shiftQueries';
-import { rematchApprovedShifts, saveRematchedShifts } from './shiftRematching';
-import { buildShiftCancellation, saveShiftTransitions } from './shiftTransitions';
+import { saveShiftTransitions } from './shiftTransitions';
 
-function listExternalIds(rows: PublishedShift[]): string[] {
-  return rows.map((row) => row.externalId);
-}
-
-function loadListedShifts(
-  transaction: Database,
-  { business }: BusinessContext,
-  rows: PublishedShift[],
-): Promise<ShiftRow[]> {
-  return transaction
-    .select()
-    .from(shifts)
-    .where(
-      and(
-        eq(shifts.businessId, business.id),
-        buildAnyOfCondition(shifts.externalId, listExternalIds(rows)),
-      ),
-    );
-}
+/** Bounds the search for stored shifts that started before the first row and overlap it. */
+const MAX_SHIFT_DAY_COUNT = 7;
 
 /** Ignores letter case. */
 function buildLocationCondition(locations: string[]): SQL {
   return sql`lower(${shifts.location}) in (select lower(unnest(${sql.param(locations)}::text[])))`;
 }
 
-/** Loads the published shifts that `replaceRange` covers and that the publish does not list. */
-async function loadUnlistedShifts(
-  transaction: Database,
-  { business }: BusinessContext,
-  { shifts: rows, replaceRange }: ShiftsPublish,
-): Promise<ShiftRow[]> {
-  if (!replaceRange) return [];
-  return transaction
-    .select()
-    .from(shifts)
-    .where(
-      and(
-        eq(shifts.businessId, business.id),
-        buildIntervalCondition(shifts.start, toInstantRange(replaceRange, business.timezone)),
-        replaceRange.locations && buildLocationCondition(replaceRange.locations),
-        ne(shifts.status, 'cancelled'),
-        eq(shifts.source, 'desktop'),
-        not(buildAnyOfCondition(shifts.externalId, listExternalIds(rows))),
-      ),
-    );
-}
-
-/** Loads the shifts that managers posted and that one of `rows` could match. */
-function loadPostedShifts(
-  transaction: Database,
-  { business }: BusinessContext,
-  rows: PublishedShift[],
-): Promise<ShiftRow[]> {
-  return transaction
-    .select()
-    .from(shifts)
-    .where(
-      and(
-        eq(shifts.businessId, business.id),
-        eq(shifts.source, 'app'),
-        ne(shifts.status, 'cancelled'),
-        buildAnyOfCondition(shifts.end, uniq(rows.map((row) => row.end))),
-      ),
-    );
-}
-
-/** Applies each of `rows`, and cancels the published `storedShifts` that no row lists or matches. */
-function planTransitions(
-  context: BusinessContext,
-  rows: PublishedShift[],
-  storedShifts: ShiftRow[],
-  employeeIds: Map<string, string>,
-): ShiftTransition<ShiftRow>[] {
-  const shiftsByExternalId = new Map(storedShifts.map((shift) => [shift.externalId, shift]));
-  const unlistedShifts = differenceBy(storedShifts, rows, ({ externalId }) => externalId).filter(
-    (shift) => shift.status !== 'cancelled',
-  );
-  const newRows = rows.filter((row) => !shiftsByExternalId.has(row.externalId));
-  const matches = matchShiftsByNaturalKey(newRows, unlistedShifts, employeeIds);
-  const removedShifts = difference(unlistedShifts, [...matches.values()]).filter(
-    (shift) => shift.source === 'desktop',
-  );
-
-  return [
-    ...rows.map((row) => {
-      const before = shiftsByExternalId.get(row.externalId) ?? matches.get(row.externalId);
-      return applyPublishedShift(context, before, row, employeeIds);
+/** Matches the shifts during `rows` that one of them could match, or clash with, by its employee. */
+function buildOverlapCondition(rows: ListedShift[]): SQL | undefined {
+  const [start] = rows.map((row) => row.start).sort();
+  const end = rows
+    .map((row) => row.end)
+    .sort()
+    .at(-1);
+  if (!start || !end) return undefined;
+  return and(
+    buildIntervalCondition(shifts.start, {
+      start: subDays(start, MAX_SHIFT_DAY_COUNT).toISOString(),
+      end,
     }),
-    ...removedShifts.map((shift) => buildShiftCancellation(shift, context.now)),
-  ];
+    gt(shifts.end, start),
+    or(
+      buildAnyOfCondition(shifts.employeeId, uniq(compact(rows.map((row) => row.employeeId)))),
+      isNull(shifts.employeeId),
+      sql`${shifts.formerEmployeeIds} <> '[]'`,
+    ),
+  );
+}
+
+function loadAffectedShifts(
+  transaction: Database,
+  { business }: BusinessContext,
+  rows: ListedShift[],
+  replaceRange: ShiftsPublish['replaceRange'],
+): Promise<ShiftRow[]> {
+  const listedCondition = buildAnyOfCondition(
+    shifts.externalId,
+    compact(rows.map((row) => row.externalId)),
+  );
+  const replacedCondition =
+    replaceRange &&
+    and(
+      buildIntervalCondition(shifts.start, toInstantRange(replaceRange, business.timezone)),
+      replaceRange.locations && buildLocationCondition(replaceRange.locations),
+    );
+  return transaction
+    .select()
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.businessId, business.id),
+        or(listedCondition, replacedCondition, buildOverlapCondition(rows)),
+      ),
+    )
+    .orderBy(shifts.start, shifts.id);
 }
 
 export function publishShifts(
   context: BusinessContext,
   input: ShiftsPublish & PublishQuery,
-): Promise<PublishCounts> {
+): Promise<ShiftsPublishResponse> {
+  const { business, now } = context;
+  const { replaceRange } = input;
   return runWithBusinessLock(context, async (transaction) => {
-    const employeeIds = await loadEmployeeIdsByExternalId(transaction, context.business.id);
-    assertValidRows([
-      ...findRepeatedRows('shifts', input.shifts, 'externalId'),
-      ...findUnknownEmployees('shifts', input.shifts, employeeIds),
-    ]);
-
-    const storedShifts = [
-      ...(await loadListedShifts(transaction, context, input.shifts)),
-      ...(await loadUnlistedShifts(transaction, context, input)),
-      ...(await loadPostedShifts(transaction, context, input.shifts)),
-    ];
-    const rematchedShifts = rematchApprovedShifts(input.shifts, storedShifts, employeeIds);
-    const transitions = planTransitions(context, input.shifts, rematchedShifts, employeeIds);
+    const rows = await resolveRosterRows(transaction, business.id, 'shifts', input.shifts);
+    const pendingRequests = await loadPendingRequests(transaction, business.id);
+    const storedShifts = await loadAffectedShifts(transaction, context, rows, replaceRange);
+    const transitions = reconcileShifts({
+      rows,
+      storedShifts,
+      pendingRequests,
+      replaceRange,
+      businessId: business.id,
+      timezone: business.timezone,
+      now,
+      createId: randomUUID,
+    });
+    const response = await buildShiftsResponse(transaction, context, input, {
+      storedShifts,
+      pendingRequests,
+      transitions,
+    });
     if (!input.dryRun) {
-      await saveRematchedShifts(transaction, storedShifts, rematchedShifts);
+      await recordReplacedLocations(transaction, context, input);
       const transitionsToSave = transitions.filter(({ before, after }) => !isEqual(before, after));
       await saveShiftTransitions(transaction, context, transitionsToSave);
     }
-    return countOutcomes(transitions.map(determineShiftOutcome));
+    return response;
   });
 }

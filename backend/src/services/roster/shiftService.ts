@@ -157,21 +157,3 @@ export async function getShift(context: EmployeeContext, shiftId: string): Promi
   if (!shift) throw new NotFoundError('Shift', shiftId);
   return shift;
 }
-
-/** Does nothing if a later change has replaced `changeId`. */
-export async function acknowledgeShiftChange(
-  context: EmployeeContext,
-  shiftId: string,
-  changeId: string,
-): Promise<Shift> {
-  await context.database
-    .delete(shiftChanges)
-    .where(
-      and(
-        eq(shiftChanges.id, changeId),
-        eq(shiftChanges.shiftId, shiftId),
-        eq(shiftChanges.employeeId, context.employee.id),
-      ),
-    );
-  return getShift(context, shiftId);
-}

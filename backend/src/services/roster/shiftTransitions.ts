@@ -1,76 +1,16 @@
 import type { ShiftTransition } from '@shiftlark/domain/roster/rosterUpdates';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
-import {
-  buildAnyOfCondition,
-  buildUpsertAssignments,
-  selectJsonRows,
-} from '../../data/bulkQueries';
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
-import { type DecidedRequest, notifyShiftTransitions } from './rosterNotifications';
+import { refreshTimesheetsForShifts } from '../timesheets/rosterRefresh';
+import { decidePendingRequests } from './pendingShiftRequests';
+import { notifyShiftTransitions } from './rosterNotifications';
+import { upsertRosterRecords } from './rosterRecords';
 import { recordReassignments, recordShiftChanges } from './shiftChangeRecords';
-
-const UPDATED_COLUMNS = [
-  'source',
-  'externalId',
-  'employeeId',
-  'start',
-  'end',
-  'role',
-  'location',
-  'notes',
-  'changedAt',
-  'status',
-  'isOfferedForCover',
-  'coveredEmployeeIds',
-  'lastPublished',
-  'isExported',
-] as const;
-
-export function buildShiftCancellation(shift: ShiftRow, now: Date): ShiftTransition<ShiftRow> {
-  return {
-    before: shift,
-    after: {
-      ...shift,
-      status: 'cancelled',
-      isOfferedForCover: false,
-      isExported: false,
-      changedAt: now.toISOString(),
-    },
-  };
-}
-
-/** Whether the shift's offer for cover has ended, or, without an offer, it is filled or cancelled. */
-function isClosedToRequests({ before, after }: ShiftTransition<ShiftRow>): boolean {
-  if (after.isOfferedForCover) return false;
-  return before?.isOfferedForCover || after.status === 'rostered' || after.status === 'cancelled';
-}
-
-/** For each of `shiftIds`, approves the pending request of its `employeeId` and declines the others. */
-function decidePendingRequests(
-  transaction: Database,
-  shiftIds: string[],
-): Promise<DecidedRequest[]> {
-  const assignedCondition = and(
-    eq(shifts.status, 'rostered'),
-    eq(shifts.employeeId, shiftRequests.employeeId),
-  );
-  return transaction
-    .update(shiftRequests)
-    .set({ status: sql`case when ${assignedCondition} then 'approved' else 'declined' end` })
-    .from(shifts)
-    .where(
-      and(
-        buildAnyOfCondition(shiftRequests.shiftId, shiftIds),
-        eq(shiftRequests.status, 'pending'),
-        eq(shifts.id, shiftRequests.shiftId),
-      ),
-    )
-    .returning({ ...getTableColumns(shiftRequests), start: shifts.start, end: shifts.end });
-}
 
 /** When a shift's `source` becomes `desktop`, the connector decides its pending requests. */
 async function flagRequestsForExport(
@@ -92,29 +32,24 @@ async function flagRequestsForExport(
 }
 
 /**
- * Writes shifts and the side effects of each write: unacknowledged changes, decided requests and
- * notifications. The number of queries does not depend on the number of `transitions`.
+ * The one writer of a shift's employee, details and cancellation. It also records the changes to
+ * acknowledge, decides requests, notifies and refreshes timesheets.
  */
 export async function saveShiftTransitions(
   transaction: Database,
   context: BusinessContext,
   transitions: ShiftTransition<ShiftRow>[],
 ): Promise<void> {
-  await transaction
-    .insert(shifts)
-    .select(selectJsonRows(shifts, JSON.stringify(transitions.map(({ after }) => after))))
-    .onConflictDoUpdate({
-      target: shifts.id,
-      set: buildUpsertAssignments(shifts, UPDATED_COLUMNS),
-    });
+  await upsertRosterRecords(transaction, shifts, transitions);
 
   const edits = transitions.filter(({ before }) => before !== undefined);
   await recordReassignments(transaction, edits, context.now);
-  await recordShiftChanges(transaction, edits);
-  const decidedRequests = await decidePendingRequests(
-    transaction,
-    edits.filter(isClosedToRequests).map(({ after }) => after.id),
-  );
+  await recordShiftChanges(transaction, transitions, context.now);
+  const decidedRequests = await decidePendingRequests(transaction, context, transitions);
   await flagRequestsForExport(transaction, edits);
   await notifyShiftTransitions(transaction, context, transitions, decidedRequests);
+  const shiftVersions = transitions.flatMap(({ before, after }) =>
+    before ? [before, after] : [after],
+  );
+  await refreshTimesheetsForShifts(transaction, context, shiftVersions);
 }

@@ -1,25 +1,49 @@
-import type { PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { RecordValues } from '@shiftlark/domain/schemas/publish';
+import { uniq } from 'es-toolkit/array';
 
-import { deriveExternalId } from '../derivedIds';
+import { formatDate } from '../../formatting';
 import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
-import { replaceRecords } from '../massCancel';
-import { publishRecords, type SourceRecord } from '../publishing';
-import { IDENTITY_KEYS, type Leave, LEAVE_FORMAT, listLeaveKeys, readLeave } from './leaveRecords';
+import { checkFileCanCancel, confirmCancellation } from '../massCancel';
+import { previewRecords, type Publication, publishRecords } from '../publishing';
+import { type Leave, LEAVE_FORMAT, listLeaveKeys, readLeave } from './leaveRecords';
 
-function publishLeave({ rows, range }: Leave, context: FileContext): Promise<PublishResult> {
-  const records = rows.map((row): SourceRecord<PublishedLeaveBlock> => {
-    const { values } = row;
-    const externalId =
-      values.externalId ?? deriveExternalId(IDENTITY_KEYS.map((key) => values[key]));
-    return { row, fields: { ...values, externalId } };
-  });
-  const publication = {
-    records,
-    recordNoun: 'leave record',
+function describeLeave({
+  kind,
+  type,
+  start,
+  end,
+  startTime,
+  endTime,
+}: RecordValues): Record<string, string> {
+  return {
+    kind: kind === 'unavailable' ? 'Unavailable' : '',
+    type: String(type),
+    dates: uniq([String(start), String(end)])
+      .map(formatDate)
+      .join(' to '),
+    times: startTime ? `${startTime} to ${endTime}` : '',
+  };
+}
+
+async function publishLeave({ rows, range }: Leave, context: FileContext): Promise<PublishResult> {
+  const recordNoun = 'leave record';
+  const publication: Publication = {
+    records: rows.map((row) => ({ row, fields: row.values })),
+    recordNoun,
     path: '/connector/leave-blocks',
     listName: 'leaveBlocks',
+    describeValues: describeLeave,
   };
-  return range ? replaceRecords(publication, range, context) : publishRecords(publication, context);
+  if (!range || !checkFileCanCancel(context)) return publishRecords(publication, context);
+
+  const replacement = { ...publication, otherFields: { replaceRange: range } };
+  const preview = await previewRecords(replacement, context, 'cancelled');
+  const storedCount = preview.cancelledCount + preview.changedCount + preview.unchangedCount;
+  const cancellation = { recordNoun, range, cancelledRecords: preview.changes, storedCount };
+  return publishRecords(
+    confirmCancellation(cancellation, context) ? replacement : publication,
+    context,
+  );
 }
 
 export const leaveFile = defineFileKind({

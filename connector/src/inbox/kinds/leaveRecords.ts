@@ -36,7 +36,7 @@ const COLUMNS = {
 } as const satisfies Columns;
 
 /** The natural key of a row that has no Leave ID. */
-export const IDENTITY_KEYS = ['employeeExternalId', 'kind', 'type', 'start', 'startTime'] as const;
+const IDENTITY_KEYS = ['employeeExternalId', 'kind', 'type', 'start', 'startTime'] as const;
 
 type LeaveValues = RowValues<typeof COLUMNS>;
 type LeaveTable = Table<LeaveValues>;

@@ -1,5 +1,6 @@
 import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import { exportedRequestsSchema } from '@shiftlark/domain/schemas/exportBatch';
+import type { RequestEndReason } from '@shiftlark/domain/schemas/shiftRequest';
 import { z } from 'zod';
 
 import { ApiResponseError } from '../../api/ApiClient';
@@ -18,6 +19,14 @@ const SKIP_REASONS_BY_ERROR_CODE: Record<string, string> = {
   shift_unavailable: 'the shift has been filled or cancelled, or has started',
   shift_overlap: 'the employee has another shift at that time',
   employment_ended: "it is after the employee's End date",
+};
+
+const SKIP_REASONS_BY_END_REASON: Record<RequestEndReason, string> = {
+  shift_filled: 'the shift went to someone else',
+  shift_cancelled: 'the shift was cancelled',
+  shift_changed: 'the shift changed after the request was made',
+  shift_overlap: 'the employee has another shift at that time',
+  offer_ended: 'the shift no longer needs cover',
 };
 
 interface Decision {
@@ -78,6 +87,7 @@ async function sendDecision(
   const { path, approvedStatus, declinedStatus } = request.kind;
   const status = isApproved ? approvedStatus : declinedStatus;
   if (request.status === status) return null;
+  if (request.endReason) return SKIP_REASONS_BY_END_REASON[request.endReason];
   if (request.status !== 'pending') return `the request was already ${request.status}`;
   if (isDryRun) return null;
 

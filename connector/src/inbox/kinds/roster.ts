@@ -1,44 +1,31 @@
-import type { PublishedShift } from '@shiftlark/domain/schemas/shift';
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { toWallClock } from '@shiftlark/domain/businessDate';
+import { memoize } from 'es-toolkit/function';
 
-import { deriveExternalId } from '../derivedIds';
+import { formatDate } from '../../formatting';
+import type { ValuesDescriber } from '../fileChanges';
 import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
-import { replaceRecords } from '../massCancel';
-import type { SourceRecord } from '../publishing';
-import {
-  listRosterKeys,
-  readRoster,
-  type Roster,
-  ROSTER_FORMAT,
-  type ShiftRecord,
-} from './rosterRecords';
+import { checkFileCanCancel } from '../massCancel';
+import { type Publication, publishRecords } from '../publishing';
+import { selectReplacedLocations } from './replacedLocations';
+import { listRosterKeys, readRoster, type Roster, ROSTER_FORMAT } from './rosterRecords';
 
-/**
- * A shift without a Shift ID is identified by its employee (its role, if it is available), date,
- * location and index among the shifts that share those. No time is included, so a changed time is
- * a changed shift. The id includes the group size, so adding or removing a shift changes every id
- * in the group, and the server matches those shifts by time instead of by a shifted index.
- */
-function assignExternalIds(records: ShiftRecord[]): SourceRecord<PublishedShift>[] {
-  const sortedRecords = sortBy(records, [
-    ({ row }) => row.values.start,
-    ({ row }) => row.values.end,
-  ]);
-  const groups = groupBy(sortedRecords, ({ row, fields }) => {
-    const { externalId, employeeExternalId, role, location } = fields;
-    return deriveExternalId([
-      externalId,
-      employeeExternalId ?? { role },
-      row.values.date,
-      location,
-    ]);
+function createShiftDescriber(timezone: string): ValuesDescriber {
+  const formatInstant = memoize((instant: string) => {
+    const { date, time } = toWallClock(instant, timezone);
+    return { date: formatDate(date), time };
   });
-  return Object.entries(groups).flatMap(([groupId, group]) =>
-    group.map(({ row, fields }, index) => {
-      const { externalId = `${groupId}-${index + 1}of${group.length}` } = fields;
-      return { row, fields: { ...fields, externalId } };
-    }),
-  );
+  return (values) => {
+    const start = formatInstant(String(values.start));
+    const end = formatInstant(String(values.end));
+    return {
+      ...(values.employeeExternalId === null && { employee: 'Available' }),
+      date: start.date,
+      times: `${start.time} to ${end.date === start.date ? '' : `${end.date} `}${end.time}`,
+      role: String(values.role),
+      location: String(values.location),
+      notes: String(values.notes ?? ''),
+    };
+  };
 }
 
 async function publishRoster(
@@ -46,13 +33,18 @@ async function publishRoster(
   context: FileContext,
 ): Promise<PublishResult> {
   if (!roster) return { summary: 'no shifts in the file, so nothing changes.' };
-  const records = assignExternalIds(roster.records);
-  const replaceRange = { ...roster.range, locations: roster.locations };
-  return replaceRecords(
-    { records, recordNoun: 'shift', path: '/connector/shifts', listName: 'shifts' },
-    replaceRange,
-    context,
-  );
+  const publication: Publication = {
+    records: roster.records,
+    recordNoun: 'shift',
+    path: '/connector/shifts',
+    listName: 'shifts',
+    describeValues: createShiftDescriber(context.business.timezone),
+  };
+  if (!checkFileCanCancel(context)) return publishRecords(publication, context);
+
+  const locations = await selectReplacedLocations(publication, roster, context);
+  const replaceRange = { ...roster.range, locations };
+  return publishRecords({ ...publication, otherFields: { replaceRange } }, context);
 }
 
 export const rosterFile = defineFileKind({

@@ -27,9 +27,9 @@ const MAX_SHIFT_DATE_COUNT = 4;
 
 type RosterTable = Table<RosterValues>;
 
-export interface ShiftRecord {
+interface ShiftRecord {
   row: Row<RosterValues>;
-  fields: Omit<PublishedShift, 'externalId'> & { externalId: string | undefined };
+  fields: PublishedShift;
 }
 
 export interface Roster {

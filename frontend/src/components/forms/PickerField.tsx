@@ -10,7 +10,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 
 import { radius, spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { formatDate } from '../../formatting/dates';
+import { formatDateWithYear } from '../../formatting/dates';
 import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import type { DateTimePickerProps } from '../../services/DateTimePicker';
 import { Caption } from '../layouts/Caption';
@@ -34,7 +34,7 @@ export function PickerField<Values extends FieldValues, Output>({
   label,
   ...props
 }: PickerFieldProps<Values, Output>): ReactNode {
-  const { formatTimeOfDay } = useBusinessTime();
+  const { formatTimeOfDay, today } = useBusinessTime();
   const { colors } = useAppTheme();
   const {
     field: { value, onChange: onPick },
@@ -42,7 +42,7 @@ export function PickerField<Values extends FieldValues, Output>({
   } = useController({ control, name });
 
   const isDate = props.mode === 'date';
-  const valueText = isDate ? formatDate(value, 'long') : formatTimeOfDay(value);
+  const valueText = isDate ? formatDateWithYear(value, 'long', today) : formatTimeOfDay(value);
   const [picker, showPicker] = useDateTimePicker({ ...props, title: label, value, onPick });
 
   function openPicker(): void {

@@ -1,8 +1,7 @@
 import { countDays, DAYS_PER_WEEK, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { findNextShift, listStartedShifts } from '@shiftlark/domain/hours/shiftMatching';
 import { listWorkPeriods } from '@shiftlark/domain/hours/workPeriod';
-import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
-import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { Roster } from '@shiftlark/domain/roster/rosterDays';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { difference } from 'es-toolkit/array';
 import { memo, type ReactNode } from 'react';
@@ -16,22 +15,24 @@ import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
-import { describeDayOffset } from '../../formatting/roster';
+import { describeDayOffset, describeShiftClash } from '../../formatting/roster';
 import { useRecentClockEvents } from '../../hooks/useClockEvents';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useProfile } from '../../hooks/useProfile';
 import { useRosterWindow } from '../../hooks/useRoster';
 import { ShiftRow } from '../roster/ShiftRow';
 
 interface NextShiftCardProps {
   shift: Shift;
-  leaveBlocks: LeaveBlock[];
+  roster: Roster;
 }
 
 // Memoized, because most clock events do not change the next shift.
 const NextShiftCard = memo(function NextShiftCard({
   shift,
-  leaveBlocks,
+  roster,
 }: NextShiftCardProps): ReactNode {
+  const profile = useProfile();
   const { timezone, today } = useBusinessTime();
   const date = toBusinessDate(shift.start, timezone);
   // The card's weekday and day number identify a date only within the coming week.
@@ -39,7 +40,7 @@ const NextShiftCard = memo(function NextShiftCard({
   return (
     <>
       <DayCard date={date}>
-        <ShiftRow shift={shift} clashingLeave={findClashingLeave(shift, leaveBlocks, timezone)} />
+        <ShiftRow shift={shift} clash={describeShiftClash(shift, roster, profile, timezone)} />
       </DayCard>
       {isDistant && (
         <Caption>{`${formatDate(date, 'long')}, ${describeDayOffset(date, today)}`}</Caption>
@@ -52,7 +53,7 @@ const NextShiftCard = memo(function NextShiftCard({
 export function NextShift(): ReactNode {
   const now = useCurrentTime();
   const query = useRosterWindow();
-  const { shifts = [], leaveBlocks = [] } = query.data ?? {};
+  const shifts = query.data?.shifts ?? [];
   const workPeriods = listWorkPeriods(useRecentClockEvents());
   const unstartedShifts = difference(shifts, listStartedShifts(workPeriods, shifts, now));
   const shift = findNextShift(unstartedShifts, now.toISOString());
@@ -60,7 +61,7 @@ export function NextShift(): ReactNode {
   return (
     <>
       <SectionTitle>Next shift</SectionTitle>
-      {shift && <NextShiftCard shift={shift} leaveBlocks={leaveBlocks} />}
+      {query.data && shift && <NextShiftCard shift={shift} roster={query.data} />}
       {query.data && !shift && (
         <RowGroup>
           <ListRow

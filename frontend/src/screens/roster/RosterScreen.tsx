@@ -30,7 +30,7 @@ function RosterSegments({ value, onChange }: RosterSegmentsProps): ReactNode {
 /** The route's params are the screen's only state, so a notification tap can set any of it. */
 export function RosterScreen({ navigation, route }: TabScreenProps<'Roster'>): ReactNode {
   const { today } = useBusinessTime();
-  const { segment = 'roster', date = today } = route.params ?? {};
+  const { segment = 'roster', date = today, showsAllRequests = false } = route.params ?? {};
 
   function selectDate(selectedDate: string): void {
     // Without a date the screen follows today into the next week.
@@ -41,7 +41,7 @@ export function RosterScreen({ navigation, route }: TabScreenProps<'Roster'>): R
     <>
       <RosterSegments
         value={segment}
-        onChange={(value) => navigation.setParams({ segment: value })}
+        onChange={(value) => navigation.setParams({ segment: value, showsAllRequests: false })}
       />
       <OutdatedDataBanner />
     </>
@@ -49,6 +49,10 @@ export function RosterScreen({ navigation, route }: TabScreenProps<'Roster'>): R
   return segment === 'roster' ? (
     <RosterWeek header={header} date={date} onSelectDate={selectDate} />
   ) : (
-    <AvailableShiftList header={header} />
+    <AvailableShiftList
+      header={header}
+      showsAllRequests={showsAllRequests}
+      onShowAllRequests={() => navigation.setParams({ showsAllRequests: true })}
+    />
   );
 }

@@ -1,7 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
 import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
-import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
@@ -12,7 +11,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
-import { describeLeaveClash, getChangeLabel, joinParts } from '../../formatting/roster';
+import { getChangeLabel, joinParts, type ShiftClashText } from '../../formatting/roster';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { IconLabel } from './IconLabel';
@@ -36,11 +35,11 @@ function CoverOfferLabel({ shift }: { shift: Shift }): ReactNode {
 
 interface ShiftRowProps {
   shift: Shift;
-  clashingLeave?: LeaveBlock;
+  clash?: ShiftClashText;
 }
 
 /** One of the employee's own shifts, for a `DayCard`. It opens the shift's detail. */
-export function ShiftRow({ shift, clashingLeave }: ShiftRowProps): ReactNode {
+export function ShiftRow({ shift, clash }: ShiftRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { colors } = useAppTheme();
   const { formatTimeRange } = useBusinessTime();
@@ -60,13 +59,7 @@ export function ShiftRow({ shift, clashingLeave }: ShiftRowProps): ReactNode {
         <>
           <Caption>{joinParts(shift.role, shift.location)}</Caption>
           {shift.isOfferedForCover && <CoverOfferLabel shift={shift} />}
-          {clashingLeave && (
-            <IconLabel
-              icon="alert-outline"
-              tone="error"
-              label={describeLeaveClash(clashingLeave)}
-            />
-          )}
+          {clash && <IconLabel icon="alert-outline" tone="error" label={clash.label} />}
         </>
       }
       trailing={<ShiftStatus shift={shift} />}

@@ -14,6 +14,7 @@ const OFFLINE_QUERIES: [QueryKey, RecordSet][] = [
   [queryKeys.recentTimesheets, 'timesheets'],
   [queryKeys.rosterWindow, 'roster'],
   [queryKeys.changedShifts, 'roster'],
+  [queryKeys.changedLeave, 'roster'],
   [queryKeys.leaveRequests, 'leaveRequests'],
   [queryKeys.workSites, 'workSites'],
   [queryKeys.paySlips, 'paySlips'],

@@ -22,7 +22,7 @@ import { useAvailableShifts } from '../../../hooks/useAvailableShifts';
 import type { AvailableShift } from '../../../services/rosterDownloads';
 import { IconLabel } from '../IconLabel';
 import { listShiftNotices } from './availableShiftNotices';
-import { RequestOutcomes } from './RequestOutcomes';
+import { type RequestExpansionProps, RequestOutcomes } from './RequestOutcomes';
 import { ShiftRequestButton } from './ShiftRequestButton';
 
 /** On a narrower window, at normal font size, the button moves below the text. */
@@ -70,7 +70,10 @@ function AvailableDayCard({ date, shifts }: { date: string; shifts: AvailableShi
   );
 }
 
-export function AvailableShiftList({ header }: { header: ReactNode }): ReactNode {
+export function AvailableShiftList({
+  header,
+  ...expansionProps
+}: RequestExpansionProps & { header: ReactNode }): ReactNode {
   const { timezone } = useBusinessTime();
   const query = useAvailableShifts();
   const shiftsByDate = groupBy(query.data?.shifts ?? [], (shift) =>
@@ -95,7 +98,7 @@ export function AvailableShiftList({ header }: { header: ReactNode }): ReactNode
         <>
           {header}
           <TimezoneNotice />
-          {query.data && <RequestOutcomes {...query.data} />}
+          {query.data && <RequestOutcomes {...query.data} {...expansionProps} />}
         </>
       }
       emptyState={

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { ActionButton } from '../../../components/forms/ActionButton';
 import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { describeLeaveClash } from '../../../formatting/roster';
@@ -16,11 +15,18 @@ interface WithdrawButtonProps {
 function WithdrawButton({ requestId, shiftName }: WithdrawButtonProps): ReactNode {
   const withdrawal = useWithdrawRequest('/shift-requests', requestId);
   return (
-    <ActionButton
+    <ConfirmButton
       mode="outlined"
       label="Withdraw"
       accessibilityLabel={`Withdraw: ${shiftName}`}
       isLoading={withdrawal.isPending}
+      confirmation={{
+        icon: 'calendar-remove-outline',
+        title: 'Withdraw your request?',
+        message: `${shiftName}. You can request it again while it is available.`,
+        confirmLabel: 'Yes, withdraw',
+        cancelLabel: 'Keep request',
+      }}
       onPress={withdrawal.mutate}
     />
   );

@@ -1,3 +1,6 @@
+import { getRequestOutcome, REQUEST_END_REASON_TEXTS } from '@shiftlark/domain/notificationText';
+import type { ShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
+
 import type { IconName } from '../../../constants/icons';
 import type { Tone } from '../../../constants/theme';
 import { describeLeaveClash } from '../../../formatting/roster';
@@ -23,17 +26,22 @@ const PENDING_NOTICE: Notice = {
   message: 'The shift is yours once your request is approved.',
 };
 
-const DECLINED_NOTICE: Notice = {
-  ...REQUEST_APPEARANCES.declined,
-  message: 'Your last request for this shift was declined.',
-};
-
 const OVERLAP_NOTICE: Notice = {
   icon: 'alert-outline',
   tone: 'error',
   title: 'Clashes with your shift',
   message: 'You can’t request a shift while you are rostered on.',
 };
+
+function buildOutcomeNotice(request: ShiftRequest): Notice {
+  const { endReason } = request;
+  return {
+    ...REQUEST_APPEARANCES[getRequestOutcome(request)],
+    message: endReason
+      ? `${REQUEST_END_REASON_TEXTS[endReason]}.`
+      : 'Your last request for this shift was declined.',
+  };
+}
 
 /** Lists the notices for a cover offer, the request's status and any clash. */
 export function listShiftNotices({
@@ -45,7 +53,7 @@ export function listShiftNotices({
   const notices: Notice[] = [];
   if (isOfferedForCover) notices.push(COVER_NOTICE);
   if (latestRequest?.status === 'pending') notices.push(PENDING_NOTICE);
-  if (latestRequest?.status === 'declined') notices.push(DECLINED_NOTICE);
+  if (latestRequest?.status === 'declined') notices.push(buildOutcomeNotice(latestRequest));
   if (clashingShift) {
     notices.push(OVERLAP_NOTICE);
   } else if (clashingLeave) {

@@ -18,7 +18,7 @@ const OFFER_CONFIRMATION = {
 const WITHDRAWAL_CONFIRMATION = {
   icon: 'account-switch-outline',
   title: 'Withdraw your offer?',
-  message: 'You keep the shift. Any requests to cover it are declined.',
+  message: 'You keep the shift. Any requests to cover it end.',
   confirmLabel: 'Withdraw',
   cancelLabel: 'Keep offer',
 } as const;

@@ -1,6 +1,6 @@
 import { getWeekRange, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
-import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { ChangedLeaveBlock, LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
 
@@ -16,11 +16,18 @@ import { getLeaveNoun } from '../../../formatting/roster';
 import { useScreenTitle } from '../../../hooks/useAppNavigation';
 import { useProfile } from '../../../hooks/useProfile';
 import { useRosterWeek } from '../../../hooks/useRoster';
+import { useChangedLeave } from '../../../hooks/useRosterChanges';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { LeaveChangeCard } from '../changes/ChangeCards';
 import { LeaveFields, LeaveSummary } from '../leave/LeaveOverview';
 import { ShiftRow } from '../ShiftRow';
 
-function LeaveDetail({ block, shifts }: { block: LeaveBlock; shifts: Shift[] }): ReactNode {
+interface LeaveDetailProps {
+  block: LeaveBlock | ChangedLeaveBlock;
+  shifts: Shift[];
+}
+
+function LeaveDetail({ block, shifts }: LeaveDetailProps): ReactNode {
   const { timezone, today } = useBusinessTime();
   const range = { from: block.start, to: block.end };
   const rangeText = formatDateRange(range, today);
@@ -29,6 +36,7 @@ function LeaveDetail({ block, shifts }: { block: LeaveBlock; shifts: Shift[] }):
   return (
     <>
       <LeaveSummary block={block} />
+      {'unacknowledgedChange' in block && <LeaveChangeCard block={block} />}
       <LeaveFields block={block} />
       <TimezoneNotice />
       {clashingShifts.length > 0 && <SectionTitle>Clashes with your roster</SectionTitle>}
@@ -46,12 +54,14 @@ export function LeaveDetailScreen({ route }: StackScreenProps<'LeaveDetail'>): R
   const { leaveBlockId, date } = route.params;
   const { business } = useProfile();
   const query = useRosterWeek(getWeekRange(date, business.weekStartsOn));
-  const block = query.data?.leaveBlocks.find(({ id }) => id === leaveBlockId);
+  const changedBlock = useChangedLeave().data?.find(({ id }) => id === leaveBlockId);
+  const shifts = changedBlock?.isCancelled ? [] : (query.data?.shifts ?? []);
+  const block = changedBlock ?? query.data?.leaveBlocks.find(({ id }) => id === leaveBlockId);
   useScreenTitle(block?.kind === 'unavailable' ? 'Unavailable time' : undefined);
 
   return (
     <Screen query={query}>
-      {query.data && block && <LeaveDetail block={block} shifts={query.data.shifts} />}
+      {query.data && block && <LeaveDetail block={block} shifts={shifts} />}
       {query.data && !block && (
         <EmptyState
           icon="calendar-remove-outline"

@@ -1,5 +1,4 @@
 import { getWeekRange, toBusinessDate } from '@shiftlark/domain/businessDate';
-import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
 
@@ -9,23 +8,23 @@ import { EmptyState } from '../../../components/layouts/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { getErrorCode } from '../../../formatting/errors';
-import { describeLeaveClash } from '../../../formatting/roster';
+import { describeShiftClash } from '../../../formatting/roster';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useProfile } from '../../../hooks/useProfile';
 import { useRosterWeek } from '../../../hooks/useRoster';
 import { useShift } from '../../../hooks/useShift';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { ShiftChangeCard } from '../changes/ChangeCards';
 import { ShiftMessageButton } from '../ShiftMessageButton';
 import { ShiftFields, ShiftSummary } from '../ShiftOverview';
 import { CoverOfferCard, OfferCoverButton } from './CoverOffer';
-import { ShiftChangeCard } from './ShiftChangeCard';
 
 function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
-  const { business } = useProfile();
+  const profile = useProfile();
   const { timezone } = useBusinessTime();
-  const week = getWeekRange(toBusinessDate(shift.start, timezone), business.weekStartsOn);
-  const leaveBlocks = useRosterWeek(week).data?.leaveBlocks ?? [];
-  const clashingLeave = findClashingLeave(shift, leaveBlocks, timezone);
+  const week = getWeekRange(toBusinessDate(shift.start, timezone), profile.business.weekStartsOn);
+  const { data: roster } = useRosterWeek(week);
+  const clash = roster && describeShiftClash(shift, roster, profile, timezone);
   const now = useCurrentTime();
   const isUpcoming = shift.status === 'rostered' && shift.start > now.toISOString();
 
@@ -35,18 +34,18 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
       {shift.unacknowledgedChange && (
         <ShiftChangeCard shift={shift} change={shift.unacknowledgedChange} />
       )}
-      {clashingLeave && (
+      {clash && (
         <Banner
           tone="error"
           icon="alert-outline"
-          title={describeLeaveClash(clashingLeave)}
+          title={clash.label}
           message="You are still rostered on. Message management to sort it out."
         />
       )}
       {isUpcoming && shift.isOfferedForCover && <CoverOfferCard shiftId={shift.id} />}
       <ShiftFields shift={shift} />
       {isUpcoming && !shift.isOfferedForCover && <OfferCoverButton shiftId={shift.id} />}
-      <ShiftMessageButton shift={shift} clashingLeave={clashingLeave} />
+      <ShiftMessageButton shift={shift} clash={clash} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { DetailRow } from '../../../components/lists/DetailRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatCount } from '../../../formatting/counts';
-import { formatDate, formatDateRange } from '../../../formatting/dates';
+import { formatDateRange, formatDateWithYear } from '../../../formatting/dates';
 import { formatLeaveTimes, getLeaveReason, getLeaveTitle } from '../../../formatting/roster';
 
 export function LeaveSummary({ block }: { block: LeaveBlock }): ReactNode {
@@ -23,20 +23,20 @@ export function LeaveSummary({ block }: { block: LeaveBlock }): ReactNode {
 }
 
 export function LeaveFields({ block, note = '' }: { block: LeaveBlock; note?: string }): ReactNode {
-  const { formatTimeOfDay } = useBusinessTime();
+  const { today, formatTimeOfDay } = useBusinessTime();
   const isSingleDay = block.start === block.end;
   const reason = getLeaveReason(block);
   return (
     <RowGroup>
       <DetailRow
         icon="calendar-outline"
-        title={formatDate(block.start, 'long')}
+        title={formatDateWithYear(block.start, 'long', today)}
         subtitle={isSingleDay ? 'Date' : 'First day'}
       />
       {!isSingleDay && (
         <DetailRow
           icon="calendar-check-outline"
-          title={formatDate(block.end, 'long')}
+          title={formatDateWithYear(block.end, 'long', today)}
           subtitle="Last day"
         />
       )}

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { countDays } from '@shiftlark/domain/businessDate';
 import {
   createLeaveRequestFormSchema,
   findLeaveEndError,
@@ -6,7 +7,8 @@ import {
   type LeaveRequestForm,
   toLeavePeriod,
 } from '@shiftlark/domain/schemas/leaveRequest';
-import { type ReactNode, useEffect } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { ActionButton } from '../../../components/forms/ActionButton';
@@ -14,14 +16,19 @@ import { FormError } from '../../../components/forms/FormError';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { PickerField } from '../../../components/forms/PickerField';
 import { TextField } from '../../../components/forms/TextField';
+import { Caption } from '../../../components/layouts/Caption';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
+import { formatCount } from '../../../formatting/counts';
+import { useRecordId } from '../../../hooks/useAppMutation';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { useRequestLeave } from '../../../hooks/useLeave';
+import { useRevalidation } from '../../../hooks/useRevalidation';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { Segments } from '../Segments';
 import { AffectedShifts } from './AffectedShifts';
 import { LeaveTypeField } from './LeaveTypeField';
 import { UnavailableFields } from './UnavailableFields';
+import { useLeaveOverlap } from './useLeaveOverlap';
 
 const KIND_SEGMENTS: [LeaveRequestForm['kind'], string][] = [
   ['leave', 'Leave'],
@@ -42,19 +49,36 @@ export function RequestLeaveScreen({
   route,
 }: StackScreenProps<'RequestLeave'>): ReactNode {
   const { today } = useBusinessTime();
-  const { mutate, data: sentRequest, errorMessage, isPending } = useRequestLeave();
-  const { control, formState, handleSubmit, getValues, setValue, resetField } = useForm({
+  const requestId = useRecordId();
+  const {
+    mutate,
+    data: sentRequest,
+    errorMessage,
+    isPending,
+    variables: sentFields,
+  } = useRequestLeave(requestId);
+  const form = useForm({
     resolver: zodResolver(createLeaveRequestFormSchema(today)),
     defaultValues: { ...DEFAULT_VALUES, start: route.params.date, end: route.params.date },
   });
-  const kind = useWatch({ control, name: 'kind' });
+  const { control, formState, handleSubmit, getValues, setValue, resetField } = form;
+  const [kind, type] = useWatch({ control, name: ['kind', 'type'] });
   const period = useWatch({ control, compute: toLeavePeriod });
   const { start, end } = period;
   const hasFieldErrors = Object.keys(formState.errors).length > 0;
+  const leave = { ...period, kind, type: type.trim() };
+  const overlapMessage = useLeaveOverlap(leave, requestId);
+  const isSentLeave = isEqual(sentFields, { ...sentFields, ...leave });
+  const submitError = isSentLeave ? errorMessage : null;
+  useRevalidation(form);
   useDiscardConfirmation(formState.isDirty && !sentRequest);
 
+  // A one-day request stays one day long, whichever way `start` moves.
+  const previousStart = useRef(start);
   useEffect(() => {
-    if (getValues('end') < start) setValue('end', start, { shouldValidate: true });
+    const currentEnd = getValues('end');
+    if (currentEnd < start || currentEnd === previousStart.current) setValue('end', start);
+    previousStart.current = start;
   }, [start, getValues, setValue]);
 
   // In an effect, so that the discard confirmation is already off.
@@ -89,8 +113,14 @@ export function RequestLeaveScreen({
         minDate={getEarliestLeaveDate(today)}
       />
       <PickerField control={control} name="end" mode="date" label="Last day" minDate={start} />
+      {start <= end && (
+        <Caption>{`Length: ${formatCount(countDays({ from: start, to: end }), 'day')}`}</Caption>
+      )}
       {kind === 'unavailable' && <UnavailableFields control={control} />}
-      {findLeaveEndError(start, end) === null && <AffectedShifts period={period} />}
+      <FormError message={overlapMessage} />
+      {overlapMessage === null && findLeaveEndError(start, end) === null && (
+        <AffectedShifts period={period} />
+      )}
       <TextField
         control={control}
         name="note"
@@ -98,9 +128,10 @@ export function RequestLeaveScreen({
         multiline
         numberOfLines={3}
       />
-      <FormError message={hasFieldErrors ? 'Check the fields marked above.' : errorMessage} />
+      <FormError message={hasFieldErrors ? 'Check the fields marked above.' : submitError} />
       <ActionButton
         label="Send request"
+        isDisabled={overlapMessage !== null}
         isLoading={isPending}
         onPress={handleSubmit((fields) => mutate(fields))}
       />

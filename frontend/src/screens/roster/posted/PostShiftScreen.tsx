@@ -17,12 +17,13 @@ import { describeShiftLength, joinParts } from '../../../formatting/roster';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { usePostShift } from '../../../hooks/usePostedShifts';
+import { useRevalidation } from '../../../hooks/useRevalidation';
 
 export function PostShiftScreen(): ReactNode {
   const { timezone, timezoneNotice, today } = useBusinessTime();
   const now = useCurrentTime();
   const { mutate, errorMessage, isPending } = usePostShift();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(createPostShiftFormSchema(timezone, now)),
     defaultValues: {
       date: addCalendarDays(today, 1),
@@ -33,6 +34,8 @@ export function PostShiftScreen(): ReactNode {
       notes: '',
     },
   });
+  const { control, formState, handleSubmit, setFocus } = form;
+  useRevalidation(form);
   const closeForm = useDiscardConfirmation(formState.isDirty);
   const [date, startTime, endTime] = useWatch({ control, name: ['date', 'startTime', 'endTime'] });
   const interval = toInterval({ date, startTime, endTime }, timezone);
@@ -45,7 +48,10 @@ export function PostShiftScreen(): ReactNode {
         <PickerField control={control} name="endTime" mode="time" label="Finish" />
       </FieldRow>
       <Caption>
-        {joinParts(`Length: ${describeShiftLength(interval, timezone)}`, timezoneNotice)}
+        {joinParts(
+          startTime !== endTime && `Length: ${describeShiftLength(interval, timezone)}`,
+          timezoneNotice,
+        )}
       </Caption>
       <TextField
         control={control}

@@ -1,8 +1,6 @@
-import { countDays } from '@shiftlark/domain/businessDate';
-import type { RosterDay } from '@shiftlark/domain/roster/rosterDays';
-import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
-import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
-import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { Roster, RosterDay } from '@shiftlark/domain/roster/rosterDays';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -11,66 +9,27 @@ import { StatusChip } from '../../../components/layouts/StatusChip';
 import { DayCard } from '../../../components/lists/DayCard';
 import { ListRow } from '../../../components/lists/ListRow';
 import { DividedRows } from '../../../components/lists/RowGroup';
-import type { IconName } from '../../../constants/icons';
 import { spacing, type Tone, useAppTheme } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import {
-  formatLeaveTimes,
-  getLeaveReason,
-  getLeaveTitle,
-  joinParts,
-} from '../../../formatting/roster';
+import { formatDate } from '../../../formatting/dates';
+import { describeShiftClash, joinParts } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { IconLabel } from '../IconLabel';
-import { REQUEST_APPEARANCES } from '../requestAppearance';
+import { useProfile } from '../../../hooks/useProfile';
+import { LEAVE_APPEARANCES, type LeaveItem, LeaveRow } from '../LeaveRow';
 import { ShiftMessageButton } from '../ShiftMessageButton';
 import { ShiftRow } from '../ShiftRow';
 
-const LEAVE_APPEARANCES: Record<LeaveBlock['kind'], { icon: IconName; tone: Tone }> = {
-  leave: { icon: 'beach', tone: 'leave' },
-  unavailable: { icon: 'calendar-remove-outline', tone: 'neutral' },
-};
-
-function LeaveRow({ block, date }: { block: LeaveBlock | LeaveRequest; date: string }): ReactNode {
-  const navigation = useAppNavigation();
-  const { formatTimeOfDay } = useBusinessTime();
-  const dayCount = countDays({ from: block.start, to: block.end });
-  const dayNumber = countDays({ from: block.start, to: date });
-  const extent = joinParts(
-    formatLeaveTimes(block, formatTimeOfDay),
-    dayCount > 1 && `Day ${dayNumber} of ${dayCount}`,
-  );
-  const requestAppearance = 'status' in block && REQUEST_APPEARANCES[block.status];
-
-  function openDetail(): void {
-    if (requestAppearance) navigation.navigate('LeaveRequest', { requestId: block.id });
-    else navigation.navigate('LeaveDetail', { leaveBlockId: block.id, date });
-  }
-
-  return (
-    <ListRow
-      title={
-        <IconLabel
-          {...LEAVE_APPEARANCES[block.kind]}
-          variant="titleSmall"
-          label={getLeaveTitle(block)}
-        />
-      }
-      subtitle={joinParts(extent || 'All day', getLeaveReason(block))}
-      trailing={
-        requestAppearance && (
-          <StatusChip tone={requestAppearance.tone} label={requestAppearance.title} />
-        )
-      }
-      onPress={openDetail}
-    />
-  );
+export interface DisplayedRosterDay extends RosterDay {
+  /** `leaveBlocks` with their changes, cancellations to acknowledge, and requests. */
+  leaveItems: LeaveItem[];
+  /** The shifts in progress that started on an earlier date. Only today has any. */
+  overnightShifts: Shift[];
 }
 
 interface RosterDayCardProps {
-  day: RosterDay & { leaveRequests: LeaveRequest[] };
-  /** Includes other dates, because an overnight shift can clash with the next day's block. */
-  allLeaveBlocks: LeaveBlock[];
+  day: DisplayedRosterDay;
+  /** Includes other dates, because an overnight shift can clash with the next day's records. */
+  roster: Roster;
 }
 
 /** The tone of the day's first leave block, or undefined if the day has a rostered shift. */
@@ -93,26 +52,48 @@ function NoShiftRow({ isToday }: { isToday: boolean }): ReactNode {
   );
 }
 
-export function RosterDayCard({ day, allLeaveBlocks }: RosterDayCardProps): ReactNode {
+function OvernightShiftRow({ shift }: { shift: Shift }): ReactNode {
+  const navigation = useAppNavigation();
+  const { timezone, today, formatTime } = useBusinessTime();
+
+  function formatInstant(instant: string): string {
+    const date = toBusinessDate(instant, timezone);
+    return date === today
+      ? formatTime(instant)
+      : `${formatTime(instant)} ${formatDate(date, 'weekday')}`;
+  }
+
+  return (
+    <ListRow
+      title={`Until ${formatInstant(shift.end)}`}
+      subtitle={joinParts(`From ${formatInstant(shift.start)}`, shift.role, shift.location)}
+      trailing={<StatusChip tone="success" label="Now" />}
+      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+    />
+  );
+}
+
+export function RosterDayCard({ day, roster }: RosterDayCardProps): ReactNode {
+  const profile = useProfile();
   const { timezone, today } = useBusinessTime();
   const shiftItems = day.shifts.map((shift) => ({
     shift,
-    clashingLeave: findClashingLeave(shift, allLeaveBlocks, timezone),
+    clash: describeShiftClash(shift, roster, profile, timezone),
   }));
-  const clash = shiftItems.find((item) => item.clashingLeave);
-  const leaveItems = [...day.leaveBlocks, ...day.leaveRequests];
+  const clashingItem = shiftItems.find((item) => item.clash);
   const rows = [
-    ...leaveItems.map((block) => <LeaveRow key={block.id} block={block} date={day.date} />),
+    ...day.overnightShifts.map((shift) => <OvernightShiftRow key={shift.id} shift={shift} />),
+    ...day.leaveItems.map((block) => <LeaveRow key={block.id} block={block} date={day.date} />),
     ...shiftItems.map((item) => <ShiftRow key={item.shift.id} {...item} />),
   ];
 
   return (
-    <DayCard date={day.date} tone={clash ? 'error' : getLeaveTone(day)}>
+    <DayCard date={day.date} tone={clashingItem ? 'error' : getLeaveTone(day)}>
       {rows.length === 0 && <NoShiftRow isToday={day.date === today} />}
       <DividedRows>{rows}</DividedRows>
-      {clash && day.date >= today && (
+      {clashingItem && day.date >= today && (
         <View style={styles.action}>
-          <ShiftMessageButton {...clash} />
+          <ShiftMessageButton {...clashingItem} />
         </View>
       )}
     </DayCard>

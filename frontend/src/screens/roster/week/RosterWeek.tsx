@@ -2,14 +2,16 @@ import {
   addCalendarDays,
   type DateRange,
   getWeekRange,
-  isDateInRange,
   toBusinessDate,
 } from '@shiftlark/domain/businessDate';
 import {
   buildRosterDays,
+  isLeaveOnDate,
   isRequestShownOnDate,
+  type Roster,
   sumRosteredMinutes,
 } from '@shiftlark/domain/roster/rosterDays';
+import { unionBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 
 import { CreateButton } from '../../../components/forms/CreateButton';
@@ -20,46 +22,58 @@ import { Screen } from '../../../components/layouts/Screen';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { WeekSwitcher } from '../../../components/layouts/WeekSwitcher';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatDate } from '../../../formatting/dates';
+import { formatCount } from '../../../formatting/counts';
 import { formatDuration } from '../../../formatting/durations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useLeaveRequests } from '../../../hooks/useLeave';
 import { useProfile } from '../../../hooks/useProfile';
-import { useChangedShifts, useRosterWeek } from '../../../hooks/useRoster';
-import { RosterDayCard } from './RosterDayCard';
+import { useRosterWeek } from '../../../hooks/useRoster';
+import { useChangedLeave, useRosterChangeCount } from '../../../hooks/useRosterChanges';
+import { type DisplayedRosterDay, RosterDayCard } from './RosterDayCard';
 import { WeekSwipeArea } from './WeekSwipeArea';
 
-interface OtherWeekChangesProps {
-  week: DateRange;
-  onSelectDate: (date: string) => void;
-}
-
-/** Links to the unacknowledged changes outside `week`. The button cycles through their weeks. */
-function OtherWeekChanges({ week, onSelectDate }: OtherWeekChangesProps): ReactNode {
-  const { timezone } = useBusinessTime();
-  const dates = useChangedShifts()
-    .map((shift) => toBusinessDate(shift.start, timezone))
-    .filter((date) => !isDateInRange(date, week));
-  const nextDate = dates.find((date) => date > week.to) ?? dates[0];
-  if (nextDate === undefined) return null;
+function RosterChangesBanner(): ReactNode {
+  const navigation = useAppNavigation();
+  const changeCount = useRosterChangeCount();
+  if (changeCount === 0) return null;
 
   return (
     <Banner
       tone="warning"
       icon="swap-horizontal"
-      message={
-        dates.length === 1
-          ? `1 change on ${formatDate(nextDate, 'short')}`
-          : `${dates.length} changes in other weeks`
-      }
+      message={`${formatCount(changeCount, 'change')} to your roster`}
       action={{
         tone: 'warning',
         label: 'Show',
-        accessibilityLabel: `Show the change on ${formatDate(nextDate, 'long')}`,
-        onPress: () => onSelectDate(nextDate),
+        accessibilityLabel: 'Show roster changes',
+        onPress: () => navigation.navigate('RosterChanges'),
       }}
     />
   );
+}
+
+function useDisplayedDays(roster: Roster, week: DateRange): DisplayedRosterDay[] {
+  const { timezone, today } = useBusinessTime();
+  const now = useCurrentTime().toISOString();
+  const { data: leaveRequests = [] } = useLeaveRequests();
+  const { data: changedLeave = [] } = useChangedLeave();
+  const overnightShifts = roster.shifts.filter(
+    ({ status, start, end }) =>
+      status === 'rostered' && start < now && now < end && toBusinessDate(start, timezone) < today,
+  );
+
+  return buildRosterDays(roster, week, timezone).map((day) => {
+    const changedBlocks = changedLeave.filter((block) => isLeaveOnDate(block, day.date));
+    return {
+      ...day,
+      overnightShifts: day.date === today ? overnightShifts : [],
+      leaveItems: [
+        ...unionBy(changedBlocks, day.leaveBlocks, (block) => block.id),
+        ...leaveRequests.filter((request) => isRequestShownOnDate(request, day.date)),
+      ],
+    };
+  });
 }
 
 interface RosterWeekProps {
@@ -89,14 +103,9 @@ export function RosterWeek({ header, date, onSelectDate }: RosterWeekProps): Rea
   const week = getWeekRange(date, business.weekStartsOn);
   const query = useRosterWeek(week);
   const roster = query.data ?? { shifts: [], leaveBlocks: [] };
-  const { data: leaveRequests = [] } = useLeaveRequests();
-
-  const days = buildRosterDays(roster, week, timezone).map((day) => ({
-    ...day,
-    leaveRequests: leaveRequests.filter((request) => isRequestShownOnDate(request, day.date)),
-  }));
+  const days = useDisplayedDays(roster, week);
   const hasItems = days.some(
-    (day) => day.shifts.length > 0 || day.leaveBlocks.length > 0 || day.leaveRequests.length > 0,
+    (day) => day.shifts.length > 0 || day.leaveItems.length > 0 || day.overnightShifts.length > 0,
   );
   const rosteredMinutes = sumRosteredMinutes(roster.shifts, week, timezone);
 
@@ -109,12 +118,12 @@ export function RosterWeek({ header, date, onSelectDate }: RosterWeekProps): Rea
           caption={rosteredMinutes > 0 ? `${formatDuration(rosteredMinutes)} rostered` : undefined}
           onSelectDate={onSelectDate}
         />
-        <OtherWeekChanges week={week} onSelectDate={onSelectDate} />
+        <RosterChangesBanner />
         <QueryStatus query={query} />
         {hasItems && <TimezoneNotice />}
         {hasItems &&
           days.map((day, weekdayIndex) => (
-            <RosterDayCard key={weekdayIndex} day={day} allLeaveBlocks={roster.leaveBlocks} />
+            <RosterDayCard key={weekdayIndex} day={day} roster={roster} />
           ))}
         {query.data && !hasItems && (
           <EmptyState

@@ -1,0 +1,161 @@
+import { difference, groupBy, sortBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+
+import { type DateRange, isDateInRange } from '../businessDate';
+import type { PublishedLeaveBlock } from '../schemas/leaveBlock';
+import {
+  areLeavePeriodsOverlapping,
+  getLeaveTypeKey,
+  hasSameKindAndDates,
+  isSameLeave,
+  subtractDates,
+} from './leavePeriods';
+import { collectExternalIds, matchRecords } from './matchRecords';
+import { createLeaveBlock, type LeaveTransition, type StoredLeaveBlock } from './storedLeaveBlock';
+
+export type ListedLeave = Omit<PublishedLeaveBlock, 'employeeExternalId'> & { employeeId: string };
+type Item = ListedLeave | StoredLeaveBlock;
+
+interface LeaveReconciliation {
+  rows: ListedLeave[];
+  storedBlocks: StoredLeaveBlock[];
+  replaceRange: DateRange | undefined;
+  businessId: string;
+  createId: () => string;
+}
+
+const isActive = (block: StoredLeaveBlock): boolean => !block.isCancelled;
+const getTypeKey = (item: Item): unknown => [item.employeeId, getLeaveTypeKey(item)];
+const getDatesKey = (item: Item): unknown => [item.employeeId, item.kind, item.start, item.end];
+const getExactKey = (item: Item): unknown => [
+  getTypeKey(item),
+  item.start,
+  item.end,
+  item.startTime,
+  item.endTime,
+];
+
+function isInRange({ source, start }: StoredLeaveBlock, range: DateRange | undefined): boolean {
+  return source === 'desktop' && range !== undefined && isDateInRange(start, range);
+}
+
+/** Returns the stored block that each row means. The rules are numbered as in docs/roster.md. */
+function matchLeave({
+  rows,
+  storedBlocks,
+  replaceRange,
+}: LeaveReconciliation): Map<ListedLeave, StoredLeaveBlock> {
+  function isMatch(row: ListedLeave, block: StoredLeaveBlock): boolean {
+    const { startTime = null, endTime = null } = row;
+    const hasSameStart =
+      row.start === block.start && getLeaveTypeKey(row) === getLeaveTypeKey(block);
+    const isInScope =
+      block.source === 'app' || isInRange(block, replaceRange) || (!row.externalId && hasSameStart);
+    return isInScope && areLeavePeriodsOverlapping({ ...row, startTime, endTime }, block);
+  }
+
+  return matchRecords(rows, sortBy(storedBlocks, [(block) => block.source === 'app']), [
+    // 1. The same id.
+    {
+      getKey: (item) => [item.employeeId, item.externalId],
+      isCandidate: (block) => block.externalId !== null,
+    },
+    // 2. The same values.
+    {
+      getKey: getExactKey,
+      isMatch: (row, block) =>
+        block.isCancelled === (row.cancelled ?? false) && isMatch(row, block),
+    },
+    // 3. The same type at overlapping times.
+    {
+      getKey: getTypeKey,
+      isCandidate: isActive,
+      isMatch: (row, block) => !row.cancelled && isMatch(row, block),
+    },
+    // 4. The same dates under any type.
+    { getKey: getDatesKey, isCandidate: isActive, isMatch },
+    // 5. Cancelled leave that is listed again.
+    { getKey: getExactKey, isCandidate: (block) => !block.isListedAsCancelled, isMatch },
+  ]);
+}
+
+function applyRow(
+  { businessId, createId }: LeaveReconciliation,
+  row: ListedLeave,
+  before: StoredLeaveBlock | undefined,
+): LeaveTransition {
+  const { employeeId, kind, type, start, end, externalId = null } = row;
+  const { startTime = before?.startTime ?? null, endTime = before?.endTime ?? null } = row;
+  const fields = {
+    employeeId,
+    kind,
+    type,
+    start,
+    end,
+    startTime,
+    endTime,
+    source: 'desktop',
+  } as const;
+  const block =
+    before ?? createLeaveBlock({ ...fields, id: createId(), businessId, requestId: null });
+  const isCancelled = row.cancelled ?? block.isListedAsCancelled;
+  return {
+    before,
+    after: { ...block, ...fields, externalId, isCancelled, isListedAsCancelled: isCancelled },
+  };
+}
+
+/** Lists the published blocks that replace `approvedBlock`, given its employee's row transitions. */
+function listReplacements(
+  approvedBlock: StoredLeaveBlock,
+  transitions: LeaveTransition[],
+): StoredLeaveBlock[] {
+  const isReplacement = ({ before, after }: LeaveTransition): boolean =>
+    isSameLeave(after, approvedBlock) ||
+    (hasSameKindAndDates(after, approvedBlock) &&
+      areLeavePeriodsOverlapping(after, approvedBlock) &&
+      !isEqual(before, after));
+  return transitions
+    .filter(isReplacement)
+    .map(({ after }) => after)
+    .filter(isActive);
+}
+
+/**
+ * Returns what a publish does to `storedBlocks`: a transition for each of `rows`, in order, then one
+ * for each block that it removes, and one for each run of approved dates outside `replaceRange`.
+ */
+export function reconcileLeave(input: LeaveReconciliation): LeaveTransition[] {
+  const { rows, storedBlocks, replaceRange, createId } = input;
+  const matches = matchLeave(input);
+  const rowTransitions = rows.map((row) => applyRow(input, row, matches.get(row)));
+  const transitionsByEmployeeId = groupBy(rowTransitions, ({ after }) => after.employeeId);
+
+  const replacedBlocks = new Set(
+    storedBlocks.filter((block) => isActive(block) && isInRange(block, replaceRange)),
+  );
+  const remainders: StoredLeaveBlock[] = [];
+  for (const block of storedBlocks) {
+    if (block.source !== 'app' || block.isCancelled) continue;
+    const replacements = listReplacements(block, transitionsByEmployeeId[block.employeeId] ?? []);
+    if (replacements.length === 0) continue;
+    replacedBlocks.add(block);
+    const replacedDates = replaceRange ? { start: replaceRange.from, end: replaceRange.to } : block;
+    for (const dates of subtractDates(block, [replacedDates, ...replacements]))
+      remainders.push(createLeaveBlock({ ...block, ...dates, id: createId() }));
+  }
+
+  // A block whose externalId is listed for another employee is removed, and releases that id.
+  const listedIds = collectExternalIds(rows);
+  const removals = difference(storedBlocks, [...matches.values()])
+    .filter((block) => replacedBlocks.has(block) || listedIds.has(block.externalId))
+    .map((before) => {
+      const externalId = listedIds.has(before.externalId) ? null : before.externalId;
+      return { before, after: { ...before, externalId, isCancelled: true } };
+    });
+  return [
+    ...rowTransitions,
+    ...removals,
+    ...remainders.map((after) => ({ before: undefined, after })),
+  ];
+}

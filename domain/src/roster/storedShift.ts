@@ -1,0 +1,74 @@
+import { takeWhile } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+
+import type { Shift, ShiftDetails } from '../schemas/shift';
+import { type ShiftTransition, toShiftSnapshot } from './rosterUpdates';
+
+export interface StoredShift extends Omit<Shift, 'isCovered' | 'unacknowledgedChange'> {
+  source: 'desktop' | 'app';
+  externalId: string | null;
+  isOfferedForCover: boolean;
+  /**
+   * The values of `employeeId` that approvals have replaced, oldest first. The first is the one that
+   * the desktop system lists. Empty when it lists `employeeId`.
+   */
+  formerEmployeeIds: (string | null)[];
+  /** The last `cancelled` value of its row. `replaceRange` cancels a shift without setting it. */
+  isListedAsCancelled: boolean;
+  /** The number of changes that an employee could see. */
+  revision: number;
+  isExported: boolean;
+}
+
+export function createAvailableShift(
+  fields: ShiftDetails & Pick<StoredShift, 'id' | 'businessId' | 'source'>,
+): StoredShift {
+  return {
+    ...fields,
+    externalId: null,
+    employeeId: null,
+    status: 'available',
+    changedAt: null,
+    isOfferedForCover: false,
+    formerEmployeeIds: [],
+    isListedAsCancelled: false,
+    revision: 0,
+    isExported: false,
+  };
+}
+
+/** A change that an employee can see raises `revision` and ends an offer for cover. */
+export function updateShift(
+  before: StoredShift,
+  changes: Partial<StoredShift>,
+  now: Date,
+): ShiftTransition<StoredShift> {
+  const after = { ...before, ...changes };
+  const isUnchanged =
+    before.employeeId === after.employeeId &&
+    isEqual(toShiftSnapshot(before), toShiftSnapshot(after));
+  if (isUnchanged) return { before, after };
+  return {
+    before,
+    after: {
+      ...after,
+      changedAt: now.toISOString(),
+      revision: before.revision + 1,
+      isOfferedForCover: false,
+      isExported: false,
+    },
+  };
+}
+
+/** Gives `shift` to `employeeId` by an approval. Giving it back undoes the approvals in between. */
+export function assignShift(
+  shift: StoredShift,
+  employeeId: string,
+  now: Date,
+): ShiftTransition<StoredShift> {
+  const formerEmployeeIds = takeWhile(
+    [...shift.formerEmployeeIds, shift.employeeId],
+    (id) => id !== employeeId,
+  );
+  return updateShift(shift, { employeeId, status: 'rostered', formerEmployeeIds }, now);
+}

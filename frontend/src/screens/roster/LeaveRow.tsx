@@ -1,0 +1,76 @@
+import { countDays } from '@shiftlark/domain/businessDate';
+import type { ChangedLeaveBlock, LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
+import type { ReactNode } from 'react';
+
+import { StatusChip } from '../../components/layouts/StatusChip';
+import { ListRow } from '../../components/lists/ListRow';
+import type { IconName } from '../../constants/icons';
+import type { Tone } from '../../constants/theme';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatDateRange } from '../../formatting/dates';
+import {
+  formatLeaveTimes,
+  getLeaveChangeLabel,
+  getLeaveReason,
+  getLeaveTitle,
+  joinParts,
+} from '../../formatting/roster';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { IconLabel } from './IconLabel';
+import { REQUEST_APPEARANCES } from './requestAppearance';
+
+export const LEAVE_APPEARANCES: Record<LeaveBlock['kind'], { icon: IconName; tone: Tone }> = {
+  leave: { icon: 'beach', tone: 'leave' },
+  unavailable: { icon: 'calendar-remove-outline', tone: 'neutral' },
+};
+
+export type LeaveItem = LeaveBlock | ChangedLeaveBlock | LeaveRequest;
+
+function renderStatus(block: LeaveItem): ReactNode {
+  if ('unacknowledgedChange' in block)
+    return <StatusChip tone="warning" label={getLeaveChangeLabel(block)} />;
+  if (!('status' in block)) return null;
+  const { tone, title } = REQUEST_APPEARANCES[block.status];
+  return <StatusChip tone={tone} label={title} />;
+}
+
+interface LeaveRowProps {
+  block: LeaveItem;
+  /** The one date that the row stands for. Without it, the row shows all the dates. */
+  date?: string;
+}
+
+/** Leave, an unavailable time or a request for either, for a `DayCard`. It opens the detail. */
+export function LeaveRow({ block, date }: LeaveRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { today, formatTimeOfDay } = useBusinessTime();
+  const range = { from: block.start, to: block.end };
+  const datesText = date
+    ? `Day ${countDays({ ...range, to: date })} of ${countDays(range)}`
+    : formatDateRange(range, today);
+  const extent = joinParts(
+    formatLeaveTimes(block, formatTimeOfDay),
+    block.start < block.end && datesText,
+  );
+
+  function openDetail(): void {
+    if ('status' in block) navigation.navigate('LeaveRequest', { requestId: block.id });
+    else navigation.navigate('LeaveDetail', { leaveBlockId: block.id, date: date ?? block.start });
+  }
+
+  return (
+    <ListRow
+      title={
+        <IconLabel
+          {...LEAVE_APPEARANCES[block.kind]}
+          variant="titleSmall"
+          label={getLeaveTitle(block)}
+        />
+      }
+      subtitle={joinParts(extent || 'All day', getLeaveReason(block))}
+      trailing={renderStatus(block)}
+      onPress={openDetail}
+    />
+  );
+}

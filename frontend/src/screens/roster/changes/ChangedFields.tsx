@@ -1,0 +1,44 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
+import type { ShiftDetails } from '@shiftlark/domain/schemas/shift';
+import type { ReactNode } from 'react';
+
+import { listValueChanges, ValueChange } from '../../../components/lists/ValueChange';
+import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
+import { formatDate, formatDateRange } from '../../../formatting/dates';
+import { formatLeaveTimes, getLeaveReason, getLeaveTitle } from '../../../formatting/roster';
+
+export function ChangedShiftFields({
+  before,
+  after,
+}: Record<'before' | 'after', ShiftDetails>): ReactNode {
+  const { timezone, formatTime } = useBusinessTime();
+
+  function formatFinish({ start, end }: ShiftDetails): string {
+    const endDate = toBusinessDate(end, timezone);
+    const isSameDate = endDate === toBusinessDate(start, timezone);
+    return isSameDate ? formatTime(end) : `${formatTime(end)} ${formatDate(endDate, 'weekday')}`;
+  }
+
+  return listValueChanges(before, after, {
+    Date: ({ start }) => formatDate(toBusinessDate(start, timezone), 'short'),
+    Start: ({ start }) => formatTime(start),
+    Finish: formatFinish,
+    Role: ({ role }) => role || 'None',
+    Location: ({ location }) => location || 'None',
+    Notes: ({ notes }) => notes || 'None',
+  }).map((field) => <ValueChange key={field.label} {...field} />);
+}
+
+export function ChangedLeaveFields({
+  before,
+  after,
+}: Record<'before' | 'after', LeaveDetails>): ReactNode {
+  const { today, formatTimeOfDay } = useBusinessTime();
+  return listValueChanges(before, after, {
+    Type: getLeaveTitle,
+    Dates: ({ start, end }) => formatDateRange({ from: start, to: end }, today),
+    Time: (leave) => formatLeaveTimes(leave, formatTimeOfDay) ?? 'All day',
+    Reason: (leave) => getLeaveReason(leave) ?? 'None',
+  }).map((field) => <ValueChange key={field.label} {...field} />);
+}
