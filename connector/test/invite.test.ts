@@ -12,6 +12,7 @@ function listInvitedNames(computer) {
 it('invites only current employees who have not activated', async ({ business, computer }) => {
   await publishTestEmployee(business, { externalId: '2', firstName: 'Tom', lastName: 'Okafor' });
   await publishTestEmployee(business, { externalId: '3', employmentEndDate: '2027-03-09' });
+  await publishTestEmployee(business, { externalId: '4', isSuspended: true });
 
   await computer.runCommand(['invite']);
 

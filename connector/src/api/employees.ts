@@ -1,7 +1,30 @@
-import { type Employee, employeeSchema } from '@shiftlark/domain/schemas/employee';
+import {
+  type Employee,
+  employeeSchema,
+  type PublishedEmployee,
+} from '@shiftlark/domain/schemas/employee';
+import { publishCountsSchema } from '@shiftlark/domain/schemas/publish';
 
-import type { ApiClient } from './ApiClient';
+import { type ApiClient, ApiResponseError } from './ApiClient';
 
 export function listEmployees(api: ApiClient): Promise<Employee[]> {
   return api.listItems('/connector/employees', employeeSchema);
+}
+
+/** Returns those of `employees` for which a dry run of their publish requires an `identity`. */
+export async function listUnconfirmedEmployees(
+  api: ApiClient,
+  employees: PublishedEmployee[],
+): Promise<PublishedEmployee[]> {
+  try {
+    await api.sendRequest('PUT', '/connector/employees?dryRun=true', publishCountsSchema, {
+      employees,
+    });
+    return [];
+  } catch (error) {
+    if (!(error instanceof ApiResponseError)) throw error;
+    return (error.response.details ?? []).flatMap(({ path: [, index, fieldName] }) =>
+      fieldName === 'identity' ? (employees[Number(index)] ?? []) : [],
+    );
+  }
 }

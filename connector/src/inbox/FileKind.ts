@@ -2,6 +2,7 @@ import type { Business } from '@shiftlark/domain/schemas/business';
 
 import type { ApiClient } from '../api/ApiClient';
 import type { LayoutSettings } from '../layouts/ColumnLayout';
+import type { Question } from '../questions/Question';
 import type { Questionnaire } from '../questions/Questionnaire';
 import type { Columns, RowValues } from '../table/columns';
 import type { Diagnostics } from '../table/Diagnostics';
@@ -23,6 +24,8 @@ export interface FileContext {
   fileName: string;
   diagnostics: Diagnostics;
   questionnaire: Questionnaire;
+  /** The questions that an employees file waits for. */
+  employeeQuestions: Question[];
 }
 
 export interface PublishResult {

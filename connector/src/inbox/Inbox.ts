@@ -3,11 +3,13 @@ import { noop } from 'es-toolkit/function';
 
 import { listEmployees } from '../api/employees';
 import type { Paths } from '../directory/layout';
+import type { Question } from '../questions/Question';
 import { QuestionStore } from '../questions/QuestionStore';
 import type { Session } from '../session';
 import { Diagnostics } from '../table/Diagnostics';
 import { EmployeeDirectory } from '../values/EmployeeDirectory';
 import type { FileContext } from './FileKind';
+import { EMPLOYEES_FORMAT } from './kinds/employeeRecords';
 import { UnresolvedFiles } from './UnresolvedFiles';
 
 export interface InboxOptions {
@@ -18,7 +20,10 @@ export interface InboxOptions {
 }
 
 /** The state that the files of one pass share. */
-export interface Inbox extends Omit<FileContext, 'fileName' | 'diagnostics' | 'questionnaire'> {
+export interface Inbox extends Omit<
+  FileContext,
+  'fileName' | 'diagnostics' | 'questionnaire' | 'employeeQuestions'
+> {
   host: Session['host'];
   paths: Paths;
   answersByTopic?: InboxOptions['answersByTopic'];
@@ -42,10 +47,24 @@ export async function openInbox(session: Session, options: InboxOptions): Promis
 }
 
 export async function loadEmployees({ api, employees }: Inbox): Promise<void> {
-  employees.addEmployees(await listEmployees(api), { isPublished: true });
+  employees.replaceEmployees(await listEmployees(api));
+}
+
+function listEmployeeQuestions({ questionStore, unresolvedFiles }: Inbox): Question[] {
+  const employeeFiles = unresolvedFiles
+    .listFiles()
+    .filter(({ prefix }) => prefix === EMPLOYEES_FORMAT.prefix);
+  const questionIds = new Set(employeeFiles.flatMap((file) => file.questionIds));
+  return questionStore.listQuestions().filter(({ id }) => questionIds.has(id));
 }
 
 export function createFileContext(inbox: Inbox, fileName: string): FileContext {
   const questionnaire = inbox.questionStore.createQuestionnaire(inbox.answersByTopic);
-  return { ...inbox, fileName, questionnaire, diagnostics: new Diagnostics() };
+  return {
+    ...inbox,
+    fileName,
+    questionnaire,
+    employeeQuestions: listEmployeeQuestions(inbox),
+    diagnostics: new Diagnostics(),
+  };
 }

@@ -18,6 +18,7 @@ import { createDateContext } from './dateOrder';
 import { type FileFormat, getColumnNames } from './FileFormat';
 import type { FileContext } from './FileKind';
 import { decodeSource, type FileSource, getSplitAdvice } from './FileSource';
+import { skipUnconfirmedEmployees } from './reshapes/unconfirmedEmployees';
 
 const LAYOUT_SETTING = '"layouts" in connector.json';
 
@@ -107,6 +108,7 @@ export function readTable(source: FileSource, context: FileContext): Table<RowVa
   let table = applyLayout(sheet, matches);
   checkShortRows(table, kind.columns, readContext);
   for (const reshape of kind.reshapes ?? []) table = reshape(table, readContext);
+  table = skipUnconfirmedEmployees(table, context);
   enforceRowLimit(table.rows.filter((row) => !row.isSkipped).length, 'record', kind);
 
   diagnostics.errors.push(...checkColumns(table, matches, kind.columns));

@@ -27,7 +27,7 @@ export function getInvitationDirectory({ root }: Paths): string {
 }
 
 export function needsInvitation(employee: Employee, today: string): boolean {
-  return !employee.activatedAt && isEmployedOn(employee, today);
+  return !employee.activatedAt && !employee.isSuspended && isEmployedOn(employee, today);
 }
 
 function selectInvitees(

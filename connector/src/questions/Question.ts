@@ -15,6 +15,8 @@ export const questionSchema = z.object({
   /** Until it is answered, `file` blocks the whole file and `rows` excludes only `rowNumbers`. */
   scope: z.enum(['file', 'rows']),
   rowNumbers: z.array(z.int()),
+  /** Set when the answer decides who has this number. Its rows in other files wait too. */
+  employeeNumber: z.string().optional(),
   /** A user-facing line for each stored record that the answer affects. */
   records: z.array(z.string()),
   /** A confirmation has the values `yes` and `no`. */
@@ -36,6 +38,7 @@ export interface QuestionDraft<Answer extends string> extends QuestionKey {
   /** Defaults to `file`. */
   scope?: Question['scope'];
   rows?: { rowNumber: number }[];
+  employeeNumber?: string;
   records?: string[];
   choices: (AnswerOption & { value: Answer })[];
   /** `parse` throws a CellError to reject the text, and the question is then asked again. */

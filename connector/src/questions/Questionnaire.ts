@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 
 import { uniq } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 
 import { CellError } from '../values/CellError';
 import {
@@ -72,21 +73,21 @@ export class Questionnaire {
     return [...this.openQuestionsById.values()].find(({ scope }) => scope === 'file');
   }
 
-  /** Opening a question again adds to its rows. */
+  /** Opens `question` for `rows`. Opening it again adds to its rows. */
+  awaitQuestion(question: Omit<Question, 'rowNumbers'>, rows: { rowNumber: number }[]): Question {
+    const openQuestion = this.openQuestionsById.get(question.id) ?? { ...question, rowNumbers: [] };
+    for (const { rowNumber } of rows) openQuestion.rowNumbers.push(rowNumber);
+    this.openQuestionsById.set(question.id, openQuestion);
+    return openQuestion;
+  }
+
   private openQuestion(draft: QuestionDraft<string>): Question {
-    const { text, scope = 'file', rows = [], records = [], choices, typedValue } = draft;
+    const { text, scope = 'file', rows = [], employeeNumber, records = [], choices } = draft;
+    const typedValue = draft.typedValue && pick(draft.typedValue, ['label', 'isSingleUse']);
     const id = getQuestionId(draft);
-    const question: Question = this.openQuestionsById.get(id) ?? {
-      id,
-      text,
-      scope,
-      rowNumbers: [],
-      records,
-      choices,
-      typedValue: typedValue && { label: typedValue.label, isSingleUse: typedValue.isSingleUse },
-    };
-    for (const { rowNumber } of rows) question.rowNumbers.push(rowNumber);
-    this.openQuestionsById.set(id, question);
-    return question;
+    return this.awaitQuestion(
+      { id, text, scope, employeeNumber, records, choices, typedValue },
+      rows,
+    );
   }
 }

@@ -49,6 +49,12 @@ export class EmployeeDirectory {
     this.indexes = {};
   }
 
+  replaceEmployees(publishedEmployees: KnownEmployee[]): void {
+    this.employeesByNumber.clear();
+    this.publishedNumbers.clear();
+    this.addEmployees(publishedEmployees, { isPublished: true });
+  }
+
   getEmployee(employeeNumber: string): KnownEmployee | undefined {
     return this.employeesByNumber.get(employeeNumber);
   }

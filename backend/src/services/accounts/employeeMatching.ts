@@ -70,11 +70,10 @@ export function matchEmployees(
     const account = accounts.get(row.externalId);
     // An account that another row renumbers leaves its externalId free.
     const holder = account && account.id in renumberCountsById ? undefined : account;
-    if (holder && !renumberedAccount && isReplacement(holder, row))
-      return { row, replacedRow: holder };
+    const replacedRow = holder && isReplacement(holder, row) ? holder : undefined;
+    const storedRow = renumberedAccount ?? (replacedRow ? undefined : holder);
 
-    const storedRow = renumberedAccount ?? holder;
-    if (renumberedAccount && holder) {
+    if (renumberedAccount && holder && !replacedRow) {
       addError(
         'externalId',
         `already has an account, for ${formatFullName(holder)}. Two accounts cannot be merged`,
@@ -90,7 +89,7 @@ export function matchEmployees(
         `must be ${allowedValues}, because ${storedRow.externalId} belongs to ${formatFullName(storedRow)} and the row has ${formatFullName(row)}`,
       );
     }
-    return { row, storedRow };
+    return { row, storedRow, replacedRow };
   });
   assertValidRows(errors);
   return matches;

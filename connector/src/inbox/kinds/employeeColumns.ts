@@ -115,6 +115,19 @@ export const EMPLOYEE_COLUMNS = {
     parse: parseEndDate,
   },
   isActive: { header: 'Active', isOptional: true, emptyValue: undefined, parse: parseIsActive },
+  isSuspended: {
+    header: 'Suspended',
+    isOptional: true,
+    emptyValue: undefined,
+    parse: parseYesOrNo,
+  },
+  previousExternalId: {
+    header: 'Previous employee number',
+    isOptional: true,
+    emptyValue: undefined,
+    parse: parseNewOrKnownNumber,
+    schema: shape.externalId,
+  },
 } as const satisfies Columns;
 
 export type EmployeeValues = RowValues<typeof EMPLOYEE_COLUMNS>;

@@ -1,20 +1,19 @@
 import { addCalendarDays } from '@shiftlark/domain/businessDate';
 import { formatFullName } from '@shiftlark/domain/personName';
 import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
-import type { PublishedEmployee } from '@shiftlark/domain/schemas/employee';
 import { compact } from 'es-toolkit/array';
 
 import { formatDate, quoteText } from '../../formatting';
 import type { ReadContext } from '../../table/columns';
-import type { Row, Table } from '../../table/Table';
+import type { Table } from '../../table/Table';
 import { getCellText, type TextRow, type TextTable } from '../../table/TextTable';
 import type { EmployeeDirectory } from '../../values/EmployeeDirectory';
 import type { FileFormat } from '../FileFormat';
 import type { FileContext } from '../FileKind';
-import type { SourceRecord } from '../publishing';
 import { splitFullNames } from '../reshapes/fullNames';
 import { PERSON_COLUMNS } from './commonColumns';
 import { EMPLOYEE_COLUMNS, type EmployeeValues } from './employeeColumns';
+import { askIsRehired, type EmployeeRecord, findAccount, updateFields } from './employeeQuestions';
 
 /** Sentinel values for a missing number. MYOB exports `*None`. */
 const MISSING_NUMBER_PATTERN = /^(\*?none|null|n\/a|tb[acd]|[-?]+)$/i;
@@ -71,7 +70,7 @@ function checkLeadingZeros(table: EmployeeTable, employees: EmployeeDirectory): 
   const rows = table.selectRows('externalId');
   const listedNumbers = new Set(rows.map(({ values }) => values.externalId));
   for (const row of rows) {
-    if (employees.findNumber(row.values.externalId)) continue;
+    if (row.values.previousExternalId || employees.findNumber(row.values.externalId)) continue;
     const similarNumber = employees
       .listSimilarNumbers(row.values.externalId)
       .find((employeeNumber) => !listedNumbers.has(employeeNumber));
@@ -82,60 +81,41 @@ function checkLeadingZeros(table: EmployeeTable, employees: EmployeeDirectory): 
   }
 }
 
-/** A card often stays active until the final pay, so Active alone does not reinstate anyone. */
-function askIsRehired(
-  row: Row<EmployeeValues>,
-  endDate: string,
+/** Turns Active into an End date. Omits a record that waits for an answer. */
+export function applyActiveColumn(
+  records: EmployeeRecord[],
   context: FileContext,
-): 'yes' | 'no' | undefined {
-  return context.questionnaire.askQuestion({
-    topic: 'is-rehired',
-    subject: [row.values.externalId, endDate],
-    text: `${formatFullName(row.values)} left on ${formatDate(endDate)}, but is active in the file. Do they work for you again?`,
-    scope: 'rows',
-    rows: [row],
-    choices: [
-      { value: 'yes', label: 'Yes, remove their End date', isSingleUse: true },
-      { value: 'no', label: 'No, keep it' },
-    ],
+): EmployeeRecord[] {
+  return records.flatMap((record) => {
+    const { row, fields, isActive } = record;
+    if (isActive === undefined || fields.employmentEndDate) return record;
+
+    const storedEndDate = findAccount(fields, context.employees)?.employmentEndDate;
+    if (!isActive) {
+      const employmentEndDate = storedEndDate ?? addCalendarDays(context.today, -1);
+      const message = `${formatFullName(fields)} is inactive, so their End date is ${formatDate(employmentEndDate)}`;
+      if (!storedEndDate) context.diagnostics.notes.push({ rowNumber: row.rowNumber, message });
+      return updateFields(record, { employmentEndDate });
+    }
+
+    const hasLeft = storedEndDate && storedEndDate < context.today;
+    if (!hasLeft || fields.employmentEndDate === null) return record;
+    // A card often stays active until the final pay, so Active alone does not reinstate anyone.
+    const answer = askIsRehired(record, storedEndDate, context);
+    if (answer === undefined) return [];
+    return answer === 'yes' ? updateFields(record, { employmentEndDate: null }) : record;
   });
 }
 
-/** Turns Active into an End date. Returns undefined while the row waits for an answer. */
-function buildEmployee(
-  row: Row<EmployeeValues>,
-  context: FileContext,
-): PublishedEmployee | undefined {
-  const { isActive, ...employee } = row.values;
-  if (isActive === undefined || employee.employmentEndDate) return employee;
-
-  const storedEndDate = context.employees.getEmployee(employee.externalId)?.employmentEndDate;
-  if (!isActive) {
-    const employmentEndDate = storedEndDate ?? addCalendarDays(context.today, -1);
-    const message = `${formatFullName(employee)} is inactive, so their End date is ${formatDate(employmentEndDate)}`;
-    if (!storedEndDate) context.diagnostics.notes.push({ rowNumber: row.rowNumber, message });
-    return { ...employee, employmentEndDate };
-  }
-
-  const hasLeft = storedEndDate && storedEndDate < context.today;
-  if (!hasLeft || employee.employmentEndDate === null) return employee;
-  const answer = askIsRehired(row, storedEndDate, context);
-  if (answer === undefined) return undefined;
-  return answer === 'yes' ? { ...employee, employmentEndDate: null } : employee;
-}
-
 /** Validates the rows and turns them into employees. */
-export function readEmployees(
-  table: EmployeeTable,
-  context: FileContext,
-): SourceRecord<PublishedEmployee>[] {
+export function readEmployees(table: EmployeeTable, context: FileContext): EmployeeRecord[] {
   checkMissingNumbers(table);
   table
     .filterRows(({ externalId = '' }) => !MISSING_NUMBER_PATTERN.test(externalId))
     .checkUnique('externalId');
   checkLeadingZeros(table, context.employees);
-  return table.requireValidRows().flatMap((row) => {
-    const fields = buildEmployee(row, context);
-    return fields ? { row, fields } : [];
+  return table.requireValidRows().map((row) => {
+    const { isActive, ...fields } = row.values;
+    return { row, fields, isActive };
   });
 }

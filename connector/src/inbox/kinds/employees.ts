@@ -1,24 +1,78 @@
+import { isReinstatement } from '@shiftlark/domain/employeeIdentity';
+import { formatFullName } from '@shiftlark/domain/personName';
 import type { PublishedEmployee } from '@shiftlark/domain/schemas/employee';
+import { compact } from 'es-toolkit/array';
 
+import { listEmployees } from '../../api/employees';
+import type { Diagnostic } from '../../table/Diagnostics';
+import type { Table } from '../../table/Table';
 import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
-import { publishRecords, type SourceRecord } from '../publishing';
-import { EMPLOYEES_FORMAT, readEmployees } from './employeeRecords';
+import { publishRecords } from '../publishing';
+import type { EmployeeValues } from './employeeColumns';
+import {
+  confirmChangedNames,
+  confirmNewNumbers,
+  confirmReinstatedManagers,
+  type EmployeeRecord,
+  findAccount,
+} from './employeeQuestions';
+import { applyActiveColumn, EMPLOYEES_FORMAT, readEmployees } from './employeeRecords';
+
+/** Describes the changes that affect what an account can do, which a count would hide. */
+function describeAccessChanges(
+  { row, fields }: EmployeeRecord,
+  { employees, today }: FileContext,
+): Diagnostic[] {
+  const before = findAccount(fields, employees);
+  if (!before) return [];
+  const { externalId, role = before.role, employmentEndDate = before.employmentEndDate } = fields;
+  const clauses = compact([
+    externalId !== before.externalId && `is renumbered from ${before.externalId}`,
+    isReinstatement(before, { employmentEndDate }, today) && 'is reinstated',
+    role !== before.role && (role === 'manager' ? 'becomes a manager' : 'stops being a manager'),
+  ]);
+  return clauses.map((clause) => ({
+    rowNumber: row.rowNumber,
+    message: `${formatFullName(fields)} (${externalId}) ${clause}`,
+  }));
+}
+
+async function updateDirectory(
+  rows: PublishedEmployee[],
+  { api, employees, isDryRun }: FileContext,
+): Promise<void> {
+  const hasMovedNumber = rows.some(
+    (row) => row.previousExternalId || row.identity === 'new_person',
+  );
+  if (hasMovedNumber && !isDryRun) employees.replaceEmployees(await listEmployees(api));
+  else employees.addEmployees(rows, { isPublished: !isDryRun });
+}
 
 async function publishEmployees(
-  records: SourceRecord<PublishedEmployee>[],
+  table: Table<EmployeeValues>,
   context: FileContext,
 ): Promise<PublishResult> {
+  let records = readEmployees(table, context);
+  records = await confirmChangedNames(records, context);
+  records = confirmNewNumbers(records, context);
+  records = applyActiveColumn(records, context);
+  records = confirmReinstatedManagers(records, context);
+
   const result = await publishRecords(
     { records, recordNoun: 'employee', path: '/connector/employees', listName: 'employees' },
     context,
   );
-  const employees = records.map(({ fields }) => fields);
-  context.employees.addEmployees(employees, { isPublished: !context.isDryRun });
+  for (const record of records)
+    context.diagnostics.notes.push(...describeAccessChanges(record, context));
+  await updateDirectory(
+    records.map(({ fields }) => fields),
+    context,
+  );
   return result;
 }
 
 export const employeesFile = defineFileKind({
   ...EMPLOYEES_FORMAT,
   listRecordKeys: (table) => table.listDistinctValues('externalId'),
-  publishTable: (table, context) => publishEmployees(readEmployees(table, context), context),
+  publishTable: publishEmployees,
 });
