@@ -45,13 +45,14 @@ test('a pay slip opens from its notification and is e-mailed as a PDF', async ({
     });
 });
 
-test('the notification of a voided slip opens an explanation', async ({
+test('a notification that arrived before its slip was voided opens an explanation', async ({
   connector,
   employee,
   openPhone,
 }) => {
   const phone = await openPhone(employee);
   await publishPayRun(connector, [buildPublishedPaySlip(employee)]);
+  await phone.getNotification('Your pay slip is ready').waitFor();
   await publishPayRun(connector, [buildPublishedPaySlip(employee, { voided: true })]);
 
   await phone.tapNotification('Your pay slip is ready');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Notification } from '@shiftlark/domain/schemas/notification';
-import { and, arrayContains, not, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, isNull, not, type SQL, sql } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 
 import { buildAnyOfCondition, selectJsonRows } from '../../data/bulkQueries';
@@ -56,4 +56,23 @@ export async function broadcastNotification(
     select gen_random_uuid(), ${employees.id}, ${type}, ${refId}, ${JSON.stringify(target)},
       ${title}, ${body}, ${now.toISOString()}
     from ${employees} where ${and(recipientCondition, enabledCondition)}`);
+}
+
+/** Deletes the undelivered notifications about `records`, each of which belongs to its `employeeId`. */
+export async function deletePendingNotifications(
+  transaction: Database,
+  records: { id: string; employeeId: string }[],
+): Promise<void> {
+  if (records.length === 0) return;
+  const employeeIds = records.map(({ employeeId }) => employeeId);
+  const refIds = records.map(({ id }) => id);
+  await transaction
+    .delete(notifications)
+    .where(
+      and(
+        buildAnyOfCondition(notifications.employeeId, employeeIds),
+        isNull(notifications.acknowledgedAt),
+        buildAnyOfCondition(notifications.refId, refIds),
+      ),
+    );
 }

@@ -18,10 +18,14 @@ import { employees } from '../../models/employees';
 import { type PaySlipRow, paySlips } from '../../models/paySlips';
 import type { BusinessContext } from '../context';
 import { runWithBusinessLock } from '../locks';
-import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
+import {
+  createNotifications,
+  deletePendingNotifications,
+  type NotificationDraft,
+} from '../notifications/createNotifications';
 import { buildPublishResponse, type PublishOutcome, resolveEmployeeIds } from '../publishing';
 
-/** An older pay run may have been paid into an account that the employee has since replaced. */
+/** An older pay run is history: it is not announced, and may have been paid into another account. */
 const MAX_CURRENT_PAY_RUN_AGE_DAYS = 7;
 
 const SUMMARY_COLUMNS = [
@@ -48,6 +52,7 @@ interface PaySlipChange {
   rowIndex: number;
   employeeExternalId: string;
   row: PaySlipRow;
+  isAnnounced: boolean;
   storedRow: PaySlipRow | undefined;
   outcome: PublishOutcome;
 }
@@ -66,18 +71,19 @@ async function loadPaySlipsByEmployeeId(
   return new Map(rows.map((row) => [row.employeeId, row]));
 }
 
+function isCurrentPayDate({ business, now }: BusinessContext, payDate: string): boolean {
+  const today = toBusinessDate(now, business.timezone);
+  return payDate >= addCalendarDays(today, -MAX_CURRENT_PAY_RUN_AGE_DAYS);
+}
+
 async function loadBankLast4ByEmployeeId(
   transaction: Database,
-  { business, now }: BusinessContext,
-  payDate: string,
+  businessId: string,
 ): Promise<Map<string, string | null>> {
-  const today = toBusinessDate(now, business.timezone);
-  if (payDate < addCalendarDays(today, -MAX_CURRENT_PAY_RUN_AGE_DAYS)) return new Map();
-
   const rows = await transaction
     .select({ id: employees.id, bankLast4: employees.bankLast4 })
     .from(employees)
-    .where(eq(employees.businessId, business.id));
+    .where(eq(employees.businessId, businessId));
   return new Map(rows.map((row) => [row.id, row.bankLast4]));
 }
 
@@ -99,11 +105,8 @@ async function planChanges(
     getKey: (slip) => slip.employeeExternalId,
   });
   const storedRows = await loadPaySlipsByEmployeeId(transaction, business.id, externalId);
-  const bankLast4ByEmployeeId = await loadBankLast4ByEmployeeId(
-    transaction,
-    context,
-    dates.payDate,
-  );
+  const bankLast4ByEmployeeId = await loadBankLast4ByEmployeeId(transaction, business.id);
+  const isCurrent = isCurrentPayDate(context, dates.payDate);
 
   return resolvedSlips.map(({ voided, yearToDate, ...slip }, rowIndex) => {
     const storedRow = storedRows.get(slip.employeeId);
@@ -116,12 +119,14 @@ async function planChanges(
       id: storedRow?.id ?? randomUUID(),
       businessId: business.id,
       payRunExternalId: externalId,
-      bankLast4: bankLast4ByEmployeeId.get(slip.employeeId) ?? null,
+      bankLast4: isCurrent ? (bankLast4ByEmployeeId.get(slip.employeeId) ?? null) : null,
       amendedAt: storedRow ? now.toISOString() : null,
       isVoided: voided ?? repeatsVoidedSlip,
     };
     const outcome = determineOutcome(row, storedRow);
-    return { rowIndex, employeeExternalId: slip.employeeExternalId, row, storedRow, outcome };
+    const isAnnounced = outcome === 'changed' || (outcome === 'added' && isCurrent);
+    const { employeeExternalId } = slip;
+    return { rowIndex, employeeExternalId, row, storedRow, outcome, isAnnounced };
   });
 }
 
@@ -132,11 +137,11 @@ function describeChange(change: PaySlipChange): Omit<RecordChange, 'outcome'> {
     employeeExternalId,
     before: storedRow ? pick(storedRow, SUMMARY_COLUMNS) : null,
     after: pick(row, SUMMARY_COLUMNS),
-    notifiedEmployeeExternalIds: row.isVoided ? [] : [employeeExternalId],
+    notifiedEmployeeExternalIds: change.isAnnounced ? [employeeExternalId] : [],
   };
 }
 
-function buildNotification(row: PaySlipRow): NotificationDraft {
+function buildNotification({ row }: PaySlipChange): NotificationDraft {
   return {
     employeeId: row.employeeId,
     type: 'payroll_complete',
@@ -165,8 +170,10 @@ export function publishPayRun(
           target: paySlips.id,
           set: buildUpsertAssignments(paySlips, AMENDABLE_COLUMNS),
         });
-      const drafts = rows.filter((row) => !row.isVoided).map(buildNotification);
+      const drafts = changes.filter(({ isAnnounced }) => isAnnounced).map(buildNotification);
       await createNotifications(transaction, context.now, drafts);
+      const voidedRows = rows.filter(({ isVoided }) => isVoided);
+      await deletePendingNotifications(transaction, voidedRows);
     }
     return buildPublishResponse(changes, query, describeChange);
   });
