@@ -9,6 +9,11 @@ export function normalizePhoneNumber(text: string, countryCode: CountryCode): st
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
 
+/** E.164 has no extension, so `normalizePhoneNumber` omits it. */
+export function hasPhoneExtension(text: string, countryCode: CountryCode): boolean {
+  return parsePhoneNumberFromString(text, countryCode)?.ext !== undefined;
+}
+
 /** Formats an E.164 number as people in `countryCode` write it. */
 export function formatPhoneNumber(e164Number: string, countryCode: CountryCode): string {
   const phoneNumber = parsePhoneNumberFromString(e164Number);

@@ -19,7 +19,7 @@ export function registerDetailChangeRoutes(api: Api): void {
   api.post('/detail-changes', {
     config: access.employees,
     schema: {
-      summary: "Request a change to the caller's details; null clears a field",
+      summary: "Request a change to the caller's details; null clears a field; safe to retry",
       body: detailChangeInputSchema,
       response: { 200: detailChangeSchema },
     },

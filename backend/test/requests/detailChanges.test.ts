@@ -69,6 +69,8 @@ describe('POST /detail-changes', () => {
   it.for([
     [{ email: 'priya@' }, 'fields.email'],
     [{ phone: '0412' }, 'fields.phone'],
+    [{ emergencyPhone: '02 9374 4000 ext. 12' }, 'An extension can’t be saved'],
+    [{ phone: '0412 345 678 x3' }, 'An extension can’t be saved'],
     [{ firstName: null }, 'fields.firstName'],
     [{ address: 'a\0b' }, 'fields.address'],
     [{ address: '2 New St', bankLast4: '1234' }, 'bankLast4'],
@@ -81,6 +83,30 @@ describe('POST /detail-changes', () => {
       status: 400,
       body: { message: expect.stringContaining(expectedText) },
     });
+  });
+
+  it('returns the pending change to a retry', async ({ employee }) => {
+    const change = await requireSuccess(postChange(employee));
+
+    const response = await postChange(employee);
+
+    expect(response.body).toEqual(change);
+  });
+
+  it('returns the accepted change to a retry', async ({ employee }) => {
+    const change = await decideAddressChange(employee, { status: 'accepted' });
+
+    const response = await postChange(employee);
+
+    expect(response.body).toEqual(change);
+  });
+
+  it('returns 409 to a retry with an additional field', async ({ employee }) => {
+    await postChange(employee);
+
+    const response = await postChange(employee, { address: '2 New St', lastName: 'Shah' });
+
+    expect(response.status).toBe(409);
   });
 
   it('returns 409 to one of two concurrent changes', async ({ employee }) => {

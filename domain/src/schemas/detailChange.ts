@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit/object';
 import type { CountryCode } from 'libphonenumber-js/min';
 import { z } from 'zod';
 
-import { normalizePhoneNumber } from '../phoneNumber';
+import { hasPhoneExtension, normalizePhoneNumber } from '../phoneNumber';
 import { createLimitedTextSchema, instantSchema } from './common';
 import { employeeSchema, MAX_DETAIL_LENGTHS } from './employee';
 import { requestDecisionSchema, requestSchema } from './request';
@@ -37,6 +37,10 @@ export function createDetailTextsSchema(
     .refine(
       (text) => text === '' || normalizePhoneNumber(text, countryCode) !== null,
       'Enter a valid phone number. Start an overseas one with +',
+    )
+    .refine(
+      (text) => !hasPhoneExtension(text, countryCode),
+      'An extension can’t be saved. Enter a direct number',
     )
     .transform((text) => normalizePhoneNumber(text, countryCode));
 

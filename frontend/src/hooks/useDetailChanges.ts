@@ -1,5 +1,5 @@
 import { type DetailChange, detailChangeSchema } from '@shiftlark/domain/schemas/detailChange';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '../contexts/SessionContext';
 import { queryKeys } from '../services/queryKeys';
@@ -43,4 +43,18 @@ export function useWithdrawDetailChange(id: string): AppMutation {
     successMessage: 'Change withdrawn.',
     errorMessages: { already_decided: 'Not withdrawn: your employer has already decided.' },
   });
+}
+
+/** A dismissal is stored only on this phone, until sign-out. */
+export function useChangeDismissal(id: string): {
+  isDismissed: boolean;
+  dismissChange: () => void;
+} {
+  const { queryClient } = useSession();
+  const queryKey = queryKeys.dismissedDetailChangeId;
+  const { data: dismissedId } = useQuery<string>({ queryKey, queryFn: skipToken });
+  return {
+    isDismissed: dismissedId === id,
+    dismissChange: () => void queryClient.setQueryData(queryKey, id),
+  };
 }

@@ -3,6 +3,7 @@ export const PERSISTED_QUERY_KEYS = {
   profile: ['profile'],
   downloadedRevisions: ['downloadedRevisions'],
   latestDetailChange: ['details', 'latestChange'],
+  dismissedDetailChangeId: ['details', 'dismissedChangeId'],
   notificationSettings: ['notificationSettings'],
   calendarStatus: ['calendar', 'status'],
   latestEvents: ['clock', 'latestEvents'],

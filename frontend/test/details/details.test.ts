@@ -11,7 +11,7 @@ import {
   selectAccountMenuItem,
   setValue,
 } from '../support/actions';
-import { renderSignedInApp } from '../support/testPhone';
+import { renderSignedInApp, restartOffline } from '../support/testPhone';
 
 const REJECTION = {
   status: 'rejected',
@@ -91,6 +91,25 @@ describe('My details', () => {
     await renderMyDetails([buildDetailChange(REJECTION)]);
 
     expect(screen.getByText('That number is disconnected')).toBeOnTheScreen();
+  });
+
+  it('shows a rejected value as requested, and not as replacing the current one', async () => {
+    await renderMyDetails([buildDetailChange(REJECTION)]);
+
+    expect(screen.getByText('You asked for 0412 345 678')).toBeOnTheScreen();
+    expect(screen.getByText('0491 570 156')).not.toHaveStyle({
+      textDecorationLine: 'line-through',
+    });
+  });
+
+  it('hides a dismissed rejection, also after a restart', async () => {
+    const phone = await renderMyDetails([buildDetailChange(REJECTION)]);
+
+    await pressButton('Dismiss');
+    await restartOffline(phone);
+    await selectAccountMenuItem('My details');
+
+    expect(screen.queryByText('Change not accepted')).not.toBeOnTheScreen();
   });
 
   it('reopens the form with the rejected values', async () => {

@@ -8,7 +8,7 @@ import {
   findDetailDifference,
 } from '@shiftlark/domain/schemas/detailChange';
 import { and, eq } from 'drizzle-orm';
-import { mapValues } from 'es-toolkit';
+import { isEqual, mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
 import { detailChanges } from '../../models/detailChanges';
@@ -35,12 +35,38 @@ function parseFields(
   throw new InvalidInputError(listErrorDetails(result.error, ['fields']));
 }
 
-/** Stores the fields that differ from the caller's details, until the desktop system decides. */
+/** Returns the caller's latest change if it has `status`, and `fields` would have produced it. */
+async function findRepeatedChange(
+  context: EmployeeContext,
+  fields: Partial<DetailFields>,
+  status: DetailChange['status'],
+): Promise<DetailChange | undefined> {
+  const [change] = (await listDetailChanges(context, {})).items;
+  if (change?.status !== status) return undefined;
+  const difference = findDetailDifference(
+    { ...context.employee, ...change.previousFields },
+    fields,
+  );
+  return isEqual(difference?.fields, change.fields) ? change : undefined;
+}
+
+/**
+ * Stores the fields that differ from the caller's details, until the desktop system decides. A retry
+ * after a lost response returns the stored change.
+ */
 export async function requestDetailChange(
-  { database, business, employee, now }: EmployeeContext,
+  context: EmployeeContext,
   input: DetailChangeInput,
 ): Promise<DetailChange> {
-  const difference = findDetailDifference(employee, parseFields(input, business));
+  const { database, business, employee, now } = context;
+  const fields = parseFields(input, business);
+  const difference = findDetailDifference(employee, fields);
+  const repeatedChange = await findRepeatedChange(
+    context,
+    fields,
+    difference ? 'pending' : 'accepted',
+  );
+  if (repeatedChange) return repeatedChange;
   if (!difference)
     throw new InvalidInputError([{ path: ['fields'], message: 'must change at least one value' }]);
 

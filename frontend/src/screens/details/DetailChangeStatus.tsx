@@ -13,7 +13,7 @@ import { ValueChange } from '../../components/lists/ValueChange';
 import { type Tone, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useWithdrawDetailChange } from '../../hooks/useDetailChanges';
+import { useChangeDismissal, useWithdrawDetailChange } from '../../hooks/useDetailChanges';
 import { useProfile } from '../../hooks/useProfile';
 import { DETAIL_LABELS, EMPTY_DETAIL_TEXT, formatDetailFields } from './detailFields';
 
@@ -49,14 +49,23 @@ function ChangeCard({ change, tone, title, message, children }: ChangeCardProps)
         </Text>
         <Text variant="bodyMedium">{message}</Text>
       </View>
-      {DETAIL_FIELD_NAMES.filter((name) => name in change.fields).map((name) => (
-        <ValueChange
-          key={name}
-          label={DETAIL_LABELS[name]}
-          before={oldTexts[name] || EMPTY_DETAIL_TEXT}
-          after={newTexts[name] || EMPTY_DETAIL_TEXT}
-        />
-      ))}
+      {DETAIL_FIELD_NAMES.filter((name) => name in change.fields).map((name) =>
+        change.status === 'rejected' ? (
+          <View key={name} accessible>
+            <Caption>{DETAIL_LABELS[name]}</Caption>
+            <Text variant="bodyMedium">
+              {newTexts[name] ? `You asked for ${newTexts[name]}` : 'You asked to remove it'}
+            </Text>
+          </View>
+        ) : (
+          <ValueChange
+            key={name}
+            label={DETAIL_LABELS[name]}
+            before={oldTexts[name] || EMPTY_DETAIL_TEXT}
+            after={newTexts[name] || EMPTY_DETAIL_TEXT}
+          />
+        ),
+      )}
       {children}
     </Card>
   );
@@ -66,6 +75,7 @@ export function DetailChangeStatus({ change }: { change: DetailChange }): ReactN
   const navigation = useAppNavigation();
   const { formatDateTime, timezone, today } = useBusinessTime();
   const withdrawal = useWithdrawDetailChange(change.id);
+  const { isDismissed, dismissChange } = useChangeDismissal(change.id);
   const { status, reason, fields, createdAt, decidedAt } = change;
 
   if (status === 'withdrawn') return null;
@@ -94,7 +104,7 @@ export function DetailChangeStatus({ change }: { change: DetailChange }): ReactN
     toBusinessDate(decidedAt, timezone),
     DECISION_DISPLAY_DAYS[status],
   );
-  if (today > lastDisplayDate) return null;
+  if (isDismissed || today > lastDisplayDate) return null;
 
   if (status === 'accepted') {
     return (
@@ -119,6 +129,7 @@ export function DetailChangeStatus({ change }: { change: DetailChange }): ReactN
         label="Fix and resend"
         onPress={() => navigation.navigate('EditDetails', { rejectedFields: fields })}
       />
+      <ActionButton mode="text" tone="error" label="Dismiss" onPress={dismissChange} />
     </ChangeCard>
   );
 }
