@@ -21,6 +21,12 @@ export const restartApp: Step = async ({ phone }) => {
   await phone.getButton('Clock on').waitFor();
 };
 
+/** Leaves the phone as it is after a sign-in that no download followed. */
+export const discardDownloads: Step = async (context) => {
+  await context.phone.page.addInitScript("localStorage.removeItem('queryCache')");
+  await restartApp(context);
+};
+
 export function pressButton(name: string | RegExp): Step {
   return ({ phone }) => phone.getButton(name).first().click();
 }

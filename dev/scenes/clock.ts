@@ -1,5 +1,7 @@
 import { FAKE_POSITIONS } from '../fakes/fakePositions';
+import { requireSuccess } from '../harness/apiClient';
 import type { Scene, SceneContext } from '../harness/scenes';
+import { restartApp } from '../harness/sceneSteps';
 
 /** Presses a clock button at a Sydney time on the scenes' date. */
 async function pressButtonAt(
@@ -16,6 +18,22 @@ async function pressButtonAt(
 export const scenes: Scene[] = [
   { name: 'home-off', username: '1001' },
   { name: 'home-empty', username: '1012' },
+  {
+    name: 'home-employment-ended',
+    username: '1001',
+    prepare: async (context) => {
+      const employee = {
+        externalId: '1001',
+        firstName: 'Priya',
+        lastName: 'Nair',
+        employmentEndDate: '2027-03-09',
+      };
+      await requireSuccess(
+        context.connector.put('/connector/employees', { employees: [employee] }),
+      );
+      await restartApp(context);
+    },
+  },
   {
     name: 'home-out-of-order',
     username: '1001',

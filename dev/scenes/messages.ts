@@ -1,5 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
+import type { TokenResponse } from '@shiftlark/domain/schemas/auth';
+import type { Page } from '@shiftlark/domain/schemas/common';
+import type { StaffMember } from '@shiftlark/domain/schemas/staff';
+
+import { createApiClient, requireSuccess } from '../harness/apiClient';
 import type { BrowserPhone } from '../harness/BrowserPhone';
-import type { Scene } from '../harness/scenes';
+import type { Scene, SceneContext } from '../harness/scenes';
+import { discardDownloads } from '../harness/sceneSteps';
+import { DEV_BUSINESS_CODE, DEV_PASSWORD } from '../testLogins';
 
 async function openThread(phone: BrowserPhone, buttonName: string | RegExp): Promise<void> {
   await phone.openTab('Messages');
@@ -22,6 +31,17 @@ async function sendMessageOffline(phone: BrowserPhone): Promise<void> {
   await sendMessage(phone);
 }
 
+async function sendManagerReply({ api }: SceneContext): Promise<void> {
+  const credentials = { businessCode: DEV_BUSINESS_CODE, username: '1003', password: DEV_PASSWORD };
+  const { token } = await requireSuccess(
+    api.anonymous.post<TokenResponse>('/auth/sign-in', credentials),
+  );
+  const manager = createApiClient(api.url, token);
+  const { items } = await requireSuccess(manager.get<Page<StaffMember>>('/staff?search=Priya'));
+  const message = { id: randomUUID(), threadEmployeeId: items[0]?.id, body: 'Can you start at 8?' };
+  await requireSuccess(manager.post('/messages', message));
+}
+
 export const scenes: Scene[] = [
   { name: 'messages', username: '1001', prepare: ({ phone }) => phone.openTab('Messages') },
   { name: 'messages-empty', username: '1012', prepare: ({ phone }) => phone.openTab('Messages') },
@@ -41,6 +61,18 @@ export const scenes: Scene[] = [
   },
   { name: 'messages-thread', username: '1001', prepare: ({ phone }) => openOwnThread(phone) },
   {
+    name: 'messages-thread-scrolled-up',
+    username: '1001',
+    prepare: async (context) => {
+      const { phone } = context;
+      await openOwnThread(phone);
+      await phone.page.getByRole('heading').last().scrollIntoViewIfNeeded();
+      await phone.waitUntilIdle();
+      await sendManagerReply(context);
+      await phone.getButton('New messages').waitFor();
+    },
+  },
+  {
     name: 'messages-thread-empty',
     username: '1012',
     prepare: ({ phone }) => openThread(phone, 'New message'),
@@ -57,8 +89,10 @@ export const scenes: Scene[] = [
   {
     name: 'messages-thread-not-downloaded',
     username: '1001',
-    prepare: async ({ phone }) => {
+    prepare: async (context) => {
+      const { phone } = context;
       await phone.setOnline(false);
+      await discardDownloads(context);
       await openThread(phone, 'New message');
       await sendMessage(phone);
     },

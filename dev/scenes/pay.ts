@@ -2,6 +2,7 @@ import { requireSuccess } from '../harness/apiClient';
 import type { Scene, SceneContext } from '../harness/scenes';
 import {
   defineScene,
+  discardDownloads,
   disconnectPhone,
   EMPLOYEE,
   NEW_STARTER,
@@ -59,9 +60,9 @@ const scrollToTotalPaid: Step = ({ phone }) => phone.getText('Total paid').scrol
 
 export const scenes: Scene[] = [
   defineScene('pay', EMPLOYEE, openPayTab),
-  defineScene('pay-loading', EMPLOYEE, stallPayRequests, openPayTab),
+  defineScene('pay-loading', EMPLOYEE, stallPayRequests, discardDownloads, openPayTab),
   defineScene('pay-empty', NEW_STARTER, openPayTab),
-  defineScene('pay-not-downloaded', EMPLOYEE, disconnectPhone, openPayTab),
+  defineScene('pay-not-downloaded', EMPLOYEE, disconnectPhone, discardDownloads, openPayTab),
   defineScene('pay-outdated', EMPLOYEE, amendLatestSlip, advanceTwoDays, restartApp, openPayTab),
   defineScene('pay-slip', EMPLOYEE, openPayTab, openLatestSlip),
   defineScene('pay-slip-year-to-date', EMPLOYEE, openPayTab, openLatestSlip, scrollToEnd),
@@ -102,10 +103,11 @@ export const scenes: Scene[] = [
   defineScene(
     'clocked-hours-not-downloaded',
     EMPLOYEE,
+    publishUnclockedSlip,
     openPayTab,
-    waitForSlips,
+    ({ phone }) => phone.waitUntilIdle(),
     disconnectPhone,
-    openLatestSlip,
+    openUnclockedSlip,
     openClockedHours,
   ),
   defineScene('leave-balances', EMPLOYEE, openPayTab, openLeaveBalances),
@@ -114,6 +116,7 @@ export const scenes: Scene[] = [
     'leave-balances-not-downloaded',
     EMPLOYEE,
     disconnectPhone,
+    discardDownloads,
     openPayTab,
     openLeaveBalances,
   ),

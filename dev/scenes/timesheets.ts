@@ -3,6 +3,7 @@ import { timesheets } from '@shiftlark/backend/models/timesheets';
 import type { Scene } from '../harness/scenes';
 import {
   defineScene,
+  discardDownloads,
   disconnectPhone,
   EMPLOYEE,
   MANAGER,
@@ -49,7 +50,12 @@ function defineReviewScene(name: string, ...steps: Step[]): Scene {
 export const scenes: Scene[] = [
   defineTimesheetScene('timesheets', pressButton('Previous week')),
   defineScene('timesheets-empty', NEW_STARTER, openTimesheets),
-  defineTimesheetScene('timesheets-not-downloaded', disconnectPhone, pressButton('Previous week')),
+  defineTimesheetScene(
+    'timesheets-not-downloaded',
+    disconnectPhone,
+    discardDownloads,
+    pressButton('Previous week'),
+  ),
   defineScene(
     'timesheets-exported',
     EMPLOYEE,

@@ -32,6 +32,12 @@ function useLatestClockEvents(): UseQueryResult<ClockEvent[]> {
   });
 }
 
+/** False from sign-in until the server's events arrive, which each poll retries, or a press is queued. */
+export function useIsClockStateKnown(): boolean {
+  const { data: serverEvents } = useLatestClockEvents();
+  return useUnsyncedEvents().length > 0 || serverEvents !== undefined;
+}
+
 const NO_EVENTS: ClockEvent[] = [];
 
 /** This phone's events merged with the server's latest, in order. The source of the clock state. */

@@ -47,7 +47,8 @@ function describeClockEvent(event: ClockEvent, dayTotals: TimesheetTotals): stri
 
 /** Returns the handler of the clock buttons. The handler shows a toast and never rejects. */
 export function useClockPress(): (kind: PressKind) => Promise<void> {
-  const { clockQueue, queryClient, reportError, services, syncEngine } = useSession();
+  const session = useSession();
+  const { clockQueue, queryClient, reportError, services, syncEngine } = session;
   const profile = useProfile();
   const { timezone, currentWeek } = useBusinessTime();
   const rosteredShifts = useRosteredShifts();
@@ -89,13 +90,14 @@ export function useClockPress(): (kind: PressKind) => Promise<void> {
     };
     try {
       const dependencies = { clockQueue, queryClient, reportError, services, syncEngine };
-      const recordedPress = await recordPress(dependencies, press, {
+      const recording = recordPress(dependencies, press, {
         policy: getHoursPolicy(profile, profile.business),
         corrections: records?.corrections ?? [],
         rosteredShifts: shiftsWithWorkSites,
         explainPermission: () => requestConfirmation(LOCATION_EXPLANATION),
       });
-      if (recordedPress) showConfirmationToast(recordedPress);
+      const recordedPress = await session.trackPress(recording);
+      if (recordedPress?.isLatest) showConfirmationToast(recordedPress);
     } catch (error) {
       reportError(error);
       showToast({ tone: 'error', message: PRESS_NOT_SAVED_MESSAGE });

@@ -68,11 +68,11 @@ export function useHasNoRecipient(threadEmployeeId: string): boolean {
   return isOwnThread && data?.recipientCount === 0;
 }
 
-/** Marks a thread's incoming messages as read while it is on screen. Each fetch retries a failure. */
-export function useReadMarks({
-  data: messages,
-  dataUpdatedAt,
-}: UseInfiniteQueryResult<Message[]>): void {
+/** Marks incoming messages as read while the newest is on screen. Each fetch retries a failure. */
+export function useReadMarks(
+  { data: messages, dataUpdatedAt }: UseInfiniteQueryResult<Message[]>,
+  isScrolledUp: boolean,
+): { hasUnreadMessages: boolean } {
   const { api, employeeId, services, updatePoller } = useSession();
   const isFocused = useIsFocused();
   const isForeground = useObservableValue(services.isForeground);
@@ -84,7 +84,9 @@ export function useReadMarks({
   const newestUnreadId = messages?.find(
     (message) => message.readAt === null && isIncomingMessage(message, employeeId),
   )?.id;
+  const isNewestVisible = isFocused && isForeground && !isScrolledUp;
   useEffect(() => {
-    if (newestUnreadId && isFocused && isForeground) markRead(newestUnreadId);
-  }, [newestUnreadId, isFocused, isForeground, dataUpdatedAt, markRead]);
+    if (newestUnreadId && isNewestVisible) markRead(newestUnreadId);
+  }, [newestUnreadId, isNewestVisible, dataUpdatedAt, markRead]);
+  return { hasUnreadMessages: newestUnreadId !== undefined };
 }

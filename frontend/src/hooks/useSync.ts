@@ -15,15 +15,15 @@ export function useIsOnline(): boolean {
 
 /** Sends the queue and refetches at start-up, on reconnecting and on returning to the foreground. */
 export function useSyncTriggers(): void {
-  const { services, syncEngine } = useSession();
+  const session = useSession();
   const isOnline = useIsOnline();
-  const isForeground = useObservableValue(services.isForeground);
+  const isForeground = useObservableValue(session.services.isForeground);
 
   useEffect(() => {
     onlineManager.setOnline(isOnline);
     focusManager.setFocused(isForeground);
-    void syncEngine.requestSync();
-  }, [isOnline, isForeground, syncEngine]);
+    void session.sendQueues();
+  }, [isOnline, isForeground, session]);
 }
 
 /** Sends the queue and refetches everything. Its data is whether the whole queue was sent. */
@@ -33,6 +33,7 @@ export function useManualSync(): AppMutation<void, boolean> {
   return useAppMutation({
     isForm: true,
     mutationFn: async () => {
+      await session.waitForPresses();
       const isQueueSent = await session.synchronizeRecords();
       await Promise.all([
         session.queryClient.invalidateQueries(),
@@ -46,13 +47,13 @@ export function useManualSync(): AppMutation<void, boolean> {
 
 /** Returns the props of a RefreshControl that sends the queue and refetches what is on screen. */
 export function usePullToRefresh(): RefreshControlProps {
-  const { queryClient, syncEngine } = useSession();
+  const session = useSession();
   const { colors } = useAppTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshData(): Promise<void> {
     setIsRefreshing(true);
-    await Promise.all([syncEngine.requestSync(), queryClient.invalidateQueries()]);
+    await Promise.all([session.sendQueues(), session.queryClient.invalidateQueries()]);
     setIsRefreshing(false);
   }
 

@@ -45,11 +45,11 @@ interface MessageActions {
 }
 
 export function useMessageActions(): MessageActions {
-  const { messageQueue, queryClient, services, syncEngine } = useSession();
+  const { messageQueue, messageSyncEngine, queryClient, services } = useSession();
   const showToast = useToast();
   const { mutate: sendQueue } = useMutation({
     mutationKey: SEND_MUTATION_KEY,
-    mutationFn: () => syncEngine.requestSync(),
+    mutationFn: () => messageSyncEngine.requestSync(),
   });
 
   function reloadQueue(): Promise<void> {
@@ -88,7 +88,7 @@ function appendPrefill(savedText: string, prefill: string): string {
 
 /**
  * The text of one thread's compose box. Stored in the query cache, which persists across a
- * restart and is cleared at sign-out. `prefill` is stored only after an edit.
+ * restart and is cleared at sign-out. A bare `prefill` is not stored.
  */
 export function useMessageDraft(
   threadEmployeeId: string,
@@ -102,7 +102,7 @@ export function useMessageDraft(
 
   function saveText(newText: string): void {
     setText(newText);
-    queryClient.setQueryData(queryKey, newText);
+    queryClient.setQueryData(queryKey, newText.trim() === prefill.trim() ? '' : newText);
   }
   return [text, saveText];
 }

@@ -7,9 +7,9 @@ import { PersonRow } from '../components/lists/PersonRow';
 import { RowGroup } from '../components/lists/RowGroup';
 import { ModalPortal } from '../components/modals/ModalPortal';
 import { radius, spacing, useAppTheme } from '../constants/theme';
-import { useSignOut } from '../hooks/useAccount';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useProfile } from '../hooks/useProfile';
+import { useSignOut } from '../hooks/useSignOut';
 
 export function AccountMenu(): ReactNode {
   const { brand } = useAppTheme();

@@ -65,11 +65,12 @@ export function SignedInNavigator(): ReactNode {
           component={ActivationScreen}
           options={{ headerShown: false }}
         />
-        {STACK_SCREENS.map(({ name, title, component }) => (
+        {STACK_SCREENS.map(({ name, title, component, getId }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component as ComponentType}
+            getId={getId as (route: { params: unknown }) => string}
             options={{ title }}
           />
         ))}

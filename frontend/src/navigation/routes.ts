@@ -44,8 +44,8 @@ export type StackParamList = {
   ClockedHours: DateRange;
   LeaveBalances: undefined;
 
-  /** Without `threadEmployeeId`, the employee's own thread. `draft` prefills the compose box. */
-  MessageThread: { threadEmployeeId?: string; draft?: string };
+  /** `draft` prefills the compose box. */
+  MessageThread: { threadEmployeeId: string; draft?: string };
   NewMessage: undefined;
 
   TeamToday: undefined;

@@ -34,6 +34,8 @@ type StackScreenDefinition = {
     name: Name;
     title: string;
     component: ComponentType<StackScreenProps<Name>>;
+    /** The stack holds one screen for each id. Navigate to it with `pop: true`. */
+    getId?: (route: { params: StackParamList[Name] }) => string;
   };
 }[keyof StackParamList];
 
@@ -53,7 +55,12 @@ export const STACK_SCREENS: StackScreenDefinition[] = [
   { name: 'PaySlip', title: 'Pay slip', component: PaySlipScreen },
   { name: 'ClockedHours', title: 'Clocked hours', component: ClockedHoursScreen },
   { name: 'LeaveBalances', title: 'Leave balances', component: LeaveBalancesScreen },
-  { name: 'MessageThread', title: 'Messages', component: MessageThreadScreen },
+  {
+    name: 'MessageThread',
+    title: 'Messages',
+    component: MessageThreadScreen,
+    getId: ({ params }) => params.threadEmployeeId,
+  },
   { name: 'NewMessage', title: 'New message', component: NewMessageScreen },
   { name: 'TeamToday', title: 'Team today', component: TeamTodayScreen },
   { name: 'Staff', title: 'Staff', component: StaffScreen },

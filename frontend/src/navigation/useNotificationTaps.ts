@@ -1,4 +1,4 @@
-import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
+import { CommonActions, type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import type { NotificationTarget } from '@shiftlark/domain/schemas/notification';
 import { useEffect } from 'react';
 
@@ -44,12 +44,14 @@ function getTargetRoute(target: NotificationTarget): StackRoute {
   }
 }
 
-/** Pushes, because `navigate` would reuse an open screen, and its typed text, for another record. */
+/** Pushes a screen that has no `getId`, because `navigate` would reuse it for another record. */
 function openRoute(navigation: Navigation, { name, params }: StackRoute): void {
   const currentRoute = navigation.getCurrentRoute();
   const isOpen =
     currentRoute?.name === name && JSON.stringify(currentRoute.params) === JSON.stringify(params);
   if (name === 'Tabs') navigation.dispatch(StackActions.popTo(name, params));
+  else if (name === 'MessageThread')
+    navigation.dispatch(CommonActions.navigate(name, params, { merge: true, pop: true }));
   else if (!isOpen) navigation.dispatch(StackActions.push(name, params));
 }
 

@@ -58,7 +58,8 @@ describe('sign-in', () => {
 
     await submitSignIn({ password: 'wrong-password' });
 
-    expect(screen.getByText('Not linked to an employer yet')).toBeOnTheScreen();
+    expect(screen.getByText('Check your details')).toBeOnTheScreen();
+    expect(screen.getByText(/your password\. Not linked to an employer yet\?/)).toBeOnTheScreen();
   });
 
   it('reports a missing connection with its own message', async () => {
@@ -208,6 +209,7 @@ describe('sign-out', () => {
     await setValue(services.isOnline, false);
     jest.spyOn(services.storage, 'removeItem').mockRejectedValue(new Error('Disk is full'));
     await selectAccountMenuItem('Sign out');
+    await pressButton('Sign out anyway');
 
     await runBackgroundSync(services);
     await flushPendingWork();

@@ -94,6 +94,12 @@ describe('a phone upgraded from release 1, while offline', () => {
     expect(screen.getByText(/may already have been delivered/)).toBeOnTheScreen();
   });
 
+  it('keeps the message draft', async () => {
+    await renderOwnThread();
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('About Thursday');
+  });
+
   it('keeps the reminder settings', async () => {
     await renderUpgradedApp();
 

@@ -13,7 +13,7 @@ import { Skeleton } from '../../components/layouts/Skeleton';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { CLOCK_EVENT_APPEARANCES, CLOCK_STATE_APPEARANCES } from '../../constants/appearances';
 import { radius, spacing } from '../../constants/theme';
-import { useLocalClockEvents } from '../../hooks/useClockEvents';
+import { useIsClockStateKnown, useLocalClockEvents } from '../../hooks/useClockEvents';
 import { useClockPress } from '../../hooks/useClockPress';
 import { useOpenWorkPeriod } from '../../hooks/useOpenWorkPeriod';
 import { LiveTime } from './LiveTime';
@@ -24,6 +24,8 @@ const BUTTONS: { kind: PressKind; label: string; mode: ActionButtonProps['mode']
   { kind: 'break_on', label: 'Start break', mode: 'tonal' },
   { kind: 'break_off', label: 'End break', mode: 'contained' },
 ];
+
+const CHECKING_APPEARANCE = { label: 'Checking…', icon: 'sync', tone: 'neutral' } as const;
 
 function ClockButtons({ state }: { state: ClockState }): ReactNode {
   const handlePress = useClockPress();
@@ -49,12 +51,13 @@ export function ClockCard(): ReactNode {
   const isQueueLoading = useLocalClockEvents().isPending;
   const openWorkPeriod = useOpenWorkPeriod();
   const state = getStateAfter(openWorkPeriod?.events.at(-1));
+  const isChecking = !useIsClockStateKnown() && state === 'off';
   if (isQueueLoading) return <Skeleton />;
 
   return (
     <Card style={styles.card}>
       <View accessible style={styles.status}>
-        <StatusChip {...CLOCK_STATE_APPEARANCES[state]} />
+        <StatusChip {...(isChecking ? CHECKING_APPEARANCE : CLOCK_STATE_APPEARANCES[state])} />
         <LiveTime openWorkPeriod={openWorkPeriod} />
       </View>
       <ClockButtons state={state} />

@@ -5,6 +5,7 @@ import { Screen } from '../../components/layouts/Screen';
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
 import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { ClockCard } from './ClockCard';
+import { EmploymentEndedBanner } from './EmploymentEndedBanner';
 import { FileProblemsBanner } from './FileProblemsBanner';
 import { MissedPressPrompt } from './MissedPressPrompt';
 import { NextShift } from './NextShift';
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
       {!isLargeText && <SyncStatusBanner />}
       <ClockCard />
       {isLargeText && <SyncStatusBanner />}
+      <EmploymentEndedBanner />
       <MissedPressPrompt />
       <OverdueEventsBanner />
       <RejectedEvents />

@@ -33,6 +33,7 @@ export function ComposeBox({
 
   const characterCount = countMessageCharacters(text);
   const excessCount = characterCount - MAX_MESSAGE_LENGTH;
+  const endsWithPrefill = prefill !== undefined && text.trim().endsWith(prefill.trim());
 
   async function submitMessage(): Promise<void> {
     // Emptied before the save, so that a double tap sends one message.
@@ -77,7 +78,7 @@ export function ComposeBox({
           accessibilityLabel="Send"
           iconColor={onSolid}
           containerColor={tones.primary.solid}
-          disabled={!messageBodySchema.safeParse(text).success}
+          disabled={endsWithPrefill || !messageBodySchema.safeParse(text).success}
           onPress={() => void submitMessage()}
           style={styles.sendButton}
         />

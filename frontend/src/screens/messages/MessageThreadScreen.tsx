@@ -12,7 +12,7 @@ import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useScreenTitle } from '../../hooks/useAppNavigation';
-import { useHasNoRecipient, useReadMarks, useThreadMessages } from '../../hooks/useMessages';
+import { useHasNoRecipient, useMessageThreads, useThreadMessages } from '../../hooks/useMessages';
 import { useProfile } from '../../hooks/useProfile';
 import { useStaffMember } from '../../hooks/useStaff';
 import { useUnsentMessages } from '../../hooks/useUnsentMessages';
@@ -61,7 +61,9 @@ interface ThreadProps {
 function Thread({ threadEmployeeId, draft }: ThreadProps): ReactNode {
   const isOwnThread = threadEmployeeId === useSession().employeeId;
   const { data: staffMember } = useStaffMember(isOwnThread ? undefined : threadEmployeeId);
-  const staffTitle = staffMember ? formatFullName(staffMember) : 'Messages';
+  const thread = useMessageThreads().data?.find(({ employee }) => employee.id === threadEmployeeId);
+  const staffName = thread?.employee ?? staffMember;
+  const staffTitle = staffName ? formatFullName(staffName) : 'Messages';
   useScreenTitle(isOwnThread ? OWN_THREAD_TITLE : staffTitle);
 
   const { timezone } = useBusinessTime();
@@ -71,7 +73,6 @@ function Thread({ threadEmployeeId, draft }: ThreadProps): ReactNode {
   );
   const rows = buildThreadRows(messagesQuery.data ?? [], unsentMessages, timezone);
   const listRef = useRef<FlatList<ThreadRow>>(null);
-  useReadMarks(messagesQuery);
 
   return (
     <KeyboardAvoidingScreen>
@@ -92,6 +93,7 @@ function Thread({ threadEmployeeId, draft }: ThreadProps): ReactNode {
         </ScrollView>
       )}
       <ComposeBox
+        key={draft}
         threadEmployeeId={threadEmployeeId}
         prefill={draft}
         onMessageQueued={() => listRef.current?.scrollToOffset({ offset: 0 })}
@@ -101,13 +103,11 @@ function Thread({ threadEmployeeId, draft }: ThreadProps): ReactNode {
 }
 
 export function MessageThreadScreen({ route }: StackScreenProps<'MessageThread'>): ReactNode {
-  const { employeeId } = useSession();
   const paddingBottom = useBottomInset();
-  const { threadEmployeeId = employeeId, draft } = route.params;
-  // A notification can switch this screen to another thread. `key` resets the compose box.
+  const { threadEmployeeId, draft } = route.params;
   return (
     <View style={[styles.screen, { paddingBottom }]}>
-      <Thread key={threadEmployeeId} threadEmployeeId={threadEmployeeId} draft={draft} />
+      <Thread threadEmployeeId={threadEmployeeId} draft={draft} />
     </View>
   );
 }

@@ -14,6 +14,8 @@ import { ThreadCard } from './ThreadCard';
 function UnsentMessagesBanner({ messages }: { messages: UnsentMessage[] }): ReactNode {
   const navigation = useAppNavigation();
   const threadEmployeeId = messages[0]?.threadEmployeeId;
+  if (!threadEmployeeId) return null;
+
   return (
     <Banner
       tone="warning"
@@ -30,13 +32,14 @@ function UnsentMessagesBanner({ messages }: { messages: UnsentMessage[] }): Reac
 
 export function MessagesScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const isManager = useProfile().role === 'manager';
+  const profile = useProfile();
+  const isManager = profile.role === 'manager';
   const threadsQuery = useMessageThreads();
   const failedMessages = useUnsentMessages().filter((message) => message.status !== 'sending');
 
   function startMessage(): void {
     if (isManager) navigation.navigate('NewMessage');
-    else navigation.navigate('MessageThread', {});
+    else navigation.navigate('MessageThread', { threadEmployeeId: profile.id });
   }
 
   return (
@@ -45,7 +48,7 @@ export function MessagesScreen(): ReactNode {
       items={threadsQuery.data}
       getKey={(thread) => thread.employee.id}
       renderItem={(thread) => <ThreadCard thread={thread} />}
-      header={failedMessages.length > 0 && <UnsentMessagesBanner messages={failedMessages} />}
+      header={<UnsentMessagesBanner messages={failedMessages} />}
       emptyState={
         <EmptyState
           icon="message-outline"

@@ -23,6 +23,8 @@ export type PressWarning = LocationWarning | 'out_of_order';
 export interface RecordedPress {
   /** The last event that the press saved. */
   event: ClockEvent;
+  /** False if another press was saved while this one awaited its position. */
+  isLatest: boolean;
   /** The totals of the event's date, the press included. */
   dayTotals: TimesheetTotals;
   siteDistance: SiteDistance | null;
@@ -125,6 +127,9 @@ export async function recordPress(
   );
   return {
     event,
+    isLatest: getCachedEvents(queryClient, queryKeys.localEvents).every(
+      ({ sequenceNumber }) => sequenceNumber <= event.sequenceNumber,
+    ),
     dayTotals,
     siteDistance: measureEventDistance(queryClient, event.id, rosteredShifts),
     warning: isOutOfOrder ? 'out_of_order' : locationWarning,

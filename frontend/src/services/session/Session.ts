@@ -55,7 +55,13 @@ export class Session {
   readonly reportError = (error: unknown): void =>
     reportUnexpectedError(this.services.crashReporter, error);
   readonly queryClient = createQueryClient(this.reportError);
-  readonly syncEngine = new SyncEngine(() => this.sendQueuedRecords(), this.reportError);
+  readonly syncEngine = new SyncEngine(() => this.sendClockRecords(), this.reportError);
+  /** Separate from `syncEngine`, so that a failing or slow clock sync delays no message. */
+  readonly messageSyncEngine = new SyncEngine(
+    () => sendMessages(this.messageQueue, this.queryClient),
+    this.reportError,
+  );
+  private pendingPresses: Promise<unknown> = Promise.resolve();
   private token: string;
   private isClosed = false;
   private isChangingPassword = false;
@@ -110,10 +116,29 @@ export class Session {
     return profile;
   }
 
-  /** Sends the queue and receives waiting notifications. Resolves with whether sending succeeded. */
+  /** `press` is pending until its clock events have a position and can be sent. */
+  trackPress<Result>(press: Promise<Result>): Promise<Result> {
+    this.pendingPresses = Promise.allSettled([this.waitForPresses(), press]);
+    return press;
+  }
+
+  async waitForPresses(): Promise<void> {
+    await this.pendingPresses;
+  }
+
+  /** Resolves with whether sending succeeded. */
+  async sendQueues(): Promise<boolean> {
+    const results = await Promise.all([
+      this.syncEngine.requestSync(),
+      this.messageSyncEngine.requestSync(),
+    ]);
+    return results.every(Boolean);
+  }
+
+  /** Sends the queues and receives waiting notifications. Resolves with whether sending succeeded. */
   async synchronizeRecords(): Promise<boolean> {
     const [isQueueSent] = await Promise.all([
-      this.syncEngine.requestSync(),
+      this.sendQueues(),
       this.notificationReceiver.receivePending(),
     ]);
     return isQueueSent;
@@ -134,16 +159,16 @@ export class Session {
   close(): void {
     this.isClosed = true;
     this.syncEngine.stop();
+    this.messageSyncEngine.stop();
     this.notificationReceiver.stop();
     this.reminderScheduler.stop();
   }
 
   /** Clock events are sent first, because corrections reference them. */
-  private async sendQueuedRecords(): Promise<void> {
+  private async sendClockRecords(): Promise<void> {
     const { api, clockQueue, queryClient, services, storage, updatePoller } = this;
     await sendClockEvents({ api, clockQueue, queryClient, services, storage, updatePoller });
     await sendCorrections(this.correctionQueue, clockQueue, queryClient);
-    await sendMessages(this.messageQueue, queryClient);
   }
 
   private async replaceToken(token: string): Promise<void> {
