@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from '@shiftlark/domain/schemas/clockEvent';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { Profile } from '@shiftlark/domain/schemas/employee';
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
@@ -38,6 +39,8 @@ export function buildPage<Item>(items: Item[]): Page<Item> {
  */
 export class InMemoryServer {
   readonly profilesByToken = new Map<string, Profile>();
+  /** Once set, every response reports it as the server's time. */
+  currentTime: string | undefined;
   private readonly requests: FakeRequest[] = [];
   private readonly handlers = new Map<string, RouteHandler>();
   private readonly interceptors = new Map<string, Interceptor>();
@@ -78,7 +81,7 @@ export class InMemoryServer {
     });
     const { status, body } =
       result instanceof FakeResponse ? result : new FakeResponse(200, result);
-    return { status, statusText: '', headers: {}, data: JSON.stringify(body), config };
+    return { status, statusText: '', headers: { [SERVER_TIME_HEADER]: this.currentTime }, data: JSON.stringify(body), config };
   };
 
   private handleRequest(config: InternalAxiosRequestConfig<string>): unknown {

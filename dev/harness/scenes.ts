@@ -66,6 +66,13 @@ async function createStoredSession(
   ];
 }
 
+/** A resumed app polls, and so learns the API's earlier time. Otherwise it would flag its own clock. */
+async function resumeApp(phone: BrowserPhone): Promise<void> {
+  await phone.setSwitch('isForeground', false);
+  await phone.setSwitch('isForeground', true);
+  await phone.waitUntilIdle();
+}
+
 /** Calls `callback` with a new phone, signed in as `username`, and its own API and copy of the seed. */
 export async function runWithSceneContext(
   { browser, webAppUrl, seededDatabase }: SceneEnvironment,
@@ -81,14 +88,15 @@ export async function runWithSceneContext(
     viewport: SMALL_DISPLAY.viewport,
     storageState: { cookies: [], origins: [{ origin: webAppUrl, localStorage }] },
   });
-  const setTime = (instant: string): Promise<void> => {
-    api.setCurrentTime(instant);
-    return context.clock.setSystemTime(instant);
-  };
 
   try {
-    await setTime(SCENE_TIME.toISOString());
+    await context.clock.setSystemTime(SCENE_TIME);
     const phone = new BrowserPhone(await context.newPage(), { webAppUrl, apiUrl: api.url });
+    const setTime = async (instant: string): Promise<void> => {
+      api.setCurrentTime(instant);
+      await context.clock.setSystemTime(instant);
+      if (new Date(instant) < SCENE_TIME) await resumeApp(phone);
+    };
     await callback({ phone, api, connector: createApiClient(api.url, DEV_CONNECTOR_KEY), setTime });
   } finally {
     await context.close();

@@ -1,3 +1,4 @@
+import { buildLeaveBlock, putLeaveBlocks } from '../support/leaveRequests';
 import { addCalendarDays, listDates } from '@shiftlark/domain/businessDate';
 import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { describe, expect } from 'vitest';
@@ -119,5 +120,36 @@ describe('GET /connector/timesheet-exceptions', () => {
     const { body: firstPage } = await connector.get(path);
 
     expect(await listItems(connector, `${path}&cursor=${firstPage.nextCursor}`)).toHaveLength(100);
+  });
+});
+
+describe('the exceptions of a rostered date', () => {
+  it.for([
+    [{}, 'on_leave'],
+    [{ startTime: '09:00', endTime: '11:00' }, 'not_clocked'],
+    [{ kind: 'unavailable' }, 'not_clocked'],
+  ])('list an unworked shift with leave %j as %s', async ([overrides, expectedReason], { connector, employee }) => {
+    await publishRoster(employee, ['09:00', '17:00']);
+
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee, { start: '2027-03-08', end: '2027-03-08', ...overrides })]);
+
+    expect(await listExceptions(connector)).toMatchObject([{ reasons: [expectedReason] }]);
+  });
+
+  it('list unrostered work, and do not hold it back', async ({ connector, employee, colleague }) => {
+    await publishRoster(colleague, ['09:00', '17:00']);
+    await syncWorkPeriod(colleague);
+
+    await syncWorkPeriod(employee);
+
+    expect(await listExceptions(connector)).toMatchObject([{ employeeExternalId: employee.externalId, reasons: ['unrostered'], isHeldBack: false }]);
+  });
+
+  it('do not list a shift that was published during an open work period as not clocked', async ({ connector, employee }) => {
+    await syncWorkPeriod(employee, { start: '06:55', end: undefined });
+
+    await publishRoster(employee, ['07:00', '11:00'], ['11:00', '17:00']);
+
+    expect(await listExceptions(connector)).toMatchObject([{ reasons: ['open', 'missing_clock_off'] }]);
   });
 });

@@ -1,7 +1,8 @@
+import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { randomUUID } from 'node:crypto';
 
 import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
-import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildWorkPeriod, TEST_EMPLOYEE_ID, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
@@ -108,6 +109,45 @@ describe('Team today', () => {
     expect(getButton(/Rostered 7:00 am/)).toHaveTextContent(/Tom Okafor.*Not clocked on/);
   });
 
+  it('refreshes while it is open', async () => {
+    const { server } = await openTeamToday([NIGHT_WORKER]);
+    server.setItems('/team/today', TEAM);
+
+    await advanceTime(30_000);
+
+    expect(screen.getByText('Jun Lee')).toBeOnTheScreen();
+  });
+
+  it('says how old its list is', async () => {
+    const { services } = await openTeamToday();
+    await setValue(services.isOnline, false);
+
+    await setTime('09:04');
+
+    expect(screen.getByText('Updated 4 min ago')).toBeOnTheScreen();
+  });
+
+  it('shows both parts of a split shift', async () => {
+    const [morning, evening] = [buildInterval('05:00', '08:00'), buildInterval('16:00', '20:00')];
+
+    await openTeamToday([
+      buildTeamMember('Jun', 'Lee', { ...evening, state: 'rostered_later', rosteredShifts: [morning, evening], finishedWorkPeriods: [morning] }),
+    ]);
+
+    expect(getButton(/Later today/)).toHaveTextContent(/5:00 am – 8:00 amRostered 4:00 pm – 8:00 pm/);
+  });
+
+  it("offers no approval of the manager's own correction", async () => {
+    const { server } = await openTeamToday([buildTeamMember('Priya', 'Nair', { id: TEST_EMPLOYEE_ID })]);
+    server.setItems('/timesheet-corrections', [buildCorrection({ status: 'pending' })]);
+    await advanceTime(120_000);
+
+    await pressButton(/Since 7:00 am/);
+
+    expect(getButton('Withdraw correction')).toBeOnTheScreen();
+    expect(screen.queryByText('Approve')).not.toBeOnTheScreen();
+  });
+
   it('filters the pins and the list by employee', async () => {
     await openTeamToday();
 
@@ -162,8 +202,8 @@ describe('Team today', () => {
 
     expect(server.listRequests('GET /timesheet-records').at(-1).query).toMatchObject({
       employeeId: NIGHT_WORKER.id,
-      from: '2027-02-28',
-      to: '2027-03-08',
+      from: '2027-03-01',
+      to: '2027-03-07',
     });
   });
 

@@ -6,7 +6,7 @@ import { buildErrorResponse, FakeResponse } from '../../../dev/fakes/InMemorySer
 import { fillField, getButton, openTab, pressButton, setTime, setValue } from '../support/actions';
 import { COLLEAGUE_PROFILE } from '../support/profiles';
 import { buildShift } from '../support/shifts';
-import { createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
+import { createSignedInPhone, dropNextResponse, renderApp, renderSignedInApp } from '../support/testPhone';
 
 const MORNING = { start: '04:00', end: '08:00' };
 
@@ -34,6 +34,12 @@ describe('a timesheet', () => {
 
     expect(screen.getByText('No locations recorded')).toBeOnTheScreen();
     expect(screen.getAllByText('No location')).toHaveLength(2);
+  });
+
+  it('shows a paid break as paid', async () => {
+    await openDay({ workPeriod: { ...MORNING, breaks: [['06:00', '06:10']], maxPaidBreakMinutes: 10 } });
+
+    expect(screen.getByText('10 min, counted as time worked.')).toBeOnTheScreen();
   });
 
   it('shows the rostered times', async () => {
@@ -113,6 +119,7 @@ describe("a manager's review", () => {
     ]);
     server.setHandler(`GET /staff/${employeeId}`, () => COLLEAGUE_PROFILE);
     server.setHandler(REVIEW_ROUTE, () => new FakeResponse(204));
+    server.setHandler('GET /review-items/recount', () => ({ dates: [TEST_DATE] }));
     await renderApp(phone);
     await pressButton(/To review/);
     await pressButton(/Tom Okafor/);
@@ -196,6 +203,35 @@ describe("a manager's review", () => {
     await pressButton(/Has finished work/);
 
     expect(screen.getByDisplayValue('Missed clock off')).toBeOnTheScreen();
+  });
+
+  it('offers no confirmation of an open day', async () => {
+    await openReviewItem({ end: undefined, hasClockSkew: true });
+
+    expect(getButton('Correct these times')).toBeOnTheScreen();
+    expect(screen.queryByText('Confirm these hours')).not.toBeOnTheScreen();
+  });
+
+  it('recounts rejected work periods', async () => {
+    const { server } = await openReviewItem({ syncState: 'rejected', rejectionReason: 'invalid_order' });
+
+    await pressButton('Count 1 day as clocked');
+    await pressButton('Count them');
+
+    expect(server.listRequests('POST /review-items/recount')).toMatchObject([{ body: { employeeId } }]);
+  });
+
+  it('retries a save under the same id', async () => {
+    const { server } = await openReviewItem({ hasClockSkew: true });
+    await pressButton('Correct these times');
+    await pressButton(/Did not work/);
+    dropNextResponse(server, 'POST /timesheet-corrections');
+    await pressButton('Save correction');
+
+    await pressButton('Save correction');
+
+    const [first, second] = server.listRequests('POST /timesheet-corrections');
+    expect(second.body.id).toBe(first.body.id);
   });
 
   it('enters a correction for the employee', async () => {

@@ -35,7 +35,7 @@ const NO_MATCH_STATE = (
 );
 
 function UpdateAge({ updatedAtMs }: { updatedAtMs: number }): ReactNode {
-  const ageMinutes = differenceInMinutes(useCurrentTime(), updatedAtMs);
+  const ageMinutes = differenceInMinutes(useCurrentTime(), updatedAtMs, { roundingMethod: 'ceil' });
   const age = ageMinutes > 0 ? `${formatDuration(ageMinutes)} ago` : 'just now';
   return <Caption isCentered>{`Updated ${age}`}</Caption>;
 }
