@@ -73,14 +73,21 @@ test('a forgotten clock off is corrected offline the next morning and approved',
     ]);
 });
 
-test('a day whose real times are declined needs times again', async ({ employee, manager, openPhone, setTime }) => {
+test('a day whose real times are declined needs times again', async ({
+  employee,
+  manager,
+  openPhone,
+  setTime,
+}) => {
   const phone = await openPhone(employee);
   await phone.pressButton('Clock on');
   await expect(phone.getText('Sent')).toBeVisible();
   await setTime('19:30', '2027-03-10');
   await phone.pressButton('Enter the real times');
   await phone.pressButton('Send to manager');
-  await expect.poll(() => listTimesheets(employee)).toMatchObject([{ reviewReasons: ['pending_correction', 'missing_clock_off'] }]);
+  await expect
+    .poll(() => listTimesheets(employee))
+    .toMatchObject([{ reviewReasons: ['pending_correction', 'missing_clock_off'] }]);
 
   const managerPhone = await openPhone(manager);
   await managerPhone.pressButton(/To review/);
@@ -94,7 +101,12 @@ test('a day whose real times are declined needs times again', async ({ employee,
   await expect(managerPhone.getButton('Confirm these hours')).toBeHidden();
 });
 
-test('a start is corrected at work, and the day counts from it', async ({ employee, manager, openPhone, setTime }) => {
+test('a start is corrected at work, and the day counts from it', async ({
+  employee,
+  manager,
+  openPhone,
+  setTime,
+}) => {
   const phone = await openPhone(employee);
   await setTime('11:00');
   await phone.pressButton('Clock on');
@@ -114,10 +126,16 @@ test('a start is corrected at work, and the day counts from it', async ({ employ
   await phone.launchApp();
   await phone.pressButton('Clock off');
 
-  await expect.poll(() => listTimesheets(employee)).toMatchObject([{ workedMinutes: 450, needsReview: false }]);
+  await expect
+    .poll(() => listTimesheets(employee))
+    .toMatchObject([{ workedMinutes: 450, needsReview: false }]);
 });
 
-test("a press is flagged after the phone's clock is set back offline", async ({ employee, openPhone, setTime }) => {
+test("a press is flagged after the phone's clock is set back offline", async ({
+  employee,
+  openPhone,
+  setTime,
+}) => {
   const phone = await openPhone(employee);
   await phone.waitUntilIdle();
   await phone.setOnline(false);
@@ -128,5 +146,7 @@ test("a press is flagged after the phone's clock is set back offline", async ({ 
   await setTime('09:05');
   await phone.setOnline(true);
 
-  await expect.poll(() => listTimesheets(employee)).toMatchObject([{ reviewReasons: ['clock_skew'] }]);
+  await expect
+    .poll(() => listTimesheets(employee))
+    .toMatchObject([{ reviewReasons: ['clock_skew'] }]);
 });

@@ -81,7 +81,13 @@ export class InMemoryServer {
     });
     const { status, body } =
       result instanceof FakeResponse ? result : new FakeResponse(200, result);
-    return { status, statusText: '', headers: { [SERVER_TIME_HEADER]: this.currentTime }, data: JSON.stringify(body), config };
+    return {
+      status,
+      statusText: '',
+      headers: { [SERVER_TIME_HEADER]: this.currentTime },
+      data: JSON.stringify(body),
+      config,
+    };
   };
 
   private handleRequest(config: InternalAxiosRequestConfig<string>): unknown {

@@ -66,13 +66,6 @@ async function createStoredSession(
   ];
 }
 
-/** A resumed app polls, and so learns the API's earlier time. Otherwise it would flag its own clock. */
-async function resumeApp(phone: BrowserPhone): Promise<void> {
-  await phone.setSwitch('isForeground', false);
-  await phone.setSwitch('isForeground', true);
-  await phone.waitUntilIdle();
-}
-
 /** Calls `callback` with a new phone, signed in as `username`, and its own API and copy of the seed. */
 export async function runWithSceneContext(
   { browser, webAppUrl, seededDatabase }: SceneEnvironment,
@@ -92,10 +85,16 @@ export async function runWithSceneContext(
   try {
     await context.clock.setSystemTime(SCENE_TIME);
     const phone = new BrowserPhone(await context.newPage(), { webAppUrl, apiUrl: api.url });
+    let launchTime = SCENE_TIME;
     const setTime = async (instant: string): Promise<void> => {
       api.setCurrentTime(instant);
       await context.clock.setSystemTime(instant);
-      if (new Date(instant) < SCENE_TIME) await resumeApp(phone);
+      if (new Date(instant) >= launchTime) return;
+      // An app that has not learned the API's earlier time would flag its own clock.
+      launchTime = new Date(instant);
+      await phone.launchApp();
+      await phone.getButton('Clock on').waitFor();
+      await phone.waitUntilIdle();
     };
     await callback({ phone, api, connector: createApiClient(api.url, DEV_CONNECTOR_KEY), setTime });
   } finally {

@@ -6,7 +6,15 @@ import type { PressKind } from '@shiftlark/domain/schemas/clockEvent';
 import { createApiClient, requireSuccess } from '../harness/apiClient';
 import { editShift, publishShifts } from '../harness/rosterSteps';
 import type { Scene } from '../harness/scenes';
-import { defineScene, EMPLOYEE, MANAGER, pickValue, pressButton, restartApp, type Step } from '../harness/sceneSteps';
+import {
+  defineScene,
+  EMPLOYEE,
+  MANAGER,
+  pickValue,
+  pressButton,
+  restartApp,
+  type Step,
+} from '../harness/sceneSteps';
 import { DEV_BUSINESS_CODE, DEV_PASSWORD } from '../testLogins';
 
 const WEDNESDAY = '2027-03-10';
@@ -43,8 +51,14 @@ function syncWorkPeriod(date: string, ...presses: [PressKind, string][]): Step {
     const deviceSentAt = events.at(-1)?.at ?? '';
     await context.setTime(deviceSentAt);
 
-    const credentials = { businessCode: DEV_BUSINESS_CODE, username: EMPLOYEE, password: DEV_PASSWORD };
-    const { token } = await requireSuccess(context.api.anonymous.post<TokenResponse>('/auth/sign-in', credentials));
+    const credentials = {
+      businessCode: DEV_BUSINESS_CODE,
+      username: EMPLOYEE,
+      password: DEV_PASSWORD,
+    };
+    const { token } = await requireSuccess(
+      context.api.anonymous.post<TokenResponse>('/auth/sign-in', credentials),
+    );
     const client = createApiClient(context.api.url, token);
     await requireSuccess(client.post('/clock-events', { deviceId: 'scene', deviceSentAt, events }));
   };
@@ -85,21 +99,81 @@ const publishLeave: Step = ({ connector }) => {
 };
 
 export const scenes: Scene[] = [
-  defineScene('correction-start', EMPLOYEE, pressAt('13:10', 'Clock on'), openTimesheets, pressButton(/In progress/), pressButton('Request a correction'), pickValue('Start', '09:00')),
-  defineScene('correction-overlap', EMPLOYEE, syncWorkPeriod(WEDNESDAY, ['shift_on', '09:00'], ['shift_off', '17:00']), syncWorkPeriod(THURSDAY, ['shift_on', '00:30'], ['shift_off', '06:00']), restartApp, openTimesheets, pressButton(/^9:00 am – 5:00 pm/), pressButton('Request a correction'), pickValue('Finish', '00:35'), pressButton(/I worked through my break/), pressButton('Send to manager'), scrollTo(/These times overlap/)),
+  defineScene(
+    'correction-start',
+    EMPLOYEE,
+    pressAt('13:10', 'Clock on'),
+    openTimesheets,
+    pressButton(/In progress/),
+    pressButton('Request a correction'),
+    pickValue('Start', '09:00'),
+  ),
+  defineScene(
+    'correction-overlap',
+    EMPLOYEE,
+    syncWorkPeriod(WEDNESDAY, ['shift_on', '09:00'], ['shift_off', '17:00']),
+    syncWorkPeriod(THURSDAY, ['shift_on', '00:30'], ['shift_off', '06:00']),
+    restartApp,
+    openTimesheets,
+    pressButton(/^9:00 am – 5:00 pm/),
+    pressButton('Request a correction'),
+    pickValue('Finish', '00:35'),
+    pressButton(/I worked through my break/),
+    pressButton('Send to manager'),
+    scrollTo(/These times overlap/),
+  ),
   defineScene('correction-cut-off', EMPLOYEE, ...CUT_OFF_STEPS, scrollTo('Add that day')),
-  defineScene('timesheet-pending-times', EMPLOYEE, ...CUT_OFF_STEPS, pressButton('Not now'), openTimesheets, pressButton(/Pending/)),
+  defineScene(
+    'timesheet-pending-times',
+    EMPLOYEE,
+    ...CUT_OFF_STEPS,
+    pressButton('Not now'),
+    openTimesheets,
+    pressButton(/Pending/),
+  ),
   defineScene(
     'timesheet-paid-break',
     EMPLOYEE,
     ({ connector }) => connector.patch('/connector/business', { maxPaidBreakMinutes: 10 }),
-    syncWorkPeriod(WEDNESDAY, ['shift_on', '09:00'], ['break_on', '10:30'], ['break_off', '10:40'], ['break_on', '13:00'], ['break_off', '13:30'], ['shift_off', '17:00']),
+    syncWorkPeriod(
+      WEDNESDAY,
+      ['shift_on', '09:00'],
+      ['break_on', '10:30'],
+      ['break_off', '10:40'],
+      ['break_on', '13:00'],
+      ['break_off', '13:30'],
+      ['shift_off', '17:00'],
+    ),
     restartApp,
     openTimesheets,
     pressButton(/paid break/),
     scrollTo('Worked'),
   ),
-  defineScene('review-roster-gap', MANAGER, ...SPLIT_SHIFT_STEPS, syncWorkPeriod(WEDNESDAY, ['shift_on', '07:00'], ['shift_off', '20:00']), pressButton(/To review/), pressButton(/Worked between shifts/)),
-  defineScene('review-recount', MANAGER, syncWorkPeriod(WEDNESDAY, ['shift_on', '09:00']), syncWorkPeriod(THURSDAY, ['shift_on', '09:00'], ['shift_off', '17:00']), pressButton(/To review/), pressButton(/Priya Nair.*Time not counted/), scrollTo('Count 1 day as clocked')),
-  defineScene('team-today-split-shift', MANAGER, ...SPLIT_SHIFT_STEPS, publishLeave, syncWorkPeriod(WEDNESDAY, ['shift_on', '06:58'], ['shift_off', '11:04']), setTime('13:10'), pressButton('Team today'), scrollTo('On leave')),
+  defineScene(
+    'review-roster-gap',
+    MANAGER,
+    ...SPLIT_SHIFT_STEPS,
+    syncWorkPeriod(WEDNESDAY, ['shift_on', '07:00'], ['shift_off', '20:00']),
+    pressButton(/To review/),
+    pressButton(/Worked between shifts/),
+  ),
+  defineScene(
+    'review-recount',
+    MANAGER,
+    syncWorkPeriod(WEDNESDAY, ['shift_on', '09:00']),
+    syncWorkPeriod(THURSDAY, ['shift_on', '09:00'], ['shift_off', '17:00']),
+    pressButton(/To review/),
+    pressButton(/Priya Nair.*Time not counted/),
+    scrollTo('Count 1 day as clocked'),
+  ),
+  defineScene(
+    'team-today-split-shift',
+    MANAGER,
+    ...SPLIT_SHIFT_STEPS,
+    publishLeave,
+    syncWorkPeriod(WEDNESDAY, ['shift_on', '06:58'], ['shift_off', '11:04']),
+    setTime('13:10'),
+    pressButton('Team today'),
+    scrollTo('On leave'),
+  ),
 ];

@@ -163,6 +163,21 @@ describe('calculateTimesheet with a corrected start', () => {
     expect(calculateDay(events, correctStart(events, '09:00')).workedMinutes).toBe(450);
   });
 
+  it('deducts no default break once the day is below the threshold', () => {
+    const events = buildWorkPeriod({ start: '06:00', end: '12:00', autoBreakMinutes: 30 });
+    const corrections = [correctStart(events, '09:00')];
+    const policy = { ...TEST_POLICY, defaultBreakThresholdMinutes: 300 };
+
+    const timesheet = calculateTimesheet(events, {
+      date: TEST_DATE,
+      corrections,
+      shifts: [],
+      policy,
+    });
+
+    expect(timesheet.workedMinutes).toBe(180);
+  });
+
   it('ignores a start that follows a clock off which synced later', () => {
     const events = buildWorkPeriod({ start: '09:00', end: '09:20' });
 

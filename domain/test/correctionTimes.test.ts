@@ -27,6 +27,15 @@ describe('resolveEnteredTimes', () => {
     expect(resolveLastEntry(entries)).toEqual(buildInterval('07:00', '11:00'));
   });
 
+  it('keeps 10 pm after midnight to 4 am on the same date', () => {
+    const entries = [
+      { start: '00:00', end: '04:00' },
+      { start: '22:00', end: '23:30' },
+    ];
+
+    expect(resolveLastEntry(entries)).toEqual(buildInterval('22:00', '23:30'));
+  });
+
   it('moves a midnight start back to the evening before', () => {
     const entry = { start: '23:50', end: '08:00', suggested: buildInterval('00:00', '08:00') };
 

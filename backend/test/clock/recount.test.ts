@@ -1,6 +1,7 @@
+import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { describe, expect } from 'vitest';
 
-import { listTimesheets, syncWorkPeriod } from '../support/clockRequests';
+import { listTimesheets, syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
 import { listReviewItems, submitCorrection } from '../support/correctionRequests';
 import { it } from '../support/fixtures';
 
@@ -24,7 +25,10 @@ describe('a recount', () => {
     expect(body).toEqual({ dates: ['2027-03-09', '2027-03-10'] });
   });
 
-  it('counts the later days, and leaves the day without a clock off in review', async ({ employee, manager }) => {
+  it('counts the later days, and leaves the day without a clock off in review', async ({
+    employee,
+    manager,
+  }) => {
     await syncAfterLostClockOff(employee);
 
     await postRecount(manager, employee);
@@ -36,13 +40,50 @@ describe('a recount', () => {
     ]);
   });
 
-  it('leaves nothing to review after the clock off is entered again', async ({ employee, manager }) => {
+  it('leaves nothing to review after the clock off is entered again', async ({
+    employee,
+    manager,
+  }) => {
     await syncAfterLostClockOff(employee);
     await submitCorrection(manager, { employeeId: employee.id });
 
     await postRecount(manager, employee);
 
     expect(await listReviewItems(manager)).toEqual([]);
+  });
+
+  it('counts the days before a Clock off that was pressed to end the restored work period', async ({
+    employee,
+    manager,
+  }) => {
+    const [shiftOn, shiftOff] = buildWorkPeriod({ start: '09:00', end: '17:00' });
+    await syncClockEvents(employee, [shiftOn]);
+    await syncWorkPeriod(employee, { date: '2027-03-09' });
+    await syncClockEvents(employee, [{ ...shiftOff, at: toTestInstant('08:59', '2027-03-10') }]);
+    await syncWorkPeriod(employee, { date: '2027-03-10' });
+
+    await postRecount(manager, employee);
+
+    expect(await listTimesheets(employee, '2027-03-08', '2027-03-10')).toMatchObject([
+      { workedMinutes: 0, reviewReasons: ['missing_clock_off'] },
+      { workedMinutes: 450, needsReview: false },
+      { workedMinutes: 450, needsReview: false },
+    ]);
+  });
+
+  it('counts a night whose events were rejected one by one, without a date', async ({
+    employee,
+    manager,
+  }) => {
+    await syncWorkPeriod(employee, { end: undefined });
+    for (const event of buildWorkPeriod({ date: '2027-03-09', start: '22:00', end: '06:00' }))
+      await syncClockEvents(employee, [{ ...event, date: undefined }]);
+
+    await postRecount(manager, employee);
+
+    expect(await listTimesheets(employee, '2027-03-09', '2027-03-10')).toMatchObject([
+      { date: '2027-03-09', workedMinutes: 450 },
+    ]);
   });
 
   it('finds nothing the second time', async ({ employee, manager }) => {
@@ -52,10 +93,13 @@ describe('a recount', () => {
     expect((await postRecount(manager, employee)).body).toEqual({ dates: [] });
   });
 
-  it.for([undefined, '17:00'])("skips a second phone's copy of a work period with end %s", async (end, { employee, manager }) => {
-    await syncWorkPeriod(employee, { end });
-    await syncWorkPeriod(employee, { start: '09:05' });
+  it.for([undefined, '17:00'])(
+    "skips a second phone's copy of a work period with end %s",
+    async (end, { employee, manager }) => {
+      await syncWorkPeriod(employee, { end });
+      await syncWorkPeriod(employee, { start: '09:05' });
 
-    expect((await postRecount(manager, employee)).body).toEqual({ dates: [] });
-  });
+      expect((await postRecount(manager, employee)).body).toEqual({ dates: [] });
+    },
+  );
 });

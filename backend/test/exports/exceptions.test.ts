@@ -1,11 +1,12 @@
-import { buildLeaveBlock, putLeaveBlocks } from '../support/leaveRequests';
 import { addCalendarDays, listDates } from '@shiftlark/domain/businessDate';
+import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { describe, expect } from 'vitest';
 
 import { syncWorkPeriod } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { it } from '../support/fixtures';
+import { buildLeaveBlock, putLeaveBlocks } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import {
   buildPublishedShift,
@@ -128,28 +129,83 @@ describe('the exceptions of a rostered date', () => {
     [{}, 'on_leave'],
     [{ startTime: '09:00', endTime: '11:00' }, 'not_clocked'],
     [{ kind: 'unavailable' }, 'not_clocked'],
-  ])('list an unworked shift with leave %j as %s', async ([overrides, expectedReason], { connector, employee }) => {
-    await publishRoster(employee, ['09:00', '17:00']);
+  ])(
+    'list an unworked shift with leave %j as %s',
+    async ([overrides, expectedReason], { connector, employee }) => {
+      await publishRoster(employee, ['09:00', '17:00']);
 
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee, { start: '2027-03-08', end: '2027-03-08', ...overrides })]);
+      await putLeaveBlocks(connector, [
+        buildLeaveBlock(employee, { start: '2027-03-08', end: '2027-03-08', ...overrides }),
+      ]);
 
-    expect(await listExceptions(connector)).toMatchObject([{ reasons: [expectedReason] }]);
+      expect(await listExceptions(connector)).toMatchObject([{ reasons: [expectedReason] }]);
+    },
+  );
+
+  it.for([
+    ['11:00', []],
+    ['11:01', [{ reasons: ['partly_clocked'], isHeldBack: false }]],
+  ])(
+    'for a 09:00 shift that is clocked from %s are %j',
+    async ([start, expectedExceptions], { connector, employee }) => {
+      await publishRoster(employee, ['09:00', '17:00']);
+
+      await syncWorkPeriod(employee, { start });
+
+      expect(await listExceptions(connector)).toMatchObject(expectedExceptions);
+    },
+  );
+
+  it("list a shift that only the previous date's missed clock off overlaps", async ({
+    connector,
+    employee,
+  }) => {
+    await publishRoster(employee, ['00:00', '04:00']);
+
+    await syncWorkPeriod(employee, { date: '2027-03-07', end: '04:00' });
+
+    expect(await listExceptions(connector)).toMatchObject([{ reasons: ['not_clocked'] }]);
   });
 
-  it('list unrostered work, and do not hold it back', async ({ connector, employee, colleague }) => {
+  it('list the missed half of a split shift after a corrected start', async ({
+    connector,
+    employee,
+    manager,
+  }) => {
+    await publishRoster(employee, ['08:00', '17:00'], ['19:00', '22:00']);
+    const [{ shiftOnEventId }] = await syncWorkPeriod(employee);
+
+    const correctedStart = { shiftOnEventId, at: toTestInstant('08:00') };
+    await submitCorrection(manager, { employeeId: employee.id, times: [], correctedStart });
+
+    expect(await listExceptions(connector)).toMatchObject([{ reasons: ['not_clocked'] }]);
+  });
+
+  it('list unrostered work, and do not hold it back', async ({
+    connector,
+    employee,
+    colleague,
+  }) => {
     await publishRoster(colleague, ['09:00', '17:00']);
     await syncWorkPeriod(colleague);
 
     await syncWorkPeriod(employee);
 
-    expect(await listExceptions(connector)).toMatchObject([{ employeeExternalId: employee.externalId, reasons: ['unrostered'], isHeldBack: false }]);
+    expect(await listExceptions(connector)).toMatchObject([
+      { employeeExternalId: employee.externalId, reasons: ['unrostered'], isHeldBack: false },
+    ]);
   });
 
-  it('do not list a shift that was published during an open work period as not clocked', async ({ connector, employee }) => {
+  it('do not list a shift that was published during an open work period as not clocked', async ({
+    connector,
+    employee,
+  }) => {
     await syncWorkPeriod(employee, { start: '06:55', end: undefined });
 
     await publishRoster(employee, ['07:00', '11:00'], ['11:00', '17:00']);
 
-    expect(await listExceptions(connector)).toMatchObject([{ reasons: ['open', 'missing_clock_off'] }]);
+    expect(await listExceptions(connector)).toMatchObject([
+      { reasons: ['open', 'missing_clock_off'] },
+    ]);
   });
 });

@@ -3,7 +3,11 @@ import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { describe, expect } from 'vitest';
 
 import { listTimesheets, syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
-import { postCorrection, postCorrectionDecision, submitCorrection } from '../support/correctionRequests';
+import {
+  postCorrection,
+  postCorrectionDecision,
+  submitCorrection,
+} from '../support/correctionRequests';
 import { exportRecords } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
@@ -16,7 +20,10 @@ function listIds(records) {
 }
 
 function buildStartCorrection(shiftOnEvent, time) {
-  return { times: [], correctedStart: { shiftOnEventId: shiftOnEvent.id, at: toTestInstant(time) } };
+  return {
+    times: [],
+    correctedStart: { shiftOnEventId: shiftOnEvent.id, at: toTestInstant(time) },
+  };
 }
 
 describe("a correction that overlaps another date's work", () => {
@@ -25,11 +32,16 @@ describe("a correction that overlaps another date's work", () => {
 
     expect(await postCorrection(employee)).toMatchObject({
       status: 409,
-      body: { code: 'correction_overlap', message: 'The corrected times overlap the work of 2027-03-07 (23:00 to 09:05)' },
+      body: {
+        code: 'correction_overlap',
+        message: 'The corrected times overlap the work of 2027-03-07 (23:00 to 09:05)',
+      },
     });
   });
 
-  it("is accepted when that date's pending correction removes the overlap", async ({ employee }) => {
+  it("is accepted when that date's pending correction removes the overlap", async ({
+    employee,
+  }) => {
     await syncWorkPeriod(employee, SUNDAY_NIGHT);
     await submitCorrection(employee, SHORTER_SUNDAY);
 
@@ -41,11 +53,16 @@ describe("a correction that overlaps another date's work", () => {
     await submitCorrection(employee, SHORTER_SUNDAY);
     const correction = await submitCorrection(employee);
 
-    expect((await postCorrectionDecision(manager, correction)).body.code).toBe('correction_overlap');
+    expect((await postCorrectionDecision(manager, correction)).body.code).toBe(
+      'correction_overlap',
+    );
   });
 });
 
-it('counts a corrected work period that starts on the date before', async ({ employee, manager }) => {
+it('counts a corrected work period that starts on the date before', async ({
+  employee,
+  manager,
+}) => {
   const workPeriods = [{ ...buildInterval('23:50', '08:00', '2027-03-07'), breakMinutes: 30 }];
 
   await submitCorrection(manager, { employeeId: employee.id, workPeriods });
@@ -57,7 +74,9 @@ describe('seenRecordIds', () => {
   it("lets a manager's correction through when it is complete", async ({ employee, manager }) => {
     const seenRecordIds = listIds(await syncWorkPeriod(employee));
 
-    expect((await postCorrection(manager, { employeeId: employee.id, seenRecordIds })).status).toBe(200);
+    expect((await postCorrection(manager, { employeeId: employee.id, seenRecordIds })).status).toBe(
+      200,
+    );
   });
 
   it('makes a save over an unseen correction a conflict', async ({ employee, manager }) => {
@@ -70,7 +89,10 @@ describe('seenRecordIds', () => {
   it('makes a save over an unseen clock off a conflict', async ({ employee, manager }) => {
     const [shiftOn] = await syncWorkPeriod(employee);
 
-    const { body } = await postCorrection(manager, { employeeId: employee.id, seenRecordIds: [shiftOn.id] });
+    const { body } = await postCorrection(manager, {
+      employeeId: employee.id,
+      seenRecordIds: [shiftOn.id],
+    });
 
     expect(body.code).toBe('timesheet_changed');
   });
@@ -87,22 +109,34 @@ describe('seenRecordIds', () => {
 
     await submitCorrection(employee, { seenRecordIds: [id] });
 
-    expect(await listItems(employee, '/timesheet-corrections?from=2027-03-08&to=2027-03-08')).toMatchObject([{ status: 'withdrawn' }, { status: 'pending' }]);
+    expect(
+      await listItems(employee, '/timesheet-corrections?from=2027-03-08&to=2027-03-08'),
+    ).toMatchObject([{ status: 'withdrawn' }, { status: 'pending' }]);
   });
 });
 
 describe('a corrected start', () => {
-  it('counts to the clock off that follows its approval', async ({ employee, manager, connector }) => {
+  it('counts to the clock off that follows its approval', async ({
+    employee,
+    manager,
+    connector,
+  }) => {
     const [shiftOn, shiftOff] = buildWorkPeriod({ start: '11:00', end: '17:00' });
     await syncClockEvents(employee, [shiftOn]);
 
-    await submitCorrection(manager, { employeeId: employee.id, ...buildStartCorrection(shiftOn, '09:00') });
+    await submitCorrection(manager, {
+      employeeId: employee.id,
+      ...buildStartCorrection(shiftOn, '09:00'),
+    });
     await syncClockEvents(employee, [shiftOff]);
 
     expect(await exportRecords(connector, 'timesheets')).toMatchObject([{ workedMinutes: 450 }]);
   });
 
-  it('makes the default break due on a day that was too short for it', async ({ employee, manager }) => {
+  it('makes the default break due on a day that was too short for it', async ({
+    employee,
+    manager,
+  }) => {
     const [shiftOn] = await syncWorkPeriod(employee, { start: '16:50' });
     const correction = await submitCorrection(employee, buildStartCorrection(shiftOn, '09:00'));
 

@@ -62,6 +62,14 @@ describe('POST /timesheet-corrections', () => {
     expect(body.details.map(({ path }) => path.join('.'))).toEqual([expectedPath]);
   });
 
+  it("accepts tomorrow's date once a clock on can belong to it", async ({ api, employee }) => {
+    api.setCurrentTime('2027-03-10T22:00:00+11:00');
+
+    const correction = await submitCorrection(employee, { date: '2027-03-11', times: [] });
+
+    expect(correction.status).toBe('pending');
+  });
+
   it('sets needsReview and keeps its hours', async ({ employee }) => {
     await syncClockEvents(employee, buildWorkPeriod({ start: '09:00', end: '17:00' }));
 

@@ -3,11 +3,24 @@ import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { describe, expect } from 'vitest';
 
 import { listTimesheets, syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
-import { listReviewItems, postReviewDecision, submitCorrection } from '../support/correctionRequests';
+import {
+  listReviewItems,
+  postReviewDecision,
+  submitCorrection,
+} from '../support/correctionRequests';
 import { acknowledgeBatch, exportRecords, PAY_DAY, pullBatch } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
-import { buildPublishedShift, publishShifts } from '../support/rosterRequests';
+import {
+  assignPublishedShift,
+  buildPostedShift,
+  buildPublishedShift,
+  listShifts,
+  offerShift,
+  publishShifts,
+  requestShift,
+  sendManagerDecision,
+} from '../support/rosterRequests';
 
 const TUESDAY = '2027-03-09';
 const TODAY = '2027-03-10';
@@ -42,34 +55,50 @@ describe("a work period's date", () => {
   ])('without a roster, sent as %s, is %s', async ([sentDate, expectedDate], { employee }) => {
     await syncClockEvents(employee, setDate(buildNight(), sentDate));
 
-    expect(await listTimesheets(employee, '2027-03-01', TODAY)).toMatchObject([{ date: expectedDate }]);
+    expect(await listTimesheets(employee, '2027-03-01', TODAY)).toMatchObject([
+      { date: expectedDate },
+    ]);
   });
 
   it('can precede that of the work period before it', async ({ employee }) => {
-    await syncClockEvents(employee, setDate(buildWorkPeriod({ start: '22:10', end: '22:20' }), TUESDAY));
+    await syncClockEvents(
+      employee,
+      setDate(buildWorkPeriod({ start: '22:10', end: '22:20' }), TUESDAY),
+    );
 
     await syncWorkPeriod(employee, { start: '23:00', end: undefined });
 
-    expect(await listItems(employee, '/clock-events/latest')).toMatchObject([{ date: '2027-03-08', syncState: 'synced' }]);
+    expect(await listItems(employee, '/clock-events/latest')).toMatchObject([
+      { date: '2027-03-08', syncState: 'synced' },
+    ]);
   });
 });
 
 describe('a roster change', () => {
-  it('gives unrostered work the role and location of a later shift', async ({ employee, connector }) => {
+  it('gives unrostered work the role and location of a later shift', async ({
+    employee,
+    connector,
+  }) => {
     await syncWorkPeriod(employee);
 
     await publishShift(employee);
 
-    expect(await exportRecords(connector, 'timesheets')).toMatchObject([{ workPeriods: [{ role: 'Barista', location: 'Harbour St' }] }]);
+    expect(await exportRecords(connector, 'timesheets')).toMatchObject([
+      { workPeriods: [{ role: 'Barista', location: 'Harbour St' }] },
+    ]);
   });
 
-  it('that extends the shift of an open work period makes its clock off due later', async ({ employee }) => {
+  it('that extends the shift of an open work period makes its clock off due later', async ({
+    employee,
+  }) => {
     await publishShift(employee, buildInterval('07:00', '11:00', TODAY));
     await syncWorkPeriod(employee, { date: TODAY, start: '07:00', end: undefined });
 
     await publishShift(employee, buildInterval('07:00', '17:00', TODAY));
 
-    expect(await listTimesheets(employee, TODAY)).toMatchObject([{ needsReview: false, clockOffOverdueAt: toTestInstant('19:01', TODAY) }]);
+    expect(await listTimesheets(employee, TODAY)).toMatchObject([
+      { needsReview: false, clockOffOverdueAt: toTestInstant('19:01', TODAY) },
+    ]);
   });
 
   it('that shortens a worked shift puts the day in review', async ({ employee }) => {
@@ -81,13 +110,43 @@ describe('a roster change', () => {
     expect(await listTimesheets(employee)).toMatchObject([{ reviewReasons: ['outside_roster'] }]);
   });
 
-  it("that reassigns a long shift puts the former owner's day in review", async ({ employee, colleague }) => {
+  it("that reassigns a long shift puts the former owner's day in review", async ({
+    employee,
+    colleague,
+  }) => {
     await publishShift(employee, buildInterval('07:00', '19:00'));
     await syncWorkPeriod(employee, { start: '07:00', end: '19:00' });
 
     await publishShift(colleague, buildInterval('07:00', '19:00'));
 
     expect(await listTimesheets(employee)).toMatchObject([{ reviewReasons: ['long_work_period'] }]);
+  });
+
+  it('by an approved cover matches the open work period', async ({ employee, colleague }) => {
+    await publishShift(colleague, buildInterval('18:30', '23:00', TODAY));
+    const [shift] = await listShifts(colleague, TODAY);
+    await syncWorkPeriod(employee, { date: TODAY, start: '17:55', end: undefined });
+
+    await assignPublishedShift(employee, await offerShift(colleague, shift));
+
+    expect(await listTimesheets(employee, TODAY)).toMatchObject([
+      { workPeriods: [{ shiftId: shift.id }] },
+    ]);
+  });
+
+  it('by an approved request for a posted shift matches the open work period', async ({
+    employee,
+    manager,
+  }) => {
+    const shift = buildPostedShift(buildInterval('18:30', '23:00', TODAY));
+    await manager.post('/posted-shifts', shift);
+    await syncWorkPeriod(employee, { date: TODAY, start: '17:55', end: undefined });
+
+    await sendManagerDecision(manager, await requestShift(employee, shift), 'approved');
+
+    expect(await listTimesheets(employee, TODAY)).toMatchObject([
+      { workPeriods: [{ shiftId: shift.id }] },
+    ]);
   });
 
   it('does not reopen a confirmed day', async ({ employee, manager }) => {
@@ -106,21 +165,31 @@ describe('a roster change', () => {
     await publishShift(employee, buildInterval('09:00', '12:00'));
     await acknowledgeBatch(connector, batch);
 
-    expect(await listTimesheets(employee)).toMatchObject([{ status: 'exported', reviewReasons: [] }]);
+    expect(await listTimesheets(employee)).toMatchObject([
+      { status: 'exported', reviewReasons: [] },
+    ]);
   });
 
-  it('does not reopen an exported day, even when the next is corrected', async ({ employee, manager, connector }) => {
+  it('does not reopen an exported day, even when the next is corrected', async ({
+    employee,
+    manager,
+    connector,
+  }) => {
     await syncWorkPeriod(employee);
     await exportRecords(connector, 'timesheets');
 
     await publishShift(employee, buildInterval('09:00', '12:00'));
     await submitCorrection(manager, { employeeId: employee.id, date: TUESDAY });
 
-    expect(await listTimesheets(employee)).toMatchObject([{ status: 'exported', reviewReasons: [] }]);
+    expect(await listTimesheets(employee)).toMatchObject([
+      { status: 'exported', reviewReasons: [] },
+    ]);
   });
 });
 
-it('keeps the flag of a press whose phone clock is right again at its sync', async ({ employee }) => {
+it('keeps the flag of a press whose phone clock is right again at its sync', async ({
+  employee,
+}) => {
   await syncWorkPeriod(employee, { hasClockSkew: true });
 
   expect(await listTimesheets(employee)).toMatchObject([{ reviewReasons: ['clock_skew'] }]);

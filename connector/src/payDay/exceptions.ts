@@ -35,6 +35,7 @@ const REASON_TEXTS: Record<ExceptionReason, string> = {
   mocked_location: 'The phone reported a simulated location',
   off_site: 'Clocked away from the work site',
   not_clocked: 'Rostered but not clocked',
+  partly_clocked: 'Over 2 hours of a rostered shift were not clocked',
   on_leave: 'Rostered, but on leave',
   unrostered: 'Worked without a rostered shift',
   number_reused:

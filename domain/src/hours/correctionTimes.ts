@@ -48,23 +48,38 @@ function findInstantFrom(time: string, start: string, timezone: string): string 
   );
 }
 
-/** Returns the instant of a start `time`: near the first of `anchors` that it fits, or else on `date`. */
-export function resolveEnteredStart(
+function findInstantFollowing(
   time: string,
-  anchors: (string | undefined)[],
-  date: string,
+  previous: Interval,
   timezone: string,
-): string {
-  const instants = anchors.map((anchor) =>
-    findInstantNear(time, anchor, MAX_START_OFFSET_MINUTES, timezone),
-  );
-  return instants.find(Boolean) ?? toInstant(date, time, timezone);
+): string | undefined {
+  const instant = findInstantFrom(time, previous.start, timezone);
+  return calculateMinutesBetween(previous.end, instant) <= MAX_START_OFFSET_MINUTES
+    ? instant
+    : undefined;
 }
 
-/**
- * Converts a form's times to instants. A start is on `date`, unless it is near the suggested start or
- * the previous end. An end is the first after its start, unless it is near the suggested end.
- */
+interface StartContext {
+  date: string;
+  timezone: string;
+  suggestedStart: string | undefined;
+  /** The work period above this one in the form. */
+  previous?: Interval;
+}
+
+/** Returns the instant of a start `time`: near `suggestedStart`, else soon after `previous`, else on `date`. */
+export function resolveEnteredStart(
+  time: string,
+  { date, timezone, suggestedStart, previous }: StartContext,
+): string {
+  return (
+    findInstantNear(time, suggestedStart, MAX_START_OFFSET_MINUTES, timezone) ??
+    (previous && findInstantFollowing(time, previous, timezone)) ??
+    toInstant(date, time, timezone)
+  );
+}
+
+/** Converts a form's times to instants. An end is the first after its start, unless it is near the suggested end. */
 export function resolveEnteredTimes<Entry extends EnteredTimes>(
   entries: Entry[],
   date: string,
@@ -72,8 +87,12 @@ export function resolveEnteredTimes<Entry extends EnteredTimes>(
 ): Entry[] {
   const resolvedEntries: Entry[] = [];
   for (const entry of entries) {
-    const anchors = [entry.suggested?.start, resolvedEntries.at(-1)?.end];
-    const start = resolveEnteredStart(entry.start, anchors, date, timezone);
+    const start = resolveEnteredStart(entry.start, {
+      date,
+      timezone,
+      suggestedStart: entry.suggested?.start,
+      previous: resolvedEntries.at(-1),
+    });
     const isStartKept =
       entry.suggested &&
       Math.abs(calculateMinutesBetween(entry.suggested.start, start)) <= MAX_END_OFFSET_MINUTES;

@@ -60,6 +60,19 @@ export function buildAutoBreakEvent(
   });
 }
 
+/** Whether a correction leaves `countedPeriods` shorter than both `clockEvents` and the threshold. */
+export function isShortenedBelowThreshold(
+  clockEvents: ClockEvent[],
+  countedPeriods: ClockedWorkPeriod[],
+  { defaultBreakThresholdMinutes }: HoursPolicy,
+): boolean {
+  const countedMinutes = sumBy(countedPeriods, calculateElapsedMinutes);
+  return (
+    countedMinutes < defaultBreakThresholdMinutes &&
+    countedMinutes < sumBy(listWorkPeriods(clockEvents), calculateElapsedMinutes)
+  );
+}
+
 /** Returns the minutes that the `auto_break` among `clockEvents` deducts from `countedPeriods`. */
 export function calculateAutoBreakMinutes(
   clockEvents: ClockEvent[],

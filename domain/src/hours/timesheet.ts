@@ -10,7 +10,7 @@ import {
   listAppliedCorrectionsAround,
   listReplacedShiftOnEventIds,
 } from './correction';
-import { calculateAutoBreakMinutes } from './defaultBreak';
+import { calculateAutoBreakMinutes, isShortenedBelowThreshold } from './defaultBreak';
 import { calculateClockOffOverdueAt } from './missedPress';
 import type { HoursPolicy } from './policy';
 import { findMatchingShift } from './shiftMatching';
@@ -50,7 +50,11 @@ export function calculateTimesheet(
   ].map((period) => ({ ...period, shiftId: findMatchingShift(period, shifts)?.id ?? null }));
 
   // A corrected date has no default break.
-  const autoBreakMinutes = correction ? 0 : calculateAutoBreakMinutes(clockEvents, countedPeriods);
+  const hasDefaultBreak =
+    !correction && !isShortenedBelowThreshold(clockEvents, countedPeriods, policy);
+  const autoBreakMinutes = hasDefaultBreak
+    ? calculateAutoBreakMinutes(clockEvents, countedPeriods)
+    : 0;
   const openWorkPeriod = unreplacedPeriods.find(isOpen);
 
   const reviewReasons = unreplacedPeriods.flatMap((workPeriod) =>

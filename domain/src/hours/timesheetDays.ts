@@ -2,7 +2,7 @@ import { differenceBy, takeWhile } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 
 import { mergeClockEvents } from '../clock/clockState';
-import { DEFAULT_HOURS_SETTINGS } from '../schemas/business';
+import type { HoursSettings } from '../schemas/business';
 import type { ClockEvent } from '../schemas/clockEvent';
 import type { Correction, CorrectionInput } from '../schemas/correction';
 import type { Timesheet, TimesheetTotals } from '../schemas/timesheet';
@@ -21,6 +21,7 @@ export interface TimesheetDay extends TimesheetTotals {
   /** Oldest first. */
   corrections: Correction[];
   hasUnsyncedEvents: boolean;
+  settings: HoursSettings;
 }
 
 interface TimesheetDayInput extends TimesheetSources {
@@ -62,6 +63,7 @@ export function buildTimesheetDay(date: string, input: TimesheetDayInput): Times
     clockEvents,
     corrections: corrections.filter(isOnDate),
     hasUnsyncedEvents: clockEvents.some((event) => event.syncState === 'local'),
+    settings: policy,
   };
 }
 
@@ -80,17 +82,17 @@ export function calculateLiveMinutes(day: TimesheetDay, now: Date): number {
   );
 }
 
-/** The totals that depend on neither the roster nor the settings. */
+/** The totals that do not depend on the roster. */
 export type Hours = Pick<
   TimesheetTotals,
   'workedMinutes' | 'breakMinutes' | 'isDefaultBreak' | 'workPeriods'
 >;
 
 export function calculateHours(
-  { date, clockEvents }: Pick<TimesheetDay, 'date' | 'clockEvents'>,
+  { date, clockEvents, settings }: TimesheetDay,
   corrections: CorrectionEffect[],
 ): Hours {
-  const policy = { ...DEFAULT_HOURS_SETTINGS, defaultBreakMinutes: null };
+  const policy = { ...settings, defaultBreakMinutes: null };
   const totals = calculateTimesheet(clockEvents, { date, corrections, shifts: [], policy });
   return pick(totals, ['workedMinutes', 'breakMinutes', 'isDefaultBreak', 'workPeriods']);
 }

@@ -1,6 +1,8 @@
+import { addHours } from 'date-fns/addHours';
 import { z } from 'zod';
 
 import { isSameOrAdjacentDate, toBusinessDate } from '../businessDate';
+import { MAX_HOURS_BEFORE_SHIFT } from '../hours/shiftMatching';
 import { calculateElapsedMinutes, hasOverlap } from '../hours/workPeriod';
 import { MAX_BREAK_MINUTES } from './business';
 import { createLimitedTextSchema, dateSchema, idSchema, instantSchema } from './common';
@@ -82,7 +84,7 @@ export function createCorrectionInputSchema(
       context.addIssue({ code: 'custom', path, message });
 
     // A work period that is clocked on before midnight can belong to tomorrow.
-    if (!correctedStart && date > toBusinessDate(clock.now, clock.timezone))
+    if (date > toBusinessDate(addHours(clock.now, MAX_HOURS_BEFORE_SHIFT), clock.timezone))
       addIssue(['date'], 'This day is still to come');
     if (correctedStart && correctedStart.at > clock.now.toISOString())
       addIssue(['correctedStart'], 'This time is still to come');

@@ -8,6 +8,7 @@ const exceptionReasonSchema = z.enum([
   'open',
   ...reviewItemSchema.shape.reasons.element.options,
   'not_clocked',
+  'partly_clocked',
   'on_leave',
   'unrostered',
   'number_reused',

@@ -1,8 +1,12 @@
-import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { randomUUID } from 'node:crypto';
 
 import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
-import { buildWorkPeriod, TEST_EMPLOYEE_ID, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import {
+  buildWorkPeriod,
+  TEST_EMPLOYEE_ID,
+  toTestInstant,
+} from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
@@ -131,14 +135,23 @@ describe('Team today', () => {
     const [morning, evening] = [buildInterval('05:00', '08:00'), buildInterval('16:00', '20:00')];
 
     await openTeamToday([
-      buildTeamMember('Jun', 'Lee', { ...evening, state: 'rostered_later', rosteredShifts: [morning, evening], finishedWorkPeriods: [morning] }),
+      buildTeamMember('Jun', 'Lee', {
+        ...evening,
+        state: 'rostered_later',
+        rosteredShifts: [morning, evening],
+        finishedWorkPeriods: [morning],
+      }),
     ]);
 
-    expect(getButton(/Later today/)).toHaveTextContent(/5:00 am – 8:00 amRostered 4:00 pm – 8:00 pm/);
+    expect(getButton(/Later today/)).toHaveTextContent(
+      /5:00 am – 8:00 amRostered 4:00 pm – 8:00 pm/,
+    );
   });
 
   it("offers no approval of the manager's own correction", async () => {
-    const { server } = await openTeamToday([buildTeamMember('Priya', 'Nair', { id: TEST_EMPLOYEE_ID })]);
+    const { server } = await openTeamToday([
+      buildTeamMember('Priya', 'Nair', { id: TEST_EMPLOYEE_ID }),
+    ]);
     server.setItems('/timesheet-corrections', [buildCorrection({ status: 'pending' })]);
     await advanceTime(120_000);
 

@@ -6,7 +6,12 @@ import { buildErrorResponse, FakeResponse } from '../../../dev/fakes/InMemorySer
 import { fillField, getButton, openTab, pressButton, setTime, setValue } from '../support/actions';
 import { COLLEAGUE_PROFILE } from '../support/profiles';
 import { buildShift } from '../support/shifts';
-import { createSignedInPhone, dropNextResponse, renderApp, renderSignedInApp } from '../support/testPhone';
+import {
+  createSignedInPhone,
+  dropNextResponse,
+  renderApp,
+  renderSignedInApp,
+} from '../support/testPhone';
 
 const MORNING = { start: '04:00', end: '08:00' };
 
@@ -37,7 +42,9 @@ describe('a timesheet', () => {
   });
 
   it('shows a paid break as paid', async () => {
-    await openDay({ workPeriod: { ...MORNING, breaks: [['06:00', '06:10']], maxPaidBreakMinutes: 10 } });
+    await openDay({
+      workPeriod: { ...MORNING, breaks: [['06:00', '06:10']], maxPaidBreakMinutes: 10 },
+    });
 
     expect(screen.getByText('10 min, counted as time worked.')).toBeOnTheScreen();
   });
@@ -213,12 +220,17 @@ describe("a manager's review", () => {
   });
 
   it('recounts rejected work periods', async () => {
-    const { server } = await openReviewItem({ syncState: 'rejected', rejectionReason: 'invalid_order' });
+    const { server } = await openReviewItem({
+      syncState: 'rejected',
+      rejectionReason: 'invalid_order',
+    });
 
     await pressButton('Count 1 day as clocked');
     await pressButton('Count them');
 
-    expect(server.listRequests('POST /review-items/recount')).toMatchObject([{ body: { employeeId } }]);
+    expect(server.listRequests('POST /review-items/recount')).toMatchObject([
+      { body: { employeeId } },
+    ]);
   });
 
   it('retries a save under the same id', async () => {

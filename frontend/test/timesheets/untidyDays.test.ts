@@ -2,7 +2,15 @@ import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockE
 import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { screen } from '@testing-library/react-native';
 
-import { fillField, openTab, pickValue, pressButton, setTime, setValue, submitPicker } from '../support/actions';
+import {
+  fillField,
+  openTab,
+  pickValue,
+  pressButton,
+  setTime,
+  setValue,
+  submitPicker,
+} from '../support/actions';
 import { addCorrectionRoutes } from '../support/correctionRoutes';
 import { buildShiftOn, setRoster } from '../support/shifts';
 import { createSignedInPhone, renderApp, restartApp } from '../support/testPhone';
@@ -10,7 +18,10 @@ import { createSignedInPhone, renderApp, restartApp } from '../support/testPhone
 const MONDAY = '2027-03-08';
 const TUESDAY = '2027-03-09';
 
-async function renderTuesdayAt(time, { events = [], corrections = [], shifts = [], profile = {} } = {}) {
+async function renderTuesdayAt(
+  time,
+  { events = [], corrections = [], shifts = [], profile = {} } = {},
+) {
   jest.setSystemTime(new Date(toTestInstant(time, TUESDAY)));
   const phone = await createSignedInPhone(profile);
   phone.serverClockEvents.push(...events);
@@ -102,7 +113,11 @@ describe('entering the real times', () => {
 
   it("offers the next day's presses as their own correction", async () => {
     const [shiftOn] = buildWorkPeriod({ start: '09:00' });
-    const tuesdayBreak = buildWorkPeriod({ date: TUESDAY, start: '09:00', breaks: [['12:00', '12:45']] })
+    const tuesdayBreak = buildWorkPeriod({
+      date: TUESDAY,
+      start: '09:00',
+      breaks: [['12:00', '12:45']],
+    })
       .slice(1)
       .map((event) => ({ ...event, date: MONDAY, shiftOnEventId: shiftOn.id }));
     const { corrections } = await renderTuesdayAt('19:00', {
@@ -115,18 +130,24 @@ describe('entering the real times', () => {
     await fillField('Reason', 'I was still clocked on');
     await pressButton('Send to manager');
 
-    expect(corrections[1].workPeriods).toEqual([{ ...buildInterval('10:00', '18:00', TUESDAY), breakMinutes: 45 }]);
+    expect(corrections[1].workPeriods).toEqual([
+      { ...buildInterval('10:00', '18:00', TUESDAY), breakMinutes: 45 },
+    ]);
   });
 });
 
 describe('the correction form', () => {
   it('names the work that its times overlap', async () => {
-    await renderTuesdayAt('09:00', { events: buildWorkPeriod({ date: '2027-03-07', start: '23:30', end: '09:05' }) });
+    await renderTuesdayAt('09:00', {
+      events: buildWorkPeriod({ date: '2027-03-07', start: '23:30', end: '09:05' }),
+    });
     await addMissingDay(MONDAY);
 
     await pressButton('Send to manager');
 
-    expect(screen.getByText(/overlap work on Sunday 7 March \(11:30 pm – 9:05 am Mon\)/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/overlap work on Sunday 7 March \(11:30 pm – 9:05 am Mon\)/),
+    ).toBeOnTheScreen();
   });
 
   it('asks before it sends over 14 hours', async () => {

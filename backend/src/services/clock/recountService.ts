@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { planRecount } from '@shiftlark/domain/clock/recount';
+import { EMPTY_RECOUNT_PLAN, planRecount, type RecountPlan } from '@shiftlark/domain/clock/recount';
 import { getHoursPolicy } from '@shiftlark/domain/hours/policy';
 import { listDueAutoBreakEvents } from '@shiftlark/domain/hours/timesheetUpdates';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 import type { Recount } from '@shiftlark/domain/schemas/review';
-import { uniq } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
-import { clockEvents } from '../../models/clockEvents';
+import { type ClockEventRow, clockEvents } from '../../models/clockEvents';
 import { assertCanDecideFor, getAccessibleEmployee } from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
@@ -19,24 +19,18 @@ import { recalculateTimesheets } from '../timesheets/timesheetWrites';
 import { findUnresolvedRejections, insertClockEvents } from './clockEventService';
 import { loadSyncState } from './clockSyncState';
 
-interface RecountPlan extends Recount {
-  countedEvents: ClockEvent[];
-  /** The manual clock off and the default breaks that `countedEvents` need. */
-  addedEvents: ClockEvent[];
-}
-
 async function loadRecountPlan(
   database: Database,
   { business, now }: EmployeeContext,
   employee: Employee,
-): Promise<RecountPlan> {
+): Promise<RecountPlan & Recount & { autoBreakEvents: ClockEvent[] }> {
   const rejectedEvents = await findUnresolvedRejections(database, employee.id);
   const events = rejectedEvents.filter((event) => event.rejectionReason === 'invalid_order');
-  if (events.length === 0) return { dates: [], countedEvents: [], addedEvents: [] };
+  if (events.length === 0) return { ...EMPTY_RECOUNT_PLAN, dates: [], autoBreakEvents: [] };
 
   const state = await loadSyncState(database, { employee, business }, { events });
   const acceptedEvents = state.storedEvents.filter((event) => event.syncState === 'synced');
-  const { countedEvents, closingEvents } = planRecount(acceptedEvents, events, {
+  const plan = planRecount(acceptedEvents, events, {
     now,
     timezone: business.timezone,
     employmentEndDate: employee.employmentEndDate,
@@ -44,13 +38,24 @@ async function loadRecountPlan(
   });
   const autoBreakEvents = listDueAutoBreakEvents({
     storedEvents: acceptedEvents,
-    newEvents: countedEvents,
+    newEvents: plan.countedEvents,
     corrections: state.corrections,
     policy: getHoursPolicy(employee, business),
     createId: randomUUID,
   });
-  const dates = uniq(countedEvents.map((event) => event.date));
-  return { dates, countedEvents, addedEvents: [...closingEvents, ...autoBreakEvents] };
+  return { ...plan, autoBreakEvents, dates: uniq(plan.countedEvents.map(({ date }) => date)) };
+}
+
+async function updateClockEvents(
+  transaction: Database,
+  events: ClockEvent[],
+  changes: Partial<ClockEventRow>,
+): Promise<void> {
+  const ids = events.map((event) => event.id);
+  await transaction
+    .update(clockEvents)
+    .set(changes)
+    .where(buildAnyOfCondition(clockEvents.id, ids));
 }
 
 export async function previewRecount(
@@ -70,20 +75,23 @@ export async function recountClockEvents(
   await assertCanDecideFor(context.database, context, employeeId, 'own_timesheet');
 
   return runWithEmployeeLock(context, employeeId, async (transaction) => {
-    const { dates, countedEvents, addedEvents } = await loadRecountPlan(
-      transaction,
-      context,
-      employee,
-    );
-    const countedIds = countedEvents.map((event) => event.id);
-    await transaction
-      .update(clockEvents)
-      .set({ syncState: 'synced', rejectionReason: null })
-      .where(buildAnyOfCondition(clockEvents.id, countedIds));
-    await insertClockEvents(transaction, addedEvents, context.now);
+    const plan = await loadRecountPlan(transaction, context, employee);
+    const { dates, countedEvents, closingEvents } = plan;
+    await updateClockEvents(transaction, plan.dismissedEvents, {
+      syncState: 'rejected',
+      rejectionReason: 'invalid_order',
+      reviewedAt: context.now.toISOString(),
+    });
+    for (const [date, events] of Object.entries(groupBy(countedEvents, (event) => event.date)))
+      await updateClockEvents(transaction, events, {
+        date,
+        syncState: 'synced',
+        rejectionReason: null,
+      });
+    await insertClockEvents(transaction, [...closingEvents, ...plan.autoBreakEvents], context.now);
     await recalculateTimesheets(transaction, context.business.timezone, [
       ...countedEvents,
-      ...addedEvents,
+      ...closingEvents,
     ]);
 
     for (const recordId of uniq(countedEvents.map((event) => event.shiftOnEventId))) {

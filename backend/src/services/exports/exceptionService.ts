@@ -7,11 +7,12 @@ import {
   externalIdSchema,
   type Page,
 } from '@shiftlark/domain/schemas/common';
+import { MISSED_PRESS_REASONS } from '@shiftlark/domain/schemas/timesheet';
 import type {
   ExceptionReason,
   TimesheetException,
 } from '@shiftlark/domain/schemas/timesheetException';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, type SQL, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -26,6 +27,11 @@ import { selectLeavePeriods } from '../timesheets/leavePeriods';
 import { addReviewReasons, selectReviewDates } from '../timesheets/reviewService';
 import { buildShiftOverlapCondition } from '../timesheets/timesheetSources';
 import { EMPLOYEE_REFERENCE_COLUMNS } from './recordExport';
+
+/** More than this of a shift without work suggests a missed clock on. */
+const MAX_UNCLOCKED_MINUTES = 120;
+
+type UnclockedShift = Interval & { isPartlyClocked: boolean };
 
 const exceptionDate = sql<string>`exception.date`;
 
@@ -50,29 +56,43 @@ function selectDays({ business }: BusinessContext, range: DateRange): SQL {
 }
 
 /**
- * Selects the rostered shifts that have started and that no work period references or overlaps. An
- * approved correction resolves its date, because it can also record that the employee did not work.
+ * Selects `clocked(duration)`: how much of the outer query's shift is clocked, or null for none. An open
+ * work period lasts to the shift's end. Another date's missed press covers nothing.
+ */
+function selectClockedDuration(): SQL {
+  return sql`lateral (
+    select sum(least(work_period."end", ${shifts.end}) - greatest(work_period.start, ${shifts.start})) as duration
+    from ${timesheets}, jsonb_to_recordset(${timesheets.workPeriods})
+      as work_period("shiftId" uuid, start timestamptz, "end" timestamptz)
+    where ${timesheets.employeeId} = ${shifts.employeeId}
+      and ${timesheets.date} between day.date - 1 and day.date + 1
+      and (${timesheets.date} = day.date or not ${arrayOverlaps(timesheets.reviewReasons, [...MISSED_PRESS_REASONS])})
+      and (work_period."shiftId" = ${shifts.id}
+        or (work_period.start < ${shifts.end} and ${shifts.start} < coalesce(work_period."end", ${timesheets.clockOffOverdueAt}, work_period.start)))
+  ) as clocked`;
+}
+
+/**
+ * Selects the started shifts that are unclocked wholly, or for over `MAX_UNCLOCKED_MINUTES`. An approved
+ * correction of the date's work periods resolves it, because it can also record that there was no work.
  */
 function selectUnclockedShifts(context: BusinessContext, range: DateRange): SQL {
   const { business, now } = context;
+  const isPartlyClocked = sql<boolean>`clocked.duration is not null`;
   return sql`
-    select ${shifts.employeeId}, day.date, ${toJsonObject({ start: shifts.start, end: shifts.end })} as shift
+    select ${shifts.employeeId}, day.date, ${toJsonObject({ start: shifts.start, end: shifts.end, isPartlyClocked })} as shift
     from ${selectDays(context, range)}
     join ${shifts} on ${shifts.start} >= day.start and ${shifts.start} < day."end"
+    cross join ${selectClockedDuration()}
     where ${shifts.businessId} = ${business.id} and ${shifts.status} = 'rostered'
       and ${shifts.start} between ${toInstantRange(range, business.timezone).start} and ${now.toISOString()}
-      and not exists (
-        select from ${timesheets}, jsonb_to_recordset(${timesheets.workPeriods})
-          as work_period("shiftId" uuid, start timestamptz, "end" timestamptz)
-        where ${timesheets.employeeId} = ${shifts.employeeId}
-          and ${timesheets.date} between day.date - 1 and day.date + 1
-          and (work_period."shiftId" = ${shifts.id}
-            or (work_period.start < ${shifts.end} and ${shifts.start} <= coalesce(work_period."end", ${timesheets.clockOffOverdueAt}, work_period.start)))
-      )
+      and (clocked.duration is null
+        or ${shifts.end} - ${shifts.start} - clocked.duration > make_interval(mins => ${MAX_UNCLOCKED_MINUTES}))
       and not exists (
         select from ${timesheetCorrections}
         where ${timesheetCorrections.employeeId} = ${shifts.employeeId}
           and ${timesheetCorrections.date} = day.date and ${timesheetCorrections.status} = 'approved'
+          and ${timesheetCorrections.correctedStart} is null
       )`;
 }
 
@@ -141,7 +161,7 @@ export async function listTimesheetExceptions(
       ...EMPLOYEE_REFERENCE_COLUMNS,
       employeeId: employees.id,
       date: exceptionDate,
-      unclockedShifts: sql<Interval[]>`exception.unclocked_shifts`,
+      unclockedShifts: sql<UnclockedShift[]>`exception.unclocked_shifts`,
       leavePeriods: selectLeavePeriods(database, { from: exceptionDate, to: exceptionDate }),
       isUnrostered: sql<boolean>`exception.is_unrostered`,
       isNumberReused: reusedNumberCondition,
@@ -168,8 +188,8 @@ export async function listTimesheetExceptions(
       const reasons: ExceptionReason[] = [...row.reasons];
       if (row.timesheet?.status === 'open') reasons.unshift('open');
       for (const shift of row.unclockedShifts) {
-        const isOnLeave = isCoveredByLeave(shift, row.leavePeriods, business.timezone);
-        reasons.push(isOnLeave ? 'on_leave' : 'not_clocked');
+        if (isCoveredByLeave(shift, row.leavePeriods, business.timezone)) reasons.push('on_leave');
+        else reasons.push(shift.isPartlyClocked ? 'partly_clocked' : 'not_clocked');
       }
       if (row.isUnrostered) reasons.push('unrostered');
       if (row.isNumberReused) reasons.push('number_reused');

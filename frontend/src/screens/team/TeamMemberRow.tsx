@@ -1,4 +1,5 @@
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { hasOverlap } from '@shiftlark/domain/hours/workPeriod';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
 import { isOffSite } from '@shiftlark/domain/workSite';
@@ -24,7 +25,7 @@ function formatStart(start: string, businessTime: BusinessTime): string {
     : formatDateTime(start);
 }
 
-/** Lists today's work periods, then the unworked shift or the remaining parts of a split shift. */
+/** Lists today's work periods, then the unworked shift or the other parts of a split shift. */
 function describeTimes(member: TeamMember, businessTime: BusinessTime): string[] {
   const { state, start, end, finishedWorkPeriods, rosteredShifts } = member;
   const formatInterval = (interval: Interval): string =>
@@ -33,9 +34,10 @@ function describeTimes(member: TeamMember, businessTime: BusinessTime): string[]
   const lines = finishedWorkPeriods.map(formatInterval);
   if (end === null) lines.push(`Since ${formatStart(start, businessTime)}`);
   if (rosteredShifts.length > 1) {
-    const lastWorkedAt = finishedWorkPeriods.at(-1)?.end ?? '';
-    const remainingShifts = rosteredShifts.filter((shift) => shift.start >= lastWorkedAt);
-    lines.push(...remainingShifts.map((shift) => `Rostered ${formatInterval(shift)}`));
+    const unworkedShifts = rosteredShifts.filter(
+      (shift) => !finishedWorkPeriods.some((period) => hasOverlap(period, shift)),
+    );
+    lines.push(...unworkedShifts.map((shift) => `Rostered ${formatInterval(shift)}`));
   } else if (end !== null && state !== 'finished') {
     lines.push(`Rostered ${formatStart(start, businessTime)}`);
   }

@@ -65,7 +65,6 @@ export function findCorrectionBlocker(
   isOwnDay: boolean,
   today: string,
 ): 'future' | 'pending' | null {
-  const isOpen = day.status === 'open';
-  if (day.date > today && !isOpen) return 'future';
-  return day.pendingCorrection && !(isOwnDay && isOpen) ? 'pending' : null;
+  if (day.date > today && day.workPeriods.length === 0) return 'future';
+  return day.pendingCorrection && !(isOwnDay && day.status === 'open') ? 'pending' : null;
 }

@@ -74,8 +74,11 @@ export function createStartFormSchema(
 ): z.ZodType<CorrectionInput, { correctedStart: string; reason: string }> {
   return z
     .transform((values: { correctedStart: string; reason: string }): CorrectionInput => {
-      const anchors = [draft.correctedStart.at];
-      const at = resolveEnteredStart(values.correctedStart, anchors, draft.date, clock.timezone);
+      const at = resolveEnteredStart(values.correctedStart, {
+        date: draft.date,
+        timezone: clock.timezone,
+        suggestedStart: draft.correctedStart.at,
+      });
       return { ...draft, reason: values.reason, correctedStart: { ...draft.correctedStart, at } };
     })
     .pipe(createCorrectionInputSchema(clock));
