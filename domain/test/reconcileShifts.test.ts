@@ -179,4 +179,10 @@ describe('a posted shift', () => {
 
     expect(listRoster([buildPostedShift('A')], [row])).toEqual(['A 09:00']);
   });
+
+  it("is replaced when its employee's published shift moves onto it", () => {
+    const shifts = [buildShift(buildRow('A', '10:00-18:00')), buildPostedShift('A')];
+
+    expect(listRoster(shifts, [buildRow('A')])).toEqual(['A 09:00']);
+  });
 });

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { groupBy, sortBy } from 'es-toolkit/array';
 
 import { toBusinessDate } from '../businessDate';
 import type { PublishedShift } from '../schemas/shift';
@@ -22,21 +22,26 @@ export interface ShiftMatchInput {
 
 type Item = ListedShift | StoredShift;
 type Rule = MatchRule<ListedShift, StoredShift>;
+type Predicate = (row: ListedShift, shift: StoredShift) => boolean;
 
 const isActive = (shift: StoredShift): boolean => shift.status !== 'cancelled';
 const isApproved = (shift: StoredShift): boolean =>
   isActive(shift) && shift.formerEmployeeIds.length > 0;
-const hasKnownEmployee = ({ employeeId }: ListedShift, shift: StoredShift): boolean =>
-  employeeId === shift.employeeId || shift.formerEmployeeIds.includes(employeeId);
+const isContinuation: Predicate = (row, shift) =>
+  (row.employeeId === shift.employeeId || shift.formerEmployeeIds.includes(row.employeeId)) &&
+  areTimesOverlapping(row, shift);
 
-const getLocationKey = ({ location }: Item): string => location.toLowerCase();
 const getDetailsKey = (item: Item): string[] => [item.start, item.end, getJobKey(item)];
-const getListedEmployeeId = (item: Item): unknown =>
-  'id' in item && isApproved(item) ? item.formerEmployeeIds[0] : item.employeeId;
+const getAssignmentKey = (item: Item): unknown[] => [item.employeeId, item.start, item.end];
+const getListingKey = (item: Item): unknown[] => [
+  'id' in item && isApproved(item) ? item.formerEmployeeIds[0] : item.employeeId,
+  getDetailsKey(item),
+];
 
 /** Returns the stored shift that each row means. The rules are numbered as in docs/roster.md. */
 export function matchShifts(input: ShiftMatchInput): Map<ListedShift, StoredShift> {
   const { rows, replacedShifts, pendingRequests, timezone } = input;
+  // Of equal shifts, the last is cancelled, so those with an approval or a request come first.
   const shifts = sortBy(input.storedShifts, [
     (shift) => shift.source === 'app',
     (shift) => !isApproved(shift),
@@ -45,30 +50,30 @@ export function matchShifts(input: ShiftMatchInput): Map<ListedShift, StoredShif
   const storedIds = collectExternalIds(shifts);
   const listedIds = collectExternalIds(rows);
   const requestKeys = new Set(pendingRequests.map((item) => `${item.shiftId}/${item.employeeId}`));
+  const rowsByEmployeeId = groupBy(rows, (row) => row.employeeId ?? '');
   const matches = new Map<ListedShift, StoredShift>();
 
-  function isInScope(row: ListedShift, shift: StoredShift): boolean {
+  const isInScope: Predicate = (row, shift) => {
     if (row.cancelled || (!row.employeeId && getJobKey(row) !== getJobKey(shift))) return false;
     if (shift.source === 'app') return hasSameTimes(row, shift);
     if (replacedShifts.has(shift)) return true;
-    return !row.externalId && getLocationKey(row) === getLocationKey(shift);
-  }
-  const canMatch = (row: ListedShift, shift: StoredShift): boolean =>
+    return !row.externalId && row.location.toLowerCase() === shift.location.toLowerCase();
+  };
+  const canMatch: Predicate = (row, shift) =>
     !storedIds.has(row.externalId) && !listedIds.has(shift.externalId) && isInScope(row, shift);
-  const isContinuation = (row: ListedShift, shift: StoredShift): boolean =>
-    hasKnownEmployee(row, shift) && areTimesOverlapping(row, shift);
-  const isConfirmation = (row: ListedShift, shift: StoredShift): boolean =>
-    row.employeeId === shift.employeeId && areTimesOverlapping(row, shift) && isInScope(row, shift);
-  const isEmployeeBusy = (shift: StoredShift): boolean =>
-    rows.some((row) => row.employeeId === shift.employeeId && areTimesOverlapping(row, shift));
+  const canContinue: Predicate = (row, shift) => isContinuation(row, shift) && canMatch(row, shift);
   const isRemovable = (shift: StoredShift): boolean => isActive(shift) && replacedShifts.has(shift);
+  const listConfirmingRows = (shift: StoredShift): ListedShift[] =>
+    (rowsByEmployeeId[shift.employeeId ?? ''] ?? []).filter(
+      (row) => areTimesOverlapping(row, shift) && isInScope(row, shift),
+    );
 
   const idRule: Rule = {
     getKey: (item) => item.externalId,
     isCandidate: (shift) => listedIds.has(shift.externalId),
   };
   const continuationRules: Rule[] = [
-    // 1. The same id and employee.
+    // 1. The same id and a present or former employee, at overlapping times.
     { ...idRule, isMatch: (row, shift) => isActive(shift) && isContinuation(row, shift) },
     // 2. An unfilled shift that the row's employee requested.
     {
@@ -77,72 +82,55 @@ export function matchShifts(input: ShiftMatchInput): Map<ListedShift, StoredShif
       isMatch: (row, shift) =>
         requestKeys.has(`${shift.id}/${row.employeeId}`) && canMatch(row, shift),
     },
-    // 3. The shift as it was last listed, or as it was approved.
-    {
-      getKey: (item) => [getListedEmployeeId(item), getDetailsKey(item)],
-      isCandidate: isActive,
-      isMatch: canMatch,
-    },
-    {
-      getKey: (item) => [item.employeeId, item.start, item.end],
-      isCandidate: isApproved,
-      isMatch: isInScope,
-    },
-    // 4. The same employee at overlapping times.
-    {
-      getKey: (item) => item.employeeId,
-      isCandidate: (shift) => isActive(shift) && !isApproved(shift),
-      isMatch: (row, shift) => isContinuation(row, shift) && canMatch(row, shift),
-    },
-    // 5. An approval that the row confirms, whatever their ids.
-    { getKey: (item) => item.employeeId, isCandidate: isApproved, isMatch: isConfirmation },
-    // 6. An approval that the row predates.
-    {
-      getKey: () => null,
-      isCandidate: isApproved,
-      isMatch: (row, shift) => isContinuation(row, shift) && canMatch(row, shift),
-    },
+    // 3. The shift exactly as it was last listed.
+    { getKey: getListingKey, isCandidate: isActive, isMatch: canMatch },
+    // 4. Its present employee, at the same times or else overlapping ones.
+    { getKey: getAssignmentKey, isCandidate: isActive, isMatch: canMatch },
+    { getKey: (item) => item.employeeId, isCandidate: isActive, isMatch: canContinue },
+    // 5. A former employee at overlapping times.
+    { getKey: () => null, isCandidate: isApproved, isMatch: canContinue },
   ];
+
+  /** 6. Moves an approved shift to an unmatched row that confirms it. Returns whether any moved. */
+  function matchApprovedShifts(): boolean {
+    const rowsByShift = new Map([...matches].map(([row, shift]) => [shift, row]));
+    let hasMoved = false;
+    for (const shift of shifts.filter(isApproved)) {
+      const previousRow = rowsByShift.get(shift);
+      const row = listConfirmingRows(shift).find((item) => !matches.has(item));
+      if (!row || previousRow?.employeeId === shift.employeeId) continue;
+      if (previousRow) matches.delete(previousRow);
+      matches.set(row, shift);
+      hasMoved = true;
+    }
+    return hasMoved;
+  }
+
   const replacementRules: Rule[] = [
     // 7. The same id.
     idRule,
     // 8. The same employee, date and location.
     {
-      getKey: (item) => [
-        item.employeeId,
-        toBusinessDate(item.start, timezone),
-        getLocationKey(item),
-      ],
+      getKey: ({ employeeId, start, location }) =>
+        `${employeeId}/${toBusinessDate(start, timezone)}/${location.toLowerCase()}`,
       isCandidate: (shift) => isRemovable(shift) && shift.employeeId !== null && !isApproved(shift),
       isMatch: canMatch,
     },
-    // 9. A cancelled shift that is listed again.
+    // 9. A cancelled shift that is listed again, unless another row has its approved employee.
     {
       getKey: getDetailsKey,
       isCandidate: (shift) =>
         !isActive(shift) && !shift.isListedAsCancelled && shift.source === 'desktop',
       isMatch: (row, shift) =>
-        hasKnownEmployee(row, shift) &&
-        canMatch(row, shift) &&
-        (row.employeeId === shift.employeeId || !isEmployeeBusy(shift)),
+        canContinue(row, shift) &&
+        (row.employeeId === shift.employeeId || listConfirmingRows(shift).length === 0),
     },
     // 10. The same shift with another employee.
     { getKey: getDetailsKey, isCandidate: isRemovable, isMatch: canMatch },
   ];
 
-  /** Rule 5 also takes a shift from a row that predates its approval. Returns whether it took any. */
-  function rematchConfirmedShifts(): boolean {
-    const unmatchedRows = rows.filter((row) => !matches.has(row));
-    for (const [staleRow, shift] of [...matches]) {
-      if (staleRow.employeeId === shift.employeeId || !isApproved(shift)) continue;
-      const row = unmatchedRows.find((row) => isConfirmation(row, shift) && !matches.has(row));
-      if (row) matches.set(row, shift).delete(staleRow);
-    }
-    return unmatchedRows.some((row) => matches.has(row));
-  }
-
   do {
     matchRecords(rows, shifts, continuationRules, matches);
-  } while (rematchConfirmedShifts());
+  } while (matchApprovedShifts());
   return matchRecords(rows, shifts, replacementRules, matches);
 }
