@@ -51,6 +51,19 @@ describe('leave file', () => {
     ]);
   });
 
+  it('lists each change in a dry run', async ({ computer }) => {
+    await computer.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(15), buildRow(22)]);
+    const row = '1001,Leave,Annual leave,15/3/27,16/3/27';
+
+    const { details } = await computer.syncFile(RANGE_FILE_NAME, [HEADER, row], '--dry-run');
+
+    expect(details.slice(1)).toEqual([
+      'Changed: Priya Nair (1001), Annual leave, 15 Mar 2027 to 16 Mar 2027 (was 15 Mar 2027)',
+      'Cancelled: Priya Nair (1001), Annual leave, 22 Mar 2027',
+      '1 employee would be notified.',
+    ]);
+  });
+
   it('asks before it cancels most of the range', async ({ computer }) => {
     await computer.syncFile(RANGE_FILE_NAME, [HEADER, ...[1, 2, 3, 4, 5, 6].map(buildRow)]);
 

@@ -22,9 +22,9 @@ async function countShifts(employee) {
 }
 
 describe("one venue's file with a row at another venue", () => {
-  async function syncStrayRow(computer) {
+  async function syncStrayRow(computer, wharfShiftCount = 8) {
     await syncRoster(computer, 'roster-quay.csv', buildRows('Quay', 20));
-    await syncRoster(computer, 'roster-wharf.csv', buildRows('Wharf', 8));
+    await syncRoster(computer, 'roster-wharf.csv', buildRows('Wharf', wharfShiftCount));
     return syncRoster(computer, 'roster-quay.csv', buildRows('Quay', 20), buildRows('Wharf', 1));
   }
 
@@ -35,6 +35,12 @@ describe("one venue's file with a row at another venue", () => {
       'The file would cancel 7 of the 8 shifts at Wharf from 11 Mar 2027 to 30 Mar 2027. Is it complete?',
       'Priya Nair (1001), 12 Mar 2027, 17:00 to 22:00, Bar, Wharf',
     ]);
+  });
+
+  it('asks about a venue that has only a few shifts', async ({ computer }) => {
+    const { details } = await syncStrayRow(computer, 3);
+
+    expect(details[0]).toContain('would cancel 2 of the 3 shifts at Wharf');
   });
 
   it('keeps that venue on later nights after the answer no', async ({

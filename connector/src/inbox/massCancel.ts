@@ -6,7 +6,7 @@ import type { FileContext } from './FileKind';
 
 export const MASS_CANCEL_TOPIC = 'mass-cancel';
 
-const MAX_ROUTINE_CANCELLATION_COUNT = 5;
+const DEFAULT_MAX_ROUTINE_COUNT = 5;
 
 export interface Cancellation {
   recordNoun: string;
@@ -14,6 +14,8 @@ export interface Cancellation {
   location?: string;
   cancelledRecords: FileChange[];
   storedCount: number;
+  /** Up to this many cancellations are never a mass cancellation. */
+  maxRoutineCount?: number;
   /** By default, an answer applies again only to the same dates and counts. */
   subject?: unknown;
 }
@@ -26,8 +28,12 @@ export function checkFileCanCancel({ diagnostics, questionnaire }: FileContext):
 }
 
 /** Whether a file omits most of the stored records, as a partial export would. */
-export function isMassCancellation({ cancelledRecords, storedCount }: Cancellation): boolean {
-  return cancelledRecords.length > Math.max(MAX_ROUTINE_CANCELLATION_COUNT, storedCount / 2);
+export function isMassCancellation({
+  cancelledRecords,
+  storedCount,
+  maxRoutineCount = DEFAULT_MAX_ROUTINE_COUNT,
+}: Cancellation): boolean {
+  return cancelledRecords.length > Math.max(maxRoutineCount, storedCount / 2);
 }
 
 /** Returns whether `cancellation` may go ahead. It asks about a mass cancellation. */

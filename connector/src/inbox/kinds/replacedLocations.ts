@@ -85,10 +85,16 @@ function listKeptLocations(
   const routineLocations: RosterLocation[] = [];
   for (const item of preview.storedLocations) {
     if (!locationKeys.includes(getLocationKey(item))) continue;
-    // Where another file publishes the location, "no" applies to every file of these locations.
+    // A location that another file publishes is asked about however small it is, and "no" applies
+    // to every later file with these locations.
     const hasOwnFile = locationKeys.length > 1 && !item.wasPublishedTogether;
     const subject = hasOwnFile ? [getLocationKey(item), locationKeys] : undefined;
-    const cancellation = { ...buildCancellation([item]), location: item.location, subject };
+    const cancellation = {
+      ...buildCancellation([item]),
+      location: item.location,
+      subject,
+      maxRoutineCount: hasOwnFile ? 0 : undefined,
+    };
     const wasDeclined =
       subject && context.questionnaire.findAnswer({ topic: MASS_CANCEL_TOPIC, subject }) === 'no';
     if (wasDeclined || !confirmCancellation(cancellation, context)) keptLocations.push(item);
