@@ -17,7 +17,7 @@ export function FileProblemsBanner(): ReactNode {
     .slice(0, MAX_LISTED_FILE_COUNT)
     .map(
       ({ fileName, description, occurredAt }) =>
-        `${fileName}, ${formatDateTime(occurredAt)}\n${description}.`,
+        `${fileName} · ${formatDateTime(occurredAt)}\n${description}.`,
     );
   return (
     <Banner
