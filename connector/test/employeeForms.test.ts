@@ -86,6 +86,12 @@ it.for(['"Nair, Priya"', 'Priya Nair'])(
   },
 );
 
+it('reads a Date of termination as the End date', async ({ computer, connector }) => {
+  await computer.syncFile('employees.csv', [`${EMPLOYEES_HEADER},Date of termination`, '1001,Priya,Nair,2026/06/16']);
+
+  expect(await listEmployees(connector)).toMatchObject([{ employmentEndDate: '2026-06-16' }]);
+});
+
 it('explains how to leave out a Role column of job titles', async ({ computer }) => {
   const { details } = await computer.syncFile('employees.csv', [
     `${EMPLOYEES_HEADER},Role`,

@@ -35,6 +35,7 @@ describe('dates', () => {
     ['Employee number,Date,Start,End', '1001,8/3/27 0:00,8/3/27 17:00,9/3/27 1:00'],
     ['Staff ID,Start time,Finish', '1001,8 Mar 2027 5:00 PM,9 Mar 2027 1am'],
     ['Employee number,Start,End', '1001,2027-03-08T17:00:00+11:00,2027-03-09T01:00:00.000'],
+    ['Employee number,Start,End', '1001,2027-03-08T06:00:00.000Z,2027-03-08 14:00:00+00'],
   ])('reads dates within times: %s / %s', async (lines, { computer, numberedEmployee }) => {
     await computer.syncFile('roster.csv', lines);
 
@@ -114,6 +115,16 @@ describe('rows that are not shifts', () => {
     const { details } = await syncActivity(computer, header, text);
 
     expect(details[0]).toBe(`Is a row with "${text}" under ${header} a shift to be worked?`);
+  });
+
+  it('ignores a row whose only value is in an unused column', async ({ computer }) => {
+    const { summary } = await computer.syncFile('roster.csv', [
+      'Employee number,Date,Start,End,Break start',
+      '1001,2027-03-08,09:00,17:00,11:00',
+      ',,,,14:00',
+    ]);
+
+    expect(summary).toBe('roster.csv: 1 shift added, 0 changed, 0 cancelled, 0 unchanged.');
   });
 
   it('skips and mentions a row of totals', async ({ computer }) => {

@@ -54,6 +54,7 @@ describe('column headers', () => {
   it.for([
     'Name,2027-03-15,2027-03-16,2027-03-17',
     'Staff,15-Mar,16-Mar,17-Mar',
+    'Nurse,15/03/2027,16/03/2027,17/03/2027',
     'Name,15/3 (Mon),16/3 (Tue),17/3 (Wed)',
     ',Monday 15th March,Tuesday 16th March,Wednesday 17th March',
     'Name,Mon,Tue,Wed\n,15/3,16/3,17/3',

@@ -13,7 +13,7 @@ import { type Diagnostic, type Diagnostics, FileError } from '../table/Diagnosti
 import { parseTable } from '../table/parseTable';
 import { readSheet, type Sheet } from '../table/readSheet';
 import type { Table } from '../table/Table';
-import type { TextTable } from '../table/TextTable';
+import { listUsedIndexes, removeUnusedRows, type TextTable } from '../table/TextTable';
 import { createDateContext } from './dateOrder';
 import { type FileFormat, getColumnNames } from './FileFormat';
 import type { FileContext } from './FileKind';
@@ -79,9 +79,9 @@ function checkColumns(table: TextTable, matches: ColumnMatch[], columns: Columns
 }
 
 /** A misspelled optional column would otherwise go unnoticed. */
-function describeUnusedColumns({ headers, indexesByKey }: TextTable): Diagnostic[] {
-  const usedIndexes = new Set([...indexesByKey.values()].flat());
-  const unusedHeaders = headers.filter((header, index) => header && !usedIndexes.has(index));
+function describeUnusedColumns(table: TextTable): Diagnostic[] {
+  const usedIndexes = new Set(listUsedIndexes(table));
+  const unusedHeaders = table.headers.filter((header, index) => header && !usedIndexes.has(index));
   if (unusedHeaders.length === 0) return [];
   return [{ message: `Columns not used: ${formatList(unusedHeaders, 'conjunction')}` }];
 }
@@ -113,5 +113,5 @@ export function readTable(source: FileSource, context: FileContext): Table<RowVa
 
   diagnostics.errors.push(...checkColumns(table, matches, kind.columns));
   diagnostics.notes.push(...describeUnusedColumns(table));
-  return parseTable(table, kind.columns, readContext);
+  return parseTable(removeUnusedRows(table), kind.columns, readContext);
 }

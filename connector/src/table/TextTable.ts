@@ -31,3 +31,15 @@ export function replaceRows(table: TextTable, rows: TextRow[], addedKeys: string
   const addedEntries = addedKeys.map((key): [string, number[]] => [key, []]);
   return { ...table, rows, indexesByKey: new Map([...addedEntries, ...table.indexesByKey]) };
 }
+
+/** Returns the indexes of the `headers` that supply any column. */
+export function listUsedIndexes({ indexesByKey }: TextTable): number[] {
+  return [...indexesByKey.values()].flat();
+}
+
+/** Removes the rows whose only values are in unused columns, such as a shift's second break. */
+export function removeUnusedRows(table: TextTable): TextTable {
+  const usedIndexes = listUsedIndexes(table);
+  const rows = table.rows.filter(({ texts }) => usedIndexes.some((index) => texts[index]));
+  return { ...table, rows };
+}

@@ -6,6 +6,7 @@ import { CellError } from './CellError';
 const DECIMAL_MARKS = ['.', ','] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
+const SCIENTIFIC_NOTATION_PATTERN = /^-?\d([.,]\d+)?E[+-]\d+$/i;
 const CURRENCY_SYMBOL = /[A-Z]{0,3}\p{Sc}/u;
 const NEGATIVE_PATTERN = /^[-−](.*)$|^(.*)-$|^\((.*)\)$/;
 const DURATION_PATTERN = /^(?<sign>-?)(?<hours>\d{1,6}):(?<minutes>[0-5]\d)(:00)?$/;
@@ -46,6 +47,9 @@ export function parseDecimal(
   text: string,
   { decimalMark }: { decimalMark: DecimalMark | null },
 ): string {
+  if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
+    throw new CellError('is in scientific notation, which rounds it. Format the column as numbers');
+  }
   const marks = decimalMark ? [decimalMark] : DECIMAL_MARKS;
   const [value, otherValue = value] = marks.flatMap((mark) => matchDecimal(text, mark) ?? []);
   if (value === undefined) throw new CellError('is not a number. Write it like 1680.50');

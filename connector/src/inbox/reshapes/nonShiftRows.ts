@@ -3,7 +3,7 @@ import { countBy } from 'es-toolkit/array';
 import { formatCount, quoteText } from '../../formatting';
 import type { ReadContext } from '../../table/columns';
 import type { TextCell } from '../../table/Diagnostics';
-import type { TextRow, TextTable } from '../../table/TextTable';
+import { listUsedIndexes, type TextRow, type TextTable } from '../../table/TextTable';
 
 export const ABSENCE_PATTERN =
   /^((annual|sick|personal|carer['’]?s|parental|[mp]aternity|(un)?paid|long service|study|compassionate|bereavement|on) )?leave$|^([as]\/l|d\/o|rdo|(day )?off|sick|unavailable|vacation|pto)$/i;
@@ -36,7 +36,7 @@ function askIsShift(row: TextRow, { header, text }: TextCell, context: ReadConte
 export function skipNonShiftRows(table: TextTable, context: ReadContext): TextTable {
   const { headers, indexesByKey } = table;
   if (!indexesByKey.has('start')) return table;
-  const usedIndexes = [...indexesByKey.values()].flat();
+  const usedIndexes = listUsedIndexes(table);
   const unusedColumns = [...headers.entries()].filter(([index]) => !usedIndexes.includes(index));
 
   function findReason(row: TextRow): TextCell | undefined {

@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit/array';
 import { formatNumber } from '../../formatting';
 import type { ReadContext } from '../../table/columns';
 import { FileError } from '../../table/Diagnostics';
-import { getCellText, setCells, type TextRow, type TextTable } from '../../table/TextTable';
+import { getCellText, listUsedIndexes, setCells, type TextRow, type TextTable } from '../../table/TextTable';
 import { parseDate } from '../../values/dates';
 import { listFileNameDates } from '../fileNameRange';
 import { PERSON_COLUMNS } from '../kinds/commonColumns';
@@ -54,11 +54,12 @@ function findFirstDate(weekday: string, { rows }: TextTable, context: ReadContex
   });
 }
 
-/** Many grids leave the cell above the names empty. */
-function addUnlabelledNames(table: TextTable): TextTable {
+/** The cell above a grid's names can be empty or hold any word, such as Agent or Nurse. */
+function matchFirstColumnAsNames(table: TextTable, dayIndexes: number[]): TextTable {
   const personKeys = ['employeeExternalId', ...Object.keys(PERSON_COLUMNS)];
-  if (table.headers[0] || personKeys.some((key) => table.indexesByKey.has(key))) return table;
-  const { header } = PERSON_COLUMNS.fullName;
+  const isFirstColumnUsed = [...listUsedIndexes(table), ...dayIndexes].includes(0);
+  if (isFirstColumnUsed || personKeys.some((key) => table.indexesByKey.has(key))) return table;
+  const header = table.headers[0] || PERSON_COLUMNS.fullName.header;
   return {
     ...table,
     indexesByKey: new Map(table.indexesByKey).set('fullName', [0]),
@@ -86,7 +87,7 @@ export function unpivotRosterGrid(source: TextTable, context: ReadContext): Text
     );
   }
 
-  const table = addUnlabelledNames(source);
+  const table = matchFirstColumnAsNames(source, dayIndexes);
   const getFirstDate = (weekday: string): string => findFirstDate(weekday, table, context);
   const rows: TextRow[] = [];
   let date: string | undefined;
