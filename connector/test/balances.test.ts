@@ -1,7 +1,8 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 
 import { listItems } from '../../backend/test/support/listItems';
 import { itWithEmployee as it } from './support/fixtures';
+import { answerQuestion } from './support/questions';
 
 const HEADER = 'Employee number;Type;Hours;As of';
 
@@ -72,3 +73,55 @@ it.for([
     ]);
   },
 );
+
+it('keeps and mentions a newer balance', async ({ computer, numberedEmployee }) => {
+  await computer.syncFile('balances.csv', [HEADER, '1001;Annual;86.45;31/1/27']);
+
+  const { details } = await computer.syncFile('balances.csv', [HEADER, '1001;Annual;40;30/6/26']);
+
+  expect(details).toEqual(['Row 2: Annual stays at 86.45 hours, because that balance is newer, as of 2027-01-31.']);
+  expect(await listItems(numberedEmployee, '/leave-balances')).toMatchObject([{ hours: '86.45' }]);
+});
+
+it('removes a row that is marked Removed', async ({ computer, numberedEmployee }) => {
+  await computer.syncFile('balances.csv', [HEADER, '1001;Annual;76;7/3/27']);
+
+  await computer.syncFile('balances.csv', [`${HEADER};Removed`, '1001;Annual;0;7/3/27;yes']);
+
+  expect(await listItems(numberedEmployee, '/leave-balances')).toEqual([]);
+});
+
+it('does not ask about a type that is marked Removed beside a new one', async ({ computer }) => {
+  await computer.syncFile('balances.csv', [HEADER, '1001;Holiday pay;76;7/3/27']);
+
+  const { summary } = await computer.syncFile('balances.csv', [
+    `${HEADER};Removed`,
+    '1001;Holiday pay;0;7/3/27;yes',
+    '1001;Annual leave;38;7/3/27;',
+  ]);
+
+  expect(summary).toBe('balances.csv: 1 leave balance added, 0 changed, 1 cancelled, 0 unchanged.');
+});
+
+describe('an omitted type', () => {
+  it.for([
+    ['yes', ['Annual leave']],
+    ['no', ['Annual leave', 'Holiday pay']],
+  ])('follows the answer %s when a new type appears', async ([answer, expectedTypes], { computer, numberedEmployee }) => {
+    await computer.syncFile('balances.csv', [HEADER, '1001;Holiday pay;76;7/3/27']);
+    await computer.syncFile('balances.csv', [HEADER, '1001;Annual leave;38;7/3/27']);
+
+    await answerQuestion(computer, answer);
+
+    const balances = await listItems(numberedEmployee, '/leave-balances');
+    expect(balances.map(({ type }) => type)).toEqual(expectedTypes);
+  });
+
+  it('stays without a question when no new type appears', async ({ computer }) => {
+    await computer.syncFile('balances.csv', [HEADER, '1001;Annual;76;7/3/27', '1001;Sick;8;7/3/27']);
+
+    const { summary } = await computer.syncFile('balances.csv', [HEADER, '1001;Annual;38;7/3/27']);
+
+    expect(summary).toBe('balances.csv: 0 leave balances added, 1 changed, 0 cancelled, 0 unchanged.');
+  });
+});

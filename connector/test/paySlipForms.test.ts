@@ -4,6 +4,8 @@ import { itWithEmployee as it } from './support/fixtures';
 import { buildPayFile, listPaySlips } from './support/payFiles';
 import { answerQuestion } from './support/questions';
 
+const MONTHLY_HEADER = 'Employee number,Pay month,Pay date,Gross,Net';
+
 describe('a register', () => {
   it('becomes one slip for each row', async ({ computer, numberedEmployee }) => {
     await computer.syncFile('payslips.csv', buildPayFile(['300.00,20.00,280.00'], 'Gross,Tax,Net'));
@@ -49,6 +51,58 @@ describe('a register', () => {
     );
 
     expect(details).toEqual([expect.stringContaining('Row 2, Net pay: "270" is not the net pay')]);
+  });
+});
+
+describe('a Pay month', () => {
+  it.for(['2027-02', '2/2027', 'February 2027', 'Feb-27'])('%s gives the period', async (month, { computer, numberedEmployee }) => {
+    await computer.syncFile('payslips.csv', [MONTHLY_HEADER, `1001,${month},2027-02-26,300,300`]);
+
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([{ periodStart: '2027-02-01', periodEnd: '2027-02-28' }]);
+  });
+
+  it('needs a year', async ({ computer }) => {
+    const { details } = await computer.syncFile('payslips.csv', [MONTHLY_HEADER, '1001,February,2027-02-26,300,300']);
+
+    expect(details).toEqual(['Row 2, Pay month: "February" is not a month. Write it like 2027-03 or March 2027.']);
+  });
+});
+
+describe('a file with several pay runs', () => {
+  const JANUARY_ROW = '1001,2027-01,2027-01-28,300,300';
+  const FEBRUARY_ROW = '1001,2027-02,2027-02-26,400,400';
+
+  it('publishes a slip in each', async ({ computer, numberedEmployee }) => {
+    await computer.syncFile('payslips.csv', [MONTHLY_HEADER, JANUARY_ROW, FEBRUARY_ROW]);
+
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([
+      { payDate: '2027-02-26', net: '400.00' },
+      { payDate: '2027-01-28', net: '300.00' },
+    ]);
+  });
+
+  it('counts the published runs as unchanged', async ({ computer }) => {
+    await computer.syncFile('payslips.csv', [MONTHLY_HEADER, JANUARY_ROW]);
+
+    const { summary } = await computer.syncFile('payslips.csv', [MONTHLY_HEADER, JANUARY_ROW, FEBRUARY_ROW]);
+
+    expect(summary).toBe('payslips.csv: 1 pay slip added, 0 changed, 0 cancelled, 1 unchanged.');
+  });
+
+  it('publishes no run while a later one has a question', async ({ computer, numberedEmployee }) => {
+    await computer.syncFile('payslips.csv', [MONTHLY_HEADER, FEBRUARY_ROW]);
+
+    await computer.syncFile('payslips.csv', [MONTHLY_HEADER, JANUARY_ROW, '1001,2027-02,2027-02-26,450,450']);
+
+    expect(await listPaySlips(numberedEmployee)).toMatchObject([{ net: '400.00' }]);
+  });
+
+  it('is rejected with over 100', async ({ computer }) => {
+    const lines = Array.from({ length: 101 }, (_, index) => `R${index},300,300`);
+
+    const { details } = await computer.syncFile('payslips.csv', buildPayFile(lines, 'Pay run ID,Gross,Net'));
+
+    expect(details).toEqual(['The file has 101 pay runs, and the limit is 100. Export a shorter range of dates.']);
   });
 });
 

@@ -67,6 +67,7 @@ describe('a second file with the same dates', () => {
     const { details } = await computer.syncFile('payslips.csv', buildPayFile(AMENDED_LINES));
 
     expect(details[0]).toContain('an amendment or a second pay run');
+    expect(details[1]).toMatch(/^Changed: Priya Nair .* net 1000.00 \(was net 900.00\)$/);
     expect(await listPaySlips(numberedEmployee)).toMatchObject([{ net: '900.00' }]);
   });
 
@@ -188,9 +189,9 @@ describe('errors', () => {
       'Row 2, Label: The empty cell must be filled in.',
     ],
     [
-      'two pay runs',
+      'a date that differs from the other rows',
       [...buildPayFile(LINES), '1001,22/2/27,7/3/27,11/3/27,retirement,Fund,120'],
-      'Row 5, Pay date: "11/3/27" differs from row 2. Save each pay run in its own file.',
+      'Row 5, Pay date: "11/3/27" differs from row 2. Correct it, or save each pay run in its own file.',
     ],
     [
       'a rounded Pay run ID',

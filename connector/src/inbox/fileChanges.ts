@@ -1,11 +1,10 @@
 import type { RecordChange, RecordValues } from '@shiftlark/domain/schemas/publish';
-import { mapValues } from 'es-toolkit/object';
-import { capitalize, lowerCase } from 'es-toolkit/string';
+import { capitalize } from 'es-toolkit/string';
 
 import type { EmployeeDirectory } from '../values/EmployeeDirectory';
 
 /** Returns the user-facing parts of a record, by any names, in display order. An empty one is omitted. */
-export type ValuesDescriber = (values: RecordValues) => Record<string, string>;
+export type ValuesDescriber = (values: RecordValues, change: RecordChange) => Record<string, string>;
 
 /** A record that a file would add, change or cancel. */
 export interface FileChange extends Pick<RecordChange, 'outcome' | 'notifiedEmployeeExternalIds'> {
@@ -14,26 +13,17 @@ export interface FileChange extends Pick<RecordChange, 'outcome' | 'notifiedEmpl
   parts: { text: string; previousText?: string }[];
 }
 
-/** Names each field that differs, or for an addition or cancellation each one that has a value. */
-function createFieldDescriber({ before, after }: RecordChange): ValuesDescriber {
-  return (values) =>
-    mapValues(values, (value, name) => {
-      const isShown = name !== 'employeeExternalId' && before?.[name] !== after?.[name];
-      return isShown && value !== null && value !== '' ? `${lowerCase(name)} ${value}` : '';
-    });
-}
-
 export function describeChange(
   change: RecordChange,
   employees: EmployeeDirectory,
-  describeValues: ValuesDescriber = createFieldDescriber(change),
+  describeValues: ValuesDescriber,
 ): FileChange {
   function describeRecord(values: RecordValues): Record<string, string> {
     const { employeeExternalId = change.employeeExternalId } = values;
     const employee = employeeExternalId
       ? employees.describeEmployee(String(employeeExternalId))
       : '';
-    return { employee, ...describeValues(values) };
+    return { employee, ...describeValues(values, change) };
   }
 
   const { outcome, before, after, notifiedEmployeeExternalIds } = change;

@@ -2,6 +2,7 @@ import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
 import type { PublishCounts, PublishQuery, RecordChange } from '@shiftlark/domain/schemas/publish';
 import { type RosterLocation, shiftsPublishResponseSchema } from '@shiftlark/domain/schemas/shift';
 import { partition } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { pickBy } from 'es-toolkit/object';
 import { isPrimitive } from 'es-toolkit/predicate';
 
@@ -22,7 +23,7 @@ export interface SourceRecord<Fields extends object = object> {
   nestedRows?: TextRow[];
 }
 
-/** A file as one `PUT` request. */
+/** A file, or one pay run of it, as one `PUT` request. */
 export interface Publication {
   /** The user-facing noun for one record. */
   recordNoun: string;
@@ -30,7 +31,7 @@ export interface Publication {
   listName: string;
   records: SourceRecord[];
   otherFields?: object;
-  describeValues?: ValuesDescriber;
+  describeValues: ValuesDescriber;
 }
 
 /** The API's response, in terms of the file's rows. */
@@ -115,12 +116,13 @@ async function sendPublication(
   }
 }
 
-function formatCounts(counts: PublishCounts, recordNoun: string, isDryRun: boolean): string {
+function formatCounts(outcomes: PublishCounts[], recordNoun: string, isDryRun: boolean): string {
+  const sumCounts = (key: keyof PublishCounts): number => sumBy(outcomes, (counts) => counts[key]);
   return [
-    `${formatCount(counts.addedCount, recordNoun)} ${isDryRun ? 'would be added' : 'added'}`,
-    `${formatNumber(counts.changedCount)} changed`,
-    `${formatNumber(counts.cancelledCount)} cancelled`,
-    `${formatNumber(counts.unchangedCount)} unchanged.`,
+    `${formatCount(sumCounts('addedCount'), recordNoun)} ${isDryRun ? 'would be added' : 'added'}`,
+    `${formatNumber(sumCounts('changedCount'))} changed`,
+    `${formatNumber(sumCounts('cancelledCount'))} cancelled`,
+    `${formatNumber(sumCounts('unchangedCount'))} unchanged.`,
   ].join(', ');
 }
 
@@ -133,16 +135,25 @@ export function previewRecords(
   return sendPublication(publication, context, { dryRun: true, outcome });
 }
 
-/** Publishes the records, unless this is a dry run. */
-export async function publishRecords(
-  publication: Publication,
+/** Publishes each of `publications` in turn, unless this is a dry run, and adds up their counts. */
+export async function sendPublications(
+  publications: Publication[],
+  recordNoun: string,
   context: FileContext,
 ): Promise<PublishResult> {
   const { isDryRun, diagnostics } = context;
-  const outcome = await sendPublication(publication, context, { dryRun: isDryRun });
-  diagnostics.notes.push(...outcome.warnings);
+  const outcomes: PublicationOutcome[] = [];
+  for (const publication of publications) {
+    outcomes.push(await sendPublication(publication, context, { dryRun: isDryRun }));
+  }
+  diagnostics.notes.push(...outcomes.flatMap(({ warnings }) => warnings));
   return {
-    summary: formatCounts(outcome, publication.recordNoun, isDryRun),
-    changes: outcome.changes,
+    summary: formatCounts(outcomes, recordNoun, isDryRun),
+    changes: outcomes.flatMap(({ changes }) => changes),
   };
+}
+
+/** Publishes the records, unless this is a dry run. */
+export function publishRecords(publication: Publication, context: FileContext): Promise<PublishResult> {
+  return sendPublications([publication], publication.recordNoun, context);
 }

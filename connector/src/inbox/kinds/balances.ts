@@ -1,9 +1,9 @@
 import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import {
   isPlausibleBalanceDate,
-  type PublishedLeaveBalance,
   publishedLeaveBalanceSchema,
 } from '@shiftlark/domain/schemas/leaveBalance';
+import type { RecordValues } from '@shiftlark/domain/schemas/publish';
 
 import { formatDate } from '../../formatting';
 import type { Columns, ReadContext, RowValues } from '../../table/columns';
@@ -13,9 +13,10 @@ import { parseYesOrNo } from '../../values/choices';
 import { parseDate } from '../../values/dates';
 import { parseHours } from '../../values/decimals';
 import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
-import { publishRecords, type SourceRecord } from '../publishing';
+import { previewRecords, publishRecords } from '../publishing';
 import { createEmployeeLookup } from '../reshapes/employeeNames';
 import { DECIMAL, EMPLOYEE_NUMBER, PERSON_COLUMNS } from './commonColumns';
+import { resolveRenamedTypes } from './renamedBalances';
 
 function parseAsOfDate(text: string, context: ReadContext): string {
   const date = parseDate(text, context);
@@ -46,23 +47,25 @@ const COLUMNS = {
   removed: { header: 'Removed', isOptional: true, emptyValue: false, parse: parseYesOrNo },
 } as const satisfies Columns;
 
-function publishBalances(
+function describeBalance({ type, hours, asOf }: RecordValues): Record<string, string> {
+  return { type: String(type), hours: `${hours} hours`, asOf: `as of ${formatDate(String(asOf))}` };
+}
+
+async function publishBalances(
   table: Table<RowValues<typeof COLUMNS>>,
   context: FileContext,
 ): Promise<PublishResult> {
   table.checkUnique('type', 'employeeExternalId');
-  const records = table
-    .requireValidRows()
-    .map((row): SourceRecord<PublishedLeaveBalance> => ({ row, fields: row.values }));
-  return publishRecords(
-    {
-      records,
-      recordNoun: 'leave balance',
-      path: '/connector/leave-balances',
-      listName: 'leaveBalances',
-    },
-    context,
-  );
+  const records = table.requireValidRows().map((row) => ({ row, fields: row.values }));
+  const publication = {
+    records,
+    recordNoun: 'leave balance',
+    path: '/connector/leave-balances',
+    listName: 'leaveBalances',
+    describeValues: describeBalance,
+  };
+  const { changes } = await previewRecords({ ...publication, otherFields: { replaceTypes: true } }, context);
+  return publishRecords({ ...publication, records: resolveRenamedTypes(records, changes, context) }, context);
 }
 
 export const balancesFile = defineFileKind({

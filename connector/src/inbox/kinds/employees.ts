@@ -8,6 +8,7 @@ import type { Diagnostic } from '../../table/Diagnostics';
 import type { Table } from '../../table/Table';
 import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
 import { publishRecords } from '../publishing';
+import { describeEmployeeValues } from './employeeChanges';
 import type { EmployeeValues } from './employeeColumns';
 import {
   confirmChangedNames,
@@ -59,7 +60,7 @@ async function publishEmployees(
   records = confirmReinstatedManagers(records, context);
 
   const result = await publishRecords(
-    { records, recordNoun: 'employee', path: '/connector/employees', listName: 'employees' },
+    { records, recordNoun: 'employee', path: '/connector/employees', listName: 'employees', describeValues: describeEmployeeValues },
     context,
   );
   for (const record of records)

@@ -2,10 +2,9 @@ import { isSameDecimal } from '@shiftlark/domain/decimal';
 import { maxBy } from 'es-toolkit/array';
 
 import { groupRows, type RowGroup, type Table } from '../../table/Table';
+import { PAY_RUN_KEYS } from './payRuns';
 import type { PayLineValues } from './paySlipColumns';
 import { calculateTotals, sumAmounts } from './paySlipTotals';
-
-const PAY_RUN_KEYS = ['externalId', 'periodStart', 'periodEnd', 'payDate'] as const;
 
 type PayTable = Table<PayLineValues>;
 type SlipRows = RowGroup<Partial<PayLineValues>>;
@@ -16,7 +15,7 @@ function checkSinglePayRun(table: PayTable): void {
     // Comparing with the most frequent value keeps a typo in the first row to one error.
     const [typicalRow] = maxBy(groupRows(rows, key), (group) => group.length) ?? [];
     if (!typicalRow) continue;
-    const message = `differs from row ${typicalRow.rowNumber}. Save each pay run in its own file`;
+    const message = `differs from row ${typicalRow.rowNumber}. Correct it, or save each pay run in its own file`;
     for (const row of rows) {
       if (row.values[key] !== typicalRow.values[key]) table.addError(row, key, message);
     }

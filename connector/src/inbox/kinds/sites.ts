@@ -1,4 +1,5 @@
 import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
+import type { RecordValues } from '@shiftlark/domain/schemas/publish';
 import { type PublishedWorkSite, workSiteSchema } from '@shiftlark/domain/schemas/workSite';
 import { round } from 'es-toolkit/math';
 
@@ -69,6 +70,10 @@ function checkPrecision(table: SitesTable): void {
   }
 }
 
+function describeSite({ location, lat, lng, radiusM }: RecordValues): Record<string, string> {
+  return { location: String(location), position: `at ${lat}, ${lng}`, radius: `radius ${radiusM} m` };
+}
+
 function publishSites(table: SitesTable, context: FileContext): Promise<PublishResult> {
   table.checkUnique('location');
   checkPrecision(table);
@@ -81,6 +86,7 @@ function publishSites(table: SitesTable, context: FileContext): Promise<PublishR
       recordNoun: 'work site',
       path: '/connector/work-sites',
       listName: 'workSites',
+      describeValues: describeSite,
     },
     context,
   );
