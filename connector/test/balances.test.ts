@@ -79,7 +79,9 @@ it('keeps and mentions a newer balance', async ({ computer, numberedEmployee }) 
 
   const { details } = await computer.syncFile('balances.csv', [HEADER, '1001;Annual;40;30/6/26']);
 
-  expect(details).toEqual(['Row 2: Annual stays at 86.45 hours, because that balance is newer, as of 2027-01-31.']);
+  expect(details).toEqual([
+    'Row 2: Annual stays at 86.45 hours, because that balance is newer, as of 2027-01-31.',
+  ]);
   expect(await listItems(numberedEmployee, '/leave-balances')).toMatchObject([{ hours: '86.45' }]);
 });
 
@@ -107,21 +109,30 @@ describe('an omitted type', () => {
   it.for([
     ['yes', ['Annual leave']],
     ['no', ['Annual leave', 'Holiday pay']],
-  ])('follows the answer %s when a new type appears', async ([answer, expectedTypes], { computer, numberedEmployee }) => {
-    await computer.syncFile('balances.csv', [HEADER, '1001;Holiday pay;76;7/3/27']);
-    await computer.syncFile('balances.csv', [HEADER, '1001;Annual leave;38;7/3/27']);
+  ])(
+    'follows the answer %s when a new type appears',
+    async ([answer, expectedTypes], { computer, numberedEmployee }) => {
+      await computer.syncFile('balances.csv', [HEADER, '1001;Holiday pay;76;7/3/27']);
+      await computer.syncFile('balances.csv', [HEADER, '1001;Annual leave;38;7/3/27']);
 
-    await answerQuestion(computer, answer);
+      await answerQuestion(computer, answer);
 
-    const balances = await listItems(numberedEmployee, '/leave-balances');
-    expect(balances.map(({ type }) => type)).toEqual(expectedTypes);
-  });
+      const balances = await listItems(numberedEmployee, '/leave-balances');
+      expect(balances.map(({ type }) => type)).toEqual(expectedTypes);
+    },
+  );
 
   it('stays without a question when no new type appears', async ({ computer }) => {
-    await computer.syncFile('balances.csv', [HEADER, '1001;Annual;76;7/3/27', '1001;Sick;8;7/3/27']);
+    await computer.syncFile('balances.csv', [
+      HEADER,
+      '1001;Annual;76;7/3/27',
+      '1001;Sick;8;7/3/27',
+    ]);
 
     const { summary } = await computer.syncFile('balances.csv', [HEADER, '1001;Annual;38;7/3/27']);
 
-    expect(summary).toBe('balances.csv: 0 leave balances added, 1 changed, 0 cancelled, 0 unchanged.');
+    expect(summary).toBe(
+      'balances.csv: 0 leave balances added, 1 changed, 0 cancelled, 0 unchanged.',
+    );
   });
 });

@@ -13,7 +13,9 @@ async function previewSecondFile(computer, fileName, firstFile, secondFile) {
 it('lists new employees and the details that would change', async ({ computer }) => {
   const header = 'Employee number,Name,Address,Default break minutes';
 
-  const details = await previewSecondFile(computer, 'employees.csv',
+  const details = await previewSecondFile(
+    computer,
+    'employees.csv',
     [header, '1001,Priya Nair,1 High St,30'],
     [header, '1001,Priya Nair,1 High St,45', '1002,Tom Okafor,,30'],
   );
@@ -27,18 +29,24 @@ it('lists new employees and the details that would change', async ({ computer })
 it('lists a changed balance with its type', async ({ computer }) => {
   const header = 'Employee number,Type,Hours,As of';
 
-  const details = await previewSecondFile(computer, 'balances.csv',
+  const details = await previewSecondFile(
+    computer,
+    'balances.csv',
     [header, '1001,Annual,76,7/3/27'],
     [header, '1001,Annual,38,7/3/27'],
   );
 
-  expect(details).toEqual(['Changed: Priya Nair (1001), Annual, 38 hours (was 76 hours), as of 7 Mar 2027']);
+  expect(details).toEqual([
+    'Changed: Priya Nair (1001), Annual, 38 hours (was 76 hours), as of 7 Mar 2027',
+  ]);
 });
 
 it('lists changed and removed work sites by location', async ({ computer }) => {
   const header = 'Location,Latitude,Longitude,Radius metres,Removed';
 
-  const details = await previewSecondFile(computer, 'sites.csv',
+  const details = await previewSecondFile(
+    computer,
+    'sites.csv',
     [header, 'Quay,-33.8587,151.2086,100,', 'Wharf,-33.8671,151.2017,80,'],
     [header, 'Quay,-33.8587,151.2086,150,', 'Wharf,-33.8671,151.2017,80,yes'],
   );
@@ -52,7 +60,9 @@ it('lists changed and removed work sites by location', async ({ computer }) => {
 it('lists an amended pay slip with its totals', async ({ computer }) => {
   const header = 'Pay run ID,Gross,Tax,Net';
 
-  const details = await previewSecondFile(computer, 'payslips.csv',
+  const details = await previewSecondFile(
+    computer,
+    'payslips.csv',
     buildPayFile(['R1,300,20,280'], header),
     buildPayFile(['R1,300,30,270'], header),
   );

@@ -87,7 +87,10 @@ it.for(['"Nair, Priya"', 'Priya Nair'])(
 );
 
 it('reads a Date of termination as the End date', async ({ computer, connector }) => {
-  await computer.syncFile('employees.csv', [`${EMPLOYEES_HEADER},Date of termination`, '1001,Priya,Nair,2026/06/16']);
+  await computer.syncFile('employees.csv', [
+    `${EMPLOYEES_HEADER},Date of termination`,
+    '1001,Priya,Nair,2026/06/16',
+  ]);
 
   expect(await listEmployees(connector)).toMatchObject([{ employmentEndDate: '2026-06-16' }]);
 });

@@ -55,16 +55,26 @@ describe('a register', () => {
 });
 
 describe('a Pay month', () => {
-  it.for(['2027-02', '2/2027', 'February 2027', 'Feb-27'])('%s gives the period', async (month, { computer, numberedEmployee }) => {
-    await computer.syncFile('payslips.csv', [MONTHLY_HEADER, `1001,${month},2027-02-26,300,300`]);
+  it.for(['2027-02', '2/2027', 'February 2027', 'Feb-27'])(
+    '%s gives the period',
+    async (month, { computer, numberedEmployee }) => {
+      await computer.syncFile('payslips.csv', [MONTHLY_HEADER, `1001,${month},2027-02-26,300,300`]);
 
-    expect(await listPaySlips(numberedEmployee)).toMatchObject([{ periodStart: '2027-02-01', periodEnd: '2027-02-28' }]);
-  });
+      expect(await listPaySlips(numberedEmployee)).toMatchObject([
+        { periodStart: '2027-02-01', periodEnd: '2027-02-28' },
+      ]);
+    },
+  );
 
   it('needs a year', async ({ computer }) => {
-    const { details } = await computer.syncFile('payslips.csv', [MONTHLY_HEADER, '1001,February,2027-02-26,300,300']);
+    const { details } = await computer.syncFile('payslips.csv', [
+      MONTHLY_HEADER,
+      '1001,February,2027-02-26,300,300',
+    ]);
 
-    expect(details).toEqual(['Row 2, Pay month: "February" is not a month. Write it like 2027-03 or March 2027.']);
+    expect(details).toEqual([
+      'Row 2, Pay month: "February" is not a month. Write it like 2027-03 or March 2027.',
+    ]);
   });
 });
 
@@ -84,15 +94,26 @@ describe('a file with several pay runs', () => {
   it('counts the published runs as unchanged', async ({ computer }) => {
     await computer.syncFile('payslips.csv', [MONTHLY_HEADER, JANUARY_ROW]);
 
-    const { summary } = await computer.syncFile('payslips.csv', [MONTHLY_HEADER, JANUARY_ROW, FEBRUARY_ROW]);
+    const { summary } = await computer.syncFile('payslips.csv', [
+      MONTHLY_HEADER,
+      JANUARY_ROW,
+      FEBRUARY_ROW,
+    ]);
 
     expect(summary).toBe('payslips.csv: 1 pay slip added, 0 changed, 0 cancelled, 1 unchanged.');
   });
 
-  it('publishes no run while a later one has a question', async ({ computer, numberedEmployee }) => {
+  it('publishes no run while a later one has a question', async ({
+    computer,
+    numberedEmployee,
+  }) => {
     await computer.syncFile('payslips.csv', [MONTHLY_HEADER, FEBRUARY_ROW]);
 
-    await computer.syncFile('payslips.csv', [MONTHLY_HEADER, JANUARY_ROW, '1001,2027-02,2027-02-26,450,450']);
+    await computer.syncFile('payslips.csv', [
+      MONTHLY_HEADER,
+      JANUARY_ROW,
+      '1001,2027-02,2027-02-26,450,450',
+    ]);
 
     expect(await listPaySlips(numberedEmployee)).toMatchObject([{ net: '400.00' }]);
   });
@@ -100,9 +121,14 @@ describe('a file with several pay runs', () => {
   it('is rejected with over 100', async ({ computer }) => {
     const lines = Array.from({ length: 101 }, (_, index) => `R${index},300,300`);
 
-    const { details } = await computer.syncFile('payslips.csv', buildPayFile(lines, 'Pay run ID,Gross,Net'));
+    const { details } = await computer.syncFile(
+      'payslips.csv',
+      buildPayFile(lines, 'Pay run ID,Gross,Net'),
+    );
 
-    expect(details).toEqual(['The file has 101 pay runs, and the limit is 100. Export a shorter range of dates.']);
+    expect(details).toEqual([
+      'The file has 101 pay runs, and the limit is 100. Export a shorter range of dates.',
+    ]);
   });
 });
 

@@ -105,7 +105,9 @@ describe('parseDecimal', () => {
   });
 
   it('names scientific notation as the cause', () => {
-    expect(() => parseDecimal('-1.5E+01', { decimalMark: '.' })).toThrow('is in scientific notation');
+    expect(() => parseDecimal('-1.5E+01', { decimalMark: '.' })).toThrow(
+      'is in scientific notation',
+    );
   });
 
   it('reads a decimal comma', () => {

@@ -4,7 +4,10 @@ import { capitalize } from 'es-toolkit/string';
 import type { EmployeeDirectory } from '../values/EmployeeDirectory';
 
 /** Returns the user-facing parts of a record, by any names, in display order. An empty one is omitted. */
-export type ValuesDescriber = (values: RecordValues, change: RecordChange) => Record<string, string>;
+export type ValuesDescriber = (
+  values: RecordValues,
+  change: RecordChange,
+) => Record<string, string>;
 
 /** A record that a file would add, change or cancel. */
 export interface FileChange extends Pick<RecordChange, 'outcome' | 'notifiedEmployeeExternalIds'> {

@@ -154,6 +154,9 @@ export async function sendPublications(
 }
 
 /** Publishes the records, unless this is a dry run. */
-export function publishRecords(publication: Publication, context: FileContext): Promise<PublishResult> {
+export function publishRecords(
+  publication: Publication,
+  context: FileContext,
+): Promise<PublishResult> {
   return sendPublications([publication], publication.recordNoun, context);
 }

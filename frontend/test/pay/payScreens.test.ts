@@ -92,7 +92,11 @@ describe('the Pay tab', () => {
 
 describe('a pay slip', () => {
   it('adds reimbursements to net pay in the total paid', async () => {
-    await renderPaySlip(buildPaySlip({ reimbursements: [{ category: 'reimbursement', label: 'Parking', amount: '45' }] }));
+    await renderPaySlip(
+      buildPaySlip({
+        reimbursements: [{ category: 'reimbursement', label: 'Parking', amount: '45' }],
+      }),
+    );
 
     expect(screen.getByText('Parking')).toBeOnTheScreen();
     expect(screen.getByText('$1,741.00')).toBeOnTheScreen();

@@ -64,8 +64,14 @@ async function publishBalances(
     listName: 'leaveBalances',
     describeValues: describeBalance,
   };
-  const { changes } = await previewRecords({ ...publication, otherFields: { replaceTypes: true } }, context);
-  return publishRecords({ ...publication, records: resolveRenamedTypes(records, changes, context) }, context);
+  const { changes } = await previewRecords(
+    { ...publication, otherFields: { replaceTypes: true } },
+    context,
+  );
+  return publishRecords(
+    { ...publication, records: resolveRenamedTypes(records, changes, context) },
+    context,
+  );
 }
 
 export const balancesFile = defineFileKind({

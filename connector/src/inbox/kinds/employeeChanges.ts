@@ -12,7 +12,10 @@ export function describeEmployeeValues(
   values: RecordValues,
   { before, after }: RecordChange,
 ): Record<string, string> {
-  const name = formatFullName({ firstName: String(values.firstName), lastName: String(values.lastName) });
+  const name = formatFullName({
+    firstName: String(values.firstName),
+    lastName: String(values.lastName),
+  });
   const details = mapValues(DETAIL_COLUMNS, ({ header }, key) => {
     const value = values[key] ?? '';
     const isChanged = before ? before[key] !== after?.[key] : value !== false;

@@ -110,7 +110,13 @@ export const EMPLOYEE_COLUMNS = {
   payGroup: { header: 'Pay group', ...CLEARABLE, schema: shape.payGroup },
   employmentEndDate: {
     header: 'End date',
-    synonyms: ['Termination date', 'Date of termination', 'Leaving date', 'Date of leaving', 'Exit date'],
+    synonyms: [
+      'Termination date',
+      'Date of termination',
+      'Leaving date',
+      'Date of leaving',
+      'Exit date',
+    ],
     ...CLEARABLE,
     parse: parseEndDate,
   },

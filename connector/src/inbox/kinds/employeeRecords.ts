@@ -60,7 +60,7 @@ function checkMissingNumbers(table: EmployeeTable): void {
   for (const row of table.selectRows('externalId')) {
     const { externalId, firstName = '', lastName = '' } = row.values;
     if (!MISSING_NUMBER_PATTERN.test(externalId)) continue;
-    const message = `means that ${formatFullName({ firstName, lastName })} has no number. Give them one in your program, and export the file again`;
+    const message = `means that ${formatFullName({ firstName, lastName }) || 'this person'} has no number. Give them one in your program, and export the file again`;
     table.addError(row, 'externalId', message);
   }
 }

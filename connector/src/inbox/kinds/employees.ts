@@ -60,7 +60,13 @@ async function publishEmployees(
   records = confirmReinstatedManagers(records, context);
 
   const result = await publishRecords(
-    { records, recordNoun: 'employee', path: '/connector/employees', listName: 'employees', describeValues: describeEmployeeValues },
+    {
+      records,
+      recordNoun: 'employee',
+      path: '/connector/employees',
+      listName: 'employees',
+      describeValues: describeEmployeeValues,
+    },
     context,
   );
   for (const record of records)

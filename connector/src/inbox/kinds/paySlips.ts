@@ -6,7 +6,12 @@ import { formatCount, formatDate } from '../../formatting';
 import { groupRows, type RowGroup, type Table } from '../../table/Table';
 import { type FileChange, formatChange } from '../fileChanges';
 import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
-import { previewRecords, type Publication, sendPublications, type SourceRecord } from '../publishing';
+import {
+  previewRecords,
+  type Publication,
+  sendPublications,
+  type SourceRecord,
+} from '../publishing';
 import { createEmployeeLookup } from '../reshapes/employeeNames';
 import { mapPayCategories } from '../reshapes/payCategories';
 import { expandPayMonths, PAY_MONTH_COLUMN } from '../reshapes/payMonths';
@@ -119,7 +124,8 @@ async function publishPayRuns(
     const publication = await preparePayRun(payRun, context);
     if (publication) publications.push(publication);
   }
-  if (publications.length === 0) return { summary: 'not published, as you answered.', isSkipped: true };
+  if (publications.length === 0)
+    return { summary: 'not published, as you answered.', isSkipped: true };
   return sendPublications(publications, 'pay slip', context);
 }
 

@@ -1,4 +1,7 @@
-import { type PublishedLeaveBalance, publishedLeaveBalanceSchema } from '@shiftlark/domain/schemas/leaveBalance';
+import {
+  type PublishedLeaveBalance,
+  publishedLeaveBalanceSchema,
+} from '@shiftlark/domain/schemas/leaveBalance';
 import { groupBy } from 'es-toolkit/array';
 
 import { formatList, quoteText } from '../../formatting';
@@ -8,7 +11,10 @@ import type { PublicationOutcome, SourceRecord } from '../publishing';
 type BalanceRecord = SourceRecord<PublishedLeaveBalance>;
 type BalanceChange = PublicationOutcome['changes'][number];
 
-function listBalances(changes: BalanceChange[], outcome: BalanceChange['outcome']): PublishedLeaveBalance[] {
+function listBalances(
+  changes: BalanceChange[],
+  outcome: BalanceChange['outcome'],
+): PublishedLeaveBalance[] {
   return changes
     .filter((change) => change.outcome === outcome)
     .map(({ employeeExternalId, before, after }) =>
@@ -22,7 +28,9 @@ function resolveEmployeeTypes(
   changes: BalanceChange[],
   { questionnaire }: FileContext,
 ): BalanceRecord[] {
-  const newTypes = listBalances(changes, 'added').map(({ type }) => type).sort();
+  const newTypes = listBalances(changes, 'added')
+    .map(({ type }) => type)
+    .sort();
   const rows = records.map(({ row }) => row);
   const [row] = rows;
   if (!row || newTypes.length === 0) return records;

@@ -71,7 +71,11 @@ function checkPrecision(table: SitesTable): void {
 }
 
 function describeSite({ location, lat, lng, radiusM }: RecordValues): Record<string, string> {
-  return { location: String(location), position: `at ${lat}, ${lng}`, radius: `radius ${radiusM} m` };
+  return {
+    location: String(location),
+    position: `at ${lat}, ${lng}`,
+    radius: `radius ${radiusM} m`,
+  };
 }
 
 function publishSites(table: SitesTable, context: FileContext): Promise<PublishResult> {

@@ -12,13 +12,16 @@ const UTC_PATTERN = /^(?<date>[\d-]{10})[T ](?<time>\d\d:\d\d)[\d:.]* ?(Z|UTC|\+
 /** Rewrites a date and time in UTC as one in `timezone`, and returns any other `text` as it is. */
 function convertUtcDateTime(text: string, timezone: string): string {
   if (!UTC_PATTERN.test(text)) return text;
-  const { data: instant } = z.iso.datetime().safeParse(text.replace(UTC_PATTERN, '$<date>T$<time>:00Z'));
+  const { data: instant } = z.iso
+    .datetime()
+    .safeParse(text.replace(UTC_PATTERN, '$<date>T$<time>:00Z'));
   return instant ? formatZonedDateTime(instant, timezone) : text;
 }
 
 function splitCell(row: TextRow, timeKey: string, dateKey: string, timezone: string): TextRow {
   const { header = '', text = '' } = row.cells[timeKey] ?? {};
-  const { date, time, suffix } = DATE_TIME_PATTERN.exec(convertUtcDateTime(text, timezone))?.groups ?? {};
+  const { date, time, suffix } =
+    DATE_TIME_PATTERN.exec(convertUtcDateTime(text, timezone))?.groups ?? {};
   if (!date) return row;
   return setCells(row, {
     [dateKey]: { header, text: date },
@@ -27,7 +30,10 @@ function splitCell(row: TextRow, timeKey: string, dateKey: string, timezone: str
 }
 
 /** Moves the date of a Start or End such as `8/3/27 17:00` to Date or End date. */
-export function splitDateTimes(table: TextTable, { business: { timezone } }: ReadContext): TextTable {
+export function splitDateTimes(
+  table: TextTable,
+  { business: { timezone } }: ReadContext,
+): TextTable {
   const rows = table.rows.map((row) =>
     splitCell(splitCell(row, 'start', 'date', timezone), 'end', 'endDate', timezone),
   );

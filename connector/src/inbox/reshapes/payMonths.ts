@@ -20,14 +20,19 @@ function findFirstDate(text: string, context: ReadContext): string | null {
 export function expandPayMonths(table: TextTable, context: ReadContext): TextTable {
   const { indexesByKey } = table;
   const periodKeys = ['periodStart', 'periodEnd'];
-  if (!indexesByKey.has('payMonth') || periodKeys.some((key) => indexesByKey.has(key))) return table;
+  if (!indexesByKey.has('payMonth') || periodKeys.some((key) => indexesByKey.has(key)))
+    return table;
 
   const findDate = memoize((text: string) => findFirstDate(text, context));
   const rows = table.rows.map((row) => {
     const { header = '', text = '' } = row.cells.payMonth ?? {};
     const firstDate = findDate(text);
     if (!firstDate) {
-      context.diagnostics.addError(row, 'payMonth', 'is not a month. Write it like 2027-03 or March 2027');
+      context.diagnostics.addError(
+        row,
+        'payMonth',
+        'is not a month. Write it like 2027-03 or March 2027',
+      );
       return { ...row, isSkipped: true };
     }
     const lastDate = `${firstDate.slice(0, -2)}${getDaysInMonth(parseISO(firstDate))}`;

@@ -3,7 +3,13 @@ import { uniq } from 'es-toolkit/array';
 import { formatNumber } from '../../formatting';
 import type { ReadContext } from '../../table/columns';
 import { FileError } from '../../table/Diagnostics';
-import { getCellText, listUsedIndexes, setCells, type TextRow, type TextTable } from '../../table/TextTable';
+import {
+  getCellText,
+  listUsedIndexes,
+  setCells,
+  type TextRow,
+  type TextTable,
+} from '../../table/TextTable';
 import { parseDate } from '../../values/dates';
 import { listFileNameDates } from '../fileNameRange';
 import { PERSON_COLUMNS } from '../kinds/commonColumns';
