@@ -92,6 +92,27 @@ describe('new_person', () => {
     expect(await listPaySlips(tom)).toMatchObject([{ payDate: '2027-03-10' }]);
   });
 
+  it.for([
+    ['released', [NEW_PERSON]],
+    ['renumbered', [RENUMBERED_PRIYA, NEW_PERSON]],
+  ])('does not get the republished pay slip of a %s holder', async ([, rows], { business, connector, putEmployees }) => {
+    await publishPayRun(connector, [buildPublishedPaySlip(PRIYA)]);
+    await requireSuccess(putEmployees(...rows));
+
+    await publishPayRun(connector, [buildPublishedPaySlip(PRIYA)]);
+
+    expect(await listPaySlips(await activateEmployee(business, '1001', 'toms-password'))).toEqual([]);
+  });
+
+  it("is rejected while an unacknowledged batch has the number's hours", async ({ connector, priya, putEmployees }) => {
+    await syncWorkPeriod(priya);
+    await requireSuccess(connector.post('/connector/exports', { timesheetEndDate: '2027-03-09' }));
+
+    const response = await putEmployees(NEW_PERSON);
+
+    expect(response.body.message).toContain('has hours of Priya Nair in an unfinished export');
+  });
+
   it('signs the former holder in to her own account with the old number', async ({
     api,
     business,

@@ -150,6 +150,14 @@ describe("a manager's activation code", () => {
       { body: expect.stringContaining('Grace Chen issued an activation code for you.') },
     ]);
   });
+
+  it('notifies an employee who has disabled message notifications', async ({ employee, manager }) => {
+    await employee.post('/me/notification-settings', { type: 'message', isEnabled: false });
+
+    await manager.post(`/staff/${employee.id}/activation-codes`);
+
+    expect(await listItems(employee, '/notifications')).toHaveLength(1);
+  });
 });
 
 describe('a password change', () => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { ActivationCode, ActivationInput, TokenClaims } from '@shiftlark/domain/schemas/auth';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
@@ -7,6 +9,7 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../data/database';
 import { credentials } from '../../models/credentials';
 import { employees } from '../../models/employees';
+import { notifications } from '../../models/notifications';
 import { buildEmployeeCaller } from '../access/caller';
 import { findAccessibleEmployee, listManagerIds } from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
@@ -14,7 +17,6 @@ import { revokeCalendarSubscriptions } from '../calendar/subscriptionService';
 import type { BusinessContext } from '../context';
 import { ConflictError, InvalidCredentialsError } from '../errors';
 import { runWithEmployeeLock } from '../locks';
-import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
 import type { AttemptContext } from './credentialThrottle';
 import {
   type Account,
@@ -29,15 +31,23 @@ import { createSession, revokeSessions } from './sessionService';
 
 const ACTIVATION_CODE_LIFETIME_HOURS = 7 * 24;
 
-function buildCodeNotification(employeeId: string, issuer: Employee): NotificationDraft {
-  return {
+/** Ignores the employee's notification toggles, because the code opens their account. */
+async function notifyAccountOwner(
+  transaction: Database,
+  { now }: BusinessContext,
+  employeeId: string,
+  issuer: Employee,
+): Promise<void> {
+  await transaction.insert(notifications).values({
+    id: randomUUID(),
+    sentAt: now.toISOString(),
     employeeId,
     type: 'message',
     refId: issuer.id,
     target: { kind: 'home' },
     title: 'A code can reset your password',
     body: `${formatFullName(issuer)} issued an activation code for you. If you didn’t ask for one, change your password to cancel it.`,
-  };
+  });
 }
 
 /**
@@ -71,9 +81,7 @@ export async function issueActivationCode(
       subjectEmployeeId: employeeId,
     });
     if (issuer && employee?.activatedAt)
-      await createNotifications(transaction, context.now, [
-        buildCodeNotification(employeeId, issuer),
-      ]);
+      await notifyAccountOwner(transaction, context, employeeId, issuer);
   });
   return { activationCode, expiresAt };
 }

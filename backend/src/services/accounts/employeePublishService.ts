@@ -1,4 +1,5 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { formatFullName } from '@shiftlark/domain/personName';
 import { normalizePhoneNumber } from '@shiftlark/domain/phoneNumber';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import {
@@ -19,6 +20,7 @@ import {
 import type { Database } from '../../data/database';
 import { type EmployeeRow, employees } from '../../models/employees';
 import type { BusinessContext } from '../context';
+import { findUnacknowledgedBatch } from '../exports/exportBatchService';
 import { runWithBusinessLock } from '../locks';
 import { assertValidRows, buildPublishResponse, findRepeatedRows } from '../publishing';
 import { revokeActivationCodes } from './credentialWrites';
@@ -52,6 +54,29 @@ function normalizePhoneNumbers(
     return normalizedRow;
   });
   return { normalizedRows, phoneErrors };
+}
+
+/** An export batch never changes, so payroll would pay its hours to a number's next holder. */
+async function assertNoUndeliveredHours(
+  transaction: Database,
+  businessId: string,
+  changes: EmployeeChange[],
+): Promise<void> {
+  const assignments = changes.filter(({ before, after }) => before?.externalId !== after.externalId);
+  if (assignments.length === 0) return;
+  const batch = await findUnacknowledgedBatch(transaction, businessId);
+  const timesheetsByExternalId = new Map(
+    batch?.timesheets.map((timesheet) => [timesheet.employeeExternalId, timesheet]),
+  );
+
+  assertValidRows(
+    assignments.flatMap(({ rowIndex, after: { externalId } }) => {
+      const timesheet = timesheetsByExternalId.get(externalId);
+      if (!timesheet || rowIndex === null) return [];
+      const message = `has hours of ${formatFullName(timesheet)} in an unfinished export. Finish that export first`;
+      return { path: ['employees', rowIndex, 'externalId'], message, value: externalId };
+    }),
+  );
 }
 
 async function upsertEmployees(
@@ -120,6 +145,7 @@ export async function publishEmployees(
       businessId: business.id,
       today: toBusinessDate(now, business.timezone),
     });
+    await assertNoUndeliveredHours(transaction, business.id, changes);
 
     if (!input.dryRun) await saveChanges(transaction, changes);
     return buildPublishResponse(changes, input, ({ rowIndex, before, after }) => ({

@@ -24,6 +24,7 @@ import {
   type NotificationDraft,
 } from '../notifications/createNotifications';
 import { buildPublishResponse, type PublishOutcome, resolveEmployeeIds } from '../publishing';
+import { redirectFormerHolderSlips } from './formerHolderSlips';
 
 /** An older pay run is history: it is not announced, and may have been paid into another account. */
 const MAX_CURRENT_PAY_RUN_AGE_DAYS = 7;
@@ -159,7 +160,8 @@ export function publishPayRun(
   query: PublishQuery,
 ): Promise<PublishResponse> {
   return runWithBusinessLock(context, async (transaction) => {
-    const changes = await planChanges(transaction, context, payRun);
+    const slips = await redirectFormerHolderSlips(transaction, context.business.id, payRun);
+    const changes = await planChanges(transaction, context, { ...payRun, paySlips: slips });
 
     if (!query.dryRun) {
       const rows = changes.filter(({ outcome }) => outcome !== 'unchanged').map(({ row }) => row);

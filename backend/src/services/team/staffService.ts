@@ -80,7 +80,7 @@ export async function listStaff(
   return staffKeyset.buildPage(rows);
 }
 
-/** A manager must not take over another manager's account with a code, or lock it by suspension. */
+/** A manager must not sign in to another manager's account with a code, or lock it by suspension. */
 async function getNonManager(context: EmployeeContext, employeeId: string): Promise<Employee> {
   const employee = await getAccessibleEmployee(context, employeeId);
   if (employee.role === 'manager')
