@@ -47,5 +47,9 @@ export function addAccountRoutes(server: InMemoryServer, profiles: Profile[]): v
     server.profilesByToken.delete(token);
     return new FakeResponse(204);
   });
+  server.setHandler('POST /auth/sign-out-everywhere', () => {
+    server.profilesByToken.clear();
+    return new FakeResponse(204);
+  });
   server.setHandler('GET /me', (request) => server.getCaller(request));
 }

@@ -18,10 +18,12 @@ import { seedNotifications } from './seedNotifications';
 import { seedPay } from './seedPay';
 import { seedRoster } from './seedRoster';
 import { seedRosterRequests } from './seedRosterRequests';
+import { seedSuspension } from './seedSuspension';
 import { seedWorkSites } from './seedWorkSites';
 import { SEED_TIMEZONE, STAFF } from './staff';
 
 const SEED_STEPS = [
+  seedSuspension,
   seedWorkSites,
   seedRoster,
   seedClockEvents,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { addCalendarDays, type DateRange, DAYS_PER_WEEK } from '../businessDate';
+import { EMPLOYEE_ROLES } from './employee';
 import { notificationSchema } from './notification';
 
 const RECENT_WEEKS_BACK = 4;
@@ -32,6 +33,8 @@ export type RecordSet = (typeof RECORD_SETS)[number];
 export const updatesSchema = z.object({
   notifications: z.array(notificationSchema),
   unreadMessageCount: z.int(),
+  /** Changes to `employee`, with no sign-out, when a manager's employment ends. */
+  role: z.enum(EMPLOYEE_ROLES),
   /** Opaque values. Each changes whenever a record of its set does. A newer API may add sets. */
   revisions: z.looseRecord(z.enum(RECORD_SETS), z.string()),
 });

@@ -8,6 +8,7 @@ const COMMON_MESSAGES: Record<string, string> = {
   throttled: 'Too many tries. Wait a few minutes, then try again.',
   not_found: 'This is no longer available.',
   forbidden: 'You no longer have access to this.',
+  account_suspended: 'Your access has been suspended. Ask your manager about it.',
 };
 
 /** Returns the API's code for an `ApiResponseError`, or 'unknown' for any other error. */

@@ -8,11 +8,12 @@ export function describeStaffMember({ externalId, role }: StaffMember): string {
   return role === 'manager' ? `No. ${externalId} · Manager` : `No. ${externalId}`;
 }
 
-/** Returns null for a current employee who has set their password. */
+/** Returns null for a current employee who can sign in. */
 export function getAccountStatus(
   member: StaffMember,
   today: string,
 ): { label: string; tone: Tone } | null {
+  if (member.isSuspended) return { label: 'Suspended', tone: 'error' };
   if (!isEmployedOn(member, today)) return { label: 'Former staff', tone: 'neutral' };
   return member.activatedAt === null ? { label: 'Not set up', tone: 'warning' } : null;
 }

@@ -7,6 +7,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { z } from 'zod';
 
 import { useSession } from '../contexts/SessionContext';
 import { buildPagedQueryOptions } from '../services/queryClient';
@@ -33,7 +34,7 @@ export function useStaff(searchText: string): UseInfiniteQueryResult<StaffMember
 export function useStaffMember(employeeId: string | undefined): UseQueryResult<StaffMember> {
   const { api } = useSession();
   return useQuery({
-    queryKey: ['staff', 'member', employeeId],
+    queryKey: [...queryKeys.staffMember, employeeId],
     queryFn: () => api.get(`/staff/${employeeId}`, staffMemberSchema),
     enabled: employeeId !== undefined,
   });
@@ -45,6 +46,24 @@ export function useIssueActivationCode(employeeId: string): AppMutation<void, Ac
   return useAppMutation({
     isForm: true,
     mutationFn: () => api.post(`/staff/${employeeId}/activation-codes`, activationCodeSchema),
+    errorMessages: { account_suspended: 'Their access is suspended. Restore it first.' },
     gcTime: 0,
+  });
+}
+
+export function useSignOutStaffMember({ id, firstName }: StaffMember): AppMutation {
+  const { api } = useSession();
+  return useAppMutation({
+    mutationFn: () => api.post(`/staff/${id}/sign-out`, z.undefined()),
+    successMessage: `${firstName} is signed out on every phone.`,
+  });
+}
+
+export function useSetSuspension({ id, firstName }: StaffMember, isSuspended: boolean): AppMutation {
+  const { api } = useSession();
+  return useAppMutation({
+    mutationFn: () => api.put(`/staff/${id}/suspension`, z.undefined(), { isSuspended }),
+    invalidatedKey: queryKeys.staff,
+    successMessage: `${firstName}’s access is ${isSuspended ? 'suspended' : 'restored'}.`,
   });
 }

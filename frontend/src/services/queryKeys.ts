@@ -53,6 +53,7 @@ export const queryKeys = {
 
   // Groups of the queries above.
   clock: ['clock'],
+  staff: ['staff'],
   roster: ['roster'],
   rosterDownloads: ['roster', 'downloads'],
 } as const;

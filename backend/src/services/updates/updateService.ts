@@ -30,6 +30,7 @@ export async function getUpdates(context: EmployeeContext): Promise<Updates> {
   return {
     notifications: notifications.items,
     unreadMessageCount: messageSummary.unreadCount,
+    role: employee.role,
     revisions: { ...revisions, messages: `${employee.role} ${messageSummary.revision}` },
   };
 }

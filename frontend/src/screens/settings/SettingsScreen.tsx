@@ -21,6 +21,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { useSignOut } from '../../hooks/useSignOut';
 import type { StackScreenProps } from '../../navigation/routes';
 import { NotificationStatusBanner } from './NotificationStatusBanner';
+import { SignOutEverywhereRow } from './SignOutEverywhereRow';
 import { SwitchRow } from './SwitchRow';
 import { SyncCard } from './SyncCard';
 
@@ -66,6 +67,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
           title="Change password"
           onPress={() => navigation.navigate('ChangePassword')}
         />
+        <SignOutEverywhereRow />
       </RowGroup>
 
       <RowGroup title="Your shifts">

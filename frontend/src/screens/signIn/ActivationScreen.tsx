@@ -10,6 +10,7 @@ import { TextField } from '../../components/forms/TextField';
 import { Banner } from '../../components/layouts/Banner';
 import { Caption } from '../../components/layouts/Caption';
 import { useSessionManager } from '../../hooks/useAccount';
+import { useRecordId } from '../../hooks/useAppMutation';
 import type { SignedOutScreenProps } from '../../navigation/routes';
 import { BUSINESS_CODE_FIELD, USERNAME_FIELD } from './accountFields';
 import { CredentialsError } from './CredentialsError';
@@ -22,13 +23,14 @@ export function ActivationScreen({
 }: SignedOutScreenProps<'Activation'>): ReactNode {
   const sessionManager = useSessionManager();
   const signedInProfile = sessionManager.getSession()?.initialProfile;
+  const requestId = useRecordId();
   const [submitError, setSubmitError] = useState<Error>();
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(activationSchema),
     defaultValues: { activationCode: '', ...route.params, password: '' },
   });
   const submitForm = handleSubmit((input) =>
-    sessionManager.activateAccount(input).catch(setSubmitError),
+    sessionManager.activateAccount({ ...input, requestId }).catch(setSubmitError),
   );
 
   return (

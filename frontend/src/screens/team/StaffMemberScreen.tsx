@@ -21,6 +21,7 @@ import { describeStaffMember, getAccountStatus } from '../../formatting/staff';
 import { useStaffMember } from '../../hooks/useStaff';
 import type { StackScreenProps } from '../../navigation/routes';
 import { AppAccessCard } from './AppAccessCard';
+import { RestoreAccessCard, SignOutCard, SuspendCard } from './EndAccessCards';
 
 function IdentityCard({ member }: { member: StaffMember }): ReactNode {
   const accountStatus = getAccountStatus(member, useBusinessTime().today);
@@ -38,6 +39,18 @@ function IdentityCard({ member }: { member: StaffMember }): ReactNode {
       >{`${describeStaffMember(member)} · ${breakLength} default break`}</Caption>
       {accountStatus && <StatusChip {...accountStatus} />}
     </Card>
+  );
+}
+
+function AccessCards({ member, isOwnRecord }: { member: StaffMember; isOwnRecord: boolean }): ReactNode {
+  const isManager = member.role === 'manager';
+  if (member.isSuspended && !isManager) return <RestoreAccessCard member={member} />;
+  return (
+    <>
+      <AppAccessCard member={member} />
+      {member.activatedAt && !member.isSuspended && !isOwnRecord && <SignOutCard member={member} />}
+      {!isManager && <SuspendCard member={member} />}
+    </>
   );
 }
 
@@ -73,7 +86,7 @@ export function StaffMemberScreen({
             )}
           </RowGroup>
           <SectionTitle>App access</SectionTitle>
-          <AppAccessCard member={member} />
+          <AccessCards member={member} isOwnRecord={isOwnRecord} />
         </>
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import type { Profile } from '@shiftlark/domain/schemas/employee';
 import type { RecordSet, Updates } from '@shiftlark/domain/schemas/updates';
 import type { Query, QueryClient, QueryKey, QueryPersister } from '@tanstack/react-query';
 
@@ -80,6 +81,8 @@ export function applyUpdates(queryClient: QueryClient, updates: Updates): void {
   // Every setQueryData call rewrites the persisted cache.
   if (queryClient.getQueryData(queryKeys.unreadMessageCount) !== updates.unreadMessageCount)
     queryClient.setQueryData(queryKeys.unreadMessageCount, updates.unreadMessageCount);
+  if (queryClient.getQueryData<Profile>(queryKeys.profile)?.role !== updates.role)
+    void queryClient.invalidateQueries({ queryKey: queryKeys.profile, fetchStatus: 'idle' });
 
   void queryClient.invalidateQueries({
     fetchStatus: 'idle',

@@ -32,6 +32,8 @@ interface SessionOptions extends StoredSession {
   storage: SessionStorage;
   database: LocalDatabase;
   onUnauthorized: () => void;
+  /** Must store `nextSession`, and replace this session with it. */
+  onRoleChanged: (nextSession: StoredSession) => Promise<void>;
 }
 
 /**
@@ -61,25 +63,20 @@ export class Session {
     () => sendMessages(this.messageQueue, this.queryClient),
     this.reportError,
   );
+  private readonly onRoleChanged: SessionOptions['onRoleChanged'];
   private pendingPresses: Promise<unknown> = Promise.resolve();
   private token: string;
   private isClosed = false;
-  private isChangingPassword = false;
 
-  constructor({ services, storage, database, token, profile, onUnauthorized }: SessionOptions) {
+  constructor({ services, storage, database, token, profile, onUnauthorized, onRoleChanged }: SessionOptions) {
     this.services = services;
     this.storage = storage;
     this.database = database;
     this.employeeId = profile.id;
     this.initialProfile = profile;
     this.token = token;
-    this.api = new ApiClient(services, {
-      getToken: () => this.token,
-      onUnauthorized: () => {
-        // A password change revokes the token before its response delivers the next one.
-        if (!this.isChangingPassword) onUnauthorized();
-      },
-    });
+    this.onRoleChanged = onRoleChanged;
+    this.api = new ApiClient(services, { getToken: () => this.token, onUnauthorized });
     this.clockQueue = new ClockQueue(database, profile.id, services.createId);
     this.persistOptions = createPersistOptions(services.storage, profile.id, () => this.isOpen);
 
@@ -112,7 +109,11 @@ export class Session {
     }
 
     const profile = await this.api.get('/me', profileSchema);
-    if (this.isOpen) await this.storage.saveProfile(profile);
+    if (profile.role !== this.initialProfile.role) {
+      await this.onRoleChanged({ token: this.token, profile });
+    } else if (this.isOpen) {
+      await this.storage.saveProfile(profile);
+    }
     return profile;
   }
 
@@ -144,15 +145,11 @@ export class Session {
     return isQueueSent;
   }
 
-  async changePassword(input: PasswordChangeInput): Promise<void> {
-    this.isChangingPassword = true;
-    try {
-      const { token } = await this.api.post('/auth/change-password', tokenResponseSchema, input);
-      await this.replaceToken(token);
-    } finally {
-      this.isChangingPassword = false;
-    }
-    // The push token was revoked with the old sessions.
+  /** With a `requestId`, the API keeps this session, so a retry after a lost response succeeds. */
+  async changePassword(input: Required<PasswordChangeInput>): Promise<void> {
+    const { token } = await this.api.post('/auth/change-password', tokenResponseSchema, input);
+    await this.replaceToken(token);
+    // The push token was revoked with the other sessions.
     void this.notificationReceiver.register();
   }
 

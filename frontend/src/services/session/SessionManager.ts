@@ -92,6 +92,16 @@ export class SessionManager {
     session.api.post('/auth/sign-out', z.undefined()).catch(() => undefined);
   }
 
+  /** Sends the queues first, because the token cannot send them afterwards. */
+  async signOutEverywhere(): Promise<void> {
+    const session = this.getSession();
+    if (!session) return;
+    await session.waitForPresses();
+    await session.sendQueues();
+    await session.api.post('/auth/sign-out-everywhere', z.undefined());
+    await this.endSession(session, { wasRevoked: false });
+  }
+
   /** Ends the current session, if there is one, only after the API has accepted `credentials`. */
   private async startSession(url: string, credentials: object): Promise<void> {
     const previousSession = this.getSession();
@@ -120,8 +130,20 @@ export class SessionManager {
       storage: this.storage,
       database: this.database,
       onUnauthorized: () => void this.endSession(session, { wasRevoked: true }),
+      onRoleChanged: (nextSession) => this.reopenSession(session, nextSession),
     });
     this.state.set({ status: 'signed_in', session, sessionKey: this.services.createId() });
+  }
+
+  /** Discards everything that `session` has downloaded, such as a former manager's message threads. */
+  private reopenSession(session: Session, nextSession: StoredSession): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (session !== this.getSession()) return;
+      session.close();
+      await session.reminderScheduler.waitUntilIdle();
+      await this.storage.saveSession(nextSession).catch(session.reportError);
+      this.openSession(nextSession);
+    });
   }
 
   private endSession(session: Session, { wasRevoked }: { wasRevoked: boolean }): Promise<void> {
