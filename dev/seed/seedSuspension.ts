@@ -10,5 +10,9 @@ export async function seedSuspension({ business }: SeedContext): Promise<void> {
   const employee = { externalId: SUSPENDED_EXTERNAL_ID, firstName: 'Dylan', lastName: 'Marsh' };
   await requireSuccess(connector.put('/connector/employees', { employees: [employee] }));
   await activateEmployee(business, SUSPENDED_EXTERNAL_ID, DEV_PASSWORD);
-  await requireSuccess(connector.put(`/connector/employees/${SUSPENDED_EXTERNAL_ID}/suspension`, { isSuspended: true }));
+  await requireSuccess(
+    connector.put(`/connector/employees/${SUSPENDED_EXTERNAL_ID}/suspension`, {
+      isSuspended: true,
+    }),
+  );
 }

@@ -95,16 +95,25 @@ describe('new_person', () => {
   it.for([
     ['released', [NEW_PERSON]],
     ['renumbered', [RENUMBERED_PRIYA, NEW_PERSON]],
-  ])('does not get the republished pay slip of a %s holder', async ([, rows], { business, connector, putEmployees }) => {
-    await publishPayRun(connector, [buildPublishedPaySlip(PRIYA)]);
-    await requireSuccess(putEmployees(...rows));
+  ])(
+    'does not get the republished pay slip of a %s holder',
+    async ([, rows], { business, connector, putEmployees }) => {
+      await publishPayRun(connector, [buildPublishedPaySlip(PRIYA)]);
+      await requireSuccess(putEmployees(...rows));
 
-    await publishPayRun(connector, [buildPublishedPaySlip(PRIYA)]);
+      await publishPayRun(connector, [buildPublishedPaySlip(PRIYA)]);
 
-    expect(await listPaySlips(await activateEmployee(business, '1001', 'toms-password'))).toEqual([]);
-  });
+      expect(await listPaySlips(await activateEmployee(business, '1001', 'toms-password'))).toEqual(
+        [],
+      );
+    },
+  );
 
-  it("is rejected while an unacknowledged batch has the number's hours", async ({ connector, priya, putEmployees }) => {
+  it("is rejected while an unacknowledged batch has the number's hours", async ({
+    connector,
+    priya,
+    putEmployees,
+  }) => {
     await syncWorkPeriod(priya);
     await requireSuccess(connector.post('/connector/exports', { timesheetEndDate: '2027-03-09' }));
 

@@ -151,7 +151,10 @@ describe("a manager's activation code", () => {
     ]);
   });
 
-  it('notifies an employee who has disabled message notifications', async ({ employee, manager }) => {
+  it('notifies an employee who has disabled message notifications', async ({
+    employee,
+    manager,
+  }) => {
     await employee.post('/me/notification-settings', { type: 'message', isEnabled: false });
 
     await manager.post(`/staff/${employee.id}/activation-codes`);

@@ -48,19 +48,32 @@ describe('a renumbered employee', () => {
     ]);
   });
 
-  it('gets only the difference for a corrected day', async ({ computer, manager, numberedEmployee }) => {
+  it('gets only the difference for a corrected day', async ({
+    computer,
+    manager,
+    numberedEmployee,
+  }) => {
     await exportFirstDay(computer, numberedEmployee);
     await renumberPriya(computer, '1001');
-    await submitCorrection(manager, { employeeId: numberedEmployee.id, times: [['09:00', '16:00', 30]] });
+    await submitCorrection(manager, {
+      employeeId: numberedEmployee.id,
+      times: [['09:00', '16:00', 30]],
+    });
 
     const outbox = await runAndImport(computer);
 
-    expect(listAmounts(outbox['pay-adjustments'])).toEqual([['2001', 'Priya', 'Ordinary', '-1.5000']]);
+    expect(listAmounts(outbox['pay-adjustments'])).toEqual([
+      ['2001', 'Priya', 'Ordinary', '-1.5000'],
+    ]);
   });
 });
 
 describe('a reused number', () => {
-  it("pays the new holder without the former holder's ledger", async ({ business, computer, numberedEmployee }) => {
+  it("pays the new holder without the former holder's ledger", async ({
+    business,
+    computer,
+    numberedEmployee,
+  }) => {
     await exportFirstDay(computer, numberedEmployee);
     await reassignNumberToTom(computer);
     await syncWorkPeriod(await activateEmployee(business, '1001', 'toms-password'));
@@ -70,14 +83,19 @@ describe('a reused number', () => {
     expect(listAmounts(outbox['pay-lines'])).toEqual([['1001', 'Tom', 'Ordinary', '8.0000']]);
   });
 
-  it("writes the former holder's unpaid hours only as an exception", async ({ computer, numberedEmployee }) => {
+  it("writes the former holder's unpaid hours only as an exception", async ({
+    computer,
+    numberedEmployee,
+  }) => {
     await syncWorkPeriod(numberedEmployee);
     await reassignNumberToTom(computer);
 
     const outbox = await runAndImport(computer);
 
     expect(outbox).not.toHaveProperty('timesheets');
-    expect(outbox.exceptions).toMatchObject([{ 'Employee number': '1001-former', 'Held back': 'yes' }]);
+    expect(outbox.exceptions).toMatchObject([
+      { 'Employee number': '1001-former', 'Held back': 'yes' },
+    ]);
   });
 
   it('pays the former holder once she has a new number', async ({ computer, numberedEmployee }) => {

@@ -59,7 +59,10 @@ export function useSignOutStaffMember({ id, firstName }: StaffMember): AppMutati
   });
 }
 
-export function useSetSuspension({ id, firstName }: StaffMember, isSuspended: boolean): AppMutation {
+export function useSetSuspension(
+  { id, firstName }: StaffMember,
+  isSuspended: boolean,
+): AppMutation {
   const { api } = useSession();
   return useAppMutation({
     mutationFn: () => api.put(`/staff/${id}/suspension`, z.undefined(), { isSuspended }),

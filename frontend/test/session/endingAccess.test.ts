@@ -103,7 +103,9 @@ describe('the staff page', () => {
 describe('a suspended employee', () => {
   it('sees the suspension at sign-in', async () => {
     const phone = await createTestPhone();
-    phone.server.setHandler('POST /auth/sign-in', () => buildErrorResponse(403, 'account_suspended'));
+    phone.server.setHandler('POST /auth/sign-in', () =>
+      buildErrorResponse(403, 'account_suspended'),
+    );
     await renderApp(phone);
 
     await submitSignIn();

@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 import { issueFakeToken } from '../../../dev/fakes/inMemoryAccountRoutes';
 import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import {
-  advanceTime,
   fillField,
   flushPendingWork,
   getButton,
@@ -17,7 +16,6 @@ import {
 import {
   createSignedInPhone,
   dropNextResponse,
-  POLL_INTERVAL_MS,
   renderApp,
   renderSignedInApp,
   restartApp,

@@ -62,7 +62,9 @@ async function assertNoUndeliveredHours(
   businessId: string,
   changes: EmployeeChange[],
 ): Promise<void> {
-  const assignments = changes.filter(({ before, after }) => before?.externalId !== after.externalId);
+  const assignments = changes.filter(
+    ({ before, after }) => before?.externalId !== after.externalId,
+  );
   if (assignments.length === 0) return;
   const batch = await findUnacknowledgedBatch(transaction, businessId);
   const timesheetsByExternalId = new Map(

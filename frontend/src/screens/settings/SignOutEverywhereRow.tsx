@@ -8,7 +8,8 @@ import { useSignOutEverywhere } from '../../hooks/useAccount';
 const CONFIRMATION: ConfirmationContent = {
   icon: 'logout',
   title: 'Sign out everywhere?',
-  message: 'You’ll be signed out on every phone, including this one, and your calendar link will stop working. You’ll need your password to sign in again.',
+  message:
+    'You’ll be signed out on every phone, including this one, and your calendar link will stop working. You’ll need your password to sign in again.',
   confirmLabel: 'Sign me out',
   cancelLabel: 'Cancel',
 };

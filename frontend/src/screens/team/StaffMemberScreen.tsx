@@ -42,7 +42,13 @@ function IdentityCard({ member }: { member: StaffMember }): ReactNode {
   );
 }
 
-function AccessCards({ member, isOwnRecord }: { member: StaffMember; isOwnRecord: boolean }): ReactNode {
+function AccessCards({
+  member,
+  isOwnRecord,
+}: {
+  member: StaffMember;
+  isOwnRecord: boolean;
+}): ReactNode {
   const isManager = member.role === 'manager';
   if (member.isSuspended && !isManager) return <RestoreAccessCard member={member} />;
   return (

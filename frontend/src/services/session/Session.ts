@@ -68,7 +68,15 @@ export class Session {
   private token: string;
   private isClosed = false;
 
-  constructor({ services, storage, database, token, profile, onUnauthorized, onRoleChanged }: SessionOptions) {
+  constructor({
+    services,
+    storage,
+    database,
+    token,
+    profile,
+    onUnauthorized,
+    onRoleChanged,
+  }: SessionOptions) {
     this.services = services;
     this.storage = storage;
     this.database = database;

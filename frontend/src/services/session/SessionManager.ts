@@ -124,7 +124,7 @@ export class SessionManager {
   }
 
   private openSession(storedSession: StoredSession): void {
-    const session = new Session({
+    const session: Session = new Session({
       ...storedSession,
       services: this.services,
       storage: this.storage,
