@@ -13,6 +13,7 @@ import { registerLeaveBlockRoutes } from './leaveBlockController';
 import { registerLeaveRequestRoutes } from './leaveRequestController';
 import { registerMessageRoutes } from './messageController';
 import { registerNotificationRoutes } from './notificationController';
+import { registerOverviewRoutes } from './overviewController';
 import { registerPaySlipRoutes } from './paySlipController';
 import { registerPostedShiftRoutes } from './postedShiftController';
 import { registerReviewRoutes } from './reviewController';
@@ -39,6 +40,7 @@ export function registerRoutes(api: Api): void {
   registerLeaveRequestRoutes(api);
   registerMessageRoutes(api);
   registerNotificationRoutes(api);
+  registerOverviewRoutes(api);
   registerPaySlipRoutes(api);
   registerPostedShiftRoutes(api);
   registerReviewRoutes(api);

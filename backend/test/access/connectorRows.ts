@@ -16,6 +16,7 @@ import {
   OWN_CONNECTOR,
   OWN_PUBLISHER,
 } from './expectedStatuses';
+import { SHIFT_CURSOR } from './readRows';
 import { buildPublishedLeaveBlock } from './records';
 
 const RANGE = { from: TEST_DATE, to: UPCOMING_DATE };
@@ -196,6 +197,22 @@ export const CONNECTOR_ROWS = [
     getMarker: ({ owner }) => owner.externalId,
     cursor: { employeeExternalId: 'E1' },
     buildRequest: () => ({ query: RANGE }),
+  },
+  { route: 'GET /connector/overview', statuses: ANY_CONNECTOR, visibleTo: ['connector'] },
+  { route: 'GET /connector/pending-requests', statuses: ANY_CONNECTOR, visibleTo: ['connector'] },
+  {
+    route: 'GET /connector/due-hours',
+    statuses: ANY_CONNECTOR,
+    visibleTo: ['connector'],
+    getMarker: () => '"reviewDayCount":1',
+    buildRequest: () => ({ query: { to: TEST_DATE } }),
+  },
+  {
+    route: 'GET /connector/app-decisions',
+    statuses: ANY_CONNECTOR,
+    visibleTo: ['connector'],
+    getMarker: ({ postedShift }) => postedShift.id,
+    cursor: SHIFT_CURSOR,
   },
   {
     route: 'POST /connector/exports/:id/ack',

@@ -13,7 +13,7 @@ import {
 
 const RANGE = { from: TEST_DATE, to: UPCOMING_DATE };
 const CURSOR_ID = '3f0c2a52-8f0e-4c57-9d1b-6a7e5b1c9d20';
-const SHIFT_CURSOR = { start: TEST_NOW, id: CURSOR_ID };
+export const SHIFT_CURSOR = { start: TEST_NOW, id: CURSOR_ID };
 
 /** A read of the caller's own rows. */
 function buildOwnRow(route, { query, ...fields } = {}) {

@@ -1,0 +1,54 @@
+import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
+import {
+  appDecisionSchema,
+  dueHoursQuerySchema,
+  dueHoursSchema,
+  overviewSchema,
+  pendingRequestsSchema,
+} from '@shiftlark/domain/schemas/overview';
+
+import type { Api } from '../http/api';
+import { access } from '../http/authorization';
+import { listAppDecisions } from '../services/overview/appDecisionService';
+import { getOverview, sumDueHours } from '../services/overview/overviewService';
+import { listPendingRequests } from '../services/overview/pendingRequestService';
+
+export function registerOverviewRoutes(api: Api): void {
+  api.get('/connector/overview', {
+    config: access.connector,
+    schema: {
+      summary: 'Count pending requests, and read how far each kind of published data reaches',
+      response: { 200: overviewSchema },
+    },
+    handler: (request) => getOverview(request.businessContext),
+  });
+
+  api.get('/connector/due-hours', {
+    config: access.connector,
+    schema: {
+      summary: 'Total the hours that an export up to a date would hold',
+      querystring: dueHoursQuerySchema,
+      response: { 200: dueHoursSchema },
+    },
+    handler: (request) => sumDueHours(request.businessContext, request.query.to),
+  });
+
+  api.get('/connector/pending-requests', {
+    config: access.connector,
+    schema: {
+      summary: 'List the requests that the desktop system has to decide, with their context',
+      response: { 200: pendingRequestsSchema },
+    },
+    handler: (request) => listPendingRequests(request.businessContext),
+  });
+
+  api.get('/connector/app-decisions', {
+    config: access.connector,
+    schema: {
+      summary: "List the managers' changes to the roster that the desktop system has not published",
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(appDecisionSchema) },
+    },
+    handler: (request) => listAppDecisions(request.businessContext, request.query),
+  });
+}

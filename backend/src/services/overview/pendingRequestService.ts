@@ -1,0 +1,192 @@
+import {
+  type DateRange,
+  getWeekRange,
+  toBusinessDate,
+  toInstant,
+} from '@shiftlark/domain/businessDate';
+import { calculateMinutesBetween } from '@shiftlark/domain/duration';
+import type { PersonName } from '@shiftlark/domain/personName';
+import { areLeavePeriodsOverlapping, getLeaveTypeKey } from '@shiftlark/domain/roster/leavePeriods';
+import { sumRosteredMinutes } from '@shiftlark/domain/roster/rosterDays';
+import type {
+  ExportedLeaveRequest,
+  ExportedShiftRequest,
+} from '@shiftlark/domain/schemas/exportBatch';
+import type {
+  ColleagueAbsence,
+  PendingLeaveRequest,
+  PendingRequests,
+  PendingShiftRequest,
+} from '@shiftlark/domain/schemas/overview';
+import type { RosterRequest } from '@shiftlark/domain/schemas/request';
+import { and, eq, getTableColumns, gte, inArray, lte, not } from 'drizzle-orm';
+import { groupBy, sortBy } from 'es-toolkit';
+
+import { buildAnyOfCondition } from '../../data/bulkQueries';
+import { detailChanges } from '../../models/detailChanges';
+import { employees } from '../../models/employees';
+import { leaveBalances } from '../../models/leaveBalances';
+import { leaveBlocks } from '../../models/leaveBlocks';
+import { leaveRequests } from '../../models/leaveRequests';
+import { shiftRequests } from '../../models/shiftRequests';
+import { shifts } from '../../models/shifts';
+import type { BusinessContext } from '../context';
+import { findRequests } from '../exports/requestExport';
+
+const MAX_ABSENCE_COUNT = 5;
+
+const NAME_COLUMNS = { firstName: employees.firstName, lastName: employees.lastName };
+
+type RequestReference = Omit<RosterRequest, 'status'> & PersonName;
+
+/** Lists every request that the desktop system has to decide, oldest first. */
+export async function listPendingRequestReferences({
+  database,
+  business,
+}: BusinessContext): Promise<RequestReference[]> {
+  const publishedShiftIds = database
+    .select({ id: shifts.id })
+    .from(shifts)
+    .where(eq(shifts.source, 'desktop'));
+  const sources = [
+    { table: detailChanges },
+    { table: leaveRequests },
+    { table: shiftRequests, condition: inArray(shiftRequests.shiftId, publishedShiftIds) },
+  ];
+
+  const references: RequestReference[] = [];
+  for (const { table, condition } of sources) {
+    const rows = await database
+      .select({
+        id: table.id,
+        employeeId: table.employeeId,
+        createdAt: table.createdAt,
+        ...NAME_COLUMNS,
+      })
+      .from(table)
+      .innerJoin(employees, eq(employees.id, table.employeeId))
+      .where(and(eq(employees.businessId, business.id), eq(table.status, 'pending'), condition));
+    references.push(...rows);
+  }
+  return sortBy(references, ['createdAt']);
+}
+
+/** Loads the business's leave blocks and pending leave requests that are near the dates of `requests`. */
+async function loadAbsences(
+  { database, business }: BusinessContext,
+  requests: ExportedLeaveRequest[],
+): Promise<(ColleagueAbsence & { employeeId: string })[]> {
+  const dates = requests.flatMap(({ start, end }) => [start, end]).sort();
+  const [firstDate, lastDate] = [dates.at(0), dates.at(-1)];
+  if (!firstDate || !lastDate) return [];
+
+  const sources = [
+    { table: leaveBlocks, condition: not(leaveBlocks.isCancelled), isPending: false },
+    { table: leaveRequests, condition: eq(leaveRequests.status, 'pending'), isPending: true },
+  ];
+  const absences = [];
+  for (const { table, condition, isPending } of sources) {
+    const rows = await database
+      .select({ ...getTableColumns(table), ...NAME_COLUMNS })
+      .from(table)
+      .innerJoin(employees, eq(employees.id, table.employeeId))
+      .where(
+        and(
+          eq(employees.businessId, business.id),
+          gte(table.end, firstDate),
+          lte(table.start, lastDate),
+          condition,
+        ),
+      )
+      .orderBy(table.kind, table.start);
+    absences.push(rows.map((row) => ({ ...row, isPending })));
+  }
+  return absences.flat();
+}
+
+async function addLeaveContext(
+  context: BusinessContext,
+  requests: ExportedLeaveRequest[],
+): Promise<PendingLeaveRequest[]> {
+  const absences = await loadAbsences(context, requests);
+  const balances = await context.database
+    .select()
+    .from(leaveBalances)
+    .where(
+      buildAnyOfCondition(
+        leaveBalances.employeeId,
+        requests.map((request) => request.employeeId),
+      ),
+    );
+
+  return requests.map((request) => {
+    const balance = balances.find(
+      ({ employeeId, type }) =>
+        employeeId === request.employeeId &&
+        getLeaveTypeKey({ kind: 'leave', type }) === getLeaveTypeKey(request),
+    );
+    const otherAbsences = absences
+      .filter(
+        ({ employeeId, start, end }) =>
+          employeeId !== request.employeeId && start <= request.end && request.start <= end,
+      )
+      .filter(
+        (absence) =>
+          !absence.startTime || !request.startTime || areLeavePeriodsOverlapping(absence, request),
+      );
+    return {
+      ...request,
+      balance: balance ?? null,
+      otherAbsences: otherAbsences.slice(0, MAX_ABSENCE_COUNT),
+      otherAbsenceCount: otherAbsences.length,
+    };
+  });
+}
+
+async function addWeekMinutes(
+  { database, business }: BusinessContext,
+  requests: ExportedShiftRequest[],
+): Promise<PendingShiftRequest[]> {
+  const { timezone, weekStartsOn } = business;
+  const getWeek = (instant: string): DateRange =>
+    getWeekRange(toBusinessDate(instant, timezone), weekStartsOn);
+  const [firstStart] = requests.map(({ shift }) => shift.start).sort();
+  if (!firstStart) return [];
+
+  const rosteredShifts = await database
+    .select()
+    .from(shifts)
+    .where(
+      and(
+        buildAnyOfCondition(
+          shifts.employeeId,
+          requests.map((request) => request.employeeId),
+        ),
+        gte(shifts.start, toInstant(getWeek(firstStart).from, '00:00', timezone)),
+      ),
+    );
+  const shiftsByEmployeeId = groupBy(rosteredShifts, (shift) => shift.employeeId ?? '');
+  return requests.map((request) => {
+    const { start, end } = request.shift;
+    const rosteredMinutes = sumRosteredMinutes(
+      shiftsByEmployeeId[request.employeeId] ?? [],
+      getWeek(start),
+      timezone,
+    );
+    return { ...request, weekMinutes: rosteredMinutes + calculateMinutesBetween(start, end) };
+  });
+}
+
+/** Returns the pending requests, with what someone who decides them needs to know. */
+export async function listPendingRequests(context: BusinessContext): Promise<PendingRequests> {
+  const references = await listPendingRequestReferences(context);
+  const requests = await findRequests(
+    context,
+    references.map(({ id }) => id),
+  );
+  return {
+    ...requests,
+    leaveRequests: await addLeaveContext(context, requests.leaveRequests),
+    shiftRequests: await addWeekMinutes(context, requests.shiftRequests),
+  };
+}
