@@ -8,6 +8,7 @@ export interface Host {
   printStatus: (line: string) => void;
   getCurrentTime: () => Date;
   sleep: (durationMs: number) => Promise<void>;
+  openBrowser: (url: string) => Promise<unknown>;
 }
 
 export type ExitCode = 0 | 1;

@@ -15,6 +15,7 @@ import {
   encodingSchema,
 } from './layouts/ColumnLayout';
 import { normalizeHeader } from './layouts/matchColumns';
+import { payScheduleSchema } from './payDay/payPeriod';
 import { layoutSettingsSchema } from './payroll/layoutSettings';
 
 function isColumnHeader(text: string, kinds = FILE_KINDS): boolean {
@@ -58,6 +59,7 @@ const configurationSchema = z.strictObject({
   dateOrder: dateOrderSchema.optional(),
   columnMap: columnMapSchema.prefault({}),
   layouts: layoutsSchema.default({}),
+  payPeriod: payScheduleSchema.optional(),
   payroll: layoutSettingsSchema.prefault({}),
   business: businessUpdateSchema.default({}),
 });
@@ -85,12 +87,20 @@ export async function readConfiguration(path: string): Promise<Configuration> {
   return parseConfiguration(await readConfigurationJson(path));
 }
 
-/** Replaces the layout `name` in connector.json, and keeps every other setting as it is written. */
-export async function saveLayout(path: string, name: string, layout: ColumnLayout): Promise<void> {
-  const storedJson = z
-    .looseObject({ layouts: z.looseObject({}).optional() })
-    .parse(await readConfigurationJson(path));
-  const json = { ...storedJson, layouts: { ...storedJson.layouts, [name]: layout } };
+const storedJsonSchema = z.looseObject({ layouts: z.looseObject({}).optional() });
+
+/** Replaces `sections` of connector.json, and keeps every other setting as it is written. */
+export async function updateConfiguration(
+  path: string,
+  sections: Partial<Record<keyof Configuration, unknown>>,
+): Promise<void> {
+  const json = { ...storedJsonSchema.parse(await readConfigurationJson(path)), ...sections };
   parseConfiguration(json);
   await writeJsonFile(path, json);
+}
+
+/** Adds or replaces the layout `name` in connector.json. */
+export async function saveLayout(path: string, name: string, layout: ColumnLayout): Promise<void> {
+  const { layouts } = storedJsonSchema.parse(await readConfigurationJson(path));
+  await updateConfiguration(path, { layouts: { ...layouts, [name]: layout } });
 }

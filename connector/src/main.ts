@@ -1,5 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
+import open from 'open';
+
 import { runProgram } from './program';
 
 process.exitCode = await runProgram(process.argv.slice(2), {
@@ -10,4 +12,5 @@ process.exitCode = await runProgram(process.argv.slice(2), {
   printStatus: console.error,
   getCurrentTime: () => new Date(),
   sleep: setTimeout,
+  openBrowser: open,
 });

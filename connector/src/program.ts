@@ -4,12 +4,21 @@ import { runExport } from './commands/export';
 import { runCopyExport, runListExports } from './commands/exportHistory';
 import { runInit } from './commands/init';
 import { runInvite } from './commands/invite';
+import { runOffice } from './commands/office';
 import { runAnswer, runQuestions } from './commands/questions';
 import { runReceiveExports } from './commands/receiveExports';
 import { runSync } from './commands/sync';
-import { describeFailure } from './errors';
+import { ConnectorError, describeFailure } from './errors';
 import type { ExitCode, Host } from './Host';
 import { LAYOUT_NAMES } from './payroll/layoutSettings';
+
+/** Without `--`, npm turns options into environment variables, so a dry run would publish. */
+function assertOptionsForwarded({ environment }: Host): void {
+  if (!environment.npm_config_dry_run && !environment.npm_config_directory) return;
+  throw new ConnectorError(
+    'npm did not pass your options on. Put -- after "connector", and in PowerShell type npm.cmd in place of npm.',
+  );
+}
 
 /** Runs one command line and returns its exit code. */
 export async function runProgram(commandArguments: string[], host: Host): Promise<number> {
@@ -34,6 +43,10 @@ export async function runProgram(commandArguments: string[], host: Host): Promis
       });
     return command;
   }
+
+  addCommand('office', runOffice)
+    .description('Opens the connector in your browser, and syncs the inbox while it runs')
+    .option('--no-open', 'only print the address');
 
   addCommand('init', runInit).description(
     'Creates the folders, a template for each kind of file, and connector.json',
@@ -79,6 +92,7 @@ export async function runProgram(commandArguments: string[], host: Host): Promis
     .option('--employee-number <number>', 'only this employee; also resets a forgotten password');
 
   try {
+    assertOptionsForwarded(host);
     await program.parseAsync(commandArguments, { from: 'user' });
     return exitCode;
   } catch (error) {

@@ -41,6 +41,17 @@ describe('init', () => {
   });
 });
 
+it('publishes nothing when npm has consumed --dry-run', async ({ computer }) => {
+  computer.writeFile('inbox/employees.csv', EMPLOYEES_FILE);
+
+  const result = await computer.runCommand(['sync'], {
+    environment: { npm_config_dry_run: 'true' },
+  });
+
+  expect(result.statusLines).toEqual([expect.stringContaining('npm did not pass your options on')]);
+  expect(computer.listFiles('inbox')).toEqual(['employees.csv']);
+});
+
 describe('the connector process', () => {
   it('resolves --directory from where npm was started', async ({ computer }) => {
     await computer.runProcess(['init', '--directory', 'link']);

@@ -4,6 +4,7 @@ import {
   type PublishedEmployee,
 } from '@shiftlark/domain/schemas/employee';
 import { publishCountsSchema } from '@shiftlark/domain/schemas/publish';
+import { z } from 'zod';
 
 import { type ApiClient, ApiResponseError } from './ApiClient';
 
@@ -27,4 +28,21 @@ export async function listUnconfirmedEmployees(
       fieldName === 'identity' ? (employees[Number(index)] ?? []) : [],
     );
   }
+}
+
+function getEmployeePath(externalId: string): string {
+  return `/connector/employees/${encodeURIComponent(externalId)}`;
+}
+
+export function signOutEverywhere(api: ApiClient, externalId: string): Promise<void> {
+  return api.sendRequest('POST', `${getEmployeePath(externalId)}/sign-out`, z.undefined());
+}
+
+export function setSuspension(
+  api: ApiClient,
+  externalId: string,
+  isSuspended: boolean,
+): Promise<void> {
+  const path = `${getEmployeePath(externalId)}/suspension`;
+  return api.sendRequest('PUT', path, z.undefined(), { isSuspended });
 }

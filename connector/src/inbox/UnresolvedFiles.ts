@@ -52,6 +52,18 @@ function isSupersededBy(olderFile: UnresolvedFile, result: FileResult): boolean 
   return hasPublishedRecords(result) && (isOverlapping || recordKeys.length === 0);
 }
 
+function selectPresentFiles(files: UnresolvedFile[], paths: Paths): UnresolvedFile[] {
+  return files.filter(({ storedName }) => existsSync(join(paths.failed, storedName)));
+}
+
+/** Unlike `UnresolvedFiles.load`, writes nothing, so it needs no directory lock. */
+export async function listUnresolvedFiles(paths: Paths): Promise<UnresolvedFile[]> {
+  return selectPresentFiles(
+    await readStateFile(paths.unresolvedFilesFile, unresolvedFileSchema),
+    paths,
+  );
+}
+
 /** The files in `failed` that have an error or wait for an answer, oldest first. */
 export class UnresolvedFiles {
   private constructor(
@@ -69,9 +81,7 @@ export class UnresolvedFiles {
       files,
       files.flatMap(({ questionIds }) => questionIds),
     );
-    const presentFiles = files.filter(({ storedName }) =>
-      existsSync(join(paths.failed, storedName)),
-    );
+    const presentFiles = selectPresentFiles(files, paths);
     if (presentFiles.length < files.length) await unresolvedFiles.replaceFiles(presentFiles);
     return unresolvedFiles;
   }

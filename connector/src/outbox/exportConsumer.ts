@@ -14,7 +14,7 @@ import { listManifests, removeStaging } from './staging';
 
 /** Another directory receives the business's batches. */
 export class OtherConsumerError extends ConnectorError {
-  constructor(consumerName = 'Another folder') {
+  constructor(readonly consumerName = 'Another folder') {
     super(
       `${consumerName} receives this business's hours and requests, so none are written here. To use this folder in its place, copy its ledger folder here if you can, and run receive-exports.`,
     );

@@ -14,6 +14,8 @@ import { isLayoutName, type LayoutName } from '../payroll/layoutSettings';
 import { assertRequiredSettings } from '../payroll/payrollSettings';
 import type { Session } from '../session';
 
+export const COPY_NAME_PREFIX = 'COPY-';
+
 /** `idPrefix` is the start of exactly one export's id. */
 export async function getExport(session: Session, idPrefix: string): Promise<ExportSummary> {
   const [summary, ...otherMatches] = (await listExports(session)).filter(({ id }) =>
@@ -70,7 +72,7 @@ export async function writeExportCopy(
 ): Promise<WrittenFile[]> {
   const writtenFiles: WrittenFile[] = [];
   for (const { name, content, ...file } of rebuildExportFiles(session, summary, importPrefix)) {
-    const path = join(session.paths.copies, `COPY-${name}`);
+    const path = join(session.paths.copies, COPY_NAME_PREFIX + name);
     await writeFileAtomically(path, content);
     writtenFiles.push({ ...file, path: relative(session.paths.root, path) });
   }

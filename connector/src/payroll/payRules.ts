@@ -6,7 +6,7 @@ import { ConnectorError } from '../errors';
 import { CONDITION_NAMES, type GroupRules, groupRulesSchema, type RuleTable } from './ruleTable';
 import { listUnreachableRules } from './unreachableRules';
 
-const DEFAULT_GROUP = 'default';
+export const DEFAULT_GROUP = 'default';
 
 /** Each group's table, by its normalized name. */
 export type PayRules = Map<string, RuleTable>;

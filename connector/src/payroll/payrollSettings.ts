@@ -40,7 +40,7 @@ export async function readPayrollSettings({
   }
   if (payroll.layout && LAYOUTS[payroll.layout].needsCategories) {
     throw new ConnectorError(
-      `The ${LAYOUTS[payroll.layout].label} layout needs pay categories. Put them in pay-rules.json, beside connector.json.`,
+      `The ${LAYOUTS[payroll.layout].label} layout needs pay categories. Enter pay rules in Office's Settings, or in pay-rules.json.`,
     );
   }
   return { ...payroll, payRules: null };

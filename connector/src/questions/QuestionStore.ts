@@ -29,7 +29,7 @@ function hasRememberedAnswer({ answer, choices, typedValue }: StoredQuestion): b
   return answer !== undefined && !option?.isSingleUse;
 }
 
-/** The questions and answers in questions.json. Use it only while the directory is locked. */
+/** The questions and answers in questions.json. Change it only while the directory is locked. */
 export class QuestionStore {
   private constructor(
     private readonly context: StoreContext,
@@ -43,6 +43,10 @@ export class QuestionStore {
 
   listQuestions(): StoredQuestion[] {
     return this.questions;
+  }
+
+  listRememberedQuestions(): StoredQuestion[] {
+    return this.questions.filter(hasRememberedAnswer);
   }
 
   isOpen(id: string): boolean {
@@ -83,6 +87,11 @@ export class QuestionStore {
         answer: choice ?? text,
       }),
     );
+  }
+
+  /** The next file or export that raises the question asks it again. */
+  async removeQuestion(id: string): Promise<void> {
+    await this.replaceQuestions(this.questions.filter((question) => question.id !== id));
   }
 
   /** Call it once the work of `questionnaire` is complete, so that a confirmation applies once. */

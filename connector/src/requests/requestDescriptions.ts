@@ -12,7 +12,7 @@ import { compact, uniq } from 'es-toolkit/array';
 
 import { formatCount, formatDate } from '../formatting';
 
-const DETAIL_LABELS: Record<DetailFieldName, string> = {
+export const DETAIL_LABELS: Record<DetailFieldName, string> = {
   firstName: 'First name',
   lastName: 'Last name',
   phone: 'Phone',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema, textSchema } from './common';
 
-const MAX_DECISION_REASON_LENGTH = 500;
+export const MAX_DECISION_REASON_LENGTH = 500;
 
 export const REQUEST_STATUSES = ['pending', 'approved', 'declined', 'withdrawn'] as const;
 

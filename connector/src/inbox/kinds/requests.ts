@@ -1,60 +1,31 @@
 import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
-import { exportedRequestsSchema } from '@shiftlark/domain/schemas/exportBatch';
-import type { RequestEndReason } from '@shiftlark/domain/schemas/shiftRequest';
-import { z } from 'zod';
 
-import { ApiResponseError } from '../../api/ApiClient';
 import { formatCount, formatNumber } from '../../formatting';
+import { type Decision, lookUpRequests, sendDecision } from '../../requests/decisions';
 import {
   REQUEST_COLUMNS,
   type RequestValues,
   UNKNOWN_REQUEST_MESSAGE,
 } from '../../requests/requestColumns';
-import { type EmployeeRequest, listRequests } from '../../requests/requestKinds';
 import type { Table } from '../../table/Table';
 import type { TextRow } from '../../table/TextTable';
 import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
 
-const SKIP_REASONS_BY_ERROR_CODE: Record<string, string> = {
-  shift_unavailable: 'the shift has been filled or cancelled, or has started',
-  shift_overlap: 'the employee has another shift at that time',
-  employment_ended: "it is after the employee's End date",
-};
-
-const SKIP_REASONS_BY_END_REASON: Record<RequestEndReason, string> = {
-  shift_filled: 'the shift went to someone else',
-  shift_cancelled: 'the shift was cancelled',
-  shift_changed: 'the shift changed after the request was made',
-  shift_overlap: 'the employee has another shift at that time',
-  offer_ended: 'the shift no longer needs cover',
-};
-
-interface Decision {
+interface DecisionRow extends Decision {
   row: TextRow;
-  request: EmployeeRequest;
-  isApproved: boolean;
-  reason: string | undefined;
 }
 
 /** Returns the rows that have a Decision, and adds an error for each unknown Request ID among them. */
 async function readDecisions(
   table: Table<RequestValues>,
-  { api, business }: FileContext,
-): Promise<Decision[]> {
+  context: FileContext,
+): Promise<DecisionRow[]> {
   const rows = table.selectRows('id', 'isApproved');
-  const lists = await api.sendRequest(
-    'POST',
-    '/connector/requests/lookup',
-    exportedRequestsSchema,
-    {
-      ids: rows.map(({ values }) => values.id),
-    },
-  );
-  const requestsById = new Map(
-    listRequests(lists, business).map((request) => [request.id, request]),
-  );
+  const ids = rows.map(({ values }) => values.id);
+  const requests = await lookUpRequests(ids, context);
+  const requestsById = new Map(requests.map((request) => [request.id, request]));
 
-  const decisions: Decision[] = [];
+  const decisions: DecisionRow[] = [];
   for (const row of rows) {
     const { id, isApproved, reason } = row.values;
     if (isApproved === null) continue;
@@ -65,8 +36,8 @@ async function readDecisions(
   return decisions;
 }
 
-function checkOneApprovalPerShift(decisions: Decision[], table: Table<RequestValues>): void {
-  const approvalsByShiftId = new Map<string, Decision>();
+function checkOneApprovalPerShift(decisions: DecisionRow[], table: Table<RequestValues>): void {
+  const approvalsByShiftId = new Map<string, DecisionRow>();
   for (const decision of decisions) {
     const { id, shiftId, status } = decision.request;
     if (!decision.isApproved || !shiftId || status !== 'pending') continue;
@@ -76,31 +47,6 @@ function checkOneApprovalPerShift(decisions: Decision[], table: Table<RequestVal
       const message = `gives away the same shift as row ${firstApproval.row.rowNumber}. Say yes to only one`;
       table.addError(decision.row, 'isApproved', message);
     }
-  }
-}
-
-/** Returns why the decision was skipped, or null when it applies. */
-async function sendDecision(
-  { request, isApproved, reason }: Decision,
-  { api, isDryRun }: FileContext,
-): Promise<string | null> {
-  const { path, approvedStatus, declinedStatus } = request.kind;
-  const status = isApproved ? approvedStatus : declinedStatus;
-  if (request.status === status) return null;
-  if (request.endReason) return SKIP_REASONS_BY_END_REASON[request.endReason];
-  if (request.status !== 'pending') return `the request was already ${request.status}`;
-  if (isDryRun) return null;
-
-  try {
-    await api.sendRequest('POST', `${path}/${request.id}/decision`, z.object({}), {
-      status,
-      reason,
-    });
-    return null;
-  } catch (error) {
-    if (!(error instanceof ApiResponseError)) throw error;
-    const { code, message } = error.response;
-    return SKIP_REASONS_BY_ERROR_CODE[code] ?? `the Shiftlark server refused it (${message})`;
   }
 }
 

@@ -1,0 +1,61 @@
+import { formatFullName } from '@shiftlark/domain/personName';
+
+import { formatCount } from '../../../formatting';
+import type { PayAdjustment } from '../../../payroll/payLine';
+import { type ManualEntry, selectUnentered } from '../../state/manualEntries';
+import { renderCard, renderChip } from '../components/blocks';
+import { renderEntryButton } from '../components/buttons';
+import { type Content, html } from '../components/html';
+import { renderTable } from '../components/tables';
+import { formatDay, formatQuantity, joinDetails } from '../format';
+
+function renderAdjustment(adjustment: ManualEntry<PayAdjustment>, returnPath: string): Content[] {
+  const { key, isEntered, date, category, location, reason } = adjustment;
+  const name = formatFullName(adjustment);
+  const button = renderEntryButton(
+    { keys: [key], isEntered: !isEntered, returnPath },
+    { label: isEntered ? 'Undo' : 'Mark as entered', subject: `${name}, ${formatDay(date)}` },
+  );
+  return [
+    html`${name}
+      <p class="hint">${adjustment.employeeExternalId}</p>`,
+    html`${joinDetails(formatDay(date), category, location)}
+      <p class="hint">${reason}</p>`,
+    html`<strong>${formatQuantity(adjustment)}</strong>`,
+    html`<div class="actions end">${isEntered && renderChip('success', 'Entered')}${button}</div>`,
+  ];
+}
+
+export function renderAdjustments(
+  adjustments: ManualEntry<PayAdjustment>[],
+  returnPath: string,
+): Content {
+  if (adjustments.length === 0) return null;
+  const keys = selectUnentered(adjustments).map(({ key }) => key);
+  const card = renderCard(
+    {
+      title:
+        keys.length > 0
+          ? `${formatCount(keys.length, 'adjustment')} to enter by hand`
+          : 'Every adjustment is entered',
+      description:
+        'The file that you import leaves these out, so type them into your payroll program.',
+      action:
+        keys.length > 1 &&
+        renderEntryButton(
+          { keys, isEntered: true, returnPath },
+          { label: 'Mark all as entered', variant: 'secondary' },
+        ),
+    },
+    renderTable(
+      [
+        'Employee',
+        'For',
+        { header: 'Amount', kind: 'number' },
+        { header: 'Entered', kind: 'action' },
+      ],
+      adjustments.map((adjustment) => renderAdjustment(adjustment, returnPath)),
+    ),
+  );
+  return html`<div id="manual-entries">${card}</div>`;
+}

@@ -1,0 +1,158 @@
+import type { DateRange } from '@shiftlark/domain/businessDate';
+import { sumBy } from 'es-toolkit/math';
+
+import { formatCount } from '../../../formatting';
+import type { ExportSummary } from '../../../outbox/exportRecords';
+import type { ExportPreview } from '../../../payDay/previewExport';
+import type { PayAdjustment } from '../../../payroll/payLine';
+import type { ManualEntry } from '../../state/manualEntries';
+import { renderCard, renderEmptyState, renderHero } from '../components/blocks';
+import {
+  createJobFields,
+  renderFormButton,
+  renderLinkButton,
+  renderSubmitButton,
+} from '../components/buttons';
+import { renderFieldRow, renderInput } from '../components/fields';
+import { type Content, type Html, html } from '../components/html';
+import { renderIcon } from '../components/icons';
+import { renderQuestions } from '../components/questions';
+import { renderTable } from '../components/tables';
+import { formatDayOfInstant, formatHours, formatPeriod, formatTime, joinDetails } from '../format';
+import type { Page } from '../layout';
+import { renderAdjustments } from './adjustments';
+import { IMPORT_FILE_LABELS } from './exportPages';
+import { renderHoursTable } from './hoursTable';
+import { renderPreviewNotices } from './previewNotices';
+
+interface PayDayView {
+  url: URL;
+  today: string;
+  timezone: string;
+  period: DateRange;
+  previousPeriod: DateRange;
+  nextPeriod: DateRange;
+  preview: ExportPreview;
+  summaries: ExportSummary[];
+  adjustments: ManualEntry<PayAdjustment>[];
+}
+
+export function getPeriodPath({ from, to }: DateRange): string {
+  return `/pay-day?from=${from}&to=${to}`;
+}
+
+function renderPeriodPicker({ period, previousPeriod, nextPeriod }: PayDayView): Html {
+  const form = { values: { ...period } };
+  return html`<div class="period-picker">
+      <a href="${getPeriodPath(previousPeriod)}" aria-label="Previous period"
+        >${renderIcon('previous')}</a
+      >
+      <button type="button" popovertarget="period" title="Choose other dates">
+        ${formatPeriod(period)}
+      </button>
+      <a href="${getPeriodPath(nextPeriod)}" aria-label="Next period">${renderIcon('next')}</a>
+    </div>
+    <dialog id="period" popover aria-label="Choose other dates">
+      <form class="stack" action="/pay-day">
+        <h2>Choose other dates</h2>
+        ${renderFieldRow(
+          renderInput(form, { name: 'from', label: 'First day', type: 'date' }),
+          renderInput(form, { name: 'to', label: 'Last day', type: 'date' }),
+        )}
+        <div class="actions end">
+          <button type="button" class="button text" popovertarget="period">Cancel</button>
+          ${renderSubmitButton({ label: 'Show these dates' })}
+        </div>
+      </form>
+    </dialog>`;
+}
+
+function renderTotal({ preview, period }: PayDayView): Html {
+  const { employees, fingerprint, importPrefix, isInterrupted, minutes, problems } = preview;
+  const paidCount = employees.filter(({ days }) => days.some((day) => day.timesheet)).length;
+  const rosteredMinutes = sumBy(employees, (employee) => employee.rosteredMinutes);
+  const exportButton = renderFormButton({
+    label: isInterrupted ? 'Finish the export' : `Export ${IMPORT_FILE_LABELS[importPrefix]}`,
+    variant: 'secondary',
+    path: '/pay-day',
+    fields: { ...period, fingerprint, ...createJobFields() },
+  });
+  return renderHero(
+    {
+      label: problems.length === 0 ? 'Ready for payroll' : 'Not ready for payroll',
+      figure: `${formatHours(minutes)} hours`,
+      detail: joinDetails(
+        formatCount(paidCount, 'employee'),
+        `${formatHours(rosteredMinutes)} rostered`,
+      ),
+    },
+    problems.length === 0
+      ? exportButton
+      : renderLinkButton('/settings/payroll', { label: 'Open Settings' }),
+  );
+}
+
+function renderNoHours({ period, summaries }: PayDayView): Html {
+  const summary = summaries.find((candidate) => candidate.period.to === period.to);
+  return renderEmptyState(
+    {
+      icon: 'payDay',
+      title: summary ? 'This period has been exported' : 'No new hours in this period',
+      text: 'Hours appear here once staff clock off, and each is exported only once.',
+    },
+    summary &&
+      renderLinkButton(`/pay-day/exports/${summary.id}`, {
+        label: 'Open the export',
+        variant: 'primary',
+      }),
+  );
+}
+
+function renderEarlierExports({ summaries, timezone }: PayDayView): Content {
+  if (summaries.length === 0) return null;
+  const rows = summaries.map(({ id, period, minutes, createdAt }) => [
+    formatPeriod(period),
+    html`<span class="muted"
+      >${formatDayOfInstant(createdAt, timezone)}, ${formatTime(createdAt, timezone)}</span
+    >`,
+    formatHours(minutes),
+    renderLinkButton(`/pay-day/exports/${id}`, {
+      label: 'View',
+      variant: 'text',
+      subject: formatPeriod(period),
+    }),
+  ]);
+  return renderCard(
+    { title: 'Earlier exports' },
+    renderTable(
+      [
+        'Period',
+        'Exported',
+        { header: 'Hours', kind: 'number' },
+        { header: 'View', kind: 'action' },
+      ],
+      rows,
+    ),
+  );
+}
+
+export function renderPayDayPage(view: PayDayView): Page {
+  const { preview, period } = view;
+  return {
+    title: 'Pay day',
+    section: 'payDay',
+    toolbar: renderPeriodPicker(view),
+    content: [
+      preview.timesheetCount > 0 ? renderTotal(view) : renderNoHours(view),
+      renderQuestions(preview.questionnaire.listOpenQuestions(), {
+        path: '/pay-day/answers',
+        label: 'Use these answers',
+        fields: { ...period },
+      }),
+      renderPreviewNotices(preview, period, view.today),
+      renderAdjustments(view.adjustments, getPeriodPath(period)),
+      preview.employees.length > 0 && renderHoursTable(preview, view.timezone, view.url),
+      renderEarlierExports(view),
+    ],
+  };
+}

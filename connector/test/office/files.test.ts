@@ -1,0 +1,168 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect } from 'vitest';
+
+import { lockDirectory } from '../../src/directory/lock';
+import { listEmployees } from '../support/employeeFiles';
+import { it } from '../support/office';
+
+const STAFF_LIST = 'Staff ID,Name\n1,Jo Li';
+const UNKNOWN_NAME_ROSTER = 'Name,Date,Start,End\nPriya N,2027-03-11,09:00,17:00';
+
+function getQuestionId(page) {
+  return /type="radio"\s+name="([^"]+)"/.exec(page.html)[1];
+}
+
+describe('an upload', () => {
+  it('publishes nothing until it is sent', async ({ office, connector }) => {
+    const page = await office.uploadFile('employees.csv', STAFF_LIST);
+
+    expect(page.text).toContain('1 employee would be added');
+    expect(await listEmployees(connector)).toEqual([]);
+  });
+
+  it.for([
+    ['a workbook', 'staff.xlsx', 1, 'This is a workbook'],
+    ['a file over 20 MB', 'staff.csv', 20 * 1024 * 1024 + 1, 'The file is over 20 MB'],
+  ])('is rejected when it is %s', async ([, name, size, message], { office }) => {
+    expect((await office.uploadFile(name, Buffer.alloc(size))).text).toContain(message);
+  });
+
+  it('shows an error beside its row', async ({ office, employee }) => {
+    const page = await office.uploadFile(
+      'roster.csv',
+      `Staff ID,Date,Start,End\n${employee.externalId},2027-03-11,soon,17:00`,
+    );
+
+    expect(page.text).toContain(`2 ${employee.externalId} 2027-03-11 soon 17:00 Start: "soon"`);
+  });
+
+  it('lists who would be notified', async ({ office, employee }) => {
+    const page = await office.uploadFile(
+      'roster.csv',
+      `Staff ID,Date,Start,End\n${employee.externalId},2027-03-11,09:00,17:00`,
+    );
+
+    expect(page.text).toMatch(/1 person will be told\..* Added .*09:00 to 17:00 Priya Nair/);
+  });
+
+  it('uses the answer to its question', async ({ office, employee }) => {
+    const page = await office.uploadFile('roster.csv', UNKNOWN_NAME_ROSTER);
+
+    const answeredPage = await office.submitForm(`${page.path}/answers`, {
+      [getQuestionId(page)]: employee.externalId,
+    });
+
+    expect(answeredPage.text).toContain('1 shift would be added');
+  });
+
+  it('asks again once a remembered answer is removed', async ({ office, employee }) => {
+    const page = await office.uploadFile('roster.csv', UNKNOWN_NAME_ROSTER);
+    const id = getQuestionId(page);
+    await office.submitForm(`${page.path}/answers`, { [id]: employee.externalId });
+
+    await office.submitForm('/settings/answers', { id });
+
+    expect((await office.openPage(page.path)).text).toContain('No employee is exactly "Priya N"');
+  });
+
+  it('is read in the chosen encoding', async ({ office }) => {
+    const { path } = await office.uploadFile(
+      'employees.csv',
+      Buffer.from('Staff ID,Name\n1,Zoë Wu', 'latin1'),
+    );
+
+    const page = await office.submitForm(`${path}/columns`, { encoding: 'windows-1252' });
+
+    expect(page.text).toContain('1 employee would be added');
+  });
+});
+
+describe('sending', () => {
+  it.for([
+    ['a double click', Array(2).fill(randomUUID())],
+    ['two tabs', [randomUUID(), randomUUID()]],
+  ])('happens once for %s', async ([, jobIds], { office }) => {
+    const { path } = await office.uploadFile('employees.csv', STAFF_LIST);
+
+    await Promise.all(jobIds.map((jobId) => office.runJob(`${path}/send`, { jobId })));
+
+    expect(office.listFiles('processed')).toEqual(['employees.csv']);
+  });
+
+  it('removes an earlier draft of the same file', async ({ office }) => {
+    await office.uploadFile('employees.csv', 'Staff ID,Name\n1,Joe Lee');
+    const { path } = await office.uploadFile('employees.csv', STAFF_LIST);
+
+    expect((await office.runJob(`${path}/send`)).text).not.toContain('not sent yet');
+  });
+
+  it('shows progress while a command holds the directory lock', async ({ office }) => {
+    const { path } = await office.uploadFile('employees.csv', STAFF_LIST);
+    office.host.printStatus = () => {};
+    const releaseLock = await lockDirectory(office.host, office.directory);
+
+    const page = await office.submitForm(`${path}/send`, { jobId: randomUUID() });
+    await releaseLock();
+
+    expect(page.text).toContain('Sending employees.csv Working on it');
+  });
+
+  it('keeps the file while the server is unavailable', async ({ office }) => {
+    const { path } = await office.uploadFile('employees.csv', STAFF_LIST);
+    const reconnect = await office.disconnect();
+    await office.runJob(`${path}/send`);
+    reconnect();
+
+    expect((await office.runJob(`${path}/send`)).text).toContain('employees.csv: 1 employee added');
+  });
+});
+
+describe('an inbox file', () => {
+  async function syncFile(office, name, content) {
+    office.writeFile(`inbox/${name}`, content);
+    await office.syncDirectory();
+  }
+
+  it('is published by the background sync', async ({ office, connector }) => {
+    await syncFile(office, 'employees.csv', STAFF_LIST);
+
+    expect(await listEmployees(connector)).toMatchObject([{ firstName: 'Jo' }]);
+  });
+
+  it('is listed on Today when it fails', async ({ office }) => {
+    await syncFile(office, 'team.csv', STAFF_LIST);
+
+    expect((await office.openPage('/')).text).toContain('team.csv could not be read');
+  });
+
+  it('is resolved once it is sent with a chosen kind', async ({ office }) => {
+    await syncFile(office, 'team.csv', STAFF_LIST);
+    const kindPage = await office.openPage('/files/failed/team.csv');
+    const { path } = await office.submitForm(kindPage.path, { prefix: 'employees' });
+
+    const page = await office.runJob(`${path}/send`);
+
+    expect(page.text).toContain('team.csv: 1 employee added');
+    expect(page.text).not.toContain('could not be read');
+  });
+
+  it('is published once its question is answered', async ({ office, employee }) => {
+    await syncFile(office, 'roster.csv', UNKNOWN_NAME_ROSTER);
+    const page = await office.openPage('/files/failed/roster.csv');
+
+    const resultPage = await office.runJob(`${page.path}/answers`, {
+      [getQuestionId(page)]: employee.externalId,
+    });
+
+    expect(resultPage.text).toContain('roster.csv: 1 shift added');
+  });
+
+  it('moves to failed/discarded when it is discarded', async ({ office }) => {
+    await syncFile(office, 'team.csv', STAFF_LIST);
+
+    await office.submitForm('/files/failed/team.csv/discard');
+
+    expect(office.listFiles('failed/discarded')).toEqual(['team.csv']);
+  });
+});

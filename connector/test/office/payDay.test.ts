@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect } from 'vitest';
+
+import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
+import { it as officeTest } from '../support/office';
+import { buildRulesFile, ORDINARY } from '../support/payroll';
+
+const PERIOD = { from: '2027-03-03', to: '2027-03-09' };
+
+/** The employee has worked 7.5 hours on 8 March. */
+const it = officeTest.extend({
+  clockEvents: [async ({ employee }, use) => use(await syncWorkPeriod(employee)), { auto: true }],
+});
+
+async function getExportFields(office, period = PERIOD) {
+  const page = await office.openPage(`/pay-day?${new URLSearchParams(period)}`);
+  return { ...period, fingerprint: page.getFieldValue('fingerprint') };
+}
+
+async function exportHours(office, period = PERIOD) {
+  return office.runJob('/pay-day', await getExportFields(office, period));
+}
+
+function listTimesheetFiles(office) {
+  return office.listFiles('outbox').filter((name) => name.startsWith('timesheets'));
+}
+
+it('shows the hours of the last pay period on Today', async ({ office }) => {
+  expect((await office.openPage('/')).text).toContain(
+    'Pay period 3 – 9 March 2027 7.50 hours ready',
+  );
+});
+
+it('shows the next pay period on Today after an export', async ({ office }) => {
+  await exportHours(office);
+
+  expect((await office.openPage('/')).text).toContain(
+    'Pay period 10 – 16 March 2027 0.00 hours so far',
+  );
+});
+
+officeTest('opens on the current pay period when the last one has no hours', async ({ office }) => {
+  expect((await office.openPage('/pay-day')).text).toContain('10 – 16 March 2027');
+});
+
+it("previews each day's times and break", async ({ office }) => {
+  expect((await office.openPage('/pay-day')).text).toContain(
+    'Mon 8 March 9:00 am – 5:00 pm · 30 min default break',
+  );
+});
+
+it('shows the hours again, and exports none, when they changed after the preview', async ({
+  office,
+  colleague,
+}) => {
+  const fields = await getExportFields(office);
+  await syncWorkPeriod(colleague);
+
+  const page = await office.runJob('/pay-day', fields);
+
+  expect(page.text).toMatch(/The hours have changed since you looked.*15\.50 hours/);
+  expect(listTimesheetFiles(office)).toEqual([]);
+});
+
+it.for([
+  ['a double click', Array(2).fill(randomUUID())],
+  ['two tabs', [randomUUID(), randomUUID()]],
+])('exports once for %s', async ([, jobIds], { office }) => {
+  const fields = await getExportFields(office);
+
+  await Promise.all(jobIds.map((jobId) => office.runJob('/pay-day', { ...fields, jobId })));
+
+  expect(listTimesheetFiles(office)).toHaveLength(1);
+});
+
+it('names every download after the first as a copy', async ({ office }) => {
+  const { path } = await exportHours(office);
+  const getDisposition = async () =>
+    (await office.fetchPath(path, new URLSearchParams({ prefix: 'timesheets' }))).headers.get(
+      'content-disposition',
+    );
+
+  expect(await getDisposition()).toContain('filename="timesheets-2027-03-10');
+  expect(await getDisposition()).toContain('filename="COPY-timesheets-2027-03-10');
+});
+
+it('offers to replace another export consumer', async ({ office, connector }) => {
+  await connector.put('/connector/export-consumer', { id: randomUUID(), name: 'The old computer' });
+
+  expect((await office.openPage('/pay-day')).text).toContain('The old computer receives them');
+  expect((await office.submitForm('/pay-day/consumer')).text).toContain(
+    'Ready for payroll 7.50 hours',
+  );
+});
+
+describe('an adjustment', () => {
+  function exportLateDay(office) {
+    office.writeFile('pay-rules.json', JSON.stringify(buildRulesFile({ categories: [ORDINARY] })));
+    return exportHours(office, { from: '2027-03-09', to: '2027-03-09' });
+  }
+
+  it.for(['/', '/pay-day'])('is listed on %s', async (path, { office }) => {
+    await exportLateDay(office);
+
+    expect((await office.openPage(path)).text).toContain('1 adjustment to enter by hand');
+  });
+
+  it('is omitted once it is marked as entered', async ({ office }) => {
+    const key = (await exportLateDay(office)).getFieldValue('key');
+
+    const page = await office.submitForm('/manual-entries', {
+      key,
+      isEntered: 'true',
+      returnPath: '/',
+    });
+
+    expect(page.text).not.toContain('adjustment');
+  });
+});

@@ -1,0 +1,141 @@
+import { describe, expect } from 'vitest';
+
+import { it, PAY_PERIOD } from '../support/office';
+import { buildRulesFile, ORDINARY } from '../support/payroll';
+
+describe('the business form', () => {
+  const FIELDS = {
+    ...PAY_PERIOD,
+    name: 'Quay Bakery',
+    taxNumber: '',
+    countryCode: 'AU',
+    currency: 'AUD',
+    weekStartsOn: '1',
+    defaultBreakThresholdMinutes: '5',
+    maxPaidBreakMinutes: '0',
+    maxMinutesOutsideRoster: '120',
+    maxUnrosteredMinutes: '10',
+  };
+
+  it('keeps the other settings of connector.json', async ({ office }) => {
+    office.writeFile('connector.json', JSON.stringify({ payPeriod: PAY_PERIOD, dateOrder: 'MDY' }));
+
+    await office.submitForm('/settings', FIELDS);
+
+    expect(office.readJson('connector.json')).toMatchObject({
+      dateOrder: 'MDY',
+      business: { name: 'Quay Bakery' },
+    });
+  });
+
+  it.for(['', '-1', '25', 'five'])(
+    'rejects a threshold of "%s" hours',
+    async (text, { office }) => {
+      const page = await office.submitForm('/settings', {
+        ...FIELDS,
+        defaultBreakThresholdMinutes: text,
+      });
+
+      expect(page.text).toContain('Enter a number of hours from 0 to 24');
+    },
+  );
+
+  it('keeps what was typed while the server is unavailable', async ({ office }) => {
+    await office.disconnect();
+
+    const page = await office.submitForm('/settings', FIELDS);
+
+    expect(page.text).toContain('is not available right now');
+    expect(page.getFieldValue('name')).toBe('Quay Bakery');
+  });
+});
+
+describe('the payroll form', () => {
+  it('saves the layout and its jobs', async ({ office }) => {
+    await office.submitForm('/settings/payroll', {
+      layout: 'myob',
+      encoding: '',
+      jobs: 'Harbour St = 100\r\n',
+    });
+
+    expect(office.readJson('connector.json').payroll).toEqual({
+      layout: 'myob',
+      jobs: { 'Harbour St': '100' },
+    });
+  });
+
+  it('redirects to the pay rules that the layout needs', async ({ office }) => {
+    expect((await office.submitForm('/settings/payroll', { layout: 'myob' })).path).toBe(
+      '/settings/pay-rules',
+    );
+  });
+
+  it('requires the company of the QuickBooks layout', async ({ office }) => {
+    const page = await office.submitForm('/settings/payroll', { layout: 'quickbooks' });
+
+    expect(page.text).toMatch(/Company name QuickBooks.* needs this/);
+  });
+});
+
+describe('the pay rules form', () => {
+  const FIELDS = {
+    groupName: 'default',
+    'name-0': 'Evening',
+    'from-0': '19:00',
+    'to-0': '00:00',
+    'name-1': 'Ordinary',
+    holidays: '2027-01-26',
+    date: '2027-03-10',
+    startTime: '17:00',
+    endTime: '22:00',
+    breakMinutes: '0',
+  };
+
+  it('sorts the sample shift by rules that are not saved', async ({ office }) => {
+    const page = await office.submitForm('/settings/pay-rules', FIELDS);
+
+    expect(page.text).toContain('Ordinary 2.00 hours Evening 3.00 hours');
+    expect(office.listFiles('.')).not.toContain('pay-rules.json');
+  });
+
+  it('writes pay-rules.json', async ({ office }) => {
+    await office.submitForm('/settings/pay-rules/save', FIELDS);
+
+    expect(office.readJson('pay-rules.json')).toEqual({
+      holidays: ['2027-01-26'],
+      groups: {
+        default: {
+          categories: [{ name: 'Evening', from: '19:00', to: '24:00' }, { name: 'Ordinary' }],
+        },
+      },
+    });
+  });
+
+  it('keeps the other groups when it adds one', async ({ office }) => {
+    office.writeFile('pay-rules.json', JSON.stringify(buildRulesFile({ categories: [ORDINARY] })));
+
+    await office.submitForm('/settings/pay-rules/save', { ...FIELDS, groupName: 'Casual' });
+
+    expect(Object.keys(office.readJson('pay-rules.json').groups)).toEqual(['default', 'Casual']);
+  });
+
+  it('rejects an unreachable category, and keeps what was typed', async ({ office }) => {
+    const page = await office.submitForm('/settings/pay-rules/save', {
+      ...FIELDS,
+      'isOvertime-0': 'true',
+    });
+
+    expect(page.text).toContain('category 1 ("Evening"): can never apply');
+    expect(page.getFieldValue('from-0')).toBe('19:00');
+  });
+
+  it.for([
+    [{ moveRowUp: '1' }, 'Ordinary'],
+    [{ removeRow: '0' }, 'Ordinary'],
+    [{ addRow: '0' }, ''],
+  ])('applies %o to the rows', async ([action, expectedName], { office }) => {
+    const page = await office.submitForm('/settings/pay-rules', { ...FIELDS, ...action });
+
+    expect(page.getFieldValue('name-0')).toBe(expectedName);
+  });
+});

@@ -1,0 +1,35 @@
+import { expect, it } from 'vitest';
+
+import { reassignColumns } from '../src/layouts/reassignColumns';
+
+it('adds no rule for a column that keeps its match', () => {
+  const choices = [{ header: 'Job', matchedHeaders: ['Role'], chosenHeader: 'Role' }];
+
+  expect(reassignColumns({}, choices)).toEqual({ columns: {}, ignore: [] });
+});
+
+it('ignores a column that is left out', () => {
+  const choices = [{ header: 'Job', matchedHeaders: ['Role'], chosenHeader: '' }];
+
+  expect(reassignColumns({}, choices)).toEqual({ columns: { Role: {} }, ignore: ['Job'] });
+});
+
+it('joins the columns that have the same choice', () => {
+  const choices = [
+    { header: 'Street', matchedHeaders: ['Address'], chosenHeader: 'Address' },
+    { header: 'Town', matchedHeaders: [], chosenHeader: 'Address' },
+  ];
+
+  expect(reassignColumns({}, choices).columns).toEqual({ Address: { from: ['Street', 'Town'] } });
+});
+
+it("keeps a rule's value replacements", () => {
+  const layout = { columns: { role: { values: { B: 'Bar' } } }, ignore: ['Area'] };
+
+  expect(
+    reassignColumns(layout, [{ header: 'Area', matchedHeaders: [], chosenHeader: 'Role' }]),
+  ).toEqual({
+    columns: { role: { values: { B: 'Bar' }, from: ['Area'] } },
+    ignore: [],
+  });
+});
