@@ -12,7 +12,7 @@ import { SMALL_DISPLAY } from './screenChecks';
 import { startTestApi, type TestApi } from './testApi';
 
 /** Wednesday 10 March 2027, 13:10 in Sydney. */
-const SCENE_TIME = new Date('2027-03-10T02:10:00Z');
+export const SCENE_TIME = new Date('2027-03-10T02:10:00Z');
 
 export interface SceneContext {
   phone: BrowserPhone;

@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
 
 import type { BrowserPhone, Display } from './BrowserPhone';
 
@@ -63,5 +64,22 @@ export async function listScreenViolations(phone: BrowserPhone): Promise<string[
     ...lightViolations,
     ...darkViolations.map((violation) => `dark mode, ${violation}`),
     ...largeTextViolations.map((violation) => `200% text, ${violation}`),
+  ];
+}
+
+/** Checks a page of Office: WCAG A and AA in light and dark, and that it fits the window's width. */
+export async function listPageViolations(page: Page): Promise<string[]> {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const darkViolations = await listAxeViolations(
+    new AxeBuilder({ page }).withRules('color-contrast'),
+  );
+  await page.emulateMedia({ colorScheme: 'light' });
+  const overflowWidth = await page.evaluate<number>(
+    'document.documentElement.scrollWidth - innerWidth',
+  );
+  return [
+    ...(await listAxeViolations(new AxeBuilder({ page }).withTags(WCAG_TAGS))),
+    ...darkViolations.map((violation) => `dark mode, ${violation}`),
+    ...(overflowWidth > 0 ? [`The page is ${overflowWidth} px wider than the window`] : []),
   ];
 }

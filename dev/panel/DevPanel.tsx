@@ -5,9 +5,7 @@ import type { DevEnvironment } from '../DevEnvironment';
 import { FakeDocuments } from '../fakes/FakeDocuments';
 import { CalendarSection } from './CalendarSection';
 import { DefaultBreakSection } from './DefaultBreakSection';
-import { DetailChangeSection } from './DetailChangeSection';
 import { LocationSection, NetworkSection } from './deviceSections';
-import { ExportSection } from './ExportSection';
 import { MailSection } from './MailSection';
 import { NotificationSections } from './NotificationSections';
 import { PaySection } from './PaySection';
@@ -25,12 +23,10 @@ export function DevPanel({ environment }: { environment: DevEnvironment }): Reac
       <CalendarSection services={services} />
       <DefaultBreakSection services={services} />
       <RosterSection services={services} />
-      <ExportSection services={services} />
       <PaySection services={services} />
       {services.documents instanceof FakeDocuments && (
         <MailSection documents={services.documents} />
       )}
-      <DetailChangeSection services={services} />
     </ScrollView>
   );
 }

@@ -7,7 +7,6 @@ import { DesktopSystemSection } from './DesktopSystemSection';
 import {
   addShiftTomorrow,
   coverOfferedShift,
-  decideLatestRequest,
   editNextShift,
   publishLeaveTomorrow,
 } from './rosterActions';
@@ -20,17 +19,6 @@ const ACTIONS_BY_LABEL: Record<string, DesktopAction> = {
   'Restore it': (system) => editNextShift(system, () => ({})),
   'Add a shift': (system) => addShiftTomorrow(system, system.profile.externalId),
   'Add an available shift': (system) => addShiftTomorrow(system, null),
-  'Approve shift request': (system) =>
-    decideLatestRequest(system, '/shift-requests', { status: 'approved' }),
-  'Decline shift request': (system) =>
-    decideLatestRequest(system, '/shift-requests', { status: 'declined' }),
-  'Approve leave request': (system) =>
-    decideLatestRequest(system, '/leave-requests', { status: 'approved' }),
-  'Decline leave request': (system) =>
-    decideLatestRequest(system, '/leave-requests', {
-      status: 'declined',
-      reason: 'Too many people are away then.',
-    }),
   'Cover offered shift': coverOfferedShift,
   'Add leave': (system) => publishLeaveTomorrow(system, {}),
   'Add unavailable time': (system) =>

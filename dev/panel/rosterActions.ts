@@ -1,9 +1,7 @@
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { PublishCounts } from '@shiftlark/domain/schemas/publish';
-import { type RequestDecision, requestSchema } from '@shiftlark/domain/schemas/request';
 import { type PublishedShift, shiftSchema } from '@shiftlark/domain/schemas/shift';
-import { maxBy } from 'es-toolkit/array';
 
 import { requireSuccess } from '../harness/apiClient';
 import { listRegularShifts, toSeedInterval } from '../seed/regularShifts';
@@ -80,21 +78,6 @@ export async function publishLeaveTomorrow(
       connector.put<PublishCounts>('/connector/leave-blocks', { leaveBlocks: [block] }),
     ),
   );
-}
-
-export async function decideLatestRequest(
-  { connector, session }: DesktopSystem,
-  path: '/shift-requests' | '/leave-requests',
-  decision: RequestDecision & { reason?: string },
-): Promise<string> {
-  const requests = await session.api.getAllItems(path, requestSchema);
-  const request = maxBy(
-    requests.filter(({ status }) => status === 'pending'),
-    ({ createdAt }) => Date.parse(createdAt),
-  );
-  if (!request) throw new Error('Send a request from the Roster tab first');
-  await requireSuccess(connector.post(`/connector${path}/${request.id}/decision`, decision));
-  return `The request is ${decision.status}.`;
 }
 
 /** Rosters a colleague on the signed-in employee's first regular shift that is offered for cover. */

@@ -1,16 +1,22 @@
 import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
 
 import { buildApp } from '@shiftlark/backend/app';
 import { createDatabasePool } from '@shiftlark/backend/data/database';
 import { migrateDatabase } from '@shiftlark/backend/data/migrate';
 
+import { startOffice } from '../../connector/src/office/server';
 import { spawnExpo } from '../harness/expoCli';
+import { createOfficeHost } from '../harness/office';
 import { createDatabaseIfMissing, getDatabaseUrl } from '../harness/postgres';
 import { readSetting } from '../harness/settings';
 import { exitOnSetupError, SetupError } from '../harness/setupError';
 import { startTestApi, TEST_JWT_SECRET } from '../harness/testApi';
 import { seedDatabase } from '../seed/seedDatabase';
+import { seedOfficeDirectory } from '../seed/seedOfficeDirectory';
 import { DEV_BUSINESS_CODE, DEV_CONNECTOR_KEY, DEV_PASSWORD, TEST_LOGINS } from '../testLogins';
+
+const OFFICE_DIRECTORY = fileURLToPath(new URL('../../.dev-office', import.meta.url));
 
 async function prepareDatabase(databaseUrl: string): Promise<void> {
   await createDatabaseIfMissing(databaseUrl);
@@ -38,7 +44,19 @@ async function startApi(databaseUrl: string, port: string): Promise<void> {
     });
 }
 
-function printInstructions(apiPort: string, expoPort: string): void {
+/** Returns the URL that opens Office on the sample business. */
+async function startSampleOffice(apiPort: string): Promise<string> {
+  await seedOfficeDirectory(OFFICE_DIRECTORY, new Date());
+  const host = createOfficeHost(OFFICE_DIRECTORY, {
+    apiUrl: `http://${readSetting('HOST') ?? '127.0.0.1'}:${apiPort}`,
+    connectorKey: DEV_CONNECTOR_KEY,
+  });
+  const { url, watchDirectory } = await startOffice(host, { directory: OFFICE_DIRECTORY });
+  void watchDirectory();
+  return url;
+}
+
+function printInstructions(apiPort: string, expoPort: string, officeUrl: string): void {
   const loginLines = TEST_LOGINS.map(
     ({ label, name, username }) => `  ${label.padEnd(15)}${username}  ${name}`,
   );
@@ -47,6 +65,7 @@ function printInstructions(apiPort: string, expoPort: string): void {
   Phone          scan the QR code below with Expo Go (for an iPhone, see the README first)
   API            http://localhost:${apiPort}
   Connector key  ${DEV_CONNECTOR_KEY}
+  Office         ${officeUrl}
 
   Business code  ${DEV_BUSINESS_CODE}
   Password       ${DEV_PASSWORD}
@@ -62,9 +81,9 @@ async function startDevelopment(): Promise<void> {
   console.log('Preparing the development database…');
   await prepareDatabase(databaseUrl);
   await startApi(databaseUrl, apiPort);
-  printInstructions(apiPort, expoPort);
+  printInstructions(apiPort, expoPort, await startSampleOffice(apiPort));
 
-  // Expo inherits the terminal and receives Ctrl-C. This process, with the API, exits when Expo does.
+  // Expo inherits the terminal and receives Ctrl-C. This process, with its servers, exits when Expo does.
   const expoProcess = spawnExpo(['start', '--port', expoPort], 'inherit', {
     EXPO_PUBLIC_DEV_API_PORT: apiPort,
   });

@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
+import { once } from 'es-toolkit/function';
 
 import type { BrowserPhone, Display } from '../harness/BrowserPhone';
 import { getLaunchOptions } from '../harness/chromium';
@@ -14,9 +15,11 @@ import {
   type Scene,
   type SceneEnvironment,
 } from '../harness/scenes';
-import { listScreenViolations, SMALL_DISPLAY } from '../harness/screenChecks';
+import { listPageViolations, listScreenViolations, SMALL_DISPLAY } from '../harness/screenChecks';
 import { exitOnSetupError } from '../harness/setupError';
 import { startWebApp } from '../harness/webApp';
+import { OFFICE_VIEWPORTS, type OfficeScene, runOfficeScene } from '../office/runScene';
+import { OFFICE_SCENES } from '../office/scenes';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const CONCURRENT_SCENE_COUNT = availableParallelism();
@@ -31,6 +34,11 @@ const DISPLAYS: Record<string, Display> = {
   '320.large-text': { ...SMALL_DISPLAY, viewport: { width: 320, height: 1136 }, fontScale: 2 },
 };
 
+type CaptureEnvironment = Omit<SceneEnvironment, 'webAppUrl'>;
+
+/** Office's scenes need no build of the app. */
+const getWebAppUrl = once(startWebApp);
+
 async function saveScreenshots(phone: BrowserPhone, sceneName: string): Promise<void> {
   for (const [suffix, display] of Object.entries(DISPLAYS)) {
     await phone.setDisplay(display);
@@ -42,32 +50,61 @@ async function saveScreenshots(phone: BrowserPhone, sceneName: string): Promise<
   }
 }
 
-async function captureScene(environment: SceneEnvironment, scene: Scene): Promise<void> {
-  try {
-    await runWithSceneContext(environment, scene.username, async (context) => {
-      await openScene(context, scene);
-      await saveScreenshots(context.phone, scene.name);
-      const violations = await listScreenViolations(context.phone);
-      if (violations.length > 0) throw new Error(['violations', ...violations].join('\n  '));
-    });
-    console.log(scene.name);
-  } catch (error) {
-    console.error(`${scene.name} failed: ${String(error)}`);
-    process.exitCode = 1;
-  }
+function assertNoViolations(violations: string[]): void {
+  if (violations.length > 0) throw new Error(['violations', ...violations].join('\n  '));
+}
+
+async function capturePhoneScene(environment: CaptureEnvironment, scene: Scene): Promise<void> {
+  const webAppUrl = await getWebAppUrl();
+  await runWithSceneContext({ ...environment, webAppUrl }, scene.username, async (context) => {
+    await openScene(context, scene);
+    await saveScreenshots(context.phone, scene.name);
+    assertNoViolations(await listScreenViolations(context.phone));
+  });
+}
+
+function captureOfficeScene(environment: CaptureEnvironment, scene: OfficeScene): Promise<void> {
+  return runOfficeScene(environment, scene, async (page) => {
+    for (const { width, height } of OFFICE_VIEWPORTS) {
+      // A viewport as tall as the page keeps the sticky sidebar and buttons in their places.
+      await page.setViewportSize({ width, height });
+      await page.setViewportSize({
+        width,
+        height: await page.evaluate('document.body.scrollHeight'),
+      });
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${scene.name}.${width}.png`) });
+    }
+    assertNoViolations(await listPageViolations(page));
+  });
 }
 
 /** Captures and checks the scenes whose names match the regular expression `namePattern`. */
 async function takeScreenshots(namePattern = ''): Promise<void> {
-  const scenes = (await listScenes()).filter((scene) => new RegExp(namePattern).test(scene.name));
-  const webAppUrl = await startWebApp();
   const browser = await chromium.launch(getLaunchOptions());
   const seededDatabase = await createSeededDatabase();
+  const environment = { browser, seededDatabase };
+  const captures = [
+    ...(await listScenes()).map((scene) => ({
+      name: scene.name,
+      captureScene: () => capturePhoneScene(environment, scene),
+    })),
+    ...OFFICE_SCENES.map((scene) => ({
+      name: scene.name,
+      captureScene: () => captureOfficeScene(environment, scene),
+    })),
+  ];
 
-  const environment = { browser, webAppUrl, seededDatabase };
-  const sceneQueue = scenes.values();
+  const captureQueue = captures.filter(({ name }) => new RegExp(namePattern).test(name)).values();
   const runWorker = async (): Promise<void> => {
-    for (const scene of sceneQueue) await captureScene(environment, scene);
+    for (const { name, captureScene } of captureQueue) {
+      try {
+        await captureScene();
+        console.log(name);
+      } catch (error) {
+        console.error(`${name} failed: ${String(error)}`);
+        process.exitCode = 1;
+      }
+    }
   };
   await Promise.all(Array.from({ length: CONCURRENT_SCENE_COUNT }, runWorker));
 

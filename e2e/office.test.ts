@@ -1,0 +1,135 @@
+import { readFile } from 'node:fs/promises';
+
+import { range } from 'es-toolkit';
+
+import { syncWorkPeriod } from '../backend/test/support/clockRequests';
+import { requestLeave } from '../backend/test/support/leaveRequests';
+import { listShifts } from '../backend/test/support/rosterRequests';
+import { activateEmployee } from '../dev/harness/accounts';
+import { startTestOffice } from '../dev/harness/office';
+import {
+  chooseFileKind,
+  connectToServer,
+  followLink,
+  pressButton,
+  uploadFile,
+} from '../dev/office/steps';
+import { expect, test as phoneTest } from './support/fixtures';
+
+/** `page` shows Today, after set-up in an empty directory. */
+const test = phoneTest.extend({
+  page: async ({ api, browser, business }, use) => {
+    const office = await startTestOffice(api.getCurrentTime);
+    const context = await browser.newContext({
+      viewport: { width: 1280, height: 800 },
+      hasTouch: false,
+      permissions: ['clipboard-read', 'clipboard-write'],
+    });
+    const page = await context.newPage();
+    await page.goto(office.url);
+    await connectToServer(page, business);
+    await page.getByLabel('You pay').selectOption('Every week');
+    await pressButton(page, 'Finish set-up');
+    await page.waitForURL(office.origin);
+    await use(page);
+    await context.close();
+    await office.stop();
+  },
+});
+
+test('a new business gets from an empty directory to a pay-day file', async ({
+  api,
+  business,
+  page,
+  setTime,
+}) => {
+  const names = range(60).map((index) => `Alex Worker${index}`);
+  await uploadFile(page, 'Our people.csv', [
+    'Staff ID,Name,Default break minutes',
+    ...names.map((name, index) => `${100 + index},${name},30`),
+  ]);
+  await chooseFileKind(page, 'Staff list');
+  await pressButton(page, 'Send staff list');
+  await expect(page.getByText('60 employees added')).toBeVisible();
+
+  await uploadFile(page, 'Week 10.csv', [
+    'Name,Mon 8/3/2027,Tue 9/3/2027,Wed 10/3/2027',
+    ...names.map((name) => `${name},9am-1pm,OFF,9am-5pm`),
+  ]);
+  await chooseFileKind(page, 'Roster');
+  await pressButton(page, 'Send roster');
+  await expect(page.getByText('120 shifts added')).toBeVisible();
+
+  await followLink(page, /^Staff$/);
+  await pressButton(page, 'Print invitations');
+  await pressButton(page, 'Make 60 invitations');
+  await expect(page.frameLocator('iframe').getByRole('article')).toHaveCount(60);
+
+  await followLink(page, 'Settings');
+  await followLink(page, 'Payroll file');
+  await page.getByRole('radio', { name: 'MYOB' }).check();
+  await pressButton(page, 'Save settings');
+  await pressButton(page, 'Save pay rules');
+  await expect(page.getByText('Your pay rules are saved')).toBeVisible();
+
+  await setTime('14:00');
+  const employee = await activateEmployee(business, '100', 'test-password');
+  await syncWorkPeriod(employee, { end: '13:00' }, api.getCurrentTime().toISOString());
+  await setTime('09:00', '2027-03-15');
+  await followLink(page, 'Pay day');
+  await page.getByRole('button', { name: 'Export for MYOB' }).dblclick();
+  const downloadEvent = page.waitForEvent('download');
+  await pressButton(page, 'Download for MYOB');
+
+  const fileText = await readFile(await (await downloadEvent).path(), 'latin1');
+  expect(fileText).toMatch(/Worker0\tAlex\t.*Ordinary\t.*\t4\.00\b/);
+});
+
+test('the kind and columns of an unknown layout are remembered', async ({ page }) => {
+  await uploadFile(page, 'Export.csv', ['Badge,Known as,Surname', '2001,Ana,Costa']);
+  await chooseFileKind(page, 'Staff list');
+  await page.getByLabel('Badge means').selectOption('Employee number');
+  await page.getByLabel('Known as means').selectOption('First name');
+  await pressButton(page, 'Use these columns');
+  await pressButton(page, 'Send staff list');
+  await expect(page.getByText('1 employee added')).toBeVisible();
+
+  await page.waitForLoadState();
+  const dataTransfer = await page.evaluateHandle(() => {
+    const transfer = new DataTransfer();
+    transfer.items.add(new File(['Badge,Known as,Surname\n2002,Wiremu,Tane'], 'Export (2).csv'));
+    return transfer;
+  });
+  await page.getByText('Drop a file here').dispatchEvent('drop', { dataTransfer });
+
+  await expect(page.getByText('1 employee would be added')).toBeVisible();
+});
+
+test('cells that are pasted into Today become shifts', async ({ employee, page }) => {
+  const cells = 'Name\tDate\tStart\tEnd\r\nPriya Nair\t23/3/2027\t9:00 AM\t5:00 PM\r\n';
+  await page.evaluate((text) => navigator.clipboard.writeText(text), cells);
+
+  await page.keyboard.press('ControlOrMeta+V');
+  await chooseFileKind(page, 'Roster');
+  await pressButton(page, 'Send roster');
+
+  await expect(page.getByText('1 shift added')).toBeVisible();
+  expect(await listShifts(employee, '2027-03-23')).toMatchObject([
+    { start: '2027-03-22T22:00:00.000Z' },
+  ]);
+});
+
+test('leave that is approved in Office reaches the phone', async ({
+  employee,
+  openPhone,
+  page,
+}) => {
+  await requestLeave(employee);
+  const phone = await openPhone(employee);
+
+  await followLink(page, 'Requests');
+  await pressButton(page, 'Approve');
+
+  await expect(page.getByText('Priya Nair’s leave request is approved')).toBeVisible();
+  await expect(phone.getNotification('Leave approved')).toBeVisible();
+});
