@@ -181,6 +181,24 @@ describe('the exceptions of a rostered date', () => {
     expect(await listExceptions(connector)).toMatchObject([{ reasons: ['not_clocked'] }]);
   });
 
+  it('list a shift that is half worked and half leave as on_leave', async ({
+    connector,
+    employee,
+  }) => {
+    await publishRoster(employee, ['09:00', '17:00']);
+    const afternoon = {
+      start: '2027-03-08',
+      end: '2027-03-08',
+      startTime: '13:00',
+      endTime: '17:00',
+    };
+    await putLeaveBlocks(connector, [buildLeaveBlock(employee, afternoon)]);
+
+    await syncWorkPeriod(employee, { end: '12:55' });
+
+    expect(await listExceptions(connector)).toMatchObject([{ reasons: ['on_leave'] }]);
+  });
+
   it('list unrostered work, and do not hold it back', async ({
     connector,
     employee,

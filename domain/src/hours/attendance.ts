@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { partition, sortBy } from 'es-toolkit/array';
 
 import { toBusinessDate } from '../businessDate';
@@ -56,7 +57,9 @@ function getUnworkedShiftStatus(
 ): Status {
   const times = { ...shift, date: toBusinessDate(shift.start, timezone) };
   const hasStarted = shift.start <= now;
-  const dueInterval = hasStarted && now < shift.end ? { start: shift.start, end: now } : shift;
+  const minuteEnd = addMinutes(now, 1).toISOString();
+  const dueInterval =
+    hasStarted && minuteEnd < shift.end ? { start: shift.start, end: minuteEnd } : shift;
   if (isCoveredByLeave(dueInterval, leavePeriods, timezone)) return { ...times, state: 'on_leave' };
 
   // Only an approved correction leaves a timesheet with neither work nor a review reason.

@@ -3,17 +3,25 @@ import { isLeaveOnDate } from '../roster/rosterDays';
 import { getLeaveInterval } from '../roster/shiftClashes';
 import type { Interval } from '../roster/shiftTimes';
 import type { LeavePeriod } from '../schemas/leaveBlock';
+import { subtractIntervals, sumMinutes } from './intervals';
 
-/** Whether one of `leavePeriods` covers the whole date on which `shift` starts, or all of `shift`. */
+/** Leave for the whole date on which `shift` starts covers all of it, also past midnight. */
+export function sumMinutesOutsideLeave(
+  shift: Interval,
+  leavePeriods: LeavePeriod[],
+  timezone: string,
+): number {
+  const date = toBusinessDate(shift.start, timezone);
+  const leaveIntervals = leavePeriods
+    .filter((leave) => isLeaveOnDate(leave, date))
+    .map((leave) => (leave.startTime === null ? shift : getLeaveInterval(leave, date, timezone)));
+  return sumMinutes(subtractIntervals([shift], leaveIntervals));
+}
+
 export function isCoveredByLeave(
   shift: Interval,
   leavePeriods: LeavePeriod[],
   timezone: string,
 ): boolean {
-  return leavePeriods.some((leave) => {
-    const date = toBusinessDate(shift.start, timezone);
-    if (!isLeaveOnDate(leave, date)) return false;
-    const { start, end } = getLeaveInterval(leave, date, timezone);
-    return leave.startTime === null || (start <= shift.start && shift.end <= end);
-  });
+  return sumMinutesOutsideLeave(shift, leavePeriods, timezone) === 0;
 }

@@ -136,7 +136,34 @@ describe('entering the real times', () => {
   });
 });
 
+it('shows a work period that needs times beside an open one', async () => {
+  const [shiftOn, shiftOff] = buildWorkPeriod({ date: TUESDAY, start: '07:00', end: '11:00' });
+  const evening = buildWorkPeriod({ date: TUESDAY, start: '16:00' });
+  await renderTuesdayAt('17:00', {
+    events: [shiftOn, { ...shiftOff, isManualEntry: true }, ...evening],
+  });
+  await openTab('Timesheets');
+
+  await pressButton(/No clock off yet/);
+
+  expect(screen.getByText('Needs a finish time')).toBeOnTheScreen();
+});
+
 describe('the correction form', () => {
+  it('rejects a start after the first break', async () => {
+    const events = buildWorkPeriod({ date: TUESDAY, start: '07:00', breaks: [['08:00', '08:15']] });
+    await renderTuesdayAt('10:00', { events });
+    await openTab('Timesheets');
+    await pressButton(/In progress/);
+    await pressButton('Request a correction');
+
+    await pickValue('Start', '09:00');
+    await fillField('Reason', 'I started later');
+    await pressButton('Send to manager');
+
+    expect(screen.getByText(/The start has to be before the first break/)).toBeOnTheScreen();
+  });
+
   it('names the work that its times overlap', async () => {
     await renderTuesdayAt('09:00', {
       events: buildWorkPeriod({ date: '2027-03-07', start: '23:30', end: '09:05' }),

@@ -39,7 +39,7 @@ export function StartCorrectionForm({
   const { timezone } = useBusinessTime();
   const now = useCurrentTime();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createStartFormSchema(draft, { timezone, now })),
+    resolver: zodResolver(createStartFormSchema(draft, day.clockEvents, { timezone, now })),
     defaultValues: {
       correctedStart: toWallClock(draft.correctedStart.at, timezone).time,
       reason: draft.reason,

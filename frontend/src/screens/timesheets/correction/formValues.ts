@@ -1,9 +1,11 @@
 import { toWallClock } from '@shiftlark/domain/businessDate';
+import { canMoveStart } from '@shiftlark/domain/hours/correction';
 import {
   type EnteredTimes,
   resolveEnteredStart,
   resolveEnteredTimes,
 } from '@shiftlark/domain/hours/correctionTimes';
+import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import {
   type CorrectedStart,
   type CorrectedWorkPeriod,
@@ -12,6 +14,8 @@ import {
 } from '@shiftlark/domain/schemas/correction';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+
+import { TIMESHEET_ERROR_MESSAGES } from '../../../formatting/timesheets';
 
 export type StartDraft = CorrectionInput & { correctedStart: CorrectedStart };
 
@@ -70,6 +74,7 @@ export function createFormSchema(
 /** Like `createFormSchema`, for the form whose `correctedStart` field holds an `HH:mm` time. */
 export function createStartFormSchema(
   draft: StartDraft,
+  clockEvents: ClockEvent[],
   clock: { timezone: string; now: Date },
 ): z.ZodType<CorrectionInput, { correctedStart: string; reason: string }> {
   return z
@@ -81,5 +86,9 @@ export function createStartFormSchema(
       });
       return { ...draft, reason: values.reason, correctedStart: { ...draft.correctedStart, at } };
     })
-    .pipe(createCorrectionInputSchema(clock));
+    .pipe(createCorrectionInputSchema(clock))
+    .refine(({ correctedStart }) => correctedStart && canMoveStart(clockEvents, correctedStart), {
+      path: ['correctedStart'],
+      error: TIMESHEET_ERROR_MESSAGES.start_not_first,
+    });
 }

@@ -53,9 +53,12 @@ export function HoursBreakdown({ day, policy }: HoursBreakdownProps): ReactNode 
   const formatters = useBusinessTime();
   const now = useCurrentTime();
   const workedMinutes = calculateLiveMinutes(day, now);
+  // An earlier work period without `end` had a manual clock off.
+  const openPeriod =
+    day.status === 'open' ? day.workPeriods.filter(({ end }) => end === null).at(-1) : undefined;
 
   function calculateCountedMinutes(workPeriod: WorkPeriod): number {
-    if (workPeriod.end !== null || day.status !== 'open' || isClockOffOverdue(day, now))
+    if (workPeriod !== openPeriod || isClockOffOverdue(day, now))
       return calculateElapsedMinutes(workPeriod);
     return workedMinutes - day.workedMinutes + workPeriod.breakMinutes;
   }
@@ -72,7 +75,7 @@ export function HoursBreakdown({ day, policy }: HoursBreakdownProps): ReactNode 
           workPeriod.shiftOnEventId === null &&
             (day.hasPendingTimes ? 'Requested times' : 'Corrected times'),
           workPeriod.end === null &&
-            (day.status === 'open' ? 'Still clocked on' : 'Needs a finish time'),
+            (workPeriod === openPeriod ? 'Still clocked on' : 'Needs a finish time'),
           index === day.workPeriods.length - 1 && rosterText,
         ]);
         return (
