@@ -23,6 +23,10 @@ export class ApiResponseError extends ConnectorError {
 export class ApiClient {
   constructor(private readonly settings: ApiSettings) {}
 
+  get url(): string {
+    return this.settings.apiUrl;
+  }
+
   /** A response without a body is validated as `undefined`. */
   async sendRequest<Result>(
     method: Method,
