@@ -57,7 +57,7 @@ describe('the offline banner', () => {
 });
 
 describe('the team map', () => {
-  it('draws only the pins that match the last of several filters', async () => {
+  async function openTeamMap() {
     const phone = await createProductionPhone({ role: 'manager' });
     phone.server.setItems('/team/today', [
       buildTeamMember('Jun', 'Lee'),
@@ -65,14 +65,32 @@ describe('the team map', () => {
     ]);
     await launchAndSignIn(phone);
     await pressButton('Team today');
+    return phone;
+  }
+
+  it('draws only the pins that match the last of several filters', async () => {
+    const phone = await openTeamMap();
 
     for (const filter of ['tom', '', 'jun']) await fillField('Filter by employee', filter);
 
     expect(phone.maps.listDrawnPins()).toEqual(['Clocked on: Jun Lee']);
   });
+
+  it('does not draw a pin that was removed while another screen covered it', async () => {
+    const phone = await openTeamMap();
+    phone.server.setItems('/team/today', [buildTeamMember('Jun', 'Lee')]);
+    jest.setSystemTime(Date.now() + 60_000);
+    phone.maps.isDetached = true;
+    await pressButton(/Tom Okafor/);
+
+    phone.maps.isDetached = false;
+    await pressButton('Back');
+
+    expect(phone.maps.listDrawnPins()).toEqual(['Clocked on: Jun Lee']);
+  });
 });
 
-describe('for a screen reader, the screen behind', () => {
+describe('the accessibility tree', () => {
   async function openReminderDialog() {
     await launchSignedInApp();
     await selectAccountMenuItem('Settings');
@@ -80,13 +98,13 @@ describe('for a screen reader, the screen behind', () => {
     await pressButton(/before it starts/);
   }
 
-  it('a dialog is hidden', async () => {
+  it('excludes the screen behind a dialog', async () => {
     await openReminderDialog();
 
     expect(screen.queryByText('Long break')).toBeNull();
   });
 
-  it('a dialog returns when that closes', async () => {
+  it('includes the screen again when its dialog closes', async () => {
     await openReminderDialog();
 
     await pressButton('Cancel');
@@ -94,7 +112,7 @@ describe('for a screen reader, the screen behind', () => {
     expect(screen.getByText('Long break')).toBeOnTheScreen();
   });
 
-  it('the account menu is hidden', async () => {
+  it('excludes the screen behind the account menu', async () => {
     await launchSignedInApp();
 
     await pressButton('Account menu');

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { buildClockEvent, buildWorkPeriod } from '@shiftlark/domain/testing/clockEventBuilders';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
@@ -39,7 +40,9 @@ const FULL_DAY = buildWorkPeriod({ start: '09:00', end: '17:00', breaks: [['12:0
 function Providers({ children }) {
   return (
     <ServicesContext value={{ PinMap: NativePinMap }}>
-      <ThemeProvider theme={lightTheme}>{children}</ThemeProvider>
+      <ThemeProvider theme={lightTheme}>
+        <NavigationContainer>{children}</NavigationContainer>
+      </ThemeProvider>
     </ServicesContext>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit/predicate';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { Fragment, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
@@ -117,14 +118,19 @@ function isMapSupported(): boolean {
 
 export function NativePinMap(props: PinMapProps): ReactNode {
   const { dark } = useAppTheme();
-  // Android reads userInterfaceStyle only when the map mounts.
-  if (isMapSupported()) return <StreetMap key={String(dark)} {...props} />;
+  const isFocused = useIsFocused();
+  if (!isMapSupported()) {
+    return (
+      <MapNotice
+        minHeight={props.size.height}
+        title="Map not available"
+        message="This version of the app can’t show maps. Locations are still recorded."
+      />
+    );
+  }
+  // Android detaches a covered screen, and a detached map ignores the removal of a child.
+  if (Platform.OS === 'android' && !isFocused) return null;
 
-  return (
-    <MapNotice
-      minHeight={props.size.height}
-      title="Map not available"
-      message="This version of the app can’t show maps. Locations are still recorded."
-    />
-  );
+  // Android reads userInterfaceStyle only when the map mounts.
+  return <StreetMap key={String(dark)} {...props} />;
 }
