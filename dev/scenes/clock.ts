@@ -65,6 +65,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'home-location-off',
+    username: '1001',
+    prepare: async ({ phone }) => {
+      await phone.setSwitch('fakeLocation.isSwitchOn', false);
+      await phone.pressButton('Clock on');
+      await phone.getText(/Location is off on this phone/).waitFor();
+    },
+  },
+  {
     name: 'home-location-explanation',
     username: '1001',
     prepare: async ({ phone }) => {
