@@ -201,20 +201,21 @@ describe('a day whose exported correction was lost in a restore', () => {
     },
   );
 
-  it('is listed when the backup shows it as exported', async ({
-    api,
-    computer,
-    employee,
-    manager,
-  }) => {
-    await syncWorkPeriod(employee);
-    await runAndImport(computer);
-    await exportLostCorrection(api, computer, employee, manager);
+  it.for([
+    ['its', EXPORT_ARGUMENTS],
+    ['a later', LATER_EXPORT_ARGUMENTS],
+  ])(
+    'is listed in %s pay period when the backup shows it as exported',
+    async ([, exportArguments], { api, computer, employee, manager }) => {
+      await syncWorkPeriod(employee);
+      await runAndImport(computer);
+      await exportLostCorrection(api, computer, employee, manager);
 
-    expect(await runAndImport(computer)).toEqual({
-      exceptions: [expect.objectContaining({ 'Held back': 'yes' })],
-    });
-  });
+      expect(await runAndImport(computer, exportArguments)).toEqual({
+        exceptions: [expect.objectContaining({ 'Held back': 'yes' })],
+      });
+    },
+  );
 });
 
 describe('the ledger', () => {

@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { cpSync, renameSync, rmSync } from 'node:fs';
 
 import { describe, expect } from 'vitest';
 
@@ -91,6 +91,46 @@ describe('a second directory', () => {
     const { resultLines } = await otherComputer.runCommand(['receive-exports']);
 
     expect(resultLines.at(-1)).toContain('import it only once');
+  });
+});
+
+describe('the receiving directory', () => {
+  function replaceWithCopy(source, destination) {
+    rmSync(destination.directory, { recursive: true });
+    cpSync(source.directory, destination.directory, { recursive: true });
+  }
+
+  it('shares nothing of an interrupted export with a copy of itself', async ({
+    computer,
+    otherComputer,
+    employee,
+  }) => {
+    await computer.runCommand(['sync']);
+    replaceWithCopy(computer, otherComputer);
+    await syncWorkPeriod(employee);
+    await interruptExport(computer);
+
+    expect(await runAndImport(otherComputer, ['sync'])).toEqual({});
+  });
+
+  it('exports after it is restored in place from a copy', async ({ computer, otherComputer }) => {
+    await computer.runCommand(['sync']);
+    replaceWithCopy(computer, otherComputer);
+
+    replaceWithCopy(otherComputer, computer);
+
+    expect(await computer.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 0 });
+  });
+
+  it('exports after it is renamed', async ({ computer }) => {
+    await computer.runCommand(['init', '--directory=old']);
+    await computer.runCommand(['sync', '--directory=old']);
+
+    renameSync(computer.getPath('old'), computer.getPath('new'));
+
+    expect(await computer.runCommand([...EXPORT_ARGUMENTS, '--directory=new'])).toMatchObject({
+      exitCode: 0,
+    });
   });
 });
 

@@ -11,7 +11,12 @@ import {
   exportOptionsSchema,
   requestLookupSchema,
 } from '@shiftlark/domain/schemas/exportBatch';
-import { batchPreviewSchema, employeeRosterSchema } from '@shiftlark/domain/schemas/exportPreview';
+import {
+  batchPreviewSchema,
+  employeeRosterSchema,
+  exportedTimesheetsSchema,
+  timesheetLookupSchema,
+} from '@shiftlark/domain/schemas/exportPreview';
 import { timesheetExceptionSchema } from '@shiftlark/domain/schemas/timesheetException';
 import { z } from 'zod';
 
@@ -21,7 +26,7 @@ import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
 import { replaceConsumer } from '../services/exports/consumerService';
 import { listTimesheetExceptions } from '../services/exports/exceptionService';
 import { acknowledgeBatch, getOrCreateBatch } from '../services/exports/exportBatchService';
-import { previewBatch } from '../services/exports/previewService';
+import { findExportedTimesheets, previewBatch } from '../services/exports/previewService';
 import { findRequests } from '../services/exports/requestExport';
 import { listRosteredHours } from '../services/exports/rosteredHoursService';
 
@@ -70,6 +75,16 @@ export function registerExportRoutes(api: Api): void {
       response: { 200: batchPreviewSchema },
     },
     handler: (request) => previewBatch(request.businessContext, request.query),
+  });
+
+  api.post('/connector/exported-timesheets/lookup', {
+    config: access.connector,
+    schema: {
+      summary: 'Read by id the timesheets that are unchanged since their export',
+      body: timesheetLookupSchema,
+      response: { 200: exportedTimesheetsSchema },
+    },
+    handler: (request) => findExportedTimesheets(request.businessContext, request.body.ids),
   });
 
   api.get('/connector/rostered-hours', {

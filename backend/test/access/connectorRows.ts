@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
 import { TEST_WORK_SITE } from '@shiftlark/domain/testing/workSites';
 
@@ -189,6 +191,12 @@ export const CONNECTOR_ROWS = [
     visibleTo: ['connector'],
     getMarker: ({ exportBatch }) => exportBatch.id,
     buildRequest: () => ({ query: RANGE }),
+  },
+  {
+    route: 'POST /connector/exported-timesheets/lookup',
+    statuses: ANY_CONNECTOR,
+    visibleTo: [],
+    buildRequest: () => ({ body: { ids: [randomUUID()] } }),
   },
   {
     route: 'GET /connector/rostered-hours',

@@ -3,6 +3,7 @@ import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { describe, expect } from 'vitest';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
+import { createTestBusiness } from '../../../dev/harness/testAccounts';
 import { syncWorkPeriod } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { exportRecords, PAY_DAY, pullBatch } from '../support/exportRequests';
@@ -36,11 +37,12 @@ describe('GET /connector/export-preview', () => {
     });
   });
 
-  it("returns the exported timesheets of a due one's employee and week", async ({
+  it("returns the exported timesheets of a due one's employee and week, from the night before", async ({
     connector,
     employee,
     colleague,
   }) => {
+    await syncWorkPeriod(employee, { date: '2027-03-06' });
     await syncWorkPeriod(employee, { date: '2027-03-07' });
     await syncWorkPeriod(employee);
     await syncWorkPeriod(colleague);
@@ -50,6 +52,7 @@ describe('GET /connector/export-preview', () => {
     const { earlierTimesheets } = await getPreview(connector, '2027-03-09');
 
     expect(earlierTimesheets).toMatchObject([
+      { employeeExternalId: employee.externalId, date: '2027-03-07', revision: 1 },
       { employeeExternalId: employee.externalId, date: '2027-03-08', revision: 1 },
     ]);
   });
@@ -79,6 +82,35 @@ describe('POST /connector/exports with timesheetsHash', () => {
     const response = await connector.post('/connector/exports', { ...PAY_DAY, timesheetsHash });
 
     expect(response).toMatchObject({ status: 409, body: { code: 'timesheets_changed' } });
+  });
+});
+
+describe('POST /connector/exported-timesheets/lookup', () => {
+  function lookUpTimesheet(connector, id) {
+    return requireSuccess(connector.post('/connector/exported-timesheets/lookup', { ids: [id] }));
+  }
+
+  it('returns the exported revision', async ({ connector, employee }) => {
+    await syncWorkPeriod(employee);
+    const timesheets = await exportRecords(connector, 'timesheets');
+
+    expect(await lookUpTimesheet(connector, timesheets[0].id)).toEqual({ timesheets });
+  });
+
+  it('omits a timesheet that has changed since', async ({ connector, employee, manager }) => {
+    await syncWorkPeriod(employee);
+    const [{ id }] = await exportRecords(connector, 'timesheets');
+    await submitCorrection(manager, { employeeId: employee.id });
+
+    expect(await lookUpTimesheet(connector, id)).toEqual({ timesheets: [] });
+  });
+
+  it("omits another business's timesheet", async ({ api, connector, employee }) => {
+    await syncWorkPeriod(employee);
+    const [{ id }] = await exportRecords(connector, 'timesheets');
+    const otherBusiness = await createTestBusiness(api);
+
+    expect(await lookUpTimesheet(otherBusiness.connector, id)).toEqual({ timesheets: [] });
   });
 });
 

@@ -31,7 +31,9 @@ export function formatRows<Item>(
 ): Pick<OutboxFile, 'rowCount' | 'content'> {
   const cellGetters = Object.values(columns);
   const rows = items.map((item) => cellGetters.map((getCell) => getCell(item)));
-  return { rowCount: rows.length, content: formatCsv([Object.keys(columns), ...rows]) };
+  // A concatenated string takes several times the memory of its bytes.
+  const content = Buffer.from(formatCsv([Object.keys(columns), ...rows]));
+  return { rowCount: rows.length, content };
 }
 
 /** Such as `timesheets-2027-03-22-091500-<id>.csv`, so that names sort oldest first. */

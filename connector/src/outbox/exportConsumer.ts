@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { hostname } from 'node:os';
 
 import {
   consumerReplacementSchema,
   type ExportConsumer,
+  exportConsumerSchema,
 } from '@shiftlark/domain/schemas/exportBatch';
+import { z } from 'zod';
 
-import { writeFileAtomically } from '../directory/atomicFiles';
+import { writeJsonFile } from '../directory/stateFile';
 import { ConnectorError } from '../errors';
 import type { Session } from '../session';
+import { readLedgerFile } from './ledgerFiles';
 import { listManifests, removeStaging } from './staging';
 
 /** Another directory receives the business's batches. */
@@ -21,17 +24,27 @@ export class OtherConsumerError extends ConnectorError {
   }
 }
 
-/** Returns null until this directory has requested a batch. */
-export function readConsumerId({ paths: { consumerIdFile } }: Session): string | null {
-  return existsSync(consumerIdFile) ? readFileSync(consumerIdFile, 'utf8').trim() : null;
+const identitySchema = exportConsumerSchema.extend({ createdAtMs: z.number() });
+
+function describeDirectory({ paths: { root } }: Session): { name: string; createdAtMs: number } {
+  return { name: `${root} on ${hostname()}`, createdAtMs: statSync(root).birthtimeMs };
+}
+
+/** Returns null until this directory has requested a batch. A copy does not inherit the id. */
+export function readConsumerId(session: Session): string | null {
+  const identity = readLedgerFile(session, session.paths.consumerIdFile, identitySchema);
+  const { name, createdAtMs } = describeDirectory(session);
+  // A directory that is restored in place keeps `name`. One that is renamed, or opened through a
+  // network share, keeps `createdAtMs`. A copy keeps neither.
+  return identity?.name === name || identity?.createdAtMs === createdAtMs ? identity.id : null;
 }
 
 export async function getOrCreateConsumer(session: Session): Promise<ExportConsumer> {
-  const { root, consumerIdFile } = session.paths;
   const storedId = readConsumerId(session);
   const id = storedId ?? randomUUID();
-  if (!storedId) await writeFileAtomically(consumerIdFile, id);
-  return { id, name: `${root} on ${hostname()}` };
+  const { name, createdAtMs } = describeDirectory(session);
+  if (!storedId) await writeJsonFile(session.paths.consumerIdFile, { id, name, createdAtMs });
+  return { id, name };
 }
 
 export interface ReplacementResult {

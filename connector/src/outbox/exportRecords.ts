@@ -24,6 +24,8 @@ export const exportSummarySchema = z.object({
   timesheetCount: z.int(),
   /** Counts the timesheets that are revised, or dated before `period`. */
   lateCount: z.int(),
+  /** The `workedMinutes` of each revised timesheet, by its id. */
+  revisedMinutesById: z.record(z.string(), z.int()).default({}),
   /** The rows of the pay-adjustments file. */
   adjustments: z.array(payAdjustmentSchema),
 });
@@ -40,6 +42,7 @@ export function summarizeExport(
   { period, settings, timesheets, adjustments }: HoursPlan,
 ): ExportSummary {
   const importPrefix = getImportPrefix(settings);
+  const revisedTimesheets = timesheets.filter(({ revision }) => revision > 1);
   return {
     id,
     createdAt,
@@ -48,6 +51,9 @@ export function summarizeExport(
     minutes: sumBy(timesheets, (timesheet) => timesheet.deltaMinutes),
     timesheetCount: timesheets.length,
     lateCount: timesheets.filter(({ date, revision }) => date < period.from || revision > 1).length,
+    revisedMinutesById: Object.fromEntries(
+      revisedTimesheets.map((timesheet) => [timesheet.id, timesheet.workedMinutes]),
+    ),
     adjustments: importPrefix === 'timesheets' ? [] : adjustments,
   };
 }

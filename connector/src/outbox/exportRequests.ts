@@ -2,9 +2,14 @@ import type { DateRange } from '@shiftlark/domain/businessDate';
 import {
   type ExportBatch,
   exportBatchSchema,
+  type ExportedTimesheet,
   type ExportOptions,
 } from '@shiftlark/domain/schemas/exportBatch';
-import { type BatchPreview, batchPreviewSchema } from '@shiftlark/domain/schemas/exportPreview';
+import {
+  type BatchPreview,
+  batchPreviewSchema,
+  exportedTimesheetsSchema,
+} from '@shiftlark/domain/schemas/exportPreview';
 import { z } from 'zod';
 
 import { ApiResponseError } from '../api/ApiClient';
@@ -52,4 +57,13 @@ export async function fetchBatchPreview(
     throw new OtherConsumerError(preview.consumer.name);
   }
   return preview;
+}
+
+/** Omits a timesheet that has changed since its export. */
+export async function fetchExportedTimesheets(
+  { api }: Session,
+  ids: string[],
+): Promise<ExportedTimesheet[]> {
+  const path = '/connector/exported-timesheets/lookup';
+  return (await api.sendRequest('POST', path, exportedTimesheetsSchema, { ids })).timesheets;
 }

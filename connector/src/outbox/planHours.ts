@@ -13,6 +13,7 @@ import { buildEmployeePayRows } from './employeePayRows';
 import { groupByEmployee } from './groupByEmployee';
 import { type Conflict, Ledger } from './Ledger';
 import type { LedgerScope } from './ledgerFiles';
+import { discardOutdatedAmounts } from './recalculateWeeks';
 import { reconcileTimesheets, type ServerHours } from './reconcileTimesheets';
 
 export interface PlanOptions {
@@ -39,11 +40,17 @@ export async function planHours(
   { period, settings, isConfirmed }: PlanOptions,
 ): Promise<HoursPlan> {
   const ledger = new Ledger(scope);
-  const { changes, duplicateCount } = reconcileTimesheets(ledger, serverHours, isConfirmed);
+  const { changes, duplicateCount, missedTimesheets } = reconcileTimesheets(
+    ledger,
+    serverHours,
+    isConfirmed,
+  );
   const timesheets = changes.map((change) => change.timesheet);
 
   const calendar = createPayCalendar(scope.business);
   const context = { ledger, calendar, payRules: settings.payRules, periodStart: period.from };
+  for (const timesheet of missedTimesheets) discardOutdatedAmounts(context, timesheet);
+
   const employeeRows: PayRows[] = [];
   for (const { employee, items } of groupByEmployee(changes, (change) => change.timesheet)) {
     employeeRows.push(buildEmployeePayRows(context, employee, items));

@@ -1,5 +1,6 @@
 import type { ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
 import { uniq } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
 
 import {
   calculatePayAmounts,
@@ -44,9 +45,23 @@ function expandToWeeks(scope: EmployeeLedger, days: WorkDay[]): WorkDay[] {
     );
 }
 
+/** A change without categories is not reverted, because the payroll officer calculates its overtime. */
+function revertCategorizedChanges(
+  scope: EmployeeLedger,
+  days: WorkDay[],
+  changes: TimesheetChange[],
+): WorkDay[] {
+  return days.map((day) => {
+    const change = changes.find(({ timesheet }) => timesheet.date === day.date);
+    const isCategorized = scope.ledger.findEntry(scope.employee, day.date)?.pay !== undefined;
+    return change && isCategorized ? toWorkDay(scope, change.previousEntry, day.date) : day;
+  });
+}
+
 /**
  * Recalculates the weeks of one employee's `changes`, which the ledger already holds. Updates each
- * entry that has categories, and returns the differences from its previous amounts by date.
+ * entry that has categories, and returns the differences from the delivered amounts by date. A date
+ * without categories has only the overtime that `changes` moved, which sums to 0 minutes.
  */
 export function recalculateWeeks(
   scope: EmployeeLedger,
@@ -58,17 +73,42 @@ export function recalculateWeeks(
   );
   const affectedDays = expandToWeeks(scope, changedDays);
   // An affected night shift can run into another week, whose work its amounts depend on too.
-  const amountsByDate = calculatePayAmounts(expandToWeeks(scope, affectedDays), calendar);
+  const days = expandToWeeks(scope, affectedDays);
+  const amountsByDate = calculatePayAmounts(days, calendar);
+  const getPreviousAmountsByDate = once(() =>
+    calculatePayAmounts(revertCategorizedChanges(scope, days, changes), calendar),
+  );
 
   const differencesByDate = new Map<string, PayAmount[]>();
   for (const { date } of affectedDays) {
     const entry = ledger.findEntry(employee, date);
-    if (!entry?.pay) continue;
+    if (!entry) continue;
     const amounts = amountsByDate.get(date) ?? [];
-    const differences = subtractAmounts(amounts, entry.pay.amounts);
+    const deliveredAmounts = entry.pay?.amounts ?? getPreviousAmountsByDate().get(date) ?? [];
+    const differences = subtractAmounts(amounts, deliveredAmounts);
     if (differences.length === 0) continue;
-    ledger.saveEntry({ ...entry, pay: { ...entry.pay, amounts } }, date);
+    if (entry.pay) ledger.saveEntry({ ...entry, pay: { ...entry.pay, amounts } }, date);
     differencesByDate.set(date, differences);
   }
   return differencesByDate;
+}
+
+/**
+ * The delivery of `missedTimesheet` to another directory also adjusted the overtime of its week's
+ * later dates. Discards their outdated amounts, from which those adjustments would be written again.
+ */
+export function discardOutdatedAmounts(
+  { ledger, calendar }: Pick<EmployeeLedger, 'ledger' | 'calendar'>,
+  missedTimesheet: ExportedTimesheet,
+): void {
+  const week = calendar.getWeekStart(missedTimesheet.date);
+  const laterDates = calendar
+    .listDatesAroundWeek(week)
+    .filter((date) => date > missedTimesheet.date && calendar.getWeekStart(date) === week);
+  for (const date of laterDates) {
+    const entry = ledger.findEntry(missedTimesheet, date);
+    if (entry && ledger.findRuleTable(entry)?.weeklyOvertimeHours) {
+      ledger.saveEntry({ ...entry, pay: undefined }, date);
+    }
+  }
 }

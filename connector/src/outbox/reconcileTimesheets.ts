@@ -22,12 +22,25 @@ export interface TimesheetChange {
   previousEntry: LedgerEntry | undefined;
 }
 
+interface Reconciliation {
+  /** What payroll has to receive. */
+  changes: TimesheetChange[];
+  /** Counts the new revisions whose hours payroll already holds. */
+  duplicateCount: number;
+  /** The timesheets that had a revision delivered elsewhere, as on a computer that was then lost. */
+  missedTimesheets: ExportedTimesheet[];
+}
+
 function getServerRevision(entry: LedgerEntry | undefined): number {
   return entry?.serverRevision ?? entry?.revision ?? 0;
 }
 
 function isFromRestoredServer(timesheet: ExportedTimesheet, entry: LedgerEntry): boolean {
   return entry.conflict !== undefined || timesheet.revision <= getServerRevision(entry);
+}
+
+function hasMissedRevision(timesheet: ExportedTimesheet, entry: LedgerEntry | undefined): boolean {
+  return timesheet.revision > getServerRevision(entry) + 1;
 }
 
 function hasSameHours(timesheet: ExportedTimesheet, entry: LedgerEntry): boolean {
@@ -78,9 +91,8 @@ function recordDelivery(
   createdAt: string,
 ): TimesheetChange {
   const previousEntry = ledger.findEntry(timesheet, timesheet.date);
-  const hasMissedRevision = timesheet.revision > getServerRevision(previousEntry) + 1;
   // After a missed revision, only the server knows what payroll holds.
-  const baseEntry = hasMissedRevision ? undefined : previousEntry;
+  const baseEntry = hasMissedRevision(timesheet, previousEntry) ? undefined : previousEntry;
   const deltaMinutes = baseEntry
     ? timesheet.workedMinutes - baseEntry.workedMinutes
     : timesheet.deltaMinutes;
@@ -91,21 +103,20 @@ function recordDelivery(
   return { timesheet: { ...timesheet, revision, deltaMinutes }, entry, previousEntry };
 }
 
-/**
- * Updates `ledger` with the server's hours, and returns the changes that payroll has to receive.
- * `duplicateCount` counts the new revisions whose hours payroll already holds.
- */
+/** Updates `ledger` with the server's hours. */
 export function reconcileTimesheets(
   ledger: Ledger,
   { createdAt, timesheets, earlierTimesheets }: ServerHours,
   isConfirmed: (conflict: Conflict) => boolean,
-): { changes: TimesheetChange[]; duplicateCount: number } {
+): Reconciliation {
+  const missedTimesheets: ExportedTimesheet[] = [];
   for (const timesheet of earlierTimesheets) {
     const entry = ledger.findEntry(timesheet, timesheet.date);
     if (entry && isFromRestoredServer(timesheet, entry)) {
       recordRepeatedRevision(ledger, timesheet, entry, createdAt);
     } else {
       ledger.saveEntry(buildEntry(timesheet, createdAt), timesheet.date);
+      missedTimesheets.push(timesheet);
     }
   }
 
@@ -121,11 +132,12 @@ export function reconcileTimesheets(
         continue;
       }
     }
+    if (hasMissedRevision(timesheet, entry)) missedTimesheets.push(timesheet);
     changes.push(recordDelivery(ledger, timesheet, createdAt));
   }
 
   for (const { timesheet } of ledger.listConflicts().filter(isConfirmed)) {
     changes.push(recordDelivery(ledger, timesheet, createdAt));
   }
-  return { changes, duplicateCount };
+  return { changes, duplicateCount, missedTimesheets };
 }

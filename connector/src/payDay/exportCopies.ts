@@ -11,6 +11,7 @@ import type { WrittenFile } from '../outbox/staging';
 import { fitToLayout } from '../payroll/layouts/fitToLayout';
 import { LAYOUTS } from '../payroll/layouts/layouts';
 import { isLayoutName, type LayoutName } from '../payroll/layoutSettings';
+import type { PayRows } from '../payroll/payLine';
 import { assertRequiredSettings } from '../payroll/payrollSettings';
 import type { Session } from '../session';
 
@@ -29,7 +30,11 @@ export async function getExport(session: Session, idPrefix: string): Promise<Exp
   return summary;
 }
 
-function fitRowsToLayout(session: Session, rows: HoursRows, layoutName: LayoutName): HoursRows {
+function fitRowsToLayout(
+  session: Session,
+  rows: HoursRows,
+  layoutName: LayoutName,
+): HoursRows & PayRows {
   const layout = LAYOUTS[layoutName];
   const settings = { ...session.configuration.payroll, layout: layoutName };
   assertRequiredSettings(settings);
@@ -40,14 +45,14 @@ function fitRowsToLayout(session: Session, rows: HoursRows, layoutName: LayoutNa
   }
 
   const { timezone } = session.business;
-  const { payLines, adjustments, problems } = fitToLayout(layout, { ...rows, settings, timezone });
-  if (problems.length > 0) throw new ConnectorError(uniq(problems).join('\n'));
-  return { ...rows, payLines, adjustments: [...rows.adjustments, ...adjustments] };
+  const fittedRows = fitToLayout(layout, { ...rows, settings, timezone });
+  return { ...rows, ...fittedRows, adjustments: [...rows.adjustments, ...fittedRows.adjustments] };
 }
 
 /**
  * Builds the files of an earlier export from its recorded rows, and writes nothing. The file to import
- * is the one whose `prefix` is `importPrefix`.
+ * is the one whose `prefix` is `importPrefix`. Recorded rows cannot be edited, so one that another
+ * layout cannot hold becomes an adjustment.
  */
 export function rebuildExportFiles(
   session: Session,
@@ -58,21 +63,28 @@ export function rebuildExportFiles(
   const recordedRows = readExportRows(session, summary);
   const rows = isLayoutName(importPrefix)
     ? fitRowsToLayout(session, recordedRows, importPrefix)
-    : recordedRows;
+    : { ...recordedRows, problems: [] };
+  // Only a changed setting can make the original layout exclude a row that it held.
+  if (importPrefix === summary.importPrefix && rows.problems.length > 0) {
+    throw new ConnectorError(uniq(rows.problems).join('\n'));
+  }
   return buildHoursFiles(rows, importPrefix, configuration.payroll, business.timezone).map(
     (file) => ({ ...file, name: buildFileName(file, summary, business.timezone) }),
   );
 }
 
-/** Writes outside the outbox, so that a copy is never mistaken for new hours. */
+/**
+ * Writes outside the outbox, so that a copy is never mistaken for new hours. Each `importPrefix` has a
+ * directory, because the adjustments differ between layouts.
+ */
 export async function writeExportCopy(
   session: Session,
   summary: ExportSummary,
-  importPrefix?: ImportPrefix,
+  importPrefix: ImportPrefix,
 ): Promise<WrittenFile[]> {
   const writtenFiles: WrittenFile[] = [];
   for (const { name, content, ...file } of rebuildExportFiles(session, summary, importPrefix)) {
-    const path = join(session.paths.copies, COPY_NAME_PREFIX + name);
+    const path = join(session.paths.copies, importPrefix, COPY_NAME_PREFIX + name);
     await writeFileAtomically(path, content);
     writtenFiles.push({ ...file, path: relative(session.paths.root, path) });
   }

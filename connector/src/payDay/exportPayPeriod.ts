@@ -3,21 +3,28 @@ import { join, relative } from 'node:path';
 
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { BatchPreview } from '@shiftlark/domain/schemas/exportPreview';
+import { isEqual } from 'es-toolkit/predicate';
 
 import { writeFileAtomically } from '../directory/atomicFiles';
 import { buildRecordFiles } from '../outbox/batchFiles';
 import { deliverBatch } from '../outbox/deliverBatch';
-import { fetchBatchPreview, hasResponseCode, pullBatch } from '../outbox/exportRequests';
+import { hasResponseCode, pullBatch } from '../outbox/exportRequests';
 import { Ledger } from '../outbox/Ledger';
-import { planHours, type PlanOptions } from '../outbox/planHours';
+import { type HoursPlan, planHours, type PlanOptions } from '../outbox/planHours';
 import { processOutbox } from '../outbox/processOutbox';
 import type { Delivery, WrittenFile } from '../outbox/staging';
 import type { Question } from '../questions/Question';
+import type { Questionnaire } from '../questions/Questionnaire';
 import { QuestionStore } from '../questions/QuestionStore';
 import type { Session } from '../session';
 import { buildExceptionFile, listExceptions, type PayDayException } from './exceptions';
 import { confirmHolidays, listOpenConflicts, saveExportQuestions } from './exportQuestions';
-import { getFingerprint, hasUnfinishedDelivery, readPlanOptions } from './planExport';
+import {
+  fetchServerHours,
+  getFingerprint,
+  hasUnfinishedDelivery,
+  readPlanOptions,
+} from './planExport';
 
 /** Why no new batch was made. */
 type ExportRejection =
@@ -33,24 +40,24 @@ export type ExportResult = {
 );
 
 interface ExportRequest extends PlanOptions {
+  questionnaire: Questionnaire;
   fingerprint: string | undefined;
 }
 
-async function checkPreview(
-  session: Session,
-  preview: BatchPreview,
-  request: ExportRequest,
-): Promise<ExportRejection | null> {
-  const plan = await planHours(session, preview, request);
-  if (request.fingerprint && request.fingerprint !== getFingerprint(plan)) {
-    return { status: 'changed' };
-  }
+function findRejection(
+  { business }: Session,
+  plan: HoursPlan,
+  { questionnaire, fingerprint }: ExportRequest,
+): ExportRejection | null {
+  if (!confirmHolidays(questionnaire, plan, business.timezone)) return { status: 'unanswered' };
+  if (fingerprint && fingerprint !== getFingerprint(plan)) return { status: 'changed' };
   return plan.problems.length > 0 ? { status: 'invalid', problems: plan.problems } : null;
 }
 
 async function deliverPreviewedBatch(
   session: Session,
   preview: BatchPreview,
+  previewPlan: HoursPlan,
   request: ExportRequest,
 ): Promise<Delivery[]> {
   const serverBatch = await pullBatch(session, {
@@ -60,8 +67,9 @@ async function deliverPreviewedBatch(
   });
   // A confirmed conflict needs a delivery even when the server has nothing new.
   const batch = serverBatch ?? { id: randomUUID(), createdAt: preview.createdAt, timesheets: [] };
-  const { earlierTimesheets } = preview;
-  const plan = await planHours(session, { ...batch, earlierTimesheets }, request);
+  const plan = isEqual(batch.timesheets, preview.timesheets)
+    ? previewPlan
+    : await planHours(session, { ...batch, earlierTimesheets: preview.earlierTimesheets }, request);
   if (!serverBatch && plan.ledger.listChangedFiles().length === 0) return [];
 
   const recordFiles = serverBatch ? buildRecordFiles(serverBatch, session.business) : [];
@@ -75,16 +83,17 @@ async function deliverHours(
   request: ExportRequest,
   deliveries: Delivery[],
 ): Promise<ExportRejection | null> {
-  let preview = await fetchBatchPreview(session, request.period);
+  let preview = await fetchServerHours(session, request.period);
   if (await hasUnfinishedDelivery(session, preview)) {
     deliveries.push(...(await processOutbox(session, request.period)));
-    preview = await fetchBatchPreview(session, request.period);
+    preview = await fetchServerHours(session, request.period);
   }
 
-  const rejection = await checkPreview(session, preview, request);
+  const plan = await planHours(session, preview, request);
+  const rejection = findRejection(session, plan, request);
   if (rejection) return rejection;
   try {
-    deliveries.push(...(await deliverPreviewedBatch(session, preview, request)));
+    deliveries.push(...(await deliverPreviewedBatch(session, preview, plan, request)));
   } catch (error) {
     if (hasResponseCode(error, 'timesheets_changed')) return { status: 'changed' };
     throw error;
@@ -117,9 +126,11 @@ export async function exportPayPeriod(
   const options = await readPlanOptions(session, period, questionnaire);
 
   const deliveries: Delivery[] = [];
-  const rejection = confirmHolidays(questionnaire, options.settings.payRules, period)
-    ? await deliverHours(session, { ...options, fingerprint }, deliveries)
-    : ({ status: 'unanswered' } as const);
+  const rejection = await deliverHours(
+    session,
+    { ...options, questionnaire, fingerprint },
+    deliveries,
+  );
 
   const conflicts = listOpenConflicts(questionnaire, new Ledger(session).listConflicts());
   await saveExportQuestions(questionStore, questionnaire);

@@ -1,24 +1,36 @@
-import type { DateRange } from '@shiftlark/domain/businessDate';
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { partition, uniq } from 'es-toolkit/array';
 
 import { formatDate, formatList } from '../formatting';
 import { formatEmployee, formatHours } from '../outbox/cellFormats';
 import type { Conflict } from '../outbox/Ledger';
-import { findRuleTable, type PayRules } from '../payroll/payRules';
+import type { HoursPlan } from '../outbox/planHours';
+import { findRuleTable } from '../payroll/payRules';
 import type { Questionnaire } from '../questions/Questionnaire';
 import type { QuestionStore } from '../questions/QuestionStore';
 
 const HOLIDAY_TOPIC = 'missing-holidays';
 const CONFLICT_TOPIC = 'restored-day';
 
-/** Returns false, and opens a question, while the holidays seem to lack a year of `period`. */
+/** Includes the year of a day that arrives late, and of the end of a night on 31 December. */
+function listWorkedYears({ period, timesheets }: HoursPlan, timezone: string): string[] {
+  const newTimesheets = timesheets.filter(({ revision }) => revision === 1);
+  const endDates = newTimesheets
+    .filter(({ date }) => date === period.to)
+    .flatMap(({ workPeriods }) => workPeriods.map(({ end }) => toBusinessDate(end, timezone)));
+  const dates = [period.from, period.to, ...newTimesheets.map(({ date }) => date), ...endDates];
+  return uniq(dates.map((date) => date.slice(0, 4))).sort();
+}
+
+/** Returns false, and opens a question, while the holidays seem to lack a year of `plan`. */
 export function confirmHolidays(
   questionnaire: Questionnaire,
-  payRules: PayRules | null,
-  { from, to }: DateRange,
+  plan: HoursPlan,
+  timezone: string,
 ): boolean {
+  const { payRules } = plan.settings;
   const holidays = (payRules && findRuleTable(payRules, null)?.holidays) ?? [];
-  const missingYears = uniq([from.slice(0, 4), to.slice(0, 4)]).filter(
+  const missingYears = listWorkedYears(plan, timezone).filter(
     (year) => !holidays.some((holiday) => holiday.startsWith(year)),
   );
   if (holidays.length === 0 || missingYears.length === 0) return true;

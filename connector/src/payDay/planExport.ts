@@ -1,6 +1,10 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
+import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
+import type { ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
 import type { BatchPreview } from '@shiftlark/domain/schemas/exportPreview';
 
+import { listExports } from '../outbox/exportRecords';
+import { fetchBatchPreview, fetchExportedTimesheets } from '../outbox/exportRequests';
 import { hashJson } from '../outbox/hashJson';
 import { getImportPrefix } from '../outbox/hoursFiles';
 import type { HoursPlan, PlanOptions } from '../outbox/planHours';
@@ -20,6 +24,25 @@ export async function readPlanOptions(
     settings: await readPayrollSettings(session),
     isConfirmed: (conflict) => askAboutConflict(questionnaire, conflict) === 'yes',
   };
+}
+
+/** Finds the revised timesheets, of any date, that a restore has reverted to an exported revision. */
+async function listRevertedTimesheets(session: Session): Promise<ExportedTimesheet[]> {
+  const summaries = (await listExports(session)).toReversed();
+  const minutesById = new Map(
+    summaries.flatMap((summary) => Object.entries(summary.revisedMinutesById)),
+  );
+  if (minutesById.size === 0) return [];
+  const ids = [...minutesById.keys()].slice(-MAX_PUBLISH_ROW_COUNT);
+  const timesheets = await fetchExportedTimesheets(session, ids);
+  return timesheets.filter(({ id, workedMinutes }) => workedMinutes !== minutesById.get(id));
+}
+
+/** Returns the due timesheets, with every exported one that the ledger has to be compared with. */
+export async function fetchServerHours(session: Session, period: DateRange): Promise<BatchPreview> {
+  const preview = await fetchBatchPreview(session, period);
+  const revertedTimesheets = await listRevertedTimesheets(session);
+  return { ...preview, earlierTimesheets: [...preview.earlierTimesheets, ...revertedTimesheets] };
 }
 
 export async function hasUnfinishedDelivery(

@@ -3,7 +3,6 @@ import { type BatchPreview, employeeRosterSchema } from '@shiftlark/domain/schem
 import { sumBy } from 'es-toolkit/math';
 
 import { readExportRows } from '../outbox/exportRecords';
-import { fetchBatchPreview } from '../outbox/exportRequests';
 import { getImportPrefix, type HoursRows, type ImportPrefix } from '../outbox/hoursFiles';
 import { planHours } from '../outbox/planHours';
 import { planInterruptedBatch } from '../outbox/processOutbox';
@@ -15,7 +14,7 @@ import type { Session } from '../session';
 import { buildEmployeePreviews, type EmployeePreview } from './employeePreviews';
 import { listExceptions, type PayDayException } from './exceptions';
 import { confirmHolidays, listOpenConflicts } from './exportQuestions';
-import { getFingerprint, readPlanOptions } from './planExport';
+import { fetchServerHours, getFingerprint, readPlanOptions } from './planExport';
 
 export interface ExportPreview {
   /** For `exportPayPeriod`. */
@@ -70,20 +69,19 @@ function selectImportedRows(
 export async function previewExport(session: Session, period: DateRange): Promise<ExportPreview> {
   const questionnaire = (await QuestionStore.load(session)).createQuestionnaire();
   const options = await readPlanOptions(session, period, questionnaire);
-  const { payRules } = options.settings;
-  confirmHolidays(questionnaire, payRules, period);
+  const batchPreview = await fetchServerHours(session, period);
+  const { from, to } = period;
+  const [plan, rosters] = await Promise.all([
+    planHours(session, batchPreview, options),
+    session.api.listItems('/connector/rostered-hours', employeeRosterSchema, { from, to }),
+  ]);
+  confirmHolidays(questionnaire, plan, session.business.timezone);
 
-  const batchPreview = await fetchBatchPreview(session, period);
-  const plan = await planHours(session, batchPreview, options);
   const interruptedRows = await findInterruptedRows(session, batchPreview, period);
   const importPrefix = getImportPrefix(options.settings);
   const rows = selectImportedRows(interruptedRows ?? plan, importPrefix);
   const conflicts = listOpenConflicts(questionnaire, plan.ledger.listConflicts());
   const exceptions = await listExceptions(session, period, conflicts);
-  const rosters = await session.api.listItems('/connector/rostered-hours', employeeRosterSchema, {
-    from: period.from,
-    to: period.to,
-  });
 
   return {
     fingerprint: getFingerprint(plan),
@@ -98,7 +96,7 @@ export async function previewExport(session: Session, period: DateRange): Promis
       ...rows,
       period,
       weekStartsOn: session.business.weekStartsOn,
-      payRules,
+      payRules: options.settings.payRules,
       earlierTimesheets: batchPreview.earlierTimesheets,
       rosters,
       exceptions,

@@ -1,12 +1,13 @@
 import type { ExportedWorkPeriod } from '@shiftlark/domain/schemas/exportBatch';
 import { minutesInHour } from 'date-fns/constants';
 import { groupBy, sortBy, uniq } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
 
 import { listPaidSpans, type PaidSpan } from './paidSpans';
 import type { PayCalendar } from './payCalendar';
 import { mergeAmounts, type PayAmount } from './payLine';
-import { getMatchingRule, listThresholds } from './ruleConditions';
+import { getMatchingRule, listThresholds, type Thresholds } from './ruleConditions';
 import type { CategoryRule, RuleTable } from './ruleTable';
 
 /** One timesheet's work, with the table that sorts it. */
@@ -37,10 +38,10 @@ interface RuleMatch {
 
 function listWorkSpans(day: WorkDay, calendar: PayCalendar): WorkSpan[] {
   return day.workPeriods.flatMap((workPeriod) =>
-    listPaidSpans(workPeriod, calendar.timezone).map((span) => {
+    listPaidSpans(workPeriod, calendar).map((span) => {
       const overtimeDate = day.ruleTable.overtimeDay === 'calendar' ? span.calendarDate : day.date;
       const overtimeWeek = calendar.getWeekStart(overtimeDate);
-      return { ...span, day, location: workPeriod.location, overtimeDate, overtimeWeek };
+      return { day, location: workPeriod.location, overtimeDate, overtimeWeek, ...span };
     }),
   );
 }
@@ -52,9 +53,12 @@ export function listOvertimeWeeks(day: WorkDay, calendar: PayCalendar): string[]
 }
 
 /** Splits `span` at each threshold, matches each part to a rule, and adds the parts to `totals`. */
-function matchSpan(span: WorkSpan, { day, week }: RunningTotals): RuleMatch[] {
+function matchSpan(
+  span: WorkSpan,
+  thresholds: Thresholds,
+  { day, week }: RunningTotals,
+): RuleMatch[] {
   const { ruleTable } = span.day;
-  const thresholds = listThresholds(ruleTable);
   const endMinuteOfDay = span.minuteOfDay + span.minuteCount;
   const matches: RuleMatch[] = [];
   for (let { minuteOfDay } = span; minuteOfDay < endMinuteOfDay;) {
@@ -120,9 +124,10 @@ export function calculatePayAmounts(
 ): Map<string, PayAmount[]> {
   const dayTotals: Record<string, RunningTotals['day']> = {};
   const weekTotals: Record<string, RunningTotals['week']> = {};
+  const getThresholds = memoize(listThresholds);
   const spans = days.flatMap((day) => listWorkSpans(day, calendar));
   const matches = sortBy(spans, ['start']).flatMap((span) =>
-    matchSpan(span, {
+    matchSpan(span, getThresholds(span.day.ruleTable), {
       day: (dayTotals[span.overtimeDate] ??= { workedMinutes: 0, overtimeMinutes: 0 }),
       week: (weekTotals[span.overtimeWeek] ??= { ordinaryMinutes: 0 }),
     }),

@@ -1,8 +1,8 @@
-import { tzOffset } from '@date-fns/tz';
 import type { ExportedWorkPeriod } from '@shiftlark/domain/schemas/exportBatch';
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit/math';
 
+import type { PayCalendar } from './payCalendar';
 import { type Weekday, WEEKDAYS } from './ruleTable';
 
 /** Half-open, in minutes since the epoch. */
@@ -40,13 +40,9 @@ function listBreakRanges(workPeriod: ExportedWorkPeriod): MinuteRange[] {
   return [{ start: breakStart, end: breakStart + breakMinutes }];
 }
 
-function getOffsetMinutes(epochMinute: number, timezone: string): number {
-  return tzOffset(timezone, new Date(epochMinute * millisecondsInMinute));
-}
-
-function splitIntoSpans({ start, end }: MinuteRange, timezone: string): PaidSpan[] {
+function splitIntoSpans({ start, end }: MinuteRange, calendar: PayCalendar): PaidSpan[] {
   if (start >= end) return [];
-  const offsetMinutes = getOffsetMinutes(start, timezone);
+  const offsetMinutes = calendar.getOffsetMinutes(start);
   const wallClock = new Date((start + offsetMinutes) * millisecondsInMinute);
   const calendarDate = wallClock.toISOString().slice(0, 10);
   const weekday = WEEKDAYS[wallClock.getUTCDay()] as Weekday;
@@ -54,18 +50,18 @@ function splitIntoSpans({ start, end }: MinuteRange, timezone: string): PaidSpan
 
   let minuteCount = Math.min(end - start, minutesInDay - minuteOfDay);
   // Shortens a span in which daylight saving starts or ends.
-  while (getOffsetMinutes(start + minuteCount - 1, timezone) !== offsetMinutes) minuteCount -= 1;
+  while (calendar.getOffsetMinutes(start + minuteCount - 1) !== offsetMinutes) minuteCount -= 1;
   return [
     { start, minuteCount, calendarDate, weekday, minuteOfDay },
-    ...splitIntoSpans({ start: start + minuteCount, end }, timezone),
+    ...splitIntoSpans({ start: start + minuteCount, end }, calendar),
   ];
 }
 
 /** Returns the minutes of `workPeriod` without its unpaid breaks, in time order. */
-export function listPaidSpans(workPeriod: ExportedWorkPeriod, timezone: string): PaidSpan[] {
+export function listPaidSpans(workPeriod: ExportedWorkPeriod, calendar: PayCalendar): PaidSpan[] {
   const { start, end } = toMinuteRange(workPeriod);
   const breakRanges = listBreakRanges(workPeriod);
   return [start, ...breakRanges.map((range) => range.end)].flatMap((paidStart, index) =>
-    splitIntoSpans({ start: paidStart, end: breakRanges[index]?.start ?? end }, timezone),
+    splitIntoSpans({ start: paidStart, end: breakRanges[index]?.start ?? end }, calendar),
   );
 }

@@ -45,7 +45,9 @@ export function mergeAmounts(amounts: PayAmount[]): PayAmount[] {
   for (const { category, code, location, minutes, units } of amounts) {
     const key = JSON.stringify([category, code, location, units === 0]);
     const sum = sumsByKey.get(key) ?? { category, code, location, minutes: 0, units: 0 };
-    sumsByKey.set(key, { ...sum, minutes: sum.minutes + minutes, units: sum.units + units });
+    sum.minutes += minutes;
+    sum.units += units;
+    sumsByKey.set(key, sum);
   }
   return [...sumsByKey.values()].filter(({ minutes, units }) => minutes !== 0 || units !== 0);
 }

@@ -23,7 +23,7 @@ function validateCategoryOrder(rules: GroupRules, context: z.RefinementCtx): voi
   if (!categories.some((rule) => CONDITION_NAMES.every((name) => rule[name] === undefined))) {
     addIssue(
       categories.length - 1,
-      'the last category must have no conditions, so that every minute has a category. Add one such as { "name": "Ordinary" }',
+      'the last category must have no conditions, so that every minute has a category. Remove its conditions, or add one such as { "name": "Ordinary" }',
     );
     return;
   }

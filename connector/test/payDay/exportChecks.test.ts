@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 
 import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
+import { submitCorrection } from '../../../backend/test/support/correctionRequests';
 import { PAY_DAY, pullBatch } from '../../../backend/test/support/exportRequests';
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { it } from '../support/fixtures';
@@ -56,6 +57,31 @@ describe("holidays that lack the pay period's year", () => {
     expect([exitCode, resultLines[0]]).toEqual([1, expect.stringContaining('none in 2027')]);
     expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
   });
+
+  it.for([
+    [
+      'a night that ends in it',
+      '2026-12-25',
+      ['--from=2026-12-01', '--to=2026-12-31'],
+      'none in 2027',
+    ],
+    ['a late day from it', '2027-01-01', ['--from=2027-01-01', '--to=2027-01-31'], 'none in 2026'],
+  ])(
+    'ask about another year for %s',
+    async ([, holiday, periodArguments, expectedText], { api, computer, employee, manager }) => {
+      api.setCurrentTime('2027-01-02T00:00:00.000Z');
+      await submitCorrection(manager, {
+        employeeId: employee.id,
+        date: '2026-12-31',
+        times: [['20:00', '02:00', 0]],
+      });
+      writePayRules(computer, { holidays: [holiday], categories: [ORDINARY] });
+
+      const { resultLines } = await computer.runCommand(['export', ...periodArguments]);
+
+      expect(resultLines[0]).toContain(expectedText);
+    },
+  );
 
   it('are accepted after the answer yes', async ({ computer, employee }) => {
     await syncWorkPeriod(employee);

@@ -12,9 +12,10 @@ async function copyLatestExport(computer, ...options) {
   return computer.runCommand(['copy-export', '--id', id, ...options]);
 }
 
-function readCopy(computer, prefix) {
-  const fileName = computer.listFiles('copies').find((name) => name.startsWith(`COPY-${prefix}`));
-  return readRows(computer, `copies/${fileName}`);
+function readCopy(computer, importPrefix, prefix = importPrefix) {
+  const directory = `copies/${importPrefix}`;
+  const fileName = computer.listFiles(directory).find((name) => name.startsWith(`COPY-${prefix}`));
+  return readRows(computer, `${directory}/${fileName}`);
 }
 
 it('lists exports, newest first', async ({ api, computer, employee, manager }) => {
@@ -58,6 +59,35 @@ describe('copy-export', () => {
     await copyLatestExport(computer, '--layout', 'totals');
 
     expect(readCopy(computer, 'totals')).toMatchObject([{ Ordinary: '7.50' }]);
+  });
+
+  it('writes a row that another layout cannot hold as an adjustment', async ({
+    computer,
+    employee,
+  }) => {
+    writePayRules(computer, { categories: [{ name: 'x'.repeat(32) }] });
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+
+    await copyLatestExport(computer, '--layout', 'myob');
+
+    expect(readCopy(computer, 'myob', 'pay-adjustments')).toMatchObject([{ Hours: '7.5000' }]);
+  });
+
+  it('rejects a new encoding that cannot hold a row of the original layout', async ({
+    computer,
+    employee,
+  }) => {
+    writePayRules(computer, { categories: [{ name: 'Đêm' }] });
+    computer.writeConfiguration({ payroll: { layout: 'myob', encoding: 'utf-8' } });
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+    computer.writeConfiguration({ payroll: { layout: 'myob' } });
+
+    expect(await copyLatestExport(computer)).toMatchObject({
+      exitCode: 1,
+      statusLines: [expect.stringContaining('windows-1252 lacks')],
+    });
   });
 
   it('writes nothing to the outbox', async ({ computer, employee }) => {

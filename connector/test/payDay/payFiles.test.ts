@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 
 import { describe, expect } from 'vitest';
 
@@ -119,6 +119,69 @@ describe('pay-adjustments', () => {
       ['2027-03-09', 'Ordinary', '1.0000'],
       ['2027-03-09', 'Overtime', '-1.0000'],
     ]);
+  });
+
+  it('moves a date that was delivered without rules into overtime when an earlier one arrives late', async ({
+    computer,
+    employee,
+    manager,
+  }) => {
+    await syncWorkPeriod(employee, { date: '2027-03-09' });
+    await runAndImport(computer);
+    writePayRules(computer, WEEKLY_RULES);
+
+    await submitCorrection(manager, { employeeId: employee.id, times: [['09:00', '13:00', 0]] });
+
+    expect(listAmounts((await runAndImport(computer))['pay-adjustments'])).toEqual([
+      ['2027-03-09', 'Ordinary', '-1.5000'],
+      ['2027-03-09', 'Overtime', '1.5000'],
+    ]);
+  });
+
+  it("does not repeat the overtime that a revision missing from the ledger's backup moved", async ({
+    computer,
+    employee,
+    manager,
+  }) => {
+    writePayRules(computer, WEEKLY_RULES);
+    await syncWorkPeriod(employee);
+    await syncWorkPeriod(employee, { date: '2027-03-09' });
+    await runAndImport(computer);
+    cpSync(computer.getPath('ledger'), computer.getPath('backup'), { recursive: true });
+    await shortenFirstDay(manager, employee);
+    await runAndImport(computer);
+    cpSync(computer.getPath('backup'), computer.getPath('ledger'), { recursive: true });
+    await syncWorkPeriod(employee, { date: '2027-03-10' });
+
+    const outbox = await runAndImport(computer, ['export', '--from=2027-03-10', '--to=2027-03-10']);
+
+    expect(listAmounts(outbox['pay-lines'])).toEqual([['2027-03-10', 'Overtime', '7.5000']]);
+    expect(outbox).not.toHaveProperty('pay-adjustments');
+  });
+
+  it('sorts a changed date by the pay group that it was delivered with', async ({
+    computer,
+    employee,
+    manager,
+  }) => {
+    const groups = {
+      default: { categories: [ORDINARY] },
+      casual: { categories: [{ name: 'C1' }] },
+    };
+    computer.writeFile('pay-rules.json', JSON.stringify({ groups }));
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+    await computer.syncFile('employees.csv', [
+      'Employee number,First name,Last name,Pay group',
+      `${employee.externalId},Priya,Nair,Casual`,
+    ]);
+    await shortenFirstDay(manager, employee);
+    await syncWorkPeriod(employee, { date: '2027-03-09' });
+
+    expect(await runAndImport(computer)).toMatchObject({
+      'pay-adjustments': [{ Date: '2027-03-08', Category: 'Ordinary' }],
+      'pay-lines': [{ Date: '2027-03-09', Category: 'C1' }],
+    });
   });
 
   it('writes fewer units as a negative number', async ({ computer, employee, manager }) => {

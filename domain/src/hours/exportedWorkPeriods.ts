@@ -26,7 +26,8 @@ export function buildExportedWorkPeriods(
         throw new Error(`end must not be null in the work period with start (${start})`);
       const { role = null, location = null } = shiftLabelsById.get(shiftId) ?? {};
       return {
-        ...truncateInterval({ start, end }),
+        start: truncateToMinute(start),
+        end: truncateToMinute(end),
         breakMinutes,
         breaks: breaks
           .filter(

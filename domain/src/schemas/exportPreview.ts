@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateSchema, instantSchema } from './common';
+import { dateSchema, idSchema, instantSchema, MAX_PUBLISH_ROW_COUNT } from './common';
 import {
   employeeReferenceSchema,
   exportBatchSchema,
@@ -25,6 +25,11 @@ export const batchPreviewSchema = z.object({
   earlierTimesheets: z.array(exportedTimesheetSchema),
 });
 export type BatchPreview = z.infer<typeof batchPreviewSchema>;
+
+export const timesheetLookupSchema = z.object({
+  ids: z.array(idSchema).max(MAX_PUBLISH_ROW_COUNT),
+});
+export const exportedTimesheetsSchema = exportBatchSchema.pick({ timesheets: true });
 
 const rosterLeaveBlockSchema = leaveBlockSchema.pick({
   type: true,

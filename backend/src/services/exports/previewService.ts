@@ -4,6 +4,7 @@ import type { BatchPreview } from '@shiftlark/domain/schemas/exportPreview';
 import { and, between, eq, type SQL, sql } from 'drizzle-orm';
 import { memoize, uniqBy } from 'es-toolkit';
 
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { timesheets } from '../../models/timesheets';
 import type { BusinessContext } from '../context';
 import { findConsumer } from './consumerService';
@@ -16,7 +17,10 @@ import {
   MAX_BATCH_TIMESHEET_COUNT,
 } from './timesheetExport';
 
-/** Matches each timesheet that shares its employee and business week with one of `records`. */
+/**
+ * Matches each exported timesheet that shares its employee and business week with one of `records`.
+ * Includes the date on either side, whose night shift can run into the week.
+ */
 function buildSameWeekCondition(records: ExportedTimesheet[], weekStartsOn: number): SQL {
   const getWeek = memoize((date: string) => getWeekRange(date, weekStartsOn));
   const weeks = uniqBy(
@@ -28,7 +32,7 @@ function buildSameWeekCondition(records: ExportedTimesheet[], weekStartsOn: numb
     from jsonb_to_recordset(${JSON.stringify(weeks)}) as week(id uuid, "from" date, "to" date)
     join ${timesheets} as record on record.id = week.id
     join ${timesheets} as other on other.employee_id = record.employee_id
-      and other.date between week."from" and week."to" and other.status = 'exported'
+      and other.date between week."from" - 1 and week."to" + 1 and other.status = 'exported'
   ))`;
 }
 
@@ -78,4 +82,13 @@ export async function previewBatch(
     hasMore: records.length === MAX_BATCH_TIMESHEET_COUNT,
     earlierTimesheets: await listEarlierTimesheets(context, period, records),
   };
+}
+
+export async function findExportedTimesheets(
+  { database, business }: BusinessContext,
+  ids: string[],
+): Promise<{ timesheets: ExportedTimesheet[] }> {
+  const condition = and(eq(timesheets.status, 'exported'), buildAnyOfCondition(timesheets.id, ids));
+  const rows = await findTimesheetRevisions(database, business.id, condition);
+  return { timesheets: await buildTimesheetRecords(database, rows) };
 }

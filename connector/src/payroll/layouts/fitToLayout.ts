@@ -10,7 +10,10 @@ import type { Layout, LayoutInput, LayoutText } from './Layout';
 /** A tab-separated file cannot escape these: an apostrophe would stop a name from matching. */
 const UNESCAPABLE_PATTERN = /[\t\r\n]|^[=+\-@]./;
 
-type LineText = LayoutText & { line: PayLine };
+interface LineText {
+  line: PayLine;
+  value: LayoutText;
+}
 
 function listLineTexts(
   layout: Layout,
@@ -19,7 +22,7 @@ function listLineTexts(
   const linesByDay = groupBy(payLines, getDayKey);
   return timesheets.flatMap((timesheet) =>
     (linesByDay[getDayKey(timesheet)] ?? []).flatMap((line) =>
-      layout.listTexts(line, timesheet, settings).map((text) => ({ ...text, line })),
+      layout.listTexts(line, timesheet, settings).map((value) => ({ line, value })),
     ),
   );
 }
@@ -27,9 +30,9 @@ function listLineTexts(
 /** Returns, in lower case, each identifier that more than one employee has. */
 function findSharedIdentifiers(texts: LineText[]): Set<string | undefined> {
   const identifiers = uniqBy(
-    texts.filter((text) => text.isIdentifier),
+    texts.filter(({ value }) => value.isIdentifier),
     ({ line }) => line.employeeExternalId,
-  ).map(({ text }) => text?.toLowerCase());
+  ).map(({ value }) => value.text?.toLowerCase());
   return new Set(identifiers.sort().filter((text, index) => text === identifiers[index + 1]));
 }
 
@@ -57,7 +60,7 @@ function findLineProblems(layout: Layout, input: LayoutInput): Map<PayLine, stri
   }
 
   const problemsByLine = new Map<PayLine, string>();
-  for (const { line, ...value } of texts) {
+  for (const { line, value } of texts) {
     const cause = findCause(value);
     if (!cause) continue;
     problemsByLine.set(
