@@ -1,14 +1,16 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import {
   type ActivationInput,
   type SignInInput,
   tokenResponseSchema,
 } from '@shiftlark/domain/schemas/auth';
-import { profileSchema } from '@shiftlark/domain/schemas/employee';
+import { isEmployedOn, profileSchema } from '@shiftlark/domain/schemas/employee';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import { ApiClient } from '../api/ApiClient';
 import { reportUnexpectedError } from '../crashReports';
+import { selectDisplayZone } from '../displayZone';
 import { LocalDatabase } from '../LocalDatabase';
 import { ObservableValue } from '../ObservableValue';
 import type { Services } from '../Services';
@@ -56,7 +58,7 @@ export class SessionManager {
       try {
         const storedSession = await this.storage.loadSession();
         const businessCode = await this.storage.loadBusinessCode();
-        if (storedSession) this.openSession(storedSession);
+        if (storedSession) this.openSession(await this.expireManagerRole(storedSession));
         else this.state.set({ status: 'signed_out', businessCode, wasRevoked: false });
       } catch (error) {
         reportUnexpectedError(this.services.crashReporter, error);
@@ -121,6 +123,19 @@ export class SessionManager {
       await this.storage.saveSession({ token, profile });
       this.openSession({ token, profile });
     });
+  }
+
+  /** Discards a manager's downloads after their `employmentEndDate`, without waiting for the API. */
+  private async expireManagerRole({ token, profile }: StoredSession): Promise<StoredSession> {
+    const now = this.services.getCurrentTime();
+    const phoneZone = this.services.device.getTimezone();
+    const { timezone } = selectDisplayZone(profile.business.timezone, phoneZone, now);
+    const today = toBusinessDate(now, timezone);
+    if (profile.role !== 'manager' || isEmployedOn(profile, today)) return { token, profile };
+
+    const nextSession: StoredSession = { token, profile: { ...profile, role: 'employee' } };
+    await this.storage.saveSession(nextSession);
+    return nextSession;
   }
 
   private openSession(storedSession: StoredSession): void {
