@@ -7,7 +7,6 @@ import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
 import { type AppMutation, useAppMutation } from './useAppMutation';
 import { useObservableValue } from './useObservableValue';
-import { useProfileQuery } from './useProfile';
 
 export function useIsOnline(): boolean {
   return useObservableValue(useServices().isOnline);
@@ -29,17 +28,12 @@ export function useSyncTriggers(): void {
 /** Sends the queue and refetches everything. Its data is whether the whole queue was sent. */
 export function useManualSync(): AppMutation<void, boolean> {
   const session = useSession();
-  const { refetch: refetchProfile } = useProfileQuery();
   return useAppMutation({
     isForm: true,
     mutationFn: async () => {
       await session.waitForPresses();
       const isQueueSent = await session.synchronizeRecords();
-      await Promise.all([
-        session.queryClient.invalidateQueries(),
-        // An empty queue makes no request, so the profile shows whether the API is reachable.
-        refetchProfile({ cancelRefetch: false, throwOnError: true }),
-      ]);
+      await session.queryClient.invalidateQueries(undefined, { throwOnError: true });
       return isQueueSent;
     },
   });

@@ -114,6 +114,16 @@ describe('Sync now', () => {
     expect(screen.getByText('Last synced: Today, 9:00 am')).toBeOnTheScreen();
   });
 
+  it('does not report success when a download fails', async () => {
+    const { server } = await renderSettings();
+    server.setHandler('GET /payslips', () => buildErrorResponse(503, 'unavailable'));
+
+    await pressButton('Sync now');
+
+    expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
+    expect(screen.queryByText('Everything is up to date.')).not.toBeOnTheScreen();
+  });
+
   it('shows a warning when a clock event could not be sent', async () => {
     const { server } = await renderSignedInApp();
     server.setHandler('POST /clock-events', () => buildErrorResponse(503, 'unavailable'));
