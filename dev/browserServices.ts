@@ -36,6 +36,7 @@ persistSwitch('dev.hasGpsSignal', fakeLocation.hasSignal);
 
 const fakePushService = new FakePushService();
 persistSwitch('dev.canRegisterPush', fakePushService.canRegister);
+persistSwitch('dev.pollIntervalMs', fakePushService.pollIntervalMs);
 
 const fakeNotificationDisplay = new FakeNotificationDisplay();
 persistSwitch('dev.notificationPermission', fakeNotificationDisplay.permission);

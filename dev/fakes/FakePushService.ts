@@ -6,15 +6,15 @@ import type {
 } from '@shiftlark/frontend/src/services/notifications/PushChannel';
 import { ObservableValue } from '@shiftlark/frontend/src/services/ObservableValue';
 
-const POLL_INTERVAL_MS = 2000;
-
 /** Makes channels that poll the API as in production, and also emit notifications on demand. */
 export class FakePushService {
   readonly canRegister = new ObservableValue(true);
+  /** Read when a session opens. Shorter than production's, so that browser tests wait less. */
+  readonly pollIntervalMs = new ObservableValue(2000);
   private handler: NotificationHandler | undefined;
 
   createChannel: PushChannelFactory = (dependencies) => {
-    const channel = new PollingPushChannel(dependencies, POLL_INTERVAL_MS);
+    const channel = new PollingPushChannel(dependencies, this.pollIntervalMs.get());
     return {
       register: () =>
         this.canRegister.get()

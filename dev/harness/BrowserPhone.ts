@@ -30,6 +30,10 @@ export class BrowserPhone {
     await this.page.goto(`${this.urls.webAppUrl}/?hidePanel&apiUrl=${this.urls.apiUrl}`);
   }
 
+  async closeApp(): Promise<void> {
+    await this.page.goto('about:blank');
+  }
+
   async signIn({ businessCode, username, password }: SignInInput): Promise<void> {
     await this.launchApp();
     await this.fillField('Business code', businessCode);
