@@ -22,6 +22,8 @@ export function useSyncTriggers(): void {
     onlineManager.setOnline(isOnline);
     focusManager.setFocused(isForeground);
     void session.sendQueues();
+    // At start-up, this request overlaps the cache's restore and Home's first render.
+    session.updatePoller.pollIfActive();
   }, [isOnline, isForeground, session]);
 }
 

@@ -36,19 +36,14 @@ export class UpdatePoller {
 
   /** Calls `listener` with `latestUpdates` and each later response. Returns the function that stops it. */
   subscribe(listener: Subscription['listener'], intervalMs: number): () => void {
-    const { isForeground, isOnline } = this.dependencies.services;
     const subscription = { listener, intervalMs };
     this.subscriptions.add(subscription);
-    const unsubscribeFromForeground = isForeground.subscribe(() => this.pollIfActive());
-    const unsubscribeFromOnline = isOnline.subscribe(() => this.pollIfActive());
     this.schedulePoll();
     if (this.latestUpdates) listener(this.latestUpdates);
     else this.pollIfActive();
 
     return () => {
       this.subscriptions.delete(subscription);
-      unsubscribeFromForeground();
-      unsubscribeFromOnline();
       this.schedulePoll();
     };
   }
@@ -62,6 +57,7 @@ export class UpdatePoller {
     return this.currentPoll;
   }
 
+  /** Also resumes polling, which stops in the background and offline. */
   pollIfActive(): void {
     const { services, reportError } = this.dependencies;
     if (services.isForeground.get() && services.isOnline.get())
