@@ -50,10 +50,12 @@ function defineReviewScene(name: string, ...steps: Step[]): Scene {
 export const scenes: Scene[] = [
   defineTimesheetScene('timesheets', pressButton('Previous week')),
   defineScene('timesheets-empty', NEW_STARTER, openTimesheets),
-  defineTimesheetScene(
+  defineScene(
     'timesheets-not-downloaded',
+    EMPLOYEE,
     disconnectPhone,
     discardDownloads,
+    openTimesheets,
     pressButton('Previous week'),
   ),
   defineScene(

@@ -86,7 +86,11 @@ export function StaffMemberScreen({
                 icon="message-outline"
                 title="Send a message"
                 onPress={() =>
-                  navigation.navigate('MessageThread', { threadEmployeeId: employeeId })
+                  navigation.navigate(
+                    'MessageThread',
+                    { threadEmployeeId: employeeId },
+                    { pop: true },
+                  )
                 }
               />
             )}

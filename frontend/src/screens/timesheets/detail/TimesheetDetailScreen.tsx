@@ -81,7 +81,9 @@ export function TimesheetDetailScreen({
     <IconAction
       icon="message-outline"
       label="Send a message"
-      onPress={() => navigation.navigate('MessageThread', { threadEmployeeId: owner.id })}
+      onPress={() =>
+        navigation.navigate('MessageThread', { threadEmployeeId: owner.id }, { pop: true })
+      }
     />
   );
   // A problem's actions follow its notice. Hours are confirmed below them, after they are read.
