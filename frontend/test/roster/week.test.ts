@@ -209,6 +209,18 @@ describe('a notification tap', () => {
     expect(screen.getAllByText('Added')).toHaveLength(3);
   });
 
+  it('opens an added shift with its clash', async () => {
+    const shift = buildShiftOn('2027-03-18');
+    const phone = await renderRoster({
+      shifts: [{ ...shift, unacknowledgedChange: { id: shift.id, previous: null } }],
+      leaveBlocks: [buildLeaveBlock('2027-03-18')],
+    });
+
+    await tapNotification(phone, { kind: 'roster', date: '2027-03-18', view: 'changes' });
+
+    expect(screen.getByText('Clashes with your leave')).toBeOnTheScreen();
+  });
+
   it('opens every declined request', async () => {
     const requests = ['11', '12', '13', '14'].map((day) =>
       buildShiftRequest(buildShiftOn(`2027-03-${day}`), { status: 'declined' }),

@@ -1,4 +1,5 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import type { Roster } from '@shiftlark/domain/roster/rosterDays';
 import type { ChangedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { sortBy, uniqBy } from 'es-toolkit/array';
@@ -14,7 +15,9 @@ import { ListScreen } from '../../../components/lists/ListScreen';
 import { spacing } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
-import { getChangeLabel } from '../../../formatting/roster';
+import { describeShiftClash, getChangeLabel } from '../../../formatting/roster';
+import { useProfile } from '../../../hooks/useProfile';
+import { useRosterWindow } from '../../../hooks/useRoster';
 import {
   useAcknowledgeChanges,
   useChangedLeave,
@@ -25,11 +28,14 @@ import { LeaveRow } from '../LeaveRow';
 import { ShiftRow } from '../ShiftRow';
 import { ChangedLeaveFields, ChangedShiftFields } from './ChangedFields';
 
-function ChangedShift({ shift }: { shift: Shift }): ReactNode {
+function ChangedShift({ shift, roster }: { shift: Shift; roster?: Roster }): ReactNode {
+  const profile = useProfile();
+  const { timezone } = useBusinessTime();
+  const clash = roster && describeShiftClash(shift, roster, profile, timezone);
   const previous = getChangeLabel(shift) === 'Changed' && shift.unacknowledgedChange?.previous;
   return (
     <>
-      <ShiftRow shift={shift} />
+      <ShiftRow shift={shift} clash={clash} />
       {previous && (
         <View style={styles.fields}>
           <ChangedShiftFields before={previous} after={shift} />
@@ -55,6 +61,7 @@ function ChangedLeave({ block }: { block: ChangedLeaveBlock }): ReactNode {
 
 export function RosterChangesScreen({ navigation }: StackScreenProps<'RosterChanges'>): ReactNode {
   const { timezone, timezoneNotice } = useBusinessTime();
+  const { data: roster } = useRosterWindow();
   const shiftQuery = useChangedShifts();
   const leaveQuery = useChangedLeave();
   const query = leaveQuery.isSuccess ? shiftQuery : leaveQuery;
@@ -89,7 +96,7 @@ export function RosterChangesScreen({ navigation }: StackScreenProps<'RosterChan
             {'kind' in item.record ? (
               <ChangedLeave block={item.record} />
             ) : (
-              <ChangedShift shift={item.record} />
+              <ChangedShift shift={item.record} roster={roster} />
             )}
           </DayCard>
           {item === items.at(-1) && (
