@@ -42,6 +42,8 @@ export const employees = pgTable(
     bankLast4: text(),
     defaultBreakMinutes: integer(),
     payGroup: text(),
+    locations: text().array().notNull().default([]),
+    managedLocations: text().array().notNull().default([]),
     employmentEndDate: date(),
     isSuspended: boolean().notNull().default(false),
     activatedAt: instant(),

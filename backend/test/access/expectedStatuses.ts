@@ -12,7 +12,12 @@ export const ANYONE = {
   otherConnector: 200,
 };
 
-export const CALLER_NAMES = [...Object.keys(ANYONE), 'suspended', 'departed'];
+export const CALLER_NAMES = [
+  ...Object.keys(ANYONE),
+  'suspended',
+  'departed',
+  'otherLocationManager',
+];
 
 export const ANY_EMPLOYEE = { ...ANYONE, anonymous: 401, connector: 403, otherConnector: 403 };
 export const OWN_BUSINESS = { ...ANY_EMPLOYEE, otherManager: 404 };

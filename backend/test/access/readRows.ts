@@ -116,7 +116,7 @@ export const READ_ROWS = [
   }),
   buildOwnRow('GET /messages/summary', { getMarker: () => '"unreadCount":1' }),
   buildOwnRow('GET /messages/recipient-count', {
-    visibleTo: ['owner', 'colleague', 'departed'],
+    visibleTo: ['owner', 'colleague', 'departed', 'otherLocationManager'],
     getMarker: () => '"recipientCount":1',
   }),
   buildOwnRow('GET /message-threads', {

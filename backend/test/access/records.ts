@@ -62,6 +62,11 @@ export async function createCallers(api) {
     otherConnector: { ...otherBusiness.connector, token: otherBusiness.connectorKey },
     suspended,
     departed: await createTestEmployee(business, { role: 'manager', employmentEndDate: TEST_DATE }),
+    otherLocationManager: await createTestEmployee(business, {
+      role: 'manager',
+      locations: ['Airport'],
+      managedLocations: ['Airport'],
+    }),
   };
 }
 

@@ -19,10 +19,17 @@ interface RouteRow {
   getMarker?: (records) => string;
 }
 
-/** Unless a row says otherwise, a suspended manager counts as anonymous, and a departed one as a colleague. */
-function addFormerManagerStatuses({ statuses, ...row }: RouteRow): RouteRow {
-  const { suspended = statuses.anonymous, departed = statuses.colleague } = statuses;
-  return { ...row, statuses: { ...statuses, suspended, departed } };
+/**
+ * Unless a row says otherwise, a suspended manager counts as anonymous, a departed one as a colleague,
+ * and one of another location as one of another business.
+ */
+function addDefaultStatuses({ statuses, ...row }: RouteRow): RouteRow {
+  const defaultStatuses = {
+    suspended: statuses.anonymous,
+    departed: statuses.colleague,
+    otherLocationManager: statuses.otherManager,
+  };
+  return { ...row, statuses: { ...defaultStatuses, ...statuses } };
 }
 
 export const ROUTE_TABLE: RouteRow[] = [
@@ -31,4 +38,4 @@ export const ROUTE_TABLE: RouteRow[] = [
   ...WRITE_ROWS,
   ...CONNECTOR_ROWS,
   ...REQUEST_ROWS,
-].map(addFormerManagerStatuses);
+].map(addDefaultStatuses);

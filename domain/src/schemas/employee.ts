@@ -9,6 +9,7 @@ import {
   MAX_PUBLISH_ROW_COUNT,
   textSchema,
 } from './common';
+import { MAX_SHIFT_LABEL_LENGTH } from './shift';
 
 export const EMPLOYEE_ROLES = ['employee', 'manager'] as const;
 export type EmployeeRole = (typeof EMPLOYEE_ROLES)[number];
@@ -28,6 +29,10 @@ export const employeeSchema = z.object({
   bankLast4: z.string().nullable(),
   defaultBreakMinutes: z.int().nullable(),
   payGroup: z.string().nullish(),
+  /** The roster locations at which the employee works. */
+  locations: z.array(z.string()).default([]),
+  /** Applies only to a manager, for whom an empty list means the whole business. */
+  managedLocations: z.array(z.string()).default([]),
   employmentEndDate: dateSchema.nullable(),
   isSuspended: z.boolean().default(false),
   activatedAt: instantSchema.nullable(),
@@ -56,6 +61,12 @@ export const MAX_DETAIL_LENGTHS = {
   emergencyName: 200,
 } as const;
 
+const MAX_LOCATION_COUNT = 200;
+
+const locationListSchema = z
+  .array(textSchema.min(1).max(MAX_SHIFT_LABEL_LENGTH))
+  .max(MAX_LOCATION_COUNT);
+
 export const publishedEmployeeSchema = z.object({
   externalId: externalIdSchema,
   firstName: textSchema.min(1).max(MAX_DETAIL_LENGTHS.name),
@@ -76,6 +87,8 @@ export const publishedEmployeeSchema = z.object({
     .nullish(),
   defaultBreakMinutes: z.int().min(0).max(MAX_BREAK_MINUTES).nullish(),
   payGroup: textSchema.min(1).max(100).nullish(),
+  locations: locationListSchema.optional(),
+  managedLocations: locationListSchema.optional(),
   employmentEndDate: dateSchema.nullish(),
   isSuspended: z.boolean().optional(),
   /** Renumbers the account that has this `externalId`. */

@@ -20,7 +20,7 @@ export type PublishCounts = z.infer<typeof publishCountsSchema>;
 /** A record's values, under the field names of its published row. */
 const recordValuesSchema = z.record(
   z.string(),
-  z.union([z.string(), z.number(), z.boolean(), z.null()]),
+  z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.string())]),
 );
 export type RecordValues = z.infer<typeof recordValuesSchema>;
 

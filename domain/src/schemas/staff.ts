@@ -10,6 +10,8 @@ export const staffMemberSchema = employeeSchema.pick({
   id: true,
   externalId: true,
   role: true,
+  locations: true,
+  managedLocations: true,
   firstName: true,
   lastName: true,
   defaultBreakMinutes: true,

@@ -2,16 +2,29 @@ import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import { type Employee, isEmployedOn } from '@shiftlark/domain/schemas/employee';
 
+export interface LocationScope {
+  managedLocations: string[];
+  /** The business date of the request, which determines who else is an active manager. */
+  today: string;
+}
+
 export interface EmployeeCaller {
   kind: 'employee' | 'manager';
   employeeId: string;
+  /** Non-null only for a location manager: a manager who has `managedLocations`. */
+  locationScope: LocationScope | null;
 }
 
 /** On whose authority a service runs. Every authorization check reads `kind`. */
-export type Caller = EmployeeCaller | { kind: 'connector' | 'maintenance'; employeeId: null };
+export type Caller =
+  EmployeeCaller | { kind: 'connector' | 'maintenance'; employeeId: null; locationScope: null };
 
-export const CONNECTOR_CALLER: Caller = { kind: 'connector', employeeId: null };
-export const MAINTENANCE_CALLER: Caller = { kind: 'maintenance', employeeId: null };
+export const CONNECTOR_CALLER: Caller = {
+  kind: 'connector',
+  employeeId: null,
+  locationScope: null,
+};
+export const MAINTENANCE_CALLER: Caller = { ...CONNECTOR_CALLER, kind: 'maintenance' };
 
 /** A manager's rights end after `employmentEndDate`. */
 export function buildEmployeeCaller(
@@ -19,7 +32,12 @@ export function buildEmployeeCaller(
   { timezone }: Business,
   now: Date,
 ): EmployeeCaller {
-  const isManager =
-    employee.role === 'manager' && isEmployedOn(employee, toBusinessDate(now, timezone));
-  return { kind: isManager ? 'manager' : 'employee', employeeId: employee.id };
+  const { id, role, managedLocations } = employee;
+  const caller: EmployeeCaller = { kind: 'employee', employeeId: id, locationScope: null };
+  if (role !== 'manager') return caller;
+
+  const today = toBusinessDate(now, timezone);
+  if (!isEmployedOn(employee, today)) return caller;
+  const locationScope = managedLocations.length > 0 ? { managedLocations, today } : null;
+  return { ...caller, kind: 'manager', locationScope };
 }

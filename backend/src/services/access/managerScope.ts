@@ -4,7 +4,7 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { and, eq, gte, isNull, ne, not, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, eq, ne, or, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../data/database';
@@ -12,12 +12,31 @@ import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { ApiError, NotFoundError } from '../errors';
-import type { Caller } from './caller';
+import type { Caller, LocationScope } from './caller';
+import {
+  buildActiveCondition,
+  buildActiveManagerCondition,
+  buildEligibilityCondition,
+  buildEmployedCondition,
+  buildReachCondition,
+  type BusinessDay,
+  toLocationKeys,
+  toTextArray,
+  WHOLE_BUSINESS_MANAGER_CONDITION,
+} from './locationConditions';
 
-/** A `BusinessContext`, or its placeholders in a prepared query. */
+/** A `BusinessContext`, or its placeholders in `defineScopedQuery`. */
 export interface ScopeContext {
   business: { id: string | Placeholder };
-  caller: { kind: Caller['kind']; employeeId: string | Placeholder | null };
+  caller: {
+    kind: Caller['kind'];
+    employeeId: string | Placeholder | null;
+    locationScope: LocationScope | Record<keyof LocationScope, Placeholder> | null;
+  };
+}
+
+function getBusinessDay({ business, now }: BusinessContext): BusinessDay {
+  return { businessId: business.id, today: toBusinessDate(now, business.timezone) };
 }
 
 /**
@@ -31,33 +50,72 @@ export function buildScopeCondition(
     employeeId: employees.id,
   },
 ): SQL {
-  return caller.kind === 'employee'
-    ? eq(columns.employeeId, caller.employeeId)
-    : eq(columns.businessId, business.id);
+  if (caller.kind === 'employee') return eq(columns.employeeId, caller.employeeId);
+  const businessCondition = eq(columns.businessId, business.id);
+  if (!caller.locationScope) return businessCondition;
+
+  const { managedLocations, today } = caller.locationScope;
+  const reachCondition = buildReachCondition(
+    { businessId: business.id, today },
+    toTextArray(managedLocations),
+    employees.locations,
+  );
+  return sql`(${businessCondition} and ${columns.employeeId} in (
+    select ${employees.id} from ${employees} where ${eq(employees.businessId, business.id)} and (
+      ${employees.id} = ${caller.employeeId}
+      or (not ${WHOLE_BUSINESS_MANAGER_CONDITION} and ${reachCondition}))))`;
 }
 
-/** Matches the shifts that a manager or the connector may manage. */
-export function buildShiftScopeCondition({ business }: ScopeContext): SQL {
-  return eq(shifts.businessId, business.id);
-}
-
-/** Matches the business's employees whose employment has not ended. */
-export function buildCurrentEmployeeCondition({ business, now }: BusinessContext): SQL | undefined {
-  const today = toBusinessDate(now, business.timezone);
-  return and(
-    eq(employees.businessId, business.id),
-    or(isNull(employees.employmentEndDate), gte(employees.employmentEndDate, today)),
+/** True when a manager or the connector may manage what is at `location`. '' is no location. */
+export function buildLocationScopeCondition(
+  { business, caller }: ScopeContext,
+  location: SQLWrapper | string,
+): SQL {
+  if (!caller.locationScope) return sql`true`;
+  const { managedLocations, today } = caller.locationScope;
+  return buildReachCondition(
+    { businessId: business.id, today },
+    toTextArray(managedLocations),
+    sql`array[${location}::text]`,
   );
 }
 
-/** Matches the current employees who can sign in. */
-function buildActiveEmployeeCondition(context: BusinessContext): SQL | undefined {
-  return and(buildCurrentEmployeeCondition(context), not(employees.isSuspended));
+/** Matches the shifts that a manager or the connector may manage, whoever works them. */
+export function buildShiftScopeCondition(context: ScopeContext): SQL {
+  return sql`(${eq(shifts.businessId, context.business.id)}
+    and ${buildLocationScopeCondition(context, shifts.location)})`;
 }
 
-/** Matches the employees who are notified when `shift` becomes available. */
-export function buildShiftAudienceCondition(context: BusinessContext, shift: Shift): SQL {
-  return sql`${buildActiveEmployeeCondition(context)} and ${employees.id} is distinct from ${shift.employeeId}`;
+/** A location manager sees only their own pay slips, as an employee does. */
+export function toPaySlipContext(context: EmployeeContext): EmployeeContext {
+  if (!context.caller.locationScope) return context;
+  return { ...context, caller: { ...context.caller, kind: 'employee', locationScope: null } };
+}
+
+/** Matches the business's employees whose employment has not ended. */
+export function buildCurrentEmployeeCondition(context: BusinessContext): SQL {
+  return buildEmployedCondition(getBusinessDay(context));
+}
+
+/** Matches the employees who have `location`, in any letter case. */
+export function buildLocationStaffCondition(location: string): SQL {
+  return sql`lower(${location}) = any(${toLocationKeys(employees.locations)})`;
+}
+
+/** Matches the employees who may take `shift`, and who are notified when it becomes available. */
+export function buildShiftAudienceCondition(
+  context: BusinessContext,
+  shift: Pick<Shift, 'employeeId' | 'location'>,
+): SQL {
+  return sql`(${buildActiveCondition(getBusinessDay(context))}
+    and ${employees.id} is distinct from ${shift.employeeId}
+    and ${buildEligibilityCondition(employees.locations, shift.location)})`;
+}
+
+/** Matches the shifts at the locations where the caller may request an available one. */
+export function buildEligibleShiftCondition({ business, employee }: EmployeeContext): SQL {
+  return sql`(${eq(shifts.businessId, business.id)}
+    and ${buildEligibilityCondition(toTextArray(employee.locations), shifts.location)})`;
 }
 
 export async function findAccessibleEmployee(
@@ -83,22 +141,52 @@ export async function getAccessibleEmployee(
   return employee;
 }
 
+/** Matches the active managers who have the whole business or match `reachCondition`. */
+function buildManagerCondition(day: BusinessDay, reachCondition: SQL): SQL | undefined {
+  return and(
+    buildActiveManagerCondition(day),
+    or(WHOLE_BUSINESS_MANAGER_CONDITION, reachCondition),
+  );
+}
+
 /** Lists the active managers who may see `employeeId`, excluding `employeeId`. */
 export async function listManagerIds(
   database: Database,
   context: BusinessContext,
   employeeId: string,
 ): Promise<string[]> {
+  const day = getBusinessDay(context);
+  const subject = database
+    .select({
+      locations: employees.locations,
+      isWholeBusinessManager: WHOLE_BUSINESS_MANAGER_CONDITION.as('is_whole_business_manager'),
+    })
+    .from(employees)
+    .where(eq(employees.id, employeeId))
+    .as('subject');
+  const reachCondition = sql`(not ${subject.isWholeBusinessManager}
+    and ${buildReachCondition(day, employees.managedLocations, subject.locations)})`;
   const rows = await database
     .select({ id: employees.id })
     .from(employees)
-    .where(
-      and(
-        buildActiveEmployeeCondition(context),
-        eq(employees.role, 'manager'),
-        ne(employees.id, employeeId),
-      ),
-    );
+    .innerJoin(subject, buildManagerCondition(day, reachCondition))
+    .where(ne(employees.id, employeeId));
+  return rows.map((row) => row.id);
+}
+
+/** Lists the active managers who may manage `shift`. They can include the caller and its employee. */
+export async function listShiftManagerIds(
+  database: Database,
+  context: BusinessContext,
+  shift: Pick<Shift, 'location'>,
+): Promise<string[]> {
+  const day = getBusinessDay(context);
+  const locations = toTextArray([shift.location]);
+  const reachCondition = buildReachCondition(day, employees.managedLocations, locations);
+  const rows = await database
+    .select({ id: employees.id })
+    .from(employees)
+    .where(buildManagerCondition(day, reachCondition));
   return rows.map((row) => row.id);
 }
 

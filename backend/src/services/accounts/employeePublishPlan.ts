@@ -21,6 +21,8 @@ const NEW_EMPLOYEE_DEFAULTS = {
   bankLast4: null,
   defaultBreakMinutes: null,
   payGroup: null,
+  locations: [],
+  managedLocations: [],
   employmentEndDate: null,
   releasedExternalId: null,
   isSuspended: false,

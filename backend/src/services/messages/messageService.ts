@@ -13,19 +13,17 @@ import {
 } from '@shiftlark/domain/schemas/message';
 import { and, eq, getTableColumns, isNull, lte, ne, or, type SQL, sql, sum } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 
-import { definePreparedQuery } from '../../data/database';
 import { employees } from '../../models/employees';
 import { messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
-import type { EmployeeCaller } from '../access/caller';
 import {
   buildScopeCondition,
   getAccessibleEmployee,
   type ScopeContext,
 } from '../access/managerScope';
+import { defineScopedQuery } from '../access/scopedQuery';
 import { type EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
 import { runWithEmployeeLock } from '../locks';
@@ -163,31 +161,17 @@ export async function listMessageThreads(
 }
 
 // Prepared, because every open app polls the summary.
-const getSummaryQuery = memoize((kind: EmployeeCaller['kind']) =>
-  definePreparedQuery((database) => {
-    const context = {
-      business: { id: sql.placeholder('businessId') },
-      caller: { kind, employeeId: sql.placeholder('employeeId') },
-    };
-    return database
-      .select({
-        revision: sum(messageThreads.revision).mapWith(Number),
-        unreadCount: database.$count(messages, buildUnreadCondition(context)),
-      })
-      .from(messageThreads)
-      .where(buildScopeCondition(context, messageThreads))
-      .prepare(`select_${kind}_message_summary`);
-  }),
+const selectSummary = defineScopedQuery('select_message_summary', (database, context) =>
+  database
+    .select({
+      revision: sum(messageThreads.revision).mapWith(Number),
+      unreadCount: database.$count(messages, buildUnreadCondition(context)),
+    })
+    .from(messageThreads)
+    .where(buildScopeCondition(context, messageThreads)),
 );
 
-export async function getMessageSummary({
-  database,
-  business,
-  caller: { kind, employeeId },
-}: EmployeeContext): Promise<MessageSummary> {
-  const [summary] = await getSummaryQuery(kind)(database).execute({
-    businessId: business.id,
-    employeeId,
-  });
+export async function getMessageSummary(context: EmployeeContext): Promise<MessageSummary> {
+  const [summary] = await selectSummary(context);
   return { unreadCount: summary?.unreadCount ?? 0, revision: summary?.revision ?? 0 };
 }

@@ -4,7 +4,11 @@ import { and, eq, not } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 
 import { type PaySlipRow, paySlips } from '../../models/paySlips';
-import { buildScopeCondition, getAccessibleEmployee } from '../access/managerScope';
+import {
+  buildScopeCondition,
+  getAccessibleEmployee,
+  toPaySlipContext,
+} from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
@@ -39,7 +43,7 @@ export async function listPaySlips(
   context: EmployeeContext,
   { employeeId, cursor }: EmployeePageQuery,
 ): Promise<Page<PaySlip>> {
-  const employee = await getAccessibleEmployee(context, employeeId);
+  const employee = await getAccessibleEmployee(toPaySlipContext(context), employeeId);
   const rows = await context.database
     .select()
     .from(paySlips)
@@ -62,7 +66,11 @@ export async function getPaySlip(context: EmployeeContext, id: string): Promise<
     .select()
     .from(paySlips)
     .where(
-      and(eq(paySlips.id, id), buildScopeCondition(context, paySlips), not(paySlips.isVoided)),
+      and(
+        eq(paySlips.id, id),
+        buildScopeCondition(toPaySlipContext(context), paySlips),
+        not(paySlips.isVoided),
+      ),
     );
   if (!row) throw new NotFoundError('Pay slip', id);
 

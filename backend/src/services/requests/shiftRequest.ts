@@ -19,7 +19,7 @@ import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
 import { type ShiftRequestRow, shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
-import { buildShiftScopeCondition } from '../access/managerScope';
+import { buildEligibleShiftCondition, buildShiftScopeCondition } from '../access/managerScope';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { runWithBusinessLock } from '../locks';
@@ -105,7 +105,7 @@ async function assertShiftAssignable(
 export function requestShift(context: EmployeeContext, shiftId: string): Promise<ShiftRequest> {
   const { business, employee, now } = context;
   return runWithBusinessLock(context, async (transaction) => {
-    const shift = await loadShift(transaction, shiftId, eq(shifts.businessId, business.id));
+    const shift = await loadShift(transaction, shiftId, buildEligibleShiftCondition(context));
     await assertShiftAssignable(transaction, context, shift, employee);
 
     const [pendingRequest] = await transaction

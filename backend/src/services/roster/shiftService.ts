@@ -9,6 +9,7 @@ import { type Database, definePagedQuery } from '../../data/database';
 import { reassignedShifts } from '../../models/reassignedShifts';
 import { shiftChanges } from '../../models/shiftChanges';
 import { shifts } from '../../models/shifts';
+import { buildEligibleShiftCondition } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
 import { defineKeyset } from '../pagination';
@@ -108,10 +109,12 @@ function redactOfferedShift(shift: Shift): Shift {
 
 /** Selects the shifts that the caller can request: open, and within their employment. */
 async function selectAvailableShifts(
-  { database, business, employee: { id: employeeId, employmentEndDate }, now }: EmployeeContext,
+  context: EmployeeContext,
   interval: Interval,
   cursor?: string,
 ): Promise<Page<Shift>> {
+  const { database, business, now } = context;
+  const { id: employeeId, employmentEndDate } = context.employee;
   const employmentCondition = employmentEndDate
     ? lt(shifts.start, toInstant(addCalendarDays(employmentEndDate, 1), '00:00', business.timezone))
     : undefined;
@@ -120,7 +123,7 @@ async function selectAvailableShifts(
     .from(shifts)
     .where(
       and(
-        eq(shifts.businessId, business.id),
+        buildEligibleShiftCondition(context),
         or(
           isNull(shifts.employeeId),
           and(sql`${shifts.isOfferedForCover}`, ne(shifts.employeeId, employeeId)),

@@ -9,6 +9,7 @@ import { and, eq, gte } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
 
 import { fileProblemReports } from '../../models/fileProblemReports';
+import { buildLocationScopeCondition } from '../access/managerScope';
 import type { BusinessContext } from '../context';
 
 /** A source that is silent for this long, while another one syncs, has been replaced. */
@@ -29,7 +30,7 @@ export async function saveFileProblemReport(
     });
 }
 
-/** Lists the latest problems of every source, newest first. */
+/** Lists the latest problems of every source, newest first. A file has no location. */
 export async function listFileProblems(context: BusinessContext): Promise<Page<FileProblem>> {
   const { business, database, now } = context;
   const oldestReportTime = subDays(business.connectorLastSeen ?? now, MAX_SOURCE_SILENCE_DAYS);
@@ -39,6 +40,7 @@ export async function listFileProblems(context: BusinessContext): Promise<Page<F
     .where(
       and(
         eq(fileProblemReports.businessId, business.id),
+        buildLocationScopeCondition(context, ''),
         gte(fileProblemReports.reportedAt, oldestReportTime.toISOString()),
       ),
     );
