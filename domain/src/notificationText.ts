@@ -61,8 +61,10 @@ function describeChange(before: ShiftDetails, after: ShiftDetails, timezone: str
 }
 
 function describeOfferExpiry(updates: Update[]): string {
-  const hasExpiredOffer = updates.some((update) => update.offerOutcome === 'expired');
-  return hasExpiredOffer ? '. The change ended your offer for cover' : '';
+  const outcomes = updates.map((update) => update.offerOutcome);
+  if (outcomes.includes('absence_ended'))
+    return '. If you can’t work the new time either, tell your managers again';
+  return outcomes.includes('expired') ? '. The change ended your offer for cover' : '';
 }
 
 function getUpdateKind({ before, after, offerOutcome }: Update): (typeof UPDATE_KINDS)[number] {

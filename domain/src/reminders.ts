@@ -63,8 +63,9 @@ function listLongBreakReminders({ clockEvents, settings }: ReminderInput): Remin
 export function listReminders(input: ReminderInput): Reminder[] {
   const shifts = input.shifts.filter((shift) => shift.status === 'rostered');
   const rosteredInput = { ...input, shifts };
+  const attendedShifts = shifts.filter((shift) => !shift.isCoverNeeded);
   const reminders = [
-    ...listShiftStartReminders(rosteredInput),
+    ...listShiftStartReminders({ ...input, shifts: attendedShifts }),
     ...listClockOffReminders(rosteredInput),
     ...listLongBreakReminders(rosteredInput),
   ].filter(({ kind }) => input.settings.isEnabled[kind]);

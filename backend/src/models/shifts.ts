@@ -33,6 +33,7 @@ export const shifts = pgTable(
     changedAt: instant(),
     status: text({ enum: SHIFT_STATUSES }).notNull(),
     isOfferedForCover: boolean().notNull().default(false),
+    isCoverNeeded: boolean().notNull().default(false),
     formerEmployeeIds: jsonb().$type<StoredShift['formerEmployeeIds']>().notNull().default([]),
     /** Applies only while `source` is `app`. Every write but an offer for cover sets it to false. */
     isExported: boolean().notNull().default(false),

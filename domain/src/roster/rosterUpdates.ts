@@ -18,7 +18,7 @@ export interface RosterUpdate {
   before: ShiftSnapshot | null;
   after: ShiftSnapshot;
   /** Set when the update ended the employee's offer of the shift for cover. */
-  offerOutcome?: 'covered' | 'expired';
+  offerOutcome?: 'covered' | 'expired' | 'absence_ended';
 }
 
 export function toShiftSnapshot(shift: Shift): ShiftSnapshot {
@@ -38,6 +38,11 @@ export function isCoverTransition({ before, after }: ShiftTransition): boolean {
     after.status === 'rostered' &&
     after.employeeId !== before.employeeId
   );
+}
+
+function getEndedOfferOutcome(before: Shift, after: Shift): RosterUpdate['offerOutcome'] {
+  if (!before.isOfferedForCover || after.isOfferedForCover) return undefined;
+  return before.isCoverNeeded && after.status === 'rostered' ? 'absence_ended' : 'expired';
 }
 
 function isVisibleUpdate({ before, after }: RosterUpdate): boolean {
@@ -64,7 +69,7 @@ export function listRosterUpdates({ before, after }: ShiftTransition): RosterUpd
       shiftId: after.id,
       before: ownShift && toShiftSnapshot(ownShift),
       after: toShiftSnapshot(after),
-      offerOutcome: ownShift?.isOfferedForCover ? 'expired' : undefined,
+      offerOutcome: ownShift ? getEndedOfferOutcome(ownShift, after) : undefined,
     });
   }
   return updates.filter(isVisibleUpdate);

@@ -25,11 +25,12 @@ export function toInterval(
   };
 }
 
-/** Whether `shift` can be requested at `now`: it is unfilled or offered, and has not started. */
+/** Whether `shift` can be requested at `now`: it is unfilled or offered, and its deadline is later. */
 export function isShiftOpen(
-  shift: Pick<Shift, 'start' | 'status' | 'isOfferedForCover'>,
+  shift: Pick<Shift, 'start' | 'end' | 'status' | 'isOfferedForCover' | 'isCoverNeeded'>,
   now: Date,
 ): boolean {
   const isUnfilled = shift.status === 'available' || shift.status === 'requested';
-  return (isUnfilled || shift.isOfferedForCover === true) && shift.start > now.toISOString();
+  const deadline = shift.isCoverNeeded ? shift.end : shift.start;
+  return (isUnfilled || shift.isOfferedForCover === true) && deadline > now.toISOString();
 }

@@ -3,11 +3,16 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import type { Shift, ShiftDetails } from '../schemas/shift';
 import { type ShiftTransition, toShiftSnapshot } from './rosterUpdates';
+import { areTimesOverlapping } from './shiftTimes';
 
-export interface StoredShift extends Omit<Shift, 'isCovered' | 'unacknowledgedChange'> {
+export interface StoredShift extends Omit<
+  Shift,
+  'absence' | 'hasDirectOffer' | 'isCovered' | 'unacknowledgedChange'
+> {
   source: 'desktop' | 'app';
   externalId: string | null;
   isOfferedForCover: boolean;
+  isCoverNeeded: boolean;
   /**
    * The values of `employeeId` that approvals have replaced, oldest first. The first is the one that
    * the desktop system lists. Empty when it lists `employeeId`.
@@ -30,6 +35,7 @@ export function createAvailableShift(
     status: 'available',
     changedAt: null,
     isOfferedForCover: false,
+    isCoverNeeded: false,
     formerEmployeeIds: [],
     isListedAsCancelled: false,
     revision: 0,
@@ -37,7 +43,10 @@ export function createAvailableShift(
   };
 }
 
-/** A change that an employee can see raises `revision` and ends an offer for cover. */
+/**
+ * A change that an employee can see raises `revision` and ends an offer for cover. A shift that
+ * `isCoverNeeded` stays offered unless it is reassigned, cancelled or moved clear of its old times.
+ */
 export function updateShift(
   before: StoredShift,
   changes: Partial<StoredShift>,
@@ -48,13 +57,20 @@ export function updateShift(
     before.employeeId === after.employeeId &&
     isEqual(toShiftSnapshot(before), toShiftSnapshot(after));
   if (isUnchanged) return { before, after };
+
+  const isCoverNeeded =
+    before.isCoverNeeded &&
+    before.employeeId === after.employeeId &&
+    after.status !== 'cancelled' &&
+    areTimesOverlapping(before, after);
   return {
     before,
     after: {
       ...after,
       changedAt: now.toISOString(),
       revision: before.revision + 1,
-      isOfferedForCover: false,
+      isOfferedForCover: before.isOfferedForCover && isCoverNeeded,
+      isCoverNeeded,
       isExported: false,
     },
   };

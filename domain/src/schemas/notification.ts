@@ -19,6 +19,8 @@ const notificationTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('roster'), date: dateSchema, view: z.literal('changes').optional() }),
   z.object({ kind: z.literal('available_shifts'), view: z.literal('requests').optional() }),
   z.object({ kind: z.literal('posted_shifts') }),
+  z.object({ kind: z.literal('available_shift'), shiftId: idSchema }),
+  z.object({ kind: z.literal('find_cover'), shiftId: idSchema }),
   z.object({ kind: z.literal('timesheet'), date: dateSchema }),
   z.object({ kind: z.literal('review_list') }),
   z.object({ kind: z.literal('pay_slip'), paySlipId: idSchema }),
@@ -28,7 +30,11 @@ const notificationTargetSchema = z.discriminatedUnion('kind', [
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
 /** The targets that only a manager can open. */
-export const MANAGER_TARGET_KINDS: NotificationTarget['kind'][] = ['posted_shifts', 'review_list'];
+export const MANAGER_TARGET_KINDS: NotificationTarget['kind'][] = [
+  'find_cover',
+  'posted_shifts',
+  'review_list',
+];
 
 export const notificationSchema = z.object({
   id: idSchema,

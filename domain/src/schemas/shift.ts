@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { absenceSchema } from './absence';
 import {
   dateRangeQuerySchema,
   dateRangeSchema,
@@ -45,6 +46,15 @@ export const shiftSchema = shiftDetailsSchema.extend({
   status: z.enum(SHIFT_STATUSES),
   /** An offered shift keeps its `employeeId` and can be requested. See `isShiftOpen`. */
   isOfferedForCover: z.boolean().optional(),
+  /**
+   * Keeps the shift open until `end`. On a rostered shift it means that the employee is absent. A
+   * direct offer sets it on an unfilled one.
+   */
+  isCoverNeeded: z.boolean().optional(),
+  /** The caller's own absence from the shift. */
+  absence: absenceSchema.optional(),
+  /** Whether a manager has offered this available shift to the caller. */
+  hasDirectOffer: z.boolean().optional(),
   /** True when `status` is `cancelled` because the caller's cover offer reassigned the shift. */
   isCovered: z.boolean().optional(),
   unacknowledgedChange: shiftChangeSchema.optional(),

@@ -30,6 +30,10 @@ export type StackParamList = {
   RequestLeave: { date: string };
   LeaveRequest: { requestId: string };
   AvailableShift: { shiftId: string };
+  ReportAbsence: { shiftId: string };
+  /** A manager's view of any shift: who has it, who is absent from it, and who is free to take it. */
+  FindCover: { shiftId: string };
+  RecordAbsence: { shiftId: string };
   PostedShifts: undefined;
   PostShift: undefined;
 

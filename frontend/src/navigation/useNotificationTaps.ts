@@ -31,6 +31,10 @@ function getTargetRoute(target: NotificationTarget): StackRoute {
     }
     case 'posted_shifts':
       return { name: 'PostedShifts' };
+    case 'available_shift':
+      return { name: 'AvailableShift', params: { shiftId: target.shiftId } };
+    case 'find_cover':
+      return { name: 'FindCover', params: { shiftId: target.shiftId } };
     case 'timesheet':
       return { name: 'TimesheetDetail', params: { date: target.date } };
     case 'review_list':
