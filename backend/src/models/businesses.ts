@@ -1,5 +1,5 @@
 import { type Business, DEFAULT_HOURS_SETTINGS } from '@shiftlark/domain/schemas/business';
-import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
 
@@ -19,6 +19,7 @@ export const businesses = pgTable('businesses', {
     .notNull()
     .default(DEFAULT_HOURS_SETTINGS.maxMinutesOutsideRoster),
   maxUnrosteredMinutes: integer().notNull().default(DEFAULT_HOURS_SETTINGS.maxUnrosteredMinutes),
+  canManagersFillPublishedShifts: boolean().notNull().default(true),
   connectorKeyHash: text().notNull().unique('businesses_connector_key_hash_unique'),
   connectorLastSeen: instant(),
 });

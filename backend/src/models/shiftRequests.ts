@@ -19,6 +19,10 @@ export const shiftRequests = pgTable(
     /** The employee who offered the shift for cover. Only exports include it. */
     coveredEmployeeId: uuid().references(() => employees.id),
     endReason: text({ enum: REQUEST_END_REASONS }),
+    /** Given with the decision. */
+    reason: text(),
+    /** Null unless a manager decided. The audit log holds the manager's id. */
+    decidedByName: text(),
   },
   (table) => [
     // A concurrent call or a retry must not store a second pending request.

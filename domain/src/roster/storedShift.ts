@@ -1,6 +1,7 @@
 import { takeWhile } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
+import type { Business } from '../schemas/business';
 import type { Shift, ShiftDetails } from '../schemas/shift';
 import { type ShiftTransition, toShiftSnapshot } from './rosterUpdates';
 import { areTimesOverlapping } from './shiftTimes';
@@ -23,6 +24,14 @@ export interface StoredShift extends Omit<
   /** The number of changes that an employee could see. */
   revision: number;
   isExported: boolean;
+}
+
+/** Whether a manager may decide the requests for `shift`, or give it to someone. */
+export function canManagerFillShift(
+  shift: Pick<StoredShift, 'source'>,
+  business: Pick<Business, 'canManagersFillPublishedShifts'>,
+): boolean {
+  return shift.source === 'app' || business.canManagersFillPublishedShifts;
 }
 
 export function createAvailableShift(

@@ -23,6 +23,7 @@ const businessSettingsSchema = z.object({
   maxPaidBreakMinutes: minutesSchema,
   maxMinutesOutsideRoster: minutesSchema,
   maxUnrosteredMinutes: minutesSchema,
+  canManagersFillPublishedShifts: z.boolean(),
 });
 
 /** The defaults also apply to a stored copy of a business that lacks the setting. */
@@ -43,6 +44,8 @@ export type BusinessUpdate = z.infer<typeof businessUpdateSchema>;
 
 export const businessSchema = businessSettingsSchema.extend({
   ...hoursSettingsSchema.shape,
+  /** If false, only the desktop system decides the requests for the shifts that it publishes. */
+  canManagersFillPublishedShifts: z.boolean().default(true),
   id: idSchema,
   code: z.string(),
   timezone: z.string(),

@@ -71,7 +71,7 @@ export async function listShiftRequests(
 }
 
 /** Throws unless `employee` can take `shift` now. A request and its approval both check this. */
-async function assertShiftAssignable(
+export async function assertShiftAssignable(
   transaction: Database,
   { business, now }: BusinessContext,
   shift: ShiftRow,
@@ -129,6 +129,8 @@ export function requestShift(context: EmployeeContext, shiftId: string): Promise
       coveredEmployeeId: shift.employeeId,
       createdAt: now.toISOString(),
       endReason: null,
+      reason: null,
+      decidedByName: null,
       isExported: false,
     };
     await transaction.insert(shiftRequests).values(request);
