@@ -10,6 +10,8 @@ const SIGNED_OUT_SCENES = {
 };
 const MANAGER_SCENES = {
   Home: 'team-card',
+  Manage: 'manage',
+  Requests: 'requests',
   Messages: 'messages-manager',
   PostedShifts: 'roster-posted',
   PostShift: 'roster-post-form',

@@ -58,7 +58,7 @@ test('a forgotten clock off is corrected offline the next morning and approved',
   await expect(phone.getText('Nothing waiting to send.')).toBeVisible();
 
   const managerPhone = await openPhone(manager);
-  await managerPhone.pressButton(/To review/);
+  await managerPhone.openManagerTool('Hours to review');
   await managerPhone.pressButton(/^Priya Nair/);
   await managerPhone.pressButton('Approve');
   await expect(managerPhone.getText('Nothing to review')).toBeVisible();
@@ -90,7 +90,7 @@ test('a day whose real times are declined needs times again', async ({
     .toMatchObject([{ reviewReasons: ['pending_correction', 'missing_clock_off'] }]);
 
   const managerPhone = await openPhone(manager);
-  await managerPhone.pressButton(/To review/);
+  await managerPhone.openManagerTool('Hours to review');
   await managerPhone.pressButton(/^Priya Nair/);
   await managerPhone.pressButton('Decline');
   await managerPhone.fillField('Reason', 'You left at three');
@@ -119,7 +119,7 @@ test('a start is corrected at work, and the day counts from it', async ({
   await expect(phone.getText('Pending')).toBeVisible();
 
   const managerPhone = await openPhone(manager);
-  await managerPhone.pressButton(/To review/);
+  await managerPhone.openManagerTool('Hours to review');
   await managerPhone.pressButton(/^Priya Nair/);
   await managerPhone.pressButton('Approve');
   await setTime('17:00');

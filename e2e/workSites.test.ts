@@ -28,7 +28,7 @@ test('a clock off away from the work site counts, and a manager confirms it', as
   await expect(phone.getText('Sent')).toHaveCount(2);
 
   const managerPhone = await openPhone(manager);
-  await managerPhone.pressButton(/To review/);
+  await managerPhone.openManagerTool('Hours to review');
   await managerPhone.pressButton(/Off site/);
   await expect(managerPhone.getText('Off site, 2.4 km from Harbour St')).toBeVisible();
   await managerPhone.pressButton('Confirm these hours');

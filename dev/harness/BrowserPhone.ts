@@ -76,6 +76,12 @@ export class BrowserPhone {
     return this.page.getByRole('tab', { name }).click();
   }
 
+  /** Opens the Manage screen from Home, and then the row that has `title`. */
+  async openManagerTool(title: string): Promise<void> {
+    await this.pressButton(/^Manage\b/);
+    await this.pressButton(new RegExp(`^${title}`));
+  }
+
   async selectAccountMenuItem(name: string): Promise<void> {
     await this.pressButton('Account menu');
     await this.page.getByRole('menuitem', { name }).click();

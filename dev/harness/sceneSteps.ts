@@ -31,6 +31,10 @@ export function pressButton(name: string | RegExp): Step {
   return ({ phone }) => phone.getButton(name).first().click();
 }
 
+export function openManagerTool(title: string): Step {
+  return ({ phone }) => phone.openManagerTool(title);
+}
+
 export function pickValue(label: string, value: string): Step {
   return ({ phone }) => phone.pickValue(label, value);
 }

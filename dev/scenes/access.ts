@@ -5,7 +5,7 @@ import { DEV_PASSWORD } from '../testLogins';
 
 function openStaffMember(name: string): Step {
   return async ({ phone }) => {
-    await phone.pressButton('Staff');
+    await phone.openManagerTool('Staff');
     await phone.pressButton(new RegExp(`^${name}`));
   };
 }

@@ -10,6 +10,7 @@ import {
   EMPLOYEE,
   MANAGER,
   NEW_STARTER,
+  openManagerTool,
   pickValue,
   pressButton,
   restartApp,
@@ -45,7 +46,7 @@ const EMPTY_PAGE: Page<never> = { items: [], nextCursor: null };
 const cancelFridayShift = editShift('2027-03-12', { cancelled: true });
 const openNextWeek = pressButton('Next week');
 const openAnnualLeaveWeek = pickValue('Week', '2027-04-06');
-const openPostedShifts = pressButton(/Posted shifts/);
+const openPostedShifts = openManagerTool('Posted shifts');
 
 const publishRosterChanges: Step = async (context) => {
   const fields = { employeeExternalId: EMPLOYEE, role: 'Floor', location: 'Airport' };

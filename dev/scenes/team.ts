@@ -4,7 +4,13 @@ import type { TeamMember } from '@shiftlark/domain/schemas/team';
 
 import { requireSuccess } from '../harness/apiClient';
 import type { Scene } from '../harness/scenes';
-import { defineScene, disconnectPhone, MANAGER, type Step } from '../harness/sceneSteps';
+import {
+  defineScene,
+  disconnectPhone,
+  MANAGER,
+  openManagerTool,
+  type Step,
+} from '../harness/sceneSteps';
 import { STAFF, VENUE_POSITIONS } from '../seed/staff';
 
 const UNACTIVATED_EMPLOYEE = {
@@ -48,7 +54,7 @@ function buildLargeTeam(): TeamMember[] {
 }
 
 const openTeamToday: Step = ({ phone }) => phone.pressButton('Team today');
-const openStaff: Step = ({ phone }) => phone.pressButton('Staff');
+const openStaff = openManagerTool('Staff');
 const openStaffMember: Step = ({ phone }) => phone.pressButton(/^Priya Nair/);
 const issueCode: Step = ({ phone }) => phone.pressButton('Issue activation code');
 
@@ -65,8 +71,9 @@ function fillSearch(text: string): Step {
 
 export const scenes: Scene[] = [
   defineScene('team-card', MANAGER, ({ phone }) =>
-    phone.getButton('Staff').scrollIntoViewIfNeeded(),
+    phone.getButton(/^Manage\b/).scrollIntoViewIfNeeded(),
   ),
+  defineScene('manage', MANAGER, ({ phone }) => phone.pressButton(/^Manage\b/)),
   defineScene('team-today', MANAGER, openTeamToday),
   defineScene('team-today-selected-pin', MANAGER, openTeamToday, ({ phone }) =>
     phone.pressButton('Clocked off: Sam Walsh'),

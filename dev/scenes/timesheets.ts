@@ -8,6 +8,7 @@ import {
   EMPLOYEE,
   MANAGER,
   NEW_STARTER,
+  openManagerTool,
   pressButton,
   type Step,
 } from '../harness/sceneSteps';
@@ -21,7 +22,7 @@ function pressButtons(...names: (string | RegExp)[]): Step {
 }
 
 const openTimesheets: Step = ({ phone }) => phone.openTab('Timesheets');
-const openReviewList = pressButton(/To review/);
+const openReviewList = openManagerTool('Hours to review');
 const openCorrectionForm = pressButtons(/break/, 'Request a correction');
 const sendNoBreakCorrection = pressButtons(/I worked through my break/, 'Send to manager');
 const advancePastShiftEnd: Step = ({ setTime }) => setTime('2027-03-10T19:00:00+11:00');
@@ -71,7 +72,8 @@ export const scenes: Scene[] = [
   defineScene(
     'timesheets-of-employee',
     MANAGER,
-    pressButtons('Staff', /Mia Rossi/, 'View timesheets'),
+    openManagerTool('Staff'),
+    pressButtons(/Mia Rossi/, 'View timesheets'),
   ),
   defineTimesheetScene('timesheet-not-clocked', advancePastShiftEnd, pressButton(/Not clocked/)),
   defineTimesheetScene('timesheet-detail', pressButtons(/break/, /pm Clocked off/)),

@@ -29,7 +29,7 @@ export const scenes: Scene[] = [
     name: 'work-site-review',
     username: '1003',
     prepare: async ({ phone }) => {
-      await phone.pressButton(/To review/);
+      await phone.openManagerTool('Hours to review');
       await phone.pressButton(/Aisha Rahman/);
     },
   },

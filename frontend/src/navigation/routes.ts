@@ -52,6 +52,8 @@ export type StackParamList = {
   MessageThread: { threadEmployeeId: string; draft?: string };
   NewMessage: undefined;
 
+  Manage: undefined;
+  Requests: undefined;
   TeamToday: undefined;
   Staff: undefined;
   StaffMember: { employeeId: string };

@@ -2,11 +2,13 @@ import type { ComponentType } from 'react';
 
 import { EditDetailsScreen } from '../screens/details/EditDetailsScreen';
 import { MyDetailsScreen } from '../screens/details/MyDetailsScreen';
+import { ManageScreen } from '../screens/manage/ManageScreen';
 import { MessageThreadScreen } from '../screens/messages/MessageThreadScreen';
 import { NewMessageScreen } from '../screens/messages/NewMessageScreen';
 import { ClockedHoursScreen } from '../screens/pay/ClockedHoursScreen';
 import { LeaveBalancesScreen } from '../screens/pay/LeaveBalancesScreen';
 import { PaySlipScreen } from '../screens/pay/PaySlipScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { ReviewListScreen } from '../screens/review/ReviewListScreen';
 import { AvailableShiftScreen } from '../screens/roster/available/AvailableShiftScreen';
 import { RosterChangesScreen } from '../screens/roster/changes/RosterChangesScreen';
@@ -51,7 +53,7 @@ export const STACK_SCREENS: StackScreenDefinition[] = [
   { name: 'TimesheetDetail', title: 'Timesheet', component: TimesheetDetailScreen },
   { name: 'Correction', title: 'Correct times', component: CorrectionScreen },
   { name: 'EmployeeTimesheets', title: 'Timesheets', component: EmployeeTimesheetsScreen },
-  { name: 'ReviewList', title: 'To review', component: ReviewListScreen },
+  { name: 'ReviewList', title: 'Hours to review', component: ReviewListScreen },
   { name: 'PaySlip', title: 'Pay slip', component: PaySlipScreen },
   { name: 'ClockedHours', title: 'Clocked hours', component: ClockedHoursScreen },
   { name: 'LeaveBalances', title: 'Leave balances', component: LeaveBalancesScreen },
@@ -62,6 +64,8 @@ export const STACK_SCREENS: StackScreenDefinition[] = [
     getId: ({ params }) => params.threadEmployeeId,
   },
   { name: 'NewMessage', title: 'New message', component: NewMessageScreen },
+  { name: 'Manage', title: 'Manage', component: ManageScreen },
+  { name: 'Requests', title: 'Requests', component: RequestsScreen },
   { name: 'TeamToday', title: 'Team today', component: TeamTodayScreen },
   { name: 'Staff', title: 'Staff', component: StaffScreen },
   { name: 'StaffMember', title: 'Staff member', component: StaffMemberScreen },

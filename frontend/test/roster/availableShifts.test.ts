@@ -4,6 +4,7 @@ import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import {
   fillField,
   getButton,
+  openManagerTool,
   pickValue,
   pressButton,
   pressElement,
@@ -28,7 +29,7 @@ async function renderPostedShifts(postedShifts = []) {
   phone.server.setItems('/posted-shifts', postedShifts);
   phone.server.setHandler('POST /posted-shifts', () => shift);
   await renderApp(phone);
-  await pressButton(/Posted shifts/);
+  await openManagerTool('Posted shifts');
   return phone;
 }
 

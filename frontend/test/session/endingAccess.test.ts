@@ -6,6 +6,7 @@ import {
   advanceTime,
   fillField,
   getButton,
+  openManagerTool,
   pressButton,
   selectAccountMenuItem,
   setTime,
@@ -35,7 +36,7 @@ async function openColleague(overrides = {}, managerOverrides = {}) {
     Object.assign(member, body);
     return new FakeResponse(204);
   });
-  await pressButton('Staff');
+  await openManagerTool('Staff');
   await pressButton(/Tom Okafor/);
   return phone;
 }

@@ -86,3 +86,9 @@ export async function pickValue(label, value) {
   await pressButton(new RegExp(`^${label}: `));
   await submitPicker(value);
 }
+
+/** Opens the Manage screen from Home, and then the row that has `title`. */
+export async function openManagerTool(title) {
+  await pressButton(/^Manage\b/);
+  await pressButton(new RegExp(`^${title}`));
+}

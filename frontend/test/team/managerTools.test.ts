@@ -15,6 +15,7 @@ import {
   advanceTime,
   fillField,
   getButton,
+  openManagerTool,
   pressButton,
   pressElement,
   setTime,
@@ -72,7 +73,7 @@ async function openStaff() {
     activationCode: 'K7MQ-2XWD-9HTB',
     expiresAt: toTestInstant('09:00', '2027-03-15'),
   }));
-  await pressButton('Staff');
+  await openManagerTool('Staff');
   return phone;
 }
 
@@ -102,7 +103,7 @@ describe('the Team card', () => {
 
     await renderApp(phone);
 
-    expect(getButton(/To review/)).toHaveTextContent(/3 waiting/);
+    expect(getButton(/^Manage/)).toHaveTextContent(/3 to review/);
   });
 });
 

@@ -3,7 +3,15 @@ import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correc
 import { screen } from '@testing-library/react-native';
 
 import { buildErrorResponse, FakeResponse } from '../../../dev/fakes/InMemoryServer';
-import { fillField, getButton, openTab, pressButton, setTime, setValue } from '../support/actions';
+import {
+  fillField,
+  getButton,
+  openManagerTool,
+  openTab,
+  pressButton,
+  setTime,
+  setValue,
+} from '../support/actions';
 import { COLLEAGUE_PROFILE } from '../support/profiles';
 import { buildShift } from '../support/shifts';
 import {
@@ -128,7 +136,7 @@ describe("a manager's review", () => {
     server.setHandler(REVIEW_ROUTE, () => new FakeResponse(204));
     server.setHandler('GET /review-items/recount', () => ({ dates: [TEST_DATE] }));
     await renderApp(phone);
-    await pressButton(/To review/);
+    await openManagerTool('Hours to review');
     await pressButton(/Tom Okafor/);
     return phone;
   }
@@ -200,7 +208,7 @@ describe("a manager's review", () => {
 
     await pressButton('Confirm these hours');
 
-    expect(screen.getByText('To review')).toBeOnTheScreen();
+    expect(screen.getByText('Hours to review')).toBeOnTheScreen();
   });
 
   it('suggests the reason for a missed clock off', async () => {
