@@ -1,4 +1,5 @@
 import type { PublishedEmployee } from '@shiftlark/domain/schemas/employee';
+import { uniq } from 'es-toolkit/array';
 
 export const SEED_TIMEZONE = 'Australia/Sydney';
 export const HISTORY_WEEK_COUNT = 8;
@@ -7,13 +8,17 @@ export const HISTORY_WEEK_COUNT = 8;
 export const EMPLOYEE_EXTERNAL_ID = '1001';
 export const COLLEAGUE_EXTERNAL_ID = '1002';
 export const MANAGER_EXTERNAL_ID = '1003';
-/** Has no regular shifts, so can cover any shift. */
+/** Manages only The Wharf. */
+export const LOCATION_MANAGER_EXTERNAL_ID = '1009';
+/** Has no regular shifts and no locations, so can cover any shift. */
 export const NEW_STARTER_EXTERNAL_ID = '1012';
 
 export const VENUE_POSITIONS = {
   'Harbour St': { lat: -33.8587, lng: 151.2086 },
   'The Wharf': { lat: -33.8561, lng: 151.2052 },
 };
+
+const ALL_VENUES = Object.keys(VENUE_POSITIONS);
 
 export interface WeeklyPattern {
   /** 0 is Monday. */
@@ -54,6 +59,7 @@ function defineStaffMember(
       email,
       bankLast4,
       defaultBreakMinutes: 30,
+      locations: uniq(patterns.map(({ location }) => location)),
       ...details,
     },
     patterns,
@@ -71,6 +77,7 @@ export const STAFF = [
       { ...LATE_BAR, dayIndexes: [4] },
     ],
     {
+      locations: ALL_VENUES,
       phone: '0491 570 156',
       address: '4/18 Wattle Lane, Newtown NSW 2042',
       emergencyName: 'Anil Nair',
@@ -78,6 +85,7 @@ export const STAFF = [
     },
   ),
   defineStaffMember('1002', ['Tom', 'Okafor'], [{ ...DINNER, dayIndexes: [1, 2, 3, 5] }], {
+    locations: ALL_VENUES,
     phone: '0491 570 158',
   }),
   defineStaffMember('1003', ['Grace', 'Chen'], [{ ...OFFICE, dayIndexes: [0, 1, 2, 3, 4] }], {
@@ -85,18 +93,24 @@ export const STAFF = [
     phone: '0491 570 159',
   }),
   defineStaffMember('1004', ['Jun', 'Lee'], [{ ...LUNCH, dayIndexes: [0, 2, 4, 6] }]),
-  defineStaffMember('1005', ['Mia', 'Rossi'], [{ ...DAY, dayIndexes: [1, 3, 4, 5, 6] }]),
+  defineStaffMember('1005', ['Mia', 'Rossi'], [{ ...DAY, dayIndexes: [1, 3, 4, 5, 6] }], {
+    locations: ALL_VENUES,
+  }),
   defineStaffMember('1006', ['Sam', 'Walsh'], [{ ...KITCHEN, dayIndexes: [0, 1, 2, 3, 4] }], {
     defaultBreakMinutes: null,
   }),
   defineStaffMember('1007', ['Aisha', 'Rahman'], [{ ...OPENING, dayIndexes: [0, 1, 2, 4] }]),
   defineStaffMember('1008', ['Luca', 'Ferraro'], [{ ...LATE_BAR, dayIndexes: [2, 3, 4, 5] }]),
-  defineStaffMember('1009', ['Hana', 'Kim'], [{ ...DINNER, dayIndexes: [0, 4, 6] }]),
+  defineStaffMember('1009', ['Hana', 'Kim'], [{ ...DINNER, dayIndexes: [0, 4, 6] }], {
+    role: 'manager',
+    managedLocations: ['The Wharf'],
+  }),
   defineStaffMember('1010', ['Ben', 'Taufa'], [{ ...KITCHEN, dayIndexes: [5, 6] }]),
   defineStaffMember(
     '1011',
     ['Alexandra', 'Papadopoulos-Whitfield'],
     [{ ...OPENING, dayIndexes: [5, 6] }],
+    { locations: ALL_VENUES },
   ),
   defineStaffMember('1012', ['Noah', 'Kelly'], []),
 ];
