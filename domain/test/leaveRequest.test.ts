@@ -26,13 +26,25 @@ describe('newLeaveRequestSchema', () => {
     [{ end: '2028-03-30' }, ['end']],
     [{ endTime: undefined }, ['endTime']],
     [{ endTime: '13:00' }, ['endTime']],
-    [{ kind: 'leave', type: 'Annual leave' }, ['startTime']],
+    [{ kind: 'leave', type: 'Annual leave' }, []],
+    [{ weekdays: ['tue', 'thu'] }, []],
+    [{ weekdays: [] }, ['weekdays']],
+    [{ weekdays: ['sun'] }, ['weekdays']],
+    [{ weekdays: ['tue'], end: '2027-03-29' }, ['end']],
+    [{ weekdays: ['tue'], start: '2027-02-30' }, ['start']],
+    [{ weekdays: ['tue'], kind: 'leave', type: 'Annual leave' }, ['weekdays']],
     [{ kind: 'leave', startTime: null, endTime: null }, ['type']],
     [{ note: 'a'.repeat(501) }, ['note']],
   ])('for %o finds the invalid fields %o', (overrides, expectedFields) => {
     expect(listInvalidFields(newLeaveRequestSchema, { ...REQUEST, ...overrides })).toEqual(
       expectedFields,
     );
+  });
+
+  it('sorts weekdays from Monday and removes duplicates', () => {
+    const request = newLeaveRequestSchema.parse({ ...REQUEST, weekdays: ['sun', 'tue', 'tue'] });
+
+    expect(request.weekdays).toEqual(['tue', 'sun']);
   });
 });
 

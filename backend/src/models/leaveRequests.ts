@@ -1,4 +1,5 @@
 import { LEAVE_BLOCK_KINDS } from '@shiftlark/domain/schemas/leaveBlock';
+import { WEEKDAYS } from '@shiftlark/domain/weekdays';
 import { sql } from 'drizzle-orm';
 import { date, index, pgTable, text } from 'drizzle-orm/pg-core';
 
@@ -13,6 +14,7 @@ export const leaveColumns = {
   /** `HH:mm` in the business's zone, like `endTime`. */
   startTime: text(),
   endTime: text(),
+  weekdays: text({ enum: WEEKDAYS }).array(),
 };
 
 export const leaveRequests = pgTable(

@@ -1,5 +1,5 @@
 import { toBusinessDate } from '../businessDate';
-import { isLeaveOnDate } from '../roster/rosterDays';
+import { isLeaveOnDate } from '../roster/leaveDates';
 import { getLeaveInterval } from '../roster/shiftClashes';
 import type { Interval } from '../roster/shiftTimes';
 import type { LeavePeriod } from '../schemas/leaveBlock';

@@ -1,6 +1,8 @@
 import { addCalendarDays, type DateRange, DAYS_PER_WEEK } from '../businessDate';
 import type { LeaveDetails, LeavePeriod } from '../schemas/leaveBlock';
 import type { LeaveRequest } from '../schemas/leaveRequest';
+import { WEEKDAYS } from '../weekdays';
+import { hasLeaveDates } from './leaveDates';
 import { listLeaveIntervals } from './shiftClashes';
 import { areTimesOverlapping } from './shiftTimes';
 
@@ -17,7 +19,7 @@ export function hasSameKindAndDates(left: LeaveDetails, right: LeaveDetails): bo
 
 /** An overnight period extends into the date after its `end`. */
 export function areLeavePeriodsOverlapping(left: LeavePeriod, right: LeavePeriod): boolean {
-  // The times repeat, so periods that overlap do so within a week of the later start.
+  // The times repeat weekly, so periods that overlap do so within a week of the later start.
   const laterStart = left.start > right.start ? left.start : right.start;
   const from = addCalendarDays(laterStart, -1);
   if (left.end < from || right.end < from) return false;
@@ -60,14 +62,24 @@ export function isLeaveCovered(leave: LeaveDetails, blocks: LeaveDetails[]): boo
   const similarBlocks = blocks.filter(
     (block) => getLeaveTypeKey(block) === getLeaveTypeKey(leave) && coversTimes(block, leave),
   );
-  return subtractDates(leave, similarBlocks).length === 0;
+  return (leave.weekdays ?? WEEKDAYS).every((weekday) => {
+    const weekdayBlocks = similarBlocks.filter(
+      ({ weekdays }) => weekdays?.includes(weekday) ?? true,
+    );
+    const uncoveredRuns = subtractDates(leave, weekdayBlocks);
+    return !uncoveredRuns.some((run) => hasLeaveDates({ ...run, weekdays: [weekday] }));
+  });
 }
 
 /** Whether `blocks` cover `request`, or one of them has its kind and dates under another type. */
 export function isRequestGranted(request: LeaveDetails, blocks: LeaveDetails[]): boolean {
   return (
     isLeaveCovered(request, blocks) ||
-    blocks.some((block) => hasSameKindAndDates(block, request) && coversTimes(block, request))
+    blocks.some(
+      (block) =>
+        hasSameKindAndDates(block, request) &&
+        isLeaveCovered(request, [{ ...block, type: request.type }]),
+    )
   );
 }
 

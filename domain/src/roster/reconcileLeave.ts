@@ -46,12 +46,12 @@ function matchLeave({
   replaceRange,
 }: LeaveReconciliation): Map<ListedLeave, StoredLeaveBlock> {
   function isMatch(row: ListedLeave, block: StoredLeaveBlock): boolean {
-    const { startTime = null, endTime = null } = row;
+    const { startTime = null, endTime = null, weekdays = null } = row;
     const hasSameStart =
       row.start === block.start && getLeaveTypeKey(row) === getLeaveTypeKey(block);
     const isInScope =
       block.source === 'app' || isInRange(block, replaceRange) || (!row.externalId && hasSameStart);
-    return isInScope && areLeavePeriodsOverlapping({ ...row, startTime, endTime }, block);
+    return isInScope && areLeavePeriodsOverlapping({ ...row, startTime, endTime, weekdays }, block);
   }
 
   return matchRecords(rows, sortBy(storedBlocks, [(block) => block.source === 'app']), [
@@ -86,6 +86,7 @@ function applyRow(
 ): LeaveTransition {
   const { employeeId, kind, type, start, end, externalId = null } = row;
   const { startTime = before?.startTime ?? null, endTime = before?.endTime ?? null } = row;
+  const { weekdays = before?.weekdays ?? null } = row;
   const fields = {
     employeeId,
     kind,
@@ -94,6 +95,7 @@ function applyRow(
     end,
     startTime,
     endTime,
+    weekdays,
     source: 'desktop',
   } as const;
   const block =

@@ -1,17 +1,12 @@
 import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
-import {
-  type DateRange,
-  isDateInRange,
-  listDates,
-  toBusinessDate,
-  toInstantRange,
-} from '../businessDate';
+import { type DateRange, listDates, toBusinessDate, toInstantRange } from '../businessDate';
 import { calculateElapsedMinutes } from '../hours/workPeriod';
-import type { LeaveBlock, LeavePeriod } from '../schemas/leaveBlock';
+import type { LeaveBlock } from '../schemas/leaveBlock';
 import type { LeaveRequest } from '../schemas/leaveRequest';
 import type { Shift } from '../schemas/shift';
+import { findFirstLeaveDate, isLeaveOnDate } from './leaveDates';
 
 export interface Roster {
   shifts: Shift[];
@@ -20,10 +15,6 @@ export interface Roster {
 
 export interface RosterDay extends Roster {
   date: string;
-}
-
-export function isLeaveOnDate(block: LeavePeriod, date: string): boolean {
-  return isDateInRange(date, { from: block.start, to: block.end });
 }
 
 /** Returns every date of `range`. A shift is on its start date only, and leave on each of its dates. */
@@ -37,12 +28,12 @@ export function buildRosterDays(roster: Roster, range: DateRange, timezone: stri
 }
 
 /**
- * A pending request is shown from `start` to `end`, and a declined request only on `start`. An approved
+ * A pending request is shown on each of its dates, and a declined request only on the first. An approved
  * request is shown as a leave block instead.
  */
 export function isRequestShownOnDate(request: LeaveRequest, date: string): boolean {
   if (request.status === 'pending') return isLeaveOnDate(request, date);
-  return request.status === 'declined' && request.start === date;
+  return request.status === 'declined' && findFirstLeaveDate(request) === date;
 }
 
 /** Sums the minutes of the rostered shifts that start on a business date in `range`. */

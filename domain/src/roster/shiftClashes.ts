@@ -1,8 +1,8 @@
-import { addCalendarDays, type DateRange, listDates, toBusinessDate } from '../businessDate';
+import { addCalendarDays, type DateRange, toBusinessDate } from '../businessDate';
 import { isEmployedOn } from '../schemas/employee';
 import type { LeavePeriod } from '../schemas/leaveBlock';
 import type { Shift } from '../schemas/shift';
-import { isLeaveOnDate } from './rosterDays';
+import { listLeaveDates } from './leaveDates';
 import { areTimesOverlapping, type Interval, toInterval } from './shiftTimes';
 
 const MIDNIGHT = '00:00';
@@ -19,9 +19,7 @@ export function listLeaveIntervals(
   range: DateRange,
   timezone: string,
 ): Interval[] {
-  return listDates(range)
-    .filter((date) => isLeaveOnDate(block, date))
-    .map((date) => getLeaveInterval(block, date, timezone));
+  return listLeaveDates(block, range).map((date) => getLeaveInterval(block, date, timezone));
 }
 
 export function isLeaveDuringShift(block: LeavePeriod, shift: Interval, timezone: string): boolean {

@@ -37,6 +37,7 @@ const rosterLeaveBlockSchema = leaveBlockSchema.pick({
   end: true,
   startTime: true,
   endTime: true,
+  weekdays: true,
 });
 export type RosterLeaveBlock = z.infer<typeof rosterLeaveBlockSchema>;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { normalizeWeekdays, WEEKDAYS } from '../weekdays';
 import {
   dateRangeSchema,
   dateSchema,
@@ -13,6 +14,12 @@ import {
 export const LEAVE_BLOCK_KINDS = ['leave', 'unavailable'] as const;
 export const MAX_LEAVE_TYPE_LENGTH = 200;
 
+export const weekdaysSchema = z
+  .array(z.enum(WEEKDAYS))
+  .min(1, 'Choose at least one day of the week')
+  .max(WEEKDAYS.length)
+  .overwrite(normalizeWeekdays);
+
 export const leaveDetailsSchema = z.object({
   kind: z.enum(LEAVE_BLOCK_KINDS),
   type: z.string(),
@@ -22,6 +29,8 @@ export const leaveDetailsSchema = z.object({
   /** Both null for whole days. Otherwise the times apply to each date. */
   startTime: timeOfDaySchema.nullable(),
   endTime: timeOfDaySchema.nullable(),
+  /** The days on which a repeating block applies. Null for every date from `start` to `end`. */
+  weekdays: weekdaysSchema.nullable().default(null),
 });
 export type LeaveDetails = z.infer<typeof leaveDetailsSchema>;
 export type LeavePeriod = Omit<LeaveDetails, 'kind' | 'type'>;
@@ -54,6 +63,7 @@ export const publishedLeaveBlockSchema = z
     end: dateSchema,
     startTime: timeOfDaySchema.nullish(),
     endTime: timeOfDaySchema.nullish(),
+    weekdays: weekdaysSchema.nullish(),
     cancelled: z.boolean().optional(),
   })
   .superRefine(({ start, end }, context) => {

@@ -1,8 +1,15 @@
 import { z } from 'zod';
 
 import { addCalendarDays, countDays } from '../businessDate';
+import { hasLeaveDates } from '../roster/leaveDates';
+import type { Weekday } from '../weekdays';
 import { createLimitedTextSchema, dateSchema, idSchema, timeOfDaySchema } from './common';
-import { leaveBlockSchema, type LeavePeriod, MAX_LEAVE_TYPE_LENGTH } from './leaveBlock';
+import {
+  leaveBlockSchema,
+  type LeavePeriod,
+  MAX_LEAVE_TYPE_LENGTH,
+  weekdaysSchema,
+} from './leaveBlock';
 import { requestSchema } from './request';
 
 const MAX_LEAVE_DAY_COUNT = 366;
@@ -38,16 +45,18 @@ const leaveRequestFieldsSchema = z
     end: dateSchema,
     startTime: timeOfDaySchema.nullable().default(null),
     endTime: timeOfDaySchema.nullable().default(null),
+    weekdays: weekdaysSchema.nullable().default(null),
     note: createLimitedTextSchema(MAX_NOTE_LENGTH).default(''),
   })
-  .superRefine(({ kind, type, start, end, startTime, endTime }, context) => {
+  .superRefine(({ kind, type, start, end, startTime, endTime, weekdays }, context) => {
     const addError = (field: string, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });
     const endError = findLeaveEndError(start, end);
     if (endError) addError('end', endError);
     if (kind === 'leave' && type === '') addError('type', 'Say which type of leave this is');
-    if (kind === 'leave' && startTime !== null)
-      addError('startTime', 'Only an unavailable time can be part of a day');
+    if (kind === 'leave' && weekdays) addError('weekdays', 'Only an unavailable time can repeat');
+    if (context.issues.length === 0 && !hasLeaveDates({ start, end, weekdays }))
+      addError('weekdays', 'None of these days falls between the first and last day');
     if ((startTime === null) !== (endTime === null))
       addError(startTime === null ? 'startTime' : 'endTime', 'Give both times, or neither');
     if (startTime !== null && startTime === endTime)
@@ -59,18 +68,24 @@ export type LeaveRequestFields = z.infer<typeof leaveRequestFieldsSchema>;
 export const newLeaveRequestSchema = leaveRequestFieldsSchema.safeExtend({ id: idSchema });
 export type NewLeaveRequest = z.infer<typeof newLeaveRequestSchema>;
 
-/** The form keeps `startTime` and `endTime` while `extent` is `allDay`. */
+/** The form keeps its times and `weekdays` while `extent` or `recurrence` hides their fields. */
 export interface LeaveRequestForm extends LeaveRequestFields {
   startTime: string;
   endTime: string;
+  weekdays: Weekday[];
   extent: 'allDay' | 'partDay';
+  recurrence: 'once' | 'weekly';
 }
 
 export function toLeavePeriod(form: LeaveRequestForm): LeavePeriod {
-  const { kind, extent, start, end, startTime, endTime } = form;
-  return kind === 'unavailable' && extent === 'partDay'
-    ? { start, end, startTime, endTime }
-    : { start, end, startTime: null, endTime: null };
+  const isPartDay = form.extent === 'partDay';
+  return {
+    start: form.start,
+    end: form.end,
+    startTime: isPartDay ? form.startTime : null,
+    endTime: isPartDay ? form.endTime : null,
+    weekdays: form.kind === 'unavailable' && form.recurrence === 'weekly' ? form.weekdays : null,
+  };
 }
 
 export function createLeaveRequestFormSchema(

@@ -51,6 +51,7 @@ export function buildLeaveBlock(start, overrides = {}) {
     end: start,
     startTime: null,
     endTime: null,
+    weekdays: null,
     ...overrides,
   };
 }

@@ -102,7 +102,7 @@ async function loadGrantedRequests(
 
 function toValues(block: LeaveBlockRow): RecordValues {
   const fields = pick(block, ['externalId', ...LEAVE_DETAIL_NAMES]);
-  return { ...fields, cancelled: block.isCancelled };
+  return { ...fields, weekdays: block.weekdays?.join(', ') ?? null, cancelled: block.isCancelled };
 }
 
 function describeChange(

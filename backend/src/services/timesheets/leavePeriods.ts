@@ -11,10 +11,10 @@ export function selectLeavePeriods(
   database: Database,
   { from, to }: Record<'from' | 'to', string | SQLWrapper>,
 ): SQL<LeavePeriod[]> {
-  const { start, end, startTime, endTime } = leaveBlocks;
+  const { start, end, startTime, endTime, weekdays } = leaveBlocks;
   return toJsonArray(
     database
-      .select({ row: toJsonObject({ start, end, startTime, endTime }) })
+      .select({ row: toJsonObject({ start, end, startTime, endTime, weekdays }) })
       .from(leaveBlocks)
       .where(
         and(

@@ -41,6 +41,8 @@ const DEFAULT_VALUES: Omit<LeaveRequestForm, 'start' | 'end'> = {
   extent: 'allDay',
   startTime: '09:00',
   endTime: '17:00',
+  recurrence: 'once',
+  weekdays: [],
   note: '',
 };
 

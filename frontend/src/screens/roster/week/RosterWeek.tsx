@@ -4,9 +4,9 @@ import {
   getWeekRange,
   toBusinessDate,
 } from '@shiftlark/domain/businessDate';
+import { isLeaveOnDate } from '@shiftlark/domain/roster/leaveDates';
 import {
   buildRosterDays,
-  isLeaveOnDate,
   isRequestShownOnDate,
   type Roster,
   sumRosteredMinutes,
