@@ -8,7 +8,7 @@ import { employees } from './employees';
 export const messageThreads = pgTable(
   'message_threads',
   {
-    // An employee has one thread, which all managers share.
+    // An employee has one thread, which their managers share.
     employeeId: uuid()
       .primaryKey()
       .references(() => employees.id),
@@ -17,8 +17,13 @@ export const messageThreads = pgTable(
       .references(() => businesses.id),
     lastSequenceNumber: integer().notNull(),
     lastSentAt: instant().notNull(),
+    // These two ignore group messages, and are null in a thread that has no other.
+    lastDirectSequenceNumber: integer(),
+    lastDirectSentAt: instant(),
     /** Incremented whenever a message of the thread is sent or read. */
     revision: integer().notNull().default(1),
   },
   (table) => [index().on(table.businessId, table.lastSentAt, table.employeeId)],
 );
+
+export type MessageThreadRow = typeof messageThreads.$inferSelect;

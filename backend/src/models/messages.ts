@@ -1,9 +1,10 @@
-import { isNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { businesses } from './businesses';
 import { instant } from './columns';
 import { employees } from './employees';
+import { groupMessages } from './groupMessages';
 
 export const messages = pgTable(
   'messages',
@@ -23,6 +24,8 @@ export const messages = pgTable(
     body: text().notNull(),
     sentAt: instant().notNull(),
     readAt: instant(),
+    /** Null for a direct message. */
+    groupMessageId: uuid().references(() => groupMessages.id),
   },
   (table) => [
     // Paging and read marks need a total order, which sentAt does not give.
@@ -30,6 +33,9 @@ export const messages = pgTable(
     index('messages_unread_index')
       .on(table.businessId, table.threadEmployeeId)
       .where(isNull(table.readAt)),
+    index('messages_group_message_index')
+      .on(table.groupMessageId)
+      .where(isNotNull(table.groupMessageId)),
   ],
 );
 

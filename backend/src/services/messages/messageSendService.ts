@@ -68,6 +68,8 @@ async function upsertThread(transaction: Database, message: MessageRow): Promise
   const lastMessageFields = {
     lastSequenceNumber: message.sequenceNumber,
     lastSentAt: message.sentAt,
+    lastDirectSequenceNumber: message.sequenceNumber,
+    lastDirectSentAt: message.sentAt,
   };
   await transaction
     .insert(messageThreads)
@@ -115,6 +117,7 @@ export async function sendMessage(context: EmployeeContext, input: MessageInput)
       body: input.body,
       sentAt: now.toISOString(),
       readAt: null,
+      groupMessageId: null,
     };
     const { rowCount } = await transaction
       .insert(messages)
