@@ -1,5 +1,6 @@
 import { activationCodeSchema } from '@shiftlark/domain/schemas/auth';
 import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
+import { staffLocationSchema } from '@shiftlark/domain/schemas/location';
 import {
   staffMemberParamsSchema,
   staffMemberSchema,
@@ -10,6 +11,7 @@ import { teamMemberSchema } from '@shiftlark/domain/schemas/team';
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { getAccessibleEmployee } from '../services/access/managerScope';
+import { listStaffLocations } from '../services/team/locationService';
 import { issueStaffActivationCode, listStaff } from '../services/team/staffService';
 import { listTeamToday } from '../services/team/teamTodayService';
 
@@ -22,6 +24,15 @@ export function registerTeamRoutes(api: Api): void {
       response: { 200: createPageSchema(teamMemberSchema) },
     },
     handler: (request) => listTeamToday(request.employeeContext, request.query),
+  });
+
+  api.get('/locations', {
+    config: access.managers,
+    schema: {
+      summary: 'List the locations of the current employees that the caller manages',
+      response: { 200: createPageSchema(staffLocationSchema) },
+    },
+    handler: (request) => listStaffLocations(request.employeeContext),
   });
 
   api.get('/staff', {

@@ -133,6 +133,7 @@ export const READ_ROWS = [
     buildRequest: ({ owner }) => ({ query: { employeeId: owner.id } }),
     getMarker: () => '"dates"',
   }),
+  buildManagerRow('GET /locations', { getMarker: () => 'Harbour St' }),
   buildManagerRow('GET /staff', { cursor: { sortName: 'priya nair', id: CURSOR_ID } }),
   buildManagerRow('GET /staff', { buildRequest: () => ({ query: { search: 'priya' } }) }),
   buildManagerRow('GET /staff/:id', {

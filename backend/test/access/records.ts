@@ -54,7 +54,10 @@ export async function createCallers(api) {
   await publishTestEmployee(business, { externalId: suspended.externalId, isSuspended: true });
   return {
     anonymous: api.anonymous,
-    owner: await createTestEmployee(business, { defaultBreakMinutes: 30 }),
+    owner: await createTestEmployee(business, {
+      defaultBreakMinutes: 30,
+      locations: ['Harbour St'],
+    }),
     colleague: await createTestEmployee(business),
     manager: await createTestEmployee(business, { role: 'manager' }),
     otherManager: await createTestEmployee(otherBusiness, { role: 'manager' }),

@@ -171,7 +171,7 @@ export const WRITE_ROWS = [
   },
   {
     route: 'POST /posted-shifts',
-    statuses: ANY_MANAGER,
+    statuses: { ...ANY_MANAGER, otherLocationManager: 404 },
     buildRequest: () => ({ body: buildPostedShift() }),
   },
   {

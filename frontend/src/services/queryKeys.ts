@@ -29,6 +29,7 @@ export const PERSISTED_QUERY_KEYS = {
   messageDraft: ['messages', 'draft'],
   staffList: ['staff', 'list'],
   staffMember: ['staff', 'member'],
+  staffLocations: ['staff', 'locations'],
   fileProblems: ['fileProblems'],
 } as const;
 

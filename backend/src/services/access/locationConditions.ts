@@ -17,14 +17,21 @@ export function toTextArray(values: string[] | Placeholder): SQL {
   return sql`${sql.param(values)}::text[]`;
 }
 
-/** PostgreSQL makes every key, because JavaScript lower-cases some letters differently. */
-export function toLocationKeys(locations: SQLWrapper): SQL {
-  return sql`lower(${locations}::text)::text[]`;
+/** The SQL form of `toLocationKey`. A query uses only this one: the two lower-case some letters differently. */
+export function buildLocationKey(location: SQLWrapper | string): SQL {
+  return sql`replace(lower(${location}::text), ' ', '')`;
 }
 
-/** True when two arrays have a location in common, in any letter case. */
-export function buildOverlapCondition(left: SQLWrapper, right: SQLWrapper): SQL {
-  return sql`(${toLocationKeys(left)} && ${toLocationKeys(right)})`;
+/** Converts the array's text form, which is faster than a subquery over its elements. */
+function buildLocationKeys(locations: SQLWrapper): SQL {
+  return sql`${buildLocationKey(locations)}::text[]`;
+}
+
+export function buildMembershipCondition(
+  locations: SQLWrapper,
+  location: SQLWrapper | string,
+): SQL {
+  return sql`${buildLocationKey(location)} = any(${buildLocationKeys(locations)})`;
 }
 
 export function buildEmployedCondition({ businessId, today }: BusinessDay): SQL {
@@ -51,10 +58,11 @@ export function buildReachCondition(
   locations: SQLWrapper,
 ): SQL {
   const activeManagers = sql`${employees} where ${buildActiveManagerCondition(day)}`;
-  const allManagedKeys = sql`array(select lower(unnest(${employees.managedLocations})) from ${activeManagers})`;
-  return sql`(${buildOverlapCondition(managedLocations, locations)} or not (
+  const managedKey = buildLocationKey(sql`unnest(${employees.managedLocations})`);
+  const keys = buildLocationKeys(locations);
+  return sql`(${keys} && ${buildLocationKeys(managedLocations)} or not (
     exists (select from ${activeManagers} and ${WHOLE_BUSINESS_MANAGER_CONDITION})
-    or ${toLocationKeys(locations)} && ${allManagedKeys}))`;
+    or ${keys} && array(select ${managedKey} from ${activeManagers})))`;
 }
 
 /** True when an available shift at `shiftLocation` is open to an employee who has `locations`. */
@@ -63,5 +71,5 @@ export function buildEligibilityCondition(
   shiftLocation: SQLWrapper | string,
 ): SQL {
   return sql`(${locations} = '{}' or ${shiftLocation} = ''
-    or lower(${shiftLocation}) = any(${toLocationKeys(locations)}))`;
+    or ${buildMembershipCondition(locations, shiftLocation)})`;
 }

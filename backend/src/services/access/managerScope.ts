@@ -18,9 +18,9 @@ import {
   buildActiveManagerCondition,
   buildEligibilityCondition,
   buildEmployedCondition,
+  buildMembershipCondition,
   buildReachCondition,
   type BusinessDay,
-  toLocationKeys,
   toTextArray,
   WHOLE_BUSINESS_MANAGER_CONDITION,
 } from './locationConditions';
@@ -80,6 +80,18 @@ export function buildLocationScopeCondition(
   );
 }
 
+/** Throws `NotFoundError` unless the caller may manage a shift at `location`. */
+export async function assertManagesLocation(
+  database: Database,
+  context: BusinessContext,
+  location: string,
+): Promise<void> {
+  const { rowCount } = await database.execute(
+    sql`select where ${buildLocationScopeCondition(context, location)}`,
+  );
+  if (rowCount === 0) throw new NotFoundError('Location', location);
+}
+
 /** Matches the shifts that a manager or the connector may manage, whoever works them. */
 export function buildShiftScopeCondition(context: ScopeContext): SQL {
   return sql`(${eq(shifts.businessId, context.business.id)}
@@ -99,7 +111,7 @@ export function buildCurrentEmployeeCondition(context: BusinessContext): SQL {
 
 /** Matches the employees who have `location`, in any letter case. */
 export function buildLocationStaffCondition(location: string): SQL {
-  return sql`lower(${location}) = any(${toLocationKeys(employees.locations)})`;
+  return buildMembershipCondition(employees.locations, location);
 }
 
 /** Matches the employees who may take `shift`, and who are notified when it becomes available. */
@@ -110,6 +122,27 @@ export function buildShiftAudienceCondition(
   return sql`(${buildActiveCondition(getBusinessDay(context))}
     and ${employees.id} is distinct from ${shift.employeeId}
     and ${buildEligibilityCondition(employees.locations, shift.location)})`;
+}
+
+/** Groups the active employees by those of `locations` at which they may take an available shift. */
+export function listShiftAudiences(
+  database: Database,
+  context: BusinessContext,
+  locations: string[],
+): Promise<{ locations: string[]; employeeIds: string[] }[]> {
+  const eligibleLocations = sql<string[]>`array(
+    select location from unnest(${toTextArray(locations)}) as location
+    where ${buildEligibilityCondition(employees.locations, sql`location`)})`.as(
+    'eligible_locations',
+  );
+  return database
+    .select({
+      locations: eligibleLocations,
+      employeeIds: sql<string[]>`array_agg(${employees.id})`,
+    })
+    .from(employees)
+    .where(buildActiveCondition(getBusinessDay(context)))
+    .groupBy(eligibleLocations);
 }
 
 /** Matches the shifts at the locations where the caller may request an available one. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Notification } from '@shiftlark/domain/schemas/notification';
-import { and, arrayContains, isNull, not, type SQL, sql } from 'drizzle-orm';
+import { and, isNull } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 
 import { buildAnyOfCondition, selectJsonRows } from '../../data/bulkQueries';
@@ -41,21 +41,6 @@ export async function createNotifications(
   await transaction
     .insert(notifications)
     .select(selectJsonRows(notifications, JSON.stringify(rows)));
-}
-
-/** Stores `draft` for each employee who matches `recipientCondition`, without loading the employees. */
-export async function broadcastNotification(
-  transaction: Database,
-  now: Date,
-  recipientCondition: SQL,
-  { type, refId, target, title, body }: Omit<NotificationDraft, 'employeeId'>,
-): Promise<void> {
-  const enabledCondition = not(arrayContains(employees.disabledNotificationTypes, [type]));
-  await transaction.execute(sql`
-    insert into ${notifications} (id, employee_id, type, ref_id, target, title, body, sent_at)
-    select gen_random_uuid(), ${employees.id}, ${type}, ${refId}, ${JSON.stringify(target)},
-      ${title}, ${body}, ${now.toISOString()}
-    from ${employees} where ${and(recipientCondition, enabledCondition)}`);
 }
 
 /** Deletes the undelivered notifications about `records`, each of which belongs to its `employeeId`. */

@@ -15,7 +15,7 @@ import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { employees } from '../../models/employees';
 import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
-import { buildShiftScopeCondition } from '../access/managerScope';
+import { assertManagesLocation, buildShiftScopeCondition } from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError } from '../errors';
@@ -96,6 +96,7 @@ function isRepeatedPost(storedShift: ShiftRow, shift: ShiftRow): boolean {
 export function postShift(context: EmployeeContext, input: NewPostedShift): Promise<Shift> {
   const shift = createAvailableShift({ ...input, businessId: context.business.id, source: 'app' });
   return runWithBusinessLock(context, async (transaction) => {
+    await assertManagesLocation(transaction, context, shift.location);
     const [storedShift] = await transaction.select().from(shifts).where(eq(shifts.id, shift.id));
     if (storedShift && isRepeatedPost(storedShift, shift)) return storedShift;
     if (storedShift)

@@ -13,19 +13,14 @@ import {
   type RosterUpdate,
   type ShiftTransition,
 } from '@shiftlark/domain/roster/rosterUpdates';
-import { areTimesOverlapping, isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { differenceBy, groupBy, sortBy } from 'es-toolkit';
+import { differenceBy, groupBy } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
-import { buildShiftAudienceCondition } from '../access/managerScope';
 import type { BusinessContext } from '../context';
-import {
-  broadcastNotification,
-  createNotifications,
-  type NotificationDraft,
-} from '../notifications/createNotifications';
+import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
 import type { TimedRequest } from './pendingShiftRequests';
+import { buildAnnouncementDrafts, planShiftAnnouncements } from './shiftAnnouncements';
 
 type NonEmptyArray<Item> = [Item, ...Item[]];
 
@@ -94,49 +89,6 @@ export function buildUncoveredShiftDraft(
   };
 }
 
-/** An open shift that moves to another employee or another part of the day is newly open. */
-function isNewlyOpen({ before, after }: ShiftTransition, now: Date): boolean {
-  const wasOpen =
-    before?.employeeId === after.employeeId &&
-    isShiftOpen(before, now) &&
-    areTimesOverlapping(before, after);
-  return isShiftOpen(after, now) && !wasOpen;
-}
-
-/** Earliest first. The `available_shift` notification describes the first. */
-export function listOpenedShifts(transitions: ShiftTransition[], now: Date): Shift[] {
-  const openedShifts = transitions
-    .filter((transition) => isNewlyOpen(transition, now))
-    .map(({ after }) => after);
-  return sortBy(openedShifts, ['start']);
-}
-
-async function notifyAvailableShifts(
-  transaction: Database,
-  context: BusinessContext,
-  transitions: ShiftTransition[],
-): Promise<void> {
-  const { now, business } = context;
-  const openedShifts = listOpenedShifts(transitions, now);
-  const [firstShift] = openedShifts;
-  if (!firstShift) return;
-
-  const { id, role, location } = firstShift;
-  const description = [describeShiftTime(firstShift, business.timezone), role, location]
-    .filter(Boolean)
-    .join(' · ');
-  const text =
-    openedShifts.length === 1
-      ? { title: 'Shift available', body: description }
-      : { title: `${openedShifts.length} shifts available`, body: `The first is ${description}` };
-  await broadcastNotification(transaction, now, buildShiftAudienceCondition(context, firstShift), {
-    ...text,
-    type: 'available_shift',
-    refId: id,
-    target: { kind: 'available_shifts' },
-  });
-}
-
 /** Omits the updates of a shift that has ended both before and after `transition`. */
 export function listNotifiedUpdates(transition: ShiftTransition, now: string): RosterUpdate[] {
   return listRosterUpdates(transition).filter(
@@ -167,9 +119,10 @@ export async function notifyShiftTransitions(
     // Formatting 20,000 drafts without yielding would block other requests for over a second.
     await setImmediate();
   }
+  const announcements = await planShiftAnnouncements(transaction, context, transitions);
   await createNotifications(transaction, context.now, [
     ...rosterChangeDrafts,
     ...groupByEmployee(requests).map((group) => buildRequestUpdateDraft(group, timezone)),
+    ...announcements.flatMap((announcement) => buildAnnouncementDrafts(announcement, timezone)),
   ]);
-  await notifyAvailableShifts(transaction, context, transitions);
 }

@@ -10,14 +10,12 @@ import type { Shift, ShiftsPublish, ShiftsPublishResponse } from '@shiftlark/dom
 import { compact, groupBy, pick, unionBy, uniq } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
-import { employees } from '../../models/employees';
 import type { ShiftRow } from '../../models/shifts';
-import { buildShiftAudienceCondition } from '../access/managerScope';
 import type { BusinessContext } from '../context';
 import { buildPublishResponse } from '../publishing';
 import type { TimedRequest } from './pendingShiftRequests';
 import { listStoredLocations } from './rosterLocations';
-import { listNotifiedUpdates, listOpenedShifts } from './rosterNotifications';
+import { listNotifiedUpdates } from './rosterNotifications';
 import { listOutcomes } from './rosterRecords';
 import {
   findExternalId,
@@ -25,6 +23,7 @@ import {
   loadRosterStaff,
   type RosterStaff,
 } from './rosterStaff';
+import { planShiftAnnouncements } from './shiftAnnouncements';
 
 const MAX_WARNING_COUNT = 200;
 
@@ -67,18 +66,6 @@ function listWarnings(
   return [...warningsByShiftId.values()];
 }
 
-async function loadAudienceIds(
-  transaction: Database,
-  context: BusinessContext,
-  shift: Shift,
-): Promise<string[]> {
-  const rows = await transaction
-    .select({ id: employees.id })
-    .from(employees)
-    .where(buildShiftAudienceCondition(context, shift));
-  return rows.map((row) => row.id);
-}
-
 export async function buildShiftsResponse(
   transaction: Database,
   context: BusinessContext,
@@ -88,9 +75,8 @@ export async function buildShiftsResponse(
   const now = context.now.toISOString();
   const staff = await loadRosterStaff(transaction, context.business.id);
   const requestsByShiftId = groupBy(plan.pendingRequests, (request) => request.shiftId);
-  const [announcedShift] = input.dryRun ? listOpenedShifts(plan.transitions, context.now) : [];
-  const audienceIds = announcedShift
-    ? await loadAudienceIds(transaction, context, announcedShift)
+  const announcements = input.dryRun
+    ? await planShiftAnnouncements(transaction, context, plan.transitions)
     : [];
 
   function listRecipients(transition: ShiftTransition): string[] {
@@ -101,14 +87,13 @@ export async function buildShiftsResponse(
         ({ employeeId, end }) => end > now && decideRequestByTransition(transition, employeeId),
       )
       .map(({ employeeId }) => employeeId);
+    const audienceIds = announcements
+      .filter(({ firstShift }) => firstShift.id === id)
+      .flatMap(({ employeeIds }) => employeeIds);
     return uniq([
       ...listRecipientExternalIds(staff, assigneeIds, 'roster_change'),
       ...listRecipientExternalIds(staff, requesterIds, 'request_update'),
-      ...listRecipientExternalIds(
-        staff,
-        id === announcedShift?.id ? audienceIds : [],
-        'available_shift',
-      ),
+      ...listRecipientExternalIds(staff, audienceIds, 'available_shift'),
     ]);
   }
 
