@@ -119,6 +119,20 @@ test('cells that are pasted into Today become shifts', async ({ employee, page }
   ]);
 });
 
+test('the second click of a double click decides no request', async ({ employee, page }) => {
+  await requestLeave(employee);
+  await followLink(page, 'Requests');
+  await page.getByRole('button', { name: 'Approve' }).hover();
+  await page.waitForLoadState();
+
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await pressButton(page, 'Decline');
+  await pressButton(page, 'Decline request');
+
+  await expect(page.getByText('Priya Nair’s leave request is declined')).toBeVisible();
+});
+
 test('leave that is approved in Office reaches the phone', async ({
   employee,
   openPhone,

@@ -119,9 +119,9 @@ export const OFFICE_SCENES: OfficeScene[] = [
       await uploadChangedRoster(context);
       // Acts as the lock of a running command until it is stale.
       await mkdir(join(context.office.directory, '.connector.lock'));
-      await pressButton(context.page, 'Send roster');
-      await context.page.getByText('Working on it').waitFor();
+      // A 204 cancels the page's refresh.
       await context.page.route('**/jobs/*', (route) => route.fulfill({ status: 204 }));
+      await pressButton(context.page, 'Send roster');
     },
     expectedText: 'Working on it',
   },
@@ -185,6 +185,15 @@ export const OFFICE_SCENES: OfficeScene[] = [
     path: LATE_PERIOD_PATH,
     prepare: exportWithAdjustments,
     expectedText: 'Download for MYOB',
+  },
+  {
+    name: 'office-export-hours',
+    path: LATE_PERIOD_PATH,
+    prepare: async (context) => {
+      await exportWithAdjustments(context);
+      await followLink(context.page, 'See the hours');
+    },
+    expectedText: 'Everyone',
   },
   {
     name: 'office-export-copy',

@@ -2,7 +2,7 @@ import type { DateRange } from '@shiftlark/domain/businessDate';
 import { type BatchPreview, employeeRosterSchema } from '@shiftlark/domain/schemas/exportPreview';
 import { sumBy } from 'es-toolkit/math';
 
-import { readExportRows } from '../outbox/exportRecords';
+import { type ExportSummary, readExportRows } from '../outbox/exportRecords';
 import { getImportPrefix, type HoursRows, type ImportPrefix } from '../outbox/hoursFiles';
 import { planHours } from '../outbox/planHours';
 import { planInterruptedBatch } from '../outbox/processOutbox';
@@ -16,7 +16,13 @@ import { listExceptions, type PayDayException } from './exceptions';
 import { confirmHolidays, listOpenConflicts } from './exportQuestions';
 import { fetchServerHours, getFingerprint, readPlanOptions } from './planExport';
 
-export interface ExportPreview {
+export interface ExportHours {
+  /** The sums of the file to import. */
+  categoryTotals: PayAmount[];
+  employees: EmployeePreview[];
+}
+
+export interface ExportPreview extends ExportHours {
   /** For `exportPayPeriod`. */
   fingerprint: string;
   /** Whether the hours are those of an interrupted export, which has to finish before newer ones show. */
@@ -27,10 +33,7 @@ export interface ExportPreview {
   /** Includes the adjustments. */
   minutes: number;
   timesheetCount: number;
-  /** The sums of the file to import. */
-  categoryTotals: PayAmount[];
   adjustments: PayAdjustment[];
-  employees: EmployeePreview[];
   exceptions: PayDayException[];
   /** User-facing errors. An export is rejected while there are any. */
   problems: string[];
@@ -105,4 +108,19 @@ export async function previewExport(session: Session, period: DateRange): Promis
     problems: interruptedRows ? [] : plan.problems,
     questionnaire,
   };
+}
+
+/** Returns the hours of an earlier export, without the roster and exceptions that a preview has. */
+export function readExportHours(session: Session, summary: ExportSummary): ExportHours {
+  const rows = selectImportedRows(readExportRows(session, summary), summary.importPrefix);
+  const employees = buildEmployeePreviews({
+    ...rows,
+    period: summary.period,
+    weekStartsOn: session.business.weekStartsOn,
+    payRules: null,
+    earlierTimesheets: [],
+    rosters: [],
+    exceptions: [],
+  });
+  return { categoryTotals: sumByCategory(rows.payLines), employees };
 }

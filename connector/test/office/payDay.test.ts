@@ -74,6 +74,20 @@ it.for([
   expect(listTimesheetFiles(office)).toHaveLength(1);
 });
 
+it("lists each employee's hours in an earlier export", async ({ office }) => {
+  const { path } = await exportHours(office);
+
+  expect((await office.openPage(`${path}/hours`)).text).toMatch(/Priya Nair Employee \S+ 7\.50 Mon 8 March/);
+});
+
+it('counts an excluded day before the period', async ({ office, colleague }) => {
+  await syncWorkPeriod(colleague, { start: '05:00', end: '23:00' });
+
+  const page = await office.openPage('/pay-day?from=2027-03-10&to=2027-03-16');
+
+  expect(page.text).toContain('1 earlier day is still unpaid');
+});
+
 it('names every download after the first as a copy', async ({ office }) => {
   const { path } = await exportHours(office);
   const getDisposition = async () =>

@@ -757,9 +757,6 @@ td .actions {
 .hours td:first-child {
   min-width: 220px;
 }
-.hours td:nth-child(2) {
-  color: var(--secondary-text);
-}
 .hours td:last-child {
   font-weight: 700;
 }
@@ -777,6 +774,7 @@ td .actions {
   padding-block: 6px;
 }
 .hours .day .hint {
+  margin-left: 6px;
   display: inline-block;
 }
 .hours tbody:has([open]) .day {

@@ -43,6 +43,11 @@ document.addEventListener('click', (event) => {
   if (!isNewTab && event.target.closest('a:not([download])')) setBusy(true);
 });
 
+// A double click's second click can land on the next page, where another request has the button.
+document.addEventListener('click', (event) => {
+  if (event.detail > 1 && event.target.closest('button')) event.preventDefault();
+});
+
 // The changes on the page are those of the saved columns.
 document.querySelector('[data-blocks-send]')?.addEventListener('change', () => {
   document.querySelector('#send')?.setAttribute('disabled', '');

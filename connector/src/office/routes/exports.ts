@@ -4,11 +4,12 @@ import { z } from 'zod';
 import { ConnectorError } from '../../errors';
 import { type ExportSummary, listExports } from '../../outbox/exportRecords';
 import { COPY_NAME_PREFIX, rebuildExportFiles } from '../../payDay/exportCopies';
+import { readExportHours } from '../../payDay/previewExport';
 import { LAYOUT_NAMES } from '../../payroll/layoutSettings';
 import type { Session } from '../../session';
 import { type OfficeEnv, parseForm, sendDownload, sendPage } from '../http';
 import { listAdjustmentEntries } from '../state/manualEntries';
-import { renderCopyPage, renderExportPage } from '../views/payDay/exportPages';
+import { renderCopyPage, renderExportPage, renderHoursPage } from '../views/payDay/exportPages';
 
 const layoutSchema = z.enum(LAYOUT_NAMES);
 const downloadFormSchema = z.object({ prefix: z.string(), layout: layoutSchema.optional() });
@@ -26,12 +27,23 @@ exportRoutes.get('/:id', async (context) => {
   if (!summary) return context.notFound();
 
   const page = renderExportPage({
+    url: new URL(context.req.url),
     summary,
     timezone: session.business.timezone,
     isDownloaded: (await office.downloadedExports.readKeys()).has(summary.id),
     adjustments: await listAdjustmentEntries(office, [summary]),
   });
   return sendPage(context, page);
+});
+
+exportRoutes.get('/:id/hours', async (context) => {
+  const session = await context.var.office.openSession();
+  const summary = await findExport(session, context.req.param('id'));
+  if (!summary) return context.notFound();
+
+  const hours = readExportHours(session, summary);
+  const url = new URL(context.req.url);
+  return sendPage(context, renderHoursPage(summary, hours, session.business.timezone, url));
 });
 
 exportRoutes.get('/:id/:layout', async (context) => {

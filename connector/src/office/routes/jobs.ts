@@ -17,7 +17,7 @@ jobRoutes.get('/:id', async (context) => {
 
   const outcome = await Promise.race([job.outcome, setTimeout(RESULT_TIMEOUT_MS, null)]);
   if (!outcome) {
-    context.header('Refresh', '0');
+    context.header('Refresh', '1');
     return sendPage(context, renderProgressPage(job));
   }
   return 'error' in outcome

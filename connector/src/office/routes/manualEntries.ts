@@ -5,7 +5,7 @@ import { type OfficeEnv, parseForm, readForm, redirectTo } from '../http';
 
 const entryFormSchema = z.object({
   isEntered: z.stringbool(),
-  returnPath: z.string().regex(/^\/([\w-][\w/?=&-]*)?$/),
+  returnPath: z.string().regex(/^\/(?!\/)[\w/?=&-]*$/),
 });
 
 export const manualEntryRoutes = new Hono<OfficeEnv>();

@@ -27,12 +27,13 @@ todayRoutes.get('/', async (context) => {
   office.status.pendingRequestCount = overview.pendingRequestCount;
 
   const page = renderTodayPage({
+    url: new URL(context.req.url),
     today,
     timezone: session.business.timezone,
     period,
     overview,
     dueHours,
-    employees: employees.filter((employee) => isEmployedOn(employee, today)),
+    employees: employees.filter((employee) => isEmployedOn(employee, today) && !employee.isSuspended),
     unresolvedFiles: await listUnresolvedFiles(office.paths),
     shiftEntryCount: selectUnentered(shiftEntries).length,
     adjustments: selectUnentered(await listAdjustmentEntries(office, summaries)),

@@ -17,12 +17,13 @@ import type { Page } from './layout';
 import { renderAdjustments } from './payDay/adjustments';
 
 interface TodayView {
+  url: URL;
   today: string;
   timezone: string;
   period: DateRange;
   overview: Overview;
   dueHours: DueHours;
-  /** Those who are employed today. */
+  /** Those who are employed today, and not suspended. */
   employees: Employee[];
   unresolvedFiles: UnresolvedFile[];
   shiftEntryCount: number;
@@ -95,7 +96,7 @@ export function renderTodayPage(view: TodayView): Page {
       view.unresolvedFiles.map(renderUnresolvedFile),
       renderPendingRequests(view),
       renderShiftEntries(view),
-      renderAdjustments(view.adjustments, '/'),
+      renderAdjustments(view.adjustments, view.url),
       renderDataStatus(view.overview, employees, today),
       renderDropZone(),
     ],

@@ -39,6 +39,13 @@ export function renderTable(columns: TableColumn[], rows: Content[][], className
   </table>`;
 }
 
+/** Returns the path and query of `url`, with `parameters` and without its one-time notice. */
+export function getPagePath(url: URL, parameters: Record<string, string> = {}): string {
+  const query = new URLSearchParams({ ...Object.fromEntries(url.searchParams), ...parameters });
+  query.delete('notice');
+  return query.size > 0 ? `${url.pathname}?${query.toString()}` : url.pathname;
+}
+
 /** Returns the items of the page that the query parameter `parameterName` of `url` selects. */
 export function paginateItems<Item>(
   allItems: Item[],
@@ -57,10 +64,7 @@ export function paginateItems<Item>(
   const items = allItems.slice(startIndex, startIndex + PAGE_SIZE);
 
   function renderPageLink(label: string, targetNumber: number): Content {
-    const query = new URLSearchParams(url.search);
-    query.delete('notice');
-    query.set(parameterName, String(targetNumber));
-    return renderLinkButton(`${url.pathname}?${query.toString()}`, { label });
+    return renderLinkButton(getPagePath(url, { [parameterName]: String(targetNumber) }), { label });
   }
 
   const pager = html`<div class="actions end">

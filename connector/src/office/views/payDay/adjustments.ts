@@ -6,7 +6,7 @@ import { type ManualEntry, selectUnentered } from '../../state/manualEntries';
 import { renderCard, renderChip } from '../components/blocks';
 import { renderEntryButton } from '../components/buttons';
 import { type Content, html } from '../components/html';
-import { renderTable } from '../components/tables';
+import { getPagePath, paginateItems, renderTable } from '../components/tables';
 import { formatDay, formatQuantity, joinDetails } from '../format';
 
 function renderAdjustment(adjustment: ManualEntry<PayAdjustment>, returnPath: string): Content[] {
@@ -28,15 +28,18 @@ function renderAdjustment(adjustment: ManualEntry<PayAdjustment>, returnPath: st
 
 export function renderAdjustments(
   adjustments: ManualEntry<PayAdjustment>[],
-  returnPath: string,
+  url: URL,
 ): Content {
   if (adjustments.length === 0) return null;
-  const keys = selectUnentered(adjustments).map(({ key }) => key);
+  const { items, pager } = paginateItems(adjustments, url, 'adjustments');
+  const unenteredCount = selectUnentered(adjustments).length;
+  const keys = selectUnentered(items).map(({ key }) => key);
+  const returnPath = getPagePath(url);
   const card = renderCard(
     {
       title:
-        keys.length > 0
-          ? `${formatCount(keys.length, 'adjustment')} to enter by hand`
+        unenteredCount > 0
+          ? `${formatCount(unenteredCount, 'adjustment')} to enter by hand`
           : 'Every adjustment is entered',
       description:
         'The file that you import leaves these out, so type them into your payroll program.',
@@ -44,7 +47,7 @@ export function renderAdjustments(
         keys.length > 1 &&
         renderEntryButton(
           { keys, isEntered: true, returnPath },
-          { label: 'Mark all as entered', variant: 'secondary' },
+          { label: pager ? 'Mark this page as entered' : 'Mark all as entered', variant: 'secondary' },
         ),
     },
     renderTable(
@@ -54,7 +57,7 @@ export function renderAdjustments(
         { header: 'Amount', kind: 'number' },
         { header: 'Entered', kind: 'action' },
       ],
-      adjustments.map((adjustment) => renderAdjustment(adjustment, returnPath)),
+      items.map((adjustment) => renderAdjustment(adjustment, returnPath)),
     ),
   );
   return html`<div id="manual-entries">${card}</div>`;

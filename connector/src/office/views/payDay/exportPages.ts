@@ -14,6 +14,8 @@ import { type Html, html } from '../components/html';
 import { formatDayOfInstant, formatHours, formatPeriod, formatTime } from '../format';
 import type { Page } from '../layout';
 import { renderAdjustments } from './adjustments';
+import { renderHoursTable } from './hoursTable';
+import type { ExportHours } from '../../../payDay/previewExport';
 
 export const IMPORT_FILE_LABELS: Record<ImportPrefix, string> = {
   timesheets: 'timesheets',
@@ -39,6 +41,7 @@ const COPY_NOTICE: Notice = {
 };
 
 interface ExportView {
+  url: URL;
   summary: ExportSummary;
   timezone: string;
   isDownloaded: boolean;
@@ -79,6 +82,7 @@ function renderOtherLayouts(summary: ExportSummary): Html {
 }
 
 export function renderExportPage({
+  url,
   summary,
   timezone,
   isDownloaded,
@@ -108,9 +112,22 @@ export function renderExportPage({
     content: [
       hero,
       hasImportFile && renderBanner(isDownloaded ? COPY_NOTICE : FIRST_DOWNLOAD_NOTICE),
-      renderAdjustments(adjustments, getExportPath(summary)),
+      renderAdjustments(adjustments, url),
+      renderBanner(
+        { tone: 'plain', title: 'Check the import', lines: ['Compare each person’s total with your payroll program.'] },
+        renderLinkButton(`${getExportPath(summary)}/hours`, { label: 'See the hours' }),
+      ),
       hasImportFile && renderOtherLayouts(summary),
     ],
+  };
+}
+
+export function renderHoursPage({ period }: ExportSummary, hours: ExportHours, timezone: string, url: URL): Page {
+  return {
+    title: `Exported for ${formatPeriod(period)}`,
+    section: 'payDay',
+    isSubpage: true,
+    content: renderHoursTable(hours, timezone, url),
   };
 }
 

@@ -1,10 +1,10 @@
 import { formatFullName } from '@shiftlark/domain/personName';
-import { orderBy, uniq } from 'es-toolkit/array';
+import { compact, orderBy, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import { formatCount, formatNumber } from '../../../formatting';
 import type { DayPreview, EmployeePreview } from '../../../payDay/employeePreviews';
-import type { ExportPreview } from '../../../payDay/previewExport';
+import type { ExportHours } from '../../../payDay/previewExport';
 import type { PayAmount } from '../../../payroll/payLine';
 import { renderChip } from '../components/blocks';
 import { type Content, type Html, html } from '../components/html';
@@ -30,9 +30,8 @@ function formatHoursCell(minutes: number): string {
   return minutes === 0 ? EMPTY_CELL : formatHours(minutes);
 }
 
-/** Returns the cells that follow the first: rostered hours, each of `categories`, and the total. */
+/** Returns a cell for each of `categories`, and one for the total. */
 function listFigures(
-  rosteredMinutes: number,
   amounts: PayAmount[],
   categories: PayAmount[],
 ): Content[] {
@@ -43,7 +42,6 @@ function listFigures(
     return unitCount === 0 ? EMPTY_CELL : formatNumber(unitCount);
   });
   return [
-    formatHoursCell(rosteredMinutes),
     ...categoryCells,
     formatHoursCell(sumBy(amounts, (amount) => amount.minutes)),
   ];
@@ -98,17 +96,19 @@ function renderEmployeeLabel(employee: EmployeePreview): Html {
 }
 
 /** Opening an employee's `details` shows the day rows of the same `tbody`. */
-export function renderHoursTable(preview: ExportPreview, timezone: string, url: URL): Html {
+export function renderHoursTable({ employees, categoryTotals }: ExportHours, timezone: string, url: URL): Html {
+  const totalRosteredMinutes = sumBy(employees, (employee) => employee.rosteredMinutes);
+  const hasRoster = totalRosteredMinutes > 0;
   const categories = orderBy(
-    preview.categoryTotals.filter(({ category }) => category),
+    categoryTotals.filter(({ category }) => category),
     ['minutes'],
     ['desc'],
   );
-  const headers = [
-    'Rostered',
+  const headers = compact([
+    hasRoster && 'Rostered',
     ...categories.map(({ category, units }) => `${category}${units ? ' (units)' : ''}`),
     'Total',
-  ];
+  ]);
   const columns: TableColumn[] = [
     'Employee',
     ...headers.map((header) => ({ header, kind: 'number' as const })),
@@ -120,14 +120,15 @@ export function renderHoursTable(preview: ExportPreview, timezone: string, url: 
     amounts: PayAmount[],
     className?: string,
   ): Html {
+    const rosterCell = hasRoster && html`<span class="muted">${formatHoursCell(rosteredMinutes)}</span>`;
     return renderTableRow(
       columns,
-      [label, ...listFigures(rosteredMinutes, amounts, categories)],
+      compact([label, rosterCell, ...listFigures(amounts, categories)]),
       className,
     );
   }
 
-  const { items, pager } = paginateItems(sortByName(preview.employees), url);
+  const { items, pager } = paginateItems(sortByName(employees), url);
   const bodies = items.map(
     (employee) =>
       html`<tbody>
@@ -135,13 +136,12 @@ export function renderHoursTable(preview: ExportPreview, timezone: string, url: 
         ${employee.days.map((day) => renderRow(renderDayLabel(day, timezone), day.rosteredMinutes, day.payLines, 'day'))}
       </tbody>`,
   );
-  const rosteredMinutes = sumBy(preview.employees, (employee) => employee.rosteredMinutes);
   return html`<div class="card">
     <div class="scroller" tabindex="0" role="region" aria-label="Hours by employee">
       <table class="hours">
         ${renderTableHead(columns)}${bodies}
         <tfoot>
-          ${renderRow('Everyone', rosteredMinutes, preview.categoryTotals)}
+          ${renderRow('Everyone', totalRosteredMinutes, categoryTotals)}
         </tfoot>
       </table>
     </div>

@@ -3,7 +3,6 @@ import { sumBy } from 'es-toolkit/math';
 
 import { formatCount } from '../../../formatting';
 import type { ExportSummary } from '../../../outbox/exportRecords';
-import type { ExportPreview } from '../../../payDay/previewExport';
 import type { PayAdjustment } from '../../../payroll/payLine';
 import type { ManualEntry } from '../../state/manualEntries';
 import { renderCard, renderEmptyState, renderHero } from '../components/blocks';
@@ -23,16 +22,13 @@ import type { Page } from '../layout';
 import { renderAdjustments } from './adjustments';
 import { IMPORT_FILE_LABELS } from './exportPages';
 import { renderHoursTable } from './hoursTable';
-import { renderPreviewNotices } from './previewNotices';
+import { type PreviewView, renderPreviewNotices } from './previewNotices';
 
-interface PayDayView {
+interface PayDayView extends PreviewView {
   url: URL;
-  today: string;
   timezone: string;
-  period: DateRange;
   previousPeriod: DateRange;
   nextPeriod: DateRange;
-  preview: ExportPreview;
   summaries: ExportSummary[];
   adjustments: ManualEntry<PayAdjustment>[];
 }
@@ -149,9 +145,9 @@ export function renderPayDayPage(view: PayDayView): Page {
         label: 'Use these answers',
         fields: { ...period },
       }),
-      renderPreviewNotices(preview, period, view.today),
-      renderAdjustments(view.adjustments, getPeriodPath(period)),
-      preview.employees.length > 0 && renderHoursTable(preview, view.timezone, view.url),
+      renderPreviewNotices(view),
+      renderAdjustments(view.adjustments, view.url),
+      preview.timesheetCount > 0 && renderHoursTable(preview, view.timezone, view.url),
       renderEarlierExports(view),
     ],
   };

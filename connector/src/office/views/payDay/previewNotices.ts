@@ -12,6 +12,14 @@ import { formatDay, formatSubject } from '../format';
 const MAX_PROBLEM_COUNT = 20;
 const MAX_EXPANDED_EXCEPTION_COUNT = 5;
 
+export interface PreviewView {
+  preview: ExportPreview;
+  period: DateRange;
+  today: string;
+  /** Counts the excluded timesheets before `period`, which `preview.exceptions` omits. */
+  earlierReviewDayCount: number;
+}
+
 function renderExceptions(exceptions: PayDayException[], tone: Tone, predicate: string): Content {
   if (exceptions.length === 0) return null;
   const items = exceptions.map(
@@ -31,11 +39,7 @@ function renderExceptions(exceptions: PayDayException[], tone: Tone, predicate: 
   </details>`;
 }
 
-export function renderPreviewNotices(
-  preview: ExportPreview,
-  period: DateRange,
-  today: string,
-): Content {
+export function renderPreviewNotices({ preview, period, today, earlierReviewDayCount }: PreviewView): Content {
   const { problems, adjustments } = preview;
   const [excludedDays, otherDays] = partition(preview.exceptions, ({ isHeldBack }) => isHeldBack);
   const notices = compact<Notice | false>([
@@ -54,6 +58,11 @@ export function renderPreviewNotices(
       title: 'More hours are due than one export holds',
       lines: ['Export these, then come back for the rest.'],
     },
+    earlierReviewDayCount > 0 && {
+      tone: 'warning',
+      title: `${formatSubject(earlierReviewDayCount, 'earlier day')} still unpaid`,
+      lines: ['A manager has to check each one in the app. Go back a period to see whose.'],
+    },
     period.to >= today &&
       preview.timesheetCount > 0 && {
         tone: 'info',
@@ -63,7 +72,7 @@ export function renderPreviewNotices(
     adjustments.length > 0 && {
       tone: 'info',
       title: `The total includes ${formatCount(adjustments.length, 'adjustment')}`,
-      lines: ['The file leaves them out. After the export you get a list to enter by hand.'],
+      lines: ['The file leaves adjustments out. After the export you get a list to enter by hand.'],
     },
   ]);
   return [
