@@ -48,21 +48,26 @@ function toException(conflict: Conflict): PayDayException {
   return { employeeExternalId, firstName, lastName, date, isHeldBack: true, reason };
 }
 
-/** Returns the server's exceptions for `period`, and one for each of `conflicts`, in date order. */
-export async function listExceptions(
+export async function fetchExceptions(
   { api }: Session,
   { from, to }: DateRange,
-  conflicts: Conflict[],
 ): Promise<PayDayException[]> {
   const serverExceptions = await api.listItems(
     '/connector/timesheet-exceptions',
     timesheetExceptionSchema,
     { from, to },
   );
-  const exceptions = serverExceptions.map(({ reasons, ...exception }) => ({
+  return serverExceptions.map(({ reasons, ...exception }) => ({
     ...exception,
     reason: reasons.map((reason) => REASON_TEXTS[reason]).join('. '),
   }));
+}
+
+/** Returns `exceptions` and one for each of `conflicts`, in date order. */
+export function addConflicts(
+  exceptions: PayDayException[],
+  conflicts: Conflict[],
+): PayDayException[] {
   return sortBy([...exceptions, ...conflicts.map(toException)], ['date']);
 }
 

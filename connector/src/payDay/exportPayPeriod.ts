@@ -17,7 +17,12 @@ import type { Question } from '../questions/Question';
 import type { Questionnaire } from '../questions/Questionnaire';
 import { QuestionStore } from '../questions/QuestionStore';
 import type { Session } from '../session';
-import { buildExceptionFile, listExceptions, type PayDayException } from './exceptions';
+import {
+  addConflicts,
+  buildExceptionFile,
+  fetchExceptions,
+  type PayDayException,
+} from './exceptions';
 import { confirmHolidays, listOpenConflicts, saveExportQuestions } from './exportQuestions';
 import {
   fetchServerHours,
@@ -138,7 +143,7 @@ export async function exportPayPeriod(
   if (rejection) return { ...rejection, deliveries, questions };
 
   await questionStore.discardSingleUseAnswers(questionnaire);
-  const exceptions = await listExceptions(session, period, conflicts);
+  const exceptions = addConflicts(await fetchExceptions(session, period), conflicts);
   const exceptionFile = await writeExceptionFile(session, period, exceptions);
   return { status: 'exported', deliveries, questions, exceptions, exceptionFile };
 }

@@ -12,7 +12,7 @@ import type { Questionnaire } from '../questions/Questionnaire';
 import { QuestionStore } from '../questions/QuestionStore';
 import type { Session } from '../session';
 import { buildEmployeePreviews, type EmployeePreview } from './employeePreviews';
-import { listExceptions, type PayDayException } from './exceptions';
+import { addConflicts, fetchExceptions, type PayDayException } from './exceptions';
 import { confirmHolidays, listOpenConflicts } from './exportQuestions';
 import { fetchServerHours, getFingerprint, readPlanOptions } from './planExport';
 
@@ -72,19 +72,20 @@ function selectImportedRows(
 export async function previewExport(session: Session, period: DateRange): Promise<ExportPreview> {
   const questionnaire = (await QuestionStore.load(session)).createQuestionnaire();
   const options = await readPlanOptions(session, period, questionnaire);
-  const batchPreview = await fetchServerHours(session, period);
   const { from, to } = period;
-  const [plan, rosters] = await Promise.all([
-    planHours(session, batchPreview, options),
+  const [batchPreview, serverExceptions, rosters] = await Promise.all([
+    fetchServerHours(session, period),
+    fetchExceptions(session, period),
     session.api.listItems('/connector/rostered-hours', employeeRosterSchema, { from, to }),
   ]);
+  const plan = await planHours(session, batchPreview, options);
   confirmHolidays(questionnaire, plan, session.business.timezone);
 
   const interruptedRows = await findInterruptedRows(session, batchPreview, period);
   const importPrefix = getImportPrefix(options.settings);
   const rows = selectImportedRows(interruptedRows ?? plan, importPrefix);
   const conflicts = listOpenConflicts(questionnaire, plan.ledger.listConflicts());
-  const exceptions = await listExceptions(session, period, conflicts);
+  const exceptions = addConflicts(serverExceptions, conflicts);
 
   return {
     fingerprint: getFingerprint(plan),

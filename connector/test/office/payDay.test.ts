@@ -77,7 +77,9 @@ it.for([
 it("lists each employee's hours in an earlier export", async ({ office }) => {
   const { path } = await exportHours(office);
 
-  expect((await office.openPage(`${path}/hours`)).text).toMatch(/Priya Nair Employee \S+ 7\.50 Mon 8 March/);
+  expect((await office.openPage(`${path}/hours`)).text).toMatch(
+    /Priya Nair Employee \S+ 7\.50 Mon 8 March/,
+  );
 });
 
 it('counts an excluded day before the period', async ({ office, colleague }) => {

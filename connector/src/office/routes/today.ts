@@ -33,7 +33,9 @@ todayRoutes.get('/', async (context) => {
     period,
     overview,
     dueHours,
-    employees: employees.filter((employee) => isEmployedOn(employee, today) && !employee.isSuspended),
+    employees: employees.filter(
+      (employee) => isEmployedOn(employee, today) && !employee.isSuspended,
+    ),
     unresolvedFiles: await listUnresolvedFiles(office.paths),
     shiftEntryCount: selectUnentered(shiftEntries).length,
     adjustments: selectUnentered(await listAdjustmentEntries(office, summaries)),

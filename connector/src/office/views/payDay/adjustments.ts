@@ -26,10 +26,7 @@ function renderAdjustment(adjustment: ManualEntry<PayAdjustment>, returnPath: st
   ];
 }
 
-export function renderAdjustments(
-  adjustments: ManualEntry<PayAdjustment>[],
-  url: URL,
-): Content {
+export function renderAdjustments(adjustments: ManualEntry<PayAdjustment>[], url: URL): Content {
   if (adjustments.length === 0) return null;
   const { items, pager } = paginateItems(adjustments, url, 'adjustments');
   const unenteredCount = selectUnentered(adjustments).length;
@@ -47,7 +44,10 @@ export function renderAdjustments(
         keys.length > 1 &&
         renderEntryButton(
           { keys, isEntered: true, returnPath },
-          { label: pager ? 'Mark this page as entered' : 'Mark all as entered', variant: 'secondary' },
+          {
+            label: pager ? 'Mark this page as entered' : 'Mark all as entered',
+            variant: 'secondary',
+          },
         ),
     },
     renderTable(

@@ -5,6 +5,7 @@ import { formatCount } from '../../../formatting';
 import type { ExportSummary } from '../../../outbox/exportRecords';
 import type { ImportPrefix } from '../../../outbox/hoursFiles';
 import type { OutboxFile } from '../../../outbox/OutboxFile';
+import type { ExportHours } from '../../../payDay/previewExport';
 import { LAYOUT_NAMES, type LayoutName } from '../../../payroll/layoutSettings';
 import type { PayAdjustment } from '../../../payroll/payLine';
 import type { ManualEntry } from '../../state/manualEntries';
@@ -15,7 +16,6 @@ import { formatDayOfInstant, formatHours, formatPeriod, formatTime } from '../fo
 import type { Page } from '../layout';
 import { renderAdjustments } from './adjustments';
 import { renderHoursTable } from './hoursTable';
-import type { ExportHours } from '../../../payDay/previewExport';
 
 export const IMPORT_FILE_LABELS: Record<ImportPrefix, string> = {
   timesheets: 'timesheets',
@@ -114,7 +114,11 @@ export function renderExportPage({
       hasImportFile && renderBanner(isDownloaded ? COPY_NOTICE : FIRST_DOWNLOAD_NOTICE),
       renderAdjustments(adjustments, url),
       renderBanner(
-        { tone: 'plain', title: 'Check the import', lines: ['Compare each person’s total with your payroll program.'] },
+        {
+          tone: 'plain',
+          title: 'Check the import',
+          lines: ['Compare each person’s total with your payroll program.'],
+        },
         renderLinkButton(`${getExportPath(summary)}/hours`, { label: 'See the hours' }),
       ),
       hasImportFile && renderOtherLayouts(summary),
@@ -122,7 +126,12 @@ export function renderExportPage({
   };
 }
 
-export function renderHoursPage({ period }: ExportSummary, hours: ExportHours, timezone: string, url: URL): Page {
+export function renderHoursPage(
+  { period }: ExportSummary,
+  hours: ExportHours,
+  timezone: string,
+  url: URL,
+): Page {
   return {
     title: `Exported for ${formatPeriod(period)}`,
     section: 'payDay',

@@ -31,20 +31,14 @@ function formatHoursCell(minutes: number): string {
 }
 
 /** Returns a cell for each of `categories`, and one for the total. */
-function listFigures(
-  amounts: PayAmount[],
-  categories: PayAmount[],
-): Content[] {
+function listFigures(amounts: PayAmount[], categories: PayAmount[]): Content[] {
   const categoryCells = categories.map(({ category, units }) => {
     const matches = amounts.filter((amount) => amount.category === category);
     if (!units) return formatHoursCell(sumBy(matches, (amount) => amount.minutes));
     const unitCount = sumBy(matches, (amount) => amount.units);
     return unitCount === 0 ? EMPTY_CELL : formatNumber(unitCount);
   });
-  return [
-    ...categoryCells,
-    formatHoursCell(sumBy(amounts, (amount) => amount.minutes)),
-  ];
+  return [...categoryCells, formatHoursCell(sumBy(amounts, (amount) => amount.minutes))];
 }
 
 function describeWork(
@@ -96,7 +90,11 @@ function renderEmployeeLabel(employee: EmployeePreview): Html {
 }
 
 /** Opening an employee's `details` shows the day rows of the same `tbody`. */
-export function renderHoursTable({ employees, categoryTotals }: ExportHours, timezone: string, url: URL): Html {
+export function renderHoursTable(
+  { employees, categoryTotals }: ExportHours,
+  timezone: string,
+  url: URL,
+): Html {
   const totalRosteredMinutes = sumBy(employees, (employee) => employee.rosteredMinutes);
   const hasRoster = totalRosteredMinutes > 0;
   const categories = orderBy(
@@ -120,7 +118,8 @@ export function renderHoursTable({ employees, categoryTotals }: ExportHours, tim
     amounts: PayAmount[],
     className?: string,
   ): Html {
-    const rosterCell = hasRoster && html`<span class="muted">${formatHoursCell(rosteredMinutes)}</span>`;
+    const rosterCell =
+      hasRoster && html`<span class="muted">${formatHoursCell(rosteredMinutes)}</span>`;
     return renderTableRow(
       columns,
       compact([label, rosterCell, ...listFigures(amounts, categories)]),

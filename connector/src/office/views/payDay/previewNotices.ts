@@ -39,7 +39,12 @@ function renderExceptions(exceptions: PayDayException[], tone: Tone, predicate: 
   </details>`;
 }
 
-export function renderPreviewNotices({ preview, period, today, earlierReviewDayCount }: PreviewView): Content {
+export function renderPreviewNotices({
+  preview,
+  period,
+  today,
+  earlierReviewDayCount,
+}: PreviewView): Content {
   const { problems, adjustments } = preview;
   const [excludedDays, otherDays] = partition(preview.exceptions, ({ isHeldBack }) => isHeldBack);
   const notices = compact<Notice | false>([
