@@ -27,7 +27,7 @@ const PATHS_BY_RECORD_SET: Record<RecordSet, string[]> = {
 /** A record set's revision is the JSON of the lists that `server` holds for it. */
 export function addUpdateRoutes(server: InMemoryServer): void {
   server.setHandler('GET /me/updates', (request) => {
-    const { id, role } = server.getCaller(request);
+    const { id, role, managedLocations } = server.getCaller(request);
     const listRequest = { ...request, query: { ...ALL_DATES, threadEmployeeId: id } };
     const unreadMessages = server
       .readItems<Message>('/messages', listRequest)
@@ -36,6 +36,7 @@ export function addUpdateRoutes(server: InMemoryServer): void {
       notifications: server.readItems('/notifications', listRequest),
       unreadMessageCount: unreadMessages.length,
       role,
+      managedLocations,
       revisions: mapValues(PATHS_BY_RECORD_SET, (paths) =>
         JSON.stringify(paths.map((path) => server.readItems(path, listRequest))),
       ),

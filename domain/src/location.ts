@@ -6,3 +6,14 @@ export function toLocationKey(location: string): string {
 export function includesLocation(locations: readonly string[], location: string): boolean {
   return locations.some((other) => toLocationKey(other) === toLocationKey(location));
 }
+
+/** Formats as "Airport, Harbour St and The Wharf". Hermes has no `Intl.ListFormat`. */
+export function formatLocations(locations: readonly string[]): string {
+  if (locations.length <= 1) return locations.join('');
+  return `${locations.slice(0, -1).join(', ')} and ${locations.at(-1)}`;
+}
+
+/** Completes the user-facing "Manages …". */
+export function describeManagedLocations(managedLocations: readonly string[]): string {
+  return formatLocations(managedLocations) || 'the whole business';
+}

@@ -37,6 +37,8 @@ const EMPLOYEE_FIELDS = {
   bankLast4: '4821',
   defaultBreakMinutes: 45,
   payGroup: 'Casual',
+  locations: ['Harbour St'],
+  managedLocations: ['Harbour St'],
   employmentEndDate: '2027-12-31',
   isSuspended: false,
   identity: 'same_person',

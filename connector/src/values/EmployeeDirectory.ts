@@ -11,7 +11,13 @@ const FORMATTED_NUMBER_PATTERN = /^([1-9]\d{0,2}([,. ]\d{3})+|[\d,]+\.0+|[\d.,]+
 
 export type KnownEmployee = Pick<
   PublishedEmployee,
-  'externalId' | 'firstName' | 'lastName' | 'role' | 'email' | 'employmentEndDate'
+  | 'externalId'
+  | 'firstName'
+  | 'lastName'
+  | 'role'
+  | 'managedLocations'
+  | 'email'
+  | 'employmentEndDate'
 >;
 
 type EmployeeIndex = Map<string, KnownEmployee[]>;

@@ -13,6 +13,19 @@ it('finds an employee by a name without its accents', async ({ office, business,
   expect(page.text).not.toContain(employee.externalId);
 });
 
+it('lists what a manager manages and where they work', async ({ office, business }) => {
+  await publishTestEmployee(business, {
+    externalId: '1',
+    role: 'manager',
+    locations: ['Airport', 'Pier Rd'],
+    managedLocations: ['Airport'],
+  });
+
+  const page = await office.openPage('/staff');
+
+  expect(page.text).toContain('Priya Nair 1 Manager of Airport Airport and Pier Rd');
+});
+
 it('issues a code for one employee', async ({ office, employee }) => {
   const { path } = await office.runJob('/staff/invitations', {
     employeeNumber: employee.externalId,

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 import { businessSchema, MAX_BREAK_MINUTES } from './business';
@@ -42,6 +43,12 @@ export type Employee = z.infer<typeof employeeSchema>;
 /** `employmentEndDate` is the last business date of employment, or null for ongoing employment. */
 export function isEmployedOn(employee: Pick<Employee, 'employmentEndDate'>, date: string): boolean {
   return employee.employmentEndDate === null || date <= employee.employmentEndDate;
+}
+
+type Access = Pick<Employee, 'role' | 'managedLocations'>;
+
+export function hasSameAccess(left: Access, right: Access): boolean {
+  return left.role === right.role && isEqual(left.managedLocations, right.managedLocations);
 }
 
 /** The response of `GET /me`. `authSubject` is the `sub` claim of the employee's tokens. */

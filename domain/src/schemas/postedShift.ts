@@ -29,12 +29,13 @@ const postShiftFormSchema = postedShiftTextSchema.extend({
   startTime: timeOfDaySchema,
   endTime: timeOfDaySchema,
 });
+export type PostShiftForm = z.input<typeof postShiftFormSchema>;
 
 /** Validates the manager's form, and converts its date and times in `timezone` to instants. */
 export function createPostShiftFormSchema(
   timezone: string,
   now: Date,
-): z.ZodType<ShiftDetails, z.input<typeof postShiftFormSchema>> {
+): z.ZodType<ShiftDetails, PostShiftForm> {
   return postShiftFormSchema
     .refine((form) => toInterval(form, timezone).start > now.toISOString(), {
       path: ['startTime'],

@@ -37,6 +37,8 @@ const recordChangeSchema = z.object({
 });
 export type RecordChange = z.infer<typeof recordChangeSchema>;
 
+export const MAX_WARNING_COUNT = 200;
+
 /** A row that is valid but probably a mistake. `message` is user-facing, with no final full stop. */
 const publishWarningSchema = z.object({ rowIndex: z.int(), code: z.string(), message: z.string() });
 export type PublishWarning = z.infer<typeof publishWarningSchema>;

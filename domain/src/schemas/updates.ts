@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { addCalendarDays, type DateRange, DAYS_PER_WEEK } from '../businessDate';
-import { EMPLOYEE_ROLES } from './employee';
+import { EMPLOYEE_ROLES, employeeSchema } from './employee';
 import { notificationSchema } from './notification';
 
 const RECENT_WEEKS_BACK = 4;
@@ -35,6 +35,7 @@ export const updatesSchema = z.object({
   unreadMessageCount: z.int(),
   /** Changes to `employee`, with no sign-out, when a manager's employment ends. */
   role: z.enum(EMPLOYEE_ROLES),
+  managedLocations: employeeSchema.shape.managedLocations,
   /** Opaque values. Each changes whenever a record of its set does. A newer API may add sets. */
   revisions: z.looseRecord(z.enum(RECORD_SETS), z.string()),
 });

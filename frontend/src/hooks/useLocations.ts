@@ -12,3 +12,8 @@ export function useLocations(): UseQueryResult<StaffLocation[]> {
     queryFn: () => api.getAllItems('/locations', staffLocationSchema),
   });
 }
+
+/** Empty for a manager of the whole business. A change to it opens a new session. */
+export function useManagedLocations(): string[] {
+  return useSession().initialProfile.managedLocations;
+}

@@ -7,6 +7,8 @@ import {
   type UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
 
+import { ApiResponseError } from './api/apiErrors';
+
 /** Each navigation refetches the stale queries of every mounted screen, hidden tabs included. */
 const NAVIGATION_STALE_TIME_MS = 60_000;
 /** A screen that opens refetches only its own queries, so its stale time is shorter. */
@@ -17,7 +19,14 @@ export const LOCAL_QUERY_OPTIONS = { staleTime: Infinity, refetchOnMount: true }
 
 export function createQueryClient(onError: (error: Error) => void): QueryClient {
   return new QueryClient({
-    queryCache: new QueryCache({ onError }),
+    queryCache: new QueryCache({
+      onError: (error, query) => {
+        // The record is deleted or out of the caller's scope, so its cached copy must not be shown.
+        if (error instanceof ApiResponseError && error.status === 404)
+          query.setState({ data: undefined });
+        onError(error);
+      },
+    }),
     mutationCache: new MutationCache({ onError }),
     defaultOptions: {
       // Offline, a request fails at once and its screen offers Retry, instead of pausing.

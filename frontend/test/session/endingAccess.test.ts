@@ -154,6 +154,31 @@ describe('a manager whose employment ends', () => {
   });
 });
 
+describe('a manager who no longer reaches an employee', () => {
+  it('deletes the cached records at the poll after managedLocations changes', async () => {
+    const { profile, services } = await openColleague();
+    await waitForCacheWrite();
+
+    profile.managedLocations = ['Airport'];
+    await advanceTime(POLL_INTERVAL_MS);
+    await waitForCacheWrite();
+
+    expect(await services.storage.getItem('queryCache')).not.toContain('Okafor');
+    expect(getButton('Clock on')).toBeOnTheScreen();
+  });
+
+  it('hides a cached record whose refetch returns 404', async () => {
+    const { server, services } = await openColleague();
+    server.setHandler(`GET ${COLLEAGUE_PATH}`, () => buildErrorResponse(404, 'not_found'));
+
+    await setValue(services.isForeground, false);
+    await setValue(services.isForeground, true);
+
+    expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
+    expect(screen.queryByText('View timesheets')).toBeNull();
+  });
+});
+
 describe('an activation whose response was lost', () => {
   it('is repeated with the same requestId', async () => {
     const phone = await createTestPhone();

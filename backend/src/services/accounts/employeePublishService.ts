@@ -10,7 +10,7 @@ import {
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
 import type { PublishQuery, PublishResponse } from '@shiftlark/domain/schemas/publish';
 import { eq, sql } from 'drizzle-orm';
-import { isEqual, pick, without } from 'es-toolkit';
+import { isEqual, pick, unionBy, without } from 'es-toolkit';
 
 import {
   buildAnyOfCondition,
@@ -25,6 +25,7 @@ import { runWithBusinessLock } from '../locks';
 import { assertValidRows, buildPublishResponse, findRepeatedRows } from '../publishing';
 import { revokeActivationCodes } from './credentialWrites';
 import { type EmployeeChange, planEmployeeChanges } from './employeePublishPlan';
+import { listLocationWarnings } from './locationWarnings';
 import { revokeAccess } from './revocationService';
 import { revokeSessions } from './sessionService';
 
@@ -150,12 +151,18 @@ export async function publishEmployees(
     await assertNoUndeliveredHours(transaction, business.id, changes);
 
     if (!input.dryRun) await saveChanges(transaction, changes);
-    return buildPublishResponse(changes, input, ({ rowIndex, before, after }) => ({
+    const response = buildPublishResponse(changes, input, ({ rowIndex, before, after }) => ({
       rowIndex,
       employeeExternalId: after.externalId,
       before: before ? pick(before, PUBLISHED_COLUMNS) : null,
       after: pick(after, PUBLISHED_COLUMNS),
       notifiedEmployeeExternalIds: [],
     }));
+    const publishedRows = changes.flatMap(({ rowIndex, after }) =>
+      rowIndex === null ? [] : after,
+    );
+    const allRows = unionBy(publishedRows, storedRows, (row) => row.id);
+    const warnings = await listLocationWarnings(transaction, context, publishedRows, allRows);
+    return warnings.length > 0 ? { ...response, warnings } : response;
   });
 }

@@ -11,6 +11,7 @@ const COLUMN_NAMES = [
   'firstName',
   'lastName',
   'employmentEndDate',
+  'locations',
   'disabledNotificationTypes',
 ] as const;
 

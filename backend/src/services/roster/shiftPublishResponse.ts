@@ -1,13 +1,10 @@
-import { describeShiftTime } from '@shiftlark/domain/notificationText';
-import { formatFullName } from '@shiftlark/domain/personName';
 import {
   decideRequestByTransition,
   type ShiftTransition,
 } from '@shiftlark/domain/roster/rosterUpdates';
-import { findRosterClash } from '@shiftlark/domain/roster/shiftClashes';
-import type { PublishQuery, PublishWarning, RecordValues } from '@shiftlark/domain/schemas/publish';
+import type { PublishQuery, RecordValues } from '@shiftlark/domain/schemas/publish';
 import type { Shift, ShiftsPublish, ShiftsPublishResponse } from '@shiftlark/domain/schemas/shift';
-import { compact, groupBy, pick, unionBy, uniq } from 'es-toolkit';
+import { groupBy, pick, uniq } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
 import type { ShiftRow } from '../../models/shifts';
@@ -24,46 +21,12 @@ import {
   type RosterStaff,
 } from './rosterStaff';
 import { planShiftAnnouncements } from './shiftAnnouncements';
-
-const MAX_WARNING_COUNT = 200;
+import { listShiftWarnings } from './shiftWarnings';
 
 interface ShiftPlan {
   storedShifts: ShiftRow[];
   pendingRequests: TimedRequest[];
   transitions: ShiftTransition<ShiftRow>[];
-}
-
-/** Reports the rows for unfinished shifts that their employee cannot work. An overlap is reported once. */
-function listWarnings(
-  { business: { timezone }, now }: BusinessContext,
-  staff: RosterStaff,
-  { storedShifts, transitions }: ShiftPlan,
-): PublishWarning[] {
-  const nowText = now.toISOString();
-  const newShifts = transitions.map(({ after }) => after);
-  const shiftsByEmployeeId = groupBy(
-    unionBy(newShifts, storedShifts, (shift) => shift.id),
-    (shift) => shift.employeeId ?? '',
-  );
-  const describeShift = (shift: Shift): string =>
-    compact([describeShiftTime(shift, timezone), shift.location]).join(' at ');
-
-  const warningsByShiftId = new Map<string, PublishWarning>();
-  for (const [rowIndex, shift] of newShifts.entries()) {
-    const employee = staff.get(shift.employeeId);
-    if (!employee || shift.end <= nowText) continue;
-    const clash = findRosterClash(shift, shiftsByEmployeeId[employee.id] ?? [], employee, timezone);
-    const otherShift = clash?.code === 'shift_overlap' ? clash.otherShift : undefined;
-    if (!clash || (otherShift && warningsByShiftId.has(otherShift.id))) continue;
-
-    const problem = otherShift
-      ? `twice at once: ${describeShift(shift)}, and ${describeShift(otherShift)}`
-      : `after their End date: ${describeShift(shift)}`;
-    const message = `${formatFullName(employee)} is rostered ${problem}`;
-    warningsByShiftId.set(shift.id, { rowIndex, code: clash.code, message });
-    if (warningsByShiftId.size === MAX_WARNING_COUNT) break;
-  }
-  return [...warningsByShiftId.values()];
 }
 
 export async function buildShiftsResponse(
@@ -104,7 +67,7 @@ export async function buildShiftsResponse(
   }
 
   const outcomes = listOutcomes(plan.transitions, input.shifts.length);
-  const warnings = listWarnings(context, staff, plan);
+  const warnings = listShiftWarnings(context, staff, plan);
   return {
     ...buildPublishResponse(outcomes, input, ({ transition, rowIndex }) => ({
       rowIndex,

@@ -31,6 +31,7 @@ export async function getUpdates(context: EmployeeContext): Promise<Updates> {
     notifications: notifications.items,
     unreadMessageCount: messageSummary.unreadCount,
     role: employee.role,
+    managedLocations: employee.managedLocations,
     revisions: { ...revisions, messages: `${employee.role} ${messageSummary.revision}` },
   };
 }

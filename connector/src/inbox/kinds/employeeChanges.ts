@@ -1,11 +1,17 @@
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { RecordChange, RecordValues } from '@shiftlark/domain/schemas/publish';
 import { mapValues, omit } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 
 import { formatYesOrNo } from '../../outbox/cellFormats';
 import { EMPLOYEE_COLUMNS } from './employeeColumns';
 
 const DETAIL_COLUMNS = omit(EMPLOYEE_COLUMNS, ['externalId', 'firstName', 'lastName']);
+
+function formatValue(value: RecordValues[string] | undefined): string {
+  if (Array.isArray(value)) return value.join('; ');
+  return typeof value === 'boolean' ? formatYesOrNo(value) : String(value ?? '');
+}
 
 /** Returns the name and number, and each detail that `change` sets or alters under its header. */
 export function describeEmployeeValues(
@@ -17,10 +23,9 @@ export function describeEmployeeValues(
     lastName: String(values.lastName),
   });
   const details = mapValues(DETAIL_COLUMNS, ({ header }, key) => {
-    const value = values[key] ?? '';
-    const isChanged = before ? before[key] !== after?.[key] : value !== false;
-    if (value === '' || !isChanged) return '';
-    return `${header}: ${typeof value === 'boolean' ? formatYesOrNo(value) : value}`;
+    const text = formatValue(values[key]);
+    const isChanged = before ? !isEqual(before[key], after?.[key]) : values[key] !== false;
+    return text !== '' && isChanged ? `${header}: ${text}` : '';
   });
   return { employee: `${name} (${values.externalId})`, ...details };
 }

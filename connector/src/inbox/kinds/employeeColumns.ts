@@ -1,5 +1,7 @@
+import { toLocationKey } from '@shiftlark/domain/location';
 import { normalizePhoneNumber } from '@shiftlark/domain/phoneNumber';
 import { EMPLOYEE_ROLES, publishedEmployeeSchema } from '@shiftlark/domain/schemas/employee';
+import { compact, uniqBy } from 'es-toolkit/array';
 
 import type { Columns, ReadContext, RowValues } from '../../table/columns';
 import { CellError } from '../../values/CellError';
@@ -53,10 +55,26 @@ function parseEndDate(text: string, context: ReadContext): string {
   return date;
 }
 
+/** Rejects a cell of only separators, because an empty Manages grants the whole business. */
+function parseLocationList(text: string): string[] {
+  if (/^[\s,;]*$/.test(text)) throw new CellError('names no location');
+  return splitLocations(text, /[;\r\n]/);
+}
+
+export function splitLocations(text: string, separator: RegExp): string[] {
+  return uniqBy(compact(text.split(separator).map((part) => part.trim())), toLocationKey);
+}
+
 const { shape } = publishedEmployeeSchema;
 const CLEARABLE = { isOptional: true, emptyValue: null } as const;
 /** One untidy contact detail must not keep every employee from being published. */
 const CONTACT_DETAIL = { ...CLEARABLE, isLenient: true } as const;
+const LOCATION_LIST = {
+  isOptional: true,
+  emptyValue: [] as string[],
+  parse: parseLocationList,
+  schema: shape.locations,
+} as const;
 
 export const EMPLOYEE_COLUMNS = {
   externalId: {
@@ -108,6 +126,8 @@ export const EMPLOYEE_COLUMNS = {
     schema: shape.defaultBreakMinutes,
   },
   payGroup: { header: 'Pay group', ...CLEARABLE, schema: shape.payGroup },
+  locations: { header: 'Locations', ...LOCATION_LIST },
+  managedLocations: { header: 'Manages', ...LOCATION_LIST },
   employmentEndDate: {
     header: 'End date',
     synonyms: [

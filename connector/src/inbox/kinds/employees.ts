@@ -1,7 +1,8 @@
 import { isReinstatement } from '@shiftlark/domain/employeeIdentity';
+import { describeManagedLocations, toLocationKey } from '@shiftlark/domain/location';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { PublishedEmployee } from '@shiftlark/domain/schemas/employee';
-import { compact } from 'es-toolkit/array';
+import { compact, xorBy } from 'es-toolkit/array';
 
 import { listEmployees } from '../../api/employees';
 import type { Diagnostic } from '../../table/Diagnostics';
@@ -10,6 +11,7 @@ import { defineFileKind, type FileContext, type PublishResult } from '../FileKin
 import { publishRecords } from '../publishing';
 import { describeEmployeeValues } from './employeeChanges';
 import type { EmployeeValues } from './employeeColumns';
+import { resolveCommaLists } from './employeeLocations';
 import {
   confirmChangedNames,
   confirmNewNumbers,
@@ -27,10 +29,15 @@ function describeAccessChanges(
   const before = findAccount(fields, employees);
   if (!before) return [];
   const { externalId, role = before.role, employmentEndDate = before.employmentEndDate } = fields;
+  const { managedLocations: previousLocations = [] } = before;
+  const { managedLocations = previousLocations } = fields;
   const clauses = compact([
     externalId !== before.externalId && `is renumbered from ${before.externalId}`,
     isReinstatement(before, { employmentEndDate }, today) && 'is reinstated',
     role !== before.role && (role === 'manager' ? 'becomes a manager' : 'stops being a manager'),
+    role === 'manager' &&
+      xorBy(previousLocations, managedLocations, toLocationKey).length > 0 &&
+      `now manages ${describeManagedLocations(managedLocations)}`,
   ]);
   return clauses.map((clause) => ({
     rowNumber: row.rowNumber,
@@ -54,6 +61,7 @@ async function publishEmployees(
   context: FileContext,
 ): Promise<PublishResult> {
   let records = readEmployees(table, context);
+  records = resolveCommaLists(records, context);
   records = await confirmChangedNames(records, context);
   records = confirmNewNumbers(records, context);
   records = applyActiveColumn(records, context);

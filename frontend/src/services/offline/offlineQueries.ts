@@ -1,4 +1,4 @@
-import type { Profile } from '@shiftlark/domain/schemas/employee';
+import { hasSameAccess, type Profile } from '@shiftlark/domain/schemas/employee';
 import type { RecordSet, Updates } from '@shiftlark/domain/schemas/updates';
 import type { Query, QueryClient, QueryKey, QueryPersister } from '@tanstack/react-query';
 
@@ -81,7 +81,8 @@ export function applyUpdates(queryClient: QueryClient, updates: Updates): void {
   // Every setQueryData call rewrites the persisted cache.
   if (queryClient.getQueryData(queryKeys.unreadMessageCount) !== updates.unreadMessageCount)
     queryClient.setQueryData(queryKeys.unreadMessageCount, updates.unreadMessageCount);
-  if (queryClient.getQueryData<Profile>(queryKeys.profile)?.role !== updates.role)
+  const profile = queryClient.getQueryData<Profile>(queryKeys.profile);
+  if (profile && !hasSameAccess(profile, updates))
     void queryClient.invalidateQueries({ queryKey: queryKeys.profile, fetchStatus: 'idle' });
 
   void queryClient.invalidateQueries({

@@ -4,7 +4,7 @@ import {
   tokenResponseSchema,
 } from '@shiftlark/domain/schemas/auth';
 import type { CorrectionInput } from '@shiftlark/domain/schemas/correction';
-import { type Profile, profileSchema } from '@shiftlark/domain/schemas/employee';
+import { hasSameAccess, type Profile, profileSchema } from '@shiftlark/domain/schemas/employee';
 import { jwtDecode } from 'jwt-decode';
 
 import { ApiClient } from '../api/ApiClient';
@@ -33,7 +33,7 @@ interface SessionOptions extends StoredSession {
   database: LocalDatabase;
   onUnauthorized: () => void;
   /** Must store `nextSession`, and replace this session with it. */
-  onRoleChanged: (nextSession: StoredSession) => Promise<void>;
+  onAccessChanged: (nextSession: StoredSession) => Promise<void>;
 }
 
 /**
@@ -63,7 +63,7 @@ export class Session {
     () => sendMessages(this.messageQueue, this.queryClient),
     this.reportError,
   );
-  private readonly onRoleChanged: SessionOptions['onRoleChanged'];
+  private readonly onAccessChanged: SessionOptions['onAccessChanged'];
   private pendingPresses: Promise<unknown> = Promise.resolve();
   private token: string;
   private isClosed = false;
@@ -75,7 +75,7 @@ export class Session {
     token,
     profile,
     onUnauthorized,
-    onRoleChanged,
+    onAccessChanged,
   }: SessionOptions) {
     this.services = services;
     this.storage = storage;
@@ -83,7 +83,7 @@ export class Session {
     this.employeeId = profile.id;
     this.initialProfile = profile;
     this.token = token;
-    this.onRoleChanged = onRoleChanged;
+    this.onAccessChanged = onAccessChanged;
     this.api = new ApiClient(services, { getToken: () => this.token, onUnauthorized });
     this.clockQueue = new ClockQueue(database, profile.id, services.createId);
     this.persistOptions = createPersistOptions(services.storage, profile.id, () => this.isOpen);
@@ -117,8 +117,8 @@ export class Session {
     }
 
     const profile = await this.api.get('/me', profileSchema);
-    if (profile.role !== this.initialProfile.role) {
-      await this.onRoleChanged({ token: this.token, profile });
+    if (!hasSameAccess(profile, this.initialProfile)) {
+      await this.onAccessChanged({ token: this.token, profile });
     } else if (this.isOpen) {
       await this.storage.saveProfile(profile);
     }

@@ -145,7 +145,7 @@ export class SessionManager {
       storage: this.storage,
       database: this.database,
       onUnauthorized: () => void this.endSession(session, { wasRevoked: true }),
-      onRoleChanged: (nextSession) => this.reopenSession(session, nextSession),
+      onAccessChanged: (nextSession) => this.reopenSession(session, nextSession),
     });
     this.state.set({ status: 'signed_in', session, sessionKey: this.services.createId() });
   }

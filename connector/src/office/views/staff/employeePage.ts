@@ -1,3 +1,4 @@
+import { formatLocations } from '@shiftlark/domain/location';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 
@@ -7,6 +8,7 @@ import { type Content, html } from '../components/html';
 import { joinDetails } from '../format';
 import type { Page } from '../layout';
 import { renderAccessState } from './accessState';
+import { describeRole } from './describeRole';
 
 export function getEmployeePath(employeeNumber: string): string {
   return `/staff/employee?number=${encodeURIComponent(employeeNumber)}`;
@@ -78,14 +80,17 @@ function renderActions({ externalId: employeeNumber, firstName }: Employee): Con
 }
 
 export function renderEmployeePage(employee: Employee, today: string): Page {
+  const details = joinDetails(
+    `Employee ${employee.externalId}`,
+    employee.role === 'manager' && describeRole(employee),
+    employee.locations.length > 0 && `Works at ${formatLocations(employee.locations)}`,
+  );
   return {
     title: formatFullName(employee),
     section: 'staff',
     isSubpage: true,
     toolbar: html`<div class="actions">
-      <span class="muted"
-        >${joinDetails(`Employee ${employee.externalId}`, employee.role === 'manager' && 'Manager')}</span
-      >
+      <span class="muted">${details}</span>
       ${renderAccessState(employee, today)}
     </div>`,
     content: employee.isSuspended ? renderRestoreAction(employee) : renderActions(employee),

@@ -1,3 +1,4 @@
+import { formatLocations } from '@shiftlark/domain/location';
 import { formatFullName, formatInitials } from '@shiftlark/domain/personName';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
@@ -17,6 +18,7 @@ import { paginateItems, renderTable } from '../components/tables';
 import { sortByName } from '../format';
 import type { Page } from '../layout';
 import { renderAccessState } from './accessState';
+import { describeRole } from './describeRole';
 import { getEmployeePath } from './employeePage';
 
 const FILTER_CHOICES = [
@@ -46,14 +48,15 @@ function renderInvitationPrompt(inviteeCount: number): Content {
   );
 }
 
-function renderEmployee(employee: Employee, today: string): Content[] {
+function renderEmployee(employee: Employee, today: string, hasLocations: boolean): Content[] {
   return [
     html`<a class="person" href="${getEmployeePath(employee.externalId)}">
       <span class="avatar" aria-hidden="true">${formatInitials(employee)}</span
       >${formatFullName(employee)}
     </a>`,
     employee.externalId,
-    employee.role === 'manager' ? 'Manager' : 'Employee',
+    describeRole(employee),
+    ...(hasLocations ? [formatLocations(employee.locations) || 'None'] : []),
     renderAccessState(employee, today),
   ];
 }
@@ -64,6 +67,7 @@ function renderList(employees: Employee[], today: string, url: URL): Html {
     .filter((employee) => matchesStaffSearch(employee, search))
     .filter((employee) => !show || needsInvitation(employee, today));
   const { items, pager } = paginateItems(sortByName(matches), url);
+  const hasLocations = employees.some(({ locations }) => locations.length > 0);
 
   return html`<section class="card">
     <form class="search" action="/staff" role="search">
@@ -82,8 +86,8 @@ function renderList(employees: Employee[], today: string, url: URL): Html {
     ${
       items.length > 0
         ? renderTable(
-            ['Name', 'Number', 'Role', 'App'],
-            items.map((employee) => renderEmployee(employee, today)),
+            ['Name', 'Number', 'Role', ...(hasLocations ? ['Locations'] : []), 'App'],
+            items.map((employee) => renderEmployee(employee, today, hasLocations)),
           )
         : html`<p class="muted">Nobody matches. Try fewer letters, or show everyone.</p>`
     }

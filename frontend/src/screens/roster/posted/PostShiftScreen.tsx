@@ -16,11 +16,14 @@ import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { describeShiftLength, joinParts } from '../../../formatting/roster';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
+import { useManagedLocations } from '../../../hooks/useLocations';
 import { usePostShift } from '../../../hooks/usePostedShifts';
 import { useRevalidation } from '../../../hooks/useRevalidation';
+import { LocationField } from './LocationField';
 
 export function PostShiftScreen(): ReactNode {
   const { timezone, timezoneNotice, today } = useBusinessTime();
+  const [firstLocation = '', ...otherLocations] = useManagedLocations();
   const now = useCurrentTime();
   const { mutate, errorMessage, isPending } = usePostShift();
   const form = useForm({
@@ -30,11 +33,11 @@ export function PostShiftScreen(): ReactNode {
       startTime: '09:00',
       endTime: '17:00',
       role: '',
-      location: '',
+      location: otherLocations.length === 0 ? firstLocation : '',
       notes: '',
     },
   });
-  const { control, formState, handleSubmit, setFocus } = form;
+  const { control, formState, handleSubmit } = form;
   useRevalidation(form);
   const closeForm = useDiscardConfirmation(formState.isDirty);
   const [date, startTime, endTime] = useWatch({ control, name: ['date', 'startTime', 'endTime'] });
@@ -59,18 +62,8 @@ export function PostShiftScreen(): ReactNode {
         label="Role"
         icon="badge-account-outline"
         autoCapitalize="words"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('location')}
       />
-      <TextField
-        control={control}
-        name="location"
-        label="Location"
-        icon="map-marker-outline"
-        autoCapitalize="words"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('notes')}
-      />
+      <LocationField control={control} />
       <TextField
         control={control}
         name="notes"

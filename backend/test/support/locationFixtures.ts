@@ -1,0 +1,23 @@
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { it as apiTest } from './fixtures';
+
+export function createLocationManager(business, location, fields = {}) {
+  return createTestEmployee(business, {
+    role: 'manager',
+    locations: [location],
+    managedLocations: [location],
+    ...fields,
+  });
+}
+
+/** `manager` has the whole business, and `employee` no location. */
+export const it = apiTest.extend({
+  harbourEmployee: async ({ business }, use) =>
+    use(await createTestEmployee(business, { locations: ['Harbour St'] })),
+  airportEmployee: async ({ business }, use) =>
+    use(await createTestEmployee(business, { locations: ['Airport'] })),
+  harbourManager: async ({ business }, use) =>
+    use(await createLocationManager(business, 'Harbour St')),
+  airportManager: async ({ business }, use) =>
+    use(await createLocationManager(business, 'Airport')),
+});
