@@ -1,24 +1,19 @@
 import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
 import { describe, expect } from 'vitest';
 
-import { requireSuccess } from '../../../dev/harness/apiClient';
-import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import {
   listReviewItems,
   postCorrectionDecision,
   submitCorrection,
 } from '../support/correctionRequests';
 import { listItems } from '../support/listItems';
-import { createLocationManager, it } from '../support/locationFixtures';
+import { createLocationManager, it, updateEmployee } from '../support/locationFixtures';
 import { sendMessage } from '../support/messageRequests';
 import { buildPublishedPaySlip, listPaySlips, publishPayRun } from '../support/payRequests';
 
 async function getStaffStatus(manager, employee) {
   return (await manager.get(`/staff/${employee.id}`)).status;
-}
-
-function updateEmployee({ business, externalId }, fields) {
-  return publishTestEmployee(business, { externalId, ...fields });
 }
 
 describe('a location manager', () => {
@@ -179,32 +174,4 @@ describe("a manager's decision on their own correction", () => {
       expect(response.status).toBe(status);
     },
   );
-});
-
-describe.each([
-  ['Manages is narrowed', (manager) => updateEmployee(manager, { managedLocations: ['Airport'] })],
-  [
-    'the employee moves',
-    (_manager, employee) => updateEmployee(employee, { locations: ['Airport'] }),
-  ],
-])('after %s', (_description, endScope) => {
-  it("rejects the manager's activation code", async ({
-    api,
-    business,
-    harbourManager,
-    harbourEmployee,
-  }) => {
-    await publishTestEmployee(business, { externalId: 'owner', role: 'manager' });
-    const { activationCode } = await requireSuccess(
-      harbourManager.post(`/staff/${harbourEmployee.id}/activation-codes`),
-    );
-    await endScope(harbourManager, harbourEmployee);
-
-    const response = await api.anonymous.post('/auth/activate', {
-      ...harbourEmployee.credentials,
-      activationCode,
-    });
-
-    expect(response.status).toBe(401);
-  });
 });

@@ -1,4 +1,4 @@
-import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { it as apiTest } from './fixtures';
 
 export function createLocationManager(business, location, fields = {}) {
@@ -8,6 +8,10 @@ export function createLocationManager(business, location, fields = {}) {
     managedLocations: [location],
     ...fields,
   });
+}
+
+export function updateEmployee({ business, externalId }, fields) {
+  return publishTestEmployee(business, { externalId, ...fields });
 }
 
 /** `manager` has the whole business, and `employee` no location. */

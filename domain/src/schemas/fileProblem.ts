@@ -11,7 +11,7 @@ export const FILE_PROBLEM_STATUSES = ['failed', 'waiting', 'partial'] as const;
 export const fileProblemSchema = z.object({
   fileName: textSchema.max(255),
   status: z.enum(FILE_PROBLEM_STATUSES),
-  /** Shown to every manager, so it must not hold the file's values. */
+  /** Shown to managers, so it must not hold the file's values. */
   description: textSchema.max(1000),
   occurredAt: instantSchema,
 });

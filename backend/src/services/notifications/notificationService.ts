@@ -1,6 +1,5 @@
 import type { Page } from '@shiftlark/domain/schemas/common';
 import {
-  MANAGER_TARGET_KINDS,
   MAX_NOTIFICATION_BATCH_COUNT,
   type Notification,
   NOTIFICATION_TYPES,
@@ -8,28 +7,21 @@ import {
   type NotificationToggle,
 } from '@shiftlark/domain/schemas/notification';
 import { subHours } from 'date-fns/subHours';
-import { and, eq, gte, isNull, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
-import { definePreparedQuery, runInTransaction } from '../../data/database';
+import { runInTransaction } from '../../data/database';
 import { employees } from '../../models/employees';
 import { notifications } from '../../models/notifications';
 import { sessions } from '../../models/sessions';
+import { defineScopedQuery } from '../access/scopedQuery';
 import type { EmployeeContext } from '../context';
+import { buildNotificationScopeCondition } from './notificationScope';
 
 /** Limits the backlog that is delivered to a new phone. */
 const NOTIFICATION_LIFETIME_HOURS = 72;
 
-/** Matches the notifications that were not sent to their recipient as a manager. */
-function buildPersonalCondition(): SQL | undefined {
-  const threadEmployeeId = sql`(${notifications.target} ->> 'threadEmployeeId')::uuid`;
-  return and(
-    notInArray(sql`${notifications.target} ->> 'kind'`, MANAGER_TARGET_KINDS),
-    or(isNull(threadEmployeeId), eq(threadEmployeeId, notifications.employeeId)),
-  );
-}
-
-const selectPendingNotifications = definePreparedQuery((database) =>
+const selectPendingNotifications = defineScopedQuery('select_notifications', (database, context) =>
   database
     .select()
     .from(notifications)
@@ -38,12 +30,11 @@ const selectPendingNotifications = definePreparedQuery((database) =>
         eq(notifications.employeeId, sql.placeholder('employeeId')),
         isNull(notifications.acknowledgedAt),
         gte(notifications.sentAt, sql.placeholder('minSentAt')),
-        or(sql`${sql.placeholder('isManager')}`, buildPersonalCondition()),
+        buildNotificationScopeCondition(context),
       ),
     )
     .orderBy(notifications.sentAt)
-    .limit(MAX_NOTIFICATION_BATCH_COUNT)
-    .prepare('select_pending_notifications'),
+    .limit(MAX_NOTIFICATION_BATCH_COUNT),
 );
 
 export async function savePushToken(
@@ -57,15 +48,11 @@ export async function savePushToken(
 }
 
 /** Oldest first. The list needs no cursor: acknowledging one batch exposes the next. */
-export async function listPendingNotifications({
-  database,
-  employee,
-  now,
-}: EmployeeContext): Promise<Page<Notification>> {
-  const items = await selectPendingNotifications(database).execute({
-    employeeId: employee.id,
-    isManager: employee.role === 'manager',
-    minSentAt: subHours(now, NOTIFICATION_LIFETIME_HOURS).toISOString(),
+export async function listPendingNotifications(
+  context: EmployeeContext,
+): Promise<Page<Notification>> {
+  const items = await selectPendingNotifications(context, {
+    minSentAt: subHours(context.now, NOTIFICATION_LIFETIME_HOURS).toISOString(),
   });
   return { items, nextCursor: null };
 }

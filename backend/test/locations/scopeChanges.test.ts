@@ -1,0 +1,90 @@
+import { describe, expect } from 'vitest';
+
+import { requireSuccess } from '../../../dev/harness/apiClient';
+import { publishTestEmployee } from '../../../dev/harness/testAccounts';
+import { submitCorrection } from '../support/correctionRequests';
+import { listItems } from '../support/listItems';
+import { it as locationTest, updateEmployee } from '../support/locationFixtures';
+import { sendMessage } from '../support/messageRequests';
+import { postShift, publishUpcomingShift, requestShift } from '../support/rosterRequests';
+
+const it = locationTest.extend({
+  // Without one, staff who lose their manager would fall to every manager.
+  wholeBusinessManager: [
+    async ({ business }, use) =>
+      use(await publishTestEmployee(business, { externalId: '1', role: 'manager' })),
+    { auto: true },
+  ],
+});
+
+function moveManager(manager) {
+  return updateEmployee(manager, { managedLocations: ['Airport'] });
+}
+
+describe.each([
+  ['the manager moves', moveManager],
+  [
+    'the employee moves',
+    (_manager, employee) => updateEmployee(employee, { locations: ['Airport'] }),
+  ],
+])('after %s to another location', (_description, endScope) => {
+  it("rejects the manager's activation code", async ({ api, harbourManager, harbourEmployee }) => {
+    const { activationCode } = await requireSuccess(
+      harbourManager.post(`/staff/${harbourEmployee.id}/activation-codes`),
+    );
+
+    await endScope(harbourManager, harbourEmployee);
+
+    const input = { ...harbourEmployee.credentials, activationCode };
+    expect((await api.anonymous.post('/auth/activate', input)).status).toBe(401);
+  });
+
+  it.for([
+    ['message', sendMessage],
+    ['correction', submitCorrection],
+  ])(
+    'omits the queued notification of a %s',
+    async ([, createRecord], { harbourManager, harbourEmployee }) => {
+      await createRecord(harbourEmployee);
+      expect(await listItems(harbourManager, '/notifications')).toHaveLength(1);
+
+      await endScope(harbourManager, harbourEmployee);
+
+      expect(await listItems(harbourManager, '/notifications')).toEqual([]);
+    },
+  );
+});
+
+describe('a manager who stops managing a location', () => {
+  it('gets no queued notification of a shift request there', async ({
+    harbourManager,
+    harbourEmployee,
+  }) => {
+    await requestShift(harbourEmployee, await postShift(harbourManager));
+
+    await moveManager(harbourManager);
+
+    expect(await listItems(harbourManager, '/notifications')).toMatchObject([
+      { type: 'available_shift' },
+    ]);
+  });
+
+  it('still gets the notification of their own shift there', async ({
+    connector,
+    harbourManager,
+  }) => {
+    await publishUpcomingShift(connector, harbourManager);
+
+    await moveManager(harbourManager);
+
+    expect(await listItems(harbourManager, '/notifications')).toMatchObject([
+      { type: 'roster_change' },
+    ]);
+  });
+
+  it('gets the new managedLocations in the next poll', async ({ harbourManager }) => {
+    await moveManager(harbourManager);
+
+    expect((await harbourManager.get('/me/updates')).body.managedLocations).toEqual(['Airport']);
+  });
+});
