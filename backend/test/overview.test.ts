@@ -119,7 +119,7 @@ describe('GET /connector/app-decisions', () => {
     expect(await listItems(connector, '/connector/app-decisions')).toMatchObject([
       {
         outcome: 'filled',
-        approval: { employee: { firstName: 'Priya' }, manager: { firstName: 'Grace' } },
+        approvals: [{ employee: { firstName: 'Priya' }, decidedByName: 'Grace Chen' }],
       },
     ]);
   });

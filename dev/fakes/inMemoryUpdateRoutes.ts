@@ -1,4 +1,5 @@
 import { isIncomingMessage, type Message } from '@shiftlark/domain/schemas/message';
+import type { ShiftWithRequests } from '@shiftlark/domain/schemas/teamRequest';
 import type { RecordSet } from '@shiftlark/domain/schemas/updates';
 import { mapValues } from 'es-toolkit/object';
 
@@ -35,6 +36,10 @@ export function addUpdateRoutes(server: InMemoryServer): void {
     return {
       notifications: server.readItems('/notifications', listRequest),
       unreadMessageCount: unreadMessages.length,
+      requestCount: server
+        .readItems<ShiftWithRequests>('/team/requested-shifts', listRequest)
+        .flatMap((shift) => shift.requests)
+        .filter(({ status, otherDecider }) => status === 'pending' && !otherDecider).length,
       role,
       managedLocations,
       revisions: mapValues(PATHS_BY_RECORD_SET, (paths) =>

@@ -1,4 +1,5 @@
 import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
+import { exportedShiftRequestSchema } from '@shiftlark/domain/schemas/exportBatch';
 import {
   appDecisionSchema,
   dueHoursQuerySchema,
@@ -9,7 +10,7 @@ import {
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { listAppDecisions } from '../services/overview/appDecisionService';
+import { listAppDecisions, listAppDeclines } from '../services/overview/appDecisionService';
 import { getOverview, sumDueHours } from '../services/overview/overviewService';
 import { listPendingRequests } from '../services/overview/pendingRequestService';
 
@@ -50,5 +51,14 @@ export function registerOverviewRoutes(api: Api): void {
       response: { 200: createPageSchema(appDecisionSchema) },
     },
     handler: (request) => listAppDecisions(request.businessContext, request.query),
+  });
+
+  api.get('/connector/app-declines', {
+    config: access.connector,
+    schema: {
+      summary: 'List the requests for published shifts that managers declined recently',
+      response: { 200: createPageSchema(exportedShiftRequestSchema) },
+    },
+    handler: (request) => listAppDeclines(request.businessContext),
   });
 }

@@ -1,6 +1,7 @@
 import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
-import { newPostedShiftSchema, postedShiftSchema } from '@shiftlark/domain/schemas/postedShift';
+import { newPostedShiftSchema } from '@shiftlark/domain/schemas/postedShift';
 import { shiftParamsSchema, shiftSchema } from '@shiftlark/domain/schemas/shift';
+import { shiftWithRequestsSchema } from '@shiftlark/domain/schemas/teamRequest';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
@@ -16,7 +17,7 @@ export function registerPostedShiftRoutes(api: Api): void {
     schema: {
       summary: 'List the upcoming shifts that managers posted, with their requests',
       querystring: pageQuerySchema,
-      response: { 200: createPageSchema(postedShiftSchema) },
+      response: { 200: createPageSchema(shiftWithRequestsSchema) },
     },
     handler: (request) => listPostedShifts(request.employeeContext, request.query),
   });

@@ -21,6 +21,7 @@ import { registerRevocationRoutes } from './revocationController';
 import { registerShiftRoutes } from './shiftController';
 import { registerShiftRequestRoutes } from './shiftRequestController';
 import { registerTeamRoutes } from './teamController';
+import { registerTeamRequestRoutes } from './teamRequestController';
 import { registerTimesheetRoutes } from './timesheetController';
 import { registerUpdateRoutes } from './updateController';
 import { registerWorkSiteRoutes } from './workSiteController';
@@ -48,6 +49,7 @@ export function registerRoutes(api: Api): void {
   registerShiftRoutes(api);
   registerShiftRequestRoutes(api);
   registerTeamRoutes(api);
+  registerTeamRequestRoutes(api);
   registerTimesheetRoutes(api);
   registerUpdateRoutes(api);
   registerWorkSiteRoutes(api);

@@ -17,7 +17,7 @@ import {
 
 const decisionRouteSchema = {
   params: requestParamsSchema,
-  body: requestDecisionSchema.pick({ status: true }),
+  body: requestDecisionSchema,
   response: { 200: shiftRequestSchema },
 };
 
@@ -55,7 +55,7 @@ export function registerShiftRequestRoutes(api: Api): void {
 
   api.post('/shift-requests/:id/decision', {
     config: access.managers,
-    schema: { summary: 'Decide a request for a posted shift', ...decisionRouteSchema },
+    schema: { summary: 'Decide a request for a shift or for cover', ...decisionRouteSchema },
     handler: (request) =>
       decideRequest(request.employeeContext, shiftRequestKind, request.params.id, request.body),
   });

@@ -224,6 +224,7 @@ export const CONNECTOR_ROWS = [
     getMarker: ({ postedShift }) => postedShift.id,
     cursor: SHIFT_CURSOR,
   },
+  { route: 'GET /connector/app-declines', statuses: ANY_CONNECTOR, visibleTo: ['connector'] },
   {
     route: 'POST /connector/exports/:id/ack',
     statuses: expectNoContent(OWN_CONNECTOR),

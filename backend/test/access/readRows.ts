@@ -126,6 +126,12 @@ export const READ_ROWS = [
 
   buildManagerRow('GET /team/today', { cursor: { externalId: '0' } }),
   buildManagerRow('GET /posted-shifts', { cursor: SHIFT_CURSOR }),
+  buildManagerRow('GET /team/requested-shifts', { cursor: SHIFT_CURSOR }),
+  buildManagerRow('GET /team/shift-requests/:id', {
+    statuses: OWN_MANAGER,
+    buildRequest: ({ publishedShiftRequest }) => ({ params: { id: publishedShiftRequest.id } }),
+  }),
+  buildManagerRow('GET /team/leave-requests', { cursor: { start: TEST_DATE, id: CURSOR_ID } }),
   buildManagerRow('GET /review-items', { cursor: { date: TEST_DATE, employeeId: CURSOR_ID } }),
   buildManagerRow('GET /review-items/count', { getMarker: () => '"itemCount":1' }),
   buildManagerRow('GET /review-items/recount', {

@@ -30,6 +30,7 @@ import {
   publishShifts,
   publishUpcomingShift,
   requestShift,
+  sendManagerDecision,
   toUpcomingInstant,
 } from '../support/rosterRequests';
 
@@ -97,6 +98,9 @@ async function createRosterRecords({ owner, manager, connector }) {
       start: toUpcomingInstant('18:00'),
       end: toUpcomingInstant('22:00'),
     }),
+    declinedShiftRequest: await requireSuccess(
+      sendManagerDecision(manager, await requestShift(owner, availableShift), 'declined'),
+    ),
     publishedShiftRequest: await requestShift(owner, availableShift),
     postedShiftRequest: await requestShift(owner, postedShift),
   };

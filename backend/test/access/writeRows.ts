@@ -170,6 +170,14 @@ export const WRITE_ROWS = [
     }),
   },
   {
+    route: 'POST /shift-requests/:id/decision',
+    statuses: OWN_MANAGER,
+    buildRequest: ({ publishedShiftRequest }) => ({
+      params: { id: publishedShiftRequest.id },
+      body: { status: 'declined', reason: 'Too many hours' },
+    }),
+  },
+  {
     route: 'POST /posted-shifts',
     statuses: { ...ANY_MANAGER, otherLocationManager: 404 },
     buildRequest: () => ({ body: buildPostedShift() }),

@@ -76,8 +76,8 @@ export async function assignPublishedShift(employee, shift) {
   await requireSuccess(sendConnectorDecision(employee.business.connector, request, 'approved'));
 }
 
-export function sendManagerDecision(manager, request, status) {
-  return manager.post(`/shift-requests/${request.id}/decision`, { status });
+export function sendManagerDecision(manager, request, status, reason?) {
+  return manager.post(`/shift-requests/${request.id}/decision`, { status, reason });
 }
 
 export function buildPostedShift(overrides = {}) {

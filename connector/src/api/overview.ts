@@ -1,4 +1,8 @@
 import {
+  type ExportedShiftRequest,
+  exportedShiftRequestSchema,
+} from '@shiftlark/domain/schemas/exportBatch';
+import {
   type AppDecision,
   appDecisionSchema,
   type DueHours,
@@ -25,4 +29,8 @@ export function fetchPendingRequests({ api }: Session): Promise<PendingRequests>
 
 export function listAppDecisions({ api }: Session): Promise<AppDecision[]> {
   return api.listItems('/connector/app-decisions', appDecisionSchema);
+}
+
+export function listAppDeclines({ api }: Session): Promise<ExportedShiftRequest[]> {
+  return api.listItems('/connector/app-declines', exportedShiftRequestSchema);
 }

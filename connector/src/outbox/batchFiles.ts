@@ -12,6 +12,7 @@ import { REQUEST_COLUMNS } from '../requests/requestColumns';
 import { listRequests } from '../requests/requestKinds';
 import { formatYesOrNo, formatZonedDateTime, formatZonedTime } from './cellFormats';
 import { EMPLOYEE_COLUMNS, formatRows, type OutboxFile } from './OutboxFile';
+import { buildShiftDecisionFile } from './shiftDecisionFile';
 
 const EVENT_LABELS: Record<ExportedClockEvent['kind'], string> = {
   shift_on: 'Clock on',
@@ -91,6 +92,7 @@ export function buildRecordFiles(batch: ExportBatch, business: Business): Outbox
   );
   return [
     buildRequestFile(batch, business),
+    buildShiftDecisionFile(batch.shiftRequests, timezone),
     buildShiftFile('posted-shifts', activeShifts, timezone),
     buildShiftFile('cancelled-shifts', cancelledShifts, timezone),
     buildClockEventFile(batch.clockEvents, timezone),

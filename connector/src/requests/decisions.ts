@@ -7,6 +7,7 @@ import { type ApiClient, ApiResponseError } from '../api/ApiClient';
 import { type EmployeeRequest, listRequests } from './requestKinds';
 
 const SKIP_REASONS_BY_ERROR_CODE: Record<string, string> = {
+  request_not_pending: 'the request has just been decided or withdrawn',
   shift_unavailable: 'the shift has been filled or cancelled, or has started',
   shift_overlap: 'the employee has another shift at that time',
   employment_ended: "it is after the employee's End date",
@@ -43,6 +44,10 @@ export async function sendDecision(
 ): Promise<string | null> {
   const { path, approvedStatus, declinedStatus } = request.kind;
   const status = isApproved ? approvedStatus : declinedStatus;
+  if (request.decidedByName) {
+    const action = request.endReason ? 'given the shift to someone else' : `${request.status} it`;
+    return `${request.decidedByName} had already ${action} in the app`;
+  }
   if (request.status === status) return null;
   if (request.endReason) return SKIP_REASONS_BY_END_REASON[request.endReason];
   if (request.status !== 'pending') return `the request was already ${request.status}`;

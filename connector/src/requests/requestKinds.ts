@@ -21,6 +21,8 @@ interface RequestRecord extends EmployeeReference {
   /** Of the requests for one shift, only one can be approved. */
   shiftId?: string;
   endReason?: RequestEndReason | null;
+  /** The manager who decided a shift request in the app. */
+  decidedByName?: string | null;
 }
 
 type RecordsByListName = { [Name in RequestListName]: ExportedRequests[Name][number] };

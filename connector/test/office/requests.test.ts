@@ -5,7 +5,12 @@ import {
   requestLeave,
   sendLeaveDecision,
 } from '../../../backend/test/support/leaveRequests';
-import { postFilledShift } from '../../../backend/test/support/rosterRequests';
+import {
+  postFilledShift,
+  publishOfferedShift,
+  requestShift,
+  sendManagerDecision,
+} from '../../../backend/test/support/rosterRequests';
 import { it } from '../support/office';
 
 it('declines a request with its reason', async ({ office, employee }) => {
@@ -71,5 +76,30 @@ describe('a shift that a manager filled', () => {
     await manager.post(`/posted-shifts/${shift.id}/cancellation`);
 
     expect((await office.openPage('/requests')).text).toContain('Cancelled. Take it out');
+  });
+});
+
+describe("a manager's decision for a published shift", () => {
+  it.for([
+    ['approved', 'Tom Okafor covers for Priya Nair Approved by Grace Chen'],
+    ['declined', 'Tom Okafor Grace Chen Too many hours'],
+  ])(
+    'is listed when %s',
+    async ([status, expectedText], { office, manager, employee, colleague }) => {
+      const request = await requestShift(colleague, await publishOfferedShift(employee));
+
+      await sendManagerDecision(manager, request, status, 'Too many hours');
+
+      expect((await office.openPage('/requests')).text).toContain(expectedText);
+    },
+  );
+
+  it('is reported to a later decision', async ({ office, manager, employee, colleague }) => {
+    const request = await requestShift(colleague, await publishOfferedShift(employee));
+    await sendManagerDecision(manager, request, 'declined');
+
+    const page = await office.submitForm('/requests', { id: request.id, isApproved: 'true' });
+
+    expect(page.text).toContain('because Grace Chen had already declined it in the app');
   });
 });

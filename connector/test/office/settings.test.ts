@@ -15,7 +15,15 @@ describe('the business form', () => {
     maxPaidBreakMinutes: '0',
     maxMinutesOutsideRoster: '120',
     maxUnrosteredMinutes: '10',
+    canManagersFillPublishedShifts: 'true',
   };
+
+  it("turns off managers' decisions", async ({ office, connector }) => {
+    await office.submitForm('/settings', { ...FIELDS, canManagersFillPublishedShifts: 'false' });
+
+    const { body } = await connector.get('/connector/business');
+    expect(body.canManagersFillPublishedShifts).toBe(false);
+  });
 
   it('keeps the other settings of connector.json', async ({ office }) => {
     office.writeFile('connector.json', JSON.stringify({ payPeriod: PAY_PERIOD, dateOrder: 'MDY' }));

@@ -68,13 +68,15 @@ export type ExportedTimesheet = z.infer<typeof exportedTimesheetSchema>;
 const exportedDetailChangeSchema = detailChangeSchema.extend(employeeReferenceSchema.shape);
 export type ExportedDetailChange = z.infer<typeof exportedDetailChangeSchema>;
 
-const exportedShiftRequestSchema = shiftRequestSchema.extend({
+export const exportedShiftRequestSchema = shiftRequestSchema.extend({
   ...employeeReferenceSchema.shape,
   /** `shiftId`, for a shift that was published without an `externalId`. */
   shiftExternalId: z.string(),
   shift: shiftDetailsSchema.omit({ notes: true }),
   /** The employee who offered the shift for cover. Null for an unfilled shift. */
   coveredEmployee: employeeReferenceSchema.nullable(),
+  /** Whether the requester has the shift. It can be cancelled or reassigned after approval. */
+  isShiftAssigned: z.boolean().optional(),
   clashingLeave: z.array(clashingLeaveSchema).optional(),
 });
 export type ExportedShiftRequest = z.infer<typeof exportedShiftRequestSchema>;

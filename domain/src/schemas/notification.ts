@@ -18,6 +18,7 @@ const notificationTargetSchema = z.discriminatedUnion('kind', [
   // An app that does not know a `view` opens the screen of its `kind`.
   z.object({ kind: z.literal('roster'), date: dateSchema, view: z.literal('changes').optional() }),
   z.object({ kind: z.literal('available_shifts'), view: z.literal('requests').optional() }),
+  // Opens Requests. Release 1 apps show requests in Posted shifts, and know only this name.
   z.object({ kind: z.literal('posted_shifts') }),
   z.object({ kind: z.literal('available_shift'), shiftId: idSchema }),
   z.object({ kind: z.literal('find_cover'), shiftId: idSchema }),

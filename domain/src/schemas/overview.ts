@@ -69,14 +69,16 @@ export type PendingRequests = z.infer<typeof pendingRequestsSchema>;
 export const appDecisionSchema = shiftDetailsSchema.omit({ notes: true }).extend({
   id: idSchema,
   outcome: z.enum(['posted', 'filled', 'cancelled']),
-  /** The last approved request for the shift. */
-  approval: z
-    .object({
+  /** False once the desktop system has published the shift. */
+  isPosted: z.boolean(),
+  /** The approved requests for the shift, oldest first. */
+  approvals: z.array(
+    z.object({
       requestId: idSchema,
       employee: personNameSchema,
       coveredEmployee: personNameSchema.nullable(),
-      manager: personNameSchema.nullable(),
-    })
-    .nullable(),
+      decidedByName: z.string().nullable(),
+    }),
+  ),
 });
 export type AppDecision = z.infer<typeof appDecisionSchema>;

@@ -13,9 +13,7 @@ import {
   MAX_SHIFT_LABEL_LENGTH,
   MAX_SHIFT_NOTES_LENGTH,
   type ShiftDetails,
-  shiftSchema,
 } from './shift';
-import { clashingLeaveSchema, shiftRequestSchema } from './shiftRequest';
 
 /** The fields that the manager's form and the API share. */
 const postedShiftTextSchema = z.object({
@@ -58,15 +56,3 @@ export const newPostedShiftSchema = postedShiftTextSchema
   .extend({ id: idSchema, start: instantSchema, end: instantSchema })
   .superRefine(checkEndIsAfterStart);
 export type NewPostedShift = z.infer<typeof newPostedShiftSchema>;
-
-const postedShiftRequestSchema = shiftRequestSchema.extend({
-  employee: z.object({ firstName: z.string(), lastName: z.string() }),
-  clashingLeave: z.array(clashingLeaveSchema).optional(),
-});
-export type PostedShiftRequest = z.infer<typeof postedShiftRequestSchema>;
-
-export const postedShiftSchema = shiftSchema.extend({
-  /** The assignee's approved request, then the pending requests, oldest first. */
-  requests: z.array(postedShiftRequestSchema),
-});
-export type PostedShift = z.infer<typeof postedShiftSchema>;

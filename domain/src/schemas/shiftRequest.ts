@@ -22,6 +22,10 @@ export const shiftRequestSchema = requestSchema.extend({
   shiftId: idSchema,
   /** Set when `status` became `declined` through a change to the roster, and not by a decision. */
   endReason: z.enum(REQUEST_END_REASONS).nullish(),
+  /** Given with the decision. */
+  reason: z.string().nullish(),
+  /** The manager who decided the request, or who approved a competing one. */
+  decidedByName: z.string().nullish(),
 });
 export type ShiftRequest = z.infer<typeof shiftRequestSchema>;
 

@@ -33,6 +33,8 @@ export type RecordSet = (typeof RECORD_SETS)[number];
 export const updatesSchema = z.object({
   notifications: z.array(notificationSchema),
   unreadMessageCount: z.int(),
+  /** Counts the shift requests that the caller can decide. */
+  requestCount: z.int(),
   /** Changes to `employee`, with no sign-out, when a manager's employment ends. */
   role: z.enum(EMPLOYEE_ROLES),
   managedLocations: employeeSchema.shape.managedLocations,

@@ -30,7 +30,7 @@ function getTargetRoute(target: NotificationTarget): StackRoute {
       return { name: 'Tabs', params: { screen: 'Roster', params } };
     }
     case 'posted_shifts':
-      return { name: 'PostedShifts' };
+      return { name: 'Requests' };
     case 'available_shift':
       return { name: 'AvailableShift', params: { shiftId: target.shiftId } };
     case 'find_cover':

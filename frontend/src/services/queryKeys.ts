@@ -19,6 +19,8 @@ export const PERSISTED_QUERY_KEYS = {
   changedLeave: ['roster', 'changedLeave'],
   availableShifts: ['roster', 'availableShifts'],
   postedShifts: ['roster', 'postedShifts'],
+  teamRequests: ['roster', 'teamRequests'],
+  requestCount: ['requestCount'],
   leaveRequests: ['roster', 'leaveRequests'],
   workSites: ['roster', 'workSites'],
   paySlips: ['paySlips'],

@@ -15,7 +15,7 @@ import { claimEmployeeRecords, EMPLOYEE_REFERENCE_COLUMNS } from './recordExport
 
 const coveredEmployees = alias(employees, 'covered_employees');
 
-/** Omits an unknown id, and a request for a posted shift, which a manager decides. */
+/** Omits an unknown id, and a request for a posted shift, which is exported with its employee instead. */
 async function selectRequests(
   database: Database,
   businessId: string,
@@ -34,6 +34,7 @@ async function selectRequests(
         ...getTableColumns(shiftRequests),
         ...EMPLOYEE_REFERENCE_COLUMNS,
         shiftExternalId: sql<string>`coalesce(${shifts.externalId}, ${shifts.id}::text)`,
+        isShiftAssigned: sql<boolean>`${shifts.status} = 'rostered' and ${shifts.employeeId} is not distinct from ${employees.id}`,
         shift: {
           start: shifts.start,
           end: shifts.end,

@@ -1,26 +1,14 @@
-import {
-  type DateRange,
-  getWeekRange,
-  toBusinessDate,
-  toInstant,
-} from '@shiftlark/domain/businessDate';
-import { calculateMinutesBetween } from '@shiftlark/domain/duration';
 import type { PersonName } from '@shiftlark/domain/personName';
 import { areLeavePeriodsOverlapping, getLeaveTypeKey } from '@shiftlark/domain/roster/leavePeriods';
-import { sumRosteredMinutes } from '@shiftlark/domain/roster/rosterDays';
-import type {
-  ExportedLeaveRequest,
-  ExportedShiftRequest,
-} from '@shiftlark/domain/schemas/exportBatch';
+import type { ExportedLeaveRequest } from '@shiftlark/domain/schemas/exportBatch';
 import type {
   ColleagueAbsence,
   PendingLeaveRequest,
   PendingRequests,
-  PendingShiftRequest,
 } from '@shiftlark/domain/schemas/overview';
 import type { RosterRequest } from '@shiftlark/domain/schemas/request';
 import { and, eq, getTableColumns, gte, inArray, lte, not } from 'drizzle-orm';
-import { groupBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { detailChanges } from '../../models/detailChanges';
@@ -32,6 +20,7 @@ import { shiftRequests } from '../../models/shiftRequests';
 import { shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
 import { findRequests } from '../exports/requestExport';
+import { addWeekMinutes } from '../roster/weekMinutes';
 
 const MAX_ABSENCE_COUNT = 5;
 
@@ -140,40 +129,6 @@ async function addLeaveContext(
       otherAbsences: otherAbsences.slice(0, MAX_ABSENCE_COUNT),
       otherAbsenceCount: otherAbsences.length,
     };
-  });
-}
-
-async function addWeekMinutes(
-  { database, business }: BusinessContext,
-  requests: ExportedShiftRequest[],
-): Promise<PendingShiftRequest[]> {
-  const { timezone, weekStartsOn } = business;
-  const getWeek = (instant: string): DateRange =>
-    getWeekRange(toBusinessDate(instant, timezone), weekStartsOn);
-  const [firstStart] = requests.map(({ shift }) => shift.start).sort();
-  if (!firstStart) return [];
-
-  const rosteredShifts = await database
-    .select()
-    .from(shifts)
-    .where(
-      and(
-        buildAnyOfCondition(
-          shifts.employeeId,
-          requests.map((request) => request.employeeId),
-        ),
-        gte(shifts.start, toInstant(getWeek(firstStart).from, '00:00', timezone)),
-      ),
-    );
-  const shiftsByEmployeeId = groupBy(rosteredShifts, (shift) => shift.employeeId ?? '');
-  return requests.map((request) => {
-    const { start, end } = request.shift;
-    const rosteredMinutes = sumRosteredMinutes(
-      shiftsByEmployeeId[request.employeeId] ?? [],
-      getWeek(start),
-      timezone,
-    );
-    return { ...request, weekMinutes: rosteredMinutes + calculateMinutesBetween(start, end) };
   });
 }
 

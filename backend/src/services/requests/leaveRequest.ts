@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { describeLeaveOutcome } from '@shiftlark/domain/notificationText';
+import { formatFullName } from '@shiftlark/domain/personName';
 import {
   findLeaveOverlap,
   isRequestGranted,
@@ -29,9 +30,9 @@ import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
 import { buildActiveLeaveCondition } from '../roster/leaveBlockService';
 import { loadPendingLeaveRequests } from '../roster/requestClashes';
-import type { RequestKind } from './requestService';
+import { notifyManagers, type RequestKind } from './requestService';
 
-const requestKeyset = defineKeyset({
+export const leaveRequestKeyset = defineKeyset({
   columns: { start: leaveRequests.start, id: leaveRequests.id },
   schema: leaveRequestSchema.pick({ start: true, id: true }),
 });
@@ -48,12 +49,12 @@ export async function listLeaveRequests(
       and(
         eq(leaveRequests.employeeId, employee.id),
         gte(leaveRequests.end, getEarliestLeaveDate(toBusinessDate(now, business.timezone))),
-        requestKeyset.buildCursorCondition(cursor),
+        leaveRequestKeyset.buildCursorCondition(cursor),
       ),
     )
-    .orderBy(...requestKeyset.orderBy)
-    .limit(requestKeyset.limit);
-  return requestKeyset.buildPage(rows);
+    .orderBy(...leaveRequestKeyset.orderBy)
+    .limit(leaveRequestKeyset.limit);
+  return leaveRequestKeyset.buildPage(rows);
 }
 
 /** Includes the adjacent dates, which an overnight period reaches. */
@@ -119,6 +120,12 @@ export function requestLeave(
       createdAt: context.now.toISOString(),
     };
     await transaction.insert(leaveRequests).values(request);
+    const { title, body } = describeLeaveOutcome(request, 'requested');
+    await notifyManagers(transaction, context, request.id, {
+      title,
+      body: `${formatFullName(context.employee)}: ${body}`,
+      target: { kind: 'posted_shifts' },
+    });
     return request;
   });
 }

@@ -1,5 +1,13 @@
+import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { without } from 'es-toolkit';
+
 import type { Database } from '../../data/database';
-import { assertCanDecideFor, findAccessibleEmployee, listManagerIds } from '../access/managerScope';
+import {
+  assertCanDecideFor,
+  findAccessibleEmployee,
+  listManagerIds,
+  listShiftManagerIds,
+} from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { ConflictError, NotFoundError } from '../errors';
@@ -27,6 +35,8 @@ export interface RequestKind<Request extends StoredRequest, Context = BusinessCo
   notPendingErrorCode: string;
   ownRequestErrorCode?: 'own_timesheet';
   findRequest: (transaction: Database, id: string) => Promise<Request | undefined>;
+  /** Replaces the check that the caller may decide for the request's employee. */
+  authorizeDecision?: (transaction: Database, context: Context, request: Request) => Promise<void>;
   /** Runs before the pending check, so its more specific error takes precedence. */
   assertDecidable?: (
     transaction: Database,
@@ -50,14 +60,17 @@ function assertPending({ id, status }: StoredRequest, errorCode: string): void {
     throw new ConflictError(errorCode, `Request ${id} is already ${status}`);
 }
 
-/** Notifies the caller's managers of the caller's new request. */
+/** Notifies the managers of `shift`, or else the caller's managers, of the caller's new request. */
 export async function notifyManagers(
   transaction: Database,
   context: EmployeeContext,
   requestId: string,
   content: NotificationContent,
+  shift?: Pick<Shift, 'location'>,
 ): Promise<void> {
-  const managerIds = await listManagerIds(transaction, context, context.employee.id);
+  const managerIds = shift
+    ? without(await listShiftManagerIds(transaction, context, shift), context.employee.id)
+    : await listManagerIds(transaction, context, context.employee.id);
   await createNotifications(
     transaction,
     context.now,
@@ -97,7 +110,19 @@ export async function recordDecision<
   return decidedRequest;
 }
 
-/** A repeated decision changes nothing, so a caller that lost the response can retry. */
+async function authorizeDecision<Request extends StoredRequest, Context extends BusinessContext>(
+  transaction: Database,
+  context: Context,
+  kind: RequestKind<Request, Context>,
+  request: Request,
+): Promise<void> {
+  if (kind.authorizeDecision) return kind.authorizeDecision(transaction, context, request);
+  if (!(await findAccessibleEmployee(transaction, context, request.employeeId)))
+    throw new NotFoundError('Request', request.id);
+  await assertCanDecideFor(transaction, context, request.employeeId, kind.ownRequestErrorCode);
+}
+
+/** The first decision stands. Repeating it changes nothing, so a lost response can be retried. */
 export function decideRequest<Request extends StoredRequest, Context extends BusinessContext>(
   context: Context,
   kind: RequestKind<Request, Context>,
@@ -106,9 +131,8 @@ export function decideRequest<Request extends StoredRequest, Context extends Bus
 ): Promise<Request> {
   return runWithBusinessLock(context, async (transaction) => {
     const request = await kind.findRequest(transaction, id);
-    if (!request || !(await findAccessibleEmployee(transaction, context, request.employeeId)))
-      throw new NotFoundError('Request', id);
-    await assertCanDecideFor(transaction, context, request.employeeId, kind.ownRequestErrorCode);
+    if (!request) throw new NotFoundError('Request', id);
+    await authorizeDecision(transaction, context, kind, request);
     if (request.status === decision.status) return request;
 
     await kind.assertDecidable?.(transaction, context, request, decision);

@@ -20,8 +20,9 @@ import { employees } from '../../models/employees';
 import { type ShiftRequestRow, shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import { buildEligibleShiftCondition, buildShiftScopeCondition } from '../access/managerScope';
+import { findOtherDecider } from '../access/shiftRequestDecider';
 import type { BusinessContext, EmployeeContext } from '../context';
-import { ConflictError } from '../errors';
+import { ApiError, ConflictError, NotFoundError } from '../errors';
 import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
 import { refreshRequestedStatus } from '../roster/pendingShiftRequests';
@@ -31,8 +32,6 @@ import { saveShiftTransitions } from '../roster/shiftTransitions';
 import { notifyManagers, type RequestKind } from './requestService';
 
 type LoadedShiftRequest = ShiftRequest & { shift: ShiftRow; requester: Employee };
-
-const DECIDER_KINDS_BY_SOURCE = { app: 'manager', desktop: 'connector' } as const;
 
 const requestKeyset = defineKeyset({
   columns: { createdAt: shiftRequests.createdAt, id: shiftRequests.id },
@@ -135,56 +134,75 @@ export function requestShift(context: EmployeeContext, shiftId: string): Promise
     };
     await transaction.insert(shiftRequests).values(request);
     await refreshRequestedStatus(transaction, [shiftId]);
-    if (DECIDER_KINDS_BY_SOURCE[shift.source] === 'manager') {
-      await notifyManagers(transaction, context, request.id, {
-        title: 'New shift request',
-        body: `${formatFullName(employee)} asked for ${describeShiftTime(shift, business.timezone)}`,
-        target: { kind: 'posted_shifts' },
-      });
-    }
+    const notification = {
+      title: shift.employeeId ? 'New cover request' : 'New shift request',
+      body: `${formatFullName(employee)} asked for ${describeShiftTime(shift, business.timezone)}`,
+      target: { kind: 'posted_shifts' },
+    } as const;
+    await notifyManagers(transaction, context, request.id, notification, shift);
     return request;
   });
 }
 
-export const shiftRequestKind: RequestKind<LoadedShiftRequest> = {
-  name: 'shift_request',
-  notPendingErrorCode: 'request_not_pending',
+export const shiftRequestKind: RequestKind<LoadedShiftRequest, BusinessContext | EmployeeContext> =
+  {
+    name: 'shift_request',
+    notPendingErrorCode: 'request_not_pending',
 
-  async findRequest(transaction, id) {
-    const [row] = await transaction
-      .select({ request: shiftRequests, shift: shifts, requester: employees })
-      .from(shiftRequests)
-      .innerJoin(shifts, eq(shifts.id, shiftRequests.shiftId))
-      .innerJoin(employees, eq(employees.id, shiftRequests.employeeId))
-      .where(eq(shiftRequests.id, id));
-    return row && { ...row.request, shift: row.shift, requester: row.requester };
-  },
+    async findRequest(transaction, id) {
+      const [row] = await transaction
+        .select({ request: shiftRequests, shift: shifts, requester: employees })
+        .from(shiftRequests)
+        .innerJoin(shifts, eq(shifts.id, shiftRequests.shiftId))
+        .innerJoin(employees, eq(employees.id, shiftRequests.employeeId))
+        .where(eq(shiftRequests.id, id));
+      return row && { ...row.request, shift: row.shift, requester: row.requester };
+    },
 
-  async assertDecidable(transaction, context, { shiftId, requester }, { status }) {
-    const shift = await loadShift(transaction, shiftId, buildShiftScopeCondition(context));
-    const deciderKind = DECIDER_KINDS_BY_SOURCE[shift.source];
-    if (context.caller.kind !== deciderKind)
-      throw new ConflictError('wrong_decider', `Only a ${deciderKind} decides shift ${shiftId}`);
-    if (status === 'approved') await assertShiftAssignable(transaction, context, shift, requester);
-  },
+    // The shift's managers decide, because an employee with no location can work anywhere.
+    async authorizeDecision(transaction, context, request) {
+      const { id, shiftId, employeeId } = request;
+      const scopeCondition = and(eq(shifts.id, shiftId), buildShiftScopeCondition(context));
+      if ((await transaction.$count(shifts, scopeCondition)) === 0)
+        throw new NotFoundError('Request', id);
 
-  async applyOutcome(transaction, context, request, { status }) {
-    const { id, shift, employeeId } = request;
-    if (status === 'approved') {
-      // This approves `request`, ends the competing ones, and notifies their employees.
-      await saveShiftTransitions(transaction, context, [
-        assignShift(shift, employeeId, context.now),
-      ]);
-    } else {
-      await transaction.update(shiftRequests).set({ status }).where(eq(shiftRequests.id, id));
+      const otherDecider = await findOtherDecider(transaction, context, request);
+      if (otherDecider === 'manager' && employeeId === context.caller.employeeId)
+        throw new ApiError(403, 'own_request', `Another manager must decide request ${id}`);
+      if (otherDecider) {
+        const decider = otherDecider === 'manager' ? 'a manager' : 'the desktop system';
+        throw new ConflictError('wrong_decider', `Only ${decider} decides shift ${shiftId}`);
+      }
+    },
+
+    async assertDecidable(transaction, context, { shift, requester }, { status }) {
+      if (status === 'approved')
+        await assertShiftAssignable(transaction, context, shift, requester);
+    },
+
+    async applyOutcome(transaction, context, request, { status, reason }) {
+      const { id, shift, employeeId } = request;
+      const isManagerDecision = status !== 'withdrawn' && 'employee' in context;
+      const decidedByName = isManagerDecision ? formatFullName(context.employee) : null;
+      const changes = { status, reason: reason || null, decidedByName };
+      if (status === 'approved') {
+        await transaction
+          .update(shiftRequests)
+          .set({ decidedByName })
+          .where(and(eq(shiftRequests.shiftId, shift.id), eq(shiftRequests.status, 'pending')));
+        // This approves `request`, ends the competing ones, and notifies their employees.
+        await saveShiftTransitions(transaction, context, [
+          assignShift(shift, employeeId, context.now),
+        ]);
+      }
+      await transaction.update(shiftRequests).set(changes).where(eq(shiftRequests.id, id));
       await refreshRequestedStatus(transaction, [shift.id]);
-    }
-    return { ...request, status };
-  },
+      return { ...request, ...changes };
+    },
 
-  describeDecision({ shift: { start, end }, ...request }, { business, now }) {
-    // applyOutcome has sent the notification of an approval.
-    if (request.status === 'approved' || end <= now.toISOString()) return null;
-    return buildRequestUpdateDraft([{ ...request, start, end }], business.timezone);
-  },
-};
+    describeDecision({ shift: { start, end }, ...request }, { business, now }) {
+      // applyOutcome has sent the notification of an approval.
+      if (request.status === 'approved' || end <= now.toISOString()) return null;
+      return buildRequestUpdateDraft([{ ...request, start, end }], business.timezone);
+    },
+  };

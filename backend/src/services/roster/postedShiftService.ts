@@ -2,87 +2,33 @@ import { toShiftSnapshot } from '@shiftlark/domain/roster/rosterUpdates';
 import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import { createAvailableShift, updateShift } from '@shiftlark/domain/roster/storedShift';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
-import type {
-  NewPostedShift,
-  PostedShift,
-  PostedShiftRequest,
-} from '@shiftlark/domain/schemas/postedShift';
+import type { NewPostedShift } from '@shiftlark/domain/schemas/postedShift';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { and, eq, getTableColumns, gt, inArray, ne } from 'drizzle-orm';
-import { compact, groupBy, isEqual } from 'es-toolkit';
+import type { ShiftWithRequests } from '@shiftlark/domain/schemas/teamRequest';
+import { and, eq, gt, ne } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit';
 
-import { buildAnyOfCondition } from '../../data/bulkQueries';
-import { employees } from '../../models/employees';
-import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import { assertManagesLocation, buildShiftScopeCondition } from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
 import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError } from '../errors';
 import { runWithBusinessLock } from '../locks';
-import { addClashingLeave } from './requestClashes';
-import { loadShift, shiftKeyset } from './shiftQueries';
+import { loadShift } from './shiftQueries';
+import { listShiftsWithRequests } from './shiftsWithRequests';
 import { saveShiftTransitions } from './shiftTransitions';
 
-/** Drops the approvals that a later cover has superseded. */
-function selectCurrentRequests(
-  shift: ShiftRow,
-  requests: PostedShiftRequest[],
-): PostedShiftRequest[] {
-  return compact([
-    requests.findLast((request) => request.employeeId === shift.employeeId),
-    ...requests.filter((request) => request.status === 'pending'),
-  ]);
-}
-
 /** Lists the shifts that managers posted and that have neither ended nor been cancelled. */
-export async function listPostedShifts(
+export function listPostedShifts(
   context: EmployeeContext,
   { cursor }: PageQuery,
-): Promise<Page<PostedShift>> {
-  const { database, now } = context;
-  const rows = await database
-    .select()
-    .from(shifts)
-    .where(
-      and(
-        buildShiftScopeCondition(context),
-        eq(shifts.source, 'app'),
-        gt(shifts.end, now.toISOString()),
-        ne(shifts.status, 'cancelled'),
-        shiftKeyset.buildCursorCondition(cursor),
-      ),
-    )
-    .orderBy(...shiftKeyset.orderBy)
-    .limit(shiftKeyset.limit);
-
-  const shiftIds = rows.map((shift) => shift.id);
-  const requests = await database
-    .select({
-      ...getTableColumns(shiftRequests),
-      shift: shiftRequests.requestedShift,
-      employee: { firstName: employees.firstName, lastName: employees.lastName },
-    })
-    .from(shiftRequests)
-    .innerJoin(employees, eq(employees.id, shiftRequests.employeeId))
-    .where(
-      and(
-        buildAnyOfCondition(shiftRequests.shiftId, shiftIds),
-        inArray(shiftRequests.status, ['pending', 'approved']),
-      ),
-    )
-    .orderBy(shiftRequests.createdAt, shiftRequests.id);
-  const requestsByShiftId = groupBy(
-    await addClashingLeave(database, context.business.timezone, requests),
-    (request) => request.shiftId,
+): Promise<Page<ShiftWithRequests>> {
+  const condition = and(
+    eq(shifts.source, 'app'),
+    gt(shifts.end, context.now.toISOString()),
+    ne(shifts.status, 'cancelled'),
   );
-
-  return shiftKeyset.buildPage(
-    rows.map((shift) => ({
-      ...shift,
-      requests: selectCurrentRequests(shift, requestsByShiftId[shift.id] ?? []),
-    })),
-  );
+  return listShiftsWithRequests(context, condition, cursor);
 }
 
 function isRepeatedPost(storedShift: ShiftRow, shift: ShiftRow): boolean {

@@ -4,6 +4,7 @@ import { getRecentRange, type Updates } from '@shiftlark/domain/schemas/updates'
 import type { EmployeeContext } from '../context';
 import { getMessageSummary } from '../messages/messageService';
 import { listPendingNotifications } from '../notifications/notificationService';
+import { countDecidableRequests } from '../requests/teamRequestService';
 import { selectRevisions } from './revisionQuery';
 
 /** Covers the adjacent dates in a download, overnight shifts and the business's UTC offset. */
@@ -30,6 +31,7 @@ export async function getUpdates(context: EmployeeContext): Promise<Updates> {
   return {
     notifications: notifications.items,
     unreadMessageCount: messageSummary.unreadCount,
+    requestCount: await countDecidableRequests(context),
     role: employee.role,
     managedLocations: employee.managedLocations,
     revisions: { ...revisions, messages: `${employee.role} ${messageSummary.revision}` },

@@ -62,6 +62,7 @@ export const businessFormSchema = setupFormSchema.extend({
   weekStartsOn: z.preprocess(Number, withMessage(shape.weekStartsOn, 'Choose a day')),
   maxMinutesOutsideRoster: createDurationSchema('minutes', shape.maxMinutesOutsideRoster),
   maxUnrosteredMinutes: createDurationSchema('hours', shape.maxUnrosteredMinutes),
+  canManagersFillPublishedShifts: z.stringbool('Choose who decides'),
 });
 
 export function getBusinessValues(session: Session): FormValues {
@@ -76,6 +77,7 @@ export function getBusinessValues(session: Session): FormValues {
     maxPaidBreakMinutes: String(business.maxPaidBreakMinutes),
     maxMinutesOutsideRoster: String(business.maxMinutesOutsideRoster),
     maxUnrosteredMinutes: toHoursText(business.maxUnrosteredMinutes),
+    canManagersFillPublishedShifts: String(business.canManagersFillPublishedShifts),
     frequency: 'fortnightly',
     startDate: getWeekRange(getToday(session), business.weekStartsOn).from,
     ...configuration.payPeriod,

@@ -4,7 +4,7 @@ import { decisionReasonSchema } from '@shiftlark/domain/schemas/request';
 import { Hono } from 'hono';
 import { z } from 'zod';
 
-import { fetchPendingRequests } from '../../api/overview';
+import { fetchPendingRequests, listAppDeclines } from '../../api/overview';
 import { type Decision, lookUpRequests, sendDecision } from '../../requests/decisions';
 import { type OfficeEnv, parseForm, redirectTo, sendPage } from '../http';
 import { listShiftEntries, selectUnentered } from '../state/manualEntries';
@@ -37,9 +37,10 @@ requestRoutes.get('/', async (context) => {
   const { office } = context.var;
   const session = await office.openSession();
   const { timezone } = session.business;
-  const [requests, shiftEntries] = await Promise.all([
+  const [requests, shiftEntries, appDeclines] = await Promise.all([
     fetchPendingRequests(session),
     listShiftEntries(office, session),
+    listAppDeclines(session),
   ]);
   const summaries = summarizeRequests(requests, timezone);
   office.status.pendingRequestCount = summaries.length;
@@ -48,6 +49,7 @@ requestRoutes.get('/', async (context) => {
     url: new URL(context.req.url),
     summaries,
     shiftEntries: selectUnentered(shiftEntries),
+    appDeclines,
     timezone,
   });
   return sendPage(context, page);

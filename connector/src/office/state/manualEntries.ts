@@ -29,7 +29,7 @@ export async function listShiftEntries(
 ): Promise<ManualEntry<AppDecision>[]> {
   const enteredKeys = await office.enteredRecords.readKeys();
   return (await listAppDecisions(session)).map((decision) => {
-    const key = `shift/${decision.id}/${decision.outcome}/${decision.approval?.requestId ?? ''}`;
+    const key = `shift/${decision.id}/${decision.outcome}/${decision.approvals.at(-1)?.requestId ?? ''}`;
     return { ...decision, key, isEntered: enteredKeys.has(key) };
   });
 }

@@ -4,13 +4,13 @@ import { StatusChip } from '../../components/layouts/StatusChip';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePostedShiftRequestCount } from '../../hooks/usePostedShifts';
 import { useProfile } from '../../hooks/useProfile';
 import { useReviewItemCount } from '../../hooks/useReviewItems';
+import { useRequestCount } from '../../hooks/useTeamRequests';
 
 function RequestsRow(): ReactNode {
   const navigation = useAppNavigation();
-  const requestCount = usePostedShiftRequestCount();
+  const requestCount = useRequestCount();
   return (
     <DetailRow
       icon="account-switch-outline"

@@ -1,20 +1,47 @@
-import type { ReactNode } from 'react';
+import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
+import type { ReactElement, ReactNode } from 'react';
 
 import { EmptyState } from '../../components/layouts/EmptyState';
+import { SectionTitle } from '../../components/layouts/SectionTitle';
+import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
 import { ListScreen } from '../../components/lists/ListScreen';
-import { usePostedShifts } from '../../hooks/usePostedShifts';
-import { PostedShiftCard } from '../roster/posted/PostedShiftCard';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useTeamRequests } from '../../hooks/useTeamRequests';
+import { LeaveRequestCard } from './LeaveRequestCard';
+import { ShiftRequestsCard } from './ShiftRequestsCard';
+
+/** Returns `cards` under `title`, or nothing if there are none. */
+function buildSection(title: string, cards: ReactElement[]): ReactElement[] {
+  return cards.length === 0 ? [] : [<SectionTitle key={title}>{title}</SectionTitle>, ...cards];
+}
 
 export function RequestsScreen(): ReactNode {
-  const query = usePostedShifts();
+  const query = useTeamRequests();
+  const now = useCurrentTime();
+  const { timezoneNotice } = useBusinessTime();
+  const rows = query.data && [
+    ...buildSection(
+      'Shifts and cover',
+      query.data.shifts
+        .filter((shift) => isShiftOpen(shift, now))
+        .map((shift) => <ShiftRequestsCard key={shift.id} shift={shift} />),
+    ),
+    ...buildSection(
+      'Time off',
+      query.data.leaveRequests.map((request) => (
+        <LeaveRequestCard key={request.id} request={request} />
+      )),
+    ),
+  ];
+
   return (
     <ListScreen
       query={query}
-      items={query.data?.filter(({ requests }) =>
-        requests.some(({ status }) => status === 'pending'),
-      )}
-      getKey={(shift) => shift.id}
-      renderItem={(shift) => <PostedShiftCard shift={shift} />}
+      items={rows}
+      getKey={(row) => String(row.key)}
+      renderItem={(row) => row}
+      header={timezoneNotice !== null && <TimezoneNotice />}
       emptyState={
         <EmptyState
           icon="check-all"

@@ -81,6 +81,11 @@ export function applyUpdates(queryClient: QueryClient, updates: Updates): void {
   // Every setQueryData call rewrites the persisted cache.
   if (queryClient.getQueryData(queryKeys.unreadMessageCount) !== updates.unreadMessageCount)
     queryClient.setQueryData(queryKeys.unreadMessageCount, updates.unreadMessageCount);
+  if (queryClient.getQueryData(queryKeys.requestCount) !== updates.requestCount) {
+    queryClient.setQueryData(queryKeys.requestCount, updates.requestCount);
+    for (const queryKey of [queryKeys.teamRequests, queryKeys.postedShifts])
+      void queryClient.invalidateQueries({ queryKey, fetchStatus: 'idle' });
+  }
   const profile = queryClient.getQueryData<Profile>(queryKeys.profile);
   if (profile && !hasSameAccess(profile, updates))
     void queryClient.invalidateQueries({ queryKey: queryKeys.profile, fetchStatus: 'idle' });

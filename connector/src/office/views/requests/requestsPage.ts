@@ -1,4 +1,5 @@
 import { formatFullName } from '@shiftlark/domain/personName';
+import type { ExportedShiftRequest } from '@shiftlark/domain/schemas/exportBatch';
 import type { AppDecision } from '@shiftlark/domain/schemas/overview';
 import { MAX_DECISION_REASON_LENGTH } from '@shiftlark/domain/schemas/request';
 
@@ -11,12 +12,13 @@ import { paginateItems } from '../components/tables';
 import { formatDayOfInstant } from '../format';
 import type { Page } from '../layout';
 import type { RequestSummary } from './requestSummaries';
-import { renderShiftEntries } from './shiftEntries';
+import { renderAppDeclines, renderShiftEntries } from './shiftEntries';
 
 interface RequestsView {
   url: URL;
   summaries: RequestSummary[];
   shiftEntries: ManualEntry<AppDecision>[];
+  appDeclines: ExportedShiftRequest[];
   timezone: string;
 }
 
@@ -66,7 +68,13 @@ function renderRequest(request: RequestSummary, timezone: string): Html {
   </article>`;
 }
 
-export function renderRequestsPage({ url, summaries, shiftEntries, timezone }: RequestsView): Page {
+export function renderRequestsPage({
+  url,
+  summaries,
+  shiftEntries,
+  appDeclines,
+  timezone,
+}: RequestsView): Page {
   const { items, pager } = paginateItems(summaries, url);
   return {
     title: 'Requests',
@@ -81,6 +89,7 @@ export function renderRequestsPage({ url, summaries, shiftEntries, timezone }: R
       items.map((summary) => renderRequest(summary, timezone)),
       pager,
       renderShiftEntries(shiftEntries, timezone),
+      renderAppDeclines(appDeclines, timezone),
     ],
   };
 }

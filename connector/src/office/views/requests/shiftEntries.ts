@@ -1,5 +1,6 @@
 import { describeShiftTime } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
+import type { ExportedShiftRequest } from '@shiftlark/domain/schemas/exportBatch';
 import type { AppDecision } from '@shiftlark/domain/schemas/overview';
 
 import type { ManualEntry } from '../../state/manualEntries';
@@ -9,26 +10,30 @@ import { type Content, html } from '../components/html';
 import { renderTable } from '../components/tables';
 import { joinDetails } from '../format';
 
-function describeDecision({ outcome, approval }: AppDecision): string {
+function renderShift(shift: ExportedShiftRequest['shift'], timezone: string): Content {
+  return html`${describeShiftTime(shift, timezone)}
+    <p class="hint">${joinDetails(shift.role, shift.location)}</p>`;
+}
+
+function renderDecision({ outcome, isPosted, approvals }: AppDecision): Content {
   if (outcome === 'cancelled') return 'Cancelled. Take it out if it is there';
-  if (!approval) return 'A new shift, not filled yet';
-  const { employee, coveredEmployee } = approval;
-  const action = coveredEmployee
-    ? `covers for ${formatFullName(coveredEmployee)}`
-    : 'takes this new shift';
-  return `${formatFullName(employee)} ${action}`;
+  if (approvals.length === 0) return 'A new shift, not filled yet';
+  return approvals.map(({ employee, coveredEmployee, decidedByName }) => {
+    const action = coveredEmployee
+      ? `covers for ${formatFullName(coveredEmployee)}`
+      : `takes this ${isPosted ? 'new' : 'unfilled'} shift`;
+    return html`<p>${formatFullName(employee)} ${action}</p>
+      ${decidedByName && html`<p class="hint">Approved by ${decidedByName}</p>`}`;
+  });
 }
 
 function renderEntry(entry: ManualEntry<AppDecision>, timezone: string): Content[] {
-  const time = describeShiftTime(entry, timezone);
-  const manager = entry.approval?.manager;
   return [
-    html`${time}
-      <p class="hint">${joinDetails(entry.role, entry.location)}</p>`,
-    html`${describeDecision(entry)}${manager && html`<p class="hint">Approved by ${formatFullName(manager)}</p>`}`,
+    renderShift(entry, timezone),
+    renderDecision(entry),
     renderEntryButton(
       { keys: [entry.key], isEntered: true, returnPath: '/requests' },
-      { label: 'Done', subject: time },
+      { label: 'Done', subject: describeShiftTime(entry, timezone) },
     ),
   ];
 }
@@ -46,4 +51,20 @@ export function renderShiftEntries(entries: ManualEntry<AppDecision>[], timezone
     ),
   );
   return html`<div id="manual-entries">${card}</div>`;
+}
+
+export function renderAppDeclines(requests: ExportedShiftRequest[], timezone: string): Content {
+  if (requests.length === 0) return null;
+  return renderCard(
+    { title: 'Declined in the app', description: 'Your roster needs no change for these.' },
+    renderTable(
+      ['Shift', 'Who asked', 'Declined by'],
+      requests.map((request) => [
+        renderShift(request.shift, timezone),
+        formatFullName(request),
+        html`${request.decidedByName}
+        ${request.reason && html`<p class="hint">${request.reason}</p>`}`,
+      ]),
+    ),
+  );
 }

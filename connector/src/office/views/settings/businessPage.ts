@@ -60,6 +60,26 @@ function renderReviewCard(form: FormState): Html {
   );
 }
 
+function renderRequestCard(form: FormState): Html {
+  return renderCard(
+    {
+      title: 'Requests for shifts and cover',
+      description: 'The first decision stands. Leave is always yours to decide.',
+    },
+    renderFieldRow(
+      renderSelect(form, {
+        name: 'canManagersFillPublishedShifts',
+        label: 'Who decides for the shifts on your roster',
+        hint: 'Managers always decide for the shifts that they post.',
+        choices: [
+          { value: 'true', label: 'Managers or the office' },
+          { value: 'false', label: 'Only the office' },
+        ],
+      }),
+    ),
+  );
+}
+
 export function renderBusinessPage(form: FormState): Page {
   const content = renderForm(
     form,
@@ -68,6 +88,7 @@ export function renderBusinessPage(form: FormState): Page {
     renderPayPeriodCard(form),
     renderBreakCard(form),
     renderReviewCard(form),
+    renderRequestCard(form),
     renderBanner(
       {
         tone: 'plain',

@@ -31,7 +31,7 @@ function getOutcomeChip(request: OwnShiftRequest): StatusChipProps {
 function OutcomeRow({ request }: { request: OwnShiftRequest }): ReactNode {
   const navigation = useAppNavigation();
   const { timezone, formatTimeRange } = useBusinessTime();
-  const { shift, shiftId, status, endReason } = request;
+  const { shift, shiftId, status, endReason, reason } = request;
   return (
     <ListRow
       title={formatDate(toBusinessDate(shift.start, timezone), 'long')}
@@ -39,6 +39,7 @@ function OutcomeRow({ request }: { request: OwnShiftRequest }): ReactNode {
         <>
           <Caption>{joinParts(formatTimeRange(shift.start, shift.end), shift.role)}</Caption>
           {endReason && <Caption>{REQUEST_END_REASON_TEXTS[endReason]}</Caption>}
+          {reason ? <Caption>{`“${reason}”`}</Caption> : null}
         </>
       }
       trailing={<StatusChip {...getOutcomeChip(request)} />}

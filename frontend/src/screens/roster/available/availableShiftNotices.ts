@@ -34,12 +34,12 @@ const OVERLAP_NOTICE: Notice = {
 };
 
 function buildOutcomeNotice(request: ShiftRequest): Notice {
-  const { endReason } = request;
+  const { endReason, reason } = request;
   return {
     ...REQUEST_APPEARANCES[getRequestOutcome(request)],
     message: endReason
       ? `${REQUEST_END_REASON_TEXTS[endReason]}.`
-      : 'Your last request for this shift was declined.',
+      : `Your last request for this shift was declined${reason ? `: “${reason}”` : '.'}`,
   };
 }
 

@@ -1,0 +1,49 @@
+import type { TeamLeaveRequest } from '@shiftlark/domain/schemas/teamRequest';
+import type { ReactNode } from 'react';
+import { Text } from 'react-native-paper';
+
+import { Caption } from '../../components/layouts/Caption';
+import { PersonRow } from '../../components/lists/PersonRow';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatCount } from '../../formatting/counts';
+import { formatDateRange } from '../../formatting/dates';
+import {
+  formatLeaveTimes,
+  getLeaveReason,
+  getLeaveTitle,
+  joinParts,
+} from '../../formatting/roster';
+import { IconLabel } from '../roster/IconLabel';
+import { WaitingLabel } from './WaitingLabel';
+
+export function LeaveRequestCard({ request }: { request: TeamLeaveRequest }): ReactNode {
+  const { today, formatTimeOfDay } = useBusinessTime();
+  const { employee, note, clashingShiftCount } = request;
+  return (
+    <RowGroup>
+      <PersonRow
+        person={employee}
+        subtitle={
+          <>
+            <Text variant="bodyMedium">
+              {joinParts(
+                formatDateRange({ from: request.start, to: request.end }, today),
+                formatLeaveTimes(request, formatTimeOfDay),
+              )}
+            </Text>
+            <Caption>{joinParts(getLeaveTitle(request), getLeaveReason(request), note)}</Caption>
+            {clashingShiftCount > 0 && (
+              <IconLabel
+                icon="alert-outline"
+                tone="error"
+                label={`Clashes with ${formatCount(clashingShiftCount, 'shift')}`}
+              />
+            )}
+            <WaitingLabel decider="desktop" />
+          </>
+        }
+      />
+    </RowGroup>
+  );
+}
