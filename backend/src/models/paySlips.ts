@@ -27,6 +27,8 @@ export const paySlips = pgTable(
     employeeId: uuid()
       .notNull()
       .references(() => employees.id),
+    /** The employee's number when the slip was first published. Another person may hold it since. */
+    employeeExternalId: text().notNull(),
     payRunExternalId: text().notNull(),
     periodStart: date().notNull(),
     periodEnd: date().notNull(),

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { formatNotificationDate } from '@shiftlark/domain/notificationText';
 import { isSamePaySlipContent } from '@shiftlark/domain/paySlipComparison';
-import type { PayRunPublish } from '@shiftlark/domain/schemas/paySlip';
 import type {
   PublishQuery,
   PublishResponse,
@@ -24,7 +23,7 @@ import {
   type NotificationDraft,
 } from '../notifications/createNotifications';
 import { buildPublishResponse, type PublishOutcome, resolveEmployeeIds } from '../publishing';
-import { redirectFormerHolderSlips } from './formerHolderSlips';
+import { type PayRun, resolveFormerHolderSlips } from './formerHolderSlips';
 
 /** An older pay run is history: it is not announced, and may have been paid into another account. */
 const MAX_CURRENT_PAY_RUN_AGE_DAYS = 7;
@@ -47,11 +46,8 @@ const AMENDABLE_COLUMNS = [
   'isVoided',
 ] as const;
 
-type PayRun = PayRunPublish & { externalId: string };
-
 interface PaySlipChange {
   rowIndex: number;
-  employeeExternalId: string;
   row: PaySlipRow;
   isAnnounced: boolean;
   storedRow: PaySlipRow | undefined;
@@ -126,13 +122,13 @@ async function planChanges(
     };
     const outcome = determineOutcome(row, storedRow);
     const isAnnounced = outcome === 'changed' || (outcome === 'added' && isCurrent);
-    const { employeeExternalId } = slip;
-    return { rowIndex, employeeExternalId, row, storedRow, outcome, isAnnounced };
+    return { rowIndex, row, storedRow, outcome, isAnnounced };
   });
 }
 
 function describeChange(change: PaySlipChange): Omit<RecordChange, 'outcome'> {
-  const { rowIndex, employeeExternalId, row, storedRow } = change;
+  const { rowIndex, row, storedRow } = change;
+  const { employeeExternalId } = row;
   return {
     rowIndex,
     employeeExternalId,
@@ -160,7 +156,7 @@ export function publishPayRun(
   query: PublishQuery,
 ): Promise<PublishResponse> {
   return runWithBusinessLock(context, async (transaction) => {
-    const slips = await redirectFormerHolderSlips(transaction, context.business.id, payRun);
+    const slips = await resolveFormerHolderSlips(transaction, context.business.id, payRun);
     const changes = await planChanges(transaction, context, { ...payRun, paySlips: slips });
 
     if (!query.dryRun) {
