@@ -87,10 +87,29 @@ describe('GET /connector/timesheet-exceptions', () => {
     expect(await listExceptions(connector)).toEqual([]);
   });
 
-  it('omits a date outside the range', async ({ connector, employee }) => {
-    await syncWorkPeriod(employee, { date: '2027-03-07', end: undefined });
+  it.for([
+    [['open', 'missing_clock_off'], undefined],
+    [['long_work_period'], '23:30'],
+  ])('lists %j of a date before the range', async ([reasons, end], { connector, employee }) => {
+    await syncWorkPeriod(employee, { date: '2027-03-07', end });
+
+    expect(await listExceptions(connector)).toMatchObject([
+      { date: '2027-03-07', reasons, isHeldBack: true },
+    ]);
+  });
+
+  it('omits an exportable date before the range', async ({ connector, employee }) => {
+    await syncWorkPeriod(employee, { date: '2027-03-07', isLocationMocked: true });
 
     expect(await listExceptions(connector)).toEqual([]);
+  });
+
+  it('omits a date after the range', async ({ connector, employee }) => {
+    await syncWorkPeriod(employee, { date: '2027-03-08', end: undefined });
+
+    expect(
+      await listItems(connector, '/connector/timesheet-exceptions?from=2027-03-01&to=2027-03-07'),
+    ).toEqual([]);
   });
 
   it("omits another business's dates", async ({ connector, otherBusinessManager }) => {
@@ -164,7 +183,10 @@ describe('the exceptions of a rostered date', () => {
 
     await syncWorkPeriod(employee, { date: '2027-03-07', end: '04:00' });
 
-    expect(await listExceptions(connector)).toMatchObject([{ reasons: ['not_clocked'] }]);
+    expect(await listExceptions(connector)).toMatchObject([
+      { date: '2027-03-07', reasons: ['outside_roster'] },
+      { date: '2027-03-08', reasons: ['not_clocked'] },
+    ]);
   });
 
   it('list the missed half of a split shift after a corrected start', async ({

@@ -82,12 +82,12 @@ it("lists each employee's hours in an earlier export", async ({ office }) => {
   );
 });
 
-it('counts an excluded day before the period', async ({ office, colleague }) => {
+it('lists an excluded day before the period', async ({ office, colleague }) => {
   await syncWorkPeriod(colleague, { start: '05:00', end: '23:00' });
 
   const page = await office.openPage('/pay-day?from=2027-03-10&to=2027-03-16');
 
-  expect(page.text).toContain('1 earlier day is still unpaid');
+  expect(page.text).toContain('1 day is not included until checked in the app');
 });
 
 it('names every download after the first as a copy', async ({ office }) => {

@@ -34,19 +34,24 @@ const reusedNumberCondition = sql<boolean>`(
   ${employees.releasedExternalId} is not null and ${timesheets.status} <> 'exported'
 ) is true`;
 
+/** Matches a timesheet that exports exclude. */
+const exportBlockedCondition = sql<boolean>`(
+  (${buildReadyForPayrollCondition()}) is false or ${reusedNumberCondition}
+)`;
+
 const exceptionKeyset = defineKeyset({
   columns: { date: exceptionDate, employeeExternalId: employees.externalId },
   schema: z.object({ date: dateSchema, employeeExternalId: externalIdSchema }),
   pageSize: 5000,
 });
 
-/** Includes dates before `range`, because no other list shows these unpaid hours. */
-function selectReusedNumberDates({ business }: BusinessContext, range: DateRange): SQL {
+/** Includes dates before `range`, because their hours are still unpaid. */
+function selectBlockedUnexportedDates({ business }: BusinessContext, range: DateRange): SQL {
   return sql`
     select ${timesheets.employeeId}, ${timesheets.date}
     from ${employees} join ${timesheets} on ${timesheets.employeeId} = ${employees.id}
-    where ${employees.businessId} = ${business.id} and ${reusedNumberCondition}
-      and ${timesheets.date} <= ${range.to}`;
+    where ${employees.businessId} = ${business.id} and ${exportBlockedCondition}
+      and ${timesheets.status} <> 'exported' and ${timesheets.date} <= ${range.to}`;
 }
 
 /** Selects `exception(employee_id, date, unclocked_shifts, is_unrostered)`: each date with a reason. */
@@ -64,7 +69,7 @@ function selectExceptionDates(context: BusinessContext, range: DateRange): SQL {
       union all
       select employee_id, date, null, false from ${selectReviewDates(context.now)} where ${rangeCondition}
       union all
-      select employee_id, date, null, false from (${selectReusedNumberDates(context, range)}) as reused
+      select employee_id, date, null, false from (${selectBlockedUnexportedDates(context, range)}) as blocked
     ) as finding
     group by employee_id, date
   ) as exception`;
@@ -84,7 +89,7 @@ export async function listTimesheetExceptions(
       leavePeriods: selectLeavePeriods(database, { from: exceptionDate, to: exceptionDate }),
       isUnrostered: sql<boolean>`exception.is_unrostered`,
       isNumberReused: reusedNumberCondition,
-      isHeldBack: sql<boolean>`(${buildReadyForPayrollCondition()}) is false or ${reusedNumberCondition}`,
+      isHeldBack: exportBlockedCondition,
       timesheet: timesheets,
     })
     .from(selectExceptionDates(context, query))

@@ -4,7 +4,6 @@ import { compact } from 'es-toolkit/array';
 import { Hono } from 'hono';
 import { z } from 'zod';
 
-import { fetchDueHours } from '../../api/overview';
 import { formatCount } from '../../formatting';
 import { replaceConsumer } from '../../outbox/exportConsumer';
 import { listExports } from '../../outbox/exportRecords';
@@ -71,16 +70,14 @@ payDayRoutes.get('/', async (context) => {
     const summaries = await listExports(session);
     const schedule = getPaySchedule(session);
     const period = chosenPeriod ?? (await fetchDefaultPeriod(session, summaries));
-    const previousDate = addCalendarDays(period.from, -1);
     return renderPayDayPage({
       url: new URL(context.req.url),
       today: getToday(session),
       timezone: session.business.timezone,
       period,
-      previousPeriod: getPayPeriod(schedule, previousDate),
+      previousPeriod: getPayPeriod(schedule, addCalendarDays(period.from, -1)),
       nextPeriod: getPayPeriod(schedule, addCalendarDays(period.to, 1)),
       preview: await previewExport(session, period),
-      earlierReviewDayCount: (await fetchDueHours(session, previousDate)).reviewDayCount,
       summaries,
       adjustments: selectUnentered(await listAdjustmentEntries(office, summaries)),
     });

@@ -16,8 +16,6 @@ export interface PreviewView {
   preview: ExportPreview;
   period: DateRange;
   today: string;
-  /** Counts the excluded timesheets before `period`, which `preview.exceptions` omits. */
-  earlierReviewDayCount: number;
 }
 
 function renderExceptions(exceptions: PayDayException[], tone: Tone, predicate: string): Content {
@@ -39,12 +37,7 @@ function renderExceptions(exceptions: PayDayException[], tone: Tone, predicate: 
   </details>`;
 }
 
-export function renderPreviewNotices({
-  preview,
-  period,
-  today,
-  earlierReviewDayCount,
-}: PreviewView): Content {
+export function renderPreviewNotices({ preview, period, today }: PreviewView): Content {
   const { problems, adjustments } = preview;
   const [excludedDays, otherDays] = partition(preview.exceptions, ({ isHeldBack }) => isHeldBack);
   const notices = compact<Notice | false>([
@@ -62,11 +55,6 @@ export function renderPreviewNotices({
       tone: 'warning',
       title: 'More hours are due than one export holds',
       lines: ['Export these, then come back for the rest.'],
-    },
-    earlierReviewDayCount > 0 && {
-      tone: 'warning',
-      title: `${formatSubject(earlierReviewDayCount, 'earlier day')} still unpaid`,
-      lines: ['A manager has to check each one in the app. Go back a period to see whose.'],
     },
     period.to >= today &&
       preview.timesheetCount > 0 && {
