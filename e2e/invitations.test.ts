@@ -35,7 +35,8 @@ test("an invitation's QR code leads through the API's page to a new password", a
     employeeExternalId: username,
   });
   const invitee = { externalId: username, firstName: 'Priya', lastName: 'Nair' };
-  await page.setContent(renderInvitationPage(api.url, business, [{ ...code, employee: invitee }]));
+  const invitations = [{ ...code, employee: invitee }];
+  await page.setContent(await renderInvitationPage(api.url, business, invitations));
   const phone = await openPhone(employee);
 
   await page.goto(await scanQrCode(page));

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { buildActivationLink } from '@shiftlark/domain/activationLink';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { ActivationCode } from '@shiftlark/domain/schemas/auth';
@@ -62,11 +64,17 @@ function renderInvitation(apiUrl: string, business: Business, invitation: Invita
 </article>`;
 }
 
-export function renderInvitationPage(
+export async function renderInvitationPage(
   apiUrl: string,
   business: Business,
   invitations: Invitation[],
-): string {
+): Promise<string> {
+  const articles: string[] = [];
+  for (const invitation of invitations) {
+    articles.push(renderInvitation(apiUrl, business, invitation));
+    // A QR code takes milliseconds. Yields to Office's requests and the lock's refresh timer.
+    await setImmediate();
+  }
   return `<!doctype html>
 <html lang="en">
 <head>
@@ -80,7 +88,7 @@ export function renderInvitationPage(
   <p>Print this page, cut along the lines, and give each person only their own invitation.</p>
 </header>
 <main>
-${invitations.map((invitation) => renderInvitation(apiUrl, business, invitation)).join('\n')}
+${articles.join('\n')}
 </main>
 </body>
 </html>

@@ -81,7 +81,7 @@ export async function saveInvitations(
   const outputDirectory = getInvitationDirectory(paths);
   await mkdir(outputDirectory, { recursive: true });
   const invitations = await issueInvitations(session, invitees, options);
-  const page = renderInvitationPage(api.url, business, invitations);
+  const page = await renderInvitationPage(api.url, business, invitations);
   const pagePath = findUnusedPath(outputDirectory, `invitations-${today}.html`);
   await writeFile(pagePath, page, { mode: OWNER_ONLY_FILE_MODE });
   return { pagePath, invitationCount: invitees.length };
