@@ -6,9 +6,11 @@ import { uniq } from 'es-toolkit/array';
 
 import { fitToLayout } from '../payroll/layouts/fitToLayout';
 import { LAYOUTS } from '../payroll/layouts/layouts';
+import { fetchSharedIdentifiers } from '../payroll/layouts/sharedIdentifiers';
 import { createPayCalendar } from '../payroll/payCalendar';
 import type { PayRows } from '../payroll/payLine';
 import type { PayrollSettings } from '../payroll/payrollSettings';
+import type { Session } from '../session';
 import { buildEmployeePayRows } from './employeePayRows';
 import { groupByEmployee } from './groupByEmployee';
 import { type Conflict, Ledger } from './Ledger';
@@ -35,7 +37,7 @@ export interface HoursPlan extends PayRows {
 
 /** Writes nothing, so a preview and a delivery share it. */
 export async function planHours(
-  scope: LedgerScope,
+  scope: LedgerScope & Pick<Session, 'api'>,
   serverHours: ServerHours,
   { period, settings, isConfirmed }: PlanOptions,
 ): Promise<HoursPlan> {
@@ -60,7 +62,10 @@ export async function planHours(
 
   const payLines = employeeRows.flatMap((rows) => rows.payLines);
   const layoutInput = { payLines, timesheets, settings, timezone: calendar.timezone };
-  const layoutRows = settings.layout && fitToLayout(LAYOUTS[settings.layout], layoutInput);
+  const layout = settings.layout && LAYOUTS[settings.layout];
+  const layoutRows =
+    layout &&
+    fitToLayout(layout, layoutInput, await fetchSharedIdentifiers(scope.api, layout, settings));
   const allRows = layoutRows ? [...employeeRows, layoutRows] : employeeRows;
   return {
     period,

@@ -10,6 +10,7 @@ import { buildFileName, type OutboxFile } from '../outbox/OutboxFile';
 import type { WrittenFile } from '../outbox/staging';
 import { fitToLayout } from '../payroll/layouts/fitToLayout';
 import { LAYOUTS } from '../payroll/layouts/layouts';
+import { fetchSharedIdentifiers } from '../payroll/layouts/sharedIdentifiers';
 import { isLayoutName, type LayoutName } from '../payroll/layoutSettings';
 import type { PayRows } from '../payroll/payLine';
 import { assertRequiredSettings } from '../payroll/payrollSettings';
@@ -30,11 +31,11 @@ export async function getExport(session: Session, idPrefix: string): Promise<Exp
   return summary;
 }
 
-function fitRowsToLayout(
+async function fitRowsToLayout(
   session: Session,
   rows: HoursRows,
   layoutName: LayoutName,
-): HoursRows & PayRows {
+): Promise<HoursRows & PayRows> {
   const layout = LAYOUTS[layoutName];
   const settings = { ...session.configuration.payroll, layout: layoutName };
   assertRequiredSettings(settings);
@@ -45,7 +46,8 @@ function fitRowsToLayout(
   }
 
   const { timezone } = session.business;
-  const fittedRows = fitToLayout(layout, { ...rows, settings, timezone });
+  const sharedIdentifiers = await fetchSharedIdentifiers(session.api, layout, settings);
+  const fittedRows = fitToLayout(layout, { ...rows, settings, timezone }, sharedIdentifiers);
   return { ...rows, ...fittedRows, adjustments: [...rows.adjustments, ...fittedRows.adjustments] };
 }
 
@@ -54,15 +56,15 @@ function fitRowsToLayout(
  * is the one whose `prefix` is `importPrefix`. Recorded rows cannot be edited, so one that another
  * layout cannot hold becomes an adjustment.
  */
-export function rebuildExportFiles(
+export async function rebuildExportFiles(
   session: Session,
   summary: ExportSummary,
   importPrefix: ImportPrefix = summary.importPrefix,
-): (OutboxFile & { name: string })[] {
+): Promise<(OutboxFile & { name: string })[]> {
   const { business, configuration } = session;
   const recordedRows = readExportRows(session, summary);
   const rows = isLayoutName(importPrefix)
-    ? fitRowsToLayout(session, recordedRows, importPrefix)
+    ? await fitRowsToLayout(session, recordedRows, importPrefix)
     : { ...recordedRows, problems: [] };
   // Only a changed setting can make the original layout exclude a row that it held.
   if (importPrefix === summary.importPrefix && rows.problems.length > 0) {
@@ -82,8 +84,9 @@ export async function writeExportCopy(
   summary: ExportSummary,
   importPrefix: ImportPrefix,
 ): Promise<WrittenFile[]> {
+  const files = await rebuildExportFiles(session, summary, importPrefix);
   const writtenFiles: WrittenFile[] = [];
-  for (const { name, content, ...file } of rebuildExportFiles(session, summary, importPrefix)) {
+  for (const { name, content, ...file } of files) {
     const path = join(session.paths.copies, importPrefix, COPY_NAME_PREFIX + name);
     await writeFileAtomically(path, content);
     writtenFiles.push({ ...file, path: relative(session.paths.root, path) });

@@ -53,7 +53,7 @@ exportRoutes.get('/:id/:layout', async (context) => {
   if (!summary || !layout) return context.notFound();
   return sendPage(
     context,
-    renderCopyPage(summary, layout, rebuildExportFiles(session, summary, layout)),
+    renderCopyPage(summary, layout, await rebuildExportFiles(session, summary, layout)),
   );
 });
 
@@ -65,9 +65,8 @@ exportRoutes.post('/:id', async (context) => {
   const summary = await findExport(session, context.req.param('id'));
   if (!summary) return context.notFound();
 
-  const file = rebuildExportFiles(session, summary, layout).find(
-    (candidate) => candidate.prefix === prefix,
-  );
+  const files = await rebuildExportFiles(session, summary, layout);
+  const file = files.find((candidate) => candidate.prefix === prefix);
   if (!file) throw new ConnectorError('This export has no file to import, only adjustments.');
   const isCopy =
     layout !== undefined || (await office.downloadedExports.readKeys()).has(summary.id);

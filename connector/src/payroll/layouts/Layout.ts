@@ -1,4 +1,4 @@
-import type { ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
+import type { EmployeeReference, ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
 
 import type { Cell } from '../../table/formatCsv';
 import type { LayoutSettings } from '../layoutSettings';
@@ -17,7 +17,7 @@ export interface LayoutText {
   label: string;
   text: string | null;
   maxLength?: number;
-  /** Whether the payroll program identifies the employee by this text alone. */
+  /** Whether this text is the layout's `getIdentifier`. */
   isIdentifier?: boolean;
 }
 
@@ -30,6 +30,8 @@ export interface Layout {
   /** Whether the format would read a unit as an hour worked. */
   excludesUnits?: boolean;
   requiredSettings?: ('companyName' | 'companyCreateTime')[];
+  /** Defined if the payroll program identifies an employee by a text that may not be unique. */
+  getIdentifier?: (employee: EmployeeReference, settings: LayoutSettings) => string;
   listTexts: (
     line: PayLine,
     timesheet: ExportedTimesheet,

@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import iconv from 'iconv-lite';
 
@@ -27,18 +27,12 @@ function listLineTexts(
   );
 }
 
-/** Returns, in lower case, each identifier that more than one employee has. */
-function findSharedIdentifiers(texts: LineText[]): Set<string | undefined> {
-  const identifiers = uniqBy(
-    texts.filter(({ value }) => value.isIdentifier),
-    ({ line }) => line.employeeExternalId,
-  ).map(({ value }) => value.text?.toLowerCase());
-  return new Set(identifiers.sort().filter((text, index) => text === identifiers[index + 1]));
-}
-
-function findLineProblems(layout: Layout, input: LayoutInput): Map<PayLine, string> {
+function findLineProblems(
+  layout: Layout,
+  input: LayoutInput,
+  sharedIdentifiers: Set<string>,
+): Map<PayLine, string> {
   const texts = listLineTexts(layout, input);
-  const sharedIdentifiers = findSharedIdentifiers(texts);
   const encoding = getEncoding(layout, input.settings);
   const isEncodable = memoize(
     (text: string) => iconv.decode(iconv.encode(text, encoding), encoding) === text,
@@ -72,8 +66,12 @@ function findLineProblems(layout: Layout, input: LayoutInput): Map<PayLine, stri
 }
 
 /** Splits `input.payLines` into the lines that `layout` can hold, and adjustments for the others. */
-export function fitToLayout(layout: Layout, input: LayoutInput): PayRows {
-  const problemsByLine = findLineProblems(layout, input);
+export function fitToLayout(
+  layout: Layout,
+  input: LayoutInput,
+  sharedIdentifiers: Set<string>,
+): PayRows {
+  const problemsByLine = findLineProblems(layout, input, sharedIdentifiers);
   const unitsReason = `The ${layout.label} file holds only hours, and these are units.`;
   const rows: PayRows = { payLines: [], adjustments: [], problems: [...problemsByLine.values()] };
   for (const line of input.payLines) {

@@ -1,4 +1,5 @@
 import { formatFullName } from '@shiftlark/domain/personName';
+import type { EmployeeReference } from '@shiftlark/domain/schemas/exportBatch';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
 import type { Cell } from '../../table/formatCsv';
@@ -12,8 +13,8 @@ const FILE_HEADERS = '!TIMERHDR VER REL COMPANYNAME IMPORTEDBEFORE FROMTIMER COM
 const ACTIVITY_HEADERS =
   '!TIMEACT DATE JOB EMP ITEM PITEM DURATION PROJ NOTE XFERTOPAYROLL BILLINGSTATUS';
 
-function getEmployeeName(line: PayLine, { employeeNames }: LayoutSettings): string {
-  return employeeNames.get(line.employeeExternalId.toLowerCase()) ?? formatFullName(line);
+function getEmployeeName(employee: EmployeeReference, { employeeNames }: LayoutSettings): string {
+  return employeeNames.get(employee.employeeExternalId.toLowerCase()) ?? formatFullName(employee);
 }
 
 function splitDuration(minutes: number): number[] {
@@ -49,6 +50,7 @@ export const QUICKBOOKS_LAYOUT: Layout = {
   needsCategories: true,
   excludesUnits: true,
   requiredSettings: ['companyName', 'companyCreateTime'],
+  getIdentifier: getEmployeeName,
   listTexts: (line, _timesheet, settings) => [
     { label: 'name', text: getEmployeeName(line, settings), isIdentifier: true },
     { label: 'category', text: getCategoryText(line) },

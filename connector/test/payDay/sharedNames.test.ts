@@ -1,0 +1,50 @@
+import { describe, expect } from 'vitest';
+
+import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
+import { publishTestEmployee } from '../../../dev/harness/testAccounts';
+import { itWithEmployee } from '../support/fixtures';
+import { EXPORT_ARGUMENTS, writePayRules } from '../support/outbox';
+import { ORDINARY } from '../support/payroll';
+
+const COMPANY = { companyName: 'Harbour Cafe', companyCreateTime: 1208544781 };
+const QUICKBOOKS = { ...COMPANY, layout: 'quickbooks' };
+const NAMESAKE = { externalId: '1002', firstName: 'PRIYA', lastName: 'Nair' };
+
+const it = itWithEmployee.extend({
+  runExport: async ({ business, computer, numberedEmployee }, use) => {
+    await publishTestEmployee(business, NAMESAKE);
+    await syncWorkPeriod(numberedEmployee);
+    writePayRules(computer, { categories: [ORDINARY] });
+    await use((payroll) => {
+      computer.writeConfiguration({ payroll });
+      return computer.runCommand(EXPORT_ARGUMENTS);
+    });
+  },
+});
+
+describe('a name that an employee without hours also has', () => {
+  it('rejects a QuickBooks export', async ({ runExport }) => {
+    const { exitCode, statusLines } = await runExport(QUICKBOOKS);
+
+    expect(exitCode).toBe(1);
+    expect(statusLines.join('\n')).toContain('"Priya Nair", because another employee has it too');
+  });
+
+  it('is exported when employeeNames renames the other employee', async ({ runExport }) => {
+    const result = await runExport({ ...QUICKBOOKS, employeeNames: { 1002: 'Priya K Nair' } });
+
+    expect(result.exitCode).toBe(0);
+  });
+
+  it('is excluded from a QuickBooks copy', async ({ computer, runExport }) => {
+    await runExport(COMPANY);
+    const { resultLines } = await computer.runCommand(['exports']);
+    const [id] = resultLines[0].split(' ');
+
+    await computer.runCommand(['copy-export', '--id', id, '--layout', 'quickbooks']);
+
+    const fileNames = computer.listFiles('copies/quickbooks').join();
+    expect(fileNames).toContain('COPY-pay-adjustments');
+    expect(fileNames).not.toContain('.iif');
+  });
+});
