@@ -8,13 +8,12 @@ import { startCrashlytics } from './src/services/native/crashlytics';
 import { createNativeServices } from './src/services/native/nativeServices';
 import { SanitizingErrorBoundary } from './src/services/native/SanitizingErrorBoundary';
 
-const crashReporter = startCrashlytics();
-
-const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
-if (typeof apiUrl !== 'string') throw new Error('EXPO_PUBLIC_API_URL must be set at build time');
-
-const privacyPolicyUrl = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
-const services = createNativeServices({ apiUrl, crashReporter, privacyPolicyUrl });
+const services = createNativeServices({
+  crashReporter: startCrashlytics(),
+  // app.config.ts fails a release build that lacks either variable.
+  apiUrl: process.env.EXPO_PUBLIC_API_URL as string,
+  privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL as string,
+});
 
 scheduleBackgroundSync(services);
 void SplashScreen.preventAutoHideAsync();

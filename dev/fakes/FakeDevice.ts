@@ -2,7 +2,7 @@ import { ObservableValue } from '@shiftlark/frontend/src/services/ObservableValu
 import type { Device } from '@shiftlark/frontend/src/services/Services';
 
 export class FakeDevice implements Device {
-  readonly appVersion = '1.0.0';
+  readonly appVersion = '2.0.0';
   is24HourClock = false;
   hapticCount = 0;
   openSettingsCount = 0;

@@ -10,7 +10,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(fastifySwagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Shiftlark API', version: '1.0.0' },
+      info: { title: 'Shiftlark API', version: '2.0.0' },
       components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (input) => {

@@ -65,7 +65,7 @@ export interface Device {
 
 /** The device adapters, which the entry point injects. Adapters contain no business rules. */
 export interface Services extends ApiConnection {
-  privacyPolicyUrl: string | undefined;
+  privacyPolicyUrl: string;
   openDatabase: () => Promise<SqlConnection>;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;

@@ -4,11 +4,9 @@ import { useServices } from '../../contexts/ServicesContext';
 import { ActionButton } from './ActionButton';
 import { FormError } from './FormError';
 
-/** Renders nothing in a build without `privacyPolicyUrl`. */
 export function PrivacyPolicyButton(): ReactNode {
   const { device, privacyPolicyUrl } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
-  if (!privacyPolicyUrl) return null;
 
   return (
     <>
