@@ -6,6 +6,10 @@ function selectOption(name: string): Step {
   return ({ phone }) => phone.page.getByRole('radio', { name }).click();
 }
 
+function selectWeekday(name: string): Step {
+  return ({ phone }) => phone.page.getByRole('checkbox', { name }).click();
+}
+
 function defineRequestScene(name: string, ...steps: Step[]): Scene {
   return defineScene(`roster-request-${name}`, EMPLOYEE, openRoster, ...steps);
 }
@@ -13,6 +17,8 @@ function defineRequestScene(name: string, ...steps: Step[]): Scene {
 const openRequestWeek = pickValue('Week', '2027-03-29');
 const openForm = pressButton('Request time off');
 const sendRequest = pressButton('Send request');
+const openWeeklyForm = [openForm, selectOption('Unavailable'), selectOption('Every week')];
+const openEndingForm = [pressButton(/Every week/), pressButton('End early')];
 
 export const scenes: Scene[] = [
   defineRequestScene('week', openRequestWeek),
@@ -32,6 +38,24 @@ export const scenes: Scene[] = [
     selectOption('Part of the day'),
     pickValue('First day', '2027-03-20'),
   ),
+  defineRequestScene(
+    'part-day-leave',
+    openForm,
+    selectOption('Annual leave'),
+    selectOption('Part of the day'),
+  ),
+  defineRequestScene(
+    'weekly-form',
+    ...openWeeklyForm,
+    selectWeekday('Monday'),
+    selectWeekday('Thursday'),
+    selectOption('Part of the day'),
+  ),
+  defineRequestScene('weekly-invalid', ...openWeeklyForm, sendRequest),
+  defineRequestScene('weekly-sent', ...openWeeklyForm, selectWeekday('Thursday'), sendRequest),
+  defineRequestScene('weekly-detail', pressButton(/Every week/)),
+  defineRequestScene('weekly-ending', ...openEndingForm),
+  defineRequestScene('weekly-ended', ...openEndingForm, pressButton('End unavailable time')),
   defineRequestScene('pending', openRequestWeek, pressButton(/Pending/)),
   defineRequestScene('declined', openRequestWeek, pressButton(/Declined/)),
 

@@ -88,12 +88,17 @@ async function seedLeave({ business, today }: SeedContext): Promise<void> {
     ...fields,
   });
   const leaveBlocks = [
-    ...[-1, 0, 1, 2].map((weekOffset) =>
-      buildBlock('unavailable', 'Uni', getWeekdayDate(today, weekOffset, 'Tue'), {
-        startTime: '13:00',
-        endTime: '18:00',
-      }),
-    ),
+    buildBlock('unavailable', 'Uni', getWeekdayDate(today, -1, 'Tue'), {
+      end: getWeekdayDate(today, 2, 'Tue'),
+      weekdays: ['tue'],
+      startTime: '13:00',
+      endTime: '18:00',
+    }),
+    buildBlock('leave', 'Personal leave', getWeekdayDate(today, 3, 'Wed'), {
+      employeeExternalId: MANAGER_EXTERNAL_ID,
+      startTime: '09:00',
+      endTime: '12:00',
+    }),
     buildBlock('leave', 'Personal leave', getWeekdayDate(today, 0, 'Sun')),
     // Clashes with the regular Wednesday shift.
     buildBlock('unavailable', 'Exam', getWeekdayDate(today, 1, 'Wed'), {

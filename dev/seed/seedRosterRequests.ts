@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@shiftlark/domain/schemas/common';
+import type { LeaveBlock, PublishedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { LeaveRequest, LeaveRequestFields } from '@shiftlark/domain/schemas/leaveRequest';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 
@@ -44,6 +45,27 @@ async function seedLeaveRequests({ business, getAccount, today }: SeedContext): 
   );
 }
 
+async function seedLeaveEnding({ business, getAccount, today }: SeedContext): Promise<void> {
+  const employee = getAccount(WEEKEND_EMPLOYEE_EXTERNAL_ID);
+  const start = getWeekdayDate(today, 3, 'Tue');
+  const block: PublishedLeaveBlock = {
+    employeeExternalId: WEEKEND_EMPLOYEE_EXTERNAL_ID,
+    kind: 'unavailable',
+    type: 'Coaching',
+    start,
+    end: getWeekdayDate(today, 14, 'Thu'),
+    weekdays: ['tue', 'thu'],
+    startTime: '13:00',
+    endTime: '18:00',
+  };
+  await requireSuccess(business.connector.put('/connector/leave-blocks', { leaveBlocks: [block] }));
+  const { items } = await requireSuccess(
+    employee.get<Page<LeaveBlock>>(`/leave-blocks?from=${start}&to=${start}`),
+  );
+  const availableFrom = getWeekdayDate(today, 6, 'Tue');
+  await requireSuccess(employee.post(`/leave-blocks/${items[0]?.id}/ending`, { availableFrom }));
+}
+
 async function offerShift(employee: EmployeeAccount, date: string): Promise<Shift> {
   const { items } = await requireSuccess(
     employee.get<Page<Shift>>(`/shifts?from=${date}&to=${date}`),
@@ -61,5 +83,6 @@ async function seedCoverOffers({ getAccount, today }: SeedContext): Promise<void
 
 export async function seedRosterRequests(context: SeedContext): Promise<void> {
   await seedLeaveRequests(context);
+  await seedLeaveEnding(context);
   await seedCoverOffers(context);
 }

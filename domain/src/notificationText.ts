@@ -1,15 +1,17 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { countBy, uniq } from 'es-toolkit/array';
+import { compact, countBy, uniq } from 'es-toolkit/array';
 
 import { toBusinessDate } from './businessDate';
 import type { RosterUpdate } from './roster/rosterUpdates';
+import { getLeaveInterval } from './roster/shiftClashes';
 import type { Interval } from './roster/shiftTimes';
 import type { LeaveDetails } from './schemas/leaveBlock';
 import type { Notification } from './schemas/notification';
 import type { ShiftDetails } from './schemas/shift';
 import type { RequestEndReason, ShiftRequest } from './schemas/shiftRequest';
+import { formatWeekdays } from './weekdays';
 
 type NotificationText = Pick<Notification, 'title' | 'body'>;
 type Update = Pick<RosterUpdate, 'before' | 'after' | 'offerOutcome'>;
@@ -128,12 +130,14 @@ export function describeRequestOutcome(request: ShiftRequest & Interval, timezon
 }
 
 /** Omits the type, note and reason, which can be medical and would show on a locked screen. */
-export function describeLeaveOutcome(
-  { kind, start, end }: Pick<LeaveDetails, 'kind' | 'start' | 'end'>,
-  outcome: string,
-): NotificationText {
+export function describeLeaveOutcome(leave: LeaveDetails, outcome: string): NotificationText {
+  const { kind, start, end, startTime, weekdays } = leave;
   return {
     title: `${kind === 'leave' ? 'Leave' : 'Unavailable time'} ${outcome}`,
-    body: uniq([start, end]).map(formatNotificationDate).join(' – '),
+    body: compact([
+      weekdays && formatWeekdays(weekdays),
+      uniq([start, end]).map(formatNotificationDate).join(' – '),
+      startTime && formatTimes(getLeaveInterval(leave, start, 'UTC'), 'UTC'),
+    ]).join(', '),
   };
 }

@@ -1,28 +1,28 @@
-import {
-  createPageSchema,
-  dateRangeQuerySchema,
-  pageQuerySchema,
-} from '@shiftlark/domain/schemas/common';
+import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
 import {
   changedLeaveBlockSchema,
+  leaveBlockQuerySchema,
   leaveBlockSchema,
   leaveBlocksPublishSchema,
   publishedLeaveBlockSchema,
 } from '@shiftlark/domain/schemas/leaveBlock';
+import { newLeaveEndingSchema } from '@shiftlark/domain/schemas/leaveEnding';
 import { publishQuerySchema, publishResponseSchema } from '@shiftlark/domain/schemas/publish';
+import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { createPublishOptions } from '../http/validation';
 import { publishLeaveBlocks } from '../services/roster/leaveBlockPublishService';
 import { listChangedLeaveBlocks, listLeaveBlocks } from '../services/roster/leaveBlockService';
+import { endRepeatingLeave } from '../services/roster/leaveEndingService';
 
 export function registerLeaveBlockRoutes(api: Api): void {
   api.get('/leave-blocks', {
     config: access.employees,
     schema: {
       summary: "List the caller's leave and unavailable times",
-      querystring: dateRangeQuerySchema,
+      querystring: leaveBlockQuerySchema,
       response: { 200: createPageSchema(leaveBlockSchema) },
     },
     handler: (request) => listLeaveBlocks(request.employeeContext, request.query),
@@ -36,6 +36,20 @@ export function registerLeaveBlockRoutes(api: Api): void {
       response: { 200: createPageSchema(changedLeaveBlockSchema) },
     },
     handler: (request) => listChangedLeaveBlocks(request.employeeContext, request.query),
+  });
+
+  api.post('/leave-blocks/:id/ending', {
+    config: access.employees,
+    schema: {
+      summary: 'End a repeating unavailable time early',
+      params: leaveBlockSchema.pick({ id: true }),
+      body: newLeaveEndingSchema,
+      response: { 204: z.undefined() },
+    },
+    handler: async (request, reply) => {
+      await endRepeatingLeave(request.employeeContext, request.params.id, request.body);
+      return reply.code(204).send();
+    },
   });
 
   api.put('/connector/leave-blocks', {

@@ -11,7 +11,7 @@ import { syncClockEvents } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { pullBatch } from '../support/exportRequests';
 import { FILE_PROBLEM, reportFileProblems } from '../support/fileProblems';
-import { buildLeaveBlock, requestLeave } from '../support/leaveRequests';
+import { buildLeaveBlock, listLeaveBlocks, requestLeave, SERIES } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { sendMessage } from '../support/messageRequests';
 import {
@@ -85,11 +85,14 @@ async function createRosterRecords({ owner, manager, connector }) {
     connector.put('/connector/leave-blocks', {
       leaveBlocks: [
         buildPublishedLeaveBlock(owner),
+        buildLeaveBlock(owner, { ...SERIES, externalId: 'L8', start: SERIES.end }),
         buildLeaveBlock(owner, { externalId: 'L9', type: 'Study' }),
       ],
     }),
   );
+  const [repeatingBlock] = await listLeaveBlocks(owner, { from: SERIES.end, to: SERIES.end });
   return {
+    repeatingBlock,
     changedShift,
     availableShift,
     postedShift,

@@ -21,6 +21,14 @@ export const REQUEST_ROWS = [
     buildRequest: ({ leaveRequest }) => ({ params: { id: leaveRequest.id } }),
   },
   {
+    route: 'POST /leave-blocks/:id/ending',
+    statuses: { ...OWNER_ONLY, owner: 204 },
+    buildRequest: ({ repeatingBlock }) => ({
+      params: { id: repeatingBlock.id },
+      body: { availableFrom: repeatingBlock.start },
+    }),
+  },
+  {
     route: 'POST /detail-changes/:id/withdrawal',
     statuses: OWNER_ONLY,
     buildRequest: ({ detailChange }) => ({ params: { id: detailChange.id } }),

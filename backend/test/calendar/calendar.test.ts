@@ -8,7 +8,7 @@ import { businesses } from '../../src/models/businesses';
 import { calendarSubscriptions } from '../../src/models/calendarSubscriptions';
 import { fetchCalendarEvents } from '../support/calendarFeeds';
 import { it as baseIt, TEST_NOW } from '../support/fixtures';
-import { buildLeaveBlock, putLeaveBlocks } from '../support/leaveRequests';
+import { buildLeaveBlock, putLeaveBlocks, SERIES } from '../support/leaveRequests';
 import { publishUpcomingShift, toUpcomingInstant } from '../support/rosterRequests';
 import { buildTestApp } from '../support/testApp';
 
@@ -212,6 +212,27 @@ describe('the calendar feed', () => {
     expect(await fetchCalendarEvents(feedUrl)).toMatchObject([
       { summary: 'Unavailable: Study', start: '2027-04-03T02:00:00Z', end: '2027-04-03T06:00:00Z' },
       { summary: 'Unavailable: Study', start: '2027-04-04T03:00:00Z', end: '2027-04-04T07:00:00Z' },
+    ]);
+  });
+
+  it('keeps the wall-clock time of a weekly block across daylight saving', async ({
+    employee,
+    feedUrl,
+  }) => {
+    await publishLeaveBlock(employee, { ...SERIES, start: '2027-04-01', end: '2027-04-07' });
+
+    expect(await fetchCalendarEvents(feedUrl)).toMatchObject([
+      { start: '2027-04-01T02:00:00Z', end: '2027-04-01T07:00:00Z' },
+      { start: '2027-04-06T03:00:00Z', end: '2027-04-06T08:00:00Z' },
+    ]);
+  });
+
+  it('has an all-day event for each date of a weekly block', async ({ employee, feedUrl }) => {
+    await publishLeaveBlock(employee, { end: '2027-04-12', weekdays: ['sun'] });
+
+    expect(await fetchCalendarEvents(feedUrl)).toMatchObject([
+      { start: '2027-04-04', end: '2027-04-05' },
+      { start: '2027-04-11', end: '2027-04-12' },
     ]);
   });
 

@@ -3,6 +3,7 @@ import { describe, expect } from 'vitest';
 import { it } from '../support/fixtures';
 import {
   buildLeaveBlock,
+  createApprovedBlock,
   LEAVE_WEEK,
   listLeaveBlocks,
   listLeaveRequests,
@@ -11,11 +12,6 @@ import {
   requestLeave,
   sendLeaveDecision,
 } from '../support/leaveRequests';
-
-async function createApprovedBlock(employee, overrides = {}) {
-  const request = await requestLeave(employee, overrides);
-  await sendLeaveDecision(employee.business.connector, request, 'approved');
-}
 
 describe('an approved block', () => {
   it('is not cancelled by replaceRange', async ({ connector, employee }) => {

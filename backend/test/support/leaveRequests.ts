@@ -45,3 +45,23 @@ export function listLeaveRequests(employee) {
 export function sendLeaveDecision(connector, request, status, reason?) {
   return connector.post(`/connector/leave-requests/${request.id}/decision`, { status, reason });
 }
+
+/** Tuesdays and Thursdays from 2 March to 8 April. */
+export const SERIES = {
+  ...PART_DAY,
+  type: 'Uni',
+  start: '2027-03-02',
+  end: '2027-04-08',
+  weekdays: ['tue', 'thu'],
+};
+
+export async function createApprovedBlock(employee, overrides = {}) {
+  const request = await requestLeave(employee, overrides);
+  await sendLeaveDecision(employee.business.connector, request, 'approved');
+}
+
+/** Ends `SERIES` through the block that has its first date. */
+export async function endSeries(employee, availableFrom) {
+  const [{ id }] = await listLeaveBlocks(employee, { from: SERIES.start, to: SERIES.start });
+  return employee.post(`/leave-blocks/${id}/ending`, { availableFrom });
+}

@@ -1,5 +1,6 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { RosterLeaveBlock } from '@shiftlark/domain/schemas/exportPreview';
+import { formatWeekdays } from '@shiftlark/domain/weekdays';
 import { compact, uniq } from 'es-toolkit/array';
 
 import { formatCount, formatDate, formatDateRange } from '../formatting';
@@ -22,9 +23,14 @@ function formatAdjustment(adjustment: PayAdjustment): string {
   return `Adjustment for ${formatDate(adjustment.date)}, ${formatAmount(adjustment)}. ${adjustment.reason}`;
 }
 
-function formatLeave({ type, start, end, startTime, endTime }: RosterLeaveBlock): string {
+function formatLeave({ type, start, end, startTime, endTime, weekdays }: RosterLeaveBlock): string {
   const dates = start === end ? formatDate(start) : formatDateRange({ from: start, to: end });
-  return `${type || 'Leave'}: ${dates}${startTime ? `, ${startTime} to ${endTime}` : ''}`;
+  const parts = [
+    weekdays && formatWeekdays(weekdays),
+    dates,
+    startTime && `${startTime} to ${endTime}`,
+  ];
+  return `${type || 'Leave'}: ${compact(parts).join(', ')}`;
 }
 
 function formatEmployeePreview(employee: EmployeePreview): string[] {

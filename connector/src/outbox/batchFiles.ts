@@ -11,6 +11,7 @@ import { ROSTER_COLUMNS } from '../inbox/kinds/rosterColumns';
 import { REQUEST_COLUMNS } from '../requests/requestColumns';
 import { listRequests } from '../requests/requestKinds';
 import { formatYesOrNo, formatZonedDateTime, formatZonedTime } from './cellFormats';
+import { buildLeaveEndingFile } from './leaveEndingFile';
 import { EMPLOYEE_COLUMNS, formatRows, type OutboxFile } from './OutboxFile';
 import { buildShiftDecisionFile } from './shiftDecisionFile';
 
@@ -95,6 +96,7 @@ export function buildRecordFiles(batch: ExportBatch, business: Business): Outbox
     buildShiftDecisionFile(batch.shiftRequests, timezone),
     buildShiftFile('posted-shifts', activeShifts, timezone),
     buildShiftFile('cancelled-shifts', cancelledShifts, timezone),
+    buildLeaveEndingFile(batch.leaveEndings),
     buildClockEventFile(batch.clockEvents, timezone),
   ].filter((file) => file.rowCount > 0);
 }

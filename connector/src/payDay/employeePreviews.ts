@@ -4,6 +4,7 @@ import {
   isDateInRange,
   listDates,
 } from '@shiftlark/domain/businessDate';
+import { listLeaveDates } from '@shiftlark/domain/roster/leaveDates';
 import type { EmployeeReference, ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
 import type { EmployeeRoster, RosterLeaveBlock } from '@shiftlark/domain/schemas/exportPreview';
 import { uniq, uniqBy } from 'es-toolkit/array';
@@ -66,9 +67,7 @@ function filterByDate<Item extends { date: string }>(items: Item[], date: string
 }
 
 function listLeaveBlocks(roster: EmployeeRoster | undefined, range: DateRange): RosterLeaveBlock[] {
-  return (
-    roster?.leaveBlocks.filter(({ start, end }) => start <= range.to && range.from <= end) ?? []
-  );
+  return roster?.leaveBlocks.filter((block) => listLeaveDates(block, range).length > 0) ?? [];
 }
 
 /** Returns a function that lists an employee's dates that have anything to show. */

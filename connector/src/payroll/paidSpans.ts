@@ -1,9 +1,9 @@
 import type { ExportedWorkPeriod } from '@shiftlark/domain/schemas/exportBatch';
+import { type Weekday, WEEKDAYS } from '@shiftlark/domain/weekdays';
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit/math';
 
 import type { PayCalendar } from './payCalendar';
-import { type Weekday, WEEKDAYS } from './ruleTable';
 
 /** Half-open, in minutes since the epoch. */
 interface MinuteRange {

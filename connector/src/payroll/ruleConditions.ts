@@ -1,7 +1,8 @@
+import type { Weekday } from '@shiftlark/domain/weekdays';
 import { minutesInHour } from 'date-fns/constants';
 import { compact, uniq } from 'es-toolkit/array';
 
-import type { CategoryRule, GroupRules, Weekday } from './ruleTable';
+import type { CategoryRule, GroupRules } from './ruleTable';
 
 /** What a rule's conditions can test about one paid minute. */
 export interface MinuteFacts {

@@ -1,9 +1,6 @@
 import { dateSchema } from '@shiftlark/domain/schemas/common';
+import { WEEKDAYS } from '@shiftlark/domain/weekdays';
 import { z } from 'zod';
-
-/** In the order of `Date.getUTCDay`. */
-export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
-export type Weekday = (typeof WEEKDAYS)[number];
 
 const MAX_CATEGORY_COUNT = 30;
 const DAY_NAMES = [...WEEKDAYS, 'holiday'] as const;

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@shiftlark/domain/weekdays';
 import { minutesInDay } from 'date-fns/constants';
 import { uniq } from 'es-toolkit/array';
 
@@ -7,7 +8,7 @@ import {
   type MinuteFacts,
   type Thresholds,
 } from './ruleConditions';
-import { type CategoryRule, type GroupRules, WEEKDAYS } from './ruleTable';
+import type { CategoryRule, GroupRules } from './ruleTable';
 
 type CalendarFacts = Pick<MinuteFacts, 'weekday' | 'isHoliday' | 'minuteOfDay'>;
 type WorkFacts = Omit<MinuteFacts, keyof CalendarFacts>;

@@ -8,6 +8,7 @@ import type {
   ExportedShiftRequest,
 } from '@shiftlark/domain/schemas/exportBatch';
 import type { LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
+import { formatWeekdays } from '@shiftlark/domain/weekdays';
 import { compact, uniq } from 'es-toolkit/array';
 
 import { formatCount, formatDate } from '../formatting';
@@ -39,10 +40,19 @@ function describeShift(shift: ExportedShiftRequest['shift'], timezone: string): 
   return compact([times, shift.role, shift.location]).join(', ');
 }
 
-function describeLeave({ kind, type, start, end, startTime, endTime }: LeaveDetails): string {
+function describeLeave({
+  kind,
+  type,
+  start,
+  end,
+  startTime,
+  endTime,
+  weekdays,
+}: LeaveDetails): string {
   return compact([
     kind === 'unavailable' && 'Unavailable',
     type,
+    weekdays && formatWeekdays(weekdays),
     uniq([start, end]).map(formatDate).join(' to '),
     startTime && `${startTime} to ${endTime}`,
   ]).join(', ');

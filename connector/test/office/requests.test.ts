@@ -1,9 +1,12 @@
 import { describe, expect } from 'vitest';
 
 import {
+  createApprovedBlock,
+  endSeries,
   listLeaveRequests,
   requestLeave,
   sendLeaveDecision,
+  SERIES,
 } from '../../../backend/test/support/leaveRequests';
 import {
   postFilledShift,
@@ -43,6 +46,47 @@ it('keeps the reason while the server is unavailable', async ({ office, employee
   });
 
   expect(page.getFieldValue('reason')).toBe('Stocktake');
+});
+
+it('shows the hours of part-day leave', async ({ office, employee }) => {
+  await requestLeave(employee, { startTime: '09:00', endTime: '11:30' });
+
+  expect((await office.openPage('/requests')).text).toMatch(/4 days · 10(\.00)? hours/);
+});
+
+it('counts only the dates of a repeating request', async ({ office, employee }) => {
+  await requestLeave(employee, SERIES);
+
+  expect((await office.openPage('/requests')).text).toContain('12 days');
+});
+
+it('omits a colleague who is unavailable on other weekdays', async ({
+  office,
+  manager,
+  employee,
+}) => {
+  await createApprovedBlock(manager, SERIES);
+  await requestLeave(employee, { start: '2027-03-31', end: '2027-03-31' });
+
+  expect((await office.openPage('/requests')).text).toContain('Also away Nobody');
+});
+
+it('lists an ended unavailable time until it is marked as removed', async ({
+  office,
+  employee,
+}) => {
+  await createApprovedBlock(employee, SERIES);
+  await endSeries(employee, '2027-03-25');
+  const firstPage = await office.openPage('/requests');
+
+  const secondPage = await office.submitForm('/manual-entries', {
+    key: firstPage.getFieldValue('key'),
+    isEntered: 'true',
+    returnPath: '/requests',
+  });
+
+  expect(firstPage.text).toContain('Priya Nair Tuesdays and Thursdays');
+  expect(secondPage.text).not.toContain('Available again');
 });
 
 describe('a shift that a manager filled', () => {

@@ -1,9 +1,13 @@
 import { toBusinessDate } from '../businessDate';
 import { isLeaveOnDate } from '../roster/leaveDates';
-import { getLeaveInterval } from '../roster/shiftClashes';
+import { getLeaveInterval, listLeaveIntervals } from '../roster/shiftClashes';
 import type { Interval } from '../roster/shiftTimes';
 import type { LeavePeriod } from '../schemas/leaveBlock';
 import { subtractIntervals, sumMinutes } from './intervals';
+
+export function sumLeaveMinutes(leave: LeavePeriod, timezone: string): number {
+  return sumMinutes(listLeaveIntervals(leave, { from: leave.start, to: leave.end }, timezone));
+}
 
 /** Leave for the whole date on which `shift` starts covers all of it, also past midnight. */
 export function sumMinutesOutsideLeave(

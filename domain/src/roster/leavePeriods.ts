@@ -6,14 +6,15 @@ import { hasLeaveDates } from './leaveDates';
 import { listLeaveIntervals } from './shiftClashes';
 import { areTimesOverlapping } from './shiftTimes';
 
-type LeaveDates = Pick<LeavePeriod, 'start' | 'end'>;
+export type LeaveDates = Pick<LeavePeriod, 'start' | 'end'>;
+type KindAndDates = Pick<LeaveDetails, 'kind' | 'start' | 'end'>;
 
 /** Equal for leave of the same kind and type, in any letter case. */
 export function getLeaveTypeKey({ kind, type }: Pick<LeaveDetails, 'kind' | 'type'>): string {
   return `${kind}/${type.trim().toLowerCase()}`;
 }
 
-export function hasSameKindAndDates(left: LeaveDetails, right: LeaveDetails): boolean {
+export function hasSameKindAndDates(left: KindAndDates, right: KindAndDates): boolean {
   return left.kind === right.kind && left.start === right.start && left.end === right.end;
 }
 

@@ -1,15 +1,18 @@
 import { difference, groupBy, sortBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { type DateRange, isDateInRange } from '../businessDate';
+import { addCalendarDays, type DateRange, isDateInRange } from '../businessDate';
 import type { PublishedLeaveBlock } from '../schemas/leaveBlock';
+import type { LeaveEnding } from '../schemas/leaveEnding';
+import { hasLeaveDates } from './leaveDates';
+import { findRemainingEnd, isStaleRow } from './leaveEndings';
 import {
   areLeavePeriodsOverlapping,
   getLeaveTypeKey,
   hasSameKindAndDates,
   isSameLeave,
-  subtractDates,
 } from './leavePeriods';
+import { listApprovedRemainders, listPublishedRemainders } from './leaveRemainders';
 import { collectExternalIds, matchRecords } from './matchRecords';
 import { createLeaveBlock, type LeaveTransition, type StoredLeaveBlock } from './storedLeaveBlock';
 
@@ -33,10 +36,33 @@ const getExactKey = (item: Item): unknown => [
   item.end,
   item.startTime,
   item.endTime,
+  item.weekdays,
 ];
 
 function isInRange({ source, start }: StoredLeaveBlock, range: DateRange | undefined): boolean {
   return source === 'desktop' && range !== undefined && isDateInRange(start, range);
+}
+
+/** Shortens or cancels each of `rows` that still lists dates that one of `endings` removed. */
+export function applyEndings(
+  rows: ListedLeave[],
+  endings: LeaveEnding[],
+  storedBlocks: StoredLeaveBlock[],
+): ListedLeave[] {
+  const endingsByEmployeeId = groupBy(endings, (ending) => ending.employeeId);
+  const blocksByEmployeeId = groupBy(storedBlocks.filter(isActive), (block) => block.employeeId);
+
+  function applyEnding(row: ListedLeave, ending: LeaveEnding): ListedLeave {
+    // A row for the whole series keeps the times and `weekdays` that it omits, as in `applyRow`.
+    const isWholeSeries = row.start <= ending.start && row.end === ending.end;
+    const defaults = isWholeSeries ? ending : { startTime: null, endTime: null, weekdays: null };
+    const leave = { ...defaults, ...row };
+    if (!isStaleRow(leave, ending, blocksByEmployeeId[row.employeeId] ?? [])) return row;
+    const end = findRemainingEnd(leave, ending);
+    return end ? { ...row, end } : { ...row, cancelled: true };
+  }
+
+  return rows.map((row) => (endingsByEmployeeId[row.employeeId] ?? []).reduce(applyEnding, row));
 }
 
 /** Returns the stored block that each row means. The rules are numbered as in docs/roster.md. */
@@ -47,10 +73,15 @@ function matchLeave({
 }: LeaveReconciliation): Map<ListedLeave, StoredLeaveBlock> {
   function isMatch(row: ListedLeave, block: StoredLeaveBlock): boolean {
     const { startTime = null, endTime = null, weekdays = null } = row;
-    const hasSameStart =
-      row.start === block.start && getLeaveTypeKey(row) === getLeaveTypeKey(block);
+    // A row for some dates of a repeating block is not that block.
+    if (block.weekdays && !weekdays && !hasSameKindAndDates(row, block)) return false;
+    const hasSameNaturalKey =
+      (row.start === block.start || Boolean(block.weekdays)) &&
+      getLeaveTypeKey(row) === getLeaveTypeKey(block);
     const isInScope =
-      block.source === 'app' || isInRange(block, replaceRange) || (!row.externalId && hasSameStart);
+      block.source === 'app' ||
+      isInRange(block, replaceRange) ||
+      (!row.externalId && hasSameNaturalKey);
     return isInScope && areLeavePeriodsOverlapping({ ...row, startTime, endTime, weekdays }, block);
   }
 
@@ -123,9 +154,21 @@ function listReplacements(
     .filter(isActive);
 }
 
+/** Cancels `block`, except for the dates that a published repeating block has after `replaceRange`. */
+function removeBlock(
+  block: StoredLeaveBlock,
+  replaceRange: DateRange | undefined,
+): StoredLeaveBlock {
+  if (replaceRange && block.weekdays && isInRange(block, replaceRange)) {
+    const laterPart = { ...block, start: addCalendarDays(replaceRange.to, 1) };
+    if (hasLeaveDates(laterPart)) return laterPart;
+  }
+  return { ...block, isCancelled: true };
+}
+
 /**
  * Returns what a publish does to `storedBlocks`: a transition for each of `rows`, in order, then one
- * for each block that it removes, and one for each run of approved dates outside `replaceRange`.
+ * for each block that it removes, and one for each run of approved dates that stays.
  */
 export function reconcileLeave(input: LeaveReconciliation): LeaveTransition[] {
   const { rows, storedBlocks, replaceRange, createId } = input;
@@ -136,28 +179,31 @@ export function reconcileLeave(input: LeaveReconciliation): LeaveTransition[] {
   const replacedBlocks = new Set(
     storedBlocks.filter((block) => isActive(block) && isInRange(block, replaceRange)),
   );
-  const remainders: StoredLeaveBlock[] = [];
+  const remainders = rowTransitions.flatMap((item) => listPublishedRemainders(item, replaceRange));
   for (const block of storedBlocks) {
     if (block.source !== 'app' || block.isCancelled) continue;
     const replacements = listReplacements(block, transitionsByEmployeeId[block.employeeId] ?? []);
     if (replacements.length === 0) continue;
     replacedBlocks.add(block);
-    const replacedDates = replaceRange ? { start: replaceRange.from, end: replaceRange.to } : block;
-    for (const dates of subtractDates(block, [replacedDates, ...replacements]))
-      remainders.push(createLeaveBlock({ ...block, ...dates, id: createId() }));
+    remainders.push(...listApprovedRemainders(block, replacements, replaceRange));
   }
 
   // A block whose externalId is listed for another employee is removed, and releases that id.
   const listedIds = collectExternalIds(rows);
   const removals = difference(storedBlocks, [...matches.values()])
     .filter((block) => replacedBlocks.has(block) || listedIds.has(block.externalId))
-    .map((before) => {
-      const externalId = listedIds.has(before.externalId) ? null : before.externalId;
-      return { before, after: { ...before, externalId, isCancelled: true } };
-    });
+    .map((before) => ({
+      before,
+      after: listedIds.has(before.externalId)
+        ? { ...before, externalId: null, isCancelled: true }
+        : removeBlock(before, replaceRange),
+    }));
   return [
     ...rowTransitions,
     ...removals,
-    ...remainders.map((after) => ({ before: undefined, after })),
+    ...remainders.map((block) => ({
+      before: undefined,
+      after: createLeaveBlock({ ...block, id: createId() }),
+    })),
   ];
 }

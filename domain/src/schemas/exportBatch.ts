@@ -10,6 +10,7 @@ import {
   textSchema,
 } from './common';
 import { detailChangeSchema } from './detailChange';
+import { leaveEndingSchema } from './leaveEnding';
 import { leaveRequestSchema } from './leaveRequest';
 import { shiftDetailsSchema, shiftSchema } from './shift';
 import { clashingLeaveSchema, shiftRequestSchema } from './shiftRequest';
@@ -88,6 +89,9 @@ const exportedLeaveRequestSchema = leaveRequestSchema.extend({
 });
 export type ExportedLeaveRequest = z.infer<typeof exportedLeaveRequestSchema>;
 
+export const exportedLeaveEndingSchema = leaveEndingSchema.extend(employeeReferenceSchema.shape);
+export type ExportedLeaveEnding = z.infer<typeof exportedLeaveEndingSchema>;
+
 const exportedPostedShiftSchema = shiftDetailsSchema.extend({
   id: idSchema,
   employeeExternalId: z.string().nullable(),
@@ -118,6 +122,7 @@ export const exportBatchSchema = z.object({
   timesheets: z.array(exportedTimesheetSchema),
   ...exportedRequestsSchema.shape,
   postedShifts: z.array(exportedPostedShiftSchema),
+  leaveEndings: z.array(exportedLeaveEndingSchema).default([]),
 });
 export type ExportBatch = z.infer<typeof exportBatchSchema>;
 

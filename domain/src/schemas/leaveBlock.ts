@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { normalizeWeekdays, WEEKDAYS } from '../weekdays';
 import {
+  dateRangeQuerySchema,
   dateRangeSchema,
   dateSchema,
   externalIdSchema,
@@ -38,6 +39,12 @@ export const LEAVE_DETAIL_NAMES = leaveDetailsSchema.keyof().options;
 
 export const leaveBlockSchema = leaveDetailsSchema.extend({ id: idSchema, employeeId: idSchema });
 export type LeaveBlock = z.infer<typeof leaveBlockSchema>;
+
+export const leaveBlockQuerySchema = dateRangeQuerySchema.safeExtend({
+  /** Lists a repeating block once for each of its dates, so a client need not read `weekdays`. */
+  expand: z.stringbool().default(true),
+});
+export type LeaveBlockQuery = z.infer<typeof leaveBlockQuerySchema>;
 
 const leaveChangeSchema = z.object({
   /** Regenerated on each change, so an acknowledgement applies only to the displayed change. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { dateSchema, idSchema, instantSchema } from './common';
-import { exportedRequestsSchema } from './exportBatch';
+import { exportedLeaveEndingSchema, exportedRequestsSchema } from './exportBatch';
 import { leaveBalanceSchema } from './leaveBalance';
 import { leaveDetailsSchema } from './leaveBlock';
 import { shiftDetailsSchema } from './shift';
@@ -22,6 +22,8 @@ export const overviewSchema = z.object({
     .object({ periodStart: dateSchema, periodEnd: dateSchema, payDate: dateSchema })
     .nullable(),
   workSiteCount: z.int(),
+  /** Those that removed today or a later date. */
+  leaveEndings: z.array(exportedLeaveEndingSchema),
 });
 export type Overview = z.infer<typeof overviewSchema>;
 

@@ -1,13 +1,21 @@
 import { countDays, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { sumLeaveMinutes } from '@shiftlark/domain/hours/shiftLeave';
 import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
+import { listLeaveDates } from '@shiftlark/domain/roster/leaveDates';
 import type { Roster } from '@shiftlark/domain/roster/rosterDays';
 import { findClashingLeave, findRosterClash } from '@shiftlark/domain/roster/shiftClashes';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { Profile } from '@shiftlark/domain/schemas/employee';
-import type { ChangedLeaveBlock, LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
+import type {
+  ChangedLeaveBlock,
+  LeaveDetails,
+  LeavePeriod,
+} from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { formatWeekdays } from '@shiftlark/domain/weekdays';
 
-import { formatDate } from './dates';
+import { formatCount } from './counts';
+import { formatDate, formatDateRange } from './dates';
 import { formatDuration } from './durations';
 
 const DAY_OFFSET_NAMES: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
@@ -60,6 +68,20 @@ export function getLeaveTitle({ kind, type }: LeaveDetails): string {
 export function getLeaveReason(block: LeaveDetails): string | null {
   const isTitle = block.type.toLowerCase() === getLeaveTitle(block).toLowerCase();
   return isTitle ? null : block.type || null;
+}
+
+/** Formats as "8 – 14 March", or as "Tuesdays and Thursdays, 9 Mar – 30 Jun". */
+export function formatLeaveDates({ start, end, weekdays }: LeavePeriod, today: string): string {
+  const dates = formatDateRange({ from: start, to: end }, today);
+  return weekdays ? `${formatWeekdays(weekdays)}, ${dates}` : dates;
+}
+
+/** Formats as "4 days", "3 h" or "6 h over 2 days". */
+export function formatLeaveLength(period: LeavePeriod, timezone: string): string {
+  const dayCount = listLeaveDates(period).length;
+  if (period.startTime === null) return formatCount(dayCount, 'day');
+  const duration = formatDuration(sumLeaveMinutes(period, timezone));
+  return dayCount === 1 ? duration : `${duration} over ${formatCount(dayCount, 'day')}`;
 }
 
 /** Formats as "1:00 pm – 6:00 pm". Returns null for a block of whole days. */

@@ -1,10 +1,12 @@
 import { type LeaveBalance, leaveBalanceSchema } from '@shiftlark/domain/schemas/leaveBalance';
+import type { NewLeaveEnding } from '@shiftlark/domain/schemas/leaveEnding';
 import {
   type LeaveRequest,
   type LeaveRequestFields,
   leaveRequestSchema,
 } from '@shiftlark/domain/schemas/leaveRequest';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { z } from 'zod';
 
 import { useSession } from '../contexts/SessionContext';
 import { queryKeys } from '../services/queryKeys';
@@ -40,6 +42,20 @@ export function useRequestLeave(id: string): AppMutation<LeaveRequestFields, Lea
       employment_ended: 'These days run past your last day of employment.',
       id_conflict:
         'Your first try was sent, without these changes. Withdraw it from your roster, then request again.',
+    },
+  });
+}
+
+export function useEndUnavailability(leaveBlockId: string): AppMutation<NewLeaveEnding> {
+  const { api } = useSession();
+  return useAppMutation({
+    isForm: true,
+    mutationFn: (fields) => api.post(`/leave-blocks/${leaveBlockId}/ending`, z.unknown(), fields),
+    invalidatedKey: queryKeys.roster,
+    successMessage: 'Unavailable time ended.',
+    errorMessages: {
+      invalid_input: 'Choose today or a later day.',
+      leave_not_repeating: 'Your employer has changed this time. Go back to your roster to see it.',
     },
   });
 }

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { AccountName } from '@shiftlark/domain/schemas/auth';
 import type { DetailChange } from '@shiftlark/domain/schemas/detailChange';
+import type { LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
 
 export type SignedOutParamList = {
   SignIn: { businessCode: string; wasRevoked: boolean };
@@ -27,6 +28,7 @@ export type StackParamList = {
   /** `date` is the day of the block that was tapped. */
   LeaveDetail: { leaveBlockId: string; date: string };
   /** `date` is the form's initial first and last day. */
+  EndUnavailability: { leaveBlockId: string; series: LeaveDetails; date: string };
   RequestLeave: { date: string };
   LeaveRequest: { requestId: string };
   AvailableShift: { shiftId: string };

@@ -14,6 +14,7 @@ import { AvailableShiftScreen } from '../screens/roster/available/AvailableShift
 import { RosterChangesScreen } from '../screens/roster/changes/RosterChangesScreen';
 import { LeaveDetailScreen } from '../screens/roster/detail/LeaveDetailScreen';
 import { ShiftDetailScreen } from '../screens/roster/detail/ShiftDetailScreen';
+import { EndUnavailabilityScreen } from '../screens/roster/leave/EndUnavailabilityScreen';
 import { LeaveRequestScreen } from '../screens/roster/leave/LeaveRequestScreen';
 import { RequestLeaveScreen } from '../screens/roster/leave/RequestLeaveScreen';
 import { PostedShiftsScreen } from '../screens/roster/posted/PostedShiftsScreen';
@@ -45,6 +46,7 @@ export const STACK_SCREENS: StackScreenDefinition[] = [
   { name: 'RosterChanges', title: 'Roster changes', component: RosterChangesScreen },
   { name: 'ShiftDetail', title: 'Shift', component: ShiftDetailScreen },
   { name: 'LeaveDetail', title: 'Leave', component: LeaveDetailScreen },
+  { name: 'EndUnavailability', title: 'End early', component: EndUnavailabilityScreen },
   { name: 'RequestLeave', title: 'Request time off', component: RequestLeaveScreen },
   { name: 'LeaveRequest', title: 'Your request', component: LeaveRequestScreen },
   { name: 'AvailableShift', title: 'Available shift', component: AvailableShiftScreen },

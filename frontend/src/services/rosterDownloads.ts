@@ -23,7 +23,7 @@ export async function fetchRoster(api: ApiClient, range: DateRange): Promise<Dow
   const paddedRange = { from: addCalendarDays(range.from, -1), to: addCalendarDays(range.to, 1) };
   const [shifts, leaveBlocks] = await Promise.all([
     api.getAllItems('/shifts', shiftSchema, paddedRange),
-    api.getAllItems('/leave-blocks', leaveBlockSchema, paddedRange),
+    api.getAllItems('/leave-blocks', leaveBlockSchema, { ...paddedRange, expand: 'false' }),
   ]);
   return { range, shifts, leaveBlocks };
 }

@@ -12,6 +12,12 @@ function selectOption(name) {
   return pressElement(screen.getByRole('radio', { name }));
 }
 
+async function selectWeekdays(...names) {
+  await selectOption('Unavailable');
+  await selectOption('Every week');
+  for (const name of names) await pressElement(screen.getByRole('checkbox', { name }));
+}
+
 /** The form starts on Tuesday 9 March. */
 async function openForm(roster = {}) {
   const { server } = await renderRoster(roster);
@@ -54,6 +60,47 @@ describe('the request form', () => {
       { body: { type: 'Annual leave', start: '2027-06-07', end: '2027-06-07', startTime: null } },
     ]);
     expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('sends leave for part of a day', async () => {
+    const server = await openForm();
+    await selectOption(/Annual leave/);
+    await selectOption('Part of the day');
+
+    await pressButton('Send request');
+
+    expect(server.listRequests(ROUTE)).toMatchObject([
+      { body: { kind: 'leave', startTime: '09:00', endTime: '17:00' } },
+    ]);
+  });
+
+  it('sends a weekly unavailable time as one request', async () => {
+    const server = await openForm();
+    await selectWeekdays('Thursday', 'Tuesday');
+
+    await pressButton('Send request');
+
+    expect(server.listRequests(ROUTE)).toMatchObject([
+      { body: { start: '2027-03-09', end: '2027-05-31', weekdays: ['tue', 'thu'] } },
+    ]);
+  });
+
+  it('counts only the days and shifts on the selected weekdays', async () => {
+    await openForm({ shifts: [buildShiftOn('2027-03-10'), buildShiftOn('2027-03-11')] });
+
+    await selectWeekdays('Thursday');
+
+    expect(screen.getByText('Length: 12 days')).toBeOnTheScreen();
+    expect(screen.getByText('You have 1 shift then')).toBeOnTheScreen();
+  });
+
+  it('requires a weekday for a weekly request', async () => {
+    await openForm();
+    await selectWeekdays();
+
+    await pressButton('Send request');
+
+    expect(screen.getByText('Choose at least one day of the week')).toBeOnTheScreen();
   });
 
   it('shows the number of days, and another year', async () => {

@@ -1,10 +1,10 @@
 import {
   addCalendarDays,
   type DateRange,
-  listDates,
   toBusinessDate,
   toInstantRange,
 } from '@shiftlark/domain/businessDate';
+import { listLeaveDates } from '@shiftlark/domain/roster/leaveDates';
 import { getLeaveInterval } from '@shiftlark/domain/roster/shiftClashes';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { ShiftDetails } from '@shiftlark/domain/schemas/shift';
@@ -51,26 +51,27 @@ function formatLeaveSummary({ kind, type }: LeaveBlockRow): string {
   return type ? `Unavailable: ${type}` : 'Unavailable';
 }
 
-/** Whole days are one event. A block with times is one event for each of its dates in `range`. */
+/** `lastDate` is inclusive and DTEND is exclusive. */
+function buildAllDayFields(firstDate: string, lastDate: string): ICalEventData {
+  return { allDay: true, start: new Date(firstDate), end: new Date(addCalendarDays(lastDate, 1)) };
+}
+
+/** Consecutive whole days are one event. Any other block is one event for each of its dates in `range`. */
 function buildLeaveEvents(
   block: LeaveBlockRow,
   range: DateRange,
   timezone: string,
 ): ICalEventData[] {
   const fields = { summary: formatLeaveSummary(block), sequence: block.revision };
-  if (block.startTime === null && block.endTime === null) {
-    // `block.end` is inclusive and DTEND is exclusive.
-    const end = new Date(addCalendarDays(block.end, 1));
-    return [{ ...fields, id: block.id, allDay: true, start: new Date(block.start), end }];
-  }
+  const isAllDay = block.startTime === null;
+  if (isAllDay && !block.weekdays)
+    return [{ ...fields, ...buildAllDayFields(block.start, block.end), id: block.id }];
 
-  const dates = listDates({
-    from: block.start > range.from ? block.start : range.from,
-    to: block.end < range.to ? block.end : range.to,
-  });
-  return dates.map((date) => {
+  return listLeaveDates(block, range).map((date) => {
+    const id = `${block.id}-${date}`;
+    if (isAllDay) return { ...fields, ...buildAllDayFields(date, date), id };
     const { start, end } = getLeaveInterval(block, date, timezone);
-    return { ...fields, id: `${block.id}-${date}`, start: new Date(start), end: new Date(end) };
+    return { ...fields, id, start: new Date(start), end: new Date(end) };
   });
 }
 

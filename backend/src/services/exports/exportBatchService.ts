@@ -14,6 +14,7 @@ import type { BusinessContext } from '../context';
 import { ConflictError, NotFoundError } from '../errors';
 import { runWithBusinessLock } from '../locks';
 import { claimConsumer } from './consumerService';
+import { claimLeaveEndings } from './leaveEndingExport';
 import { claimClockEvents, claimPostedShifts, MAX_BATCH_RECORD_COUNT } from './recordExport';
 import { claimRequests } from './requestExport';
 import {
@@ -49,6 +50,7 @@ async function createBatch(
   const claimedLists = {
     clockEvents: await claimClockEvents(transaction, businessId),
     postedShifts: await claimPostedShifts(transaction, businessId),
+    leaveEndings: await claimLeaveEndings(transaction, businessId),
     ...(await claimRequests(transaction, business)),
   };
   const maxListLength = Math.max(...Object.values(claimedLists).map((list) => list.length));

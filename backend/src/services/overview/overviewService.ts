@@ -11,6 +11,7 @@ import { timesheetRevisions } from '../../models/timesheetRevisions';
 import { buildReadyForPayrollCondition, timesheets } from '../../models/timesheets';
 import { workSites } from '../../models/workSites';
 import type { BusinessContext } from '../context';
+import { listCurrentLeaveEndings } from '../exports/leaveEndingExport';
 import { listPendingRequestReferences } from './pendingRequestService';
 
 async function findLastRosterDate({ database, business }: BusinessContext): Promise<string | null> {
@@ -82,6 +83,7 @@ export async function getOverview(context: BusinessContext): Promise<Overview> {
   return {
     pendingRequestCount: pendingRequests.length,
     oldestRequest: pendingRequests[0] ?? null,
+    leaveEndings: await listCurrentLeaveEndings(context),
     lastRosterDate: await findLastRosterDate(context),
     lastLeaveDate: await findLastLeaveDate(context),
     balanceDate: await findBalanceDate(context),

@@ -93,6 +93,13 @@ async function loadAbsences(
   return absences.flat();
 }
 
+function isAwayDuring(absence: ColleagueAbsence, request: ExportedLeaveRequest): boolean {
+  if (absence.end < request.start || request.end < absence.start) return false;
+  const needsIntervals =
+    absence.weekdays ?? request.weekdays ?? (absence.startTime && request.startTime);
+  return !needsIntervals || areLeavePeriodsOverlapping(absence, request);
+}
+
 async function addLeaveContext(
   context: BusinessContext,
   requests: ExportedLeaveRequest[],
@@ -114,15 +121,9 @@ async function addLeaveContext(
         employeeId === request.employeeId &&
         getLeaveTypeKey({ kind: 'leave', type }) === getLeaveTypeKey(request),
     );
-    const otherAbsences = absences
-      .filter(
-        ({ employeeId, start, end }) =>
-          employeeId !== request.employeeId && start <= request.end && request.start <= end,
-      )
-      .filter(
-        (absence) =>
-          !absence.startTime || !request.startTime || areLeavePeriodsOverlapping(absence, request),
-      );
+    const otherAbsences = absences.filter(
+      (absence) => absence.employeeId !== request.employeeId && isAwayDuring(absence, request),
+    );
     return {
       ...request,
       balance: balance ?? null,

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { describeLeaveOutcome } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
+import { findFirstLeaveDate } from '@shiftlark/domain/roster/leaveDates';
 import {
   findLeaveOverlap,
   isRequestGranted,
@@ -137,8 +138,12 @@ async function createApprovedBlock(
   request: LeaveRequest,
 ): Promise<void> {
   const blocks = await loadNearbyBlocks(transaction, request.employeeId, request);
+  // One published date of a repeating request does not stand for its other dates.
   const isPublished = blocks.some(
-    (block) => block.source === 'desktop' && isSameLeave(block, request),
+    (block) =>
+      block.source === 'desktop' &&
+      isSameLeave(block, request) &&
+      (block.weekdays || !request.weekdays),
   );
   if (isPublished || isRequestGranted(request, blocks)) return;
 
@@ -174,6 +179,6 @@ export const leaveRequestKind: RequestKind<LeaveRequest> = {
 
   describeDecision: (request) => ({
     ...describeLeaveOutcome(request, request.status),
-    target: { kind: 'roster', date: request.start },
+    target: { kind: 'roster', date: findFirstLeaveDate(request) ?? request.start },
   }),
 };

@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { isRequestGranted } from '@shiftlark/domain/roster/leavePeriods';
-import { type ListedLeave, reconcileLeave } from '@shiftlark/domain/roster/reconcileLeave';
+import {
+  applyEndings,
+  type ListedLeave,
+  reconcileLeave,
+} from '@shiftlark/domain/roster/reconcileLeave';
 import {
   isVisibleLeaveChange,
   type LeaveTransition,
@@ -16,6 +20,7 @@ import type {
   RecordChange,
   RecordValues,
 } from '@shiftlark/domain/schemas/publish';
+import { formatWeekdays } from '@shiftlark/domain/weekdays';
 import { and, between, eq, gte, or } from 'drizzle-orm';
 import { compact, groupBy, isEqual, pick, uniq } from 'es-toolkit';
 
@@ -29,6 +34,7 @@ import { assertValidRows, buildPublishResponse, resolveRosterRows } from '../pub
 import { leaveRequestKind } from '../requests/leaveRequest';
 import { recordDecision } from '../requests/requestService';
 import { buildLeaveChangeDrafts, listAnnouncedTransitions, markLeaveChange } from './leaveChanges';
+import { loadLeaveEndings } from './leaveEndingService';
 import { loadPendingLeaveRequests } from './requestClashes';
 import { listOutcomes, upsertRosterRecords } from './rosterRecords';
 import {
@@ -102,7 +108,11 @@ async function loadGrantedRequests(
 
 function toValues(block: LeaveBlockRow): RecordValues {
   const fields = pick(block, ['externalId', ...LEAVE_DETAIL_NAMES]);
-  return { ...fields, weekdays: block.weekdays?.join(', ') ?? null, cancelled: block.isCancelled };
+  return {
+    ...fields,
+    weekdays: block.weekdays && formatWeekdays(block.weekdays),
+    cancelled: block.isCancelled,
+  };
 }
 
 function describeChange(
@@ -131,8 +141,9 @@ export function publishLeaveBlocks(
   return runWithBusinessLock(context, async (transaction) => {
     const rows = await resolveRosterRows(transaction, businessId, 'leaveBlocks', input.leaveBlocks);
     const storedBlocks = await loadAffectedBlocks(transaction, businessId, rows, replaceRange);
+    const endings = await loadLeaveEndings(transaction, uniq(rows.map((row) => row.employeeId)));
     const plan = reconcileLeave({
-      rows,
+      rows: applyEndings(rows, endings, storedBlocks),
       storedBlocks,
       replaceRange,
       businessId,

@@ -1,8 +1,10 @@
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import type { DateRangeQuery, Page, PageQuery } from '@shiftlark/domain/schemas/common';
+import { type DateRange, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { listLeaveDates } from '@shiftlark/domain/roster/leaveDates';
+import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import {
   type ChangedLeaveBlock,
   type LeaveBlock,
+  type LeaveBlockQuery,
   leaveBlockSchema,
   type LeaveChange,
 } from '@shiftlark/domain/schemas/leaveBlock';
@@ -60,13 +62,22 @@ const selectLeaveBlocks = definePagedQuery('select_leave_blocks', (database, cur
     .limit(leaveBlockKeyset.limit),
 );
 
+function expandBlock(block: LeaveBlock, range: DateRange): LeaveBlock[] {
+  if (!block.weekdays) return [block];
+  return listLeaveDates(block, range).map((date) => ({ ...block, start: date, end: date }));
+}
+
 /** Lists the caller's leave and unavailable blocks that overlap `from` to `to`. */
 export async function listLeaveBlocks(
   { database, employee }: EmployeeContext,
-  { from, to, cursor }: DateRangeQuery,
+  { from, to, cursor, expand }: LeaveBlockQuery,
 ): Promise<Page<LeaveBlock>> {
   const query = selectLeaveBlocks(database, cursor);
-  return leaveBlockKeyset.buildPage(await query.execute({ employeeId: employee.id, from, to }));
+  const page = leaveBlockKeyset.buildPage(
+    await query.execute({ employeeId: employee.id, from, to }),
+  );
+  if (!expand) return page;
+  return { ...page, items: page.items.flatMap((block) => expandBlock(block, { from, to })) };
 }
 
 const selectChangedBlocks = definePagedQuery('select_changed_leave_blocks', (database, cursor) => {

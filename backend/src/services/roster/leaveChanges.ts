@@ -17,6 +17,11 @@ function groupByEmployee(transitions: LeaveTransition[]): [string, LeaveTransiti
   return Object.entries(groupBy(transitions, ({ after }) => after.employeeId));
 }
 
+/** An approved repeating block is divided around a row that replaces some dates. The row is the change. */
+function isSeriesDivision({ after }: LeaveTransition): boolean {
+  return after.source === 'app' && after.weekdays !== null;
+}
+
 /** Lists the `transitions` that alter which leave an employee has from `today` on. */
 export function listAnnouncedTransitions(
   transitions: LeaveTransition[],
@@ -29,6 +34,7 @@ export function listAnnouncedTransitions(
       ([employeeId, group]) => !isLeaveEquivalent(group, requestsByEmployeeId[employeeId] ?? []),
     )
     .flatMap(([, group]) => group)
+    .filter((transition) => !isSeriesDivision(transition))
     .filter(({ before, after }) => after.end >= today || (before && before.end >= today));
 }
 

@@ -14,6 +14,7 @@ function describeLeave({
   end,
   startTime,
   endTime,
+  weekdays,
 }: RecordValues): Record<string, string> {
   return {
     kind: kind === 'unavailable' ? 'Unavailable' : '',
@@ -21,7 +22,8 @@ function describeLeave({
     dates: uniq([String(start), String(end)])
       .map(formatDate)
       .join(' to '),
-    times: startTime ? `${startTime} to ${endTime}` : '',
+    days: String(weekdays ?? ''),
+    times: startTime ? `${String(startTime)} to ${String(endTime)}` : '',
   };
 }
 

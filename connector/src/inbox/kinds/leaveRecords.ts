@@ -1,4 +1,5 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
+import { hasLeaveDates } from '@shiftlark/domain/roster/leaveDates';
 import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import { LEAVE_BLOCK_KINDS, leaveBlocksPublishSchema } from '@shiftlark/domain/schemas/leaveBlock';
 
@@ -9,6 +10,7 @@ import type { Row, Table } from '../../table/Table';
 import { createChoiceParser, parseYesOrNo } from '../../values/choices';
 import { parseDate } from '../../values/dates';
 import { parseEndTime, parseTime } from '../../values/times';
+import { parseWeekdays } from '../../values/weekdays';
 import type { FileFormat } from '../FileFormat';
 import { listCoveredDates, parseFileNameRange } from '../fileNameRange';
 import { createClockFormatCheck } from '../reshapes/clockFormat';
@@ -32,11 +34,25 @@ const COLUMNS = {
   end: { header: 'End date', synonyms: ['To', 'To date', 'Last day'], parse: parseDate },
   startTime: { header: 'Start time', isOptional: true, emptyValue: null, parse: parseTime },
   endTime: { header: 'End time', isOptional: true, emptyValue: null, parse: parseEndTime },
+  weekdays: {
+    header: 'Weekdays',
+    synonyms: ['Weekday', 'Days of the week', 'Days of week', 'Repeats on'],
+    isOptional: true,
+    emptyValue: null,
+    parse: parseWeekdays,
+  },
   cancelled: { header: 'Cancelled', isOptional: true, emptyValue: false, parse: parseYesOrNo },
 } as const satisfies Columns;
 
 /** The natural key of a row that has no Leave ID. */
-const IDENTITY_KEYS = ['employeeExternalId', 'kind', 'type', 'start', 'startTime'] as const;
+const IDENTITY_KEYS = [
+  'employeeExternalId',
+  'kind',
+  'type',
+  'start',
+  'startTime',
+  'weekdays',
+] as const;
 
 type LeaveValues = RowValues<typeof COLUMNS>;
 type LeaveTable = Table<LeaveValues>;
@@ -62,6 +78,11 @@ export const LEAVE_FORMAT: FileFormat<typeof COLUMNS> = {
 function checkDatesAndTimes(table: LeaveTable): void {
   for (const row of table.selectRows('start', 'end')) {
     if (row.values.end < row.values.start) table.addError(row, 'end', 'is before the Start date');
+  }
+  for (const row of table.selectRows('start', 'end', 'weekdays')) {
+    const { start, end, weekdays } = row.values;
+    if (weekdays && start <= end && !hasLeaveDates({ start, end, weekdays }))
+      table.addError(row, 'weekdays', 'has no day between the Start date and the End date');
   }
   for (const row of table.selectRows('startTime', 'endTime')) {
     const { startTime, endTime } = row.values;

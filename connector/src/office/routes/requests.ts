@@ -4,10 +4,10 @@ import { decisionReasonSchema } from '@shiftlark/domain/schemas/request';
 import { Hono } from 'hono';
 import { z } from 'zod';
 
-import { fetchPendingRequests, listAppDeclines } from '../../api/overview';
+import { fetchOverview, fetchPendingRequests, listAppDeclines } from '../../api/overview';
 import { type Decision, lookUpRequests, sendDecision } from '../../requests/decisions';
 import { type OfficeEnv, parseForm, redirectTo, sendPage } from '../http';
-import { listShiftEntries, selectUnentered } from '../state/manualEntries';
+import { listLeaveEndingEntries, listShiftEntries, selectUnentered } from '../state/manualEntries';
 import type { Notice } from '../views/components/blocks';
 import { renderRequestsPage } from '../views/requests/requestsPage';
 import { summarizeRequests } from '../views/requests/requestSummaries';
@@ -37,10 +37,11 @@ requestRoutes.get('/', async (context) => {
   const { office } = context.var;
   const session = await office.openSession();
   const { timezone } = session.business;
-  const [requests, shiftEntries, appDeclines] = await Promise.all([
+  const [requests, shiftEntries, appDeclines, { leaveEndings }] = await Promise.all([
     fetchPendingRequests(session),
     listShiftEntries(office, session),
     listAppDeclines(session),
+    fetchOverview(session),
   ]);
   const summaries = summarizeRequests(requests, timezone);
   office.status.pendingRequestCount = summaries.length;
@@ -50,6 +51,7 @@ requestRoutes.get('/', async (context) => {
     summaries,
     shiftEntries: selectUnentered(shiftEntries),
     appDeclines,
+    leaveEndingEntries: selectUnentered(await listLeaveEndingEntries(office, leaveEndings)),
     timezone,
   });
   return sendPage(context, page);

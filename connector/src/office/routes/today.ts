@@ -7,7 +7,12 @@ import { listUnresolvedFiles } from '../../inbox/UnresolvedFiles';
 import { listExports } from '../../outbox/exportRecords';
 import { fetchDefaultPeriod, getToday } from '../calendar';
 import { type OfficeEnv, sendPage } from '../http';
-import { listAdjustmentEntries, listShiftEntries, selectUnentered } from '../state/manualEntries';
+import {
+  listAdjustmentEntries,
+  listLeaveEndingEntries,
+  listShiftEntries,
+  selectUnentered,
+} from '../state/manualEntries';
 import { renderTodayPage } from '../views/todayPage';
 
 export const todayRoutes = new Hono<OfficeEnv>();
@@ -38,6 +43,8 @@ todayRoutes.get('/', async (context) => {
     ),
     unresolvedFiles: await listUnresolvedFiles(office.paths),
     shiftEntryCount: selectUnentered(shiftEntries).length,
+    leaveEndingCount: selectUnentered(await listLeaveEndingEntries(office, overview.leaveEndings))
+      .length,
     adjustments: selectUnentered(await listAdjustmentEntries(office, summaries)),
     syncFailure: office.status.syncFailure,
   });

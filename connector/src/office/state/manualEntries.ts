@@ -1,3 +1,4 @@
+import type { ExportedLeaveEnding } from '@shiftlark/domain/schemas/exportBatch';
 import type { AppDecision } from '@shiftlark/domain/schemas/overview';
 
 import { listAppDecisions } from '../../api/overview';
@@ -31,6 +32,17 @@ export async function listShiftEntries(
   return (await listAppDecisions(session)).map((decision) => {
     const key = `shift/${decision.id}/${decision.outcome}/${decision.approvals.at(-1)?.requestId ?? ''}`;
     return { ...decision, key, isEntered: enteredKeys.has(key) };
+  });
+}
+
+export async function listLeaveEndingEntries(
+  office: Office,
+  endings: ExportedLeaveEnding[],
+): Promise<ManualEntry<ExportedLeaveEnding>[]> {
+  const enteredKeys = await office.enteredRecords.readKeys();
+  return endings.map((ending) => {
+    const key = `leave-ending/${ending.id}`;
+    return { ...ending, key, isEntered: enteredKeys.has(key) };
   });
 }
 

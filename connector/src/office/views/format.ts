@@ -1,6 +1,7 @@
 import { type DateRange, toWallClock } from '@shiftlark/domain/businessDate';
 import { formatFullName, type PersonName } from '@shiftlark/domain/personName';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
+import type { LeavePeriod } from '@shiftlark/domain/schemas/leaveBlock';
 import { minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -65,4 +66,9 @@ export function sortByName<Person extends PersonName>(people: Person[]): Person[
   return people.toSorted((left, right) =>
     collator.compare(formatFullName(left), formatFullName(right)),
   );
+}
+
+/** Returns null for whole days. */
+export function formatLeaveTimes({ startTime, endTime }: LeavePeriod): string | null {
+  return startTime && endTime && `${formatTimeOfDay(startTime)} – ${formatTimeOfDay(endTime)}`;
 }

@@ -27,6 +27,7 @@ interface TodayView {
   employees: Employee[];
   unresolvedFiles: UnresolvedFile[];
   shiftEntryCount: number;
+  leaveEndingCount: number;
   adjustments: ManualEntry<PayAdjustment>[];
   syncFailure: string | undefined;
 }
@@ -80,6 +81,18 @@ function renderShiftEntries({ shiftEntryCount }: TodayView): Content {
   );
 }
 
+function renderLeaveEndings({ leaveEndingCount }: TodayView): Content {
+  if (leaveEndingCount === 0) return null;
+  return renderBanner(
+    {
+      tone: 'plain',
+      title: `${formatCount(leaveEndingCount, 'unavailable time')} to remove from your roster`,
+      lines: ['Ended early by staff in the app'],
+    },
+    renderLinkButton('/requests#leave-endings', { label: 'See who' }),
+  );
+}
+
 export function renderTodayPage(view: TodayView): Page {
   const { today, employees, syncFailure } = view;
   return {
@@ -96,6 +109,7 @@ export function renderTodayPage(view: TodayView): Page {
       view.unresolvedFiles.map(renderUnresolvedFile),
       renderPendingRequests(view),
       renderShiftEntries(view),
+      renderLeaveEndings(view),
       renderAdjustments(view.adjustments, view.url),
       renderDataStatus(view.overview, employees, today),
       renderDropZone(),

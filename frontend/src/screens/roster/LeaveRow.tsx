@@ -8,8 +8,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { formatDateRange } from '../../formatting/dates';
 import {
+  formatLeaveDates,
   formatLeaveTimes,
   getLeaveChangeLabel,
   getLeaveReason,
@@ -35,6 +35,11 @@ function renderStatus(block: LeaveItem): ReactNode {
   return <StatusChip tone={tone} label={title} />;
 }
 
+function describeDate({ start, end, weekdays }: LeaveItem, date: string): string {
+  if (weekdays) return 'Every week';
+  return `Day ${countDays({ from: start, to: date })} of ${countDays({ from: start, to: end })}`;
+}
+
 interface LeaveRowProps {
   block: LeaveItem;
   /** The one date that the row stands for. Without it, the row shows all the dates. */
@@ -45,10 +50,7 @@ interface LeaveRowProps {
 export function LeaveRow({ block, date }: LeaveRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { today, formatTimeOfDay } = useBusinessTime();
-  const range = { from: block.start, to: block.end };
-  const datesText = date
-    ? `Day ${countDays({ ...range, to: date })} of ${countDays(range)}`
-    : formatDateRange(range, today);
+  const datesText = date ? describeDate(block, date) : formatLeaveDates(block, today);
   const extent = joinParts(
     formatLeaveTimes(block, formatTimeOfDay),
     block.start < block.end && datesText,

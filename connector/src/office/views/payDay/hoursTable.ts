@@ -1,4 +1,5 @@
 import { formatFullName } from '@shiftlark/domain/personName';
+import type { RosterLeaveBlock } from '@shiftlark/domain/schemas/exportPreview';
 import { compact, orderBy, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
@@ -17,6 +18,7 @@ import {
 import {
   formatDay,
   formatHours,
+  formatLeaveTimes,
   formatPeriod,
   formatQuantity,
   formatTimes,
@@ -41,6 +43,10 @@ function listFigures(amounts: PayAmount[], categories: PayAmount[]): Content[] {
   return [...categoryCells, formatHoursCell(sumBy(amounts, (amount) => amount.minutes))];
 }
 
+function describeLeave(block: RosterLeaveBlock): string {
+  return compact([block.type || 'Leave', formatLeaveTimes(block)]).join(', ');
+}
+
 function describeWork(
   { timesheet, exportedMinutes, leaveBlocks }: DayPreview,
   timezone: string,
@@ -50,7 +56,7 @@ function describeWork(
     ...(timesheet?.workPeriods.map((workPeriod) => formatTimes(workPeriod, timezone)) ?? []),
     timesheet && timesheet.breakMinutes > 0 && `${timesheet.breakMinutes} min ${breakKind}`,
     exportedMinutes > 0 && `${formatHours(exportedMinutes)} hours exported earlier`,
-    ...uniq(leaveBlocks.map(({ type }) => type || 'Leave')),
+    ...uniq(leaveBlocks.map(describeLeave)),
   );
 }
 

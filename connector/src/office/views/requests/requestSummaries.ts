@@ -1,6 +1,7 @@
-import { countDays } from '@shiftlark/domain/businessDate';
+import { sumLeaveMinutes } from '@shiftlark/domain/hours/shiftLeave';
 import { describeShiftTime } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
+import { listLeaveDates } from '@shiftlark/domain/roster/leaveDates';
 import { DETAIL_FIELD_NAMES } from '@shiftlark/domain/schemas/detailChange';
 import type {
   EmployeeReference,
@@ -12,13 +13,14 @@ import type {
   PendingRequests,
   PendingShiftRequest,
 } from '@shiftlark/domain/schemas/overview';
+import { formatWeekdays } from '@shiftlark/domain/weekdays';
 import { compact, sortBy, uniq } from 'es-toolkit/array';
 
 import { formatCount, formatList, formatNumber, truncateList } from '../../../formatting';
 import { DETAIL_LABELS } from '../../../requests/requestDescriptions';
 import { renderReplacement } from '../components/blocks';
 import { type Content, html } from '../components/html';
-import { formatDay, formatHours, formatTimeOfDay, joinDetails } from '../format';
+import { formatDay, formatHours, formatLeaveTimes, joinDetails } from '../format';
 
 const MAX_CLASH_COUNT = 3;
 
@@ -37,17 +39,18 @@ export interface RequestSummary extends EmployeeReference {
   facts: Fact[];
 }
 
-function describeLeaveType({ kind, type }: LeaveDetails): string {
+export function describeLeaveType({ kind, type }: LeaveDetails): string {
   return kind === 'leave' ? type : compact(['Unavailable', type]).join(': ');
 }
 
-function describeLeavePeriod({ start, end, startTime, endTime }: LeavePeriod): string {
+export function describeLeavePeriod(period: LeavePeriod): string {
+  const { start, end, weekdays } = period;
   const dates = uniq([start, end])
     .map((date) => formatDay(date))
     .join(' – ');
-  return startTime && endTime
-    ? `${dates}, ${formatTimeOfDay(startTime)} – ${formatTimeOfDay(endTime)}`
-    : dates;
+  return compact([weekdays && formatWeekdays(weekdays), dates, formatLeaveTimes(period)]).join(
+    ', ',
+  );
 }
 
 function describeClashes(clashes: string[]): Fact {
@@ -67,13 +70,16 @@ function describeAbsences({ otherAbsences, otherAbsenceCount }: PendingLeaveRequ
 
 function summarizeLeaveRequest(request: PendingLeaveRequest, timezone: string): RequestSummary {
   const { kind, start, end, note, balance, clashingShifts = [] } = request;
-  const dayCount = formatCount(countDays({ from: start, to: end }), 'day');
+  const dayCount = formatCount(listLeaveDates(request).length, 'day');
   return {
     ...request,
     subject: describeLeaveType(request),
     description: joinDetails(
       describeLeavePeriod(request),
       start !== end && dayCount,
+      kind === 'leave' &&
+        request.startTime &&
+        `${formatHours(sumLeaveMinutes(request, timezone))} hours`,
       note && `“${note}”`,
     ),
     facts: compact([

@@ -1,5 +1,8 @@
 import { formatFullName } from '@shiftlark/domain/personName';
-import type { ExportedShiftRequest } from '@shiftlark/domain/schemas/exportBatch';
+import type {
+  ExportedLeaveEnding,
+  ExportedShiftRequest,
+} from '@shiftlark/domain/schemas/exportBatch';
 import type { AppDecision } from '@shiftlark/domain/schemas/overview';
 import { MAX_DECISION_REASON_LENGTH } from '@shiftlark/domain/schemas/request';
 
@@ -11,6 +14,7 @@ import { type Html, html } from '../components/html';
 import { paginateItems } from '../components/tables';
 import { formatDayOfInstant } from '../format';
 import type { Page } from '../layout';
+import { renderLeaveEndingEntries } from './leaveEndingEntries';
 import type { RequestSummary } from './requestSummaries';
 import { renderAppDeclines, renderShiftEntries } from './shiftEntries';
 
@@ -19,6 +23,7 @@ interface RequestsView {
   summaries: RequestSummary[];
   shiftEntries: ManualEntry<AppDecision>[];
   appDeclines: ExportedShiftRequest[];
+  leaveEndingEntries: ManualEntry<ExportedLeaveEnding>[];
   timezone: string;
 }
 
@@ -73,6 +78,7 @@ export function renderRequestsPage({
   summaries,
   shiftEntries,
   appDeclines,
+  leaveEndingEntries,
   timezone,
 }: RequestsView): Page {
   const { items, pager } = paginateItems(summaries, url);
@@ -90,6 +96,7 @@ export function renderRequestsPage({
       pager,
       renderShiftEntries(shiftEntries, timezone),
       renderAppDeclines(appDeclines, timezone),
+      renderLeaveEndingEntries(leaveEndingEntries),
     ],
   };
 }

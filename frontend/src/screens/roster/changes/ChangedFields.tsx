@@ -5,8 +5,13 @@ import type { ReactNode } from 'react';
 
 import { listValueChanges, ValueChange } from '../../../components/lists/ValueChange';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatDate, formatDateRange } from '../../../formatting/dates';
-import { formatLeaveTimes, getLeaveReason, getLeaveTitle } from '../../../formatting/roster';
+import { formatDate } from '../../../formatting/dates';
+import {
+  formatLeaveDates,
+  formatLeaveTimes,
+  getLeaveReason,
+  getLeaveTitle,
+} from '../../../formatting/roster';
 
 export function ChangedShiftFields({
   before,
@@ -37,7 +42,7 @@ export function ChangedLeaveFields({
   const { today, formatTimeOfDay } = useBusinessTime();
   return listValueChanges(before, after, {
     Type: getLeaveTitle,
-    Dates: ({ start, end }) => formatDateRange({ from: start, to: end }, today),
+    Dates: (leave) => formatLeaveDates(leave, today),
     Time: (leave) => formatLeaveTimes(leave, formatTimeOfDay) ?? 'All day',
     Reason: (leave) => getLeaveReason(leave) ?? 'None',
   }).map((field) => <ValueChange key={field.label} {...field} />);

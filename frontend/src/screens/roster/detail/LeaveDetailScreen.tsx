@@ -1,9 +1,12 @@
 import { getWeekRange, toBusinessDate } from '@shiftlark/domain/businessDate';
+import { hasLeaveDates } from '@shiftlark/domain/roster/leaveDates';
+import { findSeries, sliceLeave } from '@shiftlark/domain/roster/leaveEndings';
 import { findClashingLeave } from '@shiftlark/domain/roster/shiftClashes';
 import type { ChangedLeaveBlock, LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
 
+import { ActionButton } from '../../../components/forms/ActionButton';
 import { MessageManagementButton } from '../../../components/forms/MessageManagementButton';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
@@ -11,9 +14,9 @@ import { SectionTitle } from '../../../components/layouts/SectionTitle';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { DayCard } from '../../../components/lists/DayCard';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatDateRange } from '../../../formatting/dates';
-import { getLeaveNoun } from '../../../formatting/roster';
-import { useScreenTitle } from '../../../hooks/useAppNavigation';
+import { formatLeaveDates, getLeaveNoun } from '../../../formatting/roster';
+import { useAppNavigation, useScreenTitle } from '../../../hooks/useAppNavigation';
+import { useLeaveRequests } from '../../../hooks/useLeave';
 import { useProfile } from '../../../hooks/useProfile';
 import { useRosterWeek } from '../../../hooks/useRoster';
 import { useChangedLeave } from '../../../hooks/useRosterChanges';
@@ -25,12 +28,33 @@ import { ShiftRow } from '../ShiftRow';
 interface LeaveDetailProps {
   block: LeaveBlock | ChangedLeaveBlock;
   shifts: Shift[];
+  /** The date from which the block was opened. */
+  date: string;
 }
 
-function LeaveDetail({ block, shifts }: LeaveDetailProps): ReactNode {
+/** Renders nothing unless `block` has dates left and belongs to a repeating unavailable time. */
+function EndEarlyButton({ block, date }: Omit<LeaveDetailProps, 'shifts'>): ReactNode {
+  const navigation = useAppNavigation();
+  const { today } = useBusinessTime();
+  const { data: requests = [] } = useLeaveRequests();
+  const series = findSeries(block, requests);
+  const isCancelled = 'isCancelled' in block && block.isCancelled;
+  if (!series || isCancelled || !hasLeaveDates(sliceLeave(block, today))) return null;
+  return (
+    <ActionButton
+      mode="tonal"
+      icon="calendar-check-outline"
+      label="End early"
+      onPress={() =>
+        navigation.navigate('EndUnavailability', { leaveBlockId: block.id, series, date })
+      }
+    />
+  );
+}
+
+function LeaveDetail({ block, shifts, date }: LeaveDetailProps): ReactNode {
   const { timezone, today } = useBusinessTime();
-  const range = { from: block.start, to: block.end };
-  const rangeText = formatDateRange(range, today);
+  const rangeText = formatLeaveDates(block, today);
   const clashingShifts = shifts.filter((shift) => findClashingLeave(shift, [block], timezone));
 
   return (
@@ -45,6 +69,7 @@ function LeaveDetail({ block, shifts }: LeaveDetailProps): ReactNode {
           <ShiftRow shift={shift} />
         </DayCard>
       ))}
+      <EndEarlyButton block={block} date={date} />
       <MessageManagementButton draft={`About my ${getLeaveNoun(block)} (${rangeText}): `} />
     </>
   );
@@ -61,7 +86,7 @@ export function LeaveDetailScreen({ route }: StackScreenProps<'LeaveDetail'>): R
 
   return (
     <Screen query={query}>
-      {query.data && block && <LeaveDetail block={block} shifts={shifts} />}
+      {query.data && block && <LeaveDetail block={block} shifts={shifts} date={date} />}
       {query.data && !block && (
         <EmptyState
           icon="calendar-remove-outline"

@@ -1,5 +1,6 @@
 import { countDays } from '@shiftlark/domain/businessDate';
 import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
+import { formatWeekdays } from '@shiftlark/domain/weekdays';
 import type { ReactNode } from 'react';
 
 import { SummaryCard } from '../../../components/layouts/SummaryCard';
@@ -10,6 +11,11 @@ import { formatCount } from '../../../formatting/counts';
 import { formatDateRange, formatDateWithYear } from '../../../formatting/dates';
 import { formatLeaveTimes, getLeaveReason, getLeaveTitle } from '../../../formatting/roster';
 
+function describeExtent({ start, end, startTime, weekdays }: LeaveBlock): string {
+  if (weekdays) return formatWeekdays(weekdays);
+  return startTime ? 'Part of the day' : formatCount(countDays({ from: start, to: end }), 'day');
+}
+
 export function LeaveSummary({ block }: { block: LeaveBlock }): ReactNode {
   const { today } = useBusinessTime();
   const range = { from: block.start, to: block.end };
@@ -17,7 +23,7 @@ export function LeaveSummary({ block }: { block: LeaveBlock }): ReactNode {
     <SummaryCard
       label={getLeaveTitle(block)}
       value={formatDateRange(range, today)}
-      caption={block.startTime === null ? formatCount(countDays(range), 'day') : 'Part of the day'}
+      caption={describeExtent(block)}
     />
   );
 }

@@ -8,8 +8,7 @@ import { Card } from '../../../components/layouts/Card';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatDateRange } from '../../../formatting/dates';
-import { getLeaveNoun } from '../../../formatting/roster';
+import { formatLeaveDates, getLeaveNoun } from '../../../formatting/roster';
 import { useLeaveRequests } from '../../../hooks/useLeave';
 import { useWithdrawRequest } from '../../../hooks/useRoster';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -57,7 +56,7 @@ function StatusCard({ request: { id, status, reason } }: { request: LeaveRequest
 
 function LeaveRequestDetail({ request }: { request: LeaveRequest }): ReactNode {
   const { today } = useBusinessTime();
-  const rangeText = formatDateRange({ from: request.start, to: request.end }, today);
+  const rangeText = formatLeaveDates(request, today);
   return (
     <>
       <LeaveSummary block={request} />

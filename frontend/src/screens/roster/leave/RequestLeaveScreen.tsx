@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { countDays } from '@shiftlark/domain/businessDate';
+import { addCalendarDays, DAYS_PER_WEEK } from '@shiftlark/domain/businessDate';
+import { hasLeaveDates } from '@shiftlark/domain/roster/leaveDates';
 import {
   createLeaveRequestFormSchema,
   findLeaveEndError,
@@ -18,7 +19,7 @@ import { PickerField } from '../../../components/forms/PickerField';
 import { TextField } from '../../../components/forms/TextField';
 import { Caption } from '../../../components/layouts/Caption';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatCount } from '../../../formatting/counts';
+import { formatLeaveLength } from '../../../formatting/roster';
 import { useRecordId } from '../../../hooks/useAppMutation';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { useRequestLeave } from '../../../hooks/useLeave';
@@ -26,14 +27,22 @@ import { useRevalidation } from '../../../hooks/useRevalidation';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { Segments } from '../Segments';
 import { AffectedShifts } from './AffectedShifts';
+import { LeaveTimeFields } from './LeaveTimeFields';
 import { LeaveTypeField } from './LeaveTypeField';
-import { UnavailableFields } from './UnavailableFields';
 import { useLeaveOverlap } from './useLeaveOverlap';
+import { WeekdaysField } from './WeekdaysField';
 
 const KIND_SEGMENTS: [LeaveRequestForm['kind'], string][] = [
   ['leave', 'Leave'],
   ['unavailable', 'Unavailable'],
 ];
+
+const RECURRENCE_SEGMENTS: [LeaveRequestForm['recurrence'], string][] = [
+  ['once', 'Just once'],
+  ['weekly', 'Every week'],
+];
+
+const DEFAULT_WEEK_COUNT = 12;
 
 const DEFAULT_VALUES: Omit<LeaveRequestForm, 'start' | 'end'> = {
   kind: 'leave',
@@ -50,7 +59,7 @@ export function RequestLeaveScreen({
   navigation,
   route,
 }: StackScreenProps<'RequestLeave'>): ReactNode {
-  const { today } = useBusinessTime();
+  const { today, timezone } = useBusinessTime();
   const requestId = useRecordId();
   const {
     mutate,
@@ -64,9 +73,10 @@ export function RequestLeaveScreen({
     defaultValues: { ...DEFAULT_VALUES, start: route.params.date, end: route.params.date },
   });
   const { control, formState, handleSubmit, getValues, setValue, resetField } = form;
-  const [kind, type] = useWatch({ control, name: ['kind', 'type'] });
+  const [kind, type, recurrence] = useWatch({ control, name: ['kind', 'type', 'recurrence'] });
   const period = useWatch({ control, compute: toLeavePeriod });
   const { start, end } = period;
+  const isPeriodValid = findLeaveEndError(start, end) === null && hasLeaveDates(period);
   const hasFieldErrors = Object.keys(formState.errors).length > 0;
   const leave = { ...period, kind, type: type.trim() };
   const overlapMessage = useLeaveOverlap(leave, requestId);
@@ -92,9 +102,17 @@ export function RequestLeaveScreen({
       });
   }, [sentRequest, navigation]);
 
+  function selectRecurrence(selectedRecurrence: LeaveRequestForm['recurrence']): void {
+    if (selectedRecurrence === recurrence) return;
+    const dayCount = selectedRecurrence === 'weekly' ? DEFAULT_WEEK_COUNT * DAYS_PER_WEEK : 1;
+    setValue('end', addCalendarDays(start, dayCount - 1));
+    setValue('recurrence', selectedRecurrence);
+  }
+
   function selectKind(selectedKind: LeaveRequestForm['kind']): void {
     // `type` holds the type of leave for one kind, and the reason for the other.
     if (selectedKind !== kind) resetField('type');
+    if (selectedKind === 'leave') selectRecurrence('once');
     setValue('kind', selectedKind);
   }
 
@@ -107,6 +125,15 @@ export function RequestLeaveScreen({
         onChange={selectKind}
       />
       {kind === 'leave' && <LeaveTypeField control={control} />}
+      {kind === 'unavailable' && (
+        <Segments
+          accessibilityLabel="How often"
+          segments={RECURRENCE_SEGMENTS}
+          value={recurrence}
+          onChange={selectRecurrence}
+        />
+      )}
+      {recurrence === 'weekly' && <WeekdaysField control={control} />}
       <PickerField
         control={control}
         name="start"
@@ -115,14 +142,13 @@ export function RequestLeaveScreen({
         minDate={getEarliestLeaveDate(today)}
       />
       <PickerField control={control} name="end" mode="date" label="Last day" minDate={start} />
-      {start <= end && (
-        <Caption>{`Length: ${formatCount(countDays({ from: start, to: end }), 'day')}`}</Caption>
+      <LeaveTimeFields control={control} />
+      {isPeriodValid && <Caption>{`Length: ${formatLeaveLength(period, timezone)}`}</Caption>}
+      {kind === 'unavailable' && (
+        <TextField control={control} name="type" label="Reason (optional)" />
       )}
-      {kind === 'unavailable' && <UnavailableFields control={control} />}
       <FormError message={overlapMessage} />
-      {overlapMessage === null && findLeaveEndError(start, end) === null && (
-        <AffectedShifts period={period} />
-      )}
+      {overlapMessage === null && isPeriodValid && <AffectedShifts period={period} />}
       <TextField
         control={control}
         name="note"

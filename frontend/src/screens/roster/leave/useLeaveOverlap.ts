@@ -3,8 +3,7 @@ import type { LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
 import { findLeaveEndError } from '@shiftlark/domain/schemas/leaveRequest';
 
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatDateRange } from '../../../formatting/dates';
-import { getLeaveTitle } from '../../../formatting/roster';
+import { formatLeaveDates, getLeaveTitle } from '../../../formatting/roster';
 import { useLeaveRequests } from '../../../hooks/useLeave';
 import { useRosterRange } from '../../../hooks/useRoster';
 
@@ -21,7 +20,7 @@ export function useLeaveOverlap(leave: LeaveDetails, requestId: string): string 
   const overlap = findLeaveOverlap({ ...leave, end }, otherRequests, roster?.leaveBlocks ?? []);
   if (!overlap) return null;
 
-  const dates = formatDateRange({ from: overlap.start, to: overlap.end }, today);
+  const dates = formatLeaveDates(overlap, today);
   if ('status' in overlap)
     return `You already have a pending request for ${dates}. Withdraw it first, or choose other days.`;
   if (overlap.kind === 'unavailable')

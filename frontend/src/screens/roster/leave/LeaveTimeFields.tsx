@@ -4,7 +4,6 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { PickerField } from '../../../components/forms/PickerField';
-import { TextField } from '../../../components/forms/TextField';
 import { Caption } from '../../../components/layouts/Caption';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { joinParts } from '../../../formatting/roster';
@@ -15,7 +14,7 @@ const EXTENT_SEGMENTS: [LeaveRequestForm['extent'], string][] = [
   ['partDay', 'Part of the day'],
 ];
 
-export function UnavailableFields({
+export function LeaveTimeFields({
   control,
 }: {
   control: Control<LeaveRequestForm, unknown, LeaveRequestFields>;
@@ -51,7 +50,6 @@ export function UnavailableFields({
           {timesNotice !== '' && <Caption>{timesNotice}</Caption>}
         </>
       )}
-      <TextField control={control} name="type" label="Reason (optional)" />
     </>
   );
 }
