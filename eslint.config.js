@@ -17,8 +17,13 @@ const NATIVE_MODULES = {
   message: 'Reach native modules through the Services object.',
 };
 const BARREL_MODULES = {
-  regex: '^(date-fns|es-toolkit|@expo-google-fonts/nunito)$',
+  regex: '^(date-fns|es-toolkit(/\\w+)?|@expo-google-fonts/nunito)$',
   message: 'Import the subpath: Metro bundles everything that a barrel module exports.',
+};
+const PAPER_THEMES = {
+  regex: '^react-native-paper$',
+  importNamePattern: '^MD[23](Light|Dark)Theme$',
+  message: "Use DefaultTheme: Paper's Babel plugin bundles every component for this import.",
 };
 const REACT = { regex: '^react$', message: 'Services must not depend on React.' };
 const NODE_MODULES = { regex: '^node:', message: 'domain/ does no I/O.' };
@@ -26,7 +31,7 @@ const OTHER_WORKSPACES = {
   regex: '^@shiftlark/(?!domain/)',
   message: 'Workspaces share code only through domain/.',
 };
-const APP_PATTERNS = [NATIVE_MODULES, BARREL_MODULES];
+const APP_PATTERNS = [NATIVE_MODULES, BARREL_MODULES, PAPER_THEMES];
 
 function buildLayerPattern(...layers) {
   return {

@@ -1,7 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { compact, countBy, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { countBy } from 'es-toolkit/array/countBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { toBusinessDate } from './businessDate';
 import type { RosterUpdate } from './roster/rosterUpdates';

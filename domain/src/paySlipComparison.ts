@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { PayRunDates, PaySlip, PayTotals } from './schemas/paySlip';
 

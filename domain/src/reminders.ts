@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { findFinalShift, findShiftForClockEvent, isContinuedBy } from './hours/shiftMatching';
 import { findOpenWorkPeriod, listWorkPeriods } from './hours/workPeriod';

@@ -1,4 +1,5 @@
-import { compact, minBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { minBy } from 'es-toolkit/array/minBy';
 import haversineDistance from 'haversine-distance';
 
 import type { ClockEvent } from './schemas/clockEvent';

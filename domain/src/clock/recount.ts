@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import { type ClockedWorkPeriod, isOpen, listWorkPeriods } from '../hours/workPeriod';
 import type { ClockEvent } from '../schemas/clockEvent';

@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { partition, sortBy } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { toBusinessDate } from '../businessDate';
 import { formatFullName } from '../personName';

@@ -1,8 +1,9 @@
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
-import { groupBy, sortBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { toBusinessDate, toInstant } from '../businessDate';
 import { sortClockEvents } from '../clock/clockState';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { CorrectionInput } from '../schemas/correction';
 import type { Timesheet, WorkPeriod } from '../schemas/timesheet';

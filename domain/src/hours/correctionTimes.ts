@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import {
   addCalendarDays,

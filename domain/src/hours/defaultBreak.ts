@@ -1,5 +1,6 @@
-import { orderBy, sortBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { buildServerEvent } from '../clock/serverEvent';
 import type { ClockEvent } from '../schemas/clockEvent';

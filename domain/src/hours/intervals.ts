@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { calculateMinutesBetween } from '../duration';
 import type { Interval } from '../roster/shiftTimes';

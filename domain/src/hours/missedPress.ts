@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { calculateMinutesBetween, truncateToMinute } from '../duration';
 import type { Interval } from '../roster/shiftTimes';

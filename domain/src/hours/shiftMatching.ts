@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
-import { maxBy, minBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import { isSameOrAdjacentDate, toBusinessDate } from '../businessDate';
 import type { Interval } from '../roster/shiftTimes';

@@ -1,5 +1,6 @@
-import { sortBy, uniq } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { ClockEvent } from '../schemas/clockEvent';
 import type { RosteredShift, TimesheetTotals } from '../schemas/timesheet';

@@ -1,5 +1,6 @@
-import { differenceBy, takeWhile } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
+import { pick } from 'es-toolkit/object/pick';
 
 import { mergeClockEvents } from '../clock/clockState';
 import type { HoursSettings } from '../schemas/business';

@@ -1,5 +1,6 @@
-import { compact, union } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { compact } from 'es-toolkit/array/compact';
+import { union } from 'es-toolkit/array/union';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { ClockEvent } from '../schemas/clockEvent';
 import type { ReviewItem } from '../schemas/review';

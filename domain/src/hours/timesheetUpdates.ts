@@ -1,4 +1,5 @@
-import { groupBy, uniq } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { ClockEvent } from '../schemas/clockEvent';
 import type { TimesheetTotals } from '../schemas/timesheet';

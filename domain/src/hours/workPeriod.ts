@@ -1,5 +1,5 @@
-import { groupBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { canFollow, type SequencedEvent, sortClockEvents } from '../clock/clockState';
 import { calculateMinutesBetween } from '../duration';

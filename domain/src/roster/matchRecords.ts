@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 /** A row matches a record that has an equal key and satisfies both predicates. */
 export interface MatchRule<Row, Stored> {

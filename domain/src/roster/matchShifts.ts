@@ -1,4 +1,5 @@
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { toBusinessDate } from '../businessDate';
 import type { PublishedShift } from '../schemas/shift';

@@ -1,5 +1,7 @@
-import { difference, groupBy, sortBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { difference } from 'es-toolkit/array/difference';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { addCalendarDays, type DateRange, isDateInRange } from '../businessDate';
 import type { PublishedLeaveBlock } from '../schemas/leaveBlock';

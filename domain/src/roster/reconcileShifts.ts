@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 
 import { toInstantRange } from '../businessDate';
 import type { ShiftsPublish } from '../schemas/shift';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Shift, ShiftSnapshot } from '../schemas/shift';
 import type { ShiftRequest } from '../schemas/shiftRequest';

@@ -1,6 +1,6 @@
-import { compact } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { compact } from 'es-toolkit/array/compact';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import {
   LEAVE_DETAIL_NAMES,

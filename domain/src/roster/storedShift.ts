@@ -1,5 +1,5 @@
-import { takeWhile } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Business } from '../schemas/business';
 import type { Shift, ShiftDetails } from '../schemas/shift';

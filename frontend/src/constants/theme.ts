@@ -1,10 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  useTheme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, useTheme } from 'react-native-paper';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { chip: 8, card: 12, summary: 16, sheet: 24, header: 40 } as const;
@@ -181,8 +175,10 @@ function createTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Pale
   return { ...baseTheme, fonts, colors, tones, brand, onSolid: '#FFFFFF', cardShadow, warningPin };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightPalette, darkPalette);
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette, lightPalette);
+const darkBaseTheme: MD3Theme = { ...DefaultTheme, dark: true, mode: 'adaptive' };
+
+export const lightTheme = createTheme(DefaultTheme, lightPalette, darkPalette);
+export const darkTheme = createTheme(darkBaseTheme, darkPalette, lightPalette);
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();

@@ -2,7 +2,7 @@ import type { OverlappedWork } from '@shiftlark/domain/hours/correctionOverlap';
 import type { Hours } from '@shiftlark/domain/hours/timesheetDays';
 import { sumPaidBreakMinutes } from '@shiftlark/domain/hours/workPeriod';
 import type { WorkPeriod } from '@shiftlark/domain/schemas/timesheet';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { formatDate } from './dates';
 import { formatDuration } from './durations';

@@ -1,6 +1,6 @@
 import { type CorrectionInput, correctionSchema } from '@shiftlark/domain/schemas/correction';
 import { useQuery } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useRef } from 'react';
 
 import { useSession } from '../contexts/SessionContext';

@@ -1,6 +1,6 @@
 import { type Shift, shiftSchema } from '@shiftlark/domain/schemas/shift';
 import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { useSession } from '../contexts/SessionContext';
 import { queryKeys } from '../services/queryKeys';

@@ -17,7 +17,7 @@ import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { CorrectionInput } from '@shiftlark/domain/schemas/correction';
 import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
 import { useSession } from '../contexts/SessionContext';

@@ -7,7 +7,7 @@ import {
   messageThreadSchema,
 } from '@shiftlark/domain/schemas/message';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { ApiClient } from './api/ApiClient';
 import { buildPagedQueryOptions, type PagedQueryOptions } from './queryClient';
@@ -47,14 +47,12 @@ export async function downloadThreadPage(
 
   const page = await api.getPage('/message-threads', messageThreadSchema, { cursor });
   await Promise.all(
-    page.items
-      .filter(needsDownload)
-      .map(({ employee }) =>
-        queryClient.fetchInfiniteQuery({
-          ...buildThreadQueryOptions(api, employee.id),
-          staleTime: 0,
-        }),
-      ),
+    page.items.filter(needsDownload).map(({ employee }) =>
+      queryClient.fetchInfiniteQuery({
+        ...buildThreadQueryOptions(api, employee.id),
+        staleTime: 0,
+      }),
+    ),
   );
   return page;
 }

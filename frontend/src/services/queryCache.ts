@@ -5,7 +5,7 @@ import type {
   Persister,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { isOfflineQuery } from './offline/offlineQueries';
 import { PERSISTED_QUERY_KEYS } from './queryKeys';

@@ -7,7 +7,7 @@ import {
   type OwnShiftRequest,
   ownShiftRequestSchema,
 } from '@shiftlark/domain/schemas/shiftRequest';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { ApiClient } from './api/ApiClient';
 

@@ -1,6 +1,7 @@
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { LocatedEvent } from '@shiftlark/domain/workSite';
-import { compact, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

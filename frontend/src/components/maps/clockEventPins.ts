@@ -1,6 +1,7 @@
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { WorkSite } from '@shiftlark/domain/schemas/workSite';
-import { compact, uniqBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { CLOCK_EVENT_APPEARANCES, WORK_SITE_TONE } from '../../constants/appearances';
 import type { MapMarker } from '../../services/PinMap';

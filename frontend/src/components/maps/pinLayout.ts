@@ -1,4 +1,7 @@
-import { minBy, partition, pull, sortBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
+import { partition } from 'es-toolkit/array/partition';
+import { pull } from 'es-toolkit/array/pull';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { MIN_TOUCH_TARGET } from '../../constants/theme';
 import type { Coordinate, MapCamera, MapSize } from '../../services/PinMap';

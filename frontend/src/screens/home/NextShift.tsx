@@ -3,7 +3,7 @@ import { findNextShift, listStartedShifts } from '@shiftlark/domain/hours/shiftM
 import { listWorkPeriods } from '@shiftlark/domain/hours/workPeriod';
 import type { Roster } from '@shiftlark/domain/roster/rosterDays';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import { memo, type ReactNode } from 'react';
 
 import { Caption } from '../../components/layouts/Caption';

@@ -1,7 +1,7 @@
 import { listDates } from '@shiftlark/domain/businessDate';
 import { calculateLiveMinutes } from '@shiftlark/domain/hours/timesheetDays';
 import { sumRosteredMinutes } from '@shiftlark/domain/roster/rosterDays';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar, Text } from 'react-native-paper';

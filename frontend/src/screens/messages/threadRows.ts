@@ -1,6 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Message } from '@shiftlark/domain/schemas/message';
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 
 import type { UnsentMessage } from '../../hooks/useUnsentMessages';
 

@@ -1,5 +1,5 @@
 import type { PaySlip } from '@shiftlark/domain/schemas/paySlip';
-import { upperFirst } from 'es-toolkit/string';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';

@@ -1,7 +1,7 @@
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { ClashingLeave } from '@shiftlark/domain/schemas/shiftRequest';
 import type { TeamShiftRequest } from '@shiftlark/domain/schemas/teamRequest';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

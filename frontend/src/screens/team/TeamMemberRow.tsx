@@ -3,7 +3,7 @@ import { hasOverlap } from '@shiftlark/domain/hours/workPeriod';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
 import { isOffSite } from '@shiftlark/domain/workSite';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { memo, type ReactNode } from 'react';
 
 import { Caption } from '../../components/layouts/Caption';

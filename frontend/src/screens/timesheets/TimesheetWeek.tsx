@@ -2,7 +2,7 @@ import { getWeekRange, listDates } from '@shiftlark/domain/businessDate';
 import { calculateLiveMinutes, type TimesheetDay } from '@shiftlark/domain/hours/timesheetDays';
 import { hasOverlap } from '@shiftlark/domain/hours/workPeriod';
 import type { RosteredShift } from '@shiftlark/domain/schemas/timesheet';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../components/forms/ActionButton';

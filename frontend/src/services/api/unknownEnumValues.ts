@@ -1,4 +1,4 @@
-import { pull } from 'es-toolkit/array';
+import { pull } from 'es-toolkit/array/pull';
 import get from 'es-toolkit/compat/get';
 import set from 'es-toolkit/compat/set';
 import type { z } from 'zod';

@@ -6,7 +6,7 @@ import {
 import { isBehindServerTime } from '@shiftlark/domain/clock/eventRejection';
 import { findOpenWorkPeriod } from '@shiftlark/domain/hours/workPeriod';
 import type { ClockEvent, PressKind, SyncResult } from '@shiftlark/domain/schemas/clockEvent';
-import { takeWhile } from 'es-toolkit/array';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 
 import type { LocalDatabase } from '../LocalDatabase';
 import type { LocationFix, SqlConnection } from '../Services';

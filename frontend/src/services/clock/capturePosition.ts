@@ -1,5 +1,5 @@
 import { positionSchema } from '@shiftlark/domain/schemas/clockEvent';
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import type { LocationFix, LocationPermission, Services } from '../Services';
 

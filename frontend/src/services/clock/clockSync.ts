@@ -10,7 +10,8 @@ import {
   type SyncResult,
 } from '@shiftlark/domain/schemas/clockEvent';
 import type { QueryClient } from '@tanstack/react-query';
-import { difference, keyBy } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { keyBy } from 'es-toolkit/array/keyBy';
 
 import type { ApiClient } from '../api/ApiClient';
 import { ApiResponseError } from '../api/apiErrors';

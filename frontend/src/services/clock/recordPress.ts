@@ -10,7 +10,7 @@ import {
   type SiteDistance,
 } from '@shiftlark/domain/workSite';
 import type { QueryClient } from '@tanstack/react-query';
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 
 import { queryKeys } from '../queryKeys';
 import type { Services } from '../Services';

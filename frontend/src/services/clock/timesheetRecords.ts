@@ -7,7 +7,7 @@ import {
   timesheetRecordsSchema,
 } from '@shiftlark/domain/schemas/timesheetRecords';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { ApiClient } from '../api/ApiClient';
 import { queryKeys } from '../queryKeys';

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { Fragment, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';

@@ -4,8 +4,9 @@ import { listReminders } from '@shiftlark/domain/reminders';
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import { shiftSchema } from '@shiftlark/domain/schemas/shift';
 import { Mutex } from 'async-mutex';
-import { difference, differenceWith } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { difference } from 'es-toolkit/array/difference';
+import { differenceWith } from 'es-toolkit/array/differenceWith';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { createTimeFormatters } from '../../formatting/times';
 import type { ApiClient } from '../api/ApiClient';

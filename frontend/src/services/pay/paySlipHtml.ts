@@ -2,7 +2,7 @@ import { formatFullName } from '@shiftlark/domain/personName';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import type { Profile } from '@shiftlark/domain/schemas/employee';
 import type { PaySlip, PaySlipLine } from '@shiftlark/domain/schemas/paySlip';
-import { escape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
 
 import { formatDate } from '../../formatting/dates';
 import { createMoneyFormatter, formatDecimal } from '../../formatting/decimals';

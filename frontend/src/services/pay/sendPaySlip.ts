@@ -1,7 +1,7 @@
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { Profile } from '@shiftlark/domain/schemas/employee';
 import type { PaySlip } from '@shiftlark/domain/schemas/paySlip';
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 
 import { formatFullPayPeriod } from '../../formatting/paySlips';
 import type { DocumentService, MailDraft } from './DocumentService';

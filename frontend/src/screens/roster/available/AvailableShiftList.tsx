@@ -1,6 +1,7 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
-import { groupBy, uniqBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 

@@ -2,7 +2,8 @@ import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Roster } from '@shiftlark/domain/roster/rosterDays';
 import type { ChangedLeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { sortBy, uniqBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -8,7 +8,7 @@ import {
   type LeaveRequestForm,
   toLeavePeriod,
 } from '@shiftlark/domain/schemas/leaveRequest';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 

@@ -5,7 +5,7 @@ import {
   WEEKDAY_NAMES,
   WEEKDAYS,
 } from '@shiftlark/domain/weekdays';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import type { PostShiftForm } from '@shiftlark/domain/schemas/postedShift';
 import type { ShiftDetails } from '@shiftlark/domain/schemas/shift';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 

@@ -11,7 +11,7 @@ import {
   type Roster,
   sumRosteredMinutes,
 } from '@shiftlark/domain/roster/rosterDays';
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import type { ReactNode } from 'react';
 
 import { CreateButton } from '../../../components/forms/CreateButton';

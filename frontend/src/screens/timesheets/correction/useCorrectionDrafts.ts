@@ -3,7 +3,8 @@ import type { HoursPolicy } from '@shiftlark/domain/hours/policy';
 import { previewCorrection } from '@shiftlark/domain/hours/timesheetDays';
 import { isUnresolvedRejection } from '@shiftlark/domain/hours/timesheetReview';
 import type { CorrectionInput } from '@shiftlark/domain/schemas/correction';
-import { differenceBy, uniq } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useState } from 'react';
 
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';

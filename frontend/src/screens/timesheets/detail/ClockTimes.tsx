@@ -1,7 +1,7 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { isPressed } from '@shiftlark/domain/clock/serverEvent';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { type ReactNode, useState } from 'react';
 import { Avatar, Text, TouchableRipple } from 'react-native-paper';
 

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/layouts/Banner';

@@ -5,8 +5,8 @@ import { calculateLiveMinutes } from '@shiftlark/domain/hours/timesheetDays';
 import { isClockOffOverdue } from '@shiftlark/domain/hours/timesheetReview';
 import { calculateElapsedMinutes, sumPaidBreakMinutes } from '@shiftlark/domain/hours/workPeriod';
 import type { WorkPeriod } from '@shiftlark/domain/schemas/timesheet';
-import { compact } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { compact } from 'es-toolkit/array/compact';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
 
 import { AmountRow } from '../../../components/lists/AmountRow';
