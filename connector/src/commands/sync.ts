@@ -45,7 +45,7 @@ function runPass(host: Host, options: SyncOptions): Promise<ExitCode> {
     const results = processInbox(session, {
       isDryRun: options.dryRun,
       reportProgress: host.printStatus,
-      answersByTopic: {
+      answerOverrides: {
         [MASS_CANCEL_TOPIC]: options.allowMassCancel ? 'yes' : undefined,
         [AMEND_PAY_SLIPS_TOPIC]: options.amendPaySlips ? 'yes' : undefined,
       },

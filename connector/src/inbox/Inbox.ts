@@ -1,3 +1,4 @@
+import type { AnswerOverrides } from '../questions/Questionnaire';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { noop } from 'es-toolkit/function';
 
@@ -14,8 +15,8 @@ import { UnresolvedFiles } from './UnresolvedFiles';
 
 export interface InboxOptions {
   isDryRun?: boolean;
-  /** Answers for the files in the inbox. They never apply to a file that was already waiting. */
-  answersByTopic?: Partial<Record<string, string>>;
+  /** Applies to new files only, never to a file that was already waiting. */
+  answerOverrides?: AnswerOverrides;
   reportProgress?: (message: string) => void;
 }
 
@@ -26,17 +27,17 @@ export interface Inbox extends Omit<
 > {
   host: Session['host'];
   paths: Paths;
-  answersByTopic?: InboxOptions['answersByTopic'];
+  answerOverrides?: AnswerOverrides;
   questionStore: QuestionStore;
   unresolvedFiles: UnresolvedFiles;
 }
 
 /** Call `loadEmployees` before reading a file. */
 export async function openInbox(session: Session, options: InboxOptions): Promise<Inbox> {
-  const { answersByTopic, isDryRun = false, reportProgress = noop } = options;
+  const { answerOverrides, isDryRun = false, reportProgress = noop } = options;
   return {
     ...session,
-    answersByTopic,
+    answerOverrides,
     isDryRun,
     reportProgress,
     today: toBusinessDate(session.host.getCurrentTime(), session.business.timezone),
@@ -59,7 +60,7 @@ function listEmployeeQuestions({ questionStore, unresolvedFiles }: Inbox): Quest
 }
 
 export function createFileContext(inbox: Inbox, fileName: string): FileContext {
-  const questionnaire = inbox.questionStore.createQuestionnaire(inbox.answersByTopic);
+  const questionnaire = inbox.questionStore.createQuestionnaire(inbox.answerOverrides);
   return {
     ...inbox,
     fileName,

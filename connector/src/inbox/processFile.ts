@@ -110,8 +110,8 @@ export async function processFile(
   inbox: Inbox,
 ): Promise<[FileResult, ...FileResult[]]> {
   const { questionStore } = inbox;
-  const answersByTopic = file.unresolvedFile ? {} : inbox.answersByTopic;
-  const context = createFileContext({ ...inbox, answersByTopic }, file.name);
+  const answerOverrides = file.unresolvedFile ? {} : inbox.answerOverrides;
+  const context = createFileContext({ ...inbox, answerOverrides }, file.name);
   try {
     const result = await importQueuedFile(file, context);
     if (result.questions.length > 0) await questionStore.saveOpenQuestions(context.questionnaire);

@@ -20,6 +20,8 @@ const MAX_NAME_LENGTH = 100;
 /** Path separators, and what Windows does not allow in a file name. */
 const RESERVED_NAME_CHARACTERS = /[\\/:*?"<>|\p{Cc}]|^\.|^$/gu;
 
+type UploadOptions = Omit<InboxOptions, 'isDryRun'>;
+
 export interface SourceColumn {
   header: string;
   /** The first distinct values. */
@@ -44,8 +46,12 @@ export function listSourceColumns(
 }
 
 /** Returns what sending `source` would do. Its questions are stored, so that they can be answered. */
-export async function previewFile(session: Session, source: FileSource): Promise<FileResult> {
-  const inbox = await openInbox(session, { isDryRun: true });
+export async function previewFile(
+  session: Session,
+  source: FileSource,
+  options: UploadOptions = {},
+): Promise<FileResult> {
+  const inbox = await openInbox(session, { ...options, isDryRun: true });
   await loadEmployees(inbox);
   const context = createFileContext(inbox, source.name);
   const result = await importFile(source, context);
@@ -57,7 +63,7 @@ export async function previewFile(session: Session, source: FileSource): Promise
 export async function* sendFile(
   session: Session,
   { name, kind, bytes, encoding }: FileSource,
-  options: Pick<InboxOptions, 'reportProgress'> = {},
+  options: UploadOptions = {},
 ): AsyncGenerator<FileResult> {
   const path = join(session.paths.inbox, '.upload');
   await writeFile(path, bytes);

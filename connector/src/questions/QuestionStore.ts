@@ -8,7 +8,7 @@ import { ConnectorError } from '../errors';
 import { formatList } from '../formatting';
 import type { Host } from '../Host';
 import { questionSchema } from './Question';
-import { Questionnaire } from './Questionnaire';
+import { type AnswerOverrides, Questionnaire } from './Questionnaire';
 
 /** How long an open question or a single-use answer is kept while no file waits for it. */
 const RETENTION_MS = 7 * millisecondsInDay;
@@ -24,7 +24,7 @@ interface StoreContext {
   host: Pick<Host, 'getCurrentTime'>;
 }
 
-function hasRememberedAnswer({ answer, choices, typedValue }: StoredQuestion): boolean {
+export function hasRememberedAnswer({ answer, choices, typedValue }: StoredQuestion): boolean {
   const option = choices.find(({ value }) => value === answer) ?? typedValue;
   return answer !== undefined && !option?.isSingleUse;
 }
@@ -53,9 +53,9 @@ export class QuestionStore {
     return this.questions.some((question) => question.id === id && question.answer === undefined);
   }
 
-  createQuestionnaire(answersByTopic?: Partial<Record<string, string>>): Questionnaire {
+  createQuestionnaire(answerOverrides?: AnswerOverrides): Questionnaire {
     const answersById = new Map(this.questions.map(({ id, answer }) => [id, answer]));
-    return new Questionnaire(answersById, answersByTopic);
+    return new Questionnaire(answersById, answerOverrides);
   }
 
   /** Stores the open questions of `questionnaire`, so that `saveAnswer` accepts their ids. */

@@ -13,6 +13,9 @@ import {
 
 const ID_HASH_LENGTH = 8;
 
+/** Answers that are not stored, by question id or by topic. */
+export type AnswerOverrides = Partial<Record<string, string>>;
+
 function getQuestionId({ topic, subject }: QuestionKey): string {
   return `${topic}-${hash('sha256', JSON.stringify(subject).normalize()).slice(0, ID_HASH_LENGTH)}`;
 }
@@ -23,15 +26,15 @@ export class Questionnaire {
   readonly singleUseIds = new Set<string>();
   private readonly openQuestionsById = new Map<string, Question>();
 
-  /** `answersByTopic` comes from command-line options, and overrides `answersById`. */
   constructor(
     private readonly answersById: ReadonlyMap<string, string | undefined>,
-    private readonly answersByTopic: Partial<Record<string, string>> = {},
+    private readonly answerOverrides: AnswerOverrides = {},
   ) {}
 
   /** Returns an answer without opening a question. */
   findAnswer(key: QuestionKey): string | undefined {
-    return this.answersByTopic[key.topic] ?? this.answersById.get(getQuestionId(key));
+    const id = getQuestionId(key);
+    return this.answerOverrides[id] ?? this.answerOverrides[key.topic] ?? this.answersById.get(id);
   }
 
   /** Returns the answer, or opens the question and throws an UnansweredQuestionError. */

@@ -1,3 +1,5 @@
+import { listRosteredShifts } from '../support/rosterFiles';
+import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 
 import { describe, expect } from 'vitest';
@@ -11,6 +13,11 @@ const UNKNOWN_NAME_ROSTER = 'Name,Date,Start,End\nPriya N,2027-03-11,09:00,17:00
 
 function getQuestionId(page) {
   return /type="radio"\s+name="([^"]+)"/.exec(page.html)[1];
+}
+
+async function syncFile(office, name, content) {
+  office.writeFile(`inbox/${name}`, content);
+  await office.syncDirectory();
 }
 
 describe('an upload', () => {
@@ -78,6 +85,39 @@ describe('an upload', () => {
   });
 });
 
+describe("a draft's confirmation of a mass cancellation", () => {
+  const FILE_NAME = 'roster-2027-03-11-2027-03-20.csv';
+
+  function buildRoster(dayCount) {
+    const rows = range(dayCount).map((index) => `Priya Nair,2027-03-${11 + index},09:00,17:00`);
+    return ['Name,Date,Start,End', ...rows].join('\n');
+  }
+
+  /** Returns the path of a draft that keeps 2 of 10 published shifts. */
+  async function confirmDraft(office) {
+    await syncFile(office, FILE_NAME, buildRoster(10));
+    const page = await office.uploadFile(FILE_NAME, buildRoster(2));
+    await office.submitForm(`${page.path}/answers`, { [getQuestionId(page)]: 'yes' });
+    return page.path;
+  }
+
+  it('applies when the draft is sent', async ({ office, employee }) => {
+    const path = await confirmDraft(office);
+
+    await office.runJob(`${path}/send`);
+
+    expect(await listRosteredShifts(employee)).toHaveLength(2);
+  });
+
+  it('does not apply to an inbox file', async ({ office, employee }) => {
+    await office.submitForm(`${await confirmDraft(office)}/discard`);
+
+    await syncFile(office, FILE_NAME, buildRoster(2));
+
+    expect(await listRosteredShifts(employee)).toHaveLength(10);
+  });
+});
+
 describe('sending', () => {
   it.for([
     ['a double click', Array(2).fill(randomUUID())],
@@ -119,11 +159,6 @@ describe('sending', () => {
 });
 
 describe('an inbox file', () => {
-  async function syncFile(office, name, content) {
-    office.writeFile(`inbox/${name}`, content);
-    await office.syncDirectory();
-  }
-
   it('is published by the background sync', async ({ office, connector }) => {
     await syncFile(office, 'employees.csv', STAFF_LIST);
 

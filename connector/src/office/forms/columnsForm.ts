@@ -1,3 +1,4 @@
+import { findSheet } from '../../inbox/fileRecognition';
 import { findKey } from 'es-toolkit/object';
 
 import { type Configuration, saveLayout } from '../../configuration';
@@ -12,7 +13,6 @@ import {
 } from '../../layouts/ColumnLayout';
 import { reassignColumns } from '../../layouts/reassignColumns';
 import type { Session } from '../../session';
-import { findSheet } from '../state/drafts';
 
 export interface ColumnsForm {
   /** Empty for a file that is not text in the layout's encoding. */

@@ -3,12 +3,13 @@ import { Hono } from 'hono';
 import { listEmployees } from '../../api/employees';
 import { discardFailedFile } from '../../inbox/failedFiles';
 import { findFileKind } from '../../inbox/fileKinds';
+import { findSheet, getFileSignature } from '../../inbox/fileRecognition';
 import type { FileResult } from '../../inbox/FileResult';
 import type { FileSource } from '../../inbox/FileSource';
 import { processFiles } from '../../inbox/processInbox';
 import { listUnresolvedFiles } from '../../inbox/UnresolvedFiles';
 import { previewFile, sendFile } from '../../inbox/uploads';
-import { saveAnswers } from '../forms/answersForm';
+import { saveAnswers, saveDraftAnswers } from '../forms/answersForm';
 import { getColumnsForm, saveColumnsForm } from '../forms/columnsForm';
 import {
   type OfficeContext,
@@ -18,13 +19,7 @@ import {
   sendPage,
   startJob,
 } from '../http';
-import {
-  type Draft,
-  findSheet,
-  getDraftPath,
-  getFileSignature,
-  removeDraftVersions,
-} from '../state/drafts';
+import { type Draft, getDraftPath, removeDraftVersions } from '../state/drafts';
 import type { Destination, Job } from '../state/Job';
 import { renderKindPage } from '../views/files/kindPage';
 import { renderReviewPage } from '../views/files/reviewPage';
@@ -76,7 +71,7 @@ fileReviewRoutes.get('/:id', async (context) => {
   if (!source) return context.redirect(`${context.req.path}/kind`);
 
   const review = await context.var.office.runLocked(async (session) => ({
-    result: await previewFile(session, source),
+    result: await previewFile(session, source, { answerOverrides: source.answerOverrides }),
     columnsForm: getColumnsForm(source, session.configuration),
     sheet: findSheet(source, session.configuration),
     employees: await listEmployees(session.api),
@@ -124,7 +119,7 @@ fileReviewRoutes.post('/:id/answers', async (context) => {
       return summarizeResults(processFiles(session, [], { reportProgress }));
     });
   }
-  await context.var.office.runLocked((session) => saveAnswers(session, fields));
+  await context.var.office.runLocked((session) => saveDraftAnswers(session, draft, fields));
   return redirectTo(context, { path: getDraftPath(draft) });
 });
 
@@ -136,7 +131,8 @@ fileReviewRoutes.post('/:id/send', async (context) => {
   return startJob(context, describeSending(source), async (session, reportProgress) => {
     // Another tab may have sent the draft while this job waited for the lock.
     if (!office.draftsById.has(source.id)) return CLOSED_DRAFT;
-    const destination = await summarizeResults(sendFile(session, source, { reportProgress }));
+    const options = { reportProgress, answerOverrides: source.answerOverrides };
+    const destination = await summarizeResults(sendFile(session, source, options));
     removeDraftVersions(office.draftsById, source);
     if (source.storedName) await discardFailedFile(session.paths, source.storedName);
     await office.fileSignatures.addKeys([getFileSignature(source, session.configuration)]);

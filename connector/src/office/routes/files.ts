@@ -7,12 +7,13 @@ import { readConfiguration } from '../../configuration';
 import { formatTemplate } from '../../directory/initializeDirectory';
 import { discardFailedFile } from '../../inbox/failedFiles';
 import { findFileKind } from '../../inbox/fileKinds';
+import { recognizeKind } from '../../inbox/fileRecognition';
 import { formatDiagnostic } from '../../inbox/fileReport';
 import { checkFileMetadata, type FileSource } from '../../inbox/FileSource';
 import { listUnresolvedFiles, type UnresolvedFile } from '../../inbox/UnresolvedFiles';
 import { FileError } from '../../table/Diagnostics';
 import { type OfficeContext, type OfficeEnv, redirectTo, sendDownload, sendPage } from '../http';
-import { addDraft, type Draft, getDraftPath, recognizeKind } from '../state/drafts';
+import { addDraft, type DraftFields, getDraftPath } from '../state/drafts';
 import { renderFilesPage } from '../views/files/filesPage';
 
 async function readUpload(context: OfficeContext): Promise<Omit<FileSource, 'kind'>> {
@@ -29,7 +30,7 @@ async function readUpload(context: OfficeContext): Promise<Omit<FileSource, 'kin
 /** Goes to the review of the draft, or back to Files if `loadFields` rejects the whole file. */
 async function openDraft(
   context: OfficeContext,
-  loadFields: () => Promise<Omit<Draft, 'id'>>,
+  loadFields: () => Promise<DraftFields>,
 ): Promise<Response> {
   try {
     const draft = addDraft(context.var.office.draftsById, await loadFields());

@@ -1,13 +1,8 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
-import type { Configuration } from '../../configuration';
 import type { FileKind } from '../../inbox/FileKind';
-import { FILE_KINDS, findFileKind } from '../../inbox/fileKinds';
 import type { FileSource } from '../../inbox/FileSource';
-import { matchSheet } from '../../inbox/readTable';
-import { isDayHeader } from '../../inbox/reshapes/dayHeaders';
-import { Diagnostics, FileError } from '../../table/Diagnostics';
-import type { Sheet } from '../../table/readSheet';
+import type { AnswerOverrides } from '../../questions/Questionnaire';
 
 const MAX_DRAFT_COUNT = 20;
 
@@ -18,11 +13,15 @@ export interface Draft extends Omit<FileSource, 'kind'> {
   kind: FileKind | undefined;
   /** The name in `failed` of the file that the draft was opened from. */
   storedName?: string;
+  /** The single-use answers, by question id. */
+  answerOverrides: AnswerOverrides;
 }
 
+export type DraftFields = Omit<Draft, 'id' | 'answerOverrides'>;
+
 /** Removes the oldest drafts beyond `MAX_DRAFT_COUNT`. */
-export function addDraft(draftsById: Map<string, Draft>, fields: Omit<Draft, 'id'>): Draft {
-  const draft = { ...fields, id: randomUUID() };
+export function addDraft(draftsById: Map<string, Draft>, fields: DraftFields): Draft {
+  const draft = { ...fields, id: randomUUID(), answerOverrides: {} };
   draftsById.set(draft.id, draft);
   for (const id of [...draftsById.keys()].slice(0, -MAX_DRAFT_COUNT)) draftsById.delete(id);
   return draft;
@@ -37,35 +36,4 @@ export function removeDraftVersions(draftsById: Map<string, Draft>, { name, kind
 
 export function getDraftPath({ id }: Draft): string {
   return `/files/drafts/${id}`;
-}
-
-/** Returns undefined for a file that is not text in the configured encoding. */
-export function findSheet(source: FileSource, configuration: Configuration): Sheet | undefined {
-  try {
-    return matchSheet(source, configuration, new Diagnostics()).sheet;
-  } catch (error) {
-    if (error instanceof FileError) return undefined;
-    throw error;
-  }
-}
-
-/** Omits the days of a grid, which differ from one file to the next. */
-export function getFileSignature(source: FileSource, configuration: Configuration): string {
-  const headers = findSheet(source, configuration)?.headers.filter((text) => !isDayHeader(text));
-  return `${source.kind.prefix} ${hash('sha256', JSON.stringify([headers]))}`;
-}
-
-/** Returns the one kind that has been sent with these headers, or else the kind in the file's name. */
-export function recognizeKind(
-  source: Omit<FileSource, 'kind'>,
-  configuration: Configuration,
-  sentSignatures: Set<string>,
-): FileKind | undefined {
-  const sentKinds = new Set([...sentSignatures].map(findFileKind));
-  const matchingKinds = FILE_KINDS.filter(
-    (kind) =>
-      sentKinds.has(kind) &&
-      sentSignatures.has(getFileSignature({ ...source, kind }, configuration)),
-  );
-  return matchingKinds.length === 1 ? matchingKinds[0] : findFileKind(source.name);
 }
