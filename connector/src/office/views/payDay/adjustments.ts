@@ -59,6 +59,7 @@ export function renderAdjustments(adjustments: ManualEntry<PayAdjustment>[], url
       ],
       items.map((adjustment) => renderAdjustment(adjustment, returnPath)),
     ),
+    pager,
   );
   return html`<div id="manual-entries">${card}</div>`;
 }
