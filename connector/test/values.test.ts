@@ -34,7 +34,7 @@ describe('parseDate', () => {
     ['2027-02-29', 'is not a day on the calendar'],
     ['8/0/2027', 'is not a day on the calendar'],
     ['8 Mab 2027', 'is not a day on the calendar'],
-    ['3/14/2027', 'set "dateOrder" to "MDY"'],
+    ['3/14/2027', 'is not a date with the day first'],
     ['Mon 3/8/2027', 'has the wrong day of the week: 3 Aug 2027 is a Tuesday'],
     ['8/3/0227', 'is too far in the past or the future'],
     ['8/3', 'is not a date'],

@@ -7,6 +7,9 @@ export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
 
 const WORKBOOK_NAME_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
 
+const ENCODING_ADVICE =
+  'To read it as it is, set "encoding" in connector.json to the one that your program uses, such as utf-8, windows-1252 or utf-16le';
+
 /** A file from the inbox, an upload or pasted text. */
 export interface FileSource {
   name: string;
@@ -38,12 +41,10 @@ export function decodeSource(source: FileSource, configuredEncoding: string): st
     // Without `stream`, Node 20 decodes windows-1252 as Latin-1, which loses the ’ of O’Brien.
     return decoder.decode(bytes, { stream: true }) + decoder.decode();
   } catch {
-    const settingAdvice =
-      '"encoding" in connector.json to the one that your program uses, such as utf-8, windows-1252 or utf-16le';
-    const message = `The file is not ${decoder.encoding} text`;
-    if (decoder.encoding !== 'utf-8') throw new FileError(`${message}. Set ${settingAdvice}`);
+    const saveAdvice = decoder.encoding === 'utf-8' ? '. Save it as "CSV UTF-8"' : '';
     throw new FileError(
-      `${message}. Save it as "CSV UTF-8"${encoding ? '' : `, or set ${settingAdvice}`}`,
+      `The file is not ${decoder.encoding} text${saveAdvice}`,
+      encoding ? undefined : ENCODING_ADVICE,
     );
   }
 }

@@ -7,11 +7,12 @@ import type { FileResult } from './FileResult';
 
 export const REPORT_SUFFIX = '.errors.txt';
 
-export function formatDiagnostic({ rowNumber, cell, message }: Diagnostic): string {
-  if (rowNumber === undefined) return `${message}.`;
-  if (!cell) return `Row ${rowNumber}: ${message}.`;
+export function formatDiagnostic({ rowNumber, cell, message, settingAdvice }: Diagnostic): string {
+  const text = settingAdvice ? `${message}. ${settingAdvice}.` : `${message}.`;
+  if (rowNumber === undefined) return text;
+  if (!cell) return `Row ${rowNumber}: ${text}`;
   const subject = cell.text === '' ? 'The empty cell' : quoteText(cell.text);
-  return `Row ${rowNumber}, ${cell.header}: ${subject} ${message}.`;
+  return `Row ${rowNumber}, ${cell.header}: ${subject} ${text}`;
 }
 
 /** Returns the text that is saved beside a file in `failed`. */

@@ -48,7 +48,8 @@ function requireHeaderRow({ headers }: Sheet, matches: ColumnMatch[], format: Fi
     isOptional ? [] : header,
   );
   throw new FileError(
-    `The file has no row of column names that Shiftlark knows. It needs ${formatList(requiredHeaders, 'conjunction')}, separated by commas, semicolons or tabs. If your program has other names for them, add those to ${LAYOUT_SETTING}`,
+    `The file has no row of column names that Shiftlark knows. It needs ${formatList(requiredHeaders, 'conjunction')}, separated by commas, semicolons or tabs`,
+    `If your program has other names for them, add those to ${LAYOUT_SETTING}`,
   );
 }
 
@@ -68,12 +69,14 @@ function checkColumns(table: TextTable, matches: ColumnMatch[], columns: Columns
     if (isAmbiguousMatch(match) && !(column.isOptional && matchedBy === 'synonym')) {
       const names = indexes.map((index) => `"${table.headers[index]}"`);
       return {
-        message: `More than one column is the ${header} column: ${formatList(names, 'conjunction')}. Keep only one${matchedBy === 'header' ? '' : `, or choose one under ${LAYOUT_SETTING}`}`,
+        message: `More than one column is the ${header} column: ${formatList(names, 'conjunction')}. Keep only one`,
+        settingAdvice: matchedBy === 'header' ? undefined : `Or choose one under ${LAYOUT_SETTING}`,
       };
     }
     if (column.isOptional) return [];
     return {
-      message: `The ${header} column is missing. Add it, or under ${LAYOUT_SETTING} give your program's name for it or a constant`,
+      message: `The ${header} column is missing. Add it to the file`,
+      settingAdvice: `Or under ${LAYOUT_SETTING} give your program's name for it or a constant`,
     };
   });
 }

@@ -41,7 +41,7 @@ async function fitRowsToLayout(
   assertRequiredSettings(settings);
   if (layout.needsCategories && rows.payLines.some((line) => line.category === null)) {
     throw new ConnectorError(
-      `That export was made without pay-rules.json, so it lacks the categories of the ${layout.label} layout.`,
+      `That export was made without pay rules, so it lacks the categories of the ${layout.label} layout.`,
     );
   }
 

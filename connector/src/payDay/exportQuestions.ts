@@ -38,7 +38,7 @@ export function confirmHolidays(
   const answer = questionnaire.askQuestion({
     topic: HOLIDAY_TOPIC,
     subject: missingYears,
-    text: `pay-rules.json lists holidays, but none in ${formatList(missingYears, 'disjunction')}. Unless you add them, work on a holiday is sorted like any other day. Export without them?`,
+    text: `Your pay rules list holidays, but none in ${formatList(missingYears, 'disjunction')}. Unless you add them, work on a holiday is sorted like any other day. Export without them?`,
     choices: [{ value: 'yes', label: 'Export without them' }],
   });
   return answer === 'yes';

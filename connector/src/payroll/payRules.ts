@@ -23,7 +23,7 @@ function validateCategoryOrder(rules: GroupRules, context: z.RefinementCtx): voi
   if (!categories.some((rule) => CONDITION_NAMES.every((name) => rule[name] === undefined))) {
     addIssue(
       categories.length - 1,
-      'the last category must have no conditions, so that every minute has a category. Remove its conditions, or add one such as { "name": "Ordinary" }',
+      'the last category must have no conditions, so that every minute has a category. Remove its conditions, or add one with only a name, such as "Ordinary"',
     );
     return;
   }
@@ -43,7 +43,7 @@ function validateGroupNames(groups: Record<string, unknown>, context: z.Refineme
 }
 
 /** The content of pay-rules.json. */
-export const payRulesFileSchema = z.strictObject({
+const payRulesFileSchema = z.strictObject({
   /** A remark for people. JSON has no comments. */
   description: z.string().optional(),
   holidays: z.array(z.iso.date('must be a date such as "2027-01-26"')).default([]),
@@ -57,6 +57,7 @@ export const payRulesFileSchema = z.strictObject({
     )
     .superRefine(validateGroupNames),
 });
+export type PayRulesFile = z.output<typeof payRulesFileSchema>;
 
 /** Such as `Group "default", category 3 ("Weekend"): days: must be one of ...`. */
 function describeIssue({ path, message }: z.core.$ZodIssue, json: unknown): string {
@@ -72,19 +73,25 @@ function describeIssue({ path, message }: z.core.$ZodIssue, json: unknown): stri
   return compact([`${group}, ${rule}`, rulePath[0], text]).join(': ');
 }
 
-/** Throws a `ConnectorError` that names each wrong rule. */
-export function parsePayRules(json: unknown): PayRules {
+/** Throws a `ConnectorError` of `heading` and a line for each invalid rule. */
+export function parsePayRulesFile(json: unknown, heading?: string): PayRulesFile {
   const { data, error } = payRulesFileSchema.safeParse(json);
-  if (error) {
-    const lines = error.issues.map((issue) => describeIssue(issue, json));
-    throw new ConnectorError(['pay-rules.json needs fixing.', ...lines].join('\n  '));
-  }
+  if (!error) return data;
+  const lines = error.issues.map((issue) => describeIssue(issue, json));
+  throw new ConnectorError(compact([heading, ...lines]).join('\n  '));
+}
+
+export function toPayRules({ groups, holidays }: PayRulesFile): PayRules {
   return new Map(
-    Object.entries(data.groups).map(([name, rules]) => [
+    Object.entries(groups).map(([name, rules]) => [
       normalizeGroupName(name),
-      { ...rules, holidays: data.holidays },
+      { ...rules, holidays },
     ]),
   );
+}
+
+export function parsePayRules(json: unknown): PayRules {
+  return toPayRules(parsePayRulesFile(json));
 }
 
 export function findRuleTable(payRules: PayRules, payGroup: string | null): RuleTable | undefined {

@@ -1,26 +1,20 @@
 import { existsSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
-
-import type { z } from 'zod';
 
 import type { Paths } from '../directory/layout';
 import { readSettingsFile } from '../directory/settingsFile';
 import { writeJsonFile } from '../directory/stateFile';
 import { findUnusedPath } from '../directory/unusedPath';
-import { DEFAULT_GROUP, parsePayRules, payRulesFileSchema } from './payRules';
+import { DEFAULT_GROUP, parsePayRulesFile, type PayRulesFile } from './payRules';
 import type { GroupRules } from './ruleTable';
 
 /** Each is `pay-rules-<name>.json` in connector/examples. */
 export const EXAMPLE_NAMES = ['daily-overtime', 'weekly-overtime', 'weekends-and-holidays'];
 
-export type PayRulesFile = z.output<typeof payRulesFileSchema>;
-
 async function readValidFile(path: string): Promise<PayRulesFile> {
-  const json = await readSettingsFile(path);
-  // Unlike the schema's error, this function's names the wrong rule.
-  parsePayRules(json);
-  return payRulesFileSchema.parse(json);
+  return parsePayRulesFile(await readSettingsFile(path), `${basename(path)} needs fixing.`);
 }
 
 /** Returns the content as it is written, for editing, or null without the file. */
@@ -35,9 +29,9 @@ export async function readExampleRules(name: string): Promise<GroupRules | undef
   return (await readValidFile(fileURLToPath(url))).groups[DEFAULT_GROUP];
 }
 
-/** Throws, and writes nothing, if `json` has a wrong rule. */
+/** Throws, and writes nothing, if `json` has an invalid rule. */
 export async function savePayRulesFile({ payRulesFile }: Paths, json: unknown): Promise<void> {
-  parsePayRules(json);
+  parsePayRulesFile(json);
   await writeJsonFile(payRulesFile, json);
 }
 

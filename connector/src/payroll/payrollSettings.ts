@@ -1,12 +1,12 @@
-import { existsSync } from 'node:fs';
+import { lowerCase } from 'es-toolkit/string';
 
-import { readSettingsFile } from '../directory/settingsFile';
 import { ConnectorError } from '../errors';
 import { formatList } from '../formatting';
 import type { Session } from '../session';
 import { LAYOUTS } from './layouts/layouts';
 import { type LayoutSettings, layoutSettingsSchema } from './layoutSettings';
-import { parsePayRules, type PayRules } from './payRules';
+import { type PayRules, toPayRules } from './payRules';
+import { readPayRulesFile } from './payRulesFile';
 
 export interface PayrollSettings extends LayoutSettings {
   /** Null without pay-rules.json. */
@@ -24,7 +24,7 @@ export function assertRequiredSettings(settings: LayoutSettings): void {
   const missingNames = requiredSettings.filter((name) => !settings[name]);
   if (missingNames.length > 0) {
     throw new ConnectorError(
-      `The ${label} layout needs ${formatList(missingNames, 'conjunction')} in the payroll section of connector.json.`,
+      `The ${label} layout needs the ${formatList(missingNames.map(lowerCase), 'conjunction')} in your payroll settings.`,
     );
   }
 }
@@ -35,12 +35,11 @@ export async function readPayrollSettings({
   configuration: { payroll },
 }: Session): Promise<PayrollSettings> {
   assertRequiredSettings(payroll);
-  if (existsSync(paths.payRulesFile)) {
-    return { ...payroll, payRules: parsePayRules(await readSettingsFile(paths.payRulesFile)) };
-  }
+  const file = await readPayRulesFile(paths);
+  if (file) return { ...payroll, payRules: toPayRules(file) };
   if (payroll.layout && LAYOUTS[payroll.layout].needsCategories) {
     throw new ConnectorError(
-      `The ${LAYOUTS[payroll.layout].label} layout needs pay categories. Enter pay rules in Office's Settings, or in pay-rules.json.`,
+      `The ${LAYOUTS[payroll.layout].label} layout needs pay categories, so set up your pay rules first.`,
     );
   }
   return { ...payroll, payRules: null };

@@ -11,15 +11,17 @@ export interface Diagnostic {
   cell?: TextCell;
   /** Has no final full stop. With `cell`, it continues a sentence whose subject is the value. */
   message: string;
+  /** A sentence about the connector.json setting that fixes the error. Office shows its form instead. */
+  settingAdvice?: string;
 }
 
 /** Rejects a whole file. */
 export class FileError extends Error {
   readonly diagnostics: Diagnostic[];
 
-  constructor(reason: string | Diagnostic[]) {
+  constructor(reason: string | Diagnostic[], settingAdvice?: string) {
     super('The file is invalid');
-    this.diagnostics = typeof reason === 'string' ? [{ message: reason }] : reason;
+    this.diagnostics = typeof reason === 'string' ? [{ message: reason, settingAdvice }] : reason;
   }
 }
 
@@ -34,8 +36,13 @@ export class Diagnostics {
   /** Diagnostics that do not reject the file. */
   readonly notes: Diagnostic[] = [];
 
-  addError({ rowNumber, cells }: KeyedRow, key: string, message: string): void {
-    this.errors.push({ rowNumber, cell: cells[key], message });
+  addError(
+    { rowNumber, cells }: KeyedRow,
+    key: string,
+    message: string,
+    settingAdvice?: string,
+  ): void {
+    this.errors.push({ rowNumber, cell: cells[key], message, settingAdvice });
   }
 
   addNote({ rowNumber, cells }: KeyedRow, key: string, message: string): void {

@@ -36,7 +36,7 @@ function parseColumn(rows: ParsedRow[], key: string, column: Column, context: Re
       row.values[key] = undefined;
       context.diagnostics.addNote(row, key, `${error.message}. This field was left as it is`);
     } else {
-      context.diagnostics.addError(row, key, error.message);
+      context.diagnostics.addError(row, key, error.message, error.settingAdvice);
     }
   }
 }

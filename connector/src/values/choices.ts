@@ -10,15 +10,14 @@ export function parseYesOrNo(text: string): boolean {
   throw new CellError('must be yes or no');
 }
 
-/** `choices` are in lower case. `advice` follows the error for any other text. */
+/** `choices` are in lower case. Any other text throws a CellError with `settingAdvice`. */
 export function createChoiceParser<Choice extends string>(
   choices: readonly Choice[],
-  advice?: string,
+  settingAdvice?: string,
 ): (text: string) => Choice {
   return (text) => {
     const choice = choices.find((candidate) => candidate === text.toLowerCase());
     if (choice) return choice;
-    const message = `must be ${formatList(choices, 'disjunction')}`;
-    throw new CellError(advice ? `${message}. ${advice}` : message);
+    throw new CellError(`must be ${formatList(choices, 'disjunction')}`, settingAdvice);
   };
 }

@@ -77,7 +77,8 @@ function parseNumericDate(text: string, words: string, context: DateContext): st
 
   const [firstPart, otherOrder] = dateOrder === 'DMY' ? ['day', 'MDY'] : ['month', 'DMY'];
   throw new CellError(
-    `is not a date with the ${firstPart} first. If all your files are written this way, set "dateOrder" to "${otherOrder}" in connector.json`,
+    `is not a date with the ${firstPart} first`,
+    `If all your files are written this way, set "dateOrder" to "${otherOrder}" in connector.json`,
   );
 }
 

@@ -44,6 +44,17 @@ describe('an upload', () => {
     expect(page.text).toContain(`2 ${employee.externalId} 2027-03-11 soon 17:00 Start: "soon"`);
   });
 
+  it('refers to the Columns form in place of connector.json', async ({ office }) => {
+    const page = await office.uploadFile(
+      'employees.csv',
+      'Staff ID,Name,End date\n1,Jo Li,3/14/2027',
+    );
+
+    expect(page.text).toContain(
+      'is not a date with the day first. If the file is right, change how it is read under Columns.',
+    );
+  });
+
   it('lists who would be notified', async ({ office, employee }) => {
     const page = await office.uploadFile(
       'roster.csv',

@@ -10,7 +10,7 @@ import { ORDINARY, OVERTIME } from '../support/payroll';
 import { answerQuestion } from '../support/questions';
 
 const UNFIT_EMPLOYEES = [
-  [{ payGroup: 'Apprentice' }, 'the pay group "Apprentice", which pay-rules.json does not have'],
+  [{ payGroup: 'Apprentice' }, 'the pay group "Apprentice", which your pay rules do not have'],
   [{ lastName: 'Đặng' }, 'the MYOB file cannot hold the last name "Đặng"'],
 ];
 

@@ -90,6 +90,6 @@ export function parseDayHeader(
     );
   } catch (error) {
     if (!(error instanceof CellError)) throw error;
-    throw new FileError(`The column ${quoteText(header)} ${error.message}`);
+    throw new FileError(`The column ${quoteText(header)} ${error.message}`, error.settingAdvice);
   }
 }

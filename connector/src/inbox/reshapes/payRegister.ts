@@ -28,7 +28,8 @@ export function unpivotPayRegister(table: TextTable): TextTable {
   if (hasLineColumns || !REQUIRED_CATEGORIES.some((key) => indexesByKey.has(key))) return table;
   if (!REQUIRED_CATEGORIES.every((key) => indexesByKey.has(key))) {
     throw new FileError(
-      'A file with one row for each person needs a Gross and a Net column. If your program has other names for them, add those to "layouts" in connector.json',
+      'A file with one row for each person needs a Gross and a Net column',
+      'If your program has other names for them, add those to "layouts" in connector.json',
     );
   }
 

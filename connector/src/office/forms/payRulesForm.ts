@@ -2,7 +2,7 @@ import { compact, uniq } from 'es-toolkit/array';
 import { mapValues, omit, pickBy } from 'es-toolkit/object';
 
 import { ConnectorError } from '../../errors';
-import type { PayRulesFile } from '../../payroll/payRulesFile';
+import type { PayRulesFile } from '../../payroll/payRules';
 import type { CategoryRule, GroupRules } from '../../payroll/ruleTable';
 import type { FormValues } from '../views/components/fields';
 

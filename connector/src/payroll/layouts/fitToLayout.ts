@@ -48,7 +48,7 @@ function findLineProblems(
       return 'it has a tab or line break, or starts like a spreadsheet formula';
     }
     if (isIdentifier && sharedIdentifiers.has(text.toLowerCase())) {
-      return "another employee has it too. Put each one's name from the payroll program in employeeNames";
+      return "another employee has it too. Put each one's name from the payroll program in the employee names of your payroll settings";
     }
     return null;
   }

@@ -5,13 +5,10 @@ import { renderCard } from '../components/blocks';
 import { type Content, html } from '../components/html';
 import { paginateItems, renderTable } from '../components/tables';
 
-/** A last sentence that sends the user to a setting that the Columns form has. */
-const SETTING_ADVICE_PATTERN = /(?<=\. )(?![^.]*"values")[^.]*connector\.json.*$/;
-
-export function describeDiagnostic({ cell, message }: Diagnostic): string {
-  const text = message.replace(SETTING_ADVICE_PATTERN, 'Check your choices under Columns');
-  if (!cell) return `${text}.`;
-  return `${cell.header}: ${cell.text ? quoteText(cell.text) : 'the empty cell'} ${text}.`;
+export function describeDiagnostic({ cell, message, settingAdvice }: Diagnostic): string {
+  const text = `${message}.${settingAdvice ? ' If the file is right, change how it is read under Columns.' : ''}`;
+  if (!cell) return text;
+  return `${cell.header}: ${cell.text ? quoteText(cell.text) : 'the empty cell'} ${text}`;
 }
 
 function renderRowTexts(texts: string[], { cell }: Diagnostic): Content {

@@ -34,11 +34,6 @@ function isDefaultGroup({ form, groupNames }: PayRulesView): boolean {
   return groupNames.length === 0 || form.storedGroupName.toLowerCase() === DEFAULT_GROUP;
 }
 
-/** Drops the heading that names pay-rules.json, which this form's user never opens. */
-function renderRuleFailure(title: string, message: string | undefined): Content {
-  return renderFailure(title, message?.replace(/^pay-rules\.json.*\n/, ''));
-}
-
 function renderGroupBar(view: PayRulesView): Html {
   const { form, groupNames } = view;
   if (groupNames.length === 0) {
@@ -165,7 +160,7 @@ function renderHolidaysCard({ holidays }: PayRulesForm): Html {
 function renderSampleCard({ form, sample }: PayRulesView): Html {
   const result =
     'failure' in sample
-      ? renderRuleFailure('This shift cannot be sorted yet', sample.failure)
+      ? renderFailure('This shift cannot be sorted yet', sample.failure)
       : renderTable(
           ['Goes to', { header: 'Amount', kind: 'number' }],
           sample.map((amount) => [
@@ -194,7 +189,7 @@ export function renderPayRulesPage(view: PayRulesView): Page {
   // Enter presses a form's first button, which would otherwise remove a category.
   const defaultButton = html`<button hidden>Sort this shift</button>`;
   return renderSettingsPage(PATH, [
-    renderRuleFailure('Nothing was saved', view.saveFailure),
+    renderFailure('Nothing was saved', view.saveFailure),
     renderGroupBar(view),
     html`<form class="stack" method="post" action="${PATH}#sample">
       ${defaultButton}${renderHiddenFields({ storedGroupName: form.storedGroupName })}
