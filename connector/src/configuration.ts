@@ -75,7 +75,7 @@ async function readConfigurationJson(path: string): Promise<unknown> {
   return existsSync(path) ? readSettingsFile(path) : {};
 }
 
-function parseConfiguration(json: unknown): Configuration {
+export function parseConfiguration(json: unknown): Configuration {
   const result = configurationSchema.safeParse(json);
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => [...issue.path, issue.message].join(': '));

@@ -130,6 +130,17 @@ export const OFFICE_SCENES: OfficeScene[] = [
     prepare: ({ page }) => uploadFile(page, 'roster.csv', INVALID_ROSTER),
     expectedText: '2 errors to fix',
   },
+  {
+    name: 'office-file-replacements',
+    prepare: async ({ page }) => {
+      await uploadFile(page, 'employees.csv', ['Staff ID,Name,Role', '2001,Ana Costa,Lead']);
+      await page.getByText('Replace words').click();
+      await page.getByLabel('Replacement 1, column').selectOption('Role');
+      await page.getByLabel('Replacement 1, in your file').fill('Lead');
+      await page.getByLabel('Replacement 1, read as').fill('manager');
+    },
+    expectedText: 'must be employee or manager',
+  },
 
   {
     name: 'office-requests-empty',

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit/predicate';
+
 import type { ColumnName } from '../table/columns';
 import { BUILT_IN_LAYOUTS } from './builtInLayouts';
 import type { ColumnLayout, ColumnRule } from './ColumnLayout';
@@ -28,18 +30,32 @@ export function isAmbiguousMatch({ indexes, matchedBy }: ColumnMatch): boolean {
   return indexes.length > 1 && matchedBy !== 'rule';
 }
 
-/** Returns the rules by normalized header. A configured rule replaces a built-in one. */
+function listSourceNames({ from = [] }: ColumnRule): string[] {
+  return [from].flat().map(normalizeHeader);
+}
+
+/** `rule` extends a `builtInRule` that reads the same source headers, and replaces any other. */
+function mergeRules(builtInRule: ColumnRule | undefined, rule: ColumnRule): ColumnRule {
+  if (!builtInRule || !isEqual(listSourceNames(builtInRule), listSourceNames(rule))) return rule;
+  return { ...builtInRule, ...rule, values: { ...builtInRule.values, ...rule.values } };
+}
+
+/** Returns the rules that apply to a file with the headers `names`, by normalized header. */
 function collectRules(names: string[], { prefix, layout }: MatchSettings): Map<string, ColumnRule> {
   const hasHeader = (header: string): boolean => names.includes(normalizeHeader(header));
   const builtInLayout = BUILT_IN_LAYOUTS.find(
     (candidate) => candidate.prefix === prefix && candidate.headers.every(hasHeader),
   );
-  return new Map(
-    [builtInLayout, layout]
-      .flatMap((source) => Object.entries(source?.columns ?? {}))
-      .filter(([, { from }]) => from === undefined || [from].flat().some(hasHeader))
-      .map(([header, rule]) => [normalizeHeader(header), rule]),
-  );
+  const entries = [builtInLayout, layout]
+    .flatMap((source) => Object.entries(source?.columns ?? {}))
+    .filter(([, rule]) => rule.from === undefined || listSourceNames(rule).some(hasHeader));
+
+  const rules = new Map<string, ColumnRule>();
+  for (const [header, rule] of entries) {
+    const name = normalizeHeader(header);
+    rules.set(name, mergeRules(rules.get(name), rule));
+  }
+  return rules;
 }
 
 /**

@@ -1,12 +1,12 @@
-import { listRosteredShifts } from '../support/rosterFiles';
-import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 
+import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
 import { lockDirectory } from '../../src/directory/lock';
 import { listEmployees } from '../support/employeeFiles';
 import { it } from '../support/office';
+import { listRosteredShifts } from '../support/rosterFiles';
 
 const STAFF_LIST = 'Staff ID,Name\n1,Jo Li';
 const UNKNOWN_NAME_ROSTER = 'Name,Date,Start,End\nPriya N,2027-03-11,09:00,17:00';
@@ -82,6 +82,18 @@ describe('an upload', () => {
     await office.submitForm('/settings/answers', { id });
 
     expect((await office.openPage(page.path)).text).toContain('No employee is exactly "Priya N"');
+  });
+
+  it('is read with the entered replacement', async ({ office }) => {
+    const { path } = await office.uploadFile('employees.csv', 'Staff ID,Name,Role\n1,Jo Li,Lead');
+
+    const page = await office.submitForm(`${path}/columns`, {
+      replacedHeader: 'Role',
+      replacedText: 'Lead',
+      replacementValue: 'manager',
+    });
+
+    expect(page.text).toContain('Jo Li (1) Role: manager');
   });
 
   it('is read in the chosen encoding', async ({ office }) => {

@@ -1,3 +1,9 @@
+import {
+  setValueReplacements,
+  type ValueReplacement,
+  reassignColumns,
+} from '../../layouts/editLayout';
+import { zip } from 'es-toolkit/array';
 import { findSheet } from '../../inbox/fileRecognition';
 import { findKey } from 'es-toolkit/object';
 
@@ -11,7 +17,6 @@ import {
   encodingSchema,
   selectLayout,
 } from '../../layouts/ColumnLayout';
-import { reassignColumns } from '../../layouts/reassignColumns';
 import type { Session } from '../../session';
 
 export interface ColumnsForm {
@@ -31,6 +36,14 @@ export function getColumnsForm(source: FileSource, configuration: Configuration)
   };
 }
 
+/** Each row of the form repeats the three field names. A row without a column is omitted. */
+function readReplacements(fields: URLSearchParams): ValueReplacement[] {
+  const readTexts = (name: string): string[] => fields.getAll(name).map((text) => text.trim());
+  return zip(readTexts('replacedHeader'), readTexts('replacedText'), readTexts('replacementValue'))
+    .map(([header, text, value]) => ({ header, text, value }))
+    .filter(({ header }) => header);
+}
+
 /** Saves the choices in the layout that reads `source`, so that they apply to the inbox too. */
 export async function saveColumnsForm(
   { configuration, paths }: Session,
@@ -44,7 +57,7 @@ export async function saveColumnsForm(
   }));
   const layoutName = findKey(configuration.layouts, (candidate) => candidate === layout);
   await saveLayout(paths.configurationFile, layoutName ?? source.kind.prefix, {
-    ...reassignColumns(layout, choices),
+    ...setValueReplacements(reassignColumns(layout, choices), readReplacements(fields), choices),
     encoding: encodingSchema.safeParse(fields.get('encoding')).data,
     dateOrder: dateOrderSchema.safeParse(fields.get('dateOrder')).data,
   });

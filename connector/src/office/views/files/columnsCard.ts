@@ -11,6 +11,7 @@ import { type Content, type Html, html } from '../components/html';
 import { renderTable } from '../components/tables';
 import { joinDetails } from '../format';
 import { DATE_ORDER_CHOICES, ENCODING_CHOICES } from '../settings/choices';
+import { renderReplacementFields } from './replacementFields';
 
 type Column = ColumnsForm['columns'][number];
 
@@ -49,9 +50,10 @@ function renderDayColumns([firstColumn, ...otherColumns]: Column[]): Content[][]
 
 export function renderColumnsCard(
   source: Draft & FileSource,
-  { columns, targetHeaders, layout }: ColumnsForm,
+  columnsForm: ColumnsForm,
   isOpen: boolean,
 ): Html {
+  const { columns, targetHeaders, layout } = columnsForm;
   const [dayColumns, namedColumns] = partition(
     columns.filter(({ header }) => header),
     ({ header }) => source.kind.countDataHeaders !== undefined && isDayHeader(header),
@@ -74,6 +76,7 @@ export function renderColumnsCard(
     </summary>
     <form class="stack" method="post" action="${getDraftPath(source)}/columns" data-blocks-send>
       ${rows.length > 0 && renderTable(['In your file', 'First values', 'Means'], rows)}
+      ${renderReplacementFields(columnsForm)}
       ${renderFieldRow(
         renderSelect(form, {
           name: 'dateOrder',

@@ -80,7 +80,8 @@ export function renderReviewPage(view: ReviewView): Page {
   const namesByNumber = new Map(
     employees.map((employee) => [employee.externalId, formatFullName(employee)]),
   );
-  const columnsCard = renderColumnsCard(source, view.columnsForm, fileErrors.length > 0);
+  const hasLayoutError = fileErrors.length > 0 || rowErrors.some((error) => error.settingAdvice);
+  const columnsCard = renderColumnsCard(source, view.columnsForm, hasLayoutError);
   const errorsCard = renderDiagnosticsCard(
     {
       title: `${formatCount(rowErrors.length, 'error')} to fix`,

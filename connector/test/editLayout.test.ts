@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { reassignColumns } from '../src/layouts/reassignColumns';
+import { reassignColumns, setValueReplacements } from '../src/layouts/editLayout';
 
 it('adds no rule for a column that keeps its match', () => {
   const choices = [{ header: 'Job', matchedHeaders: ['Role'], chosenHeader: 'Role' }];
@@ -32,4 +32,18 @@ it("keeps a rule's value replacements", () => {
     columns: { role: { values: { B: 'Bar' }, from: ['Area'] } },
     ignore: [],
   });
+});
+
+it("keeps a column's current source when it adds a replacement", () => {
+  const choices = [{ header: 'Area', matchedHeaders: ['Role'], chosenHeader: 'Role' }];
+
+  const layout = setValueReplacements({}, [{ header: 'Role', text: 'B', value: 'Bar' }], choices);
+
+  expect(layout.columns).toEqual({ Role: { from: ['Area'], values: { B: 'Bar' } } });
+});
+
+it('removes an omitted replacement', () => {
+  const layout = { columns: { Role: { from: 'Area', values: { B: 'Bar' } } } };
+
+  expect(setValueReplacements(layout, [], []).columns).toEqual({ Role: { from: 'Area' } });
 });
