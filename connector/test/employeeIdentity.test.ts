@@ -49,6 +49,15 @@ describe("a number with another person's name", () => {
     expect(await listPaySlips(numberedEmployee)).toEqual([]);
   });
 
+  it('does not apply the answer same to a third name', async ({ computer, connector }) => {
+    await computer.syncFile('employees.csv', REUSED_NUMBER_FILE, '--dry-run');
+    await answerQuestion(computer, 'same');
+
+    await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, '1001,Ana,Costa']);
+
+    expect(await listAccountLabels(connector)).toEqual(['1001 Priya']);
+  });
+
   it('does not ask about a new last name', async ({ computer }) => {
     const result = await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, '1001,Priya,Shah']);
 

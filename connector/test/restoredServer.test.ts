@@ -34,6 +34,22 @@ describe('export from a server that was restored from a backup', () => {
     expect(await runAndImport(computer)).toEqual({ exceptions: [] });
   });
 
+  it('lists a day with the delivered total at other times as a conflict', async ({
+    api,
+    computer,
+    employee,
+    manager,
+  }) => {
+    await syncWorkPeriod(employee);
+    await runAndImport(computer);
+    await submitCorrection(manager, { employeeId: employee.id, times: [['13:00', '21:00', 30]] });
+    await deleteExportHistory(api, employee);
+
+    expect(await runAndImport(computer)).toEqual({
+      exceptions: [expect.objectContaining({ Reason: expect.stringContaining('different times') })],
+    });
+  });
+
   it('finishes an interrupted export whose batch the server lacks', async ({
     api,
     business,

@@ -71,6 +71,18 @@ it('lets a page load only its own resources', async ({ office }) => {
   );
 });
 
+it('rejects a request body over 40 MB', async ({ office }) => {
+  const cookie = await getCookie(office);
+
+  const response = await sendRequest(`${office.origin}/files/drafts/unknown/discard`, {
+    method: 'POST',
+    agent: false,
+    headers: { cookie, origin: office.origin, 'content-length': 40 * 2 ** 20 + 1 },
+  });
+
+  expect(response.statusCode).toBe(422);
+});
+
 it('forbids caching a page', async ({ office }) => {
   expect((await office.fetchPath('/staff')).headers.get('cache-control')).toBe('no-store');
 });
