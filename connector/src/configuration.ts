@@ -8,15 +8,11 @@ import { writeJsonFile } from './directory/stateFile';
 import { ConnectorError } from './errors';
 import { getColumnNames } from './inbox/FileFormat';
 import { FILE_KINDS, FILE_NAME_RULE, findFileKind } from './inbox/fileKinds';
-import {
-  type ColumnLayout,
-  columnLayoutSchema,
-  dateOrderSchema,
-  encodingSchema,
-} from './layouts/ColumnLayout';
+import { type ColumnLayout, columnLayoutSchema, encodingSchema } from './layouts/ColumnLayout';
 import { normalizeHeader } from './layouts/matchColumns';
 import { payScheduleSchema } from './payDay/payPeriod';
 import { layoutSettingsSchema } from './payroll/layoutSettings';
+import { dateOrderSchema } from './values/dates';
 
 function isColumnHeader(text: string, kinds = FILE_KINDS): boolean {
   return kinds

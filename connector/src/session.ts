@@ -1,3 +1,4 @@
+import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import {
   type Business,
   businessSchema,
@@ -19,6 +20,10 @@ export interface Session {
   configuration: Configuration;
   api: ApiClient;
   business: Business;
+}
+
+export function getToday({ host, business }: Session): string {
+  return toBusinessDate(host.getCurrentTime(), business.timezone);
 }
 
 export async function applyBusinessSettings(

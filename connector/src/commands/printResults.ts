@@ -1,8 +1,6 @@
-import { uniq } from 'es-toolkit/array';
-
 import { formatCount, formatNumber } from '../formatting';
 import type { Host } from '../Host';
-import { type FileChange, formatChange } from '../inbox/fileChanges';
+import { countNotifiedEmployees, type FileChange, formatChange } from '../inbox/fileChanges';
 import { formatDiagnostic } from '../inbox/fileReport';
 import type { FileResult } from '../inbox/FileResult';
 import { formatQuestion } from '../questions/formatQuestion';
@@ -11,9 +9,7 @@ import { formatQuestion } from '../questions/formatQuestion';
 const MAX_PRINTED_ITEM_COUNT = 10;
 
 function formatChanges(changes: FileChange[]): string[] {
-  const notifiedCount = uniq(
-    changes.flatMap((change) => change.notifiedEmployeeExternalIds),
-  ).length;
+  const notifiedCount = countNotifiedEmployees(changes);
   const lines = changes.map(formatChange);
   return notifiedCount === 0
     ? lines

@@ -1,12 +1,11 @@
-import type { AnswerOverrides } from '../questions/Questionnaire';
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { noop } from 'es-toolkit/function';
 
 import { listEmployees } from '../api/employees';
 import type { Paths } from '../directory/layout';
 import type { Question } from '../questions/Question';
+import type { AnswerOverrides } from '../questions/Questionnaire';
 import { QuestionStore } from '../questions/QuestionStore';
-import type { Session } from '../session';
+import { getToday, type Session } from '../session';
 import { Diagnostics } from '../table/Diagnostics';
 import { EmployeeDirectory } from '../values/EmployeeDirectory';
 import type { FileContext } from './FileKind';
@@ -40,7 +39,7 @@ export async function openInbox(session: Session, options: InboxOptions): Promis
     answerOverrides,
     isDryRun,
     reportProgress,
-    today: toBusinessDate(session.host.getCurrentTime(), session.business.timezone),
+    today: getToday(session),
     employees: new EmployeeDirectory(),
     questionStore: await QuestionStore.load(session),
     unresolvedFiles: await UnresolvedFiles.load(session.paths),

@@ -52,3 +52,7 @@ export function formatChangeParts({ parts }: FileChange): string {
 export function formatChange(change: FileChange): string {
   return `${capitalize(change.outcome)}: ${formatChangeParts(change)}`;
 }
+
+export function countNotifiedEmployees(changes: FileChange[]): number {
+  return new Set(changes.flatMap((change) => change.notifiedEmployeeExternalIds)).size;
+}

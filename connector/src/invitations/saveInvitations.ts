@@ -1,7 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { activationCodeSchema } from '@shiftlark/domain/schemas/auth';
 import { type Employee, isEmployedOn } from '@shiftlark/domain/schemas/employee';
 
@@ -11,7 +10,7 @@ import { OWNER_ONLY_FILE_MODE } from '../directory/ownerOnlyFile';
 import { findUnusedPath } from '../directory/unusedPath';
 import { ConnectorError } from '../errors';
 import { formatCount, formatNumber } from '../formatting';
-import type { Session } from '../session';
+import { getToday, type Session } from '../session';
 import { type Invitation, renderInvitationPage } from './invitationPage';
 
 const CODES_PER_PROGRESS_LINE = 100;
@@ -73,8 +72,8 @@ export async function saveInvitations(
   session: Session,
   options: InvitationOptions,
 ): Promise<{ pagePath: string; invitationCount: number } | null> {
-  const { api, business, host, paths } = session;
-  const today = toBusinessDate(host.getCurrentTime(), business.timezone);
+  const { api, business, paths } = session;
+  const today = getToday(session);
   const invitees = selectInvitees(await listEmployees(api), options.employeeNumber, today);
   if (invitees.length === 0) return null;
 

@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
 
-import { DATE_ORDERS } from '../values/dates';
+import { dateOrderSchema } from '../values/dates';
 
 function isEncodingLabel(label: string): boolean {
   const [error] = attempt(() => new TextDecoder(label));
@@ -11,11 +11,6 @@ function isEncodingLabel(label: string): boolean {
 export const encodingSchema = z
   .string()
   .refine(isEncodingLabel, 'must be an encoding such as utf-8, windows-1252 or utf-16le');
-
-export const dateOrderSchema = z
-  .string()
-  .toUpperCase()
-  .pipe(z.enum(DATE_ORDERS, 'must be DMY or MDY'));
 
 const headersSchema = z.union([z.string(), z.array(z.string()).min(1)]);
 

@@ -2,6 +2,7 @@ import { inspect } from 'node:util';
 
 import { Mutex } from 'async-mutex';
 
+import { readConfiguration } from '../configuration';
 import type { DirectoryOptions, Paths } from '../directory/layout';
 import { describeFailure, TemporaryError } from '../errors';
 import type { Host } from '../Host';
@@ -40,6 +41,10 @@ export class Office {
     this.downloadedExports = new KeyStore(paths, 'downloaded-exports');
     this.fileSignatures = new KeyStore(paths, 'file-signatures');
     this.businessIds = new KeyStore(paths, 'business');
+  }
+
+  async isSetupComplete(): Promise<boolean> {
+    return (await readConfiguration(this.paths.configurationFile)).payPeriod !== undefined;
   }
 
   /** For a page that writes nothing to the directory, and so need not wait for a sync. */

@@ -4,11 +4,7 @@ import { fetchDueHours } from '../api/overview';
 import { ConnectorError } from '../errors';
 import type { ExportSummary } from '../outbox/exportRecords';
 import { getDuePayPeriod, getPayPeriod, type PaySchedule } from '../payDay/payPeriod';
-import type { Session } from '../session';
-
-export function getToday({ host, business }: Session): string {
-  return toBusinessDate(host.getCurrentTime(), business.timezone);
-}
+import { getToday, type Session } from '../session';
 
 export function getPaySchedule({ configuration }: Session): PaySchedule {
   if (!configuration.payPeriod) throw new ConnectorError('Choose your pay period in Settings.');

@@ -1,5 +1,4 @@
 import { fetchOverview } from '../api/overview';
-import { readConfiguration } from '../configuration';
 import { processInbox } from '../inbox/processInbox';
 import { OtherConsumerError } from '../outbox/exportConsumer';
 import { processOutbox } from '../outbox/processOutbox';
@@ -9,9 +8,9 @@ const SYNC_INTERVAL_MS = 30_000;
 
 /** Makes one pass as `sync` does, once set-up is complete. A failure is shown on Today. */
 export async function syncDirectory(office: Office): Promise<void> {
-  const { host, paths, status } = office;
+  const { host, status } = office;
   try {
-    if (!(await readConfiguration(paths.configurationFile)).payPeriod) return;
+    if (!(await office.isSetupComplete())) return;
 
     const overview = await fetchOverview(await office.openSession());
     status.pendingRequestCount = overview.pendingRequestCount;

@@ -1,6 +1,8 @@
 import iconv from 'iconv-lite';
 import { z } from 'zod';
 
+import { dateOrderSchema } from '../values/dates';
+
 export const LAYOUT_NAMES = ['myob', 'quickbooks', 'totals', 'times'] as const;
 export type LayoutName = (typeof LAYOUT_NAMES)[number];
 
@@ -27,11 +29,7 @@ export const layoutSettingsSchema = z.strictObject({
     .string()
     .refine(iconv.encodingExists, 'must be an encoding such as utf-8 or windows-1252')
     .optional(),
-  dateOrder: z
-    .string()
-    .toUpperCase()
-    .pipe(z.enum(['DMY', 'MDY'], 'must be DMY or MDY'))
-    .optional(),
+  dateOrder: dateOrderSchema.optional(),
   /** The payroll program's job for each location. */
   jobs: textMapSchema,
   /** QuickBooks' name for each employee number, where it is not "First Last". */

@@ -8,6 +8,11 @@ import { CellError } from './CellError';
 export const DATE_ORDERS = ['DMY', 'MDY'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+export const dateOrderSchema = z
+  .string()
+  .toUpperCase()
+  .pipe(z.enum(DATE_ORDERS, 'must be DMY or MDY'));
+
 export interface DateContext {
   /** Null when neither the settings nor the business's country determine it. */
   dateOrder: DateOrder | null;

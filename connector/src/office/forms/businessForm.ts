@@ -11,8 +11,7 @@ import { z } from 'zod';
 import { listEmployees } from '../../api/employees';
 import { updateConfiguration } from '../../configuration';
 import { type PaySchedule, payScheduleSchema } from '../../payDay/payPeriod';
-import { applyBusinessSettings, type Session } from '../../session';
-import { getToday } from '../calendar';
+import { applyBusinessSettings, getToday, type Session } from '../../session';
 import type { FormValues } from '../views/components/fields';
 
 /** Offered at set-up in place of 0, which takes a default break from even the shortest shift. */

@@ -1,23 +1,19 @@
-import {
-  setValueReplacements,
-  type ValueReplacement,
-  reassignColumns,
-} from '../../layouts/editLayout';
 import { zip } from 'es-toolkit/array';
-import { findSheet } from '../../inbox/fileRecognition';
 import { findKey } from 'es-toolkit/object';
 
 import { type Configuration, saveLayout } from '../../configuration';
 import { getColumnNames } from '../../inbox/FileFormat';
+import { findSheet } from '../../inbox/fileRecognition';
 import type { FileSource } from '../../inbox/FileSource';
 import { listSourceColumns, type SourceColumn } from '../../inbox/uploads';
+import { type ColumnLayout, encodingSchema, selectLayout } from '../../layouts/ColumnLayout';
 import {
-  type ColumnLayout,
-  dateOrderSchema,
-  encodingSchema,
-  selectLayout,
-} from '../../layouts/ColumnLayout';
+  reassignColumns,
+  setValueReplacements,
+  type ValueReplacement,
+} from '../../layouts/editLayout';
 import type { Session } from '../../session';
+import { dateOrderSchema } from '../../values/dates';
 
 export interface ColumnsForm {
   /** Empty for a file that is not text in the layout's encoding. */

@@ -11,7 +11,8 @@ import { exportPayPeriod, type ExportResult } from '../../payDay/exportPayPeriod
 import { getPayPeriod } from '../../payDay/payPeriod';
 import { previewExport } from '../../payDay/previewExport';
 import { QuestionStore } from '../../questions/QuestionStore';
-import { fetchDefaultPeriod, getPaySchedule, getToday } from '../calendar';
+import { getToday } from '../../session';
+import { fetchDefaultPeriod, getPaySchedule } from '../calendar';
 import { saveAnswers } from '../forms/answersForm';
 import { type OfficeEnv, parseForm, readForm, redirectTo, sendPage, startJob } from '../http';
 import type { Destination } from '../state/Job';

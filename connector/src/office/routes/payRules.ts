@@ -9,7 +9,7 @@ import {
   readPayRulesFile,
   savePayRulesFile,
 } from '../../payroll/payRulesFile';
-import { getToday } from '../calendar';
+import { getToday } from '../../session';
 import {
   applyRowAction,
   buildPayRulesJson,

@@ -10,17 +10,12 @@ import {
   saveConnection,
   toApiSettings,
 } from '../../api/apiSettings';
-import { readConfiguration } from '../../configuration';
 import { initializeDirectory } from '../../directory/initializeDirectory';
 import { ConnectorError } from '../../errors';
 import { getSetupValues, saveBusinessSettings, setupFormSchema } from '../forms/businessForm';
 import { type OfficeEnv, readForm, sendPage, submitForm } from '../http';
 import type { Office } from '../Office';
 import { renderBusinessStep, renderConnectionStep } from '../views/setupPages';
-
-async function isSetupComplete({ paths }: Office): Promise<boolean> {
-  return (await readConfiguration(paths.configurationFile)).payPeriod !== undefined;
-}
 
 /** Rejects another business's key, which would receive this directory's settings and files. */
 async function verifyConnection(office: Office, connection: Connection): Promise<void> {
@@ -35,7 +30,7 @@ async function verifyConnection(office: Office, connection: Connection): Promise
 }
 
 export const requireSetup: MiddlewareHandler<OfficeEnv> = async (context, next) =>
-  (await isSetupComplete(context.var.office)) ? next() : context.redirect('/setup/business', 303);
+  (await context.var.office.isSetupComplete()) ? next() : context.redirect('/setup/business', 303);
 
 export const setupRoutes = new Hono<OfficeEnv>();
 
@@ -44,13 +39,13 @@ setupRoutes.get('/', async (context) => {
   const settings = await readApiSettings(office.host, office.directoryOptions).catch(() => null);
   office.unsavedKey = '';
   const form = { values: { apiUrl: settings?.apiUrl } };
-  const isFirstRun = !(await isSetupComplete(office));
+  const isFirstRun = !(await office.isSetupComplete());
   return sendPage(context, renderConnectionStep(form, { isFirstRun, isKeyKept: false }));
 });
 
 setupRoutes.post('/', async (context) => {
   const { office } = context.var;
-  const isFirstRun = !(await isSetupComplete(office));
+  const isFirstRun = !(await office.isSetupComplete());
   const connectorKey = (await readForm(context)).get('connectorKey') || office.unsavedKey;
   office.unsavedKey = connectorKey;
 

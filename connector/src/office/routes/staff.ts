@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { listEmployees, setSuspension, signOutEverywhere } from '../../api/employees';
 import { getInvitationDirectory, saveInvitations } from '../../invitations/saveInvitations';
-import { getToday } from '../calendar';
+import { getToday } from '../../session';
 import {
   type OfficeContext,
   type OfficeEnv,

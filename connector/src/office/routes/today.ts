@@ -5,7 +5,8 @@ import { listEmployees } from '../../api/employees';
 import { fetchDueHours, fetchOverview } from '../../api/overview';
 import { listUnresolvedFiles } from '../../inbox/UnresolvedFiles';
 import { listExports } from '../../outbox/exportRecords';
-import { fetchDefaultPeriod, getToday } from '../calendar';
+import { getToday } from '../../session';
+import { fetchDefaultPeriod } from '../calendar';
 import { type OfficeEnv, sendPage } from '../http';
 import {
   listAdjustmentEntries,

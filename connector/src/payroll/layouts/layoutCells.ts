@@ -1,5 +1,6 @@
 import { minutesInHour } from 'date-fns/constants';
 
+import type { DateOrder } from '../../values/dates';
 import type { LayoutSettings } from '../layoutSettings';
 import type { PayAmount, PayLine } from '../payLine';
 import type { LayoutText } from './Layout';
@@ -29,7 +30,7 @@ export function formatHundredths(hundredths: number): string {
   return (hundredths / 100).toFixed(2);
 }
 
-export function formatNumericDate(date: string, order: 'DMY' | 'MDY', yearLength: 2 | 4): string {
+export function formatNumericDate(date: string, order: DateOrder, yearLength: 2 | 4): string {
   const [year, month, day] = [date.slice(4 - yearLength, 4), date.slice(5, 7), date.slice(8)];
   return order === 'DMY' ? `${day}/${month}/${year}` : `${month}/${day}/${year}`;
 }

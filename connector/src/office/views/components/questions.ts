@@ -1,18 +1,11 @@
-import { formatList, truncateList } from '../../../formatting';
+import { truncateList } from '../../../formatting';
+import { formatRowNumbers } from '../../../questions/formatQuestion';
 import type { Question } from '../../../questions/Question';
 import { type FormOptions, renderHiddenFields, renderSubmitButton } from './buttons';
 import { renderInput, renderRadioCards } from './fields';
 import { type Content, type Html, html } from './html';
 
-const MAX_ROW_NUMBER_COUNT = 10;
 const MAX_RECORD_COUNT = 30;
-
-function formatRowNumbers(rowNumbers: number[]): string {
-  const texts = truncateList(rowNumbers.map(String), MAX_ROW_NUMBER_COUNT);
-  const list =
-    rowNumbers.length > MAX_ROW_NUMBER_COUNT ? texts.join(', ') : formatList(texts, 'conjunction');
-  return `${rowNumbers.length === 1 ? 'Row' : 'Rows'} ${list}`;
-}
 
 function describeRetention({ isSingleUse }: { isSingleUse?: boolean }): string {
   return isSingleUse ? 'Only this time' : 'Remembered for next time';

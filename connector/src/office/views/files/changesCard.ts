@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
 
 import { formatNumber, truncateList } from '../../../formatting';
-import type { FileChange } from '../../../inbox/fileChanges';
+import { countNotifiedEmployees, type FileChange } from '../../../inbox/fileChanges';
 import type { FileResult } from '../../../inbox/FileResult';
 import { renderCard, renderChip, renderReplacement } from '../components/blocks';
 import { type Content, type Html, html } from '../components/html';
@@ -18,9 +18,9 @@ const OUTCOMES = {
 } as const;
 
 function describeAudience(changes: FileChange[]): string {
-  const { size } = new Set(changes.flatMap((change) => change.notifiedEmployeeExternalIds));
-  if (size === 0) return 'Nobody will get a notification.';
-  return `${size === 1 ? '1 person' : `${formatNumber(size)} people`} will be told.`;
+  const count = countNotifiedEmployees(changes);
+  if (count === 0) return 'Nobody will get a notification.';
+  return `${count === 1 ? '1 person' : `${formatNumber(count)} people`} will be told.`;
 }
 
 function renderChange(change: FileChange, namesByNumber: Map<string, string>): Content[] {

@@ -7,8 +7,7 @@ import { createJobFields, renderConfirmation, renderFormButton } from '../compon
 import { type Content, html } from '../components/html';
 import { joinDetails } from '../format';
 import type { Page } from '../layout';
-import { renderAccessState } from './accessState';
-import { describeRole } from './describeRole';
+import { describeRole, renderAccessState } from './employeeLabels';
 
 export function getEmployeePath(employeeNumber: string): string {
   return `/staff/employee?number=${encodeURIComponent(employeeNumber)}`;

@@ -17,8 +17,7 @@ import { type Content, type Html, html } from '../components/html';
 import { paginateItems, renderTable } from '../components/tables';
 import { sortByName } from '../format';
 import type { Page } from '../layout';
-import { renderAccessState } from './accessState';
-import { describeRole } from './describeRole';
+import { describeRole, renderAccessState } from './employeeLabels';
 import { getEmployeePath } from './employeePage';
 
 const FILTER_CHOICES = [

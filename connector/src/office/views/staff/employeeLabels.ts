@@ -1,3 +1,4 @@
+import { formatLocations } from '@shiftlark/domain/location';
 import { type Employee, isEmployedOn } from '@shiftlark/domain/schemas/employee';
 
 import { renderChip } from '../components/blocks';
@@ -9,4 +10,11 @@ export function renderAccessState(employee: Employee, today: string): Html {
   return employee.activatedAt
     ? renderChip('success', 'Uses the app')
     : renderChip('warning', 'Not activated');
+}
+
+export function describeRole({ role, managedLocations }: Employee): string {
+  if (role !== 'manager') return 'Employee';
+  return managedLocations.length > 0
+    ? `Manager of ${formatLocations(managedLocations)}`
+    : 'Manager';
 }
