@@ -1,11 +1,27 @@
+import { describeManagedLocations, formatLocations } from '@shiftlark/domain/location';
 import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
 import type { StaffMember } from '@shiftlark/domain/schemas/staff';
+import { compact } from 'es-toolkit/array';
 
 import type { Tone } from '../constants/theme';
 
 /** Formats as "No. 1001" or "No. 1000 · Manager". */
 export function describeStaffMember({ externalId, role }: StaffMember): string {
   return role === 'manager' ? `No. ${externalId} · Manager` : `No. ${externalId}`;
+}
+
+/** Returns a line for each fact. A staff member that release 1 cached has neither list. */
+export function describeStaffLocations({
+  role,
+  locations = [],
+  managedLocations,
+}: Partial<StaffMember>): string[] {
+  return compact([
+    locations.length > 0 && `Works at ${formatLocations(locations)}`,
+    role === 'manager' &&
+      managedLocations &&
+      `Manages ${describeManagedLocations(managedLocations)}`,
+  ]);
 }
 
 /** Returns null for a current employee who can sign in. */
