@@ -1,7 +1,7 @@
 import { describeManagedLocations, formatLocations } from '@shiftlark/domain/location';
 import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
 import type { StaffMember } from '@shiftlark/domain/schemas/staff';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Tone } from '../constants/theme';
 

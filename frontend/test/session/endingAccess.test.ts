@@ -69,6 +69,13 @@ describe('Sign out everywhere in Settings', () => {
 });
 
 describe('the staff page', () => {
+  it('shows where a manager works and what they manage', async () => {
+    await openColleague({ role: 'manager', locations: ['Airport', 'Pier Rd'] });
+
+    expect(screen.getByText('Works at Airport and Pier Rd')).toBeOnTheScreen();
+    expect(screen.getByText('Manages the whole business')).toBeOnTheScreen();
+  });
+
   it('signs an employee out everywhere', async () => {
     await openColleague();
 

@@ -17,7 +17,7 @@ import { spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useSession } from '../../contexts/SessionContext';
 import { formatDuration } from '../../formatting/durations';
-import { describeStaffMember, getAccountStatus } from '../../formatting/staff';
+import { describeStaffLocations, describeStaffMember, getAccountStatus } from '../../formatting/staff';
 import { useStaffMember } from '../../hooks/useStaff';
 import type { StackScreenProps } from '../../navigation/routes';
 import { AppAccessCard } from './AppAccessCard';
@@ -37,6 +37,11 @@ function IdentityCard({ member }: { member: StaffMember }): ReactNode {
       <Caption
         isCentered
       >{`${describeStaffMember(member)} · ${breakLength} default break`}</Caption>
+      {describeStaffLocations(member).map((line) => (
+        <Caption key={line} isCentered>
+          {line}
+        </Caption>
+      ))}
       {accountStatus && <StatusChip {...accountStatus} />}
     </Card>
   );
