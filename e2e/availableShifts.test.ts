@@ -1,5 +1,6 @@
 import { listItems } from '../backend/test/support/listItems';
 import {
+  publishOfferedShift,
   publishUpcomingShift,
   sendConnectorDecision,
 } from '../backend/test/support/rosterRequests';
@@ -35,5 +36,24 @@ test('a requested shift is pending, and no longer available to a colleague once 
 
   await expect(colleaguePhone.getText('Shift no longer available')).toBeVisible();
   await expect(colleaguePhone.getText('No available shifts')).toBeVisible();
+  await expect(phone.getText('Approved')).toBeVisible();
+});
+
+test('a manager approves cover for a published shift from its notification', async ({
+  employee,
+  colleague,
+  manager,
+  openPhone,
+}) => {
+  await publishOfferedShift(employee);
+  const phone = await openPhone(colleague);
+  await openAvailableShifts(phone);
+  await phone.pressButton(REQUEST_BUTTON);
+
+  const managerPhone = await openPhone(manager);
+  await managerPhone.getNotification('New cover request').click();
+  await managerPhone.pressButton('Approve Tom Okafor');
+
+  await expect(managerPhone.getText('No requests')).toBeVisible();
   await expect(phone.getText('Approved')).toBeVisible();
 });

@@ -13,6 +13,7 @@ import type { SeedContext } from './SeedContext';
 import { seedCorrections } from './seedCorrections';
 import { seedDetailChanges } from './seedDetailChanges';
 import { seedExports } from './seedExports';
+import { seedManagerDecisions } from './seedManagerDecisions';
 import { seedMessages } from './seedMessages';
 import { seedNotifications } from './seedNotifications';
 import { seedPay } from './seedPay';
@@ -29,6 +30,7 @@ const SEED_STEPS = [
   seedClockEvents,
   seedCorrections,
   seedExports,
+  seedManagerDecisions,
   seedPay,
   seedRosterRequests,
   seedMessages,
