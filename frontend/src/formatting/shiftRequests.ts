@@ -1,6 +1,6 @@
 import type { RequestEndReason, ShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
 
-/** Tells a manager what happened to the request of `firstName` before their own decision arrived. */
+/** Describes the outcome that the request of `firstName` had before the caller's decision arrived. */
 export function describeEarlierOutcome(
   { status, endReason, decidedByName }: ShiftRequest,
   firstName: string,

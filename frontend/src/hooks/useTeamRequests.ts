@@ -9,6 +9,7 @@ import {
   type TeamShiftRequest,
 } from '@shiftlark/domain/schemas/teamRequest';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { delay } from 'es-toolkit/promise';
 
 import { useSession } from '../contexts/SessionContext';
 import { useToast } from '../contexts/ToastContext';
@@ -18,6 +19,8 @@ import { ApiResponseError } from '../services/api/apiErrors';
 import { queryKeys } from '../services/queryKeys';
 import { type AppMutation, useAppMutation } from './useAppMutation';
 import { useProfile } from './useProfile';
+
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 export interface TeamRequests {
   shifts: ShiftWithRequests[];
@@ -72,13 +75,15 @@ export function useDecideShiftRequest(
   return useAppMutation({
     isForm: status === 'declined',
     mutationFn: ({ reason }) => sendDecision(api, id, { status, reason }),
-    onSuccess: (request) => {
+    onSuccess: async (request) => {
       const isOwnDecision = request.status === status && request.decidedByName === ownName;
       showToast(
         isOwnDecision
           ? { tone: 'success', message: successMessage }
           : { tone: 'warning', message: describeEarlierOutcome(request, firstName) },
       );
+      // The refetch moves the next request's Approve button to the position of this one.
+      if (status === 'approved') await delay(DOUBLE_TAP_TIMEOUT_MS);
       updatePoller.pollIfActive();
     },
     invalidatedKey: queryKeys.roster,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { fillField, getButton, pressButton } from '../support/actions';
+import { advanceTime, fillField, getButton, pressButton } from '../support/actions';
 import { buildLeaveRequest, buildShiftOn, buildShiftRequest } from '../support/shifts';
 import { createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
 
@@ -48,9 +48,19 @@ describe('Requests', () => {
     await openRequests();
 
     await pressButton('Approve Tom Okafor');
+    await advanceTime(1000);
 
     expect(screen.getByText('Tom has the shift.')).toBeOnTheScreen();
     expect(screen.getByText('No requests')).toBeOnTheScreen();
+  });
+
+  it('keeps an approved request in position during a double tap', async () => {
+    await openRequests();
+
+    await pressButton('Approve Tom Okafor');
+    await advanceTime(300);
+
+    expect(getButton('Approve Tom Okafor')).toBeDisabled();
   });
 
   it('sends the reason for a decline', async () => {

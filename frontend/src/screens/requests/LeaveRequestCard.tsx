@@ -7,9 +7,8 @@ import { PersonRow } from '../../components/lists/PersonRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatCount } from '../../formatting/counts';
-import { formatDateRange } from '../../formatting/dates';
 import {
-  formatLeaveTimes,
+  formatLeaveDates, formatLeaveTimes,
   getLeaveReason,
   getLeaveTitle,
   joinParts,
@@ -28,7 +27,7 @@ export function LeaveRequestCard({ request }: { request: TeamLeaveRequest }): Re
           <>
             <Text variant="bodyMedium">
               {joinParts(
-                formatDateRange({ from: request.start, to: request.end }, today),
+                formatLeaveDates(request, today),
                 formatLeaveTimes(request, formatTimeOfDay),
               )}
             </Text>

@@ -13,9 +13,8 @@ import { PersonRow } from '../../components/lists/PersonRow';
 import { DeclineDialog } from '../../components/modals/DeclineDialog';
 import { spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { formatDateRange } from '../../formatting/dates';
 import { formatDuration } from '../../formatting/durations';
-import { formatLeaveTimes, joinParts } from '../../formatting/roster';
+import { formatLeaveDates, formatLeaveTimes, joinParts } from '../../formatting/roster';
 import { useDecideShiftRequest } from '../../hooks/useTeamRequests';
 import { IconLabel } from '../roster/IconLabel';
 import { WaitingLabel } from './WaitingLabel';
@@ -94,7 +93,7 @@ export function ShiftRequestRow({ request, isShiftOpen }: ShiftRequestRowProps):
       joinParts(
         getClashTitle(leave),
         formatLeaveTimes(leave, formatTimeOfDay) ??
-          formatDateRange({ from: leave.start, to: leave.end }, today),
+          formatLeaveDates(leave, today),
       ),
     ),
   );
