@@ -35,7 +35,9 @@ const declineEmployeeRequest: Step = async ({ connector }) => {
   );
   const request = shiftRequests.find((item) => item.employeeExternalId === EMPLOYEE);
   const decision = { status: 'declined', reason: REASON };
-  await requireSuccess(connector.post(`/connector/shift-requests/${request?.id}/decision`, decision));
+  await requireSuccess(
+    connector.post(`/connector/shift-requests/${request?.id}/decision`, decision),
+  );
 };
 
 export const scenes: Scene[] = [
@@ -65,8 +67,12 @@ export const scenes: Scene[] = [
     declineEmployeeRequest,
     pressButton('Approve Priya Nair'),
   ),
-  defineScene('requests-office-decides', MANAGER, disableManagerDecisions, openRequests, ({ phone }) =>
-    phone.getText('Waiting for the office').first().scrollIntoViewIfNeeded(),
+  defineScene(
+    'requests-office-decides',
+    MANAGER,
+    disableManagerDecisions,
+    openRequests,
+    ({ phone }) => phone.getText('Waiting for the office').first().scrollIntoViewIfNeeded(),
   ),
   defineScene(
     'requests-own',
@@ -78,5 +84,12 @@ export const scenes: Scene[] = [
     openRequests,
     ({ phone }) => phone.getText('Waiting for another manager').scrollIntoViewIfNeeded(),
   ),
-  defineScene('requests-reason-for-employee', EMPLOYEE, declineEmployeeRequest, restartApp, openRoster, openAvailableShifts),
+  defineScene(
+    'requests-reason-for-employee',
+    EMPLOYEE,
+    declineEmployeeRequest,
+    restartApp,
+    openRoster,
+    openAvailableShifts,
+  ),
 ];

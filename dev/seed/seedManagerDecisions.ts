@@ -14,7 +14,11 @@ const DECISIONS: [string, RequestDecision][] = [
 ];
 
 /** The manager decides two requests for a published shift that follows the last regular one. */
-export async function seedManagerDecisions({ business, getAccount, today }: SeedContext): Promise<void> {
+export async function seedManagerDecisions({
+  business,
+  getAccount,
+  today,
+}: SeedContext): Promise<void> {
   const manager = getAccount(MANAGER_EXTERNAL_ID);
   const date = getWeekdayDate(today, 4, 'Sat');
   const shift = {
@@ -26,7 +30,9 @@ export async function seedManagerDecisions({ business, getAccount, today }: Seed
   };
   await requireSuccess(business.connector.put('/connector/shifts', { shifts: [shift] }));
   const { items } = await requireSuccess(
-    getAccount(COLLEAGUE_EXTERNAL_ID).get<Page<Shift>>(`/shifts?available=true&from=${date}&to=${date}`),
+    getAccount(COLLEAGUE_EXTERNAL_ID).get<Page<Shift>>(
+      `/shifts?available=true&from=${date}&to=${date}`,
+    ),
   );
 
   for (const [externalId, decision] of DECISIONS) {

@@ -9,7 +9,7 @@ import {
   type TeamShiftRequest,
 } from '@shiftlark/domain/schemas/teamRequest';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { useSession } from '../contexts/SessionContext';
 import { useToast } from '../contexts/ToastContext';

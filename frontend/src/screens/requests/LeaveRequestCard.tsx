@@ -8,7 +8,8 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatCount } from '../../formatting/counts';
 import {
-  formatLeaveDates, formatLeaveTimes,
+  formatLeaveDates,
+  formatLeaveTimes,
   getLeaveReason,
   getLeaveTitle,
   joinParts,

@@ -92,8 +92,7 @@ export function ShiftRequestRow({ request, isShiftOpen }: ShiftRequestRowProps):
     clashingLeave.map((leave) =>
       joinParts(
         getClashTitle(leave),
-        formatLeaveTimes(leave, formatTimeOfDay) ??
-          formatLeaveDates(leave, today),
+        formatLeaveTimes(leave, formatTimeOfDay) ?? formatLeaveDates(leave, today),
       ),
     ),
   );
