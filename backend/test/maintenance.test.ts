@@ -3,14 +3,16 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 
 import { createScratchDatabase } from '../../dev/harness/postgres';
+import { createTestEmployee } from '../../dev/harness/testAccounts';
 import { createDatabasePool } from '../src/data/database';
 import { employees } from '../src/models/employees';
 import { sessions } from '../src/models/sessions';
+import { unreadMarks } from '../src/models/unreadMarks';
 import { runMaintenance } from '../src/services/maintenance/maintenanceService';
 import { pullBatch } from './support/exportRequests';
 import { it as apiTest, TEST_NOW } from './support/fixtures';
 import { listItems } from './support/listItems';
-import { sendMessage } from './support/messageRequests';
+import { markRead, sendMessage } from './support/messageRequests';
 import { listStoredNotifications } from './support/notifications';
 import {
   publishOfferedShift,
@@ -99,6 +101,23 @@ describe('the expiry of an offer for cover', () => {
 
 describe('the deletion of old rows', () => {
   it.for([
+    [29, 1],
+    [30, 0],
+  ])(
+    'after %i days leaves %i unread marks on a message that another manager read',
+    async ([dayCount, expectedCount], { api, business, employee, manager }) => {
+      const secondManager = await createTestEmployee(business, { role: 'manager' });
+      await markRead(manager, await sendMessage(employee));
+
+      await runMaintenanceAt(api, getInstantAfterDays(dayCount));
+
+      expect(
+        await api.database.$count(unreadMarks, eq(unreadMarks.managerId, secondManager.id)),
+      ).toBe(expectedCount);
+    },
+  );
+
+  it.for([
     ['16:59', 1],
     ['17:00', 0],
   ])(
@@ -166,13 +185,13 @@ describe('the maintenance task', () => {
     expect(await listStoredNotifications(api, employee, 'request_update')).toHaveLength(1);
   });
 
-  it('logs the error of each of its four steps', async ({ databaseUrl }) => {
+  it('logs the error of each of its steps', async ({ databaseUrl }) => {
     const database = createDatabasePool(databaseUrl);
     await database.$client.end();
     const logError = vi.fn();
 
     await runMaintenance({ database, now: new Date(TEST_NOW) }, logError);
 
-    expect(logError).toHaveBeenCalledTimes(4);
+    expect(logError).toHaveBeenCalledTimes(5);
   });
 });

@@ -22,7 +22,7 @@ const PATHS_BY_RECORD_SET: Record<RecordSet, string[]> = {
   paySlips: ['/payslips'],
   leaveBalances: ['/leave-balances'],
   detailChanges: ['/detail-changes'],
-  messages: ['/message-threads', '/messages'],
+  messages: ['/message-threads', '/messages', '/group-messages'],
 };
 
 /** A record set's revision is the JSON of the lists that `server` holds for it. */

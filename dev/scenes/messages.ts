@@ -61,6 +61,14 @@ export const scenes: Scene[] = [
   },
   { name: 'messages-thread', username: '1001', prepare: ({ phone }) => openOwnThread(phone) },
   {
+    name: 'messages-thread-readers',
+    username: '1001',
+    prepare: async ({ phone }) => {
+      await openOwnThread(phone);
+      await phone.pressButton(/can read this/);
+    },
+  },
+  {
     name: 'messages-thread-scrolled-up',
     username: '1001',
     prepare: async (context) => {

@@ -98,6 +98,9 @@ export const scenes: Scene[] = [
     openStaff,
     ({ phone }) => phone.pressButton(/^Anastasia/),
   ),
+  defineScene('staff-member-contacts', MANAGER, openStaff, ({ phone }) =>
+    phone.pressButton(/^Priya Nair/),
+  ),
   defineScene('staff-member-code', MANAGER, openStaff, openStaffMember, issueCode),
   defineScene(
     'staff-member-offline',

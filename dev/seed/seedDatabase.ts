@@ -13,6 +13,7 @@ import type { SeedContext } from './SeedContext';
 import { seedCorrections } from './seedCorrections';
 import { seedDetailChanges } from './seedDetailChanges';
 import { seedExports } from './seedExports';
+import { seedGroupMessages } from './seedGroupMessages';
 import { seedManagerDecisions } from './seedManagerDecisions';
 import { seedMessages } from './seedMessages';
 import { seedNotifications } from './seedNotifications';
@@ -33,6 +34,7 @@ const SEED_STEPS = [
   seedManagerDecisions,
   seedPay,
   seedRosterRequests,
+  seedGroupMessages,
   seedMessages,
   seedDetailChanges,
   seedNotifications,

@@ -2,7 +2,7 @@ import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/com
 import {
   messageInputSchema,
   messageQuerySchema,
-  messageRecipientCountSchema,
+  messageRecipientsSchema,
   messageSchema,
   messageSummarySchema,
   messageThreadSchema,
@@ -11,13 +11,14 @@ import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { countOwnThreadRecipients, sendMessage } from '../services/messages/messageSendService';
+import { sendMessage } from '../services/messages/messageSendService';
 import {
   getMessageSummary,
   listMessages,
   listMessageThreads,
-  markMessagesRead,
 } from '../services/messages/messageService';
+import { markMessagesRead } from '../services/messages/readService';
+import { getOwnThreadRecipients } from '../services/messages/recipientService';
 
 export function registerMessageRoutes(api: Api): void {
   api.get('/messages', {
@@ -65,10 +66,10 @@ export function registerMessageRoutes(api: Api): void {
   api.get('/messages/recipient-count', {
     config: access.employees,
     schema: {
-      summary: "Count the managers who receive the messages of the caller's own thread",
-      response: { 200: messageRecipientCountSchema },
+      summary: "Count and list the managers who can read the caller's own thread",
+      response: { 200: messageRecipientsSchema },
     },
-    handler: (request) => countOwnThreadRecipients(request.employeeContext),
+    handler: (request) => getOwnThreadRecipients(request.employeeContext),
   });
 
   api.get('/message-threads', {

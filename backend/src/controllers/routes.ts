@@ -7,6 +7,7 @@ import { registerCorrectionRoutes } from './correctionController';
 import { registerDetailChangeRoutes } from './detailChangeController';
 import { registerEmployeeRoutes } from './employeeController';
 import { registerExportRoutes } from './exportController';
+import { registerGroupMessageRoutes } from './groupMessageController';
 import { registerHealthRoutes } from './healthController';
 import { registerLeaveBalanceRoutes } from './leaveBalanceController';
 import { registerLeaveBlockRoutes } from './leaveBlockController';
@@ -40,6 +41,7 @@ export function registerRoutes(api: Api): void {
   registerLeaveBlockRoutes(api);
   registerLeaveRequestRoutes(api);
   registerMessageRoutes(api);
+  registerGroupMessageRoutes(api);
   registerNotificationRoutes(api);
   registerOverviewRoutes(api);
   registerPaySlipRoutes(api);

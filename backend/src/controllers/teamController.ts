@@ -2,6 +2,7 @@ import { activationCodeSchema } from '@shiftlark/domain/schemas/auth';
 import { createPageSchema, pageQuerySchema } from '@shiftlark/domain/schemas/common';
 import { staffLocationSchema } from '@shiftlark/domain/schemas/location';
 import {
+  staffDetailsSchema,
   staffMemberParamsSchema,
   staffMemberSchema,
   staffQuerySchema,
@@ -48,9 +49,9 @@ export function registerTeamRoutes(api: Api): void {
   api.get('/staff/:id', {
     config: access.managers,
     schema: {
-      summary: 'Read one employee',
+      summary: 'Read one employee, with their phone number and emergency contact',
       params: staffMemberParamsSchema,
-      response: { 200: staffMemberSchema },
+      response: { 200: staffDetailsSchema },
     },
     handler: (request) => getAccessibleEmployee(request.employeeContext, request.params.id),
   });

@@ -114,7 +114,7 @@ export const READ_ROWS = [
     idParameter: 'threadEmployeeId',
     cursor: { sequenceNumber: 1 },
   }),
-  buildOwnRow('GET /messages/summary', { getMarker: () => '"unreadCount":1' }),
+  buildOwnRow('GET /messages/summary', { getMarker: () => '"unreadCount":2' }),
   buildOwnRow('GET /messages/recipient-count', {
     visibleTo: ['owner', 'colleague', 'departed', 'otherLocationManager'],
     getMarker: () => '"recipientCount":1',
@@ -122,6 +122,19 @@ export const READ_ROWS = [
   buildOwnRow('GET /message-threads', {
     cursor: { lastSentAt: TEST_NOW, employeeId: CURSOR_ID },
     visibleTo: ['owner', 'manager'],
+  }),
+  buildManagerRow('GET /message-recipients', { cursor: { id: CURSOR_ID } }),
+  buildManagerRow('GET /message-recipients/rostered', {
+    cursor: { id: CURSOR_ID },
+    buildRequest: () => ({ query: RANGE }),
+  }),
+  buildManagerRow('GET /group-messages', {
+    cursor: { sentAt: TEST_NOW, id: CURSOR_ID },
+    getMarker: ({ groupMessage }) => groupMessage.id,
+  }),
+  buildManagerRow('GET /group-messages/:id', {
+    statuses: OWN_MANAGER,
+    buildRequest: ({ groupMessage }) => ({ params: { id: groupMessage.id } }),
   }),
 
   buildManagerRow('GET /team/today', { cursor: { externalId: '0' } }),

@@ -13,7 +13,7 @@ import { pullBatch } from '../support/exportRequests';
 import { FILE_PROBLEM, reportFileProblems } from '../support/fileProblems';
 import { buildLeaveBlock, listLeaveBlocks, requestLeave, SERIES } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
-import { sendMessage } from '../support/messageRequests';
+import { sendGroupMessage, sendMessage } from '../support/messageRequests';
 import {
   buildPublishedLeaveBalance,
   buildPublishedPaySlip,
@@ -138,6 +138,7 @@ export async function createRecords(callers) {
     ...(await createClockRecords(callers)),
     ...(await createPayRecords(callers)),
     message: await sendMessage(manager, owner),
+    groupMessage: await sendGroupMessage(manager, [owner]),
     detailChange: await requireSuccess(
       owner.post('/detail-changes', { fields: { address: '1 Pier Rd' } }),
     ),

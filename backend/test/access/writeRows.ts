@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildWorkPeriod, TEST_DATE, TEST_NOW } from '@shiftlark/domain/testing/clockEventBuilders';
 import { buildCorrectionInput } from '@shiftlark/domain/testing/correctionBuilders';
 
+import { buildGroupMessage } from '../support/messageRequests';
 import { buildPostedShift } from '../support/rosterRequests';
 import {
   ANY_EMPLOYEE,
@@ -202,6 +203,11 @@ export const WRITE_ROWS = [
     route: 'POST /messages/:id/read',
     statuses: expectNoContent(OWNER_OR_MANAGER),
     buildRequest: ({ message }) => ({ params: { id: message.id } }),
+  },
+  {
+    route: 'POST /group-messages',
+    statuses: OWN_MANAGER,
+    buildRequest: ({ owner }) => ({ body: buildGroupMessage([owner]) }),
   },
   {
     route: 'PUT /me/push-token',

@@ -4,7 +4,7 @@ import { describe, expect } from 'vitest';
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { it, TEST_NOW } from '../support/fixtures';
 import { listItems } from '../support/listItems';
-import { listMessages, sendMessage } from '../support/messageRequests';
+import { listMessages, markRead, sendMessage } from '../support/messageRequests';
 
 const ONE_MINUTE_LATER = new Date(new Date(TEST_NOW).getTime() + 60_000).toISOString();
 
@@ -15,10 +15,6 @@ function listThreads(caller) {
 async function getSummary(caller) {
   const response = await caller.get('/messages/summary');
   return response.body;
-}
-
-function markRead(caller, message) {
-  return caller.post(`/messages/${message.id}/read`, {});
 }
 
 describe('GET /messages', () => {

@@ -15,3 +15,30 @@ export function sendMessage(sender, threadEmployee = sender, body = 'Can I swap 
 export function listMessages(employee) {
   return listItems(employee, '/messages');
 }
+
+export function markRead(caller, message) {
+  return caller.post(`/messages/${message.id}/read`, {});
+}
+
+export async function getUnreadCount(caller) {
+  const { unreadCount } = await requireSuccess(caller.get('/messages/summary'));
+  return unreadCount;
+}
+
+export function buildGroupMessage(recipients, overrides = {}) {
+  return {
+    id: randomUUID(),
+    body: 'Closed on Monday',
+    audience: { kind: 'location', location: 'Harbour St' },
+    recipientIds: recipients.map(({ id }) => id),
+    ...overrides,
+  };
+}
+
+export function postGroupMessage(manager, recipients, overrides = {}) {
+  return manager.post('/group-messages', buildGroupMessage(recipients, overrides));
+}
+
+export function sendGroupMessage(manager, recipients, overrides = {}) {
+  return requireSuccess(postGroupMessage(manager, recipients, overrides));
+}

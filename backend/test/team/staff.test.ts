@@ -115,7 +115,18 @@ describe('GET /staff', () => {
 });
 
 describe('GET /staff/{id}', () => {
-  it('returns the employee without their personal details', async ({ manager, employee }) => {
+  it('returns the phone number and the emergency contact', async ({ business, manager }) => {
+    const contacts = {
+      phone: '+61491570156',
+      emergencyName: 'Anil Nair',
+      emergencyPhone: '+61491570157',
+    };
+    const { id } = await createTestEmployee(business, contacts);
+
+    expect(await requireSuccess(manager.get(`/staff/${id}`))).toMatchObject(contacts);
+  });
+
+  it('returns no address, e-mail address or bank details', async ({ manager, employee }) => {
     expect(await requireSuccess(manager.get(`/staff/${employee.id}`))).toEqual({
       id: employee.id,
       externalId: employee.externalId,
@@ -123,6 +134,11 @@ describe('GET /staff/{id}', () => {
       role: 'employee',
       firstName: 'Priya',
       lastName: 'Nair',
+      locations: [],
+      managedLocations: [],
+      phone: null,
+      emergencyName: null,
+      emergencyPhone: null,
       defaultBreakMinutes: 30,
       employmentEndDate: null,
       activatedAt: '2027-03-10T07:00:00.000Z',

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { idSchema, instantSchema, pageQuerySchema, textSchema } from './common';
 import { employeeSchema } from './employee';
 
+const personNameSchema = employeeSchema.pick({ firstName: true, lastName: true });
+
 export const messageSchema = z.object({
   id: idSchema,
   businessId: idSchema,
@@ -10,11 +12,13 @@ export const messageSchema = z.object({
   /** The message's position in its thread, from 1. */
   sequenceNumber: z.int32(),
   senderId: idSchema,
-  sender: employeeSchema.pick({ firstName: true, lastName: true }),
+  sender: personNameSchema,
   body: z.string(),
   sentAt: instantSchema,
-  /** When a recipient first read the message. All managers share one `readAt`. */
+  /** When a recipient first read the message. Null for a recipient who has not read it. */
   readAt: instantSchema.nullable(),
+  /** Non-null for a recipient's copy of a group message. */
+  groupMessageId: idSchema.nullable(),
 });
 export type Message = z.infer<typeof messageSchema>;
 
@@ -60,6 +64,7 @@ export type MessageQuery = z.infer<typeof messageQuerySchema>;
 
 export const messageThreadSchema = z.object({
   employee: employeeSchema.pick({ id: true, firstName: true, lastName: true }),
+  /** In another employee's thread, the last direct message. */
   lastMessage: messageSchema,
   unreadCount: z.int(),
 });
@@ -72,5 +77,9 @@ export const messageSummarySchema = z.object({
 });
 export type MessageSummary = z.infer<typeof messageSummarySchema>;
 
-export const messageRecipientCountSchema = z.object({ recipientCount: z.int() });
-export type MessageRecipientCount = z.infer<typeof messageRecipientCountSchema>;
+/** The managers who can read the caller's own thread. */
+export const messageRecipientsSchema = z.object({
+  recipientCount: z.int(),
+  recipients: z.array(personNameSchema),
+});
+export type MessageRecipients = z.infer<typeof messageRecipientsSchema>;

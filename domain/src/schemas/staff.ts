@@ -5,7 +5,7 @@ import { employeeSchema } from './employee';
 
 export const MAX_SEARCH_LENGTH = 100;
 
-/** What a manager sees of an employee: no address, emergency contact or bank details. */
+/** What a manager's lists show of an employee. */
 export const staffMemberSchema = employeeSchema.pick({
   id: true,
   externalId: true,
@@ -20,6 +20,12 @@ export const staffMemberSchema = employeeSchema.pick({
   activatedAt: true,
 });
 export type StaffMember = z.infer<typeof staffMemberSchema>;
+
+/** All that a manager sees of an employee: no address, e-mail address or bank details. */
+export const staffDetailsSchema = staffMemberSchema.extend(
+  employeeSchema.pick({ phone: true, emergencyName: true, emergencyPhone: true }).shape,
+);
+export type StaffDetails = z.infer<typeof staffDetailsSchema>;
 
 export const staffQuerySchema = pageQuerySchema.extend({
   search: textSchema.max(MAX_SEARCH_LENGTH).optional(),

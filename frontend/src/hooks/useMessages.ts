@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { PersonName } from '@shiftlark/domain/personName';
 import {
   isIncomingMessage,
   type Message,
-  messageRecipientCountSchema,
+  messageRecipientsSchema,
   type MessageThread,
 } from '@shiftlark/domain/schemas/message';
 import {
@@ -56,16 +57,16 @@ export function useThreadMessages(threadEmployeeId: string): UseInfiniteQueryRes
   });
 }
 
-/** Whether nobody would receive a message in this thread, as in the only manager's own. */
-export function useHasNoRecipient(threadEmployeeId: string): boolean {
+/** The managers who can read the thread. Undefined until downloaded, and for another employee's. */
+export function useThreadManagers(threadEmployeeId: string): PersonName[] | undefined {
   const { api, employeeId } = useSession();
   const isOwnThread = threadEmployeeId === employeeId;
   const { data } = useQuery({
-    queryKey: queryKeys.messageRecipientCount,
-    queryFn: () => api.get('/messages/recipient-count', messageRecipientCountSchema),
+    queryKey: queryKeys.threadManagers,
+    queryFn: () => api.get('/messages/recipient-count', messageRecipientsSchema),
     enabled: isOwnThread,
   });
-  return isOwnThread && data?.recipientCount === 0;
+  return isOwnThread ? data?.recipients : undefined;
 }
 
 /** Marks incoming messages as read while the newest is on screen. Each fetch retries a failure. */

@@ -1,5 +1,10 @@
 import { type ActivationCode, activationCodeSchema } from '@shiftlark/domain/schemas/auth';
-import { type StaffMember, staffMemberSchema } from '@shiftlark/domain/schemas/staff';
+import {
+  type StaffDetails,
+  staffDetailsSchema,
+  type StaffMember,
+  staffMemberSchema,
+} from '@shiftlark/domain/schemas/staff';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -31,11 +36,11 @@ export function useStaff(searchText: string): UseInfiniteQueryResult<StaffMember
 }
 
 /** For managers. Fetches nothing while `employeeId` is undefined. */
-export function useStaffMember(employeeId: string | undefined): UseQueryResult<StaffMember> {
+export function useStaffMember(employeeId: string | undefined): UseQueryResult<StaffDetails> {
   const { api } = useSession();
   return useQuery({
     queryKey: [...queryKeys.staffMember, employeeId],
-    queryFn: () => api.get(`/staff/${employeeId}`, staffMemberSchema),
+    queryFn: () => api.get(`/staff/${employeeId}`, staffDetailsSchema),
     enabled: employeeId !== undefined,
   });
 }

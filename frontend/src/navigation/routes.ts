@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { AccountName } from '@shiftlark/domain/schemas/auth';
 import type { DetailChange } from '@shiftlark/domain/schemas/detailChange';
+import type { Audience } from '@shiftlark/domain/schemas/groupMessage';
 import type { LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
 
 export type SignedOutParamList = {
@@ -53,6 +54,10 @@ export type StackParamList = {
   /** `draft` prefills the compose box. */
   MessageThread: { threadEmployeeId: string; draft?: string };
   NewMessage: undefined;
+  GroupMessages: undefined;
+  GroupMessage: { groupMessageId: string };
+  ChooseRecipients: undefined;
+  NewGroupMessage: { audience: Audience; recipientIds: string[] };
 
   Manage: undefined;
   Requests: undefined;

@@ -3,6 +3,10 @@ import type { ComponentType } from 'react';
 import { EditDetailsScreen } from '../screens/details/EditDetailsScreen';
 import { MyDetailsScreen } from '../screens/details/MyDetailsScreen';
 import { ManageScreen } from '../screens/manage/ManageScreen';
+import { ChooseRecipientsScreen } from '../screens/messages/group/ChooseRecipientsScreen';
+import { GroupMessageScreen } from '../screens/messages/group/GroupMessageScreen';
+import { GroupMessagesScreen } from '../screens/messages/group/GroupMessagesScreen';
+import { NewGroupMessageScreen } from '../screens/messages/group/NewGroupMessageScreen';
 import { MessageThreadScreen } from '../screens/messages/MessageThreadScreen';
 import { NewMessageScreen } from '../screens/messages/NewMessageScreen';
 import { ClockedHoursScreen } from '../screens/pay/ClockedHoursScreen';
@@ -66,6 +70,10 @@ export const STACK_SCREENS: StackScreenDefinition[] = [
     getId: ({ params }) => params.threadEmployeeId,
   },
   { name: 'NewMessage', title: 'New message', component: NewMessageScreen },
+  { name: 'GroupMessages', title: 'Group messages', component: GroupMessagesScreen },
+  { name: 'GroupMessage', title: 'Group message', component: GroupMessageScreen },
+  { name: 'ChooseRecipients', title: 'Who is it for?', component: ChooseRecipientsScreen },
+  { name: 'NewGroupMessage', title: 'Your message', component: NewGroupMessageScreen },
   { name: 'Manage', title: 'Manage', component: ManageScreen },
   { name: 'Requests', title: 'Requests', component: RequestsScreen },
   { name: 'TeamToday', title: 'Team today', component: TeamTodayScreen },

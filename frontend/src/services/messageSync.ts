@@ -42,7 +42,8 @@ export async function downloadThreadPage(
   function needsDownload({ employee, lastMessage, unreadCount }: MessageThread): boolean {
     const data = queryClient.getQueryData<ThreadData>([...queryKeys.messageThreads, employee.id]);
     if (!data) return employee.id === employeeId || unreadCount > 0;
-    return !isEqual(data.pages[0]?.items[0], lastMessage);
+    // Group messages can follow lastMessage.
+    return !data.pages[0]?.items.some((message) => isEqual(message, lastMessage));
   }
 
   const page = await api.getPage('/message-threads', messageThreadSchema, { cursor });

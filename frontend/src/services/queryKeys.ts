@@ -26,11 +26,14 @@ export const PERSISTED_QUERY_KEYS = {
   paySlips: ['paySlips'],
   leaveBalances: ['leaveBalances'],
   unreadMessageCount: ['messages', 'unreadCount'],
-  messageRecipientCount: ['messages', 'recipientCount'],
+  threadManagers: ['messages', 'managers'],
   messageThreads: ['messages', 'threads'],
   messageDraft: ['messages', 'draft'],
+  groupMessageDraft: ['messages', 'groupDraft'],
+  sentGroupMessages: ['groupMessages', 'sent'],
+  recipientCandidates: ['groupMessages', 'candidates'],
   staffList: ['staff', 'list'],
-  staffMember: ['staff', 'member'],
+  staffMember: ['staff', 'details'],
   staffLocations: ['staff', 'locations'],
   fileProblems: ['fileProblems'],
 } as const;
@@ -53,10 +56,12 @@ export const queryKeys = {
   recount: ['clock', 'recount'],
   unlistedPaySlip: ['unlistedPaySlip'],
   staffSearch: ['staff', 'search'],
+  rosteredStaff: ['groupMessages', 'rosteredStaff'],
 
   // Groups of the queries above.
   clock: ['clock'],
   staff: ['staff'],
+  groupMessages: ['groupMessages'],
   roster: ['roster'],
   rosterDownloads: ['roster', 'downloads'],
 } as const;

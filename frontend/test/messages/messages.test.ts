@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
@@ -33,6 +35,15 @@ async function renderOwnThread(serverMessages = []) {
   const phone = await renderAppWithMessages(serverMessages);
   await openOwnThread();
   return phone;
+}
+
+async function renderThreadWithManagers(firstNames) {
+  const { server } = await renderAppWithMessages();
+  server.setHandler('GET /messages/recipient-count', () => ({
+    recipientCount: firstNames.length,
+    recipients: firstNames.map((firstName) => ({ firstName, lastName: 'Lee' })),
+  }));
+  await openOwnThread();
 }
 
 async function sendMessage(body = 'Running late') {
@@ -305,11 +316,32 @@ describe('a thread', () => {
     expect(screen.getByText('Grace Chen')).toBeOnTheScreen();
   });
 
-  it('warns when recipientCount is 0', async () => {
-    const { server } = await renderAppWithMessages();
-    server.setHandler('GET /messages/recipient-count', () => ({ recipientCount: 0 }));
+  it('labels a copy of a group message', async () => {
+    await renderOwnThread([buildMessage({ groupMessageId: randomUUID() })]);
 
-    await openOwnThread();
+    expect(screen.getByText(/^Group message · /)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [['Ana'], 'Ana Lee can read this'],
+    [['Ana', 'Bo', 'Cy'], 'Ana Lee, Bo Lee and Cy Lee can read this'],
+    [['Ana', 'Bo', 'Cy', 'Di'], 'Ana Lee, Bo Lee and 2 others can read this'],
+  ])('describes the managers %j as "%s"', async (firstNames, expectedText) => {
+    await renderThreadWithManagers(firstNames);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('lists every manager in a dialog', async () => {
+    await renderThreadWithManagers(['Ana', 'Bo', 'Cy', 'Di']);
+
+    await pressButton(/can read this/);
+
+    expect(screen.getByText(/Di Lee/)).toBeOnTheScreen();
+  });
+
+  it('warns when no manager can read it', async () => {
+    await renderThreadWithManagers([]);
 
     expect(screen.getByText(/no manager on Shiftlark yet/)).toBeOnTheScreen();
   });

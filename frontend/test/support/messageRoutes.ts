@@ -20,6 +20,7 @@ export function buildMessage(overrides = {}) {
     body: 'See you at nine',
     sentAt: new Date().toISOString(),
     readAt: null,
+    groupMessageId: null,
     ...overrides,
   };
 }

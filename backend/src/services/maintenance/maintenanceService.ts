@@ -9,6 +9,7 @@ import { shifts } from '../../models/shifts';
 import { MAINTENANCE_CALLER } from '../access/caller';
 import { endSession, TOKEN_LIFETIME_SECONDS } from '../accounts/sessionService';
 import type { RequestContext } from '../context';
+import { deleteExpiredUnreadMarks } from '../messages/readService';
 import { buildExpiredOfferCondition, expireCoverOffers } from '../roster/coverOfferService';
 import { deleteExpiredShiftChanges } from '../roster/shiftChangeRecords';
 
@@ -59,6 +60,7 @@ export async function runMaintenance(context: RequestContext, logError: LogError
   await expireAllCoverOffers(context, logError).catch(logError);
   await deleteExpiredShiftChanges(context.database, context.now).catch(logError);
   await deleteOldNotifications(context).catch(logError);
+  await deleteExpiredUnreadMarks(context).catch(logError);
   await deleteExpiredSessions(context).catch(logError);
 }
 

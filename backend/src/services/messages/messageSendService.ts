@@ -1,9 +1,5 @@
-import { formatFullName } from '@shiftlark/domain/personName';
-import type {
-  Message,
-  MessageInput,
-  MessageRecipientCount,
-} from '@shiftlark/domain/schemas/message';
+import { formatFullName, type PersonName } from '@shiftlark/domain/personName';
+import type { Message, MessageInput } from '@shiftlark/domain/schemas/message';
 import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../data/database';
@@ -13,43 +9,39 @@ import { getAccessibleEmployee, listManagerIds } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { runWithEmployeeLock } from '../locks';
-import { createNotifications } from '../notifications/createNotifications';
-import { nextThreadRevision } from './messageService';
+import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
+import { nextThreadRevision } from './readService';
 
-/** A message in the caller's own thread goes to their managers, and any other to `threadEmployeeId`. */
-async function listRecipientIds(
-  database: Database,
-  context: EmployeeContext,
-  threadEmployeeId: string,
-): Promise<string[]> {
-  if (threadEmployeeId !== context.employee.id) return [threadEmployeeId];
-  return listManagerIds(database, context, threadEmployeeId);
+export function buildMessageNotification(
+  { id, threadEmployeeId }: Pick<MessageRow, 'id' | 'threadEmployeeId'>,
+  sender: PersonName,
+  recipientId: string,
+): NotificationDraft {
+  return {
+    employeeId: recipientId,
+    type: 'message',
+    refId: id,
+    target: { kind: 'message_thread', threadEmployeeId },
+    title: 'New message',
+    body: `${formatFullName(sender)} sent you a message.`,
+  };
 }
 
-export async function countOwnThreadRecipients(
-  context: EmployeeContext,
-): Promise<MessageRecipientCount> {
-  const recipientIds = await listRecipientIds(context.database, context, context.employee.id);
-  return { recipientCount: recipientIds.length };
-}
-
+/** A message in the caller's own thread goes to their managers, and any other to its thread's employee. */
 async function notifyRecipients(
   transaction: Database,
   context: EmployeeContext,
-  { id, threadEmployeeId }: MessageRow,
+  message: MessageRow,
 ): Promise<void> {
-  const recipientIds = await listRecipientIds(transaction, context, threadEmployeeId);
+  const { employee: sender, now } = context;
+  const recipientIds =
+    message.threadEmployeeId === sender.id
+      ? await listManagerIds(transaction, context, sender.id)
+      : [message.threadEmployeeId];
   await createNotifications(
     transaction,
-    context.now,
-    recipientIds.map((employeeId) => ({
-      employeeId,
-      type: 'message',
-      refId: id,
-      target: { kind: 'message_thread', threadEmployeeId },
-      title: 'New message',
-      body: `${formatFullName(context.employee)} sent you a message.`,
-    })),
+    now,
+    recipientIds.map((recipientId) => buildMessageNotification(message, sender, recipientId)),
   );
 }
 

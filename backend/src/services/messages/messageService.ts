@@ -11,51 +11,21 @@ import {
   type MessageSummary,
   type MessageThread,
 } from '@shiftlark/domain/schemas/message';
-import { and, eq, getTableColumns, isNull, lte, ne, or, type SQL, sql, sum } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, sql, sum } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 
 import { employees } from '../../models/employees';
 import { messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
-import {
-  buildScopeCondition,
-  getAccessibleEmployee,
-  type ScopeContext,
-} from '../access/managerScope';
+import { buildScopeCondition, getAccessibleEmployee } from '../access/managerScope';
 import { defineScopedQuery } from '../access/scopedQuery';
 import { type EmployeeContext } from '../context';
-import { NotFoundError } from '../errors';
-import { runWithEmployeeLock } from '../locks';
 import { defineKeyset } from '../pagination';
+import { selectReadAt, selectUnreadCount } from './readService';
 
 const senders = alias(employees, 'senders');
 const senderColumns = { firstName: senders.firstName, lastName: senders.lastName };
-/** Selects a Message. The query must join `senders`. */
-const messageColumns = { ...getTableColumns(messages), sender: senderColumns };
-
-export const nextThreadRevision = sql`${messageThreads.revision} + 1`;
-
-function buildMessageScopeCondition(context: ScopeContext): SQL | undefined {
-  const { businessId, threadEmployeeId } = messages;
-  return and(
-    // The index of unread messages starts with businessId.
-    eq(businessId, context.business.id),
-    buildScopeCondition(context, { businessId, employeeId: threadEmployeeId }),
-  );
-}
-
-/** Matches the unread messages that were sent to the caller's side, as `isIncomingMessage` defines it. */
-function buildUnreadCondition(context: ScopeContext): SQL | undefined {
-  const { senderId, threadEmployeeId, readAt } = messages;
-  const callerId = sql`${context.caller.employeeId}`;
-  return and(
-    buildMessageScopeCondition(context),
-    isNull(readAt),
-    ne(senderId, callerId),
-    or(eq(threadEmployeeId, callerId), eq(senderId, threadEmployeeId)),
-  );
-}
 
 const messageKeyset = defineKeyset({
   columns: { sequenceNumber: messages.sequenceNumber },
@@ -70,7 +40,7 @@ export async function listMessages(
 ): Promise<Page<Message>> {
   const threadEmployee = await getAccessibleEmployee(context, threadEmployeeId);
   const rows = await context.database
-    .select(messageColumns)
+    .select({ ...getTableColumns(messages), readAt: selectReadAt(context), sender: senderColumns })
     .from(messages)
     .innerJoin(senders, eq(senders.id, messages.senderId))
     .where(
@@ -84,78 +54,67 @@ export async function listMessages(
   return messageKeyset.buildPage(rows);
 }
 
-/** Stops at `lastMessageId`, so a message that arrived after the caller's fetch stays unread. */
-export async function markMessagesRead(
-  context: EmployeeContext,
-  lastMessageId: string,
-): Promise<void> {
-  const [lastMessage] = await context.database
-    .select()
-    .from(messages)
-    .where(and(eq(messages.id, lastMessageId), buildMessageScopeCondition(context)));
-  if (!lastMessage) throw new NotFoundError('Message', lastMessageId);
-  const { threadEmployeeId, sequenceNumber } = lastMessage;
+const threadCursorSchema = z.object({ lastSentAt: instantSchema, employeeId: idSchema });
 
-  await runWithEmployeeLock(context, threadEmployeeId, async (transaction) => {
-    const { rowCount } = await transaction
-      .update(messages)
-      .set({ readAt: context.now.toISOString() })
-      .where(
-        and(
-          eq(messages.threadEmployeeId, threadEmployeeId),
-          lte(messages.sequenceNumber, sequenceNumber),
-          buildUnreadCondition(context),
-        ),
-      );
-    if (rowCount === 0) return;
-    await transaction
-      .update(messageThreads)
-      .set({ revision: nextThreadRevision })
-      .where(eq(messageThreads.employeeId, threadEmployeeId));
-  });
-}
-
-const threadSortColumns = {
-  lastSentAt: messageThreads.lastSentAt,
-  employeeId: messageThreads.employeeId,
-};
-const threadKeyset = defineKeyset({
-  columns: threadSortColumns,
-  schema: z.object({ lastSentAt: instantSchema, employeeId: idSchema }),
-  direction: 'descending',
-  pageSize: 30,
-});
-
+/** Ignores group messages except in the caller's own thread, because one would fill a manager's list. */
 export async function listMessageThreads(
   context: EmployeeContext,
   { cursor }: PageQuery,
 ): Promise<Page<MessageThread>> {
-  const { database } = context;
-  const threadCondition = eq(messages.threadEmployeeId, messageThreads.employeeId);
-  const rows = await database
+  const { database, employee } = context;
+  const ownThreadCondition = eq(messageThreads.employeeId, employee.id);
+  const lastSentAt = sql`case when ${ownThreadCondition}
+    then ${messageThreads.lastSentAt} else ${messageThreads.lastDirectSentAt} end`;
+  const lastSequenceNumber = sql`case when ${ownThreadCondition}
+    then ${messageThreads.lastSequenceNumber} else ${messageThreads.lastDirectSequenceNumber} end`;
+  const threadKeyset = defineKeyset({
+    columns: { lastSentAt, employeeId: messageThreads.employeeId },
+    schema: threadCursorSchema,
+    direction: 'descending',
+    pageSize: 30,
+  });
+
+  const threads = database
     .select({
-      ...threadSortColumns,
-      employee: { id: employees.id, firstName: employees.firstName, lastName: employees.lastName },
-      lastMessage: messages,
-      sender: senderColumns,
-      unreadCount: database.$count(messages, and(threadCondition, buildUnreadCondition(context))),
+      employeeId: messageThreads.employeeId,
+      lastSequenceNumber: lastSequenceNumber.as('last_sequence_number'),
     })
     .from(messageThreads)
-    .innerJoin(employees, eq(employees.id, messageThreads.employeeId))
-    .innerJoin(
-      messages,
-      and(threadCondition, eq(messages.sequenceNumber, messageThreads.lastSequenceNumber)),
-    )
-    .innerJoin(senders, eq(senders.id, messages.senderId))
     .where(
-      and(buildScopeCondition(context, messageThreads), threadKeyset.buildCursorCondition(cursor)),
+      and(
+        buildScopeCondition(context, messageThreads),
+        isNotNull(lastSentAt),
+        threadKeyset.buildCursorCondition(cursor),
+      ),
     )
     .orderBy(...threadKeyset.orderBy)
-    .limit(threadKeyset.limit);
+    .limit(threadKeyset.limit)
+    .as('threads');
+  const rows = await database
+    .select({
+      lastSentAt: messages.sentAt,
+      employeeId: threads.employeeId,
+      employee: { id: employees.id, firstName: employees.firstName, lastName: employees.lastName },
+      lastMessage: messages,
+      readAt: selectReadAt(context),
+      sender: senderColumns,
+      unreadCount: selectUnreadCount(context, threads.employeeId),
+    })
+    .from(threads)
+    .innerJoin(employees, eq(employees.id, threads.employeeId))
+    .innerJoin(
+      messages,
+      and(
+        eq(messages.threadEmployeeId, threads.employeeId),
+        eq(messages.sequenceNumber, threads.lastSequenceNumber),
+      ),
+    )
+    .innerJoin(senders, eq(senders.id, messages.senderId))
+    .orderBy(desc(messages.sentAt), desc(threads.employeeId));
   return threadKeyset.buildPage(
-    rows.map(({ lastMessage, sender, ...thread }) => ({
+    rows.map(({ lastMessage, readAt, sender, ...thread }) => ({
       ...thread,
-      lastMessage: { ...lastMessage, sender },
+      lastMessage: { ...lastMessage, readAt, sender },
     })),
   );
 }
@@ -165,7 +124,7 @@ const selectSummary = defineScopedQuery('select_message_summary', (database, con
   database
     .select({
       revision: sum(messageThreads.revision).mapWith(Number),
-      unreadCount: database.$count(messages, buildUnreadCondition(context)),
+      unreadCount: selectUnreadCount(context),
     })
     .from(messageThreads)
     .where(buildScopeCondition(context, messageThreads)),

@@ -34,6 +34,9 @@ export async function getUpdates(context: EmployeeContext): Promise<Updates> {
     requestCount: await countDecidableRequests(context),
     role: employee.role,
     managedLocations: employee.managedLocations,
-    revisions: { ...revisions, messages: `${employee.role} ${messageSummary.revision}` },
+    revisions: {
+      ...revisions,
+      messages: `${employee.role} ${messageSummary.revision} ${messageSummary.unreadCount}`,
+    },
   };
 }

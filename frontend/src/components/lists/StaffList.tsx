@@ -27,11 +27,13 @@ function StaffRow({ member, onPress }: { member: StaffMember; onPress: () => voi
 }
 
 interface StaffListProps {
+  /** Shown below the search field while that is empty. */
+  header?: ReactNode;
   onSelectEmployee: (employee: StaffMember) => void;
 }
 
 /** The whole body of a screen in which a manager finds an employee. */
-export function StaffList({ onSelectEmployee }: StaffListProps): ReactNode {
+export function StaffList({ header, onSelectEmployee }: StaffListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const staffQuery = useStaff(searchText);
 
@@ -44,7 +46,12 @@ export function StaffList({ onSelectEmployee }: StaffListProps): ReactNode {
         renderItem={(member) => (
           <StaffRow member={member} onPress={() => onSelectEmployee(member)} />
         )}
-        header={<SearchField label="Search staff" value={searchText} onChange={setSearchText} />}
+        header={
+          <>
+            <SearchField label="Search staff" value={searchText} onChange={setSearchText} />
+            {searchText === '' && header}
+          </>
+        }
         emptyState={
           <EmptyState
             icon="account-search-outline"

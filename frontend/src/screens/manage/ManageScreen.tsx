@@ -39,6 +39,12 @@ export function ManageScreen({ navigation }: StackScreenProps<'Manage'>): ReactN
           subtitle="Contact details, timesheets and access"
           onPress={() => navigation.navigate('Staff')}
         />
+        <DetailRow
+          icon="bullhorn-outline"
+          title="Message staff"
+          subtitle="Write to a group, and see who has read it"
+          onPress={() => navigation.navigate('GroupMessages')}
+        />
       </RowGroup>
     </Screen>
   );

@@ -3,7 +3,7 @@ import {
   MAX_MESSAGE_LENGTH,
   messageBodySchema,
 } from '@shiftlark/domain/schemas/message';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from 'react-native-paper';
 
@@ -11,46 +11,37 @@ import { FieldMessage } from '../../components/forms/FieldMessage';
 import { FormError } from '../../components/forms/FormError';
 import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../constants/theme';
 import { formatCount } from '../../formatting/counts';
-import { useMessageActions, useMessageDraft } from '../../hooks/useUnsentMessages';
-
-const SAVE_ERROR = 'Couldn’t save this message. Free up some space on your phone, then try again.';
 
 interface ComposeBoxProps {
-  threadEmployeeId: string;
-  prefill?: string;
-  onMessageQueued: () => void;
+  text: string;
+  onChangeText: (text: string) => void;
+  autoFocus: boolean;
+  /** The accessible name of the send button. */
+  sendLabel: string;
+  errorMessage: string | null;
+  /** An empty or overlong `text` also disables the send button. */
+  isDisabled: boolean;
+  isSending?: boolean;
+  onSend: () => void;
 }
 
 export function ComposeBox({
-  threadEmployeeId,
-  prefill,
-  onMessageQueued,
+  text,
+  onChangeText,
+  autoFocus,
+  sendLabel,
+  errorMessage,
+  isDisabled,
+  isSending = false,
+  onSend,
 }: ComposeBoxProps): ReactNode {
   const { colors, fonts, tones, onSolid } = useAppTheme();
-  const { sendMessage } = useMessageActions();
-  const [text, setText] = useMessageDraft(threadEmployeeId, prefill);
-  const [saveError, setSaveError] = useState<string>();
-
   const characterCount = countMessageCharacters(text);
   const excessCount = characterCount - MAX_MESSAGE_LENGTH;
-  const endsWithPrefill = prefill !== undefined && text.trim().endsWith(prefill.trim());
-
-  async function submitMessage(): Promise<void> {
-    // Emptied before the save, so that a double tap sends one message.
-    setText('');
-    setSaveError(undefined);
-    try {
-      await sendMessage(threadEmployeeId, text.trim());
-      onMessageQueued();
-    } catch {
-      setText(text);
-      setSaveError(SAVE_ERROR);
-    }
-  }
 
   return (
     <View style={styles.container}>
-      <FormError message={saveError} />
+      <FormError message={errorMessage} />
       <View style={styles.row}>
         {/* No maxLength: it counts an emoji as two, and silently truncates pasted text. */}
         <TextInput
@@ -59,9 +50,10 @@ export function ComposeBox({
           placeholder="Write a message"
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
-          autoFocus={prefill !== undefined}
+          autoFocus={autoFocus}
+          readOnly={isSending}
           value={text}
-          onChangeText={setText}
+          onChangeText={onChangeText}
           style={[
             fonts.bodyLarge,
             styles.input,
@@ -75,16 +67,16 @@ export function ComposeBox({
         <IconButton
           icon="send"
           mode="contained"
-          accessibilityLabel="Send"
+          accessibilityLabel={sendLabel}
           iconColor={onSolid}
           containerColor={tones.primary.solid}
-          disabled={endsWithPrefill || !messageBodySchema.safeParse(text).success}
-          onPress={() => void submitMessage()}
+          disabled={isDisabled || isSending || !messageBodySchema.safeParse(text).success}
+          onPress={onSend}
           style={styles.sendButton}
         />
       </View>
       <FieldMessage
-        hint={`${characterCount} / ${MAX_MESSAGE_LENGTH}`}
+        hint={isSending ? 'Sending…' : `${characterCount} / ${MAX_MESSAGE_LENGTH}`}
         error={excessCount > 0 ? `${formatCount(excessCount, 'character')} too many` : undefined}
       />
     </View>

@@ -23,6 +23,7 @@ function SentMessageBubble({ message }: { message: Message }): ReactNode {
   const { body, sender, senderId, threadEmployeeId, readAt } = message;
   const { employeeId } = useSession();
   const time = useBusinessTime().formatTime(message.sentAt);
+  const caption = message.groupMessageId ? `Group message · ${time}` : time;
 
   const isFromOtherManager = senderId !== threadEmployeeId && senderId !== employeeId;
   const senderName = isFromOtherManager ? formatFullName(sender) : undefined;
@@ -32,15 +33,15 @@ function SentMessageBubble({ message }: { message: Message }): ReactNode {
         isIncoming
         body={body}
         senderName={senderName}
-        footnote={{ text: time, tone: 'neutral' }}
+        footnote={{ text: caption, tone: 'neutral' }}
       />
     );
   }
 
   const footnote: MessageFootnote =
     readAt === null
-      ? { text: `${time} · Sent`, tone: 'neutral', icon: 'check' }
-      : { text: `${time} · Read`, tone: 'primary', icon: 'check-all' };
+      ? { text: `${caption} · Sent`, tone: 'neutral', icon: 'check' }
+      : { text: `${caption} · Read`, tone: 'primary', icon: 'check-all' };
   return <MessageBubble tone="primary" body={body} senderName={senderName} footnote={footnote} />;
 }
 

@@ -5,31 +5,31 @@ import { type FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/layouts/Banner';
 import { EmptyState } from '../../components/layouts/EmptyState';
-import { KeyboardAvoidingScreen } from '../../components/layouts/KeyboardAvoidingScreen';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
-import { useBottomInset } from '../../components/layouts/useScreenContentStyle';
-import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useScreenTitle } from '../../hooks/useAppNavigation';
-import { useHasNoRecipient, useMessageThreads, useThreadMessages } from '../../hooks/useMessages';
+import { useMessageThreads, useThreadManagers, useThreadMessages } from '../../hooks/useMessages';
 import { useProfile } from '../../hooks/useProfile';
 import { useStaffMember } from '../../hooks/useStaff';
 import { useUnsentMessages } from '../../hooks/useUnsentMessages';
 import type { StackScreenProps } from '../../navigation/routes';
-import { ComposeBox } from './ComposeBox';
+import { ComposeLayout } from './ComposeLayout';
 import { OWN_THREAD_TITLE } from './messageLabels';
 import { MessageList } from './MessageList';
+import { ThreadComposeBox } from './ThreadComposeBox';
+import { ThreadReadersNotice } from './ThreadReadersNotice';
 import { buildThreadRows, type ThreadRow } from './threadRows';
 
 const NO_RECIPIENT_MESSAGES = {
-  manager: 'You’re the only manager, so nobody else will see this for now.',
+  manager: 'Nobody manages you on Shiftlark, so nobody else will see this for now.',
   employee: 'Your employer has no manager on Shiftlark yet, so nobody will see this for now.',
 };
 
 const OWN_THREAD_HINT =
-  'Ask about a shift, your pay or anything else. Only you and management can see it.';
-const STAFF_THREAD_HINT = 'Only this person and your fellow managers can see what you write here.';
+  'Ask about a shift, your pay or anything else. Only you and your managers can see it.';
+const STAFF_THREAD_HINT = 'Only this person and their managers can see what you write here.';
 
 interface ThreadBannersProps {
   threadEmployeeId: string;
@@ -39,7 +39,7 @@ interface ThreadBannersProps {
 /** Fixed above the messages, because the top of a long thread is out of sight. */
 function ThreadBanners({ threadEmployeeId, query }: ThreadBannersProps): ReactNode {
   const { role } = useProfile();
-  const hasNoRecipient = useHasNoRecipient(threadEmployeeId);
+  const hasNoRecipient = useThreadManagers(threadEmployeeId)?.length === 0;
   const isOutdated = query.isError && query.data !== undefined;
   if (!hasNoRecipient && !isOutdated) return null;
 
@@ -53,12 +53,8 @@ function ThreadBanners({ threadEmployeeId, query }: ThreadBannersProps): ReactNo
   );
 }
 
-interface ThreadProps {
-  threadEmployeeId: string;
-  draft?: string;
-}
-
-function Thread({ threadEmployeeId, draft }: ThreadProps): ReactNode {
+export function MessageThreadScreen({ route }: StackScreenProps<'MessageThread'>): ReactNode {
+  const { threadEmployeeId, draft } = route.params;
   const isOwnThread = threadEmployeeId === useSession().employeeId;
   const { data: staffMember } = useStaffMember(isOwnThread ? undefined : threadEmployeeId);
   const thread = useMessageThreads().data?.find(({ employee }) => employee.id === threadEmployeeId);
@@ -75,7 +71,8 @@ function Thread({ threadEmployeeId, draft }: ThreadProps): ReactNode {
   const listRef = useRef<FlatList<ThreadRow>>(null);
 
   return (
-    <KeyboardAvoidingScreen>
+    <ComposeLayout>
+      <ThreadReadersNotice threadEmployeeId={threadEmployeeId} />
       <ThreadBanners threadEmployeeId={threadEmployeeId} query={messagesQuery} />
       {rows.length > 0 ? (
         <MessageList ref={listRef} rows={rows} query={messagesQuery} />
@@ -92,28 +89,17 @@ function Thread({ threadEmployeeId, draft }: ThreadProps): ReactNode {
           )}
         </ScrollView>
       )}
-      <ComposeBox
+      <ThreadComposeBox
         key={draft}
         threadEmployeeId={threadEmployeeId}
         prefill={draft}
         onMessageQueued={() => listRef.current?.scrollToOffset({ offset: 0 })}
       />
-    </KeyboardAvoidingScreen>
-  );
-}
-
-export function MessageThreadScreen({ route }: StackScreenProps<'MessageThread'>): ReactNode {
-  const paddingBottom = useBottomInset();
-  const { threadEmployeeId, draft } = route.params;
-  return (
-    <View style={[styles.screen, { paddingBottom }]}>
-      <Thread threadEmployeeId={threadEmployeeId} draft={draft} />
-    </View>
+    </ComposeLayout>
   );
 }
 
 const styles = StyleSheet.create({
   banners: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  screen: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   emptyContent: { padding: spacing.lg },
 });

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { CreateButton } from '../../components/forms/CreateButton';
 import { Banner } from '../../components/layouts/Banner';
 import { EmptyState } from '../../components/layouts/EmptyState';
+import { DetailRow } from '../../components/lists/DetailRow';
 import { ListScreen } from '../../components/lists/ListScreen';
+import { RowGroup } from '../../components/lists/RowGroup';
 import { formatCount } from '../../formatting/counts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMessageThreads } from '../../hooks/useMessages';
@@ -48,7 +50,20 @@ export function MessagesScreen(): ReactNode {
       items={threadsQuery.data}
       getKey={(thread) => thread.employee.id}
       renderItem={(thread) => <ThreadCard thread={thread} />}
-      header={<UnsentMessagesBanner messages={failedMessages} />}
+      header={
+        <>
+          <UnsentMessagesBanner messages={failedMessages} />
+          {isManager && (
+            <RowGroup>
+              <DetailRow
+                icon="bullhorn-outline"
+                title="Group messages"
+                onPress={() => navigation.navigate('GroupMessages')}
+              />
+            </RowGroup>
+          )}
+        </>
+      }
       emptyState={
         <EmptyState
           icon="message-outline"

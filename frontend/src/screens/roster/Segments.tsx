@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
+import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../constants/theme';
 
 interface SegmentsProps<Value> {
@@ -19,11 +20,13 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactNode {
   const { colors } = useAppTheme();
+  // With large text, a narrow phone fits two labels side by side.
+  const flexDirection = useIsLargeText() && segments.length > 2 ? 'column' : 'row';
   return (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      style={[styles.group, { borderColor: colors.outline }]}
+      style={[styles.group, { flexDirection, borderColor: colors.outline }]}
     >
       {segments.map(([segment, label]) => (
         <TouchableRipple
@@ -49,7 +52,7 @@ export function Segments<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.sheet, overflow: 'hidden' },
+  group: { borderWidth: 1, borderRadius: radius.sheet, overflow: 'hidden' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

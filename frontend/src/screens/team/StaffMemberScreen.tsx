@@ -21,6 +21,7 @@ import { describeStaffLocations, describeStaffMember, getAccountStatus } from '.
 import { useStaffMember } from '../../hooks/useStaff';
 import type { StackScreenProps } from '../../navigation/routes';
 import { AppAccessCard } from './AppAccessCard';
+import { EmergencyContactRow, PhoneRow } from './ContactRows';
 import { RestoreAccessCard, SignOutCard, SuspendCard } from './EndAccessCards';
 
 function IdentityCard({ member }: { member: StaffMember }): ReactNode {
@@ -81,11 +82,7 @@ export function StaffMemberScreen({
         <>
           <IdentityCard member={member} />
           <RowGroup>
-            <DetailRow
-              icon="clipboard-text-clock-outline"
-              title="View timesheets"
-              onPress={() => navigation.navigate('EmployeeTimesheets', { employeeId })}
-            />
+            {!isOwnRecord && <PhoneRow member={member} />}
             {!isOwnRecord && (
               <DetailRow
                 icon="message-outline"
@@ -99,6 +96,14 @@ export function StaffMemberScreen({
                 }
               />
             )}
+            <DetailRow
+              icon="clipboard-text-clock-outline"
+              title="View timesheets"
+              onPress={() => navigation.navigate('EmployeeTimesheets', { employeeId })}
+            />
+          </RowGroup>
+          <RowGroup title="Emergency contact">
+            <EmergencyContactRow member={member} />
           </RowGroup>
           <SectionTitle>App access</SectionTitle>
           <AccessCards member={member} isOwnRecord={isOwnRecord} />

@@ -22,6 +22,7 @@ const OFFLINE_QUERIES: [QueryKey, RecordSet][] = [
   [queryKeys.leaveBalances, 'leaveBalances'],
   [queryKeys.latestDetailChange, 'detailChanges'],
   [queryKeys.messageThreads, 'messages'],
+  [queryKeys.sentGroupMessages, 'messages'],
 ];
 
 /** The revision that each offline query was last downloaded at, by query hash. */
