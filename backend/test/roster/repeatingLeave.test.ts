@@ -207,6 +207,17 @@ describe('ending a repeating block', () => {
     expect(await formatDates(employee)).toBe('03-23');
   });
 
+  it.for([
+    ['ends a block that continues it', '2027-03-31', '03-23'],
+    ['keeps a block that starts over a week after it', '2027-03-25', '03-23 04-06 04-08'],
+  ])('%s', async ([, end, expectedDates], { employee }) => {
+    await publishSeries(employee, [{ end }, { start: '2027-04-05' }]);
+
+    await endSeries(employee, '2027-03-25');
+
+    expect(await formatDates(employee)).toBe(expectedDates);
+  });
+
   it('rejects a past availableFrom', async ({ employee }) => {
     await publishSeries(employee);
 

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../businessDate';
+import { addCalendarDays, DAYS_PER_WEEK } from '../businessDate';
 import type { LeaveDetails } from '../schemas/leaveBlock';
 import type { LeaveRequest } from '../schemas/leaveRequest';
 import { hasLeaveDates } from './leaveDates';
@@ -21,6 +21,16 @@ export function findSeries(
   return [...approvedRequests.reverse(), block].find(
     (series) => series.kind === 'unavailable' && series.weekdays && isPartOfSeries(block, series),
   );
+}
+
+/** Extends `series` over `block` if that continues it, as the rows of consecutive monthly files do. */
+export function extendSeries(series: LeaveDetails, block: LeaveDetails): LeaveDetails {
+  const extendedSeries = { ...series, end: block.end };
+  const isNext =
+    series.end < block.end && block.start <= addCalendarDays(series.end, DAYS_PER_WEEK);
+  return block.weekdays && isNext && isPartOfSeries(block, extendedSeries)
+    ? extendedSeries
+    : series;
 }
 
 /** Returns the part of `leave` on and after `date`. */

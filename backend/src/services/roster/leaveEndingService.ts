@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import {
+  extendSeries,
   findRemainingEnd,
   findSeries,
   isEndedBy,
@@ -9,7 +10,7 @@ import {
 } from '@shiftlark/domain/roster/leaveEndings';
 import { LEAVE_DETAIL_NAMES, type LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
 import type { LeaveEnding, NewLeaveEnding } from '@shiftlark/domain/schemas/leaveEnding';
-import { and, desc, eq, gte } from 'drizzle-orm';
+import { and, desc, eq, gte, not } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
@@ -20,7 +21,6 @@ import { leaveRequests } from '../../models/leaveRequests';
 import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError, NotFoundError } from '../errors';
 import { runWithBusinessLock } from '../locks';
-import { buildActiveLeaveCondition } from './leaveBlockService';
 import { markLeaveChange } from './leaveChanges';
 import { upsertRosterRecords } from './rosterRecords';
 
@@ -73,13 +73,20 @@ export function endRepeatingLeave(
   const { business, employee, now } = context;
   const employeeId = employee.id;
   return runWithBusinessLock(context, async (transaction) => {
-    const ending = sliceLeave(await loadSeries(transaction, employeeId, blockId), availableFrom);
-    const laterBlocks = await transaction
+    const series = await loadSeries(transaction, employeeId, blockId);
+    const blocks = await transaction
       .select()
       .from(leaveBlocks)
-      .where(buildActiveLeaveCondition({ employeeId, from: ending.start, to: ending.end }))
+      .where(
+        and(
+          eq(leaveBlocks.employeeId, employeeId),
+          gte(leaveBlocks.end, series.start),
+          not(leaveBlocks.isCancelled),
+        ),
+      )
       .orderBy(leaveBlocks.end);
-    const endedBlocks = laterBlocks.filter((block) => isEndedBy(block, ending));
+    const ending = sliceLeave(blocks.reduce(extendSeries, series), availableFrom);
+    const endedBlocks = blocks.filter((block) => isEndedBy(block, ending));
     const lastBlock = endedBlocks.at(-1);
     if (!lastBlock) return;
 

@@ -35,8 +35,8 @@ function renderStatus(block: LeaveItem): ReactNode {
   return <StatusChip tone={tone} label={title} />;
 }
 
-function describeDate({ start, end, weekdays }: LeaveItem, date: string): string {
-  if (weekdays) return 'Every week';
+function describeDate({ start, end, startTime, weekdays }: LeaveItem, date: string): string {
+  if (weekdays) return joinParts(!startTime && 'All day', 'Every week');
   return `Day ${countDays({ from: start, to: date })} of ${countDays({ from: start, to: end })}`;
 }
 

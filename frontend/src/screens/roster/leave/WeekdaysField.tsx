@@ -61,11 +61,13 @@ export function WeekdaysField({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs / 2 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   day: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: MIN_TOUCH_TARGET,
+    // Four to a row, because seven touch targets do not fit across most phones.
+    minWidth: '22%',
+    flexGrow: 1,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.xs,
     borderWidth: 1,
