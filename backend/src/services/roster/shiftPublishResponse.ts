@@ -3,7 +3,7 @@ import {
   type ShiftTransition,
 } from '@shiftlark/domain/roster/rosterUpdates';
 import type { PublishQuery, RecordValues } from '@shiftlark/domain/schemas/publish';
-import type { Shift, ShiftsPublish, ShiftsPublishResponse } from '@shiftlark/domain/schemas/shift';
+import type { ShiftsPublish, ShiftsPublishResponse } from '@shiftlark/domain/schemas/shift';
 import { groupBy, pick, uniq } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
@@ -14,12 +14,7 @@ import type { TimedRequest } from './pendingShiftRequests';
 import { listStoredLocations } from './rosterLocations';
 import { listNotifiedUpdates } from './rosterNotifications';
 import { listOutcomes } from './rosterRecords';
-import {
-  findExternalId,
-  listRecipientExternalIds,
-  loadRosterStaff,
-  type RosterStaff,
-} from './rosterStaff';
+import { findExternalId, listRecipientExternalIds, loadRosterStaff } from './rosterStaff';
 import { planShiftAnnouncements } from './shiftAnnouncements';
 import { listShiftWarnings } from './shiftWarnings';
 

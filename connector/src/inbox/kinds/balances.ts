@@ -48,7 +48,11 @@ const COLUMNS = {
 } as const satisfies Columns;
 
 function describeBalance({ type, hours, asOf }: RecordValues): Record<string, string> {
-  return { type: String(type), hours: `${hours} hours`, asOf: `as of ${formatDate(String(asOf))}` };
+  return {
+    type: String(type),
+    hours: `${String(hours)} hours`,
+    asOf: `as of ${formatDate(String(asOf))}`,
+  };
 }
 
 async function publishBalances(

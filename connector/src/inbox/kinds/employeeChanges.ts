@@ -27,5 +27,5 @@ export function describeEmployeeValues(
     const isChanged = before ? !isEqual(before[key], after?.[key]) : values[key] !== false;
     return text !== '' && isChanged ? `${header}: ${text}` : '';
   });
-  return { employee: `${name} (${values.externalId})`, ...details };
+  return { employee: `${name} (${String(values.externalId)})`, ...details };
 }

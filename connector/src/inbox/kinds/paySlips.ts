@@ -51,7 +51,11 @@ function buildPaySlip(rows: RowGroup<PayLineValues>): SourceRecord<PublishedPayS
 }
 
 function describePaySlip({ gross, net }: RecordValues, payDate: string): Record<string, string> {
-  return { payDate: `paid ${formatDate(payDate)}`, gross: `gross ${gross}`, net: `net ${net}` };
+  return {
+    payDate: `paid ${formatDate(payDate)}`,
+    gross: `gross ${String(gross)}`,
+    net: `net ${String(net)}`,
+  };
 }
 
 function listPaySlipKeys(table: Table<PayLineValues>): string[] {

@@ -73,8 +73,8 @@ function checkPrecision(table: SitesTable): void {
 function describeSite({ location, lat, lng, radiusM }: RecordValues): Record<string, string> {
   return {
     location: String(location),
-    position: `at ${lat}, ${lng}`,
-    radius: `radius ${radiusM} m`,
+    position: `at ${String(lat)}, ${String(lng)}`,
+    radius: `radius ${String(radiusM)} m`,
   };
 }
 

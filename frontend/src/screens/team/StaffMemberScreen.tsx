@@ -17,7 +17,11 @@ import { spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useSession } from '../../contexts/SessionContext';
 import { formatDuration } from '../../formatting/durations';
-import { describeStaffLocations, describeStaffMember, getAccountStatus } from '../../formatting/staff';
+import {
+  describeStaffLocations,
+  describeStaffMember,
+  getAccountStatus,
+} from '../../formatting/staff';
 import { useStaffMember } from '../../hooks/useStaff';
 import type { StackScreenProps } from '../../navigation/routes';
 import { AppAccessCard } from './AppAccessCard';
