@@ -9,6 +9,7 @@ import { employees } from '../src/models/employees';
 import { sessions } from '../src/models/sessions';
 import { unreadMarks } from '../src/models/unreadMarks';
 import { runMaintenance } from '../src/services/maintenance/maintenanceService';
+import { publishAbsentShift } from './support/coverRequests';
 import { pullBatch } from './support/exportRequests';
 import { it as apiTest, TEST_NOW } from './support/fixtures';
 import { listItems } from './support/listItems';
@@ -59,6 +60,31 @@ describe('the expiry of an offer for cover', () => {
       expect(await listItems(colleague, '/shift-requests')).toMatchObject([{ status }]);
     },
   );
+
+  it.for([
+    ['16:59', 'pending'],
+    ['17:00', 'declined'],
+  ])(
+    "at %s leaves a request for an absent employee's shift until 17:00 %s",
+    async ([time, status], { api, employee, colleague }) => {
+      await requestShift(colleague, await publishAbsentShift(employee));
+
+      await runMaintenanceAt(api, toUpcomingInstant(time));
+
+      expect(await listItems(colleague, '/shift-requests')).toMatchObject([{ status }]);
+    },
+  );
+
+  it('keeps the absence that caused the offer', async ({ api, employee }) => {
+    const shift = await publishAbsentShift(employee);
+
+    await runMaintenanceAt(api, shift.end);
+
+    expect((await employee.get(`/shifts/${shift.id}`)).body).toMatchObject({
+      isCoverNeeded: true,
+      absence: { reason: 'sick' },
+    });
+  });
 
   it('notifies the owner once for concurrent runs', async ({ api, employee }) => {
     const { start } = await publishOfferedShift(employee);

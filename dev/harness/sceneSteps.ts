@@ -38,3 +38,7 @@ export function openManagerTool(title: string): Step {
 export function pickValue(label: string, value: string): Step {
   return ({ phone }) => phone.pickValue(label, value);
 }
+
+export function selectOption(name: string): Step {
+  return ({ phone }) => phone.page.getByRole('radio', { name }).click();
+}

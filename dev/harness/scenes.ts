@@ -50,15 +50,25 @@ export async function createSeededDatabase(): Promise<ScratchDatabase> {
   return database;
 }
 
+async function fetchToken(api: TestApi, username: string): Promise<string> {
+  const credentials = { businessCode: DEV_BUSINESS_CODE, username, password: DEV_PASSWORD };
+  const { token } = await requireSuccess(
+    api.anonymous.post<TokenResponse>('/auth/sign-in', credentials),
+  );
+  return token;
+}
+
+/** Returns an API client for another person of the seed than the one who holds the phone. */
+export async function createSeededClient(api: TestApi, username: string): Promise<ApiClient> {
+  return createApiClient(api.url, await fetchToken(api, username));
+}
+
 /** Signs in through the API and returns the localStorage entries that the app would save. */
 async function createStoredSession(
   api: TestApi,
   username: string,
 ): Promise<{ name: string; value: string }[]> {
-  const credentials = { businessCode: DEV_BUSINESS_CODE, username, password: DEV_PASSWORD };
-  const { token } = await requireSuccess(
-    api.anonymous.post<TokenResponse>('/auth/sign-in', credentials),
-  );
+  const token = await fetchToken(api, username);
   const profile = await requireSuccess(createApiClient(api.url, token).get('/me'));
   return [
     { name: 'token', value: token },

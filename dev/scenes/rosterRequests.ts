@@ -1,10 +1,13 @@
 import { editShift, openAvailableShifts, openRoster } from '../harness/rosterSteps';
 import type { Scene } from '../harness/scenes';
-import { defineScene, EMPLOYEE, pickValue, pressButton, type Step } from '../harness/sceneSteps';
-
-function selectOption(name: string): Step {
-  return ({ phone }) => phone.page.getByRole('radio', { name }).click();
-}
+import {
+  defineScene,
+  EMPLOYEE,
+  pickValue,
+  pressButton,
+  selectOption,
+  type Step,
+} from '../harness/sceneSteps';
 
 function selectWeekday(name: string): Step {
   return ({ phone }) => phone.page.getByRole('checkbox', { name }).click();

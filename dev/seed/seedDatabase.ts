@@ -8,6 +8,7 @@ import { requireSuccess } from '../harness/apiClient';
 import { createTestBusiness } from '../harness/testAccounts';
 import type { TestApi } from '../harness/testApi';
 import { DEV_BUSINESS_CODE, DEV_CONNECTOR_KEY, DEV_PASSWORD } from '../testLogins';
+import { seedAbsences } from './seedAbsences';
 import { seedClockEvents } from './seedClockEvents';
 import type { SeedContext } from './SeedContext';
 import { seedCorrections } from './seedCorrections';
@@ -35,6 +36,7 @@ const SEED_STEPS = [
   seedPay,
   seedRosterRequests,
   seedGroupMessages,
+  seedAbsences,
   seedMessages,
   seedDetailChanges,
   seedNotifications,

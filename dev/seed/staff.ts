@@ -98,14 +98,19 @@ export const STAFF = [
   }),
   defineStaffMember('1006', ['Sam', 'Walsh'], [{ ...KITCHEN, dayIndexes: [0, 1, 2, 3, 4] }], {
     defaultBreakMinutes: null,
+    phone: '0491 570 006',
   }),
-  defineStaffMember('1007', ['Aisha', 'Rahman'], [{ ...OPENING, dayIndexes: [0, 1, 2, 4] }]),
+  defineStaffMember('1007', ['Aisha', 'Rahman'], [{ ...OPENING, dayIndexes: [0, 1, 2, 4] }], {
+    phone: '0491 570 737',
+  }),
   defineStaffMember('1008', ['Luca', 'Ferraro'], [{ ...LATE_BAR, dayIndexes: [2, 3, 4, 5] }]),
   defineStaffMember('1009', ['Hana', 'Kim'], [{ ...DINNER, dayIndexes: [0, 4, 6] }], {
     role: 'manager',
     managedLocations: ['The Wharf'],
   }),
-  defineStaffMember('1010', ['Ben', 'Taufa'], [{ ...KITCHEN, dayIndexes: [5, 6] }]),
+  defineStaffMember('1010', ['Ben', 'Taufa'], [{ ...KITCHEN, dayIndexes: [5, 6] }], {
+    phone: '0491 571 266',
+  }),
   defineStaffMember(
     '1011',
     ['Alexandra', 'Papadopoulos-Whitfield'],

@@ -42,6 +42,13 @@ export function describeShiftTime(shift: Interval, timezone: string): string {
   return `${formatDay(shift.start, timezone)}, ${formatTimes(shift, timezone)}`;
 }
 
+/** Formats as "Thu 11 March, 7:00 am – 3:00 pm · Cook · Harbour St". */
+export function describeShift(shift: Omit<ShiftDetails, 'notes'>, timezone: string): string {
+  return [describeShiftTime(shift, timezone), shift.role, shift.location]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 function describeTimeChange(before: Interval, after: Interval, timezone: string): string | null {
   if (formatDay(before.start, timezone) !== formatDay(after.start, timezone))
     return `has moved to ${describeShiftTime(after, timezone)}`;

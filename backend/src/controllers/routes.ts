@@ -1,9 +1,11 @@
 import type { Api } from '../http/api';
+import { registerAbsenceRoutes } from './absenceController';
 import { registerAuthRoutes } from './authController';
 import { registerBusinessRoutes } from './businessController';
 import { registerCalendarRoutes } from './calendarController';
 import { registerClockEventRoutes } from './clockEventController';
 import { registerCorrectionRoutes } from './correctionController';
+import { registerCoverRoutes } from './coverController';
 import { registerDetailChangeRoutes } from './detailChangeController';
 import { registerEmployeeRoutes } from './employeeController';
 import { registerExportRoutes } from './exportController';
@@ -28,11 +30,13 @@ import { registerUpdateRoutes } from './updateController';
 import { registerWorkSiteRoutes } from './workSiteController';
 
 export function registerRoutes(api: Api): void {
+  registerAbsenceRoutes(api);
   registerAuthRoutes(api);
   registerBusinessRoutes(api);
   registerCalendarRoutes(api);
   registerClockEventRoutes(api);
   registerCorrectionRoutes(api);
+  registerCoverRoutes(api);
   registerDetailChangeRoutes(api);
   registerEmployeeRoutes(api);
   registerExportRoutes(api);

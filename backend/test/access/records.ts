@@ -9,6 +9,7 @@ import {
 } from '../../../dev/harness/testAccounts';
 import { syncClockEvents } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
+import { publishAbsentShift } from '../support/coverRequests';
 import { pullBatch } from '../support/exportRequests';
 import { FILE_PROBLEM, reportFileProblems } from '../support/fileProblems';
 import { buildLeaveBlock, listLeaveBlocks, requestLeave, SERIES } from '../support/leaveRequests';
@@ -104,6 +105,11 @@ async function createRosterRecords({ owner, manager, connector }) {
     declinedShiftRequest: await requireSuccess(
       sendManagerDecision(manager, await requestShift(owner, availableShift), 'declined'),
     ),
+    absentShift: await publishAbsentShift(owner, {
+      externalId: 'S7',
+      start: toUpcomingInstant('22:00'),
+      end: toUpcomingInstant('23:00'),
+    }),
     publishedShiftRequest: await requestShift(owner, availableShift),
     postedShiftRequest: await requestShift(owner, postedShift),
   };

@@ -1,5 +1,6 @@
 import { ACCOUNT_ROWS } from './accountRows';
 import { CONNECTOR_ROWS } from './connectorRows';
+import { COVER_ROWS } from './coverRows';
 import { READ_ROWS } from './readRows';
 import { REQUEST_ROWS } from './requestRows';
 import { WRITE_ROWS } from './writeRows';
@@ -38,4 +39,5 @@ export const ROUTE_TABLE: RouteRow[] = [
   ...WRITE_ROWS,
   ...CONNECTOR_ROWS,
   ...REQUEST_ROWS,
+  ...COVER_ROWS,
 ].map(addDefaultStatuses);

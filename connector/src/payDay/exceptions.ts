@@ -37,6 +37,7 @@ const REASON_TEXTS: Record<ExceptionReason, string> = {
   not_clocked: 'Rostered but not clocked',
   partly_clocked: 'Over 2 hours of a rostered shift were not clocked',
   on_leave: 'Rostered, but on leave',
+  absent: 'Reported absent, with no approved leave',
   unrostered: 'Worked without a rostered shift',
   number_reused:
     'Their employee number now belongs to someone else. To pay them, add them to the employees file with a new number, and this one as their Previous employee number',

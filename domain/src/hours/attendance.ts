@@ -4,7 +4,6 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { toBusinessDate } from '../businessDate';
 import { formatFullName } from '../personName';
-import type { Interval } from '../roster/shiftTimes';
 import type { LeavePeriod } from '../schemas/leaveBlock';
 import {
   type Attendance,
@@ -21,7 +20,7 @@ type Status = Pick<Attendance, 'state' | 'start' | 'end' | 'date'>;
 /** One employee's records since yesterday, and those of an open work period of any age. */
 export interface AttendanceRecords {
   timesheets: Pick<Timesheet, 'date' | 'workPeriods' | 'reviewReasons' | 'clockOffOverdueAt'>[];
-  rosteredShifts: Interval[];
+  rosteredShifts: Attendance['rosteredShifts'];
   leavePeriods: LeavePeriod[];
   /** Accepted presses, in time order. */
   clockEvents: TeamClockEvent[];
@@ -52,16 +51,17 @@ function findWorkStatus(records: AttendanceRecords, { now }: BusinessDay): Statu
 }
 
 function getUnworkedShiftStatus(
-  shift: Interval,
+  shift: Attendance['rosteredShifts'][number],
   { timesheets, leavePeriods }: AttendanceRecords,
   { now, timezone }: BusinessDay,
 ): Status {
-  const times = { ...shift, date: toBusinessDate(shift.start, timezone) };
+  const times = { start: shift.start, end: shift.end, date: toBusinessDate(shift.start, timezone) };
   const hasStarted = shift.start <= now;
   const minuteEnd = addMinutes(now, 1).toISOString();
   const dueInterval =
     hasStarted && minuteEnd < shift.end ? { start: shift.start, end: minuteEnd } : shift;
   if (isCoveredByLeave(dueInterval, leavePeriods, timezone)) return { ...times, state: 'on_leave' };
+  if (shift.absentShiftId) return { ...times, state: 'absent' };
 
   // Only an approved correction leaves a timesheet with neither work nor a review reason.
   const timesheet = timesheets.find(({ date }) => date === times.date);

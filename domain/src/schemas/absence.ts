@@ -38,6 +38,8 @@ const absenceFieldsSchema = z.object({
 export const newAbsenceSchema = absenceFieldsSchema.extend({
   id: idSchema,
   shiftId: idSchema,
+  /** Must be the shift's employee, so that a reassignment cannot make someone else absent. */
+  employeeId: idSchema,
   leave: newLeaveRequestSchema.optional(),
 });
 export type NewAbsence = z.infer<typeof newAbsenceSchema>;

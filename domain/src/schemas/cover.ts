@@ -23,6 +23,7 @@ export type TeamAbsence = z.infer<typeof teamAbsenceSchema>;
 
 /** An employee who is free for the whole of a shift. */
 const coverCandidateSchema = contactSchema.extend({
+  externalId: z.string(),
   hasWorkedRole: z.boolean(),
   /** Rostered in the business week of the shift, without the shift itself. */
   weekMinutes: z.int(),

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { clockEventSchema } from './clockEvent';
-import { dateSchema, instantSchema } from './common';
+import { dateSchema, idSchema, instantSchema } from './common';
 import { staffMemberSchema } from './staff';
 
 /** In sort order: states that need a manager's attention come first. */
 export const ATTENDANCE_STATES = [
   'not_clocked_on',
+  'absent',
   'missing_clock_off',
   'on_shift',
   'on_break',
@@ -40,7 +41,12 @@ const attendanceSchema = z.object({
   /** The date of the timesheet that `state` refers to. Before today for overnight work. */
   date: dateSchema,
   /** Today's shifts and today's ended work periods, earliest first. */
-  rosteredShifts: z.array(intervalSchema),
+  rosteredShifts: z.array(
+    intervalSchema.extend({
+      /** The shift's id, if the employee is absent from it. */
+      absentShiftId: idSchema.nullish(),
+    }),
+  ),
   finishedWorkPeriods: z.array(intervalSchema),
   /** In order: today's accepted events, and the earlier events of an open work period. */
   clockEvents: z.array(teamClockEventSchema),

@@ -10,6 +10,7 @@ const exceptionReasonSchema = z.enum([
   'not_clocked',
   'partly_clocked',
   'on_leave',
+  'absent',
   'unrostered',
   'number_reused',
 ]);

@@ -114,6 +114,7 @@ export function describeShiftClash(
   profile: Profile,
   timezone: string,
 ): ShiftClashText | undefined {
+  if (shift.isCoverNeeded) return undefined;
   const rosterClash = findRosterClash(shift, shifts, profile, timezone);
   if (rosterClash?.code === 'employment_ended')
     return { label: 'After your last day', predicate: 'is after my last day' };

@@ -1,9 +1,10 @@
 import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
-import { shiftRequestSchema } from '@shiftlark/domain/schemas/shiftRequest';
+import { type ShiftRequest, shiftRequestSchema } from '@shiftlark/domain/schemas/shiftRequest';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
 import { useSession } from '../contexts/SessionContext';
+import { useToast } from '../contexts/ToastContext';
 import { queryKeys } from '../services/queryKeys';
 import { type AvailableShifts, fetchAvailableShifts } from '../services/rosterDownloads';
 import { type AppMutation, useAppMutation } from './useAppMutation';
@@ -24,12 +25,20 @@ export function useAvailableShifts(): UseQueryResult<AvailableShifts> {
   });
 }
 
-export function useRequestShift(shiftId: string): AppMutation {
+export function useRequestShift(shiftId: string): AppMutation<void, ShiftRequest> {
   const { api } = useSession();
+  const showToast = useToast();
   return useAppMutation({
     mutationFn: () => api.post('/shift-requests', shiftRequestSchema, { shiftId }),
     invalidatedKey: queryKeys.roster,
-    successMessage: 'Request sent. The shift is yours once it’s approved.',
+    onSuccess: ({ status }) =>
+      showToast({
+        tone: 'success',
+        message:
+          status === 'approved'
+            ? 'The shift is on your roster.'
+            : 'Request sent. The shift is yours once it’s approved.',
+      }),
     errorMessages: {
       shift_unavailable: 'Shift no longer available',
       shift_overlap: 'You already have a shift at that time.',

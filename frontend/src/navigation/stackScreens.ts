@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import { FindCoverScreen } from '../screens/cover/FindCoverScreen';
+import { RecordAbsenceScreen } from '../screens/cover/RecordAbsenceScreen';
 import { EditDetailsScreen } from '../screens/details/EditDetailsScreen';
 import { MyDetailsScreen } from '../screens/details/MyDetailsScreen';
 import { ManageScreen } from '../screens/manage/ManageScreen';
@@ -14,6 +16,7 @@ import { LeaveBalancesScreen } from '../screens/pay/LeaveBalancesScreen';
 import { PaySlipScreen } from '../screens/pay/PaySlipScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { ReviewListScreen } from '../screens/review/ReviewListScreen';
+import { ReportAbsenceScreen } from '../screens/roster/absence/ReportAbsenceScreen';
 import { AvailableShiftScreen } from '../screens/roster/available/AvailableShiftScreen';
 import { RosterChangesScreen } from '../screens/roster/changes/RosterChangesScreen';
 import { LeaveDetailScreen } from '../screens/roster/detail/LeaveDetailScreen';
@@ -54,6 +57,9 @@ export const STACK_SCREENS: StackScreenDefinition[] = [
   { name: 'RequestLeave', title: 'Request time off', component: RequestLeaveScreen },
   { name: 'LeaveRequest', title: 'Your request', component: LeaveRequestScreen },
   { name: 'AvailableShift', title: 'Available shift', component: AvailableShiftScreen },
+  { name: 'ReportAbsence', title: 'I can’t work', component: ReportAbsenceScreen },
+  { name: 'FindCover', title: 'Shift', component: FindCoverScreen },
+  { name: 'RecordAbsence', title: 'Record absence', component: RecordAbsenceScreen },
   { name: 'PostedShifts', title: 'Posted shifts', component: PostedShiftsScreen },
   { name: 'PostShift', title: 'Post a shift', component: PostShiftScreen },
   { name: 'TimesheetDetail', title: 'Timesheet', component: TimesheetDetailScreen },

@@ -21,6 +21,7 @@ export const PERSISTED_QUERY_KEYS = {
   postedShifts: ['roster', 'postedShifts'],
   teamRequests: ['roster', 'teamRequests'],
   requestCount: ['requestCount'],
+  absences: ['roster', 'absences'],
   leaveRequests: ['roster', 'leaveRequests'],
   workSites: ['roster', 'workSites'],
   paySlips: ['paySlips'],
@@ -52,6 +53,7 @@ export const queryKeys = {
 
   // Fetched, and kept in memory only.
   shift: ['roster', 'shift'],
+  shiftCover: ['roster', 'shiftCover'],
   rosterRange: ['roster', 'downloads', 'range'],
   recount: ['clock', 'recount'],
   unlistedPaySlip: ['unlistedPaySlip'],

@@ -45,7 +45,9 @@ export async function fetchAvailableShifts(
   today: string,
   timezone: string,
 ): Promise<AvailableShifts> {
-  const query = { from: today, to: addCalendarDays(today, DAYS_AHEAD), available: true };
+  // An overnight shift that needs cover is still available after midnight.
+  const from = addCalendarDays(today, -1);
+  const query = { from, to: addCalendarDays(today, DAYS_AHEAD), available: true };
   const [shifts, requestsNewestFirst] = await Promise.all([
     api.getAllItems('/shifts', shiftSchema, query),
     api.getAllItems('/shift-requests', ownShiftRequestSchema),
@@ -55,7 +57,7 @@ export async function fetchAvailableShifts(
   if (!lastShift) return { shifts: [], latestRequests };
 
   const roster = await fetchRoster(api, {
-    from: today,
+    from,
     to: toBusinessDate(lastShift.start, timezone),
   });
   return {

@@ -17,7 +17,7 @@ import { buildShiftOverlapCondition } from '../timesheets/timesheetSources';
 /** More than this of a shift without work suggests a missed clock on. */
 const MAX_UNCLOCKED_MINUTES = 120;
 
-export type UnclockedShift = Interval & { clockedMinutes: number | null };
+export type UnclockedShift = Interval & { clockedMinutes: number | null; isAbsent: boolean };
 
 /** Selects `day(date, start, end)`: each date of `range` with its instants. */
 function selectDays({ business }: BusinessContext, range: DateRange): SQL {
@@ -53,7 +53,7 @@ export function selectUnclockedShifts(context: BusinessContext, range: DateRange
   const { business, now } = context;
   const clockedMinutes = sql<number | null>`extract(epoch from clocked.duration) / 60`;
   return sql`
-    select ${shifts.employeeId}, day.date, ${toJsonObject({ start: shifts.start, end: shifts.end, clockedMinutes })} as shift
+    select ${shifts.employeeId}, day.date, ${toJsonObject({ start: shifts.start, end: shifts.end, clockedMinutes, isAbsent: shifts.isCoverNeeded })} as shift
     from ${selectDays(context, range)}
     join ${shifts} on ${shifts.start} >= day.start and ${shifts.start} < day."end"
     cross join ${selectClockedDuration()}
@@ -100,6 +100,9 @@ export function getUnclockedReason(
   timezone: string,
 ): ExceptionReason {
   const dueMinutes = sumMinutesOutsideLeave(shift, leavePeriods, timezone);
-  if (shift.clockedMinutes === null) return dueMinutes > 0 ? 'not_clocked' : 'on_leave';
-  return dueMinutes - shift.clockedMinutes > MAX_UNCLOCKED_MINUTES ? 'partly_clocked' : 'on_leave';
+  const { clockedMinutes, isAbsent } = shift;
+  const toleratedMinutes = clockedMinutes === null ? 0 : clockedMinutes + MAX_UNCLOCKED_MINUTES;
+  if (dueMinutes <= toleratedMinutes) return 'on_leave';
+  if (isAbsent) return 'absent';
+  return clockedMinutes === null ? 'not_clocked' : 'partly_clocked';
 }

@@ -99,6 +99,25 @@ async function assertLeaveRequestable(
   }
 }
 
+export async function createLeaveRequest(
+  transaction: Database,
+  context: EmployeeContext,
+  input: NewLeaveRequest,
+): Promise<LeaveRequest> {
+  if (await leaveRequestKind.findRequest(transaction, input.id))
+    throw new ConflictError('id_conflict', `id (${input.id}) belongs to a different request`);
+  await assertLeaveRequestable(transaction, context, input);
+  const request: LeaveRequest = {
+    ...input,
+    employeeId: context.employee.id,
+    status: 'pending',
+    reason: null,
+    createdAt: context.now.toISOString(),
+  };
+  await transaction.insert(leaveRequests).values(request);
+  return request;
+}
+
 /** A repeat of `input` returns the stored request, whatever its status. */
 export function requestLeave(
   context: EmployeeContext,
@@ -107,20 +126,10 @@ export function requestLeave(
   const fields = { ...input, employeeId: context.employee.id };
   return runWithBusinessLock(context, async (transaction) => {
     const storedRequest = await leaveRequestKind.findRequest(transaction, input.id);
-    if (storedRequest) {
-      const isRetry = isEqual(storedRequest, { ...storedRequest, ...fields });
-      if (isRetry) return storedRequest;
-      throw new ConflictError('id_conflict', `id (${input.id}) belongs to a different request`);
-    }
+    if (storedRequest && isEqual(storedRequest, { ...storedRequest, ...fields }))
+      return storedRequest;
 
-    await assertLeaveRequestable(transaction, context, input);
-    const request: LeaveRequest = {
-      ...fields,
-      status: 'pending',
-      reason: null,
-      createdAt: context.now.toISOString(),
-    };
-    await transaction.insert(leaveRequests).values(request);
+    const request = await createLeaveRequest(transaction, context, input);
     const { title, body } = describeLeaveOutcome(request, 'requested');
     await notifyManagers(transaction, context, request.id, {
       title,

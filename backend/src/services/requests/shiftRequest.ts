@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { describeShiftTime } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
@@ -13,15 +11,16 @@ import {
   shiftRequestSchema,
 } from '@shiftlark/domain/schemas/shiftRequest';
 import { and, eq, gt, lt } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
-import { type ShiftRequestRow, shiftRequests } from '../../models/shiftRequests';
+import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import { buildEligibleShiftCondition, buildShiftScopeCondition } from '../access/managerScope';
 import { findOtherDecider } from '../access/shiftRequestDecider';
 import type { BusinessContext, EmployeeContext } from '../context';
+import { notifyShiftManagers } from '../cover/coverNotifications';
+import { findOfferingManagerContext } from '../cover/offeringManager';
 import { ApiError, ConflictError, NotFoundError } from '../errors';
 import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
@@ -29,7 +28,12 @@ import { refreshRequestedStatus } from '../roster/pendingShiftRequests';
 import { buildRequestUpdateDraft } from '../roster/rosterNotifications';
 import { loadShift } from '../roster/shiftQueries';
 import { saveShiftTransitions } from '../roster/shiftTransitions';
-import { notifyManagers, type RequestKind } from './requestService';
+import { notifyManagers, recordDecision, type RequestKind } from './requestService';
+import {
+  createPendingRequest,
+  findCurrentApproval,
+  findPendingRequest,
+} from './shiftRequestRecords';
 
 type LoadedShiftRequest = ShiftRequest & { shift: ShiftRow; requester: Employee };
 
@@ -100,40 +104,30 @@ export async function assertShiftAssignable(
     throw new ConflictError('shift_overlap', 'This shift overlaps one that is already rostered');
 }
 
-/** A repeat returns the request that is already pending. */
+/** A direct offer approves the request at once. A repeat returns the pending or approved request. */
 export function requestShift(context: EmployeeContext, shiftId: string): Promise<ShiftRequest> {
   const { business, employee, now } = context;
   return runWithBusinessLock(context, async (transaction) => {
     const shift = await loadShift(transaction, shiftId, buildEligibleShiftCondition(context));
-    await assertShiftAssignable(transaction, context, shift, employee);
+    const approval = await findCurrentApproval(transaction, shift, employee.id);
+    if (approval) return approval;
 
-    const [pendingRequest] = await transaction
-      .select()
-      .from(shiftRequests)
-      .where(
-        and(
-          eq(shiftRequests.shiftId, shiftId),
-          eq(shiftRequests.employeeId, employee.id),
-          eq(shiftRequests.status, 'pending'),
-        ),
-      );
+    await assertShiftAssignable(transaction, context, shift, employee);
+    const pendingRequest = await findPendingRequest(transaction, shiftId, employee.id);
     if (pendingRequest) return pendingRequest;
 
-    const request: ShiftRequestRow = {
-      id: randomUUID(),
-      shiftId,
-      employeeId: employee.id,
-      status: 'pending',
-      requestedShift: pick(shift, ['start', 'end', 'role', 'location']),
-      coveredEmployeeId: shift.employeeId,
-      createdAt: now.toISOString(),
-      endReason: null,
-      reason: null,
-      decidedByName: null,
-      isExported: false,
-    };
-    await transaction.insert(shiftRequests).values(request);
-    await refreshRequestedStatus(transaction, [shiftId]);
+    const request = await createPendingRequest(transaction, shift, employee.id, now);
+    const managerContext = await findOfferingManagerContext(transaction, context, shift);
+    if (managerContext) {
+      const title = `${formatFullName(employee)} took the shift`;
+      await notifyShiftManagers(transaction, context, shift, title);
+      return approveShiftRequest(transaction, managerContext, {
+        ...request,
+        shift,
+        requester: employee,
+      });
+    }
+
     const notification = {
       title: shift.employeeId ? 'New cover request' : 'New shift request',
       body: `${formatFullName(employee)} asked for ${describeShiftTime(shift, business.timezone)}`,
@@ -206,3 +200,12 @@ export const shiftRequestKind: RequestKind<LoadedShiftRequest, BusinessContext |
       return buildRequestUpdateDraft([{ ...request, start, end }], business.timezone);
     },
   };
+
+/** `request` must be pending and assignable, and the manager of `context` authorized. */
+export function approveShiftRequest(
+  transaction: Database,
+  context: EmployeeContext,
+  request: LoadedShiftRequest,
+): Promise<ShiftRequest> {
+  return recordDecision(transaction, context, shiftRequestKind, request, { status: 'approved' });
+}

@@ -8,7 +8,7 @@ import { ConflictError } from '../errors';
 import { runWithBusinessLock } from '../locks';
 import { createNotifications } from '../notifications/createNotifications';
 import { buildUncoveredShiftDraft } from './rosterNotifications';
-import { loadShift } from './shiftQueries';
+import { loadShift, REQUEST_DEADLINE } from './shiftQueries';
 import { getShift } from './shiftService';
 import { saveShiftTransitions } from './shiftTransitions';
 
@@ -31,6 +31,8 @@ export async function setCoverOffer(
     const shift = await loadShift(transaction, shiftId, eq(shifts.businessId, context.business.id));
     if (shift.employeeId !== context.employee.id || shift.status !== 'rostered')
       throw new ConflictError('shift_not_rostered', `Shift ${shiftId} is cancelled or reassigned`);
+    if (shift.isCoverNeeded)
+      throw new ConflictError('absence_exists', `Shift ${shiftId} is offered by an absence`);
     if (isOffered && shift.start <= context.now.toISOString())
       throw new ConflictError('shift_started', `Shift ${shiftId} started at ${shift.start}`);
 
@@ -41,20 +43,20 @@ export async function setCoverOffer(
 }
 
 export function buildExpiredOfferCondition(now: Date): SQL {
-  return sql`${shifts.isOfferedForCover} and ${shifts.start} <= ${now.toISOString()}`;
+  return sql`${shifts.isOfferedForCover} and ${REQUEST_DEADLINE} <= ${now.toISOString()}`;
 }
 
-/** Ends the offers of the business's started shifts, which declines their pending requests. */
+/** Ends the offers of the business's shifts that are past their deadline, which declines their pending requests. */
 export function expireCoverOffers(context: BusinessContext): Promise<void> {
   const { business, now } = context;
   return runWithBusinessLock(context, async (transaction) => {
-    const startedShifts = await transaction
+    const expiredShifts = await transaction
       .select()
       .from(shifts)
       .where(and(eq(shifts.businessId, business.id), buildExpiredOfferCondition(now)));
-    const transitions = startedShifts.map((shift) => buildOfferTransition(shift, false));
+    const transitions = expiredShifts.map((shift) => buildOfferTransition(shift, false));
     await saveShiftTransitions(transaction, context, transitions);
-    const drafts = startedShifts
+    const drafts = expiredShifts
       .filter((shift) => shift.end > now.toISOString())
       .flatMap((shift) =>
         shift.employeeId

@@ -1,4 +1,4 @@
-import { describeShiftTime } from '@shiftlark/domain/notificationText';
+import { describeShift } from '@shiftlark/domain/notificationText';
 import type { ShiftTransition } from '@shiftlark/domain/roster/rosterUpdates';
 import { areTimesOverlapping, isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
@@ -60,10 +60,7 @@ export function buildAnnouncementDrafts(
   { employeeIds, firstShift, shiftCount }: ShiftAnnouncement,
   timezone: string,
 ): NotificationDraft[] {
-  const { id, role, location } = firstShift;
-  const description = compact([describeShiftTime(firstShift, timezone), role, location]).join(
-    ' · ',
-  );
+  const description = describeShift(firstShift, timezone);
   const text =
     shiftCount === 1
       ? { title: 'Shift available', body: description }
@@ -72,7 +69,7 @@ export function buildAnnouncementDrafts(
     ...text,
     employeeId,
     type: 'available_shift',
-    refId: id,
+    refId: firstShift.id,
     target: { kind: 'available_shifts' },
   }));
 }

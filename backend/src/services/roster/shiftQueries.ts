@@ -1,6 +1,6 @@
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import { shiftSchema } from '@shiftlark/domain/schemas/shift';
-import { and, eq, gte, lt, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../data/database';
@@ -14,6 +14,9 @@ export const shiftKeyset = defineKeyset({
   columns: { start: shifts.start, id: shifts.id },
   schema: shiftCursorSchema,
 });
+
+/** Until when an unfilled or offered shift can be requested, as in `isShiftOpen`. */
+export const REQUEST_DEADLINE = sql`case when ${shifts.isCoverNeeded} then ${shifts.end} else ${shifts.start} end`;
 
 export function buildIntervalCondition(
   column: PgColumn,

@@ -2,10 +2,25 @@ import { addCalendarDays, toInstant, toInstantRange } from '@shiftlark/domain/bu
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import type { Shift, ShiftQuery } from '@shiftlark/domain/schemas/shift';
-import { and, eq, gt, inArray, isNotNull, isNull, lt, ne, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  ne,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 
 import { type Database, definePagedQuery } from '../../data/database';
+import { absences } from '../../models/absences';
+import { directOffers } from '../../models/directOffers';
 import { reassignedShifts } from '../../models/reassignedShifts';
 import { shiftChanges } from '../../models/shiftChanges';
 import { shifts } from '../../models/shifts';
@@ -13,7 +28,12 @@ import { buildEligibleShiftCondition } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
 import { defineKeyset } from '../pagination';
-import { buildIntervalCondition, shiftCursorSchema, shiftKeyset } from './shiftQueries';
+import {
+  buildIntervalCondition,
+  REQUEST_DEADLINE,
+  shiftCursorSchema,
+  shiftKeyset,
+} from './shiftQueries';
 
 const ownShiftKeyset = defineKeyset({
   columns: { start: sql`coalesce(${reassignedShifts.start}, ${shifts.start})`, id: shifts.id },
@@ -34,7 +54,12 @@ function defineOwnShiftQuery(
 ): OwnShiftQuery {
   const selectRows = definePagedQuery(name, (database, cursor) =>
     database
-      .select({ shift: shifts, reassignedShift: reassignedShifts, change: shiftChanges })
+      .select({
+        shift: shifts,
+        reassignedShift: reassignedShifts,
+        change: shiftChanges,
+        absence: absences,
+      })
       .from(shifts)
       .leftJoin(
         reassignedShifts,
@@ -43,6 +68,14 @@ function defineOwnShiftQuery(
       .leftJoin(
         shiftChanges,
         and(eq(shiftChanges.shiftId, shifts.id), eq(shiftChanges.employeeId, callerId)),
+      )
+      .leftJoin(
+        absences,
+        and(
+          eq(absences.shiftId, shifts.id),
+          eq(absences.employeeId, callerId),
+          isNull(absences.endedAt),
+        ),
       )
       .where(
         and(
@@ -61,11 +94,13 @@ function defineOwnShiftQuery(
       callerId: employee.id,
     });
     return ownShiftKeyset.buildPage(
-      rows.map(({ shift, reassignedShift, change }): Shift => ({
+      rows.map(({ shift, reassignedShift, change, absence }): Shift => ({
         ...shift,
         ...reassignedShift,
         status: reassignedShift ? 'cancelled' : shift.status,
         isOfferedForCover: !reassignedShift && shift.isOfferedForCover,
+        isCoverNeeded: !reassignedShift && shift.isCoverNeeded,
+        absence: absence ?? undefined,
         unacknowledgedChange: change ?? undefined,
       })),
     );
@@ -119,8 +154,15 @@ async function selectAvailableShifts(
     ? lt(shifts.start, toInstant(addCalendarDays(employmentEndDate, 1), '00:00', business.timezone))
     : undefined;
   const rows = await database
-    .select()
+    .select({
+      ...getTableColumns(shifts),
+      hasDirectOffer: sql<boolean>`${directOffers.shiftId} is not null`,
+    })
     .from(shifts)
+    .leftJoin(
+      directOffers,
+      and(eq(directOffers.shiftId, shifts.id), eq(directOffers.employeeId, employeeId)),
+    )
     .where(
       and(
         buildEligibleShiftCondition(context),
@@ -129,7 +171,7 @@ async function selectAvailableShifts(
           and(sql`${shifts.isOfferedForCover}`, ne(shifts.employeeId, employeeId)),
         ),
         ne(shifts.status, 'cancelled'),
-        gt(shifts.start, now.toISOString()),
+        gt(REQUEST_DEADLINE, now.toISOString()),
         employmentCondition,
         buildIntervalCondition(shifts.start, interval),
         shiftKeyset.buildCursorCondition(cursor),

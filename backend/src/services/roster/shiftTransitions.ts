@@ -6,6 +6,7 @@ import type { Database } from '../../data/database';
 import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
+import { endCoverRecords } from '../cover/coverRecords';
 import { refreshTimesheetsForShifts } from '../timesheets/rosterRefresh';
 import { decidePendingRequests } from './pendingShiftRequests';
 import { notifyShiftTransitions } from './rosterNotifications';
@@ -44,6 +45,7 @@ export async function saveShiftTransitions(
 
   const edits = transitions.filter(({ before }) => before !== undefined);
   await recordReassignments(transaction, edits, context.now);
+  await endCoverRecords(transaction, edits, context.now);
   await recordShiftChanges(transaction, transitions, context.now);
   const decidedRequests = await decidePendingRequests(transaction, context, transitions);
   await flagRequestsForExport(transaction, edits);

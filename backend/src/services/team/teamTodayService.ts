@@ -7,7 +7,7 @@ import {
 } from '@shiftlark/domain/hours/attendance';
 import { externalIdSchema, type Page, type PageQuery } from '@shiftlark/domain/schemas/common';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
-import { and, desc, eq, gte, inArray, lt, ne, not, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lt, ne, not, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { toJsonArray, toJsonObject } from '../../data/jsonSelection';
@@ -66,9 +66,10 @@ function selectRecentTimesheets(context: BusinessContext): SQL<AttendanceRecords
 
 /** Selects a current employee's shifts that start yesterday or today. */
 function selectRosteredShifts(context: BusinessContext): SQL<AttendanceRecords['rosteredShifts']> {
+  const absentShiftId = sql<string | null>`case when ${shifts.isCoverNeeded} then ${shifts.id} end`;
   return toJsonArray(
     context.database
-      .select({ row: toJsonObject({ start: shifts.start, end: shifts.end }) })
+      .select({ row: toJsonObject({ start: shifts.start, end: shifts.end, absentShiftId }) })
       .from(shifts)
       .where(
         and(

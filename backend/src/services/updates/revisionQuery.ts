@@ -3,6 +3,7 @@ import { and, between, type Column, eq, gte, lte, type SQL, sql, type Table } fr
 import { mapValues } from 'es-toolkit';
 
 import { definePreparedQuery } from '../../data/database';
+import { absences } from '../../models/absences';
 import { businesses } from '../../models/businesses';
 import { buildPendingReviewCondition, clockEvents } from '../../models/clockEvents';
 import { detailChanges } from '../../models/detailChanges';
@@ -51,6 +52,7 @@ const ROW_VERSIONS: Record<Exclude<RecordSet, 'messages'>, SQL[]> = {
     selectRowVersions(shifts, gte(shifts.start, from)),
     selectRowVersions(reassignedShifts, gte(reassignedShifts.start, from)),
     selectRowVersions(shiftChanges),
+    selectRowVersions(absences),
     selectRowVersions(leaveBlocks, gte(leaveBlocks.end, from)),
   ],
   leaveRequests: [selectRowVersions(leaveRequests)],

@@ -20,6 +20,7 @@ import { useRecentClockEvents } from '../../hooks/useClockEvents';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useProfile } from '../../hooks/useProfile';
 import { useRosterWindow } from '../../hooks/useRoster';
+import { AbsenceStatusBanner, OwnAbsence, ReportAbsenceButton } from '../roster/absence/OwnAbsence';
 import { ShiftRow } from '../roster/ShiftRow';
 
 interface NextShiftCardProps {
@@ -45,9 +46,21 @@ const NextShiftCard = memo(function NextShiftCard({
       {isDistant && (
         <Caption>{`${formatDate(date, 'long')}, ${describeDayOffset(date, today)}`}</Caption>
       )}
+      {shift.absence ? (
+        <AbsenceStatusBanner absence={shift.absence} />
+      ) : (
+        <ReportAbsenceButton shiftId={shift.id} mode="text" />
+      )}
     </>
   );
 });
+
+/** For the shift that the employee has clocked on to, and may have to leave early. */
+function StartedShiftAbsence({ shift }: { shift: Shift }): ReactNode {
+  if (!shift.absence)
+    return <ReportAbsenceButton shiftId={shift.id} mode="text" label="I can’t finish my shift" />;
+  return <OwnAbsence shift={shift} absence={shift.absence} />;
+}
 
 /** The next rostered shift that the employee has not clocked on to. */
 export function NextShift(): ReactNode {
@@ -55,11 +68,13 @@ export function NextShift(): ReactNode {
   const query = useRosterWindow();
   const shifts = query.data?.shifts ?? [];
   const workPeriods = listWorkPeriods(useRecentClockEvents());
-  const unstartedShifts = difference(shifts, listStartedShifts(workPeriods, shifts, now));
-  const shift = findNextShift(unstartedShifts, now.toISOString());
+  const startedShifts = listStartedShifts(workPeriods, shifts, now);
+  const startedShift = findNextShift(startedShifts, now.toISOString());
+  const shift = findNextShift(difference(shifts, startedShifts), now.toISOString());
 
   return (
     <>
+      {startedShift && <StartedShiftAbsence shift={startedShift} />}
       <SectionTitle>Next shift</SectionTitle>
       {query.data && shift && <NextShiftCard shift={shift} roster={query.data} />}
       {query.data && !shift && (

@@ -1,16 +1,35 @@
 import type { ReactNode } from 'react';
 
+import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { useUncoveredAbsences } from '../../hooks/useAbsences';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProfile } from '../../hooks/useProfile';
 import { useReviewItemCount } from '../../hooks/useReviewItems';
 import { useRequestCount } from '../../hooks/useTeamRequests';
+import { AbsenceSummaryCard } from '../cover/AbsenceSummaryCard';
+
+/** The rest are in Requests. */
+const MAX_ABSENCE_COUNT = 2;
+
+function UncoveredAbsences(): ReactNode {
+  const absences = useUncoveredAbsences().slice(0, MAX_ABSENCE_COUNT);
+  if (absences.length === 0) return null;
+  return (
+    <>
+      <SectionTitle>Needs cover</SectionTitle>
+      {absences.map((absence) => (
+        <AbsenceSummaryCard key={absence.id} absence={absence} />
+      ))}
+    </>
+  );
+}
 
 function RequestsRow(): ReactNode {
   const navigation = useAppNavigation();
-  const requestCount = useRequestCount();
+  const requestCount = useRequestCount() + useUncoveredAbsences().length;
   return (
     <DetailRow
       icon="account-switch-outline"
@@ -40,14 +59,17 @@ export function TeamCard(): ReactNode {
   const navigation = useAppNavigation();
   if (useProfile().role !== 'manager') return null;
   return (
-    <RowGroup title="Team">
-      <DetailRow
-        icon="map-marker-radius-outline"
-        title="Team today"
-        onPress={() => navigation.navigate('TeamToday')}
-      />
-      <RequestsRow />
-      <ManageRow />
-    </RowGroup>
+    <>
+      <UncoveredAbsences />
+      <RowGroup title="Team">
+        <DetailRow
+          icon="map-marker-radius-outline"
+          title="Team today"
+          onPress={() => navigation.navigate('TeamToday')}
+        />
+        <RequestsRow />
+        <ManageRow />
+      </RowGroup>
+    </>
   );
 }

@@ -6,8 +6,10 @@ import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
 import { ListScreen } from '../../components/lists/ListScreen';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useAbsences } from '../../hooks/useAbsences';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useTeamRequests } from '../../hooks/useTeamRequests';
+import { AbsenceSummaryCard } from '../cover/AbsenceSummaryCard';
 import { LeaveRequestCard } from './LeaveRequestCard';
 import { ShiftRequestsCard } from './ShiftRequestsCard';
 
@@ -18,26 +20,34 @@ function buildSection(title: string, cards: ReactElement[]): ReactElement[] {
 
 export function RequestsScreen(): ReactNode {
   const query = useTeamRequests();
+  const absenceQuery = useAbsences();
   const now = useCurrentTime();
   const { timezoneNotice } = useBusinessTime();
-  const rows = query.data && [
-    ...buildSection(
-      'Shifts and cover',
-      query.data.shifts
-        .filter((shift) => isShiftOpen(shift, now))
-        .map((shift) => <ShiftRequestsCard key={shift.id} shift={shift} />),
-    ),
-    ...buildSection(
-      'Time off',
-      query.data.leaveRequests.map((request) => (
-        <LeaveRequestCard key={request.id} request={request} />
-      )),
-    ),
-  ];
+  const rows = query.data &&
+    absenceQuery.data && [
+      ...buildSection(
+        'Absences',
+        absenceQuery.data.map((absence) => (
+          <AbsenceSummaryCard key={absence.id} absence={absence} />
+        )),
+      ),
+      ...buildSection(
+        'Shifts and cover',
+        query.data.shifts
+          .filter((shift) => isShiftOpen(shift, now))
+          .map((shift) => <ShiftRequestsCard key={shift.id} shift={shift} />),
+      ),
+      ...buildSection(
+        'Time off',
+        query.data.leaveRequests.map((request) => (
+          <LeaveRequestCard key={request.id} request={request} />
+        )),
+      ),
+    ];
 
   return (
     <ListScreen
-      query={query}
+      query={absenceQuery.isSuccess ? query : absenceQuery}
       items={rows}
       getKey={(row) => String(row.key)}
       renderItem={(row) => row}

@@ -1,5 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { formatFullName } from '@shiftlark/domain/personName';
+import { isShiftUncovered } from '@shiftlark/domain/roster/cover';
 import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { ShiftWithRequests } from '@shiftlark/domain/schemas/teamRequest';
 import type { ReactNode } from 'react';
@@ -14,6 +15,7 @@ import { formatCount } from '../../formatting/counts';
 import { formatDate } from '../../formatting/dates';
 import { joinParts } from '../../formatting/roster';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { FindCoverButton } from '../cover/FindCoverButton';
 import { IconLabel } from '../roster/IconLabel';
 import { ShiftRequestRow } from './ShiftRequestRow';
 
@@ -33,7 +35,8 @@ interface ShiftRequestsCardProps {
 /** A shift, with everyone who has asked for it. */
 export function ShiftRequestsCard({ shift, footer }: ShiftRequestsCardProps): ReactNode {
   const { timezone, formatTimeRange } = useBusinessTime();
-  const isOpen = isShiftOpen(shift, useCurrentTime());
+  const now = useCurrentTime();
+  const isOpen = isShiftOpen(shift, now);
   const coveredEmployee = isOpen ? shift.employee : null;
   const requests = shift.requests.filter(({ status }) => status === 'pending' || !coveredEmployee);
   return (
@@ -60,6 +63,7 @@ export function ShiftRequestsCard({ shift, footer }: ShiftRequestsCardProps): Re
       {requests.map((request) => (
         <ShiftRequestRow key={request.id} request={request} isShiftOpen={isOpen} />
       ))}
+      {isShiftUncovered(shift, now) && <FindCoverButton shift={shift} />}
       {footer}
     </RowGroup>
   );

@@ -11,14 +11,20 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
 import { describeDayOffset, describeShiftLength, joinParts } from '../../formatting/roster';
 
-export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
+interface ShiftSummaryProps {
+  shift: Shift;
+  /** Shown before the shift's length. */
+  captionPrefix?: string;
+}
+
+export function ShiftSummary({ shift, captionPrefix }: ShiftSummaryProps): ReactNode {
   const { timezone, today, formatTime } = useBusinessTime();
   const date = toBusinessDate(shift.start, timezone);
   const times = `${formatTime(shift.start)} – ${formatTime(shift.end)}`;
   const text =
     shift.status === 'cancelled'
       ? { value: shift.isCovered ? 'Shift covered' : 'Shift cancelled', caption: `Was ${times}` }
-      : { value: times, caption: describeShiftLength(shift, timezone) };
+      : { value: times, caption: joinParts(captionPrefix, describeShiftLength(shift, timezone)) };
 
   return (
     <>

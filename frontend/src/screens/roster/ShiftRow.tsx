@@ -26,8 +26,16 @@ function ShiftStatus({ shift }: { shift: Shift }): ReactNode {
   return <Caption>{formatDuration(calculateElapsedMinutes(shift))}</Caption>;
 }
 
-function CoverOfferLabel({ shift }: { shift: Shift }): ReactNode {
+function CoverLabel({ shift }: { shift: Shift }): ReactNode {
   const isOpen = isShiftOpen(shift, useCurrentTime());
+  if (shift.isCoverNeeded)
+    return (
+      <IconLabel
+        icon="account-off-outline"
+        tone="warning"
+        label={isOpen ? 'You can’t work' : 'Absent'}
+      />
+    );
   return (
     isOpen && <IconLabel icon="account-switch-outline" tone="warning" label="Offered for cover" />
   );
@@ -58,7 +66,7 @@ export function ShiftRow({ shift, clash }: ShiftRowProps): ReactNode {
       subtitle={
         <>
           <Caption>{joinParts(shift.role, shift.location)}</Caption>
-          {shift.isOfferedForCover && <CoverOfferLabel shift={shift} />}
+          {(shift.isOfferedForCover || shift.isCoverNeeded) && <CoverLabel shift={shift} />}
           {clash && <IconLabel icon="alert-outline" tone="error" label={clash.label} />}
         </>
       }

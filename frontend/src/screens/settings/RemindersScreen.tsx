@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ActionButton } from '../../components/forms/ActionButton';
 import { RadioRow } from '../../components/forms/RadioRow';
+import { SwitchRow } from '../../components/forms/SwitchRow';
 import { Caption } from '../../components/layouts/Caption';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
@@ -16,7 +17,6 @@ import { useSession } from '../../contexts/SessionContext';
 import { formatDuration } from '../../formatting/durations';
 import { useReminderSettings, useSaveReminderSettings } from '../../hooks/useReminders';
 import { NotificationPermissionBanner } from './NotificationStatusBanner';
-import { SwitchRow } from './SwitchRow';
 
 const LEAD_MINUTE_OPTIONS = [15, 30, 60, 120, 180];
 const BREAK_MINUTE_OPTIONS = [15, 20, 30, 45, 60];

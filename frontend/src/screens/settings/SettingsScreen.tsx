@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../components/forms/ActionButton';
 import { PrivacyPolicyButton } from '../../components/forms/PrivacyPolicyButton';
+import { SwitchRow } from '../../components/forms/SwitchRow';
 import { Caption } from '../../components/layouts/Caption';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
@@ -22,7 +23,6 @@ import { useSignOut } from '../../hooks/useSignOut';
 import type { StackScreenProps } from '../../navigation/routes';
 import { NotificationStatusBanner } from './NotificationStatusBanner';
 import { SignOutEverywhereRow } from './SignOutEverywhereRow';
-import { SwitchRow } from './SwitchRow';
 import { SyncCard } from './SyncCard';
 
 function ToggleRow({ type, isEnabled }: NotificationToggle): ReactNode {

@@ -53,6 +53,15 @@ export const TeamMemberRow = memo(function TeamMemberRow({
   const businessTime = useBusinessTime();
   const warningColor = useAppTheme().tones.warning.main;
   const { label, tone } = ATTENDANCE_APPEARANCES[member.state];
+
+  function openDetail(): void {
+    const shiftId = member.rosteredShifts.find(
+      ({ start }) => start === member.start,
+    )?.absentShiftId;
+    if (member.state === 'absent' && shiftId) navigation.navigate('FindCover', { shiftId });
+    else navigation.navigate('TimesheetDetail', { employeeId: member.id, date: member.date });
+  }
+
   return (
     <RowGroup>
       <PersonRow
@@ -68,9 +77,7 @@ export const TeamMemberRow = memo(function TeamMemberRow({
           </>
         }
         trailing={<StatusChip label={label} tone={tone} />}
-        onPress={() =>
-          navigation.navigate('TimesheetDetail', { employeeId: member.id, date: member.date })
-        }
+        onPress={openDetail}
       />
     </RowGroup>
   );

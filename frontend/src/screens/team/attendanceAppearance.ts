@@ -13,6 +13,7 @@ interface AttendanceAppearance {
 export const ATTENDANCE_APPEARANCES: Record<AttendanceState, AttendanceAppearance> = {
   // Never "Late": the employee may have clocked on with no signal.
   not_clocked_on: { label: 'Not clocked on', countLabel: 'not on', tone: 'error' },
+  absent: { label: 'Absent', countLabel: 'absent', tone: 'error' },
   missing_clock_off: { label: 'No clock off', countLabel: 'no clock off', tone: 'error' },
   on_shift: { ...CLOCK_STATE_APPEARANCES.on_shift, countLabel: 'on shift' },
   on_break: { ...CLOCK_STATE_APPEARANCES.on_break, countLabel: 'on break' },

@@ -37,13 +37,14 @@ export function ShiftRequestButton({ shift }: { shift: AvailableShift }): ReactN
   const { latestRequest, clashingShift, clashingLeave } = shift;
   const shiftName = useBusinessTime().formatDateTime(shift.start);
   const request = useRequestShift(shift.id);
+  const label = shift.hasDirectOffer ? 'Accept' : 'Request';
 
   if (latestRequest?.status === 'pending')
     return <WithdrawButton requestId={latestRequest.id} shiftName={shiftName} />;
   return (
     <ConfirmButton
-      label="Request"
-      accessibilityLabel={`Request: ${shiftName}`}
+      label={label}
+      accessibilityLabel={`${label}: ${shiftName}`}
       isDisabled={clashingShift !== undefined}
       isLoading={request.isPending}
       confirmation={
@@ -51,7 +52,7 @@ export function ShiftRequestButton({ shift }: { shift: AvailableShift }): ReactN
           icon: 'alert-outline',
           title: describeLeaveClash(clashingLeave),
           message: 'If your request is approved, you will be rostered on for this shift.',
-          confirmLabel: 'Request anyway',
+          confirmLabel: `${label} anyway`,
           cancelLabel: 'Cancel',
         }
       }

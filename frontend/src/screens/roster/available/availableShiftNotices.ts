@@ -21,6 +21,13 @@ const COVER_NOTICE: Notice = {
   message: 'A colleague has offered this shift. Any notes show once it is yours.',
 };
 
+const DIRECT_OFFER_NOTICE: Notice = {
+  icon: 'account-heart-outline',
+  tone: 'success',
+  title: 'Offered to you',
+  message: 'A manager is asking if you can work this shift. Others may have been asked too.',
+};
+
 const PENDING_NOTICE: Notice = {
   ...REQUEST_APPEARANCES.pending,
   message: 'The shift is yours once your request is approved.',
@@ -46,12 +53,14 @@ function buildOutcomeNotice(request: ShiftRequest): Notice {
 /** Lists the notices for a cover offer, the request's status and any clash. */
 export function listShiftNotices({
   isOfferedForCover,
+  hasDirectOffer,
   latestRequest,
   clashingShift,
   clashingLeave,
 }: AvailableShift): Notice[] {
   const notices: Notice[] = [];
-  if (isOfferedForCover) notices.push(COVER_NOTICE);
+  if (hasDirectOffer) notices.push(DIRECT_OFFER_NOTICE);
+  else if (isOfferedForCover) notices.push(COVER_NOTICE);
   if (latestRequest?.status === 'pending') notices.push(PENDING_NOTICE);
   if (latestRequest?.status === 'declined') notices.push(buildOutcomeNotice(latestRequest));
   if (clashingShift) {

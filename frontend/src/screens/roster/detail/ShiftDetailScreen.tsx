@@ -14,6 +14,7 @@ import { useProfile } from '../../../hooks/useProfile';
 import { useRosterWeek } from '../../../hooks/useRoster';
 import { useShift } from '../../../hooks/useShift';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { OwnAbsence, ReportAbsenceButton } from '../absence/OwnAbsence';
 import { ShiftChangeCard } from '../changes/ChangeCards';
 import { ShiftMessageButton } from '../ShiftMessageButton';
 import { ShiftFields, ShiftSummary } from '../ShiftOverview';
@@ -25,8 +26,9 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
   const week = getWeekRange(toBusinessDate(shift.start, timezone), profile.business.weekStartsOn);
   const { data: roster } = useRosterWeek(week);
   const clash = roster && describeShiftClash(shift, roster, profile, timezone);
-  const now = useCurrentTime();
-  const isUpcoming = shift.status === 'rostered' && shift.start > now.toISOString();
+  const now = useCurrentTime().toISOString();
+  const isExpected = shift.status === 'rostered' && !shift.absence;
+  const isUpcoming = isExpected && shift.start > now;
 
   return (
     <>
@@ -43,7 +45,11 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
         />
       )}
       {isUpcoming && shift.isOfferedForCover && <CoverOfferCard shiftId={shift.id} />}
+      {shift.status === 'rostered' && shift.absence && (
+        <OwnAbsence shift={shift} absence={shift.absence} />
+      )}
       <ShiftFields shift={shift} />
+      {isExpected && shift.end > now && <ReportAbsenceButton shiftId={shift.id} />}
       {isUpcoming && !shift.isOfferedForCover && <OfferCoverButton shiftId={shift.id} />}
       <ShiftMessageButton shift={shift} clash={clash} />
     </>

@@ -1,11 +1,10 @@
-import type { LeaveRequestFields, LeaveRequestForm } from '@shiftlark/domain/schemas/leaveRequest';
 import { type ReactNode, useState } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { RadioRow } from '../../../components/forms/RadioRow';
-import { TextField } from '../../../components/forms/TextField';
+import { TextField, type TextFieldProps } from '../../../components/forms/TextField';
 import { Skeleton } from '../../../components/layouts/Skeleton';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { formatDate } from '../../../formatting/dates';
@@ -13,16 +12,15 @@ import { formatHours } from '../../../formatting/decimals';
 import { useLeaveBalances } from '../../../hooks/useLeave';
 
 /** Offers each type that has a balance, and a text field for any other, such as unpaid leave. */
-export function LeaveTypeField({
+export function LeaveTypeField<Values extends FieldValues, Output>({
   control,
-}: {
-  control: Control<LeaveRequestForm, unknown, LeaveRequestFields>;
-}): ReactNode {
+  name,
+}: Pick<TextFieldProps<Values, Output>, 'control' | 'name'>): ReactNode {
   const { data: balances = [], isLoading } = useLeaveBalances();
   const {
     field: { value, onChange },
     fieldState,
-  } = useController({ control, name: 'type' });
+  } = useController({ control, name });
   const [isOtherType, setIsOtherType] = useState(false);
 
   function selectBalanceType(type: string): void {
@@ -38,7 +36,7 @@ export function LeaveTypeField({
   const textField = (
     <TextField
       control={control}
-      name="type"
+      name={name}
       label="Type of leave"
       hint="For example, unpaid leave"
       onFocus={() => setIsOtherType(true)}

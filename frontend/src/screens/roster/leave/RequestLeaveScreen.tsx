@@ -124,7 +124,7 @@ export function RequestLeaveScreen({
         value={kind}
         onChange={selectKind}
       />
-      {kind === 'leave' && <LeaveTypeField control={control} />}
+      {kind === 'leave' && <LeaveTypeField control={control} name="type" />}
       {kind === 'unavailable' && (
         <Segments
           accessibilityLabel="How often"

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { DetailRow } from '../../components/lists/DetailRow';
 import type { IconName } from '../../constants/icons';
+import { DetailRow } from '../lists/DetailRow';
 
 interface SwitchRowProps {
   icon: IconName;

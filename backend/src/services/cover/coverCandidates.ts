@@ -1,0 +1,187 @@
+import {
+  addCalendarDays,
+  getWeekRange,
+  toBusinessDate,
+  toInstantRange,
+} from '@shiftlark/domain/businessDate';
+import { rankCandidates } from '@shiftlark/domain/roster/cover';
+import { isLeaveDuringShift } from '@shiftlark/domain/roster/shiftClashes';
+import { type CoverCandidate, ROLE_HISTORY_WEEK_COUNT } from '@shiftlark/domain/schemas/cover';
+import type { LeavePeriod } from '@shiftlark/domain/schemas/leaveBlock';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { subWeeks } from 'date-fns/subWeeks';
+import {
+  and,
+  arrayContains,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  lt,
+  lte,
+  not,
+  notExists,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+
+import { buildAnyOfCondition } from '../../data/bulkQueries';
+import { absences } from '../../models/absences';
+import { directOffers } from '../../models/directOffers';
+import { employees } from '../../models/employees';
+import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
+import { shiftRequests } from '../../models/shiftRequests';
+import { shifts } from '../../models/shifts';
+import { buildScopeCondition, buildShiftAudienceCondition } from '../access/managerScope';
+import type { EmployeeContext } from '../context';
+import { loadPendingLeaveRequests } from '../roster/requestClashes';
+import { buildIntervalCondition } from '../roster/shiftQueries';
+
+/** Matches the employees to whom the caller may offer or assign `shift`, whether or not they are free. */
+export function buildCandidateCondition(context: EmployeeContext, shift: Shift): SQL | undefined {
+  return and(buildScopeCondition(context), buildShiftAudienceCondition(context, shift));
+}
+
+/** Matches who is employed on the date of `shift`, has no shift during it, and no absence on its date. */
+function buildUnoccupiedCondition(
+  { database, business }: EmployeeContext,
+  shift: Shift,
+): SQL | undefined {
+  const date = toBusinessDate(shift.start, business.timezone);
+  const day = toInstantRange({ from: date, to: date }, business.timezone);
+  const overlappingShifts = database
+    .select({ id: shifts.id })
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.employeeId, employees.id),
+        eq(shifts.status, 'rostered'),
+        gt(shifts.end, shift.start),
+        lt(shifts.start, shift.end),
+      ),
+    );
+  const sameDayAbsences = database
+    .select({ id: absences.id })
+    .from(absences)
+    .innerJoin(shifts, eq(shifts.id, absences.shiftId))
+    .where(
+      and(
+        eq(absences.employeeId, employees.id),
+        isNull(absences.endedAt),
+        buildIntervalCondition(shifts.start, day),
+      ),
+    );
+  return and(
+    or(isNull(employees.employmentEndDate), gte(employees.employmentEndDate, date)),
+    notExists(overlappingShifts),
+    notExists(sameDayAbsences),
+  );
+}
+
+function selectWeekMinutes({ database, business }: EmployeeContext, shift: Shift): SQL<number> {
+  const week = getWeekRange(toBusinessDate(shift.start, business.timezone), business.weekStartsOn);
+  const duration = database
+    .select({ total: sql`sum(${shifts.end} - ${shifts.start})` })
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.employeeId, employees.id),
+        eq(shifts.status, 'rostered'),
+        buildIntervalCondition(shifts.start, toInstantRange(week, business.timezone)),
+      ),
+    );
+  return sql`coalesce(extract(epoch from ${duration}) / 60, 0)::int`;
+}
+
+function buildWorkedRoleCondition({ database, business, now }: EmployeeContext, shift: Shift): SQL {
+  const start = subWeeks(now, ROLE_HISTORY_WEEK_COUNT).toISOString();
+  const employeeIds = database
+    .select({ id: shifts.employeeId })
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.businessId, business.id),
+        eq(shifts.status, 'rostered'),
+        not(shifts.isCoverNeeded),
+        buildIntervalCondition(shifts.start, { start, end: now.toISOString() }),
+        sql`lower(${shifts.role}) = lower(${shift.role})`,
+      ),
+    );
+  return inArray(employees.id, employeeIds);
+}
+
+function selectUnoccupiedCandidates(
+  context: EmployeeContext,
+  shift: Shift,
+): Promise<Omit<CoverCandidate, 'hasPendingLeave'>[]> {
+  const { database } = context;
+  const requesterIds = database
+    .select({ id: shiftRequests.employeeId })
+    .from(shiftRequests)
+    .where(and(eq(shiftRequests.shiftId, shift.id), eq(shiftRequests.status, 'pending')));
+  const offerRecipientIds = database
+    .select({ id: directOffers.employeeId })
+    .from(directOffers)
+    .where(eq(directOffers.shiftId, shift.id));
+  const mutedCondition = arrayContains(employees.disabledNotificationTypes, ['available_shift']);
+  const { id, externalId, firstName, lastName, phone } = employees;
+  return database
+    .select({
+      id,
+      externalId,
+      firstName,
+      lastName,
+      phone,
+      hasWorkedRole: sql<boolean>`${buildWorkedRoleCondition(context, shift)}`,
+      weekMinutes: selectWeekMinutes(context, shift),
+      hasPendingRequest: sql<boolean>`${inArray(id, requesterIds)}`,
+      hasDirectOffer: sql<boolean>`${inArray(id, offerRecipientIds)}`,
+      isNotifiable: sql<boolean>`${employees.activatedAt} is not null and not ${mutedCondition}`,
+    })
+    .from(employees)
+    .where(and(buildCandidateCondition(context, shift), buildUnoccupiedCondition(context, shift)));
+}
+
+/** Includes the previous date, whose overnight blocks can reach `shift`. */
+function loadNearbyBlocks(
+  { database, business: { timezone } }: EmployeeContext,
+  shift: Shift,
+  employeeIds: string[],
+): Promise<LeaveBlockRow[]> {
+  return database
+    .select()
+    .from(leaveBlocks)
+    .where(
+      and(
+        buildAnyOfCondition(leaveBlocks.employeeId, employeeIds),
+        gte(leaveBlocks.end, addCalendarDays(toBusinessDate(shift.start, timezone), -1)),
+        lte(leaveBlocks.start, toBusinessDate(shift.end, timezone)),
+        not(leaveBlocks.isCancelled),
+      ),
+    );
+}
+
+/** Lists who is free for the whole of `shift`, most suitable first. */
+export async function listCandidates(
+  context: EmployeeContext,
+  shift: Shift,
+): Promise<CoverCandidate[]> {
+  const collectClashingIds = (leave: (LeavePeriod & { employeeId: string })[]): Set<string> =>
+    new Set(
+      leave
+        .filter((period) => isLeaveDuringShift(period, shift, context.business.timezone))
+        .map((period) => period.employeeId),
+    );
+
+  const candidates = await selectUnoccupiedCandidates(context, shift);
+  const ids = candidates.map(({ id }) => id);
+  const onLeaveIds = collectClashingIds(await loadNearbyBlocks(context, shift, ids));
+  const pendingLeaveIds = collectClashingIds(await loadPendingLeaveRequests(context.database, ids));
+  return rankCandidates(
+    candidates
+      .filter(({ id }) => !onLeaveIds.has(id))
+      .map((candidate) => ({ ...candidate, hasPendingLeave: pendingLeaveIds.has(candidate.id) })),
+  );
+}

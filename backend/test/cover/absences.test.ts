@@ -1,0 +1,355 @@
+import { describe, expect } from 'vitest';
+
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import {
+  buildAbsence,
+  publishAbsentShift,
+  publishOwnShift,
+  reportAbsence,
+  sendAssignment,
+} from '../support/coverRequests';
+import { it } from '../support/fixtures';
+import { buildLeaveRequest, listLeaveRequests, requestLeave } from '../support/leaveRequests';
+import { listItems } from '../support/listItems';
+import { listStoredNotifications } from '../support/notifications';
+import {
+  listAvailableShifts,
+  listUpcomingShifts,
+  publishUpcomingShift,
+  requestShift,
+  toUpcomingInstant,
+  UPCOMING_DATE,
+} from '../support/rosterRequests';
+
+const SICK_LEAVE = {
+  type: 'Personal leave',
+  start: UPCOMING_DATE,
+  end: UPCOMING_DATE,
+  startTime: '09:00',
+  endTime: '17:00',
+};
+
+async function getOwnShift(employee) {
+  return (await listUpcomingShifts(employee))[0];
+}
+
+function sendWithdrawal(caller, absence) {
+  return caller.post(`/absences/${absence.id}/withdrawal`);
+}
+
+function sendAcknowledgement(manager, absence) {
+  return manager.post(`/absences/${absence.id}/acknowledgement`);
+}
+
+describe('reporting an absence', () => {
+  it('notifies a manager without the reason', async ({ api, employee, manager }) => {
+    const shift = await publishAbsentShift(employee);
+
+    expect(await listStoredNotifications(api, manager, 'request_update')).toMatchObject([
+      {
+        title: 'Priya Nair can’t work',
+        body: 'Thu 11 March, 9:00 am – 5:00 pm · Barista · Harbour St',
+        target: { kind: 'find_cover', shiftId: shift.id },
+      },
+    ]);
+  });
+
+  it("goes to the managers of the shift's location, who get no phone number for an outsider", async ({
+    business,
+  }) => {
+    const createManager = (location) =>
+      createTestEmployee(business, { role: 'manager', managedLocations: [location] });
+    const shiftManager = await createManager('Harbour St');
+    const ownManager = await createManager('Airport');
+
+    await publishAbsentShift(
+      await createTestEmployee(business, { locations: ['Airport'], phone: '+61491570156' }),
+    );
+
+    expect(await listItems(shiftManager, '/absences')).toMatchObject([
+      { reason: 'sick', employee: { firstName: 'Priya', phone: null } },
+    ]);
+    expect(await listItems(ownManager, '/absences')).toEqual([]);
+  });
+
+  it('reveals neither the employee nor the reason to the colleague who covers', async ({
+    employee,
+    colleague,
+    manager,
+  }) => {
+    const shift = await publishAbsentShift(employee);
+
+    const responses = [await listAvailableShifts(colleague), await requestShift(colleague, shift)];
+    await sendAssignment(manager, shift, colleague);
+    responses.push(await getOwnShift(colleague), await listItems(colleague, '/notifications'));
+
+    expect(JSON.stringify(responses)).not.toMatch(new RegExp(`${employee.id}|Priya|sick|Migraine`));
+  });
+
+  it('offers a shift that has started', async ({ api, employee, colleague }) => {
+    const shift = await publishOwnShift(employee);
+    api.setCurrentTime(toUpcomingInstant('16:00'));
+
+    await reportAbsence(employee, shift);
+
+    expect(await listAvailableShifts(colleague)).toMatchObject([{ id: shift.id }]);
+  });
+
+  it('stops offering the shift at its end', async ({ api, employee, colleague }) => {
+    const shift = await publishAbsentShift(employee);
+
+    api.setCurrentTime(shift.end);
+
+    expect(await listAvailableShifts(colleague)).toEqual([]);
+  });
+
+  it('rejects a shift that has ended', async ({ api, employee }) => {
+    const shift = await publishOwnShift(employee);
+    api.setCurrentTime(shift.end);
+
+    const { body } = await employee.post('/absences', buildAbsence(shift));
+
+    expect(body.code).toBe('shift_ended');
+  });
+
+  it('stores one leave request and one notification through a retry', async ({
+    api,
+    employee,
+    manager,
+  }) => {
+    const shift = await publishOwnShift(employee);
+    const input = buildAbsence(shift, { leave: buildLeaveRequest(SICK_LEAVE) });
+
+    await reportAbsence(employee, shift, input);
+    await reportAbsence(employee, shift, input);
+
+    expect(await listLeaveRequests(employee)).toMatchObject([{ ...SICK_LEAVE, status: 'pending' }]);
+    expect(await listStoredNotifications(api, manager, 'request_update')).toHaveLength(1);
+  });
+
+  it('rejects a retry whose note has changed', async ({ employee }) => {
+    const shift = await publishAbsentShift(employee);
+
+    const input = buildAbsence(shift, { id: shift.absence.id, note: 'Flu' });
+
+    expect((await employee.post('/absences', input)).body.code).toBe('id_conflict');
+  });
+
+  it('stores nothing when its leave request is rejected', async ({ employee }) => {
+    const shift = await publishOwnShift(employee);
+    await requestLeave(employee, SICK_LEAVE);
+
+    await employee.post('/absences', buildAbsence(shift, { leave: buildLeaveRequest(SICK_LEAVE) }));
+
+    expect(await getOwnShift(employee)).not.toHaveProperty('absence');
+  });
+
+  it('stores one absence when the employee and a manager report at once', async ({
+    employee,
+    manager,
+  }) => {
+    const shift = await publishOwnShift(employee);
+
+    const responses = await Promise.all(
+      [employee, manager].map((caller) => caller.post('/absences', buildAbsence(shift))),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+  });
+
+  it('counts as seen when a manager records it', async ({ employee, manager }) => {
+    await reportAbsence(manager, await publishOwnShift(employee));
+
+    expect((await getOwnShift(employee)).absence).toMatchObject({
+      isRecordedByManager: true,
+      seenAt: expect.any(String),
+    });
+  });
+
+  it('rejects a shift that was reassigned after the manager opened it', async ({
+    connector,
+    employee,
+    colleague,
+    manager,
+  }) => {
+    const shift = await publishOwnShift(employee);
+    await publishUpcomingShift(connector, colleague);
+
+    const { body } = await manager.post('/absences', buildAbsence(shift));
+
+    expect(body.code).toBe('shift_not_rostered');
+  });
+});
+
+describe('acknowledging an absence', () => {
+  it('keeps the first manager, and notifies the employee once', async ({
+    api,
+    business,
+    employee,
+    manager,
+  }) => {
+    const firstManager = await createTestEmployee(business, { role: 'manager', firstName: 'Ana' });
+    const { absence } = await publishAbsentShift(employee);
+
+    await sendAcknowledgement(firstManager, absence);
+    await sendAcknowledgement(manager, absence);
+
+    expect((await getOwnShift(employee)).absence.seenByName).toBe('Ana Nair');
+    expect(await listStoredNotifications(api, employee, 'request_update')).toHaveLength(1);
+  });
+
+  it("changes the employee's roster revision", async ({ employee, manager }) => {
+    const { absence } = await publishAbsentShift(employee);
+    const getRevision = async () => (await employee.get('/me/updates')).body.revisions.roster;
+    const unseenRevision = await getRevision();
+
+    await sendAcknowledgement(manager, absence);
+
+    expect(await getRevision()).not.toBe(unseenRevision);
+  });
+
+  it("ignores a manager's own absence", async ({ manager }) => {
+    const { absence } = await publishAbsentShift(manager);
+
+    expect((await sendAcknowledgement(manager, absence)).body.seenAt).toBeNull();
+  });
+});
+
+describe('withdrawing an absence', () => {
+  it('ends the offer and its requests', async ({ employee, colleague }) => {
+    const shift = await publishAbsentShift(employee);
+    await requestShift(colleague, shift);
+
+    await sendWithdrawal(employee, shift.absence);
+
+    expect(await listItems(colleague, '/shift-requests')).toMatchObject([
+      { endReason: 'offer_ended' },
+    ]);
+  });
+
+  it("removes it from the manager's list, with a notification", async ({
+    api,
+    employee,
+    manager,
+  }) => {
+    await sendWithdrawal(employee, (await publishAbsentShift(employee)).absence);
+
+    expect(await listItems(manager, '/absences')).toEqual([]);
+    expect(await listStoredNotifications(api, manager, 'request_update')).toContainEqual(
+      expect.objectContaining({ title: 'Priya Nair can work after all' }),
+    );
+  });
+
+  it('withdraws its pending leave request', async ({ employee }) => {
+    const leave = buildLeaveRequest(SICK_LEAVE);
+    const absence = await reportAbsence(employee, await publishOwnShift(employee), { leave });
+
+    await sendWithdrawal(employee, absence);
+
+    expect(await listLeaveRequests(employee)).toMatchObject([{ status: 'withdrawn' }]);
+  });
+
+  it('does not end a later absence when repeated', async ({ employee }) => {
+    const shift = await publishAbsentShift(employee);
+    await sendWithdrawal(employee, shift.absence);
+    const laterAbsence = await reportAbsence(employee, shift);
+
+    await sendWithdrawal(employee, shift.absence);
+
+    expect((await getOwnShift(employee)).absence.id).toBe(laterAbsence.id);
+  });
+
+  it('is rejected once a colleague has the shift', async ({ employee, colleague, manager }) => {
+    const shift = await publishAbsentShift(employee);
+    await sendAssignment(manager, shift, colleague);
+
+    expect((await sendWithdrawal(employee, shift.absence)).body.code).toBe('shift_not_rostered');
+  });
+
+  it('is the only way to withdraw its offer for cover', async ({ employee }) => {
+    const shift = await publishAbsentShift(employee);
+
+    const { body } = await employee.post(`/shifts/${shift.id}/cover-offer/withdrawal`);
+
+    expect(body.code).toBe('absence_exists');
+  });
+});
+
+describe('a publish after an absence', () => {
+  it.for([
+    ['repeats the shift', {}],
+    ['changes its notes', { notes: 'Deliveries at 10' }],
+    ['moves its start', { start: toUpcomingInstant('07:00') }],
+  ])('keeps the absence and the offer if it %s', async ([, changes], { connector, employee }) => {
+    await publishAbsentShift(employee);
+
+    await publishUpcomingShift(connector, employee, changes);
+
+    expect(await getOwnShift(employee)).toMatchObject({
+      isOfferedForCover: true,
+      absence: { reason: 'sick' },
+    });
+  });
+
+  it('ends the absence, with a notification, if it moves the shift clear of its times', async ({
+    api,
+    connector,
+    employee,
+  }) => {
+    await publishAbsentShift(employee);
+
+    const times = { start: toUpcomingInstant('18:00'), end: toUpcomingInstant('22:00') };
+    await publishUpcomingShift(connector, employee, times);
+
+    expect(await getOwnShift(employee)).not.toHaveProperty('absence');
+    expect(await listStoredNotifications(api, employee, 'roster_change')).toContainEqual(
+      expect.objectContaining({ body: expect.stringContaining('tell your managers again') }),
+    );
+  });
+
+  it("removes the absence from the manager's list if it cancels the shift", async ({
+    connector,
+    employee,
+    manager,
+  }) => {
+    await publishAbsentShift(employee);
+
+    await publishUpcomingShift(connector, employee, { cancelled: true });
+
+    expect(await listItems(manager, '/absences')).toEqual([]);
+  });
+
+  it('lists the absence as covered if it reassigns the shift', async ({
+    connector,
+    employee,
+    colleague,
+    manager,
+  }) => {
+    await publishAbsentShift(employee);
+
+    await publishUpcomingShift(connector, colleague);
+
+    expect(await listItems(manager, '/absences')).toMatchObject([
+      { coveredBy: { id: colleague.id } },
+    ]);
+  });
+});
+
+describe('an uncovered absence', () => {
+  it('replaces not_clocked_on in Team today', async ({ api, employee, manager }) => {
+    await publishAbsentShift(employee);
+
+    api.setCurrentTime(toUpcomingInstant('10:00'));
+
+    expect(await listItems(manager, '/team/today')).toMatchObject([{ state: 'absent' }]);
+  });
+
+  it('replaces not_clocked in the exceptions', async ({ api, connector, employee }) => {
+    await publishAbsentShift(employee);
+
+    api.setCurrentTime(toUpcomingInstant('18:00'));
+
+    const path = `/connector/timesheet-exceptions?from=${UPCOMING_DATE}&to=${UPCOMING_DATE}`;
+    expect(await listItems(connector, path)).toMatchObject([{ reasons: ['absent'] }]);
+  });
+});

@@ -1,0 +1,149 @@
+import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { describe, expect } from 'vitest';
+
+import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
+import { getCover, publishAbsentShift, publishOwnShift } from '../support/coverRequests';
+import { it } from '../support/fixtures';
+import { buildLeaveBlock, putLeaveBlocks, requestLeave } from '../support/leaveRequests';
+import {
+  buildPublishedShift,
+  publishAvailableShift,
+  publishShifts,
+  requestShift,
+  toUpcomingInstant,
+  UPCOMING_DATE,
+} from '../support/rosterRequests';
+
+const SHIFT_DATES = { start: UPCOMING_DATE, end: UPCOMING_DATE };
+
+/** Returns `employee` as a candidate for an unfilled Barista shift from 09:00 to 17:00. */
+async function findCandidate(manager, employee) {
+  const { candidates } = await getCover(manager, await publishAvailableShift(manager));
+  return candidates.find(({ id }) => id === employee.id);
+}
+
+function buildOtherShiftFields(startTime, endTime, date = UPCOMING_DATE) {
+  return {
+    externalId: `other-${date}`,
+    start: toTestInstant(startTime, date),
+    end: toTestInstant(endTime, date),
+  };
+}
+
+describe('the candidates for a shift', () => {
+  it.for([
+    ['16:00', false],
+    ['17:00', true],
+  ])(
+    'with another shift from %s: listed is %s',
+    async ([start, expected], { employee, manager }) => {
+      await publishOwnShift(employee, buildOtherShiftFields(start, '22:00'));
+
+      expect((await findCandidate(manager, employee)) !== undefined).toBe(expected);
+    },
+  );
+
+  it.for([
+    ['leave all day', {}, false],
+    [
+      'an unavailable afternoon',
+      { kind: 'unavailable', startTime: '13:00', endTime: '18:00' },
+      false,
+    ],
+    ['an unavailable evening', { kind: 'unavailable', startTime: '18:00', endTime: '22:00' }, true],
+    [
+      'unavailable Thursdays',
+      { kind: 'unavailable', start: '2027-03-01', end: '2027-03-31', weekdays: ['thu'] },
+      false,
+    ],
+    [
+      'unavailable Tuesdays',
+      { kind: 'unavailable', start: '2027-03-01', end: '2027-03-31', weekdays: ['tue'] },
+      true,
+    ],
+  ])('account for %s', async ([, fields, expected], { connector, employee, manager }) => {
+    const block = buildLeaveBlock(employee, { ...SHIFT_DATES, ...fields });
+    expect((await putLeaveBlocks(connector, [block])).status).toBe(200);
+
+    expect((await findCandidate(manager, employee)) !== undefined).toBe(expected);
+  });
+
+  it.for([
+    ['is suspended', { isSuspended: true }],
+    ['leaves before the shift', { employmentEndDate: '2027-03-10' }],
+    ['works at another location', { locations: ['Airport'] }],
+  ])('exclude an employee who %s', async ([, fields], { business, employee, manager }) => {
+    await publishTestEmployee(business, { externalId: employee.externalId, ...fields });
+
+    expect(await findCandidate(manager, employee)).toBeUndefined();
+  });
+
+  it('exclude an employee who is absent earlier that day', async ({ employee, manager }) => {
+    await publishAbsentShift(employee, buildOtherShiftFields('05:00', '08:00'));
+
+    expect(await findCandidate(manager, employee)).toBeUndefined();
+  });
+
+  it("exclude a whole-business manager from a location manager's list", async ({
+    business,
+    manager,
+  }) => {
+    const locationManager = await createTestEmployee(business, {
+      role: 'manager',
+      managedLocations: ['Harbour St'],
+    });
+
+    expect(await findCandidate(locationManager, manager)).toBeUndefined();
+  });
+
+  it('flag a pending leave request', async ({ employee, manager }) => {
+    await requestLeave(employee, SHIFT_DATES);
+
+    expect((await findCandidate(manager, employee)).hasPendingLeave).toBe(true);
+  });
+
+  it.for([
+    ['a past shift in another letter case', { role: 'BARISTA' }, true],
+    ['a past shift in another role', { role: 'Cook' }, false],
+    ['a cancelled shift', { cancelled: true }, false],
+    ['a future shift', buildOtherShiftFields('09:00', '17:00', '2027-03-12'), false],
+  ])(
+    'derive hasWorkedRole from %s',
+    async ([, fields, expected], { connector, employee, manager }) => {
+      await publishShifts(connector, [
+        buildPublishedShift(employee, { externalId: 'S2', ...fields }),
+      ]);
+
+      expect((await findCandidate(manager, employee)).hasWorkedRole).toBe(expected);
+    },
+  );
+
+  it("sum the rostered minutes of the shift's week", async ({ connector, employee, manager }) => {
+    const dates = ['2027-03-07', '2027-03-08', '2027-03-14', '2027-03-15'];
+    await publishShifts(
+      connector,
+      dates.map((date) =>
+        buildPublishedShift(employee, buildOtherShiftFields('09:00', '13:30', date)),
+      ),
+    );
+
+    expect((await findCandidate(manager, employee)).weekMinutes).toBe(540);
+  });
+
+  it('start with an employee who has requested it', async ({ employee, colleague, manager }) => {
+    const shift = await publishAbsentShift(employee);
+    await requestShift(colleague, shift);
+
+    const { candidates } = await getCover(manager, shift);
+
+    expect(candidates.map(({ id }) => id)).toEqual([colleague.id, manager.id]);
+  });
+
+  it('are empty once the shift has ended', async ({ api, employee, manager }) => {
+    const shift = await publishAbsentShift(employee);
+
+    api.setCurrentTime(toUpcomingInstant('17:00'));
+
+    expect((await getCover(manager, shift)).candidates).toEqual([]);
+  });
+});
