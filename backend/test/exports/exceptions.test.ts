@@ -147,6 +147,8 @@ describe('the exceptions of a rostered date', () => {
   it.for([
     [{}, 'on_leave'],
     [{ startTime: '09:00', endTime: '11:00' }, 'not_clocked'],
+    [{ end: '2027-03-14', weekdays: ['mon'] }, 'on_leave'],
+    [{ end: '2027-03-14', weekdays: ['tue'] }, 'not_clocked'],
     [{ kind: 'unavailable' }, 'not_clocked'],
   ])(
     'list an unworked shift with leave %j as %s',

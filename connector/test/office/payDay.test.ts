@@ -3,6 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
 import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
+import {
+  buildLeaveBlock,
+  putLeaveBlocks,
+  SERIES,
+} from '../../../backend/test/support/leaveRequests';
 import { it as officeTest } from '../support/office';
 import { buildRulesFile, ORDINARY } from '../support/payroll';
 
@@ -133,4 +138,13 @@ describe('an adjustment', () => {
 
     expect(page.text).not.toContain('adjustment');
   });
+});
+
+it('shows part-day leave on each of its weekdays', async ({ office, connector, employee }) => {
+  const leave = { ...SERIES, kind: 'leave', start: '2027-03-08', end: '2027-03-14' };
+  await putLeaveBlocks(connector, [buildLeaveBlock(employee, leave)]);
+
+  const { text } = await office.openPage('/pay-day?from=2027-03-08&to=2027-03-14');
+
+  expect(text.match(/Uni, 1:00\spm\s–\s6:00\spm/g)).toHaveLength(2);
 });
