@@ -1,3 +1,6 @@
+import { EMPLOYEES_FILE, EMPLOYEES_HEADER, listEmployees } from './support/employeeFiles';
+import { findFileKind } from '../src/inbox/fileKinds';
+import { sendFile } from '../src/inbox/uploads';
 import { cpSync, readFileSync, utimesSync } from 'node:fs';
 import { readFile, rename } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -5,7 +8,6 @@ import { join } from 'node:path';
 import { describe, expect, vi } from 'vitest';
 
 import { DEV_DIRECTORY } from '../../dev/harness/paths';
-import { EMPLOYEES_FILE, EMPLOYEES_HEADER, listEmployees } from './support/employeeFiles';
 import { it } from './support/fixtures';
 import { interceptWrites, startStubServer } from './support/stubServer';
 
@@ -173,6 +175,19 @@ describe('a file that another program is using', () => {
       summary: expect.stringContaining('open in another program'),
     });
     expect(computer.listFiles('processed')).toEqual(['employees.csv']);
+  });
+
+  it('fails an upload, which no later pass would retry', async ({ computer }) => {
+    const source = {
+      name: 'employees.csv',
+      kind: findFileKind('employees'),
+      bytes: Buffer.from(EMPLOYEES_FILE.join('\n')),
+    };
+    vi.mocked(rename).mockRejectedValueOnce(LOCKED_FILE_ERROR);
+
+    const result = computer.runInSession((session) => sendFile(session, source).next());
+
+    await expect(result).rejects.toThrow('send this one again');
   });
 
   it('blocks the files that may depend on the locked file', async ({ computer }) => {

@@ -1,3 +1,4 @@
+import { ConnectorError } from '../errors';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -69,11 +70,16 @@ export async function* sendFile(
   await writeFile(path, bytes);
   try {
     const safeName = name.slice(0, MAX_NAME_LENGTH).replaceAll(RESERVED_NAME_CHARACTERS, '_');
-    yield* processFiles(
-      session,
-      compact([statFile({ name: safeName, path, kind, encoding })]),
-      options,
-    );
+    const files = compact([statFile({ name: safeName, path, kind, encoding })]);
+    for await (const result of processFiles(session, files, options)) {
+      // No later pass retries an upload, because `path` is removed.
+      if (result.status === 'deferred' && result.fileName === safeName) {
+        throw new ConnectorError(
+          'A file in your Shiftlark folder is open in another program. Close it, and send this one again.',
+        );
+      }
+      yield result;
+    }
   } finally {
     await rm(path, { force: true });
   }
