@@ -24,6 +24,11 @@ export function formatDateRange({ from, to }: DateRange): string {
   return `${formatDate(from)} to ${formatDate(to)}`;
 }
 
+/** Returns one date if `start` equals `end`. */
+export function formatDateOrRange(start: string, end: string): string {
+  return start === end ? formatDate(start) : formatDateRange({ from: start, to: end });
+}
+
 /** Replaces the items after the first `maxCount` with one that counts them. */
 export function truncateList(items: string[], maxCount: number): string[] {
   if (items.length <= maxCount) return items;

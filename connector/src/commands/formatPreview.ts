@@ -1,9 +1,9 @@
+import { formatDateOrRange, formatCount, formatDate, formatDateRange } from '../formatting';
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { RosterLeaveBlock } from '@shiftlark/domain/schemas/exportPreview';
 import { formatWeekdays } from '@shiftlark/domain/weekdays';
 import { compact, uniq } from 'es-toolkit/array';
 
-import { formatCount, formatDate, formatDateRange } from '../formatting';
 import { formatEmployee, formatHours } from '../outbox/cellFormats';
 import type { EmployeePreview } from '../payDay/employeePreviews';
 import type { ExportPreview } from '../payDay/previewExport';
@@ -24,10 +24,9 @@ function formatAdjustment(adjustment: PayAdjustment): string {
 }
 
 function formatLeave({ type, start, end, startTime, endTime, weekdays }: RosterLeaveBlock): string {
-  const dates = start === end ? formatDate(start) : formatDateRange({ from: start, to: end });
   const parts = [
     weekdays && formatWeekdays(weekdays),
-    dates,
+    formatDateOrRange(start, end),
     startTime && `${startTime} to ${endTime}`,
   ];
   return `${type || 'Leave'}: ${compact(parts).join(', ')}`;

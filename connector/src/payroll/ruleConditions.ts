@@ -1,3 +1,4 @@
+import { toMinuteOfDay } from '../values/times';
 import type { Weekday } from '@shiftlark/domain/weekdays';
 import { minutesInHour } from 'date-fns/constants';
 import { compact, uniq } from 'es-toolkit/array';
@@ -28,13 +29,9 @@ function convertToMinutes(hours: number): number {
   return Math.round(hours * minutesInHour);
 }
 
-function parseMinuteOfDay(time: string): number {
-  return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
-}
-
 function isInBand(minuteOfDay: number, from: string, to: string): boolean {
-  const isAfterStart = minuteOfDay >= parseMinuteOfDay(from);
-  const isBeforeEnd = minuteOfDay < parseMinuteOfDay(to);
+  const isAfterStart = minuteOfDay >= toMinuteOfDay(from);
+  const isBeforeEnd = minuteOfDay < toMinuteOfDay(to);
   return from < to ? isAfterStart && isBeforeEnd : isAfterStart || isBeforeEnd;
 }
 
@@ -62,9 +59,7 @@ export function listThresholds(rules: GroupRules): Thresholds {
   return {
     dailyLimit: convertToMinutes(dailyOvertimeHours),
     weeklyLimit: convertToMinutes(weeklyOvertimeHours),
-    bandEdges: uniq(
-      compact(categories.flatMap(({ from, to }) => [from, to])).map(parseMinuteOfDay),
-    ),
+    bandEdges: uniq(compact(categories.flatMap(({ from, to }) => [from, to])).map(toMinuteOfDay)),
     workedSteps: listSteps('afterWorkedHours'),
     overtimeSteps: listSteps('afterOvertimeHours'),
   };

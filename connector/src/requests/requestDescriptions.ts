@@ -1,3 +1,4 @@
+import { formatDateOrRange, formatCount, formatDate } from '../formatting';
 import { toWallClock } from '@shiftlark/domain/businessDate';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { Business } from '@shiftlark/domain/schemas/business';
@@ -9,9 +10,7 @@ import type {
 } from '@shiftlark/domain/schemas/exportBatch';
 import type { LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
 import { formatWeekdays } from '@shiftlark/domain/weekdays';
-import { compact, uniq } from 'es-toolkit/array';
-
-import { formatCount, formatDate } from '../formatting';
+import { compact } from 'es-toolkit/array';
 
 export const DETAIL_LABELS: Record<DetailFieldName, string> = {
   firstName: 'First name',
@@ -53,7 +52,7 @@ function describeLeave({
     kind === 'unavailable' && 'Unavailable',
     type,
     weekdays && formatWeekdays(weekdays),
-    uniq([start, end]).map(formatDate).join(' to '),
+    formatDateOrRange(start, end),
     startTime && `${startTime} to ${endTime}`,
   ]).join(', ');
 }

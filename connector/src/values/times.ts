@@ -53,7 +53,8 @@ export function getClockFormat(text: string): ClockFormat | undefined {
   return TWELVE_HOUR_PATTERN.test(text) ? '12-hour' : '24-hour';
 }
 
-function toMinuteOfDay(time: string): number {
+/** `time` starts with `HH:mm`. */
+export function toMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3, 5));
 }
 

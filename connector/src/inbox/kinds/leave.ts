@@ -1,7 +1,6 @@
+import { formatDateOrRange } from '../../formatting';
 import type { RecordValues } from '@shiftlark/domain/schemas/publish';
-import { uniq } from 'es-toolkit/array';
 
-import { formatDate } from '../../formatting';
 import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
 import { checkFileCanCancel, confirmCancellation } from '../massCancel';
 import { previewRecords, type Publication, publishRecords } from '../publishing';
@@ -19,9 +18,7 @@ function describeLeave({
   return {
     kind: kind === 'unavailable' ? 'Unavailable' : '',
     type: String(type),
-    dates: uniq([String(start), String(end)])
-      .map(formatDate)
-      .join(' to '),
+    dates: formatDateOrRange(String(start), String(end)),
     days: String(weekdays ?? ''),
     times: startTime ? `${String(startTime)} to ${String(endTime)}` : '',
   };
