@@ -5,28 +5,28 @@ import { EMPLOYEES_HEADER, listEmployees } from './support/employeeFiles';
 import { itWithEmployee as it } from './support/fixtures';
 import { answerQuestion } from './support/questions';
 
-it('reads the month first for a new business in America/New_York', async ({ api, computer }) => {
+it('reads the month first for a new business in America/New_York', async ({ api, cli }) => {
   const { connector, connectorKey } = await createTestBusiness(api, {
     timezone: 'America/New_York',
   });
-  computer.writeFile('inbox/employees.csv', [`${EMPLOYEES_HEADER},End date`, '1,Jo,Li,5/1/2027']);
+  cli.writeFile('inbox/employees.csv', [`${EMPLOYEES_HEADER},End date`, '1,Jo,Li,5/1/2027']);
 
-  await computer.runCommand(['sync'], { environment: { SHIFTLARK_CONNECTOR_KEY: connectorKey } });
+  await cli.runCommand(['sync'], { environment: { SHIFTLARK_CONNECTOR_KEY: connectorKey } });
 
   expect(await listEmployees(connector)).toMatchObject([{ employmentEndDate: '2027-05-01' }]);
 });
 
 describe("a country whose date order differs from the time zone's", () => {
-  function syncEndDate(computer, text) {
-    computer.writeConfiguration({ business: { countryCode: 'US' } });
-    return computer.syncFile('employees.csv', [
+  function syncEndDate(cli, text) {
+    cli.writeConfiguration({ business: { countryCode: 'US' } });
+    return cli.syncFile('employees.csv', [
       `${EMPLOYEES_HEADER},End date`,
       `1001,Priya,Nair,${text}`,
     ]);
   }
 
-  it('asks about an ambiguous date', async ({ computer }) => {
-    const { details } = await syncEndDate(computer, '5/1/2027');
+  it('asks about an ambiguous date', async ({ cli }) => {
+    const { details } = await syncEndDate(cli, '5/1/2027');
 
     expect(details).toEqual([
       'In files like this, which date is "5/1/2027"?',
@@ -36,17 +36,17 @@ describe("a country whose date order differs from the time zone's", () => {
     ]);
   });
 
-  it('reads an unambiguous date', async ({ computer, connector }) => {
-    await syncEndDate(computer, '5/21/2027');
+  it('reads an unambiguous date', async ({ cli, connector }) => {
+    await syncEndDate(cli, '5/21/2027');
 
     expect(await listEmployees(connector)).toMatchObject([{ employmentEndDate: '2027-05-21' }]);
   });
 
-  it('remembers the answer for the layout', async ({ computer, connector }) => {
-    await syncEndDate(computer, '5/1/2027');
-    await answerQuestion(computer, 'MDY');
+  it('remembers the answer for the layout', async ({ cli, connector }) => {
+    await syncEndDate(cli, '5/1/2027');
+    await answerQuestion(cli, 'MDY');
 
-    await syncEndDate(computer, '6/2/2027');
+    await syncEndDate(cli, '6/2/2027');
 
     expect(await listEmployees(connector)).toMatchObject([{ employmentEndDate: '2027-06-02' }]);
   });

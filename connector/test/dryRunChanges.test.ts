@@ -3,18 +3,18 @@ import { expect } from 'vitest';
 import { itWithEmployee as it } from './support/fixtures';
 import { buildPayFile } from './support/payFiles';
 
-async function previewSecondFile(computer, fileName, firstFile, secondFile) {
-  await computer.syncFile(fileName, firstFile);
-  const { details } = await computer.syncFile(fileName, secondFile, '--dry-run');
+async function previewSecondFile(cli, fileName, firstFile, secondFile) {
+  await cli.syncFile(fileName, firstFile);
+  const { details } = await cli.syncFile(fileName, secondFile, '--dry-run');
   // The dry run's heading precedes the file's summary.
   return details.slice(1);
 }
 
-it('lists new employees and the details that would change', async ({ computer }) => {
+it('lists new employees and the details that would change', async ({ cli }) => {
   const header = 'Employee number,Name,Address,Default break minutes';
 
   const details = await previewSecondFile(
-    computer,
+    cli,
     'employees.csv',
     [header, '1001,Priya Nair,1 High St,30'],
     [header, '1001,Priya Nair,1 High St,45', '1002,Tom Okafor,,30'],
@@ -26,11 +26,11 @@ it('lists new employees and the details that would change', async ({ computer })
   ]);
 });
 
-it('lists a changed balance with its type', async ({ computer }) => {
+it('lists a changed balance with its type', async ({ cli }) => {
   const header = 'Employee number,Type,Hours,As of';
 
   const details = await previewSecondFile(
-    computer,
+    cli,
     'balances.csv',
     [header, '1001,Annual,76,7/3/27'],
     [header, '1001,Annual,38,7/3/27'],
@@ -41,11 +41,11 @@ it('lists a changed balance with its type', async ({ computer }) => {
   ]);
 });
 
-it('lists changed and removed work sites by location', async ({ computer }) => {
+it('lists changed and removed work sites by location', async ({ cli }) => {
   const header = 'Location,Latitude,Longitude,Radius metres,Removed';
 
   const details = await previewSecondFile(
-    computer,
+    cli,
     'sites.csv',
     [header, 'Quay,-33.8587,151.2086,100,', 'Wharf,-33.8671,151.2017,80,'],
     [header, 'Quay,-33.8587,151.2086,150,', 'Wharf,-33.8671,151.2017,80,yes'],
@@ -57,11 +57,11 @@ it('lists changed and removed work sites by location', async ({ computer }) => {
   ]);
 });
 
-it('lists an amended pay slip with its totals', async ({ computer }) => {
+it('lists an amended pay slip with its totals', async ({ cli }) => {
   const header = 'Pay run ID,Gross,Tax,Net';
 
   const details = await previewSecondFile(
-    computer,
+    cli,
     'payslips.csv',
     buildPayFile(['R1,300,20,280'], header),
     buildPayFile(['R1,300,30,270'], header),

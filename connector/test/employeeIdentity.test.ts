@@ -16,8 +16,8 @@ async function listAccountLabels(connector) {
 }
 
 describe("a number with another person's name", () => {
-  it('asks, and publishes the other rows', async ({ computer, connector }) => {
-    const { details } = await computer.syncFile('employees.csv', REUSED_NUMBER_FILE);
+  it('asks, and publishes the other rows', async ({ cli, connector }) => {
+    const { details } = await cli.syncFile('employees.csv', REUSED_NUMBER_FILE);
 
     expect(details[0]).toContain(
       'Number 1001 belongs to Priya Nair, but the file gives it to Tom Okafor.',
@@ -28,46 +28,43 @@ describe("a number with another person's name", () => {
   it.for([
     ['new', ['1001 Tom', '1001-former Priya', '1002 Mia']],
     ['same', ['1001 Tom', '1002 Mia']],
-  ])('applies the answer %s', async ([answer, expectedLabels], { computer, connector }) => {
-    await computer.syncFile('employees.csv', REUSED_NUMBER_FILE);
+  ])('applies the answer %s', async ([answer, expectedLabels], { cli, connector }) => {
+    await cli.syncFile('employees.csv', REUSED_NUMBER_FILE);
 
-    await answerQuestion(computer, answer);
+    await answerQuestion(cli, answer);
 
     expect(await listAccountLabels(connector)).toEqual(expectedLabels);
   });
 
-  it("publishes the number's pay slip only after the answer", async ({
-    computer,
-    numberedEmployee,
-  }) => {
-    await computer.syncFile('employees.csv', REUSED_NUMBER_FILE);
-    await computer.syncFile('payslips.csv', PAY_FILE);
+  it("publishes the number's pay slip only after the answer", async ({ cli, numberedEmployee }) => {
+    await cli.syncFile('employees.csv', REUSED_NUMBER_FILE);
+    await cli.syncFile('payslips.csv', PAY_FILE);
 
-    const { resultLines } = await answerQuestion(computer, 'new');
+    const { resultLines } = await answerQuestion(cli, 'new');
 
     expect(resultLines).toContainEqual(expect.stringContaining('payslips.csv: 1 pay slip added'));
     expect(await listPaySlips(numberedEmployee)).toEqual([]);
   });
 
-  it('does not apply the answer same to a third name', async ({ computer, connector }) => {
-    await computer.syncFile('employees.csv', REUSED_NUMBER_FILE, '--dry-run');
-    await answerQuestion(computer, 'same');
+  it('does not apply the answer same to a third name', async ({ cli, connector }) => {
+    await cli.syncFile('employees.csv', REUSED_NUMBER_FILE, '--dry-run');
+    await answerQuestion(cli, 'same');
 
-    await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, '1001,Ana,Costa']);
+    await cli.syncFile('employees.csv', [EMPLOYEES_HEADER, '1001,Ana,Costa']);
 
     expect(await listAccountLabels(connector)).toEqual(['1001 Priya']);
   });
 
-  it('does not ask about a new last name', async ({ computer }) => {
-    const result = await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, '1001,Priya,Shah']);
+  it('does not ask about a new last name', async ({ cli }) => {
+    const result = await cli.syncFile('employees.csv', [EMPLOYEES_HEADER, '1001,Priya,Shah']);
 
     expect(result).toMatchObject({ exitCode: 0, details: [] });
   });
 });
 
 describe('a known name with a new number', () => {
-  it('asks, and adds no account', async ({ computer, connector }) => {
-    const { details } = await computer.syncFile('employees.csv', NEW_NUMBER_FILE);
+  it('asks, and adds no account', async ({ cli, connector }) => {
+    const { details } = await cli.syncFile('employees.csv', NEW_NUMBER_FILE);
 
     expect(details[0]).toContain('Priya Nair has the new number 2001.');
     expect(await listAccountLabels(connector)).toEqual(['1001 Priya']);
@@ -76,35 +73,32 @@ describe('a known name with a new number', () => {
   it.for([
     ['1001', ['2001 Priya']],
     ['new', ['1001 Priya', '2001 Priya']],
-  ])('applies the answer %s', async ([answer, expectedLabels], { computer, connector }) => {
-    await computer.syncFile('employees.csv', NEW_NUMBER_FILE);
+  ])('applies the answer %s', async ([answer, expectedLabels], { cli, connector }) => {
+    await cli.syncFile('employees.csv', NEW_NUMBER_FILE);
 
-    await answerQuestion(computer, answer);
+    await answerQuestion(cli, answer);
 
     expect(await listAccountLabels(connector)).toEqual(expectedLabels);
   });
 
-  it("can take a former employee's number", async ({ business, computer, connector }) => {
+  it("can take a former employee's number", async ({ business, cli, connector }) => {
     await publishTestEmployee(business, { externalId: '2001', firstName: 'Tom' });
-    await computer.syncFile('employees.csv', NEW_NUMBER_FILE);
+    await cli.syncFile('employees.csv', NEW_NUMBER_FILE);
 
-    await answerQuestion(computer, 'new');
-    await answerQuestion(computer, '1001');
+    await answerQuestion(cli, 'new');
+    await answerQuestion(cli, '1001');
 
     expect(await listAccountLabels(connector)).toEqual(['2001 Priya', '2001-former Tom']);
   });
 
-  it('does not ask when the file lists both numbers', async ({ computer }) => {
-    const result = await computer.syncFile('employees.csv', [
-      ...NEW_NUMBER_FILE,
-      '1001,Priya,Nair',
-    ]);
+  it('does not ask when the file lists both numbers', async ({ cli }) => {
+    const result = await cli.syncFile('employees.csv', [...NEW_NUMBER_FILE, '1001,Priya,Nair']);
 
     expect(result).toMatchObject({ exitCode: 0, details: [] });
   });
 
-  it('renumbers the Previous employee number', async ({ computer }) => {
-    const result = await computer.syncFile('employees.csv', [
+  it('renumbers the Previous employee number', async ({ cli }) => {
+    const result = await cli.syncFile('employees.csv', [
       `${EMPLOYEES_HEADER},Previous employee number`,
       '2001,Priya,Nair,1001',
     ]);
@@ -120,10 +114,10 @@ describe('an empty End date for someone who has left', () => {
   const ROUTINE_FILE = [`${EMPLOYEES_HEADER},End date`, '1001,Priya,Nair,'];
   const LEAVER = { externalId: '1001', employmentEndDate: '2027-02-26' };
 
-  it('reinstates an employee by name', async ({ business, computer }) => {
+  it('reinstates an employee by name', async ({ business, cli }) => {
     await publishTestEmployee(business, LEAVER);
 
-    const result = await computer.syncFile('employees.csv', ROUTINE_FILE);
+    const result = await cli.syncFile('employees.csv', ROUTINE_FILE);
 
     expect(result).toMatchObject({
       exitCode: 0,
@@ -131,10 +125,10 @@ describe('an empty End date for someone who has left', () => {
     });
   });
 
-  it('asks before it reinstates a manager', async ({ business, computer, connector }) => {
+  it('asks before it reinstates a manager', async ({ business, cli, connector }) => {
     await publishTestEmployee(business, { ...LEAVER, role: 'manager' });
 
-    const { details } = await computer.syncFile('employees.csv', ROUTINE_FILE);
+    const { details } = await cli.syncFile('employees.csv', ROUTINE_FILE);
 
     expect(details[0]).toContain('Do they work for you again, as a manager?');
     expect(await listEmployees(connector)).toMatchObject([LEAVER]);
@@ -145,19 +139,19 @@ describe('an empty End date for someone who has left', () => {
     ['no', '2027-02-26'],
   ])(
     "sets, for the answer %s, a manager's end date to %s",
-    async ([answer, employmentEndDate], { business, computer, connector }) => {
+    async ([answer, employmentEndDate], { business, cli, connector }) => {
       await publishTestEmployee(business, { ...LEAVER, role: 'manager' });
-      await computer.syncFile('employees.csv', ROUTINE_FILE);
+      await cli.syncFile('employees.csv', ROUTINE_FILE);
 
-      await answerQuestion(computer, answer);
+      await answerQuestion(cli, answer);
 
       expect(await listEmployees(connector)).toMatchObject([{ employmentEndDate }]);
     },
   );
 });
 
-it('reports a role change by name', async ({ computer }) => {
-  const { details } = await computer.syncFile('employees.csv', [
+it('reports a role change by name', async ({ cli }) => {
+  const { details } = await cli.syncFile('employees.csv', [
     `${EMPLOYEES_HEADER},Role`,
     '1001,Priya,Nair,manager',
   ]);
@@ -165,13 +159,10 @@ it('reports a role change by name', async ({ computer }) => {
   expect(details).toEqual(['Row 2: Priya Nair (1001) becomes a manager.']);
 });
 
-it('keeps a suspension when the Suspended cell is empty', async ({ computer, connector }) => {
-  await computer.syncFile('employees.csv', [
-    `${EMPLOYEES_HEADER},Suspended`,
-    '1001,Priya,Nair,yes',
-  ]);
+it('keeps a suspension when the Suspended cell is empty', async ({ cli, connector }) => {
+  await cli.syncFile('employees.csv', [`${EMPLOYEES_HEADER},Suspended`, '1001,Priya,Nair,yes']);
 
-  await computer.syncFile('employees.csv', [`${EMPLOYEES_HEADER},Suspended`, '1001,Priya,Nair,']);
+  await cli.syncFile('employees.csv', [`${EMPLOYEES_HEADER},Suspended`, '1001,Priya,Nair,']);
 
   expect(await listEmployees(connector)).toMatchObject([{ isSuspended: true }]);
 });

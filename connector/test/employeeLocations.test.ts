@@ -12,26 +12,26 @@ it.for([
   ' Airport ; Pier Rd; ',
   '"Airport\nPier Rd"',
   'Airport; Pier Rd; AIRPORT',
-])('reads %j as two locations', async (cell, { computer, connector }) => {
-  await computer.syncFile('employees.csv', [HEADER, `1001,Priya,Nair,,${cell},`]);
+])('reads %j as two locations', async (cell, { cli, connector }) => {
+  await cli.syncFile('employees.csv', [HEADER, `1001,Priya,Nair,,${cell},`]);
 
   expect(await listEmployees(connector)).toMatchObject([{ locations: ['Airport', 'Pier Rd'] }]);
 });
 
-it('keeps the stored locations for a file without the columns', async ({ computer, connector }) => {
-  await computer.syncFile('employees.csv', MANAGER_FILE);
+it('keeps the stored locations for a file without the columns', async ({ cli, connector }) => {
+  await cli.syncFile('employees.csv', MANAGER_FILE);
 
-  await computer.syncFile('employees.csv', EMPLOYEES_FILE);
+  await cli.syncFile('employees.csv', EMPLOYEES_FILE);
 
   expect(await listEmployees(connector)).toMatchObject([
     { locations: ['Airport'], managedLocations: ['Airport'] },
   ]);
 });
 
-it('reports that an emptied Manages grants the whole business', async ({ computer }) => {
-  await computer.syncFile('employees.csv', MANAGER_FILE);
+it('reports that an emptied Manages grants the whole business', async ({ cli }) => {
+  await cli.syncFile('employees.csv', MANAGER_FILE);
 
-  const { details } = await computer.syncFile('employees.csv', [
+  const { details } = await cli.syncFile('employees.csv', [
     HEADER,
     '1001,Priya,Nair,manager,Airport,',
   ]);
@@ -41,19 +41,16 @@ it('reports that an emptied Manages grants the whole business', async ({ compute
   ]);
 });
 
-it('rejects a Manages cell of only separators', async ({ computer }) => {
-  const { details } = await computer.syncFile('employees.csv', [
-    HEADER,
-    '1001,Priya,Nair,manager,,;;',
-  ]);
+it('rejects a Manages cell of only separators', async ({ cli }) => {
+  const { details } = await cli.syncFile('employees.csv', [HEADER, '1001,Priya,Nair,manager,,;;']);
 
   expect(details).toEqual(['Row 2, Manages: ";;" names no location.']);
 });
 
-it('lists only the changed list in a dry run', async ({ computer }) => {
-  await computer.syncFile('employees.csv', MANAGER_FILE);
+it('lists only the changed list in a dry run', async ({ cli }) => {
+  await cli.syncFile('employees.csv', MANAGER_FILE);
 
-  const { details } = await computer.syncFile(
+  const { details } = await cli.syncFile(
     'employees.csv',
     [HEADER, '1001,Priya,Nair,manager,Airport;Pier Rd,Airport'],
     '--dry-run',
@@ -64,8 +61,8 @@ it('lists only the changed list in a dry run', async ({ computer }) => {
   );
 });
 
-it('reports a mistyped location with its row', async ({ computer }) => {
-  const { details } = await computer.syncFile('employees.csv', [
+it('reports a mistyped location with its row', async ({ cli }) => {
+  const { details } = await cli.syncFile('employees.csv', [
     HEADER,
     '1001,Priya,Nair,manager,Airport,Airprot',
   ]);
@@ -76,8 +73,8 @@ it('reports a mistyped location with its row', async ({ computer }) => {
 describe('a comma in a list', () => {
   const COMMA_FILE = [HEADER, '1001,Priya,Nair,,"Airport, Pier Rd",'];
 
-  it('separates locations that other cells list', async ({ computer, connector }) => {
-    await computer.syncFile('employees.csv', [...COMMA_FILE, '1002,Tom,Li,,Airport;Pier Rd,']);
+  it('separates locations that other cells list', async ({ cli, connector }) => {
+    await cli.syncFile('employees.csv', [...COMMA_FILE, '1002,Tom,Li,,Airport;Pier Rd,']);
 
     const [employee] = await listEmployees(connector);
     expect(employee.locations).toEqual(['Airport', 'Pier Rd']);
@@ -86,11 +83,11 @@ describe('a comma in a list', () => {
   it.for([
     ['several', ['Airport', 'Pier Rd']],
     ['one', ['Airport, Pier Rd']],
-  ])('otherwise follows the answer %s', async ([answer, locations], { computer, connector }) => {
-    await computer.syncFile('employees.csv', COMMA_FILE);
+  ])('otherwise follows the answer %s', async ([answer, locations], { cli, connector }) => {
+    await cli.syncFile('employees.csv', COMMA_FILE);
 
-    await answerQuestion(computer, answer);
-    await computer.runCommand(['sync']);
+    await answerQuestion(cli, answer);
+    await cli.runCommand(['sync']);
 
     expect(await listEmployees(connector)).toMatchObject([{ locations }]);
   });

@@ -7,8 +7,8 @@ import { answerQuestion } from './support/questions';
 import { listRosteredShifts } from './support/rosterFiles';
 
 /** Each of `people` gets a shift on a day of their own. */
-function syncRoster(computer, people, header = 'Name') {
-  return computer.syncFile('roster.csv', [
+function syncRoster(cli, people, header = 'Name') {
+  return cli.syncFile('roster.csv', [
     `${header},Date,Start,End`,
     ...people.map((person, index) => `${person},${15 + index}/3/2027,9am,5pm`),
   ]);
@@ -19,28 +19,25 @@ it.for([
   ['First name,Surname', 'Priya,Nair'],
   ['Email', 'Priya@Cafe.example'],
   ['Employee number,Name', ',Priya Nair'],
-])(
-  'matches an employee by %s',
-  async ([header, person], { business, computer, numberedEmployee }) => {
-    await publishTestEmployee(business, { externalId: '1001', email: 'priya@cafe.example' });
+])('matches an employee by %s', async ([header, person], { business, cli, numberedEmployee }) => {
+  await publishTestEmployee(business, { externalId: '1001', email: 'priya@cafe.example' });
 
-    await syncRoster(computer, [person], header);
+  await syncRoster(cli, [person], header);
 
-    expect(await listRosteredShifts(numberedEmployee)).toHaveLength(1);
-  },
-);
+  expect(await listRosteredShifts(numberedEmployee)).toHaveLength(1);
+});
 
-it('asks about a name that two employees have', async ({ business, computer }) => {
+it('asks about a name that two employees have', async ({ business, cli }) => {
   await publishTestEmployee(business, { externalId: '1002' });
 
-  const { details } = await syncRoster(computer, ['Priya Nair']);
+  const { details } = await syncRoster(cli, ['Priya Nair']);
 
   expect(details[0]).toBe('More than one employee could be "Priya Nair". Who is it?');
 });
 
 it('asks when the name and the e-mail address match different employees', async ({
   business,
-  computer,
+  cli,
 }) => {
   await publishTestEmployee(business, {
     externalId: '1002',
@@ -48,57 +45,51 @@ it('asks when the name and the e-mail address match different employees', async 
     email: 'tom@cafe.example',
   });
 
-  const { details } = await syncRoster(computer, ['Priya Nair,tom@cafe.example'], 'Name,Email');
+  const { details } = await syncRoster(cli, ['Priya Nair,tom@cafe.example'], 'Name,Email');
 
   expect(details[0]).toContain('More than one employee could be');
 });
 
 describe('a name without an exact match', () => {
-  it('excludes only its own rows', async ({ computer }) => {
-    expect(await syncRoster(computer, ['Priya Nair', 'Priya'])).toMatchObject({
+  it('excludes only its own rows', async ({ cli }) => {
+    expect(await syncRoster(cli, ['Priya Nair', 'Priya'])).toMatchObject({
       exitCode: 1,
       summary: expect.stringMatching(/1 shift added.* The other rows wait on 1 question/),
       details: expect.arrayContaining(['Row 3', expect.stringMatching(/^Priya Nair \(1001\): /)]),
     });
   });
 
-  it('does not cancel the stored shift of an excluded row', async ({
-    computer,
-    numberedEmployee,
-  }) => {
-    await syncRoster(computer, ['Priya Nair', 'Priya Nair']);
+  it('does not cancel the stored shift of an excluded row', async ({ cli, numberedEmployee }) => {
+    await syncRoster(cli, ['Priya Nair', 'Priya Nair']);
 
-    await syncRoster(computer, ['Priya Nair', 'Priya Niar']);
+    await syncRoster(cli, ['Priya Nair', 'Priya Niar']);
 
     expect(await listRosteredShifts(numberedEmployee)).toHaveLength(2);
   });
 
-  it('has the remembered employee in the next file', async ({ computer, numberedEmployee }) => {
-    await syncRoster(computer, ['Pri']);
-    await answerQuestion(computer, '1001');
+  it('has the remembered employee in the next file', async ({ cli, numberedEmployee }) => {
+    await syncRoster(cli, ['Pri']);
+    await answerQuestion(cli, '1001');
 
-    await syncRoster(computer, ['Pri', 'pri']);
+    await syncRoster(cli, ['Pri', 'pri']);
 
     expect(await listRosteredShifts(numberedEmployee)).toHaveLength(2);
   });
 
-  it('is skipped and mentioned in the next file after the answer skip', async ({ computer }) => {
-    await syncRoster(computer, ['Priya Nair', 'Agency temp']);
-    await answerQuestion(computer, 'skip');
+  it('is skipped with a note in the next file after the answer skip', async ({ cli }) => {
+    await syncRoster(cli, ['Priya Nair', 'Agency temp']);
+    await answerQuestion(cli, 'skip');
 
-    expect(await syncRoster(computer, ['Priya Nair', 'Agency temp'])).toMatchObject({
+    expect(await syncRoster(cli, ['Priya Nair', 'Agency temp'])).toMatchObject({
       exitCode: 0,
       details: ['Skipped the rows of "Agency temp", as you answered.'],
     });
   });
 
-  it('is published once an employees file adds the person', async ({ computer }) => {
-    await syncRoster(computer, ['Priya Nair', 'Tom Okafor']);
+  it('is published once an employees file adds the person', async ({ cli }) => {
+    await syncRoster(cli, ['Priya Nair', 'Tom Okafor']);
 
-    const { details } = await computer.syncFile('employees.csv', [
-      EMPLOYEES_HEADER,
-      '1002,Tom,Okafor',
-    ]);
+    const { details } = await cli.syncFile('employees.csv', [EMPLOYEES_HEADER, '1002,Tom,Okafor']);
 
     expect(details).toEqual(['roster.csv: 1 shift added, 0 changed, 0 cancelled, 1 unchanged.']);
   });

@@ -24,13 +24,13 @@ const WEEKDAYS = [
   ...listDates({ from: '2027-03-01', to: '2027-03-05' }),
 ];
 
-async function runSuccessfully(computer, ...commandArguments) {
-  expect(await computer.runProcess(commandArguments)).toMatchObject({ exitCode: 0 });
+async function runSuccessfully(cli, ...commandArguments) {
+  expect(await cli.runProcess(commandArguments)).toMatchObject({ exitCode: 0 });
 }
 
 /** Activates with the code that follows `username` on the invitation page. */
-async function activateFromInvitation({ api, business, computer }, username) {
-  const page = computer.readFile(`invitations/${computer.listFiles('invitations')[0]}`);
+async function activateFromInvitation({ api, business, cli }, username) {
+  const page = cli.readFile(`invitations/${cli.listFiles('invitations')[0]}`);
   const [, activationCode] = new RegExp(
     `>${username}<.*?Activation code</dt>\\s*<dd[^>]*>([^<]+)`,
     's',
@@ -49,30 +49,30 @@ async function activateFromInvitation({ api, business, computer }, username) {
 it('exports a fortnight, and then only the difference that a late event makes', async ({
   api,
   business,
-  computer,
+  cli,
 }) => {
-  computer.writeFile('inbox/employees.csv', [
+  cli.writeFile('inbox/employees.csv', [
     'Employee number,First name,Last name,Role,Default break minutes',
     '1001,Priya,Nair,employee,30',
     '1003,Grace,Chen,manager,',
   ]);
-  computer.writeFile('inbox/roster.csv', [
+  cli.writeFile('inbox/roster.csv', [
     'Employee number,Date,Start,End,Role,Location',
     ...WEEKDAYS.map((date) => `1001,${date},9am,5pm,Barista,Harbour St`),
     '1003,2027-03-06,9am,5pm,Manager,Harbour St',
   ]);
-  await runSuccessfully(computer, 'sync');
-  await runSuccessfully(computer, 'invite');
-  const employee = await activateFromInvitation({ api, business, computer }, '1001');
-  const manager = await activateFromInvitation({ api, business, computer }, '1003');
+  await runSuccessfully(cli, 'sync');
+  await runSuccessfully(cli, 'invite');
+  const employee = await activateFromInvitation({ api, business, cli }, '1001');
+  const manager = await activateFromInvitation({ api, business, cli }, '1003');
 
   const shifts = await listShifts(employee, '2027-02-22', '2027-03-07');
   for (const [index, date] of WEEKDAYS.entries())
     await syncWorkPeriod(employee, { date, shiftId: shifts[index].id });
   await postCorrectionDecision(manager, await submitCorrection(employee, { date: '2027-02-22' }));
-  await runSuccessfully(computer, 'export', '--from', '2027-02-22', '--to', '2027-03-07');
+  await runSuccessfully(cli, 'export', '--from', '2027-02-22', '--to', '2027-03-07');
 
-  expect(importOutbox(computer)).toMatchObject({
+  expect(importOutbox(cli)).toMatchObject({
     timesheets: [
       { Date: '2027-02-22', Hours: '8.0000' },
       ...WEEKDAYS.slice(1).map((date) => ({ Date: date, Hours: '7.5000' })),
@@ -93,9 +93,9 @@ it('exports a fortnight, and then only the difference that a late event makes', 
     end: '20:15',
     capturedOffline: true,
   });
-  await runSuccessfully(computer, 'export', '--from', '2027-03-08', '--to', '2027-03-21');
+  await runSuccessfully(cli, 'export', '--from', '2027-03-08', '--to', '2027-03-21');
 
-  expect(importOutbox(computer)).toMatchObject({
+  expect(importOutbox(cli)).toMatchObject({
     timesheets: [{ Date: '2027-03-05', Hours: '2.2500', 'Worked minutes': '585', Revision: '2' }],
     'revised-work-periods': [
       { Start: '2027-03-05T09:00:00+11:00' },
@@ -105,22 +105,22 @@ it('exports a fortnight, and then only the difference that a late event makes', 
   });
 });
 
-it('applies the decisions in a requests file from the outbox', async ({ computer, employee }) => {
+it('applies the decisions in a requests file from the outbox', async ({ cli, employee }) => {
   await requestAddressChange(employee);
   await requestShift(employee, await publishAvailableShift(employee));
-  await runSuccessfully(computer, 'sync');
+  await runSuccessfully(cli, 'sync');
 
-  const [detailChange, shiftRequest] = importOutbox(computer).requests;
+  const [detailChange, shiftRequest] = importOutbox(cli).requests;
   const decisions = [
     { ...detailChange, Decision: 'no', Reason: 'Add the postcode' },
     { ...shiftRequest, Decision: 'yes' },
   ];
-  computer.writeFile('inbox/requests.csv', Papa.unparse(decisions));
-  await runSuccessfully(computer, 'sync');
+  cli.writeFile('inbox/requests.csv', Papa.unparse(decisions));
+  await runSuccessfully(cli, 'sync');
 
   expect(await listItems(employee, '/detail-changes')).toMatchObject([
     { status: 'rejected', reason: 'Add the postcode' },
   ]);
   expect(await listUpcomingShifts(employee)).toMatchObject([{ status: 'rostered' }]);
-  expect(importOutbox(computer)).toEqual({});
+  expect(importOutbox(cli)).toEqual({});
 });

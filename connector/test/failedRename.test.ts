@@ -24,26 +24,23 @@ function lockFile(fileName, maxFailureCount = Infinity) {
   return () => setRename(rename);
 }
 
-it('retries a ledger rename', async ({ computer, employee }) => {
+it('retries a ledger rename', async ({ cli, employee }) => {
   await syncWorkPeriod(employee);
   lockFile('2027-03-08.json', 1);
 
-  const { exitCode } = await computer.runCommand(EXPORT_ARGUMENTS);
+  const { exitCode } = await cli.runCommand(EXPORT_ARGUMENTS);
 
   expect(exitCode).toBe(0);
 });
 
-it("reports the whole batch's totals after a partly renamed ledger", async ({
-  computer,
-  employee,
-}) => {
+it("reports the whole batch's totals after a partly renamed ledger", async ({ cli, employee }) => {
   await syncWorkPeriod(employee);
   await syncWorkPeriod(employee, { date: '2027-03-09' });
   const unlockFile = lockFile('2027-03-09.json');
-  expect(await computer.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 1 });
+  expect(await cli.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 1 });
   unlockFile();
 
-  const { resultLines } = await computer.runCommand(EXPORT_ARGUMENTS);
+  const { resultLines } = await cli.runCommand(EXPORT_ARGUMENTS);
 
   expect(resultLines).toContain('Exported 15.0000 hours in 2 timesheets.');
 });

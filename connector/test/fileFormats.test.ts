@@ -4,34 +4,34 @@ import { EMPLOYEES_FILE } from './support/employeeFiles';
 import { it } from './support/fixtures';
 
 describe('unreadable files', () => {
-  it('rejects an unknown name', async ({ computer }) => {
-    expect(await computer.syncFile('staff.csv', EMPLOYEES_FILE)).toMatchObject({
+  it('rejects an unknown name', async ({ cli }) => {
+    expect(await cli.syncFile('staff.csv', EMPLOYEES_FILE)).toMatchObject({
       exitCode: 1,
       details: [expect.stringContaining('must start with employees, sites, roster')],
     });
   });
 
-  it('rejects a file over 20 MB', async ({ computer }) => {
-    const { details } = await computer.syncFile('employees.csv', Buffer.alloc(20 * 2 ** 20 + 1));
+  it('rejects a file over 20 MB', async ({ cli }) => {
+    const { details } = await cli.syncFile('employees.csv', Buffer.alloc(20 * 2 ** 20 + 1));
 
     expect(details).toEqual(['The file is over 20 MB. Split it into smaller files.']);
   });
 });
 
 describe('connector.json', () => {
-  it('updates the business', async ({ computer, connector }) => {
-    computer.writeConfiguration({ business: { defaultBreakThresholdMinutes: 300 } });
+  it('updates the business', async ({ cli, connector }) => {
+    cli.writeConfiguration({ business: { defaultBreakThresholdMinutes: 300 } });
 
-    await computer.runCommand(['sync']);
+    await cli.runCommand(['sync']);
 
     const { body } = await connector.get('/connector/business');
     expect(body.defaultBreakThresholdMinutes).toBe(300);
   });
 
-  it('does not update the business in a dry run', async ({ computer, connector }) => {
-    computer.writeConfiguration({ business: { defaultBreakThresholdMinutes: 300 } });
+  it('does not update the business in a dry run', async ({ cli, connector }) => {
+    cli.writeConfiguration({ business: { defaultBreakThresholdMinutes: 300 } });
 
-    await computer.runCommand(['sync', '--dry-run']);
+    await cli.runCommand(['sync', '--dry-run']);
 
     const { body } = await connector.get('/connector/business');
     expect(body.defaultBreakThresholdMinutes).toBe(0);
@@ -42,10 +42,10 @@ describe('connector.json', () => {
     ['{"encoding": "ansi"}', 'encoding: must be an encoding'],
     ['{"dateorder": "DMY"}', '"dateorder"'],
     ['{"columnMap": {"Staff ID": "Number"}}', '"Number" is not one of'],
-  ])('stops on %s', async ([content, expectedError], { computer }) => {
-    computer.writeFile('connector.json', content);
+  ])('exits with 1 on %s', async ([content, expectedError], { cli }) => {
+    cli.writeFile('connector.json', content);
 
-    expect(await computer.runCommand(['sync'])).toMatchObject({
+    expect(await cli.runCommand(['sync'])).toMatchObject({
       exitCode: 1,
       statusLines: [expect.stringContaining(expectedError)],
     });

@@ -14,8 +14,8 @@ function listProblems(manager) {
   return listItems(manager, '/file-problems');
 }
 
-it('reports a failed file without its values', async ({ computer, manager }) => {
-  await computer.syncFile('roster.csv', buildRoster('9999'));
+it('reports a failed file without its values', async ({ cli, manager }) => {
+  await cli.syncFile('roster.csv', buildRoster('9999'));
 
   expect(await listProblems(manager)).toMatchObject([
     {
@@ -26,49 +26,49 @@ it('reports a failed file without its values', async ({ computer, manager }) => 
   ]);
 });
 
-it('reports a file that waits for an answer', async ({ computer, manager }) => {
-  await computer.syncFile('roster.csv', [ROSTER_HEADER, '1001,15/3/2027,1:00,5:00,Barista,Quay']);
+it('reports a file that waits for an answer', async ({ cli, manager }) => {
+  await cli.syncFile('roster.csv', [ROSTER_HEADER, '1001,15/3/2027,1:00,5:00,Barista,Quay']);
 
   expect(await listProblems(manager)).toMatchObject([
     { status: 'waiting', description: '1 question to answer' },
   ]);
 });
 
-it('reports nothing in a dry run', async ({ computer, manager }) => {
-  await computer.syncFile('roster.csv', buildRoster('9999'), '--dry-run');
+it('reports nothing in a dry run', async ({ cli, manager }) => {
+  await cli.syncFile('roster.csv', buildRoster('9999'), '--dry-run');
 
   expect(await listProblems(manager)).toEqual([]);
 });
 
-it('reports a file that fails every night once', async ({ computer, manager }) => {
-  await computer.syncFile('roster.csv', buildRoster('9999'));
+it('reports a file that fails every night once', async ({ cli, manager }) => {
+  await cli.syncFile('roster.csv', buildRoster('9999'));
 
-  await computer.syncFile('roster.csv', buildRoster('9999'));
+  await cli.syncFile('roster.csv', buildRoster('9999'));
 
   expect(await listProblems(manager)).toHaveLength(1);
 });
 
-it('clears the report when a later file succeeds', async ({ computer, manager }) => {
-  await computer.syncFile('roster.csv', buildRoster('9999'));
+it('clears the report when a later file succeeds', async ({ cli, manager }) => {
+  await cli.syncFile('roster.csv', buildRoster('9999'));
 
-  await computer.syncFile('roster fixed.csv', buildRoster('1001'));
+  await cli.syncFile('roster fixed.csv', buildRoster('1001'));
 
   expect(await listProblems(manager)).toEqual([]);
 });
 
-it("keeps the report when another location's file succeeds", async ({ computer, manager }) => {
-  await computer.syncFile('roster-quay.csv', buildRoster('9999'));
+it("keeps the report when another location's file succeeds", async ({ cli, manager }) => {
+  await cli.syncFile('roster-quay.csv', buildRoster('9999'));
 
-  await computer.syncFile('roster-wharf.csv', buildRoster('1001', 'Wharf'));
+  await cli.syncFile('roster-wharf.csv', buildRoster('1001', 'Wharf'));
 
   expect(await listProblems(manager)).toHaveLength(1);
 });
 
-it('clears the report when the file is deleted', async ({ computer, manager }) => {
-  await computer.syncFile('roster.csv', buildRoster('9999'));
-  rmSync(computer.getPath('failed/roster.csv'));
+it('clears the report when the file is deleted', async ({ cli, manager }) => {
+  await cli.syncFile('roster.csv', buildRoster('9999'));
+  rmSync(cli.getPath('failed/roster.csv'));
 
-  await computer.runCommand(['sync']);
+  await cli.runCommand(['sync']);
 
   expect(await listProblems(manager)).toEqual([]);
 });

@@ -25,15 +25,15 @@ function failNextRead(fileName) {
   });
 }
 
-function copySamples(computer, directory = 'samples') {
-  cpSync(join(DEV_DIRECTORY, directory), computer.getPath('inbox'), { recursive: true });
+function copySamples(cli, directory = 'samples') {
+  cpSync(join(DEV_DIRECTORY, directory), cli.getPath('inbox'), { recursive: true });
 }
 
 describe('sync', () => {
-  it('publishes the sample files in the order of their kinds', async ({ computer }) => {
-    copySamples(computer);
+  it('publishes the sample files in the order of their kinds', async ({ cli }) => {
+    copySamples(cli);
 
-    expect(await computer.runCommand(['sync'])).toMatchObject({
+    expect(await cli.runCommand(['sync'])).toMatchObject({
       exitCode: 0,
       resultLines: [
         'employees.csv: 13 employees added, 0 changed, 0 cancelled, 0 unchanged.',
@@ -46,12 +46,12 @@ describe('sync', () => {
     });
   });
 
-  it('publishes the samples of other shapes', async ({ computer }) => {
-    copySamples(computer);
-    await computer.runCommand(['sync']);
-    copySamples(computer, 'samples/other-shapes');
+  it('publishes the samples of other shapes', async ({ cli }) => {
+    copySamples(cli);
+    await cli.runCommand(['sync']);
+    copySamples(cli, 'samples/other-shapes');
 
-    const { resultLines } = await computer.runCommand(['sync']);
+    const { resultLines } = await cli.runCommand(['sync']);
 
     expect(
       resultLines
@@ -66,72 +66,72 @@ describe('sync', () => {
     ]);
   });
 
-  it('publishes the oldest file of a kind first', async ({ computer, connector }) => {
-    computer.writeFile('inbox/Employees A.csv', [EMPLOYEES_HEADER, '1001,Priya,Newer']);
-    computer.writeFile('inbox/Employees B.csv', [EMPLOYEES_HEADER, '1001,Priya,Older']);
-    utimesSync(computer.getPath('inbox/Employees B.csv'), 1000, 1000);
+  it('publishes the oldest file of a kind first', async ({ cli, connector }) => {
+    cli.writeFile('inbox/Employees A.csv', [EMPLOYEES_HEADER, '1001,Priya,Newer']);
+    cli.writeFile('inbox/Employees B.csv', [EMPLOYEES_HEADER, '1001,Priya,Older']);
+    utimesSync(cli.getPath('inbox/Employees B.csv'), 1000, 1000);
 
-    await computer.runCommand(['sync']);
+    await cli.runCommand(['sync']);
 
     expect(await listEmployees(connector)).toMatchObject([{ lastName: 'Newer' }]);
   });
 
-  it('moves a file to processed without overwriting an earlier one', async ({ computer }) => {
-    await computer.syncFile('employees.csv', EMPLOYEES_FILE);
+  it('moves a file to processed without overwriting an earlier one', async ({ cli }) => {
+    await cli.syncFile('employees.csv', EMPLOYEES_FILE);
 
-    await computer.syncFile('employees.csv', EMPLOYEES_FILE);
+    await cli.syncFile('employees.csv', EMPLOYEES_FILE);
 
-    expect(computer.listFiles('inbox')).toEqual([]);
-    expect(computer.listFiles('processed')).toEqual(['employees (2).csv', 'employees.csv']);
+    expect(cli.listFiles('inbox')).toEqual([]);
+    expect(cli.listFiles('processed')).toEqual(['employees (2).csv', 'employees.csv']);
   });
 
-  it('publishes no row of a file that has an error', async ({ computer, connector }) => {
-    await computer.syncFile('employees.csv', INVALID_FILE);
+  it('publishes no row of a file that has an error', async ({ cli, connector }) => {
+    await cli.syncFile('employees.csv', INVALID_FILE);
 
     expect(await listEmployees(connector)).toEqual([]);
   });
 
-  it('moves a rejected file to failed, beside a report of every error', async ({ computer }) => {
+  it('moves a rejected file to failed, beside a report of every error', async ({ cli }) => {
     const rows = Array.from({ length: 12 }, (_, index) => `${index},,Li`);
 
-    await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, ...rows]);
+    await cli.syncFile('employees.csv', [EMPLOYEES_HEADER, ...rows]);
 
-    expect(computer.listFiles('failed')).toEqual(['employees.csv', 'employees.csv.errors.txt']);
-    expect(computer.readFile('failed/employees.csv.errors.txt').match(/^Row/gm)).toHaveLength(12);
+    expect(cli.listFiles('failed')).toEqual(['employees.csv', 'employees.csv.errors.txt']);
+    expect(cli.readFile('failed/employees.csv.errors.txt').match(/^Row/gm)).toHaveLength(12);
   });
 
-  it('continues after a rejected file and exits with 1', async ({ computer }) => {
-    computer.writeFile('inbox/employees-1.csv', INVALID_FILE);
+  it('continues after a rejected file and exits with 1', async ({ cli }) => {
+    cli.writeFile('inbox/employees-1.csv', INVALID_FILE);
 
-    const { exitCode } = await computer.syncFile('employees-2.csv', EMPLOYEES_FILE);
+    const { exitCode } = await cli.syncFile('employees-2.csv', EMPLOYEES_FILE);
 
     expect(exitCode).toBe(1);
-    expect(computer.listFiles('processed')).toEqual(['employees-2.csv']);
+    expect(cli.listFiles('processed')).toEqual(['employees-2.csv']);
   });
 
   it.for(['~$roster.xlsx', 'Thumbs.db', 'roster.tmp', 'roster.csv.errors.txt'])(
     'ignores %s',
-    async (fileName, { computer }) => {
-      await computer.syncFile(fileName, '');
+    async (fileName, { cli }) => {
+      await cli.syncFile(fileName, '');
 
-      expect(computer.listFiles('inbox')).toEqual([fileName]);
+      expect(cli.listFiles('inbox')).toEqual([fileName]);
     },
   );
 
-  it('shows progress for a large file', async ({ computer }) => {
+  it('shows progress for a large file', async ({ cli }) => {
     const rows = Array.from({ length: 1000 }, (_, index) => `${index},Jo,Li`);
-    computer.writeFile('inbox/employees.csv', [EMPLOYEES_HEADER, ...rows]);
+    cli.writeFile('inbox/employees.csv', [EMPLOYEES_HEADER, ...rows]);
 
-    const { statusLines } = await computer.runCommand(['sync']);
+    const { statusLines } = await cli.runCommand(['sync']);
 
     expect(statusLines).toEqual(['Publishing 1,000 employees from employees.csv...']);
   });
 
-  it('follows nextCursor when it loads employees', async ({ computer }) => {
+  it('follows nextCursor when it loads employees', async ({ cli }) => {
     const rows = Array.from({ length: 1200 }, (_, index) => `${1000 + index},Jo,Li`);
-    await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, ...rows]);
+    await cli.syncFile('employees.csv', [EMPLOYEES_HEADER, ...rows]);
 
-    const { summary } = await computer.syncFile('balances.csv', [
+    const { summary } = await cli.syncFile('balances.csv', [
       'Employee number,Type,Hours,As of',
       '2199,Annual leave,76,7/3/27',
     ]);
@@ -141,22 +141,22 @@ describe('sync', () => {
 });
 
 describe('sync --dry-run', () => {
-  it('counts the shifts of employees who are only in the inbox', async ({ computer }) => {
-    copySamples(computer);
+  it('counts the shifts of employees who are only in the inbox', async ({ cli }) => {
+    copySamples(cli);
 
-    const { exitCode, resultLines } = await computer.runCommand(['sync', '--dry-run']);
+    const { exitCode, resultLines } = await cli.runCommand(['sync', '--dry-run']);
 
     expect(exitCode).toBe(0);
     expect(resultLines).toContainEqual(expect.stringContaining('43 shifts would be added'));
   });
 
-  it('publishes nothing and moves nothing', async ({ computer, connector }) => {
-    computer.writeFile('inbox/employees-1.csv', INVALID_FILE);
+  it('publishes nothing and moves nothing', async ({ cli, connector }) => {
+    cli.writeFile('inbox/employees-1.csv', INVALID_FILE);
 
-    await computer.syncFile('employees-2.csv', EMPLOYEES_FILE, '--dry-run');
+    await cli.syncFile('employees-2.csv', EMPLOYEES_FILE, '--dry-run');
 
     expect(await listEmployees(connector)).toEqual([]);
-    expect(computer.listFiles('inbox')).toEqual(['employees-1.csv', 'employees-2.csv']);
+    expect(cli.listFiles('inbox')).toEqual(['employees-1.csv', 'employees-2.csv']);
   });
 });
 
@@ -164,20 +164,20 @@ describe('a file that another program is using', () => {
   it.for([
     ['read', () => failNextRead('employees.csv')],
     ['moved', () => vi.mocked(rename).mockRejectedValueOnce(LOCKED_FILE_ERROR)],
-  ])('is retried on the next pass when it cannot be %s', async ([, lockFile], { computer }) => {
+  ])('is retried on the next pass when it cannot be %s', async ([, lockFile], { cli }) => {
     lockFile();
 
-    const firstPass = await computer.syncFile('employees.csv', EMPLOYEES_FILE);
-    await computer.runCommand(['sync']);
+    const firstPass = await cli.syncFile('employees.csv', EMPLOYEES_FILE);
+    await cli.runCommand(['sync']);
 
     expect(firstPass).toMatchObject({
       exitCode: 0,
       summary: expect.stringContaining('open in another program'),
     });
-    expect(computer.listFiles('processed')).toEqual(['employees.csv']);
+    expect(cli.listFiles('processed')).toEqual(['employees.csv']);
   });
 
-  it('fails an upload, which no later pass would retry', async ({ computer }) => {
+  it('fails an upload, which no later pass would retry', async ({ cli }) => {
     const source = {
       name: 'employees.csv',
       kind: findFileKind('employees'),
@@ -185,38 +185,35 @@ describe('a file that another program is using', () => {
     };
     vi.mocked(rename).mockRejectedValueOnce(LOCKED_FILE_ERROR);
 
-    const result = computer.runInSession((session) => sendFile(session, source).next());
+    const result = cli.runInSession((session) => sendFile(session, source).next());
 
     await expect(result).rejects.toThrow('send this one again');
   });
 
-  it('blocks the files that may depend on the locked file', async ({ computer }) => {
-    copySamples(computer);
+  it('blocks the files that may depend on the locked file', async ({ cli }) => {
+    copySamples(cli);
     failNextRead('employees.csv');
 
-    const { resultLines } = await computer.runCommand(['sync']);
+    const { resultLines } = await cli.runCommand(['sync']);
 
     expect(resultLines).toContain(
       'leave.csv: left in the inbox for next time, because employees.csv has to go first.',
     );
   });
 
-  it('stays in the inbox when it is replaced during publishing', async ({
-    computer,
-    connector,
-  }) => {
+  it('stays in the inbox when it is replaced during publishing', async ({ cli, connector }) => {
     const counts = { addedCount: 1, changedCount: 0, cancelledCount: 0, unchangedCount: 0 };
     const server = await startStubServer(
       interceptWrites(connector, (_request, response) => {
-        computer.writeFile('inbox/employees.csv', [...EMPLOYEES_FILE, '1002,Tom,Okafor']);
+        cli.writeFile('inbox/employees.csv', [...EMPLOYEES_FILE, '1002,Tom,Okafor']);
         response.end(JSON.stringify(counts));
       }),
     );
-    computer.writeFile('inbox/employees.csv', EMPLOYEES_FILE);
+    cli.writeFile('inbox/employees.csv', EMPLOYEES_FILE);
 
-    const { resultLines } = await computer.runCommand(['sync'], server);
+    const { resultLines } = await cli.runCommand(['sync'], server);
 
     expect(resultLines).toContainEqual(expect.stringContaining('still being saved'));
-    expect(computer.listFiles('inbox')).toEqual(['employees.csv']);
+    expect(cli.listFiles('inbox')).toEqual(['employees.csv']);
   });
 });

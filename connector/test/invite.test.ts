@@ -5,24 +5,24 @@ import { itWithEmployee as it } from './support/fixtures';
 
 const PAGE_PATH = 'invitations/invitations-2027-03-10.html';
 
-function listInvitedNames(computer) {
-  return computer.readFile(PAGE_PATH).match(/(?<=<h2>).*(?=<\/h2>)/g);
+function listInvitedNames(cli) {
+  return cli.readFile(PAGE_PATH).match(/(?<=<h2>).*(?=<\/h2>)/g);
 }
 
-it('invites only current employees who have not activated', async ({ business, computer }) => {
+it('invites only current employees who have not activated', async ({ business, cli }) => {
   await publishTestEmployee(business, { externalId: '2', firstName: 'Tom', lastName: 'Okafor' });
   await publishTestEmployee(business, { externalId: '3', employmentEndDate: '2027-03-09' });
   await publishTestEmployee(business, { externalId: '4', isSuspended: true });
 
-  await computer.runCommand(['invite']);
+  await cli.runCommand(['invite']);
 
-  expect(listInvitedNames(computer)).toEqual(['Tom Okafor']);
+  expect(listInvitedNames(cli)).toEqual(['Tom Okafor']);
 });
 
-it('prints a code that activates the account', async ({ api, business, computer }) => {
+it('prints a code that activates the account', async ({ api, business, cli }) => {
   await publishTestEmployee(business, { externalId: '2' });
-  await computer.runCommand(['invite']);
-  const [businessCode, username, activationCode] = computer
+  await cli.runCommand(['invite']);
+  const [businessCode, username, activationCode] = cli
     .readFile(PAGE_PATH)
     .match(/(?<=<dd>).*(?=<\/dd>)/g);
 
@@ -36,29 +36,29 @@ it('prints a code that activates the account', async ({ api, business, computer 
   expect(response.status).toBe(200);
 });
 
-it('escapes names', async ({ business, computer }) => {
+it('escapes names', async ({ business, cli }) => {
   await publishTestEmployee(business, { externalId: '2', firstName: '<b>Jo', lastName: '& Li' });
 
-  await computer.runCommand(['invite']);
+  await cli.runCommand(['invite']);
 
-  expect(listInvitedNames(computer)).toEqual(['&lt;b&gt;Jo &amp; Li']);
+  expect(listInvitedNames(cli)).toEqual(['&lt;b&gt;Jo &amp; Li']);
 });
 
-it('invites an activated employee by number', async ({ computer }) => {
-  await computer.runCommand(['invite', '--employee-number', '1001']);
+it('invites an activated employee by number', async ({ cli }) => {
+  await cli.runCommand(['invite', '--employee-number', '1001']);
 
-  expect(listInvitedNames(computer)).toEqual(['Priya Nair']);
+  expect(listInvitedNames(cli)).toEqual(['Priya Nair']);
 });
 
-it('rejects an unknown employee number', async ({ computer }) => {
-  expect(await computer.runCommand(['invite', '--employee-number', '9'])).toMatchObject({
+it('rejects an unknown employee number', async ({ cli }) => {
+  expect(await cli.runCommand(['invite', '--employee-number', '9'])).toMatchObject({
     exitCode: 1,
     statusLines: ['No employee has the number 9.'],
   });
 });
 
-it('reports that every employee has activated', async ({ computer }) => {
-  expect(await computer.runCommand(['invite'])).toMatchObject({
+it('reports that every employee has activated', async ({ cli }) => {
+  expect(await cli.runCommand(['invite'])).toMatchObject({
     exitCode: 0,
     resultLines: ['Every current employee has activated, so there is nobody to invite.'],
   });

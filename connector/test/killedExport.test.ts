@@ -35,12 +35,12 @@ const STEPS = [
 ];
 
 /** Exports one date in the pay period and one before it, with rules and a layout. */
-async function runExportUntilStep(computer, employee, stepNumber) {
+async function runExportUntilStep(cli, employee, stepNumber) {
   await syncWorkPeriod(employee, { date: '2027-03-07' });
   await syncWorkPeriod(employee);
-  writePayRules(computer, { categories: [ORDINARY] });
-  computer.writeConfiguration({ payroll: { layout: 'myob' } });
-  return computer.runProcess(EXPORT_ARGUMENTS, {
+  writePayRules(cli, { categories: [ORDINARY] });
+  cli.writeConfiguration({ payroll: { layout: 'myob' } });
+  return cli.runProcess(EXPORT_ARGUMENTS, {
     NODE_OPTIONS: '--import tsx --import ./connector/test/support/killAfterStep.ts',
     KILL_AFTER_STEP: String(stepNumber),
   });
@@ -48,17 +48,17 @@ async function runExportUntilStep(computer, employee, stepNumber) {
 
 it.concurrent.for(STEPS)(
   'delivers every record, and a later correction, once when killed after %s',
-  async (step, { computer, employee, manager, expect }) => {
-    const { exitCode } = await runExportUntilStep(computer, employee, STEPS.indexOf(step) + 1);
-    const imports = [importOutbox(computer)];
+  async (step, { cli, employee, manager, expect }) => {
+    const { exitCode } = await runExportUntilStep(cli, employee, STEPS.indexOf(step) + 1);
+    const imports = [importOutbox(cli)];
     // Makes the killed run's lock stale without waiting.
-    utimesSync(computer.getPath('.connector.lock'), 0, 0);
+    utimesSync(cli.getPath('.connector.lock'), 0, 0);
 
-    await computer.runCommand(EXPORT_ARGUMENTS);
-    imports.push(importOutbox(computer));
+    await cli.runCommand(EXPORT_ARGUMENTS);
+    imports.push(importOutbox(cli));
     await submitCorrection(manager, { employeeId: employee.id });
-    await computer.runCommand(EXPORT_ARGUMENTS);
-    imports.push(importOutbox(computer));
+    await cli.runCommand(EXPORT_ARGUMENTS);
+    imports.push(importOutbox(cli));
 
     const listRows = (prefix) => imports.flatMap((rowsByPrefix) => rowsByPrefix[prefix] ?? []);
     expect(exitCode).toBeNull();
@@ -76,11 +76,11 @@ it.concurrent.for(STEPS)(
 );
 
 it('exits normally when the kill step is past the last of STEPS', async ({
-  computer,
+  cli,
   employee,
   expect,
 }) => {
-  const { exitCode } = await runExportUntilStep(computer, employee, STEPS.length + 1);
+  const { exitCode } = await runExportUntilStep(cli, employee, STEPS.length + 1);
 
   expect(exitCode).toBe(0);
 });

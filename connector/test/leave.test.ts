@@ -15,33 +15,33 @@ function listLeaveBlocks(employee) {
 }
 
 describe('leave file', () => {
-  it('moves leave by its Leave ID', async ({ computer, numberedEmployee }) => {
-    await computer.syncFile('leave.csv', [`Leave ID,${HEADER}`, `L1,${buildRow(15)}`]);
+  it('moves leave by its Leave ID', async ({ cli, numberedEmployee }) => {
+    await cli.syncFile('leave.csv', [`Leave ID,${HEADER}`, `L1,${buildRow(15)}`]);
 
-    await computer.syncFile('leave.csv', [`Leave ID,${HEADER}`, `L1,${buildRow(22)}`]);
-
-    expect(await listLeaveBlocks(numberedEmployee)).toMatchObject([{ start: '2027-03-22' }]);
-  });
-
-  it("moves leave within the range in the file's name", async ({ computer, numberedEmployee }) => {
-    await computer.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(15)]);
-
-    await computer.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(22)]);
+    await cli.syncFile('leave.csv', [`Leave ID,${HEADER}`, `L1,${buildRow(22)}`]);
 
     expect(await listLeaveBlocks(numberedEmployee)).toMatchObject([{ start: '2027-03-22' }]);
   });
 
-  it('cancels a row that is marked Cancelled', async ({ computer }) => {
+  it("moves leave within the range in the file's name", async ({ cli, numberedEmployee }) => {
+    await cli.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(15)]);
+
+    await cli.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(22)]);
+
+    expect(await listLeaveBlocks(numberedEmployee)).toMatchObject([{ start: '2027-03-22' }]);
+  });
+
+  it('cancels a row that is marked Cancelled', async ({ cli }) => {
     const header = `Leave ID,${HEADER},Cancelled`;
-    await computer.syncFile('leave.csv', [header, `L1,${buildRow(15)},`]);
+    await cli.syncFile('leave.csv', [header, `L1,${buildRow(15)},`]);
 
-    const { summary } = await computer.syncFile('leave.csv', [header, `L1,${buildRow(15)},Yes`]);
+    const { summary } = await cli.syncFile('leave.csv', [header, `L1,${buildRow(15)},Yes`]);
 
     expect(summary).toContain('1 cancelled');
   });
 
-  it('publishes unavailable times', async ({ computer, numberedEmployee }) => {
-    await computer.syncFile(RANGE_FILE_NAME, [
+  it('publishes unavailable times', async ({ cli, numberedEmployee }) => {
+    await cli.syncFile(RANGE_FILE_NAME, [
       `${HEADER},Start time,End time`,
       '1001,unavailable,Study,15/3/27,19/3/27,8am,12:30 PM',
     ]);
@@ -51,11 +51,11 @@ describe('leave file', () => {
     ]);
   });
 
-  it('lists each change in a dry run', async ({ computer }) => {
-    await computer.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(15), buildRow(22)]);
+  it('lists each change in a dry run', async ({ cli }) => {
+    await cli.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(15), buildRow(22)]);
     const row = '1001,Leave,Annual leave,15/3/27,16/3/27';
 
-    const { details } = await computer.syncFile(RANGE_FILE_NAME, [HEADER, row], '--dry-run');
+    const { details } = await cli.syncFile(RANGE_FILE_NAME, [HEADER, row], '--dry-run');
 
     expect(details.slice(1)).toEqual([
       'Changed: Priya Nair (1001), Annual leave, 15 Mar 2027 to 16 Mar 2027 (was 15 Mar 2027)',
@@ -64,10 +64,10 @@ describe('leave file', () => {
     ]);
   });
 
-  it('asks before it cancels most of the range', async ({ computer }) => {
-    await computer.syncFile(RANGE_FILE_NAME, [HEADER, ...[1, 2, 3, 4, 5, 6].map(buildRow)]);
+  it('asks before it cancels most of the range', async ({ cli }) => {
+    await cli.syncFile(RANGE_FILE_NAME, [HEADER, ...[1, 2, 3, 4, 5, 6].map(buildRow)]);
 
-    const { details } = await computer.syncFile(RANGE_FILE_NAME, [HEADER]);
+    const { details } = await cli.syncFile(RANGE_FILE_NAME, [HEADER]);
 
     expect(details[0]).toMatch(/would cancel 6 of the 6 leave records .* Is it complete\?/);
   });
@@ -97,8 +97,8 @@ describe('leave file', () => {
       ['Employee number,Type,Hours,As of'],
       'start its name with balances',
     ],
-  ])('rejects %s', async ([, fileName, lines, expectedError], { computer }) => {
-    const { details } = await computer.syncFile(fileName, lines);
+  ])('rejects %s', async ([, fileName, lines, expectedError], { cli }) => {
+    const { details } = await cli.syncFile(fileName, lines);
 
     expect(details).toEqual([expect.stringContaining(expectedError)]);
   });

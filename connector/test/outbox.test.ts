@@ -22,10 +22,10 @@ import { it } from './support/fixtures';
 import { EXPORT_ARGUMENTS, runAndImport } from './support/outbox';
 
 describe('sync', () => {
-  it('writes clock events and no timesheets', async ({ computer, employee }) => {
+  it('writes clock events and no timesheets', async ({ cli, employee }) => {
     await syncWorkPeriod(employee);
 
-    const outbox = await runAndImport(computer, ['sync']);
+    const outbox = await runAndImport(cli, ['sync']);
 
     expect(Object.keys(outbox)).toEqual(['clock-events']);
     expect(outbox['clock-events']).toMatchObject([
@@ -35,48 +35,38 @@ describe('sync', () => {
     ]);
   });
 
-  it('writes nothing in a dry run', async ({ computer, employee }) => {
+  it('writes nothing in a dry run', async ({ cli, employee }) => {
     await syncWorkPeriod(employee);
 
-    expect(await runAndImport(computer, ['sync', '--dry-run'])).toEqual({});
+    expect(await runAndImport(cli, ['sync', '--dry-run'])).toEqual({});
   });
 
-  it('delivers the timesheets of an interrupted export', async ({
-    computer,
-    connector,
-    employee,
-  }) => {
+  it('delivers the timesheets of an interrupted export', async ({ cli, connector, employee }) => {
     await syncWorkPeriod(employee);
     await pullBatch(connector, PAY_DAY);
 
-    expect(await runAndImport(computer, ['sync'])).toMatchObject({
+    expect(await runAndImport(cli, ['sync'])).toMatchObject({
       timesheets: [{ Hours: '7.5000' }],
     });
   });
 
-  it('writes posted shifts that a roster file matches by Shift ID', async ({
-    computer,
-    manager,
-  }) => {
+  it('writes posted shifts that a roster file matches by Shift ID', async ({ cli, manager }) => {
     const { id } = await postShift(manager);
-    const outbox = await runAndImport(computer, ['sync']);
+    const outbox = await runAndImport(cli, ['sync']);
 
-    const { summary } = await computer.syncFile(
-      'roster.csv',
-      Papa.unparse(outbox['posted-shifts']),
-    );
+    const { summary } = await cli.syncFile('roster.csv', Papa.unparse(outbox['posted-shifts']));
 
     expect(summary).toBe('roster.csv: 0 shifts added, 1 changed, 0 cancelled, 0 unchanged.');
     expect(await listAvailableShifts(manager)).toMatchObject([{ id }]);
   });
 
-  it('writes a cancelled posted shift to its own file', async ({ computer, manager }) => {
+  it('writes a cancelled posted shift to its own file', async ({ cli, manager }) => {
     const { id } = await postShift(manager);
-    await runAndImport(computer, ['sync']);
+    await runAndImport(cli, ['sync']);
 
     await manager.post(`/posted-shifts/${id}/cancellation`);
 
-    expect(await runAndImport(computer, ['sync'])).toEqual({
+    expect(await runAndImport(cli, ['sync'])).toEqual({
       'cancelled-shifts': [expect.objectContaining({ 'Shift ID': id })],
     });
   });
@@ -84,7 +74,7 @@ describe('sync', () => {
 
 describe('export', () => {
   it("prints each file, named with its batch's date and id", async ({
-    computer,
+    cli,
     connector,
     employee,
   }) => {
@@ -92,7 +82,7 @@ describe('export', () => {
     await syncWorkPeriod(employee);
     const { id } = await pullBatch(connector, PAY_DAY);
 
-    const { resultLines } = await computer.runCommand(EXPORT_ARGUMENTS);
+    const { resultLines } = await cli.runCommand(EXPORT_ARGUMENTS);
 
     expect(resultLines).toEqual([
       `outbox/timesheets-2027-03-10-180000-${id}.csv: 2 timesheets.`,
@@ -105,24 +95,17 @@ describe('export', () => {
     ]);
   });
 
-  it('writes timesheets and work periods in the documented columns', async ({
-    business,
-    computer,
-  }) => {
+  it('writes timesheets and work periods in the documented columns', async ({ business, cli }) => {
     const employee = await createTestEmployee(business, {
       externalId: '1001',
       defaultBreakMinutes: 30,
     });
     await syncWorkPeriod(employee, { start: '09:00:50', end: '17:10:10' });
 
-    await computer.runCommand(EXPORT_ARGUMENTS);
+    await cli.runCommand(EXPORT_ARGUMENTS);
 
-    const names = computer
-      .listFiles('outbox')
-      .filter((name) => /^(timesheets|work-periods)/.test(name));
-    expect(
-      names.flatMap((name) => computer.readFile(`outbox/${name}`).trim().split('\r\n')),
-    ).toEqual([
+    const names = cli.listFiles('outbox').filter((name) => /^(timesheets|work-periods)/.test(name));
+    expect(names.flatMap((name) => cli.readFile(`outbox/${name}`).trim().split('\r\n'))).toEqual([
       'Employee number,Last name,First name,Date,Hours,Worked minutes,Break minutes,Default break,Revision',
       '1001,Nair,Priya,2027-03-08,7.6667,460,30,yes,1',
       'Employee number,Last name,First name,Date,Start,End,Break minutes,Role,Location,Revision',
@@ -131,72 +114,72 @@ describe('export', () => {
   });
 
   it('exports the hours after a batch that sync left unacknowledged', async ({
-    computer,
+    cli,
     connector,
     employee,
   }) => {
     await syncWorkPeriod(employee);
     await pullBatch(connector);
 
-    const outbox = await runAndImport(computer);
+    const outbox = await runAndImport(cli);
 
     expect(outbox.timesheets).toMatchObject([{ Hours: '7.5000' }]);
     expect(outbox['clock-events']).toHaveLength(3);
   });
 
   it('rewrites a file that a killed run staged only in part', async ({
-    computer,
+    cli,
     connector,
     employee,
   }) => {
     await syncWorkPeriod(employee);
     const { id } = await pullBatch(connector, PAY_DAY);
-    computer.writeFile(`.staging/${id}/timesheets.tmp`, 'Employee num');
+    cli.writeFile(`.staging/${id}/timesheets.tmp`, 'Employee num');
 
-    expect(await runAndImport(computer)).toMatchObject({ timesheets: [{ Hours: '7.5000' }] });
+    expect(await runAndImport(cli)).toMatchObject({ timesheets: [{ Hours: '7.5000' }] });
   });
 
-  it('writes no timesheets on a repeated export', async ({ computer, employee }) => {
+  it('writes no timesheets on a repeated export', async ({ cli, employee }) => {
     await syncWorkPeriod(employee);
-    await runAndImport(computer);
+    await runAndImport(cli);
 
-    expect(await runAndImport(computer)).toEqual({ exceptions: [] });
+    expect(await runAndImport(cli)).toEqual({ exceptions: [] });
   });
 
   it('reverses a day that was not worked with negative Hours and no times', async ({
-    computer,
+    cli,
     employee,
     manager,
   }) => {
     await syncWorkPeriod(employee);
-    await runAndImport(computer);
+    await runAndImport(cli);
 
     await submitCorrection(manager, { employeeId: employee.id, times: [] });
 
-    expect(await runAndImport(computer)).toMatchObject({
+    expect(await runAndImport(cli)).toMatchObject({
       timesheets: [{ Hours: '-7.5000' }],
       'revised-work-periods': [{ Date: '2027-03-08', Start: '', End: '' }],
     });
   });
 
-  it('prints only the exceptions in a dry run', async ({ computer, employee }) => {
+  it('prints only the exceptions in a dry run', async ({ cli, employee }) => {
     await syncWorkPeriod(employee);
     await submitCorrection(employee, { date: '2027-03-09' });
 
-    const { resultLines } = await computer.runCommand([...EXPORT_ARGUMENTS, '--dry-run']);
+    const { resultLines } = await cli.runCommand([...EXPORT_ARGUMENTS, '--dry-run']);
 
     expect(resultLines).toContain(
       `9 Mar 2027, Priya Nair (${employee.externalId}): A correction is waiting for a manager. Held back.`,
     );
-    expect(await runAndImport(computer, ['sync'])).not.toHaveProperty('timesheets');
+    expect(await runAndImport(cli, ['sync'])).not.toHaveProperty('timesheets');
   });
 
   it.for([
     ['8/3/2027', '2027-03-09', '--from 8/3/2027 is not a date'],
     ['2027-02-15', '2027-02-31', '--to 2027-02-31 is not a date'],
     ['2027-03-09', '2027-03-08', "--from must be the pay period's first day"],
-  ])('rejects --from %s --to %s', async ([from, to, expectedText], { computer }) => {
-    expect(await computer.runCommand(['export', '--from', from, '--to', to])).toMatchObject({
+  ])('rejects --from %s --to %s', async ([from, to, expectedText], { cli }) => {
+    expect(await cli.runCommand(['export', '--from', from, '--to', to])).toMatchObject({
       exitCode: 1,
       statusLines: [expect.stringContaining(expectedText)],
     });
@@ -204,10 +187,10 @@ describe('export', () => {
 });
 
 describe('cells', () => {
-  it('keeps =1+1 as text in every outbox file', async ({ business, computer, manager }) => {
+  it('keeps =1+1 as text in every outbox file', async ({ business, cli, manager }) => {
     const employee = await createTestEmployee(business, { firstName: '=1+1' });
     await syncWorkPeriod(employee);
-    await computer.runCommand(EXPORT_ARGUMENTS);
+    await cli.runCommand(EXPORT_ARGUMENTS);
     await syncWorkPeriod(employee, { start: '18:00', end: '19:00', isLocationMocked: true });
     await requestAddressChange(employee);
     const shift = buildPostedShift({ notes: '=1+1' });
@@ -215,7 +198,7 @@ describe('cells', () => {
     await manager.post(`/posted-shifts/${shift.id}/cancellation`);
     await manager.post('/posted-shifts', { ...shift, id: randomUUID() });
 
-    const outbox = await runAndImport(computer);
+    const outbox = await runAndImport(cli);
 
     expect(Object.keys(outbox)).toHaveLength(8);
     for (const row of Object.values(outbox).flat())

@@ -12,8 +12,8 @@ function addColumn([header, ...rows], columnHeader, text) {
   return [`${header},${columnHeader}`, ...rows.map((row) => `${row},${text}`)];
 }
 
-it('adds up the totals of a pay slip', async ({ computer, numberedEmployee }) => {
-  await computer.syncFile(
+it('adds up the totals of a pay slip', async ({ cli, numberedEmployee }) => {
+  await cli.syncFile(
     'payslips.csv',
     buildPayFile([
       'Earning,Ordinary,"$1,680.10"',
@@ -31,12 +31,12 @@ it('adds up the totals of a pay slip', async ({ computer, numberedEmployee }) =>
 });
 
 it('publishes units, rates and year-to-date figures as written', async ({
-  computer,
+  cli,
   numberedEmployee,
 }) => {
   const lines = ['earning,Evening,7.6,39.3036,298.71,900.00', 'net,,,,298.71,850.00'];
 
-  await computer.syncFile(
+  await cli.syncFile(
     'payslips.csv',
     buildPayFile(lines, 'Category,Label,Units,Rate,Amount,Year to date'),
   );
@@ -50,21 +50,21 @@ it('publishes units, rates and year-to-date figures as written', async ({
 });
 
 describe('a second file with the same dates', () => {
-  it('is accepted when it changes nothing', async ({ computer }) => {
-    await computer.syncFile('payslips.csv', buildPayFile(LINES));
+  it('is accepted when it changes nothing', async ({ cli }) => {
+    await cli.syncFile('payslips.csv', buildPayFile(LINES));
 
-    const { summary } = await computer.syncFile('payslips.csv', buildPayFile(LINES));
+    const { summary } = await cli.syncFile('payslips.csv', buildPayFile(LINES));
 
     expect(summary).toBe('payslips.csv: 0 pay slips added, 0 changed, 0 cancelled, 1 unchanged.');
   });
 
   it('waits for an answer when it changes a slip and has no Pay run ID', async ({
-    computer,
+    cli,
     numberedEmployee,
   }) => {
-    await computer.syncFile('payslips.csv', buildPayFile(LINES));
+    await cli.syncFile('payslips.csv', buildPayFile(LINES));
 
-    const { details } = await computer.syncFile('payslips.csv', buildPayFile(AMENDED_LINES));
+    const { details } = await cli.syncFile('payslips.csv', buildPayFile(AMENDED_LINES));
 
     expect(details[0]).toContain('an amendment or a second pay run');
     expect(details[1]).toMatch(/^Changed: Priya Nair .* net 1000.00 \(was net 900.00\)$/);
@@ -77,12 +77,12 @@ describe('a second file with the same dates', () => {
     ['no', ['900.00']],
   ])(
     'follows the answer %s, also when it is sent again',
-    async ([answer, expectedNets], { computer, numberedEmployee }) => {
-      await computer.syncFile('payslips.csv', buildPayFile(LINES));
-      await computer.syncFile('payslips.csv', buildPayFile(AMENDED_LINES));
-      await answerQuestion(computer, answer);
+    async ([answer, expectedNets], { cli, numberedEmployee }) => {
+      await cli.syncFile('payslips.csv', buildPayFile(LINES));
+      await cli.syncFile('payslips.csv', buildPayFile(AMENDED_LINES));
+      await answerQuestion(cli, answer);
 
-      const { exitCode } = await computer.syncFile('payslips.csv', buildPayFile(AMENDED_LINES));
+      const { exitCode } = await cli.syncFile('payslips.csv', buildPayFile(AMENDED_LINES));
 
       expect(exitCode).toBe(0);
       const paySlips = await listPaySlips(numberedEmployee);
@@ -90,21 +90,18 @@ describe('a second file with the same dates', () => {
     },
   );
 
-  it('amends the slip with --amend-pay-slips', async ({ computer, numberedEmployee }) => {
-    await computer.syncFile('payslips.csv', buildPayFile(LINES));
+  it('amends the slip with --amend-pay-slips', async ({ cli, numberedEmployee }) => {
+    await cli.syncFile('payslips.csv', buildPayFile(LINES));
 
-    await computer.syncFile('payslips.csv', buildPayFile(AMENDED_LINES), '--amend-pay-slips');
+    await cli.syncFile('payslips.csv', buildPayFile(AMENDED_LINES), '--amend-pay-slips');
 
     expect(await listPaySlips(numberedEmployee)).toMatchObject([{ net: '1000.00' }]);
   });
 
-  it('amends the slip when it has the same Pay run ID', async ({ computer, numberedEmployee }) => {
-    await computer.syncFile(
-      'payslips.csv',
-      addColumn(buildPayFile(LINES), 'Pay run ID', '2027/05'),
-    );
+  it('amends the slip when it has the same Pay run ID', async ({ cli, numberedEmployee }) => {
+    await cli.syncFile('payslips.csv', addColumn(buildPayFile(LINES), 'Pay run ID', '2027/05'));
 
-    await computer.syncFile(
+    await cli.syncFile(
       'payslips.csv',
       addColumn(buildPayFile(AMENDED_LINES), 'Pay run ID', '2027/05'),
     );
@@ -115,47 +112,41 @@ describe('a second file with the same dates', () => {
   });
 
   it('amends the slip when its Pay run ID has lost its zeros', async ({
-    computer,
+    cli,
     numberedEmployee,
   }) => {
-    await computer.syncFile('payslips.csv', addColumn(buildPayFile(LINES), 'Pay run ID', '0042'));
+    await cli.syncFile('payslips.csv', addColumn(buildPayFile(LINES), 'Pay run ID', '0042'));
 
-    await computer.syncFile(
-      'payslips.csv',
-      addColumn(buildPayFile(AMENDED_LINES), 'Pay run ID', '42'),
-    );
+    await cli.syncFile('payslips.csv', addColumn(buildPayFile(AMENDED_LINES), 'Pay run ID', '42'));
 
     expect(await listPaySlips(numberedEmployee)).toMatchObject([{ net: '1000.00' }]);
   });
 
-  it('adds a slip when it has another Pay run ID', async ({ computer, numberedEmployee }) => {
-    await computer.syncFile('payslips.csv', buildPayFile(LINES));
+  it('adds a slip when it has another Pay run ID', async ({ cli, numberedEmployee }) => {
+    await cli.syncFile('payslips.csv', buildPayFile(LINES));
 
-    await computer.syncFile('payslips.csv', addColumn(buildPayFile(LINES), 'Pay run ID', 'Bonus'));
+    await cli.syncFile('payslips.csv', addColumn(buildPayFile(LINES), 'Pay run ID', 'Bonus'));
 
     expect(await listPaySlips(numberedEmployee)).toHaveLength(2);
   });
 
-  it('amends a voided slip', async ({ computer, numberedEmployee }) => {
+  it('amends a voided slip', async ({ cli, numberedEmployee }) => {
     const file = addColumn(buildPayFile(LINES), 'Pay run ID', 'R1');
-    await computer.syncFile('payslips.csv', file);
-    await computer.syncFile('payslips.csv', addColumn(file, 'Voided', 'yes'));
+    await cli.syncFile('payslips.csv', file);
+    await cli.syncFile('payslips.csv', addColumn(file, 'Voided', 'yes'));
 
-    await computer.syncFile(
-      'payslips.csv',
-      addColumn(buildPayFile(AMENDED_LINES), 'Pay run ID', 'R1'),
-    );
+    await cli.syncFile('payslips.csv', addColumn(buildPayFile(AMENDED_LINES), 'Pay run ID', 'R1'));
 
     expect(await listPaySlips(numberedEmployee)).toMatchObject([
       { net: '1000.00', amendedAt: expect.any(String) },
     ]);
   });
 
-  it('voids a slip', async ({ computer }) => {
+  it('voids a slip', async ({ cli }) => {
     const file = addColumn(buildPayFile(LINES), 'Pay run ID', 'R1');
-    await computer.syncFile('payslips.csv', file);
+    await cli.syncFile('payslips.csv', file);
 
-    const { summary } = await computer.syncFile('payslips.csv', addColumn(file, 'Voided', 'yes'));
+    const { summary } = await cli.syncFile('payslips.csv', addColumn(file, 'Voided', 'yes'));
 
     expect(summary).toContain('1 cancelled');
   });
@@ -203,21 +194,21 @@ describe('errors', () => {
       buildPayFile(['earning,Ordinary,900,yes', 'net,,900,'], 'Category,Label,Amount,Voided'),
       'Row 3, Voided: The empty cell differs from row 2. Void all the rows of a pay slip or none.',
     ],
-  ])('rejects %s', async ([, lines, expectedError], { computer }) => {
-    const { details } = await computer.syncFile('payslips.csv', lines);
+  ])('rejects %s', async ([, lines, expectedError], { cli }) => {
+    const { details } = await cli.syncFile('payslips.csv', lines);
 
     expect(details).toEqual([expectedError]);
   });
 
-  it("locates the API's error for a whole slip", async ({ computer }) => {
+  it("locates the API's error for a whole slip", async ({ cli }) => {
     const lines = [...Array(501).fill('earning,Ordinary,1'), 'net,,501'];
 
-    const { details } = await computer.syncFile('payslips.csv', buildPayFile(lines));
+    const { details } = await cli.syncFile('payslips.csv', buildPayFile(lines));
 
     expect(details).toEqual([expect.stringMatching(/^Row 2: .* refused "lines": .*500/)]);
   });
 
-  it("locates the API's error for one line", async ({ computer, connector }) => {
+  it("locates the API's error for one line", async ({ cli, connector }) => {
     const details = [{ path: ['paySlips', 0, 'lines', 1, 'label'], message: 'is reserved' }];
     const server = await startStubServer(
       interceptWrites(connector, (_request, response) =>
@@ -226,9 +217,9 @@ describe('errors', () => {
           .end(JSON.stringify({ code: 'invalid_input', message: '', details })),
       ),
     );
-    computer.writeFile('inbox/payslips.csv', buildPayFile(LINES.toReversed()));
+    cli.writeFile('inbox/payslips.csv', buildPayFile(LINES.toReversed()));
 
-    const { resultLines } = await computer.runCommand(['sync'], server);
+    const { resultLines } = await cli.runCommand(['sync'], server);
 
     expect(resultLines).toContain('Row 4, Label: "Ordinary" is reserved.');
   });

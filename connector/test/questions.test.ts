@@ -14,20 +14,20 @@ function buildRoster(dayCount, location = 'Quay', times = '9:00,17:00') {
 }
 
 /** Publishes 10 shifts, then syncs a file with 2 of them. */
-async function syncPartialRoster(computer, ...options) {
-  await computer.syncFile(FILE_NAME, buildRoster(10));
-  return computer.syncFile(FILE_NAME, buildRoster(2), ...options);
+async function syncPartialRoster(cli, ...options) {
+  await cli.syncFile(FILE_NAME, buildRoster(10));
+  return cli.syncFile(FILE_NAME, buildRoster(2), ...options);
 }
 
 describe('a question about the whole file', () => {
-  it('changes nothing', async ({ computer, numberedEmployee }) => {
-    await syncPartialRoster(computer);
+  it('changes nothing', async ({ cli, numberedEmployee }) => {
+    await syncPartialRoster(cli);
 
     expect(await listRosteredShifts(numberedEmployee)).toHaveLength(10);
   });
 
-  it('is printed with a command for each choice, and exit code 1', async ({ computer }) => {
-    expect(await syncPartialRoster(computer)).toMatchObject({
+  it('is printed with a command for each choice, and exit code 1', async ({ cli }) => {
+    expect(await syncPartialRoster(cli)).toMatchObject({
       exitCode: 1,
       details: expect.arrayContaining([
         'The file would cancel 8 of the 10 shifts at Quay from 1 Mar 2027 to 31 Mar 2027. Is it complete?',
@@ -36,63 +36,63 @@ describe('a question about the whole file', () => {
     });
   });
 
-  it("is in the file's report", async ({ computer }) => {
-    await syncPartialRoster(computer);
+  it("is in the file's report", async ({ cli }) => {
+    await syncPartialRoster(cli);
 
-    expect(computer.readFile(`failed/${FILE_NAME}.errors.txt`)).toContain('Is it complete?');
+    expect(cli.readFile(`failed/${FILE_NAME}.errors.txt`)).toContain('Is it complete?');
   });
 });
 
 describe('answer', () => {
-  it('publishes the waiting file', async ({ computer, numberedEmployee }) => {
-    await syncPartialRoster(computer);
+  it('publishes the waiting file', async ({ cli, numberedEmployee }) => {
+    await syncPartialRoster(cli);
 
-    const { exitCode } = await answerQuestion(computer, 'Yes');
+    const { exitCode } = await answerQuestion(cli, 'Yes');
 
     expect(exitCode).toBe(0);
     expect(await listRosteredShifts(numberedEmployee)).toHaveLength(2);
-    expect(computer.listFiles('failed')).toEqual([]);
+    expect(cli.listFiles('failed')).toEqual([]);
   });
 
-  it('applies a confirmation only once', async ({ computer, numberedEmployee }) => {
-    await syncPartialRoster(computer);
-    await answerQuestion(computer, 'yes');
+  it('applies a confirmation only once', async ({ cli, numberedEmployee }) => {
+    await syncPartialRoster(cli);
+    await answerQuestion(cli, 'yes');
 
-    await syncPartialRoster(computer);
+    await syncPartialRoster(cli);
 
     expect(await listRosteredShifts(numberedEmployee)).toHaveLength(10);
   });
 
-  it('remembers a declined cancellation for the next file', async ({ computer }) => {
-    await syncPartialRoster(computer);
-    await answerQuestion(computer, 'no');
+  it('remembers a declined cancellation for the next file', async ({ cli }) => {
+    await syncPartialRoster(cli);
+    await answerQuestion(cli, 'no');
 
-    expect(await computer.syncFile(FILE_NAME, buildRoster(2))).toMatchObject({
+    expect(await cli.syncFile(FILE_NAME, buildRoster(2))).toMatchObject({
       exitCode: 0,
       summary: expect.stringContaining('0 cancelled, 2 unchanged'),
     });
   });
 
-  it('accepts a question from a dry run', async ({ computer, numberedEmployee }) => {
-    await syncPartialRoster(computer, '--dry-run');
-    await answerQuestion(computer, 'yes');
+  it('accepts a question from a dry run', async ({ cli, numberedEmployee }) => {
+    await syncPartialRoster(cli, '--dry-run');
+    await answerQuestion(cli, 'yes');
 
-    await computer.runCommand(['sync']);
+    await cli.runCommand(['sync']);
 
     expect(await listRosteredShifts(numberedEmployee)).toHaveLength(2);
   });
 
-  it('rejects a value that is not a choice', async ({ computer }) => {
-    await syncPartialRoster(computer);
+  it('rejects a value that is not a choice', async ({ cli }) => {
+    await syncPartialRoster(cli);
 
-    expect(await answerQuestion(computer, 'maybe')).toMatchObject({
+    expect(await answerQuestion(cli, 'maybe')).toMatchObject({
       exitCode: 1,
       statusLines: ['The answer must be yes or no.'],
     });
   });
 
-  it('rejects an unknown id', async ({ computer }) => {
-    expect(await computer.runCommand(['answer', 'person-1', 'yes'])).toMatchObject({
+  it('rejects an unknown id', async ({ cli }) => {
+    expect(await cli.runCommand(['answer', 'person-1', 'yes'])).toMatchObject({
       exitCode: 1,
       statusLines: ['There is no question person-1. Run questions to list them.'],
     });
@@ -100,76 +100,76 @@ describe('answer', () => {
 });
 
 describe('a waiting file', () => {
-  it('is mentioned by a later sync, which exits with 0', async ({ computer }) => {
-    await syncPartialRoster(computer);
+  it('is reported by a later sync, which exits with 0', async ({ cli }) => {
+    await syncPartialRoster(cli);
 
-    const { exitCode, resultLines } = await computer.runCommand(['sync']);
+    const { exitCode, resultLines } = await cli.runCommand(['sync']);
 
     expect(exitCode).toBe(0);
     expect(resultLines).toContainEqual(expect.stringContaining('is still waiting for an answer'));
   });
 
   it('is not confirmed by --allow-mass-cancel while in failed', async ({
-    computer,
+    cli,
     numberedEmployee,
   }) => {
-    await syncPartialRoster(computer);
+    await syncPartialRoster(cli);
 
-    await computer.runCommand(['sync', '--allow-mass-cancel']);
+    await cli.runCommand(['sync', '--allow-mass-cancel']);
 
     expect(await listRosteredShifts(numberedEmployee)).toHaveLength(10);
   });
 
   it('is confirmed by --allow-mass-cancel once back in the inbox', async ({
-    computer,
+    cli,
     numberedEmployee,
   }) => {
-    await syncPartialRoster(computer);
-    renameSync(computer.getPath(`failed/${FILE_NAME}`), computer.getPath(`inbox/${FILE_NAME}`));
+    await syncPartialRoster(cli);
+    renameSync(cli.getPath(`failed/${FILE_NAME}`), cli.getPath(`inbox/${FILE_NAME}`));
 
-    await computer.runCommand(['sync', '--allow-mass-cancel']);
+    await cli.runCommand(['sync', '--allow-mass-cancel']);
 
     expect(await listRosteredShifts(numberedEmployee)).toHaveLength(2);
-    expect((await computer.runCommand(['questions'])).resultLines).toEqual([
+    expect((await cli.runCommand(['questions'])).resultLines).toEqual([
       'No question needs an answer.',
     ]);
   });
 
-  it('is closed when a newer file publishes the same dates', async ({ computer }) => {
-    await syncPartialRoster(computer);
+  it('is closed when a newer file publishes the same dates', async ({ cli }) => {
+    await syncPartialRoster(cli);
 
-    await computer.syncFile('roster.csv', buildRoster(9));
+    await cli.syncFile('roster.csv', buildRoster(9));
 
-    const { resultLines } = await computer.runCommand(['questions']);
+    const { resultLines } = await cli.runCommand(['questions']);
     expect(resultLines).toEqual(['No question needs an answer.']);
   });
 
-  it("survives a newer file with another location's roster", async ({ computer }) => {
-    await syncPartialRoster(computer);
-    await computer.syncFile(FILE_NAME, buildRoster(1, 'Wharf', '18:00,22:00'));
+  it("survives a newer file with another location's roster", async ({ cli }) => {
+    await syncPartialRoster(cli);
+    await cli.syncFile(FILE_NAME, buildRoster(1, 'Wharf', '18:00,22:00'));
 
-    const { resultLines } = await answerQuestion(computer, 'yes');
+    const { resultLines } = await answerQuestion(cli, 'yes');
 
     expect(resultLines).toEqual([expect.stringContaining('8 cancelled')]);
   });
 
-  it('is replaced by a newer file that waits for the same answer', async ({ computer }) => {
-    await syncPartialRoster(computer);
-    await computer.syncFile(FILE_NAME, buildRoster(2, 'Quay', '10:00,17:00'));
+  it('is replaced by a newer file that waits for the same answer', async ({ cli }) => {
+    await syncPartialRoster(cli);
+    await cli.syncFile(FILE_NAME, buildRoster(2, 'Quay', '10:00,17:00'));
 
-    const { resultLines } = await answerQuestion(computer, 'yes');
+    const { resultLines } = await answerQuestion(cli, 'yes');
 
     expect(resultLines).toEqual([expect.stringContaining('2 changed, 8 cancelled')]);
   });
 
   it('does not overwrite a newer file when the answer reveals its dates', async ({
-    computer,
+    cli,
     numberedEmployee,
   }) => {
-    await computer.syncFile('roster.csv', ['Name,Location,Thu', 'Priya Nair,Quay,6am-2pm']);
-    await computer.syncFile('roster.csv', buildRoster(1));
+    await cli.syncFile('roster.csv', ['Name,Location,Thu', 'Priya Nair,Quay,6am-2pm']);
+    await cli.syncFile('roster.csv', buildRoster(1));
 
-    await answerQuestion(computer, '2027-03-11');
+    await answerQuestion(cli, '2027-03-11');
 
     expect(await listRosteredShifts(numberedEmployee)).toMatchObject([{ role: 'Barista' }]);
   });

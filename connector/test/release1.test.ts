@@ -15,8 +15,8 @@ import { importOutbox, runAndImport } from './support/outbox';
 const it = connectorTest.extend({
   ...release1Fixtures,
   release1Files: [
-    async ({ computer }, use) => {
-      cpSync(join(RELEASE_1_DIRECTORY, 'connector'), computer.directory, { recursive: true });
+    async ({ cli }, use) => {
+      cpSync(join(RELEASE_1_DIRECTORY, 'connector'), cli.directory, { recursive: true });
       await use(undefined);
     },
     { auto: true },
@@ -24,10 +24,10 @@ const it = connectorTest.extend({
 });
 
 describe('an export from a release 1 directory', () => {
-  it('pays each hour once, counting the files that release 1 delivered', async ({ computer }) => {
-    const release1Rows = importOutbox(computer).timesheets;
+  it('pays each hour once, counting the files that release 1 delivered', async ({ cli }) => {
+    const release1Rows = importOutbox(cli).timesheets;
 
-    const { timesheets } = await runAndImport(computer);
+    const { timesheets } = await runAndImport(cli);
 
     const rows = [...release1Rows, ...timesheets];
     expect(
@@ -46,8 +46,8 @@ describe('an export from a release 1 directory', () => {
     ]);
   });
 
-  it('delivers the files that the interrupted export left staged', async ({ computer }) => {
-    const rowsByPrefix = await runAndImport(computer);
+  it('delivers the files that the interrupted export left staged', async ({ cli }) => {
+    const rowsByPrefix = await runAndImport(cli);
 
     expect(rowsByPrefix['work-periods'].map((row) => [row['Employee number'], row.Start])).toEqual([
       ['1001', '2027-03-08T09:00:00+11:00'],
@@ -57,16 +57,16 @@ describe('an export from a release 1 directory', () => {
     ]);
   });
 
-  it('delivers no timesheet when it is repeated', async ({ computer }) => {
-    await runAndImport(computer);
+  it('delivers no timesheet when it is repeated', async ({ cli }) => {
+    await runAndImport(cli);
 
-    expect(await runAndImport(computer)).not.toHaveProperty('timesheets');
+    expect(await runAndImport(cli)).not.toHaveProperty('timesheets');
   });
 });
 
 describe('a file that release 1 published', () => {
-  function republishFile(computer, fileName) {
-    return computer.syncFile(fileName, computer.readFile(`processed/${fileName}`));
+  function republishFile(cli, fileName) {
+    return cli.syncFile(fileName, cli.readFile(`processed/${fileName}`));
   }
 
   function fetchRosterState(employee) {
@@ -88,8 +88,8 @@ describe('a file that release 1 published', () => {
     ['balances.csv', 2],
     ['payslips.csv', 3],
     ['payslips-february.csv', 1],
-  ])('is unchanged when sent again: %s', async ([fileName, rowCount], { computer }) => {
-    const { summary } = await republishFile(computer, fileName);
+  ])('is unchanged when sent again: %s', async ([fileName, rowCount], { cli }) => {
+    const { summary } = await republishFile(cli, fileName);
 
     expect(summary).toContain(`0 changed, 0 cancelled, ${rowCount} unchanged`);
   });
@@ -99,24 +99,21 @@ describe('a file that release 1 published', () => {
     'roster-wharf-2027-03-01-2027-03-21.csv',
     'leave.csv',
     'leave-2027-05-01-2027-05-31.csv',
-  ])(
-    'changes nothing for employees when sent again: %s',
-    async (fileName, { computer, priya, tom }) => {
-      const expectedStates = await Promise.all([priya, tom].map(fetchRosterState));
+  ])('changes nothing for employees when sent again: %s', async (fileName, { cli, priya, tom }) => {
+    const expectedStates = await Promise.all([priya, tom].map(fetchRosterState));
 
-      const { exitCode } = await republishFile(computer, fileName);
+    const { exitCode } = await republishFile(cli, fileName);
 
-      expect(exitCode).toBe(0);
-      expect(await Promise.all([priya, tom].map(fetchRosterState))).toEqual(expectedStates);
-    },
-  );
+    expect(exitCode).toBe(0);
+    expect(await Promise.all([priya, tom].map(fetchRosterState))).toEqual(expectedStates);
+  });
 });
 
-it('applies a decision in a requests file that release 1 wrote', async ({ computer, tom }) => {
-  const fileName = computer.listFiles('outbox').find((name) => name.startsWith('requests'));
-  const text = computer.readFile(`outbox/${fileName}`);
+it('applies a decision in a requests file that release 1 wrote', async ({ cli, tom }) => {
+  const fileName = cli.listFiles('outbox').find((name) => name.startsWith('requests'));
+  const text = cli.readFile(`outbox/${fileName}`);
 
-  await computer.syncFile(fileName, text.replace(/(Cover for Priya.*),,/, '$1,yes,'));
+  await cli.syncFile(fileName, text.replace(/(Cover for Priya.*),,/, '$1,yes,'));
 
   expect(await listShifts(tom, '2027-03-13')).toMatchObject([
     { role: 'Barista', status: 'rostered' },

@@ -18,8 +18,8 @@ import {
 import { it } from './support/fixtures';
 import { importOutbox } from './support/outbox';
 
-function syncDecisions(computer, rows, ...options) {
-  return computer.syncFile('requests.csv', ['Request ID,Decision', ...rows], ...options);
+function syncDecisions(cli, rows, ...options) {
+  return cli.syncFile('requests.csv', ['Request ID,Decision', ...rows], ...options);
 }
 
 function listDetailChanges(employee) {
@@ -27,13 +27,13 @@ function listDetailChanges(employee) {
 }
 
 describe('a requests file in the outbox', () => {
-  it('describes each request', async ({ computer, employee }) => {
+  it('describes each request', async ({ cli, employee }) => {
     await employee.post('/detail-changes', { fields: { lastName: 'Shah', address: '2 New St' } });
     await requestShift(employee, await publishAvailableShift(employee));
 
-    await computer.runCommand(['sync']);
+    await cli.runCommand(['sync']);
 
-    expect(importOutbox(computer).requests).toMatchObject([
+    expect(importOutbox(cli).requests).toMatchObject([
       {
         Kind: 'Detail change',
         Details: 'Last name: Shah (was Nair); Address: 2 New St (was empty)',
@@ -44,35 +44,35 @@ describe('a requests file in the outbox', () => {
     ]);
   });
 
-  it('describes leave and unavailable times', async ({ computer, employee }) => {
+  it('describes leave and unavailable times', async ({ cli, employee }) => {
     await requestLeave(employee, { note: 'Wedding' });
     await requestLeave(employee, { ...PART_DAY, type: 'Exam', start: '2027-04-02' });
 
-    await computer.runCommand(['sync']);
+    await cli.runCommand(['sync']);
 
-    expect(importOutbox(computer).requests).toMatchObject([
+    expect(importOutbox(cli).requests).toMatchObject([
       { Kind: 'Leave request', Details: 'Annual leave, 30 Mar 2027 to 2 Apr 2027. Note: Wedding' },
       { Kind: 'Leave request', Details: 'Unavailable, Exam, 2 Apr 2027, 13:00 to 18:00' },
     ]);
   });
 
-  it('describes clashes with leave', async ({ computer, employee }) => {
+  it('describes clashes with leave', async ({ cli, employee }) => {
     await requestShift(employee, await publishAvailableShift(employee));
     await requestLeave(employee, { start: '2027-03-11', end: '2027-03-11' });
 
-    await computer.runCommand(['sync']);
+    await cli.runCommand(['sync']);
 
-    expect(importOutbox(computer).requests[0].Details).toBe(
+    expect(importOutbox(cli).requests[0].Details).toBe(
       '11 Mar 2027 09:00 to 17:00, Barista, Harbour St. Clashes with a request for Annual leave, 11 Mar 2027',
     );
   });
 
-  it('includes the owner of a covered shift', async ({ computer, employee, colleague }) => {
+  it('includes the owner of a covered shift', async ({ cli, employee, colleague }) => {
     await requestShift(colleague, await publishOfferedShift(employee));
 
-    await computer.runCommand(['sync']);
+    await cli.runCommand(['sync']);
 
-    expect(importOutbox(computer).requests).toMatchObject([
+    expect(importOutbox(cli).requests).toMatchObject([
       {
         'First name': 'Tom',
         Details: `Cover for Priya Nair (${employee.externalId}): 11 Mar 2027 09:00 to 17:00, Barista, Harbour St`,
@@ -82,58 +82,54 @@ describe('a requests file in the outbox', () => {
 });
 
 describe('a requests file in the inbox', () => {
-  it('puts approved leave on the roster', async ({ computer, employee }) => {
+  it('puts approved leave on the roster', async ({ cli, employee }) => {
     const { id } = await requestLeave(employee);
 
-    await syncDecisions(computer, [`${id},Yes`]);
+    await syncDecisions(cli, [`${id},Yes`]);
 
     expect(await listItems(employee, '/leave-blocks?from=2027-03-01&to=2027-04-30')).toMatchObject([
       { start: '2027-03-30', end: '2027-04-02' },
     ]);
   });
 
-  it('declines a leave request with its reason', async ({ computer, employee }) => {
+  it('declines a leave request with its reason', async ({ cli, employee }) => {
     const { id } = await requestLeave(employee);
 
-    await computer.syncFile('requests.csv', ['Request ID,Decision,Reason', `${id},no,Easter`]);
+    await cli.syncFile('requests.csv', ['Request ID,Decision,Reason', `${id},no,Easter`]);
 
     expect(await listLeaveRequests(employee)).toMatchObject([
       { status: 'declined', reason: 'Easter' },
     ]);
   });
 
-  it('is read as UTF-8 whatever the configured encoding', async ({ computer, employee }) => {
-    computer.writeConfiguration({ encoding: 'utf-16le' });
+  it('is read as UTF-8 whatever the configured encoding', async ({ cli, employee }) => {
+    cli.writeConfiguration({ encoding: 'utf-16le' });
     await requestAddressChange(employee);
-    await computer.runCommand(['sync']);
-    const [name] = computer.listFiles('outbox');
+    await cli.runCommand(['sync']);
+    const [name] = cli.listFiles('outbox');
 
-    const result = await computer.syncFile(
+    const result = await cli.syncFile(
       name,
-      computer.readFile(`outbox/${name}`).replace(',,\r\n', ',yes,\r\n'),
+      cli.readFile(`outbox/${name}`).replace(',,\r\n', ',yes,\r\n'),
     );
 
     expect(result).toMatchObject({ exitCode: 0, details: [] });
     expect(await listDetailChanges(employee)).toMatchObject([{ status: 'accepted' }]);
   });
 
-  it('is rejected in another encoding, without advice to set one', async ({ computer }) => {
-    const { details } = await computer.syncFile('requests.csv', Buffer.from('Zoë,', 'latin1'));
+  it('is rejected in another encoding, without advice to set one', async ({ cli }) => {
+    const { details } = await cli.syncFile('requests.csv', Buffer.from('Zoë,', 'latin1'));
 
     expect(details).toEqual(['The file is not utf-8 text. Save it as "CSV UTF-8".']);
   });
 
-  it('accepts the same file again with more decisions', async ({
-    computer,
-    employee,
-    colleague,
-  }) => {
+  it('accepts the same file again with more decisions', async ({ cli, employee, colleague }) => {
     const firstChange = await requestAddressChange(employee);
     const secondChange = await requestAddressChange(colleague);
 
     const results = [
-      await syncDecisions(computer, [`${firstChange.id},yes`, `${secondChange.id},`]),
-      await syncDecisions(computer, [`${firstChange.id},yes`, `${secondChange.id},no`]),
+      await syncDecisions(cli, [`${firstChange.id},yes`, `${secondChange.id},`]),
+      await syncDecisions(cli, [`${firstChange.id},yes`, `${secondChange.id},no`]),
     ];
 
     expect(results).toMatchObject([
@@ -147,10 +143,10 @@ describe('a requests file in the inbox', () => {
     ['an unknown id', `${randomUUID()},yes`, 'is not a request that Shiftlark knows'],
     ['a malformed id', '42,yes', 'is not a request that Shiftlark knows'],
     ['an invalid decision', `${randomUUID()},maybe`, '"maybe" must be yes or no'],
-  ])('decides nothing when a row has %s', async ([, row, expectedText], { computer, employee }) => {
+  ])('decides nothing when a row has %s', async ([, row, expectedText], { cli, employee }) => {
     const { id } = await requestAddressChange(employee);
 
-    const result = await syncDecisions(computer, [`${id},yes`, row]);
+    const result = await syncDecisions(cli, [`${id},yes`, row]);
 
     expect(result).toMatchObject({
       exitCode: 1,
@@ -160,7 +156,7 @@ describe('a requests file in the inbox', () => {
   });
 
   it('is rejected when it gives one shift to two employees', async ({
-    computer,
+    cli,
     employee,
     colleague,
   }) => {
@@ -168,7 +164,7 @@ describe('a requests file in the inbox', () => {
     const requests = [await requestShift(employee, shift), await requestShift(colleague, shift)];
 
     const { details } = await syncDecisions(
-      computer,
+      cli,
       requests.map(({ id }) => `${id},yes`),
     );
 
@@ -177,32 +173,32 @@ describe('a requests file in the inbox', () => {
     );
   });
 
-  it('skips a withdrawn request', async ({ computer, employee }) => {
+  it('skips a withdrawn request', async ({ cli, employee }) => {
     const { id } = await requestShift(employee, await publishAvailableShift(employee));
     await employee.post(`/shift-requests/${id}/withdrawal`);
 
-    expect(await syncDecisions(computer, [`${id},yes`])).toEqual({
+    expect(await syncDecisions(cli, [`${id},yes`])).toEqual({
       exitCode: 0,
       summary: 'requests.csv: 0 decisions sent, 1 skipped, 0 left undecided.',
       details: ['Row 2, Decision: "yes" was skipped, because the request was already withdrawn.'],
     });
   });
 
-  it('skips an approval that the server rejects', async ({ computer, connector, employee }) => {
+  it('skips an approval that the server rejects', async ({ cli, connector, employee }) => {
     const { id } = await requestShift(employee, await publishAvailableShift(employee));
     await publishUpcomingShift(connector, employee, { externalId: 'S2' });
 
-    const { details } = await syncDecisions(computer, [`${id},yes`]);
+    const { details } = await syncDecisions(cli, [`${id},yes`]);
 
     expect(details).toContain(
       'Row 2, Decision: "yes" was skipped, because the employee has another shift at that time.',
     );
   });
 
-  it('decides nothing in a dry run', async ({ computer, employee }) => {
+  it('decides nothing in a dry run', async ({ cli, employee }) => {
     const { id } = await requestAddressChange(employee);
 
-    const { details } = await syncDecisions(computer, [`${id},yes`], '--dry-run');
+    const { details } = await syncDecisions(cli, [`${id},yes`], '--dry-run');
 
     expect(details).toEqual([
       'requests.csv: 1 decision would be sent, 0 skipped, 0 left undecided.',

@@ -16,20 +16,17 @@ describe('times', () => {
     ['9am,5:30 PM', '2027-03-14T22:00:00.000Z', '2027-03-15T06:30:00.000Z'],
     ['18:00,02:00', '2027-03-15T07:00:00.000Z', '2027-03-15T15:00:00.000Z'],
     ['18:00,18:00', '2027-03-15T07:00:00.000Z', '2027-03-16T07:00:00.000Z'],
-  ])(
-    'reads %s in the business zone',
-    async ([times, start, end], { computer, numberedEmployee }) => {
-      await computer.syncFile('roster.csv', [HEADER, buildRow(15, times)]);
+  ])('reads %s in the business zone', async ([times, start, end], { cli, numberedEmployee }) => {
+    await cli.syncFile('roster.csv', [HEADER, buildRow(15, times)]);
 
-      expect(await listRosteredShifts(numberedEmployee)).toMatchObject([{ start, end }]);
-    },
-  );
+    expect(await listRosteredShifts(numberedEmployee)).toMatchObject([{ start, end }]);
+  });
 
   it.for([
     ['6pm,12:00', 'End: "12:00"'],
     ['1:00,5pm', 'Start: "1:00"'],
-  ])('rejects %s, where pm is probably left out', async ([times, expectedCell], { computer }) => {
-    const result = await computer.syncFile('roster.csv', [HEADER, buildRow(15, times)]);
+  ])('rejects %s, where pm is probably left out', async ([times, expectedCell], { cli }) => {
+    const result = await cli.syncFile('roster.csv', [HEADER, buildRow(15, times)]);
 
     expect(result).toMatchObject({
       exitCode: 1,
@@ -41,17 +38,15 @@ describe('times', () => {
 
   it.for(['10pm,6:00', '7pm,7:00', '6:00,19:00', '18:00,7:00', '9:00,05:00', '9am,5am'])(
     'accepts %s without a note',
-    async (times, { computer }) => {
-      const result = await computer.syncFile('roster.csv', [HEADER, buildRow(15, times)]);
+    async (times, { cli }) => {
+      const result = await cli.syncFile('roster.csv', [HEADER, buildRow(15, times)]);
 
       expect(result).toMatchObject({ exitCode: 0, details: [] });
     },
   );
 
-  it('accepts a long shift with a note when another row has a 24-hour time', async ({
-    computer,
-  }) => {
-    const result = await computer.syncFile('roster.csv', [
+  it('accepts a long shift with a note when another row has a 24-hour time', async ({ cli }) => {
+    const result = await cli.syncFile('roster.csv', [
       HEADER,
       buildRow(15),
       buildRow(16, '8:00,8:00'),
@@ -63,11 +58,8 @@ describe('times', () => {
     });
   });
 
-  it('reports which occurrence of a repeated time was used', async ({ computer }) => {
-    const result = await computer.syncFile('roster.csv', [
-      HEADER,
-      '1001,3/4/27,6pm,2:30,Bar,Wharf',
-    ]);
+  it('reports which occurrence of a repeated time was used', async ({ cli }) => {
+    const result = await cli.syncFile('roster.csv', [HEADER, '1001,3/4/27,6pm,2:30,Bar,Wharf']);
 
     expect(result).toMatchObject({
       exitCode: 0,
@@ -78,10 +70,10 @@ describe('times', () => {
   });
 
   it('selects the occurrence of a repeated time by its offset', async ({
-    computer,
+    cli,
     numberedEmployee,
   }) => {
-    await computer.syncFile('roster.csv', [HEADER, '1001,3/4/27,6pm,2:30+10:00,Bar,Wharf']);
+    await cli.syncFile('roster.csv', [HEADER, '1001,3/4/27,6pm,2:30+10:00,Bar,Wharf']);
 
     expect(await listRosteredShifts(numberedEmployee)).toMatchObject([
       { end: '2027-04-03T16:30:00.000Z' },
@@ -90,46 +82,43 @@ describe('times', () => {
 });
 
 describe('without a Shift ID', () => {
-  it('reads a changed time as a changed shift', async ({ computer }) => {
-    await computer.syncFile('roster.csv', [HEADER, buildRow(15)]);
+  it('reads a changed time as a changed shift', async ({ cli }) => {
+    await cli.syncFile('roster.csv', [HEADER, buildRow(15)]);
 
-    const { summary } = await computer.syncFile('roster.csv', [
-      HEADER,
-      buildRow(15, '10:00,18:00'),
-    ]);
+    const { summary } = await cli.syncFile('roster.csv', [HEADER, buildRow(15, '10:00,18:00')]);
 
     expect(summary).toBe('roster.csv: 0 shifts added, 1 changed, 0 cancelled, 0 unchanged.');
   });
 
   it('keeps the evening shift unchanged when the morning shift is removed', async ({
-    computer,
+    cli,
     numberedEmployee,
   }) => {
     const eveningRow = buildRow(15, '16:00,20:00');
-    await computer.syncFile('roster.csv', [HEADER, buildRow(15, '7:00,11:00'), eveningRow]);
+    await cli.syncFile('roster.csv', [HEADER, buildRow(15, '7:00,11:00'), eveningRow]);
     const [, eveningShift] = await listRosteredShifts(numberedEmployee);
 
-    await computer.syncFile('roster.csv', [HEADER, eveningRow]);
+    await cli.syncFile('roster.csv', [HEADER, eveningRow]);
 
     expect(await listRosteredShifts(numberedEmployee)).toEqual([eveningShift]);
   });
 
-  it('ignores the order of rows', async ({ computer }) => {
+  it('ignores the order of rows', async ({ cli }) => {
     const rows = [buildRow(15, '7:00,11:00'), buildRow(15, '16:00,20:00')];
-    await computer.syncFile('roster.csv', [HEADER, ...rows]);
+    await cli.syncFile('roster.csv', [HEADER, ...rows]);
 
-    const { summary } = await computer.syncFile('roster.csv', [HEADER, ...rows.toReversed()]);
+    const { summary } = await cli.syncFile('roster.csv', [HEADER, ...rows.toReversed()]);
 
     expect(summary).toContain('2 unchanged');
   });
 
   it('publishes equal rows without an employee as available shifts', async ({
-    computer,
+    cli,
     numberedEmployee,
   }) => {
     const row = ',15/3/2027,9:00,17:00,Barista,Harbour St';
 
-    await computer.syncFile('roster.csv', [HEADER, row, row]);
+    await cli.syncFile('roster.csv', [HEADER, row, row]);
 
     const { body } = await numberedEmployee.get(
       '/shifts?from=2027-03-15&to=2027-03-15&available=true',
@@ -139,18 +128,18 @@ describe('without a Shift ID', () => {
 });
 
 describe('replaced range', () => {
-  it('cancels an omitted shift between the first and last dates only', async ({ computer }) => {
-    await computer.syncFile('roster.csv', [HEADER, ...buildDailyRows(5)]);
+  it('cancels an omitted shift between the first and last dates only', async ({ cli }) => {
+    await cli.syncFile('roster.csv', [HEADER, ...buildDailyRows(5)]);
 
-    const { summary } = await computer.syncFile('roster.csv', [HEADER, buildRow(12), buildRow(14)]);
+    const { summary } = await cli.syncFile('roster.csv', [HEADER, buildRow(12), buildRow(14)]);
 
     expect(summary).toContain('1 cancelled');
   });
 
-  it("takes the range from the file's name", async ({ computer }) => {
-    await computer.syncFile('roster.csv', [HEADER, ...buildDailyRows(5)]);
+  it("takes the range from the file's name", async ({ cli }) => {
+    await cli.syncFile('roster.csv', [HEADER, ...buildDailyRows(5)]);
 
-    const { summary } = await computer.syncFile('roster-2027-03-11-2027-03-14.csv', [
+    const { summary } = await cli.syncFile('roster-2027-03-11-2027-03-14.csv', [
       HEADER,
       buildRow(12),
     ]);
@@ -158,10 +147,10 @@ describe('replaced range', () => {
     expect(summary).toContain('3 cancelled');
   });
 
-  it("keeps another location's shifts", async ({ computer, numberedEmployee }) => {
-    await computer.syncFile('roster.csv', [HEADER, buildRow(15)]);
+  it("keeps another location's shifts", async ({ cli, numberedEmployee }) => {
+    await cli.syncFile('roster.csv', [HEADER, buildRow(15)]);
 
-    await computer.syncFile('roster.csv', [HEADER, buildRow(15, '18:00,22:00', 'The Wharf')]);
+    await cli.syncFile('roster.csv', [HEADER, buildRow(15, '18:00,22:00', 'The Wharf')]);
 
     expect(await listRosteredShifts(numberedEmployee)).toMatchObject([
       { location: 'Harbour St' },
@@ -169,10 +158,10 @@ describe('replaced range', () => {
     ]);
   });
 
-  it('cancels nothing for a file without rows', async ({ computer, numberedEmployee }) => {
-    await computer.syncFile('roster.csv', [HEADER, buildRow(15)]);
+  it('cancels nothing for a file without rows', async ({ cli, numberedEmployee }) => {
+    await cli.syncFile('roster.csv', [HEADER, buildRow(15)]);
 
-    await computer.syncFile('roster-2027-03-01-2027-03-31.csv', [HEADER]);
+    await cli.syncFile('roster-2027-03-01-2027-03-31.csv', [HEADER]);
 
     expect(await listRosteredShifts(numberedEmployee)).toHaveLength(1);
   });
@@ -184,14 +173,11 @@ describe('replaced range', () => {
     { storedCount: 6, listedCount: 1, options: [], expectedCount: 1 },
   ])(
     'keeps $expectedCount of $storedCount shifts when $listedCount are listed, with $options',
-    async (
-      { storedCount, listedCount, options, expectedCount },
-      { computer, numberedEmployee },
-    ) => {
+    async ({ storedCount, listedCount, options, expectedCount }, { cli, numberedEmployee }) => {
       const fileName = 'roster-2027-03-01-2027-03-31.csv';
-      await computer.syncFile(fileName, [HEADER, ...buildDailyRows(storedCount)]);
+      await cli.syncFile(fileName, [HEADER, ...buildDailyRows(storedCount)]);
 
-      await computer.syncFile(fileName, [HEADER, ...buildDailyRows(listedCount)], ...options);
+      await cli.syncFile(fileName, [HEADER, ...buildDailyRows(listedCount)], ...options);
 
       expect(await listRosteredShifts(numberedEmployee)).toHaveLength(expectedCount);
     },
@@ -201,16 +187,16 @@ describe('replaced range', () => {
     ['roster-2027-03-08-2027-03-14.csv', [buildRow(15)], "is outside the dates in the file's name"],
     ['roster-2027-03-21-2027-03-15.csv', [buildRow(15)], 'its first day and its last day'],
     ['roster.csv', [buildRow(15), '1001,15/3/2072,9am,5pm,Bar,Wharf'], 'is over 400 days'],
-  ])('rejects the dates of %s', async ([fileName, rows, expectedError], { computer }) => {
-    const { details } = await computer.syncFile(fileName, [HEADER, ...rows]);
+  ])('rejects the dates of %s', async ([fileName, rows, expectedError], { cli }) => {
+    const { details } = await cli.syncFile(fileName, [HEADER, ...rows]);
 
     expect(details).toEqual([expect.stringContaining(expectedError)]);
   });
 });
 
 describe('a row with fewer values than the others', () => {
-  it('is rejected when it ends before a required column', async ({ computer }) => {
-    const { details } = await computer.syncFile('roster.csv', [
+  it('is rejected when it ends before a required column', async ({ cli }) => {
+    const { details } = await cli.syncFile('roster.csv', [
       HEADER,
       buildRow(15),
       '1001,16/3/2027,9:00',
@@ -221,8 +207,8 @@ describe('a row with fewer values than the others', () => {
     ]);
   });
 
-  it('is accepted when it omits only optional columns', async ({ computer }) => {
-    const { summary } = await computer.syncFile('roster.csv', [
+  it('is accepted when it omits only optional columns', async ({ cli }) => {
+    const { summary } = await cli.syncFile('roster.csv', [
       `${HEADER},Notes`,
       `${buildRow(15)},Bring keys`,
       buildRow(16),
@@ -232,8 +218,8 @@ describe('a row with fewer values than the others', () => {
   });
 });
 
-it('reports errors of every kind at once', async ({ computer }) => {
-  const { details } = await computer.syncFile('roster.csv', [
+it('reports errors of every kind at once', async ({ cli }) => {
+  const { details } = await cli.syncFile('roster.csv', [
     'Weekly roster',
     HEADER,
     buildRow(15),

@@ -7,11 +7,8 @@ import { listRosteredShifts, listShiftTimes, ROSTER_HEADER } from './support/ros
 const END_DATE_HEADER = 'Employee number,Date,Start,End date,End';
 
 describe('dates', () => {
-  it('reads a shift of 25 hours from its End date', async ({ computer, numberedEmployee }) => {
-    await computer.syncFile('roster.csv', [
-      END_DATE_HEADER,
-      '1001,2027-03-08,09:00,2027-03-09,10:00',
-    ]);
+  it('reads a shift of 25 hours from its End date', async ({ cli, numberedEmployee }) => {
+    await cli.syncFile('roster.csv', [END_DATE_HEADER, '1001,2027-03-08,09:00,2027-03-09,10:00']);
 
     expect(await listShiftTimes(numberedEmployee)).toEqual([
       '2027-03-08 09:00 to 2027-03-09 10:00',
@@ -21,8 +18,8 @@ describe('dates', () => {
   it.for([
     ['2027-03-07', 'is before the day on which the shift starts'],
     ['2027-03-12', 'Give each shift its own row'],
-  ])('rejects the End date %s', async ([endDate, expectedError], { computer }) => {
-    const { details } = await computer.syncFile('roster.csv', [
+  ])('rejects the End date %s', async ([endDate, expectedError], { cli }) => {
+    const { details } = await cli.syncFile('roster.csv', [
       END_DATE_HEADER,
       `1001,2027-03-08,09:00,${endDate},17:00`,
     ]);
@@ -32,25 +29,25 @@ describe('dates', () => {
 });
 
 describe('times without am or pm', () => {
-  function syncTimes(computer, times) {
-    return computer.syncFile('roster.csv', [ROSTER_HEADER, `1001,2027-03-08,${times},Carer,House`]);
+  function syncTimes(cli, times) {
+    return cli.syncFile('roster.csv', [ROSTER_HEADER, `1001,2027-03-08,${times},Carer,House`]);
   }
 
   it.for(['1:00,5:00', '6:00,11:00', '9:00,5:00'])(
     'asks about %s',
-    async (times, { computer, numberedEmployee }) => {
-      const { details } = await syncTimes(computer, times);
+    async (times, { cli, numberedEmployee }) => {
+      const { details } = await syncTimes(cli, times);
 
       expect(details[0]).toContain('Do files like this always use the 24-hour clock?');
       expect(await listShiftTimes(numberedEmployee)).toEqual([]);
     },
   );
 
-  it('asks only once for a layout', async ({ computer, numberedEmployee }) => {
-    await syncTimes(computer, '1:00,5:00');
-    await answerQuestion(computer, 'yes');
+  it('asks only once for a layout', async ({ cli, numberedEmployee }) => {
+    await syncTimes(cli, '1:00,5:00');
+    await answerQuestion(cli, 'yes');
 
-    await syncTimes(computer, '2:00,6:00');
+    await syncTimes(cli, '2:00,6:00');
 
     expect(await listShiftTimes(numberedEmployee)).toEqual([
       '2027-03-08 02:00 to 2027-03-08 06:00',
@@ -58,13 +55,13 @@ describe('times without am or pm', () => {
   });
 
   it('asks what they mean in a layout without the 24-hour clock', async ({
-    computer,
+    cli,
     numberedEmployee,
   }) => {
-    await syncTimes(computer, '1:00,5:00');
-    await answerQuestion(computer, 'no');
+    await syncTimes(cli, '1:00,5:00');
+    await answerQuestion(cli, 'no');
 
-    await answerQuestion(computer, '1pm-5pm');
+    await answerQuestion(cli, '1pm-5pm');
 
     expect(await listShiftTimes(numberedEmployee)).toEqual([
       '2027-03-08 13:00 to 2027-03-08 17:00',
@@ -73,8 +70,8 @@ describe('times without am or pm', () => {
 });
 
 describe('rows that are not shifts', () => {
-  function syncActivity(computer, header, text) {
-    return computer.syncFile('roster.csv', [
+  function syncActivity(cli, header, text) {
+    return cli.syncFile('roster.csv', [
       `Employee number,Date,Start,End,${header}`,
       `1001,2027-03-15,09:00,17:00,${text}`,
     ]);
@@ -84,10 +81,10 @@ describe('rows that are not shifts', () => {
     ['Shift', 'Annual leave'],
     ['Role', 'RDO'],
     ['Status', 'Cancelled'],
-  ])('cancels the shift when %s becomes %s', async ([header, text], { computer }) => {
-    await syncActivity(computer, header, '');
+  ])('cancels the shift when %s becomes %s', async ([header, text], { cli }) => {
+    await syncActivity(cli, header, '');
 
-    expect(await syncActivity(computer, header, text)).toEqual({
+    expect(await syncActivity(cli, header, text)).toEqual({
       exitCode: 0,
       summary: 'roster.csv: 0 shifts added, 0 changed, 1 cancelled, 0 unchanged.',
       details: [`Skipped 1 row with "${text}" under ${header}.`],
@@ -95,8 +92,8 @@ describe('rows that are not shifts', () => {
   });
 });
 
-it("reads the published rows of Deputy's export", async ({ computer, numberedEmployee }) => {
-  await computer.syncFile('roster.csv', [
+it("reads the published rows of Deputy's export", async ({ cli, numberedEmployee }) => {
+  await cli.syncFile('roster.csv', [
     'Location,Area,Team Member,Start Date,Start Time,End Date,End Time,Total Meal Break,Total Rest Break,Total Time,Status,Note,Email,Cost',
     'Quay,Barista,Priya Nair,2027-03-08,07:00 AM,2027-03-08,03:00 PM,0:30,0:00,7.5,Published,Keys,priya@cafe.example,240',
     'Quay,Barista,Priya Nair,2027-03-09,07:00 AM,2027-03-09,03:00 PM,0:30,0:00,7.5,Unpublished,,priya@cafe.example,240',

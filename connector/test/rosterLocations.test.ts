@@ -13,8 +13,8 @@ function buildRows(location, dayCount) {
   );
 }
 
-function syncRoster(computer, fileName, ...rowLists) {
-  return computer.syncFile(fileName, [ROSTER_HEADER, ...rowLists.flat()]);
+function syncRoster(cli, fileName, ...rowLists) {
+  return cli.syncFile(fileName, [ROSTER_HEADER, ...rowLists.flat()]);
 }
 
 async function countShifts(employee) {
@@ -22,14 +22,14 @@ async function countShifts(employee) {
 }
 
 describe("one venue's file with a row at another venue", () => {
-  async function syncStrayRow(computer, wharfShiftCount = 8) {
-    await syncRoster(computer, 'roster-quay.csv', buildRows('Quay', 20));
-    await syncRoster(computer, 'roster-wharf.csv', buildRows('Wharf', wharfShiftCount));
-    return syncRoster(computer, 'roster-quay.csv', buildRows('Quay', 20), buildRows('Wharf', 1));
+  async function syncStrayRow(cli, wharfShiftCount = 8) {
+    await syncRoster(cli, 'roster-quay.csv', buildRows('Quay', 20));
+    await syncRoster(cli, 'roster-wharf.csv', buildRows('Wharf', wharfShiftCount));
+    return syncRoster(cli, 'roster-quay.csv', buildRows('Quay', 20), buildRows('Wharf', 1));
   }
 
-  it('asks about that venue, and lists its shifts', async ({ computer }) => {
-    const { details } = await syncStrayRow(computer);
+  it('asks about that venue, and lists its shifts', async ({ cli }) => {
+    const { details } = await syncStrayRow(cli);
 
     expect(details.slice(0, 2)).toEqual([
       'The file would cancel 7 of the 8 shifts at Wharf from 11 Mar 2027 to 30 Mar 2027. Is it complete?',
@@ -37,35 +37,27 @@ describe("one venue's file with a row at another venue", () => {
     ]);
   });
 
-  it('asks about a venue that has only a few shifts', async ({ computer }) => {
-    const { details } = await syncStrayRow(computer, 3);
+  it('asks about a venue that has only a few shifts', async ({ cli }) => {
+    const { details } = await syncStrayRow(cli, 3);
 
     expect(details[0]).toContain('would cancel 2 of the 3 shifts at Wharf');
   });
 
-  it('keeps that venue on later nights after the answer no', async ({
-    computer,
-    numberedEmployee,
-  }) => {
-    await syncStrayRow(computer);
-    await answerQuestion(computer, 'no');
+  it('keeps that venue on later nights after the answer no', async ({ cli, numberedEmployee }) => {
+    await syncStrayRow(cli);
+    await answerQuestion(cli, 'no');
 
-    await syncRoster(computer, 'roster-quay.csv', buildRows('Quay', 21), buildRows('Wharf', 4));
+    await syncRoster(cli, 'roster-quay.csv', buildRows('Quay', 21), buildRows('Wharf', 4));
 
     expect(await countShifts(numberedEmployee)).toEqual({ Quay: 21, Wharf: 8 });
   });
 });
 
-it('asks when several small venues lose most of their shifts', async ({ computer }) => {
+it('asks when several small venues lose most of their shifts', async ({ cli }) => {
   const fileName = 'roster-2027-03-01-2027-03-31.csv';
-  await syncRoster(computer, fileName, buildRows('Quay', 5), buildRows('Wharf', 5));
+  await syncRoster(cli, fileName, buildRows('Quay', 5), buildRows('Wharf', 5));
 
-  const { details } = await syncRoster(
-    computer,
-    fileName,
-    buildRows('Quay', 1),
-    buildRows('Wharf', 1),
-  );
+  const { details } = await syncRoster(cli, fileName, buildRows('Quay', 1), buildRows('Wharf', 1));
 
   expect(details[0]).toContain('would cancel 8 of the 10 shifts from');
 });
@@ -73,13 +65,13 @@ it('asks when several small venues lose most of their shifts', async ({ computer
 describe('a file that moves the last shift of a location', () => {
   const MOVED_ROW = '1001,11/3/2027,17:00,22:00,Bar,Quay';
 
-  async function syncMovedShift(computer, fileName = 'roster-2027-03-10.csv') {
-    await syncRoster(computer, fileName, buildRows('Quay', 2), buildRows('Wharf', 1));
-    return syncRoster(computer, fileName, buildRows('Quay', 2), [MOVED_ROW]);
+  async function syncMovedShift(cli, fileName = 'roster-2027-03-10.csv') {
+    await syncRoster(cli, fileName, buildRows('Quay', 2), buildRows('Wharf', 1));
+    return syncRoster(cli, fileName, buildRows('Quay', 2), [MOVED_ROW]);
   }
 
-  it('changes nothing until its question is answered', async ({ computer, numberedEmployee }) => {
-    const { details } = await syncMovedShift(computer);
+  it('changes nothing until its question is answered', async ({ cli, numberedEmployee }) => {
+    const { details } = await syncMovedShift(cli);
 
     expect(details[0]).toMatch(/^The file has no shifts at Wharf.*whole business's roster\?$/);
     expect(await countShifts(numberedEmployee)).toEqual({ Quay: 2, Wharf: 1 });
@@ -90,28 +82,28 @@ describe('a file that moves the last shift of a location', () => {
     ['no', { Quay: 3, Wharf: 1 }],
   ])(
     'after the answer %s leaves %j',
-    async ([answer, expectedCounts], { computer, numberedEmployee }) => {
-      await syncMovedShift(computer);
+    async ([answer, expectedCounts], { cli, numberedEmployee }) => {
+      await syncMovedShift(cli);
 
-      await answerQuestion(computer, answer);
+      await answerQuestion(cli, answer);
 
       expect(await countShifts(numberedEmployee)).toEqual(expectedCounts);
     },
   );
 
-  it.for(['yes', 'no'])("remembers %s for the next night's file", async (answer, { computer }) => {
-    await syncMovedShift(computer);
-    await answerQuestion(computer, answer);
+  it.for(['yes', 'no'])("remembers %s for the next night's file", async (answer, { cli }) => {
+    await syncMovedShift(cli);
+    await answerQuestion(cli, answer);
 
-    expect((await syncMovedShift(computer, 'roster-2027-03-11.csv')).exitCode).toBe(0);
+    expect((await syncMovedShift(cli, 'roster-2027-03-11.csv')).exitCode).toBe(0);
   });
 });
 
-it('lists each change in a dry run', async ({ computer }) => {
-  await syncRoster(computer, 'roster.csv', buildRows('Quay', 2));
+it('lists each change in a dry run', async ({ cli }) => {
+  await syncRoster(cli, 'roster.csv', buildRows('Quay', 2));
   const rows = ['1001,11/3/2027,07:00,13:00,Bar,Quay', ',13/3/2027,18:00,02:00,Floor,Quay'];
 
-  const { details } = await computer.syncFile('roster.csv', [ROSTER_HEADER, ...rows], '--dry-run');
+  const { details } = await cli.syncFile('roster.csv', [ROSTER_HEADER, ...rows], '--dry-run');
 
   expect(details).toEqual([
     'roster.csv: 1 shift would be added, 1 changed, 1 cancelled, 0 unchanged.',
@@ -122,10 +114,10 @@ it('lists each change in a dry run', async ({ computer }) => {
   ]);
 });
 
-it('notes an employee who is rostered twice at once', async ({ computer }) => {
-  await syncRoster(computer, 'roster-quay.csv', buildRows('Quay', 1));
+it('notes an employee who is rostered twice at once', async ({ cli }) => {
+  await syncRoster(cli, 'roster-quay.csv', buildRows('Quay', 1));
 
-  const result = await syncRoster(computer, 'roster-wharf.csv', [
+  const result = await syncRoster(cli, 'roster-wharf.csv', [
     '1001,11/3/2027,12:00,18:00,Bar,Wharf',
   ]);
 

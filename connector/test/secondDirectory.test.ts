@@ -7,88 +7,88 @@ import { it } from './support/fixtures';
 import { EXPORT_ARGUMENTS, importOutbox, interruptExport, runAndImport } from './support/outbox';
 
 describe('a directory without connector.json', () => {
-  it('is rejected by export, and left empty', async ({ computer }) => {
-    rmSync(computer.getPath('connector.json'));
+  it('is rejected by export, and left empty', async ({ cli }) => {
+    rmSync(cli.getPath('connector.json'));
 
-    expect(await computer.runCommand(EXPORT_ARGUMENTS)).toMatchObject({
+    expect(await cli.runCommand(EXPORT_ARGUMENTS)).toMatchObject({
       exitCode: 1,
       statusLines: [expect.stringContaining('--directory')],
     });
-    expect(computer.listFiles('.')).toEqual([]);
+    expect(cli.listFiles('.')).toEqual([]);
   });
 
-  it('is still rejected after a sync', async ({ computer, employee }) => {
-    rmSync(computer.getPath('connector.json'));
+  it('is still rejected after a sync', async ({ cli, employee }) => {
+    rmSync(cli.getPath('connector.json'));
     await syncWorkPeriod(employee);
-    await computer.runCommand(['sync']);
+    await cli.runCommand(['sync']);
 
-    expect(await computer.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 1 });
+    expect(await cli.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 1 });
   });
 
-  it('is accepted if it has a ledger', async ({ computer, employee }) => {
+  it('is accepted if it has a ledger', async ({ cli, employee }) => {
     await syncWorkPeriod(employee);
-    await runAndImport(computer);
-    rmSync(computer.getPath('connector.json'));
+    await runAndImport(cli);
+    rmSync(cli.getPath('connector.json'));
 
-    expect(await computer.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 0 });
+    expect(await cli.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 0 });
   });
 });
 
 describe('a second directory', () => {
   it("receives nothing of the first one's interrupted export", async ({
-    computer,
-    otherComputer,
+    cli,
+    otherCli,
     employee,
   }) => {
     await syncWorkPeriod(employee);
-    await interruptExport(computer);
+    await interruptExport(cli);
 
-    expect(await runAndImport(otherComputer, ['sync'])).toEqual({});
+    expect(await runAndImport(otherCli, ['sync'])).toEqual({});
   });
 
-  it('publishes with exit code 0', async ({ computer, otherComputer }) => {
-    await computer.runCommand(['sync']);
+  it('publishes with exit code 0', async ({ cli, otherCli }) => {
+    await cli.runCommand(['sync']);
 
     const lines = ['Employee number,First name,Last name', '2001,Tom,Okafor'];
 
-    expect(await otherComputer.syncFile('employees.csv', lines)).toMatchObject({
+    expect(await otherCli.syncFile('employees.csv', lines)).toMatchObject({
       exitCode: 0,
       summary: expect.stringContaining('1 employee added'),
     });
   });
 
   it('is rejected by export, with the first directory and how to replace it', async ({
-    computer,
-    otherComputer,
+    cli,
+    otherCli,
   }) => {
-    await computer.runCommand(['sync']);
+    await cli.runCommand(['sync']);
 
-    const { exitCode, statusLines } = await otherComputer.runCommand(EXPORT_ARGUMENTS);
+    const { exitCode, statusLines } = await otherCli.runCommand(EXPORT_ARGUMENTS);
 
     expect(exitCode).toBe(1);
-    expect(statusLines.at(-1)).toContain(computer.directory);
+    expect(statusLines.at(-1)).toContain(cli.directory);
     expect(statusLines.at(-1)).toContain('receive-exports');
   });
 
-  it('replaces the first with receive-exports', async ({ computer, otherComputer, employee }) => {
-    await computer.runCommand(['sync']);
+  it('replaces the first with receive-exports', async ({ cli, otherCli, employee }) => {
+    await cli.runCommand(['sync']);
     await syncWorkPeriod(employee);
 
-    await otherComputer.runCommand(['receive-exports']);
+    await otherCli.runCommand(['receive-exports']);
 
-    expect(await computer.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 1 });
-    expect(await runAndImport(otherComputer)).toMatchObject({ timesheets: [{ Hours: '7.5000' }] });
+    expect(await cli.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 1 });
+    expect(await runAndImport(otherCli)).toMatchObject({ timesheets: [{ Hours: '7.5000' }] });
   });
 
   it("warns of the first one's interrupted export when it replaces it", async ({
-    computer,
-    otherComputer,
+    cli,
+    otherCli,
     employee,
   }) => {
     await syncWorkPeriod(employee);
-    await interruptExport(computer);
+    await interruptExport(cli);
 
-    const { resultLines } = await otherComputer.runCommand(['receive-exports']);
+    const { resultLines } = await otherCli.runCommand(['receive-exports']);
 
     expect(resultLines.at(-1)).toContain('import it only once');
   });
@@ -101,51 +101,51 @@ describe('the receiving directory', () => {
   }
 
   it('shares nothing of an interrupted export with a copy of itself', async ({
-    computer,
-    otherComputer,
+    cli,
+    otherCli,
     employee,
   }) => {
-    await computer.runCommand(['sync']);
-    replaceWithCopy(computer, otherComputer);
+    await cli.runCommand(['sync']);
+    replaceWithCopy(cli, otherCli);
     await syncWorkPeriod(employee);
-    await interruptExport(computer);
+    await interruptExport(cli);
 
-    expect(await runAndImport(otherComputer, ['sync'])).toEqual({});
+    expect(await runAndImport(otherCli, ['sync'])).toEqual({});
   });
 
-  it('exports after it is restored in place from a copy', async ({ computer, otherComputer }) => {
-    await computer.runCommand(['sync']);
-    replaceWithCopy(computer, otherComputer);
+  it('exports after it is restored in place from a copy', async ({ cli, otherCli }) => {
+    await cli.runCommand(['sync']);
+    replaceWithCopy(cli, otherCli);
 
-    replaceWithCopy(otherComputer, computer);
+    replaceWithCopy(otherCli, cli);
 
-    expect(await computer.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 0 });
+    expect(await cli.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 0 });
   });
 
-  it('exports after it is renamed', async ({ computer }) => {
-    await computer.runCommand(['init', '--directory=old']);
-    await computer.runCommand(['sync', '--directory=old']);
+  it('exports after it is renamed', async ({ cli }) => {
+    await cli.runCommand(['init', '--directory=old']);
+    await cli.runCommand(['sync', '--directory=old']);
 
-    renameSync(computer.getPath('old'), computer.getPath('new'));
+    renameSync(cli.getPath('old'), cli.getPath('new'));
 
-    expect(await computer.runCommand([...EXPORT_ARGUMENTS, '--directory=new'])).toMatchObject({
+    expect(await cli.runCommand([...EXPORT_ARGUMENTS, '--directory=new'])).toMatchObject({
       exitCode: 0,
     });
   });
 });
 
 it('discards staged files that a replacement directory has delivered', async ({
-  computer,
-  otherComputer,
+  cli,
+  otherCli,
   employee,
 }) => {
   await syncWorkPeriod(employee);
-  await interruptExport(computer);
-  importOutbox(computer);
-  await otherComputer.runCommand(['receive-exports']);
-  await otherComputer.runCommand(['sync']);
+  await interruptExport(cli);
+  importOutbox(cli);
+  await otherCli.runCommand(['receive-exports']);
+  await otherCli.runCommand(['sync']);
 
-  await computer.runCommand(['receive-exports']);
+  await cli.runCommand(['receive-exports']);
 
-  expect(await runAndImport(computer, ['sync'])).toEqual({});
+  expect(await runAndImport(cli, ['sync'])).toEqual({});
 });

@@ -26,8 +26,8 @@ function createSleepSequence(...steps) {
 function doNothing() {}
 
 describe('server failures', () => {
-  it('reports a wrong key in one sentence', async ({ computer }) => {
-    expect(await computer.runCommand(['sync'], WRONG_KEY)).toEqual({
+  it('reports a wrong key in one sentence', async ({ cli }) => {
+    expect(await cli.runCommand(['sync'], WRONG_KEY)).toEqual({
       exitCode: 1,
       resultLines: [],
       statusLines: [
@@ -41,19 +41,19 @@ describe('server failures', () => {
     ['ECONNREFUSED', 'it refused the connection'],
     ['UND_ERR_CONNECT_TIMEOUT', 'it did not reply in time'],
     ['CERT_HAS_EXPIRED', 'its security certificate was not accepted'],
-  ])('reports the cause of %s', async ([code, expectedText], { computer }) => {
+  ])('reports the cause of %s', async ([code, expectedText], { cli }) => {
     const cause = Object.assign(new Error(), { code });
     vi.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('fetch failed', { cause }));
 
-    const { statusLines } = await computer.runCommand(['sync']);
+    const { statusLines } = await cli.runCommand(['sync']);
 
     expect(statusLines).toEqual([expect.stringContaining(`could not be reached: ${expectedText}`)]);
   });
 
   it.for(['SHIFTLARK_API_URL', 'SHIFTLARK_CONNECTOR_KEY'])(
     'reports a missing %s',
-    async (name, { computer }) => {
-      const result = await computer.runCommand(['sync'], { environment: { [name]: undefined } });
+    async (name, { cli }) => {
+      const result = await cli.runCommand(['sync'], { environment: { [name]: undefined } });
 
       expect(result).toMatchObject({
         exitCode: 1,
@@ -68,67 +68,67 @@ describe('server failures', () => {
     ['did not answer as a Shiftlark server', (_request, response) => response.end('<html>')],
   ])(
     'keeps the file when the server %s',
-    async ([expectedText, handleWrite], { computer, connector }) => {
+    async ([expectedText, handleWrite], { cli, connector }) => {
       const server = await startStubServer(interceptWrites(connector, handleWrite));
-      computer.writeFile('inbox/employees.csv', EMPLOYEES_FILE);
+      cli.writeFile('inbox/employees.csv', EMPLOYEES_FILE);
 
-      const result = await computer.runCommand(['sync'], server);
+      const result = await cli.runCommand(['sync'], server);
 
       expect(result).toMatchObject({
         exitCode: 1,
         statusLines: [expect.stringContaining(expectedText)],
       });
-      expect(computer.listFiles('inbox')).toEqual(['employees.csv']);
+      expect(cli.listFiles('inbox')).toEqual(['employees.csv']);
     },
   );
 });
 
 describe('directory lock', () => {
-  function createLock(computer, ageMs) {
+  function createLock(cli, ageMs) {
     const refreshTime = new Date(Date.now() - ageMs);
-    mkdirSync(computer.getPath('.connector.lock'));
-    utimesSync(computer.getPath('.connector.lock'), refreshTime, refreshTime);
+    mkdirSync(cli.getPath('.connector.lock'));
+    utimesSync(cli.getPath('.connector.lock'), refreshTime, refreshTime);
   }
 
-  it('processes nothing while another run holds the lock', async ({ computer }) => {
-    createLock(computer, 0);
+  it('processes nothing while another run holds the lock', async ({ cli }) => {
+    createLock(cli, 0);
 
-    const { exitCode } = await computer.syncFile('employees.csv', EMPLOYEES_FILE);
+    const { exitCode } = await cli.syncFile('employees.csv', EMPLOYEES_FILE);
 
     expect(exitCode).toBe(1);
-    expect(computer.listFiles('inbox')).toEqual(['employees.csv']);
+    expect(cli.listFiles('inbox')).toEqual(['employees.csv']);
   });
 
-  it('replaces the stale lock of a killed run', async ({ computer }) => {
-    createLock(computer, 11_000);
+  it('replaces the stale lock of a killed run', async ({ cli }) => {
+    createLock(cli, 11_000);
 
-    await computer.syncFile('employees.csv', EMPLOYEES_FILE);
+    await cli.syncFile('employees.csv', EMPLOYEES_FILE);
 
-    expect(computer.listFiles('processed')).toEqual(['employees.csv']);
+    expect(cli.listFiles('processed')).toEqual(['employees.csv']);
   });
 });
 
 describe('a file that is still being written', () => {
-  function startWriting(computer) {
-    computer.writeFile('inbox/employees.csv', EMPLOYEES_HEADER);
-    const appendText = (text) => appendFileSync(computer.getPath('inbox/employees.csv'), text);
+  function startWriting(cli) {
+    cli.writeFile('inbox/employees.csv', EMPLOYEES_HEADER);
+    const appendText = (text) => appendFileSync(cli.getPath('inbox/employees.csv'), text);
     appendText('\n1001,Priya,Na');
     return appendText;
   }
 
-  it('is read in the same run once it has stopped growing', async ({ computer, connector }) => {
-    const appendText = startWriting(computer);
+  it('is read in the same run once it has stopped growing', async ({ cli, connector }) => {
+    const appendText = startWriting(cli);
     const sleep = createSleepSequence(() => appendText('ir'), doNothing);
 
-    await computer.runCommand(['sync'], { sleep });
+    await cli.runCommand(['sync'], { sleep });
 
     expect(await listEmployees(connector)).toMatchObject([{ lastName: 'Nair' }]);
   });
 
-  it('stays in the inbox if it keeps growing', async ({ computer }) => {
-    const appendText = startWriting(computer);
+  it('stays in the inbox if it keeps growing', async ({ cli }) => {
+    const appendText = startWriting(cli);
 
-    const { resultLines } = await computer.runCommand(['sync'], {
+    const { resultLines } = await cli.runCommand(['sync'], {
       sleep: async () => appendText('a'),
     });
 
@@ -139,40 +139,38 @@ describe('a file that is still being written', () => {
 });
 
 describe('sync --watch', () => {
-  it('publishes a file that arrives later', async ({ computer }) => {
-    const sleep = createSleepSequence(() =>
-      computer.writeFile('inbox/employees.csv', EMPLOYEES_FILE),
-    );
+  it('publishes a file that arrives later', async ({ cli }) => {
+    const sleep = createSleepSequence(() => cli.writeFile('inbox/employees.csv', EMPLOYEES_FILE));
 
-    await computer.runCommand(['sync', '--watch'], { sleep });
+    await cli.runCommand(['sync', '--watch'], { sleep });
 
-    expect(computer.listFiles('processed')).toEqual(['employees.csv']);
+    expect(cli.listFiles('processed')).toEqual(['employees.csv']);
   });
 
-  it('keeps trying while the server is unreachable', async ({ computer }) => {
+  it('keeps trying while the server is unreachable', async ({ cli }) => {
     const server = await startStubServer(dropConnection);
     const sleep = createSleepSequence(doNothing);
 
-    const { statusLines } = await computer.runCommand(['sync', '--watch'], { ...server, sleep });
+    const { statusLines } = await cli.runCommand(['sync', '--watch'], { ...server, sleep });
 
     expect(statusLines.filter((line) => line.includes('could not be reached'))).toHaveLength(2);
   });
 
-  it('delivers a locked outbox file on the next pass', async ({ computer, employee }) => {
+  it('delivers a locked outbox file on the next pass', async ({ cli, employee }) => {
     await requestAddressChange(employee);
     vi.mocked(rename).mockRejectedValueOnce(
       Object.assign(new Error('resource busy or locked'), { code: 'EBUSY', syscall: 'rename' }),
     );
 
-    await computer.runCommand(['sync', '--watch'], { sleep: createSleepSequence(doNothing) });
+    await cli.runCommand(['sync', '--watch'], { sleep: createSleepSequence(doNothing) });
 
-    expect(importOutbox(computer).requests).toHaveLength(1);
+    expect(importOutbox(cli).requests).toHaveLength(1);
   });
 
-  it('stops on a wrong key', async ({ computer }) => {
+  it('exits with 1 on a wrong key', async ({ cli }) => {
     const sleep = createSleepSequence();
 
-    const { statusLines } = await computer.runCommand(['sync', '--watch'], { ...WRONG_KEY, sleep });
+    const { statusLines } = await cli.runCommand(['sync', '--watch'], { ...WRONG_KEY, sleep });
 
     expect(statusLines.at(-1)).toContain('did not accept the connector key');
   });

@@ -16,10 +16,10 @@ const it = baseIt.extend({
 });
 
 describe('the shift-decisions file', () => {
-  it("holds a manager's approval", async ({ computer, manager, request }) => {
+  it("holds a manager's approval", async ({ cli, manager, request }) => {
     await sendManagerDecision(manager, request, 'approved');
 
-    expect((await runAndImport(computer, ['sync']))['shift-decisions']).toMatchObject([
+    expect((await runAndImport(cli, ['sync']))['shift-decisions']).toMatchObject([
       {
         Decision: 'Approved',
         'First name': 'Tom',
@@ -31,16 +31,16 @@ describe('the shift-decisions file', () => {
     ]);
   });
 
-  it('holds a decline with its reason', async ({ computer, manager, request }) => {
+  it('holds a decline with its reason', async ({ cli, manager, request }) => {
     await sendManagerDecision(manager, request, 'declined', 'Too many hours');
 
-    expect((await runAndImport(computer, ['sync']))['shift-decisions']).toMatchObject([
+    expect((await runAndImport(cli, ['sync']))['shift-decisions']).toMatchObject([
       { Decision: 'Declined', Reason: 'Too many hours' },
     ]);
   });
 
   it('marks an approval that a publish has replaced', async ({
-    computer,
+    cli,
     connector,
     manager,
     request,
@@ -49,45 +49,42 @@ describe('the shift-decisions file', () => {
 
     await publishUpcomingShift(connector, null);
 
-    expect((await runAndImport(computer, ['sync']))['shift-decisions']).toMatchObject([
+    expect((await runAndImport(cli, ['sync']))['shift-decisions']).toMatchObject([
       { Decision: 'Approved, then changed' },
     ]);
   });
 
   it('is not written again when the approval is published', async ({
-    computer,
+    cli,
     connector,
     manager,
     colleague,
     request,
   }) => {
     await sendManagerDecision(manager, request, 'approved');
-    await runAndImport(computer, ['sync']);
+    await runAndImport(cli, ['sync']);
 
     await publishUpcomingShift(connector, colleague);
 
-    expect(await runAndImport(computer, ['sync'])).toEqual({});
+    expect(await runAndImport(cli, ['sync'])).toEqual({});
   });
 
-  it("omits the connector's decision", async ({ computer, connector, request }) => {
+  it("omits the connector's decision", async ({ cli, connector, request }) => {
     await sendConnectorDecision(connector, request, 'approved');
 
-    expect(await runAndImport(computer, ['sync'])).toEqual({});
+    expect(await runAndImport(cli, ['sync'])).toEqual({});
   });
 });
 
 it("skips a requests file's decision that follows a manager's", async ({
-  computer,
+  cli,
   manager,
   request,
 }) => {
   await sendManagerDecision(manager, request, 'approved');
-  await runAndImport(computer, ['sync']);
+  await runAndImport(cli, ['sync']);
 
-  const result = await computer.syncFile('requests.csv', [
-    'Request ID,Decision',
-    `${request.id},no`,
-  ]);
+  const result = await cli.syncFile('requests.csv', ['Request ID,Decision', `${request.id},no`]);
 
   expect(result).toMatchObject({
     summary: 'requests.csv: 0 decisions sent, 1 skipped, 0 left undecided.',

@@ -11,20 +11,20 @@ describe('sites file', () => {
   it.for([
     ['decimal points', [HEADER, ROW]],
     ['decimal commas', [HEADER.replaceAll(',', ';'), 'Harbour St;-33,8587;151,2086;60']],
-  ])('publishes a site written with %s', async ([, lines], { computer, connector, employee }) => {
+  ])('publishes a site written with %s', async ([, lines], { cli, connector, employee }) => {
     await publishUpcomingShift(connector, employee);
 
-    await computer.syncFile('sites.csv', lines);
+    await cli.syncFile('sites.csv', lines);
 
     expect(await listItems(employee, '/work-sites')).toEqual([
       { location: 'Harbour St', lat: -33.8587, lng: 151.2086, radiusM: 60 },
     ]);
   });
 
-  it('removes a row that is marked Removed', async ({ computer }) => {
-    await computer.syncFile('sites.csv', [HEADER, ROW]);
+  it('removes a row that is marked Removed', async ({ cli }) => {
+    await cli.syncFile('sites.csv', [HEADER, ROW]);
 
-    const { summary } = await computer.syncFile('sites.csv', [`${HEADER},Removed`, `${ROW},yes`]);
+    const { summary } = await cli.syncFile('sites.csv', [`${HEADER},Removed`, `${ROW},yes`]);
 
     expect(summary).toContain('0 work sites added, 0 changed, 1 cancelled');
   });
@@ -46,8 +46,8 @@ describe('sites file', () => {
       'HARBOUR ST,-33.8587,151.2086,60',
       'Row 3, Location: "HARBOUR ST" repeats an earlier location.',
     ],
-  ])('rejects %s', async ([row, expectedError], { computer }) => {
-    const { details } = await computer.syncFile('sites.csv', [HEADER, ROW, row]);
+  ])('rejects %s', async ([row, expectedError], { cli }) => {
+    const { details } = await cli.syncFile('sites.csv', [HEADER, ROW, row]);
 
     expect(details).toContain(expectedError);
   });

@@ -11,18 +11,18 @@ function createSource(text, name = 'Staff list') {
   return { name, kind: employeesFile, bytes: Buffer.from(text), encoding: 'utf-8' };
 }
 
-function sendSource(computer, source) {
-  return computer.runInSession(async (session) => {
+function sendSource(cli, source) {
+  return cli.runInSession(async (session) => {
     const results = [];
     for await (const result of sendFile(session, source)) results.push(result);
     return results;
   });
 }
 
-it('lists the columns of an unknown layout with sample values', async ({ computer }) => {
+it('lists the columns of an unknown layout with sample values', async ({ cli }) => {
   const source = createSource('Personal\nNummer\tVorname\n1\tJo\n2\tJo');
 
-  const columns = await computer.runInSession(({ configuration }) =>
+  const columns = await cli.runInSession(({ configuration }) =>
     listSourceColumns(source, configuration),
   );
 
@@ -32,8 +32,8 @@ it('lists the columns of an unknown layout with sample values', async ({ compute
   ]);
 });
 
-it('previews a file without publishing it', async ({ computer, connector }) => {
-  const result = await computer.runInSession((session) =>
+it('previews a file without publishing it', async ({ cli, connector }) => {
+  const result = await cli.runInSession((session) =>
     previewFile(session, createSource('Staff ID\tName\n1\tJo Li')),
   );
 
@@ -41,32 +41,29 @@ it('previews a file without publishing it', async ({ computer, connector }) => {
   expect(await listEmployees(connector)).toEqual([]);
 });
 
-it('keeps the other settings when it saves a layout', async ({ computer }) => {
-  computer.writeConfiguration({ dateOrder: 'MDY', layouts: { roster: { ignore: ['Area'] } } });
+it('keeps the other settings when it saves a layout', async ({ cli }) => {
+  cli.writeConfiguration({ dateOrder: 'MDY', layouts: { roster: { ignore: ['Area'] } } });
 
-  await saveLayout(computer.getPath('connector.json'), 'employees', { ignore: ['Role'] });
+  await saveLayout(cli.getPath('connector.json'), 'employees', { ignore: ['Role'] });
 
-  expect(JSON.parse(computer.readFile('connector.json'))).toEqual({
+  expect(JSON.parse(cli.readFile('connector.json'))).toEqual({
     dateOrder: 'MDY',
     layouts: { roster: { ignore: ['Area'] }, employees: { ignore: ['Role'] } },
   });
 });
 
 describe('sendFile', () => {
-  it('keeps a name with path separators inside processed', async ({ computer }) => {
-    await sendSource(computer, createSource('Staff ID,Name\n1,Jo Li', '../staff.csv'));
+  it('keeps a name with path separators inside processed', async ({ cli }) => {
+    await sendSource(cli, createSource('Staff ID,Name\n1,Jo Li', '../staff.csv'));
 
-    expect(computer.listFiles('processed')).toEqual(['_._staff.csv']);
+    expect(cli.listFiles('processed')).toEqual(['_._staff.csv']);
   });
 
-  it('retries a waiting file with its chosen kind and encoding', async ({
-    computer,
-    connector,
-  }) => {
-    computer.writeConfiguration({ encoding: 'windows-1252' });
-    await sendSource(computer, createSource('Staff ID,Name\n1,Jo Li\nZOE,Zoë Wu'));
+  it('retries a waiting file with its chosen kind and encoding', async ({ cli, connector }) => {
+    cli.writeConfiguration({ encoding: 'windows-1252' });
+    await sendSource(cli, createSource('Staff ID,Name\n1,Jo Li\nZOE,Zoë Wu'));
 
-    await answerQuestion(computer, 'yes');
+    await answerQuestion(cli, 'yes');
 
     expect(await listEmployees(connector)).toContainEqual(
       expect.objectContaining({ firstName: 'Zoë' }),

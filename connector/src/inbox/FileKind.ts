@@ -1,7 +1,7 @@
 import type { Business } from '@shiftlark/domain/schemas/business';
 
 import type { ApiClient } from '../api/ApiClient';
-import type { LayoutSettings } from '../layouts/ColumnLayout';
+import type { ColumnSettings } from '../layouts/ColumnLayout';
 import type { Question } from '../questions/Question';
 import type { Questionnaire } from '../questions/Questionnaire';
 import type { Columns, RowValues } from '../table/columns';
@@ -15,7 +15,7 @@ import type { FileFormat } from './FileFormat';
 export interface FileContext {
   api: ApiClient;
   business: Business;
-  configuration: LayoutSettings;
+  configuration: ColumnSettings;
   employees: EmployeeDirectory;
   /** The business date. */
   today: string;

@@ -21,7 +21,7 @@ export interface Cancellation {
 }
 
 /** False while a question excludes a row, whose stored record would count as omitted. */
-export function checkFileCanCancel({ diagnostics, questionnaire }: FileContext): boolean {
+export function canCancelOmittedRecords({ diagnostics, questionnaire }: FileContext): boolean {
   if (questionnaire.listOpenQuestions().length === 0) return true;
   diagnostics.notes.push({ message: 'Nothing is cancelled until every question is answered' });
   return false;

@@ -1,6 +1,6 @@
 import { formatCount, formatList, formatNumber } from '../formatting';
 import { applyLayout } from '../layouts/applyLayout';
-import { type ColumnLayout, type LayoutSettings, selectLayout } from '../layouts/ColumnLayout';
+import { type ColumnLayout, type ColumnSettings, selectLayout } from '../layouts/ColumnLayout';
 import {
   type ColumnMatch,
   isAmbiguousMatch,
@@ -25,7 +25,7 @@ const LAYOUT_SETTING = '"layouts" in connector.json';
 /** Splits `source` into rows of cells, and matches its headers to the columns of its kind. */
 export function matchSheet(
   source: FileSource,
-  configuration: LayoutSettings,
+  configuration: ColumnSettings,
   diagnostics: Diagnostics,
 ): { sheet: Sheet; matches: ColumnMatch[]; layout: ColumnLayout } {
   const { kind } = source;

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { compact, uniq } from 'es-toolkit/array';
 
-import type { LayoutSettings } from '../layouts/ColumnLayout';
+import type { ColumnSettings } from '../layouts/ColumnLayout';
 import { isAmbiguousMatch } from '../layouts/matchColumns';
 import type { Session } from '../session';
 import { Diagnostics } from '../table/Diagnostics';
@@ -34,7 +34,7 @@ export interface SourceColumn {
 /** Lists the columns of `source`, even if none is recognized. Throws a FileError if it is not text. */
 export function listSourceColumns(
   source: FileSource,
-  configuration: LayoutSettings,
+  configuration: ColumnSettings,
 ): SourceColumn[] {
   const { sheet, matches } = matchSheet(source, configuration, new Diagnostics());
   return sheet.headers.map((header, index) => ({

@@ -43,7 +43,7 @@ export const columnLayoutSchema = z.strictObject({
 export type ColumnLayout = z.infer<typeof columnLayoutSchema>;
 
 /** The part of connector.json that determines how files are read. */
-export interface LayoutSettings extends Pick<ColumnLayout, 'dateOrder'> {
+export interface ColumnSettings extends Pick<ColumnLayout, 'dateOrder'> {
   encoding: string;
   /** From source header to Shiftlark's, both normalized. It applies to every kind of file. */
   columnMap: Map<string, string>;
@@ -53,7 +53,7 @@ export interface LayoutSettings extends Pick<ColumnLayout, 'dateOrder'> {
 
 /** Returns the layout with the longest name that starts `fileName`, or else the one for `prefix`. */
 export function selectLayout(
-  { layouts }: LayoutSettings,
+  { layouts }: ColumnSettings,
   prefix: string,
   fileName: string,
 ): ColumnLayout {

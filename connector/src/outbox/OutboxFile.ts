@@ -19,7 +19,7 @@ export interface OutboxFile {
 /** Maps each header, in order, to the function that returns its cell. */
 export type OutboxColumns<Item> = Record<string, (item: Item) => Cell>;
 
-export const EMPLOYEE_COLUMNS: OutboxColumns<EmployeeReference> = {
+export const EMPLOYEE_REFERENCE_COLUMNS: OutboxColumns<EmployeeReference> = {
   'Employee number': (item) => item.employeeExternalId,
   'Last name': (item) => item.lastName,
   'First name': (item) => item.firstName,

@@ -12,7 +12,7 @@ import { REQUEST_COLUMNS } from '../requests/requestColumns';
 import { listRequests } from '../requests/requestKinds';
 import { formatYesOrNo, formatZonedDateTime, formatZonedTime } from './cellFormats';
 import { buildLeaveEndingFile } from './leaveEndingFile';
-import { EMPLOYEE_COLUMNS, formatRows, type OutboxFile } from './OutboxFile';
+import { EMPLOYEE_REFERENCE_COLUMNS, formatRows, type OutboxFile } from './OutboxFile';
 import { buildShiftDecisionFile } from './shiftDecisionFile';
 
 const EVENT_LABELS: Record<ExportedClockEvent['kind'], string> = {
@@ -33,7 +33,7 @@ function buildRequestFile(batch: ExportBatch, business: Business): OutboxFile {
     ...formatRows(pendingRequests, {
       [REQUEST_COLUMNS.id.header]: ({ id }) => id,
       [REQUEST_COLUMNS.kind.header]: ({ kind }) => kind.label,
-      ...EMPLOYEE_COLUMNS,
+      ...EMPLOYEE_REFERENCE_COLUMNS,
       [REQUEST_COLUMNS.createdAt.header]: ({ createdAt }) =>
         formatZonedDateTime(createdAt, business.timezone),
       [REQUEST_COLUMNS.description.header]: ({ description }) => description,
@@ -70,7 +70,7 @@ function buildClockEventFile(events: ExportedClockEvent[], timezone: string): Ou
     subdirectory: 'clock-events',
     rowNoun: 'clock event',
     ...formatRows(events, {
-      ...EMPLOYEE_COLUMNS,
+      ...EMPLOYEE_REFERENCE_COLUMNS,
       Date: (event) => event.date,
       Event: (event) => EVENT_LABELS[event.kind],
       Time: (event) => formatZonedDateTime(event.at, timezone),

@@ -6,7 +6,12 @@ import { isLayoutName, LAYOUT_NAMES, type LayoutSettings } from '../payroll/layo
 import type { PayAdjustment, PayLine } from '../payroll/payLine';
 import type { PayrollSettings } from '../payroll/payrollSettings';
 import { formatHours } from './cellFormats';
-import { EMPLOYEE_COLUMNS, formatRows, type OutboxColumns, type OutboxFile } from './OutboxFile';
+import {
+  EMPLOYEE_REFERENCE_COLUMNS,
+  formatRows,
+  type OutboxColumns,
+  type OutboxFile,
+} from './OutboxFile';
 import { buildTimesheetFiles } from './timesheetFiles';
 
 export const IMPORT_PREFIXES = ['timesheets', 'pay-lines', ...LAYOUT_NAMES] as const;
@@ -20,7 +25,7 @@ export interface HoursRows {
 }
 
 const PAY_LINE_COLUMNS: OutboxColumns<PayLine> = {
-  ...EMPLOYEE_COLUMNS,
+  ...EMPLOYEE_REFERENCE_COLUMNS,
   Date: (line) => line.date,
   Category: (line) => line.category,
   Location: (line) => line.location,

@@ -3,7 +3,7 @@ import { formatFullName } from '@shiftlark/domain/personName';
 import type { ExportedShiftRequest } from '@shiftlark/domain/schemas/exportBatch';
 
 import { formatZonedTime } from './cellFormats';
-import { EMPLOYEE_COLUMNS, formatRows, type OutboxFile } from './OutboxFile';
+import { EMPLOYEE_REFERENCE_COLUMNS, formatRows, type OutboxFile } from './OutboxFile';
 
 function describeDecision({ status, endReason, isShiftAssigned }: ExportedShiftRequest): string {
   if (status === 'approved') return isShiftAssigned ? 'Approved' : 'Approved, then changed';
@@ -21,7 +21,7 @@ export function buildShiftDecisionFile(
     rowNoun: 'decision',
     ...formatRows(decidedRequests, {
       Decision: describeDecision,
-      ...EMPLOYEE_COLUMNS,
+      ...EMPLOYEE_REFERENCE_COLUMNS,
       Date: ({ shift }) => toBusinessDate(shift.start, timezone),
       Start: ({ shift }) => formatZonedTime(shift.start, timezone),
       End: ({ shift }) => formatZonedTime(shift.end, timezone),

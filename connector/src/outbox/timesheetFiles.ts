@@ -2,12 +2,17 @@ import type { ExportedTimesheet, ExportedWorkPeriod } from '@shiftlark/domain/sc
 import { partition } from 'es-toolkit/array';
 
 import { formatHours, formatYesOrNo, formatZonedDateTime } from './cellFormats';
-import { EMPLOYEE_COLUMNS, formatRows, type OutboxColumns, type OutboxFile } from './OutboxFile';
+import {
+  EMPLOYEE_REFERENCE_COLUMNS,
+  formatRows,
+  type OutboxColumns,
+  type OutboxFile,
+} from './OutboxFile';
 
 type WorkPeriodRow = ExportedTimesheet & { workPeriod: ExportedWorkPeriod | null };
 
 const TIMESHEET_COLUMNS: OutboxColumns<ExportedTimesheet> = {
-  ...EMPLOYEE_COLUMNS,
+  ...EMPLOYEE_REFERENCE_COLUMNS,
   Date: (timesheet) => timesheet.date,
   Hours: (timesheet) => formatHours(timesheet.deltaMinutes),
   'Worked minutes': (timesheet) => timesheet.workedMinutes,
@@ -32,7 +37,7 @@ function buildWorkPeriodFile(
     prefix,
     rowNoun: 'work period',
     ...formatRows(timesheets.flatMap(listWorkPeriodRows), {
-      ...EMPLOYEE_COLUMNS,
+      ...EMPLOYEE_REFERENCE_COLUMNS,
       Date: ({ date }) => date,
       Start: ({ workPeriod }) => workPeriod && formatZonedDateTime(workPeriod.start, timezone),
       End: ({ workPeriod }) => workPeriod && formatZonedDateTime(workPeriod.end, timezone),

@@ -8,7 +8,7 @@ import { sortBy } from 'es-toolkit/array';
 
 import { formatYesOrNo } from '../outbox/cellFormats';
 import type { Conflict } from '../outbox/Ledger';
-import { EMPLOYEE_COLUMNS, formatRows, type OutboxFile } from '../outbox/OutboxFile';
+import { EMPLOYEE_REFERENCE_COLUMNS, formatRows, type OutboxFile } from '../outbox/OutboxFile';
 import type { Session } from '../session';
 import { describeConflict } from './exportQuestions';
 
@@ -77,7 +77,7 @@ export function buildExceptionFile(exceptions: PayDayException[]): OutboxFile {
     prefix: 'exceptions',
     rowNoun: 'exception',
     ...formatRows(exceptions, {
-      ...EMPLOYEE_COLUMNS,
+      ...EMPLOYEE_REFERENCE_COLUMNS,
       Date: (exception) => exception.date,
       'Held back': (exception) => formatYesOrNo(exception.isHeldBack),
       Reason: (exception) => exception.reason,

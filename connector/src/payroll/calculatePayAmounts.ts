@@ -10,7 +10,7 @@ import { mergeAmounts, type PayAmount } from './payLine';
 import { getMatchingRule, listThresholds, type Thresholds } from './ruleConditions';
 import type { CategoryRule, RuleTable } from './ruleTable';
 
-/** One timesheet's work, with the table that sorts it. */
+/** One timesheet's work, with the table that categorizes it. */
 export interface WorkDay {
   date: string;
   workPeriods: ExportedWorkPeriod[];
@@ -115,7 +115,7 @@ function toAmount({ rule, span, minutes }: RuleMatch): PayAmount {
 }
 
 /**
- * Sorts each paid minute of one employee's `days` into a category, and returns the amounts by
+ * Categorizes each paid minute of one employee's `days`, and returns the amounts by
  * timesheet date. A date's amounts are right only if `days` has all the earlier work of its week.
  */
 export function calculatePayAmounts(

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 /** Minutes or units of one category at one location. One of `minutes` and `units` is always 0. */
 export const payAmountSchema = z.object({
-  /** Null for minutes that no rule table has sorted. */
+  /** Null for minutes that no rule table has categorized. */
   category: z.string().nullable(),
   /** What a layout writes instead of `category`. */
   code: z.string().nullable(),

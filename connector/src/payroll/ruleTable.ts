@@ -56,6 +56,6 @@ export const groupRulesSchema = z.strictObject({
 });
 export type GroupRules = z.infer<typeof groupRulesSchema>;
 
-/** Everything that sorts one employee's minutes. */
+/** Everything that categorizes one employee's minutes. */
 export const ruleTableSchema = groupRulesSchema.extend({ holidays: z.array(dateSchema) });
 export type RuleTable = z.infer<typeof ruleTableSchema>;

@@ -45,7 +45,7 @@ function listWorkSamples(thresholds: Thresholds): WorkFacts[] {
     .filter((facts) => isPossible(facts, thresholds));
 }
 
-/** Sorts a sample minute for every combination of thresholds, and returns the rules left unused. */
+/** Categorizes a sample minute for every combination of thresholds, and returns the rules left unused. */
 export function listUnreachableRules(rules: GroupRules): CategoryRule[] {
   const thresholds = listThresholds(rules);
   const workSamples = listWorkSamples(thresholds);

@@ -99,11 +99,11 @@ export class QuestionStore {
     await this.replaceQuestions(this.questions.filter(({ id }) => !singleUseIds.has(id)));
   }
 
-  /** Discards `closedIds` and expired questions, except `awaitedIds` and remembered answers. */
-  async discardQuestions(closedIds: string[], awaitedIds: string[]): Promise<void> {
+  /** Discards `closedIds` and expired questions, except `referencedIds` and remembered answers. */
+  async discardQuestions(closedIds: string[], referencedIds: string[]): Promise<void> {
     const oldestTimeMs = this.context.host.getCurrentTime().getTime() - RETENTION_MS;
     const isObsolete = ({ id, askedAt }: StoredQuestion): boolean =>
-      !awaitedIds.includes(id) && (closedIds.includes(id) || Date.parse(askedAt) < oldestTimeMs);
+      !referencedIds.includes(id) && (closedIds.includes(id) || Date.parse(askedAt) < oldestTimeMs);
     await this.replaceQuestions(
       this.questions.filter((question) => hasRememberedAnswer(question) || !isObsolete(question)),
     );

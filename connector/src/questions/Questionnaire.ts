@@ -77,7 +77,7 @@ export class Questionnaire {
   }
 
   /** Opens `question` for `rows`. Opening it again adds to its rows. */
-  awaitQuestion(question: Omit<Question, 'rowNumbers'>, rows: { rowNumber: number }[]): Question {
+  addOpenQuestion(question: Omit<Question, 'rowNumbers'>, rows: { rowNumber: number }[]): Question {
     const openQuestion = this.openQuestionsById.get(question.id) ?? { ...question, rowNumbers: [] };
     for (const { rowNumber } of rows) openQuestion.rowNumbers.push(rowNumber);
     this.openQuestionsById.set(question.id, openQuestion);
@@ -88,7 +88,7 @@ export class Questionnaire {
     const { text, scope = 'file', rows = [], employeeNumber, records = [], choices } = draft;
     const typedValue = draft.typedValue && pick(draft.typedValue, ['label', 'isSingleUse']);
     const id = getQuestionId(draft);
-    return this.awaitQuestion(
+    return this.addOpenQuestion(
       { id, text, scope, employeeNumber, records, choices, typedValue },
       rows,
     );

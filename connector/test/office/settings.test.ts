@@ -99,7 +99,7 @@ describe('the pay rules form', () => {
     breakMinutes: '0',
   };
 
-  it('sorts the sample shift by rules that are not saved', async ({ office }) => {
+  it('categorizes the sample shift by rules that are not saved', async ({ office }) => {
     const page = await office.submitForm('/settings/pay-rules', FIELDS);
 
     expect(page.text).toContain('Ordinary 2.00 hours Evening 3.00 hours');

@@ -14,19 +14,19 @@ const UNFIT_EMPLOYEES = [
   [{ lastName: 'Đặng' }, 'the MYOB file cannot hold the last name "Đặng"'],
 ];
 
-async function arrangeMyobPayDay(business, computer, employeeOverrides = {}) {
+async function arrangeMyobPayDay(business, cli, employeeOverrides = {}) {
   const employee = await createTestEmployee(business, { externalId: '1001', ...employeeOverrides });
   await syncWorkPeriod(employee);
-  writePayRules(computer, { categories: [ORDINARY] });
-  computer.writeConfiguration({ payroll: { layout: 'myob' } });
+  writePayRules(cli, { categories: [ORDINARY] });
+  cli.writeConfiguration({ payroll: { layout: 'myob' } });
 }
 
 describe('before a batch is made', () => {
-  it('rejects a wrong rule table', async ({ business, computer, connector }) => {
-    await arrangeMyobPayDay(business, computer);
-    writePayRules(computer, { categories: [OVERTIME, ORDINARY] });
+  it('rejects a wrong rule table', async ({ business, cli, connector }) => {
+    await arrangeMyobPayDay(business, cli);
+    writePayRules(cli, { categories: [OVERTIME, ORDINARY] });
 
-    const { exitCode, statusLines } = await computer.runCommand(EXPORT_ARGUMENTS);
+    const { exitCode, statusLines } = await cli.runCommand(EXPORT_ARGUMENTS);
 
     expect([exitCode, statusLines.at(-1)]).toEqual([1, expect.stringContaining('("Overtime")')]);
     expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
@@ -34,10 +34,10 @@ describe('before a batch is made', () => {
 
   it.for(UNFIT_EMPLOYEES)(
     'rejects an employee with %j',
-    async ([overrides, expectedText], { business, computer, connector }) => {
-      await arrangeMyobPayDay(business, computer, overrides);
+    async ([overrides, expectedText], { business, cli, connector }) => {
+      await arrangeMyobPayDay(business, cli, overrides);
 
-      const { exitCode, statusLines } = await computer.runCommand(EXPORT_ARGUMENTS);
+      const { exitCode, statusLines } = await cli.runCommand(EXPORT_ARGUMENTS);
 
       expect([exitCode, statusLines.at(-1)]).toEqual([1, expect.stringContaining(expectedText)]);
       expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
@@ -48,11 +48,11 @@ describe('before a batch is made', () => {
 describe("holidays that lack the pay period's year", () => {
   const OLD_RULES = { holidays: ['2026-12-25'], categories: [ORDINARY] };
 
-  it('block the export with a question', async ({ computer, connector, employee }) => {
+  it('block the export with a question', async ({ cli, connector, employee }) => {
     await syncWorkPeriod(employee);
-    writePayRules(computer, OLD_RULES);
+    writePayRules(cli, OLD_RULES);
 
-    const { exitCode, resultLines } = await computer.runCommand(EXPORT_ARGUMENTS);
+    const { exitCode, resultLines } = await cli.runCommand(EXPORT_ARGUMENTS);
 
     expect([exitCode, resultLines[0]]).toEqual([1, expect.stringContaining('none in 2027')]);
     expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
@@ -68,40 +68,40 @@ describe("holidays that lack the pay period's year", () => {
     ['a late day from it', '2027-01-01', ['--from=2027-01-01', '--to=2027-01-31'], 'none in 2026'],
   ])(
     'ask about another year for %s',
-    async ([, holiday, periodArguments, expectedText], { api, computer, employee, manager }) => {
+    async ([, holiday, periodArguments, expectedText], { api, cli, employee, manager }) => {
       api.setCurrentTime('2027-01-02T00:00:00.000Z');
       await submitCorrection(manager, {
         employeeId: employee.id,
         date: '2026-12-31',
         times: [['20:00', '02:00', 0]],
       });
-      writePayRules(computer, { holidays: [holiday], categories: [ORDINARY] });
+      writePayRules(cli, { holidays: [holiday], categories: [ORDINARY] });
 
-      const { resultLines } = await computer.runCommand(['export', ...periodArguments]);
+      const { resultLines } = await cli.runCommand(['export', ...periodArguments]);
 
       expect(resultLines[0]).toContain(expectedText);
     },
   );
 
-  it('are accepted after the answer yes', async ({ computer, employee }) => {
+  it('are accepted after the answer yes', async ({ cli, employee }) => {
     await syncWorkPeriod(employee);
-    writePayRules(computer, OLD_RULES);
-    await computer.runCommand(EXPORT_ARGUMENTS);
+    writePayRules(cli, OLD_RULES);
+    await cli.runCommand(EXPORT_ARGUMENTS);
 
-    await answerQuestion(computer, 'yes');
+    await answerQuestion(cli, 'yes');
 
-    expect(await runAndImport(computer)).toMatchObject({ 'pay-lines': [{ Hours: '7.5000' }] });
+    expect(await runAndImport(cli)).toMatchObject({ 'pay-lines': [{ Hours: '7.5000' }] });
   });
 });
 
 describe('a batch that exists', () => {
   it.for(UNFIT_EMPLOYEES)(
     'has adjustments for an employee with %j',
-    async ([overrides, expectedText], { business, computer, connector }) => {
-      await arrangeMyobPayDay(business, computer, overrides);
+    async ([overrides, expectedText], { business, cli, connector }) => {
+      await arrangeMyobPayDay(business, cli, overrides);
       await pullBatch(connector, PAY_DAY);
 
-      const outbox = await runAndImport(computer);
+      const outbox = await runAndImport(cli);
 
       expect(outbox['pay-adjustments']).toMatchObject([
         { Hours: '8.0000', Reason: expect.stringContaining(expectedText) },
@@ -110,23 +110,23 @@ describe('a batch that exists', () => {
     },
   );
 
-  it('keeps its pay period when sync delivers it', async ({ computer, connector, employee }) => {
+  it('keeps its pay period when sync delivers it', async ({ cli, connector, employee }) => {
     await syncWorkPeriod(employee, { date: '2027-03-07' });
-    writePayRules(computer, { categories: [ORDINARY] });
+    writePayRules(cli, { categories: [ORDINARY] });
     await pullBatch(connector, { ...PAY_DAY, payPeriodStart: '2027-03-08' });
 
-    expect(await runAndImport(computer, ['sync'])).toMatchObject({
+    expect(await runAndImport(cli, ['sync'])).toMatchObject({
       'pay-adjustments': [{ Date: '2027-03-07' }],
     });
   });
 
-  it('keeps its staged files when the rules and layout change', async ({ business, computer }) => {
-    await arrangeMyobPayDay(business, computer);
-    await interruptExport(computer);
-    writePayRules(computer, { categories: [{ name: 'Renamed' }] });
-    computer.writeConfiguration({ payroll: { layout: 'totals' } });
+  it('keeps its staged files when the rules and layout change', async ({ business, cli }) => {
+    await arrangeMyobPayDay(business, cli);
+    await interruptExport(cli);
+    writePayRules(cli, { categories: [{ name: 'Renamed' }] });
+    cli.writeConfiguration({ payroll: { layout: 'totals' } });
 
-    const outbox = await runAndImport(computer);
+    const outbox = await runAndImport(cli);
 
     expect(outbox.myob).toMatchObject([{ 'Payroll Category': 'Ordinary', Units: '8.00' }]);
     expect(outbox).not.toHaveProperty('totals');

@@ -16,31 +16,31 @@ function listAmounts(rows) {
 }
 
 /** Pays 8 hours of a week whose overtime starts at 10. */
-async function exportFirstDay(computer, employee) {
-  writePayRules(computer, { weeklyOvertimeHours: 10, categories: [OVERTIME, ORDINARY] });
+async function exportFirstDay(cli, employee) {
+  writePayRules(cli, { weeklyOvertimeHours: 10, categories: [OVERTIME, ORDINARY] });
   await syncWorkPeriod(employee);
-  await runAndImport(computer);
+  await runAndImport(cli);
 }
 
-function renumberPriya(computer, previousNumber) {
-  return computer.syncFile('employees.csv', [
+function renumberPriya(cli, previousNumber) {
+  return cli.syncFile('employees.csv', [
     `${EMPLOYEES_HEADER},Previous employee number`,
     `2001,Priya,Nair,${previousNumber}`,
   ]);
 }
 
-async function reassignNumberToTom(computer) {
-  await computer.syncFile('employees.csv', [EMPLOYEES_HEADER, '1001,Tom,Okafor']);
-  await answerQuestion(computer, 'new');
+async function reassignNumberToTom(cli) {
+  await cli.syncFile('employees.csv', [EMPLOYEES_HEADER, '1001,Tom,Okafor']);
+  await answerQuestion(cli, 'new');
 }
 
 describe('a renumbered employee', () => {
-  it('has her paid hours counted toward overtime', async ({ computer, numberedEmployee }) => {
-    await exportFirstDay(computer, numberedEmployee);
-    await renumberPriya(computer, '1001');
+  it('has delivered hours counted toward overtime', async ({ cli, numberedEmployee }) => {
+    await exportFirstDay(cli, numberedEmployee);
+    await renumberPriya(cli, '1001');
     await syncWorkPeriod(numberedEmployee, SECOND_DAY);
 
-    const outbox = await runAndImport(computer);
+    const outbox = await runAndImport(cli);
 
     expect(listAmounts(outbox['pay-lines'])).toEqual([
       ['2001', 'Priya', 'Ordinary', '2.0000'],
@@ -48,19 +48,15 @@ describe('a renumbered employee', () => {
     ]);
   });
 
-  it('gets only the difference for a corrected day', async ({
-    computer,
-    manager,
-    numberedEmployee,
-  }) => {
-    await exportFirstDay(computer, numberedEmployee);
-    await renumberPriya(computer, '1001');
+  it('gets only the difference for a corrected day', async ({ cli, manager, numberedEmployee }) => {
+    await exportFirstDay(cli, numberedEmployee);
+    await renumberPriya(cli, '1001');
     await submitCorrection(manager, {
       employeeId: numberedEmployee.id,
       times: [['09:00', '16:00', 30]],
     });
 
-    const outbox = await runAndImport(computer);
+    const outbox = await runAndImport(cli);
 
     expect(listAmounts(outbox['pay-adjustments'])).toEqual([
       ['2001', 'Priya', 'Ordinary', '-1.5000'],
@@ -71,26 +67,26 @@ describe('a renumbered employee', () => {
 describe('a reused number', () => {
   it("pays the new holder without the former holder's ledger", async ({
     business,
-    computer,
+    cli,
     numberedEmployee,
   }) => {
-    await exportFirstDay(computer, numberedEmployee);
-    await reassignNumberToTom(computer);
+    await exportFirstDay(cli, numberedEmployee);
+    await reassignNumberToTom(cli);
     await syncWorkPeriod(await activateEmployee(business, '1001', 'toms-password'));
 
-    const outbox = await runAndImport(computer);
+    const outbox = await runAndImport(cli);
 
     expect(listAmounts(outbox['pay-lines'])).toEqual([['1001', 'Tom', 'Ordinary', '8.0000']]);
   });
 
   it("writes the former holder's unpaid hours only as an exception", async ({
-    computer,
+    cli,
     numberedEmployee,
   }) => {
     await syncWorkPeriod(numberedEmployee);
-    await reassignNumberToTom(computer);
+    await reassignNumberToTom(cli);
 
-    const outbox = await runAndImport(computer);
+    const outbox = await runAndImport(cli);
 
     expect(outbox).not.toHaveProperty('timesheets');
     expect(outbox.exceptions).toMatchObject([
@@ -98,13 +94,13 @@ describe('a reused number', () => {
     ]);
   });
 
-  it('pays the former holder once she has a new number', async ({ computer, numberedEmployee }) => {
-    await exportFirstDay(computer, numberedEmployee);
+  it('pays the former holder after a renumbering', async ({ cli, numberedEmployee }) => {
+    await exportFirstDay(cli, numberedEmployee);
     await syncWorkPeriod(numberedEmployee, SECOND_DAY);
-    await reassignNumberToTom(computer);
-    await renumberPriya(computer, '1001-former');
+    await reassignNumberToTom(cli);
+    await renumberPriya(cli, '1001-former');
 
-    const outbox = await runAndImport(computer);
+    const outbox = await runAndImport(cli);
 
     expect(listAmounts(outbox['pay-lines'])).toEqual([
       ['2001', 'Priya', 'Ordinary', '2.0000'],

@@ -22,17 +22,17 @@ function shortenFirstDay(manager, employee) {
 describe('pay-lines', () => {
   it('has the documented columns, and excludes a clocked break at its times', async ({
     business,
-    computer,
+    cli,
   }) => {
     const employee = await createTestEmployee(business, { externalId: '1001' });
     await syncWorkPeriod(employee, { start: '15:00', end: '22:00', breaks: [['21:00', '21:30']] });
     const evening = { name: 'Evening', from: '19:00', to: '24:00', unitsName: 'Loading' };
-    writePayRules(computer, { categories: [evening, ORDINARY] });
+    writePayRules(cli, { categories: [evening, ORDINARY] });
 
-    await computer.runCommand(EXPORT_ARGUMENTS);
+    await cli.runCommand(EXPORT_ARGUMENTS);
 
-    const fileName = computer.listFiles('outbox').find((name) => name.startsWith('pay-lines'));
-    expect(computer.readFile(`outbox/${fileName}`).trim().split('\r\n')).toEqual([
+    const fileName = cli.listFiles('outbox').find((name) => name.startsWith('pay-lines'));
+    expect(cli.readFile(`outbox/${fileName}`).trim().split('\r\n')).toEqual([
       'Employee number,Last name,First name,Date,Category,Location,Hours,Units',
       '1001,Nair,Priya,2027-03-08,Ordinary,,4.0000,',
       '1001,Nair,Priya,2027-03-08,Evening,,2.5000,',
@@ -40,8 +40,8 @@ describe('pay-lines', () => {
     ]);
   });
 
-  it('uses the Pay group of the employees file', async ({ computer, employee }) => {
-    await computer.syncFile('employees.csv', [
+  it('uses the Pay group of the employees file', async ({ cli, employee }) => {
+    await cli.syncFile('employees.csv', [
       'Employee number,First name,Last name,Pay group',
       `${employee.externalId},Priya,Nair,Casual`,
     ]);
@@ -50,21 +50,21 @@ describe('pay-lines', () => {
       default: { categories: [ORDINARY] },
       casual: { categories: [{ name: 'C1' }] },
     };
-    computer.writeFile('pay-rules.json', JSON.stringify({ groups }));
+    cli.writeFile('pay-rules.json', JSON.stringify({ groups }));
 
-    expect(await runAndImport(computer)).toMatchObject({ 'pay-lines': [{ Category: 'C1' }] });
+    expect(await runAndImport(cli)).toMatchObject({ 'pay-lines': [{ Category: 'C1' }] });
   });
 
   it('counts hours delivered before the rules existed toward overtime', async ({
-    computer,
+    cli,
     employee,
   }) => {
     await syncWorkPeriod(employee);
-    await runAndImport(computer);
-    writePayRules(computer, WEEKLY_RULES);
+    await runAndImport(cli);
+    writePayRules(cli, WEEKLY_RULES);
     await syncWorkPeriod(employee, { date: '2027-03-09' });
 
-    const outbox = await runAndImport(computer);
+    const outbox = await runAndImport(cli);
 
     expect(listAmounts(outbox['pay-lines'])).toEqual([
       ['2027-03-09', 'Ordinary', '2.5000'],
@@ -74,27 +74,27 @@ describe('pay-lines', () => {
   });
 
   it("counts an earlier pay period's hours toward overtime after the ledger is lost", async ({
-    computer,
+    cli,
     employee,
   }) => {
-    writePayRules(computer, WEEKLY_RULES);
+    writePayRules(cli, WEEKLY_RULES);
     await syncWorkPeriod(employee);
-    await runAndImport(computer);
-    rmSync(computer.getPath('ledger'), { recursive: true });
+    await runAndImport(cli);
+    rmSync(cli.getPath('ledger'), { recursive: true });
     await syncWorkPeriod(employee, { date: '2027-03-09' });
 
-    const outbox = await runAndImport(computer, ['export', '--from=2027-03-09', '--to=2027-03-09']);
+    const outbox = await runAndImport(cli, ['export', '--from=2027-03-09', '--to=2027-03-09']);
 
     expect(listAmounts(outbox['pay-lines'])).toContainEqual(['2027-03-09', 'Overtime', '5.0000']);
   });
 });
 
 describe('pay-adjustments', () => {
-  it('holds a first-time date before the pay period', async ({ computer, employee }) => {
-    writePayRules(computer, WEEKLY_RULES);
+  it('holds a first-time date before the pay period', async ({ cli, employee }) => {
+    writePayRules(cli, WEEKLY_RULES);
     await syncWorkPeriod(employee, { date: '2027-03-07' });
 
-    const outbox = await runAndImport(computer);
+    const outbox = await runAndImport(cli);
 
     expect(outbox['pay-adjustments']).toMatchObject([
       { Category: 'Ordinary', Hours: '7.5000', Reason: 'Worked before this pay period.' },
@@ -103,18 +103,18 @@ describe('pay-adjustments', () => {
   });
 
   it('moves a later date out of overtime when an earlier one is shortened', async ({
-    computer,
+    cli,
     employee,
     manager,
   }) => {
-    writePayRules(computer, WEEKLY_RULES);
+    writePayRules(cli, WEEKLY_RULES);
     await syncWorkPeriod(employee);
     await syncWorkPeriod(employee, { date: '2027-03-09' });
-    await runAndImport(computer);
+    await runAndImport(cli);
 
     await shortenFirstDay(manager, employee);
 
-    expect(listAmounts((await runAndImport(computer))['pay-adjustments'])).toEqual([
+    expect(listAmounts((await runAndImport(cli))['pay-adjustments'])).toEqual([
       ['2027-03-08', 'Ordinary', '-1.0000'],
       ['2027-03-09', 'Ordinary', '1.0000'],
       ['2027-03-09', 'Overtime', '-1.0000'],
@@ -122,45 +122,45 @@ describe('pay-adjustments', () => {
   });
 
   it('moves a date that was delivered without rules into overtime when an earlier one arrives late', async ({
-    computer,
+    cli,
     employee,
     manager,
   }) => {
     await syncWorkPeriod(employee, { date: '2027-03-09' });
-    await runAndImport(computer);
-    writePayRules(computer, WEEKLY_RULES);
+    await runAndImport(cli);
+    writePayRules(cli, WEEKLY_RULES);
 
     await submitCorrection(manager, { employeeId: employee.id, times: [['09:00', '13:00', 0]] });
 
-    expect(listAmounts((await runAndImport(computer))['pay-adjustments'])).toEqual([
+    expect(listAmounts((await runAndImport(cli))['pay-adjustments'])).toEqual([
       ['2027-03-09', 'Ordinary', '-1.5000'],
       ['2027-03-09', 'Overtime', '1.5000'],
     ]);
   });
 
   it("does not repeat the overtime that a revision missing from the ledger's backup moved", async ({
-    computer,
+    cli,
     employee,
     manager,
   }) => {
-    writePayRules(computer, WEEKLY_RULES);
+    writePayRules(cli, WEEKLY_RULES);
     await syncWorkPeriod(employee);
     await syncWorkPeriod(employee, { date: '2027-03-09' });
-    await runAndImport(computer);
-    cpSync(computer.getPath('ledger'), computer.getPath('backup'), { recursive: true });
+    await runAndImport(cli);
+    cpSync(cli.getPath('ledger'), cli.getPath('backup'), { recursive: true });
     await shortenFirstDay(manager, employee);
-    await runAndImport(computer);
-    cpSync(computer.getPath('backup'), computer.getPath('ledger'), { recursive: true });
+    await runAndImport(cli);
+    cpSync(cli.getPath('backup'), cli.getPath('ledger'), { recursive: true });
     await syncWorkPeriod(employee, { date: '2027-03-10' });
 
-    const outbox = await runAndImport(computer, ['export', '--from=2027-03-10', '--to=2027-03-10']);
+    const outbox = await runAndImport(cli, ['export', '--from=2027-03-10', '--to=2027-03-10']);
 
     expect(listAmounts(outbox['pay-lines'])).toEqual([['2027-03-10', 'Overtime', '7.5000']]);
     expect(outbox).not.toHaveProperty('pay-adjustments');
   });
 
-  it('sorts a changed date by the pay group that it was delivered with', async ({
-    computer,
+  it('categorizes a changed date by the pay group that it was delivered with', async ({
+    cli,
     employee,
     manager,
   }) => {
@@ -168,89 +168,89 @@ describe('pay-adjustments', () => {
       default: { categories: [ORDINARY] },
       casual: { categories: [{ name: 'C1' }] },
     };
-    computer.writeFile('pay-rules.json', JSON.stringify({ groups }));
+    cli.writeFile('pay-rules.json', JSON.stringify({ groups }));
     await syncWorkPeriod(employee);
-    await runAndImport(computer);
-    await computer.syncFile('employees.csv', [
+    await runAndImport(cli);
+    await cli.syncFile('employees.csv', [
       'Employee number,First name,Last name,Pay group',
       `${employee.externalId},Priya,Nair,Casual`,
     ]);
     await shortenFirstDay(manager, employee);
     await syncWorkPeriod(employee, { date: '2027-03-09' });
 
-    expect(await runAndImport(computer)).toMatchObject({
+    expect(await runAndImport(cli)).toMatchObject({
       'pay-adjustments': [{ Date: '2027-03-08', Category: 'Ordinary' }],
       'pay-lines': [{ Date: '2027-03-09', Category: 'C1' }],
     });
   });
 
-  it('writes fewer units as a negative number', async ({ computer, employee, manager }) => {
-    writePayRules(computer, { categories: [{ ...ORDINARY, unitsName: 'Loading' }] });
+  it('writes fewer units as a negative number', async ({ cli, employee, manager }) => {
+    writePayRules(cli, { categories: [{ ...ORDINARY, unitsName: 'Loading' }] });
     await syncWorkPeriod(employee);
-    await runAndImport(computer);
+    await runAndImport(cli);
 
     await shortenFirstDay(manager, employee);
 
-    expect((await runAndImport(computer))['pay-adjustments'].at(-1).Units).toBe('-1');
+    expect((await runAndImport(cli))['pay-adjustments'].at(-1).Units).toBe('-1');
   });
 
-  it('sorts a changed date by the rules that it was delivered with', async ({
-    computer,
+  it('categorizes a changed date by the rules that it was delivered with', async ({
+    cli,
     employee,
     manager,
   }) => {
-    writePayRules(computer, WEEKLY_RULES);
+    writePayRules(cli, WEEKLY_RULES);
     await syncWorkPeriod(employee);
-    await runAndImport(computer);
-    writePayRules(computer, { categories: [{ name: 'Renamed' }] });
+    await runAndImport(cli);
+    writePayRules(cli, { categories: [{ name: 'Renamed' }] });
 
     await shortenFirstDay(manager, employee);
 
-    expect(listAmounts((await runAndImport(computer))['pay-adjustments'])).toEqual([
+    expect(listAmounts((await runAndImport(cli))['pay-adjustments'])).toEqual([
       ['2027-03-08', 'Ordinary', '-1.0000'],
     ]);
   });
 
   it('has no category for a changed date that was delivered without rules', async ({
-    computer,
+    cli,
     employee,
     manager,
   }) => {
     await syncWorkPeriod(employee);
-    await runAndImport(computer);
-    writePayRules(computer, WEEKLY_RULES);
+    await runAndImport(cli);
+    writePayRules(cli, WEEKLY_RULES);
 
     await shortenFirstDay(manager, employee);
 
-    expect(listAmounts((await runAndImport(computer))['pay-adjustments'])).toEqual([
+    expect(listAmounts((await runAndImport(cli))['pay-adjustments'])).toEqual([
       ['2027-03-08', '', '-1.0000'],
     ]);
   });
 });
 
 describe('a layout', () => {
-  it('is printed as the one file to import', async ({ computer, employee }) => {
-    writePayRules(computer, WEEKLY_RULES);
-    computer.writeConfiguration({ payroll: { layout: 'MYOB' } });
+  it('is printed as the one file to import', async ({ cli, employee }) => {
+    writePayRules(cli, WEEKLY_RULES);
+    cli.writeConfiguration({ payroll: { layout: 'MYOB' } });
     await syncWorkPeriod(employee);
 
-    const { resultLines } = await computer.runCommand(EXPORT_ARGUMENTS);
+    const { resultLines } = await cli.runCommand(EXPORT_ARGUMENTS);
 
     expect(resultLines).toContainEqual(expect.stringMatching(/^Import only outbox.myob-.*\.txt$/));
   });
 
   it('of times needs no rules, and leaves changes to the adjustments', async ({
-    computer,
+    cli,
     employee,
     manager,
   }) => {
-    computer.writeConfiguration({ payroll: { layout: 'times' } });
+    cli.writeConfiguration({ payroll: { layout: 'times' } });
     await syncWorkPeriod(employee);
-    await runAndImport(computer);
+    await runAndImport(cli);
     await shortenFirstDay(manager, employee);
     await syncWorkPeriod(employee, { date: '2027-03-09' });
 
-    expect(await runAndImport(computer)).toMatchObject({
+    expect(await runAndImport(cli)).toMatchObject({
       times: [{ Date: '2027-03-09' }],
       'pay-adjustments': [{ Date: '2027-03-08', Hours: '-1.0000' }],
     });

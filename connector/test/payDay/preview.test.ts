@@ -18,20 +18,20 @@ const WEEKLY_RULES = { weeklyOvertimeHours: 6, categories: [OVERTIME, ORDINARY] 
 describe('export --dry-run', () => {
   itWithEmployee(
     "prints each employee's roster, categories, leave and excluded days",
-    async ({ computer, numberedEmployee }) => {
-      await computer.syncFile('roster.csv', [
+    async ({ cli, numberedEmployee }) => {
+      await cli.syncFile('roster.csv', [
         'Employee number,Date,Start,End,Role,Location',
         '1001,2027-03-08,09:00,16:30,Barista,Quay',
       ]);
-      await computer.syncFile('leave.csv', [
+      await cli.syncFile('leave.csv', [
         'Leave ID,Employee number,Kind,Type,Start date,End date',
         'L1,1001,leave,Annual leave,2027-03-09,2027-03-10',
       ]);
       await syncWorkPeriod(numberedEmployee);
       await submitCorrection(numberedEmployee, { date: '2027-03-09' });
-      writePayRules(computer, WEEKLY_RULES);
+      writePayRules(cli, WEEKLY_RULES);
 
-      const { resultLines } = await computer.runCommand(PREVIEW_ARGUMENTS);
+      const { resultLines } = await cli.runCommand(PREVIEW_ARGUMENTS);
 
       expect(resultLines.slice(1, 9)).toEqual([
         'Priya Nair (1001)',
@@ -47,40 +47,40 @@ describe('export --dry-run', () => {
   );
 
   it('prints an adjustment as its difference from the ledger', async ({
-    computer,
+    cli,
     employee,
     manager,
   }) => {
-    writePayRules(computer, WEEKLY_RULES);
+    writePayRules(cli, WEEKLY_RULES);
     await syncWorkPeriod(employee);
-    await runAndImport(computer);
+    await runAndImport(cli);
     await submitCorrection(manager, { employeeId: employee.id });
 
-    const { resultLines } = await computer.runCommand(PREVIEW_ARGUMENTS);
+    const { resultLines } = await cli.runCommand(PREVIEW_ARGUMENTS);
 
     expect(resultLines).toContain(
       'Adjustment for 8 Mar 2027, Overtime: 0.5000 hours. Changed after it was exported.',
     );
   });
 
-  it('writes no file and makes no batch', async ({ computer, connector, employee }) => {
-    writePayRules(computer, { ...WEEKLY_RULES, holidays: ['2026-12-25'] });
+  it('writes no file and makes no batch', async ({ cli, connector, employee }) => {
+    writePayRules(cli, { ...WEEKLY_RULES, holidays: ['2026-12-25'] });
     await syncWorkPeriod(employee);
 
-    await computer.runCommand(PREVIEW_ARGUMENTS);
+    await cli.runCommand(PREVIEW_ARGUMENTS);
 
-    const entries = readdirSync(computer.directory, { recursive: true, withFileTypes: true });
+    const entries = readdirSync(cli.directory, { recursive: true, withFileTypes: true });
     const fileNames = entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
     expect(fileNames.sort()).toEqual(['connector.json', 'pay-rules.json']);
     expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
   });
 
-  it('exits with 1 for a value that the layout cannot hold', async ({ computer, employee }) => {
-    writePayRules(computer, { categories: [{ name: 'x'.repeat(32) }] });
-    computer.writeConfiguration({ payroll: { layout: 'myob' } });
+  it('exits with 1 for a value that the layout cannot hold', async ({ cli, employee }) => {
+    writePayRules(cli, { categories: [{ name: 'x'.repeat(32) }] });
+    cli.writeConfiguration({ payroll: { layout: 'myob' } });
     await syncWorkPeriod(employee);
 
-    expect(await computer.runCommand(PREVIEW_ARGUMENTS)).toMatchObject({
+    expect(await cli.runCommand(PREVIEW_ARGUMENTS)).toMatchObject({
       exitCode: 1,
       statusLines: [expect.stringContaining('longer than 31 characters')],
     });
@@ -88,14 +88,14 @@ describe('export --dry-run', () => {
 
   it.for([
     ['before staging', (_computer, connector) => pullBatch(connector, PAY_DAY)],
-    ['after staging', (computer) => interruptExport(computer)],
+    ['after staging', (cli) => interruptExport(cli)],
   ])(
     'prints the hours of an export that was interrupted %s',
-    async ([, interrupt], { computer, connector, employee }) => {
+    async ([, interrupt], { cli, connector, employee }) => {
       await syncWorkPeriod(employee);
-      await interrupt(computer, connector);
+      await interrupt(cli, connector);
 
-      const { resultLines } = await computer.runCommand(PREVIEW_ARGUMENTS);
+      const { resultLines } = await cli.runCommand(PREVIEW_ARGUMENTS);
 
       expect(resultLines[1]).toContain('interrupted');
       expect(resultLines).toContain('The export would write 7.5000 hours in 1 timesheet.');
@@ -104,18 +104,16 @@ describe('export --dry-run', () => {
 });
 
 describe("exportPayPeriod with a preview's fingerprint", () => {
-  async function previewAndExport(computer, makeChange) {
-    const { fingerprint } = await computer.runInSession((session) =>
-      previewExport(session, PERIOD),
-    );
+  async function previewAndExport(cli, makeChange) {
+    const { fingerprint } = await cli.runInSession((session) => previewExport(session, PERIOD));
     await makeChange();
-    return computer.runInSession((session) => exportPayPeriod(session, PERIOD, fingerprint));
+    return cli.runInSession((session) => exportPayPeriod(session, PERIOD, fingerprint));
   }
 
-  it('exports when only hours after the period have changed', async ({ computer, employee }) => {
+  it('exports when only hours after the period have changed', async ({ cli, employee }) => {
     await syncWorkPeriod(employee);
 
-    const result = await previewAndExport(computer, () =>
+    const result = await previewAndExport(cli, () =>
       syncWorkPeriod(employee, { date: '2027-03-10' }),
     );
 
@@ -125,20 +123,20 @@ describe("exportPayPeriod with a preview's fingerprint", () => {
     });
   });
 
-  it('delivers nothing when the hours have changed', async ({ computer, employee }) => {
+  it('delivers nothing when the hours have changed', async ({ cli, employee }) => {
     await syncWorkPeriod(employee);
 
-    const result = await previewAndExport(computer, () =>
+    const result = await previewAndExport(cli, () =>
       syncWorkPeriod(employee, { date: '2027-03-09' }),
     );
 
     expect(result).toMatchObject({ status: 'changed', deliveries: [] });
   });
 
-  it('delivers nothing when the rules have changed', async ({ computer, employee }) => {
+  it('delivers nothing when the rules have changed', async ({ cli, employee }) => {
     await syncWorkPeriod(employee);
 
-    const result = await previewAndExport(computer, () => writePayRules(computer, WEEKLY_RULES));
+    const result = await previewAndExport(cli, () => writePayRules(cli, WEEKLY_RULES));
 
     expect(result).toMatchObject({ status: 'changed', deliveries: [] });
   });

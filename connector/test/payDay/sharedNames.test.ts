@@ -11,13 +11,13 @@ const QUICKBOOKS = { ...COMPANY, layout: 'quickbooks' };
 const NAMESAKE = { externalId: '1002', firstName: 'PRIYA', lastName: 'Nair' };
 
 const it = itWithEmployee.extend({
-  runExport: async ({ business, computer, numberedEmployee }, use) => {
+  runExport: async ({ business, cli, numberedEmployee }, use) => {
     await publishTestEmployee(business, NAMESAKE);
     await syncWorkPeriod(numberedEmployee);
-    writePayRules(computer, { categories: [ORDINARY] });
+    writePayRules(cli, { categories: [ORDINARY] });
     await use((payroll) => {
-      computer.writeConfiguration({ payroll });
-      return computer.runCommand(EXPORT_ARGUMENTS);
+      cli.writeConfiguration({ payroll });
+      return cli.runCommand(EXPORT_ARGUMENTS);
     });
   },
 });
@@ -36,14 +36,14 @@ describe('a name that an employee without hours also has', () => {
     expect(result.exitCode).toBe(0);
   });
 
-  it('is excluded from a QuickBooks copy', async ({ computer, runExport }) => {
+  it('is excluded from a QuickBooks copy', async ({ cli, runExport }) => {
     await runExport(COMPANY);
-    const { resultLines } = await computer.runCommand(['exports']);
+    const { resultLines } = await cli.runCommand(['exports']);
     const [id] = resultLines[0].split(' ');
 
-    await computer.runCommand(['copy-export', '--id', id, '--layout', 'quickbooks']);
+    await cli.runCommand(['copy-export', '--id', id, '--layout', 'quickbooks']);
 
-    const fileNames = computer.listFiles('copies/quickbooks').join();
+    const fileNames = cli.listFiles('copies/quickbooks').join();
     expect(fileNames).toContain('COPY-pay-adjustments');
     expect(fileNames).not.toContain('.iif');
   });

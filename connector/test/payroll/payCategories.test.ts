@@ -100,7 +100,7 @@ describe('days', () => {
   it.for([
     ['2027-12-24', { Ordinary: 2, Holiday: 6 }],
     ['2027-12-25', { Holiday: 8 }],
-  ])("sorts a night from %s by each minute's calendar date", ([date, expectedTotals]) => {
+  ])("categorizes a night from %s by each minute's calendar date", ([date, expectedTotals]) => {
     const rules = {
       holidays: ['2027-12-25', '2027-12-26'],
       categories: [{ name: 'Holiday', days: ['holiday'] }, ORDINARY],

@@ -96,7 +96,7 @@ function buildNextRevision(previous, date, work) {
   };
 }
 
-it("sorts exactly each date's worked minutes into categories", () => {
+it("categorizes exactly each date's worked minutes", () => {
   const daysArbitrary = fc.tuple(...DATES.map(() => workPeriodsArbitrary));
 
   fc.assert(

@@ -91,8 +91,8 @@ async function provideConnectorFixture({ business }, use) {
 }
 
 export const it = apiTest.extend({
-  computer: provideConnectorFixture,
-  otherComputer: provideConnectorFixture,
+  cli: provideConnectorFixture,
+  otherCli: provideConnectorFixture,
 });
 
 /** For files that refer to employee 1001, whether or not the test uses the account. */

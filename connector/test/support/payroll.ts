@@ -30,7 +30,9 @@ export function buildExportedWorkPeriod({
     start: resolveTime(start),
     end: resolveTime(end),
     breaks: clockedBreaks,
-    breakMinutes: sumBy(clockedBreaks, (pause) => calculateMinutesBetween(pause.start, pause.end)),
+    breakMinutes: sumBy(clockedBreaks, (interval) =>
+      calculateMinutesBetween(interval.start, interval.end),
+    ),
     role: null,
     location: null,
     ...overrides,

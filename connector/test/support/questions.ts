@@ -1,6 +1,6 @@
 /** Answers the first question that the `questions` command lists. */
-export async function answerQuestion(computer, answer) {
-  const { resultLines } = await computer.runCommand(['questions']);
+export async function answerQuestion(cli, answer) {
+  const { resultLines } = await cli.runCommand(['questions']);
   const [, id] = /run answer (\S+)/.exec(resultLines.join('\n'));
-  return computer.runCommand(['answer', id, answer]);
+  return cli.runCommand(['answer', id, answer]);
 }

@@ -2,7 +2,7 @@ import { formatDateOrRange } from '../../formatting';
 import type { RecordValues } from '@shiftlark/domain/schemas/publish';
 
 import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
-import { checkFileCanCancel, confirmCancellation } from '../massCancel';
+import { canCancelOmittedRecords, confirmCancellation } from '../massCancel';
 import { previewRecords, type Publication, publishRecords } from '../publishing';
 import { type Leave, LEAVE_FORMAT, listLeaveKeys, readLeave } from './leaveRecords';
 
@@ -33,7 +33,7 @@ async function publishLeave({ rows, range }: Leave, context: FileContext): Promi
     listName: 'leaveBlocks',
     describeValues: describeLeave,
   };
-  if (!range || !checkFileCanCancel(context)) return publishRecords(publication, context);
+  if (!range || !canCancelOmittedRecords(context)) return publishRecords(publication, context);
 
   const replacement = { ...publication, otherFields: { replaceRange: range } };
   const preview = await previewRecords(replacement, context, 'cancelled');

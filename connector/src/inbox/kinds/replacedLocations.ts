@@ -32,7 +32,7 @@ function formatLocations(locations: RosterLocation[]): string {
 }
 
 /** Asks whether the file also replaces `absentLocations`. The answer applies to files of its name. */
-async function isWholeRoster(
+async function askIsWholeRoster(
   publication: Publication,
   replaceRange: ReplaceRange,
   absentLocations: RosterLocation[],
@@ -124,7 +124,7 @@ export async function selectReplacedLocations(
   };
   if (
     absentLocations.length > 0 &&
-    (await isWholeRoster(publication, wholeRange, absentLocations, context))
+    (await askIsWholeRoster(publication, wholeRange, absentLocations, context))
   ) {
     replaceRange = wholeRange;
     preview = await previewCancellations(wholeRange);

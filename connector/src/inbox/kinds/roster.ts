@@ -4,7 +4,7 @@ import { memoize } from 'es-toolkit/function';
 import { formatDate } from '../../formatting';
 import type { ValuesDescriber } from '../fileChanges';
 import { defineFileKind, type FileContext, type PublishResult } from '../FileKind';
-import { checkFileCanCancel } from '../massCancel';
+import { canCancelOmittedRecords } from '../massCancel';
 import { type Publication, publishRecords } from '../publishing';
 import { selectReplacedLocations } from './replacedLocations';
 import { listRosterKeys, readRoster, type Roster, ROSTER_FORMAT } from './rosterRecords';
@@ -40,7 +40,7 @@ async function publishRoster(
     listName: 'shifts',
     describeValues: createShiftDescriber(context.business.timezone),
   };
-  if (!checkFileCanCancel(context)) return publishRecords(publication, context);
+  if (!canCancelOmittedRecords(context)) return publishRecords(publication, context);
 
   const locations = await selectReplacedLocations(publication, roster, context);
   const replaceRange = { ...roster.range, locations };

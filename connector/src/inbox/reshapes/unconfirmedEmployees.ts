@@ -15,7 +15,7 @@ export function skipUnconfirmedEmployees(
   const rows = table.rows.map((row) => {
     const question = questionsByNumber.get(getCellText(row, 'employeeExternalId').toLowerCase());
     if (!question || row.isSkipped) return row;
-    questionnaire.awaitQuestion(question, [row]);
+    questionnaire.addOpenQuestion(question, [row]);
     return { ...row, isSkipped: true };
   });
   return { ...table, rows };

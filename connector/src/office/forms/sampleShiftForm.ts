@@ -21,8 +21,8 @@ export function getSampleValues(date: string): FormValues {
   return { date, startTime: '14:00', endTime: '23:00', breakMinutes: '30' };
 }
 
-/** Sorts the shift in `values` as the export would sort the first shift of a week. */
-export function sortSampleShift(
+/** Categorizes the shift in `values` as the first shift of a week. */
+export function categorizeSampleShift(
   values: FormValues,
   ruleTable: RuleTable,
   calendar: PayCalendar,

@@ -17,7 +17,7 @@ import {
   type PayRulesForm,
   readPayRulesForm,
 } from '../forms/payRulesForm';
-import { getSampleValues, sortSampleShift } from '../forms/sampleShiftForm';
+import { getSampleValues, categorizeSampleShift } from '../forms/sampleShiftForm';
 import { type OfficeContext, type OfficeEnv, readForm, redirectTo, sendPage } from '../http';
 import {
   getGroupPath,
@@ -25,7 +25,7 @@ import {
   renderPayRulesPage,
 } from '../views/settings/payRulesPage';
 
-/** Shows `form` with its sample shift sorted, or with what is wrong with its rules. */
+/** Shows `form` with its sample shift's categories, or with its rules' errors. */
 async function sendForm(
   context: OfficeContext,
   form: PayRulesForm,
@@ -40,7 +40,9 @@ async function sendForm(
       parsePayRules(buildPayRulesJson(form, storedFile)),
       form.groupName,
     );
-    sample = ruleTable ? sortSampleShift(form.values, ruleTable, createPayCalendar(business)) : [];
+    sample = ruleTable
+      ? categorizeSampleShift(form.values, ruleTable, createPayCalendar(business))
+      : [];
   } catch (error) {
     sample = { failure: office.describeError(error) };
   }
@@ -63,7 +65,7 @@ payRuleRoutes.get('/', async (context) => {
   });
 });
 
-// Adds, moves or removes a row, or only sorts the sample shift again. It saves nothing.
+// Adds, moves or removes a row, or only recalculates the sample shift. It saves nothing.
 payRuleRoutes.post('/', async (context) => {
   const fields = await readForm(context);
   return sendForm(context, applyRowAction(readPayRulesForm(fields), fields));

@@ -30,7 +30,7 @@ const HEADERS = [
 ] as const;
 
 /** Rounds running totals, so that an employee's rows add up to the category's rounded total. */
-function createHourRounder(): (line: PayLine) => number {
+function createRunningTotalRounder(): (line: PayLine) => number {
   const minutesByKey = new Map<string, number>();
   return (line) => {
     const key = JSON.stringify([line.employeeExternalId, getCategoryText(line)]);
@@ -51,7 +51,7 @@ export const MYOB_LAYOUT: Layout = {
     { label: 'job', text: findJob(line, settings) },
   ],
   buildRows({ payLines, settings }) {
-    const roundHours = createHourRounder();
+    const roundHours = createRunningTotalRounder();
     const rows = payLines.map((line) => {
       const cells: Partial<Record<(typeof HEADERS)[number], string | null>> = {
         'Employee Co./Last Name': line.lastName,

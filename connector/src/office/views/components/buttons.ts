@@ -5,7 +5,7 @@ import { type Content, type Html, html } from './html';
 export interface ButtonOptions {
   label: string;
   variant?: 'primary' | 'secondary' | 'text' | 'danger';
-  /** Tells a screen reader which row a repeated button belongs to. */
+  /** Identifies the row of a repeated button for a screen reader. */
   subject?: string;
 }
 
