@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 const MOCKING_TEST_FILES = [
   'backend/test/accounts/signInCost.test.ts',
   'backend/test/limits.test.ts',
-  'connector/test/inbox.test.ts',
+  'connector/test/inbox/inbox.test.ts',
   'connector/test/session.test.ts',
 ];
 

@@ -3,13 +3,17 @@ import { existsSync } from 'node:fs';
 import { businessUpdateSchema } from '@shiftlark/domain/schemas/business';
 import { z } from 'zod';
 
+import {
+  type ColumnLayout,
+  columnLayoutSchema,
+  encodingSchema,
+} from './columnLayouts/ColumnLayout';
+import { normalizeHeader } from './columnLayouts/matchColumns';
 import { readSettingsFile } from './directory/settingsFile';
 import { writeJsonFile } from './directory/stateFile';
 import { ConnectorError } from './errors';
 import { getColumnNames } from './inbox/FileFormat';
 import { FILE_KINDS, FILE_NAME_RULE, findFileKind } from './inbox/fileKinds';
-import { type ColumnLayout, columnLayoutSchema, encodingSchema } from './layouts/ColumnLayout';
-import { normalizeHeader } from './layouts/matchColumns';
 import { payScheduleSchema } from './payDay/payPeriod';
 import { layoutSettingsSchema } from './payroll/layoutSettings';
 import { dateOrderSchema } from './values/dates';

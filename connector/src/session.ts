@@ -9,8 +9,8 @@ import { isEqual } from 'es-toolkit/predicate';
 import { ApiClient } from './api/ApiClient';
 import { readApiSettings } from './api/apiSettings';
 import { type Configuration, readConfiguration } from './configuration';
-import { createDirectories, type DirectoryOptions, type Paths } from './directory/layout';
 import { lockDirectory } from './directory/lock';
+import { createDirectories, type DirectoryOptions, type Paths } from './directory/paths';
 import type { Host } from './Host';
 
 /** One pass of a command over a locked directory. */

@@ -5,8 +5,8 @@ import { resolve } from 'node:path';
 import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
 
-import type { DirectoryOptions } from '../directory/layout';
 import { writeOwnerOnlyFile } from '../directory/ownerOnlyFile';
+import type { DirectoryOptions } from '../directory/paths';
 import { ConnectorError } from '../errors';
 import type { Host } from '../Host';
 

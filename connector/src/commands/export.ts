@@ -1,7 +1,7 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import { dateRangeSchema, dateSchema, MAX_DATE_RANGE_DAYS } from '@shiftlark/domain/schemas/common';
 
-import { assertInitializedDirectory, type DirectoryOptions } from '../directory/layout';
+import { assertInitializedDirectory, type DirectoryOptions } from '../directory/paths';
 import { ConnectorError } from '../errors';
 import { formatDate } from '../formatting';
 import type { ExitCode, Host } from '../Host';

@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit/array';
 
-import { assertInitializedDirectory, type DirectoryOptions } from '../directory/layout';
+import { assertInitializedDirectory, type DirectoryOptions } from '../directory/paths';
 import { formatCount, formatDate, formatDateRange } from '../formatting';
 import type { ExitCode, Host } from '../Host';
+import { type ExportSummary, listExports } from '../ledger/exportRecords';
 import { toZonedParts } from '../outbox/cellFormats';
-import { type ExportSummary, listExports } from '../outbox/exportRecords';
 import { getExport, writeExportCopy } from '../payDay/exportCopies';
 import type { LayoutName } from '../payroll/layoutSettings';
 import { runInSession } from '../session';

@@ -2,8 +2,8 @@ import type { DateRange } from '@shiftlark/domain/businessDate';
 import { compact } from 'es-toolkit/array';
 
 import { formatCount, formatDate, formatDateRange } from '../formatting';
+import type { ExportSummary } from '../ledger/exportRecords';
 import { formatEmployee, formatHours } from '../outbox/cellFormats';
-import type { ExportSummary } from '../outbox/exportRecords';
 import type { ImportPrefix } from '../outbox/hoursFiles';
 import type { Delivery, WrittenFile } from '../outbox/staging';
 import type { PayDayException } from '../payDay/exceptions';

@@ -1,9 +1,9 @@
-import { formatDateOrRange, formatCount, formatDate, formatDateRange } from '../formatting';
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { RosterLeaveBlock } from '@shiftlark/domain/schemas/exportPreview';
 import { formatWeekdays } from '@shiftlark/domain/weekdays';
 import { compact, uniq } from 'es-toolkit/array';
 
+import { formatCount, formatDate, formatDateOrRange, formatDateRange } from '../formatting';
 import { formatEmployee, formatHours } from '../outbox/cellFormats';
 import type { EmployeePreview } from '../payDay/employeePreviews';
 import type { ExportPreview } from '../payDay/previewExport';

@@ -1,5 +1,5 @@
 import { initializeDirectory } from '../directory/initializeDirectory';
-import { createDirectories, type DirectoryOptions } from '../directory/layout';
+import { createDirectories, type DirectoryOptions } from '../directory/paths';
 import type { ExitCode, Host } from '../Host';
 
 export async function runInit(host: Host, options: DirectoryOptions): Promise<ExitCode> {

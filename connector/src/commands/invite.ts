@@ -1,4 +1,4 @@
-import type { DirectoryOptions } from '../directory/layout';
+import type { DirectoryOptions } from '../directory/paths';
 import { formatCount } from '../formatting';
 import type { ExitCode, Host } from '../Host';
 import { saveInvitations } from '../invitations/saveInvitations';

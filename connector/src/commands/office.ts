@@ -1,4 +1,4 @@
-import type { DirectoryOptions } from '../directory/layout';
+import type { DirectoryOptions } from '../directory/paths';
 import type { Host } from '../Host';
 import { startOffice } from '../office/server';
 

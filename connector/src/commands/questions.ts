@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit/array';
 
-import { createDirectories, type DirectoryOptions } from '../directory/layout';
+import { createDirectories, type DirectoryOptions } from '../directory/paths';
 import type { ExitCode, Host } from '../Host';
 import { processFiles } from '../inbox/processInbox';
 import { formatQuestion } from '../questions/formatQuestion';

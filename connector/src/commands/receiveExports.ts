@@ -1,4 +1,4 @@
-import { assertInitializedDirectory, type DirectoryOptions } from '../directory/layout';
+import { assertInitializedDirectory, type DirectoryOptions } from '../directory/paths';
 import type { ExitCode, Host } from '../Host';
 import { replaceConsumer } from '../outbox/exportConsumer';
 import { runInSession } from '../session';

@@ -1,8 +1,8 @@
-import type { DirectoryOptions } from '../directory/layout';
+import type { DirectoryOptions } from '../directory/paths';
 import { describeFailure, isLockedFileError, TemporaryError } from '../errors';
 import type { ExitCode, Host } from '../Host';
 import { isUnresolved } from '../inbox/FileResult';
-import { AMEND_PAY_SLIPS_TOPIC } from '../inbox/kinds/paySlips';
+import { AMEND_PAY_SLIPS_TOPIC } from '../inbox/kinds/paySlips/paySlips';
 import { MASS_CANCEL_TOPIC } from '../inbox/massCancel';
 import { processInbox } from '../inbox/processInbox';
 import { UnresolvedFiles } from '../inbox/UnresolvedFiles';

@@ -6,7 +6,7 @@ import { hasErrorCode } from '../errors';
 import type { FileFormat } from '../inbox/FileFormat';
 import { FILE_KINDS } from '../inbox/fileKinds';
 import { formatCsv } from '../table/formatCsv';
-import type { Paths } from './layout';
+import type { Paths } from './paths';
 
 async function writeFileUnlessPresent(path: string, content: string): Promise<void> {
   try {

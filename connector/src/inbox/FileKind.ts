@@ -1,7 +1,7 @@
 import type { Business } from '@shiftlark/domain/schemas/business';
 
 import type { ApiClient } from '../api/ApiClient';
-import type { ColumnSettings } from '../layouts/ColumnLayout';
+import type { ColumnSettings } from '../columnLayouts/ColumnLayout';
 import type { Question } from '../questions/Question';
 import type { Questionnaire } from '../questions/Questionnaire';
 import type { Columns, RowValues } from '../table/columns';

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
 
 import { listEmployees } from '../api/employees';
-import type { Paths } from '../directory/layout';
+import type { Paths } from '../directory/paths';
 import type { Question } from '../questions/Question';
 import type { AnswerOverrides } from '../questions/Questionnaire';
 import { QuestionStore } from '../questions/QuestionStore';
@@ -9,7 +9,7 @@ import { getToday, type Session } from '../session';
 import { Diagnostics } from '../table/Diagnostics';
 import { EmployeeDirectory } from '../values/EmployeeDirectory';
 import type { FileContext } from './FileKind';
-import { EMPLOYEES_FORMAT } from './kinds/employeeRecords';
+import { EMPLOYEES_FORMAT } from './kinds/employees/employeeRecords';
 import { UnresolvedFiles } from './UnresolvedFiles';
 
 export interface InboxOptions {

@@ -5,7 +5,7 @@ import { type FileProblem, fileProblemSchema } from '@shiftlark/domain/schemas/f
 import { partition, union } from 'es-toolkit/array';
 import { z } from 'zod';
 
-import type { Paths } from '../directory/layout';
+import type { Paths } from '../directory/paths';
 import { readStateFile, writeJsonFile } from '../directory/stateFile';
 import { formatCount, quoteText } from '../formatting';
 import { type FileResult, isUnresolved } from './FileResult';

@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { renameWithRetries } from '../directory/atomicFiles';
-import type { Paths } from '../directory/layout';
+import type { Paths } from '../directory/paths';
 import { findUnusedPath } from '../directory/unusedPath';
 import { REPORT_SUFFIX } from './fileReport';
 

@@ -1,11 +1,11 @@
 import { formatList } from '../formatting';
 import type { FileKind } from './FileKind';
-import { balancesFile } from './kinds/balances';
-import { employeesFile } from './kinds/employees';
-import { leaveFile } from './kinds/leave';
-import { paySlipsFile } from './kinds/paySlips';
+import { balancesFile } from './kinds/balances/balances';
+import { employeesFile } from './kinds/employees/employees';
+import { leaveFile } from './kinds/leave/leave';
+import { paySlipsFile } from './kinds/paySlips/paySlips';
 import { requestsFile } from './kinds/requests';
-import { rosterFile } from './kinds/roster';
+import { rosterFile } from './kinds/roster/roster';
 import { sitesFile } from './kinds/sites';
 
 /** In processing order. */

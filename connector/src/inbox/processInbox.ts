@@ -7,7 +7,7 @@ import { FILE_KINDS, findFileKind } from './fileKinds';
 import type { FileResult } from './FileResult';
 import { type Inbox, type InboxOptions, loadEmployees, openInbox } from './Inbox';
 import { type InboxFile, listStableFiles, statFile } from './inboxFiles';
-import { employeesFile } from './kinds/employees';
+import { employeesFile } from './kinds/employees/employees';
 import { createDeferredResult, processFile, type QueuedFile } from './processFile';
 import { reportFileProblems } from './reportFileProblems';
 

@@ -1,12 +1,16 @@
-import { formatCount, formatList, formatNumber } from '../formatting';
-import { applyLayout } from '../layouts/applyLayout';
-import { type ColumnLayout, type ColumnSettings, selectLayout } from '../layouts/ColumnLayout';
+import { applyLayout } from '../columnLayouts/applyLayout';
+import {
+  type ColumnLayout,
+  type ColumnSettings,
+  selectLayout,
+} from '../columnLayouts/ColumnLayout';
 import {
   type ColumnMatch,
   isAmbiguousMatch,
   matchColumns,
   normalizeHeader,
-} from '../layouts/matchColumns';
+} from '../columnLayouts/matchColumns';
+import { formatCount, formatList, formatNumber } from '../formatting';
 import { checkShortRows } from '../table/checkShortRows';
 import type { Columns, ReadContext, RowValues } from '../table/columns';
 import { type Diagnostic, type Diagnostics, FileError } from '../table/Diagnostics';

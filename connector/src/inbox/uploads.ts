@@ -1,11 +1,11 @@
-import { ConnectorError } from '../errors';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { compact, uniq } from 'es-toolkit/array';
 
-import type { ColumnSettings } from '../layouts/ColumnLayout';
-import { isAmbiguousMatch } from '../layouts/matchColumns';
+import type { ColumnSettings } from '../columnLayouts/ColumnLayout';
+import { isAmbiguousMatch } from '../columnLayouts/matchColumns';
+import { ConnectorError } from '../errors';
 import type { Session } from '../session';
 import { Diagnostics } from '../table/Diagnostics';
 import type { FileResult } from './FileResult';

@@ -5,8 +5,8 @@ import { activationCodeSchema } from '@shiftlark/domain/schemas/auth';
 import { type Employee, isEmployedOn } from '@shiftlark/domain/schemas/employee';
 
 import { listEmployees } from '../api/employees';
-import type { Paths } from '../directory/layout';
 import { OWNER_ONLY_FILE_MODE } from '../directory/ownerOnlyFile';
+import type { Paths } from '../directory/paths';
 import { findUnusedPath } from '../directory/unusedPath';
 import { ConnectorError } from '../errors';
 import { formatCount, formatNumber } from '../formatting';

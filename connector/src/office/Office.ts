@@ -3,7 +3,7 @@ import { inspect } from 'node:util';
 import { Mutex } from 'async-mutex';
 
 import { readConfiguration } from '../configuration';
-import type { DirectoryOptions, Paths } from '../directory/layout';
+import type { DirectoryOptions, Paths } from '../directory/paths';
 import { describeFailure, TemporaryError } from '../errors';
 import type { Host } from '../Host';
 import { openUnlockedSession, runInSession, type Session } from '../session';

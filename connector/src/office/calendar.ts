@@ -2,7 +2,7 @@ import { type DateRange, toBusinessDate } from '@shiftlark/domain/businessDate';
 
 import { fetchDueHours } from '../api/overview';
 import { ConnectorError } from '../errors';
-import type { ExportSummary } from '../outbox/exportRecords';
+import type { ExportSummary } from '../ledger/exportRecords';
 import { getDuePayPeriod, getPayPeriod, type PaySchedule } from '../payDay/payPeriod';
 import { getToday, type Session } from '../session';
 

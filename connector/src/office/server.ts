@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import { getRequestListener } from '@hono/node-server';
 
-import { createDirectories, type DirectoryOptions } from '../directory/layout';
+import { createDirectories, type DirectoryOptions } from '../directory/paths';
 import type { Host } from '../Host';
 import { buildApp } from './app';
 import { createAccess, getEntryUrl, LOOPBACK_ADDRESS } from './guards';

@@ -7,7 +7,7 @@ import type {
 } from '@shiftlark/domain/schemas/exportBatch';
 import { partition } from 'es-toolkit/array';
 
-import { ROSTER_COLUMNS } from '../inbox/kinds/rosterColumns';
+import { ROSTER_COLUMNS } from '../inbox/kinds/roster/rosterColumns';
 import { REQUEST_COLUMNS } from '../requests/requestColumns';
 import { listRequests } from '../requests/requestKinds';
 import { formatYesOrNo, formatZonedDateTime, formatZonedTime } from './cellFormats';

@@ -1,11 +1,11 @@
 import { join, relative } from 'node:path';
 
+import { buildExportRecordFiles, summarizeExport } from '../ledger/exportRecords';
+import type { HoursPlan } from '../ledger/planHours';
 import type { Session } from '../session';
-import { buildExportRecordFiles, summarizeExport } from './exportRecords';
 import { acknowledgeBatch } from './exportRequests';
 import { buildHoursFiles, getImportPrefix } from './hoursFiles';
 import { buildFileName, type OutboxFile } from './OutboxFile';
-import type { HoursPlan } from './planHours';
 import {
   type Delivery,
   isStagedByRelease1,

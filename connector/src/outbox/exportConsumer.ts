@@ -11,8 +11,8 @@ import { z } from 'zod';
 
 import { writeJsonFile } from '../directory/stateFile';
 import { ConnectorError } from '../errors';
+import { readLedgerFile } from '../ledger/ledgerFiles';
 import type { Session } from '../session';
-import { readLedgerFile } from './ledgerFiles';
 import { listManifests, removeStaging } from './staging';
 
 /** Another directory receives the business's batches. */

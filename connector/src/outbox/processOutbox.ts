@@ -1,12 +1,12 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { ExportBatch } from '@shiftlark/domain/schemas/exportBatch';
 
+import { type HoursPlan, planHours } from '../ledger/planHours';
 import { DEFAULT_PAYROLL_SETTINGS, readPayrollSettings } from '../payroll/payrollSettings';
 import type { Session } from '../session';
 import { buildRecordFiles } from './batchFiles';
 import { deliverBatch, finishDelivery } from './deliverBatch';
 import { fetchBatchPreview, pullBatch } from './exportRequests';
-import { type HoursPlan, planHours } from './planHours';
 import { type Delivery, isStagedByRelease1, listManifests } from './staging';
 
 /**

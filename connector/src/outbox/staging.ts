@@ -6,9 +6,9 @@ import { compact } from 'es-toolkit/array';
 import { z } from 'zod';
 
 import { renameWithRetries, writeFileAtomically } from '../directory/atomicFiles';
+import { exportSummarySchema } from '../ledger/exportRecords';
+import { readLedgerFile } from '../ledger/ledgerFiles';
 import type { Session } from '../session';
-import { exportSummarySchema } from './exportRecords';
-import { readLedgerFile } from './ledgerFiles';
 
 // A delivery writes every file to `.staging/<batch id>`, commits a manifest, and then renames the
 // files into place. Once the manifest exists nothing is calculated again, and a file that is missing

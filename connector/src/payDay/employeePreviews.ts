@@ -10,8 +10,8 @@ import type { EmployeeRoster, RosterLeaveBlock } from '@shiftlark/domain/schemas
 import { uniq, uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
-import { groupByEmployee } from '../outbox/groupByEmployee';
 import type { HoursRows } from '../outbox/hoursFiles';
+import { groupByEmployee } from '../payroll/groupByEmployee';
 import {
   type PayAdjustment,
   type PayAmount,

@@ -6,8 +6,8 @@ import {
 } from '@shiftlark/domain/schemas/timesheetException';
 import { sortBy } from 'es-toolkit/array';
 
+import type { Conflict } from '../ledger/Ledger';
 import { formatYesOrNo } from '../outbox/cellFormats';
-import type { Conflict } from '../outbox/Ledger';
 import { EMPLOYEE_REFERENCE_COLUMNS, formatRows, type OutboxFile } from '../outbox/OutboxFile';
 import type { Session } from '../session';
 import { describeConflict } from './exportQuestions';

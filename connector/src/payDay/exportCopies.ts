@@ -4,7 +4,7 @@ import { uniq } from 'es-toolkit/array';
 
 import { writeFileAtomically } from '../directory/atomicFiles';
 import { ConnectorError } from '../errors';
-import { type ExportSummary, listExports, readExportRows } from '../outbox/exportRecords';
+import { type ExportSummary, listExports, readExportRows } from '../ledger/exportRecords';
 import { buildHoursFiles, type HoursRows, type ImportPrefix } from '../outbox/hoursFiles';
 import { buildFileName, type OutboxFile } from '../outbox/OutboxFile';
 import type { WrittenFile } from '../outbox/staging';

@@ -6,11 +6,11 @@ import type { BatchPreview } from '@shiftlark/domain/schemas/exportPreview';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { writeFileAtomically } from '../directory/atomicFiles';
+import { Ledger } from '../ledger/Ledger';
+import { type HoursPlan, planHours, type PlanOptions } from '../ledger/planHours';
 import { buildRecordFiles } from '../outbox/batchFiles';
 import { deliverBatch } from '../outbox/deliverBatch';
 import { hasResponseCode, pullBatch } from '../outbox/exportRequests';
-import { Ledger } from '../outbox/Ledger';
-import { type HoursPlan, planHours, type PlanOptions } from '../outbox/planHours';
 import { processOutbox } from '../outbox/processOutbox';
 import type { Delivery, WrittenFile } from '../outbox/staging';
 import type { Question } from '../questions/Question';

@@ -2,9 +2,9 @@ import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { partition, uniq } from 'es-toolkit/array';
 
 import { formatDate, formatList } from '../formatting';
+import type { Conflict } from '../ledger/Ledger';
+import type { HoursPlan } from '../ledger/planHours';
 import { formatEmployee, formatHours } from '../outbox/cellFormats';
-import type { Conflict } from '../outbox/Ledger';
-import type { HoursPlan } from '../outbox/planHours';
 import { findRuleTable } from '../payroll/payRules';
 import type { Questionnaire } from '../questions/Questionnaire';
 import type { QuestionStore } from '../questions/QuestionStore';

@@ -3,11 +3,11 @@ import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import type { ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
 import type { BatchPreview } from '@shiftlark/domain/schemas/exportPreview';
 
-import { listExports } from '../outbox/exportRecords';
+import { listExports } from '../ledger/exportRecords';
+import { hashJson } from '../ledger/hashJson';
+import type { HoursPlan, PlanOptions } from '../ledger/planHours';
 import { fetchBatchPreview, fetchExportedTimesheets } from '../outbox/exportRequests';
-import { hashJson } from '../outbox/hashJson';
 import { getImportPrefix } from '../outbox/hoursFiles';
-import type { HoursPlan, PlanOptions } from '../outbox/planHours';
 import { listManifests } from '../outbox/staging';
 import { readPayrollSettings } from '../payroll/payrollSettings';
 import type { Questionnaire } from '../questions/Questionnaire';

@@ -2,9 +2,9 @@ import type { DateRange } from '@shiftlark/domain/businessDate';
 import { type BatchPreview, employeeRosterSchema } from '@shiftlark/domain/schemas/exportPreview';
 import { sumBy } from 'es-toolkit/math';
 
-import { type ExportSummary, readExportRows } from '../outbox/exportRecords';
+import { type ExportSummary, readExportRows } from '../ledger/exportRecords';
+import { planHours } from '../ledger/planHours';
 import { getImportPrefix, type HoursRows, type ImportPrefix } from '../outbox/hoursFiles';
-import { planHours } from '../outbox/planHours';
 import { planInterruptedBatch } from '../outbox/processOutbox';
 import { listManifests, listStagedPaths } from '../outbox/staging';
 import { type PayAdjustment, type PayAmount, sumByCategory } from '../payroll/payLine';

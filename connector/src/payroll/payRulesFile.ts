@@ -3,7 +3,7 @@ import { rename } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import type { Paths } from '../directory/layout';
+import type { Paths } from '../directory/paths';
 import { readSettingsFile } from '../directory/settingsFile';
 import { writeJsonFile } from '../directory/stateFile';
 import { findUnusedPath } from '../directory/unusedPath';

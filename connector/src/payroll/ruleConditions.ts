@@ -1,8 +1,8 @@
-import { toMinuteOfDay } from '../values/times';
 import type { Weekday } from '@shiftlark/domain/weekdays';
 import { minutesInHour } from 'date-fns/constants';
 import { compact, uniq } from 'es-toolkit/array';
 
+import { toMinuteOfDay } from '../values/times';
 import type { CategoryRule, GroupRules } from './ruleTable';
 
 /** What a rule's conditions can test about one paid minute. */

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
-import type { Paths } from '../directory/layout';
+import type { Paths } from '../directory/paths';
 import { readStateFile, writeJsonFile } from '../directory/stateFile';
 import { ConnectorError } from '../errors';
 import { formatList } from '../formatting';

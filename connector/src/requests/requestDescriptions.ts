@@ -1,4 +1,3 @@
-import { formatDateOrRange, formatCount, formatDate } from '../formatting';
 import { toWallClock } from '@shiftlark/domain/businessDate';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { Business } from '@shiftlark/domain/schemas/business';
@@ -11,6 +10,8 @@ import type {
 import type { LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
 import { formatWeekdays } from '@shiftlark/domain/weekdays';
 import { compact } from 'es-toolkit/array';
+
+import { formatCount, formatDate, formatDateOrRange } from '../formatting';
 
 export const DETAIL_LABELS: Record<DetailFieldName, string> = {
   firstName: 'First name',

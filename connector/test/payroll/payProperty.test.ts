@@ -10,7 +10,7 @@ import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { planHours } from '../../src/outbox/planHours';
+import { planHours } from '../../src/ledger/planHours';
 import { calculatePayAmounts } from '../../src/payroll/calculatePayAmounts';
 import { createPayCalendar } from '../../src/payroll/payCalendar';
 import { subtractAmounts } from '../../src/payroll/payLine';

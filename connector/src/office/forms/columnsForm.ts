@@ -1,17 +1,17 @@
 import { zip } from 'es-toolkit/array';
 import { findKey } from 'es-toolkit/object';
 
+import { type ColumnLayout, encodingSchema, selectLayout } from '../../columnLayouts/ColumnLayout';
+import {
+  reassignColumns,
+  setValueReplacements,
+  type ValueReplacement,
+} from '../../columnLayouts/editLayout';
 import { type Configuration, saveLayout } from '../../configuration';
 import { getColumnNames } from '../../inbox/FileFormat';
 import { findSheet } from '../../inbox/fileRecognition';
 import type { FileSource } from '../../inbox/FileSource';
 import { listSourceColumns, type SourceColumn } from '../../inbox/uploads';
-import { type ColumnLayout, encodingSchema, selectLayout } from '../../layouts/ColumnLayout';
-import {
-  reassignColumns,
-  setValueReplacements,
-  type ValueReplacement,
-} from '../../layouts/editLayout';
 import type { Session } from '../../session';
 import { dateOrderSchema } from '../../values/dates';
 

@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 import { z } from 'zod';
 
 import { ConnectorError } from '../../errors';
-import { type ExportSummary, listExports } from '../../outbox/exportRecords';
+import { type ExportSummary, listExports } from '../../ledger/exportRecords';
 import { COPY_NAME_PREFIX, rebuildExportFiles } from '../../payDay/exportCopies';
 import { readExportHours } from '../../payDay/previewExport';
 import { LAYOUT_NAMES } from '../../payroll/layoutSettings';

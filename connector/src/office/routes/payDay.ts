@@ -5,8 +5,8 @@ import { Hono } from 'hono';
 import { z } from 'zod';
 
 import { formatCount } from '../../formatting';
+import { listExports } from '../../ledger/exportRecords';
 import { replaceConsumer } from '../../outbox/exportConsumer';
-import { listExports } from '../../outbox/exportRecords';
 import { exportPayPeriod, type ExportResult } from '../../payDay/exportPayPeriod';
 import { getPayPeriod } from '../../payDay/payPeriod';
 import { previewExport } from '../../payDay/previewExport';

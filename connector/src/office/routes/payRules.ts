@@ -17,7 +17,7 @@ import {
   type PayRulesForm,
   readPayRulesForm,
 } from '../forms/payRulesForm';
-import { getSampleValues, categorizeSampleShift } from '../forms/sampleShiftForm';
+import { categorizeSampleShift, getSampleValues } from '../forms/sampleShiftForm';
 import { type OfficeContext, type OfficeEnv, readForm, redirectTo, sendPage } from '../http';
 import {
   getGroupPath,

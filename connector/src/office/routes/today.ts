@@ -4,7 +4,7 @@ import { Hono } from 'hono';
 import { listEmployees } from '../../api/employees';
 import { fetchDueHours, fetchOverview } from '../../api/overview';
 import { listUnresolvedFiles } from '../../inbox/UnresolvedFiles';
-import { listExports } from '../../outbox/exportRecords';
+import { listExports } from '../../ledger/exportRecords';
 import { getToday } from '../../session';
 import { fetchDefaultPeriod } from '../calendar';
 import { type OfficeEnv, sendPage } from '../http';

@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import { difference, union } from 'es-toolkit/array';
 import { z } from 'zod';
 
-import type { Paths } from '../../directory/layout';
+import type { Paths } from '../../directory/paths';
 import { readStateFile, writeJsonFile } from '../../directory/stateFile';
 
 /** A set of strings in `.office`. No command uses these files, so they need no directory lock. */

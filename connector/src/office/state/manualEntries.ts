@@ -2,7 +2,7 @@ import type { ExportedLeaveEnding } from '@shiftlark/domain/schemas/exportBatch'
 import type { AppDecision } from '@shiftlark/domain/schemas/overview';
 
 import { listAppDecisions } from '../../api/overview';
-import type { ExportSummary } from '../../outbox/exportRecords';
+import type { ExportSummary } from '../../ledger/exportRecords';
 import type { PayAdjustment } from '../../payroll/payLine';
 import type { Session } from '../../session';
 import type { Office } from '../Office';

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
-import { groupByEmployee } from '../../outbox/groupByEmployee';
+import { groupByEmployee } from '../groupByEmployee';
 import type { PayLine } from '../payLine';
 import type { Layout } from './Layout';
 import { formatHundredths, getCategoryText, listEmployeeTexts, toHundredths } from './layoutCells';

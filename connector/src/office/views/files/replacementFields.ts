@@ -1,5 +1,5 @@
+import { listValueReplacements, type ValueReplacement } from '../../../columnLayouts/editLayout';
 import { formatCount } from '../../../formatting';
-import { listValueReplacements, type ValueReplacement } from '../../../layouts/editLayout';
 import type { ColumnsForm } from '../../forms/columnsForm';
 import { type Choice, renderOptions } from '../components/fields';
 import { type Content, type Html, html } from '../components/html';

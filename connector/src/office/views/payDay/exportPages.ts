@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { upperFirst } from 'es-toolkit/string';
 
 import { formatCount } from '../../../formatting';
-import type { ExportSummary } from '../../../outbox/exportRecords';
+import type { ExportSummary } from '../../../ledger/exportRecords';
 import type { ImportPrefix } from '../../../outbox/hoursFiles';
 import type { OutboxFile } from '../../../outbox/OutboxFile';
 import type { ExportHours } from '../../../payDay/previewExport';

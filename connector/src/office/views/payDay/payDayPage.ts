@@ -2,7 +2,7 @@ import type { DateRange } from '@shiftlark/domain/businessDate';
 import { sumBy } from 'es-toolkit/math';
 
 import { formatCount } from '../../../formatting';
-import type { ExportSummary } from '../../../outbox/exportRecords';
+import type { ExportSummary } from '../../../ledger/exportRecords';
 import type { PayAdjustment } from '../../../payroll/payLine';
 import type { ManualEntry } from '../../state/manualEntries';
 import { renderCard, renderEmptyState, renderHero } from '../components/blocks';
