@@ -26,6 +26,8 @@ const MANAGER_SCENES = {
   ChooseRecipients: 'group-recipients-location',
   NewGroupMessage: 'group-message-form',
   TeamToday: 'team-today',
+  TeamRoster: 'team-roster-day',
+  TeamHours: 'team-hours',
   Staff: 'staff',
   StaffMember: 'staff-member-code',
 };

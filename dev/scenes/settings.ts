@@ -1,5 +1,6 @@
 import type { BrowserPhone } from '../harness/BrowserPhone';
 import type { Scene } from '../harness/scenes';
+import { MANAGER } from '../harness/sceneSteps';
 
 async function pressSyncNow(phone: BrowserPhone, expectedResult: RegExp): Promise<void> {
   await phone.pressButton('Sync now');
@@ -13,6 +14,14 @@ export const scenes: Scene[] = [
     name: 'settings',
     username: '1001',
     prepare: ({ phone }) => phone.selectAccountMenuItem('Settings'),
+  },
+  {
+    name: 'settings-late-starts',
+    username: MANAGER,
+    prepare: async ({ phone }) => {
+      await phone.selectAccountMenuItem('Settings');
+      await phone.getText('Late starts').scrollIntoViewIfNeeded();
+    },
   },
   {
     name: 'settings-synced',

@@ -12,6 +12,13 @@ export interface DateRange {
   to: string;
 }
 
+/** A business date, and the half-open interval `[start, end)` that it covers. */
+export interface DateInterval {
+  date: string;
+  start: string;
+  end: string;
+}
+
 export const DAYS_PER_WEEK = 7;
 
 /** Returns the local `yyyy-MM-dd` date and `HH:mm` time of `instant` in `timezone`. */
@@ -77,6 +84,14 @@ export function countDays(range: DateRange): number {
 
 export function listDates(range: DateRange): string[] {
   return Array.from({ length: countDays(range) }, (_, index) => addCalendarDays(range.from, index));
+}
+
+export function toDateInterval(date: string, timezone: string): DateInterval {
+  return { date, ...toInstantRange({ from: date, to: date }, timezone) };
+}
+
+export function listDateIntervals(range: DateRange, timezone: string): DateInterval[] {
+  return listDates(range).map((date) => toDateInterval(date, timezone));
 }
 
 /** Splits `range` into consecutive ranges of at most `maxDayCount` days. */

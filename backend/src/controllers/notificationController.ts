@@ -6,6 +6,7 @@ import {
   notificationToggleSchema,
   pushTokenSchema,
 } from '@shiftlark/domain/schemas/notification';
+import { lateNotificationSettingSchema } from '@shiftlark/domain/schemas/team';
 import { z } from 'zod';
 
 import type { Api } from '../http/api';
@@ -17,6 +18,10 @@ import {
   saveNotificationToggle,
   savePushToken,
 } from '../services/notifications/notificationService';
+import {
+  getLateNotificationSetting,
+  saveLateNotificationSetting,
+} from '../services/team/lateSubscriptionService';
 
 export function registerNotificationRoutes(api: Api): void {
   api.put('/me/push-token', {
@@ -49,6 +54,25 @@ export function registerNotificationRoutes(api: Api): void {
       response: { 200: notificationSettingsSchema },
     },
     handler: (request) => saveNotificationToggle(request.employeeContext, request.body),
+  });
+
+  api.get('/me/late-notifications', {
+    config: access.managers,
+    schema: {
+      summary: 'Get whether the caller is notified when someone has not clocked on',
+      response: { 200: lateNotificationSettingSchema },
+    },
+    handler: (request) => getLateNotificationSetting(request.employeeContext),
+  });
+
+  api.put('/me/late-notifications', {
+    config: access.managers,
+    schema: {
+      summary: "Turn the caller's late notifications on or off",
+      body: lateNotificationSettingSchema,
+      response: { 200: lateNotificationSettingSchema },
+    },
+    handler: (request) => saveLateNotificationSetting(request.employeeContext, request.body),
   });
 
   api.get('/notifications', {

@@ -25,6 +25,7 @@ import { registerShiftRoutes } from './shiftController';
 import { registerShiftRequestRoutes } from './shiftRequestController';
 import { registerTeamRoutes } from './teamController';
 import { registerTeamRequestRoutes } from './teamRequestController';
+import { registerTeamRosterRoutes } from './teamRosterController';
 import { registerTimesheetRoutes } from './timesheetController';
 import { registerUpdateRoutes } from './updateController';
 import { registerWorkSiteRoutes } from './workSiteController';
@@ -56,6 +57,7 @@ export function registerRoutes(api: Api): void {
   registerShiftRequestRoutes(api);
   registerTeamRoutes(api);
   registerTeamRequestRoutes(api);
+  registerTeamRosterRoutes(api);
   registerTimesheetRoutes(api);
   registerUpdateRoutes(api);
   registerWorkSiteRoutes(api);

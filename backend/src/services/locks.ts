@@ -10,6 +10,7 @@ import {
   MAX_CONNECTION_COUNT,
   runInTransaction,
 } from '../data/database';
+import { businessRevisions } from '../models/businessRevisions';
 import { employees } from '../models/employees';
 import { DatabaseUnavailableError } from './errors';
 
@@ -67,21 +68,36 @@ export function runWithEmployeeLock<Result>(
   );
 }
 
+/** PostgreSQL assigns a transaction its id at its first write, so a read-only one changes nothing. */
+async function incrementRevision(transaction: Database, businessId: string): Promise<void> {
+  await transaction
+    .insert(businessRevisions)
+    .select(sql`select ${businessId}::uuid, 1 where pg_current_xact_id_if_assigned() is not null`)
+    .onConflictDoUpdate({
+      target: businessRevisions.businessId,
+      set: { writeCount: sql`${businessRevisions.writeCount} + 1` },
+    });
+}
+
 /**
  * Runs `work` in a transaction that holds the lock of `business`. The lock serializes publishes,
  * exports, roster writes and decisions. It is advisory, because connector authentication updates the
- * business's row.
+ * business's row. A write makes managers' phones download the team roster again, unless
+ * `canChangeRoster` is false.
  */
 export function runWithBusinessLock<Result>(
   { database, business }: LockContext,
   work: (transaction: Database) => Promise<Result>,
+  { canChangeRoster = true } = {},
 ): Promise<Result> {
   return getBusinessLockQueue(business.id).runExclusive(() =>
     runInTransaction(database, async (transaction) => {
       await transaction.execute(
         sql`select pg_advisory_xact_lock(hashtextextended(${business.id}, 0))`,
       );
-      return work(transaction);
+      const result = await work(transaction);
+      if (canChangeRoster) await incrementRevision(transaction, business.id);
+      return result;
     }),
   );
 }

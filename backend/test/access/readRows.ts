@@ -138,6 +138,21 @@ export const READ_ROWS = [
   }),
 
   buildManagerRow('GET /team/today', { cursor: { externalId: '0' } }),
+  buildManagerRow('GET /team/roster', {
+    buildRequest: () => ({ query: { ...RANGE, location: 'Harbour St', order: 'start' } }),
+    cursor: { sortTime: 0, sortName: 'a', id: CURSOR_ID },
+  }),
+  buildManagerRow('GET /team/uncovered-shifts', {
+    buildRequest: () => ({ query: { ...RANGE, location: 'Harbour St' } }),
+    cursor: SHIFT_CURSOR,
+    getMarker: ({ availableShift }) => availableShift.id,
+  }),
+  buildManagerRow('GET /team/roster-overview', { getMarker: () => 'Harbour St' }),
+  buildManagerRow('GET /team/hours', {
+    buildRequest: () => ({ query: RANGE }),
+    cursor: { externalId: '0' },
+  }),
+  buildManagerRow('GET /me/late-notifications', { visibleTo: [] }),
   buildManagerRow('GET /posted-shifts', { cursor: SHIFT_CURSOR }),
   buildManagerRow('GET /team/requested-shifts', { cursor: SHIFT_CURSOR }),
   buildManagerRow('GET /team/shift-requests/:id', {

@@ -220,6 +220,11 @@ export const WRITE_ROWS = [
     buildRequest: () => ({ body: { type: 'message', isEnabled: false } }),
   },
   {
+    route: 'PUT /me/late-notifications',
+    statuses: ANY_MANAGER,
+    buildRequest: () => ({ body: { isEnabled: true } }),
+  },
+  {
     route: 'POST /notifications/ack',
     statuses: expectNoContent(ANY_EMPLOYEE),
     buildRequest: ({ notification }) => ({ body: { ids: [notification.id] } }),

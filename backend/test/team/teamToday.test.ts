@@ -102,6 +102,18 @@ describe('GET /team/today', () => {
     expect([ids.length, new Set(ids).size, secondPage.nextCursor]).toEqual([501, 501, null]);
   });
 
+  it('gives the role and location of a rostered shift', async ({
+    manager,
+    employee,
+    connector,
+  }) => {
+    await publishTodayShift(connector, employee);
+
+    expect(await listTeam(manager)).toMatchObject([
+      { rosteredShifts: [{ role: 'Barista', location: 'Harbour St' }] },
+    ]);
+  });
+
   it('omits rejected events', async ({ manager, employee }) => {
     await syncClockEvents(
       employee,

@@ -2,8 +2,10 @@ import { buildClockEvent } from '@shiftlark/domain/testing/clockEventBuilders';
 import { describe, expect } from 'vitest';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
+import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
+import { pullBatch } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { buildLeaveBlock, putLeaveBlocks, requestLeave } from '../support/leaveRequests';
 import { sendMessage } from '../support/messageRequests';
@@ -125,6 +127,35 @@ describe('the revisions of GET /me/updates', () => {
 
   it('stay the same when a colleague clocks on and off', async ({ employee, colleague }) => {
     expect(await listChangedSets(employee, () => syncWorkPeriod(colleague))).toEqual([]);
+  });
+});
+
+describe('the teamRoster revision of a manager', () => {
+  it.for([
+    ['a shift', (employee, connector) => publishUpcomingShift(connector, employee)],
+    ['leave', (employee, connector) => putLeaveBlocks(connector, [buildLeaveBlock(employee)])],
+    [
+      'a name',
+      ({ business, externalId }) => publishTestEmployee(business, { externalId, lastName: 'Shah' }),
+    ],
+  ])('changes with a publish of %s', async ([, write], { connector, employee, manager }) => {
+    const changedSets = await listChangedSets(manager, () => write(employee, connector));
+
+    expect(changedSets).toContain('teamRoster');
+  });
+
+  it('changes at midnight', async ({ api, manager }) => {
+    const changedSets = await listChangedSets(manager, () =>
+      api.setCurrentTime('2027-03-11T00:00:00+11:00'),
+    );
+
+    expect(changedSets).toContain('teamRoster');
+  });
+
+  it('stays the same when clock events are exported', async ({ connector, employee, manager }) => {
+    await syncWorkPeriod(employee);
+
+    expect(await listChangedSets(manager, () => pullBatch(connector))).not.toContain('teamRoster');
   });
 });
 

@@ -69,7 +69,10 @@ export function isClockOffOverdue(
 }
 
 /** Returns `reviewReasons`, plus `missing_clock_off` once `now` reaches `clockOffOverdueAt`. */
-export function listCurrentReviewReasons(totals: TimesheetTotals, now: Date): ReviewReason[] {
+export function listCurrentReviewReasons(
+  totals: Pick<TimesheetTotals, 'reviewReasons' | 'clockOffOverdueAt'>,
+  now: Date,
+): ReviewReason[] {
   return isClockOffOverdue(totals, now)
     ? union(totals.reviewReasons, ['missing_clock_off'])
     : totals.reviewReasons;

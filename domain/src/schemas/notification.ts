@@ -24,6 +24,7 @@ const notificationTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('find_cover'), shiftId: idSchema }),
   z.object({ kind: z.literal('timesheet'), date: dateSchema }),
   z.object({ kind: z.literal('review_list') }),
+  z.object({ kind: z.literal('team_today') }),
   z.object({ kind: z.literal('pay_slip'), paySlipId: idSchema }),
   z.object({ kind: z.literal('message_thread'), threadEmployeeId: idSchema }),
   z.object({ kind: z.literal('my_details') }),
@@ -35,6 +36,7 @@ export const MANAGER_TARGET_KINDS: NotificationTarget['kind'][] = [
   'find_cover',
   'posted_shifts',
   'review_list',
+  'team_today',
 ];
 
 export const notificationSchema = z.object({

@@ -1,8 +1,26 @@
 import { z } from 'zod';
 
+import { countDays } from '../businessDate';
 import { clockEventSchema } from './clockEvent';
-import { dateSchema, idSchema, instantSchema } from './common';
+import { dateRangeQuerySchema, dateSchema, idSchema, instantSchema } from './common';
 import { staffMemberSchema } from './staff';
+
+export const LATE_THRESHOLD_MINUTES = 15;
+const MAX_TEAM_RANGE_DAYS = 31;
+
+export const teamRangeQuerySchema = dateRangeQuerySchema.refine(
+  (range) => countDays(range) <= MAX_TEAM_RANGE_DAYS,
+  { path: ['to'], error: `from and to must span at most ${MAX_TEAM_RANGE_DAYS} days` },
+);
+
+export const teamPersonSchema = staffMemberSchema.pick({
+  id: true,
+  firstName: true,
+  lastName: true,
+});
+
+export const lateNotificationSettingSchema = z.object({ isEnabled: z.boolean() });
+export type LateNotificationSetting = z.infer<typeof lateNotificationSettingSchema>;
 
 /** In sort order: states that need a manager's attention come first. */
 export const ATTENDANCE_STATES = [
@@ -43,6 +61,8 @@ const attendanceSchema = z.object({
   /** Today's shifts and today's ended work periods, earliest first. */
   rosteredShifts: z.array(
     intervalSchema.extend({
+      role: z.string().default(''),
+      location: z.string().default(''),
       /** The shift's id, if the employee is absent from it. */
       absentShiftId: idSchema.nullish(),
     }),

@@ -22,6 +22,7 @@ export const RECORD_SETS = [
   'roster',
   'leaveRequests',
   'workSites',
+  'teamRoster',
   'paySlips',
   'leaveBalances',
   'detailChanges',

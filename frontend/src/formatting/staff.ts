@@ -1,5 +1,4 @@
 import { describeManagedLocations, formatLocations } from '@shiftlark/domain/location';
-import { formatFullName, type PersonName } from '@shiftlark/domain/personName';
 import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
 import type { StaffMember } from '@shiftlark/domain/schemas/staff';
 import { compact } from 'es-toolkit/array/compact';
@@ -7,17 +6,6 @@ import { compact } from 'es-toolkit/array/compact';
 import type { Tone } from '../constants/theme';
 
 export const NOT_ACTIVATED_STATUS = { label: 'Not set up', tone: 'warning' } as const;
-
-/** Formats as "Jun Lee and Mia Rossi", or beyond `maxNameCount` people as "Jun Lee and 2 others". */
-export function formatNames(people: PersonName[], maxNameCount = 12): string {
-  const names = people.map(formatFullName);
-  const listedNames = names.slice(0, maxNameCount - 1);
-  const parts =
-    names.length > maxNameCount
-      ? [...listedNames, `${names.length - listedNames.length} others`]
-      : names;
-  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
-}
 
 /** Formats as "No. 1001" or "No. 1000 · Manager". */
 export function describeStaffMember({ externalId, role }: StaffMember): string {

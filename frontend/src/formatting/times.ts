@@ -9,6 +9,8 @@ export interface TimeFormatters {
   formatTime: (instant: string) => string;
   /** The same for an `HH:mm` wall-clock time. */
   formatTimeOfDay: (time: string) => string;
+  /** "9a" or "9:30p" for a narrow column, or "09:00" on a phone that is set to 24 hours. */
+  formatShortTime: (instant: string) => string;
   /** "9:00 am – 5:00 pm", with the end's weekday when it is on a later date. */
   formatTimeRange: (start: string, end: string) => string;
   /** "Today, 4:12 pm", "Yesterday, 4:12 pm" or "Mon 8 Mar, 4:12 pm". */
@@ -44,6 +46,12 @@ export function createTimeFormatters({
     return format(parseISO(`2000-01-01T${time}`), timePattern);
   }
 
+  function formatShortTime(instant: string): string {
+    const { time } = toWallClock(instant, timezone);
+    if (uses24HourClock) return time;
+    return format(parseISO(`2000-01-01T${time}`), time.endsWith(':00') ? 'haaaaa' : 'h:mmaaaaa');
+  }
+
   function formatTimeRange(start: string, end: string): string {
     const endDate = toBusinessDate(end, timezone);
     const range = `${formatTime(start)} – ${formatTime(end)}`;
@@ -60,5 +68,12 @@ export function createTimeFormatters({
     return `${formatRelativeDate(toBusinessDate(instant, timezone))}, ${formatTime(instant)}`;
   }
 
-  return { formatTime, formatTimeOfDay, formatTimeRange, formatDateTime, formatRelativeDate };
+  return {
+    formatTime,
+    formatTimeOfDay,
+    formatShortTime,
+    formatTimeRange,
+    formatDateTime,
+    formatRelativeDate,
+  };
 }

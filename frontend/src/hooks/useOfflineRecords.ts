@@ -2,6 +2,7 @@ import { useLatestDetailChange } from './useDetailChanges';
 import { useLeaveBalances, useLeaveRequests } from './useLeave';
 import { useMessageThreads } from './useMessages';
 import { usePaySlips } from './usePaySlips';
+import { useTeamRosterWindow } from './useTeamRoster';
 import { useRecentTimesheetRecords } from './useTimesheetRecords';
 import { useUpdatePolling } from './useUpdatePolling';
 import { useShiftsWithWorkSites } from './useWorkSites';
@@ -18,4 +19,5 @@ export function useOfflineRecords(): void {
   useLeaveBalances();
   useMessageThreads();
   useLatestDetailChange();
+  useTeamRosterWindow();
 }

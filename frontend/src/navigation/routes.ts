@@ -44,7 +44,8 @@ export type StackParamList = {
   TimesheetDetail: { date: string; employeeId?: string };
   /** `sourceDate` is the date that holds presses of `date`. It defaults to the date before. */
   Correction: { date: string; employeeId?: string; sourceDate?: string };
-  EmployeeTimesheets: { employeeId: string };
+  /** `date` is in the week to show first. */
+  EmployeeTimesheets: { employeeId: string; date?: string };
   ReviewList: undefined;
 
   PaySlip: { paySlipId: string };
@@ -62,6 +63,8 @@ export type StackParamList = {
   Manage: undefined;
   Requests: undefined;
   TeamToday: undefined;
+  TeamRoster: undefined;
+  TeamHours: undefined;
   Staff: undefined;
   StaffMember: { employeeId: string };
 

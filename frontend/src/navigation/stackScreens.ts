@@ -30,6 +30,8 @@ import { CalendarScreen } from '../screens/settings/calendar/CalendarScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { RemindersScreen } from '../screens/settings/RemindersScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TeamHoursScreen } from '../screens/team/hours/TeamHoursScreen';
+import { TeamRosterScreen } from '../screens/team/roster/TeamRosterScreen';
 import { StaffMemberScreen } from '../screens/team/StaffMemberScreen';
 import { StaffScreen } from '../screens/team/StaffScreen';
 import { TeamTodayScreen } from '../screens/team/TeamTodayScreen';
@@ -83,6 +85,8 @@ export const STACK_SCREENS: StackScreenDefinition[] = [
   { name: 'Manage', title: 'Manage', component: ManageScreen },
   { name: 'Requests', title: 'Requests', component: RequestsScreen },
   { name: 'TeamToday', title: 'Team today', component: TeamTodayScreen },
+  { name: 'TeamRoster', title: 'Team roster', component: TeamRosterScreen },
+  { name: 'TeamHours', title: 'Team hours', component: TeamHoursScreen },
   { name: 'Staff', title: 'Staff', component: StaffScreen },
   { name: 'StaffMember', title: 'Staff member', component: StaffMemberScreen },
   { name: 'MyDetails', title: 'My details', component: MyDetailsScreen },

@@ -39,6 +39,8 @@ function getTargetRoute(target: NotificationTarget): StackRoute {
       return { name: 'TimesheetDetail', params: { date: target.date } };
     case 'review_list':
       return { name: 'ReviewList' };
+    case 'team_today':
+      return { name: 'TeamToday' };
     case 'pay_slip':
       return { name: 'PaySlip', params: { paySlipId: target.paySlipId } };
     case 'message_thread':

@@ -33,7 +33,7 @@ function listDayHeadings() {
 
 async function swipeWeek(translationX) {
   act(() =>
-    fireGestureHandler(getByGestureTestId('weekSwipe'), [{ state: State.END, translationX }]),
+    fireGestureHandler(getByGestureTestId('rangeSwipe'), [{ state: State.END, translationX }]),
   );
   await flushPendingWork();
 }

@@ -53,6 +53,21 @@ describe('notification settings', () => {
     ]);
   });
 
+  it("saves a manager's Late starts toggle", async () => {
+    await renderSignedInApp({ role: 'manager' });
+    await selectAccountMenuItem('Settings');
+
+    await pressElement(screen.getByText('Late starts'));
+
+    expect(screen.getByLabelText('Late starts')).toHaveProp(SWITCH_VALUE_PROP, true);
+  });
+
+  it('has no Late starts toggle for an employee', async () => {
+    await renderSettings();
+
+    expect(screen.queryByText('Late starts')).toBeNull();
+  });
+
   it('inverts a toggle when its row is pressed', async () => {
     await renderSettings();
 

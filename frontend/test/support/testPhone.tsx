@@ -16,6 +16,7 @@ import { addAccountRoutes } from '../../../dev/fakes/inMemoryAccountRoutes';
 import { addClockRoutes } from '../../../dev/fakes/inMemoryClockRoutes';
 import { addNotificationRoutes } from '../../../dev/fakes/inMemoryNotificationRoutes';
 import { InMemoryServer } from '../../../dev/fakes/InMemoryServer';
+import { addTeamRoutes } from '../../../dev/fakes/inMemoryTeamRoutes';
 import { addUpdateRoutes } from '../../../dev/fakes/inMemoryUpdateRoutes';
 import { DEV_PASSWORD } from '../../../dev/testLogins';
 import { App } from '../../src/App';
@@ -36,6 +37,7 @@ export function createTestServer(profileOverrides) {
   addAccountRoutes(server, [profile, COLLEAGUE_PROFILE]);
   addClockRoutes(server, serverClockEvents);
   addNotificationRoutes(server, pendingNotifications);
+  addTeamRoutes(server);
   addUpdateRoutes(server);
   return { profile, server, serverClockEvents, pendingNotifications };
 }

@@ -114,6 +114,15 @@ describe('Team today', () => {
     expect(getButton(/Rostered 7:00 am/)).toHaveTextContent(/Tom Okafor.*Not clocked on/);
   });
 
+  it("shows the role and location of a person's shift", async () => {
+    const rosteredShifts = [
+      { ...buildInterval('07:00', '15:00'), role: 'Cook', location: 'The Wharf' },
+    ];
+    await openTeamToday([buildTeamMember('Jun', 'Lee', { rosteredShifts })]);
+
+    expect(screen.getByText('Cook · The Wharf')).toBeOnTheScreen();
+  });
+
   it('refreshes while it is open', async () => {
     const { server } = await openTeamToday([NIGHT_WORKER]);
     server.setItems('/team/today', TEAM);

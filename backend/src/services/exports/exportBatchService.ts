@@ -92,11 +92,15 @@ export async function getOrCreateBatch(
   options: ExportOptions,
 ): Promise<ExportBatch | null> {
   const { business } = context;
-  return runWithBusinessLock(context, async (transaction) => {
-    if (options.consumer) await claimConsumer(transaction, business.id, options.consumer);
-    const unacknowledgedBatch = await findUnacknowledgedBatch(transaction, business.id);
-    return unacknowledgedBatch ?? createBatch(transaction, context, options);
-  });
+  return runWithBusinessLock(
+    context,
+    async (transaction) => {
+      if (options.consumer) await claimConsumer(transaction, business.id, options.consumer);
+      const unacknowledgedBatch = await findUnacknowledgedBatch(transaction, business.id);
+      return unacknowledgedBatch ?? createBatch(transaction, context, options);
+    },
+    { canChangeRoster: false },
+  );
 }
 
 /** Sets `acknowledgedAt` last, so a retry completes an interrupted call. */
@@ -115,8 +119,10 @@ export async function acknowledgeBatch(context: BusinessContext, batchId: string
 
   const batchEmployeeIds = await listBatchEmployeeIds(database, batchId);
   for (const employeeIds of chunk(batchEmployeeIds, EMPLOYEES_PER_TRANSACTION)) {
-    await runWithBusinessLock(context, (transaction) =>
-      markUnchangedTimesheets(transaction, batchId, employeeIds),
+    await runWithBusinessLock(
+      context,
+      (transaction) => markUnchangedTimesheets(transaction, batchId, employeeIds),
+      { canChangeRoster: false },
     );
   }
   await database

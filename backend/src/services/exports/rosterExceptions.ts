@@ -1,4 +1,4 @@
-import { type DateRange, listDates, toInstantRange } from '@shiftlark/domain/businessDate';
+import { type DateRange, listDateIntervals, toInstantRange } from '@shiftlark/domain/businessDate';
 import { sumMinutesOutsideLeave } from '@shiftlark/domain/hours/shiftLeave';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { LeavePeriod } from '@shiftlark/domain/schemas/leaveBlock';
@@ -21,10 +21,7 @@ export type UnclockedShift = Interval & { clockedMinutes: number | null; isAbsen
 
 /** Selects `day(date, start, end)`: each date of `range` with its instants. */
 function selectDays({ business }: BusinessContext, range: DateRange): SQL {
-  const days = listDates(range).map((date) => ({
-    date,
-    ...toInstantRange({ from: date, to: date }, business.timezone),
-  }));
+  const days = listDateIntervals(range, business.timezone);
   return sql`jsonb_to_recordset(${JSON.stringify(days)}) as day(date date, start timestamptz, "end" timestamptz)`;
 }
 

@@ -12,6 +12,11 @@ import type { RequestContext } from '../context';
 import { deleteExpiredUnreadMarks } from '../messages/readService';
 import { buildExpiredOfferCondition, expireCoverOffers } from '../roster/coverOfferService';
 import { deleteExpiredShiftChanges } from '../roster/shiftChangeRecords';
+import {
+  buildLateBusinessCondition,
+  deleteOldLateShifts,
+  notifyLateShifts,
+} from '../team/lateNotificationService';
 
 const MAINTENANCE_INTERVAL_MS = 60_000;
 const NOTIFICATION_RETENTION_HOURS = 30 * 24;
@@ -30,6 +35,15 @@ async function expireAllCoverOffers(context: RequestContext, logError: LogError)
   const rows = await database.select().from(businesses).where(inArray(businesses.id, businessIds));
   for (const business of rows)
     await expireCoverOffers({ ...context, business, caller: MAINTENANCE_CALLER }).catch(logError);
+}
+
+async function notifyAllLateShifts(context: RequestContext, logError: LogError): Promise<void> {
+  const rows = await context.database
+    .select()
+    .from(businesses)
+    .where(buildLateBusinessCondition(context));
+  for (const business of rows)
+    await notifyLateShifts({ ...context, business, caller: MAINTENANCE_CALLER }).catch(logError);
 }
 
 async function deleteOldNotifications({ database, now }: RequestContext): Promise<void> {
@@ -58,6 +72,8 @@ async function deleteExpiredSessions({ database, now }: RequestContext): Promise
  */
 export async function runMaintenance(context: RequestContext, logError: LogError): Promise<void> {
   await expireAllCoverOffers(context, logError).catch(logError);
+  await notifyAllLateShifts(context, logError).catch(logError);
+  await deleteOldLateShifts(context).catch(logError);
   await deleteExpiredShiftChanges(context.database, context.now).catch(logError);
   await deleteOldNotifications(context).catch(logError);
   await deleteExpiredUnreadMarks(context).catch(logError);

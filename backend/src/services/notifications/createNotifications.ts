@@ -12,6 +12,23 @@ import { type NotificationRow, notifications } from '../../models/notifications'
 export type NotificationDraft = Omit<Notification, 'id' | 'sentAt'>;
 export type NotificationContent = Pick<Notification, 'title' | 'body' | 'target'>;
 
+/** Ignores the recipients' toggles of `type`, for notifications that have a setting of their own. */
+export async function insertNotifications(
+  transaction: Database,
+  now: Date,
+  drafts: NotificationDraft[],
+): Promise<void> {
+  const rows = drafts.map((draft): NotificationRow => ({
+    ...draft,
+    id: randomUUID(),
+    sentAt: now.toISOString(),
+    acknowledgedAt: null,
+  }));
+  await transaction
+    .insert(notifications)
+    .select(selectJsonRows(notifications, JSON.stringify(rows)));
+}
+
 /** Stores each of `drafts` unless its recipient has disabled its `type`. */
 export async function createNotifications(
   transaction: Database,
@@ -30,17 +47,10 @@ export async function createNotifications(
     );
   const recipientsById = keyBy(recipients, (recipient) => recipient.id);
 
-  const rows = drafts
-    .filter((draft) => !recipientsById[draft.employeeId]?.disabledTypes.includes(draft.type))
-    .map((draft): NotificationRow => ({
-      ...draft,
-      id: randomUUID(),
-      sentAt: now.toISOString(),
-      acknowledgedAt: null,
-    }));
-  await transaction
-    .insert(notifications)
-    .select(selectJsonRows(notifications, JSON.stringify(rows)));
+  const enabledDrafts = drafts.filter(
+    (draft) => !recipientsById[draft.employeeId]?.disabledTypes.includes(draft.type),
+  );
+  await insertNotifications(transaction, now, enabledDrafts);
 }
 
 /** Deletes the undelivered notifications about `records`, each of which belongs to its `employeeId`. */

@@ -26,7 +26,7 @@ import { defineKeyset } from '../pagination';
 
 const STAFF_PAGE_SIZE = 50;
 
-const FULL_NAME = sql`trim(${employees.firstName} || ' ' || ${employees.lastName})`;
+export const FULL_NAME = sql`trim(${employees.firstName} || ' ' || ${employees.lastName})`;
 
 function normalizeSearchText(text: SQL | string, collateClause: SQL): SQL {
   return Object.entries(SEARCH_REPLACEMENTS).reduce(

@@ -15,12 +15,16 @@ import { clockEvents } from '../../models/clockEvents';
 import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
 import { timesheets } from '../../models/timesheets';
-import { buildCurrentEmployeeCondition, buildScopeCondition } from '../access/managerScope';
+import {
+  buildCurrentEmployeeCondition,
+  buildScopeCondition,
+  buildShiftScopeCondition,
+} from '../access/managerScope';
 import type { BusinessContext } from '../context';
 import { defineKeyset } from '../pagination';
 import { selectLeavePeriods } from '../timesheets/leavePeriods';
 
-const teamKeyset = defineKeyset({
+export const teamKeyset = defineKeyset({
   columns: { externalId: employees.externalId },
   schema: z.object({ externalId: externalIdSchema }),
   pageSize: 500,
@@ -66,10 +70,11 @@ function selectRecentTimesheets(context: BusinessContext): SQL<AttendanceRecords
 
 /** Selects a current employee's shifts that start yesterday or today. */
 function selectRosteredShifts(context: BusinessContext): SQL<AttendanceRecords['rosteredShifts']> {
+  const { start, end, role, location } = shifts;
   const absentShiftId = sql<string | null>`case when ${shifts.isCoverNeeded} then ${shifts.id} end`;
   return toJsonArray(
     context.database
-      .select({ row: toJsonObject({ start: shifts.start, end: shifts.end, absentShiftId }) })
+      .select({ row: toJsonObject({ start, end, role, location, absentShiftId }) })
       .from(shifts)
       .where(
         and(
@@ -77,6 +82,7 @@ function selectRosteredShifts(context: BusinessContext): SQL<AttendanceRecords['
           gte(shifts.start, getStartOfDay(context, -1)),
           lt(shifts.start, getStartOfDay(context, 1)),
           eq(shifts.status, 'rostered'),
+          buildShiftScopeCondition(context),
           buildCurrentEmployeeCondition(context),
         ),
       ),

@@ -5,6 +5,7 @@ import { mapValues } from 'es-toolkit';
 import { definePreparedQuery } from '../../data/database';
 import { absences } from '../../models/absences';
 import { businesses } from '../../models/businesses';
+import { businessRevisions } from '../../models/businessRevisions';
 import { buildPendingReviewCondition, clockEvents } from '../../models/clockEvents';
 import { detailChanges } from '../../models/detailChanges';
 import { leaveBalances } from '../../models/leaveBalances';
@@ -58,6 +59,10 @@ const ROW_VERSIONS: Record<Exclude<RecordSet, 'messages'>, SQL[]> = {
   leaveRequests: [selectRowVersions(leaveRequests)],
   workSites: [
     sql`select xmin::text from ${workSites} where ${eq(workSites.businessId, businessId)}`,
+  ],
+  teamRoster: [
+    sql`select write_count::text from ${businessRevisions}
+      where ${sql.placeholder('isManager')} and ${eq(businessRevisions.businessId, businessId)}`,
   ],
   paySlips: [selectRowVersions(paySlips)],
   leaveBalances: [selectRowVersions(leaveBalances)],

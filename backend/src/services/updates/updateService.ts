@@ -12,7 +12,8 @@ const PADDING_DAY_COUNT = 4;
 
 export async function getUpdates(context: EmployeeContext): Promise<Updates> {
   const { database, business, employee, now } = context;
-  const currentWeek = getWeekRange(toBusinessDate(now, business.timezone), business.weekStartsOn);
+  const today = toBusinessDate(now, business.timezone);
+  const currentWeek = getWeekRange(today, business.weekStartsOn);
   const { from, to } = getRecentRange(currentWeek);
 
   // Read first, so that `revisions` include the change behind each notification.
@@ -21,6 +22,7 @@ export async function getUpdates(context: EmployeeContext): Promise<Updates> {
   const [revisions] = await selectRevisions(database).execute({
     businessId: business.id,
     employeeId: employee.id,
+    isManager: employee.role === 'manager',
     from: addCalendarDays(from, -PADDING_DAY_COUNT),
     to: addCalendarDays(to, PADDING_DAY_COUNT),
     // These values move the ranges that a phone downloads.
@@ -36,6 +38,8 @@ export async function getUpdates(context: EmployeeContext): Promise<Updates> {
     managedLocations: employee.managedLocations,
     revisions: {
       ...revisions,
+      // A large team's offline range starts today.
+      teamRoster: `${today} ${revisions.teamRoster}`,
       messages: `${employee.role} ${messageSummary.revision} ${messageSummary.unreadCount}`,
     },
   };

@@ -13,6 +13,12 @@ export function ManageScreen({ navigation }: StackScreenProps<'Manage'>): ReactN
     <Screen>
       <RowGroup title="Roster">
         <DetailRow
+          icon="calendar-text-outline"
+          title="Team roster"
+          subtitle="Who works each day and week"
+          onPress={() => navigation.navigate('TeamRoster')}
+        />
+        <DetailRow
           icon="calendar-plus"
           title="Posted shifts"
           subtitle="Offer an extra shift to the team"
@@ -30,6 +36,12 @@ export function ManageScreen({ navigation }: StackScreenProps<'Manage'>): ReactN
             )
           }
           onPress={() => navigation.navigate('ReviewList')}
+        />
+        <DetailRow
+          icon="clipboard-text-clock-outline"
+          title="Team hours"
+          subtitle="Worked against rostered"
+          onPress={() => navigation.navigate('TeamHours')}
         />
       </RowGroup>
       <RowGroup title="People">

@@ -1,4 +1,4 @@
-import { formatFullName } from '@shiftlark/domain/personName';
+import { formatFullName, formatNames } from '@shiftlark/domain/personName';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
@@ -9,7 +9,6 @@ import { Icon } from '../../components/layouts/Icon';
 import { Row } from '../../components/layouts/Row';
 import { AppDialog } from '../../components/modals/AppDialog';
 import { MIN_TOUCH_TARGET, spacing, useAppTheme } from '../../constants/theme';
-import { formatNames } from '../../formatting/staff';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useThreadManagers } from '../../hooks/useMessages';
 

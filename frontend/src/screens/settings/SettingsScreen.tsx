@@ -21,6 +21,7 @@ import { useNotificationSettings, useToggleNotification } from '../../hooks/useN
 import { useProfile } from '../../hooks/useProfile';
 import { useSignOut } from '../../hooks/useSignOut';
 import type { StackScreenProps } from '../../navigation/routes';
+import { LateNotificationToggle } from './LateNotificationToggle';
 import { NotificationStatusBanner } from './NotificationStatusBanner';
 import { SignOutEverywhereRow } from './SignOutEverywhereRow';
 import { SyncCard } from './SyncCard';
@@ -88,6 +89,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       <SectionTitle>Notifications</SectionTitle>
       <NotificationStatusBanner />
       <NotificationToggles />
+      {profile.role === 'manager' && <LateNotificationToggle />}
 
       <SectionTitle>Sync</SectionTitle>
       <SyncCard />

@@ -3,6 +3,7 @@ import { hasOverlap } from '@shiftlark/domain/hours/workPeriod';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
 import { isOffSite } from '@shiftlark/domain/workSite';
+import { compact } from 'es-toolkit/array/compact';
 import { uniq } from 'es-toolkit/array/uniq';
 import { memo, type ReactNode } from 'react';
 
@@ -12,6 +13,7 @@ import { PersonRow } from '../../components/lists/PersonRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useAppTheme } from '../../constants/theme';
 import { type BusinessTime, useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { joinParts } from '../../formatting/roster';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ATTENDANCE_APPEARANCES } from './attendanceAppearance';
 
@@ -44,6 +46,11 @@ function describeTimes(member: TeamMember, businessTime: BusinessTime): string[]
   return uniq(lines);
 }
 
+/** Lists each distinct role and location of today's shifts. */
+function describeRoles({ rosteredShifts }: TeamMember): string[] {
+  return compact(uniq(rosteredShifts.map(({ role, location }) => joinParts(role, location))));
+}
+
 export const TeamMemberRow = memo(function TeamMemberRow({
   member,
 }: {
@@ -68,7 +75,7 @@ export const TeamMemberRow = memo(function TeamMemberRow({
         person={member}
         subtitle={
           <>
-            {describeTimes(member, businessTime).map((line) => (
+            {[...describeRoles(member), ...describeTimes(member, businessTime)].map((line) => (
               <Caption key={line}>{line}</Caption>
             ))}
             {member.clockEvents.some(isOffSite) && (

@@ -7,12 +7,12 @@ import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../components/forms/ActionButton';
 import { Caption } from '../../components/layouts/Caption';
+import { DateRangeSwitcher } from '../../components/layouts/DateRangeSwitcher';
 import { EmptyState } from '../../components/layouts/EmptyState';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
 import { SummaryCard } from '../../components/layouts/SummaryCard';
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
-import { WeekSwitcher } from '../../components/layouts/WeekSwitcher';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDecimalHours, formatDuration } from '../../formatting/durations';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -74,7 +74,7 @@ export function TimesheetWeek({
 
   return (
     <Screen>
-      <WeekSwitcher week={week} maxDate={today} onSelectDate={onSelectDate} />
+      <DateRangeSwitcher range={week} maxDate={today} onSelectDate={onSelectDate} />
       {isDownloaded && <QueryStatus query={query} />}
       {hasDays && <WeekSummary days={days} now={now} />}
       {days.map((day) => (

@@ -10,7 +10,7 @@ export function EmployeeTimesheetsScreen({
   route,
 }: StackScreenProps<'EmployeeTimesheets'>): ReactNode {
   const { id, name } = useTimesheetOwner(route.params.employeeId);
-  const [selectedDate, setSelectedDate] = useState<string>();
+  const [selectedDate, setSelectedDate] = useState(route.params.date);
   useScreenTitle(name && formatFullName(name));
   return (
     <TimesheetWeek employeeId={id} selectedDate={selectedDate} onSelectDate={setSelectedDate} />

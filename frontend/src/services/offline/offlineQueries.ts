@@ -18,6 +18,8 @@ const OFFLINE_QUERIES: [QueryKey, RecordSet][] = [
   [queryKeys.changedLeave, 'roster'],
   [queryKeys.leaveRequests, 'leaveRequests'],
   [queryKeys.workSites, 'workSites'],
+  [queryKeys.teamRosterWindow, 'teamRoster'],
+  [queryKeys.teamRosterRange, 'teamRoster'],
   [queryKeys.paySlips, 'paySlips'],
   [queryKeys.leaveBalances, 'leaveBalances'],
   [queryKeys.latestDetailChange, 'detailChanges'],

@@ -1,4 +1,4 @@
-import { formatFullName } from '@shiftlark/domain/personName';
+import { formatFullName, formatNames } from '@shiftlark/domain/personName';
 import { type Audience, MAX_RECIPIENT_COUNT } from '@shiftlark/domain/schemas/groupMessage';
 import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
 import { type ReactNode, useState } from 'react';
@@ -18,7 +18,7 @@ import { ListScreen } from '../../../components/lists/ListScreen';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { spacing } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatNames, NOT_ACTIVATED_STATUS } from '../../../formatting/staff';
+import { NOT_ACTIVATED_STATUS } from '../../../formatting/staff';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { AudienceInputs } from './AudienceInputs';
 import { formatPeopleCount } from './groupLabels';

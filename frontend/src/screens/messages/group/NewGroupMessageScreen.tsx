@@ -1,3 +1,4 @@
+import { formatNames } from '@shiftlark/domain/personName';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -7,7 +8,6 @@ import { Caption } from '../../../components/layouts/Caption';
 import { Card } from '../../../components/layouts/Card';
 import { spacing } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatNames } from '../../../formatting/staff';
 import { useGroupMessageDraft, useRecipientCandidates } from '../../../hooks/useGroupMessages';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ComposeBox } from '../ComposeBox';

@@ -16,11 +16,12 @@ import type { ReactNode } from 'react';
 
 import { CreateButton } from '../../../components/forms/CreateButton';
 import { Banner } from '../../../components/layouts/Banner';
+import { DateRangeSwipeArea } from '../../../components/layouts/DateRangeSwipeArea';
+import { DateRangeSwitcher } from '../../../components/layouts/DateRangeSwitcher';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
-import { WeekSwitcher } from '../../../components/layouts/WeekSwitcher';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatCount } from '../../../formatting/counts';
 import { formatDuration } from '../../../formatting/durations';
@@ -31,7 +32,6 @@ import { useProfile } from '../../../hooks/useProfile';
 import { useRosterWeek } from '../../../hooks/useRoster';
 import { useChangedLeave, useRosterChangeCount } from '../../../hooks/useRosterChanges';
 import { type DisplayedRosterDay, RosterDayCard } from './RosterDayCard';
-import { WeekSwipeArea } from './WeekSwipeArea';
 
 function RosterChangesBanner(): ReactNode {
   const navigation = useAppNavigation();
@@ -110,11 +110,11 @@ export function RosterWeek({ header, date, onSelectDate }: RosterWeekProps): Rea
   const rosteredMinutes = sumRosteredMinutes(roster.shifts, week, timezone);
 
   return (
-    <WeekSwipeArea week={week} onSelectDate={onSelectDate}>
+    <DateRangeSwipeArea range={week} onSelectDate={onSelectDate}>
       <Screen createButton={<RequestLeaveButton weekStart={week.from} />}>
         {header}
-        <WeekSwitcher
-          week={week}
+        <DateRangeSwitcher
+          range={week}
           caption={rosteredMinutes > 0 ? `${formatDuration(rosteredMinutes)} rostered` : undefined}
           onSelectDate={onSelectDate}
         />
@@ -133,6 +133,6 @@ export function RosterWeek({ header, date, onSelectDate }: RosterWeekProps): Rea
           />
         )}
       </Screen>
-    </WeekSwipeArea>
+    </DateRangeSwipeArea>
   );
 }

@@ -5,7 +5,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 
 import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { formatDateRange } from '../../formatting/dates';
+import { formatDateRange, formatDateWithYear } from '../../formatting/dates';
 import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import { ActionButton } from '../forms/ActionButton';
 import { IconAction } from '../forms/IconAction';
@@ -15,35 +15,38 @@ import { useIsLargeText } from './useIsLargeText';
 
 const TODAY_BUTTON_WIDTH = 58;
 
-interface WeekSwitcherProps {
-  week: DateRange;
-  /** Receives a date in the week to show. */
+interface DateRangeSwitcherProps {
+  /** One date or one week. */
+  range: DateRange;
+  /** Receives a date in the range to show. */
   onSelectDate: (date: string) => void;
   maxDate?: string;
   caption?: string;
 }
 
-/** Previous and next, a title that opens the date picker, and Today on any other week. */
-export function WeekSwitcher({
-  week,
+/** Previous and next, a title that opens the date picker, and Today on any other range. */
+export function DateRangeSwitcher({
+  range,
   onSelectDate,
   maxDate,
   caption,
-}: WeekSwitcherProps): ReactNode {
+}: DateRangeSwitcherProps): ReactNode {
   const { today } = useBusinessTime();
   const { colors } = useAppTheme();
   const isLargeText = useIsLargeText();
-  const isCurrentWeek = isDateInRange(today, week);
-  const title = formatDateRange(week, today);
+  const includesToday = isDateInRange(today, range);
+  const unit = range.from === range.to ? 'Day' : 'Week';
+  const title =
+    unit === 'Day' ? formatDateWithYear(range.from, 'short', today) : formatDateRange(range, today);
   const [picker, openPicker] = useDateTimePicker({
     mode: 'date',
     title: 'Go to a date',
-    value: isCurrentWeek ? today : week.from,
+    value: includesToday ? today : range.from,
     maxDate,
     onPick: onSelectDate,
   });
 
-  const todayButton = !isCurrentWeek && (
+  const todayButton = !includesToday && (
     <ActionButton
       mode="text"
       label="Today"
@@ -58,14 +61,14 @@ export function WeekSwitcher({
       <View style={[styles.row, styles.bar]}>
         <IconAction
           icon="chevron-left"
-          label="Previous week"
-          onPress={() => onSelectDate(addCalendarDays(week.from, -1))}
+          label={`Previous ${unit.toLowerCase()}`}
+          onPress={() => onSelectDate(addCalendarDays(range.from, -1))}
         />
         <View style={styles.side} />
         <TouchableRipple
           borderless
           role="button"
-          aria-label={`Week: ${caption ? `${title}, ${caption}` : title}`}
+          aria-label={`${unit}: ${caption ? `${title}, ${caption}` : title}`}
           accessibilityHint="Opens a calendar"
           onPress={openPicker}
           style={styles.titleButton}
@@ -89,9 +92,9 @@ export function WeekSwitcher({
         </View>
         <IconAction
           icon="chevron-right"
-          label="Next week"
-          isDisabled={maxDate !== undefined && week.to >= maxDate}
-          onPress={() => onSelectDate(addCalendarDays(week.to, 1))}
+          label={`Next ${unit.toLowerCase()}`}
+          isDisabled={maxDate !== undefined && range.to >= maxDate}
+          onPress={() => onSelectDate(addCalendarDays(range.to, 1))}
         />
       </View>
       {isLargeText && todayButton}

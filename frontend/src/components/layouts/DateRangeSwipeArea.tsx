@@ -7,23 +7,27 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 const DIRECTION_THRESHOLD = 16;
 const MIN_SWIPE_DISTANCE = 60;
 
-interface WeekSwipeAreaProps {
-  week: DateRange;
+interface DateRangeSwipeAreaProps {
+  range: DateRange;
   onSelectDate: (date: string) => void;
   children: ReactNode;
 }
 
-/** A swipe to the left shows the next week, and one to the right the previous week. */
-export function WeekSwipeArea({ week, onSelectDate, children }: WeekSwipeAreaProps): ReactNode {
+/** A swipe to the left shows the next range, and one to the right the previous range. */
+export function DateRangeSwipeArea({
+  range,
+  onSelectDate,
+  children,
+}: DateRangeSwipeAreaProps): ReactNode {
   const swipe = Gesture.Pan()
-    .withTestId('weekSwipe')
+    .withTestId('rangeSwipe')
     .runOnJS(true)
     .activeOffsetX([-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD])
     .failOffsetY([-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD])
     .onEnd(({ translationX }, isCompleted) => {
       if (!isCompleted) return;
-      if (translationX <= -MIN_SWIPE_DISTANCE) onSelectDate(addCalendarDays(week.to, 1));
-      if (translationX >= MIN_SWIPE_DISTANCE) onSelectDate(addCalendarDays(week.from, -1));
+      if (translationX <= -MIN_SWIPE_DISTANCE) onSelectDate(addCalendarDays(range.to, 1));
+      if (translationX >= MIN_SWIPE_DISTANCE) onSelectDate(addCalendarDays(range.from, -1));
     });
 
   return (

@@ -1,0 +1,93 @@
+import { type DateRange, listDateIntervals, toInstantRange } from '@shiftlark/domain/businessDate';
+import { compareHours, type HoursRecords } from '@shiftlark/domain/hours/teamHours';
+import type { DateRangeQuery, Page } from '@shiftlark/domain/schemas/common';
+import type { MemberHours } from '@shiftlark/domain/schemas/teamHours';
+import { and, between, eq, gte, lt, type SQL } from 'drizzle-orm';
+
+import { toJsonArray, toJsonObject } from '../../data/jsonSelection';
+import { employees } from '../../models/employees';
+import { shifts } from '../../models/shifts';
+import { timesheets } from '../../models/timesheets';
+import { buildScopeCondition } from '../access/managerScope';
+import type { BusinessContext } from '../context';
+import { selectLeavePeriods } from '../timesheets/leavePeriods';
+import { teamKeyset } from './teamTodayService';
+
+/** Includes the shifts at every location, as the timesheets that they are compared with do. */
+function selectShifts(
+  { database, business }: BusinessContext,
+  range: DateRange,
+): SQL<HoursRecords['shifts']> {
+  const { start, end, isCoverNeeded: isAbsent } = shifts;
+  const instants = toInstantRange(range, business.timezone);
+  return toJsonArray(
+    database
+      .select({ row: toJsonObject({ start, end, isAbsent }) })
+      .from(shifts)
+      .where(
+        and(
+          eq(shifts.employeeId, employees.id),
+          gte(start, instants.start),
+          lt(start, instants.end),
+          eq(shifts.status, 'rostered'),
+        ),
+      ),
+  );
+}
+
+function selectTimesheets(
+  { database }: BusinessContext,
+  { from, to }: DateRange,
+): SQL<HoursRecords['timesheets']> {
+  const { date, workedMinutes, breakMinutes, reviewReasons, clockOffOverdueAt } = timesheets;
+  const row = toJsonObject({ date, workedMinutes, breakMinutes, reviewReasons, clockOffOverdueAt });
+  return toJsonArray(
+    database
+      .select({ row })
+      .from(timesheets)
+      .where(and(eq(timesheets.employeeId, employees.id), between(date, from, to))),
+  );
+}
+
+/**
+ * Lists those who have a shift or a timesheet in the range, out of one page of employees. A page can
+ * therefore have no `items` and still have a `nextCursor`.
+ */
+export async function listTeamHours(
+  context: BusinessContext,
+  query: DateRangeQuery,
+): Promise<Page<MemberHours>> {
+  const { database, business, now } = context;
+  const rows = await database
+    .select({
+      id: employees.id,
+      externalId: employees.externalId,
+      firstName: employees.firstName,
+      lastName: employees.lastName,
+      defaultBreakMinutes: employees.defaultBreakMinutes,
+      records: {
+        shifts: selectShifts(context, query),
+        timesheets: selectTimesheets(context, query),
+        leavePeriods: selectLeavePeriods(database, query),
+      },
+    })
+    .from(employees)
+    .where(and(buildScopeCondition(context), teamKeyset.buildCursorCondition(query.cursor)))
+    .orderBy(...teamKeyset.orderBy)
+    .limit(teamKeyset.limit);
+  const { items, nextCursor } = teamKeyset.buildPage(rows);
+
+  const { timezone } = business;
+  const period = { days: listDateIntervals(query, timezone), now, timezone };
+  return {
+    items: items
+      .filter(({ records }) => records.shifts.length > 0 || records.timesheets.length > 0)
+      .map(({ id, firstName, lastName, defaultBreakMinutes, records }) => ({
+        id,
+        firstName,
+        lastName,
+        ...compareHours({ ...records, policy: { ...business, defaultBreakMinutes } }, period),
+      })),
+    nextCursor,
+  };
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { Row } from '../../../components/layouts/Row';
+import { useIsLargeText } from '../../../components/layouts/useIsLargeText';
+import { spacing } from '../../../constants/theme';
+import { IconLabel } from '../../roster/IconLabel';
+import { LEAVE_APPEARANCES } from '../../roster/LeaveRow';
+import { ABSENCE_APPEARANCE } from './rosterLabels';
+
+/** Explains the icons of `DayCell`, which large text and screen readers replace with words. */
+export function WeekLegend(): ReactNode {
+  return (
+    !useIsLargeText() && (
+      <Row aria-hidden gap={spacing.md} style={{ justifyContent: 'center' }}>
+        <IconLabel {...LEAVE_APPEARANCES.leave} label="Leave" />
+        <IconLabel {...LEAVE_APPEARANCES.unavailable} label="Unavailable" />
+        <IconLabel {...ABSENCE_APPEARANCE} />
+      </Row>
+    )
+  );
+}
