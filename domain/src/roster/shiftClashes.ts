@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { addCalendarDays, type DateRange, toBusinessDate } from '../businessDate';
 import { isEmployedOn } from '../schemas/employee';
 import type { LeavePeriod } from '../schemas/leaveBlock';
@@ -22,7 +24,16 @@ export function listLeaveIntervals(
   return listLeaveDates(block, range).map((date) => getLeaveInterval(block, date, timezone));
 }
 
+/** Whether `block` could overlap `shift` in any time zone. It needs no zone conversion, which is slow. */
+function isLeaveNearShift(block: LeavePeriod, shift: Interval): boolean {
+  return (
+    Date.parse(block.start) - millisecondsInDay < Date.parse(shift.end) &&
+    Date.parse(shift.start) < Date.parse(block.end) + 3 * millisecondsInDay
+  );
+}
+
 export function isLeaveDuringShift(block: LeavePeriod, shift: Interval, timezone: string): boolean {
+  if (!isLeaveNearShift(block, shift)) return false;
   // An overnight block on the previous date can overlap `shift`.
   const range = {
     from: addCalendarDays(toBusinessDate(shift.start, timezone), -1),
