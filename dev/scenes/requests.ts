@@ -5,6 +5,7 @@ import { openAvailableShifts, openRoster } from '../harness/rosterSteps';
 import type { Scene } from '../harness/scenes';
 import {
   defineScene,
+  discardDownloads,
   disconnectPhone,
   EMPLOYEE,
   MANAGER,
@@ -14,7 +15,7 @@ import {
 } from '../harness/sceneSteps';
 import { LOCATION_MANAGER_EXTERNAL_ID } from '../seed/staff';
 
-const LIST_URL_PATTERN = /\/team\/(requested-shifts|leave-requests)/;
+const LIST_URL_PATTERN = /\/(absences|team\/requested-shifts|team\/leave-requests)/;
 const REASON = 'That would take you over your hours for the week.';
 
 const openRequests = pressButton(/^Requests/);
@@ -46,7 +47,7 @@ export const scenes: Scene[] = [
     phone.getText('Waiting for the office').first().scrollIntoViewIfNeeded(),
   ),
   defineScene('requests-loading', MANAGER, stallLists, openRequests),
-  defineScene('requests-empty', MANAGER, emptyLists, openRequests),
+  defineScene('requests-empty', MANAGER, emptyLists, discardDownloads, openRequests),
   defineScene('requests-not-downloaded', MANAGER, disconnectPhone, openRequests),
   defineScene('requests-approved', MANAGER, openRequests, pressButton('Approve Mia Rossi')),
   defineScene('requests-decline', MANAGER, openRequests, openDeclineDialog),

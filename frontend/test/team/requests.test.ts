@@ -138,6 +138,14 @@ describe('Requests', () => {
     expect(screen.getByText('Waiting for the office')).toBeOnTheScreen();
   });
 
+  it('shows "Not downloaded yet" offline when only the absences are cached', async () => {
+    await restartOffline(await renderHome());
+
+    await pressButton(/^Requests/);
+
+    expect(screen.getByText('Not downloaded yet')).toBeOnTheScreen();
+  });
+
   it('shows the downloaded list offline', async () => {
     const phone = await openRequests();
     await restartOffline(phone);

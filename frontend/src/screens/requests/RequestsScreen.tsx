@@ -47,7 +47,7 @@ export function RequestsScreen(): ReactNode {
 
   return (
     <ListScreen
-      query={absenceQuery.isSuccess ? query : absenceQuery}
+      query={query.data && !absenceQuery.isSuccess ? absenceQuery : query}
       items={rows}
       getKey={(row) => String(row.key)}
       renderItem={(row) => row}
