@@ -13,7 +13,6 @@ import { listItems } from '../support/listItems';
 import {
   buildPublishedShift,
   buildUpcomingShift,
-  listUpcomingShifts,
   publishShifts,
   publishUpcomingShift,
   UPCOMING_DATE,
