@@ -88,3 +88,19 @@ describe('a manager who stops managing a location', () => {
     expect((await harbourManager.get('/me/updates')).body.managedLocations).toEqual(['Airport']);
   });
 });
+
+it("changes a manager's messages revision when two employees swap locations", async ({
+  harbourManager,
+  harbourEmployee,
+  airportEmployee,
+}) => {
+  await sendMessage(harbourEmployee);
+  await sendMessage(airportEmployee);
+  const before = await requireSuccess(harbourManager.get('/me/updates'));
+
+  await updateEmployee(harbourEmployee, { locations: ['Airport'] });
+  await updateEmployee(airportEmployee, { locations: ['Harbour St'] });
+
+  const after = await requireSuccess(harbourManager.get('/me/updates'));
+  expect(after.revisions.messages).not.toBe(before.revisions.messages);
+});

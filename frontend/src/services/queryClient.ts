@@ -21,9 +21,10 @@ export function createQueryClient(onError: (error: Error) => void): QueryClient 
   return new QueryClient({
     queryCache: new QueryCache({
       onError: (error, query) => {
-        // The record is deleted or out of the caller's scope, so its cached copy must not be shown.
-        if (error instanceof ApiResponseError && error.status === 404)
-          query.setState({ data: undefined });
+        // A record that is deleted or out of the caller's scope must not be shown from the cache.
+        // TanStack Query would replace missing data with `initialData`, and clear the error.
+        const isNotFound = error instanceof ApiResponseError && error.status === 404;
+        if (isNotFound && !query.options.initialData) query.setState({ data: undefined });
         onError(error);
       },
     }),

@@ -11,14 +11,18 @@ import {
   type MessageSummary,
   type MessageThread,
 } from '@shiftlark/domain/schemas/message';
-import { and, desc, eq, getTableColumns, isNotNull, sql, sum } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, sql, type SQLWrapper, sum } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 
 import { employees } from '../../models/employees';
 import { messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
-import { buildScopeCondition, getAccessibleEmployee } from '../access/managerScope';
+import {
+  buildScopeCondition,
+  getAccessibleEmployee,
+  type ScopeContext,
+} from '../access/managerScope';
 import { defineScopedQuery } from '../access/scopedQuery';
 import { type EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
@@ -119,11 +123,17 @@ export async function listMessageThreads(
   );
 }
 
+/** A location manager can lose one thread and gain another, which a plain sum of revisions could hide. */
+function selectThreadRevision({ caller }: ScopeContext): SQLWrapper {
+  const { revision, employeeId } = messageThreads;
+  return caller.locationScope ? sql`${revision}::bigint + hashtext(${employeeId}::text)` : revision;
+}
+
 // Prepared, because every open app polls the summary.
 const selectSummary = defineScopedQuery('select_message_summary', (database, context) =>
   database
     .select({
-      revision: sum(messageThreads.revision).mapWith(Number),
+      revision: sum(selectThreadRevision(context)).mapWith(Number),
       unreadCount: selectUnreadCount(context),
     })
     .from(messageThreads)
