@@ -27,3 +27,25 @@ test('a message notifies the manager, whose reply appears and is marked read', a
     { senderId: employee.id, readAt: expect.any(String) },
   ]);
 });
+
+test('a group message notifies its recipient, and its sender sees that it was read', async ({
+  employee,
+  colleague,
+  manager,
+  openPhone,
+}) => {
+  const employeePhone = await openPhone(employee);
+  const managerPhone = await openPhone(manager);
+
+  await managerPhone.openManagerTool('Message staff');
+  await managerPhone.pressButton('Message a group');
+  await managerPhone.page.getByRole('radio', { name: 'People' }).click();
+  await managerPhone.page.getByRole('checkbox', { name: 'All 2 people' }).click();
+  await managerPhone.pressButton('Write to 2 people');
+  await managerPhone.fillField('Message', 'Closed on Monday');
+  await managerPhone.pressButton('Send to 2 people');
+  await employeePhone.tapNotification('Grace Chen sent you a message.');
+
+  await expect(managerPhone.getText('Read by 1 of 2')).toBeVisible();
+  expect(await listMessages(colleague)).toMatchObject([{ body: 'Closed on Monday', readAt: null }]);
+});
