@@ -7,6 +7,7 @@ import {
   openManagerTool,
   pickValue,
   pressButton,
+  selectOption,
   type Step,
 } from '../harness/sceneSteps';
 import { LOCATION_MANAGER_EXTERNAL_ID, NEW_STARTER_EXTERNAL_ID } from '../seed/staff';
@@ -27,17 +28,13 @@ const NEW_STARTER_SHIFT = {
   location: 'The Wharf',
 };
 
-function selectOption(role: 'radio' | 'checkbox', name: string): Step {
-  return ({ phone }) => phone.page.getByRole(role, { name }).click();
-}
-
 const openList = openManagerTool('Message staff');
 const OPEN_RECIPIENTS = [openList, pressButton('Message a group')];
 const SELECT_LOCATION: Step[] = [
   ({ connector }) =>
     requireSuccess(connector.put('/connector/employees', { employees: [UNACTIVATED_EMPLOYEE] })),
   ...OPEN_RECIPIENTS,
-  selectOption('radio', 'The Wharf'),
+  selectOption('The Wharf'),
 ];
 const COMPOSE_MESSAGE: Step[] = [
   ...SELECT_LOCATION,
@@ -58,21 +55,21 @@ export const scenes: Scene[] = [
     ({ connector }) =>
       requireSuccess(connector.put('/connector/shifts', { shifts: [NEW_STARTER_SHIFT] })),
     ...OPEN_RECIPIENTS,
-    selectOption('radio', 'Day'),
+    selectOption('Day'),
   ),
   defineScene(
     'group-recipients-day-empty',
     MANAGER,
     ...OPEN_RECIPIENTS,
-    selectOption('radio', 'Day'),
+    selectOption('Day'),
     pickValue('Everyone rostered on', '2027-12-25'),
   ),
   defineScene(
     'group-recipients-people',
     MANAGER,
     ...OPEN_RECIPIENTS,
-    selectOption('radio', 'People'),
-    selectOption('checkbox', 'Aisha Rahman'),
+    selectOption('People'),
+    ({ phone }) => phone.page.getByRole('checkbox', { name: 'Aisha Rahman' }).click(),
   ),
   defineScene('group-message-form', MANAGER, ...COMPOSE_MESSAGE),
   defineScene(

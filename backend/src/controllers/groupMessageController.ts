@@ -3,8 +3,8 @@ import {
   dateRangeQuerySchema,
   pageQuerySchema,
 } from '@shiftlark/domain/schemas/common';
+import { employeeNameSchema } from '@shiftlark/domain/schemas/employee';
 import {
-  employeeNameSchema,
   groupMessageDetailsSchema,
   groupMessageInputSchema,
   groupMessageSchema,

@@ -2,14 +2,13 @@ import { z } from 'zod';
 
 import { absenceSchema } from './absence';
 import { idSchema } from './common';
-import { employeeSchema } from './employee';
+import { employeeNameSchema } from './employee';
 import { shiftSchema } from './shift';
 
 /** How far back a shift counts towards `hasWorkedRole`. */
 export const ROLE_HISTORY_WEEK_COUNT = 12;
 
-const personSchema = employeeSchema.pick({ id: true, firstName: true, lastName: true });
-const contactSchema = personSchema.extend({ phone: z.string().nullable() });
+const contactSchema = employeeNameSchema.extend({ phone: z.string().nullable() });
 
 /** An absence as the managers of its shift see it. */
 export const teamAbsenceSchema = absenceSchema.extend({
@@ -17,7 +16,7 @@ export const teamAbsenceSchema = absenceSchema.extend({
   employee: contactSchema,
   shift: shiftSchema,
   /** The employee who has the shift now. Null while it needs cover. */
-  coveredBy: personSchema.nullable(),
+  coveredBy: employeeNameSchema.nullable(),
 });
 export type TeamAbsence = z.infer<typeof teamAbsenceSchema>;
 

@@ -40,6 +40,13 @@ export const employeeSchema = z.object({
 });
 export type Employee = z.infer<typeof employeeSchema>;
 
+export const employeeNameSchema = employeeSchema.pick({
+  id: true,
+  firstName: true,
+  lastName: true,
+});
+export type EmployeeName = z.infer<typeof employeeNameSchema>;
+
 /** `employmentEndDate` is the last business date of employment, or null for ongoing employment. */
 export function isEmployedOn(employee: Pick<Employee, 'employmentEndDate'>, date: string): boolean {
   return employee.employmentEndDate === null || date <= employee.employmentEndDate;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { dateSchema, idSchema, instantSchema, textSchema } from './common';
-import { employeeSchema } from './employee';
+import { employeeNameSchema, employeeSchema } from './employee';
 import { messageBodySchema } from './message';
 
 export const MAX_RECIPIENT_COUNT = 1000;
@@ -32,9 +32,6 @@ export const groupMessageSchema = z.object({
   readCount: z.int(),
 });
 export type GroupMessage = z.infer<typeof groupMessageSchema>;
-
-export const employeeNameSchema = employeeSchema.pick({ id: true, firstName: true, lastName: true });
-export type EmployeeName = z.infer<typeof employeeNameSchema>;
 
 const recipientSchema = employeeNameSchema.extend({ isActivated: z.boolean() });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema, pageQuerySchema, textSchema } from './common';
-import { employeeSchema } from './employee';
+import { employeeNameSchema, employeeSchema } from './employee';
 
 const personNameSchema = employeeSchema.pick({ firstName: true, lastName: true });
 
@@ -63,7 +63,7 @@ export const messageQuerySchema = pageQuerySchema.extend({ threadEmployeeId: idS
 export type MessageQuery = z.infer<typeof messageQuerySchema>;
 
 export const messageThreadSchema = z.object({
-  employee: employeeSchema.pick({ id: true, firstName: true, lastName: true }),
+  employee: employeeNameSchema,
   /** In another employee's thread, the last direct message. */
   lastMessage: messageSchema,
   unreadCount: z.int(),

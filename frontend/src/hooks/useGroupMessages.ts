@@ -1,7 +1,6 @@
 import { formatFullName } from '@shiftlark/domain/personName';
+import { type EmployeeName, employeeNameSchema } from '@shiftlark/domain/schemas/employee';
 import {
-  type EmployeeName,
-  employeeNameSchema,
   type GroupMessage,
   type GroupMessageDetails,
   groupMessageDetailsSchema,

@@ -1,10 +1,7 @@
 import { addCalendarDays, toBusinessDate, toInstantRange } from '@shiftlark/domain/businessDate';
 import type { DateRangeQuery, Page, PageQuery } from '@shiftlark/domain/schemas/common';
-import {
-  type EmployeeName,
-  employeeNameSchema,
-  type RecipientCandidate,
-} from '@shiftlark/domain/schemas/groupMessage';
+import { type EmployeeName, employeeNameSchema } from '@shiftlark/domain/schemas/employee';
+import { type RecipientCandidate } from '@shiftlark/domain/schemas/groupMessage';
 import type { MessageRecipients } from '@shiftlark/domain/schemas/message';
 import { and, eq, inArray, isNotNull, ne, not, type SQL, sql } from 'drizzle-orm';
 

@@ -23,7 +23,7 @@ import { ThreadReadersNotice } from './ThreadReadersNotice';
 import { buildThreadRows, type ThreadRow } from './threadRows';
 
 const NO_RECIPIENT_MESSAGES = {
-  manager: 'Nobody manages you on Shiftlark, so nobody else will see this for now.',
+  manager: 'Nobody manages you on Shiftlark, so only you will see this for now.',
   employee: 'Your employer has no manager on Shiftlark yet, so nobody will see this for now.',
 };
 
