@@ -4,7 +4,7 @@ import {
   type GroupMessageDetails,
   groupMessageSchema,
 } from '@shiftlark/domain/schemas/groupMessage';
-import { and, count, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { employees } from '../../models/employees';
 import { groupMessages } from '../../models/groupMessages';
@@ -29,18 +29,19 @@ export async function listGroupMessages(
 ): Promise<Page<GroupMessage>> {
   const { database, employee } = context;
   const { businessId, threadEmployeeId, groupMessageId, readAt } = messages;
+  // In FILTER, PostgreSQL lists the scope's employees once. In WHERE, it can recheck one for each copy.
+  const scopeCondition = buildScopeCondition(context, { businessId, employeeId: threadEmployeeId });
   const counts = database
     .select({
-      recipientCount: count().as('recipient_count'),
-      readCount: count(readAt).as('read_count'),
+      recipientCount: sql`count(*) filter (where ${scopeCondition})`
+        .mapWith(Number)
+        .as('recipient_count'),
+      readCount: sql`count(${readAt}) filter (where ${scopeCondition})`
+        .mapWith(Number)
+        .as('read_count'),
     })
     .from(messages)
-    .where(
-      and(
-        eq(groupMessageId, groupMessages.id),
-        buildScopeCondition(context, { businessId, employeeId: threadEmployeeId }),
-      ),
-    )
+    .where(eq(groupMessageId, groupMessages.id))
     .as('counts');
   const rows = await database
     .select({

@@ -1,9 +1,6 @@
 import { includesLocation, toLocationKey } from '@shiftlark/domain/location';
-import type {
-  Audience,
-  EmployeeName,
-  RecipientCandidate,
-} from '@shiftlark/domain/schemas/groupMessage';
+import type { EmployeeName } from '@shiftlark/domain/schemas/employee';
+import type { Audience, RecipientCandidate } from '@shiftlark/domain/schemas/groupMessage';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { intersectionBy } from 'es-toolkit/array/intersectionBy';
