@@ -19,7 +19,7 @@ const PATHS_BY_RECORD_SET: Record<RecordSet, string[]> = {
   roster: ['/shifts', '/changed-shifts', '/leave-blocks', '/changed-leave-blocks'],
   leaveRequests: ['/leave-requests'],
   workSites: ['/work-sites'],
-  teamRoster: ['/team/roster', '/team/uncovered-shifts'],
+  teamRoster: ['/team/roster', '/team/uncovered-shifts', '/absences'],
   paySlips: ['/payslips'],
   leaveBalances: ['/leave-balances'],
   detailChanges: ['/detail-changes'],

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { ShiftCover, TeamAbsence } from '@shiftlark/domain/schemas/cover';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
 
 import { type ApiClient, requireSuccess } from '../harness/apiClient';
 import { openRoster, publishShifts } from '../harness/rosterSteps';
@@ -45,6 +48,17 @@ const offerShiftToNewStarter: Step = async ({ api }) => {
   const { candidates } = await requireSuccess(manager.get<ShiftCover>(`${path}/cover`));
   const employeeId = candidates.find(({ externalId }) => externalId === NEW_STARTER)?.id;
   await requireSuccess(manager.post(`${path}/direct-offer`, { employeeId }));
+};
+
+const reportTodayAbsence: Step = async ({ api }) => {
+  const employee = await createSeededClient(api, EMPLOYEE);
+  const { items } = await requireSuccess(
+    employee.get<Page<Shift>>('/shifts?from=2027-03-10&to=2027-03-10'),
+  );
+  const subject = { shiftId: items[0]?.id, employeeId: items[0]?.employeeId };
+  await requireSuccess(
+    employee.post('/absences', { ...subject, id: randomUUID(), reason: 'caring', note: '' }),
+  );
 };
 
 const rosterEveryone = publishShifts(
@@ -97,6 +111,13 @@ export const scenes: Scene[] = [
   defineScene('absence-shift', EMPLOYEE, openRoster, pressButton(/2:00.am Sat/)),
 
   defineScene('cover-home', MANAGER, scrollToText('Needs cover')),
+  defineScene(
+    'cover-team-today',
+    MANAGER,
+    reportTodayAbsence,
+    pressButton('Team today'),
+    scrollToText('Absent'),
+  ),
   defineScene('cover', MANAGER, openFindCover),
   defineScene('cover-offered', MANAGER, openFindCover, pressButton('Offer to Noah Kelly')),
   defineScene(

@@ -62,6 +62,10 @@ describe('the shift_start reminder', () => {
     expect(listDueTimes({ shifts: [{ ...DAY_SHIFT, status: 'cancelled' }] })).toEqual([]);
   });
 
+  it('is omitted for a shift from which the employee is absent', () => {
+    expect(listDueTimes({ shifts: [{ ...DAY_SHIFT, isCoverNeeded: true }] })).toEqual([]);
+  });
+
   it('is omitted for the second of two consecutive shifts', () => {
     const shifts = [DAY_SHIFT, buildShift('17:00', '21:00')];
 

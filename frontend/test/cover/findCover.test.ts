@@ -4,9 +4,14 @@ import { screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import { buildAbsentShift } from '../support/absences';
-import { pressButton, pressElement, setTime } from '../support/actions';
+import { advanceTime, pressButton, pressElement, setTime } from '../support/actions';
 import { buildShift, buildShiftRequest } from '../support/shifts';
-import { createSignedInPhone, renderApp } from '../support/testPhone';
+import {
+  createSignedInPhone,
+  POLL_INTERVAL_MS,
+  renderApp,
+  renderSignedInApp,
+} from '../support/testPhone';
 
 const COOK = { id: randomUUID(), firstName: 'Ben', lastName: 'Taufa', phone: null };
 const CANDIDATE = {
@@ -64,6 +69,15 @@ describe("a manager's Home", () => {
 
     expect(screen.getByText('Ben Taufa can’t work')).toBeOnTheScreen();
     expect(server.listRequests(ACKNOWLEDGEMENT_ROUTE)).toEqual([]);
+  });
+
+  it('shows a new absence after a poll that has no notification', async () => {
+    const { server } = await renderSignedInApp({ role: 'manager' });
+
+    server.setItems('/absences', [ABSENCE]);
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(screen.getByText('Ben Taufa can’t work')).toBeOnTheScreen();
   });
 
   it('removes an absence when its shift ends', async () => {

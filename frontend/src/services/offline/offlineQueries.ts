@@ -20,6 +20,7 @@ const OFFLINE_QUERIES: [QueryKey, RecordSet][] = [
   [queryKeys.workSites, 'workSites'],
   [queryKeys.teamRosterWindow, 'teamRoster'],
   [queryKeys.teamRosterRange, 'teamRoster'],
+  [queryKeys.absences, 'teamRoster'],
   [queryKeys.paySlips, 'paySlips'],
   [queryKeys.leaveBalances, 'leaveBalances'],
   [queryKeys.latestDetailChange, 'detailChanges'],
