@@ -16,7 +16,7 @@ import { LeaveBalancesScreen } from '../screens/pay/LeaveBalancesScreen';
 import { PaySlipScreen } from '../screens/pay/PaySlipScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { ReviewListScreen } from '../screens/review/ReviewListScreen';
-import { ReportAbsenceScreen } from '../screens/roster/absence/ReportAbsenceScreen';
+import { ReportAbsenceScreen } from '../screens/cover/ReportAbsenceScreen';
 import { AvailableShiftScreen } from '../screens/roster/available/AvailableShiftScreen';
 import { RosterChangesScreen } from '../screens/roster/changes/RosterChangesScreen';
 import { LeaveDetailScreen } from '../screens/roster/detail/LeaveDetailScreen';

@@ -19,7 +19,7 @@ import {
   useSendDirectOffer,
   useWithdrawDirectOffer,
 } from '../../hooks/useCover';
-import { IconLabel } from '../roster/IconLabel';
+import { IconLabel } from '../../components/layouts/IconLabel';
 
 const WITHDRAWAL_CONFIRMATION = {
   icon: 'account-switch-outline',

@@ -14,7 +14,7 @@ import { useScreenTitle } from '../../hooks/useAppNavigation';
 import { useShiftCover } from '../../hooks/useCover';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { StackScreenProps } from '../../navigation/routes';
-import { ShiftFields, ShiftSummary } from '../roster/ShiftOverview';
+import { ShiftFields, ShiftSummary } from '../../components/shifts/ShiftOverview';
 import { CandidateCard } from './CandidateCard';
 import { ShiftPeople } from './ShiftPeople';
 

@@ -17,8 +17,8 @@ import { useReportAbsence } from '../../hooks/useAbsences';
 import { useShiftCover } from '../../hooks/useCover';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { StackScreenProps } from '../../navigation/routes';
-import { AbsenceFields, DEFAULT_ABSENCE_VALUES } from '../roster/absence/AbsenceFields';
-import { ShiftHeading } from '../roster/absence/ShiftHeading';
+import { AbsenceFields, DEFAULT_ABSENCE_VALUES } from '../../components/shifts/AbsenceFields';
+import { ShiftHeading } from '../../components/shifts/ShiftHeading';
 
 interface RecordAbsenceFormProps {
   shift: Shift;

@@ -15,7 +15,7 @@ import { joinParts } from '../../formatting/roster';
 import { useAbsenceAcknowledgement, useWithdrawAbsence } from '../../hooks/useAbsences';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { IconLabel } from '../roster/IconLabel';
+import { IconLabel } from '../../components/layouts/IconLabel';
 
 function WithdrawAbsenceButton({ absence }: { absence: TeamAbsence }): ReactNode {
   const withdrawal = useWithdrawAbsence(absence.id);

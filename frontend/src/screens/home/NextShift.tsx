@@ -20,8 +20,8 @@ import { useRecentClockEvents } from '../../hooks/useClockEvents';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useProfile } from '../../hooks/useProfile';
 import { useRosterWindow } from '../../hooks/useRoster';
-import { AbsenceStatusBanner, OwnAbsence, ReportAbsenceButton } from '../roster/absence/OwnAbsence';
-import { ShiftRow } from '../roster/ShiftRow';
+import { AbsenceStatusBanner, OwnAbsence, ReportAbsenceButton } from '../../components/shifts/OwnAbsence';
+import { ShiftRow } from '../../components/shifts/ShiftRow';
 
 interface NextShiftCardProps {
   shift: Shift;

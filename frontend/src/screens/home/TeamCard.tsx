@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProfile } from '../../hooks/useProfile';
 import { useReviewItemCount } from '../../hooks/useReviewItems';
 import { useRequestCount } from '../../hooks/useTeamRequests';
-import { AbsenceSummaryCard } from '../cover/AbsenceSummaryCard';
+import { AbsenceSummaryCard } from '../../components/shifts/AbsenceSummaryCard';
 
 /** The rest are in Requests. */
 const MAX_ABSENCE_COUNT = 2;

@@ -14,7 +14,7 @@ import {
   getLeaveTitle,
   joinParts,
 } from '../../formatting/roster';
-import { IconLabel } from '../roster/IconLabel';
+import { IconLabel } from '../../components/layouts/IconLabel';
 import { WaitingLabel } from './WaitingLabel';
 
 export function LeaveRequestCard({ request }: { request: TeamLeaveRequest }): ReactNode {

@@ -9,7 +9,7 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useAbsences } from '../../hooks/useAbsences';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useTeamRequests } from '../../hooks/useTeamRequests';
-import { AbsenceSummaryCard } from '../cover/AbsenceSummaryCard';
+import { AbsenceSummaryCard } from '../../components/shifts/AbsenceSummaryCard';
 import { LeaveRequestCard } from './LeaveRequestCard';
 import { ShiftRequestsCard } from './ShiftRequestsCard';
 

@@ -16,7 +16,7 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
 import { formatLeaveDates, formatLeaveTimes, joinParts } from '../../formatting/roster';
 import { useDecideShiftRequest } from '../../hooks/useTeamRequests';
-import { IconLabel } from '../roster/IconLabel';
+import { IconLabel } from '../../components/layouts/IconLabel';
 import { WaitingLabel } from './WaitingLabel';
 
 function getClashTitle({ kind, isPending }: ClashingLeave): string {

@@ -15,8 +15,8 @@ import { formatCount } from '../../formatting/counts';
 import { formatDate } from '../../formatting/dates';
 import { joinParts } from '../../formatting/roster';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { FindCoverButton } from '../cover/FindCoverButton';
-import { IconLabel } from '../roster/IconLabel';
+import { FindCoverButton } from './FindCoverButton';
+import { IconLabel } from '../../components/layouts/IconLabel';
 import { ShiftRequestRow } from './ShiftRequestRow';
 
 function getStatusChip({ status, requests }: ShiftWithRequests, isOpen: boolean): StatusChipProps {

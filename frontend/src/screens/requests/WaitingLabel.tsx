@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { IconLabel } from '../roster/IconLabel';
+import { IconLabel } from '../../components/layouts/IconLabel';
 
 const LABELS_BY_DECIDER = {
   desktop: 'Waiting for the office',

@@ -17,7 +17,7 @@ import {
   joinParts,
 } from '../../formatting/roster';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { IconLabel } from './IconLabel';
+import { IconLabel } from '../../components/layouts/IconLabel';
 import { REQUEST_APPEARANCES } from './requestAppearance';
 
 export const LEAVE_APPEARANCES: Record<LeaveBlock['kind'], { icon: IconName; tone: Tone }> = {

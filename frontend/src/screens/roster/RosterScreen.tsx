@@ -5,7 +5,7 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useAvailableShifts } from '../../hooks/useAvailableShifts';
 import type { TabScreenProps } from '../../navigation/routes';
 import { AvailableShiftList } from './available/AvailableShiftList';
-import { Segments } from './Segments';
+import { Segments } from '../../components/forms/Segments';
 import { RosterWeek } from './week/RosterWeek';
 
 type Segment = 'roster' | 'available';

@@ -21,7 +21,7 @@ import { joinParts } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAvailableShifts } from '../../../hooks/useAvailableShifts';
 import type { AvailableShift } from '../../../services/rosterDownloads';
-import { IconLabel } from '../IconLabel';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { listShiftNotices } from './availableShiftNotices';
 import { type RequestExpansionProps, RequestOutcomes } from './RequestOutcomes';
 import { ShiftRequestButton } from './ShiftRequestButton';

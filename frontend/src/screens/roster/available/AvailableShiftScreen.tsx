@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAvailableShifts } from '../../../hooks/useAvailableShifts';
 import type { StackScreenProps } from '../../../navigation/routes';
 import type { AvailableShifts } from '../../../services/rosterDownloads';
-import { ShiftFields, ShiftSummary } from '../ShiftOverview';
+import { ShiftFields, ShiftSummary } from '../../../components/shifts/ShiftOverview';
 import { listShiftNotices } from './availableShiftNotices';
 import { ShiftRequestButton } from './ShiftRequestButton';
 

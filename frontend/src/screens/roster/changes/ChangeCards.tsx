@@ -10,7 +10,7 @@ import { SplitRow } from '../../../components/layouts/SplitRow';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { getChangeLabel, getLeaveChangeLabel } from '../../../formatting/roster';
 import { useAcknowledgeChanges } from '../../../hooks/useRosterChanges';
-import { IconLabel } from '../IconLabel';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { ChangedLeaveFields, ChangedShiftFields } from './ChangedFields';
 
 const SHIFT_MESSAGES_BY_LABEL = {

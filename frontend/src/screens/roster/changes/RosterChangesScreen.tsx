@@ -26,7 +26,7 @@ import {
 } from '../../../hooks/useRosterChanges';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { LeaveRow } from '../LeaveRow';
-import { ShiftRow } from '../ShiftRow';
+import { ShiftRow } from '../../../components/shifts/ShiftRow';
 import { ChangedLeaveFields, ChangedShiftFields } from './ChangedFields';
 
 function ChangedShift({ shift, roster }: { shift: Shift; roster?: Roster }): ReactNode {

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { Card } from '../../../components/layouts/Card';
 import { useOfferCover, useWithdrawCoverOffer } from '../../../hooks/useShift';
-import { IconLabel } from '../IconLabel';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 
 const OFFER_CONFIRMATION = {
   icon: 'account-switch-outline',

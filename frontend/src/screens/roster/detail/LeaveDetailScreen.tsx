@@ -23,7 +23,7 @@ import { useChangedLeave } from '../../../hooks/useRosterChanges';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { LeaveChangeCard } from '../changes/ChangeCards';
 import { LeaveFields, LeaveSummary } from '../leave/LeaveOverview';
-import { ShiftRow } from '../ShiftRow';
+import { ShiftRow } from '../../../components/shifts/ShiftRow';
 
 interface LeaveDetailProps {
   block: LeaveBlock | ChangedLeaveBlock;

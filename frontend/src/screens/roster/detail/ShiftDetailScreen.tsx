@@ -14,10 +14,10 @@ import { useProfile } from '../../../hooks/useProfile';
 import { useRosterWeek } from '../../../hooks/useRoster';
 import { useShift } from '../../../hooks/useShift';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { OwnAbsence, ReportAbsenceButton } from '../absence/OwnAbsence';
+import { OwnAbsence, ReportAbsenceButton } from '../../../components/shifts/OwnAbsence';
 import { ShiftChangeCard } from '../changes/ChangeCards';
 import { ShiftMessageButton } from '../ShiftMessageButton';
-import { ShiftFields, ShiftSummary } from '../ShiftOverview';
+import { ShiftFields, ShiftSummary } from '../../../components/shifts/ShiftOverview';
 import { CoverOfferCard, OfferCoverButton } from './CoverOffer';
 
 function ShiftDetail({ shift }: { shift: Shift }): ReactNode {

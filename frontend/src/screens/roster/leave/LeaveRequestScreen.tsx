@@ -12,7 +12,7 @@ import { formatLeaveDates, getLeaveNoun } from '../../../formatting/roster';
 import { useLeaveRequests } from '../../../hooks/useLeave';
 import { useWithdrawRequest } from '../../../hooks/useRoster';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { IconLabel } from '../IconLabel';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { REQUEST_APPEARANCES } from '../requestAppearance';
 import { AffectedShifts } from './AffectedShifts';
 import { LeaveFields, LeaveSummary } from './LeaveOverview';

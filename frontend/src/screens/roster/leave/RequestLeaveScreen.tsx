@@ -25,7 +25,7 @@ import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { useRequestLeave } from '../../../hooks/useLeave';
 import { useRevalidation } from '../../../hooks/useRevalidation';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { Segments } from '../Segments';
+import { Segments } from '../../../components/forms/Segments';
 import { AffectedShifts } from './AffectedShifts';
 import { LeaveTimeFields } from './LeaveTimeFields';
 import { LeaveTypeField } from './LeaveTypeField';

@@ -17,7 +17,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useProfile } from '../../../hooks/useProfile';
 import { LEAVE_APPEARANCES, type LeaveItem, LeaveRow } from '../LeaveRow';
 import { ShiftMessageButton } from '../ShiftMessageButton';
-import { ShiftRow } from '../ShiftRow';
+import { ShiftRow } from '../../../components/shifts/ShiftRow';
 
 export interface DisplayedRosterDay extends RosterDay {
   /** `leaveBlocks` with their changes, cancellations to acknowledge, and requests. */

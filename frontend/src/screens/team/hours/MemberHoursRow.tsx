@@ -14,7 +14,7 @@ import { formatCount } from '../../../formatting/counts';
 import { formatDuration } from '../../../formatting/durations';
 import { joinParts } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { IconLabel } from '../../roster/IconLabel';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 
 /** A smaller difference over a week is not highlighted. */
 const MIN_HIGHLIGHTED_MINUTES = 30;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { PersonRow } from '../../../components/lists/PersonRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { IconLabel } from '../../roster/IconLabel';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { LEAVE_APPEARANCES } from '../../roster/LeaveRow';
 import { describeLeave } from './rosterLabels';
 import { useStaffPageLink } from './useStaffPageLink';

@@ -17,7 +17,7 @@ import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { getLeaveNoun, joinParts } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { IconLabel } from '../../roster/IconLabel';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { ABSENCE_APPEARANCE } from './rosterLabels';
 import { useStaffPageLink } from './useStaffPageLink';
 

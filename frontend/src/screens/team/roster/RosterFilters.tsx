@@ -6,7 +6,7 @@ import { RadioRow } from '../../../components/forms/RadioRow';
 import { AppDialog } from '../../../components/modals/AppDialog';
 import { radius, spacing } from '../../../constants/theme';
 import { useTeamRosterWindow } from '../../../hooks/useTeamRoster';
-import { Segments } from '../../roster/Segments';
+import { Segments } from '../../../components/forms/Segments';
 
 export type RosterView = 'day' | 'week';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Row } from '../../../components/layouts/Row';
 import { useIsLargeText } from '../../../components/layouts/useIsLargeText';
 import { spacing } from '../../../constants/theme';
-import { IconLabel } from '../../roster/IconLabel';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { LEAVE_APPEARANCES } from '../../roster/LeaveRow';
 import { ABSENCE_APPEARANCE } from './rosterLabels';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import { useIsLargeText } from '../../components/layouts/useIsLargeText';
+import { useIsLargeText } from '../layouts/useIsLargeText';
 import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../constants/theme';
 
 interface SegmentsProps<Value> {

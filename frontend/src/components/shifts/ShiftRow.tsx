@@ -5,16 +5,16 @@ import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
-import { Caption } from '../../components/layouts/Caption';
-import { StatusChip } from '../../components/layouts/StatusChip';
-import { ListRow } from '../../components/lists/ListRow';
+import { Caption } from '../layouts/Caption';
+import { StatusChip } from '../layouts/StatusChip';
+import { ListRow } from '../lists/ListRow';
 import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
 import { getChangeLabel, joinParts, type ShiftClashText } from '../../formatting/roster';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { IconLabel } from './IconLabel';
+import { IconLabel } from '../layouts/IconLabel';
 
 function ShiftStatus({ shift }: { shift: Shift }): ReactNode {
   const { timezone, today } = useBusinessTime();

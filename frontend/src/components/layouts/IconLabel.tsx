@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
-import { Icon } from '../../components/layouts/Icon';
-import { Row } from '../../components/layouts/Row';
+import { Icon } from './Icon';
+import { Row } from './Row';
 import type { IconName } from '../../constants/icons';
 import { spacing, type Tone, useAppTheme } from '../../constants/theme';
 
