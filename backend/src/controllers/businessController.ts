@@ -29,6 +29,7 @@ export function registerBusinessRoutes(api: Api): void {
     config: access.connector,
     schema: {
       summary: 'Report the files that one source could not publish',
+      description: 'Replaces the previous report of `sourceId`.',
       params: z.object({ sourceId: externalIdSchema }),
       body: fileProblemReportSchema,
       response: { 204: z.undefined() },

@@ -26,6 +26,8 @@ export function registerCorrectionRoutes(api: Api): void {
     config: access.employees,
     schema: {
       summary: "Request a correction, or as a manager correct an employee's date; safe to retry",
+      description:
+        '`workPeriods` replace those in `replacedShiftOnEventIds`, by default all of the date. `correctedStart` moves one start instead.',
       body: correctionInputSchema,
       response: { 200: correctionSchema },
     },

@@ -22,6 +22,8 @@ export function registerLeaveBlockRoutes(api: Api): void {
     config: access.employees,
     schema: {
       summary: "List the caller's leave and unavailable times",
+      description:
+        'A repeating block is listed once for each of its dates, unless `expand` is false.',
       querystring: leaveBlockQuerySchema,
       response: { 200: createPageSchema(leaveBlockSchema) },
     },
@@ -42,6 +44,8 @@ export function registerLeaveBlockRoutes(api: Api): void {
     config: access.employees,
     schema: {
       summary: 'End a repeating unavailable time early',
+      description:
+        'Needs no approval. Dates before `availableFrom` stay. Any other block returns 409 `leave_not_repeating`.',
       params: leaveBlockSchema.pick({ id: true }),
       body: newLeaveEndingSchema,
       response: { 204: z.undefined() },

@@ -26,6 +26,8 @@ export function registerLeaveRequestRoutes(api: Api): void {
     config: access.employees,
     schema: {
       summary: 'Request leave or an unavailable time',
+      description:
+        'Returns 409 `leave_overlap`, `employment_ended`, or `id_conflict` if `id` belongs to another request.',
       body: newLeaveRequestSchema,
       response: { 200: leaveRequestSchema },
     },

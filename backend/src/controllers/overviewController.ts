@@ -47,6 +47,7 @@ export function registerOverviewRoutes(api: Api): void {
     config: access.connector,
     schema: {
       summary: "List the managers' changes to the roster that the desktop system has not published",
+      description: 'Each is listed until 45 days after its shift ends.',
       querystring: pageQuerySchema,
       response: { 200: createPageSchema(appDecisionSchema) },
     },
@@ -57,6 +58,7 @@ export function registerOverviewRoutes(api: Api): void {
     config: access.connector,
     schema: {
       summary: 'List the requests for published shifts that managers declined recently',
+      description: 'Each is listed until 7 days after its shift ends.',
       response: { 200: createPageSchema(exportedShiftRequestSchema) },
     },
     handler: (request) => listAppDeclines(request.businessContext),

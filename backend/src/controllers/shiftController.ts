@@ -28,6 +28,8 @@ export function registerShiftRoutes(api: Api): void {
     config: access.employees,
     schema: {
       summary: "List the caller's shifts, or the available ones",
+      description:
+        'A shift that a colleague offers for cover has a null `employeeId` and empty `notes`.',
       querystring: shiftQuerySchema,
       response: { 200: createPageSchema(shiftSchema) },
     },
@@ -83,6 +85,8 @@ export function registerShiftRoutes(api: Api): void {
     config: access.employees,
     schema: {
       summary: "Offer one of the caller's shifts for cover",
+      description:
+        'Returns 409 `shift_started`, or `shift_not_rostered` for a cancelled or reassigned shift.',
       params: shiftParamsSchema,
       response: { 200: shiftSchema },
     },
