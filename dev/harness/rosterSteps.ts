@@ -17,3 +17,6 @@ export function editShift(date: string, changes: Partial<PublishedShift>): Step 
   );
   return publishShifts(...shifts.map((shift) => ({ ...shift, ...changes })));
 }
+
+export const disableManagerDecisions: Step = ({ connector }) =>
+  requireSuccess(connector.patch('/connector/business', { canManagersFillPublishedShifts: false }));

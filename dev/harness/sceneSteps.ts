@@ -42,3 +42,7 @@ export function pickValue(label: string, value: string): Step {
 export function selectOption(name: string): Step {
   return ({ phone }) => phone.page.getByRole('radio', { name }).click();
 }
+
+export function scrollToText(text: string | RegExp): Step {
+  return ({ phone }) => phone.getText(text).first().scrollIntoViewIfNeeded();
+}

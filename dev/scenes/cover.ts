@@ -5,7 +5,7 @@ import type { ShiftCover, TeamAbsence } from '@shiftlark/domain/schemas/cover';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 
 import { type ApiClient, requireSuccess } from '../harness/apiClient';
-import { openRoster, publishShifts } from '../harness/rosterSteps';
+import { disableManagerDecisions, openRoster, publishShifts } from '../harness/rosterSteps';
 import { createSeededClient, type Scene } from '../harness/scenes';
 import {
   defineScene,
@@ -15,6 +15,7 @@ import {
   NEW_STARTER,
   openManagerTool,
   pressButton,
+  scrollToText,
   selectOption,
   type Step,
 } from '../harness/sceneSteps';
@@ -27,10 +28,6 @@ const sendReport = pressButton('Tell my managers');
 const reportAbsence = [openForm, selectSick, sendReport];
 const openFindCover = pressButton(/Ben Taufa/);
 const requestLeave: Step = ({ phone }) => phone.page.getByRole('switch').click();
-
-function scrollToText(text: string): Step {
-  return ({ phone }) => phone.getText(text).scrollIntoViewIfNeeded();
-}
 
 async function getFirstAbsence(manager: ApiClient): Promise<TeamAbsence | undefined> {
   return (await requireSuccess(manager.get<Page<TeamAbsence>>('/absences'))).items[0];
@@ -70,9 +67,6 @@ const rosterEveryone = publishShifts(
     location: 'The Wharf',
   })),
 );
-
-const disableManagerDecisions: Step = ({ connector }) =>
-  requireSuccess(connector.patch('/connector/business', { canManagersFillPublishedShifts: false }));
 
 const openRecordForm = [
   openFindCover,

@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { TokenResponse } from '@shiftlark/domain/schemas/auth';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { StaffMember } from '@shiftlark/domain/schemas/staff';
 
-import { createApiClient, requireSuccess } from '../harness/apiClient';
+import { requireSuccess } from '../harness/apiClient';
 import type { BrowserPhone } from '../harness/BrowserPhone';
-import type { Scene, SceneContext } from '../harness/scenes';
+import { createSeededClient, type Scene, type SceneContext } from '../harness/scenes';
 import { discardDownloads } from '../harness/sceneSteps';
-import { DEV_BUSINESS_CODE, DEV_PASSWORD } from '../testLogins';
 
 async function openThread(phone: BrowserPhone, buttonName: string | RegExp): Promise<void> {
   await phone.openTab('Messages');
@@ -32,11 +30,7 @@ async function sendMessageOffline(phone: BrowserPhone): Promise<void> {
 }
 
 async function sendManagerReply({ api }: SceneContext): Promise<void> {
-  const credentials = { businessCode: DEV_BUSINESS_CODE, username: '1003', password: DEV_PASSWORD };
-  const { token } = await requireSuccess(
-    api.anonymous.post<TokenResponse>('/auth/sign-in', credentials),
-  );
-  const manager = createApiClient(api.url, token);
+  const manager = await createSeededClient(api, '1003');
   const { items } = await requireSuccess(manager.get<Page<StaffMember>>('/staff?search=Priya'));
   const message = { id: randomUUID(), threadEmployeeId: items[0]?.id, body: 'Can you start at 8?' };
   await requireSuccess(manager.post('/messages', message));

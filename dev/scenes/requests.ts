@@ -1,7 +1,7 @@
 import type { PendingRequests } from '@shiftlark/domain/schemas/overview';
 
 import { requireSuccess } from '../harness/apiClient';
-import { openAvailableShifts, openRoster } from '../harness/rosterSteps';
+import { disableManagerDecisions, openAvailableShifts, openRoster } from '../harness/rosterSteps';
 import type { Scene } from '../harness/scenes';
 import {
   defineScene,
@@ -26,9 +26,6 @@ const emptyLists: Step = ({ phone }) =>
   phone.page.route(LIST_URL_PATTERN, (route) =>
     route.fulfill({ json: { items: [], nextCursor: null } }),
   );
-
-const disableManagerDecisions: Step = ({ connector }) =>
-  requireSuccess(connector.patch('/connector/business', { canManagersFillPublishedShifts: false }));
 
 const declineEmployeeRequest: Step = async ({ connector }) => {
   const { shiftRequests } = await requireSuccess(

@@ -1,5 +1,6 @@
 import type { ClockState } from '@shiftlark/domain/clock/clockState';
 import type { ClockEvent, RejectionReason } from '@shiftlark/domain/schemas/clockEvent';
+import type { LeaveBlock } from '@shiftlark/domain/schemas/leaveBlock';
 import type { ReviewItemReason } from '@shiftlark/domain/schemas/review';
 
 import type { IconName } from './icons';
@@ -25,6 +26,11 @@ export const CLOCK_STATE_APPEARANCES: Record<ClockState, Appearance> = {
   off: { label: 'Off', icon: 'stop-circle', tone: 'neutral' },
   on_shift: { label: 'On shift', icon: 'play-circle', tone: 'success' },
   on_break: { label: 'On break', icon: 'pause-circle', tone: 'warning' },
+};
+
+export const LEAVE_APPEARANCES: Record<LeaveBlock['kind'], Omit<Appearance, 'label'>> = {
+  leave: { icon: 'beach', tone: 'leave' },
+  unavailable: { icon: 'calendar-remove-outline', tone: 'neutral' },
 };
 
 export const REJECTION_EXPLANATIONS: Record<RejectionReason, string> = {

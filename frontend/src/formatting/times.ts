@@ -9,6 +9,8 @@ export interface TimeFormatters {
   formatTime: (instant: string) => string;
   /** The same for an `HH:mm` wall-clock time. */
   formatTimeOfDay: (time: string) => string;
+  /** "2:00 am", or "2:00 am Sat" when `instant` is not on `referenceDate`. */
+  formatTimeWithWeekday: (instant: string, referenceDate: string) => string;
   /** "9a" or "9:30p" for a narrow column, or "09:00" on a phone that is set to 24 hours. */
   formatShortTime: (instant: string) => string;
   /** "9:00 am – 5:00 pm", with the end's weekday when it is on a later date. */
@@ -46,6 +48,11 @@ export function createTimeFormatters({
     return format(parseISO(`2000-01-01T${time}`), timePattern);
   }
 
+  function formatTimeWithWeekday(instant: string, referenceDate: string): string {
+    const date = toBusinessDate(instant, timezone);
+    return formatTime(instant) + (date === referenceDate ? '' : ` ${formatDate(date, 'weekday')}`);
+  }
+
   function formatShortTime(instant: string): string {
     const { time } = toWallClock(instant, timezone);
     if (uses24HourClock) return time;
@@ -71,6 +78,7 @@ export function createTimeFormatters({
   return {
     formatTime,
     formatTimeOfDay,
+    formatTimeWithWeekday,
     formatShortTime,
     formatTimeRange,
     formatDateTime,

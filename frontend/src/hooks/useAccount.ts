@@ -23,8 +23,5 @@ export function useChangePassword(): AppMutation<PasswordChangeInput> {
 
 export function useSignOutEverywhere(): AppMutation {
   const sessionManager = useSessionManager();
-  return useAppMutation({
-    mutationFn: () => sessionManager.signOutEverywhere(),
-    successMessage: 'You’re signed out on every phone.',
-  });
+  return useAppMutation({ mutationFn: () => sessionManager.signOutEverywhere() });
 }

@@ -32,7 +32,7 @@ function useLatestClockEvents(): UseQueryResult<ClockEvent[]> {
   });
 }
 
-/** False from sign-in until the server's events arrive, which each poll retries, or a press is queued. */
+/** False from sign-in until the server's events arrive, which each poll retries, or an event is queued. */
 export function useIsClockStateKnown(): boolean {
   const { data: serverEvents } = useLatestClockEvents();
   return useUnsyncedEvents().length > 0 || serverEvents !== undefined;

@@ -38,7 +38,7 @@ export function useAssignCandidate(
   return useAppMutation({
     mutationFn: () =>
       api.post(`/shifts/${shift.id}/assignment`, shiftRequestSchema, { employeeId: candidate.id }),
-    // The poll holds Home's count of requests.
+    // Updates `requestCount`, which only a poll returns.
     onSuccess: () => updatePoller.pollIfActive(),
     invalidatedKey: queryKeys.roster,
     successMessage: canDecide

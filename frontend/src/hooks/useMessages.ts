@@ -25,7 +25,7 @@ import {
 import { buildPagedQueryOptions } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import { useObservableValue } from './useObservableValue';
-import { useUpdatePolling } from './useUpdatePolling';
+import { useUpdatePolling } from './useSync';
 
 const OPEN_THREAD_POLL_INTERVAL_MS = 3000;
 

@@ -3,6 +3,10 @@ import {
   type NotificationSettings,
   type NotificationType,
 } from '@shiftlark/domain/schemas/notification';
+import {
+  type LateNotificationSetting,
+  lateNotificationSettingSchema,
+} from '@shiftlark/domain/schemas/team';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { z } from 'zod';
@@ -21,6 +25,7 @@ import { useObservableValue } from './useObservableValue';
 import { useIsOnline } from './useSync';
 
 const SETTINGS_URL = '/me/notification-settings';
+const LATE_SETTING_URL = '/me/late-notifications';
 const REGISTRATION_RETRY_INTERVAL_MS = 30_000;
 
 /** A newer API may return additional notification types. */
@@ -44,6 +49,25 @@ export function useToggleNotification(type: NotificationType): AppMutation<boole
       await queryClient.cancelQueries({ queryKey: queryKeys.notificationSettings });
       queryClient.setQueryData(queryKeys.notificationSettings, settings);
     },
+    errorPrefix: 'Not saved. ',
+  });
+}
+
+export function useLateNotificationSetting(): UseQueryResult<LateNotificationSetting> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: queryKeys.lateNotificationSetting,
+    queryFn: () => api.get(LATE_SETTING_URL, lateNotificationSettingSchema),
+  });
+}
+
+export function useToggleLateNotifications(): AppMutation<boolean> {
+  const { api } = useSession();
+  return useAppMutation({
+    scope: { id: LATE_SETTING_URL },
+    mutationFn: (isEnabled) =>
+      api.put(LATE_SETTING_URL, lateNotificationSettingSchema, { isEnabled }),
+    invalidatedKey: queryKeys.lateNotificationSetting,
     errorPrefix: 'Not saved. ',
   });
 }

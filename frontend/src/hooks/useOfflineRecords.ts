@@ -2,9 +2,9 @@ import { useLatestDetailChange } from './useDetailChanges';
 import { useLeaveBalances, useLeaveRequests } from './useLeave';
 import { useMessageThreads } from './useMessages';
 import { usePaySlips } from './usePaySlips';
+import { useUpdatePolling } from './useSync';
 import { useTeamRosterWindow } from './useTeamRoster';
 import { useRecentTimesheetRecords } from './useTimesheetRecords';
-import { useUpdatePolling } from './useUpdatePolling';
 import { useShiftsWithWorkSites } from './useWorkSites';
 
 const POLL_INTERVAL_MS = 10_000;

@@ -5,6 +5,7 @@ import type { RefreshControlProps } from 'react-native';
 import { useAppTheme } from '../constants/theme';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
+import { applyUpdates } from '../services/offline/offlineQueries';
 import { type AppMutation, useAppMutation } from './useAppMutation';
 import { useObservableValue } from './useObservableValue';
 
@@ -25,6 +26,15 @@ export function useSyncTriggers(): void {
     // At start-up, this request overlaps the cache's restore and Home's first render.
     session.updatePoller.pollIfActive();
   }, [isOnline, isForeground, session]);
+}
+
+/** Keeps the offline queries at most `intervalMs` behind the server while the caller is mounted. */
+export function useUpdatePolling(intervalMs: number): void {
+  const { queryClient, updatePoller } = useSession();
+  useEffect(
+    () => updatePoller.subscribe((updates) => applyUpdates(queryClient, updates), intervalMs),
+    [intervalMs, queryClient, updatePoller],
+  );
 }
 
 /** Sends the queue and refetches everything. Its data is whether the whole queue was sent. */

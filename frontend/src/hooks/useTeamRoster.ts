@@ -41,7 +41,7 @@ export function useTeamRoster(range: DateRange, location: string | undefined): T
   const { api } = useSession();
   const windowQuery = useTeamRosterWindow();
   const { data: rosterWindow } = windowQuery;
-  // Until the window arrives, its skeleton or error stands for every range.
+  // Until `windowQuery` has data, its loading or error state applies to every range.
   const offlineRange = rosterWindow ? rosterWindow.offlineRange : range;
   const isInWindow =
     offlineRange !== null && offlineRange.from <= range.from && range.to <= offlineRange.to;

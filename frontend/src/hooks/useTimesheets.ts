@@ -38,7 +38,7 @@ export interface EmployeeDay extends TimesheetDay {
   hasPendingTimes: boolean;
   /** The hours without `pendingCorrection`. */
   countedHours: Hours;
-  /** The day's presses that belong to a later date, each with that `date`. */
+  /** The day's clock events that belong to a later date, each with that `date`. */
   cutOffEvents: ClockEvent[];
 }
 

@@ -42,7 +42,7 @@ export type StackParamList = {
 
   /** With `employeeId`, a manager's view of that employee. Without it, the employee's own. */
   TimesheetDetail: { date: string; employeeId?: string };
-  /** `sourceDate` is the date that holds presses of `date`. It defaults to the date before. */
+  /** `sourceDate` is the date that holds clock events of `date`. It defaults to the date before. */
   Correction: { date: string; employeeId?: string; sourceDate?: string };
   /** `date` is in the week to show first. */
   EmployeeTimesheets: { employeeId: string; date?: string };

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { FindCoverScreen } from '../screens/cover/FindCoverScreen';
 import { RecordAbsenceScreen } from '../screens/cover/RecordAbsenceScreen';
+import { ReportAbsenceScreen } from '../screens/cover/ReportAbsenceScreen';
 import { EditDetailsScreen } from '../screens/details/EditDetailsScreen';
 import { MyDetailsScreen } from '../screens/details/MyDetailsScreen';
 import { ManageScreen } from '../screens/manage/ManageScreen';
@@ -16,7 +17,6 @@ import { LeaveBalancesScreen } from '../screens/pay/LeaveBalancesScreen';
 import { PaySlipScreen } from '../screens/pay/PaySlipScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { ReviewListScreen } from '../screens/review/ReviewListScreen';
-import { ReportAbsenceScreen } from '../screens/cover/ReportAbsenceScreen';
 import { AvailableShiftScreen } from '../screens/roster/available/AvailableShiftScreen';
 import { RosterChangesScreen } from '../screens/roster/changes/RosterChangesScreen';
 import { LeaveDetailScreen } from '../screens/roster/detail/LeaveDetailScreen';

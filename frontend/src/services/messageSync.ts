@@ -59,7 +59,7 @@ export async function downloadThreadPage(
 }
 
 /** Adds `message` to its cached thread, so a failed refetch does not hide a dequeued message. */
-export function cacheSentMessage(queryClient: QueryClient, message: Message): void {
+function cacheSentMessage(queryClient: QueryClient, message: Message): void {
   const queryKey = [...queryKeys.messageThreads, message.threadEmployeeId];
   const { pages, pageParams } = queryClient.getQueryData<ThreadData>(queryKey) ?? EMPTY_THREAD;
   if (pages.some((page) => page.items.some((item) => item.id === message.id))) return;

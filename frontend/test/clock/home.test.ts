@@ -165,7 +165,7 @@ describe('Home', () => {
     expect(screen.getByText(/did not fit with your other clock times/)).toBeOnTheScreen();
   });
 
-  it("warns when the phone's clock is behind the last press", async () => {
+  it("warns when the phone's clock is behind the last clock event", async () => {
     await renderSignedInApp();
     await pressButton('Clock on');
     await setTime('08:00');

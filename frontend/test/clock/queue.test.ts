@@ -223,7 +223,7 @@ describe('a shared phone', () => {
     return phone;
   }
 
-  it("shows the next employee nothing of the first one's presses", async () => {
+  it("shows the next employee nothing of the first one's clock events", async () => {
     await signOutWithQueuedEvent();
 
     await submitSignIn({ username: '1002' });
@@ -232,7 +232,7 @@ describe('a shared phone', () => {
     expect(screen.queryByText(/unsynced|Clocked on|Priya/)).not.toBeOnTheScreen();
   });
 
-  it("does not send the first employee's presses as the next one's", async () => {
+  it("does not send the first employee's clock events as the next one's", async () => {
     const phone = await signOutWithQueuedEvent();
 
     await submitSignIn({ username: '1002' });

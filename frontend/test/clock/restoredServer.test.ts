@@ -88,7 +88,7 @@ describe('lastSyncedEventId', () => {
     expect(getLastSyncedEventId(phone)).toBeUndefined();
   });
 
-  it("does not name another employee's event on a shared phone", async () => {
+  it("does not reference another employee's event on a shared phone", async () => {
     const phone = await renderSignedInApp();
     await pressButton('Clock on');
     await selectAccountMenuItem('Sign out');

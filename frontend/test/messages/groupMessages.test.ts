@@ -127,7 +127,7 @@ describe('the recipients of a group message', () => {
     expect(screen.getByText('Choose at most 1000 people.')).toBeOnTheScreen();
   });
 
-  it('lose an employee whom the server rejects', async () => {
+  it('exclude an employee whom the server rejects', async () => {
     const { server } = await composeLocationMessage();
     server.setItems('/message-recipients', [JUN]);
     server.interceptOnce('POST /group-messages', () => buildErrorResponse(404, 'not_found'));

@@ -220,7 +220,7 @@ describe('E-mail', () => {
     expect(services.documents.openedSheet.get()).toMatchObject({ kind: 'share' });
   });
 
-  it('has Share beside it, which opens the share sheet despite a mail account', async () => {
+  it('has a Share button that opens the share sheet despite a mail account', async () => {
     const { services } = await renderPaySlip();
 
     await pressButton('Share');

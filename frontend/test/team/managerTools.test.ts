@@ -132,7 +132,7 @@ describe('Team today', () => {
     expect(screen.getByText('Jun Lee')).toBeOnTheScreen();
   });
 
-  it('says how old its list is', async () => {
+  it('shows the age of its list', async () => {
     const { services } = await openTeamToday();
     await setValue(services.isOnline, false);
 

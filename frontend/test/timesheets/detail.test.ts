@@ -95,7 +95,7 @@ describe('a timesheet', () => {
     expect(screen.getByText('Deducted because no break was clocked.')).toBeOnTheScreen();
   });
 
-  it("compares a correction with the presses, without the server's clock off", async () => {
+  it("compares a correction with the clock events, without the server's clock off", async () => {
     const phone = await createSignedInPhone();
     const [shiftOn, shiftOff] = buildWorkPeriod(MORNING);
     phone.serverClockEvents.push(shiftOn, { ...shiftOff, deviceId: null, isManualEntry: true });

@@ -111,7 +111,7 @@ describe('entering the real times', () => {
     });
   });
 
-  it("offers the next day's presses as their own correction", async () => {
+  it("offers the next day's clock events as their own correction", async () => {
     const [shiftOn] = buildWorkPeriod({ start: '09:00' });
     const tuesdayBreak = buildWorkPeriod({
       date: TUESDAY,
@@ -164,7 +164,7 @@ describe('the correction form', () => {
     expect(screen.getByText(/The start has to be before the first break/)).toBeOnTheScreen();
   });
 
-  it('names the work that its times overlap', async () => {
+  it('shows the work that its times overlap', async () => {
     await renderTuesdayAt('09:00', {
       events: buildWorkPeriod({ date: '2027-03-07', start: '23:30', end: '09:05' }),
     });
@@ -177,7 +177,7 @@ describe('the correction form', () => {
     ).toBeOnTheScreen();
   });
 
-  it('asks before it sends over 14 hours', async () => {
+  it('requires confirmation of a total over 14 hours', async () => {
     const { corrections } = await renderTuesdayAt('09:00');
     await addMissingDay(MONDAY);
     await pickValue('Finish', '05:00');

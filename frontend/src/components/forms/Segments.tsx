@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import { useIsLargeText } from '../layouts/useIsLargeText';
 import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../constants/theme';
+import { useIsLargeText } from '../layouts/useIsLargeText';
 
 interface SegmentsProps<Value> {
   accessibilityLabel: string;

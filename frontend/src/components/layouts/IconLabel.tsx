@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
-import { Icon } from './Icon';
-import { Row } from './Row';
 import type { IconName } from '../../constants/icons';
 import { spacing, type Tone, useAppTheme } from '../../constants/theme';
+import { Icon } from './Icon';
+import { Row } from './Row';
 
 interface IconLabelProps {
   icon: IconName;

@@ -17,10 +17,6 @@ export interface QueryState extends Pick<
   refetch: () => Promise<unknown>;
 }
 
-/**
- * Render above `query`'s content. Shows a skeleton during the first fetch, that fetch's error,
- * the age of the cached data when a refetch fails, and otherwise nothing.
- */
 interface QueryStatusProps {
   query: QueryState;
   skeletonCardCount?: number;
@@ -28,6 +24,10 @@ interface QueryStatusProps {
   isCompact?: boolean;
 }
 
+/**
+ * Render above `query`'s content. Shows a skeleton during the first fetch, that fetch's error,
+ * the age of the cached data when a refetch fails, and otherwise nothing.
+ */
 export function QueryStatus({
   query,
   skeletonCardCount,

@@ -28,7 +28,7 @@ export interface Disc extends Point {
 /** Pins that would overlap, with the disc that they occupy. */
 interface PinGroup<Pin> extends Disc {
   members: { pin: Pin; index: number; point: Point }[];
-  /** Whether one marker stands for the pins. Otherwise they are spread out. */
+  /** Whether one marker replaces the pins. Otherwise they are spread out. */
   isCluster?: boolean;
 }
 

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { ABSENCE_REASON_LABELS } from '../../formatting/absences';
 import { FieldMessage } from '../forms/FieldMessage';
 import { RadioRow } from '../forms/RadioRow';
 import { TextField } from '../forms/TextField';
 import { RowGroup } from '../lists/RowGroup';
-import { ABSENCE_REASON_LABELS } from '../../formatting/absences';
 
 export const DEFAULT_ABSENCE_VALUES = { note: '', isLeaveRequested: false, type: '' };
 

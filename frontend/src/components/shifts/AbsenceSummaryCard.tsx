@@ -3,14 +3,14 @@ import { formatFullName } from '@shiftlark/domain/personName';
 import type { TeamAbsence } from '@shiftlark/domain/schemas/cover';
 import type { ReactNode } from 'react';
 
-import { Caption } from '../layouts/Caption';
-import { Card } from '../layouts/Card';
-import { DetailRow } from '../lists/DetailRow';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
 import { joinParts } from '../../formatting/roster';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Caption } from '../layouts/Caption';
+import { Card } from '../layouts/Card';
 import { IconLabel } from '../layouts/IconLabel';
+import { DetailRow } from '../lists/DetailRow';
 
 /** Omits the reason, so that it is displayed only when the manager opens the absence. */
 export function AbsenceSummaryCard({ absence }: { absence: TeamAbsence }): ReactNode {

@@ -3,16 +3,16 @@ import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
-import { ActionButton, type ActionButtonProps } from '../forms/ActionButton';
-import { ConfirmButton } from '../forms/ConfirmButton';
-import { Banner } from '../layouts/Banner';
-import { Caption } from '../layouts/Caption';
-import { Card } from '../layouts/Card';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { describeAbsence } from '../../formatting/absences';
 import { useWithdrawAbsence } from '../../hooks/useAbsences';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { ActionButton, type ActionButtonProps } from '../forms/ActionButton';
+import { ConfirmButton } from '../forms/ConfirmButton';
+import { Banner } from '../layouts/Banner';
+import { Caption } from '../layouts/Caption';
+import { Card } from '../layouts/Card';
 
 /** Says whether a manager has seen the employee's own `absence`. */
 export function AbsenceStatusBanner({ absence }: { absence: Absence }): ReactNode {

@@ -2,10 +2,10 @@ import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { ShiftDetails } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
 
-import { DayCard } from '../lists/DayCard';
-import { ListRow } from '../lists/ListRow';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { joinParts } from '../../formatting/roster';
+import { DayCard } from '../lists/DayCard';
+import { ListRow } from '../lists/ListRow';
 
 /** Identifies the shift that a form is about, in less height than `ShiftSummary`. */
 export function ShiftHeading({ shift }: { shift: ShiftDetails }): ReactNode {

@@ -3,13 +3,13 @@ import type { Shift, ShiftDetails } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
+import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { formatDate } from '../../formatting/dates';
+import { describeDayOffset, describeShiftLength, joinParts } from '../../formatting/roster';
 import { SummaryCard } from '../layouts/SummaryCard';
 import { TimezoneNotice } from '../layouts/TimezoneNotice';
 import { DetailRow } from '../lists/DetailRow';
 import { RowGroup } from '../lists/RowGroup';
-import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { formatDate } from '../../formatting/dates';
-import { describeDayOffset, describeShiftLength, joinParts } from '../../formatting/roster';
 
 interface ShiftSummaryProps {
   shift: Shift;

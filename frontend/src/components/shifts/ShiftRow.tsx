@@ -5,16 +5,16 @@ import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
-import { Caption } from '../layouts/Caption';
-import { StatusChip } from '../layouts/StatusChip';
-import { ListRow } from '../lists/ListRow';
 import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
 import { getChangeLabel, joinParts, type ShiftClashText } from '../../formatting/roster';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { Caption } from '../layouts/Caption';
 import { IconLabel } from '../layouts/IconLabel';
+import { StatusChip } from '../layouts/StatusChip';
+import { ListRow } from '../lists/ListRow';
 
 function ShiftStatus({ shift }: { shift: Shift }): ReactNode {
   const { timezone, today } = useBusinessTime();

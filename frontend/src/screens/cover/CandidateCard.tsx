@@ -10,6 +10,7 @@ import { CallButton } from '../../components/forms/CallButton';
 import { ConfirmButton } from '../../components/forms/ConfirmButton';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { Card } from '../../components/layouts/Card';
+import { IconLabel } from '../../components/layouts/IconLabel';
 import { ListRow } from '../../components/lists/ListRow';
 import { spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
@@ -19,7 +20,6 @@ import {
   useSendDirectOffer,
   useWithdrawDirectOffer,
 } from '../../hooks/useCover';
-import { IconLabel } from '../../components/layouts/IconLabel';
 
 const WITHDRAWAL_CONFIRMATION = {
   icon: 'account-switch-outline',

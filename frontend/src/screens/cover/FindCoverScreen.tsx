@@ -9,12 +9,12 @@ import { EmptyState } from '../../components/layouts/EmptyState';
 import { Screen } from '../../components/layouts/Screen';
 import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { ListScreen } from '../../components/lists/ListScreen';
+import { ShiftFields, ShiftSummary } from '../../components/shifts/ShiftOverview';
 import { joinParts } from '../../formatting/roster';
 import { useScreenTitle } from '../../hooks/useAppNavigation';
 import { useShiftCover } from '../../hooks/useCover';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { StackScreenProps } from '../../navigation/routes';
-import { ShiftFields, ShiftSummary } from '../../components/shifts/ShiftOverview';
 import { CandidateCard } from './CandidateCard';
 import { ShiftPeople } from './ShiftPeople';
 

@@ -13,12 +13,12 @@ import { EmptyState } from '../../components/layouts/EmptyState';
 import { Screen } from '../../components/layouts/Screen';
 import { PersonRow } from '../../components/lists/PersonRow';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { AbsenceFields, DEFAULT_ABSENCE_VALUES } from '../../components/shifts/AbsenceFields';
+import { ShiftHeading } from '../../components/shifts/ShiftHeading';
 import { useReportAbsence } from '../../hooks/useAbsences';
 import { useShiftCover } from '../../hooks/useCover';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { StackScreenProps } from '../../navigation/routes';
-import { AbsenceFields, DEFAULT_ABSENCE_VALUES } from '../../components/shifts/AbsenceFields';
-import { ShiftHeading } from '../../components/shifts/ShiftHeading';
 
 interface RecordAbsenceFormProps {
   shift: Shift;

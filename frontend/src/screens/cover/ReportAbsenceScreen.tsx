@@ -15,6 +15,9 @@ import { Banner } from '../../components/layouts/Banner';
 import { Caption } from '../../components/layouts/Caption';
 import { Screen } from '../../components/layouts/Screen';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { AbsenceFields, DEFAULT_ABSENCE_VALUES } from '../../components/shifts/AbsenceFields';
+import { OwnAbsence } from '../../components/shifts/OwnAbsence';
+import { ShiftHeading } from '../../components/shifts/ShiftHeading';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useReportAbsence } from '../../hooks/useAbsences';
@@ -26,9 +29,6 @@ import { useShift } from '../../hooks/useShift';
 import { useIsOnline } from '../../hooks/useSync';
 import type { StackScreenProps } from '../../navigation/routes';
 import { LeaveTypeField } from '../roster/leave/LeaveTypeField';
-import { AbsenceFields, DEFAULT_ABSENCE_VALUES } from '../../components/shifts/AbsenceFields';
-import { OwnAbsence } from '../../components/shifts/OwnAbsence';
-import { ShiftHeading } from '../../components/shifts/ShiftHeading';
 
 function ReportAbsenceForm({ shift }: { shift: Shift }): ReactNode {
   const { timezone, formatTimeRange } = useBusinessTime();

@@ -7,6 +7,7 @@ import { ActionButton } from '../../components/forms/ActionButton';
 import { CallButton } from '../../components/forms/CallButton';
 import { ConfirmButton } from '../../components/forms/ConfirmButton';
 import { Caption } from '../../components/layouts/Caption';
+import { IconLabel } from '../../components/layouts/IconLabel';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
@@ -15,7 +16,6 @@ import { joinParts } from '../../formatting/roster';
 import { useAbsenceAcknowledgement, useWithdrawAbsence } from '../../hooks/useAbsences';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { IconLabel } from '../../components/layouts/IconLabel';
 
 function WithdrawAbsenceButton({ absence }: { absence: TeamAbsence }): ReactNode {
   const withdrawal = useWithdrawAbsence(absence.id);

@@ -1,4 +1,3 @@
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { calculateMinutesBetween } from '@shiftlark/domain/duration';
 import { findFinalShift } from '@shiftlark/domain/hours/shiftMatching';
 import {
@@ -23,7 +22,7 @@ const NARROW_SCREEN_WIDTH = 360;
 function Figure({ value, caption }: { value: string; caption: string }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width < NARROW_SCREEN_WIDTH;
-  // Reserves the second line that large text needs in some states, so that the buttons stay put.
+  // Reserves the second line that large text needs in some states, so that the buttons do not move.
   const captionLineCount = useIsLargeText() ? 2 : 1;
   const minHeight = captionLineCount * useAppTheme().fonts.bodySmall.lineHeight * fontScale;
   return (
@@ -45,7 +44,7 @@ export function LiveTime({
   openWorkPeriod: ClockedWorkPeriod | undefined;
 }): ReactNode {
   const now = useCurrentTime();
-  const { today, timezone, formatTime } = useBusinessTime();
+  const { today, formatTime, formatTimeWithWeekday } = useBusinessTime();
   const shifts = useRosteredShifts();
   if (!openWorkPeriod)
     return <Figure value={formatTime(now.toISOString())} caption={formatDate(today, 'long')} />;
@@ -63,13 +62,11 @@ export function LiveTime({
   }
 
   const shift = findFinalShift(openWorkPeriod, shifts, now);
-  const startDate = toBusinessDate(openWorkPeriod.start, timezone);
-  const weekday = startDate === today ? '' : ` ${formatDate(startDate, 'weekday')}`;
   const rosteredEnd = shift ? ` · rostered to ${formatTime(shift.end)}` : '';
   return (
     <Figure
       value={workedDuration}
-      caption={`since ${formatTime(openWorkPeriod.start)}${weekday}${rosteredEnd}`}
+      caption={`since ${formatTimeWithWeekday(openWorkPeriod.start, today)}${rosteredEnd}`}
     />
   );
 }

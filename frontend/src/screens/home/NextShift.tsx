@@ -13,6 +13,12 @@ import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { DayCard } from '../../components/lists/DayCard';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
+import {
+  AbsenceStatusBanner,
+  OwnAbsence,
+  ReportAbsenceButton,
+} from '../../components/shifts/OwnAbsence';
+import { ShiftRow } from '../../components/shifts/ShiftRow';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
 import { describeDayOffset, describeShiftClash } from '../../formatting/roster';
@@ -20,8 +26,6 @@ import { useRecentClockEvents } from '../../hooks/useClockEvents';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useProfile } from '../../hooks/useProfile';
 import { useRosterWindow } from '../../hooks/useRoster';
-import { AbsenceStatusBanner, OwnAbsence, ReportAbsenceButton } from '../../components/shifts/OwnAbsence';
-import { ShiftRow } from '../../components/shifts/ShiftRow';
 
 interface NextShiftCardProps {
   shift: Shift;

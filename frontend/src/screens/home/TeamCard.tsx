@@ -4,14 +4,14 @@ import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { AbsenceSummaryCard } from '../../components/shifts/AbsenceSummaryCard';
 import { useUncoveredAbsences } from '../../hooks/useAbsences';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProfile } from '../../hooks/useProfile';
 import { useReviewItemCount } from '../../hooks/useReviewItems';
 import { useRequestCount } from '../../hooks/useTeamRequests';
-import { AbsenceSummaryCard } from '../../components/shifts/AbsenceSummaryCard';
 
-/** The rest are in Requests. */
+/** The Requests screen lists every absence. */
 const MAX_ABSENCE_COUNT = 2;
 
 function UncoveredAbsences(): ReactNode {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
 import { Caption } from '../../components/layouts/Caption';
+import { IconLabel } from '../../components/layouts/IconLabel';
 import { PersonRow } from '../../components/lists/PersonRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
@@ -14,7 +15,6 @@ import {
   getLeaveTitle,
   joinParts,
 } from '../../formatting/roster';
-import { IconLabel } from '../../components/layouts/IconLabel';
 import { WaitingLabel } from './WaitingLabel';
 
 export function LeaveRequestCard({ request }: { request: TeamLeaveRequest }): ReactNode {

@@ -1,22 +1,17 @@
 import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../components/layouts/EmptyState';
-import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { TimezoneNotice } from '../../components/layouts/TimezoneNotice';
+import { buildSection } from '../../components/lists/buildSection';
 import { ListScreen } from '../../components/lists/ListScreen';
+import { AbsenceSummaryCard } from '../../components/shifts/AbsenceSummaryCard';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useAbsences } from '../../hooks/useAbsences';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useTeamRequests } from '../../hooks/useTeamRequests';
-import { AbsenceSummaryCard } from '../../components/shifts/AbsenceSummaryCard';
 import { LeaveRequestCard } from './LeaveRequestCard';
 import { ShiftRequestsCard } from './ShiftRequestsCard';
-
-/** Returns `cards` under `title`, or nothing if there are none. */
-function buildSection(title: string, cards: ReactElement[]): ReactElement[] {
-  return cards.length === 0 ? [] : [<SectionTitle key={title}>{title}</SectionTitle>, ...cards];
-}
 
 export function RequestsScreen(): ReactNode {
   const query = useTeamRequests();

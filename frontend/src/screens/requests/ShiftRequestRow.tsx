@@ -9,6 +9,7 @@ import { ActionButton } from '../../components/forms/ActionButton';
 import { ConfirmButton } from '../../components/forms/ConfirmButton';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { Caption } from '../../components/layouts/Caption';
+import { IconLabel } from '../../components/layouts/IconLabel';
 import { PersonRow } from '../../components/lists/PersonRow';
 import { DeclineDialog } from '../../components/modals/DeclineDialog';
 import { spacing } from '../../constants/theme';
@@ -16,7 +17,6 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
 import { formatLeaveDates, formatLeaveTimes, joinParts } from '../../formatting/roster';
 import { useDecideShiftRequest } from '../../hooks/useTeamRequests';
-import { IconLabel } from '../../components/layouts/IconLabel';
 import { WaitingLabel } from './WaitingLabel';
 
 function getClashTitle({ kind, isPending }: ClashingLeave): string {

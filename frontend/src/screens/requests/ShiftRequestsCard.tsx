@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
 import { Caption } from '../../components/layouts/Caption';
+import { IconLabel } from '../../components/layouts/IconLabel';
 import { StatusChip, type StatusChipProps } from '../../components/layouts/StatusChip';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
@@ -16,7 +17,6 @@ import { formatDate } from '../../formatting/dates';
 import { joinParts } from '../../formatting/roster';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { FindCoverButton } from './FindCoverButton';
-import { IconLabel } from '../../components/layouts/IconLabel';
 import { ShiftRequestRow } from './ShiftRequestRow';
 
 function getStatusChip({ status, requests }: ShiftWithRequests, isOpen: boolean): StatusChipProps {

@@ -3,10 +3,10 @@ import type { ChangedLeaveBlock, LeaveBlock } from '@shiftlark/domain/schemas/le
 import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
 import type { ReactNode } from 'react';
 
+import { IconLabel } from '../../components/layouts/IconLabel';
 import { StatusChip } from '../../components/layouts/StatusChip';
 import { ListRow } from '../../components/lists/ListRow';
-import type { IconName } from '../../constants/icons';
-import type { Tone } from '../../constants/theme';
+import { LEAVE_APPEARANCES } from '../../constants/appearances';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import {
   formatLeaveDates,
@@ -17,13 +17,7 @@ import {
   joinParts,
 } from '../../formatting/roster';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { IconLabel } from '../../components/layouts/IconLabel';
 import { REQUEST_APPEARANCES } from './requestAppearance';
-
-export const LEAVE_APPEARANCES: Record<LeaveBlock['kind'], { icon: IconName; tone: Tone }> = {
-  leave: { icon: 'beach', tone: 'leave' },
-  unavailable: { icon: 'calendar-remove-outline', tone: 'neutral' },
-};
 
 export type LeaveItem = LeaveBlock | ChangedLeaveBlock | LeaveRequest;
 
@@ -42,7 +36,7 @@ function describeDate({ start, end, startTime, weekdays }: LeaveItem, date: stri
 
 interface LeaveRowProps {
   block: LeaveItem;
-  /** The one date that the row stands for. Without it, the row shows all the dates. */
+  /** The one date to show. If undefined, the row shows every date of `block`. */
   date?: string;
 }
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { Segments } from '../../components/forms/Segments';
 import { OutdatedDataBanner } from '../../components/layouts/OutdatedDataBanner';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useAvailableShifts } from '../../hooks/useAvailableShifts';
 import type { TabScreenProps } from '../../navigation/routes';
 import { AvailableShiftList } from './available/AvailableShiftList';
-import { Segments } from '../../components/forms/Segments';
 import { RosterWeek } from './week/RosterWeek';
 
 type Segment = 'roster' | 'available';

@@ -8,7 +8,7 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import {
   useLateNotificationSetting,
   useToggleLateNotifications,
-} from '../../hooks/useLateNotifications';
+} from '../../hooks/useNotifications';
 
 export function LateNotificationToggle(): ReactNode {
   const settingQuery = useLateNotificationSetting();

@@ -1,17 +1,14 @@
 import { CLOCK_OFF_DELAY_MINUTES } from '@shiftlark/domain/reminders';
 import type { ReminderKind, ReminderSettings } from '@shiftlark/domain/schemas/reminder';
 import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
 
-import { ActionButton } from '../../components/forms/ActionButton';
-import { RadioRow } from '../../components/forms/RadioRow';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { Caption } from '../../components/layouts/Caption';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
-import { AppDialog } from '../../components/modals/AppDialog';
+import { ChoiceDialog } from '../../components/modals/ChoiceDialog';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
 import { formatDuration } from '../../formatting/durations';
@@ -33,12 +30,6 @@ interface DurationRowProps {
 function DurationRow(props: DurationRowProps): ReactNode {
   const { title, minutes, minuteOptions, formatOption, onChange } = props;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const closeDialog = (): void => setIsDialogOpen(false);
-
-  function selectOption(option: number): void {
-    closeDialog();
-    onChange(option);
-  }
 
   return (
     <>
@@ -49,22 +40,14 @@ function DurationRow(props: DurationRowProps): ReactNode {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <AppDialog
+        <ChoiceDialog
           title={title}
-          onDismiss={closeDialog}
-          actions={<ActionButton mode="text" label="Cancel" onPress={closeDialog} />}
-        >
-          <View role="radiogroup" aria-label={title}>
-            {minuteOptions.map((option) => (
-              <RadioRow
-                key={option}
-                title={formatOption(option)}
-                isSelected={option === minutes}
-                onSelect={() => selectOption(option)}
-              />
-            ))}
-          </View>
-        </AppDialog>
+          options={minuteOptions}
+          formatOption={formatOption}
+          value={minutes}
+          onChange={onChange}
+          onClose={() => setIsDialogOpen(false)}
+        />
       )}
     </>
   );

@@ -124,7 +124,7 @@ export class ClockQueue {
     }
   }
 
-  /** Stores the time that later presses are checked against, and deletes the events that it expires. */
+  /** Stores `serverTime` for the clock skew check of later events, and deletes the expired events. */
   async saveServerTime(serverTime: string): Promise<void> {
     await this.database.query('insert or replace into server_time values (1, ?)', [serverTime]);
     await this.deleteExpiredEvents(serverTime);

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { PickerField } from '../../../components/forms/PickerField';
 import { RadioRow } from '../../../components/forms/RadioRow';
-import { RowGroup } from '../../../components/lists/RowGroup';
 import { Segments } from '../../../components/forms/Segments';
+import { RowGroup } from '../../../components/lists/RowGroup';
 import { type AudienceFields, useRecipientLocations } from './useAudience';
 
 const KIND_SEGMENTS: [AudienceFields['kind'], string][] = [

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Caption } from '../../../components/layouts/Caption';
 import { EmptyState } from '../../../components/layouts/EmptyState';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { SectionTitle } from '../../../components/layouts/SectionTitle';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { DayCard } from '../../../components/lists/DayCard';
@@ -21,7 +22,6 @@ import { joinParts } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAvailableShifts } from '../../../hooks/useAvailableShifts';
 import type { AvailableShift } from '../../../services/rosterDownloads';
-import { IconLabel } from '../../../components/layouts/IconLabel';
 import { listShiftNotices } from './availableShiftNotices';
 import { type RequestExpansionProps, RequestOutcomes } from './RequestOutcomes';
 import { ShiftRequestButton } from './ShiftRequestButton';

@@ -4,11 +4,11 @@ import { ActionButton } from '../../../components/forms/ActionButton';
 import { Banner } from '../../../components/layouts/Banner';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
+import { ShiftFields, ShiftSummary } from '../../../components/shifts/ShiftOverview';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAvailableShifts } from '../../../hooks/useAvailableShifts';
 import type { StackScreenProps } from '../../../navigation/routes';
 import type { AvailableShifts } from '../../../services/rosterDownloads';
-import { ShiftFields, ShiftSummary } from '../../../components/shifts/ShiftOverview';
 import { listShiftNotices } from './availableShiftNotices';
 import { ShiftRequestButton } from './ShiftRequestButton';
 

@@ -6,11 +6,11 @@ import { Text } from 'react-native-paper';
 import { ActionButton } from '../../../components/forms/ActionButton';
 import { Caption } from '../../../components/layouts/Caption';
 import { Card } from '../../../components/layouts/Card';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { SplitRow } from '../../../components/layouts/SplitRow';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { getChangeLabel, getLeaveChangeLabel } from '../../../formatting/roster';
 import { useAcknowledgeChanges } from '../../../hooks/useRosterChanges';
-import { IconLabel } from '../../../components/layouts/IconLabel';
 import { ChangedLeaveFields, ChangedShiftFields } from './ChangedFields';
 
 const SHIFT_MESSAGES_BY_LABEL = {

@@ -17,18 +17,12 @@ export function ChangedShiftFields({
   before,
   after,
 }: Record<'before' | 'after', ShiftDetails>): ReactNode {
-  const { timezone, formatTime } = useBusinessTime();
-
-  function formatFinish({ start, end }: ShiftDetails): string {
-    const endDate = toBusinessDate(end, timezone);
-    const isSameDate = endDate === toBusinessDate(start, timezone);
-    return isSameDate ? formatTime(end) : `${formatTime(end)} ${formatDate(endDate, 'weekday')}`;
-  }
+  const { timezone, formatTime, formatTimeWithWeekday } = useBusinessTime();
 
   return listValueChanges(before, after, {
     Date: ({ start }) => formatDate(toBusinessDate(start, timezone), 'short'),
     Start: ({ start }) => formatTime(start),
-    Finish: formatFinish,
+    Finish: ({ start, end }) => formatTimeWithWeekday(end, toBusinessDate(start, timezone)),
     Role: ({ role }) => role || 'None',
     Location: ({ location }) => location || 'None',
     Notes: ({ notes }) => notes || 'None',

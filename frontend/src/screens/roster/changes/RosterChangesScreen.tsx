@@ -13,10 +13,12 @@ import { SectionTitle } from '../../../components/layouts/SectionTitle';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { DayCard } from '../../../components/lists/DayCard';
 import { ListScreen } from '../../../components/lists/ListScreen';
+import { ShiftRow } from '../../../components/shifts/ShiftRow';
 import { spacing } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
 import { describeShiftClash, getChangeLabel } from '../../../formatting/roster';
+import { useOpenRoster } from '../../../hooks/useAppNavigation';
 import { useProfile } from '../../../hooks/useProfile';
 import { useRosterWindow } from '../../../hooks/useRoster';
 import {
@@ -24,9 +26,7 @@ import {
   useChangedLeave,
   useChangedShifts,
 } from '../../../hooks/useRosterChanges';
-import type { StackScreenProps } from '../../../navigation/routes';
 import { LeaveRow } from '../LeaveRow';
-import { ShiftRow } from '../../../components/shifts/ShiftRow';
 import { ChangedLeaveFields, ChangedShiftFields } from './ChangedFields';
 
 function ChangedShift({ shift, roster }: { shift: Shift; roster?: Roster }): ReactNode {
@@ -60,7 +60,7 @@ function ChangedLeave({ block }: { block: ChangedLeaveBlock }): ReactNode {
   );
 }
 
-export function RosterChangesScreen({ navigation }: StackScreenProps<'RosterChanges'>): ReactNode {
+export function RosterChangesScreen(): ReactNode {
   const { timezone, timezoneNotice } = useBusinessTime();
   const { data: roster } = useRosterWindow();
   const shiftQuery = useChangedShifts();
@@ -80,8 +80,7 @@ export function RosterChangesScreen({ navigation }: StackScreenProps<'RosterChan
   const acknowledgement = useAcknowledgeChanges(
     items.flatMap(({ record }) => record.unacknowledgedChange?.id ?? []),
   );
-  const openRoster = (): void =>
-    navigation.popTo('Tabs', { screen: 'Roster', params: { segment: 'roster' } });
+  const openRoster = useOpenRoster();
 
   return (
     <ListScreen

@@ -3,8 +3,8 @@ import { Text } from 'react-native-paper';
 
 import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { Card } from '../../../components/layouts/Card';
-import { useOfferCover, useWithdrawCoverOffer } from '../../../hooks/useShift';
 import { IconLabel } from '../../../components/layouts/IconLabel';
+import { useOfferCover, useWithdrawCoverOffer } from '../../../hooks/useShift';
 
 const OFFER_CONFIRMATION = {
   icon: 'account-switch-outline',

@@ -13,6 +13,7 @@ import { Screen } from '../../../components/layouts/Screen';
 import { SectionTitle } from '../../../components/layouts/SectionTitle';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
 import { DayCard } from '../../../components/lists/DayCard';
+import { ShiftRow } from '../../../components/shifts/ShiftRow';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatLeaveDates, getLeaveNoun } from '../../../formatting/roster';
 import { useAppNavigation, useScreenTitle } from '../../../hooks/useAppNavigation';
@@ -23,7 +24,6 @@ import { useChangedLeave } from '../../../hooks/useRosterChanges';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { LeaveChangeCard } from '../changes/ChangeCards';
 import { LeaveFields, LeaveSummary } from '../leave/LeaveOverview';
-import { ShiftRow } from '../../../components/shifts/ShiftRow';
 
 interface LeaveDetailProps {
   block: LeaveBlock | ChangedLeaveBlock;

@@ -6,18 +6,19 @@ import { ActionButton } from '../../../components/forms/ActionButton';
 import { Banner } from '../../../components/layouts/Banner';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
+import { OwnAbsence, ReportAbsenceButton } from '../../../components/shifts/OwnAbsence';
+import { ShiftFields, ShiftSummary } from '../../../components/shifts/ShiftOverview';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { getErrorCode } from '../../../formatting/errors';
 import { describeShiftClash } from '../../../formatting/roster';
+import { useOpenRoster } from '../../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useProfile } from '../../../hooks/useProfile';
 import { useRosterWeek } from '../../../hooks/useRoster';
 import { useShift } from '../../../hooks/useShift';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { OwnAbsence, ReportAbsenceButton } from '../../../components/shifts/OwnAbsence';
 import { ShiftChangeCard } from '../changes/ChangeCards';
 import { ShiftMessageButton } from '../ShiftMessageButton';
-import { ShiftFields, ShiftSummary } from '../../../components/shifts/ShiftOverview';
 import { CoverOfferCard, OfferCoverButton } from './CoverOffer';
 
 function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
@@ -56,15 +57,11 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
   );
 }
 
-export function ShiftDetailScreen({
-  navigation,
-  route,
-}: StackScreenProps<'ShiftDetail'>): ReactNode {
+export function ShiftDetailScreen({ route }: StackScreenProps<'ShiftDetail'>): ReactNode {
   const query = useShift(route.params.shiftId);
+  const openRoster = useOpenRoster();
 
   if (query.error && getErrorCode(query.error) === 'not_found') {
-    const openRoster = (): void =>
-      navigation.popTo('Tabs', { screen: 'Roster', params: { segment: 'roster' } });
     return (
       <Screen>
         <EmptyState

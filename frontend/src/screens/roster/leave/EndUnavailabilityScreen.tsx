@@ -16,15 +16,16 @@ import { RowGroup } from '../../../components/lists/RowGroup';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDateWithYear } from '../../../formatting/dates';
 import { formatLeaveTimes, getLeaveReason, joinParts } from '../../../formatting/roster';
+import { useOpenRoster } from '../../../hooks/useAppNavigation';
 import { useEndUnavailability } from '../../../hooks/useLeave';
 import type { StackScreenProps } from '../../../navigation/routes';
 
 export function EndUnavailabilityScreen({
-  navigation,
   route,
 }: StackScreenProps<'EndUnavailability'>): ReactNode {
   const { leaveBlockId, series, date } = route.params;
   const { today, formatTimeOfDay } = useBusinessTime();
+  const openRoster = useOpenRoster();
   const { mutate, errorMessage, isPending } = useEndUnavailability(leaveBlockId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createLeaveEndingFormSchema(series, today)),
@@ -33,13 +34,6 @@ export function EndUnavailabilityScreen({
   });
   const availableFrom = useWatch({ control, name: 'availableFrom' });
   const firstRemovedDate = findFirstLeaveDate(sliceLeave(series, availableFrom));
-
-  function openRoster(): void {
-    navigation.popTo('Tabs', {
-      screen: 'Roster',
-      params: { segment: 'roster', date: availableFrom },
-    });
-  }
 
   return (
     <FormScreen>
@@ -73,7 +67,9 @@ export function EndUnavailabilityScreen({
       <ActionButton
         label="End unavailable time"
         isLoading={isPending}
-        onPress={handleSubmit((fields) => mutate(fields, { onSuccess: openRoster }))}
+        onPress={handleSubmit((fields) =>
+          mutate(fields, { onSuccess: () => openRoster(availableFrom) }),
+        )}
       />
     </FormScreen>
   );

@@ -4,10 +4,10 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { PickerField } from '../../../components/forms/PickerField';
+import { Segments } from '../../../components/forms/Segments';
 import { Caption } from '../../../components/layouts/Caption';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { joinParts } from '../../../formatting/roster';
-import { Segments } from '../../../components/forms/Segments';
 
 const EXTENT_SEGMENTS: [LeaveRequestForm['extent'], string][] = [
   ['allDay', 'All day'],

@@ -16,16 +16,17 @@ import { ActionButton } from '../../../components/forms/ActionButton';
 import { FormError } from '../../../components/forms/FormError';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { PickerField } from '../../../components/forms/PickerField';
+import { Segments } from '../../../components/forms/Segments';
 import { TextField } from '../../../components/forms/TextField';
 import { Caption } from '../../../components/layouts/Caption';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatLeaveLength } from '../../../formatting/roster';
 import { useRecordId } from '../../../hooks/useAppMutation';
+import { useOpenRoster } from '../../../hooks/useAppNavigation';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { useRequestLeave } from '../../../hooks/useLeave';
 import { useRevalidation } from '../../../hooks/useRevalidation';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { Segments } from '../../../components/forms/Segments';
 import { AffectedShifts } from './AffectedShifts';
 import { LeaveTimeFields } from './LeaveTimeFields';
 import { LeaveTypeField } from './LeaveTypeField';
@@ -55,11 +56,9 @@ const DEFAULT_VALUES: Omit<LeaveRequestForm, 'start' | 'end'> = {
   note: '',
 };
 
-export function RequestLeaveScreen({
-  navigation,
-  route,
-}: StackScreenProps<'RequestLeave'>): ReactNode {
+export function RequestLeaveScreen({ route }: StackScreenProps<'RequestLeave'>): ReactNode {
   const { today, timezone } = useBusinessTime();
+  const openRoster = useOpenRoster();
   const requestId = useRecordId();
   const {
     mutate,
@@ -95,12 +94,8 @@ export function RequestLeaveScreen({
 
   // In an effect, so that the discard confirmation is already off.
   useEffect(() => {
-    if (sentRequest)
-      navigation.popTo('Tabs', {
-        screen: 'Roster',
-        params: { segment: 'roster', date: sentRequest.start },
-      });
-  }, [sentRequest, navigation]);
+    if (sentRequest) openRoster(sentRequest.start);
+  }, [sentRequest, openRoster]);
 
   function selectRecurrence(selectedRecurrence: LeaveRequestForm['recurrence']): void {
     if (selectedRecurrence === recurrence) return;

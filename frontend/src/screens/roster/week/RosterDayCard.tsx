@@ -1,4 +1,3 @@
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Roster, RosterDay } from '@shiftlark/domain/roster/rosterDays';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
@@ -9,15 +8,15 @@ import { StatusChip } from '../../../components/layouts/StatusChip';
 import { DayCard } from '../../../components/lists/DayCard';
 import { ListRow } from '../../../components/lists/ListRow';
 import { DividedRows } from '../../../components/lists/RowGroup';
+import { ShiftRow } from '../../../components/shifts/ShiftRow';
+import { LEAVE_APPEARANCES } from '../../../constants/appearances';
 import { spacing, type Tone, useAppTheme } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatDate } from '../../../formatting/dates';
 import { describeShiftClash, joinParts } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useProfile } from '../../../hooks/useProfile';
-import { LEAVE_APPEARANCES, type LeaveItem, LeaveRow } from '../LeaveRow';
+import { type LeaveItem, LeaveRow } from '../LeaveRow';
 import { ShiftMessageButton } from '../ShiftMessageButton';
-import { ShiftRow } from '../../../components/shifts/ShiftRow';
 
 export interface DisplayedRosterDay extends RosterDay {
   /** `leaveBlocks` with their changes, cancellations to acknowledge, and requests. */
@@ -54,19 +53,16 @@ function NoShiftRow({ isToday }: { isToday: boolean }): ReactNode {
 
 function OvernightShiftRow({ shift }: { shift: Shift }): ReactNode {
   const navigation = useAppNavigation();
-  const { timezone, today, formatTime } = useBusinessTime();
-
-  function formatInstant(instant: string): string {
-    const date = toBusinessDate(instant, timezone);
-    return date === today
-      ? formatTime(instant)
-      : `${formatTime(instant)} ${formatDate(date, 'weekday')}`;
-  }
+  const { today, formatTimeWithWeekday } = useBusinessTime();
 
   return (
     <ListRow
-      title={`Until ${formatInstant(shift.end)}`}
-      subtitle={joinParts(`From ${formatInstant(shift.start)}`, shift.role, shift.location)}
+      title={`Until ${formatTimeWithWeekday(shift.end, today)}`}
+      subtitle={joinParts(
+        `From ${formatTimeWithWeekday(shift.start, today)}`,
+        shift.role,
+        shift.location,
+      )}
       trailing={<StatusChip tone="success" label="Now" />}
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
     />

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Caption } from '../../../components/layouts/Caption';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { SplitRow } from '../../../components/layouts/SplitRow';
 import { StatusChip } from '../../../components/layouts/StatusChip';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -14,7 +15,6 @@ import { formatCount } from '../../../formatting/counts';
 import { formatDuration } from '../../../formatting/durations';
 import { joinParts } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { IconLabel } from '../../../components/layouts/IconLabel';
 
 /** A smaller difference over a week is not highlighted. */
 const MIN_HIGHLIGHTED_MINUTES = 30;

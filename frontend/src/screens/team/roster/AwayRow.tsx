@@ -1,11 +1,11 @@
 import type { RosterMember } from '@shiftlark/domain/schemas/teamRoster';
 import type { ReactNode } from 'react';
 
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { PersonRow } from '../../../components/lists/PersonRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
+import { LEAVE_APPEARANCES } from '../../../constants/appearances';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { IconLabel } from '../../../components/layouts/IconLabel';
-import { LEAVE_APPEARANCES } from '../../roster/LeaveRow';
 import { describeLeave } from './rosterLabels';
 import { useStaffPageLink } from './useStaffPageLink';
 

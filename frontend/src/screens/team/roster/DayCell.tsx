@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Icon } from '../../../components/layouts/Icon';
+import { LEAVE_APPEARANCES } from '../../../constants/appearances';
 import type { IconName } from '../../../constants/icons';
 import { fontFamilies, radius, spacing, type Tone, useAppTheme } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
-import { LEAVE_APPEARANCES } from '../../roster/LeaveRow';
 import { ABSENCE_APPEARANCE } from './rosterLabels';
 
 interface TileProps {

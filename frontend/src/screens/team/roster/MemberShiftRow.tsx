@@ -10,6 +10,7 @@ import { IconAction } from '../../../components/forms/IconAction';
 import { Avatar } from '../../../components/layouts/Avatar';
 import { Caption } from '../../../components/layouts/Caption';
 import { Card } from '../../../components/layouts/Card';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { useIsLargeText } from '../../../components/layouts/useIsLargeText';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useAppTheme } from '../../../constants/theme';
@@ -17,7 +18,6 @@ import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { getLeaveNoun, joinParts } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { IconLabel } from '../../../components/layouts/IconLabel';
 import { ABSENCE_APPEARANCE } from './rosterLabels';
 import { useStaffPageLink } from './useStaffPageLink';
 

@@ -2,15 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/forms/ActionButton';
-import { RadioRow } from '../../../components/forms/RadioRow';
-import { AppDialog } from '../../../components/modals/AppDialog';
+import { Segments } from '../../../components/forms/Segments';
+import { ChoiceDialog } from '../../../components/modals/ChoiceDialog';
 import { radius, spacing } from '../../../constants/theme';
 import { useTeamRosterWindow } from '../../../hooks/useTeamRoster';
-import { Segments } from '../../../components/forms/Segments';
 
 export type RosterView = 'day' | 'week';
 
-const ALL_LOCATIONS_LABEL = 'All locations';
 const VIEW_SEGMENTS: [RosterView, string][] = [
   ['day', 'Day'],
   ['week', 'Week'],
@@ -22,13 +20,16 @@ interface LocationFilterProps {
   onSelectLocation: (location: string | undefined) => void;
 }
 
+function formatLocation(location: string | undefined): string {
+  return location ?? 'All locations';
+}
+
 function LocationFilter({ location, onSelectLocation }: LocationFilterProps): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const locations = useTeamRosterWindow().data?.locations ?? [];
   if (locations.length < 2 && location === undefined) return null;
 
-  const label = location ?? ALL_LOCATIONS_LABEL;
-  const closeDialog = (): void => setIsDialogOpen(false);
+  const label = formatLocation(location);
   return (
     <>
       <ActionButton
@@ -40,25 +41,14 @@ function LocationFilter({ location, onSelectLocation }: LocationFilterProps): Re
         style={styles.locationButton}
       />
       {isDialogOpen && (
-        <AppDialog
+        <ChoiceDialog
           title="Location"
-          onDismiss={closeDialog}
-          actions={<ActionButton mode="text" label="Cancel" onPress={closeDialog} />}
-        >
-          <View role="radiogroup" aria-label="Location" style={styles.options}>
-            {[undefined, ...locations].map((option) => (
-              <RadioRow
-                key={option ?? ''}
-                title={option ?? ALL_LOCATIONS_LABEL}
-                isSelected={option === location}
-                onSelect={() => {
-                  onSelectLocation(option);
-                  closeDialog();
-                }}
-              />
-            ))}
-          </View>
-        </AppDialog>
+          options={[undefined, ...locations]}
+          formatOption={formatLocation}
+          value={location}
+          onChange={onSelectLocation}
+          onClose={() => setIsDialogOpen(false)}
+        />
       )}
     </>
   );
@@ -93,5 +83,4 @@ const styles = StyleSheet.create({
   filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   segments: { flexGrow: 1 },
   locationButton: { flexGrow: 1, paddingHorizontal: spacing.sm, borderRadius: radius.sheet },
-  options: { marginHorizontal: -spacing.md },
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { Row } from '../../../components/layouts/Row';
 import { useIsLargeText } from '../../../components/layouts/useIsLargeText';
+import { LEAVE_APPEARANCES } from '../../../constants/appearances';
 import { spacing } from '../../../constants/theme';
-import { IconLabel } from '../../../components/layouts/IconLabel';
-import { LEAVE_APPEARANCES } from '../../roster/LeaveRow';
 import { ABSENCE_APPEARANCE } from './rosterLabels';
 
 /** Explains the icons of `DayCell`, which large text and screen readers replace with words. */

@@ -8,15 +8,11 @@ import type { RosterMember } from '@shiftlark/domain/schemas/teamRoster';
 import { partition } from 'es-toolkit/array/partition';
 import type { ReactElement } from 'react';
 
-import { SectionTitle } from '../../../components/layouts/SectionTitle';
+import { buildSection } from '../../../components/lists/buildSection';
 import { AwayRow } from './AwayRow';
 import { MemberShiftRow } from './MemberShiftRow';
 import { MemberWeekCard } from './MemberWeekCard';
 import { WeekLegend } from './WeekLegend';
-
-function buildSection(title: string, rows: ReactElement[]): ReactElement[] {
-  return rows.length > 0 ? [<SectionTitle key={title}>{title}</SectionTitle>, ...rows] : [];
-}
 
 /** Returns one keyed element for each item of the virtualized list, as `buildWeekRows` does. */
 export function buildDayRows(members: RosterMember[], day: DateInterval): ReactElement[] {

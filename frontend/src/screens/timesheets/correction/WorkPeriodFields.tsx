@@ -28,7 +28,7 @@ interface WorkPeriodFieldsProps {
   control: CorrectionControl;
   index: number;
   date: string;
-  /** The instants that the fields stand for. */
+  /** The fields' values as instants. */
   workPeriod: Interval | undefined;
   /** Set when the day has several work periods. */
   onRemove?: () => void;

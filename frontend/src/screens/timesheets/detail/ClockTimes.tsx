@@ -1,4 +1,3 @@
-import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { isPressed } from '@shiftlark/domain/clock/serverEvent';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import { compact } from 'es-toolkit/array/compact';
@@ -19,7 +18,6 @@ import {
 } from '../../../constants/appearances';
 import { useAppTheme } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { formatDate } from '../../../formatting/dates';
 import { formatDistance } from '../../../formatting/distances';
 import { useEventsWithWorkSites } from '../../../hooks/useWorkSites';
 
@@ -50,10 +48,8 @@ interface ClockEventRowProps {
 
 function ClockEventRow({ event, pinNumber, isSelected, onPress }: ClockEventRowProps): ReactNode {
   const { colors, fonts, tones } = useAppTheme();
-  const { timezone, formatTime } = useBusinessTime();
+  const { formatTimeWithWeekday } = useBusinessTime();
   const { label, tone } = CLOCK_EVENT_APPEARANCES[event.kind];
-  const eventDate = toBusinessDate(event.at, timezone);
-  const weekdaySuffix = eventDate === event.date ? '' : ` ${formatDate(eventDate, 'weekday')}`;
   const notes = listNotes(event);
 
   return (
@@ -76,7 +72,7 @@ function ClockEventRow({ event, pinNumber, isSelected, onPress }: ClockEventRowP
         }
         title={
           <Text variant="bodyMedium">
-            <Text variant="titleSmall">{formatTime(event.at) + weekdaySuffix}</Text> {label}
+            <Text variant="titleSmall">{formatTimeWithWeekday(event.at, event.date)}</Text> {label}
           </Text>
         }
         subtitle={

@@ -35,7 +35,7 @@ function CutOffNotice({
   );
 }
 
-/** Offers a correction for each later date that has presses in the work period of `sourceDay`. */
+/** Offers a correction for each later date that has clock events in the work period of `sourceDay`. */
 export function CutOffNotices(props: CutOffNoticesProps): ReactNode {
   const dates = uniq(props.sourceDay.cutOffEvents.map((event) => event.date));
   return dates.map((date) => <CutOffNotice key={date} date={date} {...props} />);
