@@ -59,9 +59,15 @@ export const timesheets = pgTable(
 
 export type TimesheetRow = typeof timesheets.$inferSelect;
 
-/** Matches a timesheet whose hours an export may include: it is not open and needs no review. */
+/** Matches an unexported timesheet whose joined employee has released their number to another person. */
+export function buildReusedNumberCondition(): SQL<boolean> {
+  return sql`(${employees.releasedExternalId} is not null and ${timesheets.status} <> 'exported') is true`;
+}
+
+/** Matches a timesheet whose hours an export may include. The query must join `employees`. */
 export function buildReadyForPayrollCondition(): SQL {
-  return sql`not (${timesheets.status} = 'open' or ${buildReviewReasonsCondition(timesheets)})`;
+  return sql`not (${timesheets.status} = 'open' or ${buildReviewReasonsCondition(timesheets)}
+    or ${buildReusedNumberCondition()})`;
 }
 
 /** Selects what the hours of `row` consist of. Matched shifts are left out: they follow the roster. */

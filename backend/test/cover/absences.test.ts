@@ -319,6 +319,15 @@ describe('a publish after an absence', () => {
     expect(await listItems(manager, '/absences')).toEqual([]);
   });
 
+  it('ends a covered absence if it moves the shift clear of its times', async ({ connector, employee, colleague, manager }) => {
+    await sendAssignment(manager, await publishAbsentShift(employee), colleague);
+
+    const times = { start: toUpcomingInstant('18:00'), end: toUpcomingInstant('22:00') };
+    await publishUpcomingShift(connector, colleague, times);
+
+    expect(await listItems(manager, '/absences')).toEqual([]);
+  });
+
   it('lists the absence as covered if it reassigns the shift', async ({
     connector,
     employee,

@@ -22,6 +22,15 @@ describe('the unpaid hours of an employee whose number was reused', () => {
     expect(await exportRecords(connector, 'timesheets')).toEqual([]);
   });
 
+  it('are excluded from the due hours', async ({ api, connector, employee }) => {
+    await syncWorkPeriod(employee);
+    await releaseNumber(api, employee);
+
+    const { body } = await connector.get('/connector/due-hours?to=2027-03-08');
+
+    expect(body).toEqual({ readyMinutes: 0, reviewDayCount: 1 });
+  });
+
   it('are exceptions, also in a later pay period', async ({ api, connector, employee }) => {
     await syncWorkPeriod(employee);
     await releaseNumber(api, employee);

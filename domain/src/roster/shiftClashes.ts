@@ -32,16 +32,23 @@ function isLeaveNearShift(block: LeavePeriod, shift: Interval): boolean {
   );
 }
 
-export function isLeaveDuringShift(block: LeavePeriod, shift: Interval, timezone: string): boolean {
-  if (!isLeaveNearShift(block, shift)) return false;
-  // An overnight block on the previous date can overlap `shift`.
-  const range = {
+/** Returns the dates whose leave can overlap `shift`. The previous date's overnight leave can. */
+export function getClashDateRange(shift: Interval, timezone: string): DateRange {
+  return {
     from: addCalendarDays(toBusinessDate(shift.start, timezone), -1),
     to: toBusinessDate(shift.end, timezone),
   };
-  return listLeaveIntervals(block, range, timezone).some((interval) =>
+}
+
+export function listLeaveIntervalsDuringShift(block: LeavePeriod, shift: Interval, timezone: string): Interval[] {
+  if (!isLeaveNearShift(block, shift)) return [];
+  return listLeaveIntervals(block, getClashDateRange(shift, timezone), timezone).filter((interval) =>
     areTimesOverlapping(interval, shift),
   );
+}
+
+export function isLeaveDuringShift(block: LeavePeriod, shift: Interval, timezone: string): boolean {
+  return listLeaveIntervalsDuringShift(block, shift, timezone).length > 0;
 }
 
 /** Returns the first leave or unavailable block that overlaps an uncancelled `shift`. */

@@ -1,6 +1,8 @@
 // The only module that decides which records a caller may see, which requests a manager may decide,
 // and which managers are notified. Other services do not filter a manager's rows by business or role.
 
+import { intersection } from 'es-toolkit';
+import { canManagerFillShift, type StoredShift } from '@shiftlark/domain/roster/storedShift';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
@@ -244,4 +246,25 @@ export async function assertCanDecideFor(
 ): Promise<void> {
   if (!(await canDecideFor(database, context, employeeId)))
     throw new ApiError(403, errorCode, `Another manager must decide for employee ${employeeId}`);
+}
+
+/**
+ * Returns who must decide the request of `employeeId` for `shift`, which must be in scope, or null if
+ * the caller may. A manager decides their own only if no other manager reaches both them and `shift`.
+ */
+export async function findOtherDecider(
+  database: Database,
+  context: BusinessContext,
+  { employeeId, shift }: { employeeId: string; shift: Pick<StoredShift, 'source' | 'location'> },
+): Promise<'manager' | 'desktop' | null> {
+  const { business, caller } = context;
+  if (caller.kind === 'connector') return shift.source === 'app' ? 'manager' : null;
+  if (!canManagerFillShift(shift, business)) return 'desktop';
+  if (employeeId !== caller.employeeId) return null;
+
+  const otherManagerIds = intersection(
+    await listManagerIds(database, context, employeeId),
+    await listShiftManagerIds(database, context, shift),
+  );
+  return otherManagerIds.length > 0 ? 'manager' : null;
 }

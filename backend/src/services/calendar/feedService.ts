@@ -1,3 +1,4 @@
+import { loadActiveLeaveBlocks } from '../roster/leaveQueries';
 import {
   addCalendarDays,
   type DateRange,
@@ -16,13 +17,12 @@ import type { Database } from '../../data/database';
 import { businesses } from '../../models/businesses';
 import { calendarSubscriptions } from '../../models/calendarSubscriptions';
 import { employees } from '../../models/employees';
-import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
+import type { LeaveBlockRow } from '../../models/leaveBlocks';
 import { reassignedShifts } from '../../models/reassignedShifts';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import { hashSecret } from '../accounts/secrets';
 import type { RequestContext } from '../context';
 import { ApiError } from '../errors';
-import { buildActiveLeaveCondition } from '../roster/leaveBlockService';
 import { buildIntervalCondition } from '../roster/shiftQueries';
 
 type CalendarShift = ShiftDetails & Pick<ShiftRow, 'id' | 'status' | 'changedAt' | 'revision'>;
@@ -108,17 +108,6 @@ async function selectShifts(
   ];
 }
 
-function selectLeaveBlocks(
-  database: Database,
-  employeeId: string,
-  range: DateRange,
-): Promise<LeaveBlockRow[]> {
-  return database
-    .select()
-    .from(leaveBlocks)
-    .where(buildActiveLeaveCondition({ ...range, employeeId }))
-    .orderBy(leaveBlocks.start);
-}
 
 /** Returns the iCalendar text of the shifts and leave of the employee who holds `token`. */
 export async function buildCalendarFeed(
@@ -142,7 +131,7 @@ export async function buildCalendarFeed(
   };
   const [ownShifts, blocks] = await Promise.all([
     selectShifts(database, employeeId, toInstantRange(range, timezone)),
-    selectLeaveBlocks(database, employeeId, range),
+    loadActiveLeaveBlocks(database, [employeeId], range),
   ]);
   const events = [
     ...ownShifts.map((shift) => buildShiftEvent(shift, name)),

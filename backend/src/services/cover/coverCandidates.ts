@@ -1,43 +1,22 @@
-import {
-  addCalendarDays,
-  getWeekRange,
-  toBusinessDate,
-  toInstantRange,
-} from '@shiftlark/domain/businessDate';
+import { buildClashingShiftCondition, buildIntervalCondition } from '../roster/shiftQueries';
+import { getShiftWeek, selectWeekMinutes } from '../roster/weekMinutes';
+import { getClashDateRange, isLeaveDuringShift } from '@shiftlark/domain/roster/shiftClashes';
+import { loadActiveLeaveBlocks, loadPendingLeaveRequests } from '../roster/leaveQueries';
+import { toBusinessDate, toInstantRange } from '@shiftlark/domain/businessDate';
 import { rankCandidates } from '@shiftlark/domain/roster/cover';
-import { isLeaveDuringShift } from '@shiftlark/domain/roster/shiftClashes';
 import { type CoverCandidate, ROLE_HISTORY_WEEK_COUNT } from '@shiftlark/domain/schemas/cover';
 import type { LeavePeriod } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { subWeeks } from 'date-fns/subWeeks';
-import {
-  and,
-  arrayContains,
-  eq,
-  gt,
-  gte,
-  inArray,
-  isNull,
-  lt,
-  lte,
-  not,
-  notExists,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, arrayContains, eq, gte, inArray, isNull, not, notExists, or, type SQL, sql } from 'drizzle-orm';
 
-import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { absences } from '../../models/absences';
 import { directOffers } from '../../models/directOffers';
 import { employees } from '../../models/employees';
-import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
 import { shiftRequests } from '../../models/shiftRequests';
 import { shifts } from '../../models/shifts';
 import { buildScopeCondition, buildShiftAudienceCondition } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
-import { loadPendingLeaveRequests } from '../roster/requestClashes';
-import { buildIntervalCondition } from '../roster/shiftQueries';
 
 /** Matches the employees to whom the caller may offer or assign `shift`, whether or not they are free. */
 export function buildCandidateCondition(context: EmployeeContext, shift: Shift): SQL | undefined {
@@ -55,12 +34,7 @@ function buildUnoccupiedCondition(
     .select({ id: shifts.id })
     .from(shifts)
     .where(
-      and(
-        eq(shifts.employeeId, employees.id),
-        eq(shifts.status, 'rostered'),
-        gt(shifts.end, shift.start),
-        lt(shifts.start, shift.end),
-      ),
+      buildClashingShiftCondition(employees.id, shift)
     );
   const sameDayAbsences = database
     .select({ id: absences.id })
@@ -80,20 +54,6 @@ function buildUnoccupiedCondition(
   );
 }
 
-function selectWeekMinutes({ database, business }: EmployeeContext, shift: Shift): SQL<number> {
-  const week = getWeekRange(toBusinessDate(shift.start, business.timezone), business.weekStartsOn);
-  const duration = database
-    .select({ total: sql`sum(${shifts.end} - ${shifts.start})` })
-    .from(shifts)
-    .where(
-      and(
-        eq(shifts.employeeId, employees.id),
-        eq(shifts.status, 'rostered'),
-        buildIntervalCondition(shifts.start, toInstantRange(week, business.timezone)),
-      ),
-    );
-  return sql`coalesce(extract(epoch from ${duration}) / 60, 0)::int`;
-}
 
 function buildWorkedRoleCondition({ database, business, now }: EmployeeContext, shift: Shift): SQL {
   const start = subWeeks(now, ROLE_HISTORY_WEEK_COUNT).toISOString();
@@ -125,7 +85,7 @@ function selectUnoccupiedCandidates(
     .select({ id: directOffers.employeeId })
     .from(directOffers)
     .where(eq(directOffers.shiftId, shift.id));
-  const mutedCondition = arrayContains(employees.disabledNotificationTypes, ['available_shift']);
+  const disabledCondition = arrayContains(employees.disabledNotificationTypes, ['available_shift']);
   const { id, externalId, firstName, lastName, phone } = employees;
   return database
     .select({
@@ -135,50 +95,34 @@ function selectUnoccupiedCandidates(
       lastName,
       phone,
       hasWorkedRole: sql<boolean>`${buildWorkedRoleCondition(context, shift)}`,
-      weekMinutes: selectWeekMinutes(context, shift),
+      weekMinutes: selectWeekMinutes(context, getShiftWeek(context, shift)),
       hasPendingRequest: sql<boolean>`${inArray(id, requesterIds)}`,
       hasDirectOffer: sql<boolean>`${inArray(id, offerRecipientIds)}`,
-      isNotifiable: sql<boolean>`${employees.activatedAt} is not null and not ${mutedCondition}`,
+      isNotifiable: sql<boolean>`${employees.activatedAt} is not null and not ${disabledCondition}`,
     })
     .from(employees)
     .where(and(buildCandidateCondition(context, shift), buildUnoccupiedCondition(context, shift)));
 }
 
-/** Includes the previous date, whose overnight blocks can reach `shift`. */
-function loadNearbyBlocks(
-  { database, business: { timezone } }: EmployeeContext,
-  shift: Shift,
-  employeeIds: string[],
-): Promise<LeaveBlockRow[]> {
-  return database
-    .select()
-    .from(leaveBlocks)
-    .where(
-      and(
-        buildAnyOfCondition(leaveBlocks.employeeId, employeeIds),
-        gte(leaveBlocks.end, addCalendarDays(toBusinessDate(shift.start, timezone), -1)),
-        lte(leaveBlocks.start, toBusinessDate(shift.end, timezone)),
-        not(leaveBlocks.isCancelled),
-      ),
-    );
-}
 
 /** Lists who is free for the whole of `shift`, most suitable first. */
 export async function listCandidates(
   context: EmployeeContext,
   shift: Shift,
 ): Promise<CoverCandidate[]> {
+  const { database, business } = context;
   const collectClashingIds = (leave: (LeavePeriod & { employeeId: string })[]): Set<string> =>
     new Set(
       leave
-        .filter((period) => isLeaveDuringShift(period, shift, context.business.timezone))
+        .filter((period) => isLeaveDuringShift(period, shift, business.timezone))
         .map((period) => period.employeeId),
     );
 
   const candidates = await selectUnoccupiedCandidates(context, shift);
   const ids = candidates.map(({ id }) => id);
-  const onLeaveIds = collectClashingIds(await loadNearbyBlocks(context, shift, ids));
-  const pendingLeaveIds = collectClashingIds(await loadPendingLeaveRequests(context.database, ids));
+  const range = getClashDateRange(shift, business.timezone);
+  const onLeaveIds = collectClashingIds(await loadActiveLeaveBlocks(database, ids, range));
+  const pendingLeaveIds = collectClashingIds(await loadPendingLeaveRequests(database, ids));
   return rankCandidates(
     candidates
       .filter(({ id }) => !onLeaveIds.has(id))

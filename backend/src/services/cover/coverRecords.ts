@@ -1,5 +1,6 @@
+import { areTimesOverlapping } from '@shiftlark/domain/roster/shiftTimes';
+import { or, and, eq, isNull } from 'drizzle-orm';
 import type { ShiftTransition } from '@shiftlark/domain/roster/rosterUpdates';
-import { and, eq, isNull, not } from 'drizzle-orm';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
@@ -10,6 +11,7 @@ import { shifts } from '../../models/shifts';
 /**
  * For each shift of `savedTransitions` that needs no cover, deletes its direct offers and ends its own
  * employee's absence. A rostered shift therefore `isCoverNeeded` exactly while its employee is absent.
+ * A shift that moves clear of its old times also ends the absences of its former employees.
  */
 export async function endCoverRecords(
   transaction: Database,
@@ -17,6 +19,9 @@ export async function endCoverRecords(
   now: Date,
 ): Promise<void> {
   const shiftIds = savedTransitions.flatMap(({ after }) => (after.isCoverNeeded ? [] : after.id));
+  const movedShiftIds = savedTransitions.flatMap(({ before, after }) => before && !areTimesOverlapping(before, after) ? after.id : []);
+  const expectedAtShiftCondition = and(eq(shifts.employeeId, absences.employeeId), eq(shifts.status, 'rostered'));
+
   await transaction.delete(directOffers).where(buildAnyOfCondition(directOffers.shiftId, shiftIds));
   await transaction
     .update(absences)
@@ -27,9 +32,7 @@ export async function endCoverRecords(
         buildAnyOfCondition(absences.shiftId, shiftIds),
         isNull(absences.endedAt),
         eq(shifts.id, absences.shiftId),
-        eq(shifts.employeeId, absences.employeeId),
-        eq(shifts.status, 'rostered'),
-        not(shifts.isCoverNeeded),
+        or(expectedAtShiftCondition, buildAnyOfCondition(shifts.id, movedShiftIds)),
       ),
     );
 }

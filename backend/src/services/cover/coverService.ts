@@ -1,3 +1,4 @@
+import { findOtherDecider, buildShiftScopeCondition } from '../access/managerScope';
 import { describeShift } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
 import { isShiftUncovered } from '@shiftlark/domain/roster/cover';
@@ -11,8 +12,6 @@ import type { Database } from '../../data/database';
 import { directOffers } from '../../models/directOffers';
 import { employees } from '../../models/employees';
 import { type ShiftRow, shifts } from '../../models/shifts';
-import { buildShiftScopeCondition } from '../access/managerScope';
-import { findOtherDecider } from '../access/shiftRequestDecider';
 import type { EmployeeContext } from '../context';
 import { ApiError, ConflictError, NotFoundError } from '../errors';
 import { runWithBusinessLock } from '../locks';

@@ -1,3 +1,5 @@
+import { buildReusedNumberCondition, buildReadyForPayrollCondition, timesheets } from '../../models/timesheets';
+import { selectLeavePeriods } from '../roster/leaveQueries';
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import {
   type DateRangeQuery,
@@ -14,10 +16,8 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { employees } from '../../models/employees';
-import { buildReadyForPayrollCondition, timesheets } from '../../models/timesheets';
 import type { BusinessContext } from '../context';
 import { defineKeyset } from '../pagination';
-import { selectLeavePeriods } from '../timesheets/leavePeriods';
 import { addReviewReasons, selectReviewDates } from '../timesheets/reviewService';
 import { EMPLOYEE_REFERENCE_COLUMNS } from './recordExport';
 import {
@@ -29,15 +29,8 @@ import {
 
 const exceptionDate = sql<string>`exception.date`;
 
-/** Matches an unexported timesheet of an employee whose number has gone to another person. */
-const reusedNumberCondition = sql<boolean>`(
-  ${employees.releasedExternalId} is not null and ${timesheets.status} <> 'exported'
-) is true`;
-
 /** Matches a timesheet that exports exclude. */
-const exportBlockedCondition = sql<boolean>`(
-  (${buildReadyForPayrollCondition()}) is false or ${reusedNumberCondition}
-)`;
+const exportBlockedCondition = sql<boolean>`(${buildReadyForPayrollCondition()}) is false`;
 
 const exceptionKeyset = defineKeyset({
   columns: { date: exceptionDate, employeeExternalId: employees.externalId },
@@ -56,7 +49,6 @@ function selectBlockedUnexportedDates({ business }: BusinessContext, range: Date
 
 /** Selects `exception(employee_id, date, unclocked_shifts, is_unrostered)`: each date with a reason. */
 function selectExceptionDates(context: BusinessContext, range: DateRange): SQL {
-  const rangeCondition = sql`date between ${range.from} and ${range.to}`;
   return sql`(
     select employee_id, date, bool_or(is_unrostered) as is_unrostered,
       coalesce(json_agg(shift) filter (where shift is not null), '[]') as unclocked_shifts
@@ -65,9 +57,7 @@ function selectExceptionDates(context: BusinessContext, range: DateRange): SQL {
       union all
       select employee_id, date, null, true from (${selectUnrosteredDates(context, range)}) as unrostered
       union all
-      select employee_id, date, null, false from ${timesheets} where not ${buildReadyForPayrollCondition()} and ${rangeCondition}
-      union all
-      select employee_id, date, null, false from ${selectReviewDates(context.now)} where ${rangeCondition}
+      select employee_id, date, null, false from ${selectReviewDates(context.now)} where date between ${range.from} and ${range.to}
       union all
       select employee_id, date, null, false from (${selectBlockedUnexportedDates(context, range)}) as blocked
     ) as finding
@@ -88,7 +78,7 @@ export async function listTimesheetExceptions(
       unclockedShifts: sql<UnclockedShift[]>`exception.unclocked_shifts`,
       leavePeriods: selectLeavePeriods(database, { from: exceptionDate, to: exceptionDate }),
       isUnrostered: sql<boolean>`exception.is_unrostered`,
-      isNumberReused: reusedNumberCondition,
+      isNumberReused: buildReusedNumberCondition(),
       isHeldBack: exportBlockedCondition,
       timesheet: timesheets,
     })

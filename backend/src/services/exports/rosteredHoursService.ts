@@ -1,3 +1,4 @@
+import { loadActiveLeaveBlocks } from '../roster/leaveQueries';
 import {
   type DateRange,
   getWeekRange,
@@ -7,13 +8,13 @@ import {
 import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
 import { type DateRangeQuery, externalIdSchema, type Page } from '@shiftlark/domain/schemas/common';
 import type { EmployeeRoster } from '@shiftlark/domain/schemas/exportPreview';
-import { and, eq, gte, lt, lte, not } from 'drizzle-orm';
+import { and, eq, gte, lt } from 'drizzle-orm';
 import { groupBy, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { employees } from '../../models/employees';
-import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
+import type { LeaveBlockRow } from '../../models/leaveBlocks';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
 import { defineKeyset } from '../pagination';
@@ -47,24 +48,16 @@ function findRosteredShifts(
     .orderBy(shifts.start);
 }
 
-function findLeaveInWeeks(
-  { database, business }: BusinessContext,
+async function findLeaveInWeeks(
+  { database, business: { weekStartsOn } }: BusinessContext,
   employeeIds: string[],
   period: DateRange,
 ): Promise<LeaveBlockRow[]> {
-  return database
-    .select()
-    .from(leaveBlocks)
-    .where(
-      and(
-        buildAnyOfCondition(leaveBlocks.employeeId, employeeIds),
-        eq(leaveBlocks.kind, 'leave'),
-        not(leaveBlocks.isCancelled),
-        gte(leaveBlocks.end, getWeekRange(period.from, business.weekStartsOn).from),
-        lte(leaveBlocks.start, getWeekRange(period.to, business.weekStartsOn).to),
-      ),
-    )
-    .orderBy(leaveBlocks.start);
+  const blocks = await loadActiveLeaveBlocks(database, employeeIds, {
+    from: getWeekRange(period.from, weekStartsOn).from,
+    to: getWeekRange(period.to, weekStartsOn).to,
+  });
+  return blocks.filter((block) => block.kind === 'leave');
 }
 
 function sumByDate(employeeShifts: ShiftTimes[], timezone: string): EmployeeRoster['rosteredDays'] {

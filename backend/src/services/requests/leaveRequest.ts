@@ -1,3 +1,4 @@
+import { loadActiveLeaveBlocks, loadPendingLeaveRequests } from '../roster/leaveQueries';
 import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
@@ -29,8 +30,6 @@ import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError } from '../errors';
 import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
-import { buildActiveLeaveCondition } from '../roster/leaveBlockService';
-import { loadPendingLeaveRequests } from '../roster/requestClashes';
 import { notifyManagers, type RequestKind } from './requestService';
 
 export const leaveRequestKeyset = defineKeyset({
@@ -65,10 +64,7 @@ function loadNearbyBlocks(
   { start, end }: LeavePeriod,
 ): Promise<LeaveBlockRow[]> {
   const range = { from: addCalendarDays(start, -1), to: addCalendarDays(end, 1) };
-  return transaction
-    .select()
-    .from(leaveBlocks)
-    .where(buildActiveLeaveCondition({ ...range, employeeId }));
+  return loadActiveLeaveBlocks(transaction, [employeeId], range);
 }
 
 async function assertLeaveRequestable(

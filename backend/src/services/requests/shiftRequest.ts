@@ -1,3 +1,5 @@
+import { findOtherDecider, buildEligibleShiftCondition, buildShiftScopeCondition } from '../access/managerScope';
+import { buildClashingShiftCondition, loadShift } from '../roster/shiftQueries';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { describeShiftTime } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
@@ -10,14 +12,12 @@ import {
   type ShiftRequest,
   shiftRequestSchema,
 } from '@shiftlark/domain/schemas/shiftRequest';
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
 import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
-import { buildEligibleShiftCondition, buildShiftScopeCondition } from '../access/managerScope';
-import { findOtherDecider } from '../access/shiftRequestDecider';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { notifyShiftManagers } from '../cover/coverNotifications';
 import { findOfferingManagerContext } from '../cover/offeringManager';
@@ -26,7 +26,6 @@ import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
 import { refreshRequestedStatus } from '../roster/pendingShiftRequests';
 import { buildRequestUpdateDraft } from '../roster/rosterNotifications';
-import { loadShift } from '../roster/shiftQueries';
 import { saveShiftTransitions } from '../roster/shiftTransitions';
 import { notifyManagers, recordDecision, type RequestKind } from './requestService';
 import {
@@ -93,12 +92,7 @@ export async function assertShiftAssignable(
 
   const overlapCount = await transaction.$count(
     shifts,
-    and(
-      eq(shifts.employeeId, employee.id),
-      eq(shifts.status, 'rostered'),
-      gt(shifts.end, shift.start),
-      lt(shifts.start, shift.end),
-    ),
+    buildClashingShiftCondition(employee.id, shift)
   );
   if (overlapCount > 0)
     throw new ConflictError('shift_overlap', 'This shift overlaps one that is already rostered');

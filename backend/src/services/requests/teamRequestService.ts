@@ -1,3 +1,4 @@
+import { findOtherDecider, buildScopeCondition, buildShiftScopeCondition } from '../access/managerScope';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
@@ -11,9 +12,7 @@ import { employees } from '../../models/employees';
 import { leaveRequests } from '../../models/leaveRequests';
 import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
-import { buildScopeCondition, buildShiftScopeCondition } from '../access/managerScope';
 import { defineScopedQuery } from '../access/scopedQuery';
-import { findOtherDecider } from '../access/shiftRequestDecider';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
 import { addClashingShifts } from '../roster/requestClashes';

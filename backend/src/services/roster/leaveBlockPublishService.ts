@@ -1,3 +1,4 @@
+import { loadPendingLeaveRequests } from './leaveQueries';
 import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
@@ -35,7 +36,6 @@ import { leaveRequestKind } from '../requests/leaveRequest';
 import { recordDecision } from '../requests/requestService';
 import { buildLeaveChangeDrafts, listAnnouncedTransitions, markLeaveChange } from './leaveChanges';
 import { loadLeaveEndings } from './leaveEndingService';
-import { loadPendingLeaveRequests } from './requestClashes';
 import { listOutcomes, upsertRosterRecords } from './rosterRecords';
 import {
   findExternalId,

@@ -1,3 +1,4 @@
+import { buildActiveLeaveCondition } from './leaveQueries';
 import { type DateRange, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { listLeaveDates } from '@shiftlark/domain/roster/leaveDates';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
@@ -8,17 +9,7 @@ import {
   leaveBlockSchema,
   type LeaveChange,
 } from '@shiftlark/domain/schemas/leaveBlock';
-import {
-  and,
-  eq,
-  getTableColumns,
-  gte,
-  isNotNull,
-  lte,
-  type Placeholder,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNotNull, sql } from 'drizzle-orm';
 
 import { definePagedQuery } from '../../data/database';
 import { leaveBlocks } from '../../models/leaveBlocks';
@@ -30,19 +21,6 @@ const leaveBlockKeyset = defineKeyset({
   schema: leaveBlockSchema.pick({ start: true, id: true }),
 });
 
-/** Matches an employee's blocks that are not cancelled and that overlap `from` to `to`. */
-export function buildActiveLeaveCondition({
-  employeeId,
-  from,
-  to,
-}: Record<'employeeId' | 'from' | 'to', string | Placeholder>): SQL | undefined {
-  return and(
-    eq(leaveBlocks.employeeId, employeeId),
-    gte(leaveBlocks.end, from),
-    lte(leaveBlocks.start, to),
-    eq(leaveBlocks.isCancelled, false),
-  );
-}
 
 const selectLeaveBlocks = definePagedQuery('select_leave_blocks', (database, cursor) =>
   database
@@ -50,9 +28,8 @@ const selectLeaveBlocks = definePagedQuery('select_leave_blocks', (database, cur
     .from(leaveBlocks)
     .where(
       and(
-        buildActiveLeaveCondition({
-          employeeId: sql.placeholder('employeeId'),
-          from: sql.placeholder('from'),
+        eq(leaveBlocks.employeeId, sql.placeholder('employeeId')),
+buildActiveLeaveCondition({ from: sql.placeholder('from'),
           to: sql.placeholder('to'),
         }),
         leaveBlockKeyset.buildCursorCondition(cursor),

@@ -1,33 +1,18 @@
-import { addCalendarDays, toBusinessDate, toInstant } from '@shiftlark/domain/businessDate';
-import { isLeaveDuringShift } from '@shiftlark/domain/roster/shiftClashes';
+import { getClashDateRange, isLeaveDuringShift } from '@shiftlark/domain/roster/shiftClashes';
+import { loadActiveLeaveBlocks, loadPendingLeaveRequests } from './leaveQueries';
+import { toInstant } from '@shiftlark/domain/businessDate';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import { LEAVE_DETAIL_NAMES } from '@shiftlark/domain/schemas/leaveBlock';
 import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
 import type { ShiftDetails } from '@shiftlark/domain/schemas/shift';
 import type { ClashingLeave, ShiftRequest } from '@shiftlark/domain/schemas/shiftRequest';
-import { and, eq, gt, gte } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { groupBy, pick, uniq } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
-import { leaveBlocks } from '../../models/leaveBlocks';
-import { leaveRequests } from '../../models/leaveRequests';
 import { shifts } from '../../models/shifts';
 
-export function loadPendingLeaveRequests(
-  database: Database,
-  employeeIds: string[],
-): Promise<LeaveRequest[]> {
-  return database
-    .select()
-    .from(leaveRequests)
-    .where(
-      and(
-        buildAnyOfCondition(leaveRequests.employeeId, employeeIds),
-        eq(leaveRequests.status, 'pending'),
-      ),
-    );
-}
 
 /** Gives each pending one of `requests` its employee's leave and pending leave requests during its shift. */
 export async function addClashingLeave<Request extends ShiftRequest & { shift: Interval }>(
@@ -37,20 +22,12 @@ export async function addClashingLeave<Request extends ShiftRequest & { shift: I
 ): Promise<(Request & { clashingLeave?: ClashingLeave[] })[]> {
   const pendingRequests = requests.filter((request) => request.status === 'pending');
   const [firstStart] = pendingRequests.map(({ shift }) => shift.start).sort();
-  if (!firstStart) return requests;
+  const lastEnd = pendingRequests.map(({ shift }) => shift.end).sort().at(-1);
+  if (!firstStart || !lastEnd) return requests;
 
   const employeeIds = uniq(pendingRequests.map((request) => request.employeeId));
-  const blocks = await database
-    .select()
-    .from(leaveBlocks)
-    .where(
-      and(
-        buildAnyOfCondition(leaveBlocks.employeeId, employeeIds),
-        gte(leaveBlocks.end, addCalendarDays(toBusinessDate(firstStart, timezone), -1)),
-        eq(leaveBlocks.isCancelled, false),
-      ),
-    )
-    .orderBy(leaveBlocks.start);
+  const range = getClashDateRange({ start: firstStart, end: lastEnd }, timezone);
+  const blocks = await loadActiveLeaveBlocks(database, employeeIds, range);
   const leaveByEmployeeId = groupBy(
     [...blocks, ...(await loadPendingLeaveRequests(database, employeeIds))],
     (leave) => leave.employeeId,

@@ -1,3 +1,4 @@
+import { findOtherDecider, buildScopeCondition, buildShiftScopeCondition } from '../access/managerScope';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
@@ -9,8 +10,6 @@ import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { employees } from '../../models/employees';
 import { shiftRequests } from '../../models/shiftRequests';
 import { shifts } from '../../models/shifts';
-import { buildScopeCondition, buildShiftScopeCondition } from '../access/managerScope';
-import { findOtherDecider } from '../access/shiftRequestDecider';
 import type { EmployeeContext } from '../context';
 import { addClashingLeave } from './requestClashes';
 import { shiftKeyset } from './shiftQueries';

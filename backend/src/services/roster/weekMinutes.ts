@@ -1,51 +1,59 @@
+import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
+import { employees } from '../../models/employees';
+import { eq, type SQL, sql, and } from 'drizzle-orm';
 import {
   type DateRange,
   getWeekRange,
   toBusinessDate,
   toInstantRange,
 } from '@shiftlark/domain/businessDate';
-import { calculateMinutesBetween } from '@shiftlark/domain/duration';
-import { sumRosteredMinutes } from '@shiftlark/domain/roster/rosterDays';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
-import { and } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
 import { buildIntervalCondition } from './shiftQueries';
 
-/** Gives each of the pending `requests` its employee's minutes in the week, including its shift. */
-export async function addWeekMinutes<Request extends { employeeId: string; shift: Interval }>(
-  { database, business }: BusinessContext,
-  requests: Request[],
-): Promise<(Request & { weekMinutes: number })[]> {
-  const { timezone, weekStartsOn } = business;
-  const getWeek = (instant: string): DateRange =>
-    getWeekRange(toBusinessDate(instant, timezone), weekStartsOn);
-  const starts = requests.map(({ shift }) => shift.start).sort();
-  const [firstStart, lastStart] = [starts.at(0), starts.at(-1)];
-  if (!firstStart || !lastStart) return [];
+export function getShiftWeek({ business }: BusinessContext, shift: Interval): DateRange {
+  return getWeekRange(toBusinessDate(shift.start, business.timezone), business.weekStartsOn);
+}
 
-  const range = { from: getWeek(firstStart).from, to: getWeek(lastStart).to };
-  const employeeIds = requests.map((request) => request.employeeId);
-  const rosteredShifts = await database
-    .select()
+/** Selects the rostered minutes of the outer query's employee in `week`, as in `sumRosteredMinutes`. */
+export function selectWeekMinutes({ database, business }: BusinessContext, week: DateRange): SQL<number> {
+  const duration = database
+    .select({ total: sql`sum(${shifts.end} - ${shifts.start})` })
     .from(shifts)
     .where(
       and(
-        buildAnyOfCondition(shifts.employeeId, employeeIds),
-        buildIntervalCondition(shifts.start, toInstantRange(range, timezone)),
+        eq(shifts.employeeId, employees.id),
+        eq(shifts.status, 'rostered'),
+        buildIntervalCondition(shifts.start, toInstantRange(week, business.timezone)),
       ),
     );
-  const shiftsByEmployeeId = groupBy(rosteredShifts, (shift) => shift.employeeId ?? '');
-  return requests.map((request) => {
-    const { start, end } = request.shift;
-    const rosteredMinutes = sumRosteredMinutes(
-      shiftsByEmployeeId[request.employeeId] ?? [],
-      getWeek(start),
-      timezone,
-    );
-    return { ...request, weekMinutes: rosteredMinutes + calculateMinutesBetween(start, end) };
-  });
+  return sql`coalesce(extract(epoch from ${duration}) / 60, 0)::int`;
+}
+
+async function loadMinutesByEmployeeId(context: BusinessContext, employeeIds: string[], week: DateRange): Promise<Map<string, number>> {
+  const rows = await context.database
+    .select({ id: employees.id, minutes: selectWeekMinutes(context, week) })
+    .from(employees)
+    .where(buildAnyOfCondition(employees.id, employeeIds));
+  return new Map(rows.map(({ id, minutes }) => [id, minutes]));
+}
+
+/** Gives each of the pending `requests` its employee's minutes in the week, including its shift. */
+export async function addWeekMinutes<Request extends { employeeId: string; shift: Interval }>(
+  context: BusinessContext,
+  requests: Request[],
+): Promise<(Request & { weekMinutes: number })[]> {
+  const employeeIds = requests.map((request) => request.employeeId);
+  const minutesByWeekStart: Record<string, Map<string, number>> = {};
+  const results = [];
+  for (const request of requests) {
+    const week = getShiftWeek(context, request.shift);
+    minutesByWeekStart[week.from] ??= await loadMinutesByEmployeeId(context, employeeIds, week);
+    const rosteredMinutes = minutesByWeekStart[week.from]?.get(request.employeeId) ?? 0;
+    results.push({ ...request, weekMinutes: rosteredMinutes + calculateElapsedMinutes(request.shift) });
+  }
+  return results;
 }

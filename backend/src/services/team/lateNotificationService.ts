@@ -1,3 +1,4 @@
+import { selectLeavePeriods } from '../roster/leaveQueries';
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { sumMinutesOutsideLeave } from '@shiftlark/domain/hours/shiftLeave';
 import { describeLateShifts, type LateShift } from '@shiftlark/domain/lateNotificationText';
@@ -21,7 +22,6 @@ import {
 } from '../access/managerScope';
 import type { BusinessContext, RequestContext } from '../context';
 import { insertNotifications, type NotificationDraft } from '../notifications/createNotifications';
-import { selectLeavePeriods } from '../timesheets/leavePeriods';
 import { listSubscribedManagers } from './lateSubscriptionService';
 
 /** After an outage, a shift that started longer ago than this causes no notification. */

@@ -1,3 +1,4 @@
+import { selectLeavePeriods } from '../roster/leaveQueries';
 import { type DateRange, listDateIntervals, toInstantRange } from '@shiftlark/domain/businessDate';
 import { compareHours, type HoursRecords } from '@shiftlark/domain/hours/teamHours';
 import type { DateRangeQuery, Page } from '@shiftlark/domain/schemas/common';
@@ -10,7 +11,6 @@ import { shifts } from '../../models/shifts';
 import { timesheets } from '../../models/timesheets';
 import { buildScopeCondition } from '../access/managerScope';
 import type { BusinessContext } from '../context';
-import { selectLeavePeriods } from '../timesheets/leavePeriods';
 import { teamKeyset } from './teamTodayService';
 
 /** Includes the shifts at every location, as the timesheets that they are compared with do. */

@@ -1,3 +1,4 @@
+import { buildActiveLeaveCondition } from '../roster/leaveQueries';
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import { getCountryLanguage } from '@shiftlark/domain/country';
 import { idSchema, type Page, textSchema } from '@shiftlark/domain/schemas/common';
@@ -8,20 +9,7 @@ import type {
   TeamShiftQuery,
   UncoveredShift,
 } from '@shiftlark/domain/schemas/teamRoster';
-import {
-  and,
-  eq,
-  exists,
-  gt,
-  gte,
-  isNotNull,
-  isNull,
-  lte,
-  not,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, eq, exists, gt, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -48,17 +36,12 @@ const PERSON_COLUMNS = pick(employees, ['id', 'firstName', 'lastName']);
 const memberCursorSchema = z.object({ sortTime: z.number(), sortName: textSchema, id: idSchema });
 
 /** Matches the leave and unavailable times of the outer query's employee that overlap `range`. */
-function buildLeaveCondition({ from, to }: DateRange): SQL | undefined {
-  return and(
-    eq(leaveBlocks.employeeId, employees.id),
-    gte(leaveBlocks.end, from),
-    lte(leaveBlocks.start, to),
-    not(leaveBlocks.isCancelled),
-  );
+function buildLeaveCondition(range: DateRange): SQL | undefined {
+  return and(eq(leaveBlocks.employeeId, employees.id), buildActiveLeaveCondition(range));
 }
 
 /** Matches the caller's current staff, of `query.location` or of none, who have leave in the range. */
-function buildAwayCondition(context: BusinessContext, query: TeamRosterQuery): SQL | undefined {
+function buildStaffWithLeaveCondition(context: BusinessContext, query: TeamRosterQuery): SQL | undefined {
   return and(
     buildScopeCondition(context),
     buildCurrentEmployeeCondition(context),
@@ -137,7 +120,7 @@ export async function listRosterMembers(
     .where(
       and(
         eq(employees.businessId, business.id),
-        or(isNotNull(rosteredEmployees.employeeId), buildAwayCondition(context, query)),
+        or(isNotNull(rosteredEmployees.employeeId), buildStaffWithLeaveCondition(context, query)),
         keyset.buildCursorCondition(query.cursor),
       ),
     )

@@ -1,3 +1,4 @@
+import { selectLeavePeriods } from '../roster/leaveQueries';
 import { addCalendarDays, toBusinessDate, toInstant } from '@shiftlark/domain/businessDate';
 import { getCountryLanguage } from '@shiftlark/domain/country';
 import {
@@ -22,7 +23,6 @@ import {
 } from '../access/managerScope';
 import type { BusinessContext } from '../context';
 import { defineKeyset } from '../pagination';
-import { selectLeavePeriods } from '../timesheets/leavePeriods';
 
 export const teamKeyset = defineKeyset({
   columns: { externalId: employees.externalId },

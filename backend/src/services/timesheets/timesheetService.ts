@@ -1,3 +1,4 @@
+import { selectLeavePeriods } from '../roster/leaveQueries';
 import { toInstantRange } from '@shiftlark/domain/businessDate';
 import { isCoveredByLeave } from '@shiftlark/domain/hours/shiftLeave';
 import { listCurrentReviewReasons } from '@shiftlark/domain/hours/timesheetReview';
@@ -15,7 +16,6 @@ import { timesheets } from '../../models/timesheets';
 import { getAccessibleEmployee } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
-import { selectLeavePeriods } from './leavePeriods';
 import { selectRosteredShiftList } from './timesheetSources';
 
 const timesheetKeyset = defineKeyset({

@@ -1,3 +1,4 @@
+import { SHIFT_WORK_SITE_CONDITION } from '../workSites/workSiteService';
 import type { RecordSet } from '@shiftlark/domain/schemas/updates';
 import { and, between, type Column, eq, gte, lte, type SQL, sql, type Table } from 'drizzle-orm';
 import { mapValues } from 'es-toolkit';
@@ -59,6 +60,7 @@ const ROW_VERSIONS: Record<Exclude<RecordSet, 'messages'>, SQL[]> = {
   leaveRequests: [selectRowVersions(leaveRequests)],
   workSites: [
     sql`select xmin::text from ${workSites} where ${eq(workSites.businessId, businessId)}`,
+ selectRowVersions(shifts, and(gte(shifts.start, from), sql`exists (select from ${workSites} where ${SHIFT_WORK_SITE_CONDITION})`)),
   ],
   teamRoster: [
     sql`select write_count::text from ${businessRevisions}
