@@ -1,3 +1,5 @@
+import { formatList } from './listText';
+
 export interface PersonName {
   firstName: string;
   /** Empty for a person with one name. */
@@ -20,5 +22,5 @@ export function formatNames(people: PersonName[], maxNameCount = 12): string {
     names.length > maxNameCount
       ? [...listedNames, `${names.length - listedNames.length} others`]
       : names;
-  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
+  return formatList(parts);
 }

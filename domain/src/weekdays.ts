@@ -1,3 +1,5 @@
+import { formatList } from './listText';
+
 /** In the order of `Date.getDay`. */
 export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
@@ -12,7 +14,7 @@ export const WEEKDAY_NAMES: Record<Weekday, string> = {
   sun: 'Sunday',
 };
 
-export const WEEKDAYS_FROM_MONDAY: Weekday[] = [...WEEKDAYS.slice(1), 'sun'];
+const WEEKDAYS_FROM_MONDAY: Weekday[] = [...WEEKDAYS.slice(1), 'sun'];
 
 export function getWeekday(date: string): Weekday {
   return WEEKDAYS[new Date(date).getUTCDay()] as Weekday;
@@ -25,6 +27,5 @@ export function normalizeWeekdays(weekdays: Weekday[]): Weekday[] {
 
 /** Formats as "Mondays, Tuesdays and Thursdays". */
 export function formatWeekdays(weekdays: Weekday[]): string {
-  const names = weekdays.map((weekday) => `${WEEKDAY_NAMES[weekday]}s`);
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+  return formatList(weekdays.map((weekday) => `${WEEKDAY_NAMES[weekday]}s`));
 }

@@ -140,7 +140,7 @@ describe('suggestWorkPeriods', () => {
   );
 });
 
-describe("Tuesday's presses in Monday's work period", () => {
+describe("Tuesday's clock events in Monday's work period", () => {
   const TUESDAY = '2027-03-09';
   const [shiftOn] = buildWorkPeriod({ start: '07:00' });
   const tuesdayEvents = buildWorkPeriod({

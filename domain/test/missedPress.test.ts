@@ -64,7 +64,7 @@ describe('the review reasons of an ended work period', () => {
     ['day', '07:00 13:53 14:54 15:00', []],
     ['none', '09:00 12:00 12:00:15 17:00', ['short_break']],
     ['none', '09:00 12:00 12:02 14:00 14:03 17:00', []],
-  ])('with roster %s and presses at %s are %j', (roster, times, expectedReasons) => {
+  ])('with roster %s and clock events at %s are %j', (roster, times, expectedReasons) => {
     expect(calculateDay(buildEvents(times, true), roster).reviewReasons).toEqual(expectedReasons);
   });
 
@@ -73,7 +73,7 @@ describe('the review reasons of an ended work period', () => {
     [{ maxUnrosteredMinutes: 780 }, 'none', '18:00 06:58'],
     [{ defaultBreakMinutes: null }, 'none', '09:00 12:00 12:01 17:00'],
     [{ defaultBreakThresholdMinutes: 300 }, 'none', '09:00 12:00 12:01 13:00'],
-  ])('are empty with policy %j, roster %s and presses at %s', (policy, roster, times) => {
+  ])('are empty with policy %j, roster %s and clock events at %s', (policy, roster, times) => {
     expect(calculateDay(buildEvents(times, true), roster, policy).reviewReasons).toEqual([]);
   });
 
@@ -98,7 +98,7 @@ describe('clockOffOverdueAt', () => {
     ['consecutive', '07:00', '19:01'],
     ['split', '07:00', '13:01'],
     ['split', '07:00 11:00', '22:01'],
-  ])('with roster %s and presses at %s is %s', (roster, times, expectedTime) => {
+  ])('with roster %s and clock events at %s is %s', (roster, times, expectedTime) => {
     expect(calculateDay(buildEvents(times, false), roster).clockOffOverdueAt).toBe(
       toTestInstant(expectedTime),
     );
@@ -126,12 +126,15 @@ describe('findMissedPress', () => {
     ['none', '09:00 12:00', '13:01', 'break_off'],
     ['none', '09:00 12:00 13:10', '13:11', null],
     ['none', '09:00 12:00 15:48', '15:49', 'break_off'],
-  ])('with roster %s and presses at %s returns at %s: %s', (roster, times, time, expectedKind) => {
-    const workPeriod = findOpenWorkPeriod(buildEvents(times, false));
-    const now = new Date(buildInterval(times.slice(0, 5), time).end);
+  ])(
+    'with roster %s and clock events at %s returns at %s: %s',
+    (roster, times, time, expectedKind) => {
+      const workPeriod = findOpenWorkPeriod(buildEvents(times, false));
+      const now = new Date(buildInterval(times.slice(0, 5), time).end);
 
-    expect(findMissedPress(workPeriod, now, { shifts: ROSTERS[roster], policy: TEST_POLICY })).toBe(
-      expectedKind,
-    );
-  });
+      expect(
+        findMissedPress(workPeriod, now, { shifts: ROSTERS[roster], policy: TEST_POLICY }),
+      ).toBe(expectedKind);
+    },
+  );
 });

@@ -49,7 +49,7 @@ export const clockEvents = pgTable(
     at: instant().notNull(),
     date: date().notNull(),
     sequenceNumber: bigint({ mode: 'number' }).notNull(),
-    // No foreign key: a rejected event may name a shift_on that never arrived.
+    // No foreign key: a rejected event may reference a shift_on that never arrived.
     shiftOnEventId: uuid().notNull(),
     shiftId: uuid().references(() => shifts.id),
     lat: doublePrecision(),

@@ -65,3 +65,5 @@ export const employees = pgTable(
 );
 
 export type EmployeeRow = typeof employees.$inferSelect;
+
+export const NAME_COLUMNS = { firstName: employees.firstName, lastName: employees.lastName };

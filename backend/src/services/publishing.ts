@@ -14,7 +14,7 @@ import { InvalidInputError } from './errors';
 
 export type PublishOutcome = RecordChange['outcome'] | 'unchanged';
 
-export function countOutcomes(outcomes: PublishOutcome[]): PublishCounts {
+function countOutcomes(outcomes: PublishOutcome[]): PublishCounts {
   const counts = { addedCount: 0, changedCount: 0, unchangedCount: 0, cancelledCount: 0 };
   for (const outcome of outcomes) counts[`${outcome}Count`] += 1;
   return counts;
@@ -48,7 +48,7 @@ export function pickChangedFields<Row extends object>(
   return pickBy(row, (value, key) => !isEqual(value, lastPublished?.[key as keyof Row]));
 }
 
-export async function loadEmployeeIdsByExternalId(
+async function loadEmployeeIdsByExternalId(
   database: Database,
   businessId: string,
 ): Promise<Map<string, string>> {
@@ -85,7 +85,7 @@ export function findRepeatedRows<
   return details;
 }
 
-export function findUnknownEmployees(
+function findUnknownEmployees(
   listName: string,
   rows: { employeeExternalId: string | null }[],
   employeeIdsByExternalId: Map<string, string>,

@@ -31,7 +31,7 @@ describe('the route table', () => {
     expect(uniq(ROUTE_TABLE.map((row) => row.route)).sort()).toEqual(registeredRoutes.sort());
   });
 
-  it('says for every GET who sees the records', () => {
+  it('has visibleTo for every GET', () => {
     const incompleteRows = ROUTE_TABLE.filter(
       (row) => row.route.startsWith('GET ') && !row.visibleTo,
     );

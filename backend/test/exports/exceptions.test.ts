@@ -223,7 +223,10 @@ describe('the exceptions of a rostered date', () => {
     expect(await listExceptions(connector)).toMatchObject([{ reasons: ['on_leave'] }]);
   });
 
-  it('list an overnight shift with leave from after midnight as on_leave', async ({ connector, employee }) => {
+  it('list an overnight shift with leave from after midnight as on_leave', async ({
+    connector,
+    employee,
+  }) => {
     await publishRoster(employee, ['22:00', '06:00']);
     const leave = { start: '2027-03-09', end: '2027-03-09', startTime: '01:00', endTime: '06:00' };
     await putLeaveBlocks(connector, [buildLeaveBlock(employee, leave)]);

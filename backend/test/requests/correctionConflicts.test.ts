@@ -27,7 +27,7 @@ function buildStartCorrection(shiftOnEvent, time) {
 }
 
 describe("a correction that overlaps another date's work", () => {
-  it('is rejected with that work named', async ({ employee }) => {
+  it('is rejected with the date and times of that work', async ({ employee }) => {
     await syncWorkPeriod(employee, SUNDAY_NIGHT);
 
     expect(await postCorrection(employee)).toMatchObject({
@@ -71,7 +71,7 @@ it('counts a corrected work period that starts on the date before', async ({
 });
 
 describe('seenRecordIds', () => {
-  it("lets a manager's correction through when it is complete", async ({ employee, manager }) => {
+  it("accepts a manager's correction when it lists every record", async ({ employee, manager }) => {
     const seenRecordIds = listIds(await syncWorkPeriod(employee));
 
     expect((await postCorrection(manager, { employeeId: employee.id, seenRecordIds })).status).toBe(

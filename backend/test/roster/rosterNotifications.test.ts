@@ -13,7 +13,7 @@ import {
 } from '../support/rosterRequests';
 
 describe('roster_change', () => {
-  it('says what changed and opens the shift', async ({ api, connector, employee }) => {
+  it('describes the change and opens the shift', async ({ api, connector, employee }) => {
     await publishUpcomingShift(connector, employee);
     const [shift] = await listUpcomingShifts(employee);
 

@@ -20,6 +20,10 @@ export async function publishOwnShift(employee, overrides = {}) {
   return (await listUpcomingShifts(employee)).at(-1);
 }
 
+export async function getOwnShift(employee) {
+  return (await listUpcomingShifts(employee))[0];
+}
+
 export function reportAbsence(caller, shift, overrides = {}) {
   return requireSuccess(caller.post('/absences', buildAbsence(shift, overrides)));
 }

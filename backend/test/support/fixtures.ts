@@ -6,7 +6,7 @@ import { accountFixtures } from './accountFixtures';
 
 export { TEST_NOW };
 
-/** Each test gets its own business, and only the accounts that it names. */
+/** Each test gets its own business, and only the accounts that it references. */
 export const it = test.extend({
   databaseUrl: [inject('databaseUrl'), { scope: 'file' }],
   sharedApi: [

@@ -44,7 +44,7 @@ function syncWork(api, employee, times) {
 }
 
 describe('a late notification', () => {
-  it('names the employee and the shift, and mentions a phone with no signal', async ({
+  it('includes the employee and the shift, and mentions a phone with no signal', async ({
     api,
     subscriber,
   }) => {

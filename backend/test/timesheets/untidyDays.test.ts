@@ -187,7 +187,7 @@ describe('a roster change', () => {
   });
 });
 
-it('keeps the flag of a press whose phone clock is right again at its sync', async ({
+it('keeps hasClockSkew on an event whose phone clock is correct at its sync', async ({
   employee,
 }) => {
   await syncWorkPeriod(employee, { hasClockSkew: true });

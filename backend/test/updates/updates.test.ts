@@ -94,10 +94,15 @@ describe('the revisions of GET /me/updates', () => {
     expect(changedSets).toEqual(['timesheets', 'roster']);
   });
 
-  it('change for workSites when a shift is added at a work site', async ({ connector, employee }) => {
+  it('change for workSites when a shift is added at a work site', async ({
+    connector,
+    employee,
+  }) => {
     await publishWorkSites(connector, [WORK_SITE]);
 
-    const changedSets = await listChangedSets(employee, () => publishUpcomingShift(connector, employee));
+    const changedSets = await listChangedSets(employee, () =>
+      publishUpcomingShift(connector, employee),
+    );
 
     expect(changedSets).toContain('workSites');
   });

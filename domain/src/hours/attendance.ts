@@ -22,7 +22,7 @@ export interface AttendanceRecords {
   timesheets: Pick<Timesheet, 'date' | 'workPeriods' | 'reviewReasons' | 'clockOffOverdueAt'>[];
   rosteredShifts: Attendance['rosteredShifts'];
   leavePeriods: LeavePeriod[];
-  /** Accepted presses, in time order. */
+  /** Accepted clock events, in time order. */
   clockEvents: TeamClockEvent[];
 }
 

@@ -26,7 +26,7 @@ import {
 
 const DEFAULT_START_TIME = '09:00';
 const DEFAULT_SHIFT_HOURS = 8;
-/** A press this long after a corrected end is other work, and an earlier one is a late clock off. */
+/** A clock event this long after a corrected end is other work, and an earlier one is a late clock off. */
 const MIN_HOURS_TO_OTHER_WORK = 8;
 /** A longer day is more often a missed clock off or a typing error than real work. */
 export const MAX_PLAUSIBLE_MINUTES = 14 * 60;
@@ -45,7 +45,7 @@ interface DraftInput {
 type DraftPeriod = CorrectedWorkPeriod & { hasClockedBreak?: boolean };
 
 /**
- * Lists the presses among one date's `clockEvents` that its ended `workPeriods` leave to a later
+ * Lists the pressed events among one date's `clockEvents` that its ended `workPeriods` leave to a later
  * date. Each has that later `date`.
  */
 export function listCutOffEvents(

@@ -1,8 +1,8 @@
 import { partition } from 'es-toolkit/array/partition';
 
-import { listLeaveIntervalsDuringShift, listLeaveIntervals } from '../roster/shiftClashes';
 import { toBusinessDate } from '../businessDate';
 import { isLeaveOnDate } from '../roster/leaveDates';
+import { listLeaveIntervals, listLeaveIntervalsDuringShift } from '../roster/shiftClashes';
 import type { Interval } from '../roster/shiftTimes';
 import type { LeavePeriod } from '../schemas/leaveBlock';
 import { subtractIntervals, sumMinutes } from './intervals';
@@ -18,10 +18,15 @@ export function sumMinutesOutsideLeave(
   timezone: string,
 ): number {
   const date = toBusinessDate(shift.start, timezone);
-  const [wholeDayLeave, partDayLeave] = partition(leavePeriods, (leave) => leave.startTime === null);
+  const [wholeDayLeave, partDayLeave] = partition(
+    leavePeriods,
+    (leave) => leave.startTime === null,
+  );
   if (wholeDayLeave.some((leave) => isLeaveOnDate(leave, date))) return 0;
 
-  const leaveIntervals = partDayLeave.flatMap((leave) => listLeaveIntervalsDuringShift(leave, shift, timezone));
+  const leaveIntervals = partDayLeave.flatMap((leave) =>
+    listLeaveIntervalsDuringShift(leave, shift, timezone),
+  );
   return sumMinutes(subtractIntervals([shift], leaveIntervals));
 }
 

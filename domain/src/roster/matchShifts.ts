@@ -39,7 +39,7 @@ const getListingKey = (item: Item): unknown[] => [
   getDetailsKey(item),
 ];
 
-/** Returns the stored shift that each row means. The rules are numbered as in docs/reference/roster.md. */
+/** Returns the stored shift that each row matches. The rules are numbered as in docs/reference/roster.md. */
 export function matchShifts(input: ShiftMatchInput): Map<ListedShift, StoredShift> {
   const { rows, replacedShifts, pendingRequests, timezone } = input;
   // Of equal shifts, the last is cancelled, so those with an approval or a request come first.

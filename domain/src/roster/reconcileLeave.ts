@@ -67,7 +67,7 @@ export function applyEndings(
   return rows.map((row) => (endingsByEmployeeId[row.employeeId] ?? []).reduce(applyEnding, row));
 }
 
-/** Returns the stored block that each row means. The rules are numbered as in docs/reference/roster.md. */
+/** Returns the stored block that each row matches. The rules are numbered as in docs/reference/roster.md. */
 function matchLeave({
   rows,
   storedBlocks,

@@ -40,10 +40,14 @@ export function getClashDateRange(shift: Interval, timezone: string): DateRange 
   };
 }
 
-export function listLeaveIntervalsDuringShift(block: LeavePeriod, shift: Interval, timezone: string): Interval[] {
+export function listLeaveIntervalsDuringShift(
+  block: LeavePeriod,
+  shift: Interval,
+  timezone: string,
+): Interval[] {
   if (!isLeaveNearShift(block, shift)) return [];
-  return listLeaveIntervals(block, getClashDateRange(shift, timezone), timezone).filter((interval) =>
-    areTimesOverlapping(interval, shift),
+  return listLeaveIntervals(block, getClashDateRange(shift, timezone), timezone).filter(
+    (interval) => areTimesOverlapping(interval, shift),
   );
 }
 
@@ -68,8 +72,7 @@ export function findClashingShift(interval: Interval, shifts: Shift[]): Shift | 
   );
 }
 
-export type RosterClash =
-  { code: 'shift_overlap'; otherShift: Shift } | { code: 'employment_ended' };
+type RosterClash = { code: 'shift_overlap'; otherShift: Shift } | { code: 'employment_ended' };
 
 /** Returns why the employee of a rostered `shift` cannot work it. `ownShifts` may include `shift`. */
 export function findRosterClash(

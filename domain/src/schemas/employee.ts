@@ -40,11 +40,9 @@ export const employeeSchema = z.object({
 });
 export type Employee = z.infer<typeof employeeSchema>;
 
-export const employeeNameSchema = employeeSchema.pick({
-  id: true,
-  firstName: true,
-  lastName: true,
-});
+export const personNameSchema = employeeSchema.pick({ firstName: true, lastName: true });
+
+export const employeeNameSchema = personNameSchema.extend({ id: idSchema });
 export type EmployeeName = z.infer<typeof employeeNameSchema>;
 
 /** `employmentEndDate` is the last business date of employment, or null for ongoing employment. */

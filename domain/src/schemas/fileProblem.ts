@@ -4,7 +4,7 @@ import { instantSchema, textSchema } from './common';
 
 export const MAX_FILE_PROBLEM_COUNT = 20;
 
-/** `waiting` for an answer has changed nothing. `partial` is published except for some rows. */
+/** A `waiting` file needs a confirmation. A `partial` file is published except for some rows. */
 export const FILE_PROBLEM_STATUSES = ['failed', 'waiting', 'partial'] as const;
 
 /** A file on the payroll computer that has not been published in full. */

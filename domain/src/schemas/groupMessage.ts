@@ -7,7 +7,7 @@ import { messageBodySchema } from './message';
 export const MAX_RECIPIENT_COUNT = 1000;
 
 /** How the sender chose the recipients. It only labels the message. */
-export const audienceSchema = z.discriminatedUnion('kind', [
+const audienceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('location'), location: textSchema.min(1).max(200) }),
   z.object({ kind: z.literal('date'), date: dateSchema }),
   z.object({ kind: z.literal('selection') }),
@@ -35,7 +35,7 @@ export type GroupMessage = z.infer<typeof groupMessageSchema>;
 
 const recipientSchema = employeeNameSchema.extend({ isActivated: z.boolean() });
 
-export const readReceiptSchema = recipientSchema.extend({ readAt: instantSchema.nullable() });
+const readReceiptSchema = recipientSchema.extend({ readAt: instantSchema.nullable() });
 export type ReadReceipt = z.infer<typeof readReceiptSchema>;
 
 export const groupMessageDetailsSchema = groupMessageSchema.extend({

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
 import { dateSchema, idSchema, instantSchema } from './common';
+import { personNameSchema } from './employee';
 import { exportedLeaveEndingSchema, exportedRequestsSchema } from './exportBatch';
 import { leaveBalanceSchema } from './leaveBalance';
 import { leaveDetailsSchema } from './leaveBlock';
 import { shiftDetailsSchema } from './shift';
-
-const personNameSchema = z.object({ firstName: z.string(), lastName: z.string() });
 
 /** What waits for the desktop system, and how far its published data reaches. */
 export const overviewSchema = z.object({
@@ -38,11 +37,11 @@ export const dueHoursSchema = z.object({
 });
 export type DueHours = z.infer<typeof dueHoursSchema>;
 
-const absenceSchema = leaveDetailsSchema.extend({
+const colleagueLeaveSchema = leaveDetailsSchema.extend({
   ...personNameSchema.shape,
   isPending: z.boolean(),
 });
-export type ColleagueAbsence = z.infer<typeof absenceSchema>;
+export type ColleagueLeave = z.infer<typeof colleagueLeaveSchema>;
 
 const { leaveRequests, shiftRequests } = exportedRequestsSchema.shape;
 
@@ -50,7 +49,7 @@ const pendingLeaveRequestSchema = leaveRequests.element.extend({
   /** The employee's balance of the requested type. */
   balance: leaveBalanceSchema.pick({ hours: true, asOf: true }).nullable(),
   /** The first few of the colleagues' leave blocks and pending requests that overlap the request. */
-  otherAbsences: z.array(absenceSchema),
+  otherAbsences: z.array(colleagueLeaveSchema),
   otherAbsenceCount: z.int(),
 });
 export type PendingLeaveRequest = z.infer<typeof pendingLeaveRequestSchema>;

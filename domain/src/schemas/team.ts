@@ -13,12 +13,6 @@ export const teamRangeQuerySchema = dateRangeQuerySchema.refine(
   { path: ['to'], error: `from and to must span at most ${MAX_TEAM_RANGE_DAYS} days` },
 );
 
-export const teamPersonSchema = staffMemberSchema.pick({
-  id: true,
-  firstName: true,
-  lastName: true,
-});
-
 export const lateNotificationSettingSchema = z.object({ isEnabled: z.boolean() });
 export type LateNotificationSetting = z.infer<typeof lateNotificationSettingSchema>;
 

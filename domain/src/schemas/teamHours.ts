@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { teamPersonSchema } from './team';
+import { employeeNameSchema } from './employee';
 
 /** All minutes exclude unpaid breaks. */
 const hoursComparisonSchema = z.object({
@@ -16,5 +16,5 @@ const hoursComparisonSchema = z.object({
 });
 export type HoursComparison = z.infer<typeof hoursComparisonSchema>;
 
-export const memberHoursSchema = teamPersonSchema.extend(hoursComparisonSchema.shape);
+export const memberHoursSchema = employeeNameSchema.extend(hoursComparisonSchema.shape);
 export type MemberHours = z.infer<typeof memberHoursSchema>;

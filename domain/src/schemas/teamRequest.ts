@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
+import { personNameSchema } from './employee';
 import { leaveRequestSchema } from './leaveRequest';
 import { shiftSchema } from './shift';
 import { clashingLeaveSchema, shiftRequestSchema } from './shiftRequest';
-
-const personNameSchema = z.object({ firstName: z.string(), lastName: z.string() });
 
 /** `clashingLeave` and `weekMinutes` are set if the request is pending and its employee is in scope. */
 const teamShiftRequestSchema = shiftRequestSchema.extend({

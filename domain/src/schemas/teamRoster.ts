@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { dateRangeSchema, textSchema } from './common';
+import { employeeNameSchema } from './employee';
 import { leaveDetailsSchema } from './leaveBlock';
 import { MAX_SHIFT_LABEL_LENGTH, shiftSchema } from './shift';
-import { teamPersonSchema, teamRangeQuerySchema } from './team';
+import { teamRangeQuerySchema } from './team';
 
 export const teamShiftQuerySchema = teamRangeQuerySchema.safeExtend({
   location: textSchema.min(1).max(MAX_SHIFT_LABEL_LENGTH).optional(),
@@ -27,11 +28,11 @@ export type TeamShift = z.infer<typeof teamShiftSchema>;
 
 export const uncoveredShiftSchema = teamShiftSchema.extend({
   /** Null for an unfilled shift. */
-  absentEmployee: teamPersonSchema.nullable(),
+  absentEmployee: employeeNameSchema.nullable(),
 });
 export type UncoveredShift = z.infer<typeof uncoveredShiftSchema>;
 
-export const rosterMemberSchema = teamPersonSchema.extend({
+export const rosterMemberSchema = employeeNameSchema.extend({
   /** False for someone who only works a shift at the caller's location. Their other lists are empty. */
   isInScope: z.boolean(),
   locations: z.array(z.string()),

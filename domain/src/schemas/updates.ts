@@ -15,7 +15,7 @@ export function getRecentRange(currentWeek: DateRange): DateRange {
 }
 
 /** The groups of the caller's records that a phone keeps downloaded. */
-export const RECORD_SETS = [
+const RECORD_SETS = [
   'clockEvents',
   'rejectedEvents',
   'timesheets',

@@ -1,4 +1,5 @@
-import { describeManagedLocations, formatLocations } from '@shiftlark/domain/location';
+import { formatList } from '@shiftlark/domain/listText';
+import { describeManagedLocations } from '@shiftlark/domain/location';
 import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
 import type { StaffMember } from '@shiftlark/domain/schemas/staff';
 import { compact } from 'es-toolkit/array/compact';
@@ -19,7 +20,7 @@ export function describeStaffLocations({
   managedLocations,
 }: Partial<StaffMember>): string[] {
   return compact([
-    locations.length > 0 && `Works at ${formatLocations(locations)}`,
+    locations.length > 0 && `Works at ${formatList(locations)}`,
     role === 'manager' &&
       managedLocations &&
       `Manages ${describeManagedLocations(managedLocations)}`,

@@ -1,13 +1,13 @@
 // The only module that decides which records a caller may see, which requests a manager may decide,
 // and which managers are notified. Other services do not filter a manager's rows by business or role.
 
-import { intersection } from 'es-toolkit';
-import { canManagerFillShift, type StoredShift } from '@shiftlark/domain/roster/storedShift';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
+import { canManagerFillShift, type StoredShift } from '@shiftlark/domain/roster/storedShift';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { and, eq, ne, or, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { intersection } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
@@ -111,6 +111,11 @@ export function buildCurrentEmployeeCondition(context: BusinessContext): SQL {
   return buildEmployedCondition(getBusinessDay(context));
 }
 
+/** Matches the current employees who are not suspended. */
+export function buildActiveEmployeeCondition(context: BusinessContext): SQL {
+  return buildActiveCondition(getBusinessDay(context));
+}
+
 /** Matches the employees who have `location`, in any letter case. */
 export function buildLocationStaffCondition(location: string): SQL {
   return buildMembershipCondition(employees.locations, location);
@@ -121,7 +126,7 @@ export function buildShiftAudienceCondition(
   context: BusinessContext,
   shift: Pick<Shift, 'employeeId' | 'location'>,
 ): SQL {
-  return sql`(${buildActiveCondition(getBusinessDay(context))}
+  return sql`(${buildActiveEmployeeCondition(context)}
     and ${employees.id} is distinct from ${shift.employeeId}
     and ${buildEligibilityCondition(employees.locations, shift.location)})`;
 }
@@ -143,7 +148,7 @@ export function listShiftAudiences(
       employeeIds: sql<string[]>`array_agg(${employees.id})`,
     })
     .from(employees)
-    .where(buildActiveCondition(getBusinessDay(context)))
+    .where(buildActiveEmployeeCondition(context))
     .groupBy(eligibleLocations);
 }
 

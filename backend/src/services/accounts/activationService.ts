@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { ActivationCode, ActivationInput, TokenClaims } from '@shiftlark/domain/schemas/auth';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
@@ -9,7 +7,6 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../data/database';
 import { credentials } from '../../models/credentials';
 import { employees } from '../../models/employees';
-import { notifications } from '../../models/notifications';
 import { buildEmployeeCaller } from '../access/caller';
 import { findAccessibleEmployee, listManagerIds } from '../access/managerScope';
 import { writeAuditEntry } from '../auditLog';
@@ -17,6 +14,7 @@ import { revokeCalendarSubscriptions } from '../calendar/subscriptionService';
 import type { BusinessContext } from '../context';
 import { ConflictError, InvalidCredentialsError } from '../errors';
 import { runWithEmployeeLock } from '../locks';
+import { insertNotifications } from '../notifications/createNotifications';
 import type { AttemptContext } from './credentialThrottle';
 import {
   type Account,
@@ -38,16 +36,16 @@ async function notifyAccountOwner(
   employeeId: string,
   issuer: Employee,
 ): Promise<void> {
-  await transaction.insert(notifications).values({
-    id: randomUUID(),
-    sentAt: now.toISOString(),
-    employeeId,
-    type: 'message',
-    refId: issuer.id,
-    target: { kind: 'home' },
-    title: 'A code can reset your password',
-    body: `${formatFullName(issuer)} issued an activation code for you. If you didn’t ask for one, change your password to cancel it.`,
-  });
+  await insertNotifications(transaction, now, [
+    {
+      employeeId,
+      type: 'message',
+      refId: issuer.id,
+      target: { kind: 'home' },
+      title: 'A code can reset your password',
+      body: `${formatFullName(issuer)} issued an activation code for you. If you didn’t ask for one, change your password to cancel it.`,
+    },
+  ]);
 }
 
 /**

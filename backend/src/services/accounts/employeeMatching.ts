@@ -7,7 +7,7 @@ import { compact, countBy } from 'es-toolkit';
 import type { EmployeeRow } from '../../models/employees';
 import { assertValidRows } from '../publishing';
 
-export interface EmployeeMatch {
+interface EmployeeMatch {
   row: PublishedEmployee;
   /** The account that `row` updates. Undefined when `row` adds one. */
   storedRow?: EmployeeRow;

@@ -1,4 +1,3 @@
-import { loadActiveLeaveBlocks } from '../roster/leaveQueries';
 import {
   addCalendarDays,
   type DateRange,
@@ -23,6 +22,7 @@ import { type ShiftRow, shifts } from '../../models/shifts';
 import { hashSecret } from '../accounts/secrets';
 import type { RequestContext } from '../context';
 import { ApiError } from '../errors';
+import { loadActiveLeaveBlocks } from '../roster/leaveQueries';
 import { buildIntervalCondition } from '../roster/shiftQueries';
 
 type CalendarShift = ShiftDetails & Pick<ShiftRow, 'id' | 'status' | 'changedAt' | 'revision'>;
@@ -107,7 +107,6 @@ async function selectShifts(
     })),
   ];
 }
-
 
 /** Returns the iCalendar text of the shifts and leave of the employee who holds `token`. */
 export async function buildCalendarFeed(

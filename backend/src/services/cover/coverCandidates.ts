@@ -1,14 +1,23 @@
-import { buildClashingShiftCondition, buildIntervalCondition } from '../roster/shiftQueries';
-import { getShiftWeek, selectWeekMinutes } from '../roster/weekMinutes';
-import { getClashDateRange, isLeaveDuringShift } from '@shiftlark/domain/roster/shiftClashes';
-import { loadActiveLeaveBlocks, loadPendingLeaveRequests } from '../roster/leaveQueries';
 import { toBusinessDate, toInstantRange } from '@shiftlark/domain/businessDate';
 import { rankCandidates } from '@shiftlark/domain/roster/cover';
+import { getClashDateRange, isLeaveDuringShift } from '@shiftlark/domain/roster/shiftClashes';
 import { type CoverCandidate, ROLE_HISTORY_WEEK_COUNT } from '@shiftlark/domain/schemas/cover';
 import type { LeavePeriod } from '@shiftlark/domain/schemas/leaveBlock';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { subWeeks } from 'date-fns/subWeeks';
-import { and, arrayContains, eq, gte, inArray, isNull, not, notExists, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  arrayContains,
+  eq,
+  gte,
+  inArray,
+  isNull,
+  not,
+  notExists,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { absences } from '../../models/absences';
 import { directOffers } from '../../models/directOffers';
@@ -17,6 +26,9 @@ import { shiftRequests } from '../../models/shiftRequests';
 import { shifts } from '../../models/shifts';
 import { buildScopeCondition, buildShiftAudienceCondition } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
+import { loadActiveLeaveBlocks, loadPendingLeaveRequests } from '../roster/leaveQueries';
+import { buildClashingShiftCondition, buildIntervalCondition } from '../roster/shiftQueries';
+import { getShiftWeek, selectWeekMinutes } from '../roster/weekMinutes';
 
 /** Matches the employees to whom the caller may offer or assign `shift`, whether or not they are free. */
 export function buildCandidateCondition(context: EmployeeContext, shift: Shift): SQL | undefined {
@@ -33,9 +45,7 @@ function buildUnoccupiedCondition(
   const overlappingShifts = database
     .select({ id: shifts.id })
     .from(shifts)
-    .where(
-      buildClashingShiftCondition(employees.id, shift)
-    );
+    .where(buildClashingShiftCondition(employees.id, shift));
   const sameDayAbsences = database
     .select({ id: absences.id })
     .from(absences)
@@ -53,7 +63,6 @@ function buildUnoccupiedCondition(
     notExists(sameDayAbsences),
   );
 }
-
 
 function buildWorkedRoleCondition({ database, business, now }: EmployeeContext, shift: Shift): SQL {
   const start = subWeeks(now, ROLE_HISTORY_WEEK_COUNT).toISOString();
@@ -103,7 +112,6 @@ function selectUnoccupiedCandidates(
     .from(employees)
     .where(and(buildCandidateCondition(context, shift), buildUnoccupiedCondition(context, shift)));
 }
-
 
 /** Lists who is free for the whole of `shift`, most suitable first. */
 export async function listCandidates(

@@ -1,6 +1,6 @@
-import { areTimesOverlapping } from '@shiftlark/domain/roster/shiftTimes';
-import { or, and, eq, isNull } from 'drizzle-orm';
 import type { ShiftTransition } from '@shiftlark/domain/roster/rosterUpdates';
+import { areTimesOverlapping } from '@shiftlark/domain/roster/shiftTimes';
+import { and, eq, isNull, or } from 'drizzle-orm';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
@@ -19,8 +19,13 @@ export async function endCoverRecords(
   now: Date,
 ): Promise<void> {
   const shiftIds = savedTransitions.flatMap(({ after }) => (after.isCoverNeeded ? [] : after.id));
-  const movedShiftIds = savedTransitions.flatMap(({ before, after }) => before && !areTimesOverlapping(before, after) ? after.id : []);
-  const expectedAtShiftCondition = and(eq(shifts.employeeId, absences.employeeId), eq(shifts.status, 'rostered'));
+  const movedShiftIds = savedTransitions.flatMap(({ before, after }) =>
+    before && !areTimesOverlapping(before, after) ? after.id : [],
+  );
+  const expectedAtShiftCondition = and(
+    eq(shifts.employeeId, absences.employeeId),
+    eq(shifts.status, 'rostered'),
+  );
 
   await transaction.delete(directOffers).where(buildAnyOfCondition(directOffers.shiftId, shiftIds));
   await transaction

@@ -1,4 +1,3 @@
-import { findOtherDecider, buildShiftScopeCondition } from '../access/managerScope';
 import { describeShift } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
 import { isShiftUncovered } from '@shiftlark/domain/roster/cover';
@@ -12,6 +11,7 @@ import type { Database } from '../../data/database';
 import { directOffers } from '../../models/directOffers';
 import { employees } from '../../models/employees';
 import { type ShiftRow, shifts } from '../../models/shifts';
+import { buildShiftScopeCondition, findOtherDecider } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { ApiError, ConflictError, NotFoundError } from '../errors';
 import { runWithBusinessLock } from '../locks';

@@ -1,5 +1,3 @@
-import { buildReusedNumberCondition, buildReadyForPayrollCondition, timesheets } from '../../models/timesheets';
-import { selectLeavePeriods } from '../roster/leaveQueries';
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import {
   type DateRangeQuery,
@@ -16,8 +14,14 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { employees } from '../../models/employees';
+import {
+  buildReadyForPayrollCondition,
+  buildReusedNumberCondition,
+  timesheets,
+} from '../../models/timesheets';
 import type { BusinessContext } from '../context';
 import { defineKeyset } from '../pagination';
+import { selectLeavePeriods } from '../roster/leaveQueries';
 import { addReviewReasons, selectReviewDates } from '../timesheets/reviewService';
 import { EMPLOYEE_REFERENCE_COLUMNS } from './recordExport';
 import {

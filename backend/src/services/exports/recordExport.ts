@@ -8,7 +8,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { buildPendingExportCondition, clockEvents } from '../../models/clockEvents';
-import { employees } from '../../models/employees';
+import { employees, NAME_COLUMNS } from '../../models/employees';
 import { buildUnexportedShiftCondition, shifts } from '../../models/shifts';
 
 /** The limit of each list in a batch, except its timesheets. */
@@ -16,8 +16,7 @@ export const MAX_BATCH_RECORD_COUNT = 5000;
 
 export const EMPLOYEE_REFERENCE_COLUMNS = {
   employeeExternalId: employees.externalId,
-  firstName: employees.firstName,
-  lastName: employees.lastName,
+  ...NAME_COLUMNS,
 };
 
 type EmployeeRecordTable = PgTable & Record<'id' | 'employeeId' | 'isExported', PgColumn>;

@@ -1,4 +1,3 @@
-import { loadActiveLeaveBlocks } from '../roster/leaveQueries';
 import {
   type DateRange,
   getWeekRange,
@@ -18,6 +17,7 @@ import type { LeaveBlockRow } from '../../models/leaveBlocks';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
 import { defineKeyset } from '../pagination';
+import { loadActiveLeaveBlocks } from '../roster/leaveQueries';
 import { EMPLOYEE_REFERENCE_COLUMNS } from './recordExport';
 
 type ShiftTimes = Pick<ShiftRow, 'employeeId' | 'start' | 'end'>;

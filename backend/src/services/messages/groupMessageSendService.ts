@@ -15,7 +15,7 @@ import { createNotifications } from '../notifications/createNotifications';
 import { getGroupMessage } from './groupMessageService';
 import { buildMessageNotification } from './messageSendService';
 import { nextThreadRevision } from './readService';
-import { buildCandidateCondition } from './recipientService';
+import { buildRecipientCondition } from './recipientService';
 
 /** Throws unless the stored group message with `id` has the same sender, body and recipients. */
 async function assertIsRetry(
@@ -46,7 +46,7 @@ async function assertValidRecipients(
   const candidates = await transaction
     .select({ id: employees.id })
     .from(employees)
-    .where(and(buildAnyOfCondition(employees.id, recipientIds), buildCandidateCondition(context)));
+    .where(and(buildAnyOfCondition(employees.id, recipientIds), buildRecipientCondition(context)));
   const candidateIds = candidates.map((candidate) => candidate.id);
   const [invalidId] = difference(recipientIds, candidateIds);
   if (invalidId) throw new NotFoundError('Recipient', invalidId);

@@ -15,7 +15,7 @@ import { and, desc, eq, getTableColumns, isNotNull, sql, type SQLWrapper, sum } 
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 
-import { employees } from '../../models/employees';
+import { employees, NAME_COLUMNS } from '../../models/employees';
 import { messages } from '../../models/messages';
 import { messageThreads } from '../../models/messageThreads';
 import {
@@ -98,7 +98,7 @@ export async function listMessageThreads(
     .select({
       lastSentAt: messages.sentAt,
       employeeId: threads.employeeId,
-      employee: { id: employees.id, firstName: employees.firstName, lastName: employees.lastName },
+      employee: { id: employees.id, ...NAME_COLUMNS },
       lastMessage: messages,
       readAt: selectReadAt(context),
       sender: senderColumns,

@@ -3,13 +3,13 @@ import type { DateRangeQuery, Page, PageQuery } from '@shiftlark/domain/schemas/
 import { type EmployeeName, employeeNameSchema } from '@shiftlark/domain/schemas/employee';
 import { type RecipientCandidate } from '@shiftlark/domain/schemas/groupMessage';
 import type { MessageRecipients } from '@shiftlark/domain/schemas/message';
-import { and, eq, inArray, isNotNull, ne, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, type SQL, sql } from 'drizzle-orm';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
-import { employees } from '../../models/employees';
+import { employees, NAME_COLUMNS } from '../../models/employees';
 import { shifts } from '../../models/shifts';
 import {
-  buildCurrentEmployeeCondition,
+  buildActiveEmployeeCondition,
   buildLocationScopeCondition,
   buildScopeCondition,
   buildShiftScopeCondition,
@@ -24,8 +24,7 @@ const NEARBY_SHIFT_DAY_COUNT = 14;
 
 const nameColumns = {
   id: employees.id,
-  firstName: employees.firstName,
-  lastName: employees.lastName,
+  ...NAME_COLUMNS,
 };
 export const recipientColumns = {
   ...nameColumns,
@@ -38,15 +37,11 @@ const employeeKeyset = defineKeyset({
 });
 
 function buildActiveColleagueCondition(context: EmployeeContext): SQL | undefined {
-  return and(
-    buildCurrentEmployeeCondition(context),
-    not(employees.isSuspended),
-    ne(employees.id, context.employee.id),
-  );
+  return and(buildActiveEmployeeCondition(context), ne(employees.id, context.employee.id));
 }
 
 /** Matches the employees to whom the caller may send a group message. */
-export function buildCandidateCondition(context: EmployeeContext): SQL | undefined {
+export function buildRecipientCondition(context: EmployeeContext): SQL | undefined {
   return and(buildScopeCondition(context), buildActiveColleagueCondition(context));
 }
 
@@ -82,7 +77,7 @@ export async function listRecipientCandidates(
       locations: selectLocations(context),
     })
     .from(employees)
-    .where(and(buildCandidateCondition(context), employeeKeyset.buildCursorCondition(cursor)))
+    .where(and(buildRecipientCondition(context), employeeKeyset.buildCursorCondition(cursor)))
     .orderBy(...employeeKeyset.orderBy)
     .limit(employeeKeyset.limit);
   return employeeKeyset.buildPage(rows);
@@ -124,7 +119,7 @@ export async function getOwnThreadRecipients(context: EmployeeContext): Promise<
   const { database, employee } = context;
   const managerIds = await listManagerIds(database, context, employee.id);
   const recipients = await database
-    .select({ firstName: employees.firstName, lastName: employees.lastName })
+    .select(NAME_COLUMNS)
     .from(employees)
     .where(buildAnyOfCondition(employees.id, managerIds))
     .orderBy(employees.firstName, employees.lastName);

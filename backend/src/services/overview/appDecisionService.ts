@@ -7,7 +7,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { groupBy } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
-import { employees } from '../../models/employees';
+import { employees, NAME_COLUMNS } from '../../models/employees';
 import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
@@ -75,7 +75,7 @@ async function loadApprovals(
     .select({
       shiftId: shiftRequests.shiftId,
       requestId: shiftRequests.id,
-      employee: { firstName: employees.firstName, lastName: employees.lastName },
+      employee: NAME_COLUMNS,
       coveredEmployee: {
         firstName: coveredEmployees.firstName,
         lastName: coveredEmployees.lastName,

@@ -2,7 +2,7 @@ import type { PersonName } from '@shiftlark/domain/personName';
 import { areLeavePeriodsOverlapping, getLeaveTypeKey } from '@shiftlark/domain/roster/leavePeriods';
 import type { ExportedLeaveRequest } from '@shiftlark/domain/schemas/exportBatch';
 import type {
-  ColleagueAbsence,
+  ColleagueLeave,
   PendingLeaveRequest,
   PendingRequests,
 } from '@shiftlark/domain/schemas/overview';
@@ -12,7 +12,7 @@ import { sortBy } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { detailChanges } from '../../models/detailChanges';
-import { employees } from '../../models/employees';
+import { employees, NAME_COLUMNS } from '../../models/employees';
 import { leaveBalances } from '../../models/leaveBalances';
 import { leaveBlocks } from '../../models/leaveBlocks';
 import { leaveRequests } from '../../models/leaveRequests';
@@ -22,9 +22,7 @@ import type { BusinessContext } from '../context';
 import { findRequests } from '../exports/requestExport';
 import { addWeekMinutes } from '../roster/weekMinutes';
 
-const MAX_ABSENCE_COUNT = 5;
-
-const NAME_COLUMNS = { firstName: employees.firstName, lastName: employees.lastName };
+const MAX_COLLEAGUE_LEAVE_COUNT = 5;
 
 type RequestReference = Omit<RosterRequest, 'status'> & PersonName;
 
@@ -61,10 +59,10 @@ export async function listPendingRequestReferences({
 }
 
 /** Loads the business's leave blocks and pending leave requests that are near the dates of `requests`. */
-async function loadAbsences(
+async function loadBusinessLeave(
   { database, business }: BusinessContext,
   requests: ExportedLeaveRequest[],
-): Promise<(ColleagueAbsence & { employeeId: string })[]> {
+): Promise<(ColleagueLeave & { employeeId: string })[]> {
   const dates = requests.flatMap(({ start, end }) => [start, end]).sort();
   const [firstDate, lastDate] = [dates.at(0), dates.at(-1)];
   if (!firstDate || !lastDate) return [];
@@ -73,7 +71,7 @@ async function loadAbsences(
     { table: leaveBlocks, condition: not(leaveBlocks.isCancelled), isPending: false },
     { table: leaveRequests, condition: eq(leaveRequests.status, 'pending'), isPending: true },
   ];
-  const absences = [];
+  const businessLeave = [];
   for (const { table, condition, isPending } of sources) {
     const rows = await database
       .select({ ...getTableColumns(table), ...NAME_COLUMNS })
@@ -88,23 +86,23 @@ async function loadAbsences(
         ),
       )
       .orderBy(table.kind, table.start);
-    absences.push(rows.map((row) => ({ ...row, isPending })));
+    businessLeave.push(rows.map((row) => ({ ...row, isPending })));
   }
-  return absences.flat();
+  return businessLeave.flat();
 }
 
-function isAwayDuring(absence: ColleagueAbsence, request: ExportedLeaveRequest): boolean {
-  if (absence.end < request.start || request.end < absence.start) return false;
+function isLeaveDuringRequest(leave: ColleagueLeave, request: ExportedLeaveRequest): boolean {
+  if (leave.end < request.start || request.end < leave.start) return false;
   const needsIntervals =
-    absence.weekdays ?? request.weekdays ?? (absence.startTime && request.startTime);
-  return !needsIntervals || areLeavePeriodsOverlapping(absence, request);
+    leave.weekdays ?? request.weekdays ?? (leave.startTime && request.startTime);
+  return !needsIntervals || areLeavePeriodsOverlapping(leave, request);
 }
 
 async function addLeaveContext(
   context: BusinessContext,
   requests: ExportedLeaveRequest[],
 ): Promise<PendingLeaveRequest[]> {
-  const absences = await loadAbsences(context, requests);
+  const businessLeave = await loadBusinessLeave(context, requests);
   const balances = await context.database
     .select()
     .from(leaveBalances)
@@ -121,13 +119,13 @@ async function addLeaveContext(
         employeeId === request.employeeId &&
         getLeaveTypeKey({ kind: 'leave', type }) === getLeaveTypeKey(request),
     );
-    const otherAbsences = absences.filter(
-      (absence) => absence.employeeId !== request.employeeId && isAwayDuring(absence, request),
+    const otherAbsences = businessLeave.filter(
+      (leave) => leave.employeeId !== request.employeeId && isLeaveDuringRequest(leave, request),
     );
     return {
       ...request,
       balance: balance ?? null,
-      otherAbsences: otherAbsences.slice(0, MAX_ABSENCE_COUNT),
+      otherAbsences: otherAbsences.slice(0, MAX_COLLEAGUE_LEAVE_COUNT),
       otherAbsenceCount: otherAbsences.length,
     };
   });

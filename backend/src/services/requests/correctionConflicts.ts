@@ -20,7 +20,7 @@ import {
 } from '../timesheets/timesheetSources';
 
 /** The stored records that a correction of one date is checked against. */
-export interface CorrectionRecords {
+interface CorrectionRecords {
   /** Of the corrected date only. */
   clockEvents: ClockEvent[];
   corrections: Correction[];

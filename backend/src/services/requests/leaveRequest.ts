@@ -1,4 +1,3 @@
-import { loadActiveLeaveBlocks, loadPendingLeaveRequests } from '../roster/leaveQueries';
 import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
@@ -30,6 +29,7 @@ import type { EmployeeContext } from '../context';
 import { ConflictError, InvalidInputError } from '../errors';
 import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
+import { loadActiveLeaveBlocks, loadPendingLeaveRequests } from '../roster/leaveQueries';
 import { notifyManagers, type RequestKind } from './requestService';
 
 export const leaveRequestKeyset = defineKeyset({

@@ -23,7 +23,7 @@ interface StoredRequest {
   status: string;
 }
 
-export interface RequestOutcome<Request extends StoredRequest> {
+interface RequestOutcome<Request extends StoredRequest> {
   status: Exclude<Request['status'], 'pending'> | 'withdrawn';
   reason?: string | null;
 }

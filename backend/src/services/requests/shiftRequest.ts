@@ -1,5 +1,3 @@
-import { findOtherDecider, buildEligibleShiftCondition, buildShiftScopeCondition } from '../access/managerScope';
-import { buildClashingShiftCondition, loadShift } from '../roster/shiftQueries';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { describeShiftTime } from '@shiftlark/domain/notificationText';
 import { formatFullName } from '@shiftlark/domain/personName';
@@ -18,6 +16,11 @@ import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
 import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
+import {
+  buildEligibleShiftCondition,
+  buildShiftScopeCondition,
+  findOtherDecider,
+} from '../access/managerScope';
 import type { BusinessContext, EmployeeContext } from '../context';
 import { notifyShiftManagers } from '../cover/coverNotifications';
 import { findOfferingManagerContext } from '../cover/offeringManager';
@@ -26,6 +29,7 @@ import { runWithBusinessLock } from '../locks';
 import { defineKeyset } from '../pagination';
 import { refreshRequestedStatus } from '../roster/pendingShiftRequests';
 import { buildRequestUpdateDraft } from '../roster/rosterNotifications';
+import { buildClashingShiftCondition, loadShift } from '../roster/shiftQueries';
 import { saveShiftTransitions } from '../roster/shiftTransitions';
 import { notifyManagers, recordDecision, type RequestKind } from './requestService';
 import {
@@ -92,7 +96,7 @@ export async function assertShiftAssignable(
 
   const overlapCount = await transaction.$count(
     shifts,
-    buildClashingShiftCondition(employee.id, shift)
+    buildClashingShiftCondition(employee.id, shift),
   );
   if (overlapCount > 0)
     throw new ConflictError('shift_overlap', 'This shift overlaps one that is already rostered');

@@ -1,4 +1,3 @@
-import { findOtherDecider, buildScopeCondition, buildShiftScopeCondition } from '../access/managerScope';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { isShiftOpen } from '@shiftlark/domain/roster/shiftTimes';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
@@ -8,10 +7,15 @@ import type { ShiftWithRequests, TeamLeaveRequest } from '@shiftlark/domain/sche
 import { and, eq, getTableColumns, gt, gte, sql } from 'drizzle-orm';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
-import { employees } from '../../models/employees';
+import { employees, NAME_COLUMNS } from '../../models/employees';
 import { leaveRequests } from '../../models/leaveRequests';
 import { shiftRequests } from '../../models/shiftRequests';
 import { type ShiftRow, shifts } from '../../models/shifts';
+import {
+  buildScopeCondition,
+  buildShiftScopeCondition,
+  findOtherDecider,
+} from '../access/managerScope';
 import { defineScopedQuery } from '../access/scopedQuery';
 import type { EmployeeContext } from '../context';
 import { NotFoundError } from '../errors';
@@ -81,7 +85,7 @@ export async function listTeamLeaveRequests(
   const rows = await database
     .select({
       ...getTableColumns(leaveRequests),
-      employee: { firstName: employees.firstName, lastName: employees.lastName },
+      employee: NAME_COLUMNS,
     })
     .from(leaveRequests)
     .innerJoin(employees, eq(employees.id, leaveRequests.employeeId))

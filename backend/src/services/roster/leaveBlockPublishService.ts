@@ -1,4 +1,3 @@
-import { loadPendingLeaveRequests } from './leaveQueries';
 import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
@@ -36,6 +35,7 @@ import { leaveRequestKind } from '../requests/leaveRequest';
 import { recordDecision } from '../requests/requestService';
 import { buildLeaveChangeDrafts, listAnnouncedTransitions, markLeaveChange } from './leaveChanges';
 import { loadLeaveEndings } from './leaveEndingService';
+import { loadPendingLeaveRequests } from './leaveQueries';
 import { listOutcomes, upsertRosterRecords } from './rosterRecords';
 import {
   findExternalId,

@@ -1,4 +1,3 @@
-import { buildActiveLeaveCondition } from './leaveQueries';
 import { type DateRange, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { listLeaveDates } from '@shiftlark/domain/roster/leaveDates';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
@@ -15,12 +14,12 @@ import { definePagedQuery } from '../../data/database';
 import { leaveBlocks } from '../../models/leaveBlocks';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
+import { buildActiveLeaveCondition } from './leaveQueries';
 
 const leaveBlockKeyset = defineKeyset({
   columns: { start: leaveBlocks.start, id: leaveBlocks.id },
   schema: leaveBlockSchema.pick({ start: true, id: true }),
 });
-
 
 const selectLeaveBlocks = definePagedQuery('select_leave_blocks', (database, cursor) =>
   database
@@ -29,9 +28,7 @@ const selectLeaveBlocks = definePagedQuery('select_leave_blocks', (database, cur
     .where(
       and(
         eq(leaveBlocks.employeeId, sql.placeholder('employeeId')),
-buildActiveLeaveCondition({ from: sql.placeholder('from'),
-          to: sql.placeholder('to'),
-        }),
+        buildActiveLeaveCondition({ from: sql.placeholder('from'), to: sql.placeholder('to') }),
         leaveBlockKeyset.buildCursorCondition(cursor),
       ),
     )

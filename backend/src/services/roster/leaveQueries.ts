@@ -1,14 +1,14 @@
-import { leaveRequests } from '../../models/leaveRequests';
-import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
-import { buildAnyOfCondition } from '../../data/bulkQueries';
-import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
 import type { DateRange } from '@shiftlark/domain/businessDate';
-import { sql, and, eq, gte, lte, not, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { LeavePeriod } from '@shiftlark/domain/schemas/leaveBlock';
+import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
+import { and, eq, gte, lte, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
+import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { toJsonArray, toJsonObject } from '../../data/jsonSelection';
 import { employees } from '../../models/employees';
+import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
+import { leaveRequests } from '../../models/leaveRequests';
 
 type SqlDateRange = Record<keyof DateRange, string | SQLWrapper>;
 
@@ -17,11 +17,20 @@ export function buildActiveLeaveCondition({ from, to }: SqlDateRange): SQL | und
   return and(gte(leaveBlocks.end, from), lte(leaveBlocks.start, to), not(leaveBlocks.isCancelled));
 }
 
-export function loadActiveLeaveBlocks(database: Database, employeeIds: string[], range: DateRange): Promise<LeaveBlockRow[]> {
+export function loadActiveLeaveBlocks(
+  database: Database,
+  employeeIds: string[],
+  range: DateRange,
+): Promise<LeaveBlockRow[]> {
   return database
     .select()
     .from(leaveBlocks)
-    .where(and(buildAnyOfCondition(leaveBlocks.employeeId, employeeIds), buildActiveLeaveCondition(range)))
+    .where(
+      and(
+        buildAnyOfCondition(leaveBlocks.employeeId, employeeIds),
+        buildActiveLeaveCondition(range),
+      ),
+    )
     .orderBy(leaveBlocks.start);
 }
 
@@ -44,7 +53,10 @@ export function loadPendingLeaveRequests(
  * Selects the leave of the outer query's employee that can overlap a shift which starts between `from`
  * and `to`. That includes the adjacent dates, because a shift or part-day leave can pass midnight.
  */
-export function selectLeavePeriods(database: Database, { from, to }: SqlDateRange): SQL<LeavePeriod[]> {
+export function selectLeavePeriods(
+  database: Database,
+  { from, to }: SqlDateRange,
+): SQL<LeavePeriod[]> {
   const { start, end, startTime, endTime, weekdays } = leaveBlocks;
   return toJsonArray(
     database

@@ -1,6 +1,5 @@
-import { getClashDateRange, isLeaveDuringShift } from '@shiftlark/domain/roster/shiftClashes';
-import { loadActiveLeaveBlocks, loadPendingLeaveRequests } from './leaveQueries';
 import { toInstant } from '@shiftlark/domain/businessDate';
+import { getClashDateRange, isLeaveDuringShift } from '@shiftlark/domain/roster/shiftClashes';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import { LEAVE_DETAIL_NAMES } from '@shiftlark/domain/schemas/leaveBlock';
 import type { LeaveRequest } from '@shiftlark/domain/schemas/leaveRequest';
@@ -12,7 +11,7 @@ import { groupBy, pick, uniq } from 'es-toolkit';
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
 import { shifts } from '../../models/shifts';
-
+import { loadActiveLeaveBlocks, loadPendingLeaveRequests } from './leaveQueries';
 
 /** Gives each pending one of `requests` its employee's leave and pending leave requests during its shift. */
 export async function addClashingLeave<Request extends ShiftRequest & { shift: Interval }>(
@@ -22,7 +21,10 @@ export async function addClashingLeave<Request extends ShiftRequest & { shift: I
 ): Promise<(Request & { clashingLeave?: ClashingLeave[] })[]> {
   const pendingRequests = requests.filter((request) => request.status === 'pending');
   const [firstStart] = pendingRequests.map(({ shift }) => shift.start).sort();
-  const lastEnd = pendingRequests.map(({ shift }) => shift.end).sort().at(-1);
+  const lastEnd = pendingRequests
+    .map(({ shift }) => shift.end)
+    .sort()
+    .at(-1);
   if (!firstStart || !lastEnd) return requests;
 
   const employeeIds = uniq(pendingRequests.map((request) => request.employeeId));

@@ -10,7 +10,7 @@ import type { BusinessContext } from '../context';
 import type { NotificationDraft } from '../notifications/createNotifications';
 
 /** The shifts that have just become available to `employeeIds`. */
-export interface ShiftAnnouncement {
+interface ShiftAnnouncement {
   employeeIds: string[];
   firstShift: Shift;
   shiftCount: number;

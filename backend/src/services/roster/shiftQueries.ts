@@ -1,6 +1,6 @@
-import { gt, and, eq, gte, lt, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
 import { shiftSchema } from '@shiftlark/domain/schemas/shift';
+import { and, eq, gt, gte, lt, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../data/database';
@@ -26,8 +26,16 @@ export function buildIntervalCondition(
 }
 
 /** Matches the rostered shifts of `employeeId` that overlap `start` to `end`, as in `findClashingShift`. */
-export function buildClashingShiftCondition(employeeId: string | PgColumn, { start, end }: Interval): SQL | undefined {
-  return and(eq(shifts.employeeId, employeeId), eq(shifts.status, 'rostered'), gt(shifts.end, start), lt(shifts.start, end));
+export function buildClashingShiftCondition(
+  employeeId: string | PgColumn,
+  { start, end }: Interval,
+): SQL | undefined {
+  return and(
+    eq(shifts.employeeId, employeeId),
+    eq(shifts.status, 'rostered'),
+    gt(shifts.end, start),
+    lt(shifts.start, end),
+  );
 }
 
 /** Throws `NotFoundError` unless the shift matches `scopeCondition`. */

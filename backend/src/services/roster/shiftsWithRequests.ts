@@ -1,4 +1,3 @@
-import { findOtherDecider, buildScopeCondition, buildShiftScopeCondition } from '../access/managerScope';
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
@@ -7,15 +6,18 @@ import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { compact, groupBy, keyBy, pick } from 'es-toolkit';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
-import { employees } from '../../models/employees';
+import { employees, NAME_COLUMNS } from '../../models/employees';
 import { shiftRequests } from '../../models/shiftRequests';
 import { shifts } from '../../models/shifts';
+import {
+  buildScopeCondition,
+  buildShiftScopeCondition,
+  findOtherDecider,
+} from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { addClashingLeave } from './requestClashes';
 import { shiftKeyset } from './shiftQueries';
 import { addWeekMinutes } from './weekMinutes';
-
-const NAME_COLUMNS = pick(employees, ['firstName', 'lastName']);
 
 /** Loads the pending and approved requests for `shiftIds`, oldest first. */
 async function loadRequests(

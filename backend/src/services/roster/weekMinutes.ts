@@ -1,15 +1,15 @@
-import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
-import { employees } from '../../models/employees';
-import { eq, type SQL, sql, and } from 'drizzle-orm';
 import {
   type DateRange,
   getWeekRange,
   toBusinessDate,
   toInstantRange,
 } from '@shiftlark/domain/businessDate';
+import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
+import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
 import type { BusinessContext } from '../context';
 import { buildIntervalCondition } from './shiftQueries';
@@ -19,7 +19,10 @@ export function getShiftWeek({ business }: BusinessContext, shift: Interval): Da
 }
 
 /** Selects the rostered minutes of the outer query's employee in `week`, as in `sumRosteredMinutes`. */
-export function selectWeekMinutes({ database, business }: BusinessContext, week: DateRange): SQL<number> {
+export function selectWeekMinutes(
+  { database, business }: BusinessContext,
+  week: DateRange,
+): SQL<number> {
   const duration = database
     .select({ total: sql`sum(${shifts.end} - ${shifts.start})` })
     .from(shifts)
@@ -33,7 +36,11 @@ export function selectWeekMinutes({ database, business }: BusinessContext, week:
   return sql`coalesce(extract(epoch from ${duration}) / 60, 0)::int`;
 }
 
-async function loadMinutesByEmployeeId(context: BusinessContext, employeeIds: string[], week: DateRange): Promise<Map<string, number>> {
+async function loadMinutesByEmployeeId(
+  context: BusinessContext,
+  employeeIds: string[],
+  week: DateRange,
+): Promise<Map<string, number>> {
   const rows = await context.database
     .select({ id: employees.id, minutes: selectWeekMinutes(context, week) })
     .from(employees)
@@ -53,7 +60,10 @@ export async function addWeekMinutes<Request extends { employeeId: string; shift
     const week = getShiftWeek(context, request.shift);
     minutesByWeekStart[week.from] ??= await loadMinutesByEmployeeId(context, employeeIds, week);
     const rosteredMinutes = minutesByWeekStart[week.from]?.get(request.employeeId) ?? 0;
-    results.push({ ...request, weekMinutes: rosteredMinutes + calculateElapsedMinutes(request.shift) });
+    results.push({
+      ...request,
+      weekMinutes: rosteredMinutes + calculateElapsedMinutes(request.shift),
+    });
   }
   return results;
 }

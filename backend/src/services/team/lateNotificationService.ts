@@ -1,4 +1,3 @@
-import { selectLeavePeriods } from '../roster/leaveQueries';
 import { addCalendarDays, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { sumMinutesOutsideLeave } from '@shiftlark/domain/hours/shiftLeave';
 import { describeLateShifts, type LateShift } from '@shiftlark/domain/lateNotificationText';
@@ -10,7 +9,7 @@ import { and, eq, gt, isNull, lte, ne, not, or, type SQL, sql } from 'drizzle-or
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { type Database, runInTransaction } from '../../data/database';
 import { businesses } from '../../models/businesses';
-import { employees } from '../../models/employees';
+import { employees, NAME_COLUMNS } from '../../models/employees';
 import { lateShifts, lateSubscriptions } from '../../models/lateNotifications';
 import { shifts } from '../../models/shifts';
 import { timesheets } from '../../models/timesheets';
@@ -22,6 +21,7 @@ import {
 } from '../access/managerScope';
 import type { BusinessContext, RequestContext } from '../context';
 import { insertNotifications, type NotificationDraft } from '../notifications/createNotifications';
+import { selectLeavePeriods } from '../roster/leaveQueries';
 import { listSubscribedManagers } from './lateSubscriptionService';
 
 /** After an outage, a shift that started longer ago than this causes no notification. */
@@ -95,8 +95,7 @@ async function listReportedShifts(
       start: shifts.start,
       end: shifts.end,
       location: shifts.location,
-      firstName: employees.firstName,
-      lastName: employees.lastName,
+      ...NAME_COLUMNS,
       leavePeriods: selectLeavePeriods(transaction, {
         from: addCalendarDays(today, -1),
         to: today,

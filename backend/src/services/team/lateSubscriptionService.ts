@@ -1,10 +1,11 @@
 import type { LateNotificationSetting } from '@shiftlark/domain/schemas/team';
-import { and, eq, not } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../data/database';
 import { employees } from '../../models/employees';
 import { lateSubscriptions } from '../../models/lateNotifications';
 import { buildEmployeeCaller, type EmployeeCaller } from '../access/caller';
+import { buildActiveEmployeeCondition } from '../access/managerScope';
 import type { BusinessContext, EmployeeContext } from '../context';
 
 export async function getLateNotificationSetting({
@@ -32,14 +33,14 @@ export async function saveLateNotificationSetting(
 /** A subscription has no effect while its employee is suspended or not a manager. */
 export async function listSubscribedManagers(
   database: Database,
-  { business, now }: BusinessContext,
+  context: BusinessContext,
 ): Promise<EmployeeCaller[]> {
   const rows = await database
     .select({ employee: employees })
     .from(lateSubscriptions)
     .innerJoin(employees, eq(employees.id, lateSubscriptions.employeeId))
-    .where(and(eq(employees.businessId, business.id), not(employees.isSuspended)));
+    .where(buildActiveEmployeeCondition(context));
   return rows
-    .map(({ employee }) => buildEmployeeCaller(employee, business, now))
+    .map(({ employee }) => buildEmployeeCaller(employee, context.business, context.now))
     .filter((caller) => caller.kind === 'manager');
 }

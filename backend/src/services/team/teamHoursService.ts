@@ -1,4 +1,3 @@
-import { selectLeavePeriods } from '../roster/leaveQueries';
 import { type DateRange, listDateIntervals, toInstantRange } from '@shiftlark/domain/businessDate';
 import { compareHours, type HoursRecords } from '@shiftlark/domain/hours/teamHours';
 import type { DateRangeQuery, Page } from '@shiftlark/domain/schemas/common';
@@ -11,6 +10,7 @@ import { shifts } from '../../models/shifts';
 import { timesheets } from '../../models/timesheets';
 import { buildScopeCondition } from '../access/managerScope';
 import type { BusinessContext } from '../context';
+import { selectLeavePeriods } from '../roster/leaveQueries';
 import { teamKeyset } from './teamTodayService';
 
 /** Includes the shifts at every location, as the timesheets that they are compared with do. */

@@ -1,4 +1,3 @@
-import { buildActiveLeaveCondition } from '../roster/leaveQueries';
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import { getCountryLanguage } from '@shiftlark/domain/country';
 import { idSchema, type Page, textSchema } from '@shiftlark/domain/schemas/common';
@@ -25,6 +24,7 @@ import {
 } from '../access/managerScope';
 import type { BusinessContext } from '../context';
 import { defineKeyset } from '../pagination';
+import { buildActiveLeaveCondition } from '../roster/leaveQueries';
 import { shiftKeyset } from '../roster/shiftQueries';
 import { FULL_NAME } from './staffService';
 import { buildTeamShiftCondition } from './teamShifts';
@@ -41,7 +41,10 @@ function buildLeaveCondition(range: DateRange): SQL | undefined {
 }
 
 /** Matches the caller's current staff, of `query.location` or of none, who have leave in the range. */
-function buildStaffWithLeaveCondition(context: BusinessContext, query: TeamRosterQuery): SQL | undefined {
+function buildStaffWithLeaveCondition(
+  context: BusinessContext,
+  query: TeamRosterQuery,
+): SQL | undefined {
   return and(
     buildScopeCondition(context),
     buildCurrentEmployeeCondition(context),

@@ -1,4 +1,3 @@
-import { selectLeavePeriods } from '../roster/leaveQueries';
 import { addCalendarDays, toBusinessDate, toInstant } from '@shiftlark/domain/businessDate';
 import { getCountryLanguage } from '@shiftlark/domain/country';
 import {
@@ -23,6 +22,7 @@ import {
 } from '../access/managerScope';
 import type { BusinessContext } from '../context';
 import { defineKeyset } from '../pagination';
+import { selectLeavePeriods } from '../roster/leaveQueries';
 
 export const teamKeyset = defineKeyset({
   columns: { externalId: employees.externalId },
@@ -89,7 +89,7 @@ function selectRosteredShifts(context: BusinessContext): SQL<AttendanceRecords['
   );
 }
 
-/** Selects an employee's accepted presses of today and of an open timesheet, in order. */
+/** Selects an employee's accepted clock events of today and of an open timesheet, in order. */
 function selectClockEvents(context: BusinessContext): SQL<AttendanceRecords['clockEvents']> {
   const { id, kind, at, date, lat, lng, accuracyM, workSite } = clockEvents;
   return toJsonArray(

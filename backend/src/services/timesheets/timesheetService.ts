@@ -1,4 +1,3 @@
-import { selectLeavePeriods } from '../roster/leaveQueries';
 import { toInstantRange } from '@shiftlark/domain/businessDate';
 import { isCoveredByLeave } from '@shiftlark/domain/hours/shiftLeave';
 import { listCurrentReviewReasons } from '@shiftlark/domain/hours/timesheetReview';
@@ -16,6 +15,7 @@ import { timesheets } from '../../models/timesheets';
 import { getAccessibleEmployee } from '../access/managerScope';
 import type { EmployeeContext } from '../context';
 import { defineKeyset } from '../pagination';
+import { selectLeavePeriods } from '../roster/leaveQueries';
 import { selectRosteredShiftList } from './timesheetSources';
 
 const timesheetKeyset = defineKeyset({

@@ -1,4 +1,3 @@
-import { SHIFT_WORK_SITE_CONDITION } from '../workSites/workSiteService';
 import type { RecordSet } from '@shiftlark/domain/schemas/updates';
 import { and, between, type Column, eq, gte, lte, type SQL, sql, type Table } from 'drizzle-orm';
 import { mapValues } from 'es-toolkit';
@@ -19,6 +18,7 @@ import { shifts } from '../../models/shifts';
 import { timesheetCorrections } from '../../models/timesheetCorrections';
 import { timesheets } from '../../models/timesheets';
 import { workSites } from '../../models/workSites';
+import { SHIFT_WORK_SITE_CONDITION } from '../workSites/workSiteService';
 
 const businessId = sql.placeholder('businessId');
 const employeeId = sql.placeholder('employeeId');
@@ -60,7 +60,13 @@ const ROW_VERSIONS: Record<Exclude<RecordSet, 'messages'>, SQL[]> = {
   leaveRequests: [selectRowVersions(leaveRequests)],
   workSites: [
     sql`select xmin::text from ${workSites} where ${eq(workSites.businessId, businessId)}`,
- selectRowVersions(shifts, and(gte(shifts.start, from), sql`exists (select from ${workSites} where ${SHIFT_WORK_SITE_CONDITION})`)),
+    selectRowVersions(
+      shifts,
+      and(
+        gte(shifts.start, from),
+        sql`exists (select from ${workSites} where ${SHIFT_WORK_SITE_CONDITION})`,
+      ),
+    ),
   ],
   teamRoster: [
     sql`select write_count::text from ${businessRevisions}

@@ -1,4 +1,4 @@
-import { formatLocations } from '@shiftlark/domain/location';
+import { formatList } from '@shiftlark/domain/listText';
 import { type Employee, isEmployedOn } from '@shiftlark/domain/schemas/employee';
 
 import { renderChip } from '../components/blocks';
@@ -14,7 +14,5 @@ export function renderAccessState(employee: Employee, today: string): Html {
 
 export function describeRole({ role, managedLocations }: Employee): string {
   if (role !== 'manager') return 'Employee';
-  return managedLocations.length > 0
-    ? `Manager of ${formatLocations(managedLocations)}`
-    : 'Manager';
+  return managedLocations.length > 0 ? `Manager of ${formatList(managedLocations)}` : 'Manager';
 }

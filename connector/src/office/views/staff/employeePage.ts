@@ -1,4 +1,4 @@
-import { formatLocations } from '@shiftlark/domain/location';
+import { formatList } from '@shiftlark/domain/listText';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 
@@ -82,7 +82,7 @@ export function renderEmployeePage(employee: Employee, today: string): Page {
   const details = joinDetails(
     `Employee ${employee.externalId}`,
     employee.role === 'manager' && describeRole(employee),
-    employee.locations.length > 0 && `Works at ${formatLocations(employee.locations)}`,
+    employee.locations.length > 0 && `Works at ${formatList(employee.locations)}`,
   );
   return {
     title: formatFullName(employee),

@@ -1,4 +1,4 @@
-import { formatLocations } from '@shiftlark/domain/location';
+import { formatList } from '@shiftlark/domain/listText';
 import { formatFullName, formatInitials } from '@shiftlark/domain/personName';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
 import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
@@ -55,7 +55,7 @@ function renderEmployee(employee: Employee, today: string, hasLocations: boolean
     </a>`,
     employee.externalId,
     describeRole(employee),
-    ...(hasLocations ? [formatLocations(employee.locations) || 'None'] : []),
+    ...(hasLocations ? [formatList(employee.locations) || 'None'] : []),
     renderAccessState(employee, today),
   ];
 }
