@@ -1,4 +1,7 @@
-/** The queries that are saved for offline use. Their data must be plain JSON. */
+/**
+ * The queries that are saved for offline use. Their data must be plain JSON. Restored data is not
+ * validated, so change a query's key when it gains a required field or loses an enum value.
+ */
 export const PERSISTED_QUERY_KEYS = {
   profile: ['profile'],
   downloadedRevisions: ['downloadedRevisions'],
@@ -9,9 +12,9 @@ export const PERSISTED_QUERY_KEYS = {
   calendarStatus: ['calendar', 'status'],
   latestEvents: ['clock', 'latestEvents'],
   rejectedEvents: ['clock', 'rejectedEvents'],
-  timesheets: ['clock', 'timesheets'],
-  recentTimesheets: ['clock', 'timesheets', 'recent'],
-  reviewItems: ['clock', 'reviewItems'],
+  timesheets: ['clock', 'timesheetRecords'],
+  recentTimesheets: ['clock', 'timesheetRecords', 'recent'],
+  reviewItems: ['clock', 'reviewList'],
   reviewItemCount: ['clock', 'reviewItemCount'],
   teamToday: ['clock', 'attendance'],
   teamRosterWindow: ['teamRoster', 'window'],

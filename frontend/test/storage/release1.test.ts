@@ -4,9 +4,11 @@ import { buildClockEvent, toTestInstant } from '@shiftlark/domain/testing/clockE
 import { screen } from '@testing-library/react-native';
 
 import { addAccountRoutes } from '../../../dev/fakes/inMemoryAccountRoutes';
+import { buildPage } from '../../../dev/fakes/InMemoryServer';
 import asyncStorageValues from '../../../dev/fixtures/release-1/phone/asyncStorage.json';
 import secureStorageValues from '../../../dev/fixtures/release-1/phone/secureStorage.json';
 import {
+  openManagerTool,
   openTab,
   pressButton,
   pressElement,
@@ -17,7 +19,7 @@ import {
 import { addCorrectionRoutes } from '../support/correctionRoutes';
 import { addMessageRoutes } from '../support/messageRoutes';
 import { COLLEAGUE_PROFILE } from '../support/profiles';
-import { createTestPhone, renderApp, signOut } from '../support/testPhone';
+import { createSignedInPhone, createTestPhone, renderApp, signOut } from '../support/testPhone';
 
 const SQLITE_DUMP_PATH = require.resolve('../../../dev/fixtures/release-1/phone/sqlite.sql');
 /** This employee signed out with an unsent `shift_on`, before the current one signed in. */
@@ -174,5 +176,25 @@ describe('a phone upgraded from release 1, once online', () => {
     await pressButton(/Calendar link/);
 
     expect(screen.getByText(/calendars\/calendar-token\/roster.ics/)).toBeOnTheScreen();
+  });
+});
+
+describe("a manager's phone upgraded from release 1", () => {
+  it('opens Hours to review when the cached list has a review reason that no longer exists', async () => {
+    const phone = await createSignedInPhone({ role: 'manager' });
+    const item = { ...COLLEAGUE_PROFILE, date: '2027-03-05', reasons: ['late_clock_off'] };
+    const data = { pages: [buildPage([item])], pageParams: [null] };
+    const queryKey = ['clock', 'reviewItems'];
+    const cache = JSON.parse(asyncStorageValues.queryCache);
+    const [{ state }] = cache.clientState.queries;
+    cache.clientState.queries = [
+      { queryKey, queryHash: JSON.stringify(queryKey), state: { ...state, data } },
+    ];
+    await phone.services.storage.setItem('queryCache', JSON.stringify(cache));
+    await renderApp(phone);
+
+    await openManagerTool('Hours to review');
+
+    expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
   });
 });
