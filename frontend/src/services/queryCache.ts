@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { matchQuery, type Query } from '@tanstack/react-query';
+import { matchQuery, partialMatchKey, type Query, type QueryKey } from '@tanstack/react-query';
 import type {
   PersistedClient,
   Persister,
@@ -12,21 +12,27 @@ import { PERSISTED_QUERY_KEYS } from './queryKeys';
 import type { KeyValueStorage } from './Services';
 
 export const QUERY_CACHE_KEY = 'queryCache';
-/** Increment when a query's data changes shape. That also discards message drafts. */
+/** Incrementing it discards every saved query, message drafts included. */
 const CACHE_FORMAT_VERSION = 1;
 /** The cache is one AsyncStorage row, and Android cannot read a row of more than about 2 MB. */
 const MAX_CACHE_BYTES = 900_000;
 
 export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 
+function isDraft({ queryKey }: { queryKey: QueryKey }): boolean {
+  const { messageDraft, groupMessageDraft } = PERSISTED_QUERY_KEYS;
+  return partialMatchKey(queryKey, messageDraft) || partialMatchKey(queryKey, groupMessageDraft);
+}
+
 /**
- * Keeps the data that fits `MAX_CACHE_BYTES`, and no errors. Mounted queries come first, so browsing
- * history cannot evict Home's; offline queries follow, and then the most recently fetched.
+ * Keeps the data that fits `MAX_CACHE_BYTES`, and no errors. Drafts come first, because they cannot be
+ * downloaded again. Mounted queries follow, then offline queries, and then the most recently fetched.
  */
 function serializeCache(client: PersistedClient, isActiveByHash: Map<string, boolean>): string {
   const queriesByPriority = orderBy(
     client.clientState.queries,
     [
+      isDraft,
       (query) => isActiveByHash.get(query.queryHash),
       isOfflineQuery,
       (query) => query.state.dataUpdatedAt,

@@ -26,7 +26,7 @@ describe('the persisted cache after a year of use', () => {
     }
     // These small entries fill any bytes that the weeks leave free.
     for (let index = 0; index < 100; index += 1)
-      queryClient.setQueryData([...queryKeys.messageDraft, index], 'x'.repeat(300));
+      queryClient.setQueryData([...queryKeys.staffMember, index], 'x'.repeat(300));
     await waitForCacheWrite();
     return phone;
   }
@@ -38,6 +38,16 @@ describe('the persisted cache after a year of use', () => {
 
     expect(byteCount).toBeGreaterThan(800_000);
     expect(byteCount).toBeLessThan(1_000_000);
+  });
+
+  it.each(['messageDraft', 'groupMessageDraft'])('keeps an old %s', async (keyName) => {
+    const { services } = await renderAppWithYearOfHistory();
+    const { queryClient } = getSessionManager(services).getSession();
+
+    queryClient.setQueryData(queryKeys[keyName], 'Unsent text. '.repeat(70), { updatedAt: 1 });
+    await waitForCacheWrite();
+
+    expect((await services.storage.getItem(QUERY_CACHE_KEY)).includes('Unsent text')).toBe(true);
   });
 
   it('is not rewritten by an offline clock event', async () => {
