@@ -5,11 +5,14 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
+import { delay } from 'es-toolkit/promise/delay';
 import { useState } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useToast } from '../contexts/ToastContext';
 import { describeError } from '../formatting/errors';
+
+const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 interface AppMutationOptions<Input, Result> extends Omit<
   UseMutationOptions<Result, Error, Input>,
@@ -66,4 +69,9 @@ export function useAppMutation<Input = void, Result = unknown>({
 /** An id that is constant for one form, so that a retry after a lost response creates one record. */
 export function useRecordId(): string {
   return useState(useServices().createId)[0];
+}
+
+/** Await before a refetch that removes a list item, so that a double tap cannot press the next item. */
+export function waitForDoubleTapTimeout(): Promise<void> {
+  return delay(DOUBLE_TAP_TIMEOUT_MS);
 }

@@ -7,7 +7,7 @@ import { useSession } from '../contexts/SessionContext';
 import { useToast } from '../contexts/ToastContext';
 import { queryKeys } from '../services/queryKeys';
 import { type AvailableShifts, fetchAvailableShifts } from '../services/rosterDownloads';
-import { type AppMutation, useAppMutation } from './useAppMutation';
+import { type AppMutation, useAppMutation, waitForDoubleTapTimeout } from './useAppMutation';
 import { useCurrentTime } from './useCurrentTime';
 
 /** `select` excludes shifts that have started, so the cached list stays correct offline. */
@@ -31,14 +31,14 @@ export function useRequestShift(shiftId: string): AppMutation<void, ShiftRequest
   return useAppMutation({
     mutationFn: () => api.post('/shift-requests', shiftRequestSchema, { shiftId }),
     invalidatedKey: queryKeys.roster,
-    onSuccess: ({ status }) =>
-      showToast({
-        tone: 'success',
-        message:
-          status === 'approved'
-            ? 'The shift is on your roster.'
-            : 'Request sent. The shift is yours once it’s approved.',
-      }),
+    onSuccess: async ({ status }) => {
+      const isApproved = status === 'approved';
+      const message = isApproved
+        ? 'The shift is on your roster.'
+        : 'Request sent. The shift is yours once it’s approved.';
+      showToast({ tone: 'success', message });
+      if (isApproved) await waitForDoubleTapTimeout();
+    },
     errorMessages: {
       shift_unavailable: 'Shift no longer available',
       shift_overlap: 'You already have a shift at that time.',

@@ -9,7 +9,6 @@ import {
   type TeamShiftRequest,
 } from '@shiftlark/domain/schemas/teamRequest';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { delay } from 'es-toolkit/promise/delay';
 
 import { useSession } from '../contexts/SessionContext';
 import { useToast } from '../contexts/ToastContext';
@@ -17,10 +16,8 @@ import { describeEarlierOutcome } from '../formatting/shiftRequests';
 import type { ApiClient } from '../services/api/ApiClient';
 import { ApiResponseError } from '../services/api/apiErrors';
 import { queryKeys } from '../services/queryKeys';
-import { type AppMutation, useAppMutation } from './useAppMutation';
+import { type AppMutation, useAppMutation, waitForDoubleTapTimeout } from './useAppMutation';
 import { useProfile } from './useProfile';
-
-const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 export interface TeamRequests {
   shifts: ShiftWithRequests[];
@@ -82,8 +79,7 @@ export function useDecideShiftRequest(
           ? { tone: 'success', message: successMessage }
           : { tone: 'warning', message: describeEarlierOutcome(request, firstName) },
       );
-      // The refetch moves the next request's Approve button to the position of this one.
-      if (status === 'approved') await delay(DOUBLE_TAP_TIMEOUT_MS);
+      if (status === 'approved') await waitForDoubleTapTimeout();
       updatePoller.pollIfActive();
     },
     invalidatedKey: queryKeys.roster,

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import {
+  advanceTime,
   fillField,
   getButton,
   openManagerTool,
@@ -53,6 +54,20 @@ describe('available shifts', () => {
 
     expect(getButton(REQUEST_BUTTON)).toBeEnabled();
     expect(screen.queryByText('Pending')).not.toBeOnTheScreen();
+  });
+
+  it('keeps an accepted shift in position during a double tap', async () => {
+    const availableShifts = [{ ...shift, hasDirectOffer: true }];
+    const { server } = await renderAvailableShifts({ availableShifts });
+    server.setHandler('POST /shift-requests', () => {
+      setRoster(server, {});
+      return { ...request, status: 'approved' };
+    });
+
+    await pressButton(/^Accept: /);
+    await advanceTime(450);
+
+    expect(getButton(/^Accept: /)).toBeDisabled();
   });
 
   it('requires confirmation to withdraw', async () => {

@@ -58,7 +58,7 @@ describe('Requests', () => {
     await openRequests();
 
     await pressButton('Approve Tom Okafor');
-    await advanceTime(300);
+    await advanceTime(450);
 
     expect(getButton('Approve Tom Okafor')).toBeDisabled();
   });
