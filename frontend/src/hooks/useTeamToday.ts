@@ -24,7 +24,9 @@ export function useTeamToday(): QueryObserverBaseResult<TeamMember[]> {
       const members = await api.getAllItems('/team/today', teamMemberSchema);
       return sortTeamMembers(members, language);
     },
-    refetchInterval: useIsFocused() && REFRESH_INTERVAL_MS,
+    subscribed: useIsFocused(),
+    refetchOnMount: 'always',
+    refetchInterval: REFRESH_INTERVAL_MS,
   });
   const { data, dataUpdatedAt, refetch } = query;
   const isFromEarlierDate =

@@ -123,6 +123,16 @@ describe('Team today', () => {
     expect(screen.getByText('Cook · The Wharf')).toBeOnTheScreen();
   });
 
+  it('refreshes on returning from a person', async () => {
+    const { server } = await openTeamToday();
+    await pressButton(/Rostered 7:00 am/);
+    server.setItems('/team/today', [buildTeamMember('Mia', 'Rossi')]);
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Mia Rossi')).toBeOnTheScreen();
+  });
+
   it('refreshes while it is open', async () => {
     const { server } = await openTeamToday([NIGHT_WORKER]);
     server.setItems('/team/today', TEAM);
