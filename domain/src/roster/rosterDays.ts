@@ -36,11 +36,15 @@ export function isRequestShownOnDate(request: LeaveRequest, date: string): boole
   return request.status === 'declined' && findFirstLeaveDate(request) === date;
 }
 
-/** Sums the minutes of the rostered shifts that start on a business date in `range`. */
+/** Sums the minutes of the rostered shifts that start in `range` and have no absence. */
 export function sumRosteredMinutes(shifts: Shift[], range: DateRange, timezone: string): number {
   const { start, end } = toInstantRange(range, timezone);
   const rosteredShifts = shifts.filter(
-    (shift) => shift.status === 'rostered' && start <= shift.start && shift.start < end,
+    (shift) =>
+      shift.status === 'rostered' &&
+      !shift.isCoverNeeded &&
+      start <= shift.start &&
+      shift.start < end,
   );
   return sumBy(rosteredShifts, calculateElapsedMinutes);
 }

@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DayCard } from '../../src/components/lists/DayCard';
+import { buildAbsentShift } from '../support/absences';
 import {
   flushPendingWork,
   getButton,
@@ -105,6 +106,14 @@ describe('the week list', () => {
     await renderRoster({ shifts: [buildShiftOn('2027-03-09'), cancelledShift] });
 
     expect(getDay('2027-03-10').getByText('Cancelled')).toBeOnTheScreen();
+    expect(screen.getByText('8 h rostered')).toBeOnTheScreen();
+  });
+
+  it('excludes a shift with an absence from the hours', async () => {
+    const absentShift = buildAbsentShift(buildShiftOn('2027-03-10'));
+
+    await renderRoster({ shifts: [buildShiftOn('2027-03-09'), absentShift] });
+
     expect(screen.getByText('8 h rostered')).toBeOnTheScreen();
   });
 
