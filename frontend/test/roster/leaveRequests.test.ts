@@ -62,6 +62,15 @@ describe('the request form', () => {
     expect(screen.getByText('Pending')).toBeOnTheScreen();
   });
 
+  it("opens the roster at the week of a weekly request's first date", async () => {
+    await openForm();
+    await selectWeekdays('Monday');
+
+    await pressButton('Send request');
+
+    expect(screen.getByText('15 – 21 March')).toBeOnTheScreen();
+  });
+
   it('sends leave for part of a day', async () => {
     const server = await openForm();
     await selectOption(/Annual leave/);

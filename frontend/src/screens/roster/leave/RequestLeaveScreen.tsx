@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addCalendarDays, DAYS_PER_WEEK } from '@shiftlark/domain/businessDate';
-import { hasLeaveDates } from '@shiftlark/domain/roster/leaveDates';
+import { findFirstLeaveDate, hasLeaveDates } from '@shiftlark/domain/roster/leaveDates';
 import {
   createLeaveRequestFormSchema,
   findLeaveEndError,
@@ -94,7 +94,7 @@ export function RequestLeaveScreen({ route }: StackScreenProps<'RequestLeave'>):
 
   // In an effect, so that the discard confirmation is already off.
   useEffect(() => {
-    if (sentRequest) openRoster(sentRequest.start);
+    if (sentRequest) openRoster(findFirstLeaveDate(sentRequest));
   }, [sentRequest, openRoster]);
 
   function selectRecurrence(selectedRecurrence: LeaveRequestForm['recurrence']): void {
