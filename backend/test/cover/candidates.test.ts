@@ -2,11 +2,17 @@ import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { describe, expect } from 'vitest';
 
 import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
-import { getCover, publishAbsentShift, publishOwnShift } from '../support/coverRequests';
+import {
+  getCover,
+  publishAbsentShift,
+  publishOwnShift,
+  reportAbsence,
+} from '../support/coverRequests';
 import { it } from '../support/fixtures';
 import { buildLeaveBlock, putLeaveBlocks, requestLeave } from '../support/leaveRequests';
 import {
   buildPublishedShift,
+  listShifts,
   publishAvailableShift,
   publishShifts,
   requestShift,
@@ -128,6 +134,16 @@ describe('the candidates for a shift', () => {
     );
 
     expect((await findCandidate(manager, employee)).weekMinutes).toBe(540);
+  });
+
+  it('exclude a shift with an absence from weekMinutes', async ({ employee, manager }) => {
+    await publishShifts(employee.business.connector, [
+      buildPublishedShift(employee, buildOtherShiftFields('09:00', '17:00', '2027-03-12')),
+    ]);
+    const [shift] = await listShifts(employee, '2027-03-12');
+    await reportAbsence(employee, shift);
+
+    expect((await findCandidate(manager, employee)).weekMinutes).toBe(0);
   });
 
   it('start with an employee who has requested it', async ({ employee, colleague, manager }) => {

@@ -6,7 +6,7 @@ import {
 } from '@shiftlark/domain/businessDate';
 import { calculateElapsedMinutes } from '@shiftlark/domain/hours/workPeriod';
 import type { Interval } from '@shiftlark/domain/roster/shiftTimes';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import { employees } from '../../models/employees';
@@ -30,6 +30,7 @@ export function selectWeekMinutes(
       and(
         eq(shifts.employeeId, employees.id),
         eq(shifts.status, 'rostered'),
+        not(shifts.isCoverNeeded),
         buildIntervalCondition(shifts.start, toInstantRange(week, business.timezone)),
       ),
     );
