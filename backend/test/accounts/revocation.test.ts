@@ -100,6 +100,15 @@ describe('suspension', () => {
     });
   });
 
+  it('that a manager ends is restored by a repeated publish', async ({ employee, manager }) => {
+    await publishEmployee(employee, { isSuspended: true });
+    await putSuspension(manager, employee, false);
+
+    await publishEmployee(employee, { isSuspended: true });
+
+    expect((await manager.get(`/staff/${employee.id}`)).body.isSuspended).toBe(true);
+  });
+
   it('of a manager is forbidden to another manager', async ({ employee, manager }) => {
     await publishEmployee(employee, { role: 'manager' });
 

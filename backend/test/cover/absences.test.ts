@@ -162,6 +162,15 @@ describe('reporting an absence', () => {
     });
   });
 
+  it('rejects a leave request from a manager who records it', async ({ employee, manager }) => {
+    const leave = buildLeaveRequest(SICK_LEAVE);
+    const absence = buildAbsence(await publishOwnShift(employee), { leave });
+
+    const { body } = await manager.post('/absences', absence);
+
+    expect(body.details).toMatchObject([{ path: ['leave'] }]);
+  });
+
   it('rejects a shift that was reassigned after the manager opened it', async ({
     connector,
     employee,

@@ -3,6 +3,7 @@ import { describe, expect } from 'vitest';
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { submitCorrection } from '../support/correctionRequests';
+import { requestLeave } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { it as locationTest, updateEmployee } from '../support/locationFixtures';
 import { sendMessage } from '../support/messageRequests';
@@ -42,6 +43,7 @@ describe.each([
   it.for([
     ['message', sendMessage],
     ['correction', submitCorrection],
+    ['leave request', requestLeave],
   ])(
     'omits the queued notification of a %s',
     async ([, createRecord], { harbourManager, harbourEmployee }) => {
