@@ -8,6 +8,7 @@ import { requestParamsSchema } from '@shiftlark/domain/schemas/request';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
+import { createVersion1Hook, toVersion1DetailChange } from '../http/version1Responses';
 import {
   detailChangeKind,
   listDetailChanges,
@@ -33,6 +34,7 @@ export function registerDetailChangeRoutes(api: Api): void {
       querystring: pageQuerySchema,
       response: { 200: createPageSchema(detailChangeSchema) },
     },
+    preSerialization: createVersion1Hook('items', toVersion1DetailChange),
     handler: (request) => listDetailChanges(request.employeeContext, request.query),
   });
 

@@ -10,6 +10,7 @@ import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
+import { createVersion1Hook, toVersion1ReviewItem } from '../http/version1Responses';
 import { previewRecount, recountClockEvents } from '../services/clock/recountService';
 import {
   countReviewItems,
@@ -25,6 +26,7 @@ export function registerReviewRoutes(api: Api): void {
       querystring: pageQuerySchema,
       response: { 200: createPageSchema(reviewItemSchema) },
     },
+    preSerialization: createVersion1Hook('items', toVersion1ReviewItem),
     handler: (request) => listReviewItems(request.employeeContext, request.query),
   });
 

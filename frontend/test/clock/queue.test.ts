@@ -249,3 +249,15 @@ describe('a shared phone', () => {
     expect(phone.serverClockEvents).toMatchObject([{ employeeId: phone.profile.id }]);
   });
 });
+
+describe('a version 1 API', () => {
+  it('receives a clock event although it has no GET /me/updates', async () => {
+    const phone = await renderSignedInApp();
+    phone.server.setHandler('GET /me/updates', () => buildErrorResponse(404, 'not_found'));
+    await restartApp(phone);
+
+    await pressButton('Clock on');
+
+    expect(listServerKinds(phone)).toEqual(['shift_on']);
+  });
+});
