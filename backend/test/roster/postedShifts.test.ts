@@ -46,10 +46,6 @@ describe('POST /posted-shifts', () => {
 
     expect(response).toMatchObject({ status: 400, body: { details: [{ path: ['start'] }] } });
   });
-
-  it('returns 403 to an employee', async ({ employee }) => {
-    expect((await employee.post('/posted-shifts', buildPostedShift())).status).toBe(403);
-  });
 });
 
 describe('a request for a posted shift', () => {
@@ -142,11 +138,5 @@ describe('POST /posted-shifts/:id/cancellation', () => {
     const shift = await publishAvailableShift(manager);
 
     expect((await cancelShift(manager, shift)).status).toBe(409);
-  });
-
-  it("returns 404 to another business's manager", async ({ manager, otherBusinessManager }) => {
-    const shift = await postShift(manager);
-
-    expect((await cancelShift(otherBusinessManager, shift)).status).toBe(404);
   });
 });

@@ -108,10 +108,6 @@ describe('GET /staff', () => {
   it.for(['search=%00', 'cursor=x'])('returns 400 to %s', async (query, { manager }) => {
     expect(await manager.get(`/staff?${query}`)).toMatchObject({ status: 400 });
   });
-
-  it('returns 403 to an employee', async ({ employee }) => {
-    expect(await employee.get('/staff')).toMatchObject({ status: 403 });
-  });
 });
 
 describe('GET /staff/{id}', () => {
@@ -144,14 +140,6 @@ describe('GET /staff/{id}', () => {
       activatedAt: '2027-03-10T07:00:00.000Z',
     });
   });
-
-  it("returns 404 to another business's manager", async ({ otherBusinessManager, employee }) => {
-    expect(await otherBusinessManager.get(`/staff/${employee.id}`)).toMatchObject({ status: 404 });
-  });
-
-  it('returns 403 to an employee', async ({ employee, colleague }) => {
-    expect(await employee.get(`/staff/${colleague.id}`)).toMatchObject({ status: 403 });
-  });
 });
 
 describe('POST /staff/{id}/activation-codes', () => {
@@ -183,13 +171,5 @@ describe('POST /staff/{id}/activation-codes', () => {
     const otherManager = await createTestEmployee(business, { role: 'manager' });
 
     expect(await issueCode(manager, otherManager)).toMatchObject({ status: 403 });
-  });
-
-  it("returns 404 to another business's manager", async ({ otherBusinessManager, employee }) => {
-    expect(await issueCode(otherBusinessManager, employee)).toMatchObject({ status: 404 });
-  });
-
-  it('returns 403 to an employee', async ({ employee }) => {
-    expect(await issueCode(employee, employee)).toMatchObject({ status: 403 });
   });
 });

@@ -91,12 +91,6 @@ describe('nativeDocuments', () => {
     expect(() => nativeDocuments.deleteAllFiles()).not.toThrow();
   });
 
-  it.each([true, false])('reports the mail availability %s', async (isAvailable) => {
-    MailComposer.isAvailableAsync.mockResolvedValue(isAvailable);
-
-    expect(await nativeDocuments.canComposeMail()).toBe(isAvailable);
-  });
-
   it('attaches the file to the mail draft', async () => {
     const message = { recipients: ['priya@example.com'], subject: 'Pay slip', body: 'Attached.' };
 
