@@ -56,6 +56,7 @@ const ACCOUNT_SCENES = {
   ChangePassword: 'settings-change-password',
   Reminders: 'reminders-android-14',
   Calendar: 'calendar-on',
+  Activation: 'activation-link-signed-in',
 };
 const SIGNED_IN_SCENES = { ...MANAGER_SCENES, ...SHIFT_SCENES, ...ACCOUNT_SCENES };
 
