@@ -2,23 +2,28 @@ import { fetchCalendarEvents } from '../backend/test/support/calendarFeeds';
 import { publishUpcomingShift } from '../backend/test/support/rosterRequests';
 import { expect, test } from './support/fixtures';
 
-test('the shared calendar link serves the roster until it is turned off', async ({
-  connector,
-  employee,
-  openPhone,
-}) => {
-  await publishUpcomingShift(connector, employee);
-  const phone = await openPhone(employee);
+/** Turns the link on, and returns the URL that it shares. */
+async function shareCalendarLink(phone) {
   await phone.selectAccountMenuItem('Settings');
   await phone.pressButton(/^Calendar link/);
-
   await phone.pressButton('Turn on calendar link');
   await phone.pressButton('Share link');
+  return phone.page.evaluate('devEnvironment.services.device.sharedTexts[0]');
+}
 
-  const [feedUrl] = await phone.page.evaluate('devEnvironment.services.device.sharedTexts');
+test('the shared calendar link serves the roster', async ({ connector, employee, openPhone }) => {
+  await publishUpcomingShift(connector, employee);
+
+  const feedUrl = await shareCalendarLink(await openPhone(employee));
+
   expect(await fetchCalendarEvents(feedUrl)).toMatchObject([
     { start: '2027-03-10T22:00:00Z', location: 'Harbour St' },
   ]);
+});
+
+test('a calendar link that is turned off returns 404', async ({ employee, openPhone }) => {
+  const phone = await openPhone(employee);
+  const feedUrl = await shareCalendarLink(phone);
 
   await phone.pressButton('Turn off calendar link');
   await phone.pressButton('Turn off');

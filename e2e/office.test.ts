@@ -5,8 +5,8 @@ import { range } from 'es-toolkit';
 import { syncWorkPeriod } from '../backend/test/support/clockRequests';
 import { requestLeave } from '../backend/test/support/leaveRequests';
 import { listShifts } from '../backend/test/support/rosterRequests';
-import { activateEmployee } from '../dev/harness/accounts';
 import { startTestOffice } from '../dev/harness/office';
+import { createTestEmployee, publishTestEmployee } from '../dev/harness/testAccounts';
 import {
   chooseFileKind,
   connectToServer,
@@ -37,52 +37,67 @@ const test = phoneTest.extend({
   },
 });
 
-test('a new business gets from an empty directory to a pay-day file', async ({
+test('an uploaded staff list adds its employees', async ({ page }) => {
+  await uploadFile(page, 'Our people.csv', [
+    'Staff ID,Name,Default break minutes',
+    ...range(60).map((index) => `${100 + index},Alex Worker${index},30`),
+  ]);
+
+  await chooseFileKind(page, 'Staff list');
+  await pressButton(page, 'Send staff list');
+
+  await expect(page.getByText('60 employees added')).toBeVisible();
+});
+
+test('an uploaded roster grid adds its shifts', async ({ business, page }) => {
+  await publishTestEmployee(business, { externalId: '1001' });
+  await uploadFile(page, 'Week 10.csv', [
+    'Name,Mon 8/3/2027,Tue 9/3/2027,Wed 10/3/2027',
+    'Priya Nair,9am-1pm,OFF,9am-5pm',
+  ]);
+
+  await chooseFileKind(page, 'Roster');
+  await pressButton(page, 'Send roster');
+
+  await expect(page.getByText('2 shifts added')).toBeVisible();
+});
+
+test('an invitation is printed for each new employee', async ({ business, page }) => {
+  await publishTestEmployee(business, { externalId: '1001' });
+  await publishTestEmployee(business, { externalId: '1002', firstName: 'Tom' });
+  await followLink(page, /^Staff$/);
+
+  await pressButton(page, 'Print invitations');
+  await pressButton(page, 'Make 2 invitations');
+
+  await expect(page.frameLocator('iframe').getByRole('article')).toHaveCount(2);
+});
+
+test('a new business downloads its first pay-day file', async ({
   api,
   business,
   page,
   setTime,
 }) => {
-  const names = range(60).map((index) => `Alex Worker${index}`);
-  await uploadFile(page, 'Our people.csv', [
-    'Staff ID,Name,Default break minutes',
-    ...names.map((name, index) => `${100 + index},${name},30`),
-  ]);
-  await chooseFileKind(page, 'Staff list');
-  await pressButton(page, 'Send staff list');
-  await expect(page.getByText('60 employees added')).toBeVisible();
-
-  await uploadFile(page, 'Week 10.csv', [
-    'Name,Mon 8/3/2027,Tue 9/3/2027,Wed 10/3/2027',
-    ...names.map((name) => `${name},9am-1pm,OFF,9am-5pm`),
-  ]);
-  await chooseFileKind(page, 'Roster');
-  await pressButton(page, 'Send roster');
-  await expect(page.getByText('120 shifts added')).toBeVisible();
-
-  await followLink(page, /^Staff$/);
-  await pressButton(page, 'Print invitations');
-  await pressButton(page, 'Make 60 invitations');
-  await expect(page.frameLocator('iframe').getByRole('article')).toHaveCount(60);
-
+  // Set-up gives a business without employees a break threshold, which this work period is under.
+  const employee = await createTestEmployee(business, { defaultBreakMinutes: 30 });
   await followLink(page, 'Settings');
   await followLink(page, 'Payroll file');
   await page.getByRole('radio', { name: 'MYOB' }).check();
   await pressButton(page, 'Save settings');
   await pressButton(page, 'Save pay rules');
   await expect(page.getByText('Your pay rules are saved')).toBeVisible();
-
   await setTime('14:00');
-  const employee = await activateEmployee(business, '100', 'test-password');
   await syncWorkPeriod(employee, { end: '13:00' }, api.getCurrentTime().toISOString());
   await setTime('09:00', '2027-03-15');
+
   await followLink(page, 'Pay day');
   await page.getByRole('button', { name: 'Export for MYOB' }).dblclick();
   const downloadEvent = page.waitForEvent('download');
   await pressButton(page, 'Download for MYOB');
 
   const fileText = await readFile(await (await downloadEvent).path(), 'latin1');
-  expect(fileText).toMatch(/Worker0\tAlex\t.*Ordinary\t.*\t4\.00\b/);
+  expect(fileText).toMatch(/Nair\tPriya\t.*Ordinary\t.*\t4\.00\b/);
 });
 
 test('the kind and columns of an unknown layout are remembered', async ({ page }) => {

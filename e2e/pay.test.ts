@@ -15,15 +15,10 @@ function getOpenedSheet(phone) {
   });
 }
 
-test('a pay slip opens from its notification and is e-mailed as a PDF', async ({
-  business,
-  connector,
-  openPhone,
-}) => {
-  const employee = await createTestEmployee(business, { email: 'priya@example.com' });
+test('a pay slip opens from its notification', async ({ connector, employee, openPhone }) => {
   const phone = await openPhone(employee);
-
   await publishPayRun(connector, [buildPublishedPaySlip(employee)]);
+
   await phone.tapNotification('Your pay slip is ready');
 
   await expect(phone.getText(/^−?\$/)).toContainText([
@@ -32,6 +27,14 @@ test('a pay slip opens from its notification and is e-mailed as a PDF', async ({
     '−$20.00',
     '$1,696.00',
   ]);
+});
+
+test('a pay slip is e-mailed as a PDF', async ({ business, connector, openPhone }) => {
+  const employee = await createTestEmployee(business, { email: 'priya@example.com' });
+  await publishPayRun(connector, [buildPublishedPaySlip(employee)]);
+  const phone = await openPhone(employee);
+  await phone.openTab('Pay');
+  await phone.pressButton(/^15 – 28 February/);
 
   await phone.pressButton('E-mail');
 

@@ -17,29 +17,40 @@ function deliverDueReminders(phone) {
   );
 }
 
-test('the reminder before a shift follows a roster change, and a tap opens the shift', async ({
+test('the reminder before a shift follows a roster change', async ({
+  connector,
+  employee,
+  openPhone,
+}) => {
+  const shift = buildPublishedShift(employee, { start: toTestInstant('12:00') });
+  await publishShifts(connector, [shift]);
+  const phone = await openPhone(employee);
+
+  await publishShifts(connector, [{ ...shift, start: toTestInstant('13:00') }]);
+
+  await expect.poll(() => listDueInstants(phone)).toEqual([toTestInstant('12:00')]);
+});
+
+test('the reminder before a shift opens the shift', async ({
   connector,
   employee,
   openPhone,
   setTime,
 }) => {
-  const shift = buildPublishedShift(employee, {
-    start: toTestInstant('12:00'),
-    notes: 'Bring keys',
-  });
-  await publishShifts(connector, [shift]);
+  await publishShifts(connector, [
+    buildPublishedShift(employee, { start: toTestInstant('13:00'), notes: 'Bring keys' }),
+  ]);
   const phone = await openPhone(employee);
-
-  await publishShifts(connector, [{ ...shift, start: toTestInstant('13:00') }]);
   await expect.poll(() => listDueInstants(phone)).toEqual([toTestInstant('12:00')]);
   await setTime('12:00');
   await deliverDueReminders(phone);
+
   await phone.tapNotification('Your shift starts soon');
 
   await expect(phone.getText('Bring keys')).toBeVisible();
 });
 
-test('an offline clock on sets a reminder to clock off, and a tap opens Home', async ({
+test('the reminder that follows an offline clock on opens Home', async ({
   connector,
   employee,
   openPhone,
@@ -49,12 +60,12 @@ test('an offline clock on sets a reminder to clock off, and a tap opens Home', a
   const phone = await openPhone(employee);
   await expect(phone.getText(/Harbour St/).first()).toBeVisible();
   await phone.setOnline(false);
-
   await phone.pressButton('Clock on');
   await expect.poll(() => listDueInstants(phone)).toEqual([toTestInstant('17:15')]);
   await phone.openTab('Roster');
   await setTime('17:15');
   await deliverDueReminders(phone);
+
   await phone.tapNotification('Your shift ended at 5:00 pm');
 
   await expect(phone.getButton('Clock off')).toBeVisible();

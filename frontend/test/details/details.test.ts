@@ -132,6 +132,16 @@ describe('the edit form', () => {
     expect(listPostedFields(server)).toEqual([{ phone: '+61412345678', address: null }]);
   });
 
+  it('sends nothing while the e-mail address is invalid', async () => {
+    const { server } = await renderEditForm();
+    await fillField('E-mail', 'priya@');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Enter a valid e-mail address')).toBeOnTheScreen();
+    expect(listPostedFields(server)).toEqual([]);
+  });
+
   it('sends nothing for the same number in another format', async () => {
     const { server } = await renderEditForm();
     await fillField('Phone', '+61 491 570 156');
