@@ -8,6 +8,8 @@ const MOCKING_TEST_FILES = [
   'connector/test/session.test.ts',
 ];
 
+const BAD_INPUT_TEST_FILE = 'backend/test/access/badInput.test.ts';
+
 const COMMON_OPTIONS = {
   testTimeout: 60_000,
   hookTimeout: 60_000,
@@ -18,18 +20,21 @@ const COMMON_OPTIONS = {
 export default defineConfig({
   test: {
     globalSetup: 'backend/test/support/globalSetup.ts',
+    // `npm test` runs the other suites at the same time.
+    maxWorkers: '50%',
     projects: [
       {
         test: {
           ...COMMON_OPTIONS,
           name: 'shared',
           include: ['{domain,backend,connector,dev}/test/**/*.test.ts'],
-          exclude: MOCKING_TEST_FILES,
+          exclude: [...MOCKING_TEST_FILES, BAD_INPUT_TEST_FILE],
           // Loading the API's modules takes longer than most files' tests, so a worker does it once.
           isolate: false,
         },
       },
       { test: { ...COMMON_OPTIONS, name: 'isolated', include: MOCKING_TEST_FILES } },
+      { test: { ...COMMON_OPTIONS, name: 'bad-input', include: [BAD_INPUT_TEST_FILE] } },
     ],
   },
 });

@@ -1,10 +1,17 @@
 import { utimesSync } from 'node:fs';
 
+import { build } from 'esbuild';
+import { beforeAll } from 'vitest';
+
 import { listTimesheets, syncWorkPeriod } from '../../../backend/test/support/clockRequests';
 import { submitCorrection } from '../../../backend/test/support/correctionRequests';
+import { REPOSITORY_DIRECTORY } from '../../../dev/harness/paths';
+import { runNode } from '../../../dev/harness/runScript';
 import { it } from '../support/fixtures';
 import { EXPORT_ARGUMENTS, importOutbox, writePayRules } from '../support/outbox';
 import { ORDINARY } from '../support/payroll';
+
+const BUNDLE_PATH = 'connector/dist/killAfterStep.js';
 
 const FILES = [
   'timesheets',
@@ -34,14 +41,30 @@ const STEPS = [
   'renaming exceptions',
 ];
 
+// Each test starts a process, and a bundle loads several times faster than 800 modules through tsx.
+beforeAll(async () => {
+  await build({
+    absWorkingDir: REPOSITORY_DIRECTORY,
+    entryPoints: ['connector/src/main.ts'],
+    inject: ['connector/test/support/killAfterStep.ts'],
+    outfile: BUNDLE_PATH,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    // These are CommonJS, and an ES module bundle has no `require` for Node's built-in modules.
+    external: ['commander', 'iconv-lite', 'papaparse', 'proper-lockfile'],
+  });
+});
+
 /** Exports one date in the pay period and one before it, with rules and a layout. */
 async function runExportUntilStep(cli, employee, stepNumber) {
   await syncWorkPeriod(employee, { date: '2027-03-07' });
   await syncWorkPeriod(employee);
   writePayRules(cli, { categories: [ORDINARY] });
   cli.writeConfiguration({ payroll: { layout: 'myob' } });
-  return cli.runProcess(EXPORT_ARGUMENTS, {
-    NODE_OPTIONS: '--import tsx --import ./connector/test/support/killAfterStep.ts',
+  return runNode([BUNDLE_PATH, ...EXPORT_ARGUMENTS], {
+    ...cli.environment,
+    INIT_CWD: cli.directory,
     KILL_AFTER_STEP: String(stepNumber),
   });
 }

@@ -1,4 +1,4 @@
-// Preloaded into the connector. Kills it after step KILL_AFTER_STEP, where a step is a POST, or a
+// Bundled with the connector. Kills it after step KILL_AFTER_STEP, where a step is a POST, or a
 // write, rename or removal in its directory.
 import fs from 'node:fs/promises';
 import { syncBuiltinESMExports } from 'node:module';
