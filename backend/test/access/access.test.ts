@@ -1,6 +1,6 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 
-import { mapValues, pickBy, uniq, without } from 'es-toolkit';
+import { mapValues, once, pick, pickBy, uniq, without } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
 import { buildTestApp } from '../support/testApp';
@@ -41,15 +41,15 @@ describe('the route table', () => {
 });
 
 describe.each(ROUTE_TABLE.map((row) => [row.route, row]))('%s', (_route, row) => {
-  /** Returns the responses by caller. */
-  async function sendAsCallers(sendRequest, callerNames) {
+  /** Sends the request once as each caller. The row's tests share the responses. */
+  const sendAsAllCallers = once(async (sendRequest) => {
     const responses = {};
-    for (const name of callerNames) responses[name] = await sendRequest(name, row);
+    for (const name of CALLER_NAMES) responses[name] = await sendRequest(name, row);
     return responses;
-  }
+  });
 
   it('gives each caller the expected status', async ({ sendRequest }) => {
-    const responses = await sendAsCallers(sendRequest, CALLER_NAMES);
+    const responses = await sendAsAllCallers(sendRequest);
 
     expect(mapValues(responses, (response) => response.status)).toEqual(row.statuses);
   });
@@ -57,7 +57,7 @@ describe.each(ROUTE_TABLE.map((row) => [row.route, row]))('%s', (_route, row) =>
   const rejectedNames = CALLER_NAMES.filter((name) => row.statuses[name] >= 400);
   if (rejectedNames.length > 0) {
     it('changes no row for a rejected caller', async ({ sendRequest }) => {
-      const responses = await sendAsCallers(sendRequest, rejectedNames);
+      const responses = pick(await sendAsAllCallers(sendRequest), rejectedNames);
 
       expect(Object.values(responses).flatMap((response) => response.changedTables)).toEqual([]);
     });
@@ -65,7 +65,11 @@ describe.each(ROUTE_TABLE.map((row) => [row.route, row]))('%s', (_route, row) =>
 
   if (row.route.startsWith('GET ')) {
     it('writes only connectorLastSeen and the audit log', async ({ sendRequest }) => {
-      const responses = await sendAsCallers(sendRequest, ['owner', 'manager', 'connector']);
+      const responses = pick(await sendAsAllCallers(sendRequest), [
+        'owner',
+        'manager',
+        'connector',
+      ]);
 
       const changedTables = Object.values(responses).flatMap((response) => response.changedTables);
       expect(without(changedTables, 'businesses', 'audit_entries')).toEqual([]);
@@ -80,7 +84,7 @@ describe.each(ROUTE_TABLE.map((row) => [row.route, row]))('%s', (_route, row) =>
       const marker = row.getMarker?.(records) ?? records.owner.id;
       const allowedNames = CALLER_NAMES.filter((name) => !rejectedNames.includes(name));
 
-      const responses = await sendAsCallers(sendRequest, allowedNames);
+      const responses = pick(await sendAsAllCallers(sendRequest), allowedNames);
 
       const markedResponses = pickBy(responses, ({ body }) =>
         JSON.stringify(body).includes(marker),
