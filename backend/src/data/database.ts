@@ -33,12 +33,14 @@ export function createDatabasePool(
     connectionTimeoutMillis: timeouts.connectionMs,
     query_timeout: timeouts.responseMs,
     // pg's options of the same names are startup parameters, which PgBouncer rejects.
+    // JIT compilation takes several times as long as the largest queries here take to run.
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits onConnect
     onConnect: (client) =>
       client.query(`
         set lock_timeout = ${timeouts.lockMs};
         set idle_in_transaction_session_timeout = ${timeouts.idleTransactionMs};
-        set statement_timeout = ${timeouts.statementMs}`),
+        set statement_timeout = ${timeouts.statementMs};
+        set jit = off`),
   });
   // A lost connection fails its own query and leaves the pool. An 'error' event without a listener
   // would also end the process.
