@@ -1,9 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { uniq } from 'es-toolkit/array/uniq';
 
 /** Inclusive `yyyy-MM-dd` dates. */
@@ -74,12 +70,13 @@ export function toInstantRange(range: DateRange, timezone: string): { start: str
   };
 }
 
+/** A `yyyy-MM-dd` date parses as midnight in UTC, where every day has 24 hours. */
 export function addCalendarDays(date: string, dayCount: number): string {
-  return lightFormat(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 export function countDays(range: DateRange): number {
-  return differenceInCalendarDays(parseISO(range.to), parseISO(range.from)) + 1;
+  return (Date.parse(range.to) - Date.parse(range.from)) / millisecondsInDay + 1;
 }
 
 export function listDates(range: DateRange): string[] {
@@ -110,7 +107,7 @@ export function isDateInRange(date: string, range: DateRange): boolean {
 
 /** Returns the week that contains `date`. `weekStartsOn` is 0 for Sunday to 6 for Saturday. */
 export function getWeekRange(date: string, weekStartsOn: number): DateRange {
-  const dayIndex = (parseISO(date).getDay() - weekStartsOn + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const dayIndex = (new Date(date).getUTCDay() - weekStartsOn + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const from = addCalendarDays(date, -dayIndex);
   return { from, to: addCalendarDays(from, DAYS_PER_WEEK - 1) };
 }

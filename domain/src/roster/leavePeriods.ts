@@ -1,9 +1,14 @@
-import { addCalendarDays, type DateRange, DAYS_PER_WEEK } from '../businessDate';
+import {
+  addCalendarDays,
+  type DateRange,
+  DAYS_PER_WEEK,
+  isSameOrAdjacentDate,
+} from '../businessDate';
 import type { LeaveDetails, LeavePeriod } from '../schemas/leaveBlock';
 import type { LeaveRequest } from '../schemas/leaveRequest';
 import { WEEKDAYS } from '../weekdays';
-import { hasLeaveDates } from './leaveDates';
-import { listLeaveIntervals } from './shiftClashes';
+import { hasLeaveDates, listLeaveDates } from './leaveDates';
+import { getLeaveInterval } from './shiftClashes';
 import { areTimesOverlapping } from './shiftTimes';
 
 export type LeaveDates = Pick<LeavePeriod, 'start' | 'end'>;
@@ -26,9 +31,16 @@ export function areLeavePeriodsOverlapping(left: LeavePeriod, right: LeavePeriod
   if (left.end < from || right.end < from) return false;
 
   const range: DateRange = { from, to: addCalendarDays(laterStart, DAYS_PER_WEEK) };
-  const rightIntervals = listLeaveIntervals(right, range, 'UTC');
-  return listLeaveIntervals(left, range, 'UTC').some((interval) =>
-    rightIntervals.some((rightInterval) => areTimesOverlapping(interval, rightInterval)),
+  const rightDates = listLeaveDates(right, range);
+  return listLeaveDates(left, range).some((leftDate) =>
+    rightDates.some(
+      (rightDate) =>
+        isSameOrAdjacentDate(leftDate, rightDate) &&
+        areTimesOverlapping(
+          getLeaveInterval(left, leftDate, 'UTC'),
+          getLeaveInterval(right, rightDate, 'UTC'),
+        ),
+    ),
   );
 }
 

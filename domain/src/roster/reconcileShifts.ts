@@ -36,7 +36,7 @@ function applyRow(
 ): ShiftTransition<StoredShift> {
   const { start, end, role, location, notes = before?.notes ?? '' } = row;
   const details = { start, end, role, location, notes, source: 'desktop' } as const;
-  const shift = before ?? createAvailableShift({ ...details, id: createId(), businessId });
+  const shift = before ?? createAvailableShift({ id: createId(), businessId, ...details });
 
   const formerIndex = shift.formerEmployeeIds.indexOf(row.employeeId);
   const keepsApproval = formerIndex >= 0 && areTimesOverlapping(row, shift);
@@ -45,12 +45,12 @@ function applyRow(
   const unfilledStatus = shift.status === 'requested' ? 'requested' : 'available';
   const activeStatus = employeeId ? 'rostered' : unfilledStatus;
   const changes: Partial<StoredShift> = {
-    ...details,
     externalId: row.externalId ?? null,
     employeeId,
     formerEmployeeIds: keepsApproval ? shift.formerEmployeeIds.slice(formerIndex) : [],
     isListedAsCancelled,
     status: isListedAsCancelled ? 'cancelled' : activeStatus,
+    ...details,
   };
   return before ? updateShift(before, changes, now) : { before, after: { ...shift, ...changes } };
 }

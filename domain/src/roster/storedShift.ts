@@ -37,8 +37,16 @@ export function canManagerFillShift(
 export function createAvailableShift(
   fields: ShiftDetails & Pick<StoredShift, 'id' | 'businessId' | 'source'>,
 ): StoredShift {
+  const { id, businessId, source, start, end, role, location, notes } = fields;
   return {
-    ...fields,
+    id,
+    businessId,
+    source,
+    start,
+    end,
+    role,
+    location,
+    notes,
     externalId: null,
     employeeId: null,
     status: 'available',
