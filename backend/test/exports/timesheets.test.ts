@@ -136,9 +136,7 @@ describe('timesheets in a batch', () => {
     const [{ id }] = await exportTimesheets(connector);
 
     await api.database.delete(clockEvents).where(eq(clockEvents.employeeId, employee.id));
-    await recalculateTimesheets(api.database, 'Australia/Sydney', [
-      { employeeId: employee.id, date: TEST_DATE },
-    ]);
+    await recalculateTimesheets(api.database, [{ employeeId: employee.id, date: TEST_DATE }]);
 
     expect(await exportTimesheets(connector)).toMatchObject([
       { id, revision: 2, workedMinutes: 0, deltaMinutes: -450, workPeriods: [] },

@@ -16,7 +16,7 @@ import { differenceBy, keyBy, uniqBy } from 'es-toolkit';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { runWithEmployeeLock } from '../locks';
-import { recalculateTimesheets } from '../timesheets/timesheetWrites';
+import { saveTimesheets } from '../timesheets/timesheetWrites';
 import { insertClockEvents } from './clockEventService';
 import { loadSyncState, type SyncState } from './clockSyncState';
 
@@ -77,6 +77,7 @@ export async function syncClockEvents(
 ): Promise<SyncResponse> {
   if (batch.events.length === 0) return { results: [] };
   const { employee, business, now } = context;
+  const policy = getHoursPolicy(employee, business);
 
   return runWithEmployeeLock(context, employee.id, async (transaction) => {
     const state = await loadSyncState(transaction, context, batch);
@@ -84,16 +85,21 @@ export async function syncClockEvents(
 
     const newEvents = buildNewEvents(context, batch, state);
     const newAcceptedEvents = filterAcceptedEvents(newEvents, employee.id);
+    const storedAcceptedEvents = filterAcceptedEvents(state.storedEvents, employee.id);
+    const { corrections, shifts } = state;
     const autoBreakEvents = listDueAutoBreakEvents({
-      storedEvents: filterAcceptedEvents(state.storedEvents, employee.id),
+      storedEvents: storedAcceptedEvents,
       newEvents: newAcceptedEvents,
-      corrections: state.corrections,
-      policy: getHoursPolicy(employee, business),
+      corrections,
+      policy,
       createId: randomUUID,
     });
 
     await insertClockEvents(transaction, [...newEvents, ...autoBreakEvents], now);
-    await recalculateTimesheets(transaction, business.timezone, newAcceptedEvents);
+    const acceptedEvents = [...storedAcceptedEvents, ...newAcceptedEvents, ...autoBreakEvents];
+    await saveTimesheets(transaction, newAcceptedEvents, [
+      { employeeId: employee.id, acceptedEvents, corrections, shifts, policy },
+    ]);
 
     const eventsById = keyBy([...state.storedEvents, ...newEvents], (event) => event.id);
     return {

@@ -1,5 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { type CorrectionEffect, includeAdjacentDates } from '@shiftlark/domain/hours/correction';
+import { includeAdjacentDates } from '@shiftlark/domain/hours/correction';
+import type { TimesheetSources } from '@shiftlark/domain/hours/timesheet';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
 import type { ShiftWithWorkSite } from '@shiftlark/domain/workSite';
 import { and, between, desc, eq, gt, lt, lte, or, type SQL, sql } from 'drizzle-orm';
@@ -14,17 +15,16 @@ import type { EmployeeContext } from '../context';
 import {
   ACCEPTED_EVENT_CONDITION,
   buildShiftOverlapCondition,
-  selectCorrectionList,
+  selectCorrectionsAndShifts,
   selectEventList,
 } from '../timesheets/timesheetSources';
 import { SHIFT_WORK_SITE_CONDITION, WORK_SITE_JSON } from '../workSites/workSiteService';
 
-/** The stored rows that a batch is evaluated against. Their count does not grow with history. */
-export interface SyncState {
+/** The stored rows that a batch and its timesheets depend on. Their count does not grow with history. */
+export interface SyncState extends Pick<TimesheetSources, 'corrections' | 'shifts'> {
   /** The caller's accepted events around the batch, and any event whose id the batch contains. */
   storedEvents: ClockEvent[];
   ownShifts: (ShiftWithWorkSite & Pick<ShiftRow, 'status'>)[];
-  corrections: CorrectionEffect[];
 }
 
 const FIRST_AT = sql.placeholder('firstAt');
@@ -108,12 +108,10 @@ function selectOwnShifts(database: Database): SQL<SyncState['ownShifts']> {
 const selectSyncState = defineListsQuery('select_clock_sync_state', (database) => ({
   storedEvents: selectStoredEvents(database),
   ownShifts: selectOwnShifts(database),
-  corrections: selectCorrectionList(
-    database,
-    sql.placeholder('employeeId'),
-    selectPreviousEventDate(database),
-    LAST_DATE,
-  ),
+  ...selectCorrectionsAndShifts(database, sql.placeholder('employeeId'), {
+    from: selectPreviousEventDate(database),
+    to: sql`${LAST_DATE}::date`,
+  }),
 }));
 
 /** `events` must not be empty. */

@@ -89,10 +89,7 @@ export async function recountClockEvents(
         rejectionReason: null,
       });
     await insertClockEvents(transaction, [...closingEvents, ...plan.autoBreakEvents], context.now);
-    await recalculateTimesheets(transaction, context.business.timezone, [
-      ...countedEvents,
-      ...closingEvents,
-    ]);
+    await recalculateTimesheets(transaction, [...countedEvents, ...closingEvents]);
 
     for (const recordId of uniq(countedEvents.map((event) => event.shiftOnEventId))) {
       await writeAuditEntry(transaction, context, {

@@ -101,7 +101,7 @@ export async function submitCorrection(
     if (employeeId !== employee.id)
       return recordDecision(transaction, context, correctionKind, request, { status: 'approved' });
 
-    await recalculateTimesheetsAround(transaction, timezone, request);
+    await recalculateTimesheetsAround(transaction, request);
     await notifyManagers(transaction, context, request.id, {
       title: 'Correction to review',
       body: `${formatFullName(employee)} asked to correct ${formatNotificationDate(input.date)}.`,
@@ -119,7 +119,7 @@ async function insertResultingEvents(
 ): Promise<void> {
   const { employeeId, date, correctedStart } = correction;
   const ranges = [{ employeeId, from: date, to: date }];
-  const events = (await loadTimesheetSources(transaction, business.timezone, ranges)).flatMap(
+  const events = (await loadTimesheetSources(transaction, ranges)).flatMap(
     ({ acceptedEvents, ...sources }) =>
       correctedStart
         ? listDueAutoBreakEvents({
@@ -194,7 +194,7 @@ export const correctionKind: RequestKind<Correction, EmployeeContext> = {
       await insertResultingEvents(transaction, context, correction);
       if (!correction.correctedStart) await markEventsReviewed(transaction, correction);
     }
-    await recalculateTimesheetsAround(transaction, timezone, correction);
+    await recalculateTimesheetsAround(transaction, correction);
     return correction;
   },
 

@@ -95,23 +95,25 @@ export async function listReviewItems(
   { cursor }: PageQuery,
 ): Promise<Page<ReviewItem>> {
   const { condition } = await getReviewScope(context);
-  const rows = await context.database
+  const page = context.database
     .selectDistinctOn([reviewDate, employees.id], {
       employeeId: employees.id,
       firstName: employees.firstName,
       lastName: employees.lastName,
-      date: reviewDate,
-      timesheet: timesheets,
+      date: reviewDate.as('review_date'),
     })
     .from(selectReviewDates(context.now))
     .innerJoin(employees, eq(employees.id, reviewEmployeeId))
-    .leftJoin(
-      timesheets,
-      and(eq(timesheets.employeeId, employees.id), eq(timesheets.date, reviewDate)),
-    )
     .where(and(condition, reviewItemKeyset.buildCursorCondition(cursor)))
     .orderBy(...reviewItemKeyset.orderBy)
-    .limit(reviewItemKeyset.limit);
+    .limit(reviewItemKeyset.limit)
+    .as('page');
+  const { employeeId, firstName, lastName, date } = page;
+  const rows = await context.database
+    .select({ employeeId, firstName, lastName, date, timesheet: timesheets })
+    .from(page)
+    .leftJoin(timesheets, and(eq(timesheets.employeeId, employeeId), eq(timesheets.date, date)))
+    .orderBy(sql`${date}`, employeeId);
   return reviewItemKeyset.buildPage(await addReviewReasons(context, rows));
 }
 
@@ -162,6 +164,6 @@ export async function decideReviewItem(
         recordId,
       });
     }
-    await recalculateTimesheetsAround(transaction, context.business.timezone, { employeeId, date });
+    await recalculateTimesheetsAround(transaction, { employeeId, date });
   });
 }

@@ -57,7 +57,7 @@ function findAffectedTimesheets(
  */
 export async function refreshTimesheetsForShifts(
   transaction: Database,
-  { business, now }: { business: { timezone: string }; now: Date },
+  { now }: { now: Date },
   changedShifts: ShiftTimes[],
 ): Promise<void> {
   const findKeys = (): Promise<TimesheetKey[]> =>
@@ -72,5 +72,5 @@ export async function refreshTimesheetsForShifts(
   const lockedIds = new Set(employeeIds);
   const keys = (await findKeys()).filter(({ employeeId }) => lockedIds.has(employeeId));
   for (const keyChunk of chunk(keys, TIMESHEETS_PER_RECALCULATION))
-    await recalculateTimesheets(transaction, business.timezone, keyChunk);
+    await recalculateTimesheets(transaction, keyChunk);
 }

@@ -9,7 +9,7 @@ import {
 } from '@shiftlark/domain/schemas/timesheet';
 import { and, between, eq, sql } from 'drizzle-orm';
 
-import { definePagedQuery } from '../../data/database';
+import { definePagedQuery, definePreparedQuery } from '../../data/database';
 import { employees } from '../../models/employees';
 import { timesheets } from '../../models/timesheets';
 import { getAccessibleEmployee } from '../access/managerScope';
@@ -53,20 +53,35 @@ export async function listTimesheets(
   );
 }
 
+const selectRoster = definePreparedQuery((database) =>
+  database
+    .select({
+      shifts: selectRosteredShiftList(database, employees.id, {
+        start: sql.placeholder('start'),
+        end: sql.placeholder('end'),
+      }),
+      leavePeriods: selectLeavePeriods(database, {
+        from: sql.placeholder('from'),
+        to: sql.placeholder('to'),
+      }),
+    })
+    .from(employees)
+    .where(eq(employees.id, sql.placeholder('employeeId')))
+    .prepare('select_roster'),
+);
+
 export async function listRosteredShifts(
   context: EmployeeContext,
   query: EmployeeRangeQuery,
 ): Promise<Page<RosteredShift>> {
   const employee = await getAccessibleEmployee(context, query.employeeId);
-  const { database } = context;
   const { timezone } = context.business;
-  const rosters = await database
-    .select({
-      shifts: selectRosteredShiftList(database, employees.id, toInstantRange(query, timezone)),
-      leavePeriods: selectLeavePeriods(database, query),
-    })
-    .from(employees)
-    .where(eq(employees.id, employee.id));
+  const rosters = await selectRoster(context.database).execute({
+    from: query.from,
+    to: query.to,
+    ...toInstantRange(query, timezone),
+    employeeId: employee.id,
+  });
   const items = rosters.flatMap(({ shifts, leavePeriods }) =>
     shifts.map((shift) => ({
       ...shift,

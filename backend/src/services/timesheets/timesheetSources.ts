@@ -1,5 +1,4 @@
-import { addCalendarDays, type DateRange, toInstantRange } from '@shiftlark/domain/businessDate';
-import { includeAdjacentDates } from '@shiftlark/domain/hours/correction';
+import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { TimesheetSources } from '@shiftlark/domain/hours/timesheet';
 import { hoursSettingsSchema } from '@shiftlark/domain/schemas/business';
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
@@ -103,7 +102,7 @@ export function selectEventList(database: Database, condition?: SQL): SQL<ClockE
 }
 
 /** Selects the corrections of `employeeId` between two dates, oldest first. */
-export function selectCorrectionList(
+function selectCorrectionList(
   database: Database,
   employeeId: SQLWrapper,
   from: SQLWrapper,
@@ -132,6 +131,28 @@ export function selectCorrectionList(
   );
 }
 
+function toUtcMidnight(date: SQL, offsetDays: number): SQL {
+  return sql`((${date} + ${offsetDays}::int)::timestamp at time zone 'UTC')`;
+}
+
+/**
+ * Selects the corrections and shifts that the timesheets of `employeeId` between two dates depend on.
+ * The shifts' range covers the adjacent dates in any time zone.
+ */
+export function selectCorrectionsAndShifts(
+  database: Database,
+  employeeId: SQLWrapper,
+  { from, to }: Record<keyof DateRange, SQL>,
+): { corrections: SQL<TimesheetSources['corrections']>; shifts: SQL<RosteredShift[]> } {
+  return {
+    corrections: selectCorrectionList(database, employeeId, sql`${from} - 1`, sql`${to} + 1`),
+    shifts: selectRosteredShiftList(database, employeeId, {
+      start: toUtcMidnight(from, -2),
+      end: toUtcMidnight(to, MAX_WORK_PERIOD_DAYS + 3),
+    }),
+  };
+}
+
 function selectPolicy(database: Database, employeeId: SQL): SQL<TimesheetSources['policy']> {
   const settings = pick(businesses, hoursSettingsSchema.keyof().options);
   return sql`${database
@@ -157,16 +178,12 @@ const selectTimesheetSources = definePreparedQuery((database) => {
           between(clockEvents.date, from, to),
         ),
       ),
-      corrections: selectCorrectionList(database, employeeId, sql`${from} - 1`, sql`${to} + 1`),
-      shifts: selectRosteredShiftList(database, employeeId, {
-        start: sql`scope.start`,
-        end: sql`scope."end"`,
-      }),
+      ...selectCorrectionsAndShifts(database, employeeId, { from, to }),
       policy: selectPolicy(database, employeeId),
     })
     .from(
       sql`jsonb_to_recordset(${sql.placeholder('scopesJson')})
-        as scope("employeeId" uuid, "from" date, "to" date, start timestamptz, "end" timestamptz)`,
+        as scope("employeeId" uuid, "from" date, "to" date)`,
     )
     .prepare('select_timesheet_sources');
 });
@@ -179,12 +196,7 @@ export interface EmployeeSources extends TimesheetSources {
 /** Loads, in one statement, everything that the timesheets of each employee's date range depend on. */
 export function loadTimesheetSources(
   database: Database,
-  timezone: string,
   ranges: (DateRange & { employeeId: string })[],
 ): Promise<EmployeeSources[]> {
-  const scopes = ranges.map((range) => {
-    const rosterRange = { ...range, to: addCalendarDays(range.to, MAX_WORK_PERIOD_DAYS) };
-    return { ...range, ...toInstantRange(includeAdjacentDates(rosterRange), timezone) };
-  });
-  return selectTimesheetSources(database).execute({ scopesJson: JSON.stringify(scopes) });
+  return selectTimesheetSources(database).execute({ scopesJson: JSON.stringify(ranges) });
 }

@@ -110,40 +110,50 @@ async function prepareRows(
   }));
 }
 
-/**
- * The only writer of a timesheet's totals. A date has a timesheet while it has an accepted event, or a
- * pending or approved correction. `transaction` must hold the lock of each employee in `keys`.
- */
-export async function recalculateTimesheets(
-  transaction: Database,
-  timezone: string,
-  keys: TimesheetKey[],
-): Promise<void> {
-  if (keys.length === 0) return;
-  const datesByEmployeeId = mapValues(
+/** Each employee's dates are distinct and sorted. */
+function groupDatesByEmployeeId(keys: TimesheetKey[]): Record<string, string[]> {
+  return mapValues(
     groupBy(keys, (key) => key.employeeId),
     (employeeKeys) => uniq(employeeKeys.map((key) => key.date)).toSorted(),
   );
-  const ranges = Object.entries(datesByEmployeeId).flatMap(([employeeId, dates]) => {
-    const [from, to] = [dates.at(0), dates.at(-1)];
-    return from && to ? { employeeId, from, to } : [];
-  });
+}
 
+/**
+ * The only writer of a timesheet's totals. A date has a timesheet while it has an accepted event, or a
+ * pending or approved correction. `employeeSources` must be read under the lock of each employee in `keys`.
+ */
+export async function saveTimesheets(
+  transaction: Database,
+  keys: TimesheetKey[],
+  employeeSources: EmployeeSources[],
+): Promise<void> {
+  const datesByEmployeeId = groupDatesByEmployeeId(keys);
   const rows: TimesheetRow[] = [];
-  for (const sources of await loadTimesheetSources(transaction, timezone, ranges))
+  for (const sources of employeeSources)
     rows.push(
       ...(await prepareRows(transaction, sources, datesByEmployeeId[sources.employeeId] ?? [])),
     );
   await upsertTimesheets(transaction).execute({ rowsJson: JSON.stringify(rows) });
 }
 
+/** `transaction` must hold the lock of each employee in `keys`. */
+export async function recalculateTimesheets(
+  transaction: Database,
+  keys: TimesheetKey[],
+): Promise<void> {
+  const ranges = Object.entries(groupDatesByEmployeeId(keys)).flatMap(([employeeId, dates]) => {
+    const [from, to] = [dates.at(0), dates.at(-1)];
+    return from && to ? { employeeId, from, to } : [];
+  });
+  await saveTimesheets(transaction, keys, await loadTimesheetSources(transaction, ranges));
+}
+
 /** Recalculates `date` and its adjacent dates, whose work periods a correction can overlap. */
 export function recalculateTimesheetsAround(
   transaction: Database,
-  timezone: string,
   { employeeId, date }: TimesheetKey,
 ): Promise<void> {
   const dates = listDates(includeAdjacentDates({ from: date, to: date }));
   const keys = dates.map((nearbyDate) => ({ employeeId, date: nearbyDate }));
-  return recalculateTimesheets(transaction, timezone, keys);
+  return recalculateTimesheets(transaction, keys);
 }
