@@ -78,17 +78,18 @@ export async function renewSession(
 
 /** Returns the caller's context, or undefined when `claims` have expired or were revoked. */
 export async function authenticateEmployee(
-  context: RequestContext,
+  { database, now }: RequestContext,
   claims: TokenClaims,
 ): Promise<EmployeeContext | undefined> {
-  if (claims.exp <= getUnixTime(context.now)) return undefined;
-  const [session] = await selectSession(context.database).execute({ sessionId: claims.sid });
+  if (claims.exp <= getUnixTime(now)) return undefined;
+  const [session] = await selectSession(database).execute({ sessionId: claims.sid });
   if (!session) return undefined;
 
   const { employee, business } = session;
-  const caller = buildEmployeeCaller(employee, business, context.now);
+  const caller = buildEmployeeCaller(employee, business, now);
   return {
-    ...context,
+    database,
+    now,
     business,
     caller,
     employee: { ...employee, role: caller.kind },

@@ -2,6 +2,7 @@ import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clo
 import type { EmployeeRangeQuery, Page } from '@shiftlark/domain/schemas/common';
 import { isOffSite } from '@shiftlark/domain/workSite';
 import { and, between, desc, eq, gte, max, sql } from 'drizzle-orm';
+import type { PgInsertBase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 import { selectJsonRows } from '../../data/bulkQueries';
 import { type Database, definePagedQuery, definePreparedQuery } from '../../data/database';
@@ -101,18 +102,16 @@ export async function listRejectedClockEvents({
   return { items: await findUnresolvedRejections(database, employee.id), nextCursor: null };
 }
 
-const insertEventRows = definePreparedQuery((database) =>
-  database
+/** Inserts the `eventsJson` placeholder, whose value comes from `serializeEventRows`. */
+export function buildEventInsert(
+  database: Database,
+): PgInsertBase<typeof clockEvents, PgQueryResultHKT> {
+  return database
     .insert(clockEvents)
-    .select(selectJsonRows(clockEvents, sql.placeholder('rowsJson')))
-    .prepare('insert_clock_events'),
-);
+    .select(selectJsonRows(clockEvents, sql.placeholder('eventsJson')));
+}
 
-export async function insertClockEvents(
-  transaction: Database,
-  events: ClockEvent[],
-  receivedAt: Date,
-): Promise<void> {
+export function serializeEventRows(events: ClockEvent[], receivedAt: Date): string {
   const rows = events.map((event) => ({
     isManualEntry: false,
     maxPaidBreakMinutes: 0,
@@ -121,5 +120,14 @@ export async function insertClockEvents(
     receivedAt: receivedAt.toISOString(),
     isExported: false,
   }));
-  await insertEventRows(transaction).execute({ rowsJson: JSON.stringify(rows) });
+  return JSON.stringify(rows);
+}
+
+export async function insertClockEvents(
+  transaction: Database,
+  events: ClockEvent[],
+  receivedAt: Date,
+): Promise<void> {
+  const eventsJson = serializeEventRows(events, receivedAt);
+  await buildEventInsert(transaction).execute({ eventsJson });
 }

@@ -11,14 +11,20 @@ import {
   type SyncResult,
 } from '@shiftlark/domain/schemas/clockEvent';
 import { findWorkSite } from '@shiftlark/domain/workSite';
-import { differenceBy, keyBy, uniqBy } from 'es-toolkit';
+import { differenceBy, uniq, uniqBy } from 'es-toolkit';
 
+import { definePreparedQuery } from '../../data/database';
 import type { EmployeeContext } from '../context';
 import { ConflictError } from '../errors';
 import { runWithEmployeeLock } from '../locks';
-import { saveTimesheets } from '../timesheets/timesheetWrites';
-import { insertClockEvents } from './clockEventService';
+import { buildTimesheetUpsert, calculateTimesheetRows } from '../timesheets/timesheetWrites';
+import { buildEventInsert, serializeEventRows } from './clockEventService';
 import { loadSyncState, type SyncState } from './clockSyncState';
+
+const writeEventsAndTimesheets = definePreparedQuery((database) => {
+  const insertedEvents = database.$with('inserted_events').as(buildEventInsert(database));
+  return buildTimesheetUpsert(database.with(insertedEvents)).prepare('write_events_and_timesheets');
+});
 
 function filterAcceptedEvents(events: ClockEvent[], employeeId: string): ClockEvent[] {
   return events.filter((event) => event.employeeId === employeeId && event.syncState === 'synced');
@@ -94,16 +100,22 @@ export async function syncClockEvents(
       policy,
       createId: randomUUID,
     });
-
-    await insertClockEvents(transaction, [...newEvents, ...autoBreakEvents], now);
     const acceptedEvents = [...storedAcceptedEvents, ...newAcceptedEvents, ...autoBreakEvents];
-    await saveTimesheets(transaction, newAcceptedEvents, [
+    const timesheetRows = calculateTimesheetRows(
       { employeeId: employee.id, acceptedEvents, corrections, shifts, policy },
-    ]);
+      uniq(newAcceptedEvents.map((event) => event.date)),
+    );
 
-    const eventsById = keyBy([...state.storedEvents, ...newEvents], (event) => event.id);
+    await writeEventsAndTimesheets(transaction).execute({
+      eventsJson: serializeEventRows([...newEvents, ...autoBreakEvents], now),
+      timesheetsJson: JSON.stringify(timesheetRows),
+    });
+
+    const eventsById = new Map(
+      [...state.storedEvents, ...newEvents].map((event) => [event.id, event]),
+    );
     return {
-      results: batch.events.map(({ id }) => buildSyncResult(id, eventsById[id], employee.id)),
+      results: batch.events.map(({ id }) => buildSyncResult(id, eventsById.get(id), employee.id)),
     };
   });
 }

@@ -5,6 +5,7 @@ import { includeAdjacentDates, isActiveCorrection } from '@shiftlark/domain/hour
 import { calculateTimesheet } from '@shiftlark/domain/hours/timesheet';
 import { MISSED_PRESS_REASONS, type TimesheetTotals } from '@shiftlark/domain/schemas/timesheet';
 import { and, eq, notExists, sql } from 'drizzle-orm';
+import type { PgInsert } from 'drizzle-orm/pg-core';
 import { groupBy, mapValues, partition, uniq } from 'es-toolkit';
 
 import {
@@ -12,7 +13,7 @@ import {
   buildUpsertAssignments,
   selectJsonRows,
 } from '../../data/bulkQueries';
-import { type Database, definePreparedQuery } from '../../data/database';
+import type { Database } from '../../data/database';
 import { timesheetRevisions } from '../../models/timesheetRevisions';
 import {
   buildUnchangedHoursCondition,
@@ -42,10 +43,13 @@ const REASONS_OF_EXPORTED_HOURS = sql`array(
   select reason from unnest(excluded.review_reasons) as reason
   where reason <> all(${sql.param(MISSED_PRESS_REASONS)}))`;
 
-const upsertTimesheets = definePreparedQuery((database) =>
-  database
+/** The only writer of totals. Its `timesheetsJson` placeholder holds rows from `calculateTimesheetRows`. */
+export function buildTimesheetUpsert(
+  database: Pick<Database, 'insert'>,
+): PgInsert<typeof timesheets> {
+  return database
     .insert(timesheets)
-    .select(selectJsonRows(timesheets, sql.placeholder('rowsJson')))
+    .select(selectJsonRows(timesheets, sql.placeholder('timesheetsJson')))
     .onConflictDoUpdate({
       target: [timesheets.employeeId, timesheets.date],
       set: {
@@ -60,8 +64,19 @@ const upsertTimesheets = definePreparedQuery((database) =>
         status: sql`case when ${STILL_EXPORTED_CONDITION} then 'exported' else excluded.status end`,
       },
     })
-    .prepare('upsert_timesheets'),
-);
+    .$dynamic();
+}
+
+/** `sources` must have every accepted event of `dates`. */
+export function calculateTimesheetRows(sources: EmployeeSources, dates: string[]): TimesheetRow[] {
+  const eventsByDate = groupBy(sources.acceptedEvents, (event) => event.date);
+  return dates.map((date) => ({
+    id: randomUUID(),
+    employeeId: sources.employeeId,
+    date,
+    ...calculateTimesheet(eventsByDate[date] ?? [], { date, ...sources }),
+  }));
+}
 
 /** Deletes the timesheets of `dates` that were never exported, and returns the dates of the others. */
 async function deleteUnexportedTimesheets(
@@ -93,59 +108,38 @@ async function prepareRows(
   dates: string[],
 ): Promise<TimesheetRow[]> {
   const { employeeId, acceptedEvents, corrections } = sources;
-  const eventsByDate = groupBy(acceptedEvents, (event) => event.date);
-  const correctedDates = corrections.filter(isActiveCorrection).map(({ date }) => date);
-  const [workedDates, emptyDates] = partition(
-    dates,
-    (date) => date in eventsByDate || correctedDates.includes(date),
-  );
+  const records = [...acceptedEvents, ...corrections.filter(isActiveCorrection)];
+  const recordDates = new Set(records.map(({ date }) => date));
+  const [workedDates, emptyDates] = partition(dates, (date) => recordDates.has(date));
 
   // An exported timesheet stays, with zero totals, so that the next export reverses its hours.
   const exportedEmptyDates = await deleteUnexportedTimesheets(transaction, employeeId, emptyDates);
-  return [...workedDates, ...exportedEmptyDates].map((date) => ({
-    ...calculateTimesheet(eventsByDate[date] ?? [], { ...sources, date }),
-    id: randomUUID(),
-    employeeId,
-    date,
-  }));
-}
-
-/** Each employee's dates are distinct and sorted. */
-function groupDatesByEmployeeId(keys: TimesheetKey[]): Record<string, string[]> {
-  return mapValues(
-    groupBy(keys, (key) => key.employeeId),
-    (employeeKeys) => uniq(employeeKeys.map((key) => key.date)).toSorted(),
-  );
+  return calculateTimesheetRows(sources, [...workedDates, ...exportedEmptyDates]);
 }
 
 /**
- * The only writer of a timesheet's totals. A date has a timesheet while it has an accepted event, or a
- * pending or approved correction. `employeeSources` must be read under the lock of each employee in `keys`.
+ * A date has a timesheet while it has an accepted event, or a pending or approved correction.
+ * `transaction` must hold the lock of each employee in `keys`.
  */
-export async function saveTimesheets(
-  transaction: Database,
-  keys: TimesheetKey[],
-  employeeSources: EmployeeSources[],
-): Promise<void> {
-  const datesByEmployeeId = groupDatesByEmployeeId(keys);
-  const rows: TimesheetRow[] = [];
-  for (const sources of employeeSources)
-    rows.push(
-      ...(await prepareRows(transaction, sources, datesByEmployeeId[sources.employeeId] ?? [])),
-    );
-  await upsertTimesheets(transaction).execute({ rowsJson: JSON.stringify(rows) });
-}
-
-/** `transaction` must hold the lock of each employee in `keys`. */
 export async function recalculateTimesheets(
   transaction: Database,
   keys: TimesheetKey[],
 ): Promise<void> {
-  const ranges = Object.entries(groupDatesByEmployeeId(keys)).flatMap(([employeeId, dates]) => {
+  const datesByEmployeeId = mapValues(
+    groupBy(keys, (key) => key.employeeId),
+    (employeeKeys) => uniq(employeeKeys.map((key) => key.date)).toSorted(),
+  );
+  const ranges = Object.entries(datesByEmployeeId).flatMap(([employeeId, dates]) => {
     const [from, to] = [dates.at(0), dates.at(-1)];
     return from && to ? { employeeId, from, to } : [];
   });
-  await saveTimesheets(transaction, keys, await loadTimesheetSources(transaction, ranges));
+
+  const rows: TimesheetRow[] = [];
+  for (const sources of await loadTimesheetSources(transaction, ranges))
+    rows.push(
+      ...(await prepareRows(transaction, sources, datesByEmployeeId[sources.employeeId] ?? [])),
+    );
+  await buildTimesheetUpsert(transaction).execute({ timesheetsJson: JSON.stringify(rows) });
 }
 
 /** Recalculates `date` and its adjacent dates, whose work periods a correction can overlap. */
