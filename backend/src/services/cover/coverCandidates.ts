@@ -64,21 +64,23 @@ function buildUnoccupiedCondition(
   );
 }
 
-function buildWorkedRoleCondition({ database, business, now }: EmployeeContext, shift: Shift): SQL {
+function buildWorkedRoleCondition({ database, now }: EmployeeContext, shift: Shift): SQL {
   const start = subWeeks(now, ROLE_HISTORY_WEEK_COUNT).toISOString();
-  const employeeIds = database
-    .select({ id: shifts.employeeId })
+  // Unlike `exists`, a scalar subquery always reads only a candidate's shifts, up to the first match.
+  const workedShiftId = database
+    .select({ id: shifts.id })
     .from(shifts)
     .where(
       and(
-        eq(shifts.businessId, business.id),
+        eq(shifts.employeeId, employees.id),
         eq(shifts.status, 'rostered'),
         not(shifts.isCoverNeeded),
         buildIntervalCondition(shifts.start, { start, end: now.toISOString() }),
         sql`lower(${shifts.role}) = lower(${shift.role})`,
       ),
-    );
-  return inArray(employees.id, employeeIds);
+    )
+    .limit(1);
+  return sql`${workedShiftId} is not null`;
 }
 
 function selectUnoccupiedCandidates(
