@@ -114,7 +114,7 @@ export async function submitCorrection(
 /** Stores the clock off of a replaced open work period, or the default break that an earlier start makes due. */
 async function insertResultingEvents(
   transaction: Database,
-  { business, now }: EmployeeContext,
+  { now }: EmployeeContext,
   correction: Correction,
 ): Promise<void> {
   const { employeeId, date, correctedStart } = correction;
