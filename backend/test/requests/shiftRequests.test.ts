@@ -181,3 +181,14 @@ describe('POST /shift-requests/:id/withdrawal', () => {
     expect((await withdrawRequest(colleague, request)).status).toBe(404);
   });
 });
+
+describe('the approval of a shift request', () => {
+  it('is rejected while its employee is suspended', async ({ connector, manager, employee }) => {
+    const request = await requestShift(employee, await publishAvailableShift(employee));
+    await manager.put(`/staff/${employee.id}/suspension`, { isSuspended: true });
+
+    const response = await sendConnectorDecision(connector, request, 'approved');
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'account_suspended' } });
+  });
+});

@@ -11,6 +11,7 @@ const SKIP_REASONS_BY_ERROR_CODE: Record<string, string> = {
   shift_unavailable: 'the shift has been filled or cancelled, or has started',
   shift_overlap: 'the employee has another shift at that time',
   employment_ended: "it is after the employee's End date",
+  account_suspended: "the employee's access is suspended",
 };
 
 const SKIP_REASONS_BY_END_REASON: Record<RequestEndReason, string> = {

@@ -87,6 +87,7 @@ export function useDecideShiftRequest(
       shift_unavailable: 'Shift no longer available',
       shift_overlap: `${firstName} already has a shift at that time.`,
       employment_ended: `This shift is after ${firstName}’s last day.`,
+      account_suspended: `${firstName}’s access is suspended.`,
       own_request: 'Another manager has to decide your own request.',
       wrong_decider: 'Only the office can decide this request now.',
     },

@@ -85,6 +85,8 @@ export async function assertShiftAssignable(
 ): Promise<void> {
   if (!isShiftOpen(shift, now))
     throw new ConflictError('shift_unavailable', 'Shift no longer available');
+  if (employee.isSuspended)
+    throw new ConflictError('account_suspended', `Employee ${employee.id} is suspended`);
 
   const date = toBusinessDate(shift.start, business.timezone);
   if (!isEmployedOn(employee, date)) {
