@@ -1,13 +1,14 @@
 import { mergeClockEvents } from '@shiftlark/domain/clock/clockState';
 import { type ClockEvent, clockEventSchema } from '@shiftlark/domain/schemas/clockEvent';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
 import { useSession } from '../contexts/SessionContext';
-import { fetchLatestClockEvents } from '../services/clock/clockSync';
+import { fetchLatestClockEvents, refetchOutdatedClockEvents } from '../services/clock/clockSync';
 import { LOCAL_QUERY_OPTIONS } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
+import { useObservableValue } from './useObservableValue';
 
 export function useLocalClockEvents(): UseQueryResult<ClockEvent[]> {
   const { clockQueue } = useSession();
@@ -30,6 +31,15 @@ function useLatestClockEvents(): UseQueryResult<ClockEvent[]> {
     queryKey: queryKeys.latestEvents,
     queryFn: () => fetchLatestClockEvents(api, clockQueue, syncEngine),
   });
+}
+
+/** Checks the cached server events at start-up and on returning to the foreground. */
+export function useOutdatedClockEventsRefetch(): void {
+  const { clockQueue, queryClient, reportError, services } = useSession();
+  const isForeground = useObservableValue(services.isForeground);
+  useEffect(() => {
+    if (isForeground) refetchOutdatedClockEvents(clockQueue, queryClient).catch(reportError);
+  }, [clockQueue, isForeground, queryClient, reportError]);
 }
 
 /** False from sign-in until the server's events arrive, which each poll retries, or an event is queued. */

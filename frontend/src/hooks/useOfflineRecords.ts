@@ -1,3 +1,4 @@
+import { useOutdatedClockEventsRefetch } from './useClockEvents';
 import { useLatestDetailChange } from './useDetailChanges';
 import { useLeaveBalances, useLeaveRequests } from './useLeave';
 import { useMessageThreads } from './useMessages';
@@ -12,6 +13,7 @@ const POLL_INTERVAL_MS = 10_000;
 /** Keeps what an employee can read offline downloaded and current, whichever screens they open. */
 export function useOfflineRecords(): void {
   useUpdatePolling(POLL_INTERVAL_MS);
+  useOutdatedClockEventsRefetch();
   useShiftsWithWorkSites();
   useRecentTimesheetRecords();
   useLeaveRequests();

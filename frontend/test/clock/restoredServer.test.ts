@@ -4,7 +4,12 @@ import {
   toTestInstant,
 } from '@shiftlark/domain/testing/clockEventBuilders';
 
-import { pressButton, selectAccountMenuItem, submitSignIn } from '../support/actions';
+import {
+  pressButton,
+  selectAccountMenuItem,
+  submitSignIn,
+  waitForCacheWrite,
+} from '../support/actions';
 import { renderSignedInApp, restartApp } from '../support/testPhone';
 
 describe('sync after a server restore from backup', () => {
@@ -39,6 +44,21 @@ describe('sync after a server restore from backup', () => {
     expect(phone.serverClockEvents).toMatchObject(
       expectedIds.map((id) => ({ id, syncState: 'synced' })),
     );
+  });
+
+  it('resends a missing event that synced after the last download', async () => {
+    const phone = await renderSignedInApp();
+    await pressEachMinute(['Clock on']);
+    phone.server.interceptOnce('GET /me/updates', () => {
+      throw new Error('Connection dropped');
+    });
+    await pressEachMinute(['Clock off']);
+    await waitForCacheWrite();
+    phone.serverClockEvents.length = 1;
+
+    await restartApp(phone);
+
+    expect(phone.serverClockEvents).toMatchObject([{ kind: 'shift_on' }, { kind: 'shift_off' }]);
   });
 
   it('resends a missing event when the server has a later rejected event', async () => {

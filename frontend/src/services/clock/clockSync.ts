@@ -23,6 +23,10 @@ import type { SessionStorage } from '../session/SessionStorage';
 import type { SyncEngine } from '../SyncEngine';
 import type { ClockQueue } from './ClockQueue';
 
+function isAfterAcceptedEvents(event: ClockEvent, serverEvents: ClockEvent[]): boolean {
+  return serverEvents.every(({ syncState, at }) => syncState !== 'synced' || at < event.at);
+}
+
 /**
  * Fetches the server's latest work period. If that precedes an event that the server has accepted from
  * this phone, the server was restored from a backup, and a sync resends the missing events.
@@ -35,12 +39,25 @@ export async function fetchLatestClockEvents(
   // Read first, because the response may predate an event that syncs during the request.
   const lastSyncedEvent = await clockQueue.findLastSyncedEvent();
   const serverEvents = await api.getAllItems('/clock-events/latest', clockEventSchema);
-  const acceptedEvents = serverEvents.filter((event) => event.syncState === 'synced');
-  if (lastSyncedEvent && acceptedEvents.every((event) => event.at < lastSyncedEvent.at)) {
+  if (lastSyncedEvent && isAfterAcceptedEvents(lastSyncedEvent, serverEvents)) {
     await clockQueue.requeueWorkPeriod(lastSyncedEvent.shiftOnEventId);
     void syncEngine.requestSync();
   }
   return serverEvents;
+}
+
+/**
+ * Refetches the latest work period if it was downloaded before the last sync. A restore can return the
+ * server to the revision of that download, and no poll would then report a change.
+ */
+export async function refetchOutdatedClockEvents(
+  clockQueue: ClockQueue,
+  queryClient: QueryClient,
+): Promise<void> {
+  const lastSyncedEvent = await clockQueue.findLastSyncedEvent();
+  const cachedEvents = queryClient.getQueryData<ClockEvent[]>(queryKeys.latestEvents);
+  if (lastSyncedEvent && cachedEvents && isAfterAcceptedEvents(lastSyncedEvent, cachedEvents))
+    await queryClient.invalidateQueries({ queryKey: queryKeys.latestEvents });
 }
 
 interface ClockSyncDependencies {
