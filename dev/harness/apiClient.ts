@@ -1,5 +1,3 @@
-import { API_VERSION, API_VERSION_HEADER } from '@shiftlark/domain/apiVersion';
-
 export interface ApiResponse<Body> {
   status: number;
   headers: Headers;
@@ -11,15 +9,11 @@ type SendRequest = <Body = unknown>(path: string, body?: unknown) => Promise<Api
 export type ApiClient = Record<'get' | 'post' | 'put' | 'patch' | 'delete', SendRequest>;
 
 /** Creates a client that resolves with every response, whatever its status. */
-export function createApiClient(
-  apiUrl: string,
-  bearerToken?: string,
-  defaultHeaders: Record<string, string> = { [API_VERSION_HEADER]: API_VERSION },
-): ApiClient {
+export function createApiClient(apiUrl: string, bearerToken?: string): ApiClient {
   const createSender =
     (method: string): SendRequest =>
     async <Body>(path: string, body?: unknown) => {
-      const headers = new Headers(defaultHeaders);
+      const headers = new Headers();
       if (bearerToken) headers.set('authorization', `Bearer ${bearerToken}`);
       if (body !== undefined) headers.set('content-type', 'application/json');
 

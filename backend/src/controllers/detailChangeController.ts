@@ -8,7 +8,6 @@ import { requestParamsSchema } from '@shiftlark/domain/schemas/request';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { createVersion1Hook, toVersion1DetailChange } from '../http/version1Responses';
 import {
   detailChangeKind,
   listDetailChanges,
@@ -34,7 +33,6 @@ export function registerDetailChangeRoutes(api: Api): void {
       querystring: pageQuerySchema,
       response: { 200: createPageSchema(detailChangeSchema) },
     },
-    preSerialization: createVersion1Hook('items', toVersion1DetailChange),
     handler: (request) => listDetailChanges(request.employeeContext, request.query),
   });
 

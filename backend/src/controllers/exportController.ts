@@ -23,11 +23,6 @@ import { z } from 'zod';
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
 import { PUBLISH_BODY_LIMIT_BYTES } from '../http/limits';
-import {
-  createVersion1Hook,
-  toVersion1DetailChange,
-  toVersion1Exception,
-} from '../http/version1Responses';
 import { replaceConsumer } from '../services/exports/consumerService';
 import { listTimesheetExceptions } from '../services/exports/exceptionService';
 import { acknowledgeBatch, getOrCreateBatch } from '../services/exports/exportBatchService';
@@ -43,7 +38,6 @@ export function registerExportRoutes(api: Api): void {
       body: exportOptionsSchema.nullish(),
       response: { 200: exportBatchSchema, 204: z.undefined() },
     },
-    preSerialization: createVersion1Hook('detailChanges', toVersion1DetailChange),
     handler: async (request, reply) => {
       const batch = await getOrCreateBatch(request.businessContext, request.body ?? {});
       return batch ?? reply.code(204).send();
@@ -110,7 +104,6 @@ export function registerExportRoutes(api: Api): void {
       querystring: dateRangeQuerySchema,
       response: { 200: createPageSchema(timesheetExceptionSchema) },
     },
-    preSerialization: createVersion1Hook('items', toVersion1Exception),
     handler: (request) => listTimesheetExceptions(request.businessContext, request.query),
   });
 
@@ -122,7 +115,6 @@ export function registerExportRoutes(api: Api): void {
       body: requestLookupSchema,
       response: { 200: exportedRequestsSchema },
     },
-    preSerialization: createVersion1Hook('detailChanges', toVersion1DetailChange),
     handler: (request) => findRequests(request.businessContext, request.body.ids),
   });
 }

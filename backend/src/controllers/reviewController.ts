@@ -10,7 +10,6 @@ import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { createVersion1Hook, toVersion1ReviewItem } from '../http/version1Responses';
 import { previewRecount, recountClockEvents } from '../services/clock/recountService';
 import {
   countReviewItems,
@@ -26,7 +25,6 @@ export function registerReviewRoutes(api: Api): void {
       querystring: pageQuerySchema,
       response: { 200: createPageSchema(reviewItemSchema) },
     },
-    preSerialization: createVersion1Hook('items', toVersion1ReviewItem),
     handler: (request) => listReviewItems(request.employeeContext, request.query),
   });
 

@@ -11,7 +11,6 @@ import { teamMemberSchema } from '@shiftlark/domain/schemas/team';
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { createVersion1Hook, toVersion1TeamMember } from '../http/version1Responses';
 import { getAccessibleEmployee } from '../services/access/managerScope';
 import { listStaffLocations } from '../services/team/locationService';
 import { issueStaffActivationCode, listStaff } from '../services/team/staffService';
@@ -25,7 +24,6 @@ export function registerTeamRoutes(api: Api): void {
       querystring: pageQuerySchema,
       response: { 200: createPageSchema(teamMemberSchema) },
     },
-    preSerialization: createVersion1Hook('items', toVersion1TeamMember),
     handler: (request) => listTeamToday(request.employeeContext, request.query),
   });
 

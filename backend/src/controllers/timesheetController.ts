@@ -7,7 +7,6 @@ import {
 
 import type { Api } from '../http/api';
 import { access } from '../http/authorization';
-import { createVersion1Hook, toVersion1Timesheet } from '../http/version1Responses';
 import { getTimesheetRecords } from '../services/timesheets/timesheetRecordsService';
 import { listRosteredShifts, listTimesheets } from '../services/timesheets/timesheetService';
 
@@ -19,7 +18,6 @@ export function registerTimesheetRoutes(api: Api): void {
       querystring: employeeRangeQuerySchema,
       response: { 200: createPageSchema(timesheetSchema) },
     },
-    preSerialization: createVersion1Hook('items', toVersion1Timesheet),
     handler: (request) => listTimesheets(request.employeeContext, request.query),
   });
 

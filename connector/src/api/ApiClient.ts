@@ -1,4 +1,3 @@
-import { API_VERSION, API_VERSION_HEADER } from '@shiftlark/domain/apiVersion';
 import { createPageSchema } from '@shiftlark/domain/schemas/common';
 import { type ErrorResponse, errorResponseSchema } from '@shiftlark/domain/schemas/error';
 import { attempt } from 'es-toolkit/util';
@@ -73,7 +72,6 @@ export class ApiClient {
       const response = await fetch(apiUrl + path, {
         method,
         headers: {
-          [API_VERSION_HEADER]: API_VERSION,
           authorization: `Bearer ${connectorKey}`,
           ...(body && { 'content-type': 'application/json' }),
         },

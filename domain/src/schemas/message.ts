@@ -18,7 +18,7 @@ export const messageSchema = z.object({
   /** When a recipient first read the message. Null for a recipient who has not read it. */
   readAt: instantSchema.nullable(),
   /** Non-null for a recipient's copy of a group message. */
-  groupMessageId: idSchema.nullable().default(null),
+  groupMessageId: idSchema.nullable(),
 });
 export type Message = z.infer<typeof messageSchema>;
 

@@ -1,4 +1,3 @@
-import { API_VERSION, API_VERSION_HEADER } from '@shiftlark/domain/apiVersion';
 import { truncateToMinute } from '@shiftlark/domain/duration';
 import { SERVER_TIME_HEADER } from '@shiftlark/domain/schemas/clockEvent';
 import { createPageSchema, instantSchema, type Page } from '@shiftlark/domain/schemas/common';
@@ -108,10 +107,7 @@ export class ApiClient {
         ...config,
         baseURL: this.connection.apiUrl,
         adapter: this.connection.httpAdapter,
-        headers: {
-          [API_VERSION_HEADER]: API_VERSION,
-          ...(token && { Authorization: `Bearer ${token}` }),
-        },
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
         signal: abortController.signal,
         validateStatus: null,
       });
