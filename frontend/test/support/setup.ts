@@ -9,6 +9,8 @@ jest.mock(
 
 // React captures a stack trace for every element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
+// The preset wraps this in `jest.fn`, which would record each of React's millions of calls.
+performance.now = Date.now;
 
 // A console warning or error fails its test. A test that expects one mocks that console method.
 const consoleMessages = [];
