@@ -80,6 +80,15 @@ describe("a manager's Home", () => {
     expect(screen.getByText('Ben Taufa can’t work')).toBeOnTheScreen();
   });
 
+  it('removes an absence once its shift is covered', async () => {
+    const { server } = await renderManagerHome();
+
+    server.setItems('/absences', [{ ...ABSENCE, coveredBy: CANDIDATE }]);
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(screen.queryByText('Needs cover')).not.toBeOnTheScreen();
+  });
+
   it('removes an absence when its shift ends', async () => {
     await renderManagerHome();
 

@@ -166,6 +166,13 @@ describe('a tap', () => {
     },
     { target: { kind: 'timesheet', date: '2027-03-02' }, expectedTitle: 'Tuesday 2 March' },
     { target: { kind: 'my_details' }, expectedTitle: 'My details' },
+    {
+      target: { kind: 'available_shift', shiftId: randomUUID() },
+      expectedTitle: 'Available shift',
+    },
+    { target: { kind: 'posted_shifts' }, expectedTitle: 'Requests' },
+    { target: { kind: 'review_list' }, expectedTitle: 'Hours to review' },
+    { target: { kind: 'team_today' }, expectedTitle: 'Team today' },
   ])(
     'on the target $target.kind opens $expectedTitle, even without its record',
     async ({ target, expectedTitle }) => {
