@@ -1,6 +1,6 @@
 import type { Absence, AbsenceReason } from '@shiftlark/domain/schemas/absence';
 
-import { joinParts } from './roster';
+import { joinParts } from './joinParts';
 
 export const ABSENCE_REASON_LABELS: Record<AbsenceReason, string> = {
   sick: 'Sick or injured',

@@ -17,13 +17,9 @@ import { formatWeekdays } from '@shiftlark/domain/weekdays';
 import { formatCount } from './counts';
 import { formatDate, formatDateRange } from './dates';
 import { formatDuration } from './durations';
+import { joinParts } from './joinParts';
 
 const DAY_OFFSET_NAMES: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
-
-/** Joins the parts that have text with " · ". */
-export function joinParts(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** Formats as "today", "tomorrow", "in 3 days" or "3 days ago". */
 export function describeDayOffset(date: string, today: string): string {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
-import { joinParts } from '../../formatting/roster';
+import { joinParts } from '../../formatting/joinParts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Caption } from '../layouts/Caption';
 import { Card } from '../layouts/Card';

@@ -3,7 +3,7 @@ import type { ShiftDetails } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { joinParts } from '../../formatting/roster';
+import { joinParts } from '../../formatting/joinParts';
 import { DayCard } from '../lists/DayCard';
 import { ListRow } from '../lists/ListRow';
 

@@ -5,7 +5,8 @@ import { Text } from 'react-native-paper';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
-import { describeDayOffset, describeShiftLength, joinParts } from '../../formatting/roster';
+import { joinParts } from '../../formatting/joinParts';
+import { describeDayOffset, describeShiftLength } from '../../formatting/roster';
 import { SummaryCard } from '../layouts/SummaryCard';
 import { TimezoneNotice } from '../layouts/TimezoneNotice';
 import { DetailRow } from '../lists/DetailRow';

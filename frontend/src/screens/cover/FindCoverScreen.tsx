@@ -10,7 +10,7 @@ import { Screen } from '../../components/layouts/Screen';
 import { SectionTitle } from '../../components/layouts/SectionTitle';
 import { ListScreen } from '../../components/lists/ListScreen';
 import { ShiftFields, ShiftSummary } from '../../components/shifts/ShiftOverview';
-import { joinParts } from '../../formatting/roster';
+import { joinParts } from '../../formatting/joinParts';
 import { useScreenTitle } from '../../hooks/useAppNavigation';
 import { useShiftCover } from '../../hooks/useCover';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

@@ -8,12 +8,12 @@ import { PersonRow } from '../../components/lists/PersonRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatCount } from '../../formatting/counts';
+import { joinParts } from '../../formatting/joinParts';
 import {
   formatLeaveDates,
   formatLeaveTimes,
   getLeaveReason,
   getLeaveTitle,
-  joinParts,
 } from '../../formatting/roster';
 import { WaitingLabel } from './WaitingLabel';
 

@@ -15,7 +15,8 @@ import { DeclineDialog } from '../../components/modals/DeclineDialog';
 import { spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
-import { formatLeaveDates, formatLeaveTimes, joinParts } from '../../formatting/roster';
+import { joinParts } from '../../formatting/joinParts';
+import { formatLeaveDates, formatLeaveTimes } from '../../formatting/roster';
 import { useDecideShiftRequest } from '../../hooks/useTeamRequests';
 import { WaitingLabel } from './WaitingLabel';
 

@@ -14,7 +14,7 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatCount } from '../../formatting/counts';
 import { formatDate } from '../../formatting/dates';
-import { joinParts } from '../../formatting/roster';
+import { joinParts } from '../../formatting/joinParts';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { FindCoverButton } from './FindCoverButton';
 import { ShiftRequestRow } from './ShiftRequestRow';

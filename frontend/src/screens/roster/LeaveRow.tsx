@@ -8,13 +8,13 @@ import { StatusChip } from '../../components/layouts/StatusChip';
 import { ListRow } from '../../components/lists/ListRow';
 import { LEAVE_APPEARANCES } from '../../constants/appearances';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { joinParts } from '../../formatting/joinParts';
 import {
   formatLeaveDates,
   formatLeaveTimes,
   getLeaveChangeLabel,
   getLeaveReason,
   getLeaveTitle,
-  joinParts,
 } from '../../formatting/roster';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { REQUEST_APPEARANCES } from './requestAppearance';

@@ -13,7 +13,7 @@ import { PersonRow } from '../../components/lists/PersonRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useAppTheme } from '../../constants/theme';
 import { type BusinessTime, useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { joinParts } from '../../formatting/roster';
+import { joinParts } from '../../formatting/joinParts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ATTENDANCE_APPEARANCES } from './attendanceAppearance';
 

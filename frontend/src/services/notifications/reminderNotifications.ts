@@ -1,6 +1,6 @@
 import type { Reminder } from '@shiftlark/domain/reminders';
 
-import { joinParts } from '../../formatting/roster';
+import { joinParts } from '../../formatting/joinParts';
 import type { TimeFormatters } from '../../formatting/times';
 import type { ScheduledNotification } from './NotificationDisplay';
 

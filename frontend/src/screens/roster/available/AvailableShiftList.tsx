@@ -18,7 +18,7 @@ import { spacing } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
 import { formatDuration } from '../../../formatting/durations';
-import { joinParts } from '../../../formatting/roster';
+import { joinParts } from '../../../formatting/joinParts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAvailableShifts } from '../../../hooks/useAvailableShifts';
 import type { AvailableShift } from '../../../services/rosterDownloads';

@@ -10,7 +10,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDate } from '../../../formatting/dates';
-import { joinParts } from '../../../formatting/roster';
+import { joinParts } from '../../../formatting/joinParts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { AvailableShifts } from '../../../services/rosterDownloads';
 import { REQUEST_APPEARANCES } from '../requestAppearance';

@@ -9,7 +9,7 @@ import { RowGroup } from '../../../components/lists/RowGroup';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatCount } from '../../../formatting/counts';
 import { formatDate } from '../../../formatting/dates';
-import { joinParts } from '../../../formatting/roster';
+import { joinParts } from '../../../formatting/joinParts';
 import { useRosterRange } from '../../../hooks/useRoster';
 
 /** The employee's rostered shifts that overlap `period`. */

@@ -7,7 +7,7 @@ import { PickerField } from '../../../components/forms/PickerField';
 import { Segments } from '../../../components/forms/Segments';
 import { Caption } from '../../../components/layouts/Caption';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { joinParts } from '../../../formatting/roster';
+import { joinParts } from '../../../formatting/joinParts';
 
 const EXTENT_SEGMENTS: [LeaveRequestForm['extent'], string][] = [
   ['allDay', 'All day'],

@@ -13,7 +13,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { formatCount } from '../../../formatting/counts';
 import { formatDuration } from '../../../formatting/durations';
-import { joinParts } from '../../../formatting/roster';
+import { joinParts } from '../../../formatting/joinParts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
 /** A smaller difference over a week is not highlighted. */

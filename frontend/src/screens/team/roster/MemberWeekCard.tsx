@@ -15,7 +15,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { spacing } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../../formatting/durations';
-import { joinParts } from '../../../formatting/roster';
+import { joinParts } from '../../../formatting/joinParts';
 import { DayCell } from './DayCell';
 import { describeMemberDay } from './rosterLabels';
 import { useStaffPageLink } from './useStaffPageLink';

@@ -18,7 +18,7 @@ import { ListScreen } from '../../../components/lists/ListScreen';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatCount } from '../../../formatting/counts';
 import { formatDuration } from '../../../formatting/durations';
-import { joinParts } from '../../../formatting/roster';
+import { joinParts } from '../../../formatting/joinParts';
 import { useProfile } from '../../../hooks/useProfile';
 import { useTeamRoster } from '../../../hooks/useTeamRoster';
 import { buildDayRows, buildWeekRows } from './memberRows';

@@ -2,7 +2,8 @@ import type { MemberDay } from '@shiftlark/domain/roster/teamRoster';
 import type { LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
 
 import { formatDate } from '../../../formatting/dates';
-import { formatLeaveTimes, getLeaveTitle, joinParts } from '../../../formatting/roster';
+import { joinParts } from '../../../formatting/joinParts';
+import { formatLeaveTimes, getLeaveTitle } from '../../../formatting/roster';
 import type { TimeFormatters } from '../../../formatting/times';
 
 export const ABSENCE_APPEARANCE = {

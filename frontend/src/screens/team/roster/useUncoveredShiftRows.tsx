@@ -11,7 +11,7 @@ import { ListRow, type ListRowProps } from '../../../components/lists/ListRow';
 import type { IconName } from '../../../constants/icons';
 import { useAppTheme } from '../../../constants/theme';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
-import { joinParts } from '../../../formatting/roster';
+import { joinParts } from '../../../formatting/joinParts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 
