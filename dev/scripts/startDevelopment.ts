@@ -17,6 +17,7 @@ import { seedOfficeDirectory } from '../seed/seedOfficeDirectory';
 import { DEV_BUSINESS_CODE, DEV_CONNECTOR_KEY, DEV_PASSWORD, TEST_LOGINS } from '../testLogins';
 
 const OFFICE_DIRECTORY = fileURLToPath(new URL('../../.dev-office', import.meta.url));
+const LOOPBACK_HOST = '127.0.0.1';
 
 async function prepareDatabase(databaseUrl: string): Promise<void> {
   await createDatabaseIfMissing(databaseUrl);
@@ -48,7 +49,7 @@ async function startApi(databaseUrl: string, port: string): Promise<void> {
 async function startSampleOffice(apiPort: string): Promise<string> {
   await seedOfficeDirectory(OFFICE_DIRECTORY, new Date());
   const host = createOfficeHost(OFFICE_DIRECTORY, {
-    apiUrl: `http://${readSetting('HOST') ?? '127.0.0.1'}:${apiPort}`,
+    apiUrl: `http://${readSetting('HOST') ?? LOOPBACK_HOST}:${apiPort}`,
     connectorKey: DEV_CONNECTOR_KEY,
   });
   const { url, watchDirectory } = await startOffice(host, { directory: OFFICE_DIRECTORY });
@@ -77,6 +78,7 @@ async function startDevelopment(): Promise<void> {
   const databaseUrl = getDatabaseUrl();
   const apiPort = readSetting('PORT') ?? '3000';
   const expoPort = readSetting('EXPO_PORT') ?? '8081';
+  const expoHostType = readSetting('HOST') === LOOPBACK_HOST ? 'localhost' : 'lan';
 
   console.log('Preparing the development database…');
   await prepareDatabase(databaseUrl);
@@ -84,7 +86,7 @@ async function startDevelopment(): Promise<void> {
   printInstructions(apiPort, expoPort, await startSampleOffice(apiPort));
 
   // Expo inherits the terminal and receives Ctrl-C. This process, with its servers, exits when Expo does.
-  const expoProcess = spawnExpo(['start', '--port', expoPort], 'inherit', {
+  const expoProcess = spawnExpo(['start', '--port', expoPort, '--host', expoHostType], 'inherit', {
     EXPO_PUBLIC_DEV_API_PORT: apiPort,
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const)
