@@ -103,3 +103,20 @@ describe('warnings', () => {
     expect(warnings).toMatchObject([{ rowIndex: 0, code: 'employment_ended' }]);
   });
 });
+
+it.for([
+  ['2027-03-10', ['employment_ended']],
+  ['2027-03-11', []],
+])(
+  'publishing employmentEndDate %s for an employee with a shift on 11 March warns of %j',
+  async ([employmentEndDate, expectedCodes], { connector, employee }) => {
+    await publishUpcomingShift(connector, employee);
+    const row = { externalId: employee.externalId, firstName: 'Priya', lastName: 'Nair' };
+
+    const { warnings = [] } = await requireSuccess(
+      connector.put('/connector/employees', { employees: [{ ...row, employmentEndDate }] }),
+    );
+
+    expect(warnings.map(({ code }) => code)).toEqual(expectedCodes);
+  },
+);

@@ -8,7 +8,11 @@ import {
   publishedEmployeeSchema,
 } from '@shiftlark/domain/schemas/employee';
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
-import type { PublishQuery, PublishResponse } from '@shiftlark/domain/schemas/publish';
+import {
+  MAX_WARNING_COUNT,
+  type PublishQuery,
+  type PublishResponse,
+} from '@shiftlark/domain/schemas/publish';
 import { eq, sql } from 'drizzle-orm';
 import { isEqual, pick, unionBy, without } from 'es-toolkit';
 
@@ -25,6 +29,7 @@ import { runWithBusinessLock } from '../locks';
 import { assertValidRows, buildPublishResponse, findRepeatedRows } from '../publishing';
 import { revokeActivationCodes } from './credentialWrites';
 import { type EmployeeChange, planEmployeeChanges } from './employeePublishPlan';
+import { listEmploymentEndWarnings } from './employmentEndWarnings';
 import { listLocationWarnings } from './locationWarnings';
 import { revokeAccess } from './revocationService';
 import { revokeSessions } from './sessionService';
@@ -162,7 +167,10 @@ export async function publishEmployees(
       rowIndex === null ? [] : after,
     );
     const allRows = unionBy(publishedRows, storedRows, (row) => row.id);
-    const warnings = await listLocationWarnings(transaction, context, publishedRows, allRows);
+    const warnings = [
+      ...(await listEmploymentEndWarnings(transaction, context, publishedRows)),
+      ...(await listLocationWarnings(transaction, context, publishedRows, allRows)),
+    ].slice(0, MAX_WARNING_COUNT);
     return warnings.length > 0 ? { ...response, warnings } : response;
   });
 }

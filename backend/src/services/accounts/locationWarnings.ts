@@ -2,7 +2,7 @@ import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import { toLocationKey } from '@shiftlark/domain/location';
 import { formatFullName } from '@shiftlark/domain/personName';
 import { type Employee, isEmployedOn } from '@shiftlark/domain/schemas/employee';
-import { MAX_WARNING_COUNT, type PublishWarning } from '@shiftlark/domain/schemas/publish';
+import type { PublishWarning } from '@shiftlark/domain/schemas/publish';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, gte, ne } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
@@ -84,5 +84,5 @@ export async function listLocationWarnings(
   const warnings = rows.flatMap(([rowIndex, employee]) =>
     listProblems(employee, knownKeys).map((problem) => ({ ...problem, rowIndex })),
   );
-  return uniqBy(warnings, ({ message }) => message).slice(0, MAX_WARNING_COUNT);
+  return uniqBy(warnings, ({ message }) => message);
 }
