@@ -116,10 +116,24 @@ it('offers to replace another export consumer', async ({ office, connector }) =>
 });
 
 describe('an adjustment', () => {
-  function exportLateDay(office) {
+  const LATER_PERIOD = { from: '2027-03-09', to: '2027-03-09' };
+
+  function writePayRules(office) {
     office.writeFile('pay-rules.json', JSON.stringify(buildRulesFile({ categories: [ORDINARY] })));
-    return exportHours(office, { from: '2027-03-09', to: '2027-03-09' });
   }
+
+  function exportLateDay(office) {
+    writePayRules(office);
+    return exportHours(office, LATER_PERIOD);
+  }
+
+  it('has its hours stated before the export', async ({ office }) => {
+    writePayRules(office);
+
+    const { text } = await office.openPage(`/pay-day?${new URLSearchParams(LATER_PERIOD)}`);
+
+    expect(text).toContain('The total includes 7.50 hours in 1 adjustment');
+  });
 
   it.for(['/', '/pay-day'])('is listed on %s', async (path, { office }) => {
     await exportLateDay(office);

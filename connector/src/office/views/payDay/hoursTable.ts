@@ -86,7 +86,7 @@ function renderEmployeeLabel(employee: EmployeePreview): Html {
     <summary>
       ${formatFullName(employee)}
       ${excludedCount > 0 && renderChip('warning', `${formatCount(excludedCount, 'day')} waiting`)}
-      ${leaveCount > 0 && renderChip('leave', `Leave, ${formatCount(leaveCount, 'day')}`)}
+      ${leaveCount > 0 && renderChip('leave', `Leave on ${formatCount(leaveCount, 'day')}`)}
       ${weeksToCheck.length > 0 && renderChip('warning', 'Check overtime')}
       ${adjustmentCount > 0 && renderChip('info', formatCount(adjustmentCount, 'adjustment'))}
     </summary>

@@ -79,7 +79,7 @@ function renderTotal({ preview, period }: PayDayView): Html {
       figure: `${formatHours(minutes)} hours`,
       detail: joinDetails(
         formatCount(paidCount, 'employee'),
-        `${formatHours(rosteredMinutes)} rostered`,
+        rosteredMinutes > 0 && `${formatHours(rosteredMinutes)} rostered, including breaks`,
       ),
     },
     problems.length === 0

@@ -1,13 +1,14 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import { formatFullName } from '@shiftlark/domain/personName';
 import { compact, partition, uniq } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
 import { formatCount, truncateList } from '../../../formatting';
 import type { PayDayException } from '../../../payDay/exceptions';
 import type { ExportPreview } from '../../../payDay/previewExport';
 import { type Notice, renderBanner, type Tone } from '../components/blocks';
 import { type Content, html } from '../components/html';
-import { formatDay, formatSubject } from '../format';
+import { formatDay, formatHours, formatSubject } from '../format';
 
 const MAX_PROBLEM_COUNT = 20;
 const MAX_EXPANDED_EXCEPTION_COUNT = 5;
@@ -39,6 +40,7 @@ function renderExceptions(exceptions: PayDayException[], tone: Tone, predicate: 
 
 export function renderPreviewNotices({ preview, period, today }: PreviewView): Content {
   const { problems, adjustments } = preview;
+  const adjustmentHours = formatHours(sumBy(adjustments, ({ minutes }) => minutes));
   const [excludedDays, otherDays] = partition(preview.exceptions, ({ isHeldBack }) => isHeldBack);
   const notices = compact<Notice | false>([
     problems.length > 0 && {
@@ -64,8 +66,10 @@ export function renderPreviewNotices({ preview, period, today }: PreviewView): C
       },
     adjustments.length > 0 && {
       tone: 'info',
-      title: `The total includes ${formatCount(adjustments.length, 'adjustment')}`,
-      lines: ['The file leaves adjustments out. After the export you get a list to enter by hand.'],
+      title: `The total includes ${adjustmentHours} hours in ${formatCount(adjustments.length, 'adjustment')}`,
+      lines: [
+        'The table and the file leave adjustments out. After the export you get a list to enter by hand.',
+      ],
     },
   ]);
   return [

@@ -79,7 +79,7 @@ function summarizeLeaveRequest(request: PendingLeaveRequest, timezone: string): 
       start !== end && dayCount,
       kind === 'leave' &&
         request.startTime &&
-        `${formatHours(sumLeaveMinutes(request, timezone))} hours`,
+        `${formatHours(sumLeaveMinutes(request, timezone))} hours, including any break`,
       note && `“${note}”`,
     ),
     facts: compact([
