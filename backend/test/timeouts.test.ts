@@ -84,7 +84,9 @@ describe('a database that does not respond within responseMs', () => {
     const proxy = await startDatabaseProxy(databaseUrl);
     const { database } = await startApi(proxy.url, { responseMs: 1000 });
 
-    const transaction = runWithBusinessLock({ database, business }, proxy.suspendConnections);
+    const transaction = runWithBusinessLock({ database, business }, proxy.suspendConnections, {
+      canChangeRoster: false,
+    });
 
     await expect(transaction).rejects.toThrow('Query read timeout');
     expect(database.$client.totalCount).toBe(0);
