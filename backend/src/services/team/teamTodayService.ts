@@ -27,7 +27,8 @@ import { selectLeavePeriods } from '../roster/leaveQueries';
 export const teamKeyset = defineKeyset({
   columns: { externalId: employees.externalId },
   schema: z.object({ externalId: externalIdSchema }),
-  pageSize: 500,
+  // Other requests wait while a page is calculated.
+  pageSize: 250,
 });
 
 function getDateFromToday({ business, now }: BusinessContext, offsetDays: number): string {
