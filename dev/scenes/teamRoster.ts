@@ -2,6 +2,7 @@ import { requireSuccess } from '../harness/apiClient';
 import type { Scene } from '../harness/scenes';
 import {
   defineScene,
+  discardDownloads,
   disconnectPhone,
   EMPLOYEE,
   MANAGER,
@@ -36,6 +37,12 @@ const publishSplitShift: Step = ({ connector }) => {
     location: 'The Wharf',
   };
   return requireSuccess(connector.put('/connector/shifts', { shifts: [shift] }));
+};
+
+const endEmployment: Step = ({ connector }) => {
+  const employee = { externalId: EMPLOYEE, firstName: 'Priya', lastName: 'Nair' };
+  const employees = [{ ...employee, employmentEndDate: '2027-03-09' }];
+  return requireSuccess(connector.put('/connector/employees', { employees }));
 };
 
 export const scenes: Scene[] = [
@@ -84,6 +91,17 @@ export const scenes: Scene[] = [
     openRoster,
     pickValue('Day', '2027-03-13'),
     scrollToButton(/Absent/),
+  ),
+  ...['Day', 'Week'].map((view) =>
+    defineScene(
+      `team-roster-${view.toLowerCase()}-former-employee`,
+      MANAGER,
+      endEmployment,
+      discardDownloads,
+      openRoster,
+      selectOption(view),
+      scrollToButton(/^Priya Nair/),
+    ),
   ),
   defineScene('team-roster-locations', MANAGER, openRoster, openLocations),
   defineScene(

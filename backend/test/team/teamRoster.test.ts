@@ -49,6 +49,17 @@ describe('GET /team/roster', () => {
     ]);
   });
 
+  it("returns a rostered former employee's employmentEndDate", async ({
+    business,
+    connector,
+    manager,
+  }) => {
+    const employee = await createTestEmployee(business, { employmentEndDate: '2027-03-10' });
+    await publishUpcomingShift(connector, employee);
+
+    expect(await listMembers(manager)).toMatchObject([{ employmentEndDate: '2027-03-10' }]);
+  });
+
   it('lists someone who has only leave last with order=start', async ({
     connector,
     manager,

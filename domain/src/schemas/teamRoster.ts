@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateRangeSchema, textSchema } from './common';
+import { dateRangeSchema, dateSchema, textSchema } from './common';
 import { employeeNameSchema } from './employee';
 import { leaveDetailsSchema } from './leaveBlock';
 import { MAX_SHIFT_LABEL_LENGTH, shiftSchema } from './shift';
@@ -35,6 +35,8 @@ export type UncoveredShift = z.infer<typeof uncoveredShiftSchema>;
 export const rosterMemberSchema = employeeNameSchema.extend({
   /** False for someone who only works a shift at the caller's location. Their other lists are empty. */
   isInScope: z.boolean(),
+  /** Null unless `isInScope`. */
+  employmentEndDate: dateSchema.nullable(),
   locations: z.array(z.string()),
   /** Earliest first. */
   shifts: z.array(teamShiftSchema.extend({ isAbsent: z.boolean() })),

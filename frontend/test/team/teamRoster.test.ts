@@ -73,6 +73,14 @@ function selectOption(name) {
   return pressElement(screen.getByRole('radio', { name }));
 }
 
+it.each(['Day', 'Week'])('marks a shift after employmentEndDate in the %s view', async (view) => {
+  await openRoster([buildMember({ employmentEndDate: '2027-03-07' })]);
+
+  await selectOption(view);
+
+  expect(screen.getByText('Rostered after their last day')).toBeOnTheScreen();
+});
+
 describe("Team roster's day", () => {
   it.each([
     ['Until 6:00 am', { shifts: [buildShift(buildInterval('22:00', '06:00', '2027-03-07'))] }],

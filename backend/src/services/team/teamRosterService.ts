@@ -114,6 +114,7 @@ export async function listRosterMembers(
       sortTime,
       sortName,
       isInScope: sql<boolean>`${buildScopeCondition(context)}`,
+      employmentEndDate: employees.employmentEndDate,
       locations: employees.locations,
       shifts: selectShifts(context, query),
       leaveBlocks: selectLeaveBlocks(context, query),
@@ -130,7 +131,9 @@ export async function listRosterMembers(
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit);
   return keyset.buildPage(
-    rows.map((row) => (row.isInScope ? row : { ...row, locations: [], leaveBlocks: [] })),
+    rows.map((row) =>
+      row.isInScope ? row : { ...row, employmentEndDate: null, locations: [], leaveBlocks: [] },
+    ),
   );
 }
 

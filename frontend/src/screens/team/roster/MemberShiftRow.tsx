@@ -1,7 +1,8 @@
-import type { DateInterval } from '@shiftlark/domain/businessDate';
+import { type DateInterval, toBusinessDate } from '@shiftlark/domain/businessDate';
 import { formatFullName } from '@shiftlark/domain/personName';
 import { isLeaveDuringShift } from '@shiftlark/domain/roster/shiftClashes';
 import { buildMemberDay, type MemberShift } from '@shiftlark/domain/roster/teamRoster';
+import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -19,7 +20,7 @@ import { joinParts } from '../../../formatting/joinParts';
 import { getLeaveNoun } from '../../../formatting/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { ABSENCE_APPEARANCE } from './rosterLabels';
+import { ABSENCE_APPEARANCE, AFTER_EMPLOYMENT_APPEARANCE } from './rosterLabels';
 import { useStaffPageLink } from './useStaffPageLink';
 
 function FindCoverAction({ member, shift }: MemberShift): ReactNode {
@@ -51,6 +52,7 @@ export function MemberShiftRow({
   const clashingLeave = member.leaveBlocks.find((block) =>
     isLeaveDuringShift(block, shift, timezone),
   );
+  const isAfterEmployment = !isEmployedOn(member, toBusinessDate(shift.start, timezone));
 
   const subtitle = (
     <>
@@ -63,6 +65,7 @@ export function MemberShiftRow({
       {partNumber > 0 && dayShifts.length > 1 && (
         <Caption>{`Shift ${partNumber} of ${dayShifts.length} this day`}</Caption>
       )}
+      {isAfterEmployment && <IconLabel {...AFTER_EMPLOYMENT_APPEARANCE} />}
       {shift.isAbsent && <IconLabel {...ABSENCE_APPEARANCE} />}
       {!shift.isAbsent && clashingLeave && (
         <IconLabel

@@ -1,6 +1,7 @@
 import { sumMinutes } from '@shiftlark/domain/hours/intervals';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { MemberDay } from '@shiftlark/domain/roster/teamRoster';
+import { isEmployedOn } from '@shiftlark/domain/schemas/employee';
 import type { RosterMember } from '@shiftlark/domain/schemas/teamRoster';
 import { compact } from 'es-toolkit/array/compact';
 import { uniq } from 'es-toolkit/array/uniq';
@@ -10,6 +11,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 
 import { Caption } from '../../../components/layouts/Caption';
 import { Card } from '../../../components/layouts/Card';
+import { IconLabel } from '../../../components/layouts/IconLabel';
 import { useIsLargeText } from '../../../components/layouts/useIsLargeText';
 import { ListRow } from '../../../components/lists/ListRow';
 import { spacing } from '../../../constants/theme';
@@ -17,7 +19,7 @@ import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../../formatting/durations';
 import { joinParts } from '../../../formatting/joinParts';
 import { DayCell } from './DayCell';
-import { describeMemberDay } from './rosterLabels';
+import { AFTER_EMPLOYMENT_APPEARANCE, describeMemberDay } from './rosterLabels';
 import { useStaffPageLink } from './useStaffPageLink';
 
 interface MemberWeekCardProps {
@@ -39,12 +41,15 @@ export function MemberWeekCard({ member, days }: MemberWeekCardProps): ReactNode
   const minutes = sumMinutes(shifts.filter((shift) => !shift.isAbsent));
   const duration = minutes > 0 && formatDuration(minutes);
   const lines = days.flatMap((day) => describeMemberDay(day, businessTime));
+  const warning =
+    days.some((day) => day.shifts.length > 0 && !isEmployedOn(member, day.date)) &&
+    AFTER_EMPLOYMENT_APPEARANCE.label;
 
   return (
     <Card isPadded={false}>
       <TouchableRipple
         role="button"
-        aria-label={compact([name, subtitle, duration, ...lines]).join('. ')}
+        aria-label={compact([name, subtitle, duration, warning, ...lines]).join('. ')}
         onPress={openStaffPage}
       >
         <>
@@ -53,6 +58,11 @@ export function MemberWeekCard({ member, days }: MemberWeekCardProps): ReactNode
             subtitle={subtitle}
             trailing={duration && <Caption>{duration}</Caption>}
           />
+          {warning && (
+            <View style={styles.lines}>
+              <IconLabel {...AFTER_EMPLOYMENT_APPEARANCE} />
+            </View>
+          )}
           {isLargeText ? (
             <View style={styles.lines}>
               {lines.map((line, index) => (

@@ -12,6 +12,12 @@ export const ABSENCE_APPEARANCE = {
   label: 'Absent',
 } as const;
 
+export const AFTER_EMPLOYMENT_APPEARANCE = {
+  icon: 'alert-outline',
+  tone: 'error',
+  label: 'Rostered after their last day',
+} as const;
+
 /** Formats as "Annual leave" or "Unavailable · 1:00 pm – 6:00 pm". */
 export function describeLeave(block: LeaveDetails, { formatTimeOfDay }: TimeFormatters): string {
   return joinParts(getLeaveTitle(block), formatLeaveTimes(block, formatTimeOfDay));
