@@ -117,7 +117,7 @@ describe('a new externalId', () => {
 
     const shifts = await listAvailableShifts(manager);
     expect(shifts).toHaveLength(2);
-    expect(shifts).toContainEqual(postedShift);
+    expect(shifts).toContainEqual({ ...postedShift, hasDirectOffer: false });
   });
 });
 
