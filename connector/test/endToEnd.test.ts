@@ -25,7 +25,7 @@ const WEEKDAYS = [
 ];
 
 async function runSuccessfully(cli, ...commandArguments) {
-  expect(await cli.runProcess(commandArguments)).toMatchObject({ exitCode: 0 });
+  expect(await cli.runCommand(commandArguments)).toMatchObject({ exitCode: 0 });
 }
 
 /** Activates with the code that follows `username` on the invitation page. */
@@ -46,11 +46,8 @@ async function activateFromInvitation({ api, business, cli }, username) {
   return createApiClient(api.url, token);
 }
 
-it('exports a fortnight, and then only the difference that a late event makes', async ({
-  api,
-  business,
-  cli,
-}) => {
+/** Takes a new business from its first files to its first export, and returns the employee. */
+async function exportFortnight({ api, business, cli }) {
   cli.writeFile('inbox/employees.csv', [
     'Employee number,First name,Last name,Role,Default break minutes',
     '1001,Priya,Nair,employee,30',
@@ -71,6 +68,11 @@ it('exports a fortnight, and then only the difference that a late event makes', 
     await syncWorkPeriod(employee, { date, shiftId: shifts[index].id });
   await postCorrectionDecision(manager, await submitCorrection(employee, { date: '2027-02-22' }));
   await runSuccessfully(cli, 'export', '--from', '2027-02-22', '--to', '2027-03-07');
+  return employee;
+}
+
+it('exports a fortnight', async ({ api, business, cli }) => {
+  await exportFortnight({ api, business, cli });
 
   expect(importOutbox(cli)).toMatchObject({
     timesheets: [
@@ -86,6 +88,11 @@ it('exports a fortnight, and then only the difference that a late event makes', 
       { 'Employee number': '1003', Date: '2027-03-06', Reason: 'Rostered but not clocked' },
     ],
   });
+});
+
+it('exports only the difference that a late event makes', async ({ api, business, cli }) => {
+  const employee = await exportFortnight({ api, business, cli });
+  importOutbox(cli);
 
   await syncWorkPeriod(employee, {
     date: '2027-03-05',
