@@ -14,6 +14,7 @@ import {
   pickValue,
   pressButton,
   restartApp,
+  scrollToText,
   type Step,
 } from '../harness/sceneSteps';
 import { toSeedInterval } from '../seed/regularShifts';
@@ -75,7 +76,7 @@ export const scenes: Scene[] = [
     restartApp,
   ),
   defineScene('roster-week', EMPLOYEE, openRoster),
-  defineScene('roster-week-clash', EMPLOYEE, openRoster, openNextWeek),
+  defineScene('roster-week-clash', EMPLOYEE, openRoster, openNextWeek, scrollToText(/Clashes with/)),
   defineScene('roster-week-leave', EMPLOYEE, openRoster, openAnnualLeaveWeek),
   defineScene(
     'roster-week-cancelled',
@@ -86,6 +87,7 @@ export const scenes: Scene[] = [
     }),
     restartApp,
     openRoster,
+    scrollToText('Cancelled'),
   ),
   defineScene(
     'roster-week-loading',
@@ -111,13 +113,14 @@ export const scenes: Scene[] = [
     pickValue('Week', '2026-12-02'),
   ),
 
-  defineScene('roster-week-double-booked', EMPLOYEE, ...changedRosterSteps),
+  defineScene('roster-week-double-booked', EMPLOYEE, ...changedRosterSteps, scrollToText(/Clashes with/)),
   defineScene(
     'roster-week-overnight',
     EMPLOYEE,
     ({ setTime }) => setTime('2027-03-13T01:00:00+11:00'),
     restartApp,
     openRoster,
+    scrollToText(/^From 6:00/),
   ),
   defineScene('roster-changes', EMPLOYEE, ...changedRosterSteps, openRosterChanges),
   defineScene(

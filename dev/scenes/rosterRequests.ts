@@ -5,6 +5,7 @@ import {
   EMPLOYEE,
   pickValue,
   pressButton,
+  scrollToText,
   selectOption,
   type Step,
 } from '../harness/sceneSteps';
@@ -33,6 +34,7 @@ export const scenes: Scene[] = [
     openForm,
     selectOption('Annual leave'),
     pickValue('First day', '2027-04-01'),
+    scrollToText(/You already have/),
   ),
   defineRequestScene(
     'unavailable-form',

@@ -9,6 +9,7 @@ import {
   disconnectPhone,
   MANAGER,
   openManagerTool,
+  scrollToText,
   type Step,
 } from '../harness/sceneSteps';
 import { STAFF, VENUE_POSITIONS } from '../seed/staff';
@@ -30,8 +31,8 @@ function buildLargeTeam(): TeamMember[] {
     const event = {
       id: randomUUID(),
       kind: 'shift_on',
-      at: '2027-03-09T11:58:00.000Z',
-      date: '2027-03-09',
+      at: '2027-03-09T21:58:00.000Z',
+      date: '2027-03-10',
       lat: venue.lat + offsetDegrees * Math.sin(index),
       lng: venue.lng + offsetDegrees * Math.cos(index),
       accuracyM: 12,
@@ -110,6 +111,7 @@ export const scenes: Scene[] = [
     ({ phone }) => phone.getText('App access').waitFor(),
     disconnectPhone,
     issueCode,
+    scrollToText(/Check your connection/),
   ),
   defineScene('staff-member-manager', MANAGER, openStaff, ({ phone }) =>
     phone.pressButton(/^Grace Chen/),

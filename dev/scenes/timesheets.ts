@@ -10,10 +10,12 @@ import {
   NEW_STARTER,
   openManagerTool,
   pressButton,
+  scrollToText,
   type Step,
 } from '../harness/sceneSteps';
 
 const EMPLOYEE_WITH_REJECTED_EVENT = '1002';
+const EMPLOYEE_WITH_ABSENCE = '1010';
 
 function pressButtons(...names: (string | RegExp)[]): Step {
   return async (context) => {
@@ -68,6 +70,13 @@ export const scenes: Scene[] = [
   ),
   defineTimesheetScene('timesheets-not-clocked', advancePastShiftEnd, ({ phone }) =>
     phone.getText('Not clocked').waitFor(),
+  ),
+  defineScene(
+    'timesheets-absent',
+    EMPLOYEE_WITH_ABSENCE,
+    openTimesheets,
+    ({ setTime }) => setTime('2027-03-13T13:00:00+11:00'),
+    scrollToText('Absent'),
   ),
   defineScene(
     'timesheets-of-employee',

@@ -6,6 +6,14 @@ import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
 import { publishUpcomingShift, toUpcomingInstant, UPCOMING_DATE } from '../support/rosterRequests';
 
+it("marks an absence in the timesheets' rostered shifts", async ({ employee }) => {
+  await publishAbsentShift(employee);
+
+  const path = `/timesheets/rostered-shifts?from=${UPCOMING_DATE}&to=${UPCOMING_DATE}`;
+
+  expect(await listItems(employee, path)).toMatchObject([{ isAbsent: true }]);
+});
+
 describe('a publish after an absence', () => {
   it.for([
     ['repeats the shift', {}],

@@ -18,7 +18,7 @@ import {
 /** The fields that the manager's form and the API share. */
 const postedShiftTextSchema = z.object({
   role: createLimitedTextSchema(MAX_SHIFT_LABEL_LENGTH).min(1, 'Enter the role'),
-  location: createLimitedTextSchema(MAX_SHIFT_LABEL_LENGTH).min(1, 'Enter the location'),
+  location: createLimitedTextSchema(MAX_SHIFT_LABEL_LENGTH).min(1, 'Say where the shift is'),
   notes: createLimitedTextSchema(MAX_SHIFT_NOTES_LENGTH),
 });
 

@@ -30,6 +30,8 @@ export const rosteredShiftSchema = z.object({
   end: instantSchema,
   /** Whether leave covers the shift. Set only by `GET /timesheets/rostered-shifts`. */
   isOnLeave: z.boolean().optional(),
+  /** Whether an absence is recorded for the shift. */
+  isAbsent: z.boolean().optional(),
 });
 export type RosteredShift = z.infer<typeof rosteredShiftSchema>;
 

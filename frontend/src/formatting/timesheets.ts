@@ -30,12 +30,12 @@ export function describeBreak({ breakMinutes, isDefaultBreak, workPeriods }: Hou
   return descriptions.join(', ') || 'No break';
 }
 
-/** Formats as "9:00 am – 5:00 pm", or "9:00 am –" while the work period is open. */
+/** Formats as "9:00 am – 5:00 pm", or "From 9:00 am" while the work period is open. */
 export function formatWorkPeriod(
   { start, end }: Pick<WorkPeriod, 'start' | 'end'>,
   { formatTime, formatTimeRange }: TimeFormatters,
 ): string {
-  return end === null ? `${formatTime(start)} –` : formatTimeRange(start, end);
+  return end === null ? `From ${formatTime(start)}` : formatTimeRange(start, end);
 }
 
 export function describeCorrectionError(errorCode: string): string {

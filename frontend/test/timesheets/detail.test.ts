@@ -30,7 +30,7 @@ async function openDay({ workPeriod = MORNING, profile = {}, corrections = [], s
   phone.server.setItems('/timesheets/rostered-shifts', shifts);
   await renderApp(phone);
   await openTab('Timesheets');
-  await pressButton(/4:00 am –/);
+  await pressButton(/4:00 am/);
 }
 
 describe('a timesheet', () => {
@@ -105,7 +105,7 @@ describe('a timesheet', () => {
     await renderApp(phone);
     await openTab('Timesheets');
 
-    await pressButton(/4:00 am –/);
+    await pressButton(/4:00 am/);
 
     expect(screen.getByLabelText('Worked: from 0 min to 3 h 30 min')).toBeOnTheScreen();
   });

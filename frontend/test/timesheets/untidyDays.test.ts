@@ -87,6 +87,23 @@ it('lists a rostered day with leave as leave', async () => {
   expect(screen.getByText('On leave')).toBeOnTheScreen();
 });
 
+it('lists a rostered day with an absence as absent', async () => {
+  await renderTuesdayAt('09:00', { shifts: [{ ...buildShiftOn(MONDAY), isAbsent: true }] });
+
+  await openTab('Timesheets');
+
+  expect(screen.getByText('Absent')).toBeOnTheScreen();
+});
+
+it('lists a day as not clocked if only one of its two shifts has an absence', async () => {
+  const absentShift = { ...buildShiftOn(MONDAY, '07:00', '11:00'), isAbsent: true };
+  await renderTuesdayAt('09:00', { shifts: [absentShift, buildShiftOn(MONDAY, '16:00', '20:00')] });
+
+  await openTab('Timesheets');
+
+  expect(screen.getByText('Not clocked')).toBeOnTheScreen();
+});
+
 describe('entering the real times', () => {
   it('shows the given hours as pending', async () => {
     await renderTuesdayAt('19:00', { events: buildWorkPeriod({ start: '09:00' }) });

@@ -81,9 +81,10 @@ export function selectRosteredShiftList(
   employeeId: SQLWrapper,
   { start, end }: Record<'start' | 'end', string | SQLWrapper>,
 ): SQL<RosteredShift[]> {
+  const columns = { ...pick(shifts, ['id', 'start', 'end']), isAbsent: shifts.isCoverNeeded };
   return toJsonArray(
     database
-      .select({ row: toJsonObject({ id: shifts.id, start: shifts.start, end: shifts.end }) })
+      .select({ row: toJsonObject(columns) })
       .from(shifts)
       .where(
         and(

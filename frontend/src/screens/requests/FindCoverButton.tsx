@@ -11,7 +11,7 @@ export function FindCoverButton({ shift }: { shift: Shift }): ReactNode {
   return (
     <ActionButton
       mode="text"
-      icon="account-search-outline"
+      icon="account-switch-outline"
       label="Find cover"
       accessibilityLabel={`Find cover: ${formatDateTime(shift.start)}`}
       onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}

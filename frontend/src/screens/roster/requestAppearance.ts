@@ -9,7 +9,7 @@ export const REQUEST_APPEARANCES: Record<
 > = {
   pending: { icon: 'timer-sand', tone: 'warning', title: 'Pending' },
   approved: { icon: 'calendar-check-outline', tone: 'success', title: 'Approved' },
-  declined: { icon: 'close-circle-outline', tone: 'neutral', title: 'Declined' },
+  declined: { icon: 'close-circle-outline', tone: 'error', title: 'Declined' },
   ended: { icon: 'close-circle-outline', tone: 'neutral', title: 'Request ended' },
   withdrawn: { icon: 'close-circle-outline', tone: 'neutral', title: 'Withdrawn' },
 };

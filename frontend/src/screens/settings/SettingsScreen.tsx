@@ -47,7 +47,7 @@ function NotificationToggles(): ReactNode {
               <ToggleRow key={type} type={type} isEnabled={settings[type]} />
             ))}
           </RowGroup>
-          <Caption>With the app closed, they can take 15 minutes or more.</Caption>
+          <Caption>With the app closed, notifications can take 15 minutes or more.</Caption>
         </>
       )}
     </>

@@ -29,7 +29,7 @@ const NO_TEAM_STATE = (
 const NO_MATCH_STATE = (
   <EmptyState
     icon="account-search-outline"
-    title="Nobody matches"
+    title="Nobody found"
     message="Clear the filters to see everyone who is on today."
   />
 );

@@ -19,6 +19,6 @@ export const ATTENDANCE_APPEARANCES: Record<AttendanceState, AttendanceAppearanc
   on_break: { ...CLOCK_STATE_APPEARANCES.on_break, countLabel: 'on break' },
   rostered_later: { label: 'Later today', countLabel: 'later', tone: 'primary' },
   finished: { label: 'Finished', countLabel: 'finished', tone: 'neutral' },
-  on_leave: { label: 'On leave', countLabel: 'on leave', tone: 'neutral' },
+  on_leave: { label: 'On leave', countLabel: 'on leave', tone: 'leave' },
   not_worked: { label: 'Did not work', countLabel: 'did not work', tone: 'neutral' },
 };

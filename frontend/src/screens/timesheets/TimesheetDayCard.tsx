@@ -17,7 +17,7 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
 import { describeBreak, formatWorkPeriod } from '../../formatting/timesheets';
 import type { EmployeeDay } from '../../hooks/useTimesheets';
-import { describeProblem, getDayStatus, hasRecords } from './dayStatus';
+import { describeProblem, getDayStatus, getUnworkedDayStatus, hasRecords } from './dayStatus';
 
 function FixLabel(): ReactNode {
   const color = useAppTheme().colors.error;
@@ -56,13 +56,10 @@ export function TimesheetDayCard({ day, now, onPress }: TimesheetDayCardProps): 
 
   if (!hasRecords(day)) {
     const rosteredTimes = day.shifts.map((shift) => formatWorkPeriod(shift, formatters)).join(', ');
+    const { label, tone } = getUnworkedDayStatus(day);
     return (
-      <DayCard date={day.date} tone="neutral">
-        <ListRow
-          title={day.shifts.every((shift) => shift.isOnLeave) ? 'On leave' : 'Not clocked'}
-          subtitle={`Rostered ${rosteredTimes}`}
-          onPress={onPress}
-        />
+      <DayCard date={day.date} tone={tone}>
+        <ListRow title={label} subtitle={`Rostered ${rosteredTimes}`} onPress={onPress} />
       </DayCard>
     );
   }

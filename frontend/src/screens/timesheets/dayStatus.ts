@@ -17,6 +17,13 @@ export function hasRecords(day: EmployeeDay): boolean {
   );
 }
 
+/** Returns the status of a rostered day for which `hasRecords` is false. */
+export function getUnworkedDayStatus({ shifts }: EmployeeDay): { label: string; tone: Tone } {
+  if (shifts.every(({ isOnLeave }) => isOnLeave)) return { label: 'On leave', tone: 'leave' };
+  const isExplained = shifts.every(({ isOnLeave, isAbsent }) => isOnLeave === true || isAbsent);
+  return { label: isExplained ? 'Absent' : 'Not clocked', tone: 'neutral' };
+}
+
 /** Returns what is wrong with a day that nobody has asked to correct yet, or null. */
 export function describeProblem(day: EmployeeDay, now: Date): string | null {
   if (day.queuedCorrection?.errorCode) return 'Correction not sent';

@@ -68,7 +68,7 @@ export function ShiftDetailScreen({ route }: StackScreenProps<'ShiftDetail'>): R
           icon="calendar-remove-outline"
           tone="neutral"
           title="This shift is no longer on your roster"
-          message="Your roster has the shifts that you are working."
+          message="Open your roster to see when you are working."
           action={<ActionButton mode="outlined" label="Open roster" onPress={openRoster} />}
         />
       </Screen>

@@ -60,8 +60,8 @@ export function EndUnavailabilityScreen({
         <Banner
           tone="primary"
           icon="information-outline"
-          title={`${formatDateWithYear(firstRemovedDate, 'long', today)} and later days come off your roster`}
-          message="Earlier days stay. Your employer is told, and can roster you on at these times."
+          title={`You can be rostered at these times from ${formatDateWithYear(firstRemovedDate, 'long', today)}`}
+          message="Earlier days stay unavailable. Your employer is told."
         />
       )}
       <FormError message={errorMessage} />

@@ -140,7 +140,12 @@ export function RequestLeaveScreen({ route }: StackScreenProps<'RequestLeave'>):
       <LeaveTimeFields control={control} />
       {isPeriodValid && <Caption>{`Length: ${formatLeaveLength(period, timezone)}`}</Caption>}
       {kind === 'unavailable' && (
-        <TextField control={control} name="type" label="Reason (optional)" />
+        <TextField
+          control={control}
+          name="type"
+          label="Reason (optional)"
+          hint="A word or two, shown on your roster"
+        />
       )}
       <FormError message={overlapMessage} />
       {overlapMessage === null && isPeriodValid && <AffectedShifts period={period} />}
@@ -148,6 +153,7 @@ export function RequestLeaveScreen({ route }: StackScreenProps<'RequestLeave'>):
         control={control}
         name="note"
         label="Note (optional)"
+        hint="For whoever decides your request"
         multiline
         numberOfLines={3}
       />

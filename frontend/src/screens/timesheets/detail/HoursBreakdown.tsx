@@ -94,7 +94,11 @@ export function HoursBreakdown({ day, policy }: HoursBreakdownProps): ReactNode 
           amount={deductedMinutes > 0 ? `− ${formatDuration(deductedMinutes)}` : 'None'}
         />
       ) : (
-        <AmountRow label="No times for this day" detail={rosterText} amount="" />
+        <AmountRow
+          label={day.clockEvents.length > 0 ? 'No counted times' : 'No times for this day'}
+          detail={rosterText}
+          amount=""
+        />
       )}
       {paidBreakMinutes > 0 && (
         <AmountRow

@@ -8,6 +8,7 @@ import { Caption } from '../../../components/layouts/Caption';
 import { QueryStatus } from '../../../components/layouts/QueryStatus';
 import { Screen } from '../../../components/layouts/Screen';
 import { TimezoneNotice } from '../../../components/layouts/TimezoneNotice';
+import { useIsLargeText } from '../../../components/layouts/useIsLargeText';
 import { REVIEW_REASON_APPEARANCES } from '../../../constants/appearances';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatDateWithYear } from '../../../formatting/dates';
@@ -71,7 +72,8 @@ export function TimesheetDetailScreen({
   const isReviewer = employeeId !== undefined && (!owner.isSelf || canReviewOwnHours);
   const { query, day } = useTimesheetDay(date, employeeId);
   const latestCorrection = day.corrections.at(-1);
-  useScreenTitle(formatDateWithYear(date, 'long', useBusinessTime().today));
+  const dateStyle = useIsLargeText() ? 'short' : 'long';
+  useScreenTitle(formatDateWithYear(date, dateStyle, useBusinessTime().today));
 
   if (!query.data && !hasRecords(day)) {
     return <Screen query={query} />;
