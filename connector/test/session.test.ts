@@ -135,6 +135,18 @@ describe('a file that is still being written', () => {
     expect(resultLines).toEqual([
       'employees.csv: left in the inbox for next time, because it is still being saved.',
     ]);
+    expect(cli.listFiles('inbox')).toEqual(['employees.csv']);
+  });
+
+  it('delays sync by 5 seconds, even if its modification time is in the future', async ({ cli }) => {
+    startWriting(cli);
+    const modifiedAt = new Date(Date.now() + 3_600_000);
+    utimesSync(cli.getPath('inbox/employees.csv'), modifiedAt, modifiedAt);
+    const sleep = vi.fn();
+
+    await cli.runCommand(['sync'], { sleep });
+
+    expect(sleep).toHaveBeenCalledExactlyOnceWith(5000);
   });
 });
 
@@ -170,8 +182,9 @@ describe('sync --watch', () => {
   it('exits with 1 on a wrong key', async ({ cli }) => {
     const sleep = createSleepSequence();
 
-    const { statusLines } = await cli.runCommand(['sync', '--watch'], { ...WRONG_KEY, sleep });
+    const result = await cli.runCommand(['sync', '--watch'], { ...WRONG_KEY, sleep });
 
-    expect(statusLines.at(-1)).toContain('did not accept the connector key');
+    expect(result.exitCode).toBe(1);
+    expect(result.statusLines.at(-1)).toContain('did not accept the connector key');
   });
 });

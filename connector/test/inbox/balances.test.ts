@@ -6,6 +6,10 @@ import { answerQuestion } from '../support/questions';
 
 const HEADER = 'Employee number;Type;Hours;As of';
 
+function listBalances(employee) {
+  return listItems(employee, '/leave-balances');
+}
+
 it('reads a decimal comma that another value proves', async ({ cli, numberedEmployee }) => {
   await cli.syncFile('balances.csv', [
     HEADER,
@@ -13,8 +17,7 @@ it('reads a decimal comma that another value proves', async ({ cli, numberedEmpl
     '1001;Sick;(7,6);7/3/27',
   ]);
 
-  const { body } = await numberedEmployee.get('/leave-balances');
-  expect(body.items).toMatchObject([
+  expect(await listBalances(numberedEmployee)).toMatchObject([
     { type: 'Annual', hours: '86.125', asOf: '2027-03-07' },
     { type: 'Sick', hours: '-7.6' },
   ]);
@@ -44,7 +47,7 @@ it('rejects two balances of one type', async ({ cli }) => {
 it('reads hours and minutes', async ({ cli, numberedEmployee }) => {
   await cli.syncFile('balances.csv', [HEADER, '1001;Annual;07:30;7/3/27']);
 
-  expect(await listItems(numberedEmployee, '/leave-balances')).toMatchObject([{ hours: '7.5' }]);
+  expect(await listBalances(numberedEmployee)).toMatchObject([{ hours: '7.5' }]);
 });
 
 it('rejects a balance that is dated months ahead', async ({ cli }) => {
@@ -65,7 +68,7 @@ it.for([
 
     await cli.syncFile('balances.csv', [`${HEADER};Entitlement`, '1001;Hourly;1;7/3/27;Annual']);
 
-    expect(await listItems(numberedEmployee, '/leave-balances')).toMatchObject([
+    expect(await listBalances(numberedEmployee)).toMatchObject([
       { type: 'Annual' },
     ]);
   },
@@ -79,7 +82,7 @@ it('keeps a newer balance with a note', async ({ cli, numberedEmployee }) => {
   expect(details).toEqual([
     'Row 2: Annual stays at 86.45 hours, because that balance is newer, as of 2027-01-31.',
   ]);
-  expect(await listItems(numberedEmployee, '/leave-balances')).toMatchObject([{ hours: '86.45' }]);
+  expect(await listBalances(numberedEmployee)).toMatchObject([{ hours: '86.45' }]);
 });
 
 it('removes a row that is marked Removed', async ({ cli, numberedEmployee }) => {
@@ -87,7 +90,7 @@ it('removes a row that is marked Removed', async ({ cli, numberedEmployee }) => 
 
   await cli.syncFile('balances.csv', [`${HEADER};Removed`, '1001;Annual;0;7/3/27;yes']);
 
-  expect(await listItems(numberedEmployee, '/leave-balances')).toEqual([]);
+  expect(await listBalances(numberedEmployee)).toEqual([]);
 });
 
 it('does not ask about a type that is marked Removed beside a new one', async ({ cli }) => {
@@ -114,7 +117,7 @@ describe('an omitted type', () => {
 
       await answerQuestion(cli, answer);
 
-      const balances = await listItems(numberedEmployee, '/leave-balances');
+      const balances = await listBalances(numberedEmployee);
       expect(balances.map(({ type }) => type)).toEqual(expectedTypes);
     },
   );

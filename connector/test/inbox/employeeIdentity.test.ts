@@ -81,7 +81,7 @@ describe('a known name with a new number', () => {
     expect(await listAccountLabels(connector)).toEqual(expectedLabels);
   });
 
-  it("can take a former employee's number", async ({ business, cli, connector }) => {
+  it('can replace the holder of the new number', async ({ business, cli, connector }) => {
     await publishTestEmployee(business, { externalId: '2001', firstName: 'Tom' });
     await cli.syncFile('employees.csv', NEW_NUMBER_FILE);
 
@@ -110,14 +110,14 @@ describe('a known name with a new number', () => {
   });
 });
 
-describe('an empty End date for someone who has left', () => {
-  const ROUTINE_FILE = [`${EMPLOYEES_HEADER},End date`, '1001,Priya,Nair,'];
-  const LEAVER = { externalId: '1001', employmentEndDate: '2027-02-26' };
+describe('an empty End date for a former employee', () => {
+  const EMPTY_END_DATE_FILE = [`${EMPLOYEES_HEADER},End date`, '1001,Priya,Nair,'];
+  const FORMER_EMPLOYEE = { externalId: '1001', employmentEndDate: '2027-02-26' };
 
-  it('reinstates an employee by name', async ({ business, cli }) => {
-    await publishTestEmployee(business, LEAVER);
+  it('reports a reinstatement by name', async ({ business, cli }) => {
+    await publishTestEmployee(business, FORMER_EMPLOYEE);
 
-    const result = await cli.syncFile('employees.csv', ROUTINE_FILE);
+    const result = await cli.syncFile('employees.csv', EMPTY_END_DATE_FILE);
 
     expect(result).toMatchObject({
       exitCode: 0,
@@ -126,12 +126,12 @@ describe('an empty End date for someone who has left', () => {
   });
 
   it('asks before it reinstates a manager', async ({ business, cli, connector }) => {
-    await publishTestEmployee(business, { ...LEAVER, role: 'manager' });
+    await publishTestEmployee(business, { ...FORMER_EMPLOYEE, role: 'manager' });
 
-    const { details } = await cli.syncFile('employees.csv', ROUTINE_FILE);
+    const { details } = await cli.syncFile('employees.csv', EMPTY_END_DATE_FILE);
 
     expect(details[0]).toContain('Do they work for you again, as a manager?');
-    expect(await listEmployees(connector)).toMatchObject([LEAVER]);
+    expect(await listEmployees(connector)).toMatchObject([FORMER_EMPLOYEE]);
   });
 
   it.for([
@@ -140,8 +140,8 @@ describe('an empty End date for someone who has left', () => {
   ])(
     "sets, for the answer %s, a manager's end date to %s",
     async ([answer, employmentEndDate], { business, cli, connector }) => {
-      await publishTestEmployee(business, { ...LEAVER, role: 'manager' });
-      await cli.syncFile('employees.csv', ROUTINE_FILE);
+      await publishTestEmployee(business, { ...FORMER_EMPLOYEE, role: 'manager' });
+      await cli.syncFile('employees.csv', EMPTY_END_DATE_FILE);
 
       await answerQuestion(cli, answer);
 

@@ -6,11 +6,11 @@ import { itWithEmployee as it } from '../support/fixtures';
 import { answerQuestion } from '../support/questions';
 import { listRosteredShifts } from '../support/rosterFiles';
 
-/** Each of `people` gets a shift on a day of their own. */
-function syncRoster(cli, people, header = 'Name') {
+/** Writes a row for each of `identifiers`, on consecutive dates. */
+function syncRoster(cli, identifiers, header = 'Name') {
   return cli.syncFile('roster.csv', [
     `${header},Date,Start,End`,
-    ...people.map((person, index) => `${person},${15 + index}/3/2027,9am,5pm`),
+    ...identifiers.map((identifier, index) => `${identifier},${15 + index}/3/2027,9am,5pm`),
   ]);
 }
 
@@ -19,10 +19,10 @@ it.for([
   ['First name,Surname', 'Priya,Nair'],
   ['Email', 'Priya@Cafe.example'],
   ['Employee number,Name', ',Priya Nair'],
-])('matches an employee by %s', async ([header, person], { business, cli, numberedEmployee }) => {
+])('matches an employee by %s', async ([header, cells], { business, cli, numberedEmployee }) => {
   await publishTestEmployee(business, { externalId: '1001', email: 'priya@cafe.example' });
 
-  await syncRoster(cli, [person], header);
+  await syncRoster(cli, [cells], header);
 
   expect(await listRosteredShifts(numberedEmployee)).toHaveLength(1);
 });

@@ -140,6 +140,21 @@ describe('sync', () => {
   });
 });
 
+describe('unreadable files', () => {
+  it('rejects an unknown name', async ({ cli }) => {
+    expect(await cli.syncFile('staff.csv', EMPLOYEES_FILE)).toMatchObject({
+      exitCode: 1,
+      details: [expect.stringContaining('must start with employees, sites, roster')],
+    });
+  });
+
+  it('rejects a file over 20 MB', async ({ cli }) => {
+    const { details } = await cli.syncFile('employees.csv', Buffer.alloc(20 * 2 ** 20 + 1));
+
+    expect(details).toEqual(['The file is over 20 MB. Split it into smaller files.']);
+  });
+});
+
 describe('sync --dry-run', () => {
   it('counts the shifts of employees who are only in the inbox', async ({ cli }) => {
     copySamples(cli);

@@ -1,17 +1,14 @@
 import { describe, expect } from 'vitest';
 
-import { listItems } from '../../../backend/test/support/listItems';
+import { listLeaveBlocks } from '../../../backend/test/support/leaveRequests';
 import { itWithEmployee as it } from '../support/fixtures';
 
 const HEADER = 'Employee number,Kind,Type,Start date,End date';
+const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 const RANGE_FILE_NAME = 'leave-2027-03-01-2027-03-31.csv';
 
 function buildRow(day) {
   return `1001,Leave,Annual leave,${day}/3/27,${day}/3/27`;
-}
-
-function listLeaveBlocks(employee) {
-  return listItems(employee, '/leave-blocks?from=2027-03-01&to=2027-03-31');
 }
 
 describe('leave file', () => {
@@ -20,7 +17,7 @@ describe('leave file', () => {
 
     await cli.syncFile('leave.csv', [`Leave ID,${HEADER}`, `L1,${buildRow(22)}`]);
 
-    expect(await listLeaveBlocks(numberedEmployee)).toMatchObject([{ start: '2027-03-22' }]);
+    expect(await listLeaveBlocks(numberedEmployee, MARCH)).toMatchObject([{ start: '2027-03-22' }]);
   });
 
   it("moves leave within the range in the file's name", async ({ cli, numberedEmployee }) => {
@@ -28,7 +25,7 @@ describe('leave file', () => {
 
     await cli.syncFile(RANGE_FILE_NAME, [HEADER, buildRow(22)]);
 
-    expect(await listLeaveBlocks(numberedEmployee)).toMatchObject([{ start: '2027-03-22' }]);
+    expect(await listLeaveBlocks(numberedEmployee, MARCH)).toMatchObject([{ start: '2027-03-22' }]);
   });
 
   it('cancels a row that is marked Cancelled', async ({ cli }) => {
@@ -46,7 +43,7 @@ describe('leave file', () => {
       '1001,unavailable,Study,15/3/27,19/3/27,8am,12:30 PM',
     ]);
 
-    expect(await listLeaveBlocks(numberedEmployee)).toMatchObject([
+    expect(await listLeaveBlocks(numberedEmployee, MARCH)).toMatchObject([
       { kind: 'unavailable', startTime: '08:00', endTime: '12:30' },
     ]);
   });

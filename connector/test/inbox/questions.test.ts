@@ -100,6 +100,10 @@ describe('answer', () => {
 });
 
 describe('a waiting file', () => {
+  function moveFileToInbox(cli) {
+    renameSync(cli.getPath(`failed/${FILE_NAME}`), cli.getPath(`inbox/${FILE_NAME}`));
+  }
+
   it('is reported by a later sync, which exits with 0', async ({ cli }) => {
     await syncPartialRoster(cli);
 
@@ -125,14 +129,21 @@ describe('a waiting file', () => {
     numberedEmployee,
   }) => {
     await syncPartialRoster(cli);
-    renameSync(cli.getPath(`failed/${FILE_NAME}`), cli.getPath(`inbox/${FILE_NAME}`));
+    moveFileToInbox(cli);
 
     await cli.runCommand(['sync', '--allow-mass-cancel']);
 
     expect(await listRosteredShifts(numberedEmployee)).toHaveLength(2);
-    expect((await cli.runCommand(['questions'])).resultLines).toEqual([
-      'No question needs an answer.',
-    ]);
+  });
+
+  it('is closed when it is published from the inbox', async ({ cli }) => {
+    await syncPartialRoster(cli);
+    moveFileToInbox(cli);
+
+    await cli.runCommand(['sync', '--allow-mass-cancel']);
+
+    const { resultLines } = await cli.runCommand(['questions']);
+    expect(resultLines).toEqual(['No question needs an answer.']);
   });
 
   it('is closed when a newer file publishes the same dates', async ({ cli }) => {
@@ -144,7 +155,7 @@ describe('a waiting file', () => {
     expect(resultLines).toEqual(['No question needs an answer.']);
   });
 
-  it("survives a newer file with another location's roster", async ({ cli }) => {
+  it("is not closed by a newer file with another location's roster", async ({ cli }) => {
     await syncPartialRoster(cli);
     await cli.syncFile(FILE_NAME, buildRoster(1, 'Wharf', '18:00,22:00'));
 

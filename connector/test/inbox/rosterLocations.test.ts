@@ -1,6 +1,7 @@
 import { countBy, range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
+import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { itWithEmployee as it } from '../support/fixtures';
 import { answerQuestion } from '../support/questions';
 import { listRosteredShifts, ROSTER_HEADER } from '../support/rosterFiles';
@@ -21,15 +22,15 @@ async function countShifts(employee) {
   return countBy(await listRosteredShifts(employee), (shift) => shift.location);
 }
 
-describe("one venue's file with a row at another venue", () => {
-  async function syncStrayRow(cli, wharfShiftCount = 8) {
+describe("one location's file with a row at another location", () => {
+  async function syncQuayFileWithWharfRow(cli, wharfShiftCount = 8) {
     await syncRoster(cli, 'roster-quay.csv', buildRows('Quay', 20));
     await syncRoster(cli, 'roster-wharf.csv', buildRows('Wharf', wharfShiftCount));
     return syncRoster(cli, 'roster-quay.csv', buildRows('Quay', 20), buildRows('Wharf', 1));
   }
 
-  it('asks about that venue, and lists its shifts', async ({ cli }) => {
-    const { details } = await syncStrayRow(cli);
+  it('asks about that location, and lists its shifts', async ({ cli }) => {
+    const { details } = await syncQuayFileWithWharfRow(cli);
 
     expect(details.slice(0, 2)).toEqual([
       'The file would cancel 7 of the 8 shifts at Wharf from 11 Mar 2027 to 30 Mar 2027. Is it complete?',
@@ -37,14 +38,14 @@ describe("one venue's file with a row at another venue", () => {
     ]);
   });
 
-  it('asks about a venue that has only a few shifts', async ({ cli }) => {
-    const { details } = await syncStrayRow(cli, 3);
+  it('asks about a location that has only a few shifts', async ({ cli }) => {
+    const { details } = await syncQuayFileWithWharfRow(cli, 3);
 
     expect(details[0]).toContain('would cancel 2 of the 3 shifts at Wharf');
   });
 
-  it('keeps that venue on later nights after the answer no', async ({ cli, numberedEmployee }) => {
-    await syncStrayRow(cli);
+  it("keeps that location's shifts for later files after the answer no", async ({ cli, numberedEmployee }) => {
+    await syncQuayFileWithWharfRow(cli);
     await answerQuestion(cli, 'no');
 
     await syncRoster(cli, 'roster-quay.csv', buildRows('Quay', 21), buildRows('Wharf', 4));
@@ -53,7 +54,7 @@ describe("one venue's file with a row at another venue", () => {
   });
 });
 
-it('asks when several small venues lose most of their shifts', async ({ cli }) => {
+it('asks when several small locations lose most of their shifts', async ({ cli }) => {
   const fileName = 'roster-2027-03-01-2027-03-31.csv';
   await syncRoster(cli, fileName, buildRows('Quay', 5), buildRows('Wharf', 5));
 
@@ -99,6 +100,14 @@ describe('a file that moves the last shift of a location', () => {
   });
 });
 
+it('asks when a file omits the last shift of a location', async ({ cli }) => {
+  await syncRoster(cli, 'roster.csv', buildRows('Quay', 2), buildRows('Wharf', 1));
+
+  const { details } = await syncRoster(cli, 'roster.csv', buildRows('Quay', 2));
+
+  expect(details[0]).toMatch(/^The file has no shifts at Wharf.*whole business's roster\?$/);
+});
+
 it('lists each change in a dry run', async ({ cli }) => {
   await syncRoster(cli, 'roster.csv', buildRows('Quay', 2));
   const rows = ['1001,11/3/2027,07:00,13:00,Bar,Quay', ',13/3/2027,18:00,02:00,Floor,Quay'];
@@ -125,6 +134,17 @@ it('notes an employee who is rostered twice at once', async ({ cli }) => {
     exitCode: 0,
     details: [
       'Row 2: Priya Nair is rostered twice at once: Thu 11 March, 12:00 pm – 6:00 pm at Wharf, and Thu 11 March, 6:00 am – 1:00 pm at Quay.',
+    ],
+  });
+});
+
+it('notes an employee who is rostered after their End date', async ({ business, cli }) => {
+  await publishTestEmployee(business, { externalId: '1001', employmentEndDate: '2027-03-10' });
+
+  expect(await syncRoster(cli, 'roster.csv', buildRows('Quay', 1))).toMatchObject({
+    exitCode: 0,
+    details: [
+      'Row 2: Priya Nair is rostered after their End date: Thu 11 March, 6:00 am – 1:00 pm at Quay.',
     ],
   });
 });

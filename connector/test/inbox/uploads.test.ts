@@ -1,6 +1,5 @@
 import { describe, expect } from 'vitest';
 
-import { saveLayout } from '../../src/configuration';
 import { employeesFile } from '../../src/inbox/kinds/employees/employees';
 import { listSourceColumns, previewFile, sendFile } from '../../src/inbox/uploads';
 import { listEmployees } from '../support/employeeFiles';
@@ -39,17 +38,6 @@ it('previews a file without publishing it', async ({ cli, connector }) => {
 
   expect(result.summary).toContain('1 employee would be added');
   expect(await listEmployees(connector)).toEqual([]);
-});
-
-it('keeps the other settings when it saves a layout', async ({ cli }) => {
-  cli.writeConfiguration({ dateOrder: 'MDY', layouts: { roster: { ignore: ['Area'] } } });
-
-  await saveLayout(cli.getPath('connector.json'), 'employees', { ignore: ['Role'] });
-
-  expect(JSON.parse(cli.readFile('connector.json'))).toEqual({
-    dateOrder: 'MDY',
-    layouts: { roster: { ignore: ['Area'] }, employees: { ignore: ['Role'] } },
-  });
 });
 
 describe('sendFile', () => {

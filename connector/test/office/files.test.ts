@@ -104,7 +104,7 @@ describe('an upload', () => {
 
     const page = await office.submitForm(`${path}/columns`, { encoding: 'windows-1252' });
 
-    expect(page.text).toContain('1 employee would be added');
+    expect(page.text).toContain('Added Zoë Wu (1)');
   });
 });
 
@@ -133,7 +133,7 @@ describe("a draft's confirmation of a mass cancellation", () => {
   });
 
   it('does not apply to an inbox file', async ({ office, employee }) => {
-    await office.submitForm(`${await confirmDraft(office)}/discard`);
+    await confirmDraft(office);
 
     await syncFile(office, FILE_NAME, buildRoster(2));
 

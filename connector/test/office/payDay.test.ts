@@ -106,13 +106,24 @@ it('names every download after the first as a copy', async ({ office }) => {
   expect(await getDisposition()).toContain('filename="COPY-timesheets-2027-03-10');
 });
 
-it('offers to replace another export consumer', async ({ office, connector }) => {
-  await connector.put('/connector/export-consumer', { id: randomUUID(), name: 'The old computer' });
+describe('another export consumer', () => {
+  function registerOtherConsumer(connector) {
+    return connector.put('/connector/export-consumer', { id: randomUUID(), name: 'Old computer' });
+  }
 
-  expect((await office.openPage('/pay-day')).text).toContain('The old computer receives them');
-  expect((await office.submitForm('/pay-day/consumer')).text).toContain(
-    'Ready for payroll 7.50 hours',
-  );
+  it('is reported on Pay day', async ({ office, connector }) => {
+    await registerOtherConsumer(connector);
+
+    expect((await office.openPage('/pay-day')).text).toContain('Old computer receives them');
+  });
+
+  it('can be replaced', async ({ office, connector }) => {
+    await registerOtherConsumer(connector);
+
+    const page = await office.submitForm('/pay-day/consumer');
+
+    expect(page.text).toContain('Ready for payroll 7.50 hours');
+  });
 });
 
 describe('an adjustment', () => {
@@ -142,15 +153,11 @@ describe('an adjustment', () => {
   });
 
   it('is omitted once it is marked as entered', async ({ office }) => {
-    const key = (await exportLateDay(office)).getFieldValue('key');
+    await exportLateDay(office);
 
-    const page = await office.submitForm('/manual-entries', {
-      key,
-      isEntered: 'true',
-      returnPath: '/',
-    });
+    await office.markAsEntered('/pay-day');
 
-    expect(page.text).not.toContain('adjustment');
+    expect((await office.openPage('/')).text).not.toContain('adjustment');
   });
 });
 

@@ -98,6 +98,7 @@ describe('the pay rules form', () => {
     endTime: '22:00',
     breakMinutes: '0',
   };
+  const UNREACHABLE_FIELDS = { ...FIELDS, 'isOvertime-0': 'true' };
 
   it('categorizes the sample shift by rules that are not saved', async ({ office }) => {
     const page = await office.submitForm('/settings/pay-rules', FIELDS);
@@ -127,23 +128,27 @@ describe('the pay rules form', () => {
     expect(Object.keys(office.readJson('pay-rules.json').groups)).toEqual(['default', 'Casual']);
   });
 
-  it('rejects an unreachable category, and keeps what was typed', async ({ office }) => {
-    const page = await office.submitForm('/settings/pay-rules/save', {
-      ...FIELDS,
-      'isOvertime-0': 'true',
-    });
+  it('rejects an unreachable category', async ({ office }) => {
+    const page = await office.submitForm('/settings/pay-rules/save', UNREACHABLE_FIELDS);
 
     expect(page.text).toContain('category 1 ("Evening"): can never apply');
+    expect(office.listFiles('.')).not.toContain('pay-rules.json');
+  });
+
+  it('keeps the typed values of rejected rules', async ({ office }) => {
+    const page = await office.submitForm('/settings/pay-rules/save', UNREACHABLE_FIELDS);
+
     expect(page.getFieldValue('from-0')).toBe('19:00');
   });
 
   it.for([
-    [{ moveRowUp: '1' }, 'Ordinary'],
-    [{ removeRow: '0' }, 'Ordinary'],
-    [{ addRow: '0' }, ''],
-  ])('applies %o to the rows', async ([action, expectedName], { office }) => {
+    [{ moveRowUp: '1' }, ['Ordinary', 'Evening']],
+    [{ removeRow: '0' }, ['Ordinary']],
+    [{ addRow: '0' }, ['', 'Evening', 'Ordinary']],
+  ])('applies %o to the rows', async ([action, expectedNames], { office }) => {
     const page = await office.submitForm('/settings/pay-rules', { ...FIELDS, ...action });
 
-    expect(page.getFieldValue('name-0')).toBe(expectedName);
+    const fieldNames = page.html.match(/(?<= name=")name-\d+/g);
+    expect(fieldNames.map(page.getFieldValue)).toEqual(expectedNames);
   });
 });

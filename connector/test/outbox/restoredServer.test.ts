@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 
 import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
 import { submitCorrection } from '../../../backend/test/support/correctionRequests';
-import { PAY_DAY, pullBatch } from '../../../backend/test/support/exportRequests';
+import { acknowledgeBatch, PAY_DAY, pullBatch } from '../../../backend/test/support/exportRequests';
 import { it } from '../support/fixtures';
 import { EXPORT_ARGUMENTS, importOutbox, interruptExport, runAndImport } from '../support/outbox';
 import { answerQuestion } from '../support/questions';
@@ -244,8 +244,7 @@ describe('the ledger', () => {
     await syncWorkPeriod(employee);
     await runAndImport(cli);
     await correctEndTime(manager, employee, '18:00');
-    const { id } = await pullBatch(connector, PAY_DAY);
-    await connector.post(`/connector/exports/${id}/ack`, {});
+    await acknowledgeBatch(connector, await pullBatch(connector, PAY_DAY));
     await correctEndTime(manager, employee, '18:15');
 
     const { timesheets } = await runAndImport(cli);

@@ -3,6 +3,7 @@ import { cpSync, renameSync, rmSync } from 'node:fs';
 import { describe, expect } from 'vitest';
 
 import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
+import { EMPLOYEES_FILE } from '../support/employeeFiles';
 import { it } from '../support/fixtures';
 import { EXPORT_ARGUMENTS, importOutbox, interruptExport, runAndImport } from '../support/outbox';
 
@@ -22,7 +23,10 @@ describe('a directory without connector.json', () => {
     await syncWorkPeriod(employee);
     await cli.runCommand(['sync']);
 
-    expect(await cli.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 1 });
+    expect(await cli.runCommand(EXPORT_ARGUMENTS)).toMatchObject({
+      exitCode: 1,
+      statusLines: [expect.stringContaining('--directory')],
+    });
   });
 
   it('is accepted if it has a ledger', async ({ cli, employee }) => {
@@ -49,9 +53,7 @@ describe('a second directory', () => {
   it('publishes with exit code 0', async ({ cli, otherCli }) => {
     await cli.runCommand(['sync']);
 
-    const lines = ['Employee number,First name,Last name', '2001,Tom,Okafor'];
-
-    expect(await otherCli.syncFile('employees.csv', lines)).toMatchObject({
+    expect(await otherCli.syncFile('employees.csv', EMPLOYEES_FILE)).toMatchObject({
       exitCode: 0,
       summary: expect.stringContaining('1 employee added'),
     });

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { EMPLOYEES_FILE, EMPLOYEES_HEADER } from '../support/employeeFiles';
 import { parseFile, parseValidRows } from '../support/parseFile';
 
-const ZOE_FILE = `${EMPLOYEES_HEADER}\n1001,Zo\xeb,O\x92Brien`;
+const WINDOWS_1252_FILE = Buffer.from(`${EMPLOYEES_HEADER}\n1001,Zo\xeb,O\x92Brien`, 'latin1');
 
 describe('forms of a file', () => {
   it.for([
@@ -66,7 +66,7 @@ describe('unreadable files', () => {
     [
       'another encoding',
       'employees.csv',
-      Buffer.from(ZOE_FILE, 'latin1'),
+      WINDOWS_1252_FILE,
       'Save it as "CSV UTF-8"',
     ],
   ])('rejects %s', ([, fileName, content, expectedError]) => {
@@ -84,7 +84,7 @@ describe('unreadable files', () => {
 
 describe('connector.json', () => {
   it('sets the encoding', () => {
-    const rows = parseValidRows('employees.csv', Buffer.from(ZOE_FILE, 'latin1'), {
+    const rows = parseValidRows('employees.csv', WINDOWS_1252_FILE, {
       encoding: 'windows-1252',
     });
 

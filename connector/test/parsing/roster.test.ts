@@ -127,13 +127,17 @@ describe("a grid's headers", () => {
     ]);
   });
 
+  it('prefers the year that fits the weekday to the nearest year', () => {
+    expect(parseDates(['Name,Mon 4/10,Tue 5/10', 'Priya Nair,9am-1pm,'])).toEqual(['2027-10-04']);
+  });
+
   it("takes the dates of bare weekdays from the file's name", () => {
     const lines = ['Name,Monday,Friday', 'Priya Nair,,9am-5pm'];
 
     expect(parseDates(lines, 'roster-2027-03-15-2027-03-21.csv')).toEqual(['2027-03-19']);
   });
 
-  it('rejects a weekday that fits only another year', () => {
+  it("rejects a weekday that does not fit the previous column's year", () => {
     const { errors } = parseFile('roster.csv', ['Name,Mon 15/3,Tue 17/3', 'Priya Nair,,9am-5pm']);
 
     expect(errors).toEqual([

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { formatCsv } from '../../src/table/formatCsv';
 import { getCountryDateOrder, parseDate } from '../../src/values/dates';
 import { inferDecimalMark, parseDecimal, parseHours } from '../../src/values/decimals';
 import { normalizeName, splitFullName } from '../../src/values/names';
 import { parseEndTime, parseTime } from '../../src/values/times';
+import { parseWeekdays } from '../../src/values/weekdays';
 
 describe('parseDate', () => {
   it.each([
@@ -86,6 +86,28 @@ describe('parseTime', () => {
   });
 });
 
+describe('parseWeekdays', () => {
+  it.each([
+    ['Tue, Thu', ['tue', 'thu']],
+    ['THURS/TUES.', ['tue', 'thu']],
+    ['every Tuesday and Thursday', ['tue', 'thu']],
+    ['Tu Th', ['tue', 'thu']],
+    ['Weds & Saturdays', ['wed', 'sat']],
+    ['Mon - Wed', ['mon', 'tue', 'wed']],
+    ['Sat to Mon', ['mon', 'sat', 'sun']],
+    ['Mon-Wed-Fri', ['mon', 'wed', 'fri']],
+    ['Weekends', ['sat', 'sun']],
+    ['Mon-Sun', null],
+    ['Every day', null],
+  ])('reads %s', (text, expectedWeekdays) => {
+    expect(parseWeekdays(text)).toEqual(expectedWeekdays);
+  });
+
+  it.each(['T', 'S', '2, 4', 'Mon-', 'every second Tue', 'not Mon'])('rejects %s', (text) => {
+    expect(() => parseWeekdays(text)).toThrow('must be days of the week');
+  });
+});
+
 describe('parseDecimal', () => {
   it.each([
     ['$1,680.00', '1680.00'],
@@ -104,7 +126,7 @@ describe('parseDecimal', () => {
     expect(() => parseDecimal(text, { decimalMark: '.' })).toThrow('is not a number');
   });
 
-  it('names scientific notation as the cause', () => {
+  it('reports scientific notation as the cause', () => {
     expect(() => parseDecimal('-1.5E+01', { decimalMark: '.' })).toThrow(
       'is in scientific notation',
     );
@@ -157,11 +179,5 @@ describe('normalizeName', () => {
     ['Thảo Đặng', 'thao dang'],
   ])('maps %s to %s', (fullName, expectedName) => {
     expect(normalizeName(fullName)).toBe(expectedName);
-  });
-});
-
-describe('formatCsv', () => {
-  it('quotes a cell that contains a semicolon', () => {
-    expect(formatCsv([['Bar;=1+1', 'Quay']])).toBe('\ufeff"Bar;=1+1",Quay\r\n');
   });
 });

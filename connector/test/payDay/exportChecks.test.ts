@@ -9,7 +9,7 @@ import { EXPORT_ARGUMENTS, interruptExport, runAndImport, writePayRules } from '
 import { ORDINARY, OVERTIME } from '../support/payroll';
 import { answerQuestion } from '../support/questions';
 
-const UNFIT_EMPLOYEES = [
+const UNEXPORTABLE_EMPLOYEES = [
   [{ payGroup: 'Apprentice' }, 'the pay group "Apprentice", which your pay rules do not have'],
   [{ lastName: 'Đặng' }, 'the MYOB file cannot hold the last name "Đặng"'],
 ];
@@ -28,18 +28,20 @@ describe('before a batch is made', () => {
 
     const { exitCode, statusLines } = await cli.runCommand(EXPORT_ARGUMENTS);
 
-    expect([exitCode, statusLines.at(-1)]).toEqual([1, expect.stringContaining('("Overtime")')]);
+    expect(exitCode).toBe(1);
+    expect(statusLines.at(-1)).toContain('("Overtime")');
     expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
   });
 
-  it.for(UNFIT_EMPLOYEES)(
+  it.for(UNEXPORTABLE_EMPLOYEES)(
     'rejects an employee with %j',
     async ([overrides, expectedText], { business, cli, connector }) => {
       await arrangeMyobPayDay(business, cli, overrides);
 
       const { exitCode, statusLines } = await cli.runCommand(EXPORT_ARGUMENTS);
 
-      expect([exitCode, statusLines.at(-1)]).toEqual([1, expect.stringContaining(expectedText)]);
+      expect(exitCode).toBe(1);
+      expect(statusLines.at(-1)).toContain(expectedText);
       expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
     },
   );
@@ -54,7 +56,8 @@ describe("holidays that lack the pay period's year", () => {
 
     const { exitCode, resultLines } = await cli.runCommand(EXPORT_ARGUMENTS);
 
-    expect([exitCode, resultLines[0]]).toEqual([1, expect.stringContaining('none in 2027')]);
+    expect(exitCode).toBe(1);
+    expect(resultLines[0]).toContain('none in 2027');
     expect(await pullBatch(connector)).toMatchObject({ timesheets: [] });
   });
 
@@ -95,7 +98,7 @@ describe("holidays that lack the pay period's year", () => {
 });
 
 describe('a batch that exists', () => {
-  it.for(UNFIT_EMPLOYEES)(
+  it.for(UNEXPORTABLE_EMPLOYEES)(
     'has adjustments for an employee with %j',
     async ([overrides, expectedText], { business, cli, connector }) => {
       await arrangeMyobPayDay(business, cli, overrides);

@@ -3,14 +3,8 @@ import { describe, expect } from 'vitest';
 import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
 import { submitCorrection } from '../../../backend/test/support/correctionRequests';
 import { it } from '../support/fixtures';
-import { importOutbox, readRows, runAndImport, writePayRules } from '../support/outbox';
+import { copyLatestExport, importOutbox, readRows, runAndImport, writePayRules } from '../support/outbox';
 import { ORDINARY } from '../support/payroll';
-
-async function copyLatestExport(cli, ...options) {
-  const { resultLines } = await cli.runCommand(['exports']);
-  const [id] = resultLines[0].split(' ');
-  return cli.runCommand(['copy-export', '--id', id, ...options]);
-}
 
 function readCopy(cli, importPrefix, prefix = importPrefix) {
   const directory = `copies/${importPrefix}`;

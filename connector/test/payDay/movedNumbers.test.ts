@@ -22,14 +22,14 @@ async function exportFirstDay(cli, employee) {
   await runAndImport(cli);
 }
 
-function renumberPriya(cli, previousNumber) {
+function renumberEmployee(cli, previousNumber) {
   return cli.syncFile('employees.csv', [
     `${EMPLOYEES_HEADER},Previous employee number`,
     `2001,Priya,Nair,${previousNumber}`,
   ]);
 }
 
-async function reassignNumberToTom(cli) {
+async function reassignNumber(cli) {
   await cli.syncFile('employees.csv', [EMPLOYEES_HEADER, '1001,Tom,Okafor']);
   await answerQuestion(cli, 'new');
 }
@@ -37,7 +37,7 @@ async function reassignNumberToTom(cli) {
 describe('a renumbered employee', () => {
   it('has delivered hours counted toward overtime', async ({ cli, numberedEmployee }) => {
     await exportFirstDay(cli, numberedEmployee);
-    await renumberPriya(cli, '1001');
+    await renumberEmployee(cli, '1001');
     await syncWorkPeriod(numberedEmployee, SECOND_DAY);
 
     const outbox = await runAndImport(cli);
@@ -50,7 +50,7 @@ describe('a renumbered employee', () => {
 
   it('gets only the difference for a corrected day', async ({ cli, manager, numberedEmployee }) => {
     await exportFirstDay(cli, numberedEmployee);
-    await renumberPriya(cli, '1001');
+    await renumberEmployee(cli, '1001');
     await submitCorrection(manager, {
       employeeId: numberedEmployee.id,
       times: [['09:00', '16:00', 30]],
@@ -71,7 +71,7 @@ describe('a reused number', () => {
     numberedEmployee,
   }) => {
     await exportFirstDay(cli, numberedEmployee);
-    await reassignNumberToTom(cli);
+    await reassignNumber(cli);
     await syncWorkPeriod(await activateEmployee(business, '1001', 'toms-password'));
 
     const outbox = await runAndImport(cli);
@@ -84,7 +84,7 @@ describe('a reused number', () => {
     numberedEmployee,
   }) => {
     await syncWorkPeriod(numberedEmployee);
-    await reassignNumberToTom(cli);
+    await reassignNumber(cli);
 
     const outbox = await runAndImport(cli);
 
@@ -97,8 +97,8 @@ describe('a reused number', () => {
   it('pays the former holder after a renumbering', async ({ cli, numberedEmployee }) => {
     await exportFirstDay(cli, numberedEmployee);
     await syncWorkPeriod(numberedEmployee, SECOND_DAY);
-    await reassignNumberToTom(cli);
-    await renumberPriya(cli, '1001-former');
+    await reassignNumber(cli);
+    await renumberEmployee(cli, '1001-former');
 
     const outbox = await runAndImport(cli);
 

@@ -19,15 +19,25 @@ function shortenFirstDay(manager, employee) {
   return submitCorrection(manager, { employeeId: employee.id, times: [['09:00', '16:00', 30]] });
 }
 
+function writeRulesWithCasualGroup(cli) {
+  const groups = { default: { categories: [ORDINARY] }, casual: { categories: [{ name: 'C1' }] } };
+  cli.writeFile('pay-rules.json', JSON.stringify({ groups }));
+}
+
+function syncPayGroup(cli, employee, payGroup) {
+  return cli.syncFile('employees.csv', [
+    'Employee number,First name,Last name,Pay group',
+    `${employee.externalId},Priya,Nair,${payGroup}`,
+  ]);
+}
+
 describe('pay-lines', () => {
-  it('has the documented columns, and excludes a clocked break at its times', async ({
-    business,
-    cli,
-  }) => {
+  const EVENING = { name: 'Evening', from: '19:00', to: '24:00' };
+
+  it('has the documented columns', async ({ business, cli }) => {
     const employee = await createTestEmployee(business, { externalId: '1001' });
-    await syncWorkPeriod(employee, { start: '15:00', end: '22:00', breaks: [['21:00', '21:30']] });
-    const evening = { name: 'Evening', from: '19:00', to: '24:00', unitsName: 'Loading' };
-    writePayRules(cli, { categories: [evening, ORDINARY] });
+    await syncWorkPeriod(employee, { start: '15:00', end: '21:30' });
+    writePayRules(cli, { categories: [{ ...EVENING, unitsName: 'Loading' }, ORDINARY] });
 
     await cli.runCommand(EXPORT_ARGUMENTS);
 
@@ -40,17 +50,22 @@ describe('pay-lines', () => {
     ]);
   });
 
-  it('uses the Pay group of the employees file', async ({ cli, employee }) => {
-    await cli.syncFile('employees.csv', [
-      'Employee number,First name,Last name,Pay group',
-      `${employee.externalId},Priya,Nair,Casual`,
+  it('excludes a clocked break at its times', async ({ cli, employee }) => {
+    await syncWorkPeriod(employee, { start: '15:00', end: '22:00', breaks: [['21:00', '21:30']] });
+    writePayRules(cli, { categories: [EVENING, ORDINARY] });
+
+    const outbox = await runAndImport(cli);
+
+    expect(listAmounts(outbox['pay-lines'])).toEqual([
+      ['2027-03-08', 'Ordinary', '4.0000'],
+      ['2027-03-08', 'Evening', '2.5000'],
     ]);
+  });
+
+  it('uses the Pay group of the employees file', async ({ cli, employee }) => {
+    await syncPayGroup(cli, employee, 'Casual');
     await syncWorkPeriod(employee);
-    const groups = {
-      default: { categories: [ORDINARY] },
-      casual: { categories: [{ name: 'C1' }] },
-    };
-    cli.writeFile('pay-rules.json', JSON.stringify({ groups }));
+    writeRulesWithCasualGroup(cli);
 
     expect(await runAndImport(cli)).toMatchObject({ 'pay-lines': [{ Category: 'C1' }] });
   });
@@ -164,17 +179,10 @@ describe('pay-adjustments', () => {
     employee,
     manager,
   }) => {
-    const groups = {
-      default: { categories: [ORDINARY] },
-      casual: { categories: [{ name: 'C1' }] },
-    };
-    cli.writeFile('pay-rules.json', JSON.stringify({ groups }));
+    writeRulesWithCasualGroup(cli);
     await syncWorkPeriod(employee);
     await runAndImport(cli);
-    await cli.syncFile('employees.csv', [
-      'Employee number,First name,Last name,Pay group',
-      `${employee.externalId},Priya,Nair,Casual`,
-    ]);
+    await syncPayGroup(cli, employee, 'Casual');
     await shortenFirstDay(manager, employee);
     await syncWorkPeriod(employee, { date: '2027-03-09' });
 

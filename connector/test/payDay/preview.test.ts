@@ -63,12 +63,23 @@ describe('export --dry-run', () => {
     );
   });
 
+  it('prints an exception with its reason', async ({ cli, employee }) => {
+    await submitCorrection(employee, { date: '2027-03-09' });
+
+    const { resultLines } = await cli.runCommand(PREVIEW_ARGUMENTS);
+
+    expect(resultLines).toContain(
+      `9 Mar 2027, Priya Nair (${employee.externalId}): A correction is waiting for a manager. Held back.`,
+    );
+  });
+
   it('writes no file and makes no batch', async ({ cli, connector, employee }) => {
     writePayRules(cli, { ...WEEKLY_RULES, holidays: ['2026-12-25'] });
     await syncWorkPeriod(employee);
 
-    await cli.runCommand(PREVIEW_ARGUMENTS);
+    const { exitCode } = await cli.runCommand(PREVIEW_ARGUMENTS);
 
+    expect(exitCode).toBe(0);
     const entries = readdirSync(cli.directory, { recursive: true, withFileTypes: true });
     const fileNames = entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
     expect(fileNames.sort()).toEqual(['connector.json', 'pay-rules.json']);
@@ -87,7 +98,7 @@ describe('export --dry-run', () => {
   });
 
   it.for([
-    ['before staging', (_computer, connector) => pullBatch(connector, PAY_DAY)],
+    ['before staging', (_cli, connector) => pullBatch(connector, PAY_DAY)],
     ['after staging', (cli) => interruptExport(cli)],
   ])(
     'prints the hours of an export that was interrupted %s',

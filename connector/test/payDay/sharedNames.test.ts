@@ -3,16 +3,15 @@ import { describe, expect } from 'vitest';
 import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
 import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { itWithEmployee } from '../support/fixtures';
-import { EXPORT_ARGUMENTS, writePayRules } from '../support/outbox';
-import { ORDINARY } from '../support/payroll';
+import { copyLatestExport, EXPORT_ARGUMENTS, writePayRules } from '../support/outbox';
+import { ORDINARY, QUICKBOOKS_COMPANY } from '../support/payroll';
 
-const COMPANY = { companyName: 'Harbour Cafe', companyCreateTime: 1208544781 };
-const QUICKBOOKS = { ...COMPANY, layout: 'quickbooks' };
-const NAMESAKE = { externalId: '1002', firstName: 'PRIYA', lastName: 'Nair' };
+const QUICKBOOKS = { ...QUICKBOOKS_COMPANY, layout: 'quickbooks' };
+const SAME_NAME_EMPLOYEE = { externalId: '1002', firstName: 'PRIYA', lastName: 'Nair' };
 
 const it = itWithEmployee.extend({
   runExport: async ({ business, cli, numberedEmployee }, use) => {
-    await publishTestEmployee(business, NAMESAKE);
+    await publishTestEmployee(business, SAME_NAME_EMPLOYEE);
     await syncWorkPeriod(numberedEmployee);
     writePayRules(cli, { categories: [ORDINARY] });
     await use((payroll) => {
@@ -37,11 +36,9 @@ describe('a name that an employee without hours also has', () => {
   });
 
   it('is excluded from a QuickBooks copy', async ({ cli, runExport }) => {
-    await runExport(COMPANY);
-    const { resultLines } = await cli.runCommand(['exports']);
-    const [id] = resultLines[0].split(' ');
+    await runExport(QUICKBOOKS_COMPANY);
 
-    await cli.runCommand(['copy-export', '--id', id, '--layout', 'quickbooks']);
+    await copyLatestExport(cli, '--layout', 'quickbooks');
 
     const fileNames = cli.listFiles('copies/quickbooks').join();
     expect(fileNames).toContain('COPY-pay-adjustments');

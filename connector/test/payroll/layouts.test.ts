@@ -7,9 +7,7 @@ import { fitToLayout } from '../../src/payroll/layouts/fitToLayout';
 import { LAYOUTS } from '../../src/payroll/layouts/layouts';
 import { layoutSettingsSchema } from '../../src/payroll/layoutSettings';
 import { getDayKey } from '../../src/payroll/payLine';
-import { buildExportedTimesheet, buildExportedWorkPeriod } from '../support/payroll';
-
-const COMPANY = { companyName: 'Harbour Cafe', companyCreateTime: 1208544781 };
+import { buildExportedTimesheet, buildExportedWorkPeriod, QUICKBOOKS_COMPANY } from '../support/payroll';
 
 function buildInput(lineOverrides, { workPeriods, ...settings } = {}) {
   const payLines = lineOverrides.map((overrides) => ({
@@ -29,7 +27,7 @@ function buildInput(lineOverrides, { workPeriods, ...settings } = {}) {
     timesheets: uniqBy(payLines, getDayKey).map((line) =>
       buildExportedTimesheet({ ...line, workPeriods }),
     ),
-    settings: layoutSettingsSchema.parse({ ...COMPANY, ...settings }),
+    settings: layoutSettingsSchema.parse({ ...QUICKBOOKS_COMPANY, ...settings }),
     timezone: TEST_TIMEZONE,
   };
 }

@@ -51,6 +51,12 @@ function createOfficeFixture(office) {
       return page;
     },
 
+    /** Marks the first manual entry of the page at `path`, and returns that page again. */
+    async markAsEntered(path) {
+      const key = (await this.openPage(path)).getFieldValue('key');
+      return submitForm('/manual-entries', { key, isEntered: 'true', returnPath: path });
+    },
+
     /** Points Office at a server that returns 503, and returns the function that undoes it. */
     async disconnect() {
       const { environment } = office.host;

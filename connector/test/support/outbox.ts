@@ -41,3 +41,9 @@ export async function interruptExport(cli) {
   expect(await cli.runCommand(EXPORT_ARGUMENTS)).toMatchObject({ exitCode: 1 });
   rmSync(cli.getPath('outbox/clock-events'));
 }
+
+export async function copyLatestExport(cli, ...options) {
+  const { resultLines } = await cli.runCommand(['exports']);
+  const [id] = resultLines[0].split(' ');
+  return cli.runCommand(['copy-export', '--id', id, ...options]);
+}

@@ -5,6 +5,7 @@ import { sumBy } from 'es-toolkit';
 
 export const ORDINARY = { name: 'Ordinary' };
 export const OVERTIME = { name: 'Overtime', isOvertime: true };
+export const QUICKBOOKS_COMPANY = { companyName: 'Harbour Cafe', companyCreateTime: 1208544781 };
 
 /** Returns the content of a pay-rules.json that has only the default group. */
 export function buildRulesFile({ holidays = [], ...group }) {
