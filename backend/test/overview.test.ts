@@ -4,12 +4,7 @@ import { requireSuccess } from '../../dev/harness/apiClient';
 import { syncWorkPeriod } from './support/clockRequests';
 import { exportRecords, requestAddressChange } from './support/exportRequests';
 import { it } from './support/fixtures';
-import {
-  buildLeaveBlock,
-  putLeaveBlocks,
-  requestLeave,
-  sendLeaveDecision,
-} from './support/leaveRequests';
+import { buildLeaveBlock, publishLeaveBlocks, requestLeave, sendLeaveDecision } from './support/leaveRequests';
 import { listItems } from './support/listItems';
 import { buildPublishedLeaveBalance, publishLeaveBalances } from './support/payRequests';
 import {
@@ -93,7 +88,7 @@ describe('GET /connector/pending-requests', () => {
     colleague,
     manager,
   }) => {
-    await putLeaveBlocks(connector, [
+    await publishLeaveBlocks(connector, [
       buildLeaveBlock(colleague, { externalId: 'L1', start: '2027-04-02', end: '2027-04-05' }),
       buildLeaveBlock(manager, { externalId: 'L2', start: '2027-04-03', end: '2027-04-05' }),
     ]);

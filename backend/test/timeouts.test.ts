@@ -59,6 +59,7 @@ describe('a transaction that is idle for idleTransactionMs', () => {
     const { database } = await startApi(databaseUrl, { idleTransactionMs: 1000 });
     let response;
 
+    // The request waits for the lock, so the transaction is idle until PostgreSQL ends it.
     const idleTransaction = runWithEmployeeLock({ database, business }, employee.id, async () => {
       response = await postClockEvents(employee, [buildClockEvent()]);
     });

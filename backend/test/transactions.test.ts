@@ -43,6 +43,7 @@ describe('migrateDatabase', () => {
     url.searchParams.set('options', '-c search_path=public,pg_catalog');
     const database = createDatabasePool(url.href);
     onTestFinished(() => database.$client.end());
+    // With this search_path, the function shadows PostgreSQL's, so every connection has one pid.
     await database.execute(sql`create function public.pg_backend_pid() returns integer return 1`);
 
     await expect(migrateDatabase(database)).rejects.toThrow('a pooler in transaction mode');

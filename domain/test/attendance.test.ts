@@ -102,11 +102,11 @@ describe('calculateAttendance', () => {
     );
   });
 
-  it("is not_clocked_on after a manual clock off of yesterday's work period", () => {
+  it("is not_clocked_on after today's manual clock off of yesterday's work period", () => {
     const clockEvents = buildWorkPeriod({
       date: YESTERDAY,
-      start: '09:00',
-      end: '17:00',
+      start: '10:00',
+      end: '09:30',
       isManualEntry: true,
     });
 

@@ -199,7 +199,7 @@ describe('calculateTimesheet with a manual clock off', () => {
     ).toMatchObject({ workedMinutes: 0, status: 'closed', reviewReasons: ['missing_clock_off'] });
   });
 
-  it('needs times even after a confirmation', () => {
+  it('keeps missing_clock_off after a confirmation', () => {
     const events = buildManuallyEndedPeriod({ reviewedAt: TEST_NOW });
 
     expect(calculateDay(events).reviewReasons).toEqual(['missing_clock_off']);

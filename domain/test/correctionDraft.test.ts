@@ -61,12 +61,12 @@ describe('suggestWorkPeriods', () => {
       expectedTimes: [['08:55', '17:00', 30]],
     },
     {
-      title: "leaves out the next day's break",
+      title: "omits the next day's break",
       workPeriods: [{ start: '07:00', breaks: [['05:00', '05:45']] }],
       expectedTimes: [['07:00', '15:00', 30]],
     },
     {
-      title: 'leaves out a zero-length work period before the real one',
+      title: 'omits a zero-length work period before the real one',
       workPeriods: [
         { start: '06:58', end: '06:58:20' },
         { start: '07:00', end: '15:00', autoBreakMinutes: 30 },

@@ -10,7 +10,7 @@ describe('getUnworkedInterval at 12:30', () => {
     ['work before the shift', '05:00', '08:00', '09:00'],
     ['ended work', '09:00', '12:00', '12:00'],
     ['open work', '09:00', null, '12:30'],
-  ])('accounts for %s', (_name, start, end, expectedStart) => {
+  ])('after %s, from %s to %s, starts at %s', (_name, start, end, expectedStart) => {
     const workPeriod = { start: toTestInstant(start), end: end && toTestInstant(end) };
 
     const interval = getUnworkedInterval(SHIFT, [workPeriod], new Date(toTestInstant('12:30')));

@@ -23,11 +23,17 @@ const ROSTERS = {
   fullDay: [{ start: toTestInstant('07:00'), end: toTestInstant('07:00', NEXT_DATE) }],
 };
 
-/** `times` lists each press: the clock on, each break's start and end, and the clock off if `isEnded`. */
-function buildEvents(times, isEnded, overrides) {
-  const [start, ...laterTimes] = times.split(' ');
-  const end = isEnded ? laterTimes.pop() : undefined;
-  return buildWorkPeriod({ start, end, breaks: chunk(laterTimes, 2), ...overrides });
+/** `times` lists the clock on, and each break's start and end. */
+function buildOpenPeriod(times) {
+  const [start, ...breakTimes] = times.split(' ');
+  return buildWorkPeriod({ start, breaks: chunk(breakTimes, 2) });
+}
+
+/** `times` lists the clock on, each break's start and end, and the clock off. */
+function buildEndedPeriod(times, overrides) {
+  const [start, ...breakTimes] = times.split(' ');
+  const end = breakTimes.pop();
+  return buildWorkPeriod({ start, end, breaks: chunk(breakTimes, 2), ...overrides });
 }
 
 function calculateDay(clockEvents, roster, policy) {
@@ -65,7 +71,7 @@ describe('the review reasons of an ended work period', () => {
     ['none', '09:00 12:00 12:00:15 17:00', ['short_break']],
     ['none', '09:00 12:00 12:02 14:00 14:03 17:00', []],
   ])('with roster %s and clock events at %s are %j', (roster, times, expectedReasons) => {
-    expect(calculateDay(buildEvents(times, true), roster).reviewReasons).toEqual(expectedReasons);
+    expect(calculateDay(buildEndedPeriod(times), roster).reviewReasons).toEqual(expectedReasons);
   });
 
   it.each([
@@ -74,7 +80,7 @@ describe('the review reasons of an ended work period', () => {
     [{ defaultBreakMinutes: null }, 'none', '09:00 12:00 12:01 17:00'],
     [{ defaultBreakThresholdMinutes: 300 }, 'none', '09:00 12:00 12:01 13:00'],
   ])('are empty with policy %j, roster %s and clock events at %s', (policy, roster, times) => {
-    expect(calculateDay(buildEvents(times, true), roster, policy).reviewReasons).toEqual([]);
+    expect(calculateDay(buildEndedPeriod(times), roster, policy).reviewReasons).toEqual([]);
   });
 
   it.each([
@@ -82,7 +88,7 @@ describe('the review reasons of an ended work period', () => {
     [{ isLocationMocked: true }, '07:00 15:00', []],
     [{ hasClockSkew: true, reviewedAt: TEST_NOW }, '03:00 12:00 12:01 23:00', []],
   ])('with events that have %j at %s are %j', (overrides, times, expectedReasons) => {
-    expect(calculateDay(buildEvents(times, true, overrides), 'day').reviewReasons).toEqual(
+    expect(calculateDay(buildEndedPeriod(times, overrides), 'day').reviewReasons).toEqual(
       expectedReasons,
     );
   });
@@ -99,7 +105,7 @@ describe('clockOffOverdueAt', () => {
     ['split', '07:00', '13:01'],
     ['split', '07:00 11:00', '22:01'],
   ])('with roster %s and clock events at %s is %s', (roster, times, expectedTime) => {
-    expect(calculateDay(buildEvents(times, false), roster).clockOffOverdueAt).toBe(
+    expect(calculateDay(buildOpenPeriod(times), roster).clockOffOverdueAt).toBe(
       toTestInstant(expectedTime),
     );
   });
@@ -129,8 +135,9 @@ describe('findMissedPress', () => {
   ])(
     'with roster %s and clock events at %s returns at %s: %s',
     (roster, times, time, expectedKind) => {
-      const workPeriod = findOpenWorkPeriod(buildEvents(times, false));
-      const now = new Date(buildInterval(times.slice(0, 5), time).end);
+      const workPeriod = findOpenWorkPeriod(buildOpenPeriod(times));
+      const [startTime] = times.split(' ');
+      const now = new Date(toTestInstant(time, time < startTime ? NEXT_DATE : TEST_DATE));
 
       expect(
         findMissedPress(workPeriod, now, { shifts: ROSTERS[roster], policy: TEST_POLICY }),

@@ -16,7 +16,7 @@ function buildRow(employeeId, times = '09:00-17:00', fields = {}) {
   return { employeeId, start, end, role: 'Bar', location: 'Wharf', ...fields };
 }
 
-function reconcile(storedShifts, rows, overrides = {}) {
+function reconcileRows(storedShifts, rows, overrides = {}) {
   return reconcileShifts({
     rows,
     storedShifts,
@@ -36,7 +36,7 @@ function applyApprovals(shift, employeeIds) {
 
 /** Publishes `row`, and then approves each of `approvedEmployeeIds` for it in turn. */
 function buildShift(row, ...approvedEmployeeIds) {
-  return applyApprovals(reconcile([], [row])[0].after, approvedEmployeeIds);
+  return applyApprovals(reconcileRows([], [row])[0].after, approvedEmployeeIds);
 }
 
 function buildPostedShift(...approvedEmployeeIds) {
@@ -46,7 +46,7 @@ function buildPostedShift(...approvedEmployeeIds) {
 
 /** Returns each uncancelled shift after the publish, as in `A 06:00`. */
 function listRoster(storedShifts, rows, overrides?) {
-  const newShifts = reconcile(storedShifts, rows, overrides).map(({ after }) => after);
+  const newShifts = reconcileRows(storedShifts, rows, overrides).map(({ after }) => after);
   const shiftsById = new Map([...storedShifts, ...newShifts].map((shift) => [shift.id, shift]));
   return [...shiftsById.values()]
     .filter((shift) => shift.status !== 'cancelled')
@@ -57,38 +57,38 @@ function listRoster(storedShifts, rows, overrides?) {
 describe.each([
   ['with ids', { externalId: 'S1' }],
   ['without ids', {}],
-])('an approval, %s', (_, id) => {
+])('an approval, %s', (_, idFields) => {
   it('survives the row that predates it', () => {
-    const shift = buildShift(buildRow('A', '09:00-17:00', id), 'B');
+    const shift = buildShift(buildRow('A', '09:00-17:00', idFields), 'B');
 
-    expect(listRoster([shift], [buildRow('A', '09:00-17:00', id)])).toEqual(['B 09:00']);
+    expect(listRoster([shift], [buildRow('A', '09:00-17:00', idFields)])).toEqual(['B 09:00']);
   });
 
   it('follows its row to overlapping times', () => {
-    const shift = buildShift(buildRow('A', '09:00-17:00', id), 'B');
+    const shift = buildShift(buildRow('A', '09:00-17:00', idFields), 'B');
 
-    expect(listRoster([shift], [buildRow('A', '10:00-18:00', id)])).toEqual(['B 10:00']);
+    expect(listRoster([shift], [buildRow('A', '10:00-18:00', idFields)])).toEqual(['B 10:00']);
   });
 
   it.each([
     ['A', 'A 18:00'],
     [null, 'open 18:00'],
   ])('does not follow the row of %s to other times', (employeeId, expectedShift) => {
-    const shift = buildShift(buildRow(employeeId, '06:00-12:00', id), 'B');
+    const shift = buildShift(buildRow(employeeId, '06:00-12:00', idFields), 'B');
 
-    expect(listRoster([shift], [buildRow(employeeId, '18:00-23:00', id)])).toEqual([expectedShift]);
+    expect(listRoster([shift], [buildRow(employeeId, '18:00-23:00', idFields)])).toEqual([expectedShift]);
   });
 
   it('yields to a row for someone who covered the shift and gave it back', () => {
-    const shift = buildShift(buildRow('C', '09:00-17:00', id), 'D', 'C');
+    const shift = buildShift(buildRow('C', '09:00-17:00', idFields), 'D', 'C');
 
-    expect(listRoster([shift], [buildRow('D', '09:00-17:00', id)])).toEqual(['D 09:00']);
+    expect(listRoster([shift], [buildRow('D', '09:00-17:00', idFields)])).toEqual(['D 09:00']);
   });
 
   it('yields to a row for a third employee', () => {
-    const shift = buildShift(buildRow('A', '09:00-17:00', id), 'B');
+    const shift = buildShift(buildRow('A', '09:00-17:00', idFields), 'B');
 
-    expect(listRoster([shift], [buildRow('C', '09:00-17:00', id)])).toEqual(['C 09:00']);
+    expect(listRoster([shift], [buildRow('C', '09:00-17:00', idFields)])).toEqual(['C 09:00']);
   });
 });
 
@@ -121,13 +121,13 @@ describe('a row without an id', () => {
     ['another location', buildRow('A', '09:00-17:00', { location: 'Airport' })],
     ['another employee', buildRow('B')],
   ])('changes the stored shift to %s', (_, row) => {
-    expect(reconcile([shift], [row])).toMatchObject([{ after: { id: shift.id, revision: 1 } }]);
+    expect(reconcileRows([shift], [row])).toMatchObject([{ after: { id: shift.id, revision: 1 } }]);
   });
 
   it('restores a shift that a publish omitted', () => {
-    const [{ after: cancelledShift }] = reconcile([shift], []);
+    const [{ after: cancelledShift }] = reconcileRows([shift], []);
 
-    expect(reconcile([cancelledShift], [buildRow('A')])).toMatchObject([
+    expect(reconcileRows([cancelledShift], [buildRow('A')])).toMatchObject([
       { after: { id: shift.id, status: 'rostered' } },
     ]);
   });
@@ -139,7 +139,7 @@ describe('a row without an id', () => {
     }));
     const pendingRequests = [{ shiftId: shifts[0].id, employeeId: 'A' }];
 
-    const [, { after }] = reconcile(shifts, [buildRow(null), buildRow('A')], { pendingRequests });
+    const [, { after }] = reconcileRows(shifts, [buildRow(null), buildRow('A')], { pendingRequests });
 
     expect(after.id).toBe(shifts[0].id);
   });

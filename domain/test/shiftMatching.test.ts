@@ -53,7 +53,10 @@ describe('getWorkPeriodDate', () => {
 });
 
 describe('findMatchingShift', () => {
-  it('returns the shift that shares the most minutes', () => {
-    expect(findMatchingShift(buildInterval('09:00', '14:00'), shifts).id).toBe('morning');
+  it.each([
+    ['morning', '09:00', '14:00'],
+    ['afternoon', '11:00', '16:00'],
+  ])('returns the %s shift, which shares the most minutes with %s to %s', (expectedId, start, end) => {
+    expect(findMatchingShift(buildInterval(start, end), shifts).id).toBe(expectedId);
   });
 });

@@ -1,6 +1,6 @@
 import { buildAbsence } from '../support/coverRequests';
 import { buildLeaveRequest } from '../support/leaveRequests';
-import { UPCOMING_DATE } from '../support/rosterRequests';
+import { UPCOMING_LEAVE } from '../support/rosterRequests';
 import { ANY_MANAGER, expectNoContent, OWN_MANAGER, OWNER_OR_MANAGER } from './expectedStatuses';
 
 const buildAbsenceRequest = ({ absentShift }) => ({ params: { id: absentShift.absence.id } });
@@ -21,7 +21,7 @@ export const COVER_ROWS = [
     route: 'POST /absences',
     statuses: { ...OWNER_OR_MANAGER, manager: 400 },
     buildRequest: ({ offeredShift }) => {
-      const leave = buildLeaveRequest({ start: UPCOMING_DATE, end: UPCOMING_DATE });
+      const leave = buildLeaveRequest(UPCOMING_LEAVE);
       return { body: buildAbsence(offeredShift, { leave }) };
     },
   },

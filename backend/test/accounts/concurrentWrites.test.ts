@@ -3,6 +3,7 @@ import { describe, expect } from 'vitest';
 import { issueActivationCode } from '../../../dev/harness/accounts';
 import { it } from '../support/fixtures';
 import { holdEmployeeLock, waitUntilBlockedBy } from '../support/rowLocks';
+import { postActivation } from '../support/employeeRequests';
 
 async function commitPasswordReset(client, employee) {
   await client.query("update credentials set password_hash = 'reset' where employee_id = $1", [
@@ -44,10 +45,7 @@ describe('lock order', () => {
   }) => {
     const activationCode = await issueActivationCode(business, employee.externalId);
     const client = await holdEmployeeLock(api, employee);
-    const pendingResponse = api.anonymous.post('/auth/activate', {
-      ...employee.credentials,
-      activationCode,
-    });
+    const pendingResponse = postActivation(employee, activationCode);
     await waitUntilBlockedBy(client);
 
     await client.query(

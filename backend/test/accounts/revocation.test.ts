@@ -3,13 +3,13 @@ import { describe, expect } from 'vitest';
 
 import { issueActivationCode } from '../../../dev/harness/accounts';
 import { requireSuccess } from '../../../dev/harness/apiClient';
-import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { listTimesheets, postClockEvents, syncClockEvents } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import { sendMessage } from '../support/messageRequests';
 import { issueSecrets, signInAgain } from '../support/secrets';
+import { postActivation, setSuspension, updateEmployee } from '../support/employeeRequests';
 
 const SIGN_OUT_REQUESTS = {
   'the employee, on another phone': async ({ employee }) =>
@@ -20,19 +20,11 @@ const SIGN_OUT_REQUESTS = {
 };
 
 const SUSPENSION_REQUESTS = {
-  'a manager': ({ employee, manager }) => putSuspension(manager, employee, true),
+  'a manager': ({ employee, manager }) => setSuspension(manager, employee, true),
   'the connector': ({ employee: { business, externalId } }) =>
     business.connector.put(`/connector/employees/${externalId}/suspension`, { isSuspended: true }),
-  'a publish': ({ employee }) => publishEmployee(employee, { isSuspended: true }),
+  'a publish': ({ employee }) => updateEmployee(employee, { isSuspended: true }),
 };
-
-function putSuspension(manager, employee, isSuspended) {
-  return manager.put(`/staff/${employee.id}/suspension`, { isSuspended });
-}
-
-function publishEmployee({ business, externalId }, fields) {
-  return publishTestEmployee(business, { externalId, ...fields });
-}
 
 describe('sign out everywhere', () => {
   it.for(Object.entries(SIGN_OUT_REQUESTS))(
@@ -54,14 +46,14 @@ describe('suspension', () => {
       const getStatuses = await issueSecrets(employee);
 
       await sendRequest({ employee, manager });
-      await putSuspension(manager, employee, false);
+      await setSuspension(manager, employee, false);
 
       expect(await getStatuses()).toEqual({ token: 401, calendarLink: 404, activationCode: 401 });
     },
   );
 
   it('rejects the correct password', async ({ api, employee, manager }) => {
-    await putSuspension(manager, employee, true);
+    await setSuspension(manager, employee, true);
 
     const response = await api.anonymous.post('/auth/sign-in', employee.credentials);
 
@@ -69,7 +61,7 @@ describe('suspension', () => {
   });
 
   it('prevents a new activation code', async ({ employee, manager }) => {
-    await putSuspension(manager, employee, true);
+    await setSuspension(manager, employee, true);
 
     const response = await manager.post(`/staff/${employee.id}/activation-codes`);
 
@@ -79,10 +71,10 @@ describe('suspension', () => {
   it.for([{}, { isSuspended: false }])(
     'outlasts a repeated publish of %j',
     async (fields, { employee, manager }) => {
-      await publishEmployee(employee, fields);
-      await putSuspension(manager, employee, true);
+      await updateEmployee(employee, fields);
+      await setSuspension(manager, employee, true);
 
-      await publishEmployee(employee, { ...fields, address: '2 Pier Rd' });
+      await updateEmployee(employee, { ...fields, address: '2 Pier Rd' });
 
       expect(await manager.get(`/staff/${employee.id}`)).toMatchObject({
         body: { isSuspended: true },
@@ -91,9 +83,9 @@ describe('suspension', () => {
   );
 
   it('ends when a publish changes isSuspended to false', async ({ api, employee }) => {
-    await publishEmployee(employee, { isSuspended: true });
+    await updateEmployee(employee, { isSuspended: true });
 
-    await publishEmployee(employee, { isSuspended: false });
+    await updateEmployee(employee, { isSuspended: false });
 
     expect(await api.anonymous.post('/auth/sign-in', employee.credentials)).toMatchObject({
       status: 200,
@@ -101,25 +93,27 @@ describe('suspension', () => {
   });
 
   it('that a manager ends is restored by a repeated publish', async ({ employee, manager }) => {
-    await publishEmployee(employee, { isSuspended: true });
-    await putSuspension(manager, employee, false);
+    await updateEmployee(employee, { isSuspended: true });
+    await setSuspension(manager, employee, false);
 
-    await publishEmployee(employee, { isSuspended: true });
+    await updateEmployee(employee, { isSuspended: true });
 
     expect((await manager.get(`/staff/${employee.id}`)).body.isSuspended).toBe(true);
   });
 
   it('of a manager is forbidden to another manager', async ({ employee, manager }) => {
-    await publishEmployee(employee, { role: 'manager' });
+    await updateEmployee(employee, { role: 'manager' });
 
-    expect(await putSuspension(manager, employee, true)).toMatchObject({ status: 403 });
+    const response = await manager.put(`/staff/${employee.id}/suspension`, { isSuspended: true });
+
+    expect(response.status).toBe(403);
   });
 
   it('accepts the queued clock events once it ends', async ({ employee, manager }) => {
     const events = buildWorkPeriod({ start: '09:00', end: '17:00' });
-    await putSuspension(manager, employee, true);
+    await setSuspension(manager, employee, true);
     await postClockEvents(employee, events);
-    await putSuspension(manager, employee, false);
+    await setSuspension(manager, employee, false);
     const phone = await signInAgain(employee);
 
     await syncClockEvents(phone, events);
@@ -140,13 +134,10 @@ describe("a manager's activation code", () => {
       const { activationCode } = await requireSuccess(
         manager.post(`/staff/${employee.id}/activation-codes`),
       );
-      await publishEmployee(manager, fields);
+      await updateEmployee(manager, fields);
       api.setCurrentTime('2027-03-11T09:00:00+11:00');
 
-      const response = await api.anonymous.post('/auth/activate', {
-        ...employee.credentials,
-        activationCode,
-      });
+      const response = await postActivation(employee, activationCode);
 
       expect(response.status).toBe(status);
     },
@@ -173,17 +164,14 @@ describe("a manager's activation code", () => {
 });
 
 describe('a password change', () => {
-  it('revokes an outstanding activation code', async ({ api, business, employee }) => {
+  it('revokes an outstanding activation code', async ({ business, employee }) => {
     const activationCode = await issueActivationCode(business, employee.externalId);
     await employee.post('/auth/change-password', {
       currentPassword: employee.credentials.password,
       newPassword: 'new-password',
     });
 
-    const response = await api.anonymous.post('/auth/activate', {
-      ...employee.credentials,
-      activationCode,
-    });
+    const response = await postActivation(employee, activationCode);
 
     expect(response.status).toBe(401);
   });
@@ -194,7 +182,7 @@ describe('a former manager', () => {
     await sendMessage(employee);
     await submitCorrection(employee);
 
-    await publishEmployee(manager, { employmentEndDate: '2027-03-09' });
+    await updateEmployee(manager, { employmentEndDate: '2027-03-09' });
 
     expect(await listItems(manager, '/notifications')).toEqual([]);
   });

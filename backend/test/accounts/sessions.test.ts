@@ -1,9 +1,10 @@
 import { addHours } from 'date-fns/addHours';
 import { describe, expect } from 'vitest';
 
-import { createApiClient } from '../../../dev/harness/apiClient';
+import { createApiClient, requireSuccess } from '../../../dev/harness/apiClient';
 import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { it, TEST_NOW } from '../support/fixtures';
+import { signInAgain } from '../support/secrets';
 
 function getProfile(api, token) {
   return createApiClient(api.url, token).get('/me');
@@ -39,12 +40,12 @@ describe('tokens', () => {
     expect(await employee.get('/me')).toMatchObject({ status: 401 });
   });
 
-  it("stay valid after a sign-out on the employee's other phone", async ({ api, employee }) => {
-    const secondSignIn = await api.anonymous.post('/auth/sign-in', employee.credentials);
+  it("stay valid after a sign-out on the employee's other phone", async ({ employee }) => {
+    const otherPhone = await signInAgain(employee);
 
-    await employee.post('/auth/sign-out');
+    await requireSuccess(otherPhone.post('/auth/sign-out'));
 
-    expect(await getProfile(api, secondSignIn.body.token)).toMatchObject({ status: 200 });
+    expect(await employee.get('/me')).toMatchObject({ status: 200 });
   });
 
   it('are revoked by a role change', async ({ business, manager }) => {

@@ -4,6 +4,7 @@ import { describe, expect } from 'vitest';
 import { issueActivationCode } from '../../../dev/harness/accounts';
 import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { it, TEST_NOW } from '../support/fixtures';
+import { postActivation } from '../support/employeeRequests';
 
 function signIn(api, employee, overrides = {}) {
   return api.anonymous.post('/auth/sign-in', { ...employee.credentials, ...overrides });
@@ -114,10 +115,7 @@ describe('sign-in throttle', () => {
     await failSignIn(api, employee, 10);
     const activationCode = await issueActivationCode(business, employee.externalId);
 
-    const response = await api.anonymous.post('/auth/activate', {
-      ...employee.credentials,
-      activationCode,
-    });
+    const response = await postActivation(employee, activationCode);
 
     expect(response.status).toBe(200);
   });

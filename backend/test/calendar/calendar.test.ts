@@ -8,7 +8,7 @@ import { businesses } from '../../src/models/businesses';
 import { calendarSubscriptions } from '../../src/models/calendarSubscriptions';
 import { fetchCalendarEvents } from '../support/calendarFeeds';
 import { it as baseIt, TEST_NOW } from '../support/fixtures';
-import { buildLeaveBlock, putLeaveBlocks, SERIES } from '../support/leaveRequests';
+import { buildLeaveBlock, publishLeaveBlocks, SERIES } from '../support/leaveRequests';
 import { publishUpcomingShift, toUpcomingInstant } from '../support/rosterRequests';
 import { buildTestApp } from '../support/testApp';
 
@@ -23,7 +23,7 @@ const it = baseIt.extend({
 
 function publishLeaveBlock(employee, overrides = {}) {
   const block = buildLeaveBlock(employee, { start: '2027-04-03', end: '2027-04-04', ...overrides });
-  return requireSuccess(putLeaveBlocks(employee.business.connector, [block]));
+  return publishLeaveBlocks(employee.business.connector, [block]);
 }
 
 describe('a calendar subscription', () => {

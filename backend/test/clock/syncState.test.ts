@@ -63,7 +63,7 @@ describe('POST /clock-events: stored state', () => {
 });
 
 describe('POST /clock-events: lastSyncedEventId', () => {
-  const postAfter = (employee, lastSyncedEvent, event) =>
+  const postEventAfter = (employee, lastSyncedEvent, event) =>
     employee.post('/clock-events', {
       deviceId: 'test-phone',
       deviceSentAt: TEST_NOW,
@@ -75,7 +75,7 @@ describe('POST /clock-events: lastSyncedEventId', () => {
     const [shiftOn, shiftOff] = buildWorkPeriod({ start: '09:00', end: '17:00' });
     await syncClockEvents(employee, [shiftOn]);
 
-    const response = await postAfter(employee, shiftOn, shiftOff);
+    const response = await postEventAfter(employee, shiftOn, shiftOff);
 
     expect(response.body.results).toMatchObject([{ syncState: 'synced' }]);
   });
@@ -83,7 +83,7 @@ describe('POST /clock-events: lastSyncedEventId', () => {
   it('returns 409 and stores nothing after an event that is not stored', async ({ employee }) => {
     const [shiftOn, shiftOff] = buildWorkPeriod({ start: '09:00', end: '17:00' });
 
-    const response = await postAfter(employee, shiftOn, shiftOff);
+    const response = await postEventAfter(employee, shiftOn, shiftOff);
 
     expect(response).toMatchObject({ status: 409, body: { code: 'synced_events_missing' } });
     expect(await listClockEvents(employee)).toEqual([]);

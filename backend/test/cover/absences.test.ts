@@ -13,18 +13,13 @@ import { it } from '../support/fixtures';
 import { buildLeaveRequest, listLeaveRequests, requestLeave } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
-import {
-  listAvailableShifts,
-  publishUpcomingShift,
-  requestShift,
-  toUpcomingInstant,
-  UPCOMING_DATE,
-} from '../support/rosterRequests';
+import { listAvailableShifts, publishUpcomingShift, requestShift, toUpcomingInstant, UPCOMING_LEAVE } from '../support/rosterRequests';
+import { createLocationManager } from '../support/employeeRequests';
+import { requireSuccess } from '../../../dev/harness/apiClient';
 
 const SICK_LEAVE = {
+  ...UPCOMING_LEAVE,
   type: 'Personal leave',
-  start: UPCOMING_DATE,
-  end: UPCOMING_DATE,
   startTime: '09:00',
   endTime: '17:00',
 };
@@ -50,22 +45,25 @@ describe('reporting an absence', () => {
     ]);
   });
 
-  it("goes to the managers of the shift's location, who get no phone number outside their scope", async ({
-    business,
-  }) => {
-    const createManager = (location) =>
-      createTestEmployee(business, { role: 'manager', managedLocations: [location] });
-    const shiftManager = await createManager('Harbour St');
-    const ownManager = await createManager('Airport');
+  it("lists it for the managers of the shift's location only", async ({ business }) => {
+    const harbourManager = await createLocationManager(business, 'Harbour St');
+    const airportManager = await createLocationManager(business, 'Airport');
 
-    await publishAbsentShift(
-      await createTestEmployee(business, { locations: ['Airport'], phone: '+61491570156' }),
-    );
+    await publishAbsentShift(await createTestEmployee(business, { locations: ['Airport'] }));
 
-    expect(await listItems(shiftManager, '/absences')).toMatchObject([
-      { reason: 'sick', employee: { firstName: 'Priya', phone: null } },
+    expect(await listItems(harbourManager, '/absences')).toMatchObject([{ reason: 'sick' }]);
+    expect(await listItems(airportManager, '/absences')).toEqual([]);
+  });
+
+  it("omits the phone number of an employee outside the manager's scope", async ({ manager }) => {
+    const harbourManager = await createLocationManager(manager.business, 'Harbour St');
+    const fields = { locations: ['Airport'], phone: '+61491570156' };
+
+    await publishAbsentShift(await createTestEmployee(manager.business, fields));
+
+    expect(await listItems(harbourManager, '/absences')).toMatchObject([
+      { employee: { firstName: 'Priya', phone: null } },
     ]);
-    expect(await listItems(ownManager, '/absences')).toEqual([]);
   });
 
   it('reveals neither the employee nor the reason to the colleague who covers', async ({
@@ -76,7 +74,7 @@ describe('reporting an absence', () => {
     const shift = await publishAbsentShift(employee);
 
     const responses = [await listAvailableShifts(colleague), await requestShift(colleague, shift)];
-    await sendAssignment(manager, shift, colleague);
+    await requireSuccess(sendAssignment(manager, shift, colleague));
     responses.push(await getOwnShift(colleague), await listItems(colleague, '/notifications'));
 
     expect(JSON.stringify(responses)).not.toMatch(new RegExp(`${employee.id}|Priya|sick|Migraine`));
@@ -108,7 +106,7 @@ describe('reporting an absence', () => {
     expect(body.code).toBe('shift_ended');
   });
 
-  it('stores one leave request and one notification through a retry', async ({
+  it('stores one leave request and one notification when it is repeated', async ({
     api,
     employee,
     manager,
@@ -187,7 +185,7 @@ describe('reporting an absence', () => {
 });
 
 describe('acknowledging an absence', () => {
-  it('keeps the first manager, and notifies the employee once', async ({
+  it("ignores a second manager's acknowledgement", async ({
     api,
     business,
     employee,
@@ -232,14 +230,19 @@ describe('withdrawing an absence', () => {
     ]);
   });
 
-  it("removes it from the manager's list, with a notification", async ({
-    api,
-    employee,
-    manager,
-  }) => {
-    await sendWithdrawal(employee, (await publishAbsentShift(employee)).absence);
+  it("removes it from the manager's list", async ({ employee, manager }) => {
+    const { absence } = await publishAbsentShift(employee);
+
+    await sendWithdrawal(employee, absence);
 
     expect(await listItems(manager, '/absences')).toEqual([]);
+  });
+
+  it('notifies the manager', async ({ api, employee, manager }) => {
+    const { absence } = await publishAbsentShift(employee);
+
+    await sendWithdrawal(employee, absence);
+
     expect(await listStoredNotifications(api, manager, 'request_update')).toContainEqual(
       expect.objectContaining({ title: 'Priya Nair can work after all' }),
     );

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 
-import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import {
   publishAbsentShift,
   publishOwnShift,
@@ -11,18 +11,8 @@ import {
 import { exportRecords } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { listStoredNotifications } from '../support/notifications';
-import {
-  listAvailableShifts,
-  listUpcomingShifts,
-  publishAvailableShift,
-  publishUpcomingShift,
-  requestShift,
-  toUpcomingInstant,
-} from '../support/rosterRequests';
-
-function disableManagerDecisions(connector) {
-  return connector.patch('/connector/business', { canManagersFillPublishedShifts: false });
-}
+import { disableManagerDecisions, listAvailableShifts, listUpcomingShifts, publishAvailableShift, publishUpcomingShift, requestShift, toUpcomingInstant } from '../support/rosterRequests';
+import { updateEmployee } from '../support/employeeRequests';
 
 describe('giving a shift', () => {
   it('exports an approved request', async ({ connector, employee, colleague, manager }) => {
@@ -207,10 +197,7 @@ describe('a direct offer', () => {
     [
       'its manager is suspended',
       ({ manager }) =>
-        publishTestEmployee(manager.business, {
-          externalId: manager.externalId,
-          isSuspended: true,
-        }),
+        updateEmployee(manager, { isSuspended: true }),
     ],
     [
       'managers may not fill published shifts',

@@ -1,7 +1,6 @@
 import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { describe, expect } from 'vitest';
 
-import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
 import {
   getCover,
   publishAbsentShift,
@@ -9,18 +8,11 @@ import {
   reportAbsence,
 } from '../support/coverRequests';
 import { it } from '../support/fixtures';
-import { buildLeaveBlock, putLeaveBlocks, requestLeave } from '../support/leaveRequests';
-import {
-  buildPublishedShift,
-  listShifts,
-  publishAvailableShift,
-  publishShifts,
-  requestShift,
-  toUpcomingInstant,
-  UPCOMING_DATE,
-} from '../support/rosterRequests';
+import { buildLeaveBlock, publishLeaveBlocks, requestLeave } from '../support/leaveRequests';
+import { buildPublishedShift, listShifts, publishAvailableShift, publishShifts, requestShift, toUpcomingInstant, UPCOMING_DATE, UPCOMING_LEAVE } from '../support/rosterRequests';
+import { createLocationManager, updateEmployee } from '../support/employeeRequests';
 
-const SHIFT_DATES = { start: UPCOMING_DATE, end: UPCOMING_DATE };
+const UNAVAILABLE_MARCH = { kind: 'unavailable', start: '2027-03-01', end: '2027-03-31' };
 
 /** Returns `employee` as a candidate for an unfilled Barista shift from 09:00 to 17:00. */
 async function findCandidate(manager, employee) {
@@ -37,49 +29,43 @@ function buildOtherShiftFields(startTime, endTime, date = UPCOMING_DATE) {
 }
 
 describe('the candidates for a shift', () => {
+  it('exclude an employee with an overlapping shift', async ({ employee, manager }) => {
+    await publishOwnShift(employee, buildOtherShiftFields('16:00', '22:00'));
+
+    expect(await findCandidate(manager, employee)).toBeUndefined();
+  });
+
+  it('include an employee with an adjacent shift', async ({ employee, manager }) => {
+    await publishOwnShift(employee, buildOtherShiftFields('17:00', '22:00'));
+
+    expect(await findCandidate(manager, employee)).toBeDefined();
+  });
+
   it.for([
-    ['16:00', false],
-    ['17:00', true],
-  ])(
-    'with another shift from %s: listed is %s',
-    async ([start, expected], { employee, manager }) => {
-      await publishOwnShift(employee, buildOtherShiftFields(start, '22:00'));
+    ['leave all day', {}],
+    ['an unavailable afternoon', { kind: 'unavailable', startTime: '13:00', endTime: '18:00' }],
+    ['unavailable Thursdays', { ...UNAVAILABLE_MARCH, weekdays: ['thu'] }],
+  ])('exclude an employee with %s', async ([, fields], { connector, employee, manager }) => {
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee, { ...UPCOMING_LEAVE, ...fields })]);
 
-      expect((await findCandidate(manager, employee)) !== undefined).toBe(expected);
-    },
-  );
+    expect(await findCandidate(manager, employee)).toBeUndefined();
+  });
 
   it.for([
-    ['leave all day', {}, false],
-    [
-      'an unavailable afternoon',
-      { kind: 'unavailable', startTime: '13:00', endTime: '18:00' },
-      false,
-    ],
-    ['an unavailable evening', { kind: 'unavailable', startTime: '18:00', endTime: '22:00' }, true],
-    [
-      'unavailable Thursdays',
-      { kind: 'unavailable', start: '2027-03-01', end: '2027-03-31', weekdays: ['thu'] },
-      false,
-    ],
-    [
-      'unavailable Tuesdays',
-      { kind: 'unavailable', start: '2027-03-01', end: '2027-03-31', weekdays: ['tue'] },
-      true,
-    ],
-  ])('account for %s', async ([, fields, expected], { connector, employee, manager }) => {
-    const block = buildLeaveBlock(employee, { ...SHIFT_DATES, ...fields });
-    expect((await putLeaveBlocks(connector, [block])).status).toBe(200);
+    ['an unavailable evening', { kind: 'unavailable', startTime: '18:00', endTime: '22:00' }],
+    ['unavailable Tuesdays', { ...UNAVAILABLE_MARCH, weekdays: ['tue'] }],
+  ])('include an employee with %s', async ([, fields], { connector, employee, manager }) => {
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee, { ...UPCOMING_LEAVE, ...fields })]);
 
-    expect((await findCandidate(manager, employee)) !== undefined).toBe(expected);
+    expect(await findCandidate(manager, employee)).toBeDefined();
   });
 
   it.for([
     ['is suspended', { isSuspended: true }],
     ['leaves before the shift', { employmentEndDate: '2027-03-10' }],
     ['works at another location', { locations: ['Airport'] }],
-  ])('exclude an employee who %s', async ([, fields], { business, employee, manager }) => {
-    await publishTestEmployee(business, { externalId: employee.externalId, ...fields });
+  ])('exclude an employee who %s', async ([, fields], { employee, manager }) => {
+    await updateEmployee(employee, fields);
 
     expect(await findCandidate(manager, employee)).toBeUndefined();
   });
@@ -94,16 +80,13 @@ describe('the candidates for a shift', () => {
     business,
     manager,
   }) => {
-    const locationManager = await createTestEmployee(business, {
-      role: 'manager',
-      managedLocations: ['Harbour St'],
-    });
+    const locationManager = await createLocationManager(business, 'Harbour St');
 
     expect(await findCandidate(locationManager, manager)).toBeUndefined();
   });
 
   it('flag a pending leave request', async ({ employee, manager }) => {
-    await requestLeave(employee, SHIFT_DATES);
+    await requestLeave(employee, UPCOMING_LEAVE);
 
     expect((await findCandidate(manager, employee)).hasPendingLeave).toBe(true);
   });

@@ -6,7 +6,7 @@ import { describe, expect } from 'vitest';
 import { syncWorkPeriod } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { it } from '../support/fixtures';
-import { buildLeaveBlock, putLeaveBlocks } from '../support/leaveRequests';
+import { buildLeaveBlock, publishLeaveBlocks } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import {
   buildPublishedShift,
@@ -155,7 +155,7 @@ describe('the exceptions of a rostered date', () => {
     async ([overrides, expectedReason], { connector, employee }) => {
       await publishRoster(employee, ['09:00', '17:00']);
 
-      await putLeaveBlocks(connector, [
+      await publishLeaveBlocks(connector, [
         buildLeaveBlock(employee, { start: '2027-03-08', end: '2027-03-08', ...overrides }),
       ]);
 
@@ -216,7 +216,7 @@ describe('the exceptions of a rostered date', () => {
       startTime: '13:00',
       endTime: '17:00',
     };
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee, afternoon)]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee, afternoon)]);
 
     await syncWorkPeriod(employee, { end: '12:55' });
 
@@ -229,7 +229,7 @@ describe('the exceptions of a rostered date', () => {
   }) => {
     await publishRoster(employee, ['22:00', '06:00']);
     const leave = { start: '2027-03-09', end: '2027-03-09', startTime: '01:00', endTime: '06:00' };
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee, leave)]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee, leave)]);
 
     await syncWorkPeriod(employee, { start: '22:00', end: '01:00' });
 

@@ -8,7 +8,7 @@ import { syncWorkPeriod } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { exportRecords, PAY_DAY, pullBatch } from '../support/exportRequests';
 import { it } from '../support/fixtures';
-import { buildLeaveBlock, putLeaveBlocks } from '../support/leaveRequests';
+import { buildLeaveBlock, publishLeaveBlocks } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { buildPublishedShift, publishShifts } from '../support/rosterRequests';
 
@@ -149,7 +149,7 @@ describe('GET /connector/rostered-hours', () => {
     ].map(([date, kind]) =>
       buildLeaveBlock(employee, { externalId: date, kind, start: date, end: date }),
     );
-    await putLeaveBlocks(connector, blocks);
+    await publishLeaveBlocks(connector, blocks);
 
     expect(await listItems(connector, PATH)).toMatchObject([
       { leaveBlocks: [{ start: '2027-03-14' }] },

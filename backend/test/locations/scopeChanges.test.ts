@@ -5,11 +5,12 @@ import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { submitCorrection } from '../support/correctionRequests';
 import { requestLeave } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
-import { it as locationTest, updateEmployee } from '../support/locationFixtures';
+import { it as baseIt, updateEmployee } from '../support/locationFixtures';
 import { sendMessage } from '../support/messageRequests';
 import { postShift, publishUpcomingShift, requestShift } from '../support/rosterRequests';
+import { postActivation } from '../support/employeeRequests';
 
-const it = locationTest.extend({
+const it = baseIt.extend({
   // Without one, staff who lose their manager would fall to every manager.
   wholeBusinessManager: [
     async ({ business }, use) =>
@@ -29,15 +30,14 @@ describe.each([
     (_manager, employee) => updateEmployee(employee, { locations: ['Airport'] }),
   ],
 ])('after %s to another location', (_description, endScope) => {
-  it("rejects the manager's activation code", async ({ api, harbourManager, harbourEmployee }) => {
+  it("rejects the manager's activation code", async ({ harbourManager, harbourEmployee }) => {
     const { activationCode } = await requireSuccess(
       harbourManager.post(`/staff/${harbourEmployee.id}/activation-codes`),
     );
 
     await endScope(harbourManager, harbourEmployee);
 
-    const input = { ...harbourEmployee.credentials, activationCode };
-    expect((await api.anonymous.post('/auth/activate', input)).status).toBe(401);
+    expect((await postActivation(harbourEmployee, activationCode)).status).toBe(401);
   });
 
   it.for([

@@ -10,10 +10,7 @@ import {
   publishShifts,
   publishUpcomingShift,
 } from '../support/rosterRequests';
-
-async function listNotificationTitles(employee) {
-  return (await listItems(employee, '/notifications')).map(({ title }) => title);
-}
+import { listNotificationTitles } from '../support/notifications';
 
 function publishAvailableShifts(connector, locations) {
   return publishShifts(

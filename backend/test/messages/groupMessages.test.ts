@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
-import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { it, TEST_NOW } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import {
@@ -17,6 +17,7 @@ import {
   sendMessage,
 } from '../support/messageRequests';
 import { listStoredNotifications } from '../support/notifications';
+import { createLocationManager, setSuspension, updateEmployee } from '../support/employeeRequests';
 
 describe('POST /group-messages', () => {
   it("appends a copy to each recipient's thread", async ({ manager, employee, colleague }) => {
@@ -68,7 +69,7 @@ describe('POST /group-messages', () => {
 
   it('accepts a retry after a recipient is suspended', async ({ manager, employee }) => {
     const { id } = await sendGroupMessage(manager, [employee]);
-    await manager.put(`/staff/${employee.id}/suspension`, { isSuspended: true });
+    await setSuspension(manager, employee, true);
 
     expect(await postGroupMessage(manager, [employee], { id })).toMatchObject({ status: 200 });
   });
@@ -219,14 +220,11 @@ describe('the read receipts of a group message', () => {
 
   it("exclude a recipient who has left the sender's location", async ({ business }) => {
     await createTestEmployee(business, { role: 'manager' });
-    const sender = await createTestEmployee(business, {
-      role: 'manager',
-      managedLocations: ['Airport'],
-    });
+    const sender = await createLocationManager(business, 'Airport');
     const recipient = await createTestEmployee(business, { locations: ['Airport'] });
     const { id } = await sendGroupMessage(sender, [recipient]);
 
-    await publishTestEmployee(business, { externalId: recipient.externalId, locations: ['Pier'] });
+    await updateEmployee(recipient, { locations: ['Pier'] });
 
     expect((await sender.get(`/group-messages/${id}`)).body.receipts).toEqual([]);
     expect(await listItems(sender, '/group-messages')).toMatchObject([{ recipientCount: 0 }]);

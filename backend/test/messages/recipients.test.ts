@@ -10,6 +10,7 @@ import {
   publishUpcomingShift,
   UPCOMING_DATE,
 } from '../support/rosterRequests';
+import { createLocationManager } from '../support/employeeRequests';
 
 function listCandidates(manager) {
   return listItems(manager, '/message-recipients');
@@ -25,7 +26,7 @@ function listRosteredStaff(manager) {
 /** Also creates a whole-business manager, without whom every location would be in scope. */
 async function createAirportManager(business) {
   await publishTestEmployee(business, { externalId: 'M1', role: 'manager' });
-  return createTestEmployee(business, { role: 'manager', managedLocations: ['Airport'] });
+  return createLocationManager(business, 'Airport');
 }
 
 describe('GET /message-recipients', () => {
@@ -104,7 +105,7 @@ describe('GET /message-recipients/rostered', () => {
 describe('GET /messages/recipient-count', () => {
   it('lists only the managers who can read the thread', async ({ business, employee }) => {
     await createTestEmployee(business, { role: 'manager', firstName: 'Grace', lastName: 'Chen' });
-    await createTestEmployee(business, { role: 'manager', managedLocations: ['Airport'] });
+    await createLocationManager(business, 'Airport');
     await createTestEmployee(business, { role: 'manager', employmentEndDate: '2026-01-01' });
 
     const response = await employee.get('/messages/recipient-count');

@@ -1,11 +1,12 @@
 import { describe, expect } from 'vitest';
 
-import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
-import { it as apiTest, TEST_NOW } from '../support/fixtures';
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { it as baseIt, TEST_NOW } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import { getUnreadCount, listMessages, markRead, sendMessage } from '../support/messageRequests';
+import { updateEmployee } from '../support/employeeRequests';
 
-const it = apiTest.extend({
+const it = baseIt.extend({
   secondManager: async ({ business }, use) =>
     use(await createTestEmployee(business, { role: 'manager' })),
 });
@@ -77,19 +78,10 @@ describe('a message that one manager has read', () => {
     expect(await Promise.all([manager, secondManager].map(getUnreadCount))).toEqual([0, 0]);
   });
 
-  it('leaves the count of a manager who loses the thread', async ({
-    business,
-    employee,
-    manager,
-    secondManager,
-  }) => {
+  it('is not counted for a manager who can no longer read the thread', async ({ employee, manager, secondManager }) => {
     await markRead(manager, await sendMessage(employee));
 
-    await publishTestEmployee(business, {
-      externalId: secondManager.externalId,
-      role: 'manager',
-      managedLocations: ['Airport'],
-    });
+    await updateEmployee(secondManager, { managedLocations: ['Airport'] });
 
     expect(await getUnreadCount(secondManager)).toBe(0);
   });

@@ -4,11 +4,12 @@ import { addHours } from 'date-fns/addHours';
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 
-import { createApiClient, requireSuccess } from '../../../dev/harness/apiClient';
+import { requireSuccess } from '../../../dev/harness/apiClient';
 import { employees } from '../../src/models/employees';
 import { createNotifications } from '../../src/services/notifications/createNotifications';
 import { it, TEST_NOW } from '../support/fixtures';
 import { listItems } from '../support/listItems';
+import { signInAgain } from '../support/secrets';
 
 function sendNotifications(
   api,
@@ -175,10 +176,8 @@ describe('the push token', () => {
 
   it('is kept after sign-out of an earlier session', async ({ api, employee }) => {
     await employee.put('/me/push-token', { pushToken: 'phone-1' });
-    const { token } = await requireSuccess(
-      api.anonymous.post('/auth/sign-in', employee.credentials),
-    );
-    await createApiClient(api.url, token).put('/me/push-token', { pushToken: 'phone-2' });
+    const otherPhone = await signInAgain(employee);
+    await otherPhone.put('/me/push-token', { pushToken: 'phone-2' });
 
     await requireSuccess(employee.post('/auth/sign-out'));
 

@@ -71,7 +71,7 @@ describe('publishing a pay run', () => {
     ]);
   });
 
-  it('counts and writes nothing with dryRun', async ({ api, connector, employee }) => {
+  it('writes nothing in a dry run', async ({ api, connector, employee }) => {
     const payRun = buildPayRun([buildPublishedPaySlip(employee)]);
 
     const response = await connector.put(`${PAY_RUN_PATH}?dryRun=true`, payRun);

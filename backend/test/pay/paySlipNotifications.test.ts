@@ -1,13 +1,8 @@
 import { describe, expect } from 'vitest';
 
 import { it } from '../support/fixtures';
-import { listItems } from '../support/listItems';
 import { buildPublishedPaySlip, publishPayRun } from '../support/payRequests';
-
-async function listPendingTitles(employee) {
-  const notifications = await listItems(employee, '/notifications');
-  return notifications.map(({ title }) => title);
-}
+import { listNotificationTitles } from '../support/notifications';
 
 describe('the notification of a pay slip, on 10 March', () => {
   it.for([
@@ -16,7 +11,7 @@ describe('the notification of a pay slip, on 10 March', () => {
   ])('for payDate %s is %j', async ([payDate, expectedTitles], { connector, employee }) => {
     await publishPayRun(connector, [buildPublishedPaySlip(employee)], { payDate });
 
-    expect(await listPendingTitles(employee)).toEqual(expectedTitles);
+    expect(await listNotificationTitles(employee)).toEqual(expectedTitles);
   });
 
   it('is sent for an amendment of an old pay run', async ({ connector, employee }) => {
@@ -29,7 +24,7 @@ describe('the notification of a pay slip, on 10 March', () => {
       dates,
     );
 
-    expect(await listPendingTitles(employee)).toEqual(['Your pay slip was amended']);
+    expect(await listNotificationTitles(employee)).toEqual(['Your pay slip was amended']);
   });
 
   it('is withdrawn for a voided slip only', async ({ connector, employee, colleague }) => {
@@ -40,7 +35,7 @@ describe('the notification of a pay slip, on 10 March', () => {
 
     await publishPayRun(connector, [buildPublishedPaySlip(employee, { voided: true })]);
 
-    expect(await listPendingTitles(employee)).toEqual([]);
-    expect(await listPendingTitles(colleague)).toEqual(['Your pay slip is ready']);
+    expect(await listNotificationTitles(employee)).toEqual([]);
+    expect(await listNotificationTitles(colleague)).toEqual(['Your pay slip is ready']);
   });
 });

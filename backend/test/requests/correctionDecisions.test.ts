@@ -62,11 +62,11 @@ describe('POST /timesheet-corrections/{id}/decision', () => {
   });
 
   it.for([
-    ['a current', null, 403],
-    ['only a former', '2027-03-01', 200],
+    [403, 'a current', null],
+    [200, 'only a former', '2027-03-01'],
   ])(
-    "with %s second manager, responds to a manager's own decision",
-    async ([, employmentEndDate, status], { business, manager }) => {
+    "returns %i for the caller's own correction with %s second manager",
+    async ([status, , employmentEndDate], { business, manager }) => {
       await createTestEmployee(business, { role: 'manager', employmentEndDate });
 
       expect(await postCorrectionDecision(manager, await submitCorrection(manager))).toMatchObject({
@@ -123,6 +123,7 @@ describe('an approved correction of 09:00 to 17:00', () => {
           kind,
           at: toTestInstant(time),
           deviceId: null,
+lat: null,
         })),
       ]);
     },

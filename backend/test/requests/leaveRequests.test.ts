@@ -119,6 +119,14 @@ describe('a decision', () => {
     ]);
   });
 
+  it('creates a block with the times of part-day leave', async ({ connector, employee }) => {
+    const request = await requestLeave(employee, { startTime: '09:00', endTime: '12:00' });
+
+    await sendLeaveDecision(connector, request, 'approved');
+
+    expect(await listLeaveBlocks(employee)).toMatchObject([{ kind: 'leave', endTime: '12:00' }]);
+  });
+
   it('keeps the reason for a decline', async ({ connector, employee }) => {
     await sendLeaveDecision(connector, await requestLeave(employee), 'declined', 'Easter');
 

@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 import { listAuditEntries } from '../support/auditEntries';
 import { submitCorrection } from '../support/correctionRequests';
 import { requestAddressChange } from '../support/exportRequests';
-import { it as apiTest } from '../support/fixtures';
+import { it as baseIt } from '../support/fixtures';
 import { requestLeave } from '../support/leaveRequests';
 import { listStoredNotifications } from '../support/notifications';
 import { publishAvailableShift, requestShift } from '../support/rosterRequests';
@@ -45,7 +45,7 @@ const REQUEST_KINDS = [
 
 describe.each(REQUEST_KINDS)('the lifecycle of a $name', (kind) => {
   const { name, path, approvedStatus, declinedStatus, errorCode } = kind;
-  const it = apiTest.extend({
+  const it = baseIt.extend({
     request: async ({ employee }, use) => use(await kind.createRequest(employee)),
     sendDecision: ({ connector, manager, request }, use) => {
       const [client, prefix] =

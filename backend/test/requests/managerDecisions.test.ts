@@ -4,17 +4,9 @@ import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { exportRecords } from '../support/exportRequests';
 import { it as baseIt } from '../support/fixtures';
 import { listItems } from '../support/listItems';
-import {
-  listUpcomingShifts,
-  offerShift,
-  postShift,
-  publishAvailableShift,
-  publishOfferedShift,
-  publishUpcomingShift,
-  requestShift,
-  sendConnectorDecision,
-  sendManagerDecision,
-} from '../support/rosterRequests';
+import { disableManagerDecisions, listUpcomingShifts, offerShift, postShift, publishAvailableShift, publishOfferedShift, publishUpcomingShift, requestShift, sendConnectorDecision, sendManagerDecision } from '../support/rosterRequests';
+import { createLocationManager } from '../support/employeeRequests';
+import { requireSuccess } from '../../../dev/harness/apiClient';
 
 // `colleague` asks to cover a published shift of `employee`.
 const it = baseIt.extend({
@@ -87,11 +79,11 @@ describe("a manager's decision for a published shift", () => {
   });
 
   it('returns 404 when a manager of another location repeats it', async ({ business, request }) => {
-    const createManager = (location) =>
-      createTestEmployee(business, { role: 'manager', managedLocations: [location] });
-    await sendManagerDecision(await createManager('Harbour St'), request, 'approved');
+    const harbourManager = await createLocationManager(business, 'Harbour St');
+    const airportManager = await createLocationManager(business, 'Airport');
+    await requireSuccess(sendManagerDecision(harbourManager, request, 'approved'));
 
-    const response = await sendManagerDecision(await createManager('Airport'), request, 'approved');
+    const response = await sendManagerDecision(airportManager, request, 'approved');
 
     expect(response.status).toBe(404);
   });
@@ -148,10 +140,8 @@ describe('the first decision', () => {
 });
 
 describe('with canManagersFillPublishedShifts off', () => {
-  const SETTINGS = { canManagersFillPublishedShifts: false };
-
   it('a manager gets 409 for a published shift', async ({ connector, manager, request }) => {
-    await connector.patch('/connector/business', SETTINGS);
+    await disableManagerDecisions(connector);
 
     const response = await sendManagerDecision(manager, request, 'approved');
 
@@ -159,7 +149,7 @@ describe('with canManagersFillPublishedShifts off', () => {
   });
 
   it('a manager decides for a posted shift', async ({ connector, manager, employee }) => {
-    await connector.patch('/connector/business', SETTINGS);
+    await disableManagerDecisions(connector);
     const request = await requestShift(employee, await postShift(manager));
 
     expect((await sendManagerDecision(manager, request, 'approved')).status).toBe(200);

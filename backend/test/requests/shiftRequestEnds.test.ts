@@ -2,21 +2,10 @@ import { describe, expect } from 'vitest';
 
 import { exportRecords } from '../support/exportRequests';
 import { it } from '../support/fixtures';
-import { buildLeaveBlock, putLeaveBlocks, requestLeave } from '../support/leaveRequests';
+import { buildLeaveBlock, publishLeaveBlocks, requestLeave } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
-import {
-  listAvailableShifts,
-  postFilledShift,
-  postShift,
-  publishAvailableShift,
-  publishUpcomingShift,
-  requestShift,
-  toUpcomingInstant,
-  UPCOMING_DATE,
-} from '../support/rosterRequests';
-
-const UPCOMING_DATES = { start: UPCOMING_DATE, end: UPCOMING_DATE };
+import { listAvailableShifts, postFilledShift, postShift, publishAvailableShift, publishUpcomingShift, requestShift, toUpcomingInstant, UPCOMING_LEAVE } from '../support/rosterRequests';
 
 describe('a pending shift request', () => {
   it.for([
@@ -65,7 +54,7 @@ describe('clashes with leave', () => {
   it('are listed for a manager, pending leave included', async ({ manager, employee }) => {
     await requestShift(employee, await postShift(manager));
 
-    await requestLeave(employee, UPCOMING_DATES);
+    await requestLeave(employee, UPCOMING_LEAVE);
 
     expect(await listItems(manager, '/posted-shifts')).toMatchObject([
       { requests: [{ clashingLeave: [{ kind: 'leave', isPending: true }] }] },
@@ -75,8 +64,8 @@ describe('clashes with leave', () => {
   it('are exported with a shift request', async ({ connector, employee }) => {
     await requestShift(employee, await publishAvailableShift(employee));
 
-    await putLeaveBlocks(connector, [
-      buildLeaveBlock(employee, UPCOMING_DATES),
+    await publishLeaveBlocks(connector, [
+      buildLeaveBlock(employee, UPCOMING_LEAVE),
       buildLeaveBlock(employee, { externalId: 'L2' }),
     ]);
 
@@ -88,7 +77,7 @@ describe('clashes with leave', () => {
   it('are exported with a leave request', async ({ connector, employee }) => {
     await publishUpcomingShift(connector, employee);
 
-    await requestLeave(employee, UPCOMING_DATES);
+    await requestLeave(employee, UPCOMING_LEAVE);
 
     expect(await exportRecords(connector, 'leaveRequests')).toMatchObject([
       { clashingShifts: [{ role: 'Barista' }] },

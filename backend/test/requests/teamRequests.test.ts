@@ -5,16 +5,8 @@ import { it } from '../support/fixtures';
 import { buildLeaveRequest, requestLeave, sendLeaveDecision } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
-import {
-  publishAvailableShift,
-  publishOfferedShift,
-  publishUpcomingShift,
-  requestShift,
-  toUpcomingInstant,
-  UPCOMING_DATE,
-} from '../support/rosterRequests';
-
-const UPCOMING_LEAVE = { start: UPCOMING_DATE, end: UPCOMING_DATE };
+import { disableManagerDecisions, publishAvailableShift, publishOfferedShift, publishUpcomingShift, requestShift, toUpcomingInstant, UPCOMING_LEAVE } from '../support/rosterRequests';
+import { createLocationManager } from '../support/employeeRequests';
 
 async function requestAvailableShift(employee) {
   return requestShift(employee, await publishAvailableShift(employee));
@@ -22,10 +14,6 @@ async function requestAvailableShift(employee) {
 
 function listRequestedShifts(manager) {
   return listItems(manager, '/team/requested-shifts');
-}
-
-function createLocationManager(business, location) {
-  return createTestEmployee(business, { role: 'manager', managedLocations: [location] });
 }
 
 describe('GET /team/requested-shifts', () => {
@@ -96,12 +84,12 @@ describe('GET /team/requested-shifts', () => {
     ]);
   });
 
-  it('sets otherDecider to desktop with the setting off', async ({
+  it('sets otherDecider to desktop with canManagersFillPublishedShifts off', async ({
     connector,
     manager,
     employee,
   }) => {
-    await connector.patch('/connector/business', { canManagersFillPublishedShifts: false });
+    await disableManagerDecisions(connector);
     await requestAvailableShift(employee);
 
     expect(await listRequestedShifts(manager)).toMatchObject([

@@ -1,13 +1,7 @@
 import { describe, expect } from 'vitest';
 
 import { it } from '../support/fixtures';
-import {
-  buildLeaveBlock,
-  LEAVE_WEEK,
-  putLeaveBlocks,
-  requestLeave,
-  sendLeaveDecision,
-} from '../support/leaveRequests';
+import { buildLeaveBlock, LEAVE_WEEK, publishLeaveBlocks, requestLeave, sendLeaveDecision } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
 
@@ -16,7 +10,7 @@ function listChangedLeave(employee) {
 }
 
 function publishLeave(employee, overrides = {}) {
-  return putLeaveBlocks(employee.business.connector, [buildLeaveBlock(employee, overrides)]);
+  return publishLeaveBlocks(employee.business.connector, [buildLeaveBlock(employee, overrides)]);
 }
 
 describe('added leave', () => {
@@ -100,7 +94,7 @@ it('does not mark approved leave that is published in two parts', async ({
     buildLeaveBlock(employee, { externalId: 'L2', start: '2027-04-01' }),
   ];
 
-  await putLeaveBlocks(connector, rows, LEAVE_WEEK);
+  await publishLeaveBlocks(connector, rows, LEAVE_WEEK);
 
   expect(await listChangedLeave(employee)).toEqual([]);
 });

@@ -1,23 +1,13 @@
 import { describe, expect } from 'vitest';
 
 import { it } from '../support/fixtures';
-import {
-  buildLeaveBlock,
-  createApprovedBlock,
-  LEAVE_WEEK,
-  listLeaveBlocks,
-  listLeaveRequests,
-  PART_DAY,
-  putLeaveBlocks,
-  requestLeave,
-  sendLeaveDecision,
-} from '../support/leaveRequests';
+import { buildLeaveBlock, createApprovedBlock, LEAVE_WEEK, listLeaveBlocks, listLeaveRequests, PART_DAY, publishLeaveBlocks, putLeaveBlocks, requestLeave, sendLeaveDecision } from '../support/leaveRequests';
 
 describe('an approved block', () => {
   it('is not cancelled by replaceRange', async ({ connector, employee }) => {
     await createApprovedBlock(employee);
 
-    await putLeaveBlocks(connector, [], LEAVE_WEEK);
+    await publishLeaveBlocks(connector, [], LEAVE_WEEK);
 
     expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
@@ -37,7 +27,7 @@ describe('an approved block', () => {
   it('keeps the times that the published block omits', async ({ connector, employee }) => {
     await createApprovedBlock(employee, PART_DAY);
 
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee, { kind: 'unavailable' })]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee, { kind: 'unavailable' })]);
 
     expect(await listLeaveBlocks(employee)).toMatchObject([
       { startTime: '13:00', endTime: '18:00' },
@@ -49,9 +39,9 @@ describe('an approved block', () => {
     employee,
   }) => {
     await createApprovedBlock(employee);
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee)]);
 
-    await putLeaveBlocks(connector, [], LEAVE_WEEK);
+    await publishLeaveBlocks(connector, [], LEAVE_WEEK);
 
     expect(await listLeaveBlocks(employee)).toEqual([]);
   });
@@ -62,18 +52,18 @@ describe('an approved block', () => {
   }) => {
     await createApprovedBlock(employee);
 
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee, { cancelled: true })]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee, { cancelled: true })]);
 
     expect(await listLeaveBlocks(employee)).toEqual([]);
   });
 
   it('is replaced by a stored block that moves onto its dates', async ({ connector, employee }) => {
-    await putLeaveBlocks(connector, [
+    await publishLeaveBlocks(connector, [
       buildLeaveBlock(employee, { start: '2027-03-29', end: '2027-03-29' }),
     ]);
     await createApprovedBlock(employee);
 
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee)]);
 
     expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
@@ -82,10 +72,10 @@ describe('an approved block', () => {
     connector,
     employee,
   }) => {
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee, PART_DAY)]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee, PART_DAY)]);
     await createApprovedBlock(employee, { ...PART_DAY, type: 'Exam', startTime: '12:10' });
 
-    await putLeaveBlocks(connector, [
+    await publishLeaveBlocks(connector, [
       buildLeaveBlock(employee, { ...PART_DAY, cancelled: true }),
       buildLeaveBlock(employee, { ...PART_DAY, externalId: 'L2', startTime: '12:00' }),
     ]);
@@ -102,7 +92,7 @@ describe('an approved block', () => {
     async ([, overrides], { connector, employee }) => {
       await createApprovedBlock(employee, PART_DAY);
 
-      await putLeaveBlocks(
+      await publishLeaveBlocks(
         connector,
         [buildLeaveBlock(employee, { ...PART_DAY, ...overrides })],
         LEAVE_WEEK,
@@ -115,7 +105,7 @@ describe('an approved block', () => {
   it("is not matched by a colleague's block", async ({ connector, employee, colleague }) => {
     await createApprovedBlock(employee);
 
-    await putLeaveBlocks(connector, [buildLeaveBlock(colleague)]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(colleague)]);
 
     expect(await listLeaveBlocks(employee)).toHaveLength(1);
   });
@@ -125,7 +115,7 @@ describe('an approved block', () => {
     employee,
   }) => {
     const request = await requestLeave(employee);
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee, { end: '2027-03-31' })]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee, { end: '2027-03-31' })]);
 
     await sendLeaveDecision(connector, request, 'approved');
 
@@ -137,7 +127,7 @@ describe('a pending request', () => {
   it('is approved by publishing its block', async ({ connector, employee }) => {
     await requestLeave(employee);
 
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee)]);
 
     expect(await listLeaveRequests(employee)).toMatchObject([{ status: 'approved' }]);
   });
@@ -145,7 +135,7 @@ describe('a pending request', () => {
   it('is approved by publishing it in parts', async ({ connector, employee }) => {
     await requestLeave(employee);
 
-    await putLeaveBlocks(connector, [
+    await publishLeaveBlocks(connector, [
       buildLeaveBlock(employee, { end: '2027-03-31' }),
       buildLeaveBlock(employee, { externalId: 'L2', start: '2027-04-01' }),
     ]);
@@ -156,7 +146,7 @@ describe('a pending request', () => {
   it('stays pending when only part of each day is published', async ({ connector, employee }) => {
     await requestLeave(employee, { kind: 'unavailable' });
 
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee, PART_DAY)]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee, PART_DAY)]);
 
     expect(await listLeaveRequests(employee)).toMatchObject([{ status: 'pending' }]);
   });

@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { it } from '../support/fixtures';
-import { buildLeaveBlock, LEAVE_WEEK, putLeaveBlocks } from '../support/leaveRequests';
+import { buildLeaveBlock, LEAVE_WEEK, publishLeaveBlocks } from '../support/leaveRequests';
 import {
   buildUpcomingShift,
   publishShifts,
@@ -57,7 +57,7 @@ describe('a dry run', () => {
   });
 
   it('lists cancelled leave', async ({ connector, employee }) => {
-    await putLeaveBlocks(connector, [buildLeaveBlock(employee)]);
+    await publishLeaveBlocks(connector, [buildLeaveBlock(employee)]);
 
     const { body } = await connector.put('/connector/leave-blocks?dryRun=true', {
       leaveBlocks: [],

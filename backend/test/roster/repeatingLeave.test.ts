@@ -2,18 +2,7 @@ import { describe, expect } from 'vitest';
 
 import { exportRecords } from '../support/exportRequests';
 import { it } from '../support/fixtures';
-import {
-  buildLeaveBlock,
-  buildLeaveRequest,
-  createApprovedBlock,
-  endSeries,
-  listLeaveBlocks,
-  listLeaveRequests,
-  putLeaveBlocks,
-  requestLeave,
-  sendLeaveDecision,
-  SERIES,
-} from '../support/leaveRequests';
+import { buildLeaveBlock, buildLeaveRequest, createApprovedBlock, endSeries, listLeaveBlocks, listLeaveRequests, publishLeaveBlocks, requestLeave, sendLeaveDecision, SERIES } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
@@ -28,7 +17,7 @@ function publishSeries(employee, overridesList = [{}], replaceRange?) {
   const rows = overridesList.map((overrides) =>
     buildLeaveBlock(employee, { ...SERIES, externalId: undefined, ...overrides }),
   );
-  return putLeaveBlocks(employee.business.connector, rows, replaceRange);
+  return publishLeaveBlocks(employee.business.connector, rows, replaceRange);
 }
 
 /** Formats the start of each item in the last three weeks of `SERIES`. */
@@ -60,11 +49,6 @@ describe('GET /leave-blocks', () => {
 });
 
 describe('a request', () => {
-  it('creates part-day leave', async ({ employee }) => {
-    await createApprovedBlock(employee, { startTime: '09:00', endTime: '12:00' });
-
-    expect(await listLeaveBlocks(employee)).toMatchObject([{ kind: 'leave', endTime: '12:00' }]);
-  });
 
   it.for([
     ['2027-03-24', 200],
@@ -104,7 +88,7 @@ describe('an approved repeating block', () => {
   ];
 
   describe.each(equivalentPublishes)('after %s', (_name, rows, replaceRange) => {
-    it('has the same dates', async ({ employee }) => {
+    it('has the same dates, also when the publish is repeated', async ({ employee }) => {
       await createApprovedBlock(employee, SERIES);
 
       await publishSeries(employee, rows, replaceRange);
@@ -137,6 +121,16 @@ describe('an approved repeating block', () => {
 
     expect(await listItems(employee, '/changed-leave-blocks')).toMatchObject([
       { start: '2027-03-25', endTime: '15:00' },
+    ]);
+  });
+
+  it('marks a change of weekdays', async ({ employee }) => {
+    await createApprovedBlock(employee, SERIES);
+
+    await publishSeries(employee, [{ weekdays: ['tue'] }]);
+
+    expect(await listItems(employee, '/changed-leave-blocks')).toMatchObject([
+      { weekdays: ['tue'], unacknowledgedChange: { previous: { weekdays: ['tue', 'thu'] } } },
     ]);
   });
 });
@@ -178,15 +172,6 @@ describe('a published repeating block', () => {
     expect(await formatDates(employee)).toBe('03-23');
   });
 
-  it('marks a change of weekdays', async ({ employee }) => {
-    await createApprovedBlock(employee, SERIES);
-
-    await publishSeries(employee, [{ weekdays: ['tue'] }]);
-
-    expect(await listItems(employee, '/changed-leave-blocks')).toMatchObject([
-      { weekdays: ['tue'], unacknowledgedChange: { previous: { weekdays: ['tue', 'thu'] } } },
-    ]);
-  });
 });
 
 describe('ending a repeating block', () => {
@@ -254,9 +239,9 @@ describe('ending a repeating block', () => {
     await publishSeries(employee, rows, MARCH);
     await endSeries(employee, '2027-03-25');
 
-    const response = await publishSeries(employee, rows, MARCH);
+    const counts = await publishSeries(employee, rows, MARCH);
 
-    expect(response.body).toMatchObject({ addedCount: 0, changedCount: 0, cancelledCount: 0 });
+    expect(counts).toMatchObject({ addedCount: 0, changedCount: 0, cancelledCount: 0 });
     expect(await formatDates(employee)).toBe('03-23');
   });
 

@@ -107,7 +107,7 @@ describe('a new externalId', () => {
     expect(await listUpcomingShifts(employee)).toMatchObject([{ id: shift.id }]);
   });
 
-  it('matches the posted shift with its own role first', async ({ connector, manager }) => {
+  it('matches a posted shift only with the same role', async ({ connector, manager }) => {
     const postedShift = await postShift(manager);
 
     await publishShifts(connector, [

@@ -27,7 +27,7 @@ describe('roster_change', () => {
     );
   });
 
-  it('is sent once for several shifts and opens their week', async ({
+  it('is sent once for several shifts and opens the list of changes', async ({
     api,
     connector,
     employee,
@@ -39,7 +39,7 @@ describe('roster_change', () => {
     await publishShifts(connector, shifts);
 
     expect(await listStoredNotifications(api, employee, 'roster_change')).toMatchObject([
-      { body: '3 shifts added, from Thu 11 March', target: { kind: 'roster', date: '2027-03-11' } },
+      { body: '3 shifts added, from Thu 11 March', target: { kind: 'roster', date: '2027-03-11', view: 'changes' } },
     ]);
   });
 

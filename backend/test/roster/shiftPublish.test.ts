@@ -77,7 +77,7 @@ describe('PUT /connector/shifts', () => {
     ['employeeExternalId', 'E404'],
     ['externalId', 'S1'],
   ])(
-    'stores nothing and names the row when %s is %s',
+    'stores nothing and reports the row when %s is %s',
     async ([field, value], { connector, employee }) => {
       const invalidRow = buildPublishedShift(employee, { externalId: 'S2', [field]: value });
 

@@ -25,6 +25,10 @@ export function putLeaveBlocks(connector, leaveBlocks, replaceRange?) {
   return connector.put('/connector/leave-blocks', { leaveBlocks, replaceRange });
 }
 
+export function publishLeaveBlocks(connector, leaveBlocks, replaceRange?) {
+  return requireSuccess(putLeaveBlocks(connector, leaveBlocks, replaceRange));
+}
+
 export function listLeaveBlocks(employee, { from, to } = LEAVE_WEEK) {
   return listItems(employee, `/leave-blocks?from=${from}&to=${to}`);
 }
@@ -57,7 +61,7 @@ export const SERIES = {
 
 export async function createApprovedBlock(employee, overrides = {}) {
   const request = await requestLeave(employee, overrides);
-  await sendLeaveDecision(employee.business.connector, request, 'approved');
+  await requireSuccess(sendLeaveDecision(employee.business.connector, request, 'approved'));
 }
 
 /** Ends `SERIES` through the block that has its first date. */

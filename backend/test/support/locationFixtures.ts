@@ -1,21 +1,9 @@
-import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
-import { it as apiTest } from './fixtures';
-
-export function createLocationManager(business, location, fields = {}) {
-  return createTestEmployee(business, {
-    role: 'manager',
-    locations: [location],
-    managedLocations: [location],
-    ...fields,
-  });
-}
-
-export function updateEmployee({ business, externalId }, fields) {
-  return publishTestEmployee(business, { externalId, ...fields });
-}
+import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { it as baseIt } from './fixtures';
+import { createLocationManager } from './employeeRequests';
 
 /** `manager` has the whole business, and `employee` no location. */
-export const it = apiTest.extend({
+export const it = baseIt.extend({
   harbourEmployee: async ({ business }, use) =>
     use(await createTestEmployee(business, { locations: ['Harbour St'] })),
   airportEmployee: async ({ business }, use) =>

@@ -1,9 +1,9 @@
 import { createScratchDatabase } from '../../../dev/harness/postgres';
 import { runMaintenance } from '../../src/services/maintenance/maintenanceService';
-import { it as apiTest } from './fixtures';
+import { it as baseIt } from './fixtures';
 
 /** Maintenance changes every business, so each file that runs it has its own database. */
-export const it = apiTest.extend({
+export const it = baseIt.extend({
   databaseUrl: [
     // eslint-disable-next-line no-empty-pattern -- Vitest reads dependencies from the pattern.
     async ({}, use) => {

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { TEST_DATE, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { range } from 'es-toolkit';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { listItems } from './listItems';
 
 /** Thursday 11 March, the day after `TEST_NOW`. */
 export const UPCOMING_DATE = '2027-03-11';
+export const UPCOMING_LEAVE = { start: UPCOMING_DATE, end: UPCOMING_DATE };
 
 export function toUpcomingInstant(time) {
   return toTestInstant(time, UPCOMING_DATE);
@@ -36,6 +38,20 @@ export function publishShifts(connector, shifts, replaceRange?) {
 
 export function publishUpcomingShift(connector, employee, overrides = {}) {
   return publishShifts(connector, [buildUpcomingShift(employee, overrides)]);
+}
+
+/** Publishes `employeeCount` employees who share one name, each with a shift at `times`. */
+export async function publishRosteredEmployees(connector, employeeCount, times = {}) {
+  const employees = range(employeeCount).map((index) => ({
+    externalId: `staff-${index}`,
+    firstName: 'Sam',
+    lastName: 'Lee',
+  }));
+  await requireSuccess(connector.put('/connector/employees', { employees }));
+  await publishShifts(
+    connector,
+    employees.map((employee) => buildUpcomingShift(employee, { ...times, externalId: employee.externalId })),
+  );
 }
 
 export function listShifts(employee, from = TEST_DATE, to = from) {
@@ -78,6 +94,10 @@ export async function assignPublishedShift(employee, shift) {
 
 export function sendManagerDecision(manager, request, status, reason?) {
   return manager.post(`/shift-requests/${request.id}/decision`, { status, reason });
+}
+
+export function disableManagerDecisions(connector) {
+  return requireSuccess(connector.patch('/connector/business', { canManagersFillPublishedShifts: false }));
 }
 
 export function buildPostedShift(overrides = {}) {

@@ -1,5 +1,6 @@
 import { issueActivationCode } from '../../../dev/harness/accounts';
 import { createApiClient, requireSuccess } from '../../../dev/harness/apiClient';
+import { postActivation } from './employeeRequests';
 
 /** Returns a client with a new session of `employee`. */
 export async function signInAgain({ business, credentials }) {
@@ -11,14 +12,12 @@ export async function signInAgain({ business, credentials }) {
 
 /** Issues a calendar link and an activation code. The returned function tries them and the token. */
 export async function issueSecrets(employee) {
-  const { business, credentials, externalId } = employee;
+  const { business, externalId } = employee;
   const { token } = await requireSuccess(employee.post('/me/calendar-subscription'));
   const activationCode = await issueActivationCode(business, externalId);
-  const anonymous = createApiClient(business.apiUrl);
   return async () => ({
     token: (await employee.get('/me')).status,
     calendarLink: (await fetch(`${business.apiUrl}/calendars/${token}/roster.ics`)).status,
-    activationCode: (await anonymous.post('/auth/activate', { ...credentials, activationCode }))
-      .status,
+    activationCode: (await postActivation(employee, activationCode)).status,
   });
 }

@@ -1,6 +1,5 @@
 import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { sql } from 'drizzle-orm';
-import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
@@ -8,15 +7,10 @@ import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/te
 import { syncWorkPeriod } from '../support/clockRequests';
 import { publishAbsentShift } from '../support/coverRequests';
 import { it } from '../support/fixtures';
-import { buildLeaveBlock, putLeaveBlocks } from '../support/leaveRequests';
+import { buildLeaveBlock, publishLeaveBlocks } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
-import {
-  buildPublishedShift,
-  buildUpcomingShift,
-  publishShifts,
-  publishUpcomingShift,
-  UPCOMING_DATE,
-} from '../support/rosterRequests';
+import { buildPublishedShift, buildUpcomingShift, publishRosteredEmployees, publishShifts, publishUpcomingShift, UPCOMING_DATE, UPCOMING_LEAVE } from '../support/rosterRequests';
+import { createLocationManager } from '../support/employeeRequests';
 
 const DAY_QUERY = `from=${UPCOMING_DATE}&to=${UPCOMING_DATE}`;
 
@@ -29,8 +23,7 @@ async function listFirstNames(manager, query?) {
 }
 
 function publishLeave(connector, employee) {
-  const block = buildLeaveBlock(employee, { start: UPCOMING_DATE, end: UPCOMING_DATE });
-  return requireSuccess(putLeaveBlocks(connector, [block]));
+  return publishLeaveBlocks(connector, [buildLeaveBlock(employee, UPCOMING_LEAVE)]);
 }
 
 describe('GET /team/roster', () => {
@@ -129,21 +122,18 @@ describe('GET /team/roster', () => {
 
   it("shows a location manager only the local shift of another location's employee", async ({
     connector,
-    manager: { business },
+    manager,
   }) => {
-    const harbourManager = await createTestEmployee(business, {
-      role: 'manager',
-      managedLocations: ['Harbour St'],
-    });
-    const visitor = { externalId: '1001', locations: ['The Wharf'] };
-    await publishTestEmployee(business, visitor);
-    await publishUpcomingShift(connector, visitor);
-    await publishUpcomingShift(connector, visitor, {
+    const harbourManager = await createLocationManager(manager.business, 'Harbour St');
+    const wharfEmployee = { externalId: '1001', locations: ['The Wharf'] };
+    await publishTestEmployee(manager.business, wharfEmployee);
+    await publishUpcomingShift(connector, wharfEmployee);
+    await publishUpcomingShift(connector, wharfEmployee, {
       ...buildInterval('18:00', '22:00', UPCOMING_DATE),
       externalId: 'S2',
       location: 'The Wharf',
     });
-    await publishLeave(connector, visitor);
+    await publishLeave(connector, wharfEmployee);
 
     expect(await listMembers(harbourManager)).toMatchObject([
       { isInScope: false, shifts: [{ location: 'Harbour St' }], leaveBlocks: [], locations: [] },
@@ -153,25 +143,16 @@ describe('GET /team/roster', () => {
   it.for(['name', 'start'])(
     'lists each of 101 people once, on two pages, with order=%s',
     async (order, { connector, manager }) => {
-      const employees = range(101).map((index) => ({
-        externalId: `staff-${index}`,
-        firstName: 'Sam',
-        lastName: 'Lee',
-      }));
-      await connector.put('/connector/employees', { employees });
-      await publishShifts(
-        connector,
-        employees.map((employee) =>
-          buildUpcomingShift(employee, { externalId: employee.externalId }),
-        ),
-      );
+      await publishRosteredEmployees(connector, 101);
 
       const path = `/team/roster?${DAY_QUERY}&order=${order}`;
       const { body: firstPage } = await manager.get(path);
       const { body: secondPage } = await manager.get(`${path}&cursor=${firstPage.nextCursor}`);
 
       const ids = [...firstPage.items, ...secondPage.items].map((member) => member.id);
-      expect([ids.length, new Set(ids).size, secondPage.nextCursor]).toEqual([101, 101, null]);
+      expect(ids).toHaveLength(101);
+expect(new Set(ids).size).toBe(101);
+expect(secondPage.nextCursor).toBeNull();
     },
   );
 
@@ -277,7 +258,7 @@ describe('GET /team/hours', () => {
     expect(await listHours(manager)).toMatchObject([{ rosteredMinutes: 0, workedMinutes: 450 }]);
   });
 
-  it('reads leave', async ({ connector, manager, employee }) => {
+  it('counts a shift during leave in leaveMinutes', async ({ connector, manager, employee }) => {
     await publishUpcomingShift(connector, employee);
     await publishLeave(connector, employee);
 

@@ -62,7 +62,7 @@ const daysArbitrary = fc.constantFrom(...ROSTER_PATTERNS).chain((patterns) =>
         offsetMinutes: fc.integer({ min: -10, max: 10 }),
         hasBreak: fc.boolean(),
         missedKind: fc.constantFrom(...Array(9).fill(null), 'shift_on', 'break_off', 'shift_off'),
-        isNoticed: fc.boolean(),
+        hasLateClockOn: fc.boolean(),
         isExtendedLater: fc.boolean(),
       }),
     ),
@@ -71,9 +71,9 @@ const daysArbitrary = fc.constantFrom(...ROSTER_PATTERNS).chain((patterns) =>
 
 /**
  * Lists the presses of one day. The employee stays clocked on between consecutive shifts. With
- * `isNoticed`, they press a missed Clock on just before Clock off.
+ * `hasLateClockOn`, they press a missed Clock on just before Clock off.
  */
-function listPresses({ shifts, offsetMinutes, hasBreak, missedKind, isNoticed }) {
+function listPresses({ shifts, offsetMinutes, hasBreak, missedKind, hasLateClockOn }) {
   return shifts
     .flatMap(({ start, end }, index) => [
       shifts[index - 1]?.end !== start && ['shift_on', start],
@@ -84,7 +84,7 @@ function listPresses({ shifts, offsetMinutes, hasBreak, missedKind, isNoticed })
     .filter((press) => press && press[0] !== missedKind)
     .map(([kind, at]) => ({ kind, at: addMinutes(at, offsetMinutes).toISOString() }))
     .flatMap((press) =>
-      isNoticed && press.kind === 'shift_off' ? [{ ...press, kind: 'shift_on' }, press] : press,
+      hasLateClockOn && press.kind === 'shift_off' ? [{ ...press, kind: 'shift_on' }, press] : press,
     );
 }
 
@@ -103,7 +103,7 @@ function recordEvents(presses, shifts) {
 }
 
 /** Works `days` against a roster in which some shifts end early, then publishes their real ends. */
-async function workDays(business, days) {
+async function simulateDays(business, days) {
   const employee = await createTestEmployee(business, { defaultBreakMinutes: 30 });
   const publishRoster = (shifts) =>
     publishShifts(
@@ -134,7 +134,7 @@ function sumPaidRosteredMinutes({ shifts } = { shifts: [] }) {
 it('stores the timesheets that the phone calculates', async ({ business }) => {
   await fc.assert(
     fc.asyncProperty(daysArbitrary, async (days) => {
-      const { employee, events } = await workDays(business, days);
+      const { employee, events } = await simulateDays(business, days);
 
       const shifts = await listItems(
         employee,
@@ -165,7 +165,7 @@ it('exports every day that is worked as rostered, with its rostered hours', asyn
 }) => {
   await fc.assert(
     fc.asyncProperty(daysArbitrary, async (days) => {
-      await workDays(
+      await simulateDays(
         business,
         days.map((day) => ({ ...day, missedKind: null })),
       );
@@ -185,7 +185,7 @@ it('lists as an exception each exported day that is over 2 hours from its roster
 }) => {
   await fc.assert(
     fc.asyncProperty(daysArbitrary, async (days) => {
-      const { employee } = await workDays(business, days);
+      const { employee } = await simulateDays(business, days);
 
       const exceptions = await listItems(
         business.connector,

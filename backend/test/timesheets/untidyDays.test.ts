@@ -3,11 +3,7 @@ import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { describe, expect } from 'vitest';
 
 import { listTimesheets, syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
-import {
-  listReviewItems,
-  postReviewDecision,
-  submitCorrection,
-} from '../support/correctionRequests';
+import { listReviewItems, postCorrectionDecision, postReviewDecision, submitCorrection } from '../support/correctionRequests';
 import { acknowledgeBatch, exportRecords, PAY_DAY, pullBatch } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
@@ -187,6 +183,34 @@ describe('a roster change', () => {
   });
 });
 
+describe('a manual clock off', () => {
+  async function syncManuallyEndedPeriod(employee) {
+    const [shiftOn, shiftOff] = buildWorkPeriod({ date: TUESDAY, start: '18:00', end: '02:00' });
+    await syncClockEvents(employee, [shiftOn, { ...shiftOff, isManualEntry: true }]);
+  }
+
+  it('counts no hours after its correction is declined', async ({ employee, manager }) => {
+    await syncManuallyEndedPeriod(employee);
+    const correction = await submitCorrection(employee, { date: TUESDAY, times: [['18:00', '02:00']] });
+
+    await postCorrectionDecision(manager, correction, { status: 'declined', reason: 'We closed at 11' });
+
+    expect(await listTimesheets(employee, TUESDAY)).toMatchObject([
+      { workedMinutes: 0, reviewReasons: ['missing_clock_off'] },
+    ]);
+  });
+
+  it("is not today's attendance in Team today", async ({ employee, manager }) => {
+    await publishShift(employee, buildInterval('01:00', '09:00', TODAY));
+
+    await syncManuallyEndedPeriod(employee);
+
+    expect(await listItems(manager, '/team/today')).toMatchObject([
+      { state: 'not_clocked_on', clockEvents: [] },
+    ]);
+  });
+});
+
 it('keeps hasClockSkew on an event whose phone clock is correct at its sync', async ({
   employee,
 }) => {
@@ -195,12 +219,21 @@ it('keeps hasClockSkew on an event whose phone clock is correct at its sync', as
   expect(await listTimesheets(employee)).toMatchObject([{ reviewReasons: ['clock_skew'] }]);
 });
 
-it("judges unrostered work by the business's setting", async ({ employee, connector }) => {
+it('flags unrostered work over maxUnrosteredMinutes', async ({ employee, connector }) => {
   await connector.patch('/connector/business', { maxUnrosteredMinutes: 420 });
 
   await syncWorkPeriod(employee);
 
   expect(await listTimesheets(employee)).toMatchObject([{ reviewReasons: ['long_work_period'] }]);
+});
+
+it('accepts work outside the roster up to maxMinutesOutsideRoster', async ({ employee, connector }) => {
+  await connector.patch('/connector/business', { maxMinutesOutsideRoster: 180 });
+  await publishShift(employee);
+
+  await syncWorkPeriod(employee, { end: '20:00' });
+
+  expect(await listTimesheets(employee)).toMatchObject([{ reviewReasons: [] }]);
 });
 
 it('keeps a break paid after maxPaidBreakMinutes changes', async ({ employee, connector }) => {

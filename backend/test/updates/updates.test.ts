@@ -2,12 +2,11 @@ import { buildClockEvent } from '@shiftlark/domain/testing/clockEventBuilders';
 import { describe, expect } from 'vitest';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
-import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
 import { pullBatch } from '../support/exportRequests';
 import { it } from '../support/fixtures';
-import { buildLeaveBlock, putLeaveBlocks, requestLeave } from '../support/leaveRequests';
+import { buildLeaveBlock, publishLeaveBlocks, requestLeave } from '../support/leaveRequests';
 import { sendMessage } from '../support/messageRequests';
 import {
   buildPublishedLeaveBalance,
@@ -21,6 +20,7 @@ import {
   publishUpcomingShift,
 } from '../support/rosterRequests';
 import { publishWorkSites } from '../support/workSiteRequests';
+import { updateEmployee } from '../support/employeeRequests';
 
 const WORK_SITE = { location: 'Harbour St', lat: -33.8587, lng: 151.2086, radiusM: 150 };
 
@@ -45,7 +45,7 @@ describe('the revisions of GET /me/updates', () => {
     ],
     [['timesheets'], (employee) => submitCorrection(employee)],
     [['timesheets', 'roster'], (employee, connector) => publishUpcomingShift(connector, employee)],
-    [['roster'], (employee, connector) => putLeaveBlocks(connector, [buildLeaveBlock(employee)])],
+    [['roster'], (employee, connector) => publishLeaveBlocks(connector, [buildLeaveBlock(employee)])],
     [['leaveRequests'], (employee) => requestLeave(employee)],
     [['workSites'], (_employee, connector) => publishWorkSites(connector, [WORK_SITE])],
     [
@@ -146,11 +146,8 @@ describe('the revisions of GET /me/updates', () => {
 describe('the teamRoster revision of a manager', () => {
   it.for([
     ['a shift', (employee, connector) => publishUpcomingShift(connector, employee)],
-    ['leave', (employee, connector) => putLeaveBlocks(connector, [buildLeaveBlock(employee)])],
-    [
-      'a name',
-      ({ business, externalId }) => publishTestEmployee(business, { externalId, lastName: 'Shah' }),
-    ],
+    ['leave', (employee, connector) => publishLeaveBlocks(connector, [buildLeaveBlock(employee)])],
+    ['a name', (employee) => updateEmployee(employee, { lastName: 'Shah' })],
   ])('changes with a publish of %s', async ([, write], { connector, employee, manager }) => {
     const changedSets = await listChangedSets(manager, () => write(employee, connector));
 
