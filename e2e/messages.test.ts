@@ -45,7 +45,7 @@ test('a group message notifies its recipient, and its sender sees that it was re
   const employeePhone = await openPhone(employee);
   const managerPhone = await openPhone(manager);
 
-  await managerPhone.openManagerTool('Message staff');
+  await managerPhone.openManagerTool('Group messages');
   await managerPhone.pressButton('Message a group');
   await managerPhone.page.getByRole('radio', { name: 'People' }).click();
   await managerPhone.page.getByRole('checkbox', { name: 'All 2 people' }).click();

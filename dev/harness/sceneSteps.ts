@@ -1,5 +1,7 @@
+import { addHours } from 'date-fns/addHours';
+
 import { EMPLOYEE_EXTERNAL_ID, MANAGER_EXTERNAL_ID, NEW_STARTER_EXTERNAL_ID } from '../seed/staff';
-import type { Scene, SceneContext } from './scenes';
+import { type Scene, SCENE_TIME, type SceneContext } from './scenes';
 
 export const EMPLOYEE = EMPLOYEE_EXTERNAL_ID;
 export const MANAGER = MANAGER_EXTERNAL_ID;
@@ -15,6 +17,12 @@ export function defineScene(name: string, username: string, ...steps: Step[]): S
 }
 
 export const disconnectPhone: Step = ({ phone }) => phone.setOnline(false);
+
+/** Makes the downloads stale, so that the next screen refetches them. */
+export const advanceOneHour: Step = ({ setTime }) => setTime(addHours(SCENE_TIME, 1).toISOString());
+
+export const waitForToastToHide: Step = ({ phone }) =>
+  phone.page.getByTestId('toast').waitFor({ state: 'hidden' });
 
 export const restartApp: Step = async ({ phone }) => {
   await phone.launchApp();

@@ -87,10 +87,10 @@ export const scenes: Scene[] = [
     username: '1001',
     prepare: async (context) => {
       await context.phone.setOnline(false);
-      await context.phone.setSwitch('fakeLocation.position', FAKE_POSITIONS['Off site']);
       await pressButtonAt(context, '08:58', 'Clock on');
       await pressButtonAt(context, '12:30', 'Start break');
       await pressButtonAt(context, '13:45', 'End break');
+      await context.phone.setSwitch('fakeLocation.position', FAKE_POSITIONS['Off site']);
       await context.phone.setSwitch('fakeLocation.permission', 'approximate');
       await pressButtonAt(context, '17:04', 'Clock off');
       await context.phone.getText(/Precise location is off/).waitFor();

@@ -18,6 +18,7 @@ import {
   scrollToText,
   selectOption,
   type Step,
+  waitForToastToHide,
 } from '../harness/sceneSteps';
 import { toSeedInterval } from '../seed/regularShifts';
 import { STAFF } from '../seed/staff';
@@ -130,7 +131,7 @@ export const scenes: Scene[] = [
     openManagerTool('Posted shifts'),
     pressButton(/^Find cover/),
   ),
-  defineScene('cover-record-absence', MANAGER, ...openRecordForm),
+  defineScene('cover-record-absence', MANAGER, ...openRecordForm, waitForToastToHide),
   defineScene('cover-direct-offer', NEW_STARTER, offerShiftToNewStarter, ({ phone }) =>
     phone.tapNotification('can you work this shift?'),
   ),

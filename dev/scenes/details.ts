@@ -1,4 +1,5 @@
 import type { Scene, SceneContext } from '../harness/scenes';
+import { advanceOneHour } from '../harness/sceneSteps';
 
 function openMyDetails({ phone }: SceneContext): Promise<void> {
   return phone.selectAccountMenuItem('My details');
@@ -27,6 +28,7 @@ export const scenes: Scene[] = [
     username: '1011',
     prepare: async (context) => {
       await context.phone.setOnline(false);
+      await advanceOneHour(context);
       await openMyDetails(context);
     },
   },

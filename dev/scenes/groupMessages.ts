@@ -28,7 +28,7 @@ const NEW_STARTER_SHIFT = {
   location: 'The Wharf',
 };
 
-const openList = openManagerTool('Message staff');
+const openList = openManagerTool('Group messages');
 const OPEN_RECIPIENTS = [openList, pressButton('Message a group')];
 const SELECT_LOCATION: Step[] = [
   ({ connector }) =>

@@ -15,6 +15,7 @@ import {
   restartApp,
   scrollToText,
   type Step,
+  waitForToastToHide,
 } from '../harness/sceneSteps';
 
 const WEDNESDAY = '2027-03-10';
@@ -95,6 +96,7 @@ export const scenes: Scene[] = [
     pressButton(/In progress/),
     pressButton('Request a correction'),
     pickValue('Start', '09:00'),
+    waitForToastToHide,
   ),
   defineScene(
     'correction-overlap',

@@ -15,7 +15,7 @@ async function openThread(phone: BrowserPhone, buttonName: string | RegExp): Pro
 
 async function openOwnThread(phone: BrowserPhone): Promise<void> {
   await openThread(phone, /^Management/);
-  await phone.getText('Thank you! 🙏').waitFor();
+  await phone.getText('Thank you!').waitFor();
 }
 
 async function sendMessage(phone: BrowserPhone): Promise<void> {

@@ -1,6 +1,7 @@
 import { requireSuccess } from '../harness/apiClient';
 import type { Scene, SceneContext } from '../harness/scenes';
 import {
+  advanceOneHour,
   defineScene,
   discardDownloads,
   disconnectPhone,
@@ -81,6 +82,7 @@ export const scenes: Scene[] = [
     openPayTab,
     waitForSlips,
     disconnectPhone,
+    advanceOneHour,
     openLatestSlip,
   ),
   defineScene(

@@ -12,6 +12,7 @@ import {
   pressButton,
   scrollToText,
   type Step,
+  waitForToastToHide,
 } from '../harness/sceneSteps';
 
 const EMPLOYEE_WITH_REJECTED_EVENT = '1002';
@@ -115,6 +116,7 @@ export const scenes: Scene[] = [
     context.api.setCurrentTime('2027-03-08T12:00:00+11:00');
     await sendNoBreakCorrection(context);
     await context.phone.getText('Not sent').waitFor();
+    await waitForToastToHide(context);
   }),
   defineScene(
     'timesheet-in-progress',
@@ -123,12 +125,13 @@ export const scenes: Scene[] = [
     openTimesheets,
     pressButton(/In progress/),
   ),
-  defineScene('home-missed-clock-off', EMPLOYEE, missClockOff),
+  defineScene('home-missed-clock-off', EMPLOYEE, missClockOff, waitForToastToHide),
   defineScene(
     'correction-missed-clock-off',
     EMPLOYEE,
     missClockOff,
     pressButton('Enter the real times'),
+    waitForToastToHide,
   ),
   defineScene('home-rejected-event', EMPLOYEE_WITH_REJECTED_EVENT),
   defineScene('timesheets-problem', EMPLOYEE_WITH_REJECTED_EVENT, openTimesheets),

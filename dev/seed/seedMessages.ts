@@ -23,7 +23,7 @@ const THREADS: SeedThread[] = [
     messages: [
       [9, '15:20', 'employee', 'Hi Grace, could I get a second apron? Mine has torn.'],
       [9, '15:42', 'manager', 'Of course. There’s one in the office with your name on it.'],
-      [9, '15:44', 'employee', 'Thank you! 🙏'],
+      [9, '15:44', 'employee', 'Thank you!'],
       [1, '12:05', 'employee', 'I’m free for extra weekend shifts next month, if any come up.'],
       [1, '15:31', 'manager', 'Good to know. I’ll post them under Available shifts.'],
     ],

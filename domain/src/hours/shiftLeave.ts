@@ -12,22 +12,30 @@ export function sumLeaveMinutes(leave: LeavePeriod, timezone: string): number {
 }
 
 /** Leave for the whole date on which `shift` starts covers all of it, also past midnight. */
-export function sumMinutesOutsideLeave(
+export function listIntervalsOutsideLeave(
   shift: Interval,
   leavePeriods: LeavePeriod[],
   timezone: string,
-): number {
+): Interval[] {
   const date = toBusinessDate(shift.start, timezone);
   const [wholeDayLeave, partDayLeave] = partition(
     leavePeriods,
     (leave) => leave.startTime === null,
   );
-  if (wholeDayLeave.some((leave) => isLeaveOnDate(leave, date))) return 0;
+  if (wholeDayLeave.some((leave) => isLeaveOnDate(leave, date))) return [];
 
   const leaveIntervals = partDayLeave.flatMap((leave) =>
     listLeaveIntervalsDuringShift(leave, shift, timezone),
   );
-  return sumMinutes(subtractIntervals([shift], leaveIntervals));
+  return subtractIntervals([shift], leaveIntervals);
+}
+
+export function sumMinutesOutsideLeave(
+  shift: Interval,
+  leavePeriods: LeavePeriod[],
+  timezone: string,
+): number {
+  return sumMinutes(listIntervalsOutsideLeave(shift, leavePeriods, timezone));
 }
 
 export function isCoveredByLeave(

@@ -1,12 +1,13 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
-import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { type DateRange, listDates, toBusinessDate, toInstantRange } from '../businessDate';
-import { calculateElapsedMinutes } from '../hours/workPeriod';
+import { sumMinutes } from '../hours/intervals';
+import { listIntervalsOutsideLeave } from '../hours/shiftLeave';
 import type { LeaveBlock } from '../schemas/leaveBlock';
 import type { LeaveRequest } from '../schemas/leaveRequest';
 import type { Shift } from '../schemas/shift';
 import { findFirstLeaveDate, isLeaveOnDate } from './leaveDates';
+import type { Interval } from './shiftTimes';
 
 export interface Roster {
   shifts: Shift[];
@@ -36,15 +37,19 @@ export function isRequestShownOnDate(request: LeaveRequest, date: string): boole
   return request.status === 'declined' && findFirstLeaveDate(request) === date;
 }
 
-/** Sums the minutes of the rostered shifts that start in `range` and have no absence. */
-export function sumRosteredMinutes(shifts: Shift[], range: DateRange, timezone: string): number {
+/** Lists the parts of the rostered shifts that no leave covers. An unavailable time is not leave. */
+export function listRosteredIntervals(roster: Roster, timezone: string): Interval[] {
+  const leavePeriods = roster.leaveBlocks.filter((block) => block.kind === 'leave');
+  return roster.shifts
+    .filter((shift) => shift.status === 'rostered')
+    .flatMap((shift) => listIntervalsOutsideLeave(shift, leavePeriods, timezone));
+}
+
+/** Sums the minutes outside leave of the rostered shifts that start in `range` and have no absence. */
+export function sumRosteredMinutes(roster: Roster, range: DateRange, timezone: string): number {
   const { start, end } = toInstantRange(range, timezone);
-  const rosteredShifts = shifts.filter(
-    (shift) =>
-      shift.status === 'rostered' &&
-      !shift.isCoverNeeded &&
-      start <= shift.start &&
-      shift.start < end,
+  const shifts = roster.shifts.filter(
+    (shift) => !shift.isCoverNeeded && start <= shift.start && shift.start < end,
   );
-  return sumBy(rosteredShifts, calculateElapsedMinutes);
+  return sumMinutes(listRosteredIntervals({ ...roster, shifts }, timezone));
 }

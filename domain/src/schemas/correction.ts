@@ -64,7 +64,7 @@ function findWorkPeriodIssue(
   if (!isSameOrAdjacentDate(startDate, date))
     return { field: 'start', message: 'Start on the day that you are correcting' };
   if (start > now.toISOString()) return { field: 'start', message: 'This time is still to come' };
-  if (elapsedMinutes <= 0) return { field: 'end', message: 'Finish after you start' };
+  if (elapsedMinutes <= 0) return { field: 'end', message: 'Must be after the start' };
   if (end > now.toISOString()) return { field: 'end', message: 'This time is still to come' };
   if (!isSameOrAdjacentDate(toBusinessDate(end, timezone), startDate))
     return { field: 'end', message: 'Finish on the same day or the next' };

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Menu, Modal } from 'react-native-paper';
 
 import { IconAction } from '../components/forms/IconAction';
+import { useIsLargeText } from '../components/layouts/useIsLargeText';
 import { PersonRow } from '../components/lists/PersonRow';
 import { RowGroup } from '../components/lists/RowGroup';
 import { ModalPortal } from '../components/modals/ModalPortal';
@@ -16,6 +17,7 @@ export function AccountMenu(): ReactNode {
   const profile = useProfile();
   const navigation = useAppNavigation();
   const signOut = useSignOut();
+  const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
 
   const items = [
@@ -42,7 +44,7 @@ export function AccountMenu(): ReactNode {
             visible
             onDismiss={() => setIsOpen(false)}
             style={styles.overlay}
-            contentContainerStyle={styles.menu}
+            contentContainerStyle={[styles.menu, isLargeText && styles.fullWidthMenu]}
           >
             <RowGroup>
               <PersonRow person={profile} subtitle={profile.business.name} />
@@ -52,6 +54,7 @@ export function AccountMenu(): ReactNode {
                     key={title}
                     title={title}
                     leadingIcon={icon}
+                    containerStyle={styles.itemContent}
                     onPress={() => {
                       setIsOpen(false);
                       onSelect();
@@ -70,4 +73,6 @@ export function AccountMenu(): ReactNode {
 const styles = StyleSheet.create({
   overlay: { alignItems: 'flex-end', justifyContent: 'flex-start' },
   menu: { width: 260, margin: spacing.sm, borderRadius: radius.card },
+  fullWidthMenu: { alignSelf: 'stretch', width: 'auto' },
+  itemContent: { alignItems: 'center' },
 });

@@ -2,7 +2,7 @@ import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockE
 import { screen } from '@testing-library/react-native';
 
 import { getButton, pressButton, setTime, setValue } from '../support/actions';
-import { buildShift } from '../support/shifts';
+import { buildLeaveBlock, buildShift, setRoster } from '../support/shifts';
 import { createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
 
 const BUTTON_NAMES = ['Clock on', 'Start break', 'End break', 'Clock off'];
@@ -177,5 +177,33 @@ describe('Home', () => {
         'That press may not count: it is earlier than your last one. Turn on automatic time on this phone.',
       ),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('Home, on a shift to 5 pm with time off from 1 pm', () => {
+  async function renderWithTimeOff(kind) {
+    const phone = await createSignedInPhone();
+    const block = buildLeaveBlock('2027-03-08', { kind, startTime: '13:00', endTime: '17:00' });
+    setRoster(phone.server, { shifts: [buildShift()], leaveBlocks: [block] });
+    phone.serverClockEvents.push(...buildWorkPeriod({ start: '08:30' }));
+    await renderApp(phone);
+  }
+
+  it('ends the shift when leave starts', async () => {
+    await renderWithTimeOff('leave');
+
+    expect(screen.getByText('since 8:30 am · rostered to 1:00 pm')).toBeOnTheScreen();
+  });
+
+  it("excludes leave from the week's rostered hours", async () => {
+    await renderWithTimeOff('leave');
+
+    expect(screen.getByText('30 min of 4 h rostered')).toBeOnTheScreen();
+  });
+
+  it("includes an unavailable time in the week's rostered hours", async () => {
+    await renderWithTimeOff('unavailable');
+
+    expect(screen.getByText('30 min of 8 h rostered')).toBeOnTheScreen();
   });
 });

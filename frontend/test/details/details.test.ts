@@ -115,7 +115,7 @@ describe('My details', () => {
   it('reopens the form with the rejected values', async () => {
     await renderMyDetails([buildDetailChange(REJECTION)]);
 
-    await pressButton('Fix and resend');
+    await pressButton('Edit and send again');
 
     expect(screen.getByLabelText('Phone')).toHaveDisplayValue('0412 345 678');
   });

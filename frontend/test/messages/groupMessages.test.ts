@@ -50,7 +50,7 @@ async function renderManagerApp(candidates = [SAM, MIA, JUN]) {
 }
 
 async function selectAudience(name) {
-  await openManagerTool('Message staff');
+  await openManagerTool('Group messages');
   await pressButton('Message a group');
   await pressElement(screen.getByRole('radio', { name }));
 }
@@ -198,7 +198,7 @@ describe('a sent group message', () => {
   it('lists who has not read it first', async () => {
     const { server } = await renderManagerApp();
     server.setItems('/group-messages', [GROUP_MESSAGE]);
-    await openManagerTool('Message staff');
+    await openManagerTool('Group messages');
 
     await pressButton(/Closed on Monday/);
 
@@ -210,7 +210,7 @@ describe('a sent group message', () => {
   it('updates its read count at the next poll', async () => {
     const { server } = await renderManagerApp();
     server.setItems('/group-messages', [GROUP_MESSAGE]);
-    await openManagerTool('Message staff');
+    await openManagerTool('Group messages');
 
     server.setItems('/group-messages', [{ ...GROUP_MESSAGE, readCount: 2 }]);
     await advanceTime(10_000);

@@ -181,7 +181,7 @@ describe('a manager who no longer reaches an employee', () => {
     await setValue(services.isForeground, false);
     await setValue(services.isForeground, true);
 
-    expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
+    expect(screen.getByText('No longer available')).toBeOnTheScreen();
     expect(screen.queryByText('View timesheets')).toBeNull();
   });
 });

@@ -18,7 +18,7 @@ export function getShiftWeek({ business }: BusinessContext, shift: Interval): Da
   return getWeekRange(toBusinessDate(shift.start, business.timezone), business.weekStartsOn);
 }
 
-/** Selects the rostered minutes of the outer query's employee in `week`, as in `sumRosteredMinutes`. */
+/** Selects the rostered minutes of the outer query's employee in `week`, without absences. */
 export function selectWeekMinutes(
   { database, business }: BusinessContext,
   week: DateRange,

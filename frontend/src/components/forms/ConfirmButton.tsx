@@ -14,7 +14,9 @@ export function ConfirmButton({ confirmation, onPress, ...props }: ConfirmButton
   const requestConfirmation = useConfirmation();
 
   async function confirmPress(): Promise<void> {
-    if (!confirmation || (await requestConfirmation(confirmation))) await onPress();
+    const isDestructive = props.tone === 'error';
+    if (!confirmation || (await requestConfirmation({ ...confirmation, isDestructive })))
+      await onPress();
   }
 
   return <ActionButton {...props} onPress={confirmPress} />;

@@ -44,7 +44,7 @@ export function Banner({ tone, icon, title, message, action, chip }: BannerProps
             {message}
           </Text>
         </View>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        {trailing ? <View style={[styles.trailing, action && styles.action]}>{trailing}</View> : null}
       </View>
     </Row>
   );
@@ -66,4 +66,6 @@ const styles = StyleSheet.create({
   // Two lines fit within minHeight, so a message that wraps does not move the content below.
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
   trailing: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_TARGET },
+  // Offsets the button's padding, so that a wrapped label is aligned with the message.
+  action: { marginHorizontal: -spacing.md },
 });

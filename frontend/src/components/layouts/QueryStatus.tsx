@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { describeError } from '../../formatting/errors';
+import { describeError, getErrorCode } from '../../formatting/errors';
 import { ConnectionError } from '../../services/api/apiErrors';
 import { ActionButton } from '../forms/ActionButton';
 import { Banner } from './Banner';
@@ -37,9 +37,21 @@ export function QueryStatus({
   const { data, error, dataUpdatedAt, isFetching } = query;
   if (!error) return data === undefined ? <Skeleton cardCount={skeletonCardCount} /> : null;
 
+  const isFullScreen = data === undefined && !isCompact;
+  if (isFullScreen && getErrorCode(error) === 'not_found') {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        tone="neutral"
+        title="No longer available"
+        message="This was removed, or you no longer have access to it. Go back to see the latest."
+      />
+    );
+  }
+
   const retryProps = { label: 'Retry', isLoading: isFetching, onPress: query.refetch };
   const title = error instanceof ConnectionError ? 'Not downloaded yet' : 'Couldn’t load this';
-  if (data === undefined && !isCompact) {
+  if (isFullScreen) {
     return (
       <EmptyState
         icon="cloud-off-outline"

@@ -3,12 +3,13 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { Modal, Text } from 'react-native-paper';
 
 import type { IconName } from '../../constants/icons';
-import { radius, spacing, useAppTheme } from '../../constants/theme';
+import { radius, spacing, type Tone, useAppTheme } from '../../constants/theme';
 import { IconCircle } from '../layouts/IconCircle';
 import { ModalPortal } from './ModalPortal';
 
 interface AppDialogProps {
   icon?: IconName;
+  iconTone?: Tone;
   title: string;
   children: ReactNode;
   actions: ReactNode;
@@ -19,6 +20,7 @@ interface AppDialogProps {
 /** A dialog that scrolls at large text sizes and stays above the keyboard. Mount it to show it. */
 export function AppDialog({
   icon,
+  iconTone,
   title,
   children,
   actions,
@@ -40,7 +42,7 @@ export function AppDialog({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              {icon && <IconCircle icon={icon} size={48} />}
+              {icon && <IconCircle icon={icon} tone={iconTone} size={48} />}
               <Text role="heading" variant="titleLarge">
                 {title}
               </Text>

@@ -12,6 +12,7 @@ export interface ConfirmationContent {
   confirmLabel: string;
   /** If undefined, the dialog has one button. */
   cancelLabel?: string;
+  isDestructive?: boolean;
 }
 
 export function ConfirmationDialog({
@@ -20,11 +21,14 @@ export function ConfirmationDialog({
   message,
   confirmLabel,
   cancelLabel,
+  isDestructive = false,
   onClose,
 }: ConfirmationContent & { onClose: (isConfirmed: boolean) => void }): ReactNode {
+  const tone = isDestructive ? 'error' : 'primary';
   return (
     <AppDialog
       icon={icon}
+      iconTone={tone}
       title={title}
       onDismiss={() => onClose(false)}
       actions={
@@ -32,7 +36,7 @@ export function ConfirmationDialog({
           {cancelLabel !== undefined && (
             <ActionButton mode="text" label={cancelLabel} onPress={() => onClose(false)} />
           )}
-          <ActionButton label={confirmLabel} onPress={() => onClose(true)} />
+          <ActionButton tone={tone} label={confirmLabel} onPress={() => onClose(true)} />
         </>
       }
     >

@@ -1,7 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import type { Shift, ShiftDetails } from '@shiftlark/domain/schemas/shift';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native-paper';
 
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
@@ -9,8 +8,8 @@ import { joinParts } from '../../formatting/joinParts';
 import { describeDayOffset, describeShiftLength } from '../../formatting/roster';
 import { SummaryCard } from '../layouts/SummaryCard';
 import { TimezoneNotice } from '../layouts/TimezoneNotice';
-import { DetailRow } from '../lists/DetailRow';
 import { RowGroup } from '../lists/RowGroup';
+import { ValueRow } from '../lists/ValueRow';
 
 interface ShiftSummaryProps {
   shift: Shift;
@@ -45,21 +44,9 @@ export function ShiftFields({
 }): ReactNode {
   return (
     <RowGroup>
-      {role !== '' && <DetailRow icon="badge-account-outline" title={role} subtitle="Role" />}
-      {location !== '' && (
-        <DetailRow icon="map-marker-outline" title={location} subtitle="Location" />
-      )}
-      {notes !== '' && (
-        <DetailRow
-          icon="note-text-outline"
-          title={
-            <Text selectable variant="bodyMedium">
-              {notes}
-            </Text>
-          }
-          subtitle="Notes"
-        />
-      )}
+      {role !== '' && <ValueRow icon="badge-account-outline" label="Role" value={role} />}
+      {location !== '' && <ValueRow icon="map-marker-outline" label="Location" value={location} />}
+      {notes !== '' && <ValueRow icon="note-text-outline" label="Notes" value={notes} isNote />}
     </RowGroup>
   );
 }

@@ -20,6 +20,7 @@ import {
   useSendDirectOffer,
   useWithdrawDirectOffer,
 } from '../../hooks/useCover';
+import { WaitingLabel } from '../requests/WaitingLabel';
 
 const WITHDRAWAL_CONFIRMATION = {
   icon: 'account-switch-outline',
@@ -47,13 +48,10 @@ function CandidateLabels({ cover: { shift, canDecide }, candidate }: CandidatePr
   const weekHours = weekMinutes > 0 ? formatDuration(weekMinutes) : 'No shifts';
   return (
     <>
-      {candidate.hasPendingRequest && (
-        <IconLabel
-          icon="account-switch-outline"
-          tone="primary"
-          label={canDecide ? 'Has asked for this shift' : 'Waiting for the office'}
-        />
+      {candidate.hasPendingRequest && canDecide && (
+        <IconLabel icon="account-switch-outline" tone="primary" label="Has asked for this shift" />
       )}
+      {candidate.hasPendingRequest && !canDecide && <WaitingLabel decider="desktop" />}
       {candidate.hasDirectOffer && !candidate.hasPendingRequest && (
         <IconLabel icon="timer-sand" tone="warning" label="Offered, no answer yet" />
       )}

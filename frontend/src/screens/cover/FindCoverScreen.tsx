@@ -66,7 +66,7 @@ export function FindCoverScreen({ route }: StackScreenProps<'FindCover'>): React
           {people}
           <CandidateHeading {...cover} />
           {(candidates.length >= MIN_SEARCHABLE_CANDIDATE_COUNT || search !== '') && (
-            <SearchField label="Search by name" value={search} onChange={setSearch} />
+            <SearchField label="Search staff" value={search} onChange={setSearch} />
           )}
         </>
       }
@@ -75,7 +75,7 @@ export function FindCoverScreen({ route }: StackScreenProps<'FindCover'>): React
           icon="account-search-outline"
           tone="neutral"
           title={search === '' ? 'Nobody is free' : 'Nobody by that name is free'}
-          message="People who have another shift, leave or an unavailable time then are not listed."
+          message="People with another shift, leave or an unavailable time aren’t listed. Check Team roster for someone who could change."
         />
       }
     />

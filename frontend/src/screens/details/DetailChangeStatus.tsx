@@ -10,12 +10,13 @@ import { Banner } from '../../components/layouts/Banner';
 import { Caption } from '../../components/layouts/Caption';
 import { Card } from '../../components/layouts/Card';
 import { ValueChange } from '../../components/lists/ValueChange';
+import { EMPTY_VALUE_TEXT } from '../../components/lists/ValueRow';
 import { type Tone, useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useChangeDismissal, useWithdrawDetailChange } from '../../hooks/useDetailChanges';
 import { useProfile } from '../../hooks/useProfile';
-import { DETAIL_LABELS, EMPTY_DETAIL_TEXT, formatDetailFields } from './detailFields';
+import { DETAIL_LABELS, formatDetailFields } from './detailFields';
 
 /** How long a decision stays on screen, unless a newer change replaces it. */
 const DECISION_DISPLAY_DAYS = { accepted: 7, rejected: 60 };
@@ -61,8 +62,8 @@ function ChangeCard({ change, tone, title, message, children }: ChangeCardProps)
           <ValueChange
             key={name}
             label={DETAIL_LABELS[name]}
-            before={oldTexts[name] || EMPTY_DETAIL_TEXT}
-            after={newTexts[name] || EMPTY_DETAIL_TEXT}
+            before={oldTexts[name] || EMPTY_VALUE_TEXT}
+            after={newTexts[name] || EMPTY_VALUE_TEXT}
           />
         ),
       )}
@@ -126,7 +127,7 @@ export function DetailChangeStatus({ change }: { change: DetailChange }): ReactN
       <ActionButton
         mode="outlined"
         tone="error"
-        label="Fix and resend"
+        label="Edit and send again"
         onPress={() => navigation.navigate('EditDetails', { rejectedFields: fields })}
       />
       <ActionButton mode="text" tone="error" label="Dismiss" onPress={dismissChange} />

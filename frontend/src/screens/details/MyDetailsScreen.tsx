@@ -11,37 +11,14 @@ import { Card } from '../../components/layouts/Card';
 import { QueryStatus } from '../../components/layouts/QueryStatus';
 import { Screen } from '../../components/layouts/Screen';
 import { useIsLargeText } from '../../components/layouts/useIsLargeText';
-import { DetailRow } from '../../components/lists/DetailRow';
 import { RowGroup } from '../../components/lists/RowGroup';
-import type { IconName } from '../../constants/icons';
-import { spacing, useAppTheme } from '../../constants/theme';
+import { ValueRow } from '../../components/lists/ValueRow';
+import { spacing } from '../../constants/theme';
 import { useLatestDetailChange } from '../../hooks/useDetailChanges';
 import { useProfile } from '../../hooks/useProfile';
 import type { StackScreenProps } from '../../navigation/routes';
 import { DetailChangeStatus } from './DetailChangeStatus';
-import { DETAIL_LABELS, EMPTY_DETAIL_TEXT, formatDetailFields } from './detailFields';
-
-interface ValueRowProps {
-  icon: IconName;
-  label: string;
-  value: string | null;
-}
-
-function ValueRow({ icon, label, value }: ValueRowProps): ReactNode {
-  const { colors } = useAppTheme();
-  const color = value ? colors.onSurface : colors.onSurfaceVariant;
-  return (
-    <DetailRow
-      icon={icon}
-      title={<Caption>{label}</Caption>}
-      subtitle={
-        <Text selectable variant={value ? 'titleSmall' : 'bodyMedium'} style={{ color }}>
-          {value || EMPTY_DETAIL_TEXT}
-        </Text>
-      }
-    />
-  );
-}
+import { DETAIL_LABELS, formatDetailFields } from './detailFields';
 
 export function MyDetailsScreen({ navigation }: StackScreenProps<'MyDetails'>): ReactNode {
   const profile = useProfile();

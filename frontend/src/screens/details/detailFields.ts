@@ -16,8 +16,6 @@ export const DETAIL_LABELS: Record<DetailFieldName, string> = {
   emergencyPhone: 'Emergency contact phone',
 };
 
-export const EMPTY_DETAIL_TEXT = 'Not set';
-
 /** Formats each field as the employee would type it. A missing or null field becomes empty. */
 export function formatDetailFields(
   fields: Partial<DetailFields>,

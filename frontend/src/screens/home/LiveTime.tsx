@@ -4,7 +4,8 @@ import {
   calculateRunningMinutes,
   type ClockedWorkPeriod,
 } from '@shiftlark/domain/hours/workPeriod';
-import type { ReactNode } from 'react';
+import { listRosteredIntervals } from '@shiftlark/domain/roster/rosterDays';
+import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -15,7 +16,7 @@ import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDate } from '../../formatting/dates';
 import { formatDuration } from '../../formatting/durations';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useRosteredShifts } from '../../hooks/useRoster';
+import { useRosterWindow } from '../../hooks/useRoster';
 
 const NARROW_SCREEN_WIDTH = 360;
 
@@ -44,8 +45,12 @@ export function LiveTime({
   openWorkPeriod: ClockedWorkPeriod | undefined;
 }): ReactNode {
   const now = useCurrentTime();
-  const { today, formatTime, formatTimeWithWeekday } = useBusinessTime();
-  const shifts = useRosteredShifts();
+  const { today, timezone, formatTime, formatTimeWithWeekday } = useBusinessTime();
+  const { data: roster } = useRosterWindow();
+  const rosteredIntervals = useMemo(
+    () => (roster ? listRosteredIntervals(roster, timezone) : []),
+    [roster, timezone],
+  );
   if (!openWorkPeriod)
     return <Figure value={formatTime(now.toISOString())} caption={formatDate(today, 'long')} />;
 
@@ -61,8 +66,8 @@ export function LiveTime({
     );
   }
 
-  const shift = findFinalShift(openWorkPeriod, shifts, now);
-  const rosteredEnd = shift ? ` · rostered to ${formatTime(shift.end)}` : '';
+  const finalInterval = findFinalShift(openWorkPeriod, rosteredIntervals, now);
+  const rosteredEnd = finalInterval ? ` · rostered to ${formatTime(finalInterval.end)}` : '';
   return (
     <Figure
       value={workedDuration}

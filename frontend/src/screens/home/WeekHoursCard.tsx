@@ -13,7 +13,7 @@ import { radius, spacing } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
 import { formatDuration } from '../../formatting/durations';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useRosteredShifts } from '../../hooks/useRoster';
+import { useRosterWindow } from '../../hooks/useRoster';
 import { useTimesheetWeek } from '../../hooks/useTimesheets';
 import { describeDaysInReview } from '../timesheets/dayStatus';
 
@@ -57,10 +57,10 @@ export function WeekHoursCard(): ReactNode {
   const now = useCurrentTime();
   const { currentWeek, timezone } = useBusinessTime();
   const { query, getDay } = useTimesheetWeek(currentWeek);
-  const shifts = useRosteredShifts();
+  const { data: roster } = useRosterWindow();
   const rosteredMinutes = useMemo(
-    () => sumRosteredMinutes(shifts, currentWeek, timezone),
-    [shifts, currentWeek, timezone],
+    () => (roster ? sumRosteredMinutes(roster, currentWeek, timezone) : 0),
+    [roster, currentWeek, timezone],
   );
   const days = listDates(currentWeek)
     .map(getDay)

@@ -53,7 +53,7 @@ export function ManageScreen({ navigation }: StackScreenProps<'Manage'>): ReactN
         />
         <DetailRow
           icon="bullhorn-outline"
-          title="Message staff"
+          title="Group messages"
           subtitle="Write to a group, and see who has read it"
           onPress={() => navigation.navigate('GroupMessages')}
         />

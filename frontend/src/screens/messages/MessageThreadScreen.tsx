@@ -27,8 +27,7 @@ const NO_RECIPIENT_MESSAGES = {
   employee: 'Your employer has no manager on Shiftlark yet, so nobody will see this for now.',
 };
 
-const OWN_THREAD_HINT =
-  'Ask about a shift, your pay or anything else. Only you and your managers can see it.';
+const OWN_THREAD_HINT = 'Ask about a shift, your pay or anything else.';
 const STAFF_THREAD_HINT = 'Only this person and their managers can see what you write here.';
 
 interface ThreadBannersProps {

@@ -51,7 +51,7 @@ export function MessagesScreen(): ReactNode {
       getKey={(thread) => thread.employee.id}
       renderItem={(thread) => <ThreadCard thread={thread} />}
       header={
-        <>
+        (isManager || failedMessages.length > 0) && <>
           <UnsentMessagesBanner messages={failedMessages} />
           {isManager && (
             <RowGroup>

@@ -31,7 +31,7 @@ export function ClockedHoursScreen({
         <EmptyState
           icon="clipboard-text-clock-outline"
           title="No timesheets in this pay period"
-          message="Only days with a clock on in Shiftlark appear here."
+          message="Only work recorded in Shiftlark appears here."
         />
       )}
       {isDownloaded && clockedDays.length > 0 && (

@@ -11,6 +11,7 @@ import { EmptyState } from '../../components/layouts/EmptyState';
 import { IconCircle } from '../../components/layouts/IconCircle';
 import { Row } from '../../components/layouts/Row';
 import { Screen } from '../../components/layouts/Screen';
+import { useIsLargeText } from '../../components/layouts/useIsLargeText';
 import { spacing } from '../../constants/theme';
 import { formatDate } from '../../formatting/dates';
 import { formatHours } from '../../formatting/decimals';
@@ -18,15 +19,16 @@ import { useLeaveBalances } from '../../hooks/useLeave';
 
 function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactNode {
   const { type, hours, asOf } = balance;
+  const isLargeText = useIsLargeText();
   return (
     <Card accessible>
       <Row gap={spacing.md}>
         <View style={{ flex: 1 }}>
           <Text variant="bodyMedium">{type}</Text>
-          <Text variant="headlineSmall">{formatHours(hours)}</Text>
+          <Text variant="headlineSmall" maxFontSizeMultiplier={1.6}>{formatHours(hours)}</Text>
           <Caption>As of {formatDate(asOf, 'dayMonthYear')}</Caption>
         </View>
-        <IconCircle icon="calendar-clock-outline" tone="leave" size={44} />
+        {!isLargeText && <IconCircle icon="calendar-clock-outline" tone="leave" size={44} />}
       </Row>
       {isNegativeDecimal(hours) && (
         <Banner

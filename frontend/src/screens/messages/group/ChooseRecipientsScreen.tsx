@@ -4,6 +4,7 @@ import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { ActionButton } from '../../../components/forms/ActionButton';
 import { CheckboxRow } from '../../../components/forms/CheckboxRow';
@@ -39,7 +40,7 @@ const EMPTY_STATES = {
   date: {
     icon: 'calendar-blank-outline',
     title: 'Nobody to message',
-    message: 'None of your staff start a shift on that day.',
+    message: 'None of your staff start a shift on that day. Choose another.',
   },
   selection: {
     icon: 'account-search-outline',
@@ -136,6 +137,7 @@ export function ChooseRecipientsScreen({
         header={header}
         emptyState={<EmptyAudience kind={kind} />}
       />
+      <Divider />
       <Footer
         recipientCount={recipientIds.length}
         onNext={() => navigation.navigate('NewGroupMessage', { audience, recipientIds })}

@@ -4,8 +4,8 @@ import { formatWeekdays } from '@shiftlark/domain/weekdays';
 import type { ReactNode } from 'react';
 
 import { SummaryCard } from '../../../components/layouts/SummaryCard';
-import { DetailRow } from '../../../components/lists/DetailRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
+import { ValueRow } from '../../../components/lists/ValueRow';
 import { useBusinessTime } from '../../../contexts/BusinessTimeContext';
 import { formatCount } from '../../../formatting/counts';
 import { formatDateRange, formatDateWithYear } from '../../../formatting/dates';
@@ -34,25 +34,25 @@ export function LeaveFields({ block, note = '' }: { block: LeaveBlock; note?: st
   const reason = getLeaveReason(block);
   return (
     <RowGroup>
-      <DetailRow
+      <ValueRow
         icon="calendar-outline"
-        title={formatDateWithYear(block.start, 'long', today)}
-        subtitle={isSingleDay ? 'Date' : 'First day'}
+        label={isSingleDay ? 'Date' : 'First day'}
+        value={formatDateWithYear(block.start, 'long', today)}
       />
       {!isSingleDay && (
-        <DetailRow
+        <ValueRow
           icon="calendar-check-outline"
-          title={formatDateWithYear(block.end, 'long', today)}
-          subtitle="Last day"
+          label="Last day"
+          value={formatDateWithYear(block.end, 'long', today)}
         />
       )}
-      <DetailRow
+      <ValueRow
         icon="clock-outline"
-        title={formatLeaveTimes(block, formatTimeOfDay) ?? 'All day'}
-        subtitle={isSingleDay ? 'Time' : 'Time each day'}
+        label={isSingleDay ? 'Time' : 'Time each day'}
+        value={formatLeaveTimes(block, formatTimeOfDay) ?? 'All day'}
       />
-      {reason !== null && <DetailRow icon="note-text-outline" title={reason} subtitle="Reason" />}
-      {note !== '' && <DetailRow icon="message-outline" title={note} subtitle="Your note" />}
+      {reason !== null && <ValueRow icon="note-text-outline" label="Reason" value={reason} />}
+      {note !== '' && <ValueRow icon="message-outline" label="Your note" value={note} isNote />}
     </RowGroup>
   );
 }

@@ -107,7 +107,7 @@ export function RosterWeek({ header, date, onSelectDate }: RosterWeekProps): Rea
   const hasItems = days.some(
     (day) => day.shifts.length > 0 || day.leaveItems.length > 0 || day.overnightShifts.length > 0,
   );
-  const rosteredMinutes = sumRosteredMinutes(roster.shifts, week, timezone);
+  const rosteredMinutes = sumRosteredMinutes(roster, week, timezone);
 
   return (
     <DateRangeSwipeArea range={week} onSelectDate={onSelectDate}>
