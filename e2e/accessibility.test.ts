@@ -76,7 +76,7 @@ async function inspectScenes(browser, sceneNames, inspect) {
   });
 }
 
-test.describe.configure({ mode: 'parallel', timeout: 180_000 });
+test.describe.configure({ timeout: 180_000 });
 
 for (const [groupName, scenesByScreen] of Object.entries({
   manager: MANAGER_SCENES,

@@ -2,7 +2,7 @@ import { fetchCalendarEvents } from '../backend/test/support/calendarFeeds';
 import { publishUpcomingShift } from '../backend/test/support/rosterRequests';
 import { expect, test } from './support/fixtures';
 
-/** Turns the link on, and returns the URL that it shares. */
+/** Enables the calendar link, and returns the shared feed URL. */
 async function shareCalendarLink(phone) {
   await phone.selectAccountMenuItem('Settings');
   await phone.pressButton(/^Calendar link/);
@@ -21,7 +21,7 @@ test('the shared calendar link serves the roster', async ({ connector, employee,
   ]);
 });
 
-test('a calendar link that is turned off returns 404', async ({ employee, openPhone }) => {
+test('a disabled calendar link returns 404', async ({ employee, openPhone }) => {
   const phone = await openPhone(employee);
   const feedUrl = await shareCalendarLink(phone);
 

@@ -4,7 +4,7 @@ import { syncClockEvents } from '../backend/test/support/clockRequests';
 import { buildPublishedPaySlip, publishPayRun } from '../backend/test/support/payRequests';
 import { expect, test } from './support/fixtures';
 
-test('a pay slip states the hours clocked in its period, and opens those timesheets', async ({
+test('a pay slip opens only the timesheets of its pay period', async ({
   connector,
   employee,
   openPhone,

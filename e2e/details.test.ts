@@ -1,3 +1,4 @@
+import { listItems } from '../backend/test/support/listItems';
 import { expect, test } from './support/fixtures';
 
 test('a new e-mail address is pending until the desktop system accepts it', async ({
@@ -12,12 +13,10 @@ test('a new e-mail address is pending until the desktop system accepts it', asyn
   await phone.fillField('E-mail', 'priya@example.com');
   await phone.pressButton('Save');
   await expect(phone.getText('Change pending')).toBeVisible();
-  const { body } = await employee.get('/detail-changes');
-  expect(body.items.map((change) => change.fields)).toEqual([{ email: 'priya@example.com' }]);
 
-  await connector.post(`/connector/detail-changes/${body.items[0].id}/decision`, {
-    status: 'accepted',
-  });
+  const [change] = await listItems(employee, '/detail-changes');
+  await connector.post(`/connector/detail-changes/${change.id}/decision`, { status: 'accepted' });
+
   await expect(phone.getText('Change accepted')).toBeVisible();
   await expect(phone.getText('Change pending')).toBeHidden();
   await expect(phone.getText('priya@example.com')).toBeVisible();

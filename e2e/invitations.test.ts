@@ -22,7 +22,7 @@ async function scanQrCode(page) {
 
 test.use({ deviceScaleFactor: 2 });
 
-test("an invitation's QR code leads through the API's page to a new password", async ({
+test("an invitation's QR code lets its employee set a password", async ({
   api,
   connector,
   employee,

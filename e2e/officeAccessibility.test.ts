@@ -19,8 +19,6 @@ const SCENE_NAMES = [
   'office-pay-rules',
 ];
 
-test.describe.configure({ mode: 'parallel' });
-
 for (const sceneName of SCENE_NAMES) {
   test(`${sceneName} has no accessibility violations`, ({ browser }) =>
     runOfficeScene(

@@ -48,7 +48,7 @@ test('a pay slip is e-mailed as a PDF', async ({ business, connector, openPhone 
     });
 });
 
-test('a notification that arrived before its slip was voided opens an explanation', async ({
+test('the notification of a voided pay slip opens an unavailable notice', async ({
   connector,
   employee,
   openPhone,

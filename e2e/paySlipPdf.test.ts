@@ -27,7 +27,7 @@ const YEAR_TO_DATE = {
   retirement: '4039.20',
 };
 
-/** Returns the HTML that E-mail gives the phone's PDF printer. */
+/** Returns the HTML that the E-mail button passes to the PDF printer. */
 async function capturePaySlipHtml(phone) {
   await phone.openTab('Pay');
   await phone.pressButton(/^15 – 28 February/);

@@ -17,7 +17,7 @@ function deliverDueReminders(phone) {
   );
 }
 
-test('the reminder before a shift follows a roster change', async ({
+test('a roster change reschedules the reminder before the shift', async ({
   connector,
   employee,
   openPhone,

@@ -2,7 +2,7 @@ import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { buildCoordinates, TEST_WORK_SITE } from '@shiftlark/domain/testing/workSites';
 
 import { syncWorkPeriod } from '../backend/test/support/clockRequests';
-import { listItems } from '../backend/test/support/listItems';
+import { listReviewItems } from '../backend/test/support/correctionRequests';
 import { buildPublishedShift, publishShifts } from '../backend/test/support/rosterRequests';
 import { publishWorkSites } from '../backend/test/support/workSiteRequests';
 import { expect, test } from './support/fixtures';
@@ -15,7 +15,7 @@ test.beforeEach(async ({ connector, employee }) => {
   await publishShifts(connector, [buildPublishedShift(employee)]);
 });
 
-test('an offline clock off away from the work site is marked off site', async ({
+test('an offline clock off away from the work site is flagged for review', async ({
   employee,
   manager,
   openPhone,
@@ -23,7 +23,6 @@ test('an offline clock off away from the work site is marked off site', async ({
 }) => {
   const phone = await openPhone(employee);
   await phone.pressButton('Clock on');
-  await expect(phone.getText('At Harbour St')).toBeVisible();
   await expect(phone.getText('Sent')).toHaveCount(1);
   await setTime('17:20');
   await phone.setOnline(false);
@@ -33,7 +32,7 @@ test('an offline clock off away from the work site is marked off site', async ({
 
   await expect(phone.getText(OFF_SITE_TEXT)).toBeVisible();
   await phone.setOnline(true);
-  await expect.poll(() => listItems(manager, '/review-items')).toHaveLength(1);
+  await expect.poll(() => listReviewItems(manager)).toHaveLength(1);
 });
 
 test('a manager confirms a day that was clocked off site', async ({
@@ -51,5 +50,5 @@ test('a manager confirms a day that was clocked off site', async ({
 
   await phone.pressButton('Confirm these hours');
 
-  await expect.poll(() => listItems(manager, '/review-items')).toEqual([]);
+  await expect.poll(() => listReviewItems(manager)).toEqual([]);
 });

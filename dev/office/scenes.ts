@@ -169,7 +169,7 @@ export const OFFICE_SCENES: OfficeScene[] = [
   {
     name: 'office-pay-day',
     path: '/pay-day?from=2027-03-08&to=2027-03-09',
-    prepare: ({ page }) => page.locator('.hours summary').nth(1).click(),
+    prepare: ({ page }) => page.locator('.hours summary', { hasText: 'Grace Chen' }).click(),
     expectedText: 'Ready for payroll',
   },
   { name: 'office-pay-day-unfinished', path: '/pay-day', expectedText: 'runs until' },

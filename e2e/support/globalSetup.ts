@@ -17,4 +17,6 @@ async function startEnvironment() {
   return () => Promise.all([scratchDatabase.drop(), seededDatabase.drop()]);
 }
 
-export default () => startEnvironment().catch(exitOnSetupError);
+export default function runGlobalSetup() {
+  return startEnvironment().catch(exitOnSetupError);
+}

@@ -5,6 +5,9 @@ import type { FileKind } from './FileKind';
 const MAX_FILE_SIZE_MB = 20;
 export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
 
+/** Every paste has this name, so it identifies neither a venue nor an earlier version. */
+export const PASTED_FILE_NAME = 'Pasted cells.txt';
+
 const WORKBOOK_NAME_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
 
 const ENCODING_ADVICE =

@@ -55,7 +55,7 @@ function calculateDifferences(
 function findGroupProblem({ payRules }: PayContext, timesheet: ExportedTimesheet): string | null {
   const { revision, payGroup } = timesheet;
   if (!payRules || revision > 1 || findRuleTable(payRules, payGroup)) return null;
-  return `${formatEmployee(timesheet)} is in the pay group "${payGroup}", which your pay rules do not have.`;
+  return `${formatEmployee(timesheet)} is in the pay group "${payGroup}", which your pay rules do not have. Add the group to your pay rules, or correct your staff list.`;
 }
 
 /** Returns null for an amount that belongs in the pay lines. */

@@ -71,6 +71,8 @@ interface FormSubmission<Data> {
   renderPage: (form: FormState) => Page;
 }
 
+export const INVALID_FIELDS_MESSAGE = 'Check the fields that are marked.';
+
 /** Shows the form again, as it was typed, if it is invalid or `saveData` fails. */
 export async function submitForm<Data>(
   context: OfficeContext,
@@ -82,8 +84,7 @@ export async function submitForm<Data>(
     const errors = Object.fromEntries(
       result.error.issues.map(({ path, message }) => [String(path[0]), message]),
     );
-    const failure = 'Check the fields that are marked.';
-    return sendPage(context, renderPage({ values, errors, failure }), 422);
+    return sendPage(context, renderPage({ values, errors, failure: INVALID_FIELDS_MESSAGE }), 422);
   }
 
   try {

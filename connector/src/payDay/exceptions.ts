@@ -40,7 +40,7 @@ const REASON_TEXTS: Record<ExceptionReason, string> = {
   absent: 'Reported absent, with no approved leave',
   unrostered: 'Worked without a rostered shift',
   number_reused:
-    'Their employee number now belongs to someone else. To pay them, add them to the employees file with a new number, and this one as their Previous employee number',
+    'Their employee number now belongs to someone else. To pay them, add them to your staff list with a new number, and this one as their Previous employee number',
 };
 
 function toException(conflict: Conflict): PayDayException {

@@ -30,7 +30,7 @@ function validateCategoryOrder(rules: GroupRules, context: z.RefinementCtx): voi
   for (const rule of listUnreachableRules(rules)) {
     addIssue(
       categories.indexOf(rule),
-      "can never apply. The categories above it take all its minutes, or the group's overtime hours rule it out",
+      'can never apply. Move it above the categories that take all its minutes, or check when overtime starts',
     );
   }
 }
@@ -42,6 +42,10 @@ function validateGroupNames(groups: Record<string, unknown>, context: z.Refineme
   if (repeatedName) context.addIssue(`has two groups named "${repeatedName}"`);
 }
 
+export const payGroupSchema = groupRulesSchema.superRefine(validateCategoryOrder, {
+  when: ({ issues }) => issues.length === 0,
+});
+
 /** The content of pay-rules.json. */
 const payRulesFileSchema = z.strictObject({
   /** A remark for people. JSON has no comments. */
@@ -50,9 +54,7 @@ const payRulesFileSchema = z.strictObject({
   groups: z
     .record(
       z.string(),
-      groupRulesSchema.superRefine(validateCategoryOrder, {
-        when: ({ issues }) => issues.length === 0,
-      }),
+      payGroupSchema,
       `needs a group named "${DEFAULT_GROUP}"`,
     )
     .superRefine(validateGroupNames),

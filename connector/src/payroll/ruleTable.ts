@@ -5,7 +5,7 @@ import { z } from 'zod';
 const MAX_CATEGORY_COUNT = 30;
 const DAY_NAMES = [...WEEKDAYS, 'holiday'] as const;
 const TIME_MESSAGE = 'must be a time on the 24-hour clock, such as "07:00" or "19:30"';
-const TEXT_MESSAGE = 'must be 1 to 100 characters in quotation marks';
+const TEXT_MESSAGE = 'must be text of 1 to 100 characters';
 
 const labelSchema = z.string(TEXT_MESSAGE).trim().min(1).max(100);
 

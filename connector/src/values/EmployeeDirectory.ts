@@ -139,6 +139,6 @@ export function parseEmployeeNumber(
   const [similarNumber] = employees.listSimilarNumbers(text);
   const advice = similarNumber
     ? `If you mean ${similarNumber}, write it exactly so`
-    : 'Check it, or add the person to an employees file';
+    : 'Check it, or add the person to your staff list';
   throw new CellError(`is not an employee number that Shiftlark knows. ${advice}`);
 }

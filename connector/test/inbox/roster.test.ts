@@ -222,7 +222,7 @@ it('reports errors of every kind at once', async ({ cli }) => {
   ]);
 
   expect(details).toEqual([
-    'Row 5, Employee number: "9999" is not an employee number that Shiftlark knows. Check it, or add the person to an employees file.',
+    'Row 5, Employee number: "9999" is not an employee number that Shiftlark knows. Check it, or add the person to your staff list.',
     'Row 5, Date: "31/2/2027" is not a day on the calendar.',
     'Row 6, Employee number: "01001" is not an employee number that Shiftlark knows. If you mean 1001, write it exactly so.',
     'Row 6, Start: "2:30" does not happen on 3 Oct 2027, because daylight saving skips it.',

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
+import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { lockDirectory } from '../../src/directory/lock';
 import { listEmployees } from '../support/employeeFiles';
 import { it } from '../support/office';
@@ -138,6 +139,49 @@ describe("a draft's confirmation of a mass cancellation", () => {
     await syncFile(office, FILE_NAME, buildRoster(2));
 
     expect(await listRosteredShifts(employee)).toHaveLength(10);
+  });
+});
+
+describe('a pasted roster', () => {
+  const QUAY_ROW = 'Priya Nair,2027-03-11,06:00,13:00,Quay';
+  const WHARF_ROW = 'Priya Nair,2027-03-11,17:00,22:00,Wharf';
+
+  async function pasteRoster(office, ...rows) {
+    const cells = ['Name,Date,Start,End,Location', ...rows].join('\n');
+    const { path } = await office.submitForm('/files', { cells });
+    return path.endsWith('/kind')
+      ? office.submitForm(path, { prefix: 'roster' })
+      : office.openPage(path);
+  }
+
+  it("does not inherit another paste's whole-roster answer", async ({ office, business }) => {
+    await publishTestEmployee(business, { externalId: '1001' });
+    await office.runJob(`${(await pasteRoster(office, QUAY_ROW, WHARF_ROW)).path}/send`);
+    const earlierPage = await pasteRoster(office, QUAY_ROW);
+    await office.submitForm(`${earlierPage.path}/answers`, { [getQuestionId(earlierPage)]: 'yes' });
+
+    const page = await pasteRoster(office, WHARF_ROW);
+
+    expect(page.text).toContain("Is this the whole business's roster?");
+  });
+
+  it('is sent with its own whole-roster answer', async ({ office, employee }) => {
+    await office.runJob(`${(await pasteRoster(office, QUAY_ROW, WHARF_ROW)).path}/send`);
+    const page = await pasteRoster(office, QUAY_ROW);
+    await office.submitForm(`${page.path}/answers`, { [getQuestionId(page)]: 'yes' });
+
+    await office.runJob(`${page.path}/send`);
+
+    expect(await listRosteredShifts(employee)).toMatchObject([{ location: 'Quay' }]);
+  });
+
+  it('can be sent after a later paste', async ({ office, employee }) => {
+    const quayPage = await pasteRoster(office, QUAY_ROW);
+    await office.runJob(`${(await pasteRoster(office, WHARF_ROW)).path}/send`);
+
+    await office.runJob(`${quayPage.path}/send`);
+
+    expect(await listRosteredShifts(employee)).toHaveLength(2);
   });
 });
 

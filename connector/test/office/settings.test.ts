@@ -128,10 +128,28 @@ describe('the pay rules form', () => {
     expect(Object.keys(office.readJson('pay-rules.json').groups)).toEqual(['default', 'Casual']);
   });
 
+  it.for([
+    [{ 'isOvertime-0': 'true' }, 'Either way Yes No Can never apply.'],
+    [{ 'afterWorkedHours-0': '25' }, 'worked in the day Must be a number of hours from 0 to 24'],
+    [{ weeklyOvertimeHours: '0' }, 'hours in a week Must be more than 0'],
+  ])('shows the error of %o beside its field', async ([fields, expectedText], { office }) => {
+    const page = await office.submitForm('/settings/pay-rules/save', { ...FIELDS, ...fields });
+
+    expect(page.text).toContain(expectedText);
+  });
+
+  it('marks the invalid row after a blank one', async ({ office }) => {
+    const fields = { ...FIELDS, 'name-1': '', 'name-2': '', 'code-2': 'ORD' };
+
+    const page = await office.submitForm('/settings/pay-rules/save', fields);
+
+    expect(page.text).toContain('3 Name Must be text of 1 to 100 characters');
+  });
+
   it('rejects an unreachable category', async ({ office }) => {
     const page = await office.submitForm('/settings/pay-rules/save', UNREACHABLE_FIELDS);
 
-    expect(page.text).toContain('category 1 ("Evening"): can never apply');
+    expect(page.text).toContain('Check the fields that are marked.');
     expect(office.listFiles('.')).not.toContain('pay-rules.json');
   });
 

@@ -63,6 +63,25 @@ describe('a timesheet', () => {
     expect(screen.getByText('Rostered 4:15 am – 8:00 am')).toBeOnTheScreen();
   });
 
+  it('shows each shift of a split day under its own work period', async () => {
+    const phone = await createSignedInPhone();
+    phone.serverClockEvents.push(
+      ...buildWorkPeriod({ start: '01:00', end: '03:00' }),
+      ...buildWorkPeriod({ start: '06:00', end: '08:00' }),
+    );
+    phone.server.setItems('/timesheets/rostered-shifts', [
+      buildShift(buildInterval('01:15', '03:00')),
+      buildShift(buildInterval('06:15', '08:00')),
+    ]);
+    await renderApp(phone);
+    await openTab('Timesheets');
+
+    await pressButton(/1:00 am –/);
+
+    expect(screen.getByText('Rostered 1:15 am – 3:00 am')).toBeOnTheScreen();
+    expect(screen.getByText('Rostered 6:15 am – 8:00 am')).toBeOnTheScreen();
+  });
+
   it.each([
     [
       'No default break, because a break was clocked.',

@@ -56,7 +56,7 @@ function askForEmployee(
     text:
       matches.length > 0
         ? `More than one employee could be ${label}. Who is it?`
-        : `No employee is exactly ${label}. A new starter needs a row in an employees file. Otherwise, who is it?`,
+        : `No employee is exactly ${label}. A new starter needs a row in your staff list. Otherwise, who is it?`,
     scope: 'rows',
     rows: [row],
     choices: [...suggestions, ...otherChoices],

@@ -2,7 +2,7 @@ import { compact, uniq } from 'es-toolkit/array';
 import { mapValues, omit, pickBy } from 'es-toolkit/object';
 
 import { ConnectorError } from '../../errors';
-import type { PayRulesFile } from '../../payroll/payRules';
+import { payGroupSchema, type PayRulesFile } from '../../payroll/payRules';
 import type { CategoryRule, GroupRules } from '../../payroll/ruleTable';
 import type { FormValues } from '../views/components/fields';
 
@@ -116,18 +116,37 @@ export function applyRowAction(form: PayRulesForm, fields: URLSearchParams): Pay
   return { ...form, rows };
 }
 
-/** Returns `file` with the group and holidays of `form`. `parsePayRules` validates the result. */
-export function buildPayRulesJson(form: PayRulesForm, file: PayRulesFile | null): unknown {
-  const { groupName, storedGroupName, holidays, rows, values } = form;
-  const otherGroups = omit(file?.groups ?? {}, [storedGroupName]);
-  if (!groupName || groupName in otherGroups) {
-    throw new ConnectorError('Give the pay group a name of its own.');
-  }
-  const group = {
+function buildGroupJson({ rows, values }: PayRulesForm): unknown {
+  return {
     dailyOvertimeHours: toNumber(values.dailyOvertimeHours),
     weeklyOvertimeHours: toNumber(values.weeklyOvertimeHours),
     overtimeDay: values.overtimeDay,
     categories: rows.filter((row) => !isBlankRow(row)).map(toRuleJson),
   };
-  return { ...file, holidays, groups: { ...otherGroups, [groupName]: group } };
+}
+
+/** Returns messages by field name. An error of a whole row has the row field name `category`. */
+export function findFieldErrors(form: PayRulesForm): FormValues {
+  const filledRowIndexes = form.rows.flatMap((row, index) => (isBlankRow(row) ? [] : index));
+  const errors: FormValues = {};
+  const { error } = payGroupSchema.safeParse(buildGroupJson(form));
+  for (const { path, message } of error?.issues ?? []) {
+    const [groupField, categoryIndex, rowField = 'category'] = path;
+    const rowIndex = filledRowIndexes[Number(categoryIndex)];
+    const fieldName =
+      rowIndex === undefined ? String(groupField) : getRowFieldName(String(rowField), rowIndex);
+    errors[fieldName] = message;
+  }
+  return errors;
+}
+
+/** Returns `file` with the group and holidays of `form`. `parsePayRules` validates the result. */
+export function buildPayRulesJson(form: PayRulesForm, file: PayRulesFile | null): unknown {
+  const { groupName, storedGroupName, holidays } = form;
+  const otherGroups = omit(file?.groups ?? {}, [storedGroupName]);
+  const otherNames = Object.keys(otherGroups).map((name) => name.toLowerCase());
+  if (!groupName || otherNames.includes(groupName.toLowerCase())) {
+    throw new ConnectorError('Give the pay group a name of its own.');
+  }
+  return { ...file, holidays, groups: { ...otherGroups, [groupName]: buildGroupJson(form) } };
 }

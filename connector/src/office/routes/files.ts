@@ -9,7 +9,7 @@ import { discardFailedFile } from '../../inbox/failedFiles';
 import { findFileKind } from '../../inbox/fileKinds';
 import { recognizeKind } from '../../inbox/fileRecognition';
 import { formatDiagnostic } from '../../inbox/fileReport';
-import { checkFileMetadata, type FileSource } from '../../inbox/FileSource';
+import { checkFileMetadata, type FileSource, PASTED_FILE_NAME } from '../../inbox/FileSource';
 import { listUnresolvedFiles, type UnresolvedFile } from '../../inbox/UnresolvedFiles';
 import { FileError } from '../../table/Diagnostics';
 import { type OfficeContext, type OfficeEnv, redirectTo, sendDownload, sendPage } from '../http';
@@ -22,7 +22,7 @@ async function readUpload(context: OfficeContext): Promise<Omit<FileSource, 'kin
     return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   }
   if (typeof cells === 'string' && cells.trim()) {
-    return { name: 'Pasted cells.txt', bytes: Buffer.from(cells), encoding: 'utf-8' };
+    return { name: PASTED_FILE_NAME, bytes: Buffer.from(cells), encoding: 'utf-8' };
   }
   throw new FileError('Choose a file, or paste some cells with their column names');
 }

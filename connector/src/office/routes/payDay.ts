@@ -26,8 +26,8 @@ const INVALID_PERIOD: Destination = {
   path: '/pay-day',
   notice: {
     tone: 'error',
-    title: 'Those dates are not a pay period',
-    lines: [`Give its first day and then its last, within ${MAX_DATE_RANGE_DAYS} days.`],
+    title: 'The dates that you chose are not a pay period, so another is shown',
+    lines: [`Choose up to ${MAX_DATE_RANGE_DAYS} days, with the last day on or after the first.`],
   },
 };
 

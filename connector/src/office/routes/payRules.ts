@@ -13,12 +13,13 @@ import { getToday } from '../../session';
 import {
   applyRowAction,
   buildPayRulesJson,
+  findFieldErrors,
   getPayRulesForm,
   type PayRulesForm,
   readPayRulesForm,
 } from '../forms/payRulesForm';
 import { categorizeSampleShift, getSampleValues } from '../forms/sampleShiftForm';
-import { type OfficeContext, type OfficeEnv, readForm, redirectTo, sendPage } from '../http';
+import { INVALID_FIELDS_MESSAGE, type OfficeContext, type OfficeEnv, readForm, redirectTo, sendPage } from '../http';
 import {
   getGroupPath,
   type PayRulesView,
@@ -29,11 +30,16 @@ import {
 async function sendForm(
   context: OfficeContext,
   form: PayRulesForm,
-  saveFailure?: string,
+  saveError?: unknown,
 ): Promise<Response> {
   const { office } = context.var;
   const storedFile = await readPayRulesFile(office.paths);
   const business = office.status.business ?? (await office.openSession()).business;
+  const errors = findFieldErrors(form);
+  // The error's own message uses the property names of pay-rules.json.
+  const describeError = (error: unknown): string =>
+    Object.keys(errors).length > 0 ? INVALID_FIELDS_MESSAGE : office.describeError(error);
+
   let sample: PayRulesView['sample'];
   try {
     const ruleTable = findRuleTable(
@@ -44,11 +50,12 @@ async function sendForm(
       ? categorizeSampleShift(form.values, ruleTable, createPayCalendar(business))
       : [];
   } catch (error) {
-    sample = { failure: office.describeError(error) };
+    sample = { failure: describeError(error) };
   }
 
   const groupNames = Object.keys(storedFile?.groups ?? {});
-  const page = renderPayRulesPage({ form, groupNames, sample, saveFailure });
+  const saveFailure = saveError ? describeError(saveError) : undefined;
+  const page = renderPayRulesPage({ form, errors, groupNames, sample, saveFailure });
   return sendPage(context, page, saveFailure ? 422 : 200);
 }
 
@@ -79,7 +86,7 @@ payRuleRoutes.post('/save', async (context) => {
       savePayRulesFile(paths, buildPayRulesJson(form, await readPayRulesFile(paths))),
     );
   } catch (error) {
-    return sendForm(context, form, office.describeError(error));
+    return sendForm(context, form, error);
   }
   return redirectTo(context, {
     path: getGroupPath(form.groupName),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { FileKind } from '../../inbox/FileKind';
-import type { FileSource } from '../../inbox/FileSource';
+import { type FileSource, PASTED_FILE_NAME } from '../../inbox/FileSource';
 import type { AnswerOverrides } from '../../questions/Questionnaire';
 
 const MAX_DRAFT_COUNT = 20;
@@ -28,7 +28,9 @@ export function addDraft(draftsById: Map<string, Draft>, fields: DraftFields): D
 }
 
 /** Removes a sent draft with its other versions, so that an outdated one cannot follow it. */
-export function removeDraftVersions(draftsById: Map<string, Draft>, { name, kind }: Draft): void {
+export function removeDraftVersions(draftsById: Map<string, Draft>, { id, name, kind }: Draft): void {
+  draftsById.delete(id);
+  if (name === PASTED_FILE_NAME) return;
   for (const draft of draftsById.values()) {
     if (draft.name === name && draft.kind === kind) draftsById.delete(draft.id);
   }

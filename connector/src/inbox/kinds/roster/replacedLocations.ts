@@ -5,6 +5,7 @@ import { sumBy } from 'es-toolkit/math';
 import { formatDateRange, formatList, truncateList } from '../../../formatting';
 import { formatChangeParts } from '../../fileChanges';
 import type { FileContext } from '../../FileKind';
+import { PASTED_FILE_NAME } from '../../FileSource';
 import {
   type Cancellation,
   confirmCancellation,
@@ -31,7 +32,10 @@ function formatLocations(locations: RosterLocation[]): string {
   return formatList(truncateList(names, MAX_NAMED_LOCATION_COUNT), 'unit');
 }
 
-/** Asks whether the file also replaces `absentLocations`. The answer applies to files of its name. */
+/**
+ * Asks whether the file also replaces `absentLocations`. The answer applies to later files with the
+ * same letters in `fileName`, and never to a later paste.
+ */
 async function askIsWholeRoster(
   publication: Publication,
   replaceRange: ReplaceRange,
@@ -40,8 +44,9 @@ async function askIsWholeRoster(
 ): Promise<boolean> {
   const { fileName, questionnaire } = context;
   const key = { topic: 'whole-roster', subject: fileName.toLowerCase().replace(/\P{L}/gu, '') };
+  const isSingleUse = fileName === PASTED_FILE_NAME;
   const rememberedAnswer = questionnaire.findAnswer(key);
-  if (rememberedAnswer) return rememberedAnswer === 'yes';
+  if (rememberedAnswer && !isSingleUse) return rememberedAnswer === 'yes';
 
   const absentKeys = new Set(absentLocations.map(getLocationKey));
   const { changes } = await previewRecords(
@@ -50,13 +55,13 @@ async function askIsWholeRoster(
   );
   const answer = questionnaire.requireAnswer({
     ...key,
-    text: `The file has no shifts at ${formatLocations(absentLocations)}, but Shiftlark has some from ${formatDateRange(replaceRange)}. Is a file with this name the whole business's roster?`,
+    text: `The file has no shifts at ${formatLocations(absentLocations)}, but Shiftlark has some from ${formatDateRange(replaceRange)}. Is ${isSingleUse ? 'this' : 'a file with this name'} the whole business's roster?`,
     records: changes
       .filter((change) => absentKeys.has(getFormerLocationKey(change)))
       .map(formatChangeParts),
     choices: [
-      { value: 'yes', label: 'Yes, move or cancel these shifts' },
-      { value: 'no', label: 'No, it is only for the locations in it' },
+      { value: 'yes', label: 'Yes, move or cancel these shifts', isSingleUse },
+      { value: 'no', label: 'No, it is only for the locations in it', isSingleUse },
     ],
   });
   return answer === 'yes';

@@ -80,6 +80,9 @@ details.card > form {
   border-top: 1px solid var(--divider);
   font-size: 0.9375rem;
 }
+.facts dd {
+  white-space: pre-line;
+}
 .facts dt {
   color: var(--secondary-text);
 }

@@ -35,6 +35,9 @@ legend {
   font-size: 1.0625rem;
   font-weight: 700;
 }
+p {
+  text-wrap: pretty;
+}
 ul {
   padding-left: 20px;
 }

@@ -32,6 +32,9 @@ main.narrow {
 .page-header {
   min-height: 44px;
 }
+.page-header:has(.back-link) {
+  align-items: last baseline;
+}
 .back-link {
   display: inline-flex;
   align-items: center;

@@ -54,9 +54,12 @@ td .actions {
 .hours td:last-child {
   font-weight: 700;
 }
-.hours details p,
+.hours details > *,
 .hours .day td:first-child {
-  padding-left: 20px;
+  padding-left: 22px;
+}
+.hours summary::before {
+  margin-left: -20px;
 }
 .hours .day {
   display: none;

@@ -27,6 +27,10 @@ export interface Choice {
   hint?: string;
 }
 
+export function renderFieldError(message: string | undefined): Content {
+  return message && html`<p class="field-error">${upperFirst(message)}</p>`;
+}
+
 function renderField(
   form: FormState,
   { name, label, hint }: FieldOptions,
@@ -40,7 +44,7 @@ function renderField(
     <label for="${id}">${label}</label>
     ${renderControl(attributes, form.values[name] ?? '')}
     <div id="${id}-help">
-      ${error && html`<p class="field-error">${upperFirst(error)}</p>`}
+      ${renderFieldError(error)}
       ${hint && html`<p class="hint">${hint}</p>`}
     </div>
   </div>`;

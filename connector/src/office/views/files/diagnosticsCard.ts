@@ -5,8 +5,10 @@ import { renderCard } from '../components/blocks';
 import { type Content, html } from '../components/html';
 import { paginateItems, renderTable } from '../components/tables';
 
+export const COLUMNS_ADVICE = 'If the file is right, change how it is read under Columns.';
+
 export function describeDiagnostic({ cell, message, settingAdvice }: Diagnostic): string {
-  const text = `${message}.${settingAdvice ? ' If the file is right, change how it is read under Columns.' : ''}`;
+  const text = settingAdvice ? `${message}. ${COLUMNS_ADVICE}` : `${message}.`;
   if (!cell) return text;
   return `${cell.header}: ${cell.text ? quoteText(cell.text) : 'the empty cell'} ${text}`;
 }

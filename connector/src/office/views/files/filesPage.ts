@@ -55,7 +55,7 @@ export function renderFilesPage({ inboxDirectory, unresolvedFiles, drafts }: Fil
       renderDropZone(),
       renderKinds(),
       html`<p class="hint">
-        Office also sends any file that your program saves in ${inboxDirectory}
+        Office also sends files that your program saves in ${inboxDirectory}, if each name starts like its blank file’s, such as roster-march.csv.
       </p>`,
     ],
   };

@@ -17,7 +17,7 @@ import { renderQuestions } from '../components/questions';
 import type { Page } from '../layout';
 import { renderChangesCard } from './changesCard';
 import { renderColumnsCard } from './columnsCard';
-import { describeDiagnostic, renderDiagnosticsCard } from './diagnosticsCard';
+import { COLUMNS_ADVICE, describeDiagnostic, renderDiagnosticsCard } from './diagnosticsCard';
 import { getUnresolvedFilePath, renderDropZone } from './fileBlocks';
 import { getKindChoice } from './fileKindLabels';
 
@@ -47,9 +47,10 @@ function renderAnswerForm({ source, result, isWaiting }: ReviewView): Content {
 }
 
 function renderErrorBanner(fileErrors: Diagnostic[], rowErrorCount: number): Html {
-  const lines = fileErrors.map(describeDiagnostic);
+  const lines = fileErrors.map(({ cell, message }) => describeDiagnostic({ cell, message }));
+  if (fileErrors.some((error) => error.settingAdvice)) lines.push(COLUMNS_ADVICE);
   if (rowErrorCount > 0)
-    lines.push('Fix the rows below in your program or spreadsheet, then drop it on this page.');
+    lines.push('Fix the rows below in your program or spreadsheet, then drop the file on this page.');
   return renderBanner({ tone: 'error', title: 'This file cannot be sent yet', lines });
 }
 
@@ -60,7 +61,7 @@ function renderActions({ source, result }: ReviewView, isSendable: boolean): Htm
     path: `${path}/send`,
     fields: createJobFields(),
     ...(result.status === 'partial'
-      ? { label: 'Send only the other rows', variant: 'secondary' }
+      ? { label: 'Send without the waiting rows', variant: 'secondary' }
       : { label: `Send ${kindLabel}` }),
   });
   const discardPath = `${source.storedName ? getUnresolvedFilePath(source.storedName) : path}/discard`;

@@ -36,7 +36,7 @@ const COPY_NOTICE: Notice = {
   tone: 'warning',
   title: 'A download from here is a copy',
   lines: [
-    'Import it only if your payroll program has not had these hours, or they are paid twice.',
+    'If your payroll program already has these hours, importing the copy pays them twice.',
   ],
 };
 
@@ -136,7 +136,12 @@ export function renderHoursPage(
     title: `Exported for ${formatPeriod(period)}`,
     section: 'payDay',
     isSubpage: true,
-    content: renderHoursTable(hours, timezone, url),
+    content: [
+      html`<p class="muted">
+        These totals are those of the file, without any adjustments. Open a name to see each day.
+      </p>`,
+      renderHoursTable(hours, timezone, url),
+    ],
   };
 }
 
@@ -161,7 +166,7 @@ export function renderCopyPage(
     );
   });
   return {
-    title: `A copy of ${formatPeriod(summary.period)}`,
+    title: `A copy of the export for ${formatPeriod(summary.period)}`,
     section: 'payDay',
     isSubpage: true,
     content: [renderBanner(COPY_NOTICE), downloads],

@@ -63,7 +63,13 @@ function renderPeriodPicker({ period, previousPeriod, nextPeriod }: PayDayView):
     </dialog>`;
 }
 
-function renderTotal({ preview, period }: PayDayView): Html {
+function describeReadiness({ preview, period, today }: PayDayView): string {
+  if (preview.problems.length > 0) return 'Not ready for payroll';
+  return period.to >= today ? 'So far in this period' : 'Ready for payroll';
+}
+
+function renderTotal(view: PayDayView): Html {
+  const { preview, period } = view;
   const { employees, fingerprint, importPrefix, isInterrupted, minutes, problems } = preview;
   const paidCount = employees.filter(({ days }) => days.some((day) => day.timesheet)).length;
   const rosteredMinutes = sumBy(employees, (employee) => employee.rosteredMinutes);
@@ -75,11 +81,11 @@ function renderTotal({ preview, period }: PayDayView): Html {
   });
   return renderHero(
     {
-      label: problems.length === 0 ? 'Ready for payroll' : 'Not ready for payroll',
+      label: describeReadiness(view),
       figure: `${formatHours(minutes)} hours`,
       detail: joinDetails(
-        formatCount(paidCount, 'employee'),
-        rosteredMinutes > 0 && `${formatHours(rosteredMinutes)} rostered, including breaks`,
+        `Worked by ${formatCount(paidCount, 'employee')}`,
+        rosteredMinutes > 0 && `The whole roster has ${formatHours(rosteredMinutes)}, with breaks`,
       ),
     },
     problems.length === 0
@@ -94,7 +100,7 @@ function renderNoHours({ period, summaries }: PayDayView): Html {
     {
       icon: 'payDay',
       title: summary ? 'This period has been exported' : 'No new hours in this period',
-      text: 'Hours appear here once staff clock off, and each is exported only once.',
+      text: summary ? 'Any late or corrected hours will appear here.' : 'Hours appear here once staff clock off. For another period, use the arrows above.',
     },
     summary &&
       renderLinkButton(`/pay-day/exports/${summary.id}`, {

@@ -58,13 +58,15 @@ export function renderPreviewNotices({ preview, period, today }: PreviewView): C
       title: 'More hours are due than one export holds',
       lines: ['Export these, then come back for the rest.'],
     },
-    period.to >= today &&
+    problems.length === 0 &&
+      period.to >= today &&
       preview.timesheetCount > 0 && {
         tone: 'info',
         title: `This period runs until ${formatDay(period.to)}`,
         lines: ['If you export now, the rest of its hours come in a second file.'],
       },
-    adjustments.length > 0 && {
+    // The hours of an unknown pay group count as an adjustment until that problem is fixed.
+    problems.length === 0 && adjustments.length > 0 && {
       tone: 'info',
       title: `The total includes ${adjustmentHours} hours in ${formatCount(adjustments.length, 'adjustment')}`,
       lines: [

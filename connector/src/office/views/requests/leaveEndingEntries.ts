@@ -16,7 +16,7 @@ function renderEntry(entry: ManualEntry<ExportedLeaveEnding>): Content[] {
       <p class="hint">${describeLeaveType(entry)}</p>`,
     renderEntryButton(
       { keys: [entry.key], isEntered: true, returnPath: '/requests' },
-      { label: 'Removed', subject: name },
+      { label: 'Mark as removed', subject: name },
     ),
   ];
 }

@@ -54,7 +54,7 @@ export function describeLeavePeriod(period: LeavePeriod): string {
 }
 
 function describeClashes(clashes: string[]): Fact {
-  const text = truncateList(clashes, MAX_CLASH_COUNT).join('; ');
+  const text = truncateList(clashes, MAX_CLASH_COUNT).join('\n');
   return { label: 'Clashes', text: text || 'None', isWarning: clashes.length > 0 };
 }
 
@@ -65,7 +65,7 @@ function describeAbsences({ otherAbsences, otherAbsenceCount }: PendingLeaveRequ
   );
   const unlistedCount = otherAbsenceCount - otherAbsences.length;
   if (unlistedCount > 0) texts.push(`and ${formatNumber(unlistedCount)} more`);
-  return texts.join('; ') || 'Nobody';
+  return texts.join('\n') || 'Nobody';
 }
 
 function summarizeLeaveRequest(request: PendingLeaveRequest, timezone: string): RequestSummary {

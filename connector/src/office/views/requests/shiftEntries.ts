@@ -33,7 +33,7 @@ function renderEntry(entry: ManualEntry<AppDecision>, timezone: string): Content
     renderDecision(entry),
     renderEntryButton(
       { keys: [entry.key], isEntered: true, returnPath: '/requests' },
-      { label: 'Done', subject: describeShiftTime(entry, timezone) },
+      { label: 'Mark as entered', subject: describeShiftTime(entry, timezone) },
     ),
   ];
 }
@@ -46,7 +46,7 @@ export function renderShiftEntries(entries: ManualEntry<AppDecision>[], timezone
       description: 'Managers decided these in the app. Staff already see them.',
     },
     renderTable(
-      ['Shift', 'What was decided', { header: 'Done', kind: 'action' }],
+      ['Shift', 'What was decided', { header: 'Entered', kind: 'action' }],
       entries.map((entry) => renderEntry(entry, timezone)),
     ),
   );

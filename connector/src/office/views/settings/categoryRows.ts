@@ -2,7 +2,7 @@ import { mapKeys } from 'es-toolkit/object';
 import { upperFirst } from 'es-toolkit/string';
 
 import { type CategoryRow, getRowFieldName } from '../../forms/payRulesForm';
-import { type Choice, renderInput, renderSelect } from '../components/fields';
+import { type Choice, type FormValues, renderFieldError, renderInput, renderSelect } from '../components/fields';
 import { type Content, type Html, html } from '../components/html';
 
 const DAY_NAMES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun', 'holiday'];
@@ -53,9 +53,9 @@ function renderDays({ days }: CategoryRow, rowIndex: number): Html {
   </fieldset>`;
 }
 
-function renderRow(row: CategoryRow, rowIndex: number): Html {
+function renderRow(row: CategoryRow, rowIndex: number, errors: FormValues): Html {
   const getName = (name: string): string => getRowFieldName(name, rowIndex);
-  const form = { values: mapKeys(row.values, (_text, name) => getName(name)) };
+  const form = { values: mapKeys(row.values, (_text, name) => getName(name)), errors };
   return html`<div class="category" role="group" aria-label="Category ${rowIndex + 1}">
     <span class="avatar" aria-hidden="true">${rowIndex + 1}</span>
     <div class="category-fields">
@@ -64,7 +64,7 @@ function renderRow(row: CategoryRow, rowIndex: number): Html {
       ${renderInput(form, { name: getName('to'), label: 'To', type: 'time' })}
       ${renderSelect(form, { name: getName('isOvertime'), label: 'Is overtime', choices: OVERTIME_CHOICES })}
     </div>
-    ${renderDays(row, rowIndex)}
+    ${renderFieldError(errors[getName('category')])}${renderDays(row, rowIndex)}
     <details ${OPTIONAL_FIELDS.some(({ name }) => row.values[name]) && 'open'}>
       <summary>More options</summary>
       <div class="field-row">
@@ -79,8 +79,8 @@ function renderRow(row: CategoryRow, rowIndex: number): Html {
 }
 
 /** A new row goes above the last, which takes every remaining minute. */
-export function renderCategoryRows(rows: CategoryRow[]): Content {
-  return html`<div id="categories">${rows.map(renderRow)}</div>
+export function renderCategoryRows(rows: CategoryRow[], errors: FormValues): Content {
+  return html`<div id="categories">${rows.map((row, rowIndex) => renderRow(row, rowIndex, errors))}${renderFieldError(errors.categories)}</div>
     <div class="actions">
       <button
         class="button secondary"

@@ -7,7 +7,7 @@ import { EXAMPLE_NAMES } from '../../../payroll/payRulesFile';
 import type { PayRulesForm } from '../../forms/payRulesForm';
 import { renderBanner, renderCard, renderFailure } from '../components/blocks';
 import { renderConfirmation, renderHiddenFields } from '../components/buttons';
-import { renderFieldRow, renderInput, renderSelect } from '../components/fields';
+import { type FormValues, renderFieldRow, renderInput, renderSelect } from '../components/fields';
 import { type Content, type Html, html } from '../components/html';
 import { renderTable } from '../components/tables';
 import { formatQuantity } from '../format';
@@ -20,6 +20,7 @@ const BLANK_HOLIDAYS = ['', '', ''];
 
 export interface PayRulesView {
   form: PayRulesForm;
+  errors: FormValues;
   /** Empty without pay-rules.json. */
   groupNames: string[];
   sample: PayAmount[] | { failure: string };
@@ -94,7 +95,7 @@ function renderGroupName(view: PayRulesView): Content {
   );
 }
 
-function renderCategoriesCard(form: PayRulesForm): Html {
+function renderCategoriesCard({ form, errors }: PayRulesView): Html {
   const exampleLinks = EXAMPLE_NAMES.map(
     (name) =>
       html`<a href="${getGroupPath(form.groupName)}&example=${name}"
@@ -110,11 +111,12 @@ function renderCategoriesCard(form: PayRulesForm): Html {
     html`<div class="actions hint">
       Start from an example, which is not an award: ${exampleLinks}
     </div>`,
-    renderCategoryRows(form.rows),
+    renderCategoryRows(form.rows, errors),
   );
 }
 
-function renderOvertimeCard(form: PayRulesForm): Html {
+function renderOvertimeCard({ form: { values }, errors }: PayRulesView): Html {
+  const form = { values, errors };
   return renderCard(
     { title: 'When overtime starts', description: 'Leave a limit empty if you have none.' },
     renderFieldRow(
@@ -193,7 +195,7 @@ export function renderPayRulesPage(view: PayRulesView): Page {
     renderGroupBar(view),
     html`<form class="stack" method="post" action="${PATH}#sample">
       ${defaultButton}${renderHiddenFields({ storedGroupName: form.storedGroupName })}
-      ${[renderGroupName(view), renderCategoriesCard(form), renderOvertimeCard(form), renderHolidaysCard(form), renderSampleCard(view)]}
+      ${[renderGroupName(view), renderCategoriesCard(view), renderOvertimeCard(view), renderHolidaysCard(form), renderSampleCard(view)]}
       <div class="actions sticky">
         <button class="button primary" formaction="${PATH}/save">Save pay rules</button>
       </div>

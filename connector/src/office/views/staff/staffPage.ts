@@ -88,7 +88,7 @@ function renderList(employees: Employee[], today: string, url: URL): Html {
             ['Name', 'Number', 'Role', ...(hasLocations ? ['Locations'] : []), 'App'],
             items.map((employee) => renderEmployee(employee, today, hasLocations)),
           )
-        : html`<p class="muted">Nobody matches. Try fewer letters, or show everyone.</p>`
+        : html`<p class="muted">Nobody matches. ${show ? 'Choose Everyone, and search again.' : 'Try fewer letters.'}</p>`
     }
     ${pager}
   </section>`;

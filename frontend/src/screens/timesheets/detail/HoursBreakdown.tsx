@@ -6,6 +6,7 @@ import { isClockOffOverdue } from '@shiftlark/domain/hours/timesheetReview';
 import { calculateElapsedMinutes, sumPaidBreakMinutes } from '@shiftlark/domain/hours/workPeriod';
 import type { WorkPeriod } from '@shiftlark/domain/schemas/timesheet';
 import { compact } from 'es-toolkit/array/compact';
+import { minBy } from 'es-toolkit/array/minBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
 
@@ -43,6 +44,10 @@ function describeTotal(day: EmployeeDay): string | undefined {
   return day.status === 'exported' ? 'Sent to payroll' : undefined;
 }
 
+function findNearestWorkPeriod(day: EmployeeDay, instant: string): WorkPeriod | undefined {
+  return minBy(day.workPeriods, ({ start }) => Math.abs(Date.parse(start) - Date.parse(instant)));
+}
+
 interface HoursBreakdownProps {
   day: EmployeeDay;
   policy: HoursPolicy | undefined;
@@ -63,20 +68,23 @@ export function HoursBreakdown({ day, policy }: HoursBreakdownProps): ReactNode 
     return workedMinutes - day.workedMinutes + workPeriod.breakMinutes;
   }
 
+  function describeShifts(shifts: EmployeeDay['shifts']): string | undefined {
+    if (shifts.length === 0) return undefined;
+    return `Rostered ${shifts.map((shift) => formatWorkPeriod(shift, formatters)).join(', ')}`;
+  }
+
   const deductedMinutes = sumBy(day.workPeriods, calculateCountedMinutes) - workedMinutes;
   const paidBreakMinutes = sumPaidBreakMinutes(day.workPeriods);
-  const rosteredTimes = day.shifts.map((shift) => formatWorkPeriod(shift, formatters)).join(', ');
-  const rosterText = rosteredTimes ? `Rostered ${rosteredTimes}` : undefined;
 
   return (
     <RowGroup>
-      {day.workPeriods.map((workPeriod, index) => {
+      {day.workPeriods.map((workPeriod) => {
         const notes = compact([
           workPeriod.shiftOnEventId === null &&
             (day.hasPendingTimes ? 'Requested times' : 'Corrected times'),
           workPeriod.end === null &&
             (workPeriod === openPeriod ? 'Still clocked on' : 'Needs a finish time'),
-          index === day.workPeriods.length - 1 && rosterText,
+          describeShifts(day.shifts.filter(({ start }) => findNearestWorkPeriod(day, start) === workPeriod)),
         ]);
         return (
           <AmountRow
@@ -96,7 +104,7 @@ export function HoursBreakdown({ day, policy }: HoursBreakdownProps): ReactNode 
       ) : (
         <AmountRow
           label={day.clockEvents.length > 0 ? 'No counted times' : 'No times for this day'}
-          detail={rosterText}
+          detail={describeShifts(day.shifts)}
           amount=""
         />
       )}
