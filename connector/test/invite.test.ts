@@ -36,6 +36,12 @@ it('prints a code that activates the account', async ({ api, business, cli }) =>
   expect(response.status).toBe(200);
 });
 
+it('prints where to get the app', async ({ cli }) => {
+  await cli.runCommand(['invite', '--employee-number', '1001']);
+
+  expect(cli.readFile(PAGE_PATH)).toContain('from the App Store or Google Play');
+});
+
 it('escapes names', async ({ business, cli }) => {
   await publishTestEmployee(business, { externalId: '2', firstName: '<b>Jo', lastName: '& Li' });
 

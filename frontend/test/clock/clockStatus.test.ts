@@ -1,22 +1,11 @@
+import { LOCATION_TIMEOUT_MS, POLL_INTERVAL_MS, createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
+import { advanceTime, getButton, pressButton, selectAccountMenuItem, setValue } from '../support/actions';
 import { buildClockEvent, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import { screen } from '@testing-library/react-native';
 
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import {
-  advanceTime,
-  getButton,
-  pressButton,
-  selectAccountMenuItem,
-  setValue,
-} from '../support/actions';
-import {
-  createSignedInPhone,
-  POLL_INTERVAL_MS,
-  renderApp,
-  renderSignedInApp,
-} from '../support/testPhone';
 
-const GPS_TIMEOUT_MS = 10_000;
+
 
 describe('Home after its first request for clock events fails', () => {
   async function renderUncheckedHome() {
@@ -28,7 +17,7 @@ describe('Home after its first request for clock events fails', () => {
     return phone;
   }
 
-  it('shows "Checking…" in place of "Off"', async () => {
+  it('shows "Checking…" instead of "Off"', async () => {
     await renderUncheckedHome();
 
     expect(screen.getByText('Checking…')).toBeOnTheScreen();
@@ -81,7 +70,7 @@ describe('while a clock event awaits its position', () => {
 
     await pressButton('Sync now');
     expect(screen.queryByText('Everything is up to date.')).not.toBeOnTheScreen();
-    await advanceTime(GPS_TIMEOUT_MS);
+    await advanceTime(LOCATION_TIMEOUT_MS);
 
     expect(serverClockEvents).toHaveLength(1);
     expect(screen.getByText('Everything is up to date.')).toBeOnTheScreen();
@@ -97,12 +86,12 @@ describe('while a clock event awaits its position', () => {
     expect(getButton('Sign in')).toBeOnTheScreen();
   });
 
-  it('a later clock off suppresses its toast', async () => {
+  it('a later clock off suppresses the "Clocked on" toast', async () => {
     await clockOnWithoutFix();
-    await advanceTime(GPS_TIMEOUT_MS / 2);
+    await advanceTime(LOCATION_TIMEOUT_MS / 2);
     await pressButton('Clock off');
 
-    await advanceTime(GPS_TIMEOUT_MS / 2);
+    await advanceTime(LOCATION_TIMEOUT_MS / 2);
 
     expect(screen.queryByText(/^Clocked on\./)).not.toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
+import { buildLeaveBlock, buildShift, setRoster } from '../support/shifts';
 import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
+import { getButton, pressButton, setTime, setValue } from '../support/actions';
 import { screen } from '@testing-library/react-native';
 
-import { getButton, pressButton, setTime, setValue } from '../support/actions';
-import { buildLeaveBlock, buildShift, setRoster } from '../support/shifts';
-import { createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
 
 const BUTTON_NAMES = ['Clock on', 'Start break', 'End break', 'Clock off'];
 
@@ -15,10 +15,10 @@ describe('the clock card', () => {
       ['Clock on', 'Start break'],
       ['End break', 'Clock off'],
     ],
-  ])('after %j enables %j', async (presses, expectedNames) => {
+  ])('after %j enables %j', async (pressedNames, expectedNames) => {
     await renderSignedInApp();
 
-    for (const name of presses) await pressButton(name);
+    for (const name of pressedNames) await pressButton(name);
 
     const enabledNames = BUTTON_NAMES.filter(
       (name) => !getButton(name).props.accessibilityState.disabled,
@@ -116,7 +116,7 @@ describe('Home', () => {
     expect(screen.getByText('1 h 30 min of 8 h rostered')).toBeOnTheScreen();
   });
 
-  it("says when the week's hours include a day in review", async () => {
+  it("shows a notice when the week's hours include a day in review", async () => {
     const phone = await createSignedInPhone();
     phone.serverClockEvents.push(
       ...buildWorkPeriod({ start: '04:00', end: '08:00', hasClockSkew: true }),

@@ -1,7 +1,8 @@
+import { LOCATION_TIMEOUT_MS, renderSignedInApp } from '../support/testPhone';
+import { advanceTime, pressButton, setTime, setValue } from '../support/actions';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, setTime, setValue } from '../support/actions';
-import { renderSignedInApp } from '../support/testPhone';
+
 
 function buildLastKnownFix(ageMinutes) {
   return {
@@ -43,7 +44,7 @@ describe('the position of a clock event', () => {
     await setTime('12:00');
 
     await pressButton('Continue');
-    await advanceTime(10_000);
+    await advanceTime(LOCATION_TIMEOUT_MS);
 
     expect(phone.serverClockEvents).toMatchObject([{ lat: null }]);
   });
@@ -70,7 +71,7 @@ describe('the position of a clock event', () => {
       phone.services.location.lastKnownFix = buildLastKnownFix(ageMinutes);
       await pressButton('Clock on');
 
-      await advanceTime(10_000);
+      await advanceTime(LOCATION_TIMEOUT_MS);
 
       expect(phone.serverClockEvents).toMatchObject([{ lat: expectedLat }]);
     },
@@ -81,7 +82,7 @@ describe('the position of a clock event', () => {
     await setValue(phone.services.location.position, { lat: 0, lng: 0, accuracyM: -1 });
     await pressButton('Clock on');
 
-    await advanceTime(10_000);
+    await advanceTime(LOCATION_TIMEOUT_MS);
 
     expect(phone.serverClockEvents).toMatchObject([{ lat: null, lng: null }]);
   });

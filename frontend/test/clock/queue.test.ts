@@ -1,16 +1,11 @@
+import { FakeResponse, buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { POLL_INTERVAL_MS, dropNextResponse, renderSignedInApp, restartApp } from '../support/testPhone';
+import { TUESDAY, renderTuesdayAt } from '../support/timesheetPhone';
+import { advanceTime, flushPendingWork, getButton, pressButton, selectAccountMenuItem, setTime, setValue, submitSignIn } from '../support/actions';
+import { buildShiftOn } from '../support/shifts';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildErrorResponse, FakeResponse } from '../../../dev/fakes/InMemoryServer';
-import {
-  advanceTime,
-  flushPendingWork,
-  getButton,
-  pressButton,
-  selectAccountMenuItem,
-  setValue,
-  submitSignIn,
-} from '../support/actions';
-import { renderSignedInApp, restartApp } from '../support/testPhone';
+
 
 const FIRST_RETRY_DELAY_MS = 2000;
 
@@ -99,6 +94,30 @@ describe('saving a clock event', () => {
   });
 });
 
+describe('a clock on', () => {
+  it('is sent with the date of a shift that starts at midnight', async () => {
+    const shifts = [buildShiftOn('2027-03-10', '00:00', '08:00')];
+    const { serverClockEvents } = await renderTuesdayAt('23:57', { shifts });
+
+    await pressButton('Clock on');
+
+    expect(serverClockEvents).toMatchObject([{ date: '2027-03-10' }]);
+  });
+
+  it('is flagged when the clock was set back offline and is right again at the sync', async () => {
+    const phone = await renderTuesdayAt('09:30');
+    await setValue(phone.services.isOnline, false);
+    await setTime('09:00', TUESDAY);
+    await restartApp(phone);
+
+    await pressButton('Clock on');
+    await setTime('09:35', TUESDAY);
+    await setValue(phone.services.isOnline, true);
+
+    expect(phone.serverClockEvents).toMatchObject([{ hasClockSkew: true }]);
+  });
+});
+
 describe('syncing the queue', () => {
   it('keeps a full day across an offline restart and sends it once', async () => {
     const phone = await renderSignedInApp();
@@ -114,10 +133,7 @@ describe('syncing the queue', () => {
 
   it('stores one event when the response is lost after the server committed', async () => {
     const phone = await renderSignedInApp();
-    phone.server.interceptOnce('POST /clock-events', (passThrough) => {
-      passThrough();
-      throw new Error('Network Error');
-    });
+    dropNextResponse(phone.server, 'POST /clock-events');
     await pressButton('Clock on');
 
     await advanceTime(FIRST_RETRY_DELAY_MS);
@@ -236,7 +252,7 @@ describe('a shared phone', () => {
     const phone = await signOutWithQueuedEvent();
 
     await submitSignIn({ username: '1002' });
-    await advanceTime(10_000);
+    await advanceTime(POLL_INTERVAL_MS);
 
     expect(phone.serverClockEvents).toEqual([]);
   });

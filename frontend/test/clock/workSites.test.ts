@@ -1,14 +1,11 @@
+import { LOCATION_TIMEOUT_MS, createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
+import { SECOND_WORK_SITE, TEST_WORK_SITE, buildCoordinates } from '@shiftlark/domain/testing/workSites';
+import { advanceTime, openTab, pressButton, setTime, setValue } from '../support/actions';
 import { buildClockEvent } from '@shiftlark/domain/testing/clockEventBuilders';
-import {
-  buildCoordinates,
-  SECOND_WORK_SITE,
-  TEST_WORK_SITE,
-} from '@shiftlark/domain/testing/workSites';
+import { buildShift } from '../support/shifts';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, openTab, pressButton, setTime, setValue } from '../support/actions';
-import { buildShift } from '../support/shifts';
-import { createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
+
 
 async function renderRosteredApp(serverEvents = []) {
   const phone = await createSignedInPhone();
@@ -31,7 +28,7 @@ describe('the distance from the work site', () => {
       await setValue(services.location.position, { ...buildCoordinates(distanceM), accuracyM });
 
       await pressButton('Clock on');
-      await advanceTime(10_000);
+      await advanceTime(LOCATION_TIMEOUT_MS);
 
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },

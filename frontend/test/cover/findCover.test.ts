@@ -1,19 +1,15 @@
+import { POLL_INTERVAL_MS, createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
+import { advanceTime, pressButton, selectOption, setTime } from '../support/actions';
+import { buildAbsentShift } from '../support/absences';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { buildShift, buildShiftRequest } from '../support/shifts';
 import { randomUUID } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
 
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { buildAbsentShift } from '../support/absences';
-import { advanceTime, pressButton, pressElement, setTime } from '../support/actions';
-import { buildShift, buildShiftRequest } from '../support/shifts';
-import {
-  createSignedInPhone,
-  POLL_INTERVAL_MS,
-  renderApp,
-  renderSignedInApp,
-} from '../support/testPhone';
 
-const COOK = { id: randomUUID(), firstName: 'Ben', lastName: 'Taufa', phone: null };
+
+
+const ABSENT_EMPLOYEE = { id: randomUUID(), firstName: 'Ben', lastName: 'Taufa', phone: null };
 const CANDIDATE = {
   id: randomUUID(),
   externalId: '1002',
@@ -27,8 +23,8 @@ const CANDIDATE = {
   hasDirectOffer: false,
   isNotifiable: true,
 };
-const SHIFT = buildAbsentShift(buildShift({ employeeId: COOK.id, role: 'Cook' }));
-const ABSENCE = { ...SHIFT.absence, employee: COOK, shift: SHIFT, coveredBy: null };
+const SHIFT = buildAbsentShift(buildShift({ employeeId: ABSENT_EMPLOYEE.id, role: 'Cook' }));
+const ABSENCE = { ...SHIFT.absence, employee: ABSENT_EMPLOYEE, shift: SHIFT, coveredBy: null };
 const COVERED_FIELDS = {
   shift: { ...SHIFT, employeeId: CANDIDATE.id, isCoverNeeded: false },
   assignee: CANDIDATE,
@@ -40,7 +36,7 @@ const ACKNOWLEDGEMENT_ROUTE = `POST /absences/${ABSENCE.id}/acknowledgement`;
 function setCover(server, overrides = {}) {
   server.setHandler(`GET ${SHIFT_PATH}/cover`, () => ({
     shift: SHIFT,
-    assignee: COOK,
+    assignee: ABSENT_EMPLOYEE,
     absences: [ABSENCE],
     canDecide: true,
     candidates: [CANDIDATE],
@@ -135,6 +131,7 @@ describe('Find cover', () => {
 
     expect(screen.getByText('This shift no longer needs cover.')).toBeOnTheScreen();
     expect(screen.getByText('Covering this shift')).toBeOnTheScreen();
+    expect(screen.getByText('Tom Okafor')).toBeOnTheScreen();
   });
 
   it('sends the choice to the office when the manager may not decide', async () => {
@@ -151,7 +148,7 @@ describe('Find cover', () => {
     const { server } = await openFindCover(COVERED_FIELDS);
     server.setHandler('POST /absences', () => ABSENCE);
     await pressButton('Record an absence');
-    await pressElement(screen.getByRole('radio', { name: 'Caring for someone' }));
+    await selectOption('Caring for someone');
 
     await pressButton('Record absence');
 

@@ -1,10 +1,11 @@
-import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { screen } from '@testing-library/react-native';
-
 import { buildAbsentShift } from '../support/absences';
-import { fillField, pressButton, pressElement, setTime, setValue } from '../support/actions';
 import { buildShift, setRoster } from '../support/shifts';
 import { createSignedInPhone, dropNextResponse, renderApp } from '../support/testPhone';
+import { fillField, pressButton, pressElement, selectOption, setTime, setValue } from '../support/actions';
+import { screen } from '@testing-library/react-native';
+import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+
+
 
 /** Starts on Home with `shift`, which is today from 09:00 to 17:00 by default. */
 async function renderHome(shift = buildShift()) {
@@ -21,7 +22,7 @@ async function renderHome(shift = buildShift()) {
 
 async function openFormAsSick(buttonName = 'I can’t work this shift') {
   await pressButton(buttonName);
-  await pressElement(screen.getByRole('radio', { name: 'Sick or injured' }));
+  await selectOption('Sick or injured');
 }
 
 describe('the absence form', () => {
@@ -44,7 +45,7 @@ describe('the absence form', () => {
     expect(screen.getByText('Say which type of leave this is')).toBeOnTheScreen();
   });
 
-  it('says to phone in, and keeps the note, when offline', async () => {
+  it('shows an error and keeps the note when offline', async () => {
     const { services } = await renderHome();
     await setValue(services.isOnline, false);
     await openFormAsSick();
@@ -82,7 +83,7 @@ describe('the absence form', () => {
   });
 });
 
-describe('an own absence', () => {
+describe("the employee's own absence", () => {
   it('shows on Home which manager has seen it', async () => {
     const seenFields = { seenAt: toTestInstant('08:05'), seenByName: 'Grace Chen' };
 

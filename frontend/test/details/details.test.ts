@@ -1,17 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
-import { TEST_EMPLOYEE_ID, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { screen } from '@testing-library/react-native';
-
+import { buildDetailChange } from '../support/detailChanges';
 import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import {
-  fillField,
-  getButton,
-  pressButton,
-  selectAccountMenuItem,
-  setValue,
-} from '../support/actions';
+import { fillField, getButton, pressButton, selectAccountMenuItem, setValue } from '../support/actions';
 import { renderSignedInApp, restartOffline } from '../support/testPhone';
+import { screen } from '@testing-library/react-native';
+import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+
+
+
 
 const REJECTION = {
   status: 'rejected',
@@ -19,19 +14,6 @@ const REJECTION = {
   decidedAt: toTestInstant('08:30'),
 };
 
-function buildDetailChange(overrides = {}) {
-  return {
-    id: randomUUID(),
-    employeeId: TEST_EMPLOYEE_ID,
-    fields: { phone: '+61412345678' },
-    previousFields: { phone: '+61491570156' },
-    status: 'pending',
-    reason: null,
-    createdAt: toTestInstant('08:00'),
-    decidedAt: null,
-    ...overrides,
-  };
-}
 
 async function renderMyDetails(detailChanges = [], profileOverrides = {}) {
   const phone = await renderSignedInApp(profileOverrides);

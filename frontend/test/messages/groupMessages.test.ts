@@ -1,21 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
-import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { screen } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
-
+import { POLL_INTERVAL_MS, dropNextResponse, renderSignedInApp, restartApp } from '../support/testPhone';
+import { advanceTime, fillField, getButton, openManagerTool, pressButton, selectOption, setValue, toggleCheckbox, waitForCacheWrite } from '../support/actions';
 import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import {
-  advanceTime,
-  fillField,
-  getButton,
-  openManagerTool,
-  pressButton,
-  pressElement,
-  setValue,
-  waitForCacheWrite,
-} from '../support/actions';
-import { dropNextResponse, renderSignedInApp, restartApp } from '../support/testPhone';
+import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit/math';
+import { screen } from '@testing-library/react-native';
+import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+
+
+
 
 function buildCandidate(firstName, lastName, overrides = {}) {
   const defaults = { externalId: firstName, locations: ['The Wharf'], isActivated: true };
@@ -52,12 +44,9 @@ async function renderManagerApp(candidates = [SAM, MIA, JUN]) {
 async function selectAudience(name) {
   await openManagerTool('Group messages');
   await pressButton('Message a group');
-  await pressElement(screen.getByRole('radio', { name }));
+  await selectOption(name);
 }
 
-function toggleCheckbox(name) {
-  return pressElement(screen.getByRole('checkbox', { name }));
-}
 
 async function composeLocationMessage() {
   const phone = await renderManagerApp();
@@ -187,7 +176,7 @@ describe('sending a group message', () => {
     await pressButton('Send to 2 people');
 
     await pressButton('Message a group');
-    await pressElement(screen.getByRole('radio', { name: /Harbour St/ }));
+    await selectOption(/Harbour St/);
     await pressButton('Write to 1 person');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
@@ -213,7 +202,7 @@ describe('a sent group message', () => {
     await openManagerTool('Group messages');
 
     server.setItems('/group-messages', [{ ...GROUP_MESSAGE, readCount: 2 }]);
-    await advanceTime(10_000);
+    await advanceTime(POLL_INTERVAL_MS);
 
     expect(screen.getByText('Read by 2 of 2')).toBeOnTheScreen();
   });

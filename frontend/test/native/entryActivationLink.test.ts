@@ -1,18 +1,13 @@
+import { DEV_PASSWORD } from '../../../dev/testLogins';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { createProductionPhone, launchApp, launchSignedInApp, mountRootComponent, openLink } from '../support/productionPhone';
+import { fillField, pressButton } from '../support/actions';
 import { screen } from '@testing-library/react-native';
 
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { DEV_PASSWORD } from '../../../dev/testLogins';
-import { fillField, pressButton } from '../support/actions';
-import {
-  createProductionPhone,
-  launchApp,
-  launchSignedInApp,
-  mountRootComponent,
-  openLink,
-} from '../support/productionPhone';
 
-const TOM_URL = 'shiftlark://activate?businessCode=HARBOUR&username=1002&activationCode=K7MQ-2XWD';
-const TOM_FIELD_VALUES = ['HARBOUR', '1002', 'K7MQ-2XWD'];
+
+const ACTIVATION_URL = 'shiftlark://activate?businessCode=HARBOUR&username=1002&activationCode=K7MQ-2XWD';
+const EXPECTED_FIELD_VALUES = ['HARBOUR', '1002', 'K7MQ-2XWD'];
 
 function listFieldValues() {
   return ['Business code', 'E-mail or employee number', 'Activation code'].map(
@@ -26,10 +21,10 @@ async function submitPassword() {
 }
 
 describe('an activation link that launches a signed-out app', () => {
-  beforeEach(async () => launchApp({ ...(await createProductionPhone()), launchUrl: TOM_URL }));
+  beforeEach(async () => launchApp({ ...(await createProductionPhone()), launchUrl: ACTIVATION_URL }));
 
   it('fills in the three fields', () => {
-    expect(listFieldValues()).toEqual(TOM_FIELD_VALUES);
+    expect(listFieldValues()).toEqual(EXPECTED_FIELD_VALUES);
   });
 
   it('does not open again after the activation', async () => {
@@ -43,19 +38,19 @@ describe('an activation link in a signed-in app', () => {
   it('fills in the three fields', async () => {
     const phone = await launchSignedInApp();
 
-    await openLink(phone, TOM_URL);
+    await openLink(phone, ACTIVATION_URL);
 
-    expect(listFieldValues()).toEqual(TOM_FIELD_VALUES);
+    expect(listFieldValues()).toEqual(EXPECTED_FIELD_VALUES);
   });
 
   it('opens from a new activity, which gets no url event', async () => {
     const phone = await launchSignedInApp();
     screen.unmount();
-    phone.launchUrl = TOM_URL;
+    phone.launchUrl = ACTIVATION_URL;
 
     await mountRootComponent(phone);
 
-    expect(listFieldValues()).toEqual(TOM_FIELD_VALUES);
+    expect(listFieldValues()).toEqual(EXPECTED_FIELD_VALUES);
   });
 
   it.each([
@@ -64,7 +59,7 @@ describe('an activation link in a signed-in app', () => {
   ])('replaces the session with one for employee %s', async (username, expectedGreeting) => {
     const phone = await launchSignedInApp();
     const [previousToken] = phone.server.profilesByToken.keys();
-    await openLink(phone, TOM_URL.replace('1002', username));
+    await openLink(phone, ACTIVATION_URL.replace('1002', username));
 
     await submitPassword();
 
@@ -77,7 +72,7 @@ describe('an activation link in a signed-in app', () => {
     phone.server.setHandler('POST /auth/activate', () =>
       buildErrorResponse(401, 'invalid_credentials'),
     );
-    await openLink(phone, TOM_URL);
+    await openLink(phone, ACTIVATION_URL);
     await submitPassword();
 
     await pressButton('Cancel');

@@ -1,15 +1,11 @@
+import { PAY_PERIOD } from '../support/payPhone';
+import { buildPaySlip } from '../support/paySlips';
+import { buildTeamMember } from '../support/teamMembers';
+import { createProductionPhone, launchAndSignIn, launchApp, launchSignedInApp, relaunchApp, setAppState } from '../support/productionPhone';
+import { fillField, openTab, pressButton, selectAccountMenuItem } from '../support/actions';
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, selectAccountMenuItem } from '../support/actions';
-import {
-  createProductionPhone,
-  launchAndSignIn,
-  launchApp,
-  launchSignedInApp,
-  relaunchApp,
-  setAppState,
-} from '../support/productionPhone';
-import { buildTeamMember } from '../support/teamMembers';
+
 
 describe('the privacy policy', () => {
   it('opens from the sign-in screen', async () => {
@@ -38,6 +34,26 @@ describe('the privacy policy', () => {
     await pressButton('Privacy policy');
 
     expect(screen.getByText(/Read it at http:\/\/127.0.0.1\/privacy/)).toBeOnTheScreen();
+  });
+});
+
+describe("a pay slip's Share button", () => {
+  it('opens the share sheet with the PDF, on a phone that has a mail account', async () => {
+    const { server, sharing } = await launchSignedInApp();
+    server.setItems('/payslips', [buildPaySlip()]);
+    await openTab('Pay');
+    await pressButton(PAY_PERIOD);
+
+    await pressButton('Share');
+
+    expect(sharing.sharedFiles).toEqual([
+      {
+        uri: 'file:///cache/Print/Pay-slip-Priya-Nair-2027-02-28.pdf',
+        contents: expect.stringContaining('$1,696.00'),
+        mimeType: 'application/pdf',
+        UTI: 'com.adobe.pdf',
+      },
+    ]);
   });
 });
 

@@ -1,15 +1,16 @@
+import { AppRegistry, Platform } from 'react-native';
+import { createNotificationDisplay } from '../../src/services/native/notificationDisplay';
+import { defineTask } from 'expo-task-manager';
+import { flushPendingWork, getButton } from '../support/actions';
 import { getApps } from '@react-native-firebase/app';
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
-import { render } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
+import { render } from '@testing-library/react-native';
+import { startCrashlytics } from '../../src/services/native/crashlytics';
+
 import * as Notifications from 'expo-notifications';
 import * as SplashScreen from 'expo-splash-screen';
-import { defineTask } from 'expo-task-manager';
-import { AppRegistry, Platform } from 'react-native';
 
-import { startCrashlytics } from '../../src/services/native/crashlytics';
-import { createNotificationDisplay } from '../../src/services/native/notificationDisplay';
-import { flushPendingWork, getButton } from '../support/actions';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -84,7 +85,7 @@ describe('the production entry, in a build without Firebase files', () => {
     expect(await runTask()).toBe(1);
   });
 
-  it('schedules that task every 15 minutes', () => {
+  it('schedules the background task every 15 minutes', () => {
     const [taskName] = defineTask.mock.lastCall;
 
     expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
@@ -110,7 +111,7 @@ describe('the notification display', () => {
     expect(await createNotificationDisplay().getPermission()).toBe(expectedPermission);
   });
 
-  it("creates Android's channels before it asks for the permission", async () => {
+  it("creates Android's channels before it requests the permission", async () => {
     Notifications.setNotificationChannelAsync.mockClear();
     let channelCountAtPrompt;
     Notifications.requestPermissionsAsync.mockImplementation(async () => {

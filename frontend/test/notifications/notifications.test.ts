@@ -1,30 +1,16 @@
-import { randomUUID } from 'node:crypto';
-
-import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
-import { act, screen } from '@testing-library/react-native';
-
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { runBackgroundSync } from '../../src/services/backgroundSync';
 import { ObservableValue } from '../../src/services/ObservableValue';
+import { POLL_INTERVAL_MS, createSignedInPhone, createTestPhone, renderApp, renderSignedInApp, restartApp } from '../support/testPhone';
+import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
+import { advanceTime, getButton, pressButton, selectAccountMenuItem, setValue, submitSignIn } from '../support/actions';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { buildNotification, tapNotification } from '../support/notifications';
 import { getSessionManager } from '../../src/services/session/SessionManager';
-import {
-  advanceTime,
-  flushPendingWork,
-  getButton,
-  pressButton,
-  selectAccountMenuItem,
-  setValue,
-  submitSignIn,
-} from '../support/actions';
-import { buildNotification } from '../support/notifications';
-import {
-  createSignedInPhone,
-  createTestPhone,
-  POLL_INTERVAL_MS,
-  renderApp,
-  renderSignedInApp,
-  restartApp,
-} from '../support/testPhone';
+import { randomUUID } from 'node:crypto';
+import { runBackgroundSync } from '../../src/services/backgroundSync';
+import { screen } from '@testing-library/react-native';
+
+
+
 
 function listShownTitles(phone) {
   return phone.services.notificationDisplay.notifications.get().map(({ title }) => title);
@@ -35,10 +21,6 @@ async function deliverNotification(phone) {
   await advanceTime(POLL_INTERVAL_MS);
 }
 
-async function tapNotification(phone, overrides = {}) {
-  act(() => phone.services.notificationDisplay.tapNotification(buildNotification(overrides)));
-  await flushPendingWork();
-}
 
 /** Runs the background task in a new process, which has no screens. */
 function launchInBackground(phone) {
@@ -179,7 +161,7 @@ describe('a tap', () => {
       const phone = await renderSignedInApp();
       await selectAccountMenuItem('Settings');
 
-      await tapNotification(phone, { target });
+      await tapNotification(phone, target);
 
       expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
     },
@@ -196,8 +178,8 @@ describe('a tap', () => {
 
   it('does not open the screen that is already open again', async () => {
     const phone = await renderSignedInApp();
-    await tapNotification(phone);
-    await tapNotification(phone);
+    await tapNotification(phone, { kind: 'my_details' });
+    await tapNotification(phone, { kind: 'my_details' });
 
     await pressButton('Back');
 
@@ -232,7 +214,7 @@ describe('on a shared phone', () => {
   it("ignores a tap on the previous employee's notification", async () => {
     const phone = await renderSignedInApp();
     await selectAccountMenuItem('Sign out');
-    await tapNotification(phone);
+    await tapNotification(phone, { kind: 'my_details' });
 
     await submitSignIn({ username: '1002' });
 
@@ -241,7 +223,7 @@ describe('on a shared phone', () => {
 });
 
 describe('the background task', () => {
-  it('shows waiting notifications', async () => {
+  it('shows pending notifications', async () => {
     const phone = await createSignedInPhone();
     phone.pendingNotifications.push(buildNotification());
 

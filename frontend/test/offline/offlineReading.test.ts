@@ -1,24 +1,15 @@
-import { buildWorkPeriod, TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
-import { act, screen } from '@testing-library/react-native';
-
-import {
-  advanceTime,
-  flushPendingWork,
-  getButton,
-  openTab,
-  pressButton,
-  selectAccountMenuItem,
-  setValue,
-} from '../support/actions';
-import { addMessageRoutes, buildMessage } from '../support/messageRoutes';
-import { buildPaySlip } from '../support/paySlips';
 import { COLLEAGUE_PROFILE } from '../support/profiles';
-import {
-  createSignedInPhone,
-  POLL_INTERVAL_MS,
-  renderApp,
-  restartOffline,
-} from '../support/testPhone';
+import { POLL_INTERVAL_MS, createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
+import { addThreadRoutes, buildMessage } from '../support/messageRoutes';
+import { advanceTime, getButton, openTab, pressButton, selectAccountMenuItem, setValue } from '../support/actions';
+import { buildDetailChange } from '../support/detailChanges';
+import { buildLeaveBalance, buildPaySlip } from '../support/paySlips';
+import { buildShiftOn, setRoster } from '../support/shifts';
+import { buildWorkPeriod } from '@shiftlark/domain/testing/clockEventBuilders';
+import { screen } from '@testing-library/react-native';
+import { tapNotification } from '../support/notifications';
+
+
 
 async function renderAppWithPaySlips(paySlips, clockEvents = []) {
   const phone = await createSignedInPhone();
@@ -32,14 +23,11 @@ describe('offline, on a phone that has only shown Home', () => {
   async function renderOfflineApp() {
     const phone = await createSignedInPhone();
     const lastMessage = buildMessage();
-    addMessageRoutes(phone.server, [lastMessage]);
-    phone.server.setItems('/message-threads', [
-      { employee: phone.profile, lastMessage, unreadCount: 1 },
-    ]);
+    addThreadRoutes(phone.server, { employee: phone.profile, lastMessage, unreadCount: 1 });
+    setRoster(phone.server, { shifts: [buildShiftOn('2027-03-16', '10:00', '16:00')] });
+    phone.server.setItems('/detail-changes', [buildDetailChange()]);
     phone.server.setItems('/payslips', [buildPaySlip()]);
-    phone.server.setItems('/leave-balances', [
-      { employeeId: TEST_EMPLOYEE_ID, type: 'Annual leave', hours: '76.25', asOf: '2027-02-28' },
-    ]);
+    phone.server.setItems('/leave-balances', [buildLeaveBalance('76.25')]);
     phone.serverClockEvents.push(
       ...buildWorkPeriod({ date: '2027-03-02', start: '05:00', end: '08:00' }),
     );
@@ -48,6 +36,7 @@ describe('offline, on a phone that has only shown Home', () => {
   }
 
   it.each([
+    ['Roster', 'Next week', '6 h rostered'],
     ['Timesheets', 'Previous week', '3.00 hours'],
     ['Pay', /15 – 28 February/, '56 × $30.00'],
     ['Pay', 'Leave balances', '76.25 hours'],
@@ -61,11 +50,12 @@ describe('offline, on a phone that has only shown Home', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('My details has the state of detail changes', async () => {
+  it('My details shows a pending change, and when it was downloaded', async () => {
     await renderOfflineApp();
 
     await selectAccountMenuItem('My details');
 
+    expect(screen.getByText('Change pending')).toBeOnTheScreen();
     expect(screen.getByText('Last updated: Today, 9:00 am')).toBeOnTheScreen();
   });
 });
@@ -73,11 +63,7 @@ describe('offline, on a phone that has only shown Home', () => {
 describe('a pay slip that was read from its notification', () => {
   async function readNotifiedSlip(phone, paySlips) {
     phone.server.setItems('/payslips', paySlips);
-    const target = { kind: 'pay_slip', paySlipId: paySlips[0].id };
-    act(() =>
-      phone.services.notificationDisplay.tapNotification({ employeeId: TEST_EMPLOYEE_ID, target }),
-    );
-    await flushPendingWork();
+    await tapNotification(phone, { kind: 'pay_slip', paySlipId: paySlips[0].id });
     await restartOffline(phone);
     await openTab('Pay');
   }
@@ -114,10 +100,7 @@ describe('a thread that a manager’s list shows as "1 new"', () => {
       threadEmployeeId: COLLEAGUE_PROFILE.id,
       senderId: COLLEAGUE_PROFILE.id,
     });
-    addMessageRoutes(phone.server, [lastMessage]);
-    phone.server.setItems('/message-threads', [
-      { employee: COLLEAGUE_PROFILE, lastMessage, unreadCount: 1 },
-    ]);
+    addThreadRoutes(phone.server, { employee: COLLEAGUE_PROFILE, lastMessage, unreadCount: 1 });
     await advanceTime(POLL_INTERVAL_MS);
     await setValue(phone.services.isOnline, false);
 

@@ -1,20 +1,16 @@
-import { screen } from '@testing-library/react-native';
-import { delay } from 'es-toolkit/promise';
-
+import { POLL_INTERVAL_MS, dropNextResponse, renderSignedInApp, restartApp } from '../support/testPhone';
 import { advanceTime, openTab, pressButton, waitForCacheWrite } from '../support/actions';
 import { buildPaySlip } from '../support/paySlips';
 import { buildShiftOn, setRoster } from '../support/shifts';
-import {
-  dropNextResponse,
-  POLL_INTERVAL_MS,
-  renderSignedInApp,
-  restartApp,
-} from '../support/testPhone';
+import { delay } from 'es-toolkit/promise';
+import { screen } from '@testing-library/react-native';
+
+
 
 const SHIFT_TIMES = '10:00 am – 4:00 pm';
 
 /** An app that has stored the revision of every download. */
-async function renderCurrentApp() {
+async function renderSyncedApp() {
   const phone = await renderSignedInApp();
   await advanceTime(POLL_INTERVAL_MS);
   await waitForCacheWrite();
@@ -27,7 +23,7 @@ function publishShift(server) {
 
 describe('a cold start', () => {
   it('downloads only what a clock event changes', async () => {
-    const phone = await renderCurrentApp();
+    const phone = await renderSyncedApp();
     const httpAdapter = jest.spyOn(phone.services, 'httpAdapter');
 
     await restartApp(phone);
@@ -45,7 +41,7 @@ describe('a cold start', () => {
   });
 
   it('shows a shift that was published while the app was closed', async () => {
-    const phone = await renderCurrentApp();
+    const phone = await renderSyncedApp();
     publishShift(phone.server);
 
     await restartApp(phone);
@@ -54,7 +50,7 @@ describe('a cold start', () => {
   });
 
   it('repeats a download that the previous run did not finish', async () => {
-    const phone = await renderCurrentApp();
+    const phone = await renderSyncedApp();
     publishShift(phone.server);
     phone.server.interceptOnce('GET /shifts', () => new Promise(() => undefined));
     await advanceTime(POLL_INTERVAL_MS + 2000);
@@ -67,7 +63,7 @@ describe('a cold start', () => {
 
 describe('a change that sends no notification', () => {
   it('shows after one poll', async () => {
-    const { server } = await renderCurrentApp();
+    const { server } = await renderSyncedApp();
     publishShift(server);
 
     await advanceTime(POLL_INTERVAL_MS);
@@ -76,7 +72,7 @@ describe('a change that sends no notification', () => {
   });
 
   it('shows on opening its screen, without waiting for a poll', async () => {
-    const { server } = await renderCurrentApp();
+    const { server } = await renderSyncedApp();
     server.setItems('/payslips', [buildPaySlip()]);
 
     await openTab('Pay');
@@ -85,7 +81,7 @@ describe('a change that sends no notification', () => {
   });
 
   it('shows after a second poll when its download fails', async () => {
-    const { server } = await renderCurrentApp();
+    const { server } = await renderSyncedApp();
     publishShift(server);
     dropNextResponse(server, 'GET /shifts');
 
@@ -95,7 +91,7 @@ describe('a change that sends no notification', () => {
   });
 
   it('shows when it was made during a slow download', async () => {
-    const { server } = await renderCurrentApp();
+    const { server } = await renderSyncedApp();
     setRoster(server, { shifts: [buildShiftOn('2027-03-12')] });
     server.interceptOnce('GET /shifts', async (passThrough) => {
       const response = passThrough();

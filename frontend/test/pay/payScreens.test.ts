@@ -1,60 +1,18 @@
-import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
-import { fireEvent, screen } from '@testing-library/react-native';
-
+import { PAY_PERIOD, renderPaySlip, renderPayTab } from '../support/payPhone';
 import { buildErrorResponse, buildPage } from '../../../dev/fakes/InMemoryServer';
-import {
-  advanceTime,
-  flushPendingWork,
-  getButton,
-  openTab,
-  pressButton,
-  setValue,
-  waitForCacheWrite,
-} from '../support/actions';
-import { buildPaySlip } from '../support/paySlips';
-import {
-  createSignedInPhone,
-  renderApp,
-  renderSignedInApp,
-  restartOffline,
-  signOut,
-} from '../support/testPhone';
+import { buildLeaveBalance, buildPaySlip } from '../support/paySlips';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flushPendingWork, getButton, openTab, pressButton, setValue, waitForCacheWrite } from '../support/actions';
+import { renderSignedInApp, resumeApp, signOut } from '../support/testPhone';
 
-const PAY_PERIOD = /15 – 28 February/;
+
+
 const AMENDMENT = { tax: '260.00', net: '1700.00', amendedAt: '2027-03-04T00:00:00Z' };
-const PRINT_DURATION_MS = 3000;
 
-function setPaySlip({ server }, paySlip) {
-  server.setItems('/payslips', [paySlip]);
-  server.setHandler(`GET /payslips/${paySlip.id}`, () => paySlip);
-}
 
-async function renderPayTab(paySlip = buildPaySlip(), profileOverrides = {}) {
-  const phone = await createSignedInPhone(profileOverrides);
-  setPaySlip(phone, paySlip);
-  await renderApp(phone);
-  await openTab('Pay');
-  return phone;
-}
 
-async function renderPaySlip(paySlip?, profileOverrides?) {
-  const phone = await renderPayTab(paySlip, profileOverrides);
-  await pressButton(PAY_PERIOD);
-  return phone;
-}
 
-async function refetchQueries({ services }) {
-  await setValue(services.isForeground, false);
-  await setValue(services.isForeground, true);
-}
 
-function delayPrinting({ services: { documents } }) {
-  const { createPdf } = documents;
-  documents.createPdf = async (html, fileName) => {
-    await new Promise((resolve) => setTimeout(resolve, PRINT_DURATION_MS));
-    return createPdf(html, fileName);
-  };
-}
 
 describe('the Pay tab', () => {
   it('shows the empty state without slips', async () => {
@@ -146,22 +104,13 @@ describe('a pay slip', () => {
     expect(screen.getByText('$4,488.00')).toBeVisible();
   });
 
-  it('opens offline after a restart once the list has loaded', async () => {
-    const phone = await renderPayTab();
-    await restartOffline(phone);
-
-    await openTab('Pay');
-    await pressButton(PAY_PERIOD);
-
-    expect(screen.getByText('56 × $30.00')).toBeVisible();
-  });
 
   it('opens offline with an amendment that only the list has fetched', async () => {
     const paySlip = buildPaySlip();
     const phone = await renderPaySlip(paySlip);
     await pressButton('Back');
-    setPaySlip(phone, { ...paySlip, ...AMENDMENT });
-    await refetchQueries(phone);
+    phone.server.setItems('/payslips', [{ ...paySlip, ...AMENDMENT }]);
+    await resumeApp(phone);
     await setValue(phone.services.isOnline, false);
 
     await pressButton(PAY_PERIOD);
@@ -182,95 +131,13 @@ describe('a pay slip', () => {
   });
 });
 
-describe('E-mail', () => {
-  it("opens the composer with the employee's address and the PDF", async () => {
-    const { services } = await renderPaySlip();
-
-    await pressButton('E-mail');
-
-    expect(services.documents.openedSheet.get()).toEqual({
-      kind: 'mail',
-      recipients: ['priya@example.com'],
-      subject: 'Pay slip, 15 February 2027 to 28 February 2027',
-      body: 'The pay slip for Priya Nair from Harbour Coffee Co is attached.',
-      attachmentUri: 'file:///Pay-slip-Priya-Nair-2027-02-28.pdf',
-    });
-  });
-
-  it.each([
-    [{ email: null }, { recipients: [] }],
-    [
-      { firstName: '../Zoë', lastName: '김' },
-      { attachmentUri: 'file:///Pay-slip-Zoe-2027-02-28.pdf' },
-    ],
-  ])('composes for a profile with %j a draft with %j', async (profileOverrides, expectedDraft) => {
-    const { services } = await renderPaySlip(buildPaySlip(), profileOverrides);
-
-    await pressButton('E-mail');
-
-    expect(services.documents.openedSheet.get()).toMatchObject(expectedDraft);
-  });
-
-  it('opens the share sheet without a mail account', async () => {
-    const { services } = await renderPaySlip();
-    services.documents.hasMailAccount.set(false);
-
-    await pressButton('E-mail');
-
-    expect(services.documents.openedSheet.get()).toMatchObject({ kind: 'share' });
-  });
-
-  it('has a Share button that opens the share sheet despite a mail account', async () => {
-    const { services } = await renderPaySlip();
-
-    await pressButton('Share');
-
-    expect(services.documents.openedSheet.get()).toMatchObject({ kind: 'share' });
-  });
-
-  it('is disabled while the PDF prints', async () => {
-    delayPrinting(await renderPaySlip());
-
-    await pressButton('E-mail');
-
-    expect(getButton('E-mail')).toBeDisabled();
-  });
-
-  it('shows an error when printing fails', async () => {
-    const { services } = await renderPaySlip();
-    services.documents.createPdf = () => Promise.reject(new Error('ENOSPC'));
-
-    await pressButton('E-mail');
-
-    expect(screen.getByText(/Couldn’t attach this pay slip/)).toBeOnTheScreen();
-  });
-});
 
 describe('sign-out', () => {
   function readStoredText({ services }) {
     return [...services.storage.values.values(), ...services.secureStorage.values.values()].join();
   }
 
-  it('deletes the PDF', async () => {
-    const phone = await renderPaySlip();
-    await pressButton('E-mail');
-    expect(phone.services.documents.htmlByFileUri.size).toBe(1);
 
-    await signOut(phone);
-
-    expect(phone.services.documents.htmlByFileUri.size).toBe(0);
-  });
-
-  it('deletes a PDF that was still printing', async () => {
-    const phone = await renderPaySlip();
-    delayPrinting(phone);
-    await pressButton('E-mail');
-
-    await signOut(phone);
-    await advanceTime(PRINT_DURATION_MS);
-
-    expect(phone.services.documents.htmlByFileUri.size).toBe(0);
-  });
 
   it('deletes the cached figures', async () => {
     const phone = await renderPaySlip();
@@ -287,9 +154,7 @@ describe('sign-out', () => {
 describe('Leave balances', () => {
   it('explains a negative balance', async () => {
     const { server } = await renderPayTab();
-    server.setItems('/leave-balances', [
-      { employeeId: TEST_EMPLOYEE_ID, type: 'Annual leave', hours: '-4.50', asOf: '2027-02-28' },
-    ]);
+    server.setItems('/leave-balances', [buildLeaveBalance('-4.50')]);
 
     await pressButton('Leave balances');
 

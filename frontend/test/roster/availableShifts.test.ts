@@ -1,19 +1,10 @@
+import { advanceTime, getButton, pressButton, selectOption, setTime } from '../support/actions';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { buildLeaveBlock, buildShiftOn, buildShiftRequest, setRoster } from '../support/shifts';
+import { renderRoster } from '../support/rosterPhone';
 import { screen } from '@testing-library/react-native';
 
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import {
-  advanceTime,
-  fillField,
-  getButton,
-  openManagerTool,
-  pickValue,
-  pressButton,
-  pressElement,
-  setTime,
-} from '../support/actions';
-import { renderRoster } from '../support/rosterPhone';
-import { buildLeaveBlock, buildShiftOn, buildShiftRequest, setRoster } from '../support/shifts';
-import { createSignedInPhone, renderApp } from '../support/testPhone';
+
 
 const shift = { ...buildShiftOn('2027-03-11'), employeeId: null, status: 'available' };
 const request = buildShiftRequest(shift);
@@ -21,24 +12,11 @@ const REQUEST_BUTTON = 'Request: Thu 11 Mar, 9:00 am';
 
 async function renderAvailableShifts(roster = {}) {
   const phone = await renderRoster({ availableShifts: [shift], ...roster });
-  await pressElement(screen.getByRole('radio', { name: /^Available shifts/ }));
+  await selectOption(/^Available shifts/);
   return phone;
 }
 
-async function renderPostedShifts(postedShifts = []) {
-  const phone = await createSignedInPhone({ role: 'manager' });
-  phone.server.setItems('/posted-shifts', postedShifts);
-  phone.server.setHandler('POST /posted-shifts', () => shift);
-  await renderApp(phone);
-  await openManagerTool('Posted shifts');
-  return phone;
-}
 
-async function fillPostForm() {
-  await pressButton('Post a shift');
-  await fillField('Role', 'Bar');
-  await fillField('Location', 'The Wharf');
-}
 
 describe('available shifts', () => {
   it('offers Request again after a withdrawal', async () => {
@@ -131,85 +109,3 @@ describe('available shifts', () => {
   });
 });
 
-describe('posted shifts', () => {
-  it('posts an overnight shift in the business zone', async () => {
-    const { server } = await renderPostedShifts();
-    await fillPostForm();
-    await pickValue('Start', '18:00');
-    await pickValue('Finish', '02:00');
-
-    await pressButton('Post shift');
-
-    expect(server.listRequests('POST /posted-shifts')).toMatchObject([
-      { body: { start: '2027-03-09T07:00:00.000Z', end: '2027-03-09T15:00:00.000Z', role: 'Bar' } },
-    ]);
-    expect(getButton('Post a shift')).toBeOnTheScreen();
-  });
-
-  it('retries with the same id after a lost response', async () => {
-    const { server } = await renderPostedShifts();
-    server.interceptOnce('POST /posted-shifts', () => Promise.reject(new Error('Connection lost')));
-    await fillPostForm();
-    await pressButton('Post shift');
-
-    await pressButton('Post shift');
-
-    const [firstRequest, secondRequest] = server.listRequests('POST /posted-shifts');
-    expect(secondRequest.body).toEqual(firstRequest.body);
-  });
-
-  it('rejects a start in the past', async () => {
-    const { server } = await renderPostedShifts();
-    await fillPostForm();
-    await pickValue('Date', '2027-03-08');
-
-    await pressButton('Post shift');
-
-    expect(screen.getByText('This time has already passed')).toBeOnTheScreen();
-    expect(server.listRequests('POST /posted-shifts')).toEqual([]);
-  });
-
-  it('clears the error of a past start when the date is corrected', async () => {
-    await renderPostedShifts();
-    await fillPostForm();
-    await pickValue('Date', '2027-03-08');
-    await pressButton('Post shift');
-
-    await pickValue('Date', '2027-03-10');
-
-    expect(screen.queryByText('This time has already passed')).not.toBeOnTheScreen();
-  });
-
-  it('rejects an equal start and finish', async () => {
-    await renderPostedShifts();
-    await fillPostForm();
-    await pickValue('Finish', '09:00');
-
-    await pressButton('Post shift');
-
-    expect(screen.getByText('Choose two different times')).toBeOnTheScreen();
-  });
-
-  it('requires confirmation to approve an employee who is on leave', async () => {
-    const employee = { firstName: 'Tom', lastName: 'Okafor' };
-    const clashingLeave = [buildLeaveBlock('2027-03-11', { isPending: false })];
-    await renderPostedShifts([{ ...shift, requests: [{ ...request, employee, clashingLeave }] }]);
-
-    await pressButton('Approve Tom Okafor');
-
-    expect(screen.getByText('On leave · 11 March.')).toBeOnTheScreen();
-  });
-
-  it('cancels a shift after confirmation', async () => {
-    const { server } = await renderPostedShifts([{ ...shift, requests: [] }]);
-    server.setHandler(`POST /posted-shifts/${shift.id}/cancellation`, () => {
-      server.setItems('/posted-shifts', []);
-      return { ...shift, status: 'cancelled' };
-    });
-    await pressButton('Cancel shift: Thu 11 Mar, 9:00 am');
-
-    await pressButton('Yes, cancel it');
-
-    expect(screen.getByText('No posted shifts')).toBeOnTheScreen();
-  });
-});

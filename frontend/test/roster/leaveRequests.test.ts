@@ -1,30 +1,26 @@
-import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { buildLeaveBalance } from '../support/paySlips';
+import { buildLeaveBlock, buildLeaveRequest, buildShiftOn } from '../support/shifts';
+import { fillField, getButton, pickValue, pressButton, selectOption, toggleCheckbox } from '../support/actions';
+import { renderRoster } from '../support/rosterPhone';
 import { screen } from '@testing-library/react-native';
 
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { fillField, getButton, pickValue, pressButton, pressElement } from '../support/actions';
-import { renderRoster } from '../support/rosterPhone';
-import { buildLeaveBlock, buildLeaveRequest, buildShiftOn } from '../support/shifts';
 
-const ROUTE = 'POST /leave-requests';
 
-function selectOption(name) {
-  return pressElement(screen.getByRole('radio', { name }));
-}
+const REQUEST_ROUTE = 'POST /leave-requests';
+
 
 async function selectWeekdays(...names) {
   await selectOption('Unavailable');
   await selectOption('Every week');
-  for (const name of names) await pressElement(screen.getByRole('checkbox', { name }));
+  for (const name of names) await toggleCheckbox(name);
 }
 
 /** The form starts on Tuesday 9 March. */
 async function openForm(roster = {}) {
   const { server } = await renderRoster(roster);
-  server.setItems('/leave-balances', [
-    { employeeId: TEST_EMPLOYEE_ID, type: 'Annual leave', hours: '76.25', asOf: '2027-02-28' },
-  ]);
-  server.setHandler(ROUTE, ({ body }) => {
+  server.setItems('/leave-balances', [buildLeaveBalance('76.25')]);
+  server.setHandler(REQUEST_ROUTE, ({ body }) => {
     const request = buildLeaveRequest(body.start, body);
     server.setItems('/leave-requests', [request]);
     return request;
@@ -56,7 +52,7 @@ describe('the request form', () => {
 
     await pressButton('Send request');
 
-    expect(server.listRequests(ROUTE)).toMatchObject([
+    expect(server.listRequests(REQUEST_ROUTE)).toMatchObject([
       { body: { type: 'Annual leave', start: '2027-06-07', end: '2027-06-07', startTime: null } },
     ]);
     expect(screen.getByText('Pending')).toBeOnTheScreen();
@@ -78,7 +74,7 @@ describe('the request form', () => {
 
     await pressButton('Send request');
 
-    expect(server.listRequests(ROUTE)).toMatchObject([
+    expect(server.listRequests(REQUEST_ROUTE)).toMatchObject([
       { body: { kind: 'leave', startTime: '09:00', endTime: '17:00' } },
     ]);
   });
@@ -89,7 +85,7 @@ describe('the request form', () => {
 
     await pressButton('Send request');
 
-    expect(server.listRequests(ROUTE)).toMatchObject([
+    expect(server.listRequests(REQUEST_ROUTE)).toMatchObject([
       { body: { start: '2027-03-09', end: '2027-05-31', weekdays: ['tue', 'thu'] } },
     ]);
   });
@@ -112,13 +108,20 @@ describe('the request form', () => {
     expect(screen.getByText('Choose at least one day of the week')).toBeOnTheScreen();
   });
 
-  it('shows the number of days, and another year', async () => {
+  it('shows the number of days', async () => {
+    await openForm();
+
+    await pickValue('Last day', '2028-01-03');
+
+    expect(screen.getByText('Length: 301 days')).toBeOnTheScreen();
+  });
+
+  it('shows the year of a date in another year', async () => {
     await openForm();
 
     await pickValue('Last day', '2028-01-03');
 
     expect(getButton('Last day: Monday 3 January 2028')).toBeOnTheScreen();
-    expect(screen.getByText('Length: 301 days')).toBeOnTheScreen();
   });
 
   it('stays one day long when First day is corrected to an earlier year', async () => {
@@ -164,14 +167,14 @@ describe('the request form', () => {
 
   it('retries with the same id and values', async () => {
     const server = await openForm();
-    server.interceptOnce(ROUTE, () => buildErrorResponse(503, 'database_unavailable'));
+    server.interceptOnce(REQUEST_ROUTE, () => buildErrorResponse(503, 'database_unavailable'));
     await selectOption(/Another type/);
     await fillField('Type of leave', 'Unpaid leave');
 
     await pressButton('Send request');
     await pressButton('Send request');
 
-    const [firstAttempt, retry] = server.listRequests(ROUTE);
+    const [firstAttempt, retry] = server.listRequests(REQUEST_ROUTE);
     expect(retry.body).toMatchObject({ id: firstAttempt.body.id, type: 'Unpaid leave' });
   });
 });
@@ -181,7 +184,7 @@ describe('a request on the roster', () => {
     const request = buildLeaveRequest('2027-03-12');
     const withdrawnRequest = { ...request, status: 'withdrawn' };
     const { server } = await renderRoster({ leaveRequests: [request] });
-    server.setHandler(`${ROUTE}/${request.id}/withdrawal`, () => {
+    server.setHandler(`${REQUEST_ROUTE}/${request.id}/withdrawal`, () => {
       server.setItems('/leave-requests', [withdrawnRequest]);
       return withdrawnRequest;
     });

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
-
 import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { buildLeaveBlock } from '../support/shifts';
 import { getButton, pickValue, pressButton, pressElement } from '../support/actions';
 import { renderRoster } from '../support/rosterPhone';
-import { buildLeaveBlock } from '../support/shifts';
+import { screen } from '@testing-library/react-native';
+
+
 
 const BLOCK = buildLeaveBlock('2027-03-02', {
   kind: 'unavailable',
@@ -11,16 +12,16 @@ const BLOCK = buildLeaveBlock('2027-03-02', {
   end: '2027-06-30',
   weekdays: ['tue', 'thu'],
 });
-const ROUTE = `POST /leave-blocks/${BLOCK.id}/ending`;
+const ENDING_ROUTE = `POST /leave-blocks/${BLOCK.id}/ending`;
 
-function listRows() {
+function listOccurrenceRows() {
   return screen.getAllByRole('button', { name: /Every week/ });
 }
 
 /** Opens the form from Thursday 11 March. */
 async function openEndingForm() {
   const { server } = await renderRoster({ leaveBlocks: [BLOCK] });
-  await pressElement(listRows()[1]);
+  await pressElement(listOccurrenceRows()[1]);
   await pressButton('End early');
   return server;
 }
@@ -29,19 +30,19 @@ describe('a repeating unavailable time', () => {
   it('shows only on its weekdays', async () => {
     await renderRoster({ leaveBlocks: [BLOCK] });
 
-    expect(listRows()).toHaveLength(2);
+    expect(listOccurrenceRows()).toHaveLength(2);
   });
 
   it('ends from the opened date', async () => {
     const server = await openEndingForm();
-    server.setHandler(ROUTE, () => {
+    server.setHandler(ENDING_ROUTE, () => {
       server.setItems('/leave-blocks', [{ ...BLOCK, end: '2027-03-10' }]);
     });
 
     await pressButton('End unavailable time');
 
-    expect(server.listRequests(ROUTE)).toMatchObject([{ body: { availableFrom: '2027-03-11' } }]);
-    expect(listRows()).toHaveLength(1);
+    expect(server.listRequests(ENDING_ROUTE)).toMatchObject([{ body: { availableFrom: '2027-03-11' } }]);
+    expect(listOccurrenceRows()).toHaveLength(1);
   });
 
   it('rejects a date after its last one', async () => {
@@ -54,7 +55,7 @@ describe('a repeating unavailable time', () => {
 
   it('keeps the chosen date when the API rejects the ending', async () => {
     const server = await openEndingForm();
-    server.setHandler(ROUTE, () => buildErrorResponse(409, 'leave_not_repeating'));
+    server.setHandler(ENDING_ROUTE, () => buildErrorResponse(409, 'leave_not_repeating'));
     await pickValue('Available again from', '2027-04-01');
 
     await pressButton('End unavailable time');

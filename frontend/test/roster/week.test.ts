@@ -1,26 +1,15 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-
 import { DayCard } from '../../src/components/lists/DayCard';
+import { State } from 'react-native-gesture-handler';
+import { act, screen, within } from '@testing-library/react-native';
 import { buildAbsentShift } from '../support/absences';
-import {
-  flushPendingWork,
-  getButton,
-  openTab,
-  pickValue,
-  pressButton,
-  setTime,
-} from '../support/actions';
-import { renderRoster } from '../support/rosterPhone';
-import {
-  buildChangedShift,
-  buildLeaveBlock,
-  buildShiftOn,
-  buildShiftRequest,
-  setRoster,
-} from '../support/shifts';
+import { buildChangedShift, buildLeaveBlock, buildShiftOn, buildShiftRequest, setRoster } from '../support/shifts';
 import { createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { flushPendingWork, getButton, openTab, pickValue, pressButton, setTime } from '../support/actions';
+import { renderRoster } from '../support/rosterPhone';
+import { tapNotification } from '../support/notifications';
+
+
 
 function getDay(date) {
   return within(screen.UNSAFE_getAllByType(DayCard).findLast((card) => card.props.date === date));
@@ -39,10 +28,6 @@ async function swipeWeek(translationX) {
   await flushPendingWork();
 }
 
-async function tapNotification({ services, profile }, target) {
-  act(() => services.notificationDisplay.tapNotification({ employeeId: profile.id, target }));
-  await flushPendingWork();
-}
 
 describe('the week list', () => {
   it('is empty on first use', async () => {

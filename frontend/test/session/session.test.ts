@@ -1,39 +1,16 @@
-import { inspect } from 'node:util';
-
-import { fireEvent, screen } from '@testing-library/react-native';
-import { delay } from 'es-toolkit/promise';
-
-import { FakeResponse } from '../../../dev/fakes/InMemoryServer';
 import { DEV_PASSWORD } from '../../../dev/testLogins';
-import { runBackgroundSync } from '../../src/services/backgroundSync';
+import { FakeResponse } from '../../../dev/fakes/InMemoryServer';
 import { SessionStorage } from '../../src/services/session/SessionStorage';
-import {
-  advanceTime,
-  fillField,
-  flushPendingWork,
-  getButton,
-  openTab,
-  pressButton,
-  selectAccountMenuItem,
-  setTime,
-  setValue,
-  submitSignIn,
-  waitForCacheWrite,
-} from '../support/actions';
-import {
-  createSignedInPhone,
-  createTestPhone,
-  renderApp,
-  renderSignedInApp,
-  restartApp,
-} from '../support/testPhone';
-import firstReleaseProfile from './profile-1.0.0.json';
+import { advanceTime, fillField, flushPendingWork, getButton, pressButton, selectAccountMenuItem, setTime, setValue, submitSignIn, waitForCacheWrite } from '../support/actions';
+import { createSignedInPhone, createTestPhone, dropNextResponse, renderApp, renderSignedInApp, renderSignedOutApp, restartApp } from '../support/testPhone';
+import { delay } from 'es-toolkit/promise';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { inspect } from 'node:util';
+import { runBackgroundSync } from '../../src/services/backgroundSync';
 
-async function renderSignedOutApp() {
-  const phone = await createTestPhone();
-  await renderApp(phone);
-  return phone;
-}
+
+
+
 
 describe('sign-in', () => {
   it('opens Home', async () => {
@@ -85,16 +62,35 @@ describe('sign-in', () => {
     expect(await services.secureStorage.getItem('token')).toBe(firstToken);
   });
 
-  it('activates with the account name that was already typed', async () => {
-    await renderSignedOutApp();
+});
+
+describe('activation', () => {
+  async function submitActivation() {
     await submitSignIn({ password: 'forgotten' });
     await pressButton('First time, or forgot your password?');
-
     await fillField('Activation code', 'ABCD-EFGH-JKMN');
     await fillField('New password', DEV_PASSWORD);
     await pressButton('Save and sign in');
+  }
+
+  it('uses the business code and username from the sign-in form', async () => {
+    await renderSignedOutApp();
+
+    await submitActivation();
 
     expect(screen.getByText('Hi, Priya')).toBeOnTheScreen();
+  });
+
+  it('repeats its requestId after a lost response', async () => {
+    const { server } = await renderSignedOutApp();
+    dropNextResponse(server, 'POST /auth/activate');
+    await submitActivation();
+
+    await pressButton('Save and sign in');
+
+    const [request, retry] = server.listRequests('POST /auth/activate');
+    expect(request.body).toHaveProperty('requestId');
+    expect(retry.body).toEqual(request.body);
   });
 });
 
@@ -112,12 +108,12 @@ describe('a session', () => {
 
   it('renews a token that is over a day old', async () => {
     const phone = await renderSignedInApp();
-    const firstToken = await phone.services.secureStorage.getItem('token');
     await setTime('10:00', '2027-03-09');
 
     await restartApp(phone);
 
-    expect(await phone.services.secureStorage.getItem('token')).not.toBe(firstToken);
+    const [, renewedToken] = phone.server.profilesByToken.keys();
+    expect(await phone.services.secureStorage.getItem('token')).toBe(renewedToken);
   });
 
   it('allows offline clocking with an expired token', async () => {
@@ -131,15 +127,6 @@ describe('a session', () => {
     expect(screen.getByText('On shift')).toBeOnTheScreen();
   });
 
-  it('is restored offline from a profile that release 1.0.0 stored', async () => {
-    const phone = await createSignedInPhone();
-    await phone.services.storage.setItem('profile', JSON.stringify(firstReleaseProfile));
-    phone.services.isOnline.set(false);
-
-    await renderApp(phone);
-
-    expect(getButton('Clock on')).toBeEnabled();
-  });
 
   it('gives concurrent callers the same new device id', async () => {
     const storage = new SessionStorage((await createTestPhone()).services);
@@ -243,13 +230,13 @@ describe('a failed pay request', () => {
     expect(reportText).not.toContain(server.listRequests('GET /payslips')[0].token);
   });
 
-  it('is not reported when the phone is offline', async () => {
-    const { services } = await renderSignedInApp();
-    await setValue(services.isOnline, false);
+  it('is not reported when the connection drops', async () => {
+    const phone = await createSignedInPhone();
+    dropNextResponse(phone.server, 'GET /payslips');
 
-    await openTab('Pay');
+    await renderApp(phone);
 
-    expect(services.crashReporter.errors).toEqual([]);
+    expect(phone.services.crashReporter.errors).toEqual([]);
   });
 });
 

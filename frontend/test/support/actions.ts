@@ -1,7 +1,8 @@
-import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { DEV_PASSWORD } from '../../../dev/testLogins';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+
+
 
 /** The longest chain of renders that start further work: session, cache, queries, dependent queries. */
 const RENDER_PASS_COUNT = 5;
@@ -48,6 +49,14 @@ export async function pressElement(element) {
 
 export function pressButton(name) {
   return pressElement(getButton(name));
+}
+
+export function selectOption(name) {
+  return pressElement(screen.getByRole('radio', { name }));
+}
+
+export function toggleCheckbox(name) {
+  return pressElement(screen.getByRole('checkbox', { name }));
 }
 
 export function openTab(name) {

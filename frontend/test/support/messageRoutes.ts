@@ -1,10 +1,11 @@
+import { TEST_BUSINESS_ID } from './profiles';
+import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildPage } from '../../../dev/fakes/InMemoryServer';
+import { messageInputSchema } from '@shiftlark/domain/schemas/message';
 import { randomUUID } from 'node:crypto';
 
-import { messageInputSchema } from '@shiftlark/domain/schemas/message';
-import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
 
-import { buildPage } from '../../../dev/fakes/InMemoryServer';
-import { TEST_BUSINESS_ID } from './profiles';
+
 
 const MANAGER_ID = randomUUID();
 
@@ -35,4 +36,10 @@ export function addMessageRoutes(server, messages) {
     if (!messages.some(({ id }) => id === message.id)) messages.unshift(message);
     return message;
   });
+}
+
+/** Serves one thread, whose only message is `thread.lastMessage`. */
+export function addThreadRoutes(server, thread) {
+  addMessageRoutes(server, [thread.lastMessage]);
+  server.setItems('/message-threads', [thread]);
 }

@@ -1,4 +1,6 @@
 import { createFakeSqlConnection } from '../../../dev/fakes/fakeSqlConnection';
+import { randomUUID } from 'node:crypto';
+
 
 // Each mock follows its library's native source, and keeps its state in public fields.
 
@@ -117,5 +119,65 @@ export async function createSqliteMock() {
   return {
     connection,
     openDatabaseAsync: async () => ({ execAsync: connection.execute, prepareAsync }),
+  };
+}
+
+/** expo-file-system's classes, over the files in `contentsByUri`. */
+export function createFileSystemMock() {
+  const contentsByUri = new Map();
+
+  class Path {
+    constructor(...segments) {
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
+    }
+  }
+
+  class File extends Path {
+    async move(target, { overwrite = false } = {}) {
+      if (contentsByUri.has(target.uri) && !overwrite) throw new Error(`${target.uri} exists`);
+      contentsByUri.set(target.uri, contentsByUri.get(this.uri));
+      contentsByUri.delete(this.uri);
+    }
+  }
+
+  class Directory extends Path {
+    get fileUris() {
+      return [...contentsByUri.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    }
+
+    get exists() {
+      return this.fileUris.length > 0;
+    }
+
+    delete() {
+      if (!this.exists) throw new Error(`${this.uri} does not exist`);
+      for (const uri of this.fileUris) contentsByUri.delete(uri);
+    }
+  }
+
+  return { contentsByUri, File, Directory, Paths: { cache: new Directory('file:///cache') } };
+}
+
+/** expo-print writes to the cache's Print directory, under a random name. */
+export function createPrintMock({ contentsByUri }) {
+  return {
+    printToFileAsync: jest.fn(async ({ html }) => {
+      const uri = `file:///cache/Print/${randomUUID()}.pdf`;
+      contentsByUri.set(uri, html);
+      return { uri };
+    }),
+  };
+}
+
+/** SharingModule.swift rejects a URI that is not a readable file. */
+export function createSharingMock({ contentsByUri }) {
+  const sharedFiles = [];
+  return {
+    sharedFiles,
+
+    shareAsync: async (uri, options) => {
+      if (!contentsByUri.has(uri)) throw new Error('FilePermissionException');
+      sharedFiles.push({ uri, contents: contentsByUri.get(uri), ...options });
+    },
   };
 }

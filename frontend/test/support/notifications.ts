@@ -1,6 +1,9 @@
+import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
+import { act } from '@testing-library/react-native';
+import { flushPendingWork } from './actions';
 import { randomUUID } from 'node:crypto';
 
-import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
+
 
 export function buildNotification(overrides = {}) {
   return {
@@ -14,4 +17,9 @@ export function buildNotification(overrides = {}) {
     sentAt: new Date().toISOString(),
     ...overrides,
   };
+}
+
+export async function tapNotification({ services }, target) {
+  act(() => services.notificationDisplay.tapNotification(buildNotification({ target })));
+  await flushPendingWork();
 }

@@ -1,7 +1,8 @@
+import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
+import { paySlipSchema } from '@shiftlark/domain/schemas/paySlip';
 import { randomUUID } from 'node:crypto';
 
-import { paySlipSchema } from '@shiftlark/domain/schemas/paySlip';
-import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
+
 
 /** The schema fills in the optional fields of each line. */
 export function buildPaySlip(overrides = {}) {
@@ -28,4 +29,8 @@ export function buildPaySlip(overrides = {}) {
     amendedAt: null,
     ...overrides,
   });
+}
+
+export function buildLeaveBalance(hours) {
+  return { employeeId: TEST_EMPLOYEE_ID, type: 'Annual leave', hours, asOf: '2027-02-28' };
 }

@@ -1,35 +1,33 @@
+import { FakeStorage } from '../../../dev/fakes/FakeStorage';
+import { Platform } from 'react-native';
+import { act, render } from '@testing-library/react-native';
+import { createFileSystemMock, createLocationMock, createNetInfoMock, createNotificationsMock, createPrintMock, createSecureStoreMock, createSharingMock, createSqliteMock } from './nativeMocks';
+import { createMapsMock } from './mapsMock';
+import { createTestServer, killApp } from './testPhone';
+import { flushPendingWork, submitSignIn } from './actions';
 import { randomUUID } from 'node:crypto';
 
-import { act, render } from '@testing-library/react-native';
-import React from 'react';
-import { Platform } from 'react-native';
 
-import { FakeStorage } from '../../../dev/fakes/FakeStorage';
-import { flushPendingWork, submitSignIn } from './actions';
-import { createMapsMock } from './mapsMock';
-import {
-  createLocationMock,
-  createNetInfoMock,
-  createNotificationsMock,
-  createSecureStoreMock,
-  createSqliteMock,
-} from './nativeMocks';
-import { createTestServer, killApp } from './testPhone';
+import React from 'react';
+
 
 const ANDROID_14_API_LEVEL = 34;
 const platform = Platform.OS;
 
 /** Creates a signed-out phone for the production entry: native library mocks, and a server. */
 export async function createProductionPhone(profileOverrides = {}) {
+  const fileSystem = createFileSystemMock();
   return {
     ...createTestServer(profileOverrides),
     asyncStorage: new FakeStorage(),
+    fileSystem,
     launchUrl: null,
     location: createLocationMock(),
     maps: createMapsMock(platform),
     netInfo: createNetInfoMock(),
     notifications: createNotificationsMock(platform),
     secureStore: createSecureStoreMock(),
+    sharing: createSharingMock(fileSystem),
     sqlite: await createSqliteMock(),
   };
 }
@@ -49,10 +47,14 @@ function mockLibraries(phone) {
       ExecutionEnvironment: {},
     },
     'expo-crypto': { randomUUID },
+    'expo-file-system': phone.fileSystem,
     'expo-localization': { getCalendars: () => [{ timeZone: 'Australia/Sydney' }] },
     'expo-location': phone.location,
+    'expo-mail-composer': { isAvailableAsync: async () => true },
     'expo-notifications': phone.notifications,
+    'expo-print': createPrintMock(phone.fileSystem),
     'expo-secure-store': phone.secureStore,
+    'expo-sharing': phone.sharing,
     'expo-splash-screen': { hide: jest.fn(), preventAutoHideAsync: jest.fn() },
     'expo-sqlite': phone.sqlite,
     'expo-task-manager': { defineTask: jest.fn() },

@@ -1,26 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
-import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
-import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
-import { screen } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
-import { Dimensions } from 'react-native';
-
-import {
-  advanceTime,
-  getButton,
-  openManagerTool,
-  pickValue,
-  pressButton,
-  pressElement,
-} from '../support/actions';
 import { COLLEAGUE_PROFILE } from '../support/profiles';
-import {
-  createSignedInPhone,
-  POLL_INTERVAL_MS,
-  renderApp,
-  restartOffline,
-} from '../support/testPhone';
+import { Dimensions, View } from 'react-native';
+import { POLL_INTERVAL_MS, createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
+import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
+import { advanceTime, getButton, openManagerTool, pickValue, pressButton, pressElement, selectOption } from '../support/actions';
+import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
+import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit/math';
+import { screen } from '@testing-library/react-native';
+
+
+
 
 const ANNUAL_LEAVE = {
   kind: 'leave',
@@ -31,7 +20,7 @@ const ANNUAL_LEAVE = {
   endTime: null,
 };
 
-function buildShift(overrides = {}) {
+function buildRosterShift(overrides = {}) {
   return {
     ...buildInterval('10:00', '16:00'),
     id: randomUUID(),
@@ -42,13 +31,13 @@ function buildShift(overrides = {}) {
   };
 }
 
-/** Tom Okafor, who works today from 10:00 to 16:00 unless `overrides` says otherwise. */
-function buildMember(overrides = {}) {
+/** Tom Okafor, who works today from 10:00 to 16:00 by default. */
+function buildRosterMember(overrides = {}) {
   return {
     ...COLLEAGUE_PROFILE,
     isInScope: true,
     locations: [],
-    shifts: [buildShift()],
+    shifts: [buildRosterShift()],
     leaveBlocks: [],
     ...overrides,
   };
@@ -69,12 +58,9 @@ async function openRoster(members, uncoveredShifts?) {
   return phone;
 }
 
-function selectOption(name) {
-  return pressElement(screen.getByRole('radio', { name }));
-}
 
 it.each(['Day', 'Week'])('marks a shift after employmentEndDate in the %s view', async (view) => {
-  await openRoster([buildMember({ employmentEndDate: '2027-03-07' })]);
+  await openRoster([buildRosterMember({ employmentEndDate: '2027-03-07' })]);
 
   await selectOption(view);
 
@@ -83,38 +69,39 @@ it.each(['Day', 'Week'])('marks a shift after employmentEndDate in the %s view',
 
 describe("Team roster's day", () => {
   it.each([
-    ['Until 6:00 am', { shifts: [buildShift(buildInterval('22:00', '06:00', '2027-03-07'))] }],
+    ['Until 6:00 am', { shifts: [buildRosterShift(buildInterval('22:00', '06:00', '2027-03-07'))] }],
     [
       'Shift 2 of 2 this day',
-      { shifts: [buildShift(), buildShift(buildInterval('18:00', '21:00'))] },
+      { shifts: [buildRosterShift(), buildRosterShift(buildInterval('18:00', '21:00'))] },
     ],
-    ['Absent', { shifts: [buildShift({ isAbsent: true })] }],
+    ['Absent', { shifts: [buildRosterShift({ isAbsent: true })] }],
     ['Annual leave', { shifts: [], leaveBlocks: [ANNUAL_LEAVE] }],
     ['Clashes with leave', { leaveBlocks: [ANNUAL_LEAVE] }],
   ])('shows "%s"', async (expectedText, overrides) => {
-    await openRoster([buildMember(overrides)]);
+    await openRoster([buildRosterMember(overrides)]);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('hides the shifts and leave of other locations', async () => {
     await openRoster([
-      buildMember({ locations: ['Harbour St'], leaveBlocks: [ANNUAL_LEAVE] }),
-      buildMember({
+      buildRosterMember({ locations: ['Harbour St'], leaveBlocks: [ANNUAL_LEAVE] }),
+      buildRosterMember({
         id: randomUUID(),
         firstName: 'Ada',
-        shifts: [buildShift({ location: 'The Wharf' })],
+        shifts: [buildRosterShift({ location: 'The Wharf' })],
       }),
     ]);
 
     await pressButton('Location: All locations');
     await selectOption(/The Wharf/);
 
-    expect(screen.getByText(/Okafor/)).toHaveTextContent('Ada Okafor');
+    expect(screen.getByText('Ada Okafor')).toBeOnTheScreen();
+    expect(screen.queryByText(/Tom Okafor/)).not.toBeOnTheScreen();
   });
 
   it("opens a person's staff page", async () => {
-    await openRoster([buildMember()]);
+    await openRoster([buildRosterMember()]);
 
     await pressElement(screen.getByText('Tom Okafor'));
 
@@ -122,7 +109,7 @@ describe("Team roster's day", () => {
   });
 
   it('opens Find cover for an unfilled shift', async () => {
-    const shift = buildShift({ absentEmployee: null });
+    const shift = buildRosterShift({ absentEmployee: null });
     const { server } = await openRoster([], [shift]);
 
     await pressButton(/Unfilled shift/);
@@ -138,7 +125,7 @@ describe("Team roster's week", () => {
   afterAll(() => Dimensions.set({ window }));
 
   it("has a person's hours and times as its accessible name", async () => {
-    await openRoster([buildMember()]);
+    await openRoster([buildRosterMember()]);
 
     await selectOption('Week');
 
@@ -148,7 +135,7 @@ describe("Team roster's week", () => {
   });
 
   it('shows an overnight shift once, with the weekday of its end', async () => {
-    await openRoster([buildMember({ shifts: [buildShift(buildInterval('22:30', '06:00'))] })]);
+    await openRoster([buildRosterMember({ shifts: [buildRosterShift(buildInterval('22:30', '06:00'))] })]);
 
     await selectOption('Week');
 
@@ -159,12 +146,12 @@ describe("Team roster's week", () => {
 describe('Team roster', () => {
   it('opens offline with 2,000 shifts, on a phone that has only shown Home', async () => {
     const otherMembers = range(500).map(() =>
-      buildMember({
+      buildRosterMember({
         id: randomUUID(),
-        shifts: range(4).map(() => buildShift(buildInterval('10:00', '16:00', '2027-03-09'))),
+        shifts: range(4).map(() => buildRosterShift(buildInterval('10:00', '16:00', '2027-03-09'))),
       }),
     );
-    await restartOffline(await renderManagerApp([buildMember(), ...otherMembers]));
+    await restartOffline(await renderManagerApp([buildRosterMember(), ...otherMembers]));
 
     await openManagerTool('Team roster');
 
@@ -177,8 +164,8 @@ describe('Team roster', () => {
   ])('shows a publish after one poll, on a date %s', async (_title, date) => {
     const { server } = await openRoster([]);
     await pickValue('Day', date);
-    const shifts = [buildShift(buildInterval('10:00', '16:00', date))];
-    server.setItems('/team/roster', [buildMember({ shifts })]);
+    const shifts = [buildRosterShift(buildInterval('10:00', '16:00', date))];
+    server.setItems('/team/roster', [buildRosterMember({ shifts })]);
 
     await advanceTime(POLL_INTERVAL_MS);
 

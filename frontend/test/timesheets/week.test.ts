@@ -1,21 +1,12 @@
-import { listDates } from '@shiftlark/domain/businessDate';
+import { MONDAY, renderTuesdayAt } from '../support/timesheetPhone';
+import { advanceTime, openTab, pressButton, setTime, setValue, waitForCacheWrite } from '../support/actions';
+import { buildShiftOn } from '../support/shifts';
 import { buildWorkPeriod } from '@shiftlark/domain/testing/clockEventBuilders';
+import { createSignedInPhone, renderApp, renderSignedInApp, restartApp } from '../support/testPhone';
+import { listDates } from '@shiftlark/domain/businessDate';
 import { screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  openTab,
-  pressButton,
-  setTime,
-  setValue,
-  waitForCacheWrite,
-} from '../support/actions';
-import {
-  createSignedInPhone,
-  renderApp,
-  renderSignedInApp,
-  restartApp,
-} from '../support/testPhone';
+
 
 describe('the Timesheets tab', () => {
   it('is empty on first use', async () => {
@@ -62,6 +53,31 @@ describe('the Timesheets tab', () => {
     await pressButton('Previous week');
 
     expect(screen.getByText('No clock off yet')).toBeOnTheScreen();
+  });
+
+  it('lists a rostered day with leave as leave', async () => {
+    await renderTuesdayAt('09:00', { shifts: [{ ...buildShiftOn(MONDAY), isOnLeave: true }] });
+
+    await openTab('Timesheets');
+
+    expect(screen.getByText('On leave')).toBeOnTheScreen();
+  });
+
+  it('lists a rostered day with an absence as absent', async () => {
+    await renderTuesdayAt('09:00', { shifts: [{ ...buildShiftOn(MONDAY), isAbsent: true }] });
+
+    await openTab('Timesheets');
+
+    expect(screen.getByText('Absent')).toBeOnTheScreen();
+  });
+
+  it('lists a day as not clocked if only one of its two shifts has an absence', async () => {
+    const absentShift = { ...buildShiftOn(MONDAY, '07:00', '11:00'), isAbsent: true };
+    await renderTuesdayAt('09:00', { shifts: [absentShift, buildShiftOn(MONDAY, '16:00', '20:00')] });
+
+    await openTab('Timesheets');
+
+    expect(screen.getByText('Not clocked')).toBeOnTheScreen();
   });
 
   it('shows no empty state for a week that was never downloaded', async () => {

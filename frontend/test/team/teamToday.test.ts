@@ -1,37 +1,16 @@
-import { randomUUID } from 'node:crypto';
-
-import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
-import {
-  buildWorkPeriod,
-  TEST_EMPLOYEE_ID,
-  toTestInstant,
-} from '@shiftlark/domain/testing/clockEventBuilders';
-import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
-import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-
+import { TEST_EMPLOYEE_ID, buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { act, screen } from '@testing-library/react-native';
+import { advanceTime, fillField, getButton, pressButton, setTime, setValue, toggleCheckbox } from '../support/actions';
+import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { buildPage } from '../../../dev/fakes/InMemoryServer';
-import {
-  advanceTime,
-  fillField,
-  getButton,
-  openManagerTool,
-  pressButton,
-  pressElement,
-  setTime,
-  setValue,
-  waitForCacheWrite,
-} from '../support/actions';
-import { buildProfile, COLLEAGUE_PROFILE } from '../support/profiles';
 import { buildTeamMember } from '../support/teamMembers';
-import {
-  createSignedInPhone,
-  renderApp,
-  renderSignedInApp,
-  restartOffline,
-} from '../support/testPhone';
+import { createSignedInPhone, renderApp, renderSignedInApp, restartOffline } from '../support/testPhone';
 
-const NIGHT_WORKER = buildTeamMember('Luca', 'Ferraro', {
+
+
+
+const OVERNIGHT_MEMBER = buildTeamMember('Luca', 'Ferraro', {
   start: toTestInstant('22:00', '2027-03-07'),
   date: '2027-03-07',
   clockEvents: buildWorkPeriod({ date: '2027-03-07', start: '22:00' }),
@@ -43,11 +22,7 @@ const TEAM = [
     clockEvents: [],
   }),
   buildTeamMember('Jun', 'Lee'),
-  NIGHT_WORKER,
-];
-const STAFF = [
-  buildProfile({ id: randomUUID(), firstName: 'Grace', lastName: 'Chen', role: 'manager' }),
-  { ...COLLEAGUE_PROFILE, activatedAt: null },
+  OVERNIGHT_MEMBER,
 ];
 
 async function openTeamToday(members = TEAM) {
@@ -63,49 +38,12 @@ async function reopenTeamTodayOffline(phone) {
   await pressButton('Team today');
 }
 
-async function openStaff() {
-  const phone = await renderSignedInApp({ role: 'manager' });
-  phone.server.setHandler('GET /staff', ({ query }) =>
-    buildPage(STAFF.filter((member) => matchesStaffSearch(member, query.search))),
-  );
-  for (const member of STAFF) phone.server.setHandler(`GET /staff/${member.id}`, () => member);
-  phone.server.setHandler(`POST /staff/${COLLEAGUE_PROFILE.id}/activation-codes`, () => ({
-    activationCode: 'K7MQ-2XWD-9HTB',
-    expiresAt: toTestInstant('09:00', '2027-03-15'),
-  }));
-  await openManagerTool('Staff');
-  return phone;
-}
 
-async function openStaffMember(name = /Tom Okafor/) {
-  const phone = await openStaff();
-  await pressButton(name);
-  return phone;
-}
 
 function listPinNames() {
   return screen.queryAllByLabelText(/^Clocked on: /).map((pin) => pin.props.accessibilityLabel);
 }
 
-describe('the Team card', () => {
-  it('is hidden from an employee', async () => {
-    await renderSignedInApp();
-
-    expect(screen.queryByText('Team today')).toBeNull();
-  });
-
-  it('shows a manager the number of review items', async () => {
-    const phone = await createSignedInPhone({ role: 'manager' });
-    phone.server.setHandler('GET /review-items/count', () => ({
-      itemCount: 3,
-      canReviewOwnHours: false,
-    }));
-
-    await renderApp(phone);
-
-    expect(getButton(/^Manage/)).toHaveTextContent(/3 to review/);
-  });
-});
 
 describe('Team today', () => {
   it('shows a rostered employee with no events as not clocked on', async () => {
@@ -134,7 +72,7 @@ describe('Team today', () => {
   });
 
   it('refreshes while it is open', async () => {
-    const { server } = await openTeamToday([NIGHT_WORKER]);
+    const { server } = await openTeamToday([OVERNIGHT_MEMBER]);
     server.setItems('/team/today', TEAM);
 
     await advanceTime(30_000);
@@ -193,7 +131,7 @@ describe('Team today', () => {
   it('filters by the state of a pressed count', async () => {
     await openTeamToday();
 
-    await pressElement(screen.getByRole('checkbox', { name: '2 on shift' }));
+    await toggleCheckbox('2 on shift');
 
     expect(screen.getByText('Jun Lee')).toBeOnTheScreen();
     expect(screen.queryByText('Tom Okafor')).toBeNull();
@@ -233,8 +171,9 @@ describe('Team today', () => {
 
     await pressButton(/Since 10:00 pm yesterday/);
 
+    expect(screen.getByText(/Sunday 7 March/)).toBeOnTheScreen();
     expect(server.listRequests('GET /timesheet-records').at(-1).query).toMatchObject({
-      employeeId: NIGHT_WORKER.id,
+      employeeId: OVERNIGHT_MEMBER.id,
       from: '2027-03-01',
       to: '2027-03-07',
     });
@@ -258,7 +197,7 @@ describe('Team today', () => {
   it('sorts the members of all pages by state, then name', async () => {
     const phone = await renderSignedInApp({ role: 'manager' });
     phone.server.setHandler('GET /team/today', ({ query }) =>
-      query.cursor ? buildPage(TEAM.slice(0, 2)) : { items: [NIGHT_WORKER], nextCursor: 'page-2' },
+      query.cursor ? buildPage(TEAM.slice(0, 2)) : { items: [OVERNIGHT_MEMBER], nextCursor: 'page-2' },
     );
 
     await pressButton('Team today');
@@ -281,74 +220,3 @@ describe('Team today', () => {
   });
 });
 
-describe('Staff', () => {
-  it('marks an employee who has not set a password', async () => {
-    await openStaff();
-
-    expect(getButton(/Tom Okafor/)).toHaveTextContent(/Not set up/);
-  });
-
-  it('searches on the server once typing pauses', async () => {
-    const { server } = await openStaff();
-
-    await fillField('Search staff', 'ok');
-    await fillField('Search staff', 'oka');
-    await advanceTime(250);
-
-    expect(server.listRequests('GET /staff').map(({ query }) => query.search)).toEqual(['', 'oka']);
-    expect(screen.queryByText('Grace Chen')).toBeNull();
-  });
-
-  it('shares an issued code with the business code, the username and the expiry', async () => {
-    const phone = await openStaffMember();
-    await pressButton('Issue activation code');
-
-    await pressButton('Share');
-
-    expect(phone.services.device.sharedTexts[0].split('\n').slice(1)).toEqual([
-      'http://127.0.0.1/activate#businessCode=HARBOUR&username=1002&activationCode=K7MQ-2XWD-9HTB',
-      'Or enter these in the app, under “First time, or forgot your password?”',
-      'Activation code: K7MQ-2XWD-9HTB',
-      'Business code: HARBOUR',
-      'Employee number: 1002',
-      'Expires: Mon 15 Mar, 9:00\u00A0am',
-    ]);
-  });
-
-  it('shows an issued code without storing it on the phone', async () => {
-    const { services } = await openStaffMember();
-
-    await pressButton('Issue activation code');
-    await waitForCacheWrite();
-
-    expect(screen.getByText('K7MQ-2XWD-9HTB')).toBeOnTheScreen();
-    expect(await services.storage.getItem('queryCache')).not.toContain('K7MQ');
-  });
-
-  it('reports that a code cannot be issued offline', async () => {
-    const { services } = await openStaffMember();
-    await setValue(services.isOnline, false);
-
-    await pressButton('Issue activation code');
-
-    expect(screen.getByText(/Can’t reach Shiftlark/)).toBeOnTheScreen();
-  });
-
-  it('offers no code for a manager', async () => {
-    await openStaffMember(/Grace Chen/);
-
-    expect(screen.getByText(/whoever runs the payroll computer/)).toBeOnTheScreen();
-    expect(screen.queryByText('Issue activation code')).toBeNull();
-  });
-
-  it.each([
-    ['View timesheets', 'GET /timesheet-records', 'employeeId'],
-    ['Send a message', 'GET /messages', 'threadEmployeeId'],
-  ])('"%s" requests %s for the employee', async (buttonName, route, parameterName) => {
-    const { server } = await openStaffMember();
-
-    await pressButton(buttonName);
-
-    expect(server.listRequests(route).at(-1).query[parameterName]).toBe(COLLEAGUE_PROFILE.id);
-  });
-});

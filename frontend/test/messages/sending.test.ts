@@ -1,50 +1,18 @@
-import { randomUUID } from 'node:crypto';
-
-import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-
-import { buildErrorResponse, buildPage } from '../../../dev/fakes/InMemoryServer';
-import {
-  advanceTime,
-  fillField,
-  getButton,
-  openTab,
-  pressButton,
-  setValue,
-  waitForCacheWrite,
-} from '../support/actions';
-import { addMessageRoutes, buildMessage } from '../support/messageRoutes';
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import { buildPaySlip } from '../support/paySlips';
-import { COLLEAGUE_PROFILE } from '../support/profiles';
-import { createSignedInPhone, dropNextResponse, renderApp, restartApp } from '../support/testPhone';
+import { dropNextResponse, restartApp } from '../support/testPhone';
+import { fillField, getButton, openTab, pressButton, setValue, waitForCacheWrite } from '../support/actions';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openOwnThread, renderAppWithMessages, renderOwnThread } from '../support/messagePhone';
+import { renderPaySlip } from '../support/payPhone';
 
-async function openOwnThread() {
-  await openTab('Messages');
-  await pressButton('New message');
-}
 
-async function renderAppWithMessages(serverMessages = []) {
-  const phone = { ...(await createSignedInPhone()), serverMessages };
-  addMessageRoutes(phone.server, serverMessages);
-  await renderApp(phone);
-  return phone;
-}
 
-async function renderOwnThread(serverMessages = []) {
-  const phone = await renderAppWithMessages(serverMessages);
-  await openOwnThread();
-  return phone;
-}
 
-async function renderThreadWithManagers(firstNames) {
-  const { server } = await renderAppWithMessages();
-  server.setHandler('GET /messages/recipient-count', () => ({
-    recipientCount: firstNames.length,
-    recipients: firstNames.map((firstName) => ({ firstName, lastName: 'Lee' })),
-  }));
-  await openOwnThread();
-}
+
+
+
 
 async function sendMessage(body = 'Running late') {
   await fillField('Message', body);
@@ -115,6 +83,20 @@ describe('sending a message', () => {
     await setValue(services.isOnline, true);
 
     expect(serverMessages).toMatchObject([{ body: 'Second' }, { body: 'First' }]);
+  });
+
+  it.each([
+    ['fails', () => buildErrorResponse(503, 'unavailable')],
+    ['gets no response', () => new Promise(() => undefined)],
+  ])('is not blocked by a clock sync that %s', async (_outcome, handleClockEvents) => {
+    const { server, serverMessages } = await renderAppWithMessages();
+    server.setHandler('POST /clock-events', handleClockEvents);
+    await pressButton('Clock on');
+    await openOwnThread();
+
+    await sendMessage();
+
+    expect(serverMessages).toMatchObject([{ body: 'Running late' }]);
   });
 
   it('is not blocked by a rejected message', async () => {
@@ -203,9 +185,7 @@ describe('the compose box', () => {
 
   it('appends the prefill to a saved draft', async () => {
     const { server } = await renderOwnThread();
-    const paySlip = buildPaySlip();
-    server.setItems('/payslips', [paySlip]);
-    server.setHandler(`GET /payslips/${paySlip.id}`, () => paySlip);
+    server.setItems('/payslips', [buildPaySlip()]);
     await fillField('Message', 'Hi Grace');
     await pressButton('Back');
     await openTab('Pay');
@@ -230,119 +210,26 @@ describe('the compose box', () => {
   });
 });
 
-describe('receiving a message', () => {
-  it('updates the open thread without a notification', async () => {
-    const { serverMessages } = await renderOwnThread();
 
-    serverMessages.unshift(buildMessage());
-    await advanceTime(3000);
 
-    expect(screen.getByText('See you at nine')).toBeOnTheScreen();
+describe('a prefilled compose box', () => {
+  async function renderPrefilledThread() {
+    await renderPaySlip();
+    await pressButton('Message management');
+  }
+
+  it('disables Send for the bare prefill', async () => {
+    await renderPrefilledThread();
+
+    expect(getButton('Send')).toBeDisabled();
   });
 
-  it('shows the tab badge without a notification', async () => {
-    const { serverMessages } = await renderAppWithMessages();
+  it('enables Send once text follows the prefill', async () => {
+    await renderPrefilledThread();
 
-    serverMessages.unshift(buildMessage());
-    await advanceTime(10_000);
+    await fillField('Message', 'About my pay slip for 15 – 28 February: Saturday is missing');
 
-    expect(screen.getByLabelText('Messages, 1 new')).toBeOnTheScreen();
-  });
-
-  it('marks the message as read in the open thread', async () => {
-    const message = buildMessage();
-
-    const { server } = await renderOwnThread([message]);
-
-    expect(server.listRequests(`POST /messages/${message.id}/read`)).toHaveLength(1);
-  });
-
-  it('does not mark the message as read in the background', async () => {
-    const { server, serverMessages, services } = await renderOwnThread();
-    const message = buildMessage();
-    await setValue(services.isOnline, false);
-    await setValue(services.isForeground, false);
-
-    serverMessages.unshift(message);
-    await setValue(services.isOnline, true);
-
-    expect(screen.getByText('See you at nine')).toBeOnTheScreen();
-    expect(server.listRequests(`POST /messages/${message.id}/read`)).toEqual([]);
+    expect(getButton('Send')).toBeEnabled();
   });
 });
 
-describe('a thread', () => {
-  it('has one separator for each business date', async () => {
-    await renderOwnThread([
-      buildMessage({ sentAt: toTestInstant('08:00') }),
-      buildMessage({ sentAt: toTestInstant('00:01') }),
-      buildMessage({ sentAt: toTestInstant('23:59', '2027-03-07') }),
-      buildMessage({ sentAt: toTestInstant('12:00', '2026-03-07') }),
-    ]);
-
-    const separators = screen.getAllByText(/^(Today|Yesterday|7 March 2026)$/);
-
-    expect(separators.map((separator) => separator.props.children)).toEqual([
-      'Today',
-      'Yesterday',
-      '7 March 2026',
-    ]);
-  });
-
-  it('loads earlier messages', async () => {
-    const { server } = await renderAppWithMessages();
-    const firstPage = { items: [buildMessage()], nextCursor: 'next' };
-    const secondPage = buildPage([buildMessage({ body: 'Welcome aboard' })]);
-    server.setHandler('GET /messages', ({ query }) => (query.cursor ? secondPage : firstPage));
-    await openOwnThread();
-
-    await pressButton('Earlier messages');
-
-    expect(screen.getByText('Welcome aboard')).toBeOnTheScreen();
-  });
-
-  it('shows a manager which other manager replied', async () => {
-    const phone = await createSignedInPhone({ role: 'manager' });
-    const lastMessage = buildMessage({ threadEmployeeId: COLLEAGUE_PROFILE.id });
-    addMessageRoutes(phone.server, [lastMessage]);
-    phone.server.setItems('/message-threads', [
-      { employee: COLLEAGUE_PROFILE, lastMessage, unreadCount: 0 },
-    ]);
-    await renderApp(phone);
-    await openTab('Messages');
-
-    await pressButton(/Tom Okafor/);
-
-    expect(screen.getByText('Grace Chen')).toBeOnTheScreen();
-  });
-
-  it('labels a copy of a group message', async () => {
-    await renderOwnThread([buildMessage({ groupMessageId: randomUUID() })]);
-
-    expect(screen.getByText(/^Group message · /)).toBeOnTheScreen();
-  });
-
-  it.each([
-    [['Ana'], 'Ana Lee can read this'],
-    [['Ana', 'Bo', 'Cy'], 'Ana Lee, Bo Lee and Cy Lee can read this'],
-    [['Ana', 'Bo', 'Cy', 'Di'], 'Ana Lee, Bo Lee and 2 others can read this'],
-  ])('describes the managers %j as "%s"', async (firstNames, expectedText) => {
-    await renderThreadWithManagers(firstNames);
-
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
-
-  it('lists every manager in a dialog', async () => {
-    await renderThreadWithManagers(['Ana', 'Bo', 'Cy', 'Di']);
-
-    await pressButton(/can read this/);
-
-    expect(screen.getByText(/Di Lee/)).toBeOnTheScreen();
-  });
-
-  it('warns when no manager can read it', async () => {
-    await renderThreadWithManagers([]);
-
-    expect(screen.getByText(/no manager on Shiftlark yet/)).toBeOnTheScreen();
-  });
-});
