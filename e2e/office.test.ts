@@ -39,11 +39,14 @@ const test = phoneTest.extend({
 
 async function dropFile(page, name, lines) {
   await page.waitForLoadState();
-  const dataTransfer = await page.evaluateHandle((file) => {
-    const transfer = new DataTransfer();
-    transfer.items.add(new File([file.text], file.name));
-    return transfer;
-  }, { name, text: lines.join('\n') });
+  const dataTransfer = await page.evaluateHandle(
+    (file) => {
+      const transfer = new DataTransfer();
+      transfer.items.add(new File([file.text], file.name));
+      return transfer;
+    },
+    { name, text: lines.join('\n') },
+  );
   await page.getByText('Drop a file here').dispatchEvent('drop', { dataTransfer });
 }
 
@@ -153,11 +156,7 @@ test('the second click of a double click decides no request', async ({ employee,
   await expect(page.getByText('Priya Nair’s leave request is declined')).toBeVisible();
 });
 
-test('a leave approval in Office notifies the employee', async ({
-  employee,
-  openPhone,
-  page,
-}) => {
+test('a leave approval in Office notifies the employee', async ({ employee, openPhone, page }) => {
   await requestLeave(employee);
   const phone = await openPhone(employee);
 

@@ -1,7 +1,18 @@
-import { buildWorkPeriod, TEST_DATE, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import {
+  buildWorkPeriod,
+  TEST_DATE,
+  toTestInstant,
+} from '@shiftlark/domain/testing/clockEventBuilders';
 
-import { listTimesheets, syncClockEvents, syncWorkPeriod } from '../backend/test/support/clockRequests';
-import { postCorrectionDecision, submitCorrection } from '../backend/test/support/correctionRequests';
+import {
+  listTimesheets,
+  syncClockEvents,
+  syncWorkPeriod,
+} from '../backend/test/support/clockRequests';
+import {
+  postCorrectionDecision,
+  submitCorrection,
+} from '../backend/test/support/correctionRequests';
 import { listItems } from '../backend/test/support/listItems';
 import { requireSuccess } from '../dev/harness/apiClient';
 import { expect, test } from './support/fixtures';
@@ -68,7 +79,12 @@ test('an offline correction of a forgotten clock off syncs before the next clock
   ]);
 });
 
-test('an approved correction replaces the clocked hours', async ({ employee, manager, openPhone, setTime }) => {
+test('an approved correction replaces the clocked hours', async ({
+  employee,
+  manager,
+  openPhone,
+  setTime,
+}) => {
   await setTime('17:00');
   await syncWorkPeriod(employee, {}, toTestInstant('17:00'));
   await submitCorrection(employee, { times: [['09:00', '17:00', 0]] });

@@ -4,7 +4,6 @@ import { it } from './support/fixtures';
 import { buildTestApp } from './support/testApp';
 
 describe('the API', () => {
-
   it('serves its OpenAPI document', async ({ api }) => {
     const response = await api.anonymous.get('/openapi.json');
 

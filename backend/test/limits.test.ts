@@ -168,14 +168,17 @@ describe('sign-in from one address', () => {
   it.for([
     [200, 1],
     [429, 2],
-  ])('over the limit, returns %i to a correct password after %i wrong ones', async ([expectedStatus, failureCount], { api, employee }) => {
-    const signIn = await createProxiedSignIn(api);
-    await failSignIns(signIn, '127.0.0.2', employee);
+  ])(
+    'over the limit, returns %i to a correct password after %i wrong ones',
+    async ([expectedStatus, failureCount], { api, employee }) => {
+      const signIn = await createProxiedSignIn(api);
+      await failSignIns(signIn, '127.0.0.2', employee);
 
-    await repeatRequest(failureCount, () => signIn('127.0.0.2', buildWrongCredentials(employee)));
+      await repeatRequest(failureCount, () => signIn('127.0.0.2', buildWrongCredentials(employee)));
 
-    expect(await signIn('127.0.0.2', employee.credentials)).toBe(expectedStatus);
-  });
+      expect(await signIn('127.0.0.2', employee.credentials)).toBe(expectedStatus);
+    },
+  );
 
   it('ignores X-Forwarded-For from an untrusted sender', async ({ api, employee }) => {
     const signIn = await createProxiedSignIn(api, '127.0.0.9');

@@ -4,7 +4,12 @@ import { requireSuccess } from '../../dev/harness/apiClient';
 import { syncWorkPeriod } from './support/clockRequests';
 import { exportRecords, requestAddressChange } from './support/exportRequests';
 import { it } from './support/fixtures';
-import { buildLeaveBlock, publishLeaveBlocks, requestLeave, sendLeaveDecision } from './support/leaveRequests';
+import {
+  buildLeaveBlock,
+  publishLeaveBlocks,
+  requestLeave,
+  sendLeaveDecision,
+} from './support/leaveRequests';
 import { listItems } from './support/listItems';
 import { buildPublishedLeaveBalance, publishLeaveBalances } from './support/payRequests';
 import {

@@ -138,7 +138,9 @@ describe('a file that is still being written', () => {
     expect(cli.listFiles('inbox')).toEqual(['employees.csv']);
   });
 
-  it('delays sync by 5 seconds, even if its modification time is in the future', async ({ cli }) => {
+  it('delays sync by 5 seconds, even if its modification time is in the future', async ({
+    cli,
+  }) => {
     startWriting(cli);
     const modifiedAt = new Date(Date.now() + 3_600_000);
     utimesSync(cli.getPath('inbox/employees.csv'), modifiedAt, modifiedAt);

@@ -76,7 +76,13 @@ export const scenes: Scene[] = [
     restartApp,
   ),
   defineScene('roster-week', EMPLOYEE, openRoster),
-  defineScene('roster-week-clash', EMPLOYEE, openRoster, openNextWeek, scrollToText(/Clashes with/)),
+  defineScene(
+    'roster-week-clash',
+    EMPLOYEE,
+    openRoster,
+    openNextWeek,
+    scrollToText(/Clashes with/),
+  ),
   defineScene('roster-week-leave', EMPLOYEE, openRoster, openAnnualLeaveWeek),
   defineScene(
     'roster-week-cancelled',
@@ -113,7 +119,12 @@ export const scenes: Scene[] = [
     pickValue('Week', '2026-12-02'),
   ),
 
-  defineScene('roster-week-double-booked', EMPLOYEE, ...changedRosterSteps, scrollToText(/Clashes with/)),
+  defineScene(
+    'roster-week-double-booked',
+    EMPLOYEE,
+    ...changedRosterSteps,
+    scrollToText(/Clashes with/),
+  ),
   defineScene(
     'roster-week-overnight',
     EMPLOYEE,

@@ -76,7 +76,9 @@ describe.each([
   ])('does not follow the row of %s to other times', (employeeId, expectedShift) => {
     const shift = buildShift(buildRow(employeeId, '06:00-12:00', idFields), 'B');
 
-    expect(listRoster([shift], [buildRow(employeeId, '18:00-23:00', idFields)])).toEqual([expectedShift]);
+    expect(listRoster([shift], [buildRow(employeeId, '18:00-23:00', idFields)])).toEqual([
+      expectedShift,
+    ]);
   });
 
   it('yields to a row for someone who covered the shift and gave it back', () => {
@@ -139,7 +141,9 @@ describe('a row without an id', () => {
     }));
     const pendingRequests = [{ shiftId: shifts[0].id, employeeId: 'A' }];
 
-    const [, { after }] = reconcileRows(shifts, [buildRow(null), buildRow('A')], { pendingRequests });
+    const [, { after }] = reconcileRows(shifts, [buildRow(null), buildRow('A')], {
+      pendingRequests,
+    });
 
     expect(after.id).toBe(shifts[0].id);
   });

@@ -56,7 +56,10 @@ describe('findMatchingShift', () => {
   it.each([
     ['morning', '09:00', '14:00'],
     ['afternoon', '11:00', '16:00'],
-  ])('returns the %s shift, which shares the most minutes with %s to %s', (expectedId, start, end) => {
-    expect(findMatchingShift(buildInterval(start, end), shifts).id).toBe(expectedId);
-  });
+  ])(
+    'returns the %s shift, which shares the most minutes with %s to %s',
+    (expectedId, start, end) => {
+      expect(findMatchingShift(buildInterval(start, end), shifts).id).toBe(expectedId);
+    },
+  );
 });

@@ -66,8 +66,16 @@ describe('calculateTimesheet', () => {
   );
 
   it('sets isPaid only on a break of at most maxPaidBreakMinutes', () => {
-    const breaks = [['10:00', '10:10'], ['12:00', '12:11']];
-    const clockEvents = buildWorkPeriod({ start: '09:00', end: '17:00', breaks, maxPaidBreakMinutes: 10 });
+    const breaks = [
+      ['10:00', '10:10'],
+      ['12:00', '12:11'],
+    ];
+    const clockEvents = buildWorkPeriod({
+      start: '09:00',
+      end: '17:00',
+      breaks,
+      maxPaidBreakMinutes: 10,
+    });
 
     const [workPeriod] = calculateTimesheet(clockEvents, NO_SOURCES).workPeriods;
 

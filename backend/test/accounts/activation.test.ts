@@ -105,5 +105,4 @@ describe('POST /connector/activation-codes', () => {
       { actorEmployeeId: null, subjectEmployeeId: employee.id },
     ]);
   });
-
 });

@@ -1,9 +1,9 @@
 import { describe, expect } from 'vitest';
 
 import { issueActivationCode } from '../../../dev/harness/accounts';
+import { postActivation } from '../support/employeeRequests';
 import { it } from '../support/fixtures';
 import { holdEmployeeLock, waitUntilBlockedBy } from '../support/rowLocks';
-import { postActivation } from '../support/employeeRequests';
 
 async function commitPasswordReset(client, employee) {
   await client.query("update credentials set password_hash = 'reset' where employee_id = $1", [

@@ -5,11 +5,11 @@ import { issueActivationCode } from '../../../dev/harness/accounts';
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { listTimesheets, postClockEvents, syncClockEvents } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
+import { postActivation, setSuspension, updateEmployee } from '../support/employeeRequests';
 import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import { sendMessage } from '../support/messageRequests';
 import { issueSecrets, signInAgain } from '../support/secrets';
-import { postActivation, setSuspension, updateEmployee } from '../support/employeeRequests';
 
 const SIGN_OUT_REQUESTS = {
   'the employee, on another phone': async ({ employee }) =>

@@ -3,8 +3,8 @@ import { describe, expect } from 'vitest';
 
 import { issueActivationCode } from '../../../dev/harness/accounts';
 import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
-import { it, TEST_NOW } from '../support/fixtures';
 import { postActivation } from '../support/employeeRequests';
+import { it, TEST_NOW } from '../support/fixtures';
 
 function signIn(api, employee, overrides = {}) {
   return api.anonymous.post('/auth/sign-in', { ...employee.credentials, ...overrides });

@@ -128,7 +128,6 @@ describe('GET /clock-events/latest', () => {
 });
 
 describe.for(['/clock-events', '/timesheets'])('GET %s', (path) => {
-
   it.for([
     ['to', 'from=2027-03-08&to=2027-03-07'],
     ['to', 'from=2026-01-01&to=2027-02-05'],

@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 
+import { requireSuccess } from '../../../dev/harness/apiClient';
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import {
   buildAbsence,
@@ -9,13 +10,18 @@ import {
   reportAbsence,
   sendAssignment,
 } from '../support/coverRequests';
+import { createLocationManager } from '../support/employeeRequests';
 import { it } from '../support/fixtures';
 import { buildLeaveRequest, listLeaveRequests, requestLeave } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
-import { listAvailableShifts, publishUpcomingShift, requestShift, toUpcomingInstant, UPCOMING_LEAVE } from '../support/rosterRequests';
-import { createLocationManager } from '../support/employeeRequests';
-import { requireSuccess } from '../../../dev/harness/apiClient';
+import {
+  listAvailableShifts,
+  publishUpcomingShift,
+  requestShift,
+  toUpcomingInstant,
+  UPCOMING_LEAVE,
+} from '../support/rosterRequests';
 
 const SICK_LEAVE = {
   ...UPCOMING_LEAVE,
@@ -185,12 +191,7 @@ describe('reporting an absence', () => {
 });
 
 describe('acknowledging an absence', () => {
-  it("ignores a second manager's acknowledgement", async ({
-    api,
-    business,
-    employee,
-    manager,
-  }) => {
+  it("ignores a second manager's acknowledgement", async ({ api, business, employee, manager }) => {
     const firstManager = await createTestEmployee(business, { role: 'manager', firstName: 'Ana' });
     const { absence } = await publishAbsentShift(employee);
 

@@ -8,11 +8,19 @@ import {
   sendAssignment,
   sendDirectOffer,
 } from '../support/coverRequests';
+import { updateEmployee } from '../support/employeeRequests';
 import { exportRecords } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { listStoredNotifications } from '../support/notifications';
-import { disableManagerDecisions, listAvailableShifts, listUpcomingShifts, publishAvailableShift, publishUpcomingShift, requestShift, toUpcomingInstant } from '../support/rosterRequests';
-import { updateEmployee } from '../support/employeeRequests';
+import {
+  disableManagerDecisions,
+  listAvailableShifts,
+  listUpcomingShifts,
+  publishAvailableShift,
+  publishUpcomingShift,
+  requestShift,
+  toUpcomingInstant,
+} from '../support/rosterRequests';
 
 describe('giving a shift', () => {
   it('exports an approved request', async ({ connector, employee, colleague, manager }) => {
@@ -194,11 +202,7 @@ describe('a direct offer', () => {
       ({ manager, colleague, shift }) =>
         manager.post(`/shifts/${shift.id}/direct-offer/withdrawal`, { employeeId: colleague.id }),
     ],
-    [
-      'its manager is suspended',
-      ({ manager }) =>
-        updateEmployee(manager, { isSuspended: true }),
-    ],
+    ['its manager is suspended', ({ manager }) => updateEmployee(manager, { isSuspended: true })],
     [
       'managers may not fill published shifts',
       ({ manager }) => disableManagerDecisions(manager.business.connector),

@@ -7,10 +7,19 @@ import {
   publishOwnShift,
   reportAbsence,
 } from '../support/coverRequests';
+import { createLocationManager, updateEmployee } from '../support/employeeRequests';
 import { it } from '../support/fixtures';
 import { buildLeaveBlock, publishLeaveBlocks, requestLeave } from '../support/leaveRequests';
-import { buildPublishedShift, listShifts, publishAvailableShift, publishShifts, requestShift, toUpcomingInstant, UPCOMING_DATE, UPCOMING_LEAVE } from '../support/rosterRequests';
-import { createLocationManager, updateEmployee } from '../support/employeeRequests';
+import {
+  buildPublishedShift,
+  listShifts,
+  publishAvailableShift,
+  publishShifts,
+  requestShift,
+  toUpcomingInstant,
+  UPCOMING_DATE,
+  UPCOMING_LEAVE,
+} from '../support/rosterRequests';
 
 const UNAVAILABLE_MARCH = { kind: 'unavailable', start: '2027-03-01', end: '2027-03-31' };
 
@@ -46,7 +55,9 @@ describe('the candidates for a shift', () => {
     ['an unavailable afternoon', { kind: 'unavailable', startTime: '13:00', endTime: '18:00' }],
     ['unavailable Thursdays', { ...UNAVAILABLE_MARCH, weekdays: ['thu'] }],
   ])('exclude an employee with %s', async ([, fields], { connector, employee, manager }) => {
-    await publishLeaveBlocks(connector, [buildLeaveBlock(employee, { ...UPCOMING_LEAVE, ...fields })]);
+    await publishLeaveBlocks(connector, [
+      buildLeaveBlock(employee, { ...UPCOMING_LEAVE, ...fields }),
+    ]);
 
     expect(await findCandidate(manager, employee)).toBeUndefined();
   });
@@ -55,7 +66,9 @@ describe('the candidates for a shift', () => {
     ['an unavailable evening', { kind: 'unavailable', startTime: '18:00', endTime: '22:00' }],
     ['unavailable Tuesdays', { ...UNAVAILABLE_MARCH, weekdays: ['tue'] }],
   ])('include an employee with %s', async ([, fields], { connector, employee, manager }) => {
-    await publishLeaveBlocks(connector, [buildLeaveBlock(employee, { ...UPCOMING_LEAVE, ...fields })]);
+    await publishLeaveBlocks(connector, [
+      buildLeaveBlock(employee, { ...UPCOMING_LEAVE, ...fields }),
+    ]);
 
     expect(await findCandidate(manager, employee)).toBeDefined();
   });

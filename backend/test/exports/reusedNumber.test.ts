@@ -1,10 +1,10 @@
 import { describe, expect } from 'vitest';
 
 import { syncWorkPeriod } from '../support/clockRequests';
+import { updateEmployee } from '../support/employeeRequests';
 import { exportRecords } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
-import { updateEmployee } from '../support/employeeRequests';
 
 function reuseNumber(employee) {
   return updateEmployee(employee, { firstName: 'Mei', lastName: 'Lin', identity: 'new_person' });

@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 
 import { listItems } from '../support/listItems';
 import { it } from '../support/locationFixtures';
+import { listNotificationTitles } from '../support/notifications';
 import {
   buildPostedShift,
   buildUpcomingShift,
@@ -10,7 +11,6 @@ import {
   publishShifts,
   publishUpcomingShift,
 } from '../support/rosterRequests';
-import { listNotificationTitles } from '../support/notifications';
 
 function publishAvailableShifts(connector, locations) {
   return publishShifts(

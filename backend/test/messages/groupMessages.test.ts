@@ -6,6 +6,7 @@ import { describe, expect } from 'vitest';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { createLocationManager, setSuspension, updateEmployee } from '../support/employeeRequests';
 import { it, TEST_NOW } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import {
@@ -17,7 +18,6 @@ import {
   sendMessage,
 } from '../support/messageRequests';
 import { listStoredNotifications } from '../support/notifications';
-import { createLocationManager, setSuspension, updateEmployee } from '../support/employeeRequests';
 
 describe('POST /group-messages', () => {
   it("appends a copy to each recipient's thread", async ({ manager, employee, colleague }) => {

@@ -38,7 +38,6 @@ describe('GET /messages', () => {
 
     expect(message.sender).toEqual({ firstName: 'Grace', lastName: 'Chen' });
   });
-
 });
 
 describe('GET /message-threads', () => {
@@ -80,7 +79,6 @@ describe('GET /message-threads', () => {
     expect(threads).toHaveLength(32);
     expect(new Set(threads.map((thread) => thread.employee.id)).size).toBe(32);
   });
-
 });
 
 describe('POST /messages/:id/read', () => {
@@ -119,7 +117,6 @@ describe('POST /messages/:id/read', () => {
 
     expect(await listMessages(employee)).toMatchObject([{ readAt: null }]);
   });
-
 });
 
 describe('GET /messages/summary', () => {

@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 
 import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
+import { createLocationManager } from '../support/employeeRequests';
 import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import {
@@ -10,7 +11,6 @@ import {
   publishUpcomingShift,
   UPCOMING_DATE,
 } from '../support/rosterRequests';
-import { createLocationManager } from '../support/employeeRequests';
 
 function listCandidates(manager) {
   return listItems(manager, '/message-recipients');

@@ -68,7 +68,6 @@ describe('POST /messages', () => {
 
     expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
   });
-
 });
 
 describe('message notifications', () => {

@@ -1,10 +1,10 @@
 import { describe, expect } from 'vitest';
 
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { updateEmployee } from '../support/employeeRequests';
 import { it as baseIt, TEST_NOW } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import { getUnreadCount, listMessages, markRead, sendMessage } from '../support/messageRequests';
-import { updateEmployee } from '../support/employeeRequests';
 
 const it = baseIt.extend({
   secondManager: async ({ business }, use) =>
@@ -78,7 +78,11 @@ describe('a message that one manager has read', () => {
     expect(await Promise.all([manager, secondManager].map(getUnreadCount))).toEqual([0, 0]);
   });
 
-  it('is not counted for a manager who can no longer read the thread', async ({ employee, manager, secondManager }) => {
+  it('is not counted for a manager who can no longer read the thread', async ({
+    employee,
+    manager,
+    secondManager,
+  }) => {
     await markRead(manager, await sendMessage(employee));
 
     await updateEmployee(secondManager, { managedLocations: ['Airport'] });

@@ -139,4 +139,3 @@ describe('PUT /connector/leave-balances', () => {
     expect(await listLeaveBalances(employee)).toEqual([]);
   });
 });
-

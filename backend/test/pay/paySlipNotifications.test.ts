@@ -1,8 +1,8 @@
 import { describe, expect } from 'vitest';
 
 import { it } from '../support/fixtures';
-import { buildPublishedPaySlip, publishPayRun } from '../support/payRequests';
 import { listNotificationTitles } from '../support/notifications';
+import { buildPublishedPaySlip, publishPayRun } from '../support/payRequests';
 
 describe('the notification of a pay slip, on 10 March', () => {
   it.for([

@@ -63,7 +63,6 @@ describe.for([
   ['the list', (paySlip) => `/payslips?employeeId=${paySlip.employeeId}`],
   ['one slip', (paySlip) => `/payslips/${paySlip.id}`],
 ])('access to %s', ([, buildPath]) => {
-
   it('returns 404 to a manager after their employmentEndDate', async ({
     business,
     manager,

@@ -123,7 +123,7 @@ describe('an approved correction of 09:00 to 17:00', () => {
           kind,
           at: toTestInstant(time),
           deviceId: null,
-lat: null,
+          lat: null,
         })),
       ]);
     },

@@ -145,7 +145,6 @@ describe('reading corrections', () => {
 
     expect(body.items).toMatchObject([{ createdById: manager.id, decidedByName: 'Grace Chen' }]);
   });
-
 });
 
 describe('POST /timesheet-corrections/{id}/withdrawal', () => {
@@ -160,5 +159,4 @@ describe('POST /timesheet-corrections/{id}/withdrawal', () => {
 
     expect(await listTimesheets(employee)).toEqual([]);
   });
-
 });

@@ -2,10 +2,10 @@ import { describe, expect } from 'vitest';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { listAuditEntries } from '../support/auditEntries';
+import { updateEmployee } from '../support/employeeRequests';
 import { exportRecords, requestAddressChange } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { listStoredNotifications } from '../support/notifications';
-import { updateEmployee } from '../support/employeeRequests';
 
 function postChange(employee, fields = { address: '2 New St' }) {
   return employee.post('/detail-changes', { fields });
@@ -127,7 +127,6 @@ describe('GET /detail-changes', () => {
       { status: 'rejected', reason: 'Add the postcode' },
     ]);
   });
-
 });
 
 describe('POST /connector/detail-changes/:id/decision', () => {

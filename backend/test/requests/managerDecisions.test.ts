@@ -1,12 +1,23 @@
 import { describe, expect } from 'vitest';
 
+import { requireSuccess } from '../../../dev/harness/apiClient';
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { createLocationManager } from '../support/employeeRequests';
 import { exportRecords } from '../support/exportRequests';
 import { it as baseIt } from '../support/fixtures';
 import { listItems } from '../support/listItems';
-import { disableManagerDecisions, listUpcomingShifts, offerShift, postShift, publishAvailableShift, publishOfferedShift, publishUpcomingShift, requestShift, sendConnectorDecision, sendManagerDecision } from '../support/rosterRequests';
-import { createLocationManager } from '../support/employeeRequests';
-import { requireSuccess } from '../../../dev/harness/apiClient';
+import {
+  disableManagerDecisions,
+  listUpcomingShifts,
+  offerShift,
+  postShift,
+  publishAvailableShift,
+  publishOfferedShift,
+  publishUpcomingShift,
+  requestShift,
+  sendConnectorDecision,
+  sendManagerDecision,
+} from '../support/rosterRequests';
 
 // `colleague` asks to cover a published shift of `employee`.
 const it = baseIt.extend({

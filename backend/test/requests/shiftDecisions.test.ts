@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 
+import { setSuspension } from '../support/employeeRequests';
 import { it as baseIt } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
@@ -11,7 +12,6 @@ import {
   requestShift,
   sendConnectorDecision,
 } from '../support/rosterRequests';
-import { setSuspension } from '../support/employeeRequests';
 
 const it = baseIt.extend({
   shift: async ({ employee }, use) => use(await publishAvailableShift(employee)),
@@ -101,14 +101,18 @@ describe('POST /connector/shift-requests/:id/decision', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'shift_overlap' } });
   });
 
-  it('rejects an approval while its employee is suspended', async ({ connector, manager, employee, request }) => {
+  it('rejects an approval while its employee is suspended', async ({
+    connector,
+    manager,
+    employee,
+    request,
+  }) => {
     await setSuspension(manager, employee, true);
 
     const response = await sendConnectorDecision(connector, request, 'approved');
 
     expect(response).toMatchObject({ status: 409, body: { code: 'account_suspended' } });
   });
-
 });
 
 describe('a request for a published shift', () => {

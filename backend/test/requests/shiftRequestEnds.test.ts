@@ -5,7 +5,16 @@ import { it } from '../support/fixtures';
 import { buildLeaveBlock, publishLeaveBlocks, requestLeave } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
-import { listAvailableShifts, postFilledShift, postShift, publishAvailableShift, publishUpcomingShift, requestShift, toUpcomingInstant, UPCOMING_LEAVE } from '../support/rosterRequests';
+import {
+  listAvailableShifts,
+  postFilledShift,
+  postShift,
+  publishAvailableShift,
+  publishUpcomingShift,
+  requestShift,
+  toUpcomingInstant,
+  UPCOMING_LEAVE,
+} from '../support/rosterRequests';
 
 describe('a pending shift request', () => {
   it.for([

@@ -3,7 +3,13 @@ import { describe, expect } from 'vitest';
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
-import { listAvailableShifts, publishAvailableShift, publishUpcomingShift, requestShift, toUpcomingInstant } from '../support/rosterRequests';
+import {
+  listAvailableShifts,
+  publishAvailableShift,
+  publishUpcomingShift,
+  requestShift,
+  toUpcomingInstant,
+} from '../support/rosterRequests';
 
 const SHIFT_UNAVAILABLE = {
   status: 409,
@@ -100,7 +106,6 @@ describe('POST /shift-requests', () => {
 
     expect((await sendRequest(departingEmployee, shift)).body.code).toBe('employment_ended');
   });
-
 });
 
 describe('GET /shift-requests', () => {
@@ -155,6 +160,4 @@ describe('POST /shift-requests/:id/withdrawal', () => {
 
     expect(await listAvailableShifts(employee)).toMatchObject([{ status: 'requested' }]);
   });
-
 });
-

@@ -1,12 +1,20 @@
 import { describe, expect } from 'vitest';
 
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
+import { createLocationManager } from '../support/employeeRequests';
 import { it } from '../support/fixtures';
 import { buildLeaveRequest, requestLeave, sendLeaveDecision } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
-import { disableManagerDecisions, publishAvailableShift, publishOfferedShift, publishUpcomingShift, requestShift, toUpcomingInstant, UPCOMING_LEAVE } from '../support/rosterRequests';
-import { createLocationManager } from '../support/employeeRequests';
+import {
+  disableManagerDecisions,
+  publishAvailableShift,
+  publishOfferedShift,
+  publishUpcomingShift,
+  requestShift,
+  toUpcomingInstant,
+  UPCOMING_LEAVE,
+} from '../support/rosterRequests';
 
 async function requestAvailableShift(employee) {
   return requestShift(employee, await publishAvailableShift(employee));

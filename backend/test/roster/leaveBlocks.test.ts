@@ -2,7 +2,14 @@ import { describe, expect } from 'vitest';
 
 import { createTestBusiness, createTestEmployee } from '../../../dev/harness/testAccounts';
 import { it } from '../support/fixtures';
-import { buildLeaveBlock, LEAVE_WEEK, listLeaveBlocks, PART_DAY, publishLeaveBlocks, putLeaveBlocks } from '../support/leaveRequests';
+import {
+  buildLeaveBlock,
+  LEAVE_WEEK,
+  listLeaveBlocks,
+  PART_DAY,
+  publishLeaveBlocks,
+  putLeaveBlocks,
+} from '../support/leaveRequests';
 
 describe('GET /leave-blocks', () => {
   it('keeps the calendar dates of a business in Los Angeles', async ({ api }) => {
@@ -26,7 +33,6 @@ describe('GET /leave-blocks', () => {
 
     expect(lists.map((blocks) => blocks.length)).toEqual([0, 1, 1, 0]);
   });
-
 });
 
 describe('PUT /connector/leave-blocks', () => {

@@ -1,7 +1,13 @@
 import { describe, expect } from 'vitest';
 
 import { it } from '../support/fixtures';
-import { buildLeaveBlock, LEAVE_WEEK, publishLeaveBlocks, requestLeave, sendLeaveDecision } from '../support/leaveRequests';
+import {
+  buildLeaveBlock,
+  LEAVE_WEEK,
+  publishLeaveBlocks,
+  requestLeave,
+  sendLeaveDecision,
+} from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { listStoredNotifications } from '../support/notifications';
 

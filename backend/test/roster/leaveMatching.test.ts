@@ -1,7 +1,18 @@
 import { describe, expect } from 'vitest';
 
 import { it } from '../support/fixtures';
-import { buildLeaveBlock, createApprovedBlock, LEAVE_WEEK, listLeaveBlocks, listLeaveRequests, PART_DAY, publishLeaveBlocks, putLeaveBlocks, requestLeave, sendLeaveDecision } from '../support/leaveRequests';
+import {
+  buildLeaveBlock,
+  createApprovedBlock,
+  LEAVE_WEEK,
+  listLeaveBlocks,
+  listLeaveRequests,
+  PART_DAY,
+  publishLeaveBlocks,
+  putLeaveBlocks,
+  requestLeave,
+  sendLeaveDecision,
+} from '../support/leaveRequests';
 
 describe('an approved block', () => {
   it('is not cancelled by replaceRange', async ({ connector, employee }) => {

@@ -2,7 +2,18 @@ import { describe, expect } from 'vitest';
 
 import { exportRecords } from '../support/exportRequests';
 import { it } from '../support/fixtures';
-import { buildLeaveBlock, buildLeaveRequest, createApprovedBlock, endSeries, listLeaveBlocks, listLeaveRequests, publishLeaveBlocks, requestLeave, sendLeaveDecision, SERIES } from '../support/leaveRequests';
+import {
+  buildLeaveBlock,
+  buildLeaveRequest,
+  createApprovedBlock,
+  endSeries,
+  listLeaveBlocks,
+  listLeaveRequests,
+  publishLeaveBlocks,
+  requestLeave,
+  sendLeaveDecision,
+  SERIES,
+} from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
@@ -49,7 +60,6 @@ describe('GET /leave-blocks', () => {
 });
 
 describe('a request', () => {
-
   it.for([
     ['2027-03-24', 200],
     ['2027-03-25', 409],
@@ -171,7 +181,6 @@ describe('a published repeating block', () => {
 
     expect(await formatDates(employee)).toBe('03-23');
   });
-
 });
 
 describe('ending a repeating block', () => {

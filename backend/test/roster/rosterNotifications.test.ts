@@ -39,7 +39,10 @@ describe('roster_change', () => {
     await publishShifts(connector, shifts);
 
     expect(await listStoredNotifications(api, employee, 'roster_change')).toMatchObject([
-      { body: '3 shifts added, from Thu 11 March', target: { kind: 'roster', date: '2027-03-11', view: 'changes' } },
+      {
+        body: '3 shifts added, from Thu 11 March',
+        target: { kind: 'roster', date: '2027-03-11', view: 'changes' },
+      },
     ]);
   });
 

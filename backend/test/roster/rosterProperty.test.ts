@@ -207,7 +207,8 @@ async function runStep(fixture, name, values?) {
 
   expectRosterChangesNotified(fixture, before, after);
   if (name === 'enterApprovals') expectRosterEqualsRows(fixture, after);
-  if (name === 'enterApprovals' || name === 'publishRows') await expectPublishIdempotent(fixture, after);
+  if (name === 'enterApprovals' || name === 'publishRows')
+    await expectPublishIdempotent(fixture, after);
 }
 
 it(

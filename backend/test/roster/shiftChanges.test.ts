@@ -1,6 +1,7 @@
 import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { beforeEach, describe, expect } from 'vitest';
 
+import { requireSuccess } from '../../../dev/harness/apiClient';
 import { it, TEST_NOW } from '../support/fixtures';
 import { listItems } from '../support/listItems';
 import {
@@ -12,7 +13,6 @@ import {
   publishUpcomingShift,
   toUpcomingInstant,
 } from '../support/rosterRequests';
-import { requireSuccess } from '../../../dev/harness/apiClient';
 
 beforeEach(async ({ connector, employee }) => {
   await publishUpcomingShift(connector, employee);
@@ -124,7 +124,6 @@ describe('a changed shift', () => {
 
     expect(await listChangedShifts(employee)).toEqual([]);
   });
-
 });
 
 describe('a reassigned shift', () => {
@@ -174,5 +173,4 @@ describe('GET /shifts/:id', () => {
 
     expect((await employee.get(`/shifts/${shift.id}`)).body).toEqual(shift);
   });
-
 });

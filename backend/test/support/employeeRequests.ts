@@ -20,5 +20,8 @@ export function setSuspension(manager, employee, isSuspended) {
 }
 
 export function postActivation({ business, credentials }, activationCode) {
-  return createApiClient(business.apiUrl).post('/auth/activate', { ...credentials, activationCode });
+  return createApiClient(business.apiUrl).post('/auth/activate', {
+    ...credentials,
+    activationCode,
+  });
 }

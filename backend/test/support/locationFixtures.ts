@@ -1,6 +1,6 @@
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
-import { it as baseIt } from './fixtures';
 import { createLocationManager } from './employeeRequests';
+import { it as baseIt } from './fixtures';
 
 /** `manager` has the whole business, and `employee` no location. */
 export const it = baseIt.extend({

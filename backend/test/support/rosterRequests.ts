@@ -50,7 +50,9 @@ export async function publishRosteredEmployees(connector, employeeCount, times =
   await requireSuccess(connector.put('/connector/employees', { employees }));
   await publishShifts(
     connector,
-    employees.map((employee) => buildUpcomingShift(employee, { ...times, externalId: employee.externalId })),
+    employees.map((employee) =>
+      buildUpcomingShift(employee, { ...times, externalId: employee.externalId }),
+    ),
   );
 }
 
@@ -97,7 +99,9 @@ export function sendManagerDecision(manager, request, status, reason?) {
 }
 
 export function disableManagerDecisions(connector) {
-  return requireSuccess(connector.patch('/connector/business', { canManagersFillPublishedShifts: false }));
+  return requireSuccess(
+    connector.patch('/connector/business', { canManagersFillPublishedShifts: false }),
+  );
 }
 
 export function buildPostedShift(overrides = {}) {

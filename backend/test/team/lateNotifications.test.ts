@@ -7,11 +7,17 @@ import { requireSuccess } from '../../../dev/harness/apiClient';
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { syncClockEvents } from '../support/clockRequests';
 import { reportAbsence } from '../support/coverRequests';
+import { createLocationManager, updateEmployee } from '../support/employeeRequests';
 import { buildLeaveBlock, publishLeaveBlocks } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
 import { it as baseIt, runMaintenanceAt } from '../support/maintenance';
-import { listUpcomingShifts, publishUpcomingShift, toUpcomingInstant, UPCOMING_DATE, UPCOMING_LEAVE } from '../support/rosterRequests';
-import { createLocationManager, updateEmployee } from '../support/employeeRequests';
+import {
+  listUpcomingShifts,
+  publishUpcomingShift,
+  toUpcomingInstant,
+  UPCOMING_DATE,
+  UPCOMING_LEAVE,
+} from '../support/rosterRequests';
 
 function setSubscription(manager, isEnabled) {
   return requireSuccess(manager.put('/me/late-notifications', { isEnabled }));
@@ -124,7 +130,9 @@ describe('a late notification', () => {
   ])(
     'with leave of %j is sent %i times',
     async ([fields, expectedCount], { api, connector, employee, subscriber }) => {
-      await publishLeaveBlocks(connector, [buildLeaveBlock(employee, { ...UPCOMING_LEAVE, ...fields })]);
+      await publishLeaveBlocks(connector, [
+        buildLeaveBlock(employee, { ...UPCOMING_LEAVE, ...fields }),
+      ]);
 
       expect(await listNotificationsAt(api, subscriber)).toHaveLength(expectedCount);
     },
@@ -181,10 +189,7 @@ describe('the recipients of a late notification', () => {
     ['Airport', 'Airport', 0],
   ])(
     'at Harbour St include the manager of %s, for staff of %s, %i times',
-    async (
-      [managedLocation, staffLocation, expectedCount],
-      { api, employee, subscriber },
-    ) => {
+    async ([managedLocation, staffLocation, expectedCount], { api, employee, subscriber }) => {
       await updateEmployee(employee, { locations: [staffLocation] });
       const locationManager = await createLocationManager(subscriber.business, managedLocation);
       await setSubscription(locationManager, true);

@@ -3,8 +3,8 @@ import { describe, expect } from 'vitest';
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { createTestEmployee } from '../../../dev/harness/testAccounts';
 import { listAuditEntries } from '../support/auditEntries';
-import { it } from '../support/fixtures';
 import { postActivation } from '../support/employeeRequests';
+import { it } from '../support/fixtures';
 
 const FORMER_EMPLOYEE = {
   externalId: 'X-9',
@@ -81,8 +81,8 @@ describe('GET /staff', () => {
 
     const ids = [...firstPage.items, ...secondPage.items].map((member) => member.id);
     expect(ids).toHaveLength(61);
-expect(new Set(ids).size).toBe(61);
-expect(secondPage.nextCursor).toBeNull();
+    expect(new Set(ids).size).toBe(61);
+    expect(secondPage.nextCursor).toBeNull();
   });
 
   it.for([

@@ -6,11 +6,19 @@ import { requireSuccess } from '../../../dev/harness/apiClient';
 import { createTestEmployee, publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { syncWorkPeriod } from '../support/clockRequests';
 import { publishAbsentShift } from '../support/coverRequests';
+import { createLocationManager } from '../support/employeeRequests';
 import { it } from '../support/fixtures';
 import { buildLeaveBlock, publishLeaveBlocks } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
-import { buildPublishedShift, buildUpcomingShift, publishRosteredEmployees, publishShifts, publishUpcomingShift, UPCOMING_DATE, UPCOMING_LEAVE } from '../support/rosterRequests';
-import { createLocationManager } from '../support/employeeRequests';
+import {
+  buildPublishedShift,
+  buildUpcomingShift,
+  publishRosteredEmployees,
+  publishShifts,
+  publishUpcomingShift,
+  UPCOMING_DATE,
+  UPCOMING_LEAVE,
+} from '../support/rosterRequests';
 
 const DAY_QUERY = `from=${UPCOMING_DATE}&to=${UPCOMING_DATE}`;
 
@@ -151,8 +159,8 @@ describe('GET /team/roster', () => {
 
       const ids = [...firstPage.items, ...secondPage.items].map((member) => member.id);
       expect(ids).toHaveLength(101);
-expect(new Set(ids).size).toBe(101);
-expect(secondPage.nextCursor).toBeNull();
+      expect(new Set(ids).size).toBe(101);
+      expect(secondPage.nextCursor).toBeNull();
     },
   );
 

@@ -4,9 +4,13 @@ import { describe, expect } from 'vitest';
 import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { syncClockEvents } from '../support/clockRequests';
 import { it } from '../support/fixtures';
-import { listItems } from '../support/listItems';
-import { buildPublishedShift, publishRosteredEmployees, publishShifts } from '../support/rosterRequests';
 import { buildLeaveBlock, publishLeaveBlocks } from '../support/leaveRequests';
+import { listItems } from '../support/listItems';
+import {
+  buildPublishedShift,
+  publishRosteredEmployees,
+  publishShifts,
+} from '../support/rosterRequests';
 
 const TODAY = '2027-03-10';
 const YESTERDAY = '2027-03-09';
@@ -89,8 +93,8 @@ describe('GET /team/today', () => {
 
     const ids = [...firstPage.items, ...secondPage.items].map((member) => member.id);
     expect(ids).toHaveLength(251);
-expect(new Set(ids).size).toBe(251);
-expect(secondPage.nextCursor).toBeNull();
+    expect(new Set(ids).size).toBe(251);
+    expect(secondPage.nextCursor).toBeNull();
   });
 
   it('gives the role and location of a rostered shift', async ({
@@ -105,7 +109,11 @@ expect(secondPage.nextCursor).toBeNull();
     ]);
   });
 
-  it('lists a rostered employee with leave as on_leave', async ({ manager, employee, connector }) => {
+  it('lists a rostered employee with leave as on_leave', async ({
+    manager,
+    employee,
+    connector,
+  }) => {
     await publishTodayShift(connector, employee);
 
     await publishLeaveBlocks(connector, [buildLeaveBlock(employee, { start: TODAY, end: TODAY })]);
@@ -149,5 +157,4 @@ expect(secondPage.nextCursor).toBeNull();
 
     expect(await listTeam(manager)).toEqual([]);
   });
-
 });

@@ -84,7 +84,9 @@ function listPresses({ shifts, offsetMinutes, hasBreak, missedKind, hasLateClock
     .filter((press) => press && press[0] !== missedKind)
     .map(([kind, at]) => ({ kind, at: addMinutes(at, offsetMinutes).toISOString() }))
     .flatMap((press) =>
-      hasLateClockOn && press.kind === 'shift_off' ? [{ ...press, kind: 'shift_on' }, press] : press,
+      hasLateClockOn && press.kind === 'shift_off'
+        ? [{ ...press, kind: 'shift_on' }, press]
+        : press,
     );
 }
 

@@ -103,7 +103,10 @@ describe('GET /review-items', () => {
     });
   });
 
-  it("does not count the caller's own item when there is another manager", async ({ business, manager }) => {
+  it("does not count the caller's own item when there is another manager", async ({
+    business,
+    manager,
+  }) => {
     await createTestEmployee(business, { role: 'manager' });
     await submitCorrection(manager);
 
@@ -112,7 +115,6 @@ describe('GET /review-items', () => {
       canReviewOwnHours: false,
     });
   });
-
 });
 
 describe('confirming events', () => {

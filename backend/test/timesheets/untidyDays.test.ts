@@ -3,7 +3,12 @@ import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { describe, expect } from 'vitest';
 
 import { listTimesheets, syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
-import { listReviewItems, postCorrectionDecision, postReviewDecision, submitCorrection } from '../support/correctionRequests';
+import {
+  listReviewItems,
+  postCorrectionDecision,
+  postReviewDecision,
+  submitCorrection,
+} from '../support/correctionRequests';
 import { acknowledgeBatch, exportRecords, PAY_DAY, pullBatch } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { listItems } from '../support/listItems';
@@ -191,9 +196,15 @@ describe('a manual clock off', () => {
 
   it('counts no hours after its correction is declined', async ({ employee, manager }) => {
     await syncManuallyEndedPeriod(employee);
-    const correction = await submitCorrection(employee, { date: TUESDAY, times: [['18:00', '02:00']] });
+    const correction = await submitCorrection(employee, {
+      date: TUESDAY,
+      times: [['18:00', '02:00']],
+    });
 
-    await postCorrectionDecision(manager, correction, { status: 'declined', reason: 'We closed at 11' });
+    await postCorrectionDecision(manager, correction, {
+      status: 'declined',
+      reason: 'We closed at 11',
+    });
 
     expect(await listTimesheets(employee, TUESDAY)).toMatchObject([
       { workedMinutes: 0, reviewReasons: ['missing_clock_off'] },
@@ -227,7 +238,10 @@ it('flags unrostered work over maxUnrosteredMinutes', async ({ employee, connect
   expect(await listTimesheets(employee)).toMatchObject([{ reviewReasons: ['long_work_period'] }]);
 });
 
-it('accepts work outside the roster up to maxMinutesOutsideRoster', async ({ employee, connector }) => {
+it('accepts work outside the roster up to maxMinutesOutsideRoster', async ({
+  employee,
+  connector,
+}) => {
   await connector.patch('/connector/business', { maxMinutesOutsideRoster: 180 });
   await publishShift(employee);
 

@@ -4,6 +4,7 @@ import { describe, expect } from 'vitest';
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { syncClockEvents, syncWorkPeriod } from '../support/clockRequests';
 import { submitCorrection } from '../support/correctionRequests';
+import { updateEmployee } from '../support/employeeRequests';
 import { pullBatch } from '../support/exportRequests';
 import { it } from '../support/fixtures';
 import { buildLeaveBlock, publishLeaveBlocks, requestLeave } from '../support/leaveRequests';
@@ -20,7 +21,6 @@ import {
   publishUpcomingShift,
 } from '../support/rosterRequests';
 import { publishWorkSites } from '../support/workSiteRequests';
-import { updateEmployee } from '../support/employeeRequests';
 
 const WORK_SITE = { location: 'Harbour St', lat: -33.8587, lng: 151.2086, radiusM: 150 };
 
@@ -45,7 +45,10 @@ describe('the revisions of GET /me/updates', () => {
     ],
     [['timesheets'], (employee) => submitCorrection(employee)],
     [['timesheets', 'roster'], (employee, connector) => publishUpcomingShift(connector, employee)],
-    [['roster'], (employee, connector) => publishLeaveBlocks(connector, [buildLeaveBlock(employee)])],
+    [
+      ['roster'],
+      (employee, connector) => publishLeaveBlocks(connector, [buildLeaveBlock(employee)]),
+    ],
     [['leaveRequests'], (employee) => requestLeave(employee)],
     [['workSites'], (_employee, connector) => publishWorkSites(connector, [WORK_SITE])],
     [

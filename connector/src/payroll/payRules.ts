@@ -52,11 +52,7 @@ const payRulesFileSchema = z.strictObject({
   description: z.string().optional(),
   holidays: z.array(z.iso.date('must be a date such as "2027-01-26"')).default([]),
   groups: z
-    .record(
-      z.string(),
-      payGroupSchema,
-      `needs a group named "${DEFAULT_GROUP}"`,
-    )
+    .record(z.string(), payGroupSchema, `needs a group named "${DEFAULT_GROUP}"`)
     .superRefine(validateGroupNames),
 });
 export type PayRulesFile = z.output<typeof payRulesFileSchema>;

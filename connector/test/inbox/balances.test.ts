@@ -68,9 +68,7 @@ it.for([
 
     await cli.syncFile('balances.csv', [`${HEADER};Entitlement`, '1001;Hourly;1;7/3/27;Annual']);
 
-    expect(await listBalances(numberedEmployee)).toMatchObject([
-      { type: 'Annual' },
-    ]);
+    expect(await listBalances(numberedEmployee)).toMatchObject([{ type: 'Annual' }]);
   },
 );
 

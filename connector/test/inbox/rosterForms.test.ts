@@ -15,8 +15,14 @@ describe('dates', () => {
     ]);
   });
 
-  it('reads a shift of 8 hours from the dates in Start and End', async ({ cli, numberedEmployee }) => {
-    await cli.syncFile('roster.csv', ['Employee number,Start,End', '1001,8/3/27 17:00,9/3/27 1:00']);
+  it('reads a shift of 8 hours from the dates in Start and End', async ({
+    cli,
+    numberedEmployee,
+  }) => {
+    await cli.syncFile('roster.csv', [
+      'Employee number,Start,End',
+      '1001,8/3/27 17:00,9/3/27 1:00',
+    ]);
 
     expect(await listShiftTimes(numberedEmployee)).toEqual([
       '2027-03-08 17:00 to 2027-03-09 01:00',

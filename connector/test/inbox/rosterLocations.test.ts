@@ -44,7 +44,10 @@ describe("one location's file with a row at another location", () => {
     expect(details[0]).toContain('would cancel 2 of the 3 shifts at Wharf');
   });
 
-  it("keeps that location's shifts for later files after the answer no", async ({ cli, numberedEmployee }) => {
+  it("keeps that location's shifts for later files after the answer no", async ({
+    cli,
+    numberedEmployee,
+  }) => {
     await syncQuayFileWithWharfRow(cli);
     await answerQuestion(cli, 'no');
 

@@ -63,12 +63,7 @@ describe('unreadable files', () => {
       [...EMPLOYEES_FILE, '2,Jo,Li,'],
       'Row 3: There are 4 values',
     ],
-    [
-      'another encoding',
-      'employees.csv',
-      WINDOWS_1252_FILE,
-      'Save it as "CSV UTF-8"',
-    ],
+    ['another encoding', 'employees.csv', WINDOWS_1252_FILE, 'Save it as "CSV UTF-8"'],
   ])('rejects %s', ([, fileName, content, expectedError]) => {
     expect(parseFile(fileName, content).errors).toEqual([expect.stringContaining(expectedError)]);
   });

@@ -3,7 +3,13 @@ import { describe, expect } from 'vitest';
 import { syncWorkPeriod } from '../../../backend/test/support/clockRequests';
 import { submitCorrection } from '../../../backend/test/support/correctionRequests';
 import { it } from '../support/fixtures';
-import { copyLatestExport, importOutbox, readRows, runAndImport, writePayRules } from '../support/outbox';
+import {
+  copyLatestExport,
+  importOutbox,
+  readRows,
+  runAndImport,
+  writePayRules,
+} from '../support/outbox';
 import { ORDINARY } from '../support/payroll';
 
 function readCopy(cli, importPrefix, prefix = importPrefix) {

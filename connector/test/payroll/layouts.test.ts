@@ -7,7 +7,11 @@ import { fitToLayout } from '../../src/payroll/layouts/fitToLayout';
 import { LAYOUTS } from '../../src/payroll/layouts/layouts';
 import { layoutSettingsSchema } from '../../src/payroll/layoutSettings';
 import { getDayKey } from '../../src/payroll/payLine';
-import { buildExportedTimesheet, buildExportedWorkPeriod, QUICKBOOKS_COMPANY } from '../support/payroll';
+import {
+  buildExportedTimesheet,
+  buildExportedWorkPeriod,
+  QUICKBOOKS_COMPANY,
+} from '../support/payroll';
 
 function buildInput(lineOverrides, { workPeriods, ...settings } = {}) {
   const payLines = lineOverrides.map((overrides) => ({

@@ -70,7 +70,10 @@ function calculateFreshAmounts(timesheets, rulesFile, weekStartsOn) {
 
 /** Returns the non-zero totals of each category, code and location. */
 function sumAmounts(amounts) {
-  const groups = groupBy(amounts, ({ category, code, location }) => `${category}/${code}/${location}`);
+  const groups = groupBy(
+    amounts,
+    ({ category, code, location }) => `${category}/${code}/${location}`,
+  );
   const totals = mapValues(groups, (group) => ({
     minutes: sumBy(group, ({ minutes }) => minutes),
     units: sumBy(group, ({ units }) => units),

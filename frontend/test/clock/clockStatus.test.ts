@@ -1,11 +1,21 @@
-import { LOCATION_TIMEOUT_MS, POLL_INTERVAL_MS, createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
-import { advanceTime, getButton, pressButton, selectAccountMenuItem, setValue } from '../support/actions';
 import { buildClockEvent, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import { screen } from '@testing-library/react-native';
 
-
-
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  selectAccountMenuItem,
+  setValue,
+} from '../support/actions';
+import {
+  createSignedInPhone,
+  LOCATION_TIMEOUT_MS,
+  POLL_INTERVAL_MS,
+  renderApp,
+  renderSignedInApp,
+} from '../support/testPhone';
 
 describe('Home after its first request for clock events fails', () => {
   async function renderUncheckedHome() {

@@ -1,9 +1,9 @@
-import { buildLeaveBlock, buildShift, setRoster } from '../support/shifts';
 import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
-import { getButton, pressButton, setTime, setValue } from '../support/actions';
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressButton, setTime, setValue } from '../support/actions';
+import { buildLeaveBlock, buildShift, setRoster } from '../support/shifts';
+import { createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
 
 const BUTTON_NAMES = ['Clock on', 'Start break', 'End break', 'Clock off'];
 

@@ -1,8 +1,7 @@
-import { LOCATION_TIMEOUT_MS, renderSignedInApp } from '../support/testPhone';
-import { advanceTime, pressButton, setTime, setValue } from '../support/actions';
 import { screen } from '@testing-library/react-native';
 
-
+import { advanceTime, pressButton, setTime, setValue } from '../support/actions';
+import { LOCATION_TIMEOUT_MS, renderSignedInApp } from '../support/testPhone';
 
 function buildLastKnownFix(ageMinutes) {
   return {

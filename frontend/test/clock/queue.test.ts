@@ -1,11 +1,24 @@
-import { FakeResponse, buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { POLL_INTERVAL_MS, dropNextResponse, renderSignedInApp, restartApp } from '../support/testPhone';
-import { TUESDAY, renderTuesdayAt } from '../support/timesheetPhone';
-import { advanceTime, flushPendingWork, getButton, pressButton, selectAccountMenuItem, setTime, setValue, submitSignIn } from '../support/actions';
-import { buildShiftOn } from '../support/shifts';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-
+import { buildErrorResponse, FakeResponse } from '../../../dev/fakes/InMemoryServer';
+import {
+  advanceTime,
+  flushPendingWork,
+  getButton,
+  pressButton,
+  selectAccountMenuItem,
+  setTime,
+  setValue,
+  submitSignIn,
+} from '../support/actions';
+import { buildShiftOn } from '../support/shifts';
+import {
+  dropNextResponse,
+  POLL_INTERVAL_MS,
+  renderSignedInApp,
+  restartApp,
+} from '../support/testPhone';
+import { renderTuesdayAt, TUESDAY } from '../support/timesheetPhone';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 

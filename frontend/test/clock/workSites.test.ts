@@ -1,11 +1,19 @@
-import { LOCATION_TIMEOUT_MS, createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
-import { SECOND_WORK_SITE, TEST_WORK_SITE, buildCoordinates } from '@shiftlark/domain/testing/workSites';
-import { advanceTime, openTab, pressButton, setTime, setValue } from '../support/actions';
 import { buildClockEvent } from '@shiftlark/domain/testing/clockEventBuilders';
-import { buildShift } from '../support/shifts';
+import {
+  buildCoordinates,
+  SECOND_WORK_SITE,
+  TEST_WORK_SITE,
+} from '@shiftlark/domain/testing/workSites';
 import { screen } from '@testing-library/react-native';
 
-
+import { advanceTime, openTab, pressButton, setTime, setValue } from '../support/actions';
+import { buildShift } from '../support/shifts';
+import {
+  createSignedInPhone,
+  LOCATION_TIMEOUT_MS,
+  renderApp,
+  restartOffline,
+} from '../support/testPhone';
 
 async function renderRosteredApp(serverEvents = []) {
   const phone = await createSignedInPhone();

@@ -1,13 +1,17 @@
-import { POLL_INTERVAL_MS, createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
-import { advanceTime, pressButton, selectOption, setTime } from '../support/actions';
-import { buildAbsentShift } from '../support/absences';
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { buildShift, buildShiftRequest } from '../support/shifts';
 import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
-
-
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { buildAbsentShift } from '../support/absences';
+import { advanceTime, pressButton, selectOption, setTime } from '../support/actions';
+import { buildShift, buildShiftRequest } from '../support/shifts';
+import {
+  createSignedInPhone,
+  POLL_INTERVAL_MS,
+  renderApp,
+  renderSignedInApp,
+} from '../support/testPhone';
 
 const ABSENT_EMPLOYEE = { id: randomUUID(), firstName: 'Ben', lastName: 'Taufa', phone: null };
 const CANDIDATE = {

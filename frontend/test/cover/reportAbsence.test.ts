@@ -1,11 +1,17 @@
+import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { screen } from '@testing-library/react-native';
+
 import { buildAbsentShift } from '../support/absences';
+import {
+  fillField,
+  pressButton,
+  pressElement,
+  selectOption,
+  setTime,
+  setValue,
+} from '../support/actions';
 import { buildShift, setRoster } from '../support/shifts';
 import { createSignedInPhone, dropNextResponse, renderApp } from '../support/testPhone';
-import { fillField, pressButton, pressElement, selectOption, setTime, setValue } from '../support/actions';
-import { screen } from '@testing-library/react-native';
-import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-
-
 
 /** Starts on Home with `shift`, which is today from 09:00 to 17:00 by default. */
 async function renderHome(shift = buildShift()) {

@@ -1,19 +1,22 @@
-import { buildDetailChange } from '../support/detailChanges';
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { fillField, getButton, pressButton, selectAccountMenuItem, setValue } from '../support/actions';
-import { renderSignedInApp, restartOffline } from '../support/testPhone';
-import { screen } from '@testing-library/react-native';
 import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { screen } from '@testing-library/react-native';
 
-
-
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import {
+  fillField,
+  getButton,
+  pressButton,
+  selectAccountMenuItem,
+  setValue,
+} from '../support/actions';
+import { buildDetailChange } from '../support/detailChanges';
+import { renderSignedInApp, restartOffline } from '../support/testPhone';
 
 const REJECTION = {
   status: 'rejected',
   reason: 'That number is disconnected',
   decidedAt: toTestInstant('08:30'),
 };
-
 
 async function renderMyDetails(detailChanges = [], profileOverrides = {}) {
   const phone = await renderSignedInApp(profileOverrides);

@@ -1,13 +1,27 @@
-import { POLL_INTERVAL_MS, dropNextResponse, renderSignedInApp, restartApp } from '../support/testPhone';
-import { advanceTime, fillField, getButton, openManagerTool, pressButton, selectOption, setValue, toggleCheckbox, waitForCacheWrite } from '../support/actions';
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
 import { randomUUID } from 'node:crypto';
-import { range } from 'es-toolkit/math';
-import { screen } from '@testing-library/react-native';
+
 import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
 
-
-
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import {
+  advanceTime,
+  fillField,
+  getButton,
+  openManagerTool,
+  pressButton,
+  selectOption,
+  setValue,
+  toggleCheckbox,
+  waitForCacheWrite,
+} from '../support/actions';
+import {
+  dropNextResponse,
+  POLL_INTERVAL_MS,
+  renderSignedInApp,
+  restartApp,
+} from '../support/testPhone';
 
 function buildCandidate(firstName, lastName, overrides = {}) {
   const defaults = { externalId: firstName, locations: ['The Wharf'], isActivated: true };
@@ -46,7 +60,6 @@ async function selectAudience(name) {
   await pressButton('Message a group');
   await selectOption(name);
 }
-
 
 async function composeLocationMessage() {
   const phone = await renderManagerApp();

@@ -1,13 +1,22 @@
-import { COLLEAGUE_PROFILE } from '../support/profiles';
-import { POLL_INTERVAL_MS, createSignedInPhone, renderApp } from '../support/testPhone';
-import { TEST_EMPLOYEE_ID, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { addThreadRoutes, buildMessage } from '../support/messageRoutes';
-import { advanceTime, flushPendingWork, getButton, openTab, pressButton, setValue } from '../support/actions';
-import { buildPage } from '../../../dev/fakes/InMemoryServer';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { openOwnThread, renderAppWithMessages, renderOwnThread } from '../support/messagePhone';
 import { randomUUID } from 'node:crypto';
+
+import { TEST_EMPLOYEE_ID, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPage } from '../../../dev/fakes/InMemoryServer';
+import {
+  advanceTime,
+  flushPendingWork,
+  getButton,
+  openTab,
+  pressButton,
+  setValue,
+} from '../support/actions';
+import { openOwnThread, renderAppWithMessages, renderOwnThread } from '../support/messagePhone';
+import { addThreadRoutes, buildMessage } from '../support/messageRoutes';
 import { tapNotification } from '../support/notifications';
+import { COLLEAGUE_PROFILE } from '../support/profiles';
+import { createSignedInPhone, POLL_INTERVAL_MS, renderApp } from '../support/testPhone';
 
 const OWN_THREAD_TARGET = { kind: 'message_thread', threadEmployeeId: TEST_EMPLOYEE_ID };
 
@@ -75,7 +84,9 @@ describe('a message that arrives while the thread is scrolled up', () => {
   }
 
   async function receiveWhileScrolledUp() {
-    const { server, serverMessages } = await renderOwnThread([buildMessage({ readAt: toTestInstant('09:00') })]);
+    const { server, serverMessages } = await renderOwnThread([
+      buildMessage({ readAt: toTestInstant('09:00') }),
+    ]);
     const message = buildMessage({ body: 'Can you start early?' });
     await scrollThread(500);
     serverMessages.unshift(message);
@@ -182,4 +193,3 @@ describe('a thread', () => {
     expect(screen.getByText(/no manager on Shiftlark yet/)).toBeOnTheScreen();
   });
 });
-

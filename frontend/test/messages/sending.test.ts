@@ -1,18 +1,19 @@
-import { Keyboard } from 'react-native';
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { buildPaySlip } from '../support/paySlips';
-import { dropNextResponse, restartApp } from '../support/testPhone';
-import { fillField, getButton, openTab, pressButton, setValue, waitForCacheWrite } from '../support/actions';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import {
+  fillField,
+  getButton,
+  openTab,
+  pressButton,
+  setValue,
+  waitForCacheWrite,
+} from '../support/actions';
 import { openOwnThread, renderAppWithMessages, renderOwnThread } from '../support/messagePhone';
 import { renderPaySlip } from '../support/payPhone';
-
-
-
-
-
-
-
+import { buildPaySlip } from '../support/paySlips';
+import { dropNextResponse, restartApp } from '../support/testPhone';
 
 async function sendMessage(body = 'Running late') {
   await fillField('Message', body);
@@ -210,8 +211,6 @@ describe('the compose box', () => {
   });
 });
 
-
-
 describe('a prefilled compose box', () => {
   async function renderPrefilledThread() {
     await renderPaySlip();
@@ -232,4 +231,3 @@ describe('a prefilled compose box', () => {
     expect(getButton('Send')).toBeEnabled();
   });
 });
-

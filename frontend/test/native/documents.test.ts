@@ -1,15 +1,16 @@
-import { nativeDocuments } from '../../src/services/native/documents';
+import * as MailComposer from 'expo-mail-composer';
 import { printToFileAsync } from 'expo-print';
 
-import * as MailComposer from 'expo-mail-composer';
-
+import { nativeDocuments } from '../../src/services/native/documents';
 
 const NAMED_FILE_URI = 'file:///cache/Print/Pay-slip.pdf';
 
 const { contentsByUri } = jest.requireMock('expo-file-system');
 
 jest.mock('expo-print', () =>
-  jest.requireActual('../support/nativeMocks').createPrintMock(jest.requireMock('expo-file-system')),
+  jest
+    .requireActual('../support/nativeMocks')
+    .createPrintMock(jest.requireMock('expo-file-system')),
 );
 jest.mock('expo-sharing', () => ({}));
 jest.mock('expo-mail-composer', () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
@@ -70,5 +71,4 @@ describe('nativeDocuments', () => {
       attachments: [NAMED_FILE_URI],
     });
   });
-
 });

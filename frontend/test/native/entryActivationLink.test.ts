@@ -1,12 +1,18 @@
-import { DEV_PASSWORD } from '../../../dev/testLogins';
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { createProductionPhone, launchApp, launchSignedInApp, mountRootComponent, openLink } from '../support/productionPhone';
-import { fillField, pressButton } from '../support/actions';
 import { screen } from '@testing-library/react-native';
 
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { DEV_PASSWORD } from '../../../dev/testLogins';
+import { fillField, pressButton } from '../support/actions';
+import {
+  createProductionPhone,
+  launchApp,
+  launchSignedInApp,
+  mountRootComponent,
+  openLink,
+} from '../support/productionPhone';
 
-
-const ACTIVATION_URL = 'shiftlark://activate?businessCode=HARBOUR&username=1002&activationCode=K7MQ-2XWD';
+const ACTIVATION_URL =
+  'shiftlark://activate?businessCode=HARBOUR&username=1002&activationCode=K7MQ-2XWD';
 const EXPECTED_FIELD_VALUES = ['HARBOUR', '1002', 'K7MQ-2XWD'];
 
 function listFieldValues() {
@@ -21,7 +27,9 @@ async function submitPassword() {
 }
 
 describe('an activation link that launches a signed-out app', () => {
-  beforeEach(async () => launchApp({ ...(await createProductionPhone()), launchUrl: ACTIVATION_URL }));
+  beforeEach(async () =>
+    launchApp({ ...(await createProductionPhone()), launchUrl: ACTIVATION_URL }),
+  );
 
   it('fills in the three fields', () => {
     expect(listFieldValues()).toEqual(EXPECTED_FIELD_VALUES);

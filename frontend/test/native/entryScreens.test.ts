@@ -1,11 +1,17 @@
-import { PAY_PERIOD } from '../support/payPhone';
-import { buildPaySlip } from '../support/paySlips';
-import { buildTeamMember } from '../support/teamMembers';
-import { createProductionPhone, launchAndSignIn, launchApp, launchSignedInApp, relaunchApp, setAppState } from '../support/productionPhone';
-import { fillField, openTab, pressButton, selectAccountMenuItem } from '../support/actions';
 import { screen } from '@testing-library/react-native';
 
-
+import { fillField, openTab, pressButton, selectAccountMenuItem } from '../support/actions';
+import { PAY_PERIOD } from '../support/payPhone';
+import { buildPaySlip } from '../support/paySlips';
+import {
+  createProductionPhone,
+  launchAndSignIn,
+  launchApp,
+  launchSignedInApp,
+  relaunchApp,
+  setAppState,
+} from '../support/productionPhone';
+import { buildTeamMember } from '../support/teamMembers';
 
 describe('the privacy policy', () => {
   it('opens from the sign-in screen', async () => {

@@ -1,16 +1,15 @@
-import { AppRegistry, Platform } from 'react-native';
-import { createNotificationDisplay } from '../../src/services/native/notificationDisplay';
-import { defineTask } from 'expo-task-manager';
-import { flushPendingWork, getButton } from '../support/actions';
 import { getApps } from '@react-native-firebase/app';
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
-import { registerTaskAsync } from 'expo-background-task';
 import { render } from '@testing-library/react-native';
-import { startCrashlytics } from '../../src/services/native/crashlytics';
-
+import { registerTaskAsync } from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import * as SplashScreen from 'expo-splash-screen';
+import { defineTask } from 'expo-task-manager';
+import { AppRegistry, Platform } from 'react-native';
 
+import { startCrashlytics } from '../../src/services/native/crashlytics';
+import { createNotificationDisplay } from '../../src/services/native/notificationDisplay';
+import { flushPendingWork, getButton } from '../support/actions';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,16 +1,29 @@
-import { ObservableValue } from '../../src/services/ObservableValue';
-import { POLL_INTERVAL_MS, createSignedInPhone, createTestPhone, renderApp, renderSignedInApp, restartApp } from '../support/testPhone';
-import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
-import { advanceTime, getButton, pressButton, selectAccountMenuItem, setValue, submitSignIn } from '../support/actions';
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { buildNotification, tapNotification } from '../support/notifications';
-import { getSessionManager } from '../../src/services/session/SessionManager';
 import { randomUUID } from 'node:crypto';
-import { runBackgroundSync } from '../../src/services/backgroundSync';
+
+import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
 import { screen } from '@testing-library/react-native';
 
-
-
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { runBackgroundSync } from '../../src/services/backgroundSync';
+import { ObservableValue } from '../../src/services/ObservableValue';
+import { getSessionManager } from '../../src/services/session/SessionManager';
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  selectAccountMenuItem,
+  setValue,
+  submitSignIn,
+} from '../support/actions';
+import { buildNotification, tapNotification } from '../support/notifications';
+import {
+  createSignedInPhone,
+  createTestPhone,
+  POLL_INTERVAL_MS,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+} from '../support/testPhone';
 
 function listShownTitles(phone) {
   return phone.services.notificationDisplay.notifications.get().map(({ title }) => title);
@@ -20,7 +33,6 @@ async function deliverNotification(phone) {
   phone.pendingNotifications.push(buildNotification());
   await advanceTime(POLL_INTERVAL_MS);
 }
-
 
 /** Runs the background task in a new process, which has no screens. */
 function launchInBackground(phone) {

@@ -1,13 +1,31 @@
-import { TEST_DATE, TEST_TIMEZONE, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { buildShiftOn, setRoster } from '../support/shifts';
-import { createSignedInPhone, renderApp, restartApp, restartOffline, signOut } from '../support/testPhone';
-import { pressButton, pressElement, selectAccountMenuItem, selectOption, setTime, setValue, submitSignIn, waitForCacheWrite } from '../support/actions';
-import { runBackgroundSync } from '../../src/services/backgroundSync';
-import { screen } from '@testing-library/react-native';
 import { toWallClock } from '@shiftlark/domain/businessDate';
-
+import {
+  TEST_DATE,
+  TEST_TIMEZONE,
+  toTestInstant,
+} from '@shiftlark/domain/testing/clockEventBuilders';
+import { screen } from '@testing-library/react-native';
 
 import appConfig from '../../app.json';
+import { runBackgroundSync } from '../../src/services/backgroundSync';
+import {
+  pressButton,
+  pressElement,
+  selectAccountMenuItem,
+  selectOption,
+  setTime,
+  setValue,
+  submitSignIn,
+  waitForCacheWrite,
+} from '../support/actions';
+import { buildShiftOn, setRoster } from '../support/shifts';
+import {
+  createSignedInPhone,
+  renderApp,
+  restartApp,
+  restartOffline,
+  signOut,
+} from '../support/testPhone';
 
 const AFTERNOON_SHIFT = buildShiftOn(TEST_DATE, '14:00', '20:00');
 const MOVED_SHIFT = { ...AFTERNOON_SHIFT, start: toTestInstant('16:00') };

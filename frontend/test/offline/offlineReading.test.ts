@@ -1,15 +1,26 @@
-import { COLLEAGUE_PROFILE } from '../support/profiles';
-import { POLL_INTERVAL_MS, createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
-import { addThreadRoutes, buildMessage } from '../support/messageRoutes';
-import { advanceTime, getButton, openTab, pressButton, selectAccountMenuItem, setValue } from '../support/actions';
-import { buildDetailChange } from '../support/detailChanges';
-import { buildLeaveBalance, buildPaySlip } from '../support/paySlips';
-import { buildShiftOn, setRoster } from '../support/shifts';
 import { buildWorkPeriod } from '@shiftlark/domain/testing/clockEventBuilders';
 import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  getButton,
+  openTab,
+  pressButton,
+  selectAccountMenuItem,
+  setValue,
+} from '../support/actions';
+import { buildDetailChange } from '../support/detailChanges';
+import { addThreadRoutes, buildMessage } from '../support/messageRoutes';
 import { tapNotification } from '../support/notifications';
-
-
+import { buildLeaveBalance, buildPaySlip } from '../support/paySlips';
+import { COLLEAGUE_PROFILE } from '../support/profiles';
+import { buildShiftOn, setRoster } from '../support/shifts';
+import {
+  createSignedInPhone,
+  POLL_INTERVAL_MS,
+  renderApp,
+  restartOffline,
+} from '../support/testPhone';
 
 async function renderAppWithPaySlips(paySlips, clockEvents = []) {
   const phone = await createSignedInPhone();

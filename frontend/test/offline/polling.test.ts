@@ -1,11 +1,15 @@
-import { POLL_INTERVAL_MS, dropNextResponse, renderSignedInApp, restartApp } from '../support/testPhone';
+import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
+
 import { advanceTime, openTab, pressButton, waitForCacheWrite } from '../support/actions';
 import { buildPaySlip } from '../support/paySlips';
 import { buildShiftOn, setRoster } from '../support/shifts';
-import { delay } from 'es-toolkit/promise';
-import { screen } from '@testing-library/react-native';
-
-
+import {
+  dropNextResponse,
+  POLL_INTERVAL_MS,
+  renderSignedInApp,
+  restartApp,
+} from '../support/testPhone';
 
 const SHIFT_TIMES = '10:00 am – 4:00 pm';
 

@@ -1,18 +1,19 @@
-import { PAY_PERIOD, renderPaySlip, renderPayTab } from '../support/payPhone';
-import { buildErrorResponse, buildPage } from '../../../dev/fakes/InMemoryServer';
-import { buildLeaveBalance, buildPaySlip } from '../support/paySlips';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushPendingWork, getButton, openTab, pressButton, setValue, waitForCacheWrite } from '../support/actions';
+
+import { buildErrorResponse, buildPage } from '../../../dev/fakes/InMemoryServer';
+import {
+  flushPendingWork,
+  getButton,
+  openTab,
+  pressButton,
+  setValue,
+  waitForCacheWrite,
+} from '../support/actions';
+import { PAY_PERIOD, renderPaySlip, renderPayTab } from '../support/payPhone';
+import { buildLeaveBalance, buildPaySlip } from '../support/paySlips';
 import { renderSignedInApp, resumeApp, signOut } from '../support/testPhone';
 
-
-
 const AMENDMENT = { tax: '260.00', net: '1700.00', amendedAt: '2027-03-04T00:00:00Z' };
-
-
-
-
-
 
 describe('the Pay tab', () => {
   it('shows the empty state without slips', async () => {
@@ -104,7 +105,6 @@ describe('a pay slip', () => {
     expect(screen.getByText('$4,488.00')).toBeVisible();
   });
 
-
   it('opens offline with an amendment that only the list has fetched', async () => {
     const paySlip = buildPaySlip();
     const phone = await renderPaySlip(paySlip);
@@ -131,13 +131,10 @@ describe('a pay slip', () => {
   });
 });
 
-
 describe('sign-out', () => {
   function readStoredText({ services }) {
     return [...services.storage.values.values(), ...services.secureStorage.values.values()].join();
   }
-
-
 
   it('deletes the cached figures', async () => {
     const phone = await renderPaySlip();

@@ -1,7 +1,8 @@
-import { advanceTime, getButton, pressButton } from '../support/actions';
-import { buildPaySlip } from '../support/paySlips';
-import { renderPaySlip } from '../support/payPhone';
 import { screen } from '@testing-library/react-native';
+
+import { advanceTime, getButton, pressButton } from '../support/actions';
+import { renderPaySlip } from '../support/payPhone';
+import { buildPaySlip } from '../support/paySlips';
 import { signOut } from '../support/testPhone';
 
 const PRINT_DURATION_MS = 3000;
@@ -52,7 +53,6 @@ describe('E-mail', () => {
     expect(services.documents.openedSheet.get()).toMatchObject({ kind: 'share' });
   });
 
-
   it('is disabled while the PDF prints', async () => {
     delayPrinting(await renderPaySlip());
 
@@ -93,4 +93,3 @@ describe('sign-out after E-mail', () => {
     expect(phone.services.documents.htmlByFileUri.size).toBe(0);
   });
 });
-

@@ -1,10 +1,9 @@
-import { advanceTime, getButton, pressButton, selectOption, setTime } from '../support/actions';
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { buildLeaveBlock, buildShiftOn, buildShiftRequest, setRoster } from '../support/shifts';
-import { renderRoster } from '../support/rosterPhone';
 import { screen } from '@testing-library/react-native';
 
-
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { advanceTime, getButton, pressButton, selectOption, setTime } from '../support/actions';
+import { renderRoster } from '../support/rosterPhone';
+import { buildLeaveBlock, buildShiftOn, buildShiftRequest, setRoster } from '../support/shifts';
 
 const shift = { ...buildShiftOn('2027-03-11'), employeeId: null, status: 'available' };
 const request = buildShiftRequest(shift);
@@ -15,8 +14,6 @@ async function renderAvailableShifts(roster = {}) {
   await selectOption(/^Available shifts/);
   return phone;
 }
-
-
 
 describe('available shifts', () => {
   it('offers Request again after a withdrawal', async () => {
@@ -108,4 +105,3 @@ describe('available shifts', () => {
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   });
 });
-

@@ -1,14 +1,19 @@
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { buildLeaveBalance } from '../support/paySlips';
-import { buildLeaveBlock, buildLeaveRequest, buildShiftOn } from '../support/shifts';
-import { fillField, getButton, pickValue, pressButton, selectOption, toggleCheckbox } from '../support/actions';
-import { renderRoster } from '../support/rosterPhone';
 import { screen } from '@testing-library/react-native';
 
-
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import {
+  fillField,
+  getButton,
+  pickValue,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+} from '../support/actions';
+import { buildLeaveBalance } from '../support/paySlips';
+import { renderRoster } from '../support/rosterPhone';
+import { buildLeaveBlock, buildLeaveRequest, buildShiftOn } from '../support/shifts';
 
 const REQUEST_ROUTE = 'POST /leave-requests';
-
 
 async function selectWeekdays(...names) {
   await selectOption('Unavailable');

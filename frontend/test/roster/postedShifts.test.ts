@@ -1,7 +1,15 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  fillField,
+  getButton,
+  openManagerTool,
+  pickValue,
+  pressButton,
+  selectOption,
+} from '../support/actions';
 import { buildLeaveBlock, buildShiftOn, buildShiftRequest } from '../support/shifts';
 import { dropNextResponse, renderSignedInApp } from '../support/testPhone';
-import { fillField, getButton, openManagerTool, pickValue, pressButton, selectOption } from '../support/actions';
-import { screen } from '@testing-library/react-native';
 
 const SHIFT = { ...buildShiftOn('2027-03-11'), employeeId: null, status: 'available' };
 
@@ -144,10 +152,9 @@ describe('the location field', () => {
   it('offers a location manager only their own locations', async () => {
     await openPostForm(['Airport', 'Pier Rd']);
 
-      const options = screen.getAllByRole('radio');
-      expect(options).toHaveLength(2);
-      expect(options[0]).toHaveTextContent(/Airport/);
-      expect(options[1]).toHaveTextContent(/Pier Rd/);
+    const options = screen.getAllByRole('radio');
+    expect(options).toHaveLength(2);
+    expect(options[0]).toHaveTextContent(/Airport/);
+    expect(options[1]).toHaveTextContent(/Pier Rd/);
   });
 });
-

@@ -1,10 +1,9 @@
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { buildLeaveBlock } from '../support/shifts';
-import { getButton, pickValue, pressButton, pressElement } from '../support/actions';
-import { renderRoster } from '../support/rosterPhone';
 import { screen } from '@testing-library/react-native';
 
-
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { getButton, pickValue, pressButton, pressElement } from '../support/actions';
+import { renderRoster } from '../support/rosterPhone';
+import { buildLeaveBlock } from '../support/shifts';
 
 const BLOCK = buildLeaveBlock('2027-03-02', {
   kind: 'unavailable',
@@ -41,7 +40,9 @@ describe('a repeating unavailable time', () => {
 
     await pressButton('End unavailable time');
 
-    expect(server.listRequests(ENDING_ROUTE)).toMatchObject([{ body: { availableFrom: '2027-03-11' } }]);
+    expect(server.listRequests(ENDING_ROUTE)).toMatchObject([
+      { body: { availableFrom: '2027-03-11' } },
+    ]);
     expect(listOccurrenceRows()).toHaveLength(1);
   });
 

@@ -1,15 +1,27 @@
-import { DayCard } from '../../src/components/lists/DayCard';
-import { State } from 'react-native-gesture-handler';
 import { act, screen, within } from '@testing-library/react-native';
-import { buildAbsentShift } from '../support/absences';
-import { buildChangedShift, buildLeaveBlock, buildShiftOn, buildShiftRequest, setRoster } from '../support/shifts';
-import { createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { flushPendingWork, getButton, openTab, pickValue, pressButton, setTime } from '../support/actions';
-import { renderRoster } from '../support/rosterPhone';
+
+import { DayCard } from '../../src/components/lists/DayCard';
+import { buildAbsentShift } from '../support/absences';
+import {
+  flushPendingWork,
+  getButton,
+  openTab,
+  pickValue,
+  pressButton,
+  setTime,
+} from '../support/actions';
 import { tapNotification } from '../support/notifications';
-
-
+import { renderRoster } from '../support/rosterPhone';
+import {
+  buildChangedShift,
+  buildLeaveBlock,
+  buildShiftOn,
+  buildShiftRequest,
+  setRoster,
+} from '../support/shifts';
+import { createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
 
 function getDay(date) {
   return within(screen.UNSAFE_getAllByType(DayCard).findLast((card) => card.props.date === date));
@@ -27,7 +39,6 @@ async function swipeWeek(translationX) {
   );
   await flushPendingWork();
 }
-
 
 describe('the week list', () => {
   it('is empty on first use', async () => {

@@ -1,12 +1,24 @@
-import { COLLEAGUE_PATH, renderStaffPage } from '../support/staffPhone';
-import { FakeResponse, buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { POLL_INTERVAL_MS, renderSignedInApp, renderSignedOutApp, restartOffline, resumeApp } from '../support/testPhone';
-import { advanceTime, getButton, pressButton, selectAccountMenuItem, setTime, setValue, submitSignIn, waitForCacheWrite } from '../support/actions';
 import { screen } from '@testing-library/react-native';
 
-
-
-
+import { buildErrorResponse, FakeResponse } from '../../../dev/fakes/InMemoryServer';
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  selectAccountMenuItem,
+  setTime,
+  setValue,
+  submitSignIn,
+  waitForCacheWrite,
+} from '../support/actions';
+import { COLLEAGUE_PATH, renderStaffPage } from '../support/staffPhone';
+import {
+  POLL_INTERVAL_MS,
+  renderSignedInApp,
+  renderSignedOutApp,
+  restartOffline,
+  resumeApp,
+} from '../support/testPhone';
 
 async function signOutEverywhere() {
   await selectAccountMenuItem('Settings');
@@ -42,7 +54,6 @@ describe('the staff page', () => {
       return new FakeResponse(204);
     });
   }
-
 
   it('signs an employee out everywhere', async () => {
     const { server } = await renderStaffPage();
@@ -88,7 +99,6 @@ describe('a suspended employee', () => {
 
     expect(screen.getByText(/Your access has been suspended/)).toBeOnTheScreen();
   });
-
 });
 
 describe('a manager whose employment ends', () => {
@@ -139,4 +149,3 @@ describe('a manager whose scope no longer includes an employee', () => {
     expect(screen.queryByText('View timesheets')).toBeNull();
   });
 });
-

@@ -1,16 +1,33 @@
-import { DEV_PASSWORD } from '../../../dev/testLogins';
-import { FakeResponse } from '../../../dev/fakes/InMemoryServer';
-import { SessionStorage } from '../../src/services/session/SessionStorage';
-import { advanceTime, fillField, flushPendingWork, getButton, pressButton, selectAccountMenuItem, setTime, setValue, submitSignIn, waitForCacheWrite } from '../support/actions';
-import { createSignedInPhone, createTestPhone, dropNextResponse, renderApp, renderSignedInApp, renderSignedOutApp, restartApp } from '../support/testPhone';
-import { delay } from 'es-toolkit/promise';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { inspect } from 'node:util';
+
+import { fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
+
+import { FakeResponse } from '../../../dev/fakes/InMemoryServer';
+import { DEV_PASSWORD } from '../../../dev/testLogins';
 import { runBackgroundSync } from '../../src/services/backgroundSync';
-
-
-
-
+import { SessionStorage } from '../../src/services/session/SessionStorage';
+import {
+  advanceTime,
+  fillField,
+  flushPendingWork,
+  getButton,
+  pressButton,
+  selectAccountMenuItem,
+  setTime,
+  setValue,
+  submitSignIn,
+  waitForCacheWrite,
+} from '../support/actions';
+import {
+  createSignedInPhone,
+  createTestPhone,
+  dropNextResponse,
+  renderApp,
+  renderSignedInApp,
+  renderSignedOutApp,
+  restartApp,
+} from '../support/testPhone';
 
 describe('sign-in', () => {
   it('opens Home', async () => {
@@ -61,7 +78,6 @@ describe('sign-in', () => {
     expect(server.listRequests('POST /auth/sign-in')).toHaveLength(2);
     expect(await services.secureStorage.getItem('token')).toBe(firstToken);
   });
-
 });
 
 describe('activation', () => {
@@ -126,7 +142,6 @@ describe('a session', () => {
 
     expect(screen.getByText('On shift')).toBeOnTheScreen();
   });
-
 
   it('gives concurrent callers the same new device id', async () => {
     const storage = new SessionStorage((await createTestPhone()).services);

@@ -1,11 +1,24 @@
-import { Platform } from 'react-native';
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { createSignedInPhone, dropNextResponse, renderApp, renderSignedInApp } from '../support/testPhone';
-import { fillField, flushPendingWork, getButton, pressButton, pressElement, selectAccountMenuItem, setTime, setValue } from '../support/actions';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
 import { issueFakeToken } from '../../../dev/fakes/inMemoryAccountRoutes';
-
-
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import {
+  fillField,
+  flushPendingWork,
+  getButton,
+  pressButton,
+  pressElement,
+  selectAccountMenuItem,
+  setTime,
+  setValue,
+} from '../support/actions';
+import {
+  createSignedInPhone,
+  dropNextResponse,
+  renderApp,
+  renderSignedInApp,
+} from '../support/testPhone';
 
 // Testing Library's toBeChecked does not recognize Android's native switch.
 const SWITCH_VALUE_PROP = Platform.select({ android: 'on', ios: 'value' });

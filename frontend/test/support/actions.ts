@@ -1,8 +1,7 @@
-import { DEV_PASSWORD } from '../../../dev/testLogins';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-
+import { DEV_PASSWORD } from '../../../dev/testLogins';
 
 /** The longest chain of renders that start further work: session, cache, queries, dependent queries. */
 const RENDER_PASS_COUNT = 5;

@@ -1,5 +1,6 @@
-import { TEST_EMPLOYEE_ID, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 import { randomUUID } from 'node:crypto';
+
+import { TEST_EMPLOYEE_ID, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
 
 export function buildDetailChange(overrides = {}) {
   return {
@@ -14,4 +15,3 @@ export function buildDetailChange(overrides = {}) {
     ...overrides,
   };
 }
-

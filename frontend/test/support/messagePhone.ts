@@ -1,6 +1,6 @@
+import { openTab, pressButton } from './actions';
 import { addMessageRoutes } from './messageRoutes';
 import { createSignedInPhone, renderApp } from './testPhone';
-import { openTab, pressButton } from './actions';
 
 export async function openOwnThread() {
   await openTab('Messages');
@@ -19,4 +19,3 @@ export async function renderOwnThread(serverMessages = []) {
   await openOwnThread();
   return phone;
 }
-

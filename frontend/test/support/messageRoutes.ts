@@ -1,11 +1,10 @@
-import { TEST_BUSINESS_ID } from './profiles';
-import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
-import { buildPage } from '../../../dev/fakes/InMemoryServer';
-import { messageInputSchema } from '@shiftlark/domain/schemas/message';
 import { randomUUID } from 'node:crypto';
 
+import { messageInputSchema } from '@shiftlark/domain/schemas/message';
+import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
 
-
+import { buildPage } from '../../../dev/fakes/InMemoryServer';
+import { TEST_BUSINESS_ID } from './profiles';
 
 const MANAGER_ID = randomUUID();
 

@@ -1,6 +1,6 @@
-import { createFakeSqlConnection } from '../../../dev/fakes/fakeSqlConnection';
 import { randomUUID } from 'node:crypto';
 
+import { createFakeSqlConnection } from '../../../dev/fakes/fakeSqlConnection';
 
 // Each mock follows its library's native source, and keeps its state in public fields.
 

@@ -1,9 +1,9 @@
-import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
-import { act } from '@testing-library/react-native';
-import { flushPendingWork } from './actions';
 import { randomUUID } from 'node:crypto';
 
+import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
+import { act } from '@testing-library/react-native';
 
+import { flushPendingWork } from './actions';
 
 export function buildNotification(overrides = {}) {
   return {

@@ -1,6 +1,6 @@
+import { openTab, pressButton } from './actions';
 import { buildPaySlip } from './paySlips';
 import { createSignedInPhone, renderApp } from './testPhone';
-import { openTab, pressButton } from './actions';
 
 export const PAY_PERIOD = /15 – 28 February/;
 
@@ -17,4 +17,3 @@ export async function renderPaySlip(paySlip?, profileOverrides?) {
   await pressButton(PAY_PERIOD);
   return phone;
 }
-

@@ -1,8 +1,7 @@
-import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
-import { paySlipSchema } from '@shiftlark/domain/schemas/paySlip';
 import { randomUUID } from 'node:crypto';
 
-
+import { paySlipSchema } from '@shiftlark/domain/schemas/paySlip';
+import { TEST_EMPLOYEE_ID } from '@shiftlark/domain/testing/clockEventBuilders';
 
 /** The schema fills in the optional fields of each line. */
 export function buildPaySlip(overrides = {}) {

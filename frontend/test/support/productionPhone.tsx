@@ -1,15 +1,23 @@
-import { FakeStorage } from '../../../dev/fakes/FakeStorage';
-import { Platform } from 'react-native';
-import { act, render } from '@testing-library/react-native';
-import { createFileSystemMock, createLocationMock, createNetInfoMock, createNotificationsMock, createPrintMock, createSecureStoreMock, createSharingMock, createSqliteMock } from './nativeMocks';
-import { createMapsMock } from './mapsMock';
-import { createTestServer, killApp } from './testPhone';
-import { flushPendingWork, submitSignIn } from './actions';
 import { randomUUID } from 'node:crypto';
 
-
+import { act, render } from '@testing-library/react-native';
 import React from 'react';
+import { Platform } from 'react-native';
 
+import { FakeStorage } from '../../../dev/fakes/FakeStorage';
+import { flushPendingWork, submitSignIn } from './actions';
+import { createMapsMock } from './mapsMock';
+import {
+  createFileSystemMock,
+  createLocationMock,
+  createNetInfoMock,
+  createNotificationsMock,
+  createPrintMock,
+  createSecureStoreMock,
+  createSharingMock,
+  createSqliteMock,
+} from './nativeMocks';
+import { createTestServer, killApp } from './testPhone';
 
 const ANDROID_14_API_LEVEL = 34;
 const platform = Platform.OS;

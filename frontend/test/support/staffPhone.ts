@@ -1,7 +1,8 @@
-import { COLLEAGUE_PROFILE } from './profiles';
-import { buildPage } from '../../../dev/fakes/InMemoryServer';
 import { matchesStaffSearch } from '@shiftlark/domain/staffSearch';
+
+import { buildPage } from '../../../dev/fakes/InMemoryServer';
 import { openManagerTool, pressButton } from './actions';
+import { COLLEAGUE_PROFILE } from './profiles';
 import { renderSignedInApp } from './testPhone';
 
 export const COLLEAGUE_PATH = `/staff/${COLLEAGUE_PROFILE.id}`;

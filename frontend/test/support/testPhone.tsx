@@ -1,31 +1,30 @@
-import { App } from '../../src/App';
-import { COLLEAGUE_PROFILE, buildProfile } from './profiles';
-import { DEV_PASSWORD } from '../../../dev/testLogins';
+import { randomUUID } from 'node:crypto';
+
+import { act, render, screen } from '@testing-library/react-native';
+
 import { FakeCrashReporter } from '../../../dev/fakes/FakeCrashReporter';
 import { FakeDateTimePicker } from '../../../dev/fakes/FakeDateTimePicker';
 import { FakeDevice } from '../../../dev/fakes/FakeDevice';
 import { FakeDocuments } from '../../../dev/fakes/FakeDocuments';
 import { FakeLocation } from '../../../dev/fakes/FakeLocation';
+import { createFakeNetwork } from '../../../dev/fakes/fakeNetwork';
 import { FakeNotificationDisplay } from '../../../dev/fakes/FakeNotificationDisplay';
 import { FakePinMap } from '../../../dev/fakes/FakePinMap';
+import { createFakeSqlConnection } from '../../../dev/fakes/fakeSqlConnection';
 import { FakeStorage } from '../../../dev/fakes/FakeStorage';
-import { InMemoryServer } from '../../../dev/fakes/InMemoryServer';
-import { ObservableValue } from '../../src/services/ObservableValue';
-import { PollingPushChannel } from '../../src/services/notifications/PollingPushChannel';
-import { act, render, screen } from '@testing-library/react-native';
 import { addAccountRoutes } from '../../../dev/fakes/inMemoryAccountRoutes';
 import { addClockRoutes } from '../../../dev/fakes/inMemoryClockRoutes';
 import { addNotificationRoutes } from '../../../dev/fakes/inMemoryNotificationRoutes';
+import { InMemoryServer } from '../../../dev/fakes/InMemoryServer';
 import { addTeamRoutes } from '../../../dev/fakes/inMemoryTeamRoutes';
 import { addUpdateRoutes } from '../../../dev/fakes/inMemoryUpdateRoutes';
-import { createFakeNetwork } from '../../../dev/fakes/fakeNetwork';
-import { createFakeSqlConnection } from '../../../dev/fakes/fakeSqlConnection';
-import { flushPendingWork, setValue, waitForCacheWrite } from './actions';
+import { DEV_PASSWORD } from '../../../dev/testLogins';
+import { App } from '../../src/App';
+import { PollingPushChannel } from '../../src/services/notifications/PollingPushChannel';
+import { ObservableValue } from '../../src/services/ObservableValue';
 import { getSessionManager } from '../../src/services/session/SessionManager';
-import { randomUUID } from 'node:crypto';
-
-
-
+import { flushPendingWork, setValue, waitForCacheWrite } from './actions';
+import { buildProfile, COLLEAGUE_PROFILE } from './profiles';
 
 export const POLL_INTERVAL_MS = 10_000;
 export const LOCATION_TIMEOUT_MS = 10_000;
@@ -139,4 +138,3 @@ export async function renderSignedOutApp() {
   await renderApp(phone);
   return phone;
 }
-

@@ -1,8 +1,9 @@
-import { addCorrectionRoutes } from './correctionRoutes';
 import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { createSignedInPhone, renderApp } from './testPhone';
+
 import { openTab, pressButton } from './actions';
+import { addCorrectionRoutes } from './correctionRoutes';
 import { setRoster } from './shifts';
+import { createSignedInPhone, renderApp } from './testPhone';
 
 export const MONDAY = '2027-03-08';
 export const TUESDAY = '2027-03-09';
@@ -41,4 +42,3 @@ export async function submitWithoutBreak() {
   await pressButton(/I worked through my break/);
   await pressButton('Send to manager');
 }
-

@@ -1,6 +1,7 @@
-import { createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
-import { getButton } from '../support/actions';
 import { screen } from '@testing-library/react-native';
+
+import { getButton } from '../support/actions';
+import { createSignedInPhone, renderApp, renderSignedInApp } from '../support/testPhone';
 
 describe('the Team card', () => {
   it('is hidden from an employee', async () => {
@@ -46,4 +47,3 @@ describe('the file problems banner', () => {
     expect(phone.server.listRequests('GET /file-problems')).toEqual([]);
   });
 });
-

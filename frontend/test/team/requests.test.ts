@@ -1,10 +1,9 @@
-import { advanceTime, fillField, getButton, pressButton } from '../support/actions';
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { buildLeaveRequest, buildShiftOn, buildShiftRequest } from '../support/shifts';
-import { createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
 import { screen } from '@testing-library/react-native';
 
-
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { advanceTime, fillField, getButton, pressButton } from '../support/actions';
+import { buildLeaveRequest, buildShiftOn, buildShiftRequest } from '../support/shifts';
+import { createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
 
 const REQUESTER = { firstName: 'Tom', lastName: 'Okafor' };
 const SHIFT = { ...buildShiftOn('2027-03-11'), employeeId: null, status: 'requested' };
@@ -132,7 +131,10 @@ describe('Requests', () => {
   });
 
   it('marks a leave request as waiting for the office', async () => {
-    const leaveRequest = buildLeaveRequest('2027-03-30', { employee: REQUESTER, clashingShiftCount: 0 });
+    const leaveRequest = buildLeaveRequest('2027-03-30', {
+      employee: REQUESTER,
+      clashingShiftCount: 0,
+    });
 
     await openRequests({ leaveRequests: [leaveRequest] });
 

@@ -1,9 +1,18 @@
-import { COLLEAGUE_PATH, renderStaffList, renderStaffPage } from '../support/staffPhone';
-import { COLLEAGUE_PROFILE, buildProfile } from '../support/profiles';
-import { advanceTime, fillField, getButton, pressButton, setValue, waitForCacheWrite } from '../support/actions';
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+
 import { toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  fillField,
+  getButton,
+  pressButton,
+  setValue,
+  waitForCacheWrite,
+} from '../support/actions';
+import { buildProfile, COLLEAGUE_PROFILE } from '../support/profiles';
+import { COLLEAGUE_PATH, renderStaffList, renderStaffPage } from '../support/staffPhone';
 
 const STAFF = [
   buildProfile({ id: randomUUID(), firstName: 'Grace', lastName: 'Chen', role: 'manager' }),
@@ -137,4 +146,3 @@ describe('the activation card on the staff page', () => {
     expect(screen.queryByText('Issue activation code')).toBeNull();
   });
 });
-

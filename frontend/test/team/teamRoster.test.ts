@@ -1,15 +1,27 @@
-import { COLLEAGUE_PROFILE } from '../support/profiles';
-import { Dimensions, View } from 'react-native';
-import { POLL_INTERVAL_MS, createSignedInPhone, renderApp, restartOffline } from '../support/testPhone';
-import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
-import { advanceTime, getButton, openManagerTool, pickValue, pressButton, pressElement, selectOption } from '../support/actions';
-import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { randomUUID } from 'node:crypto';
-import { range } from 'es-toolkit/math';
+
+import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
+import { Dimensions, View } from 'react-native';
 
-
-
+import {
+  advanceTime,
+  getButton,
+  openManagerTool,
+  pickValue,
+  pressButton,
+  pressElement,
+  selectOption,
+} from '../support/actions';
+import { COLLEAGUE_PROFILE } from '../support/profiles';
+import {
+  createSignedInPhone,
+  POLL_INTERVAL_MS,
+  renderApp,
+  restartOffline,
+} from '../support/testPhone';
 
 const ANNUAL_LEAVE = {
   kind: 'leave',
@@ -58,7 +70,6 @@ async function openRoster(members, uncoveredShifts?) {
   return phone;
 }
 
-
 it.each(['Day', 'Week'])('marks a shift after employmentEndDate in the %s view', async (view) => {
   await openRoster([buildRosterMember({ employmentEndDate: '2027-03-07' })]);
 
@@ -69,7 +80,10 @@ it.each(['Day', 'Week'])('marks a shift after employmentEndDate in the %s view',
 
 describe("Team roster's day", () => {
   it.each([
-    ['Until 6:00 am', { shifts: [buildRosterShift(buildInterval('22:00', '06:00', '2027-03-07'))] }],
+    [
+      'Until 6:00 am',
+      { shifts: [buildRosterShift(buildInterval('22:00', '06:00', '2027-03-07'))] },
+    ],
     [
       'Shift 2 of 2 this day',
       { shifts: [buildRosterShift(), buildRosterShift(buildInterval('18:00', '21:00'))] },
@@ -135,7 +149,9 @@ describe("Team roster's week", () => {
   });
 
   it('shows an overnight shift once, with the weekday of its end', async () => {
-    await openRoster([buildRosterMember({ shifts: [buildRosterShift(buildInterval('22:30', '06:00'))] })]);
+    await openRoster([
+      buildRosterMember({ shifts: [buildRosterShift(buildInterval('22:30', '06:00'))] }),
+    ]);
 
     await selectOption('Week');
 

@@ -1,14 +1,29 @@
-import { DeviceEventEmitter } from 'react-native';
-import { TEST_EMPLOYEE_ID, buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { act, screen } from '@testing-library/react-native';
-import { advanceTime, fillField, getButton, pressButton, setTime, setValue, toggleCheckbox } from '../support/actions';
+import {
+  buildWorkPeriod,
+  TEST_EMPLOYEE_ID,
+  toTestInstant,
+} from '@shiftlark/domain/testing/clockEventBuilders';
 import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+
 import { buildPage } from '../../../dev/fakes/InMemoryServer';
+import {
+  advanceTime,
+  fillField,
+  getButton,
+  pressButton,
+  setTime,
+  setValue,
+  toggleCheckbox,
+} from '../support/actions';
 import { buildTeamMember } from '../support/teamMembers';
-import { createSignedInPhone, renderApp, renderSignedInApp, restartOffline } from '../support/testPhone';
-
-
-
+import {
+  createSignedInPhone,
+  renderApp,
+  renderSignedInApp,
+  restartOffline,
+} from '../support/testPhone';
 
 const OVERNIGHT_MEMBER = buildTeamMember('Luca', 'Ferraro', {
   start: toTestInstant('22:00', '2027-03-07'),
@@ -38,12 +53,9 @@ async function reopenTeamTodayOffline(phone) {
   await pressButton('Team today');
 }
 
-
-
 function listPinNames() {
   return screen.queryAllByLabelText(/^Clocked on: /).map((pin) => pin.props.accessibilityLabel);
 }
-
 
 describe('Team today', () => {
   it('shows a rostered employee with no events as not clocked on', async () => {
@@ -197,7 +209,9 @@ describe('Team today', () => {
   it('sorts the members of all pages by state, then name', async () => {
     const phone = await renderSignedInApp({ role: 'manager' });
     phone.server.setHandler('GET /team/today', ({ query }) =>
-      query.cursor ? buildPage(TEAM.slice(0, 2)) : { items: [OVERNIGHT_MEMBER], nextCursor: 'page-2' },
+      query.cursor
+        ? buildPage(TEAM.slice(0, 2))
+        : { items: [OVERNIGHT_MEMBER], nextCursor: 'page-2' },
     );
 
     await pressButton('Team today');
@@ -219,4 +233,3 @@ describe('Team today', () => {
     expect(screen.getByText('Nobody on today')).toBeOnTheScreen();
   });
 });
-

@@ -1,9 +1,16 @@
-import { MONDAY, TUESDAY, renderCorrectionForm, renderTuesdayAt, submitWithoutBreak } from '../support/timesheetPhone';
-import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { buildWorkPeriod } from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
+import { screen } from '@testing-library/react-native';
+
 import { fillField, openTab, pickValue, pressButton, submitPicker } from '../support/actions';
 import { restartApp } from '../support/testPhone';
-import { screen } from '@testing-library/react-native';
+import {
+  MONDAY,
+  renderCorrectionForm,
+  renderTuesdayAt,
+  submitWithoutBreak,
+  TUESDAY,
+} from '../support/timesheetPhone';
 
 async function addMissingDay(date) {
   await openTab('Timesheets');
@@ -72,7 +79,7 @@ describe('the correction form', () => {
   });
 
   it('corrects the start of an open work period, which stays open', async () => {
-    const events = buildWorkPeriod({ date: TUESDAY, start: '08:30', });
+    const events = buildWorkPeriod({ date: TUESDAY, start: '08:30' });
     const { corrections, serverClockEvents } = await renderTuesdayAt('09:00', { events });
     await openTab('Timesheets');
     await pressButton(/In progress/);
@@ -188,4 +195,3 @@ describe('a rejected event', () => {
     expect(screen.queryByText('A clock time was not counted')).not.toBeOnTheScreen();
   });
 });
-

@@ -1,9 +1,14 @@
-import { advanceTime, pressButton, setValue, waitForCacheWrite } from '../support/actions';
-import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { delay } from 'es-toolkit/promise';
-import { dropNextResponse, restartApp } from '../support/testPhone';
-import { openMondayTimesheet, renderCorrectionForm, submitWithoutBreak } from '../support/timesheetPhone';
 import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
+
+import { buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
+import { advanceTime, pressButton, setValue, waitForCacheWrite } from '../support/actions';
+import { dropNextResponse, restartApp } from '../support/testPhone';
+import {
+  openMondayTimesheet,
+  renderCorrectionForm,
+  submitWithoutBreak,
+} from '../support/timesheetPhone';
 
 const CORRECTION_ROUTE = 'POST /timesheet-corrections';
 
@@ -112,9 +117,7 @@ describe('a withdrawal', () => {
   it('reports a failure offline when a response was lost before a restart', async () => {
     const phone = await renderCorrectionForm();
     await waitForCacheWrite();
-    phone.server.setHandler('GET /timesheet-records', () =>
-      buildErrorResponse(503, 'unavailable'),
-    );
+    phone.server.setHandler('GET /timesheet-records', () => buildErrorResponse(503, 'unavailable'));
     dropNextResponse(phone.server, CORRECTION_ROUTE);
     await submitWithoutBreak();
     await setValue(phone.services.isOnline, false);
@@ -126,4 +129,3 @@ describe('a withdrawal', () => {
     expect(screen.getByTestId('toast')).toHaveTextContent(/Can’t reach Shiftlark/);
   });
 });
-

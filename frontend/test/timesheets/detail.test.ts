@@ -1,13 +1,25 @@
-import { COLLEAGUE_PROFILE } from '../support/profiles';
-import { FakeResponse, buildErrorResponse } from '../../../dev/fakes/InMemoryServer';
-import { TEST_DATE, buildWorkPeriod } from '@shiftlark/domain/testing/clockEventBuilders';
+import { buildWorkPeriod, TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
 import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
-import { buildShift } from '../support/shifts';
-import { createSignedInPhone, dropNextResponse, renderApp, renderSignedInApp } from '../support/testPhone';
-import { fillField, getButton, openManagerTool, openTab, pressButton, setTime, setValue } from '../support/actions';
 import { screen } from '@testing-library/react-native';
 
-
+import { buildErrorResponse, FakeResponse } from '../../../dev/fakes/InMemoryServer';
+import {
+  fillField,
+  getButton,
+  openManagerTool,
+  openTab,
+  pressButton,
+  setTime,
+  setValue,
+} from '../support/actions';
+import { COLLEAGUE_PROFILE } from '../support/profiles';
+import { buildShift } from '../support/shifts';
+import {
+  createSignedInPhone,
+  dropNextResponse,
+  renderApp,
+  renderSignedInApp,
+} from '../support/testPhone';
 
 const MORNING = { start: '04:00', end: '08:00' };
 

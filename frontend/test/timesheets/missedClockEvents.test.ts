@@ -1,9 +1,10 @@
-import { MONDAY, TUESDAY, renderTuesdayAt } from '../support/timesheetPhone';
-import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
-import { buildShiftOn } from '../support/shifts';
 import { buildWorkPeriod, toTestInstant } from '@shiftlark/domain/testing/clockEventBuilders';
-import { fillField, getButton, openTab, pressButton, setTime } from '../support/actions';
+import { buildCorrection, buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { screen } from '@testing-library/react-native';
+
+import { fillField, getButton, openTab, pressButton, setTime } from '../support/actions';
+import { buildShiftOn } from '../support/shifts';
+import { MONDAY, renderTuesdayAt, TUESDAY } from '../support/timesheetPhone';
 
 async function enterRealTimes() {
   await pressButton('Enter the real times');
@@ -28,7 +29,6 @@ describe('the prompt for a missed clock event', () => {
 
     expect(screen.queryByText('Did you forget to clock off?')).not.toBeOnTheScreen();
   });
-
 
   it('does not show before the end of the last consecutive shift', async () => {
     await renderTuesdayAt('16:00', {
@@ -119,4 +119,3 @@ describe('a timesheet', () => {
     expect(screen.getByText('Needs a finish time')).toBeOnTheScreen();
   });
 });
-

@@ -1,12 +1,23 @@
-import { MONDAY, renderTuesdayAt } from '../support/timesheetPhone';
-import { advanceTime, openTab, pressButton, setTime, setValue, waitForCacheWrite } from '../support/actions';
-import { buildShiftOn } from '../support/shifts';
-import { buildWorkPeriod } from '@shiftlark/domain/testing/clockEventBuilders';
-import { createSignedInPhone, renderApp, renderSignedInApp, restartApp } from '../support/testPhone';
 import { listDates } from '@shiftlark/domain/businessDate';
+import { buildWorkPeriod } from '@shiftlark/domain/testing/clockEventBuilders';
 import { screen } from '@testing-library/react-native';
 
-
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  setTime,
+  setValue,
+  waitForCacheWrite,
+} from '../support/actions';
+import { buildShiftOn } from '../support/shifts';
+import {
+  createSignedInPhone,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+} from '../support/testPhone';
+import { MONDAY, renderTuesdayAt } from '../support/timesheetPhone';
 
 describe('the Timesheets tab', () => {
   it('is empty on first use', async () => {
@@ -73,7 +84,9 @@ describe('the Timesheets tab', () => {
 
   it('lists a day as not clocked if only one of its two shifts has an absence', async () => {
     const absentShift = { ...buildShiftOn(MONDAY, '07:00', '11:00'), isAbsent: true };
-    await renderTuesdayAt('09:00', { shifts: [absentShift, buildShiftOn(MONDAY, '16:00', '20:00')] });
+    await renderTuesdayAt('09:00', {
+      shifts: [absentShift, buildShiftOn(MONDAY, '16:00', '20:00')],
+    });
 
     await openTab('Timesheets');
 

@@ -19,7 +19,14 @@ import {
   readPayRulesForm,
 } from '../forms/payRulesForm';
 import { categorizeSampleShift, getSampleValues } from '../forms/sampleShiftForm';
-import { INVALID_FIELDS_MESSAGE, type OfficeContext, type OfficeEnv, readForm, redirectTo, sendPage } from '../http';
+import {
+  INVALID_FIELDS_MESSAGE,
+  type OfficeContext,
+  type OfficeEnv,
+  readForm,
+  redirectTo,
+  sendPage,
+} from '../http';
 import {
   getGroupPath,
   type PayRulesView,

@@ -28,7 +28,10 @@ export function addDraft(draftsById: Map<string, Draft>, fields: DraftFields): D
 }
 
 /** Removes a sent draft with its other versions, so that an outdated one cannot follow it. */
-export function removeDraftVersions(draftsById: Map<string, Draft>, { id, name, kind }: Draft): void {
+export function removeDraftVersions(
+  draftsById: Map<string, Draft>,
+  { id, name, kind }: Draft,
+): void {
   draftsById.delete(id);
   if (name === PASTED_FILE_NAME) return;
   for (const draft of draftsById.values()) {

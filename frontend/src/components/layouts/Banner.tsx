@@ -44,7 +44,9 @@ export function Banner({ tone, icon, title, message, action, chip }: BannerProps
             {message}
           </Text>
         </View>
-        {trailing ? <View style={[styles.trailing, action && styles.action]}>{trailing}</View> : null}
+        {trailing ? (
+          <View style={[styles.trailing, action && styles.action]}>{trailing}</View>
+        ) : null}
       </View>
     </Row>
   );

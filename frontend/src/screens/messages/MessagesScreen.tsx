@@ -51,18 +51,20 @@ export function MessagesScreen(): ReactNode {
       getKey={(thread) => thread.employee.id}
       renderItem={(thread) => <ThreadCard thread={thread} />}
       header={
-        (isManager || failedMessages.length > 0) && <>
-          <UnsentMessagesBanner messages={failedMessages} />
-          {isManager && (
-            <RowGroup>
-              <DetailRow
-                icon="bullhorn-outline"
-                title="Group messages"
-                onPress={() => navigation.navigate('GroupMessages')}
-              />
-            </RowGroup>
-          )}
-        </>
+        (isManager || failedMessages.length > 0) && (
+          <>
+            <UnsentMessagesBanner messages={failedMessages} />
+            {isManager && (
+              <RowGroup>
+                <DetailRow
+                  icon="bullhorn-outline"
+                  title="Group messages"
+                  onPress={() => navigation.navigate('GroupMessages')}
+                />
+              </RowGroup>
+            )}
+          </>
+        )
       }
       emptyState={
         <EmptyState

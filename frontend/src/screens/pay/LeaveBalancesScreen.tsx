@@ -25,7 +25,9 @@ function LeaveBalanceCard({ balance }: { balance: LeaveBalance }): ReactNode {
       <Row gap={spacing.md}>
         <View style={{ flex: 1 }}>
           <Text variant="bodyMedium">{type}</Text>
-          <Text variant="headlineSmall" maxFontSizeMultiplier={1.6}>{formatHours(hours)}</Text>
+          <Text variant="headlineSmall" maxFontSizeMultiplier={1.6}>
+            {formatHours(hours)}
+          </Text>
           <Caption>As of {formatDate(asOf, 'dayMonthYear')}</Caption>
         </View>
         {!isLargeText && <IconCircle icon="calendar-clock-outline" tone="leave" size={44} />}

@@ -44,8 +44,7 @@ function renderField(
     <label for="${id}">${label}</label>
     ${renderControl(attributes, form.values[name] ?? '')}
     <div id="${id}-help">
-      ${renderFieldError(error)}
-      ${hint && html`<p class="hint">${hint}</p>`}
+      ${renderFieldError(error)} ${hint && html`<p class="hint">${hint}</p>`}
     </div>
   </div>`;
 }

@@ -55,7 +55,8 @@ export function renderFilesPage({ inboxDirectory, unresolvedFiles, drafts }: Fil
       renderDropZone(),
       renderKinds(),
       html`<p class="hint">
-        Office also sends files that your program saves in ${inboxDirectory}, if each name starts like its blank file’s, such as roster-march.csv.
+        Office also sends files that your program saves in ${inboxDirectory}, if each name starts
+        like its blank file’s, such as roster-march.csv.
       </p>`,
     ],
   };

@@ -50,7 +50,9 @@ function renderErrorBanner(fileErrors: Diagnostic[], rowErrorCount: number): Htm
   const lines = fileErrors.map(({ cell, message }) => describeDiagnostic({ cell, message }));
   if (fileErrors.some((error) => error.settingAdvice)) lines.push(COLUMNS_ADVICE);
   if (rowErrorCount > 0)
-    lines.push('Fix the rows below in your program or spreadsheet, then drop the file on this page.');
+    lines.push(
+      'Fix the rows below in your program or spreadsheet, then drop the file on this page.',
+    );
   return renderBanner({ tone: 'error', title: 'This file cannot be sent yet', lines });
 }
 

@@ -35,9 +35,7 @@ const FIRST_DOWNLOAD_NOTICE: Notice = {
 const COPY_NOTICE: Notice = {
   tone: 'warning',
   title: 'A download from here is a copy',
-  lines: [
-    'If your payroll program already has these hours, importing the copy pays them twice.',
-  ],
+  lines: ['If your payroll program already has these hours, importing the copy pays them twice.'],
 };
 
 interface ExportView {

@@ -100,7 +100,9 @@ function renderNoHours({ period, summaries }: PayDayView): Html {
     {
       icon: 'payDay',
       title: summary ? 'This period has been exported' : 'No new hours in this period',
-      text: summary ? 'Any late or corrected hours will appear here.' : 'Hours appear here once staff clock off. For another period, use the arrows above.',
+      text: summary
+        ? 'Any late or corrected hours will appear here.'
+        : 'Hours appear here once staff clock off. For another period, use the arrows above.',
     },
     summary &&
       renderLinkButton(`/pay-day/exports/${summary.id}`, {

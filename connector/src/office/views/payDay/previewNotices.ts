@@ -66,13 +66,14 @@ export function renderPreviewNotices({ preview, period, today }: PreviewView): C
         lines: ['If you export now, the rest of its hours come in a second file.'],
       },
     // The hours of an unknown pay group count as an adjustment until that problem is fixed.
-    problems.length === 0 && adjustments.length > 0 && {
-      tone: 'info',
-      title: `The total includes ${adjustmentHours} hours in ${formatCount(adjustments.length, 'adjustment')}`,
-      lines: [
-        'The table and the file leave adjustments out. After the export you get a list to enter by hand.',
-      ],
-    },
+    problems.length === 0 &&
+      adjustments.length > 0 && {
+        tone: 'info',
+        title: `The total includes ${adjustmentHours} hours in ${formatCount(adjustments.length, 'adjustment')}`,
+        lines: [
+          'The table and the file leave adjustments out. After the export you get a list to enter by hand.',
+        ],
+      },
   ]);
   return [
     notices.map((notice) => renderBanner(notice)),

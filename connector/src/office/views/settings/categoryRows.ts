@@ -2,7 +2,13 @@ import { mapKeys } from 'es-toolkit/object';
 import { upperFirst } from 'es-toolkit/string';
 
 import { type CategoryRow, getRowFieldName } from '../../forms/payRulesForm';
-import { type Choice, type FormValues, renderFieldError, renderInput, renderSelect } from '../components/fields';
+import {
+  type Choice,
+  type FormValues,
+  renderFieldError,
+  renderInput,
+  renderSelect,
+} from '../components/fields';
 import { type Content, type Html, html } from '../components/html';
 
 const DAY_NAMES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun', 'holiday'];
@@ -80,7 +86,9 @@ function renderRow(row: CategoryRow, rowIndex: number, errors: FormValues): Html
 
 /** A new row goes above the last, which takes every remaining minute. */
 export function renderCategoryRows(rows: CategoryRow[], errors: FormValues): Content {
-  return html`<div id="categories">${rows.map((row, rowIndex) => renderRow(row, rowIndex, errors))}${renderFieldError(errors.categories)}</div>
+  return html`<div id="categories">
+      ${rows.map((row, rowIndex) => renderRow(row, rowIndex, errors))}${renderFieldError(errors.categories)}
+    </div>
     <div class="actions">
       <button
         class="button secondary"

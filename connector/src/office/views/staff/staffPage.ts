@@ -88,7 +88,9 @@ function renderList(employees: Employee[], today: string, url: URL): Html {
             ['Name', 'Number', 'Role', ...(hasLocations ? ['Locations'] : []), 'App'],
             items.map((employee) => renderEmployee(employee, today, hasLocations)),
           )
-        : html`<p class="muted">Nobody matches. ${show ? 'Choose Everyone, and search again.' : 'Try fewer letters.'}</p>`
+        : html`<p class="muted">
+            Nobody matches. ${show ? 'Choose Everyone, and search again.' : 'Try fewer letters.'}
+          </p>`
     }
     ${pager}
   </section>`;

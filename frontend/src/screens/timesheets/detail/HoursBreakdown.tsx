@@ -84,7 +84,9 @@ export function HoursBreakdown({ day, policy }: HoursBreakdownProps): ReactNode 
             (day.hasPendingTimes ? 'Requested times' : 'Corrected times'),
           workPeriod.end === null &&
             (workPeriod === openPeriod ? 'Still clocked on' : 'Needs a finish time'),
-          describeShifts(day.shifts.filter(({ start }) => findNearestWorkPeriod(day, start) === workPeriod)),
+          describeShifts(
+            day.shifts.filter(({ start }) => findNearestWorkPeriod(day, start) === workPeriod),
+          ),
         ]);
         return (
           <AmountRow
