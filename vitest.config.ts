@@ -11,8 +11,9 @@ const MOCKING_TEST_FILES = [
 const BAD_INPUT_TEST_FILE = 'backend/test/access/badInput.test.ts';
 
 const COMMON_OPTIONS = {
-  testTimeout: 60_000,
-  hookTimeout: 60_000,
+  // A test that starts several processes takes a minute while the other suites fill their caches.
+  testTimeout: 180_000,
+  hookTimeout: 180_000,
   expect: { poll: { timeout: 20_000 } },
   unstubEnvs: true,
 };

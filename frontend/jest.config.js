@@ -40,5 +40,6 @@ module.exports = {
   maxWorkers: '50%',
   // A worker otherwise grows to 1.5 GB, and then takes longer to exit than the 500 ms that Jest allows.
   workerIdleMemoryLimit: '1GB',
-  testTimeout: 60_000,
+  // With an empty cache, a worker's first test transforms the modules that load lazily.
+  testTimeout: 180_000,
 };

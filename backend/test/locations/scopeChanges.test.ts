@@ -3,10 +3,10 @@ import { describe, expect } from 'vitest';
 import { requireSuccess } from '../../../dev/harness/apiClient';
 import { publishTestEmployee } from '../../../dev/harness/testAccounts';
 import { submitCorrection } from '../support/correctionRequests';
-import { postActivation } from '../support/employeeRequests';
+import { postActivation, updateEmployee } from '../support/employeeRequests';
 import { requestLeave } from '../support/leaveRequests';
 import { listItems } from '../support/listItems';
-import { it as baseIt, updateEmployee } from '../support/locationFixtures';
+import { it as baseIt } from '../support/locationFixtures';
 import { sendMessage } from '../support/messageRequests';
 import { postShift, publishUpcomingShift, requestShift } from '../support/rosterRequests';
 

@@ -7,8 +7,9 @@ import {
   postCorrectionDecision,
   submitCorrection,
 } from '../support/correctionRequests';
+import { createLocationManager, updateEmployee } from '../support/employeeRequests';
 import { listItems } from '../support/listItems';
-import { createLocationManager, it, updateEmployee } from '../support/locationFixtures';
+import { it } from '../support/locationFixtures';
 import { sendMessage } from '../support/messageRequests';
 import { buildPublishedPaySlip, listPaySlips, publishPayRun } from '../support/payRequests';
 

@@ -158,7 +158,7 @@ describe('a tap', () => {
       target: { kind: 'message_thread', threadEmployeeId: TEST_EMPLOYEE_ID },
       expectedTitle: 'Management',
     },
-    { target: { kind: 'timesheet', date: '2027-03-02' }, expectedTitle: 'Tuesday 2 March' },
+    { target: { kind: 'timesheet', date: '2027-03-02' }, expectedTitle: 'Tue 2 Mar' },
     { target: { kind: 'my_details' }, expectedTitle: 'My details' },
     {
       target: { kind: 'available_shift', shiftId: randomUUID() },

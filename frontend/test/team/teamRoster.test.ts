@@ -4,7 +4,7 @@ import { TEST_DATE } from '@shiftlark/domain/testing/clockEventBuilders';
 import { buildInterval } from '@shiftlark/domain/testing/correctionBuilders';
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
-import { Dimensions, View } from 'react-native';
+import { Dimensions } from 'react-native';
 
 import {
   advanceTime,

@@ -183,7 +183,7 @@ describe('Team today', () => {
 
     await pressButton(/Since 10:00 pm yesterday/);
 
-    expect(screen.getByText(/Sunday 7 March/)).toBeOnTheScreen();
+    expect(screen.getByText('Sun 7 Mar')).toBeOnTheScreen();
     expect(server.listRequests('GET /timesheet-records').at(-1).query).toMatchObject({
       employeeId: OVERNIGHT_MEMBER.id,
       from: '2027-03-01',
