@@ -2,7 +2,7 @@ import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import { SERVER_TIME_HEADER } from '@shiftlark/domain/schemas/clockEvent';
 import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { registerRoutes } from './controllers/routes';
 import type { DatabasePool } from './data/database';
@@ -13,7 +13,7 @@ import { DEFAULT_BODY_LIMIT_BYTES, MAX_PATH_PARAMETER_LENGTH } from './http/limi
 import { registerOpenApi } from './http/openApi';
 import { registerRateLimits } from './http/rateLimits';
 import { registerRequestLog } from './http/requestLog';
-import { compileValidator } from './http/validation';
+import { compileSerializer, compileValidator } from './http/validation';
 import type { RequestContext } from './services/context';
 import { ApiError } from './services/errors';
 import { startMaintenance } from './services/maintenance/maintenanceService';
@@ -53,7 +53,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 
   registerJsonParser(app);
   app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request) => {
     throw new ApiError(404, 'not_found', `No ${request.method} route has this path`);

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
 import { isPlainObject } from 'es-toolkit';
-import { type FastifyRequest, type FastifySchemaCompiler } from 'fastify';
+import type { FastifyRequest, FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify';
 import { type z } from 'zod';
 
 import { InvalidInputError, listErrorDetails } from '../services/errors';
@@ -26,6 +26,15 @@ export const compileValidator: FastifySchemaCompiler<unknown> =
     const { value, details } = parseValue(schema as z.ZodType, data);
     return details.length > 0 ? { error: new InvalidInputError(details) } : { value };
   };
+
+/**
+ * Validates a response and omits the fields that its schema lacks. The type provider's serializer
+ * calls zod's `encode`, which visits each value twice.
+ */
+export const compileSerializer: FastifySerializerCompiler<unknown> =
+  ({ schema }) =>
+  (data) =>
+    JSON.stringify((schema as z.ZodType).parse(data));
 
 interface PublishOptions {
   bodyLimit: number;
