@@ -51,7 +51,7 @@ export function useIsClockStateKnown(): boolean {
 const NO_EVENTS: ClockEvent[] = [];
 
 /** This phone's events merged with the server's latest, in order. The source of the clock state. */
-export function useRecentClockEvents(): ClockEvent[] {
+export function useCurrentClockEvents(): ClockEvent[] {
   const { data: serverEvents = NO_EVENTS } = useLatestClockEvents();
   const { data: localEvents = NO_EVENTS } = useLocalClockEvents();
   return useMemo(() => mergeClockEvents(serverEvents, localEvents), [serverEvents, localEvents]);

@@ -5,7 +5,7 @@ import { type ClockedWorkPeriod, findOpenWorkPeriod } from '@shiftlark/domain/ho
 import type { PressKind } from '@shiftlark/domain/schemas/clockEvent';
 
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
-import { useRecentClockEvents } from './useClockEvents';
+import { useCurrentClockEvents } from './useClockEvents';
 import { useCurrentTime } from './useCurrentTime';
 import { useProfile } from './useProfile';
 import { useRosteredShifts } from './useRoster';
@@ -15,7 +15,7 @@ import { useTimesheetRecords } from './useTimesheetRecords';
 export function useOpenWorkPeriod(): ClockedWorkPeriod | undefined {
   const profile = useProfile();
   const { data: records } = useTimesheetRecords(profile.id, useBusinessTime().currentWeek);
-  const events = findOpenWorkPeriod(useRecentClockEvents())?.events ?? [];
+  const events = findOpenWorkPeriod(useCurrentClockEvents())?.events ?? [];
   const policy = getHoursPolicy(profile, profile.business);
   return findOpenWorkPeriod(
     applyCorrectedStarts(applyPaidBreakSetting(events, policy), records?.corrections ?? []),

@@ -1,13 +1,13 @@
 import type { ReminderSettings } from '@shiftlark/domain/schemas/reminder';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
+import { useRecentClockEvents } from '../contexts/ClockEventsContext';
 import { useSession } from '../contexts/SessionContext';
 import { LOCAL_QUERY_OPTIONS } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import { type AppMutation, useAppMutation } from './useAppMutation';
-import { useLocalClockEvents, useRecentClockEvents } from './useClockEvents';
 import { useNotificationPermission } from './useNotifications';
 import { useRosterWindow } from './useRoster';
 
@@ -34,10 +34,8 @@ export function useReminderSchedule(): void {
   const { reminderScheduler } = useSession();
   const { timezone } = useBusinessTime();
   const { data: roster, dataUpdatedAt } = useRosterWindow();
-  const isQueueLoaded = useLocalClockEvents().data !== undefined;
-  const recentEvents = useRecentClockEvents();
-  // Deferred, so that Home shows a new clock event before the reminders are recalculated.
-  const clockEvents = useDeferredValue(isQueueLoaded ? recentEvents : undefined);
+  const { recentEvents, isQueueLoaded } = useRecentClockEvents();
+  const clockEvents = isQueueLoaded ? recentEvents : undefined;
   const { data: settings } = useReminderSettings();
   const { data: permission } = useNotificationPermission();
 

@@ -20,9 +20,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { useBusinessTime } from '../contexts/BusinessTimeContext';
+import { useRecentClockEvents } from '../contexts/ClockEventsContext';
 import { useSession } from '../contexts/SessionContext';
 import { findDownloadedRange, type TimesheetRecords } from '../services/clock/timesheetRecords';
-import { useRecentClockEvents } from './useClockEvents';
 import { type QueuedCorrection, useQueuedCorrections } from './useCorrections';
 import { useProfile } from './useProfile';
 import { useRosteredShifts } from './useRoster';
@@ -54,7 +54,7 @@ export function useTimesheetWeek(week: DateRange, employeeId?: string): Timeshee
   const { timezone } = useBusinessTime();
   const query = useTimesheetRecords(employeeId ?? profile.id, week);
   const ownRecords = {
-    localEvents: useRecentClockEvents(),
+    localEvents: useRecentClockEvents().recentEvents,
     queuedCorrections: useQueuedCorrections(),
     rosteredShifts: useRosteredShifts(),
   };

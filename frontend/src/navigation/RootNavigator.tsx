@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { ModalHost } from '../components/modals/ModalPortal';
 import { useActivationLinks } from '../contexts/ActivationLinkContext';
 import { BusinessTimeProvider } from '../contexts/BusinessTimeContext';
+import { ClockEventsProvider } from '../contexts/ClockEventsContext';
 import { ConfirmationProvider } from '../contexts/ConfirmationContext';
 import { SessionContext } from '../contexts/SessionContext';
 import { ToastProvider } from '../contexts/ToastContext';
@@ -51,7 +52,9 @@ function SignedInApp({ session }: { session: Session }): ReactNode {
           <ToastProvider>
             <ModalHost>
               <ConfirmationProvider>
-                <SignedInNavigator />
+                <ClockEventsProvider>
+                  <SignedInNavigator />
+                </ClockEventsProvider>
               </ConfirmationProvider>
             </ModalHost>
           </ToastProvider>

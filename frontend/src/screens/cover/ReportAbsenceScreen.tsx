@@ -19,10 +19,10 @@ import { AbsenceFields, DEFAULT_ABSENCE_VALUES } from '../../components/shifts/A
 import { OwnAbsence } from '../../components/shifts/OwnAbsence';
 import { ShiftHeading } from '../../components/shifts/ShiftHeading';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useRecentClockEvents } from '../../contexts/ClockEventsContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useReportAbsence } from '../../hooks/useAbsences';
 import { useRecordId } from '../../hooks/useAppMutation';
-import { useRecentClockEvents } from '../../hooks/useClockEvents';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useShift } from '../../hooks/useShift';
@@ -41,7 +41,7 @@ function ReportAbsenceForm({ shift }: { shift: Shift }): ReactNode {
     defaultValues: DEFAULT_ABSENCE_VALUES,
   });
   const { field: leaveSwitch } = useController({ control, name: 'isLeaveRequested' });
-  const workPeriods = listWorkPeriods(useRecentClockEvents());
+  const workPeriods = listWorkPeriods(useRecentClockEvents().recentEvents);
   const leaveInterval = getUnworkedInterval(shift, workPeriods, useCurrentTime());
   const closeForm = useDiscardConfirmation(formState.isDirty && !shift.absence);
 

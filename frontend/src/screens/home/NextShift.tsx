@@ -4,7 +4,7 @@ import { listWorkPeriods } from '@shiftlark/domain/hours/workPeriod';
 import type { Roster } from '@shiftlark/domain/roster/rosterDays';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { difference } from 'es-toolkit/array/difference';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import { Caption } from '../../components/layouts/Caption';
 import { IconCircle } from '../../components/layouts/IconCircle';
@@ -20,9 +20,9 @@ import {
 } from '../../components/shifts/OwnAbsence';
 import { ShiftRow } from '../../components/shifts/ShiftRow';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
+import { useRecentClockEvents } from '../../contexts/ClockEventsContext';
 import { formatDate } from '../../formatting/dates';
 import { describeDayOffset, describeShiftClash } from '../../formatting/roster';
-import { useRecentClockEvents } from '../../hooks/useClockEvents';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useProfile } from '../../hooks/useProfile';
 import { useRosterWindow } from '../../hooks/useRoster';
@@ -32,11 +32,7 @@ interface NextShiftCardProps {
   roster: Roster;
 }
 
-// Memoized, because most clock events do not change the next shift.
-const NextShiftCard = memo(function NextShiftCard({
-  shift,
-  roster,
-}: NextShiftCardProps): ReactNode {
+function NextShiftCard({ shift, roster }: NextShiftCardProps): ReactNode {
   const profile = useProfile();
   const { timezone, today } = useBusinessTime();
   const date = toBusinessDate(shift.start, timezone);
@@ -57,7 +53,7 @@ const NextShiftCard = memo(function NextShiftCard({
       )}
     </>
   );
-});
+}
 
 /** For the shift that the employee has clocked on to, and may have to leave early. */
 function StartedShiftAbsence({ shift }: { shift: Shift }): ReactNode {
@@ -71,7 +67,7 @@ export function NextShift(): ReactNode {
   const now = useCurrentTime();
   const query = useRosterWindow();
   const shifts = query.data?.shifts ?? [];
-  const workPeriods = listWorkPeriods(useRecentClockEvents());
+  const workPeriods = listWorkPeriods(useRecentClockEvents().recentEvents);
   const startedShifts = listStartedShifts(workPeriods, shifts, now);
   const startedShift = findNextShift(startedShifts, now.toISOString());
   const shift = findNextShift(difference(shifts, startedShifts), now.toISOString());

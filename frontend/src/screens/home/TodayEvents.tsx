@@ -1,7 +1,7 @@
 import { toInstant } from '@shiftlark/domain/businessDate';
 import { isPressed } from '@shiftlark/domain/clock/serverEvent';
 import type { ClockEvent } from '@shiftlark/domain/schemas/clockEvent';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
 import { Caption } from '../../components/layouts/Caption';
@@ -15,7 +15,7 @@ import { SiteDistanceCaption } from '../../components/maps/SiteDistanceCaption';
 import { CLOCK_EVENT_APPEARANCES } from '../../constants/appearances';
 import { useAppTheme } from '../../constants/theme';
 import { useBusinessTime } from '../../contexts/BusinessTimeContext';
-import { useRecentClockEvents } from '../../hooks/useClockEvents';
+import { useRecentClockEvents } from '../../contexts/ClockEventsContext';
 import { useEventsWithWorkSites } from '../../hooks/useWorkSites';
 
 function SyncStateLabel({ syncState }: Pick<ClockEvent, 'syncState'>): ReactNode {
@@ -49,11 +49,8 @@ const EventRow = memo(function EventRow({ event }: { event: ClockEvent }): React
   );
 });
 
-const EventList = memo(function EventList({
-  recentEvents,
-}: {
-  recentEvents: ClockEvent[];
-}): ReactNode {
+export function TodayEvents(): ReactNode {
+  const { recentEvents } = useRecentClockEvents();
   const { today, timezone } = useBusinessTime();
   const startOfToday = toInstant(today, '00:00', timezone);
   const phoneEvents = recentEvents.filter((event) => event.at >= startOfToday && isPressed(event));
@@ -67,9 +64,4 @@ const EventList = memo(function EventList({
       ))}
     </RowGroup>
   );
-});
-
-/** Deferred, so that the clock card shows a new clock event before this list re-renders. */
-export function TodayEvents(): ReactNode {
-  return <EventList recentEvents={useDeferredValue(useRecentClockEvents())} />;
 }

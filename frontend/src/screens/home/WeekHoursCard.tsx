@@ -2,7 +2,7 @@ import { listDates } from '@shiftlark/domain/businessDate';
 import { calculateLiveMinutes } from '@shiftlark/domain/hours/timesheetDays';
 import { sumRosteredMinutes } from '@shiftlark/domain/roster/rosterDays';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { memo, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar, Text } from 'react-native-paper';
 
@@ -23,8 +23,7 @@ interface WeekProgressProps {
   reviewNotice: string | null;
 }
 
-// Memoized, because a clock event rarely changes either total.
-const WeekProgress = memo(function WeekProgress({
+function WeekProgress({
   workedMinutes,
   rosteredMinutes,
   reviewNotice,
@@ -51,7 +50,7 @@ const WeekProgress = memo(function WeekProgress({
       {reviewNotice !== null && <Caption>{reviewNotice}</Caption>}
     </Card>
   );
-});
+}
 
 export function WeekHoursCard(): ReactNode {
   const now = useCurrentTime();
