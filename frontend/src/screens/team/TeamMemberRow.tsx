@@ -79,7 +79,7 @@ export const TeamMemberRow = memo(function TeamMemberRow({
               <Caption key={line}>{line}</Caption>
             ))}
             {member.clockEvents.some(isOffSite) && (
-              <Caption style={{ color: warningColor }}>Clocked off site</Caption>
+              <Caption style={{ color: warningColor }}>Clocked away from site</Caption>
             )}
           </>
         }
