@@ -17,6 +17,7 @@ export function listIntervalsOutsideLeave(
   leavePeriods: LeavePeriod[],
   timezone: string,
 ): Interval[] {
+  if (leavePeriods.length === 0) return [shift];
   const date = toBusinessDate(shift.start, timezone);
   const [wholeDayLeave, partDayLeave] = partition(
     leavePeriods,

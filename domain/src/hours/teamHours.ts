@@ -46,10 +46,9 @@ function compareDay(
   const reviewReasons = timesheet ? listCurrentReviewReasons(timesheet, now) : [];
 
   const elapsedMinutes = sumMinutes(shifts);
-  const minutesOutsideLeave =
-    leavePeriods.length === 0
-      ? elapsedMinutes
-      : sumBy(shifts, (shift) => sumMinutesOutsideLeave(shift, leavePeriods, timezone));
+  const minutesOutsideLeave = sumBy(shifts, (shift) =>
+    sumMinutesOutsideLeave(shift, leavePeriods, timezone),
+  );
   const shiftMinutes = subtractBreak(elapsedMinutes, policy, timesheet?.breakMinutes);
   const dueMinutes = subtractBreak(minutesOutsideLeave, policy, timesheet?.breakMinutes);
 
