@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect } from 'vitest';
 
 import { requireSuccess } from '../../../dev/harness/apiClient';
@@ -207,6 +208,7 @@ describe('GET /connector/app-decisions', () => {
   });
 
   it('lists both approvals of a shift that was given back', async ({
+    api,
     connector,
     manager,
     employee,
@@ -215,6 +217,7 @@ describe('GET /connector/app-decisions', () => {
     request,
   }) => {
     await sendManagerDecision(manager, request, 'approved');
+    api.setCurrentTime(addMinutes(api.getCurrentTime(), 1));
     await offerShift(colleague, shift);
 
     await sendManagerDecision(manager, await requestShift(employee, shift), 'approved');
