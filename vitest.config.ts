@@ -21,8 +21,6 @@ const COMMON_OPTIONS = {
 export default defineConfig({
   test: {
     globalSetup: 'backend/test/support/globalSetup.ts',
-    // `npm test` runs the other suites at the same time.
-    maxWorkers: '50%',
     projects: [
       {
         test: {
