@@ -109,6 +109,14 @@ describe('available_shift', () => {
     expect(await listStoredNotifications(api, employee, 'available_shift')).toHaveLength(1);
   });
 
+  it('is not sent to an employee who has disabled it', async ({ api, connector, employee }) => {
+    await employee.post('/me/notification-settings', { type: 'available_shift', isEnabled: false });
+
+    await publishUpcomingShift(connector, null);
+
+    expect(await listStoredNotifications(api, employee, 'available_shift')).toEqual([]);
+  });
+
   it('is not sent to a former employee', async ({ api, business, connector }) => {
     const formerEmployee = await createTestEmployee(business, { employmentEndDate: '2027-03-09' });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Notification } from '@shiftlark/domain/schemas/notification';
-import { and, isNull } from 'drizzle-orm';
+import { and, arrayContains, isNull, not, sql } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 
 import { buildAnyOfCondition, selectJsonRows } from '../../data/bulkQueries';
@@ -51,6 +51,35 @@ export async function createNotifications(
     (draft) => !recipientsById[draft.employeeId]?.disabledTypes.includes(draft.type),
   );
   await insertNotifications(transaction, now, enabledDrafts);
+}
+
+/** Like `createNotifications` with the same `draft` for each of `employeeIds`, which PostgreSQL copies. */
+export async function broadcastNotification(
+  transaction: Database,
+  now: Date,
+  employeeIds: string[],
+  draft: Omit<NotificationDraft, 'employeeId'>,
+): Promise<void> {
+  const rows = transaction
+    .select({
+      id: sql`gen_random_uuid()`.as('id'),
+      employeeId: employees.id,
+      type: sql`${draft.type}`.as('type'),
+      refId: sql`${draft.refId}::uuid`.as('ref_id'),
+      target: sql`${JSON.stringify(draft.target)}::jsonb`.as('target'),
+      title: sql`${draft.title}`.as('title'),
+      body: sql`${draft.body}`.as('body'),
+      sentAt: sql`${now.toISOString()}::timestamptz`.as('sent_at'),
+      acknowledgedAt: sql`null`.as('acknowledged_at'),
+    })
+    .from(employees)
+    .where(
+      and(
+        buildAnyOfCondition(employees.id, employeeIds),
+        not(arrayContains(employees.disabledNotificationTypes, [draft.type])),
+      ),
+    );
+  await transaction.insert(notifications).select(rows);
 }
 
 /** Deletes the undelivered notifications about `records`, each of which belongs to its `employeeId`. */

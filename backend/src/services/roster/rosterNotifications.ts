@@ -20,7 +20,7 @@ import type { Database } from '../../data/database';
 import type { BusinessContext } from '../context';
 import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
 import type { TimedRequest } from './pendingShiftRequests';
-import { buildAnnouncementDrafts, planShiftAnnouncements } from './shiftAnnouncements';
+import { planShiftAnnouncements, sendAnnouncement } from './shiftAnnouncements';
 
 type NonEmptyArray<Item> = [Item, ...Item[]];
 
@@ -123,6 +123,7 @@ export async function notifyShiftTransitions(
   await createNotifications(transaction, context.now, [
     ...rosterChangeDrafts,
     ...groupByEmployee(requests).map((group) => buildRequestUpdateDraft(group, timezone)),
-    ...announcements.flatMap((announcement) => buildAnnouncementDrafts(announcement, timezone)),
   ]);
+  for (const announcement of announcements)
+    await sendAnnouncement(transaction, context, announcement);
 }

@@ -7,7 +7,7 @@ import { compact, sortBy, uniq } from 'es-toolkit';
 import type { Database } from '../../data/database';
 import { listShiftAudiences } from '../access/managerScope';
 import type { BusinessContext } from '../context';
-import type { NotificationDraft } from '../notifications/createNotifications';
+import { broadcastNotification } from '../notifications/createNotifications';
 
 /** The shifts that have just become available to `employeeIds`. */
 interface ShiftAnnouncement {
@@ -56,20 +56,20 @@ export async function planShiftAnnouncements(
   });
 }
 
-export function buildAnnouncementDrafts(
+export async function sendAnnouncement(
+  transaction: Database,
+  { business, now }: BusinessContext,
   { employeeIds, firstShift, shiftCount }: ShiftAnnouncement,
-  timezone: string,
-): NotificationDraft[] {
-  const description = describeShift(firstShift, timezone);
+): Promise<void> {
+  const description = describeShift(firstShift, business.timezone);
   const text =
     shiftCount === 1
       ? { title: 'Shift available', body: description }
       : { title: `${shiftCount} shifts available`, body: `The first is ${description}` };
-  return employeeIds.map((employeeId) => ({
+  await broadcastNotification(transaction, now, employeeIds, {
     ...text,
-    employeeId,
     type: 'available_shift',
     refId: firstShift.id,
     target: { kind: 'available_shifts' },
-  }));
+  });
 }
