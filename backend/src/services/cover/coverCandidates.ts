@@ -14,6 +14,7 @@ import {
   isNull,
   not,
   notExists,
+  notInArray,
   or,
   type SQL,
   sql,
@@ -46,13 +47,13 @@ function buildUnoccupiedCondition(
     .select({ id: shifts.id })
     .from(shifts)
     .where(buildClashingShiftCondition(employees.id, shift));
-  const sameDayAbsences = database
-    .select({ id: absences.id })
+  const absentEmployeeIds = database
+    .select({ id: absences.employeeId })
     .from(absences)
     .innerJoin(shifts, eq(shifts.id, absences.shiftId))
     .where(
       and(
-        eq(absences.employeeId, employees.id),
+        eq(shifts.businessId, business.id),
         isNull(absences.endedAt),
         buildIntervalCondition(shifts.start, day),
       ),
@@ -60,7 +61,8 @@ function buildUnoccupiedCondition(
   return and(
     or(isNull(employees.employmentEndDate), gte(employees.employmentEndDate, date)),
     notExists(overlappingShifts),
-    notExists(sameDayAbsences),
+    // PostgreSQL reads a `not in` list once, but can repeat a `not exists` join for each employee.
+    notInArray(employees.id, absentEmployeeIds),
   );
 }
 
