@@ -1,9 +1,16 @@
 import { Column, is, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import type {
+  SelectResultField,
+  SelectResultFields,
+} from 'drizzle-orm/query-builders/select.types';
+import { mapValues } from 'es-toolkit';
 
 import { type Database, definePreparedQuery } from './database';
 
 type Fields = Record<string, Column | SQL>;
+type JsonFields<Selection extends Fields> = {
+  [Key in keyof Selection]: SQL.Aliased<SelectResultField<Selection[Key]>>;
+};
 
 /** Formats a timestamp as the `instant` column type does. */
 function toJsonValue(field: Column | SQL): SQL {
@@ -25,9 +32,16 @@ export function toJsonObject<Selection extends Fields>(
   return sql`json_build_object(${sql.join(entries, sql`, `)})`;
 }
 
-/** Selects every `row` of `subquery` as one column, in order. */
-export function toJsonArray<Row>(subquery: SQLWrapper & PromiseLike<{ row: Row }[]>): SQL<Row[]> {
-  return sql`to_json(array${subquery})`;
+/** Names each of `fields` by its key, for the subquery of `toJsonArray`. */
+export function toJsonFields<Selection extends Fields>(fields: Selection): JsonFields<Selection> {
+  return mapValues(fields, (field, key) =>
+    toJsonValue(field).as(String(key)),
+  ) as JsonFields<Selection>;
+}
+
+/** Selects the rows of `subquery`, which selects `toJsonFields`, as one column, in order. */
+export function toJsonArray<Row>(subquery: SQLWrapper & PromiseLike<Row[]>): SQL<Row[]> {
+  return sql`to_json(array(select json_row from ${subquery} as json_row))`;
 }
 
 /** Prepares one statement that returns several `toJsonArray` lists, to save a round trip for each. */

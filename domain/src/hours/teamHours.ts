@@ -46,9 +46,10 @@ function compareDay(
   const reviewReasons = timesheet ? listCurrentReviewReasons(timesheet, now) : [];
 
   const elapsedMinutes = sumMinutes(shifts);
-  const minutesOutsideLeave = sumBy(shifts, (shift) =>
-    sumMinutesOutsideLeave(shift, leavePeriods, timezone),
-  );
+  const minutesOutsideLeave =
+    leavePeriods.length === 0
+      ? elapsedMinutes
+      : sumBy(shifts, (shift) => sumMinutesOutsideLeave(shift, leavePeriods, timezone));
   const shiftMinutes = subtractBreak(elapsedMinutes, policy, timesheet?.breakMinutes);
   const dueMinutes = subtractBreak(minutesOutsideLeave, policy, timesheet?.breakMinutes);
 

@@ -7,7 +7,7 @@ import { and, between, desc, eq, gt, lt, lte, or, type SQL, sql } from 'drizzle-
 import { compact, uniq } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
-import { defineListsQuery, toJsonArray, toJsonObject } from '../../data/jsonSelection';
+import { defineListsQuery, toJsonArray, toJsonFields } from '../../data/jsonSelection';
 import { clockEvents } from '../../models/clockEvents';
 import { type ShiftRow, shifts } from '../../models/shifts';
 import { workSites } from '../../models/workSites';
@@ -87,7 +87,7 @@ function selectOwnShifts(database: Database): SQL<SyncState['ownShifts']> {
     .where(sql`${clockEvents.id} = any(${selectIdArray('shiftOnEventIds')})`);
   return toJsonArray(
     database
-      .select({ row: toJsonObject({ id, start, end, status, workSite: WORK_SITE_JSON }) })
+      .select(toJsonFields({ id, start, end, status, workSite: WORK_SITE_JSON }))
       .from(shifts)
       .leftJoin(workSites, SHIFT_WORK_SITE_CONDITION)
       .where(

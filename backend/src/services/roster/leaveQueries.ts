@@ -5,7 +5,7 @@ import { and, eq, gte, lte, not, type SQL, sql, type SQLWrapper } from 'drizzle-
 
 import { buildAnyOfCondition } from '../../data/bulkQueries';
 import type { Database } from '../../data/database';
-import { toJsonArray, toJsonObject } from '../../data/jsonSelection';
+import { toJsonArray, toJsonFields } from '../../data/jsonSelection';
 import { employees } from '../../models/employees';
 import { type LeaveBlockRow, leaveBlocks } from '../../models/leaveBlocks';
 import { leaveRequests } from '../../models/leaveRequests';
@@ -60,7 +60,7 @@ export function selectLeavePeriods(
   const { start, end, startTime, endTime, weekdays } = leaveBlocks;
   return toJsonArray(
     database
-      .select({ row: toJsonObject({ start, end, startTime, endTime, weekdays }) })
+      .select(toJsonFields({ start, end, startTime, endTime, weekdays }))
       .from(leaveBlocks)
       .where(
         and(

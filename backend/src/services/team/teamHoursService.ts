@@ -4,12 +4,13 @@ import type { DateRangeQuery, Page } from '@shiftlark/domain/schemas/common';
 import type { MemberHours } from '@shiftlark/domain/schemas/teamHours';
 import { and, between, eq, gte, lt, type SQL } from 'drizzle-orm';
 
-import { toJsonArray, toJsonObject } from '../../data/jsonSelection';
+import { toJsonArray, toJsonFields } from '../../data/jsonSelection';
 import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
 import { timesheets } from '../../models/timesheets';
 import { buildScopeCondition } from '../access/managerScope';
 import type { BusinessContext } from '../context';
+import { mapWithoutBlocking } from '../mapWithoutBlocking';
 import { selectLeavePeriods } from '../roster/leaveQueries';
 import { teamKeyset } from './teamTodayService';
 
@@ -22,7 +23,7 @@ function selectShifts(
   const instants = toInstantRange(range, business.timezone);
   return toJsonArray(
     database
-      .select({ row: toJsonObject({ start, end, isAbsent }) })
+      .select(toJsonFields({ start, end, isAbsent }))
       .from(shifts)
       .where(
         and(
@@ -40,10 +41,16 @@ function selectTimesheets(
   { from, to }: DateRange,
 ): SQL<HoursRecords['timesheets']> {
   const { date, workedMinutes, breakMinutes, reviewReasons, clockOffOverdueAt } = timesheets;
-  const row = toJsonObject({ date, workedMinutes, breakMinutes, reviewReasons, clockOffOverdueAt });
+  const fields = toJsonFields({
+    date,
+    workedMinutes,
+    breakMinutes,
+    reviewReasons,
+    clockOffOverdueAt,
+  });
   return toJsonArray(
     database
-      .select({ row })
+      .select(fields)
       .from(timesheets)
       .where(and(eq(timesheets.employeeId, employees.id), between(date, from, to))),
   );
@@ -79,15 +86,14 @@ export async function listTeamHours(
 
   const { timezone } = business;
   const period = { days: listDateIntervals(query, timezone), now, timezone };
-  return {
-    items: items
-      .filter(({ records }) => records.shifts.length > 0 || records.timesheets.length > 0)
-      .map(({ id, firstName, lastName, defaultBreakMinutes, records }) => ({
-        id,
-        firstName,
-        lastName,
-        ...compareHours({ ...records, policy: { ...business, defaultBreakMinutes } }, period),
-      })),
-    nextCursor,
-  };
+  const members = await mapWithoutBlocking(
+    items.filter(({ records }) => records.shifts.length > 0 || records.timesheets.length > 0),
+    ({ id, firstName, lastName, defaultBreakMinutes, records }) => ({
+      id,
+      firstName,
+      lastName,
+      ...compareHours({ ...records, policy: { ...business, defaultBreakMinutes } }, period),
+    }),
+  );
+  return { items: members, nextCursor };
 }

@@ -13,7 +13,7 @@ import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import { loadCollateClause } from '../../data/collation';
-import { toJsonArray, toJsonObject } from '../../data/jsonSelection';
+import { toJsonArray, toJsonFields } from '../../data/jsonSelection';
 import { employees } from '../../models/employees';
 import { leaveBlocks } from '../../models/leaveBlocks';
 import { shifts } from '../../models/shifts';
@@ -61,7 +61,7 @@ function selectShifts(
 ): SQL<RosterMember['shifts']> {
   return toJsonArray(
     context.database
-      .select({ row: toJsonObject({ ...SHIFT_COLUMNS, isAbsent: shifts.isCoverNeeded }) })
+      .select(toJsonFields({ ...SHIFT_COLUMNS, isAbsent: shifts.isCoverNeeded }))
       .from(shifts)
       .where(and(eq(shifts.employeeId, employees.id), buildTeamShiftCondition(context, query)))
       .orderBy(shifts.start),
@@ -74,7 +74,7 @@ function selectLeaveBlocks(
 ): SQL<RosterMember['leaveBlocks']> {
   return toJsonArray(
     database
-      .select({ row: toJsonObject(pick(leaveBlocks, LEAVE_DETAIL_NAMES)) })
+      .select(toJsonFields(pick(leaveBlocks, LEAVE_DETAIL_NAMES)))
       .from(leaveBlocks)
       .where(buildLeaveCondition(range))
       .orderBy(leaveBlocks.kind, leaveBlocks.startTime),

@@ -8,9 +8,10 @@ import {
 import { externalIdSchema, type Page, type PageQuery } from '@shiftlark/domain/schemas/common';
 import type { TeamMember } from '@shiftlark/domain/schemas/team';
 import { and, desc, eq, gte, inArray, lt, ne, not, or, type SQL, sql } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
-import { toJsonArray, toJsonObject } from '../../data/jsonSelection';
+import { toJsonArray, toJsonFields } from '../../data/jsonSelection';
 import { clockEvents } from '../../models/clockEvents';
 import { employees } from '../../models/employees';
 import { shifts } from '../../models/shifts';
@@ -21,14 +22,13 @@ import {
   buildShiftScopeCondition,
 } from '../access/managerScope';
 import type { BusinessContext } from '../context';
+import { mapWithoutBlocking } from '../mapWithoutBlocking';
 import { defineKeyset } from '../pagination';
 import { selectLeavePeriods } from '../roster/leaveQueries';
 
 export const teamKeyset = defineKeyset({
   columns: { externalId: employees.externalId },
   schema: z.object({ externalId: externalIdSchema }),
-  // Other requests wait while a page is calculated.
-  pageSize: 250,
 });
 
 function getDateFromToday({ business, now }: BusinessContext, offsetDays: number): string {
@@ -63,7 +63,7 @@ function selectRecentTimesheets(context: BusinessContext): SQL<AttendanceRecords
   const { date, workPeriods, reviewReasons, clockOffOverdueAt } = timesheets;
   return toJsonArray(
     context.database
-      .select({ row: toJsonObject({ date, workPeriods, reviewReasons, clockOffOverdueAt }) })
+      .select(toJsonFields({ date, workPeriods, reviewReasons, clockOffOverdueAt }))
       .from(timesheets)
       .where(buildRecentTimesheetCondition(context)),
   );
@@ -75,7 +75,7 @@ function selectRosteredShifts(context: BusinessContext): SQL<AttendanceRecords['
   const absentShiftId = sql<string | null>`case when ${shifts.isCoverNeeded} then ${shifts.id} end`;
   return toJsonArray(
     context.database
-      .select({ row: toJsonObject({ start, end, role, location, absentShiftId }) })
+      .select(toJsonFields({ start, end, role, location, absentShiftId }))
       .from(shifts)
       .where(
         and(
@@ -95,7 +95,7 @@ function selectClockEvents(context: BusinessContext): SQL<AttendanceRecords['clo
   const { id, kind, at, date, lat, lng, accuracyM, workSite } = clockEvents;
   return toJsonArray(
     context.database
-      .select({ row: toJsonObject({ id, kind, at, date, lat, lng, accuracyM, workSite }) })
+      .select(toJsonFields({ id, kind, at, date, lat, lng, accuracyM, workSite }))
       .from(timesheets)
       .innerJoin(
         clockEvents,
@@ -149,12 +149,12 @@ export async function listTeamToday(
     startOfToday: getStartOfDay(context, 0),
     timezone: context.business.timezone,
   };
-  const members = items.flatMap(({ records, ...employee }) => {
+  const members = await mapWithoutBlocking(items, ({ records, ...employee }) => {
     const attendance = calculateAttendance(records, businessDay);
-    return attendance ? [{ ...employee, ...attendance }] : [];
+    return attendance && { ...employee, ...attendance };
   });
   return {
-    items: sortTeamMembers(members, getCountryLanguage(context.business.countryCode)),
+    items: sortTeamMembers(compact(members), getCountryLanguage(context.business.countryCode)),
     nextCursor,
   };
 }

@@ -8,7 +8,7 @@ import { and, between, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import { type Database, definePreparedQuery } from '../../data/database';
-import { toJsonArray, toJsonObject } from '../../data/jsonSelection';
+import { toJsonArray, toJsonFields, toJsonObject } from '../../data/jsonSelection';
 import { businesses } from '../../models/businesses';
 import { type ClockEventRow, clockEvents } from '../../models/clockEvents';
 import { employees } from '../../models/employees';
@@ -84,7 +84,7 @@ export function selectRosteredShiftList(
   const columns = { ...pick(shifts, ['id', 'start', 'end']), isAbsent: shifts.isCoverNeeded };
   return toJsonArray(
     database
-      .select({ row: toJsonObject(columns) })
+      .select(toJsonFields(columns))
       .from(shifts)
       .where(
         and(
@@ -98,8 +98,8 @@ export function selectRosteredShiftList(
 }
 
 export function selectEventList(database: Database, condition?: SQL): SQL<ClockEvent[]> {
-  const row = toJsonObject(pick(clockEvents, clockEventSchema.keyof().options));
-  return toJsonArray(database.select({ row }).from(clockEvents).where(condition));
+  const fields = toJsonFields(pick(clockEvents, clockEventSchema.keyof().options));
+  return toJsonArray(database.select(fields).from(clockEvents).where(condition));
 }
 
 /** Selects the corrections of `employeeId` between two dates, oldest first. */
@@ -117,10 +117,9 @@ function selectCorrectionList(
     'correctedStart',
     'decidedAt',
   ]);
-  const row = toJsonObject(columns);
   return toJsonArray(
     database
-      .select({ row })
+      .select(toJsonFields(columns))
       .from(timesheetCorrections)
       .where(
         and(
