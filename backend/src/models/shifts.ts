@@ -48,6 +48,8 @@ export const shifts = pgTable(
     index().on(table.employeeId, table.start),
     index().on(table.employeeId, table.end),
     index().on(table.businessId, table.start),
+    // Finds whether an employee has worked a role without reading their other shifts.
+    index('shifts_role_index').on(sql`lower(${table.role})`, table.employeeId, table.start),
     index('shifts_unfilled_index')
       .on(table.businessId, table.start)
       .where(sql`${table.employeeId} is null`),

@@ -1,0 +1,1 @@
+CREATE INDEX "shifts_role_index" ON "shifts" USING btree (lower("role"),"employee_id","start");
