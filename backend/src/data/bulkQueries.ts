@@ -11,7 +11,7 @@ export function selectJsonRows(table: PgTable, rowsJson: string | Placeholder): 
   const columnDefinitions = Object.entries(getTableColumns(table)).map(
     ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
   );
-  return sql`select * from jsonb_to_recordset(${rowsJson}) as json_row(${sql.join(columnDefinitions, sql`, `)})`;
+  return sql`select * from json_to_recordset(${rowsJson}) as json_row(${sql.join(columnDefinitions, sql`, `)})`;
 }
 
 /** Builds the `set` of an upsert that copies the `keys` columns of `table` from the incoming row. */

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
 import {
   describeRequestOutcome,
@@ -14,10 +12,11 @@ import {
   type ShiftTransition,
 } from '@shiftlark/domain/roster/rosterUpdates';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
-import { differenceBy, groupBy } from 'es-toolkit';
+import { differenceBy, groupBy, sortBy } from 'es-toolkit';
 
 import type { Database } from '../../data/database';
 import type { BusinessContext } from '../context';
+import { mapWithoutBlocking } from '../mapWithoutBlocking';
 import { createNotifications, type NotificationDraft } from '../notifications/createNotifications';
 import type { TimedRequest } from './pendingShiftRequests';
 import { planShiftAnnouncements, sendAnnouncement } from './shiftAnnouncements';
@@ -111,14 +110,12 @@ export async function notifyShiftTransitions(
     transitions.flatMap((transition) => listNotifiedUpdates(transition, now)),
     requests.filter((request) => request.status === 'approved'),
     ({ employeeId, shiftId }) => `${employeeId}/${shiftId}`,
-  ).sort((left, right) => Date.parse(left.after.start) - Date.parse(right.after.start));
+  );
+  const sortedUpdates = sortBy(updates, [(update) => update.after.start]);
 
-  const rosterChangeDrafts: NotificationDraft[] = [];
-  for (const group of groupByEmployee(updates)) {
-    rosterChangeDrafts.push(buildRosterChangeDraft(group, timezone));
-    // Formatting 20,000 drafts without yielding would block other requests for over a second.
-    await setImmediate();
-  }
+  const rosterChangeDrafts = await mapWithoutBlocking(groupByEmployee(sortedUpdates), (group) =>
+    buildRosterChangeDraft(group, timezone),
+  );
   const announcements = await planShiftAnnouncements(transaction, context, transitions);
   await createNotifications(transaction, context.now, [
     ...rosterChangeDrafts,

@@ -67,12 +67,12 @@ export async function recordShiftChanges(
   now: Date,
 ): Promise<void> {
   const updates = transitions.flatMap(listRosterUpdates);
-  const shiftIds = updates.map((update) => update.shiftId);
+  const storedShiftIds = transitions.flatMap(({ before }) => before?.id ?? []);
   const storedChanges = keyBy(
     await transaction
       .select()
       .from(shiftChanges)
-      .where(buildAnyOfCondition(shiftChanges.shiftId, shiftIds)),
+      .where(buildAnyOfCondition(shiftChanges.shiftId, storedShiftIds)),
     buildChangeKey,
   );
 
