@@ -4,7 +4,7 @@ import { runExport } from './commands/export';
 import { runCopyExport, runListExports } from './commands/exportHistory';
 import { runInit } from './commands/init';
 import { runInvite } from './commands/invite';
-import { runOffice } from './commands/office';
+import type * as officeCommand from './commands/office';
 import { runAnswer, runQuestions } from './commands/questions';
 import { runReceiveExports } from './commands/receiveExports';
 import { runSync } from './commands/sync';
@@ -19,6 +19,12 @@ function assertOptionsForwarded({ environment }: Host): void {
     'npm did not pass your options on. Put -- after "connector", and in PowerShell type npm.cmd in place of npm.',
   );
 }
+
+/** Imports Office on demand, because its modules would slow every command's start-up. */
+const runOffice: typeof officeCommand.runOffice = async (...parameters) => {
+  const command = await import('./commands/office');
+  return command.runOffice(...parameters);
+};
 
 /** Runs one command line and returns its exit code. */
 export async function runProgram(commandArguments: string[], host: Host): Promise<number> {
