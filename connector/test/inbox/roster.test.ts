@@ -229,3 +229,27 @@ it('reports errors of every kind at once', async ({ cli }) => {
     'Row 7, Employee number: "1001" repeats row 3.',
   ]);
 });
+
+describe('a large roster', () => {
+  const rows = Array.from({ length: 1000 }, (_, index) => `,15/3/2027,9am,5pm,Role ${index},Bar`);
+
+  it('is sent once if its dates have no shifts', async ({ cli }) => {
+    cli.writeFile('inbox/roster.csv', [HEADER, ...rows]);
+
+    const { statusLines } = await cli.runCommand(['sync']);
+
+    expect(statusLines).toEqual(['Publishing 1,000 shifts from roster.csv...']);
+  });
+
+  it('is previewed first if its dates have shifts', async ({ cli }) => {
+    await cli.syncFile('roster.csv', [HEADER, rows[0]]);
+    cli.writeFile('inbox/roster.csv', [HEADER, ...rows]);
+
+    const { statusLines } = await cli.runCommand(['sync']);
+
+    expect(statusLines).toEqual([
+      'Checking 1,000 shifts from roster.csv...',
+      'Publishing 1,000 shifts from roster.csv...',
+    ]);
+  });
+});

@@ -109,12 +109,28 @@ function listKeptLocations(
   return isRestConfirmed ? keptLocations : [...keptLocations, ...routineLocations];
 }
 
+/** A dry run that has no rows and replaces no location only counts the stored shifts. */
+async function hasStoredShifts(
+  publication: Publication,
+  range: Roster['range'],
+  context: FileContext,
+): Promise<boolean> {
+  const replaceRange = { ...range, locations: [] };
+  const { storedLocations } = await previewRecords(
+    { ...publication, records: [], otherFields: { replaceRange } },
+    context,
+  );
+  return storedLocations.length > 0;
+}
+
 /** Returns the locations at which the file cancels the shifts that it omits. */
 export async function selectReplacedLocations(
   publication: Publication,
   { range, locations }: Roster,
   context: FileContext,
 ): Promise<string[]> {
+  if (!(await hasStoredShifts(publication, range, context))) return locations;
+
   const previewCancellations = (replaceRange: ReplaceRange): Promise<PublicationOutcome> =>
     previewRecords({ ...publication, otherFields: { replaceRange } }, context, 'cancelled');
 
