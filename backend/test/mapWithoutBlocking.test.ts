@@ -1,18 +1,19 @@
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { mapWithoutBlocking } from '../src/services/mapWithoutBlocking';
 
 describe('mapWithoutBlocking', () => {
   it('returns the results in order', async () => {
-    expect(await mapWithoutBlocking([1, 2, 3], (value) => value * 2)).toEqual([2, 4, 6]);
+    expect(await mapWithoutBlocking(range(25), (value) => value + 1)).toEqual(range(1, 26));
   });
 
-  it('runs a pending callback between two items', async () => {
+  it('runs a pending callback after ten items', async () => {
     const calls = [];
     setImmediate(() => calls.push('callback'));
 
-    await mapWithoutBlocking(['first', 'second'], (item) => calls.push(item));
+    await mapWithoutBlocking(range(25), (value) => calls.push(value));
 
-    expect(calls).toEqual(['first', 'callback', 'second']);
+    expect(calls.indexOf('callback')).toBe(10);
   });
 });

@@ -1,13 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
 
-/** Like `items.map`, but yields to the event loop after each item, so other requests do not wait. */
+import { chunk } from 'es-toolkit';
+
+const ITEMS_PER_TURN = 10;
+
+/** Like `items.map`, but lets the event loop serve other requests after each `ITEMS_PER_TURN` items. */
 export async function mapWithoutBlocking<Item, Result>(
   items: Item[],
   mapItem: (item: Item) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const item of items) {
-    results.push(mapItem(item));
+  for (const itemChunk of chunk(items, ITEMS_PER_TURN)) {
+    results.push(...itemChunk.map((item) => mapItem(item)));
     await setImmediate();
   }
   return results;
