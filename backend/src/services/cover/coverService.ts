@@ -26,24 +26,30 @@ import { loadShift } from '../roster/shiftQueries';
 import { buildCandidateCondition, listCandidates } from './coverCandidates';
 import { selectContact, selectTeamAbsences } from './teamAbsenceService';
 
+async function findAssignee(
+  context: EmployeeContext,
+  shiftId: string,
+): Promise<ShiftCover['assignee']> {
+  const [assignee] = await context.database
+    .select({ contact: selectContact(context) })
+    .from(employees)
+    .innerJoin(shifts, eq(shifts.employeeId, employees.id))
+    .where(and(eq(shifts.id, shiftId), eq(shifts.status, 'rostered')));
+  return assignee?.contact ?? null;
+}
+
 export async function getShiftCover(
   context: EmployeeContext,
   shiftId: string,
 ): Promise<ShiftCover> {
   const { database, business, now } = context;
   const shift = await loadShift(database, shiftId, buildShiftScopeCondition(context));
-  const [assignee] = await database
-    .select({ contact: selectContact(context) })
-    .from(employees)
-    .innerJoin(shifts, eq(shifts.employeeId, employees.id))
-    .where(and(eq(shifts.id, shiftId), eq(shifts.status, 'rostered')));
-  return {
-    shift,
-    assignee: assignee?.contact ?? null,
-    absences: await selectTeamAbsences(context, eq(shifts.id, shiftId)),
-    canDecide: canManagerFillShift(shift, business),
-    candidates: isShiftUncovered(shift, now) ? await listCandidates(context, shift) : [],
-  };
+  const [candidates, assignee, absences] = await Promise.all([
+    isShiftUncovered(shift, now) ? listCandidates(context, shift) : [],
+    findAssignee(context, shiftId),
+    selectTeamAbsences(context, eq(shifts.id, shiftId)),
+  ]);
+  return { shift, assignee, absences, canDecide: canManagerFillShift(shift, business), candidates };
 }
 
 /** Keeps `shift` open until its end, without announcing it. Throws unless it is uncovered. */
