@@ -1,11 +1,16 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-function toEpochMinute(instant: string): number {
+/** Returns the whole minutes from the Unix epoch to `instant`. */
+export function toEpochMinute(instant: string): number {
   return Math.floor(Date.parse(instant) / millisecondsInMinute);
 }
 
+export function fromEpochMinute(epochMinute: number): string {
+  return new Date(epochMinute * millisecondsInMinute).toISOString();
+}
+
 export function truncateToMinute(instant: string): string {
-  return new Date(toEpochMinute(instant) * millisecondsInMinute).toISOString();
+  return fromEpochMinute(toEpochMinute(instant));
 }
 
 /** Truncates each instant to its minute first, so displayed times add up to displayed totals. */

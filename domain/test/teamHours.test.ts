@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { listDateIntervals } from '../src/businessDate';
-import { compareHours, sortByDifference } from '../src/hours/teamHours';
+import { toEpochMinute } from '../src/duration';
+import { compareHours, createComparedPeriod, sortByDifference } from '../src/hours/teamHours';
 import {
   TEST_DATE,
   TEST_NOW,
@@ -11,7 +11,7 @@ import {
 } from './support/clockEventBuilders';
 import { buildInterval } from './support/correctionBuilders';
 
-const DAYS = listDateIntervals({ from: TEST_DATE, to: '2027-03-14' }, TEST_TIMEZONE);
+const WEEK = { from: TEST_DATE, to: '2027-03-14' };
 const DAY_SHIFT = buildInterval('09:00', '17:00');
 const WHOLE_DAY_LEAVE = { start: TEST_DATE, end: TEST_DATE, startTime: null, endTime: null };
 const OPEN_TOTALS = { workedMinutes: 0, clockOffOverdueAt: toTestInstant('19:00') };
@@ -28,16 +28,20 @@ function buildTimesheet(overrides = {}) {
 }
 
 /** Compares a week with `DAY_SHIFT` and a default break of 30 minutes, unless `records` says otherwise. */
-function compareWeek({ now = TEST_NOW, policy = {}, ...records }) {
+function compareWeek({ now = TEST_NOW, policy = {}, shifts = [DAY_SHIFT], ...records }) {
   return compareHours(
     {
-      shifts: [DAY_SHIFT],
+      shifts: shifts.map((shift) => ({
+        ...shift,
+        start: toEpochMinute(shift.start),
+        end: toEpochMinute(shift.end),
+      })),
       timesheets: [],
       leavePeriods: [],
       policy: { ...TEST_POLICY, ...policy },
       ...records,
     },
-    { days: DAYS, now: new Date(now), timezone: TEST_TIMEZONE },
+    createComparedPeriod(WEEK, new Date(now), TEST_TIMEZONE),
   );
 }
 

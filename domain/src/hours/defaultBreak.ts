@@ -5,7 +5,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { buildServerEvent } from '../clock/serverEvent';
 import type { ClockEvent } from '../schemas/clockEvent';
 import type { CorrectedWorkPeriod } from '../schemas/correction';
-import type { HoursPolicy } from './policy';
+import type { DefaultBreakPolicy, HoursPolicy } from './policy';
 import {
   calculateElapsedMinutes,
   type ClockedWorkPeriod,
@@ -19,7 +19,7 @@ type DefaultBreakExemption = 'break_taken' | 'not_set' | 'below_threshold' | 'to
 /** Returns why `policy` deducts nothing from `elapsedMinutes` without a break, or null. */
 export function findDurationExemption(
   elapsedMinutes: number,
-  policy: HoursPolicy,
+  policy: DefaultBreakPolicy,
 ): DefaultBreakExemption | null {
   if (!policy.defaultBreakMinutes) return 'not_set';
   if (elapsedMinutes < policy.defaultBreakThresholdMinutes) return 'below_threshold';

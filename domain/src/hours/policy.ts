@@ -5,6 +5,11 @@ import type { Employee } from '../schemas/employee';
 /** The settings that one employee's hours depend on. */
 export type HoursPolicy = HoursSettings & Pick<Employee, 'defaultBreakMinutes'>;
 
+export type DefaultBreakPolicy = Pick<
+  HoursPolicy,
+  'defaultBreakMinutes' | 'defaultBreakThresholdMinutes'
+>;
+
 export function getHoursPolicy(
   { defaultBreakMinutes }: Pick<Employee, 'defaultBreakMinutes'>,
   business: HoursSettings,

@@ -1,43 +1,62 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
-import type { DateInterval } from '../businessDate';
+import { type DateRange, listDateIntervals } from '../businessDate';
+import { fromEpochMinute, toEpochMinute } from '../duration';
 import { formatFullName } from '../personName';
-import type { Interval } from '../roster/shiftTimes';
 import type { LeavePeriod } from '../schemas/leaveBlock';
 import type { HoursComparison, MemberHours } from '../schemas/teamHours';
 import type { Timesheet } from '../schemas/timesheet';
 import { findDurationExemption } from './defaultBreak';
-import { sumMinutes } from './intervals';
-import type { HoursPolicy } from './policy';
+import type { DefaultBreakPolicy } from './policy';
 import { sumMinutesOutsideLeave } from './shiftLeave';
 import { listCurrentReviewReasons } from './timesheetReview';
 
+/** In `toEpochMinute` values, because formatting and parsing a team's ISO strings is slow. */
+interface MinuteInterval {
+  start: number;
+  end: number;
+}
+
 /** One employee's records for the compared dates. */
 export interface HoursRecords {
-  shifts: (Interval & { isAbsent: boolean })[];
+  shifts: (MinuteInterval & { isAbsent: boolean })[];
   timesheets: Pick<
     Timesheet,
     'date' | 'workedMinutes' | 'breakMinutes' | 'reviewReasons' | 'clockOffOverdueAt'
   >[];
   leavePeriods: LeavePeriod[];
-  policy: HoursPolicy;
+  policy: DefaultBreakPolicy;
 }
 
 interface ComparedPeriod {
-  days: DateInterval[];
+  days: (MinuteInterval & { date: string })[];
   now: Date;
   timezone: string;
 }
 
+export function createComparedPeriod(
+  range: DateRange,
+  now: Date,
+  timezone: string,
+): ComparedPeriod {
+  const days = listDateIntervals(range, timezone).map(({ date, start, end }) => ({
+    date,
+    start: toEpochMinute(start),
+    end: toEpochMinute(end),
+  }));
+  return { days, now, timezone };
+}
+
 /** A roster has no breaks. An employee without a default break gets the break that they took. */
-function subtractBreak(minutes: number, policy: HoursPolicy, takenBreakMinutes = 0): number {
+function subtractBreak(minutes: number, policy: DefaultBreakPolicy, takenBreakMinutes = 0): number {
   if (!policy.defaultBreakMinutes) return Math.max(0, minutes - takenBreakMinutes);
   return findDurationExemption(minutes, policy) ? minutes : minutes - policy.defaultBreakMinutes;
 }
 
 function compareDay(
   records: HoursRecords,
-  day: DateInterval,
+  day: ComparedPeriod['days'][number],
   { now, timezone }: ComparedPeriod,
 ): HoursComparison {
   const { leavePeriods, policy } = records;
@@ -45,17 +64,24 @@ function compareDay(
   const timesheet = records.timesheets.find(({ date }) => date === day.date);
   const reviewReasons = timesheet ? listCurrentReviewReasons(timesheet, now) : [];
 
-  const elapsedMinutes = sumMinutes(shifts);
+  const elapsedMinutes = sumBy(shifts, ({ start, end }) => end - start);
   const minutesOutsideLeave =
     leavePeriods.length === 0
       ? elapsedMinutes
-      : sumBy(shifts, (shift) => sumMinutesOutsideLeave(shift, leavePeriods, timezone));
+      : sumBy(shifts, ({ start, end }) =>
+          sumMinutesOutsideLeave(
+            { start: fromEpochMinute(start), end: fromEpochMinute(end) },
+            leavePeriods,
+            timezone,
+          ),
+        );
   const shiftMinutes = subtractBreak(elapsedMinutes, policy, timesheet?.breakMinutes);
   const dueMinutes = subtractBreak(minutesOutsideLeave, policy, timesheet?.breakMinutes);
 
   const hasUnknownHours = reviewReasons.includes('missing_clock_off');
   const isAtWork = Boolean(timesheet?.clockOffOverdueAt) && !hasUnknownHours;
-  const isUpcoming = isAtWork || shifts.some(({ end }) => Date.parse(end) > now.getTime());
+  const isUpcoming =
+    isAtWork || shifts.some(({ end }) => end * millisecondsInMinute > now.getTime());
   const isCompared = !isUpcoming && !hasUnknownHours;
 
   return {

@@ -1,8 +1,12 @@
-import { type DateRange, listDateIntervals, toInstantRange } from '@shiftlark/domain/businessDate';
-import { compareHours, type HoursRecords } from '@shiftlark/domain/hours/teamHours';
+import { type DateRange, toInstantRange } from '@shiftlark/domain/businessDate';
+import {
+  compareHours,
+  createComparedPeriod,
+  type HoursRecords,
+} from '@shiftlark/domain/hours/teamHours';
 import type { DateRangeQuery, Page } from '@shiftlark/domain/schemas/common';
 import type { MemberHours } from '@shiftlark/domain/schemas/teamHours';
-import { and, between, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { toJsonArray, toJsonFields } from '../../data/jsonSelection';
 import { employees } from '../../models/employees';
@@ -14,6 +18,10 @@ import { mapWithoutBlocking } from '../mapWithoutBlocking';
 import { selectLeavePeriods } from '../roster/leaveQueries';
 import { teamKeyset } from './teamTodayService';
 
+function selectEpochMinute(instant: SQLWrapper): SQL<number> {
+  return sql`floor(date_part('epoch', ${instant}) / 60)::int`;
+}
+
 /** Includes the shifts at every location, as the timesheets that they are compared with do. */
 function selectShifts(
   { database, business }: BusinessContext,
@@ -23,7 +31,9 @@ function selectShifts(
   const instants = toInstantRange(range, business.timezone);
   return toJsonArray(
     database
-      .select(toJsonFields({ start, end, isAbsent }))
+      .select(
+        toJsonFields({ start: selectEpochMinute(start), end: selectEpochMinute(end), isAbsent }),
+      )
       .from(shifts)
       .where(
         and(
@@ -84,15 +94,18 @@ export async function listTeamHours(
     .limit(teamKeyset.limit);
   const { items, nextCursor } = teamKeyset.buildPage(rows);
 
-  const { timezone } = business;
-  const period = { days: listDateIntervals(query, timezone), now, timezone };
+  const { timezone, defaultBreakThresholdMinutes } = business;
+  const period = createComparedPeriod(query, now, timezone);
   const members = await mapWithoutBlocking(
     items.filter(({ records }) => records.shifts.length > 0 || records.timesheets.length > 0),
     ({ id, firstName, lastName, defaultBreakMinutes, records }) => ({
       id,
       firstName,
       lastName,
-      ...compareHours({ ...records, policy: { ...business, defaultBreakMinutes } }, period),
+      ...compareHours(
+        { ...records, policy: { defaultBreakMinutes, defaultBreakThresholdMinutes } },
+        period,
+      ),
     }),
   );
   return { items: members, nextCursor };
