@@ -34,13 +34,15 @@ export function createDatabasePool(
     query_timeout: timeouts.responseMs,
     // pg's options of the same names are startup parameters, which PgBouncer rejects.
     // JIT compilation takes several times as long as the largest queries here take to run.
+    // The default random_page_cost, 4, is for spinning disks: it picks bitmap scans to read a few rows.
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits onConnect
     onConnect: (client) =>
       client.query(`
         set lock_timeout = ${timeouts.lockMs};
         set idle_in_transaction_session_timeout = ${timeouts.idleTransactionMs};
         set statement_timeout = ${timeouts.statementMs};
-        set jit = off`),
+        set jit = off;
+        set random_page_cost = 1.1`),
   });
   // A lost connection fails its own query and leaves the pool. An 'error' event without a listener
   // would also end the process.
