@@ -133,8 +133,10 @@ export async function listCandidates(
   const candidates = await selectUnoccupiedCandidates(context, shift);
   const ids = candidates.map(({ id }) => id);
   const range = getClashDateRange(shift, business.timezone);
-  const onLeaveIds = collectClashingIds(await loadActiveLeaveBlocks(database, ids, range));
-  const pendingLeaveIds = collectClashingIds(await loadPendingLeaveRequests(database, ids));
+  const [onLeaveIds, pendingLeaveIds] = await Promise.all([
+    loadActiveLeaveBlocks(database, ids, range).then(collectClashingIds),
+    loadPendingLeaveRequests(database, ids).then(collectClashingIds),
+  ]);
   return rankCandidates(
     candidates
       .filter(({ id }) => !onLeaveIds.has(id))
