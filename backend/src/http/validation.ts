@@ -6,6 +6,7 @@ import type { FastifyRequest, FastifySchemaCompiler, FastifySerializerCompiler }
 import { type z } from 'zod';
 
 import { InvalidInputError, listErrorDetails } from '../services/errors';
+import { ITEMS_PER_TURN } from '../services/mapWithoutBlocking';
 import { MAX_INVALID_VALUE_COUNT, PUBLISH_BODY_LIMIT_BYTES } from './limits';
 
 interface ParseResult {
@@ -55,7 +56,7 @@ async function parseRowByRow(
   const rows: unknown[] = [];
   for (const [index, row] of body[listName].entries()) {
     if (details.length >= MAX_INVALID_VALUE_COUNT) break;
-    await setImmediate();
+    if (index % ITEMS_PER_TURN === 0) await setImmediate();
     const result = parseValue(rowSchema, row, [listName, index]);
     rows.push(result.value);
     details.push(...result.details.slice(0, MAX_INVALID_VALUE_COUNT - details.length));

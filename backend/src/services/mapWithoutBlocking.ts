@@ -2,9 +2,10 @@ import { setImmediate } from 'node:timers/promises';
 
 import { chunk } from 'es-toolkit';
 
-const ITEMS_PER_TURN = 10;
+/** How many items a long loop handles before it yields to the event loop. */
+export const ITEMS_PER_TURN = 10;
 
-/** Like `items.map`, but lets the event loop serve other requests after each `ITEMS_PER_TURN` items. */
+/** Like `items.map`, but lets the event loop serve other requests meanwhile. */
 export async function mapWithoutBlocking<Item, Result>(
   items: Item[],
   mapItem: (item: Item) => Result,

@@ -42,7 +42,7 @@ function findAffectedTimesheets(
     .selectDistinct({ employeeId, date })
     .from(timesheets)
     .innerJoin(
-      sql`jsonb_to_recordset(${shiftsJson}) as shift("employeeId" uuid, start timestamptz, "end" timestamptz)`,
+      sql`json_to_recordset(${shiftsJson}) as shift("employeeId" uuid, start timestamptz, "end" timestamptz)`,
       sql`shift."employeeId" = ${employeeId} and shift.start < ${workEnd}
         and (${workPeriods} -> 0 ->> 'start')::timestamptz < shift."end"`,
     )
