@@ -18,7 +18,8 @@ const NATIVE_MODULES = {
 };
 const BARREL_MODULES = {
   regex: '^(date-fns|es-toolkit(/\\w+)?|@expo-google-fonts/nunito)$',
-  message: 'Import the subpath: Metro bundles everything that a barrel module exports.',
+  message:
+    'Import the subpath: Metro bundles, and Node loads, everything that a barrel module exports.',
 };
 const PAPER_THEMES = {
   regex: '^react-native-paper$',
@@ -94,7 +95,7 @@ export default defineConfig(
   },
 
   restrictImports('domain/src', NODE_MODULES, BARREL_MODULES),
-  restrictImports('connector/src'),
+  restrictImports('connector/src', BARREL_MODULES),
   restrictImports('backend/src'),
   restrictImports('backend/src/controllers', buildLayerPattern('models', 'data')),
   restrictImports('backend/src/services', buildLayerPattern('controllers', 'http')),

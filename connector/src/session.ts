@@ -4,7 +4,7 @@ import {
   businessSchema,
   type BusinessUpdate,
 } from '@shiftlark/domain/schemas/business';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { ApiClient } from './api/ApiClient';
 import { readApiSettings } from './api/apiSettings';

@@ -1,6 +1,6 @@
 import { createPageSchema } from '@shiftlark/domain/schemas/common';
 import { type ErrorResponse, errorResponseSchema } from '@shiftlark/domain/schemas/error';
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import type { z } from 'zod';
 
 import { ConnectorError, TemporaryError } from '../errors';

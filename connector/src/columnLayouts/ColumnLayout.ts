@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 import { dateOrderSchema } from '../values/dates';

@@ -1,5 +1,9 @@
-import { compact, difference, union, uniq } from 'es-toolkit/array';
-import { mapValues, omit } from 'es-toolkit/object';
+import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
+import { uniq } from 'es-toolkit/array/uniq';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
 
 import type { ColumnLayout, ColumnRule } from './ColumnLayout';
 import { normalizeHeader } from './matchColumns';

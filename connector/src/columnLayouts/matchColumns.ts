@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { ColumnName } from '../table/columns';
 import { BUILT_IN_LAYOUTS } from './builtInLayouts';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { assertInitializedDirectory, type DirectoryOptions } from '../directory/paths';
 import { formatCount, formatDate, formatDateRange } from '../formatting';

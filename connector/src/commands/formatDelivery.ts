@@ -1,5 +1,5 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { formatCount, formatDate, formatDateRange } from '../formatting';
 import type { ExportSummary } from '../ledger/exportRecords';

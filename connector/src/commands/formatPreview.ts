@@ -1,7 +1,8 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { RosterLeaveBlock } from '@shiftlark/domain/schemas/exportPreview';
 import { formatWeekdays } from '@shiftlark/domain/weekdays';
-import { compact, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { formatCount, formatDate, formatDateOrRange, formatDateRange } from '../formatting';
 import { formatEmployee, formatHours } from '../outbox/cellFormats';

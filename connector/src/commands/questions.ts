@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import { createDirectories, type DirectoryOptions } from '../directory/paths';
 import type { ExitCode, Host } from '../Host';

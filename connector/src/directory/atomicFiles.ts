@@ -1,7 +1,7 @@
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
-import { retry } from 'es-toolkit/function';
+import { retry } from 'es-toolkit/function/retry';
 
 import { isLockedFileError } from '../errors';
 

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import { listEmployees } from '../api/employees';
 import type { Paths } from '../directory/paths';

@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { type FileProblem, fileProblemSchema } from '@shiftlark/domain/schemas/fileProblem';
-import { partition, union } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
+import { union } from 'es-toolkit/array/union';
 import { z } from 'zod';
 
 import type { Paths } from '../directory/paths';

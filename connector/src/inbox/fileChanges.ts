@@ -1,5 +1,5 @@
 import type { RecordChange, RecordValues } from '@shiftlark/domain/schemas/publish';
-import { capitalize } from 'es-toolkit/string';
+import { capitalize } from 'es-toolkit/string/capitalize';
 
 import type { EmployeeDirectory } from '../values/EmployeeDirectory';
 

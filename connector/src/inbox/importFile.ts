@@ -1,4 +1,5 @@
-import { sortBy, uniqBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { formatCount } from '../formatting';
 import { UnansweredQuestionError } from '../questions/Question';

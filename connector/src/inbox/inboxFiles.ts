@@ -1,8 +1,8 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { sortBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Host } from '../Host';
 import type { FileKind } from './FileKind';

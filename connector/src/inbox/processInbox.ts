@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Session } from '../session';
 import { FILE_KINDS, findFileKind } from './fileKinds';

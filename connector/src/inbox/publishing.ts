@@ -1,10 +1,10 @@
 import type { ErrorDetail } from '@shiftlark/domain/schemas/error';
 import type { PublishCounts, PublishQuery, RecordChange } from '@shiftlark/domain/schemas/publish';
 import { type RosterLocation, shiftsPublishResponseSchema } from '@shiftlark/domain/schemas/shift';
-import { partition } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
-import { pickBy } from 'es-toolkit/object';
-import { isPrimitive } from 'es-toolkit/predicate';
+import { partition } from 'es-toolkit/array/partition';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isPrimitive } from 'es-toolkit/predicate/isPrimitive';
 
 import { ApiResponseError } from '../api/ApiClient';
 import { formatCount, formatNumber } from '../formatting';

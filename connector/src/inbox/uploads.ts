@@ -1,7 +1,8 @@
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { compact, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { ColumnSettings } from '../columnLayouts/ColumnLayout';
 import { isAmbiguousMatch } from '../columnLayouts/matchColumns';

@@ -5,7 +5,7 @@ import { formatFullName } from '@shiftlark/domain/personName';
 import type { ActivationCode } from '@shiftlark/domain/schemas/auth';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
-import { escape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
 import { renderSVG } from 'uqr';
 
 export interface Invitation extends ActivationCode {

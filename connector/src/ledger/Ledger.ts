@@ -2,8 +2,8 @@ import {
   type ExportedTimesheet,
   exportedTimesheetSchema,
 } from '@shiftlark/domain/schemas/exportBatch';
-import { memoize } from 'es-toolkit/function';
-import { isEqual } from 'es-toolkit/predicate';
+import { memoize } from 'es-toolkit/function/memoize';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 import { payAmountSchema } from '../payroll/payLine';

@@ -2,8 +2,9 @@ import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 
 import { exportedTimesheetSchema } from '@shiftlark/domain/schemas/exportBatch';
-import { compact, orderBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { compact } from 'es-toolkit/array/compact';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 
 import { ConnectorError } from '../errors';

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { groupByEmployee } from '../payroll/groupByEmployee';
 import { fitToLayout } from '../payroll/layouts/fitToLayout';

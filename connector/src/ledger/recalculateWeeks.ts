@@ -1,6 +1,6 @@
 import type { ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
-import { uniq } from 'es-toolkit/array';
-import { once } from 'es-toolkit/function';
+import { uniq } from 'es-toolkit/array/uniq';
+import { once } from 'es-toolkit/function/once';
 
 import {
   calculatePayAmounts,

@@ -1,5 +1,5 @@
 import type { ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Conflict, Ledger, LedgerEntry } from './Ledger';
 

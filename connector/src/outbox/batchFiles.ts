@@ -5,7 +5,7 @@ import type {
   ExportedClockEvent,
   ExportedPostedShift,
 } from '@shiftlark/domain/schemas/exportBatch';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import { ROSTER_COLUMNS } from '../inbox/kinds/roster/rosterColumns';
 import { REQUEST_COLUMNS } from '../requests/requestColumns';

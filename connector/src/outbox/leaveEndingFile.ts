@@ -1,5 +1,5 @@
 import type { ExportedLeaveEnding } from '@shiftlark/domain/schemas/exportBatch';
-import { capitalize } from 'es-toolkit/string';
+import { capitalize } from 'es-toolkit/string/capitalize';
 
 import { EMPLOYEE_REFERENCE_COLUMNS, formatRows, type OutboxFile } from './OutboxFile';
 

@@ -1,5 +1,5 @@
 import type { ExportedTimesheet, ExportedWorkPeriod } from '@shiftlark/domain/schemas/exportBatch';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import { formatHours, formatYesOrNo, formatZonedDateTime } from './cellFormats';
 import {

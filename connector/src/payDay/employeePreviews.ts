@@ -7,8 +7,9 @@ import {
 import { listLeaveDates } from '@shiftlark/domain/roster/leaveDates';
 import type { EmployeeReference, ExportedTimesheet } from '@shiftlark/domain/schemas/exportBatch';
 import type { EmployeeRoster, RosterLeaveBlock } from '@shiftlark/domain/schemas/exportPreview';
-import { uniq, uniqBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { HoursRows } from '../outbox/hoursFiles';
 import { groupByEmployee } from '../payroll/groupByEmployee';

@@ -4,7 +4,7 @@ import {
   type ExceptionReason,
   timesheetExceptionSchema,
 } from '@shiftlark/domain/schemas/timesheetException';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Conflict } from '../ledger/Ledger';
 import { formatYesOrNo } from '../outbox/cellFormats';

@@ -1,6 +1,6 @@
 import { join, relative } from 'node:path';
 
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { writeFileAtomically } from '../directory/atomicFiles';
 import { ConnectorError } from '../errors';

@@ -3,7 +3,7 @@ import { join, relative } from 'node:path';
 
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import type { BatchPreview } from '@shiftlark/domain/schemas/exportPreview';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { writeFileAtomically } from '../directory/atomicFiles';
 import { Ledger } from '../ledger/Ledger';

@@ -1,5 +1,6 @@
 import { toBusinessDate } from '@shiftlark/domain/businessDate';
-import { partition, uniq } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { formatDate, formatList } from '../formatting';
 import type { Conflict } from '../ledger/Ledger';

@@ -1,6 +1,6 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import { type BatchPreview, employeeRosterSchema } from '@shiftlark/domain/schemas/exportPreview';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { type ExportSummary, readExportRows } from '../ledger/exportRecords';
 import { planHours } from '../ledger/planHours';

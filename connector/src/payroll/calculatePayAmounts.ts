@@ -1,8 +1,10 @@
 import type { ExportedWorkPeriod } from '@shiftlark/domain/schemas/exportBatch';
 import { minutesInHour } from 'date-fns/constants';
-import { groupBy, sortBy, uniq } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
-import { sumBy } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { memoize } from 'es-toolkit/function/memoize';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { listPaidSpans, type PaidSpan } from './paidSpans';
 import type { PayCalendar } from './payCalendar';

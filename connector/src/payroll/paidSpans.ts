@@ -1,7 +1,7 @@
 import type { ExportedWorkPeriod } from '@shiftlark/domain/schemas/exportBatch';
 import { type Weekday, WEEKDAYS } from '@shiftlark/domain/weekdays';
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { PayCalendar } from './payCalendar';
 

@@ -7,7 +7,7 @@ import {
 } from '@shiftlark/domain/businessDate';
 import type { Business } from '@shiftlark/domain/schemas/business';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 /** How many days after its timesheet's date a work period can end. */
 const MAX_OVERRUN_DAYS = 3;

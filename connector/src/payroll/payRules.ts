@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import get from 'es-toolkit/compat/get';
 import { z } from 'zod';
 

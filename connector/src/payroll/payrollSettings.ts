@@ -1,4 +1,4 @@
-import { lowerCase } from 'es-toolkit/string';
+import { lowerCase } from 'es-toolkit/string/lowerCase';
 
 import { ConnectorError } from '../errors';
 import { formatList } from '../formatting';

@@ -1,6 +1,7 @@
 import type { Weekday } from '@shiftlark/domain/weekdays';
 import { minutesInHour } from 'date-fns/constants';
-import { compact, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { toMinuteOfDay } from '../values/times';
 import type { CategoryRule, GroupRules } from './ruleTable';

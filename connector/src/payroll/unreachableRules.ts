@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '@shiftlark/domain/weekdays';
 import { minutesInDay } from 'date-fns/constants';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import {
   getMatchingRule,

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 import type { Paths } from '../directory/paths';

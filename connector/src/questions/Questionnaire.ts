@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
-import { uniq } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { uniq } from 'es-toolkit/array/uniq';
+import { pick } from 'es-toolkit/object/pick';
 
 import { CellError } from '../values/CellError';
 import {

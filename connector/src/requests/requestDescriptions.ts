@@ -9,7 +9,7 @@ import type {
 } from '@shiftlark/domain/schemas/exportBatch';
 import type { LeaveDetails } from '@shiftlark/domain/schemas/leaveBlock';
 import { formatWeekdays } from '@shiftlark/domain/weekdays';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { formatCount, formatDate, formatDateOrRange } from '../formatting';
 

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { Column, Columns, ReadContext } from './columns';
 import type { TextRow, TextTable } from './TextTable';

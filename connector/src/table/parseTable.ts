@@ -1,5 +1,5 @@
-import { memoize } from 'es-toolkit/function';
-import { attempt } from 'es-toolkit/util';
+import { memoize } from 'es-toolkit/function/memoize';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import { UnansweredQuestionError } from '../questions/Question';
 import { CellError } from '../values/CellError';

@@ -1,5 +1,5 @@
-import { orderBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { quoteText } from '../formatting';
 import type { DecimalMark } from '../values/decimals';

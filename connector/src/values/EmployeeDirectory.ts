@@ -1,7 +1,7 @@
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { PublishedEmployee } from '@shiftlark/domain/schemas/employee';
-import { omitBy } from 'es-toolkit/object';
-import { isUndefined } from 'es-toolkit/predicate';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { isUndefined } from 'es-toolkit/predicate/isUndefined';
 
 import { CellError } from './CellError';
 import { normalizeName } from './names';

@@ -1,5 +1,5 @@
 import { minutesInHour } from 'date-fns/constants';
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 
 import { CellError } from './CellError';
 

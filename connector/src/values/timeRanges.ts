@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import { CellError } from './CellError';
 import { getClockFormat, parseEndTime, parseTime } from './times';

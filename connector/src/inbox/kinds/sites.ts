@@ -1,7 +1,7 @@
 import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
 import type { RecordValues } from '@shiftlark/domain/schemas/publish';
 import { type PublishedWorkSite, workSiteSchema } from '@shiftlark/domain/schemas/workSite';
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 
 import type { Columns, ReadContext, RowValues } from '../../table/columns';
 import type { Table } from '../../table/Table';

@@ -1,5 +1,5 @@
 import { minutesInHour } from 'date-fns/constants';
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import type { ReadContext } from '../../table/columns';
 import { getCellText, type TextRow } from '../../table/TextTable';

@@ -1,6 +1,6 @@
 import { addCalendarDays, countDays } from '@shiftlark/domain/businessDate';
-import { minBy } from 'es-toolkit/array';
-import { attempt } from 'es-toolkit/util';
+import { minBy } from 'es-toolkit/array/minBy';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import { quoteText } from '../../formatting';
 import type { ReadContext } from '../../table/columns';

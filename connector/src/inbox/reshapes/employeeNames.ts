@@ -1,5 +1,8 @@
-import { compact, intersection, union, uniq } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
+import { compact } from 'es-toolkit/array/compact';
+import { intersection } from 'es-toolkit/array/intersection';
+import { union } from 'es-toolkit/array/union';
+import { uniq } from 'es-toolkit/array/uniq';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { quoteText } from '../../formatting';
 import type { ReadContext } from '../../table/columns';

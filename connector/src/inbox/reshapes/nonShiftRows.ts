@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array/countBy';
 
 import { formatCount, quoteText } from '../../formatting';
 import type { ReadContext } from '../../table/columns';

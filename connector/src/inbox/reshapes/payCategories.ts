@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { quoteText } from '../../formatting';
 import type { ReadContext } from '../../table/columns';

@@ -1,7 +1,7 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { memoize } from 'es-toolkit/function';
-import { attempt } from 'es-toolkit/util';
+import { memoize } from 'es-toolkit/function/memoize';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import type { ReadContext } from '../../table/columns';
 import { replaceRows, setCells, type TextTable } from '../../table/TextTable';

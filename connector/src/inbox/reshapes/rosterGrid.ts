@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { formatNumber } from '../../formatting';
 import type { ReadContext } from '../../table/columns';

@@ -5,7 +5,7 @@ import {
   MAX_BREAK_MINUTES,
 } from '@shiftlark/domain/schemas/business';
 import { minutesInHour } from 'date-fns/constants';
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 import { z } from 'zod';
 
 import { listEmployees } from '../../api/employees';

@@ -1,5 +1,5 @@
-import { zip } from 'es-toolkit/array';
-import { findKey } from 'es-toolkit/object';
+import { zip } from 'es-toolkit/array/zip';
+import { findKey } from 'es-toolkit/object/findKey';
 
 import { type ColumnLayout, encodingSchema, selectLayout } from '../../columnLayouts/ColumnLayout';
 import {

@@ -1,5 +1,8 @@
-import { compact, uniq } from 'es-toolkit/array';
-import { mapValues, omit, pickBy } from 'es-toolkit/object';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { ConnectorError } from '../../errors';
 import { payGroupSchema, type PayRulesFile } from '../../payroll/payRules';

@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit/object';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { z } from 'zod';
 
 import { LAYOUTS } from '../../payroll/layouts/layouts';

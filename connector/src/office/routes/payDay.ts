@@ -1,6 +1,6 @@
 import { addCalendarDays, type DateRange } from '@shiftlark/domain/businessDate';
 import { dateRangeSchema, MAX_DATE_RANGE_DAYS } from '@shiftlark/domain/schemas/common';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { Hono } from 'hono';
 import { z } from 'zod';
 

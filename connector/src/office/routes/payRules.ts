@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { Hono } from 'hono';
 
 import { createPayCalendar } from '../../payroll/payCalendar';

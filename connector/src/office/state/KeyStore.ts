@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 
 import { Mutex } from 'async-mutex';
-import { difference, union } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 import { z } from 'zod';
 
 import type { Paths } from '../../directory/paths';

@@ -5,7 +5,7 @@ import type { LeavePeriod } from '@shiftlark/domain/schemas/leaveBlock';
 import { minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { formatCount } from '../../formatting';
 import type { PayAmount } from '../../payroll/payLine';

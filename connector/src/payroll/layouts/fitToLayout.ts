@@ -1,5 +1,5 @@
-import { groupBy } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { memoize } from 'es-toolkit/function/memoize';
 import iconv from 'iconv-lite';
 
 import { formatEmployee } from '../../outbox/cellFormats';

@@ -2,7 +2,7 @@ import {
   type PublishedLeaveBalance,
   publishedLeaveBalanceSchema,
 } from '@shiftlark/domain/schemas/leaveBalance';
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { formatList, quoteText } from '../../../formatting';
 import type { FileContext } from '../../FileKind';

@@ -1,7 +1,8 @@
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { RecordChange, RecordValues } from '@shiftlark/domain/schemas/publish';
-import { mapValues, omit } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { formatYesOrNo } from '../../../outbox/cellFormats';
 import { EMPLOYEE_COLUMNS } from './employeeColumns';

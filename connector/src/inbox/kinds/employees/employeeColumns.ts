@@ -1,7 +1,8 @@
 import { toLocationKey } from '@shiftlark/domain/location';
 import { normalizePhoneNumber } from '@shiftlark/domain/phoneNumber';
 import { EMPLOYEE_ROLES, publishedEmployeeSchema } from '@shiftlark/domain/schemas/employee';
-import { compact, uniqBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Columns, ReadContext, RowValues } from '../../../table/columns';
 import { CellError } from '../../../values/CellError';

@@ -1,7 +1,8 @@
 import { hasSameName, isReinstatement } from '@shiftlark/domain/employeeIdentity';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { PublishedEmployee } from '@shiftlark/domain/schemas/employee';
-import { compact, union } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { union } from 'es-toolkit/array/union';
 
 import { listUnconfirmedEmployees } from '../../../api/employees';
 import { formatDate } from '../../../formatting';

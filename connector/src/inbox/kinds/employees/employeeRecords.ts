@@ -1,7 +1,7 @@
 import { addCalendarDays } from '@shiftlark/domain/businessDate';
 import { formatFullName } from '@shiftlark/domain/personName';
 import { MAX_PUBLISH_ROW_COUNT } from '@shiftlark/domain/schemas/common';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { formatDate, quoteText } from '../../../formatting';
 import type { ReadContext } from '../../../table/columns';

@@ -2,7 +2,8 @@ import { isReinstatement } from '@shiftlark/domain/employeeIdentity';
 import { describeManagedLocations, toLocationKey } from '@shiftlark/domain/location';
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { PublishedEmployee } from '@shiftlark/domain/schemas/employee';
-import { compact, xorBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { xorBy } from 'es-toolkit/array/xorBy';
 
 import { listEmployees } from '../../../api/employees';
 import type { Diagnostic } from '../../../table/Diagnostics';

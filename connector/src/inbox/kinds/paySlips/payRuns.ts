@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { formatCount } from '../../../formatting';
 import { FileError } from '../../../table/Diagnostics';

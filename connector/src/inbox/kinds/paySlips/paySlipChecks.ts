@@ -1,5 +1,5 @@
 import { isSameDecimal } from '@shiftlark/domain/decimal';
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { groupRows, type RowGroup, type Table } from '../../../table/Table';
 import { PAY_RUN_KEYS } from './payRuns';

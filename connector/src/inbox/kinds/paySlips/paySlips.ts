@@ -1,6 +1,6 @@
 import type { PublishedPaySlip } from '@shiftlark/domain/schemas/paySlip';
 import type { RecordValues } from '@shiftlark/domain/schemas/publish';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { formatCount, formatDate } from '../../../formatting';
 import { groupRows, type RowGroup, type Table } from '../../../table/Table';

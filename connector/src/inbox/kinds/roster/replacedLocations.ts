@@ -1,6 +1,8 @@
 import type { RosterLocation } from '@shiftlark/domain/schemas/shift';
-import { differenceBy, groupBy, uniq } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatDateRange, formatList, truncateList } from '../../../formatting';
 import { formatChangeParts } from '../../fileChanges';

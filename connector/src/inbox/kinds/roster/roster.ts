@@ -1,5 +1,5 @@
 import { toWallClock } from '@shiftlark/domain/businessDate';
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { formatDate } from '../../../formatting';
 import type { ValuesDescriber } from '../../fileChanges';

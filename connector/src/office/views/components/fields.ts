@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { upperFirst } from 'es-toolkit/string';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { renderFailure } from './blocks';
 import { renderSubmitButton } from './buttons';

@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
-import { upperFirst } from 'es-toolkit/string';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { formatNumber, truncateList } from '../../../formatting';
 import { countNotifiedEmployees, type FileChange } from '../../../inbox/fileChanges';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import { formatCount } from '../../../formatting';
 import type { FileSource } from '../../../inbox/FileSource';

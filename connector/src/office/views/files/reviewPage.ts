@@ -1,7 +1,7 @@
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { Employee } from '@shiftlark/domain/schemas/employee';
-import { partition } from 'es-toolkit/array';
-import { upperFirst } from 'es-toolkit/string';
+import { partition } from 'es-toolkit/array/partition';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { formatCount } from '../../../formatting';
 import type { FileResult } from '../../../inbox/FileResult';

@@ -1,5 +1,5 @@
-import { sumBy } from 'es-toolkit/math';
-import { upperFirst } from 'es-toolkit/string';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { formatCount } from '../../../formatting';
 import type { ExportSummary } from '../../../ledger/exportRecords';

@@ -1,7 +1,9 @@
 import { formatFullName } from '@shiftlark/domain/personName';
 import type { RosterLeaveBlock } from '@shiftlark/domain/schemas/exportPreview';
-import { compact, orderBy, uniq } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { compact } from 'es-toolkit/array/compact';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatCount, formatNumber } from '../../../formatting';
 import type { DayPreview, EmployeePreview } from '../../../payDay/employeePreviews';

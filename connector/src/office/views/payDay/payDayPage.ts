@@ -1,5 +1,5 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatCount } from '../../../formatting';
 import type { ExportSummary } from '../../../ledger/exportRecords';

@@ -1,7 +1,9 @@
 import type { DateRange } from '@shiftlark/domain/businessDate';
 import { formatFullName } from '@shiftlark/domain/personName';
-import { compact, partition, uniq } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { compact } from 'es-toolkit/array/compact';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatCount, truncateList } from '../../../formatting';
 import type { PayDayException } from '../../../payDay/exceptions';

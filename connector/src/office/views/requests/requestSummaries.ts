@@ -14,7 +14,9 @@ import type {
   PendingShiftRequest,
 } from '@shiftlark/domain/schemas/overview';
 import { formatWeekdays } from '@shiftlark/domain/weekdays';
-import { compact, sortBy, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { formatCount, formatList, formatNumber, truncateList } from '../../../formatting';
 import { DETAIL_LABELS } from '../../../requests/requestDescriptions';

@@ -1,5 +1,5 @@
-import { mapKeys } from 'es-toolkit/object';
-import { upperFirst } from 'es-toolkit/string';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { type CategoryRow, getRowFieldName } from '../../forms/payRulesForm';
 import {

@@ -1,5 +1,5 @@
-import { union } from 'es-toolkit/array';
-import { upperFirst } from 'es-toolkit/string';
+import { union } from 'es-toolkit/array/union';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import type { PayAmount } from '../../../payroll/payLine';
 import { DEFAULT_GROUP } from '../../../payroll/payRules';
